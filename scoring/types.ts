@@ -1,0 +1,86 @@
+export interface LatLon {
+  lat: number;
+  lon: number;
+}
+
+export type RiskBand = 'low' | 'moderate' | 'high';
+
+export interface Hotspot extends LatLon {
+  id: string;
+  regionCode: string;
+  fatal: number;
+  serious: number;
+  slight: number;
+  periodYears: number;
+  weight: number;
+  roadNames: string[];
+}
+
+/** GeoJSON MultiPolygon; positions are `[lon, lat]`. */
+export interface CoveragePolygon {
+  type: 'MultiPolygon';
+  coordinates: number[][][][];
+}
+
+export interface ScoringRegion {
+  regionCode: string;
+  eRef: number;
+  coveragePolygon: CoveragePolygon;
+  /** Any superset of the region's hotspots that lie along the route. */
+  hotspots: Hotspot[];
+}
+
+export interface TrackPoint extends LatLon {
+  /** Unix time in milliseconds. */
+  ts: number;
+  speedMps: number;
+  accuracyM: number;
+  bearingDeg: number | null;
+}
+
+export interface HotspotPass {
+  hotspot: Hotspot;
+  /** Distance from the start of the route to the first pass. */
+  offsetM: number;
+}
+
+export interface RiskStretch {
+  startM: number;
+  endM: number;
+  roadName: string | null;
+}
+
+export type UnscoredReason = 'tooShort' | 'outsideCoverage' | 'mostlyGaps';
+
+interface RouteMeasures {
+  distanceM: number;
+  /** Share of the length, 0 to 1, that lies inside a coverage polygon. */
+  coveredShare: number;
+}
+
+export interface ScoredRoute extends RouteMeasures {
+  status: 'scored';
+  score: number;
+  band: RiskBand;
+  /** The region with the longest share of the route. */
+  regionCode: string;
+  /** The reference exposure of `regionCode`. */
+  eRef: number;
+  totalWeight: number;
+  /** Hotspot weight per kilometre. */
+  exposure: number;
+  /** The score before rounding and capping, divided by 100. */
+  relativeExposure: number;
+  /** Ordered by `offsetM`. */
+  passes: HotspotPass[];
+  stretches: RiskStretch[];
+  /** Relative exposure of each equal-length section, from start to end. */
+  profile: number[];
+}
+
+export interface UnscoredRoute extends RouteMeasures {
+  status: 'unscored';
+  reason: UnscoredReason;
+}
+
+export type RouteScore = ScoredRoute | UnscoredRoute;

@@ -1,0 +1,59 @@
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  /** Unix time in milliseconds. */
+  getTime(): number;
+  /** Calls `callback` once after `delayMs`; the returned function cancels it. */
+  startTimer(callback: () => void | Promise<void>, delayMs: number): Unsubscribe;
+}
+
+export interface NetworkService {
+  isOnline(): Promise<boolean>;
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface LifecycleService {
+  isForeground(): boolean;
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface AuthTokens {
+  accessToken: string;
+  refreshToken: string;
+}
+
+export interface TokenStorage {
+  /** Resolves to null when nothing is stored; rejects when the keychain is unreadable. */
+  readTokens(): Promise<AuthTokens | null>;
+  writeTokens(tokens: AuthTokens): Promise<void>;
+  deleteTokens(): Promise<void>;
+}
+
+export interface FileSharingService {
+  /** Writes the chunks to a JSON file and opens the share sheet. */
+  shareJsonFile(fileName: string, chunks: string[]): Promise<void>;
+  /** Deletes every file that `shareJsonFile` wrote. */
+  deleteSharedFiles(): Promise<void>;
+}
+
+export interface HapticsService {
+  playSelection(): void;
+  playSuccess(): void;
+}
+
+export interface LinkService {
+  openUrl(url: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+}
+
+export interface BackgroundSyncScheduler {
+  /** Asks the OS to run the sync task periodically. */
+  register(): Promise<void>;
+  unregister(): Promise<void>;
+}
+
+export interface DeviceInfo {
+  /** BCP 47 tag, such as `en-GB`. */
+  locale: string;
+  appVersion: string;
+}

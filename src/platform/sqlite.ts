@@ -1,0 +1,12 @@
+export type SqlValue = string | number | null;
+
+/** One SQLite connection. Callers go through `Database`, which serialises access. */
+export interface SqliteConnection {
+  /** Runs one or more statements that take no parameters. */
+  executeScript(sql: string): Promise<void>;
+  /** Runs one statement and returns the number of changed rows. */
+  runStatement(sql: string, params: SqlValue[]): Promise<number>;
+  selectRows<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
+}
+
+export type SqliteOpener = () => Promise<SqliteConnection>;

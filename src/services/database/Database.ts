@@ -1,0 +1,81 @@
+import type { SqliteConnection, SqliteOpener, SqlValue } from '@/platform/sqlite';
+import { TaskQueue } from '@/utils/TaskQueue';
+
+import { applyMigrations } from './applyMigrations';
+
+export interface SqlExecutor {
+  /** Returns the number of changed rows. */
+  runStatement(sql: string, params?: SqlValue[]): Promise<number>;
+  selectRows<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
+  selectRow<Row>(sql: string, params?: SqlValue[]): Promise<Row | null>;
+}
+
+/**
+ * The phone's database. Every operation waits in one queue on one connection,
+ * because overlapping expo-sqlite transactions corrupt each other.
+ */
+export class Database implements SqlExecutor {
+  private readonly queue = new TaskQueue();
+  private executor: SqlExecutor | null = null;
+
+  constructor(private readonly openSqlite: SqliteOpener) {}
+
+  runStatement(sql: string, params?: SqlValue[]): Promise<number> {
+    return this.enqueue((executor) => executor.runStatement(sql, params));
+  }
+
+  selectRows<Row>(sql: string, params?: SqlValue[]): Promise<Row[]> {
+    return this.enqueue((executor) => executor.selectRows<Row>(sql, params));
+  }
+
+  selectRow<Row>(sql: string, params?: SqlValue[]): Promise<Row | null> {
+    return this.enqueue((executor) => executor.selectRow<Row>(sql, params));
+  }
+
+  /** `work` must use only its `transaction`: a call on this object would deadlock. */
+  runTransaction<Result>(
+    work: (transaction: SqlExecutor) => Promise<Result>,
+  ): Promise<Result> {
+    return this.enqueue(async (executor) => {
+      await executor.runStatement('BEGIN IMMEDIATE');
+      try {
+        const result = await work(executor);
+        await executor.runStatement('COMMIT');
+        return result;
+      } catch (error) {
+        // SQLite rolls back by itself on a full disk, and ROLLBACK then fails.
+        await executor.runStatement('ROLLBACK').catch(() => undefined);
+        throw error;
+      }
+    });
+  }
+
+  private enqueue<Result>(
+    work: (executor: SqlExecutor) => Promise<Result>,
+  ): Promise<Result> {
+    return this.queue.runTask(async () => {
+      this.executor ??= await this.connect();
+      return work(this.executor);
+    });
+  }
+
+  private async connect(): Promise<SqlExecutor> {
+    const connection = await this.openSqlite();
+    await connection.executeScript(
+      'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;',
+    );
+    await applyMigrations(connection);
+    return createExecutor(connection);
+  }
+}
+
+function createExecutor(connection: SqliteConnection): SqlExecutor {
+  return {
+    runStatement: (sql, params = []) => connection.runStatement(sql, params),
+    selectRows: (sql, params = []) => connection.selectRows(sql, params),
+    async selectRow<Row>(sql: string, params: SqlValue[] = []) {
+      const rows = await connection.selectRows<Row>(sql, params);
+      return rows[0] ?? null;
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import type { SqliteConnection } from '@/platform/sqlite';
+
+import { ACCOUNT_SCHEMA } from './migrations/001-account';
+import { HOTSPOT_SCHEMA } from './migrations/002-hotspots';
+import { TRIP_SCHEMA } from './migrations/003-trips';
+import { RECORDING_SCHEMA } from './migrations/004-recording';
+import { QUOTE_SCHEMA } from './migrations/005-quotes';
+
+/** Append only: `user_version` is the number of entries applied. */
+const MIGRATIONS = [
+  ACCOUNT_SCHEMA,
+  HOTSPOT_SCHEMA,
+  TRIP_SCHEMA,
+  RECORDING_SCHEMA,
+  QUOTE_SCHEMA,
+];
+
+export async function applyMigrations(
+  connection: SqliteConnection,
+): Promise<void> {
+  const [{ user_version: appliedCount }] = await connection.selectRows<{
+    user_version: number;
+  }>('PRAGMA user_version', []);
+
+  for (let index = appliedCount; index < MIGRATIONS.length; index++) {
+    try {
+      await connection.executeScript(
+        `BEGIN; ${MIGRATIONS[index]}; PRAGMA user_version = ${index + 1}; COMMIT;`,
+      );
+    } catch (error) {
+      await connection.executeScript('ROLLBACK').catch(() => undefined);
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,10 @@
+/** Runs asynchronous tasks one at a time, in call order. */
+export class TaskQueue {
+  private lastTask: Promise<unknown> = Promise.resolve();
+
+  runTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = this.lastTask.then(task);
+    this.lastTask = result.catch(() => undefined);
+    return result;
+  }
+}
