@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '@/platform/device';
+import { ListenerSet } from '@/utils/ListenerSet';
 
 export const CHANGE_TOPICS = [
   'session',
@@ -17,17 +17,4 @@ export const CHANGE_TOPICS = [
 export type ChangeTopic = (typeof CHANGE_TOPICS)[number];
 
 /** Services publish a topic after a write; the store refetches the queries that provide it. */
-export class ChangeFeed {
-  private readonly listeners = new Set<(topic: ChangeTopic) => void>();
-
-  publish(topic: ChangeTopic): void {
-    this.listeners.forEach((listener) => listener(topic));
-  }
-
-  subscribe(listener: (topic: ChangeTopic) => void): Unsubscribe {
-    this.listeners.add(listener);
-    return () => {
-      this.listeners.delete(listener);
-    };
-  }
-}
+export class ChangeFeed extends ListenerSet<ChangeTopic> {}

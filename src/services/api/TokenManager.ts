@@ -1,0 +1,120 @@
+import { jwtDecode } from 'jwt-decode';
+
+import type { AuthTokens, Clock, TokenStorage } from '@/platform/device';
+import type { SessionService } from '@/services/session/SessionService';
+
+import { ApiError, isTokenRefusal } from './ApiError';
+import type { HttpSender } from './createHttpSender';
+
+const EXPIRY_MARGIN_MS = 30_000;
+
+interface AccessClaims {
+  sub: string;
+  iat: number;
+  exp: number;
+}
+
+export interface Credentials extends AuthTokens {
+  userId: string;
+  /** On the phone's clock, in Unix milliseconds. */
+  expiresAt: number;
+}
+
+interface Dependencies {
+  sendRequest: HttpSender;
+  tokenStorage: TokenStorage;
+  session: SessionService;
+  clock: Clock;
+}
+
+/** Holds the tokens, and shares one refresh among all requests that need it. */
+export class TokenManager {
+  private credentials: Credentials | null = null;
+  private pendingRefresh: Promise<Credentials> | null = null;
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  async getCredentials(): Promise<Credentials> {
+    const credentials = await this.loadCredentials();
+    const remainingMs =
+      credentials.expiresAt - this.dependencies.clock.getTime();
+    return remainingMs > EXPIRY_MARGIN_MS
+      ? credentials
+      : this.refreshCredentials(credentials);
+  }
+
+  async refreshCredentials(stale: Credentials): Promise<Credentials> {
+    if (this.credentials !== stale) return this.loadCredentials();
+    this.pendingRefresh ??= this.requestRefresh(stale).finally(() => {
+      this.pendingRefresh = null;
+    });
+    return this.pendingRefresh;
+  }
+
+  /** Returns the credentials of tokens that the server has just issued. */
+  async storeTokens({
+    accessToken,
+    refreshToken,
+  }: AuthTokens): Promise<Credentials> {
+    const { sub, iat, exp } = jwtDecode<AccessClaims>(accessToken);
+    // The lifetime, unlike `exp`, is right on a phone whose clock is wrong.
+    const expiresAt = this.dependencies.clock.getTime() + (exp - iat) * 1000;
+    const credentials = { accessToken, refreshToken, userId: sub, expiresAt };
+    this.credentials = credentials;
+    await this.dependencies.tokenStorage.writeTokens({
+      accessToken,
+      refreshToken,
+    });
+    return credentials;
+  }
+
+  async deleteTokens(): Promise<void> {
+    this.credentials = null;
+    await this.dependencies.tokenStorage.deleteTokens();
+  }
+
+  /** Returns the app to Sign-in and gives the error for the request that was refused. */
+  async expireSession(): Promise<ApiError> {
+    await this.dependencies.session.expireSession();
+    await this.deleteTokens();
+    return new ApiError('signed_out', 'The server refused the stored tokens');
+  }
+
+  async loadCredentials(): Promise<Credentials> {
+    if (this.credentials) return this.credentials;
+    const tokens = await this.dependencies.tokenStorage
+      .readTokens()
+      .catch(() => {
+        throw new ApiError(
+          'keychain_unavailable',
+          'The keychain is unreadable',
+        );
+      });
+    if (this.credentials) return this.credentials;
+    if (!tokens) {
+      await this.dependencies.session.expireSession();
+      throw new ApiError('signed_out', 'No tokens are stored');
+    }
+    const { sub, exp } = jwtDecode<AccessClaims>(tokens.accessToken);
+    this.credentials = { ...tokens, userId: sub, expiresAt: exp * 1000 };
+    return this.credentials;
+  }
+
+  private async requestRefresh(stale: Credentials): Promise<Credentials> {
+    const tokens = await this.dependencies
+      .sendRequest<AuthTokens>({
+        method: 'post',
+        url: '/auth/refresh',
+        data: { refreshToken: stale.refreshToken },
+      })
+      .catch((error: unknown) => {
+        if (isTokenRefusal(error)) return null;
+        throw error;
+      });
+    if (this.credentials !== stale) {
+      throw new ApiError('signed_out', 'The session ended during the refresh');
+    }
+    if (!tokens) throw await this.expireSession();
+    return this.storeTokens(tokens);
+  }
+}

@@ -1,0 +1,78 @@
+import type { ChangeFeed } from '@/services/ChangeFeed';
+import type { Database } from '@/services/database/Database';
+
+export interface Session {
+  userId: string;
+  email: string;
+  /** The server refused the tokens. Local data stays, and recording continues. */
+  isExpired: boolean;
+}
+
+interface SessionRow {
+  user_id: string;
+  email: string;
+  is_expired: number;
+}
+
+/** Who uses this phone. Stored in SQLite, so that it is known while the keychain is locked. */
+export class SessionService {
+  constructor(
+    private readonly database: Database,
+    private readonly changes: ChangeFeed,
+  ) {}
+
+  async getSession(): Promise<Session | null> {
+    const row = await this.database.selectRow<SessionRow>(
+      `SELECT user_id, email, is_expired
+       FROM active_session JOIN local_users ON local_users.id = user_id`,
+    );
+    if (!row) return null;
+    return {
+      userId: row.user_id,
+      email: row.email,
+      isExpired: row.is_expired === 1,
+    };
+  }
+
+  async getUserId(): Promise<string | null> {
+    return (await this.getSession())?.userId ?? null;
+  }
+
+  async requireUserId(): Promise<string> {
+    const userId = await this.getUserId();
+    if (userId === null) throw new Error('No user is signed in');
+    return userId;
+  }
+
+  async startSession(userId: string, email: string): Promise<void> {
+    await this.database.runTransaction(async (transaction) => {
+      await transaction.runStatement(
+        `INSERT INTO local_users (id, email) VALUES (?, ?)
+         ON CONFLICT (id) DO UPDATE SET email = excluded.email`,
+        [userId, email],
+      );
+      await transaction.runStatement(
+        'INSERT OR REPLACE INTO active_session VALUES (1, ?, 0)',
+        [userId],
+      );
+    });
+    this.changes.publish('session');
+  }
+
+  async expireSession(): Promise<void> {
+    const changedCount = await this.database.runStatement(
+      'UPDATE active_session SET is_expired = 1 WHERE is_expired = 0',
+    );
+    if (changedCount > 0) this.changes.publish('session');
+  }
+
+  /** Ends the session and deletes every local row of its user. */
+  async eraseActiveUser(): Promise<void> {
+    await this.database.runStatement(
+      'DELETE FROM local_users WHERE id = (SELECT user_id FROM active_session)',
+    );
+    // The write-ahead log still holds copies of the deleted rows.
+    await this.database.selectRows('PRAGMA wal_checkpoint(TRUNCATE)');
+    this.changes.publish('session');
+  }
+}
