@@ -11,7 +11,7 @@ const SYNC_COLUMNS = `
 export const TRIP_SCHEMA = `
   CREATE TABLE trips (
     id TEXT PRIMARY KEY,
-    user_id TEXT NOT NULL,
+    user_id TEXT NOT NULL REFERENCES local_users (id) ON DELETE CASCADE,
     source TEXT NOT NULL,
     started_at INTEGER NOT NULL,
     ended_at INTEGER NOT NULL,
@@ -57,24 +57,25 @@ export const TRIP_SCHEMA = `
     encoded_points TEXT NOT NULL
   );
 
-  -- Passes with their hotspot copies, feedback and the safer alternative.
+  -- The TripAnalysis without its passes: score details, feedback and the safer alternative.
   CREATE TABLE trip_analyses (
     trip_id TEXT PRIMARY KEY REFERENCES trips (id) ON DELETE CASCADE,
     analysis_json TEXT NOT NULL
   );
 
+  -- hotspot_json is a copy, so a refreshed dataset leaves the trip unchanged.
   CREATE TABLE trip_passes (
     trip_id TEXT NOT NULL REFERENCES trips (id) ON DELETE CASCADE,
     hotspot_id TEXT NOT NULL,
-    weight REAL NOT NULL,
-    -- The position of this pass in analysis_json's "passes" array.
-    pass_index INTEGER NOT NULL,
-    PRIMARY KEY (trip_id, hotspot_id)
-  ) WITHOUT ROWID;
+    offset_m REAL NOT NULL,
+    passed_at INTEGER NOT NULL,
+    hotspot_json TEXT NOT NULL
+  );
+  CREATE INDEX trip_passes_by_trip ON trip_passes (trip_id, hotspot_id);
 
   CREATE TABLE plans (
     id TEXT PRIMARY KEY,
-    user_id TEXT NOT NULL,
+    user_id TEXT NOT NULL REFERENCES local_users (id) ON DELETE CASCADE,
     created_at INTEGER NOT NULL,
     plan_json TEXT NOT NULL,
     ${SYNC_COLUMNS}
@@ -83,7 +84,7 @@ export const TRIP_SCHEMA = `
 
   -- The pendingDelete state: the record is erased, and only its id waits for the server.
   CREATE TABLE pending_deletes (
-    user_id TEXT NOT NULL,
+    user_id TEXT NOT NULL REFERENCES local_users (id) ON DELETE CASCADE,
     table_name TEXT NOT NULL,
     record_id TEXT NOT NULL,
     PRIMARY KEY (user_id, table_name, record_id)

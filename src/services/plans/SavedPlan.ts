@@ -1,0 +1,22 @@
+import type { LatLon } from '@scoring';
+
+import type { RouteOption } from '@/services/routing/RoutingService';
+
+export interface PlanDraft {
+  origin: LatLon;
+  originLabel: string;
+  destination: LatLon;
+  destLabel: string;
+  route: RouteOption;
+  /** The score when the plan was saved; null for an unscored route. */
+  score: number | null;
+}
+
+export interface SavedPlan extends PlanDraft {
+  id: string;
+  /** Unix time in milliseconds. */
+  createdAt: number;
+  syncState: 'local' | 'synced';
+  /** The error code with which the server refused the upload. */
+  syncErrorCode: string | null;
+}
