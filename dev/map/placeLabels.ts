@@ -1,0 +1,92 @@
+import type { Vector } from './mercator';
+import { LABEL_KINDS, type MapLabel } from './tileFormat';
+import { toPixel, type Viewport } from './viewport';
+
+export interface PlacedLabel extends MapLabel {
+  pixel: Vector;
+}
+
+interface LabelBox {
+  center: Vector;
+  halfWidth: number;
+  halfHeight: number;
+}
+
+const CHARACTER_WIDTH_PX = 6.6;
+const LINE_HEIGHT_PX = 12;
+const LABEL_SPACING_PX: Record<MapLabel['kind'], number> = {
+  town: 24,
+  neighbourhood: 30,
+  majorRoad: 12,
+  minorRoad: 12,
+};
+const OBSTACLE_CLEARANCE_PX = 8;
+
+function getLabelBox({ text, angleDeg, pixel }: PlacedLabel): LabelBox {
+  const halfLength = (text.length * CHARACTER_WIDTH_PX) / 2;
+  const angle = (angleDeg * Math.PI) / 180;
+  return {
+    center: pixel,
+    halfWidth: halfLength * Math.abs(Math.cos(angle)) + LINE_HEIGHT_PX / 2,
+    halfHeight: halfLength * Math.abs(Math.sin(angle)) + LINE_HEIGHT_PX / 2,
+  };
+}
+
+function isNearBox(
+  box: LabelBox,
+  pixel: Vector,
+  marginX: number,
+  marginY = marginX,
+): boolean {
+  return (
+    Math.abs(box.center.x - pixel.x) < box.halfWidth + marginX &&
+    Math.abs(box.center.y - pixel.y) < box.halfHeight + marginY
+  );
+}
+
+function isInsideViewport(
+  { center, halfWidth, halfHeight }: LabelBox,
+  viewport: Viewport,
+): boolean {
+  return (
+    Math.min(center.x, viewport.width - center.x) > halfWidth &&
+    Math.min(center.y, viewport.height - center.y) > halfHeight
+  );
+}
+
+/** Selects labels that are whole, distinct, apart from each other and clear of `obstaclePixels`. */
+export function placeLabels(
+  labels: MapLabel[],
+  viewport: Viewport,
+  obstaclePixels: Vector[],
+): PlacedLabel[] {
+  const candidates = LABEL_KINDS.flatMap((kind) =>
+    labels.filter((label) => label.kind === kind),
+  );
+  const placedByText = new Map<string, PlacedLabel>();
+  const placedBoxes: LabelBox[] = [];
+
+  for (const candidate of candidates) {
+    const label = { ...candidate, pixel: toPixel(viewport, candidate.point) };
+    const box = getLabelBox(label);
+    if (placedByText.has(label.text) || !isInsideViewport(box, viewport))
+      continue;
+    const spacing = LABEL_SPACING_PX[label.kind];
+    const isBlocked =
+      placedBoxes.some((other) =>
+        isNearBox(
+          box,
+          other.center,
+          other.halfWidth + spacing,
+          other.halfHeight + spacing,
+        ),
+      ) ||
+      obstaclePixels.some((pixel) =>
+        isNearBox(box, pixel, OBSTACLE_CLEARANCE_PX),
+      );
+    if (isBlocked) continue;
+    placedByText.set(label.text, label);
+    placedBoxes.push(box);
+  }
+  return [...placedByText.values()];
+}

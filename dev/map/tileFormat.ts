@@ -1,0 +1,45 @@
+import type { Vector } from './mercator';
+
+export const TILE_SIZE_PX = 512;
+/** The width of a tile in the coordinates of its paths. */
+export const TILE_EXTENT = 4096;
+export const MAX_TILE_ZOOM = 17;
+
+/** In drawing order. */
+export const AREA_LAYERS = ['park', 'water'] as const;
+export const LINE_LAYERS = [
+  'minorRoad',
+  'ramp',
+  'majorRoad',
+  'motorway',
+] as const;
+
+export type LineLayer = (typeof LINE_LAYERS)[number];
+export type Layer = (typeof AREA_LAYERS)[number] | LineLayer;
+
+/** In order of precedence when labels overlap. */
+export const LABEL_KINDS = [
+  'town',
+  'neighbourhood',
+  'majorRoad',
+  'minorRoad',
+] as const;
+
+export interface MapLabel {
+  kind: (typeof LABEL_KINDS)[number];
+  text: string;
+  point: Vector;
+  angleDeg: number;
+}
+
+export interface TileAddress {
+  zoom: number;
+  column: number;
+  row: number;
+}
+
+export interface Tile {
+  /** SVG path data. */
+  paths: Partial<Record<Layer, string>>;
+  labels: MapLabel[];
+}

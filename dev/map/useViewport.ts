@@ -1,0 +1,58 @@
+import { type RefObject, useLayoutEffect, useMemo, useState } from 'react';
+
+import type { MapCamera, MapPadding } from '@/platform/map';
+
+import { frameCamera, type Size, type Viewport } from './viewport';
+
+export type ViewportUpdater = (
+  update: (viewport: Viewport) => Viewport,
+) => void;
+
+function useElementSize(
+  elementRef: RefObject<HTMLElement | null>,
+): Size | null {
+  const [size, setSize] = useState<Size | null>(null);
+
+  useLayoutEffect(() => {
+    const observer = new ResizeObserver(([{ contentRect }]) => {
+      const { width, height } = contentRect;
+      // A hidden tab measures 0 × 0, and must keep its viewport.
+      if (width > 0 && height > 0) setSize({ width, height });
+    });
+    if (elementRef.current) observer.observe(elementRef.current);
+    return () => observer.disconnect();
+  }, [elementRef]);
+
+  return size;
+}
+
+/** The viewport frames `camera` until the user moves the map, and again when `camera` changes. */
+export function useViewport(
+  elementRef: RefObject<HTMLElement | null>,
+  camera: MapCamera,
+  { top, right, bottom, left }: MapPadding,
+): [Viewport | null, ViewportUpdater] {
+  const size = useElementSize(elementRef);
+  const [moved, setMoved] = useState<{
+    camera: MapCamera;
+    viewport: Viewport;
+  } | null>(null);
+
+  const viewport = useMemo(() => {
+    if (!size) return null;
+    if (moved?.camera === camera) return { ...moved.viewport, ...size };
+    return frameCamera(camera, size, { top, right, bottom, left });
+  }, [camera, moved, size, top, right, bottom, left]);
+
+  const updateViewport: ViewportUpdater = (update) => {
+    if (!viewport) return;
+    setMoved((previous) => ({
+      camera,
+      viewport: update(
+        previous?.camera === camera ? previous.viewport : viewport,
+      ),
+    }));
+  };
+
+  return [viewport, updateViewport];
+}

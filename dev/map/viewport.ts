@@ -1,0 +1,164 @@
+import type { MapBounds, MapCamera, MapPadding } from '@/platform/map';
+
+import { projectPosition, unprojectPoint, type Vector } from './mercator';
+import { MAX_TILE_ZOOM, TILE_SIZE_PX, type TileAddress } from './tileFormat';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Viewport extends Size {
+  /** The projected point at the top left corner. */
+  origin: Vector;
+  /** The width of the whole world. */
+  worldSizePx: number;
+}
+
+const EQUATOR_LENGTH_M = 40_075_017;
+const MIN_WORLD_SIZE_PX = TILE_SIZE_PX * 2;
+const MAX_WORLD_SIZE_PX = TILE_SIZE_PX * 2 ** MAX_TILE_ZOOM;
+/** Keeps a route visible when sheets cover almost the whole map. */
+const MIN_FRAME_SIZE_PX = 80;
+
+function clampWorldSize(worldSizePx: number): number {
+  return Math.min(MAX_WORLD_SIZE_PX, Math.max(MIN_WORLD_SIZE_PX, worldSizePx));
+}
+
+function alignViewport(
+  size: Size,
+  worldSizePx: number,
+  point: Vector,
+  pixel: Vector,
+): Viewport {
+  return {
+    width: size.width,
+    height: size.height,
+    worldSizePx,
+    origin: {
+      x: point.x - pixel.x / worldSizePx,
+      y: point.y - pixel.y / worldSizePx,
+    },
+  };
+}
+
+export function frameCamera(
+  camera: MapCamera,
+  size: Size,
+  padding: MapPadding,
+): Viewport {
+  const frameWidth = Math.max(
+    MIN_FRAME_SIZE_PX,
+    size.width - padding.left - padding.right,
+  );
+  const frameHeight = Math.max(
+    MIN_FRAME_SIZE_PX,
+    size.height - padding.top - padding.bottom,
+  );
+  const frameCenter = {
+    x: padding.left + frameWidth / 2,
+    y: padding.top + frameHeight / 2,
+  };
+
+  if (camera.kind === 'center') {
+    const parallelLengthM =
+      EQUATOR_LENGTH_M * Math.cos((camera.center.lat * Math.PI) / 180);
+    const worldSizePx = clampWorldSize(
+      (size.width * parallelLengthM) / camera.spanM,
+    );
+    return alignViewport(
+      size,
+      worldSizePx,
+      projectPosition(camera.center),
+      frameCenter,
+    );
+  }
+
+  const { north, west, south, east } = camera.bounds;
+  const topLeft = projectPosition({ lat: north, lon: west });
+  const bottomRight = projectPosition({ lat: south, lon: east });
+  const worldSizePx = clampWorldSize(
+    Math.min(
+      frameWidth / (bottomRight.x - topLeft.x),
+      frameHeight / (bottomRight.y - topLeft.y),
+    ),
+  );
+  const center = {
+    x: (topLeft.x + bottomRight.x) / 2,
+    y: (topLeft.y + bottomRight.y) / 2,
+  };
+  return alignViewport(size, worldSizePx, center, frameCenter);
+}
+
+export function toPixel(
+  { origin, worldSizePx }: Viewport,
+  point: Vector,
+): Vector {
+  return {
+    x: (point.x - origin.x) * worldSizePx,
+    y: (point.y - origin.y) * worldSizePx,
+  };
+}
+
+export function fromPixel(
+  { origin, worldSizePx }: Viewport,
+  pixel: Vector,
+): Vector {
+  return {
+    x: origin.x + pixel.x / worldSizePx,
+    y: origin.y + pixel.y / worldSizePx,
+  };
+}
+
+/** Zooms by `zoomFactor` and moves the point under `startPixel` to `endPixel`. */
+export function moveViewport(
+  viewport: Viewport,
+  startPixel: Vector,
+  endPixel: Vector,
+  zoomFactor: number,
+): Viewport {
+  const worldSizePx = clampWorldSize(viewport.worldSizePx * zoomFactor);
+  return alignViewport(
+    viewport,
+    worldSizePx,
+    fromPixel(viewport, startPixel),
+    endPixel,
+  );
+}
+
+export function getZoom({ worldSizePx }: Viewport): number {
+  return Math.log2(worldSizePx / TILE_SIZE_PX);
+}
+
+export function getBounds(viewport: Viewport): MapBounds {
+  const topLeft = unprojectPoint(viewport.origin);
+  const bottomRight = unprojectPoint(
+    fromPixel(viewport, { x: viewport.width, y: viewport.height }),
+  );
+  return {
+    north: topLeft.lat,
+    west: topLeft.lon,
+    south: bottomRight.lat,
+    east: bottomRight.lon,
+  };
+}
+
+export function listVisibleTiles(viewport: Viewport): TileAddress[] {
+  const zoom = Math.round(getZoom(viewport));
+  const tileCount = 2 ** zoom;
+  const toIndex = (coordinate: number): number =>
+    Math.min(tileCount - 1, Math.max(0, Math.floor(coordinate * tileCount)));
+  const end = fromPixel(viewport, { x: viewport.width, y: viewport.height });
+
+  const addresses: TileAddress[] = [];
+  for (let row = toIndex(viewport.origin.y); row <= toIndex(end.y); row++) {
+    for (
+      let column = toIndex(viewport.origin.x);
+      column <= toIndex(end.x);
+      column++
+    ) {
+      addresses.push({ zoom, column, row });
+    }
+  }
+  return addresses;
+}

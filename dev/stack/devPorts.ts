@@ -1,0 +1,2 @@
+/** The fixed ports of `npm run dev`. Its other services take free ports. */
+export const DEV_PORTS = { api: 3000, basemap: 3001, expo: 8081 };

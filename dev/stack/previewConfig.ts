@@ -1,0 +1,38 @@
+import type { MapPadding } from '@/platform/map';
+import type { LatLon } from '@scoring';
+
+import { SAMPLE_PLACES } from '../sampleData/samplePlaces';
+import { DEV_PORTS } from './devPorts';
+
+export interface PreviewConfig {
+  apiUrl: string;
+  basemapUrl: string;
+  /** Where the fake phone is parked. */
+  startPosition: LatLon;
+  isPanelVisible: boolean;
+  fontScale: number;
+  safeAreaInsets: MapPadding;
+}
+
+declare global {
+  /** Set by an end-to-end test before the page loads. */
+  var previewConfigOverrides: Partial<PreviewConfig> | undefined;
+}
+
+function readStartPosition(): LatLon {
+  const json = process.env.EXPO_PUBLIC_START_POSITION;
+  const { lat, lon } = json ? (JSON.parse(json) as LatLon) : SAMPLE_PLACES.home;
+  return { lat, lon };
+}
+
+export function readPreviewConfig(): PreviewConfig {
+  return {
+    apiUrl: `http://localhost:${DEV_PORTS.api}`,
+    basemapUrl: `http://localhost:${DEV_PORTS.basemap}`,
+    startPosition: readStartPosition(),
+    isPanelVisible: true,
+    fontScale: 1,
+    safeAreaInsets: { top: 0, right: 0, bottom: 0, left: 0 },
+    ...globalThis.previewConfigOverrides,
+  };
+}
