@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme, type Tone } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** Makes the whole banner a button. */
+  onPress?: () => void;
+  /** Names what `onPress` does, when `message` does not. */
+  actionLabel?: string;
+}
+
+export function Banner({
+  message,
+  tone = 'moderate',
+  icon = 'alert-circle',
+  onPress,
+  actionLabel,
+}: Props): ReactElement {
+  const { colors, hasLargeText } = useTheme();
+  const style = [styles.banner, { backgroundColor: colors[tone].tint }];
+  const content = (
+    <>
+      <Icon name={icon} size={18} color={tone} />
+      <View style={[styles.texts, !hasLargeText && styles.inlineTexts]}>
+        <Text variant='captionStrong' color={tone} style={styles.message}>
+          {message}
+        </Text>
+        {actionLabel ? (
+          <Text variant='captionStrong' color={tone} style={styles.action}>
+            {actionLabel}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View role='alert' aria-live='polite' style={style}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable aria-live='polite' onPress={() => onPress()} style={style}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: RADIUS.control,
+  },
+  texts: { flex: 1, gap: SPACING.sm },
+  inlineTexts: { flexDirection: 'row', alignItems: 'center' },
+  message: { flexGrow: 1 },
+  action: { flexShrink: 0, textDecorationLine: 'underline' },
+});

@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyleHook, RADIUS, SPACING, type Tone } from '@/theme';
+
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  tone?: Tone;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal card at the bottom of the screen. Render it only while it is open. */
+export function Dialog({
+  title,
+  message,
+  icon,
+  tone,
+  onClose,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType='fade'
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior='padding'
+        style={[styles.scrim, { paddingTop: insets.top }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.dialog,
+            { marginBottom: Math.max(insets.bottom, SPACING.md) },
+          ]}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps='handled'
+            contentContainerStyle={styles.content}
+          >
+            {icon && <IconTile icon={icon} tone={tone} size={48} />}
+            <Text role='heading' variant='title'>
+              {title}
+            </Text>
+            {message ? <Text color='secondary'>{message}</Text> : null}
+            <View style={styles.controls}>{children}</View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  dialog: {
+    flexShrink: 1,
+    margin: SPACING.md,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: SPACING.sm, padding: SPACING.xl, paddingBottom: SPACING.lg },
+  controls: { gap: SPACING.sm, marginTop: SPACING.sm },
+}));

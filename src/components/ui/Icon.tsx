@@ -1,0 +1,31 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+
+import { useTheme } from '@/theme';
+
+import { getTextColor, type TextColor } from './Text';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: TextColor;
+}
+
+/** Decorative: the text or control beside it carries the meaning. */
+export function Icon({
+  name,
+  size = 20,
+  color = 'default',
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={getTextColor(colors, color)}
+    />
+  );
+}

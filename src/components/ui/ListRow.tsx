@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING, type Tone } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the icon tile. */
+  leading?: ReactNode;
+  /** Replaces the chevron. In a row with `onPress` it must not be a control. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  isDestructive = false,
+  tone = isDestructive ? 'high' : 'primary',
+  leading,
+  trailing,
+  onPress,
+  accessibilityLabel,
+}: Props): ReactElement {
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      <View style={styles.texts}>
+        <Text variant='bodyStrong' color={isDestructive ? 'high' : 'default'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant='caption' color='secondary'>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing ??
+        (onPress && (
+          <Icon name='chevron-forward' size={18} color='secondary' />
+        ))}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 56,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+});

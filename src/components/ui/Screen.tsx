@@ -1,0 +1,170 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyleHook, MIN_TOUCH_SIZE, SPACING, useTheme } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title?: string;
+  /** `tab` has a large title; `stack` has a back button and a centred title. */
+  variant?: 'tab' | 'stack' | 'headerless';
+  headerAction?: ReactNode;
+  /** Pinned below the content. With large text it scrolls with the content instead. */
+  footer?: ReactNode;
+  /** Pass false when the child is a list that scrolls by itself. */
+  isScrollable?: boolean;
+  refreshControl?: ScrollViewProps['refreshControl'];
+  /** Replaces going back. */
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+/** The frame of a screen: safe areas, header, scrolling, keyboard avoidance and footer. */
+export function Screen({
+  title,
+  variant = 'stack',
+  headerAction,
+  footer,
+  isScrollable = true,
+  refreshControl,
+  onBack,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { hasLargeText } = useTheme();
+  const insets = useSafeAreaInsets();
+  const paddingBottom =
+    variant === 'tab' ? SPACING.lg : Math.max(insets.bottom, SPACING.lg);
+  const isFooterPinned = Boolean(footer) && !(hasLargeText && isScrollable);
+
+  return (
+    <KeyboardAvoidingView
+      behavior='padding'
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
+      {variant === 'tab' && (
+        <TabHeader title={title} headerAction={headerAction} />
+      )}
+      {variant === 'stack' && (
+        <StackHeader
+          title={title}
+          headerAction={headerAction}
+          onBack={onBack}
+        />
+      )}
+      {isScrollable ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps='handled'
+          refreshControl={refreshControl}
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: isFooterPinned ? SPACING.lg : paddingBottom },
+          ]}
+        >
+          {children}
+          {footer && !isFooterPinned ? (
+            <View style={styles.inlineFooter}>{footer}</View>
+          ) : null}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {isFooterPinned && (
+        <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+function TabHeader({
+  title,
+  headerAction,
+}: Pick<Props, 'title' | 'headerAction'>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.tabHeader}>
+      <Text role='heading' variant='display'>
+        {title}
+      </Text>
+      {headerAction}
+    </View>
+  );
+}
+
+function StackHeader({
+  title,
+  headerAction,
+  onBack,
+}: Pick<Props, 'title' | 'headerAction' | 'onBack'>): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  return (
+    <View style={styles.stackHeader}>
+      <IconButton
+        icon='chevron-back'
+        accessibilityLabel={t('common.back')}
+        onPress={onBack ?? navigation.goBack}
+      />
+      {title ? (
+        <Text
+          role='heading'
+          variant='heading'
+          isCentered
+          maxScale={1.4}
+          numberOfLines={2}
+        >
+          {title}
+        </Text>
+      ) : null}
+      <View style={styles.headerAction}>{headerAction}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  tabHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    alignContent: 'center',
+    gap: SPACING.sm,
+    minHeight: 60,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  stackHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: 56,
+    paddingHorizontal: SPACING.xs,
+  },
+  headerAction: { minWidth: MIN_TOUCH_SIZE, alignItems: 'flex-end' },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+  },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+  },
+  inlineFooter: { gap: SPACING.sm, marginTop: 'auto', paddingTop: SPACING.md },
+}));

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+const PRESSED_STYLE = { opacity: 0.65 };
+
+interface Props extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A button by default; dims while pressed. */
+export function Touchable({ style, ...pressableProps }: Props): ReactElement {
+  return (
+    <Pressable
+      role='button'
+      style={({ pressed }) => [style, pressed && PRESSED_STYLE]}
+      {...pressableProps}
+    />
+  );
+}

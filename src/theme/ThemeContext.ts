@@ -1,0 +1,41 @@
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
+
+const LARGE_TEXT_SCALE = 1.35;
+
+export interface Theme {
+  colors: Colors;
+  isDark: boolean;
+  /** The phone's text size setting; 1 is the default size. */
+  fontScale: number;
+  /** True when side-by-side layouts should stack. */
+  hasLargeText: boolean;
+}
+
+export function createTheme(isDark: boolean, fontScale: number): Theme {
+  return {
+    colors: isDark ? DARK_COLORS : LIGHT_COLORS,
+    isDark,
+    fontScale,
+    hasLargeText: fontScale >= LARGE_TEXT_SCALE,
+  };
+}
+
+export const ThemeContext = createContext(createTheme(false, 1));
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** Builds a style sheet for each colour scheme, and returns the hook that selects one. */
+export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  defineStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(defineStyles(LIGHT_COLORS));
+  const darkStyles = StyleSheet.create(defineStyles(DARK_COLORS));
+  return function useStyles() {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}

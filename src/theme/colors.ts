@@ -1,0 +1,80 @@
+export interface ToneColors {
+  /** Lines and bars. */
+  line: string;
+  /** Text and icons, on `tint` or on a surface. */
+  text: string;
+  tint: string;
+}
+
+export type Tone = 'primary' | 'low' | 'moderate' | 'high' | 'neutral';
+
+export interface Colors extends Record<Tone, ToneColors> {
+  background: string;
+  surface: string;
+  surfaceMuted: string;
+  border: string;
+  text: string;
+  textSecondary: string;
+  /** Text on a solid fill of any tone's `text` colour. */
+  textOnFill: string;
+  scrim: string;
+  map: {
+    land: string;
+    minorRoad: string;
+    majorRoad: string;
+    motorway: string;
+    park: string;
+    water: string;
+    label: string;
+  };
+}
+
+export const LIGHT_COLORS: Colors = {
+  background: '#F5F6FA',
+  surface: '#FFFFFF',
+  surfaceMuted: '#ECEEF5',
+  border: '#DFE2EC',
+  text: '#12162B',
+  textSecondary: '#555C75',
+  textOnFill: '#FFFFFF',
+  scrim: 'rgba(13, 16, 32, 0.5)',
+  primary: { line: '#2F4BDB', text: '#2F4BDB', tint: '#E8ECFE' },
+  low: { line: '#12996B', text: '#09714F', tint: '#DFF5EC' },
+  moderate: { line: '#E89412', text: '#8A5200', tint: '#FDF0D7' },
+  high: { line: '#E0413A', text: '#B92622', tint: '#FDE7E5' },
+  neutral: { line: '#747B96', text: '#555C75', tint: '#ECEEF5' },
+  map: {
+    land: '#EEF0F4',
+    minorRoad: '#FFFFFF',
+    majorRoad: '#FFFFFF',
+    motorway: '#D3DAEC',
+    park: '#D5EBD7',
+    water: '#C9DDF3',
+    label: '#5F6680',
+  },
+};
+
+export const DARK_COLORS: Colors = {
+  background: '#0D1020',
+  surface: '#181C31',
+  surfaceMuted: '#232842',
+  border: '#2F3554',
+  text: '#F1F3FB',
+  textSecondary: '#A5ACC8',
+  textOnFill: '#0D1020',
+  scrim: 'rgba(3, 4, 10, 0.7)',
+  primary: { line: '#93A5FF', text: '#93A5FF', tint: '#222A58' },
+  low: { line: '#3DD6A0', text: '#63E2B5', tint: '#11362E' },
+  moderate: { line: '#F7B23B', text: '#FBC768', tint: '#3B2E14' },
+  high: { line: '#FF6B62', text: '#FF958E', tint: '#43201F' },
+  neutral: { line: '#8890B0', text: '#A5ACC8', tint: '#232842' },
+  map: {
+    land: '#131729',
+    minorRoad: '#232842',
+    majorRoad: '#313858',
+    motorway: '#3C456E',
+    park: '#15302B',
+    water: '#0F2140',
+    label: '#8F97B6',
+  },
+};
