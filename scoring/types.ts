@@ -5,12 +5,16 @@ export interface LatLon {
 
 export type RiskBand = 'low' | 'moderate' | 'high';
 
-export interface Hotspot extends LatLon {
-  id: string;
-  regionCode: string;
+/** Crashes, counted by their worst injury. */
+export interface CrashCounts {
   fatal: number;
   serious: number;
   slight: number;
+}
+
+export interface Hotspot extends LatLon, CrashCounts {
+  id: string;
+  regionCode: string;
   periodYears: number;
   weight: number;
   roadNames: string[];
@@ -44,9 +48,18 @@ export interface HotspotPass {
   offsetM: number;
 }
 
-export interface RiskStretch {
+export interface TimedHotspotPass extends HotspotPass {
+  /** Unix time in milliseconds. */
+  passedAt: number;
+}
+
+/** A part of a path, as distances from its start. */
+export interface PathRange {
   startM: number;
   endM: number;
+}
+
+export interface RiskStretch extends PathRange {
   roadName: string | null;
 }
 
@@ -84,3 +97,9 @@ export interface UnscoredRoute extends RouteMeasures {
 }
 
 export type RouteScore = ScoredRoute | UnscoredRoute;
+
+export interface ScoredTrack extends ScoredRoute {
+  passes: TimedHotspotPass[];
+}
+
+export type TrackScore = ScoredTrack | UnscoredRoute;

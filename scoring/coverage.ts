@@ -1,0 +1,85 @@
+import { getPointAtOffset, measurePath, type MeasuredPath } from './path';
+import { PolygonIndex } from './PolygonIndex';
+import type { CoveragePolygon, LatLon } from './types';
+
+interface CoveredArea {
+  coveragePolygon: CoveragePolygon;
+}
+
+export interface RegionShare<Region> {
+  region: Region;
+  lengthM: number;
+}
+
+/** Indexed once per polygon object: reuse the object, and never mutate it. */
+const polygonIndexes = new WeakMap<CoveragePolygon, PolygonIndex>();
+
+export function isPointCovered(
+  point: LatLon,
+  polygon: CoveragePolygon,
+): boolean {
+  return getPolygonIndex(polygon).containsPoint(point);
+}
+
+/** The regions whose coverage the path enters, longest share first. */
+export function listRegionsAlong<Region extends CoveredArea>(
+  points: readonly LatLon[],
+  regions: readonly Region[],
+): Region[] {
+  const path = measurePath(points);
+  if (path.vertices.length === 1) {
+    return regions.filter(({ coveragePolygon }) =>
+      isPointCovered(points[0], coveragePolygon),
+    );
+  }
+  return regions
+    .flatMap((region) => measureRegionShares(path, [region]))
+    .sort(compareShares)
+    .map(({ region }) => region);
+}
+
+/**
+ * The path's length inside each region that it enters, longest first. Where
+ * polygons overlap, the length counts once, for the earlier region.
+ */
+export function measureRegionShares<Region extends CoveredArea>(
+  path: MeasuredPath,
+  regions: readonly Region[],
+): RegionShare<Region>[] {
+  const indexes = regions.map((region) =>
+    getPolygonIndex(region.coveragePolygon),
+  );
+  const boundariesM = indexes
+    .flatMap((index) => index.listCrossingOffsetsM(path))
+    .concat(0, path.lengthM)
+    .sort((a, b) => a - b);
+
+  // Coverage is constant between consecutive crossings, so one point decides each range.
+  const shares = regions.map((region) => ({ region, lengthM: 0 }));
+  for (let index = 1; index < boundariesM.length; index++) {
+    const lengthM = boundariesM[index] - boundariesM[index - 1];
+    if (lengthM === 0) continue;
+    const midpoint = getPointAtOffset(path, boundariesM[index] - lengthM / 2);
+    const regionIndex = indexes.findIndex((polygonIndex) =>
+      polygonIndex.containsPoint(midpoint),
+    );
+    if (regionIndex >= 0) shares[regionIndex].lengthM += lengthM;
+  }
+  return shares.filter(({ lengthM }) => lengthM > 0).sort(compareShares);
+}
+
+function compareShares<Region>(
+  a: RegionShare<Region>,
+  b: RegionShare<Region>,
+): number {
+  return b.lengthM - a.lengthM;
+}
+
+function getPolygonIndex(polygon: CoveragePolygon): PolygonIndex {
+  let index = polygonIndexes.get(polygon);
+  if (!index) {
+    index = new PolygonIndex(polygon);
+    polygonIndexes.set(polygon, index);
+  }
+  return index;
+}

@@ -1,0 +1,46 @@
+export { isPointCovered, listRegionsAlong } from './coverage';
+export {
+  getHotspotWeight,
+  getRiskBand,
+  getTotalWeight,
+  MAX_LOW_SCORE,
+  MAX_MODERATE_SCORE,
+  MAX_SCORE,
+  SEVERITY_WEIGHTS,
+} from './formula';
+export {
+  getBearingDeg,
+  getDestinationPoint,
+  getDistanceM,
+  getTurnDeg,
+  interpolatePoint,
+  METRES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+} from './geodesy';
+export {
+  findMatchingHotspots,
+  listHeaviestPasses,
+  MATCH_RADIUS_M,
+} from './matching';
+export {
+  getPathLengthM,
+  getPointAtOffset,
+  MAX_PATH_LENGTH_M,
+  measurePath,
+  projectOntoPath,
+  slicePath,
+  type MeasuredPath,
+  type PathProjection,
+} from './path';
+export {
+  findSaferChoiceIndex,
+  MIN_COVERED_SHARE,
+  MIN_SCORED_LENGTH_M,
+  scorePlannedRoute,
+  scoreRoute,
+  type RouteCandidate,
+} from './routeScore';
+export { getCellId, listCellIdRanges, listCellIdsAlong } from './storageCells';
+export { buildTrackPath, scoreTrack, type TrackPath } from './track';
+export type * from './types';
+export { listWindowExposures } from './windows';

@@ -1,0 +1,131 @@
+import { getTotalWeight, RATIO_TOLERANCE } from './formula';
+import { LENGTH_TOLERANCE_M, matchHotspots } from './matching';
+import { measurePath } from './path';
+import type {
+  Hotspot,
+  HotspotPass,
+  LatLon,
+  PathRange,
+  RiskStretch,
+} from './types';
+
+const WINDOW_LENGTH_M = 1000;
+const CALIBRATION_STEP_M = 100;
+const PROFILE_SECTION_COUNT = 32;
+
+/** How far a stretch extends beyond its first and last hotspot. */
+const STRETCH_MARGIN_M = 100;
+
+export interface RelativePass extends HotspotPass {
+  /** The hotspot's weight divided by its own region's `eRef`. */
+  relativeWeight: number;
+}
+
+/** The exposure of a 1 km window every 100 m; empty for a route under 1 km. */
+export function listWindowExposures(
+  points: readonly LatLon[],
+  hotspots: readonly Hotspot[],
+): number[] {
+  const path = measurePath(points);
+  const passes = matchHotspots(path, [], hotspots);
+  const lastStartM = path.lengthM - WINDOW_LENGTH_M + LENGTH_TOLERANCE_M;
+  const exposures: number[] = [];
+  for (let startM = 0; startM <= lastStartM; startM += CALIBRATION_STEP_M) {
+    const window = { startM, endM: startM + WINDOW_LENGTH_M };
+    exposures.push(getTotalWeight(filterPasses(passes, window)));
+  }
+  return exposures;
+}
+
+/** Merges the overlapping 1 km windows whose exposure exceeds the reference. */
+export function findRiskStretches(
+  passes: readonly RelativePass[],
+  lengthM: number,
+): RiskStretch[] {
+  return mergeRanges(listExceedingRanges(passes)).map((range) => {
+    const stretchPasses = filterPasses(passes, range);
+    const firstM = stretchPasses[0].offsetM;
+    const lastM = stretchPasses[stretchPasses.length - 1].offsetM;
+    return {
+      startM: Math.max(0, firstM - STRETCH_MARGIN_M),
+      endM: Math.min(lengthM, lastM + STRETCH_MARGIN_M),
+      roadName: findMostFrequentRoadName(stretchPasses),
+    };
+  });
+}
+
+export function buildRiskProfile(
+  passes: readonly RelativePass[],
+  lengthM: number,
+): number[] {
+  const sectionLengthM = lengthM / PROFILE_SECTION_COUNT;
+  const profile = new Array<number>(PROFILE_SECTION_COUNT).fill(0);
+  for (const { offsetM, relativeWeight } of passes) {
+    const index = Math.floor(offsetM / sectionLengthM);
+    profile[Math.min(index, PROFILE_SECTION_COUNT - 1)] +=
+      (relativeWeight * WINDOW_LENGTH_M) / sectionLengthM;
+  }
+  return profile;
+}
+
+/**
+ * For each pass, takes the shortest run of passes from it that exceeds the
+ * reference, and returns the range swept by the windows that contain that run.
+ */
+function listExceedingRanges(passes: readonly RelativePass[]): PathRange[] {
+  const threshold = 1 + RATIO_TOLERANCE;
+  const ranges: PathRange[] = [];
+  let runWeight = 0;
+  let endIndex = 0;
+  for (const first of passes) {
+    while (endIndex < passes.length && runWeight <= threshold) {
+      runWeight += passes[endIndex++].relativeWeight;
+    }
+    if (runWeight <= threshold) break;
+
+    const last = passes[endIndex - 1];
+    if (last.offsetM - first.offsetM <= WINDOW_LENGTH_M) {
+      ranges.push({
+        startM: last.offsetM - WINDOW_LENGTH_M,
+        endM: first.offsetM + WINDOW_LENGTH_M,
+      });
+    }
+    runWeight -= first.relativeWeight;
+  }
+  return ranges;
+}
+
+/** The starts and the ends of `ranges` must both be ascending. */
+function mergeRanges(ranges: readonly PathRange[]): PathRange[] {
+  const merged: PathRange[] = [];
+  for (const range of ranges) {
+    const previous: PathRange | undefined = merged[merged.length - 1];
+    if (previous && range.startM <= previous.endM) previous.endM = range.endM;
+    else merged.push({ ...range });
+  }
+  return merged;
+}
+
+function filterPasses(
+  passes: readonly HotspotPass[],
+  { startM, endM }: PathRange,
+): HotspotPass[] {
+  return passes.filter(({ offsetM }) => offsetM >= startM && offsetM <= endM);
+}
+
+/** Ties go to the name with more weight, then to the one met first. */
+function findMostFrequentRoadName(
+  passes: readonly HotspotPass[],
+): string | null {
+  const tallies = new Map<string, { count: number; weight: number }>();
+  for (const { hotspot } of passes) {
+    for (const name of hotspot.roadNames) {
+      const { count, weight } = tallies.get(name) ?? { count: 0, weight: 0 };
+      tallies.set(name, { count: count + 1, weight: weight + hotspot.weight });
+    }
+  }
+  const ranking = [...tallies].sort(
+    ([, a], [, b]) => b.count - a.count || b.weight - a.weight,
+  );
+  return ranking.length > 0 ? ranking[0][0] : null;
+}
