@@ -1,0 +1,46 @@
+export const MAX_EMAIL_LENGTH = 254;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 128;
+export const RESET_CODE_LENGTH = 8;
+export const RESET_CODE_LIFETIME_MINUTES = 15;
+
+export const TRACKING_MODES = ['high', 'balanced', 'saver'] as const;
+export const DISTANCE_UNITS = ['miles', 'kilometres'] as const;
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
+export type TrackingMode = (typeof TRACKING_MODES)[number];
+export type DistanceUnits = (typeof DISTANCE_UNITS)[number];
+export type Appearance = (typeof APPEARANCES)[number];
+
+// Excludes every character that a mail header reads as a separator, quote or comment.
+const EMAIL_PATTERN =
+  /^[a-z0-9!#$%&'*+/=?^_`{|}~-]+(\.[a-z0-9!#$%&'*+/=?^_`{|}~-]+)*@[a-z0-9-]+(\.[a-z0-9-]+)+$/;
+const RESET_CODE_PATTERN = new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`);
+
+export function normalizeEmail(email: string): string {
+  return email.trim().toLowerCase();
+}
+
+export function isValidEmail(email: string): boolean {
+  const normalizedEmail = normalizeEmail(email);
+  return (
+    normalizedEmail.length <= MAX_EMAIL_LENGTH &&
+    EMAIL_PATTERN.test(normalizedEmail)
+  );
+}
+
+export function isValidPassword(password: string): boolean {
+  return (
+    password.length >= MIN_PASSWORD_LENGTH &&
+    password.length <= MAX_PASSWORD_LENGTH
+  );
+}
+
+/** Removes the spaces and hyphens that come with a pasted code. */
+export function normalizeResetCode(code: string): string {
+  return code.replace(/[\s-]/g, '');
+}
+
+export function isValidResetCode(code: string): boolean {
+  return RESET_CODE_PATTERN.test(normalizeResetCode(code));
+}

@@ -1,0 +1,39 @@
+import { createSecretKey } from 'node:crypto';
+import { Module } from '@nestjs/common';
+import { JwtModule, type JwtModuleOptions } from '@nestjs/jwt';
+import { AppConfig } from '../config/app-config';
+import { AuthController } from './auth.controller';
+import { AuthService } from './auth.service';
+import { SessionsRepository } from './sessions.repository';
+import { SessionsService } from './sessions.service';
+import { UsersRepository } from './users.repository';
+
+function createJwtOptions(config: AppConfig): JwtModuleOptions {
+  return {
+    // Given a string, jsonwebtoken first tries to parse it as a public key on every call.
+    secret: createSecretKey(config.JWT_SECRET, 'utf8'),
+    signOptions: {
+      algorithm: 'HS256',
+      expiresIn: config.ACCESS_TOKEN_LIFETIME_S,
+    },
+    verifyOptions: { algorithms: ['HS256'] },
+  };
+}
+
+@Module({
+  imports: [
+    JwtModule.registerAsync({
+      inject: [AppConfig],
+      useFactory: createJwtOptions,
+    }),
+  ],
+  controllers: [AuthController],
+  providers: [
+    AuthService,
+    SessionsService,
+    SessionsRepository,
+    UsersRepository,
+  ],
+  exports: [AuthService, SessionsService, SessionsRepository, UsersRepository],
+})
+export class AuthModule {}

@@ -1,0 +1,84 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import { JwtService } from '@nestjs/jwt';
+import { Cron, CronExpression } from '@nestjs/schedule';
+import { createUnauthorizedError } from '../common/api-error';
+import type { TokenPairDto } from './dto/auth.dto';
+import { type Session, SessionsRepository } from './sessions.repository';
+import type { User } from './users.repository';
+
+const REFRESH_TOKEN_BYTES = 32;
+
+interface AccessTokenClaims {
+  sub: string;
+  sid: string;
+}
+
+function generateRefreshToken(): string {
+  return randomBytes(REFRESH_TOKEN_BYTES).toString('base64url');
+}
+
+function hashRefreshToken(refreshToken: string): Buffer {
+  return createHash('sha256').update(refreshToken).digest();
+}
+
+@Injectable()
+export class SessionsService {
+  constructor(
+    private readonly sessions: SessionsRepository,
+    private readonly jwt: JwtService,
+  ) {}
+
+  async startSession(user: User): Promise<TokenPairDto> {
+    const refreshToken = generateRefreshToken();
+    const session = await this.sessions.createSession(
+      user.id,
+      user.passwordHash,
+      hashRefreshToken(refreshToken),
+    );
+    return this.createTokenPair(session, refreshToken);
+  }
+
+  async refreshSession(refreshToken: string): Promise<TokenPairDto> {
+    const nextToken = generateRefreshToken();
+    const session = await this.sessions.rotateToken(
+      hashRefreshToken(refreshToken),
+      hashRefreshToken(nextToken),
+    );
+    return this.createTokenPair(session, nextToken);
+  }
+
+  endSession(refreshToken: string): Promise<void> {
+    return this.sessions.deleteSessionByToken(hashRefreshToken(refreshToken));
+  }
+
+  /** Reads the session on every request, so that a revoked token stops working at once. */
+  async getAuthenticatedUserId(accessToken: string): Promise<string> {
+    const { sub: userId, sid: sessionId } = await this.jwt
+      .verifyAsync<AccessTokenClaims>(accessToken)
+      .catch(() => {
+        throw createUnauthorizedError();
+      });
+    if (!(await this.sessions.isSessionActive({ sessionId, userId }))) {
+      throw createUnauthorizedError();
+    }
+    return userId;
+  }
+
+  @Cron(CronExpression.EVERY_HOUR)
+  deleteExpiredSessions(): Promise<void> {
+    return this.sessions.deleteExpired();
+  }
+
+  private createTokenPair(
+    session: Session | null,
+    refreshToken: string,
+  ): TokenPairDto {
+    if (!session) throw createUnauthorizedError();
+    const claims: AccessTokenClaims = {
+      sub: session.userId,
+      sid: session.sessionId,
+    };
+    return { accessToken: this.jwt.sign(claims), refreshToken };
+  }
+}

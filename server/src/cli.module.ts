@@ -1,0 +1,18 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import type { Command } from 'commander';
+import { InjectCommander } from 'nest-commander';
+import type { AppConfig } from './config/app-config';
+import { ConfigModule } from './config/config.module';
+import { DatabaseModule } from './database/database.module';
+import { DatabaseService } from './database/database.service';
+
+@Module({ imports: [DatabaseModule] })
+export class CliModule {
+  constructor(@InjectCommander() program: Command, database: DatabaseService) {
+    program.hook('preAction', () => database.applyMigrations());
+  }
+
+  static forRoot(config: AppConfig): DynamicModule {
+    return { module: CliModule, imports: [ConfigModule.forRoot(config)] };
+  }
+}

@@ -1,0 +1,19 @@
+import { CommandFactory } from 'nest-commander';
+import { CliModule } from './cli.module';
+import { exitWithError } from './common/exit-with-error';
+import { loadConfig } from './config/app-config';
+
+async function runCli(): Promise<void> {
+  // npm runs a script in the package's directory; paths are relative to the caller's.
+  process.chdir(process.env.INIT_CWD ?? '.');
+  await CommandFactory.run(CliModule.forRoot(loadConfig(process.env)), {
+    cliName: 'cli',
+    logger: false,
+    abortOnError: false,
+    serviceErrorHandler: (error) => {
+      throw error;
+    },
+  });
+}
+
+runCli().catch(exitWithError);

@@ -1,0 +1,72 @@
+import {
+  type ArgumentsHost,
+  Catch,
+  type ExceptionFilter,
+  HttpException,
+  HttpStatus,
+  Logger,
+} from '@nestjs/common';
+import type { Response } from 'express';
+import {
+  isDeletedUserError,
+  isTransientDatabaseError,
+  isUnstorableTextError,
+} from '../database/database-errors';
+import {
+  ApiError,
+  createUnauthorizedError,
+  createValidationError,
+} from './api-error';
+
+/** Fixed messages, because those of Express and its body parser quote the request. */
+const FRAMEWORK_ERRORS: Record<number, [code: string, message: string]> = {
+  400: ['malformedRequest', 'The URL or body could not be parsed'],
+  404: ['notFound', 'No such route'],
+  413: ['bodyTooLarge', 'The body exceeds the size limit of this route'],
+  415: ['unsupportedEncoding', 'The body must be JSON in UTF-8'],
+  429: ['rateLimited', 'Too many requests; see the Retry-After header'],
+  503: ['serviceUnavailable', 'The service is unavailable; retry shortly'],
+};
+
+function getFrameworkStatus(error: unknown): number {
+  if (isTransientDatabaseError(error)) return HttpStatus.SERVICE_UNAVAILABLE;
+  if (error instanceof HttpException) return error.getStatus();
+  return (error as { status?: number } | null)?.status ?? 0;
+}
+
+export function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (isDeletedUserError(error)) return createUnauthorizedError();
+  if (isUnstorableTextError(error)) {
+    return createValidationError('Text must not contain U+0000');
+  }
+  const status = getFrameworkStatus(error);
+  const frameworkError = FRAMEWORK_ERRORS[status];
+  if (frameworkError) return new ApiError(status, ...frameworkError);
+  return new ApiError(
+    HttpStatus.INTERNAL_SERVER_ERROR,
+    'internalError',
+    'The server failed to handle the request',
+  );
+}
+
+@Catch()
+export class ApiErrorFilter implements ExceptionFilter {
+  private readonly logger = new Logger(ApiErrorFilter.name);
+
+  catch(error: unknown, host: ArgumentsHost): void {
+    const apiError = toApiError(error);
+    const status = apiError.getStatus();
+    if (status >= HttpStatus.INTERNAL_SERVER_ERROR) {
+      this.logger.error({ err: error }, apiError.code);
+    }
+
+    const response = host.switchToHttp().getResponse<Response>();
+    if (response.headersSent) {
+      // Closing the socket is the only way left to mark a streamed body as incomplete.
+      response.destroy();
+      return;
+    }
+    response.status(status).json(apiError.toDto());
+  }
+}

@@ -1,0 +1,31 @@
+import type { Params } from 'nestjs-pino';
+import type { AppConfig } from '../config/app-config';
+
+/**
+ * Logs only the listed fields. Query strings, headers, bodies and the `detail` of a
+ * PostgreSQL error can hold coordinates, birth dates, passwords or tokens.
+ */
+export function createLoggerOptions(config: AppConfig): Params {
+  return {
+    pinoHttp: {
+      level: config.LOG_LEVEL,
+      wrapSerializers: false,
+      serializers: {
+        req: (request: {
+          id: number;
+          method: string;
+          originalUrl: string;
+        }) => ({
+          id: request.id,
+          method: request.method,
+          path: request.originalUrl.split('?')[0],
+        }),
+        res: ({ statusCode }: { statusCode: number }) => ({ statusCode }),
+        err: (error: NodeJS.ErrnoException) => ({
+          code: error.code,
+          stack: error.stack,
+        }),
+      },
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import { ValidateBy } from 'class-validator';
+
+/** Validates a string field with a predicate, typically one from rules/. */
+export function SatisfiesRule(
+  isValid: (text: string) => boolean,
+  message: string,
+): PropertyDecorator {
+  return ValidateBy({
+    name: 'satisfiesRule',
+    validator: {
+      validate: (value: unknown) => typeof value === 'string' && isValid(value),
+      defaultMessage: () => message,
+    },
+  });
+}

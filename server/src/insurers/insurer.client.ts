@@ -1,0 +1,121 @@
+import { createHmac } from 'node:crypto';
+
+import { Injectable, Logger } from '@nestjs/common';
+
+import {
+  InsurerResponseError,
+  type Currency,
+  type InsurerDecision,
+  type QuoteApplication,
+} from './insurer-contract';
+import { parseInsurerDecision } from './parse-insurer-decision';
+import type { Insurer } from './parse-insurers';
+
+export const MAX_RESPONSE_BYTES = 16 * 1024;
+
+export type InsurerOutcome = InsurerDecision | { status: 'failed' };
+
+/** Speaks the contract of docs/insurers.md. Its methods log a failure and never reject. */
+@Injectable()
+export class InsurerClient {
+  private readonly logger = new Logger(InsurerClient.name);
+
+  async requestQuote(
+    insurer: Insurer,
+    application: QuoteApplication,
+    currency: Currency,
+    signal: AbortSignal,
+  ): Promise<InsurerOutcome> {
+    try {
+      const response = await postSigned(insurer, 'quotes', application, signal);
+      return parseInsurerDecision(await readLimitedText(response), currency);
+    } catch (error) {
+      this.logFailure('Quote request', insurer, error);
+      return { status: 'failed' };
+    }
+  }
+
+  /** Resolves to whether the insurer acknowledged the notice. */
+  async sendErasureNotice(
+    insurer: Insurer,
+    requestId: string,
+    signal: AbortSignal,
+  ): Promise<boolean> {
+    try {
+      const response = await postSigned(
+        insurer,
+        'erasures',
+        { requestId },
+        signal,
+      );
+      await response.body?.cancel();
+      return true;
+    } catch (error) {
+      this.logFailure('Erasure notice', insurer, error);
+      return false;
+    }
+  }
+
+  private logFailure(
+    operation: string,
+    insurer: Insurer,
+    error: unknown,
+  ): void {
+    // fetch reports every network error as "fetch failed", with the reason in `cause`.
+    const reason = error instanceof Error ? (error.cause ?? error) : error;
+    this.logger.warn(
+      `${operation} to insurer ${insurer.id} failed: ${String(reason)}`,
+    );
+  }
+}
+
+async function postSigned(
+  insurer: Insurer,
+  endpoint: 'quotes' | 'erasures',
+  message: { requestId: string },
+  signal: AbortSignal,
+): Promise<Response> {
+  const url = new URL(`${insurer.url.replace(/\/+$/, '')}/${endpoint}`);
+  const body = JSON.stringify(message);
+  const timestampS = Math.floor(Date.now() / 1000);
+  const digest = createHmac('sha256', insurer.signingSecret)
+    .update(`${timestampS}.${url.pathname}.${body}`)
+    .digest('hex');
+
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: {
+      'Content-Type': 'application/json',
+      'Idempotency-Key': `${endpoint}:${message.requestId}`,
+      'Fairmile-Timestamp': String(timestampS),
+      'Fairmile-Signature': `v1=${digest}`,
+    },
+    body,
+    // A redirect would carry the application to a recipient without consent.
+    redirect: 'error',
+    signal,
+  });
+  if (!response.ok) {
+    await response.body?.cancel();
+    throw new InsurerResponseError(
+      `HTTP status must be 2xx, received ${response.status}`,
+    );
+  }
+  return response;
+}
+
+/** Counts decompressed bytes, and closes the connection at the limit. */
+async function readLimitedText(response: Response): Promise<string> {
+  const chunks: Uint8Array[] = [];
+  let byteCount = 0;
+  for await (const chunk of response.body ?? []) {
+    byteCount += chunk.byteLength;
+    if (byteCount > MAX_RESPONSE_BYTES) {
+      throw new InsurerResponseError(
+        `body must be at most ${MAX_RESPONSE_BYTES} bytes`,
+      );
+    }
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks).toString('utf8');
+}

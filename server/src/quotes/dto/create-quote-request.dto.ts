@@ -1,0 +1,107 @@
+import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
+import {
+  IsInt,
+  IsOptional,
+  IsUUID,
+  Max,
+  Min,
+  ValidateBy,
+} from 'class-validator';
+
+import {
+  getCalendarDate,
+  MAX_UTC_OFFSET_MINUTES,
+  MIN_UTC_OFFSET_MINUTES,
+} from '../../../../rules/calendarDates';
+import { parsePostcode } from '../../../../rules/postcodes';
+import {
+  isValidBirthDate,
+  isValidVehicleName,
+  isValidVehicleYear,
+  MAX_AGE_YEARS,
+  MAX_VEHICLE_NAME_LENGTH,
+  MIN_AGE_YEARS,
+  MIN_VEHICLE_YEAR,
+} from '../../../../rules/quotes';
+
+const VEHICLE_NAME_REQUIREMENT = `printable text of 1 to ${MAX_VEHICLE_NAME_LENGTH} characters`;
+
+/** Applies a shared rule on the applicant's own calendar date. */
+function SatisfiesRule(
+  requirement: string,
+  isValid: (value: unknown, currentDate: string) => boolean,
+): PropertyDecorator {
+  return ValidateBy({
+    name: 'satisfiesRule',
+    validator: {
+      validate: (value, context) =>
+        isValid(value, getApplicantDate(context?.object)),
+      defaultMessage: () => `$property must be ${requirement}`,
+    },
+  });
+}
+
+function getApplicantDate(body?: { utcOffsetMinutes?: unknown }): string {
+  // An invalid offset fails its own validators; the other fields then use UTC.
+  const offset = body?.utcOffsetMinutes;
+  const isUsable =
+    typeof offset === 'number' && Math.abs(offset) <= MAX_UTC_OFFSET_MINUTES;
+  return getCalendarDate(Date.now(), isUsable ? offset : 0);
+}
+
+function isVehicleName(value: unknown): boolean {
+  return typeof value === 'string' && isValidVehicleName(value);
+}
+
+export class CreateQuoteRequestDto {
+  @ApiProperty({
+    format: 'uuid',
+    description: 'Repeating an id retries the insurers that failed.',
+  })
+  @IsUUID()
+  id!: string;
+
+  @ApiProperty({ example: '43215' })
+  @SatisfiesRule(
+    'a US ZIP code or a UK postcode',
+    (value) => typeof value === 'string' && parsePostcode(value) !== null,
+  )
+  postcode!: string;
+
+  @ApiProperty({ type: 'integer', minimum: MIN_VEHICLE_YEAR })
+  @SatisfiesRule(
+    `an integer from ${MIN_VEHICLE_YEAR} to next year`,
+    (value, currentDate) =>
+      typeof value === 'number' && isValidVehicleYear(value, currentDate),
+  )
+  vehicleYear!: number;
+
+  @ApiProperty({ maxLength: MAX_VEHICLE_NAME_LENGTH })
+  @SatisfiesRule(VEHICLE_NAME_REQUIREMENT, isVehicleName)
+  vehicleMake!: string;
+
+  @ApiProperty({ maxLength: MAX_VEHICLE_NAME_LENGTH })
+  @SatisfiesRule(VEHICLE_NAME_REQUIREMENT, isVehicleName)
+  vehicleModel!: string;
+
+  @ApiProperty({ format: 'date' })
+  @SatisfiesRule(
+    `a YYYY-MM-DD date that gives an age from ${MIN_AGE_YEARS} to ${MAX_AGE_YEARS}`,
+    (value, currentDate) =>
+      typeof value === 'string' && isValidBirthDate(value, currentDate),
+  )
+  birthDate!: string;
+
+  @ApiPropertyOptional({
+    type: 'integer',
+    minimum: MIN_UTC_OFFSET_MINUTES,
+    maximum: MAX_UTC_OFFSET_MINUTES,
+    description:
+      "Gives the applicant's date for the age and year rules; UTC when absent. Never stored or forwarded.",
+  })
+  @IsOptional()
+  @IsInt()
+  @Min(MIN_UTC_OFFSET_MINUTES)
+  @Max(MAX_UTC_OFFSET_MINUTES)
+  utcOffsetMinutes?: number;
+}

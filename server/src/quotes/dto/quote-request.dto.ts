@@ -1,0 +1,91 @@
+import { ApiProperty } from '@nestjs/swagger';
+
+import { CURRENCIES, type Currency } from '../../insurers/insurer-contract';
+
+const REQUEST_STATUSES = ['sent', 'quoted', 'declined', 'error'] as const;
+const SUBMISSION_STATUSES = [
+  'pending',
+  'quoted',
+  'declined',
+  'failed',
+] as const;
+
+export type QuoteRequestStatus = (typeof REQUEST_STATUSES)[number];
+export type SubmissionStatus = (typeof SUBMISSION_STATUSES)[number];
+
+export class QuoteDto {
+  @ApiProperty()
+  insurerId!: string;
+
+  @ApiProperty()
+  insurerLabel!: string;
+
+  @ApiProperty({ description: 'Exact decimal, two places.', example: '94.20' })
+  monthlyPremium!: string;
+
+  @ApiProperty({ enum: CURRENCIES })
+  currency!: Currency;
+
+  @ApiProperty({ format: 'date', description: 'The last valid day.' })
+  expiresAt!: string;
+
+  @ApiProperty({ type: String, format: 'uri', nullable: true })
+  offerUrl!: string | null;
+}
+
+export class InsurerSubmissionDto {
+  @ApiProperty()
+  insurerId!: string;
+
+  @ApiProperty()
+  insurerLabel!: string;
+
+  @ApiProperty({ enum: SUBMISSION_STATUSES })
+  status!: SubmissionStatus;
+}
+
+export class QuoteRequestDto {
+  @ApiProperty({ format: 'uuid' })
+  id!: string;
+
+  @ApiProperty()
+  postcode!: string;
+
+  @ApiProperty({ type: 'integer' })
+  vehicleYear!: number;
+
+  @ApiProperty()
+  vehicleMake!: string;
+
+  @ApiProperty()
+  vehicleModel!: string;
+
+  @ApiProperty({ format: 'date' })
+  birthDate!: string;
+
+  @ApiProperty({ type: 'integer' })
+  avgScore!: number;
+
+  @ApiProperty({ type: 'integer' })
+  tripCount!: number;
+
+  @ApiProperty({ enum: REQUEST_STATUSES })
+  status!: QuoteRequestStatus;
+
+  @ApiProperty({ format: 'date-time' })
+  createdAt!: string;
+
+  @ApiProperty({ type: [QuoteDto], description: 'Cheapest first.' })
+  quotes!: QuoteDto[];
+
+  @ApiProperty({
+    type: [InsurerSubmissionDto],
+    description: 'One entry for each insurer that was asked.',
+  })
+  submissions!: InsurerSubmissionDto[];
+}
+
+export class QuoteRequestListDto {
+  @ApiProperty({ type: [QuoteRequestDto], description: 'Newest first.' })
+  requests!: QuoteRequestDto[];
+}

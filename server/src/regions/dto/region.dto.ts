@@ -1,0 +1,105 @@
+import { ApiProperty } from '@nestjs/swagger';
+
+import {
+  COUNTRY_CODES,
+  type CountryCode,
+  REGION_CODES,
+  type RegionCode,
+} from '../../../../rules/regions';
+import type { CoveragePolygon } from '../../../../scoring';
+import {
+  type CrashSource,
+  SEVERITY_DETAILS,
+  type SeverityDetail,
+} from '../region-dataset';
+
+export class CoveragePolygonDto implements CoveragePolygon {
+  @ApiProperty({ enum: ['MultiPolygon'] })
+  type!: 'MultiPolygon';
+
+  @ApiProperty({
+    description:
+      'Polygons, their rings, and `[lon, lat]` positions, as in GeoJSON.',
+    type: 'array',
+    items: {
+      type: 'array',
+      items: {
+        type: 'array',
+        items: { type: 'array', items: { type: 'number' } },
+      },
+    },
+  })
+  coordinates!: number[][][][];
+}
+
+export class CrashSourceDto implements CrashSource {
+  @ApiProperty({ type: String, example: 'Department for Transport, STATS19' })
+  name!: string;
+
+  @ApiProperty({
+    type: String,
+    description: 'The credit that the app must show.',
+  })
+  attribution!: string;
+
+  @ApiProperty({ type: 'integer', nullable: true })
+  firstYear!: number | null;
+
+  @ApiProperty({ type: 'integer', nullable: true })
+  lastYear!: number | null;
+
+  @ApiProperty({
+    enum: SEVERITY_DETAILS,
+    description:
+      '`noSeriousLevel`: every non-fatal injury crash counts as slight. `fatalOnly`: the source records fatal crashes only.',
+  })
+  severityDetail!: SeverityDetail;
+
+  @ApiProperty({
+    type: Boolean,
+    description:
+      'The source has no motorway crashes, and `coveragePolygon` excludes motorways.',
+  })
+  omitsMotorways!: boolean;
+}
+
+/** Every nullable property is null exactly when the region has no crash data. */
+export class RegionDto {
+  @ApiProperty({ enum: REGION_CODES })
+  regionCode!: RegionCode;
+
+  @ApiProperty({ type: String, example: 'California' })
+  name!: string;
+
+  @ApiProperty({ enum: COUNTRY_CODES })
+  country!: CountryCode;
+
+  @ApiProperty({ type: String, nullable: true })
+  datasetVersion!: string | null;
+
+  @ApiProperty({ type: CoveragePolygonDto, nullable: true })
+  coveragePolygon!: CoveragePolygonDto | null;
+
+  @ApiProperty({ type: Number, nullable: true })
+  eRef!: number | null;
+
+  @ApiProperty({ type: 'integer' })
+  hotspotCount!: number;
+
+  @ApiProperty({
+    type: 'integer',
+    description: 'Approximate size of all pages, compressed.',
+  })
+  downloadBytes!: number;
+
+  @ApiProperty({ type: CrashSourceDto, nullable: true })
+  source!: CrashSourceDto | null;
+
+  @ApiProperty({ type: String, format: 'date-time', nullable: true })
+  importedAt!: string | null;
+}
+
+export class RegionListDto {
+  @ApiProperty({ type: [RegionDto] })
+  regions!: RegionDto[];
+}

@@ -1,0 +1,27 @@
+import type { TestProject } from 'vitest/node';
+import { loadConfig } from '../config/app-config';
+import { DatabaseService } from '../database/database.service';
+import { createDatabase } from './create-database';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    templateDatabaseName: string;
+  }
+}
+
+/** Migrates one template for this run; each test file works on its own clone. */
+export default async function createTemplateDatabase(
+  project: TestProject,
+): Promise<() => Promise<void>> {
+  const template = await createDatabase();
+  const database = new DatabaseService(
+    loadConfig({ DATABASE_URL: template.url }),
+  );
+  try {
+    await database.applyMigrations();
+  } finally {
+    await database.onApplicationShutdown();
+  }
+  project.provide('templateDatabaseName', template.name);
+  return template.drop;
+}
