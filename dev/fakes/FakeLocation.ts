@@ -1,0 +1,211 @@
+import { getDistanceM, type LatLon } from '@scoring';
+
+import type { Clock, LifecycleService } from '@/platform/device';
+import type {
+  GpsOptions,
+  LocationEvent,
+  LocationFix,
+  LocationListener,
+  LocationService,
+} from '@/platform/recording';
+
+import type { FakePermissions } from './FakePermissions';
+import type { TextStorage } from './FakeTokenStorage';
+import { StoredValue } from './StoredValue';
+
+export type PhoneSystem = 'android' | 'ios';
+
+export interface FakeLocationOptions {
+  clock: Clock;
+  lifecycle: LifecycleService;
+  permissions: FakePermissions;
+  storage: TextStorage;
+  system: PhoneSystem;
+}
+
+interface LocationState {
+  position: LocationFix | null;
+  gps: GpsOptions | null;
+  geofence: { center: LatLon; radiusM: number; isInside: boolean } | null;
+  isStandbyRunning: boolean;
+  bootedAt: number;
+}
+
+/** Android's rate for an app in the background with no foreground service. */
+const THROTTLED_INTERVAL_MS = 20 * 60_000;
+
+/** 24th St and Folsom St, San Francisco. */
+const DEFAULT_POSITION: LatLon = { lat: 37.75248, lon: -122.41405 };
+
+/** The OS's location service, with the refusals and delivery rules of `system`. */
+export class FakeLocation
+  extends StoredValue<LocationState>
+  implements LocationService
+{
+  /** While true, `startGps` rejects. */
+  isGpsRefused = false;
+  /** While true, every geofence reports an exit after its registration. */
+  reportsExitAtRegistration = false;
+  private listener: LocationListener | null = null;
+  private lastDeliveredFix: LocationFix | null = null;
+  private gpsStartedAt: number | null = null;
+  private completedGpsMs = 0;
+
+  constructor(private readonly options: FakeLocationOptions) {
+    const now = options.clock.getTime();
+    super(options.storage, 'fairmile.location', {
+      position: {
+        ...DEFAULT_POSITION,
+        ts: now,
+        accuracyM: 5,
+        speedMps: 0,
+        bearingDeg: null,
+      },
+      gps: null,
+      geofence: null,
+      isStandbyRunning: false,
+      bootedAt: now,
+    });
+  }
+
+  async getCurrentPosition(): Promise<LocationFix | null> {
+    return this.canLocate() ? this.getValue().position : null;
+  }
+
+  setListener(listener: LocationListener | null): void {
+    this.listener = listener;
+  }
+
+  async startGps(gps: GpsOptions): Promise<void> {
+    const { permissions, system, clock } = this.options;
+    if (this.isGpsRefused) throw new Error('Location updates are unavailable');
+    permissions.assertGranted('foreground');
+    if (gps.serviceNotification) this.assertServiceCanStart();
+    else if (system === 'android') permissions.assertGranted('background');
+
+    if (!this.getValue().gps) this.lastDeliveredFix = null;
+    this.gpsStartedAt ??= clock.getTime();
+    this.updateValue({ gps });
+  }
+
+  async stopGps(): Promise<void> {
+    this.completedGpsMs = this.getGpsOnMs();
+    this.gpsStartedAt = null;
+    this.updateValue({ gps: null });
+  }
+
+  async startGeofence(center: LatLon, radiusM: number): Promise<void> {
+    this.options.permissions.assertGranted('background');
+    this.updateValue({ geofence: { center, radiusM, isInside: true } });
+    this.options.clock.startTimer(
+      () =>
+        this.reportsExitAtRegistration
+          ? this.deliverEvent({ kind: 'geofenceExit' })
+          : this.checkGeofence(),
+      0,
+    );
+  }
+
+  async stopGeofence(): Promise<void> {
+    this.updateValue({ geofence: null });
+  }
+
+  async startStandby(): Promise<void> {
+    if (this.options.system === 'ios') return;
+    this.options.permissions.assertGranted('foreground');
+    this.assertServiceCanStart();
+    this.updateValue({ isStandbyRunning: true });
+  }
+
+  async stopStandby(): Promise<void> {
+    this.updateValue({ isStandbyRunning: false });
+  }
+
+  async getUptimeMs(): Promise<number | null> {
+    const { system, clock } = this.options;
+    return system === 'ios' ? null : clock.getTime() - this.getValue().bootedAt;
+  }
+
+  /** Total time for which GPS has been on. */
+  getGpsOnMs(): number {
+    const now = this.options.clock.getTime();
+    return this.completedGpsMs + now - (this.gpsStartedAt ?? now);
+  }
+
+  /** The registered tasks survive a reboot; the foreground service does not. */
+  rebootPhone(): void {
+    this.updateValue({
+      isStandbyRunning: false,
+      bootedAt: this.options.clock.getTime(),
+    });
+  }
+
+  /**
+   * Moves the phone, and delivers only what the app has subscribed to.
+   * `simultaneousFixes` are other providers' readings of the same moment.
+   */
+  async movePhone(
+    fix: LocationFix,
+    ...simultaneousFixes: LocationFix[]
+  ): Promise<void> {
+    this.updateValue({ position: fix });
+    await this.checkGeofence();
+    if (!this.isFixDue(fix)) return;
+    this.lastDeliveredFix = fix;
+    await this.deliverEvent({
+      kind: 'fixes',
+      fixes: [fix, ...simultaneousFixes],
+    });
+  }
+
+  /** Delivers `event` whatever the app has subscribed to, as a faulty OS would. */
+  async deliverEvent(event: LocationEvent): Promise<void> {
+    await this.listener?.(event);
+  }
+
+  private async checkGeofence(): Promise<void> {
+    const { geofence, position } = this.getValue();
+    const { background } = this.options.permissions.getValue();
+    if (!geofence || !position || background !== 'granted' || !this.canLocate())
+      return;
+
+    const distanceM = getDistanceM(geofence.center, position);
+    const isInside =
+      distanceM < Math.max(geofence.radiusM, 2 * position.accuracyM);
+    if (isInside === geofence.isInside) return;
+    this.updateValue({ geofence: { ...geofence, isInside } });
+    if (!isInside) await this.deliverEvent({ kind: 'geofenceExit' });
+  }
+
+  private isFixDue(fix: LocationFix): boolean {
+    const { gps, isStandbyRunning } = this.getValue();
+    const previous = this.lastDeliveredFix;
+    if (!gps || !this.canLocate()) return false;
+    if (!previous) return true;
+    if (this.options.system === 'ios') {
+      return getDistanceM(previous, fix) >= gps.distanceM;
+    }
+    const isThrottled =
+      !this.options.lifecycle.isForeground() &&
+      !isStandbyRunning &&
+      !gps.serviceNotification;
+    return (
+      fix.ts - previous.ts >=
+      (isThrottled ? THROTTLED_INTERVAL_MS : gps.intervalMs)
+    );
+  }
+
+  private canLocate(): boolean {
+    const status = this.options.permissions.getValue();
+    return status.foreground === 'granted' && status.isLocationEnabled;
+  }
+
+  private assertServiceCanStart(): void {
+    const { system, lifecycle } = this.options;
+    if (system === 'android' && !lifecycle.isForeground()) {
+      throw new Error(
+        'A foreground service cannot be started in the background',
+      );
+    }
+  }
+}

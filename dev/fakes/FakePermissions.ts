@@ -1,0 +1,66 @@
+import type { LifecycleService } from '@/platform/device';
+import type {
+  PermissionKind,
+  PermissionStatus,
+  SystemPermissions,
+} from '@/platform/recording';
+
+import type { TextStorage } from './FakeTokenStorage';
+import { StoredValue } from './StoredValue';
+
+export const ALL_PERMISSIONS_GRANTED: PermissionStatus = {
+  foreground: 'granted',
+  background: 'granted',
+  motion: 'granted',
+  notifications: 'granted',
+  isPrecise: true,
+  isLocationEnabled: true,
+};
+
+export class FakePermissions
+  extends StoredValue<PermissionStatus>
+  implements SystemPermissions
+{
+  /** What the user answers to the system's prompts. */
+  promptAnswer: 'granted' | 'denied' = 'granted';
+
+  constructor(
+    storage: TextStorage,
+    private readonly lifecycle: LifecycleService,
+  ) {
+    super(storage, 'fairmile.permissions', {
+      ...ALL_PERMISSIONS_GRANTED,
+      foreground: 'undetermined',
+      background: 'undetermined',
+      motion: 'undetermined',
+      notifications: 'undetermined',
+    });
+  }
+
+  async getStatus(): Promise<PermissionStatus> {
+    return this.getValue();
+  }
+
+  async requestPermission(kind: PermissionKind): Promise<void> {
+    if (!this.lifecycle.isForeground()) {
+      throw new Error(`Cannot request ${kind} permission in the background`);
+    }
+    const status = this.getValue();
+    if (status[kind] !== 'undetermined') return;
+    const isOutOfOrder =
+      kind === 'background' && status.foreground !== 'granted';
+    this.updateValue({ [kind]: isOutOfOrder ? 'denied' : this.promptAnswer });
+  }
+
+  /** As in the system's settings: no event, and "always" goes with "while using". */
+  revokePermission(kind: PermissionKind): void {
+    this.updateValue({ [kind]: 'denied' });
+    if (kind === 'foreground') this.updateValue({ background: 'denied' });
+  }
+
+  assertGranted(kind: PermissionKind): void {
+    if (this.getValue()[kind] !== 'granted') {
+      throw new Error(`The ${kind} permission is not granted`);
+    }
+  }
+}

@@ -1,0 +1,26 @@
+import type { TextStorage } from './FakeTokenStorage';
+
+/** State of the fake phone that survives a reload when `storage` does. */
+export class StoredValue<Value extends object> {
+  private value: Value;
+
+  constructor(
+    private readonly storage: TextStorage,
+    private readonly key: string,
+    defaultValue: Value,
+  ) {
+    this.value = {
+      ...defaultValue,
+      ...JSON.parse(storage.getItem(key) ?? '{}'),
+    };
+  }
+
+  getValue(): Value {
+    return this.value;
+  }
+
+  updateValue(changes: Partial<Value>): void {
+    this.value = { ...this.value, ...changes };
+    this.storage.setItem(this.key, JSON.stringify(this.value));
+  }
+}
