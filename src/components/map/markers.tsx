@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import type { Hotspot, LatLon } from '@scoring';
+
+import { formatHotspotName } from '@/i18n/describeHotspot';
+import type { MapMarker } from '@/platform/map';
+import { useTheme } from '@/theme';
+
+export function OriginDot(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Svg width={32} height={32} viewBox='0 0 32 32'>
+      <Circle cx={16} cy={16} r={16} fill={colors.primary.line} opacity={0.2} />
+      <Circle
+        cx={16}
+        cy={16}
+        r={7.5}
+        fill={colors.primary.line}
+        stroke='#FFFFFF'
+        strokeWidth={3}
+      />
+    </Svg>
+  );
+}
+
+export function DestinationPin(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Svg width={26} height={34} viewBox='0 0 26 34'>
+      <Path
+        d='M13 32.5C10 27 1.5 20.5 1.5 13a11.5 11.5 0 0 1 23 0c0 7.5-8.5 14-11.5 19.5Z'
+        fill={colors.text}
+        stroke={colors.surface}
+        strokeWidth={1.5}
+      />
+      <Circle cx={13} cy={13} r={4.2} fill={colors.surface} />
+    </Svg>
+  );
+}
+
+/** The halo grows with the hotspot's weight. */
+export function HotspotDot({ weight }: { weight: number }): ReactElement {
+  const { colors } = useTheme();
+  const haloRadius = Math.min(14, 6 + Math.sqrt(weight) * 2);
+  return (
+    <Svg width={28} height={28} viewBox='0 0 28 28'>
+      <Circle
+        cx={14}
+        cy={14}
+        r={haloRadius}
+        fill={colors.high.line}
+        opacity={0.22}
+      />
+      <Circle
+        cx={14}
+        cy={14}
+        r={4}
+        fill={colors.high.text}
+        stroke={colors.surface}
+        strokeWidth={1.5}
+      />
+    </Svg>
+  );
+}
+
+export function createOriginMarker(position: LatLon): MapMarker {
+  return { id: 'origin', position, content: <OriginDot /> };
+}
+
+export function createDestinationMarker(position: LatLon): MapMarker {
+  return {
+    id: 'destination',
+    position,
+    content: <DestinationPin />,
+    anchor: { x: 0.5, y: 1 },
+  };
+}
+
+export function createHotspotMarker(
+  hotspot: Hotspot,
+  onPress?: (hotspot: Hotspot) => void,
+): MapMarker {
+  return {
+    id: `hotspot-${hotspot.regionCode}-${hotspot.id}`,
+    position: { lat: hotspot.lat, lon: hotspot.lon },
+    content: <HotspotDot weight={hotspot.weight} />,
+    accessibilityLabel: formatHotspotName(hotspot),
+    onPress: onPress && (() => onPress(hotspot)),
+  };
+}

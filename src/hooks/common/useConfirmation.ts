@@ -1,0 +1,26 @@
+import { createContext, use } from 'react';
+
+export interface ConfirmationRequest {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  icon?: 'trash' | 'log-out' | 'alert-circle' | 'shield' | 'location';
+  isDestructive?: boolean;
+}
+
+export type RequestConfirmation = (
+  request: ConfirmationRequest,
+) => Promise<boolean>;
+
+export const ConfirmationContext = createContext<RequestConfirmation | null>(
+  null,
+);
+
+/** Gives a function that opens the dialog and resolves to the user's answer. */
+export function useConfirmation(): RequestConfirmation {
+  const requestConfirmation = use(ConfirmationContext);
+  if (!requestConfirmation)
+    throw new Error('useConfirmation requires a ConfirmationProvider');
+  return requestConfirmation;
+}

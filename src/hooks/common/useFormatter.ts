@@ -1,0 +1,13 @@
+import { createContext, use } from 'react';
+
+import type { Formatter } from '@/i18n/createFormatter';
+
+export const FormatterContext = createContext<Formatter | null>(null);
+
+/** Formats in the phone's locale and the user's units. */
+export function useFormatter(): Formatter {
+  const formatter = use(FormatterContext);
+  if (!formatter)
+    throw new Error('useFormatter requires a FormatterContext provider');
+  return formatter;
+}

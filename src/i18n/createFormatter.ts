@@ -1,0 +1,127 @@
+import { differenceInCalendarDays, isSameYear } from 'date-fns';
+
+import type { Clock } from '@/platform/device';
+import type { Units } from '@/services/preferences/Preferences';
+
+import { i18n } from '.';
+
+const METERS_PER_MILE = 1609.344;
+const METERS_PER_FOOT = 0.3048;
+
+export interface DistanceParts {
+  value: string;
+  unit: string;
+}
+
+export interface Formatter {
+  /** Always in miles or kilometres: `3.9` and `mi`. */
+  getDistanceParts(distanceM: number): DistanceParts;
+  /** `3.9 mi`, `142 mi`, or `400 ft` for a short distance. */
+  formatDistance(distanceM: number): string;
+  /** `13 min`, `6 h 40 min`. */
+  formatDuration(durationS: number): string;
+  formatNumber(value: number, fractionDigits?: number): string;
+  /** `3:10 PM`. */
+  formatTime(time: number): string;
+  /** `Jan 9`, with the year when it is not the current one. */
+  formatDate(time: number): string;
+  /** `Today`, `Yesterday`, `Sat, Jan 9`. */
+  formatDay(time: number): string;
+}
+
+export function createFormatter(
+  locale: string,
+  units: Units,
+  clock: Clock,
+): Formatter {
+  const isMetric = units === 'kilometers';
+  // Constructing an Intl format is slow on Hermes, so each is built once.
+  const numberFormats = new Map<number, Intl.NumberFormat>();
+  const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
+  function formatNumber(value: number, fractionDigits = 0): string {
+    const format =
+      numberFormats.get(fractionDigits) ??
+      new Intl.NumberFormat(locale, {
+        minimumFractionDigits: fractionDigits,
+        maximumFractionDigits: fractionDigits,
+      });
+    numberFormats.set(fractionDigits, format);
+    return format.format(value);
+  }
+
+  function formatTimestamp(
+    time: number,
+    options: Intl.DateTimeFormatOptions,
+  ): string {
+    const key = JSON.stringify(options);
+    const format =
+      dateFormats.get(key) ?? new Intl.DateTimeFormat(locale, options);
+    dateFormats.set(key, format);
+    return format.format(time);
+  }
+
+  function formatCalendarDate(time: number, weekday?: 'short'): string {
+    const year = isSameYear(time, clock.getTime()) ? undefined : 'numeric';
+    return formatTimestamp(time, {
+      weekday,
+      month: 'short',
+      day: 'numeric',
+      year,
+    });
+  }
+
+  function getDistanceParts(distanceM: number): DistanceParts {
+    const value = distanceM / (isMetric ? 1000 : METERS_PER_MILE);
+    return {
+      value: formatNumber(value, value < 9.95 ? 1 : 0),
+      unit: i18n.t(isMetric ? 'units.kilometers' : 'units.miles'),
+    };
+  }
+
+  function formatDistance(distanceM: number): string {
+    if (isMetric && distanceM < 950) {
+      return `${formatNumber(roundToStep(distanceM, 10))} ${i18n.t('units.meters')}`;
+    }
+    if (!isMetric && distanceM < METERS_PER_MILE / 10) {
+      return `${formatNumber(roundToStep(distanceM / METERS_PER_FOOT, 50))} ${i18n.t('units.feet')}`;
+    }
+    const { value, unit } = getDistanceParts(distanceM);
+    return `${value} ${unit}`;
+  }
+
+  function formatDay(time: number): string {
+    const ageDays = differenceInCalendarDays(clock.getTime(), time);
+    if (ageDays === 0) return i18n.t('common.today');
+    if (ageDays === 1) return i18n.t('common.yesterday');
+    return formatCalendarDate(time, 'short');
+  }
+
+  return {
+    getDistanceParts,
+    formatDistance,
+    formatDuration,
+    formatNumber,
+    formatDay,
+    formatTime: (time) => formatTimestamp(time, { timeStyle: 'short' }),
+    formatDate: (time) => formatCalendarDate(time),
+  };
+}
+
+/** The whole minutes that the app shows for a duration; never 0 for a positive one. */
+export function getDisplayMinutes(durationS: number): number {
+  return durationS > 0 ? Math.max(1, Math.round(durationS / 60)) : 0;
+}
+
+function formatDuration(durationS: number): string {
+  const totalMinutes = getDisplayMinutes(durationS);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return i18n.t('units.minutes', { minutes });
+  if (minutes === 0) return i18n.t('units.hours', { hours });
+  return i18n.t('units.hoursAndMinutes', { hours, minutes });
+}
+
+function roundToStep(value: number, step: number): number {
+  return Math.round(value / step) * step;
+}

@@ -1,0 +1,51 @@
+import type { Hotspot } from '@scoring';
+
+import { i18n } from '.';
+
+const SEVERITIES = ['fatal', 'serious', 'slight'] as const;
+
+const ROAD_TYPE_ABBREVIATIONS: Record<string, string> = {
+  Avenue: 'Ave',
+  Boulevard: 'Blvd',
+  Drive: 'Dr',
+  Expressway: 'Expy',
+  Freeway: 'Fwy',
+  Highway: 'Hwy',
+  Lane: 'Ln',
+  Parkway: 'Pkwy',
+  Place: 'Pl',
+  Road: 'Rd',
+  Street: 'St',
+  Terrace: 'Ter',
+};
+
+const ROAD_TYPE_PATTERN = new RegExp(
+  ` (${Object.keys(ROAD_TYPE_ABBREVIATIONS).join('|')})$`,
+);
+
+/** `Market Street` gives `Market St`. */
+export function formatRoadName(roadName: string): string {
+  return roadName.replace(
+    ROAD_TYPE_PATTERN,
+    (_match, roadType: string) => ` ${ROAD_TYPE_ABBREVIATIONS[roadType]}`,
+  );
+}
+
+/** `Market St & 6th St`. */
+export function formatHotspotName({
+  roadNames,
+}: Pick<Hotspot, 'roadNames'>): string {
+  return (
+    roadNames.slice(0, 2).map(formatRoadName).join(' & ') ||
+    i18n.t('risk.unnamedHotspot')
+  );
+}
+
+/** `1 serious · 11 slight`. */
+export function formatCrashCounts(
+  counts: Pick<Hotspot, (typeof SEVERITIES)[number]>,
+): string {
+  return SEVERITIES.filter((severity) => counts[severity] > 0)
+    .map((severity) => i18n.t(`risk.${severity}`, { count: counts[severity] }))
+    .join(' · ');
+}

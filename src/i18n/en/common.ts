@@ -1,0 +1,67 @@
+export const common = {
+  appName: 'Fairmile',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  loading: 'Loading',
+  retry: 'Try again',
+  save: 'Save',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  openSettings: 'Open phone settings',
+  startDrive: 'Start drive',
+  tabs: {
+    Plan: 'Plan',
+    Trips: 'Trips',
+    Insights: 'Insights',
+    Settings: 'Settings',
+  },
+  discard: {
+    title: 'Discard what you typed?',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your trips are still on this phone.',
+  },
+} as const;
+
+export const units = {
+  miles: 'mi',
+  feet: 'ft',
+  kilometers: 'km',
+  meters: 'm',
+  minutes: '{{minutes}} min',
+  hours: '{{hours}} h',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+} as const;
+
+export const risk = {
+  band: { low: 'Low', moderate: 'Moderate', high: 'High' },
+  noScore: 'No score',
+  scoreLabel: 'Risk score {{score}}, {{band}}',
+  whyThisScore: 'Why this score?',
+  notAvailable: 'Risk scoring not available in this area',
+  fatal: '{{count}} fatal',
+  serious: '{{count}} serious',
+  slight: '{{count}} slight',
+  unnamedHotspot: 'Unnamed road',
+  profile: {
+    start: 'Start',
+    summary_zero: 'Risk along the way: no high-risk sections',
+    summary_one: 'Risk along the way: 1 of {{total}} sections is high risk',
+    summary_other:
+      'Risk along the way: {{count}} of {{total}} sections are high risk',
+  },
+} as const;
+
+/** Keyed by the API's error code. */
+export const errors = {
+  unknown: 'Something went wrong. Please try again.',
+  network_unreachable:
+    'Can’t reach Fairmile. Check your connection and try again.',
+  timeout: 'Fairmile is taking too long to answer. Please try again.',
+  signed_out: 'Please sign in again.',
+} as const;

@@ -1,0 +1,49 @@
+import type {
+  NavigatorScreenParams,
+  RouteProp,
+} from '@react-navigation/native';
+
+import type { Hotspot, LatLon, ScoredRoute } from '@scoring';
+
+import type { RouteOption } from '@/services/routing/RoutingService';
+
+export interface Waypoint extends LatLon {
+  label: string;
+}
+
+export type TabParams = {
+  Plan: { origin: Waypoint; destination: Waypoint } | undefined;
+  Trips: undefined;
+  Insights: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  PasswordReset: { email: string };
+  Permissions: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Directions: { route: RouteOption; destinationLabel: string };
+  ScoreDetails: { score: ScoredRoute };
+  Hotspot: { hotspot: Hotspot };
+  Trip: { tripId: string };
+  LiveDrive: undefined;
+  Quotes: undefined;
+  QuoteRequest: { requestId: string };
+  Coverage: undefined;
+  About: undefined;
+  DeleteAccount: undefined;
+};
+
+export interface ScreenProps<Name extends keyof StackParams> {
+  route: RouteProp<StackParams, Name>;
+}
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

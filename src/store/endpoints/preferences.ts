@@ -1,0 +1,20 @@
+import type { Preferences } from '@/services/preferences/Preferences';
+
+import { appApi, defineMutation, defineQuery } from '../appApi';
+
+export const { useGetPreferencesQuery, useUpdatePreferencesMutation } =
+  appApi.injectEndpoints({
+    endpoints: (build) => ({
+      getPreferences: build.query<Preferences, void>(
+        defineQuery(['preferences'], ({ preferences }) =>
+          preferences.getPreferences(),
+        ),
+      ),
+      updatePreferences: build.mutation<void, Partial<Preferences>>(
+        defineMutation(async ({ preferences, sync }, changes) => {
+          await preferences.updatePreferences(changes);
+          sync.requestSync();
+        }),
+      ),
+    }),
+  });
