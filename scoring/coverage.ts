@@ -21,6 +21,14 @@ export function isPointCovered(
   return getPolygonIndex(polygon).containsPoint(point);
 }
 
+export function getCoveredLengthM(
+  path: MeasuredPath,
+  coveragePolygon: CoveragePolygon,
+): number {
+  const shares = measureRegionShares(path, [{ coveragePolygon }]);
+  return shares.length > 0 ? shares[0].lengthM : 0;
+}
+
 /** The regions whose coverage the path enters, longest share first. */
 export function listRegionsAlong<Region extends CoveredArea>(
   points: readonly LatLon[],

@@ -1,4 +1,8 @@
-export { isPointCovered, listRegionsAlong } from './coverage';
+export {
+  getCoveredLengthM,
+  isPointCovered,
+  listRegionsAlong,
+} from './coverage';
 export {
   getHotspotWeight,
   getRiskBand,

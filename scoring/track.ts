@@ -14,9 +14,6 @@ import type {
 const GAP_DURATION_MS = 60_000;
 const GAP_LENGTH_M = 300;
 
-/** The parking geofence's 150 m radius, less GPS error. */
-const MIN_DEPARTURE_GAP_LENGTH_M = 130;
-
 export interface TrackPathPoint extends LatLon {
   /** Unix time in milliseconds; interpolated at a restored corner. */
   ts: number;
@@ -47,10 +44,7 @@ export function buildTrackPath(trackPoints: readonly TrackPoint[]): TrackPath {
 
     const from = trackPoints[index - 1];
     const lengthM = getDistanceM(from, to);
-    if (
-      isGap(from, to, lengthM) ||
-      (index === 1 && isDeparture(from, lengthM))
-    ) {
+    if (isGap(from, to, lengthM) || (index === 1 && isParkedPosition(from))) {
       gaps.push({ startM: distanceM, endM: distanceM + lengthM });
       return appendPoint(to, to.ts, lengthM);
     }
@@ -86,13 +80,9 @@ function isGap(from: TrackPoint, to: TrackPoint, lengthM: number): boolean {
   return to.ts - from.ts > GAP_DURATION_MS && lengthM > GAP_LENGTH_M;
 }
 
-/** A detected trip begins at the parked position, which has no speed and no bearing. */
-function isDeparture(first: TrackPoint, lengthM: number): boolean {
-  return (
-    first.speedMps === 0 &&
-    first.bearingDeg === null &&
-    lengthM >= MIN_DEPARTURE_GAP_LENGTH_M
-  );
+/** A detected trip begins at the parked position. That is not a fix, so it has no accuracy or bearing. */
+function isParkedPosition(point: TrackPoint): boolean {
+  return point.accuracyM === 0 && point.bearingDeg === null;
 }
 
 function getTimeAtOffset(points: TrackPathPoint[], offsetM: number): number {

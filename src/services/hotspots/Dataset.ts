@@ -1,0 +1,59 @@
+import type { MapBounds } from '@/platform/map';
+import type { ApiSchemas } from '@/services/api/apiTypes';
+import type { RegionCode } from '@rules/regions';
+import type { ScoringRegion } from '@scoring';
+
+export type CrashSource = ApiSchemas['CrashSourceDto'];
+
+export interface DatasetSummary {
+  datasetVersion: string;
+  hotspotCount: number;
+  downloadBytes: number;
+  source: CrashSource;
+}
+
+/** One version of a region's crash data. */
+export interface Dataset extends DatasetSummary, MapBounds {
+  id: number;
+  regionCode: RegionCode;
+  state: 'listed' | 'downloading' | 'active';
+  eRef: number;
+  downloadedCount: number;
+  nextCursor: string | null;
+}
+
+export interface RegionStatus {
+  regionCode: RegionCode;
+  /** What the server offers; null when it has no data for the region. */
+  listed: DatasetSummary | null;
+  /** What this phone scores with. */
+  stored: DatasetSummary | null;
+  hasPartialDownload: boolean;
+}
+
+export interface DownloadProgress {
+  regionCode: RegionCode;
+  downloadedCount: number;
+  hotspotCount: number;
+}
+
+export interface VersionedRegion extends ScoringRegion {
+  datasetVersion: string;
+}
+
+export type RegionsAlongPath =
+  | { status: 'ready'; regions: VersionedRegion[] }
+  /** `regionCodes` is empty when the region list itself was never fetched. */
+  | { status: 'missing'; regionCodes: RegionCode[] };
+
+export function findDataset(
+  datasets: readonly Dataset[],
+  regionCode: RegionCode,
+  state: Dataset['state'],
+): Dataset | null {
+  return (
+    datasets.find(
+      (dataset) => dataset.regionCode === regionCode && dataset.state === state,
+    ) ?? null
+  );
+}

@@ -1,0 +1,139 @@
+import { millisecondsInHour, millisecondsInWeek } from 'date-fns/constants';
+
+import type { MapBounds } from '@/platform/map';
+import { REGION_CODES, type RegionCode } from '@rules/regions';
+import type { Hotspot, LatLon } from '@scoring';
+
+import {
+  findDataset,
+  type DownloadProgress,
+  type RegionsAlongPath,
+  type RegionStatus,
+} from './Dataset';
+import { selectDatasets, selectListFetchTime } from './datasetTable';
+import {
+  HotspotDownloader,
+  type HotspotDependencies,
+} from './HotspotDownloader';
+import { HotspotReader } from './HotspotReader';
+
+const REFRESH_INTERVAL_MS = millisecondsInWeek;
+
+/** How long the region list is trusted after entering a region, or when a route has no coverage. */
+const RECENT_LIST_AGE_MS = millisecondsInHour;
+
+/** Crash hotspots on the phone, per region. Methods that use the network reject with an `ApiError`. */
+export class HotspotCache {
+  private readonly reader: HotspotReader;
+  private readonly downloader: HotspotDownloader;
+  private enteredRegionCode: RegionCode | null = null;
+
+  constructor(private readonly dependencies: HotspotDependencies) {
+    this.reader = new HotspotReader(dependencies.database);
+    this.downloader = new HotspotDownloader(dependencies);
+  }
+
+  /** The regions that the path enters, each with the hotspots of the cells along it. */
+  loadRegionsAlong(points: readonly LatLon[]): Promise<RegionsAlongPath> {
+    return this.reader.loadRegionsAlong(points);
+  }
+
+  /** Downloads whatever `loadRegionsAlong` reports as missing. */
+  async downloadRegionsAlong(points: readonly LatLon[]): Promise<void> {
+    let result = await this.loadRegionsAlong(points);
+    const regions =
+      result.status === 'ready' ? result.regions : result.regionCodes;
+    if (regions.length === 0) {
+      await this.downloader.refreshRegionList(RECENT_LIST_AGE_MS);
+      result = await this.loadRegionsAlong(points);
+    }
+    if (result.status === 'missing') {
+      await this.downloadRegions(result.regionCodes);
+    }
+  }
+
+  /** Downloads or refreshes the region at `point`. Never rejects: the next call tries again. */
+  async prefetchRegionAt(point: LatLon): Promise<void> {
+    try {
+      const knownCode = await this.reader.findRegionCodeAt(point);
+      const isSameRegion = knownCode === this.enteredRegionCode;
+      await this.downloader.refreshRegionList(
+        isSameRegion ? REFRESH_INTERVAL_MS : RECENT_LIST_AGE_MS,
+      );
+      const regionCode = await this.reader.findRegionCodeAt(point);
+      if (regionCode) await this.downloader.downloadRegion(regionCode);
+      this.enteredRegionCode = regionCode;
+    } catch {
+      // Scoring reports the region as missing, so a failed prefetch hides nothing.
+    }
+  }
+
+  /** Checks for new datasets once a week, and finishes interrupted downloads. */
+  async refreshStaleRegions(): Promise<void> {
+    await this.downloader.refreshRegionList(REFRESH_INTERVAL_MS);
+    await this.downloader.purgeRetiredDatasets();
+    const datasets = await selectDatasets(this.dependencies.database);
+    await this.downloadRegions(
+      datasets
+        .filter(({ state }) => state !== 'listed')
+        .map(({ regionCode }) => regionCode),
+    );
+  }
+
+  async getCoverageAt(
+    point: LatLon,
+  ): Promise<'covered' | 'uncovered' | 'unknown'> {
+    if (!(await this.hasRegionList())) return 'unknown';
+    const regionCode = await this.reader.findRegionCodeAt(point);
+    return regionCode ? 'covered' : 'uncovered';
+  }
+
+  /** Among the downloaded regions; empty when `bounds` is over 55 km tall. */
+  listHeaviestHotspots(bounds: MapBounds, limit: number): Promise<Hotspot[]> {
+    return this.reader.listHeaviestHotspots(bounds, limit);
+  }
+
+  /** All regions; null until the region list has been fetched once. */
+  async listRegions(): Promise<RegionStatus[] | null> {
+    if (!(await this.hasRegionList())) return null;
+    const datasets = await selectDatasets(this.dependencies.database);
+    return REGION_CODES.map((regionCode) => ({
+      regionCode,
+      listed: findDataset(datasets, regionCode, 'listed'),
+      stored: findDataset(datasets, regionCode, 'active'),
+      hasPartialDownload:
+        findDataset(datasets, regionCode, 'downloading') !== null,
+    }));
+  }
+
+  refreshRegionList(): Promise<void> {
+    return this.downloader.refreshRegionList(0);
+  }
+
+  async downloadRegion(regionCode: RegionCode): Promise<void> {
+    await this.downloader.refreshRegionList(REFRESH_INTERVAL_MS);
+    await this.downloader.downloadRegion(regionCode);
+  }
+
+  listDownloads(): DownloadProgress[] {
+    return this.downloader.listDownloads();
+  }
+
+  cancelDownload(regionCode: RegionCode): Promise<void> {
+    return this.downloader.cancelDownload(regionCode);
+  }
+
+  removeRegion(regionCode: RegionCode): Promise<void> {
+    return this.downloader.removeRegion(regionCode);
+  }
+
+  private async hasRegionList(): Promise<boolean> {
+    return (await selectListFetchTime(this.dependencies.database)) !== null;
+  }
+
+  private async downloadRegions(regionCodes: RegionCode[]): Promise<void> {
+    for (const regionCode of regionCodes) {
+      await this.downloader.downloadRegion(regionCode);
+    }
+  }
+}

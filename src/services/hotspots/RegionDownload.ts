@@ -1,0 +1,144 @@
+import type { ApiClient } from '@/services/api/ApiClient';
+import { ApiError } from '@/services/api/ApiError';
+import type { ApiSchemas } from '@/services/api/apiTypes';
+import type { Database } from '@/services/database/Database';
+import type { RegionCode } from '@rules/regions';
+
+import { findDataset, type Dataset, type DownloadProgress } from './Dataset';
+import {
+  activateDataset,
+  insertDownloadingDataset,
+  retireDatasets,
+  selectDatasets,
+  updateDownloadCursor,
+} from './datasetTable';
+import {
+  countHotspots,
+  insertHotspots,
+  WRITE_BATCH_SIZE,
+} from './hotspotTable';
+
+type HotspotPage = ApiSchemas['HotspotPageDto'];
+
+interface Dependencies {
+  api: ApiClient;
+  database: Database;
+  reportProgress(): void;
+}
+
+/**
+ * Downloads one region page by page into a dataset that nothing reads, and
+ * activates it once complete. The cursor is stored after each page, so a later
+ * download resumes where this one stopped.
+ */
+export class RegionDownload {
+  /** Null until the region turns out to need a download. */
+  progress: DownloadProgress | null = null;
+  private isCancelled = false;
+
+  constructor(
+    private readonly regionCode: RegionCode,
+    private readonly dependencies: Dependencies,
+  ) {}
+
+  /** No write is queued after this call. */
+  cancel(): void {
+    this.isCancelled = true;
+  }
+
+  /** Rejects with `dataset_changed` when the server's version is not the listed one. */
+  async run(): Promise<void> {
+    let dataset = await this.openDataset();
+    while (dataset) {
+      const { regionCode, downloadedCount, hotspotCount } = dataset;
+      this.progress = { regionCode, downloadedCount, hotspotCount };
+      this.dependencies.reportProgress();
+
+      const page = await this.fetchPage(dataset);
+      await this.storeHotspots(dataset, page.hotspots);
+      if (page.nextCursor === null) return this.completeDataset(dataset);
+      dataset = await this.advanceCursor(dataset, page);
+    }
+  }
+
+  /** Null when there is nothing to download. */
+  private async openDataset(): Promise<Dataset | null> {
+    if (this.isCancelled) return null;
+    return this.dependencies.database.runTransaction(async (transaction) => {
+      const datasets = await selectDatasets(transaction);
+      const listed = findDataset(datasets, this.regionCode, 'listed');
+      if (!listed) return null;
+
+      const versionMatches = datasets.filter(
+        ({ datasetVersion }) => datasetVersion === listed.datasetVersion,
+      );
+      if (findDataset(versionMatches, this.regionCode, 'active')) {
+        await retireDatasets(transaction, this.regionCode, ['downloading']);
+        return null;
+      }
+      return (
+        findDataset(versionMatches, this.regionCode, 'downloading') ??
+        insertDownloadingDataset(transaction, listed)
+      );
+    });
+  }
+
+  private async fetchPage(dataset: Dataset): Promise<HotspotPage> {
+    const page = await this.dependencies.api.request('get', '/hotspots', {
+      query: {
+        region: this.regionCode,
+        cursor: dataset.nextCursor ?? undefined,
+      },
+    });
+    if (page.datasetVersion !== dataset.datasetVersion) {
+      throw new ApiError(
+        'dataset_changed',
+        `Expected datasetVersion ${dataset.datasetVersion}, received ${page.datasetVersion}`,
+      );
+    }
+    return page;
+  }
+
+  private async storeHotspots(
+    dataset: Dataset,
+    hotspots: HotspotPage['hotspots'],
+  ): Promise<void> {
+    for (let start = 0; start < hotspots.length; start += WRITE_BATCH_SIZE) {
+      if (this.isCancelled) return;
+      const batch = hotspots.slice(start, start + WRITE_BATCH_SIZE);
+      await insertHotspots(this.dependencies.database, dataset.id, batch);
+    }
+  }
+
+  private async advanceCursor(
+    dataset: Dataset,
+    { hotspots, nextCursor }: HotspotPage,
+  ): Promise<Dataset | null> {
+    if (this.isCancelled) return null;
+    const downloadedCount = dataset.downloadedCount + hotspots.length;
+    const advanced = { ...dataset, nextCursor, downloadedCount };
+    await updateDownloadCursor(this.dependencies.database, advanced);
+    return advanced;
+  }
+
+  private async completeDataset(dataset: Dataset): Promise<void> {
+    if (this.isCancelled) return;
+    const storedCount = await this.dependencies.database.runTransaction(
+      async (transaction) => {
+        const rowCount = await countHotspots(transaction, dataset.id);
+        if (rowCount === dataset.hotspotCount) {
+          await activateDataset(transaction, dataset);
+        } else {
+          await retireDatasets(transaction, this.regionCode, ['downloading']);
+        }
+        return rowCount;
+      },
+    );
+    if (storedCount !== dataset.hotspotCount) {
+      throw new ApiError(
+        'unexpected_response',
+        `Expected ${dataset.hotspotCount} hotspots of ${this.regionCode}, received ${storedCount}`,
+      );
+    }
+  }
+}

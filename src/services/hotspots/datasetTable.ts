@@ -1,0 +1,174 @@
+import type { ApiSchemas } from '@/services/api/apiTypes';
+import type { SqlExecutor } from '@/services/database/Database';
+import { getBounds } from '@/utils/bounds';
+import type { RegionCode } from '@rules/regions';
+import type { CoveragePolygon } from '@scoring';
+
+import type { Dataset } from './Dataset';
+
+type RegionDto = ApiSchemas['RegionDto'];
+
+const DESCRIPTION_COLUMNS = `region_code, dataset_version, e_ref, hotspot_count,
+  download_bytes, source_json, south, west, north, east`;
+
+/** Null until the region list has been fetched once. */
+export async function selectListFetchTime(
+  sql: SqlExecutor,
+): Promise<number | null> {
+  const row = await sql.selectRow<{ fetched_at: number }>(
+    'SELECT fetched_at FROM region_list',
+  );
+  return row?.fetched_at ?? null;
+}
+
+/** Every dataset except the retired ones. */
+export async function selectDatasets(sql: SqlExecutor): Promise<Dataset[]> {
+  const rows = await sql.selectRows<
+    Omit<Dataset, 'source'> & { sourceJson: string }
+  >(
+    `SELECT id, region_code AS regionCode, state,
+       dataset_version AS datasetVersion, e_ref AS eRef,
+       hotspot_count AS hotspotCount, download_bytes AS downloadBytes,
+       source_json AS sourceJson, south, west, north, east,
+       downloaded_count AS downloadedCount, next_cursor AS nextCursor
+     FROM hotspot_datasets WHERE state <> 'retired' ORDER BY region_code`,
+  );
+  return rows.map(({ sourceJson, ...row }) => ({
+    ...row,
+    source: JSON.parse(sourceJson),
+  }));
+}
+
+export async function selectCoveragePolygon(
+  sql: SqlExecutor,
+  datasetId: number,
+): Promise<CoveragePolygon> {
+  const [row] = await sql.selectRows<{ polygon_json: string }>(
+    'SELECT polygon_json FROM coverage_polygons WHERE dataset_id = ?',
+    [datasetId],
+  );
+  return JSON.parse(row.polygon_json);
+}
+
+/** Also retires the stored data of a region that the server no longer offers. */
+export async function replaceRegionList(
+  transaction: SqlExecutor,
+  regions: readonly RegionDto[],
+  fetchedAt: number,
+): Promise<void> {
+  await transaction.runStatement(
+    "DELETE FROM hotspot_datasets WHERE state = 'listed'",
+  );
+  for (const region of regions) await insertListedDataset(transaction, region);
+  await transaction.runStatement(
+    `UPDATE hotspot_datasets SET state = 'retired' WHERE region_code NOT IN
+       (SELECT region_code FROM hotspot_datasets WHERE state = 'listed')`,
+  );
+  await transaction.runStatement(
+    'INSERT OR REPLACE INTO region_list VALUES (1, ?)',
+    [fetchedAt],
+  );
+}
+
+/** Copies the listed dataset, so that the download keeps its own polygon and reference. */
+export async function insertDownloadingDataset(
+  transaction: SqlExecutor,
+  listed: Dataset,
+): Promise<Dataset> {
+  await retireDatasets(transaction, listed.regionCode, ['downloading']);
+  const [{ id }] = await transaction.selectRows<{ id: number }>(
+    `INSERT INTO hotspot_datasets (state, ${DESCRIPTION_COLUMNS})
+     SELECT 'downloading', ${DESCRIPTION_COLUMNS} FROM hotspot_datasets
+     WHERE id = ? RETURNING id`,
+    [listed.id],
+  );
+  await transaction.runStatement(
+    `INSERT INTO coverage_polygons
+     SELECT ?, polygon_json FROM coverage_polygons WHERE dataset_id = ?`,
+    [id, listed.id],
+  );
+  return { ...listed, id, state: 'downloading' };
+}
+
+export async function updateDownloadCursor(
+  sql: SqlExecutor,
+  { id, nextCursor, downloadedCount }: Dataset,
+): Promise<void> {
+  await sql.runStatement(
+    'UPDATE hotspot_datasets SET next_cursor = ?, downloaded_count = ? WHERE id = ?',
+    [nextCursor, downloadedCount, id],
+  );
+}
+
+export async function activateDataset(
+  transaction: SqlExecutor,
+  { id, regionCode }: Dataset,
+): Promise<void> {
+  await retireDatasets(transaction, regionCode, ['active']);
+  await transaction.runStatement(
+    "UPDATE hotspot_datasets SET state = 'active' WHERE id = ? AND state = 'downloading'",
+    [id],
+  );
+}
+
+export async function retireDatasets(
+  sql: SqlExecutor,
+  regionCode: RegionCode,
+  states: Dataset['state'][],
+): Promise<void> {
+  await sql.runStatement(
+    `UPDATE hotspot_datasets SET state = 'retired'
+     WHERE region_code = ? AND state IN (SELECT value FROM json_each(?))`,
+    [regionCode, JSON.stringify(states)],
+  );
+}
+
+export async function selectRetiredDatasetIds(
+  sql: SqlExecutor,
+): Promise<number[]> {
+  const rows = await sql.selectRows<{ id: number }>(
+    "SELECT id FROM hotspot_datasets WHERE state = 'retired'",
+  );
+  return rows.map(({ id }) => id);
+}
+
+export async function deleteDataset(
+  sql: SqlExecutor,
+  datasetId: number,
+): Promise<void> {
+  await sql.runStatement('DELETE FROM hotspot_datasets WHERE id = ?', [
+    datasetId,
+  ]);
+}
+
+async function insertListedDataset(
+  transaction: SqlExecutor,
+  region: RegionDto,
+): Promise<void> {
+  if (!region.coveragePolygon) return;
+  const { south, west, north, east } = getBounds(
+    region.coveragePolygon.coordinates.flatMap(([shell]) =>
+      shell.map(([lon, lat]) => ({ lat, lon })),
+    ),
+  );
+  await transaction.runStatement(
+    `INSERT INTO hotspot_datasets (state, ${DESCRIPTION_COLUMNS})
+     VALUES ('listed', ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [
+      region.regionCode,
+      region.datasetVersion,
+      region.eRef,
+      region.hotspotCount,
+      region.downloadBytes,
+      JSON.stringify(region.source),
+      south,
+      west,
+      north,
+      east,
+    ],
+  );
+  await transaction.runStatement(
+    'INSERT INTO coverage_polygons VALUES (last_insert_rowid(), ?)',
+    [JSON.stringify(region.coveragePolygon)],
+  );
+}

@@ -1,0 +1,117 @@
+import type { MapBounds } from '@/platform/map';
+import type { SqlExecutor } from '@/services/database/Database';
+import { getCellId, listCellIdRanges, type Hotspot } from '@scoring';
+
+import type { Dataset } from './Dataset';
+
+/** Bounds the time for which a bulk write holds the queue that recorded points wait in. */
+export const WRITE_BATCH_SIZE = 1000;
+
+type HotspotRow = Omit<Hotspot, 'regionCode' | 'roadNames'> & {
+  roadNamesJson: string;
+};
+
+const HOTSPOT_COLUMNS = `hotspots.id, lat, lon, fatal, serious, slight, weight,
+  period_years AS periodYears, road_names_json AS roadNamesJson`;
+
+/** Idempotent, because a download that resumes repeats its last page. */
+export async function insertHotspots(
+  sql: SqlExecutor,
+  datasetId: number,
+  hotspots: readonly Hotspot[],
+): Promise<void> {
+  const rows = hotspots.map((hotspot) => [
+    getCellId(hotspot),
+    hotspot.id,
+    hotspot.lat,
+    hotspot.lon,
+    hotspot.fatal,
+    hotspot.serious,
+    hotspot.slight,
+    hotspot.periodYears,
+    hotspot.weight,
+    hotspot.roadNames,
+  ]);
+  // One JSON parameter crosses to native code once, instead of once per value.
+  await sql.runStatement(
+    `INSERT OR IGNORE INTO hotspots
+     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
+       value ->> 5, value ->> 6, value ->> 7, value ->> 8, value -> 9
+     FROM json_each(?)`,
+    [datasetId, JSON.stringify(rows)],
+  );
+}
+
+export async function countHotspots(
+  sql: SqlExecutor,
+  datasetId: number,
+): Promise<number> {
+  const [{ rowCount }] = await sql.selectRows<{ rowCount: number }>(
+    'SELECT count(*) AS rowCount FROM hotspots WHERE dataset_id = ?',
+    [datasetId],
+  );
+  return rowCount;
+}
+
+/** Returns the number of deleted rows, which is 0 once the dataset is empty. */
+export function deleteHotspotBatch(
+  sql: SqlExecutor,
+  datasetId: number,
+): Promise<number> {
+  return sql.runStatement(
+    `DELETE FROM hotspots WHERE dataset_id = ?1 AND cell_id <= (
+       SELECT max(cell_id) FROM (
+         SELECT cell_id FROM hotspots WHERE dataset_id = ?1 ORDER BY cell_id LIMIT ?2))`,
+    [datasetId, WRITE_BATCH_SIZE],
+  );
+}
+
+export async function selectHotspotsInCells(
+  sql: SqlExecutor,
+  dataset: Dataset,
+  cellIds: readonly number[],
+): Promise<Hotspot[]> {
+  const rows = await sql.selectRows<HotspotRow>(
+    `SELECT ${HOTSPOT_COLUMNS} FROM hotspots
+     WHERE dataset_id = ? AND cell_id IN (SELECT value FROM json_each(?))`,
+    [dataset.id, JSON.stringify(cellIds)],
+  );
+  return rows.map((row) => mapHotspotRow(row, dataset));
+}
+
+export async function selectHeaviestHotspots(
+  sql: SqlExecutor,
+  dataset: Dataset,
+  { south, west, north, east }: MapBounds,
+  limit: number,
+): Promise<Hotspot[]> {
+  const cellIdRanges = listCellIdRanges(
+    { lat: south, lon: west },
+    { lat: north, lon: east },
+  );
+  // CROSS JOIN fixes the join order, so that each range is one index seek.
+  const rows = await sql.selectRows<HotspotRow>(
+    `SELECT ${HOTSPOT_COLUMNS} FROM json_each(?) AS ranges CROSS JOIN hotspots
+     WHERE dataset_id = ?
+       AND cell_id BETWEEN ranges.value ->> 0 AND ranges.value ->> 1
+       AND lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?
+     ORDER BY weight DESC, hotspots.id LIMIT ?`,
+    [JSON.stringify(cellIdRanges), dataset.id, south, north, west, east, limit],
+  );
+  return rows.map((row) => mapHotspotRow(row, dataset));
+}
+
+function mapHotspotRow(row: HotspotRow, { regionCode }: Dataset): Hotspot {
+  return {
+    id: row.id,
+    regionCode,
+    lat: row.lat,
+    lon: row.lon,
+    fatal: row.fatal,
+    serious: row.serious,
+    slight: row.slight,
+    periodYears: row.periodYears,
+    weight: row.weight,
+    roadNames: JSON.parse(row.roadNamesJson),
+  };
+}
