@@ -1,0 +1,49 @@
+import type { RiskBand, RouteScore, UnscoredReason } from '@scoring';
+
+const SIGNIFICANT_DIGITS = 10;
+
+export interface RouteReport {
+  status: RouteScore['status'];
+  /** Present only when the route is unscored. */
+  reason?: UnscoredReason;
+  score: number | null;
+  band: RiskBand | null;
+  distanceM: number;
+  totalWeight: number | null;
+  exposure: number | null;
+  hotspotIds: string[];
+  feedbackKinds: ('highRiskStretch' | 'outsideCoverage')[];
+}
+
+/** An unscored route has null measures, because zeros would look like a route without crashes. */
+export function buildRouteReport(result: RouteScore): RouteReport {
+  const distanceM = Math.round(result.distanceM);
+  if (result.status === 'unscored') {
+    return {
+      status: result.status,
+      reason: result.reason,
+      score: null,
+      band: null,
+      distanceM,
+      totalWeight: null,
+      exposure: null,
+      hotspotIds: [],
+      feedbackKinds:
+        result.reason === 'outsideCoverage' ? ['outsideCoverage'] : [],
+    };
+  }
+  return {
+    status: result.status,
+    score: result.score,
+    band: result.band,
+    distanceM,
+    totalWeight: roundMeasure(result.totalWeight),
+    exposure: roundMeasure(result.exposure),
+    hotspotIds: result.passes.map(({ hotspot }) => hotspot.id),
+    feedbackKinds: result.stretches.map(() => 'highRiskStretch'),
+  };
+}
+
+function roundMeasure(value: number): number {
+  return Number(value.toPrecision(SIGNIFICANT_DIGITS));
+}
