@@ -5,6 +5,8 @@ CREATE TABLE region_datasets (
   dataset_version text NOT NULL,
   e_ref double precision NOT NULL CHECK (e_ref > 0),
   coverage_polygon json NOT NULL,
+  -- The bounding box of coverage_polygon, as (lon, lat) corners.
+  coverage_bounds box NOT NULL,
   hotspot_count integer NOT NULL CHECK (hotspot_count >= 0),
   download_bytes integer NOT NULL CHECK (download_bytes >= 0),
   source_name text NOT NULL,
@@ -23,7 +25,7 @@ CREATE TABLE hotspots (
   row_index integer NOT NULL,
   id text NOT NULL,
   -- The grid cell of scoring/getCellId.
-  cell_id bigint NOT NULL,
+  cell_id integer NOT NULL,
   lat double precision NOT NULL,
   lon double precision NOT NULL,
   fatal integer NOT NULL CHECK (fatal >= 0),
@@ -35,7 +37,7 @@ CREATE TABLE hotspots (
   PRIMARY KEY (region_code, row_index)
 );
 
-CREATE INDEX hotspots_cell_id_index ON hotspots (cell_id);
+CREATE INDEX hotspots_cell_id_index ON hotspots (cell_id, region_code);
 
 -- Down Migration
 

@@ -8,7 +8,7 @@ export class RegionsRepository {
   constructor(private readonly database: DatabaseService) {}
 
   async listDatasets(): Promise<RegionDataset[]> {
-    return this.database.query<RegionDataset>(
+    const { rows } = await this.database.query<RegionDataset>(
       `SELECT region_code AS "regionCode", dataset_version AS "datasetVersion", e_ref AS "eRef",
               coverage_polygon AS "coveragePolygon", hotspot_count AS "hotspotCount",
               download_bytes AS "downloadBytes", imported_at AS "importedAt",
@@ -20,5 +20,6 @@ export class RegionsRepository {
        FROM region_datasets
        ORDER BY region_code`,
     );
+    return rows;
   }
 }

@@ -6,17 +6,14 @@ import {
   REGION_CODES,
 } from '../../../rules/regions';
 import type { RegionDto } from './dto/region.dto';
-import type { RegionDataset } from './region-dataset';
 import { RegionsRepository } from './regions.repository';
 
 @Injectable()
 export class RegionsService {
-  private cachedDatasets: RegionDataset[] = [];
-
   constructor(private readonly repository: RegionsRepository) {}
 
   async listRegions(): Promise<RegionDto[]> {
-    const datasets = await this.listDatasets();
+    const datasets = await this.repository.listDatasets();
     return REGION_CODES.map((regionCode) => {
       const dataset = datasets.find(
         (candidate) => candidate.regionCode === regionCode,
@@ -34,9 +31,5 @@ export class RegionsService {
         importedAt: dataset?.importedAt.toISOString() ?? null,
       };
     });
-  }
-
-  async listDatasets(): Promise<RegionDataset[]> {
-    return this.repository.listDatasets();
   }
 }
