@@ -1,18 +1,17 @@
 import type { CSSProperties, ReactElement } from 'react';
 
-import { useTheme } from '@/theme';
+import { FONTS, useTheme } from '@/theme';
 
 import type { PlacedLabel } from './placeLabels';
 
-const BOLD_FONT = 'PlusJakartaSans_700Bold, sans-serif';
 const ROAD_STYLE = {
-  fontFamily: 'PlusJakartaSans_600SemiBold, sans-serif',
+  fontFamily: FONTS.semiBold,
   fontSize: 10,
 };
 const LABEL_STYLES: Record<PlacedLabel['kind'], CSSProperties> = {
-  town: { fontFamily: BOLD_FONT, fontSize: 12 },
+  town: { fontFamily: FONTS.bold, fontSize: 12 },
   neighbourhood: {
-    fontFamily: BOLD_FONT,
+    fontFamily: FONTS.bold,
     fontSize: 9,
     letterSpacing: 0.5,
     textTransform: 'uppercase',

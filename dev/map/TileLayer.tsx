@@ -60,12 +60,16 @@ export function TileLayer({ tile, viewport }: TileLayerProps): ReactElement {
       }}
     >
       {AREA_LAYERS.map((layer) => (
-        <path key={layer} d={tile.paths[layer]} fill={colors[layer]} />
+        <g key={layer} fill={colors[layer]} fillRule='evenodd'>
+          {tile.paths[layer]?.map((path, index) => (
+            <path key={index} d={path} />
+          ))}
+        </g>
       ))}
       {LINE_LAYERS.map((layer) => (
         <path
           key={layer}
-          d={tile.paths[layer]}
+          d={tile.paths[layer]?.join('')}
           fill='none'
           stroke={colors[layer === 'ramp' ? 'motorway' : layer]}
           strokeWidth={getRoadWidthPx(layer, getZoom(viewport)) * unitsPerPx}

@@ -39,7 +39,7 @@ export interface TileAddress {
 }
 
 export interface Tile {
-  /** SVG path data. */
-  paths: Partial<Record<Layer, string>>;
+  /** The SVG path data of each feature. */
+  paths: Partial<Record<Layer, string[]>>;
   labels: MapLabel[];
 }

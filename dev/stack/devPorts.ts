@@ -1,2 +1,7 @@
 /** The fixed ports of `npm run dev`. Its other services take free ports. */
-export const DEV_PORTS = { api: 3000, basemap: 3001, expo: 8081 };
+export const DEV_PORTS = {
+  api: 3000,
+  basemap: 3001,
+  insurerControl: 3002,
+  expo: 8081,
+};

@@ -7,6 +7,7 @@ import { DEV_PORTS } from './devPorts';
 export interface PreviewConfig {
   apiUrl: string;
   basemapUrl: string;
+  insurerControlUrl: string;
   /** Where the fake phone is parked. */
   startPosition: LatLon;
   isPanelVisible: boolean;
@@ -27,8 +28,9 @@ function readStartPosition(): LatLon {
 
 export function readPreviewConfig(): PreviewConfig {
   return {
-    apiUrl: `http://localhost:${DEV_PORTS.api}`,
-    basemapUrl: `http://localhost:${DEV_PORTS.basemap}`,
+    apiUrl: `http://127.0.0.1:${DEV_PORTS.api}`,
+    basemapUrl: `http://127.0.0.1:${DEV_PORTS.basemap}`,
+    insurerControlUrl: `http://127.0.0.1:${DEV_PORTS.insurerControl}`,
     startPosition: readStartPosition(),
     isPanelVisible: true,
     fontScale: 1,

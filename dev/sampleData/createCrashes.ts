@@ -1,0 +1,97 @@
+import type { LatLon } from '@scoring';
+
+import { indexNodes, type RoadNode } from './connectRoads';
+import { toPosition } from './localFrame';
+import { getDistance, translate } from './planeGeometry';
+import type { RoadClass, SampleMap } from './sampleMap';
+import type { SeededRandom } from './SeededRandom';
+
+export const CRASH_YEARS = { first: 2020, last: 2024 };
+
+/** Crashes are recorded this far from the origin, which leaves the interstate's towns without data. */
+const RECORDED_RADIUS_M = 14_000;
+/** The distance from the origin at which traffic has halved. */
+const TRAFFIC_HALF_DISTANCE_M = 4500;
+const CRASHES_PER_UNIT_TRAFFIC = 0.06;
+/** Of the logarithm of a junction's crash rate; the long tail makes a few junctions dominate. */
+const RATE_SPREAD = 0.85;
+const POSITION_ERROR_M = 6;
+const FATAL_SHARE = 0.012;
+const SERIOUS_SHARE = 0.11;
+
+const RELATIVE_TRAFFIC: Record<RoadClass, number> = {
+  motorway: 14,
+  motorway_link: 4,
+  primary: 8,
+  secondary: 5,
+  tertiary: 2.5,
+  residential: 0.8,
+};
+
+/** Corridors with a worse record than their traffic explains. */
+const CORRIDOR_FACTORS: Record<string, number | undefined> = {
+  '16th Street': 2.5,
+  'Alhambra Boulevard': 2,
+  'Arden Way': 3,
+  Broadway: 2.5,
+  'Capital City Freeway': 3,
+  'Florin Road': 4,
+  'High Street': 3,
+  'J Street': 2,
+  'Stockton Boulevard': 3,
+  'US 50': 3,
+  'Watt Avenue': 4,
+};
+
+export interface SampleCrash extends LatLon {
+  severity: 'fatal' | 'serious' | 'slight';
+  date: Date;
+}
+
+function getExpectedCrashCount({ point, roads }: RoadNode): number {
+  const distanceM = getDistance(point, [0, 0]);
+  if (roads.length < 2 || distanceM > RECORDED_RADIUS_M) return 0;
+  const [first, second] = roads.map(
+    ({ roadClass, name = '' }) =>
+      RELATIVE_TRAFFIC[roadClass] * (CORRIDOR_FACTORS[name] ?? 1),
+  );
+  const conflictRate = (first + second) * Math.min(first, second) ** 0.6;
+  return (
+    (CRASHES_PER_UNIT_TRAFFIC * conflictRate) /
+    (1 + (distanceM / TRAFFIC_HALF_DISTANCE_M) ** 2)
+  );
+}
+
+function getSeverity(draw: number): SampleCrash['severity'] {
+  if (draw < FATAL_SHARE) return 'fatal';
+  return draw < FATAL_SHARE + SERIOUS_SHARE ? 'serious' : 'slight';
+}
+
+export function createCrashes(
+  { origin, roads }: SampleMap,
+  random: SeededRandom,
+): SampleCrash[] {
+  return [...indexNodes(roads).values()].flatMap((node) => {
+    const rate =
+      getExpectedCrashCount(node) * Math.exp(random.getGaussian(RATE_SPREAD));
+    return Array.from(
+      { length: Math.floor(rate + random.getNumber()) },
+      () => ({
+        ...toPosition(
+          origin,
+          translate(node.point, [
+            random.getGaussian(POSITION_ERROR_M),
+            random.getGaussian(POSITION_ERROR_M),
+          ]),
+        ),
+        severity: getSeverity(random.getNumber()),
+        date: new Date(
+          random.getNumber(
+            Date.UTC(CRASH_YEARS.first),
+            Date.UTC(CRASH_YEARS.last + 1),
+          ),
+        ),
+      }),
+    );
+  });
+}

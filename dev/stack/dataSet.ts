@@ -1,0 +1,48 @@
+import path from 'node:path';
+
+import type { LatLon } from '@scoring';
+
+import { JsonValue } from '../commands/JsonValue';
+
+/** The input files of the server's importers. */
+export interface DataSet {
+  roads: string[];
+  /** One `import-crashes` command each; `options` are its options, without the dashes. */
+  crashes: { files: string[]; options: Record<string, string> }[];
+}
+
+export interface CustomDataSet extends DataSet {
+  startPosition: LatLon;
+}
+
+/** The file paths in a data set file are relative to it. */
+export function readDataSet(filePath: string): CustomDataSet {
+  const json = JsonValue.readFile(filePath);
+  const resolvePaths = (list: JsonValue): string[] =>
+    list
+      .getItems(1)
+      .map((item) => path.resolve(path.dirname(filePath), item.getString()));
+  const readOptions = (options: JsonValue): Record<string, string> =>
+    Object.fromEntries(
+      Object.keys(options.value ?? {}).map((name) => [
+        name,
+        options.getProperty(name).getString(),
+      ]),
+    );
+  const position = json.getProperty('startPosition');
+
+  return {
+    startPosition: {
+      lat: position.getProperty('lat').getLatitude(),
+      lon: position.getProperty('lon').getLongitude(),
+    },
+    roads: resolvePaths(json.getProperty('roads')),
+    crashes: json
+      .getProperty('crashes')
+      .getItems()
+      .map((item) => ({
+        files: resolvePaths(item.getProperty('files')),
+        options: readOptions(item.getProperty('options')),
+      })),
+  };
+}

@@ -1,0 +1,29 @@
+import path from 'node:path';
+
+import { PROJECT_DIRECTORY } from './directories';
+import type { Supervisor } from './Supervisor';
+
+const EXPO_CLI_PATH = path.join(
+  PROJECT_DIRECTORY,
+  'node_modules',
+  'expo',
+  'bin',
+  'cli',
+);
+
+/** Runs Expo's CLI for the preview in dev/, or for the production entry at the root. */
+export function runExpo(
+  supervisor: Supervisor,
+  entry: 'preview' | 'production',
+  args: string[],
+  environment: Record<string, string> = {},
+): Promise<void> {
+  return supervisor.runNode('Expo', [EXPO_CLI_PATH, ...args], {
+    cwd:
+      entry === 'preview'
+        ? path.join(PROJECT_DIRECTORY, 'dev')
+        : PROJECT_DIRECTORY,
+    env: { ...process.env, ...environment },
+    stdio: 'inherit',
+  });
+}

@@ -1,0 +1,156 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import {
+  mkdir,
+  readdir,
+  readFile,
+  rm,
+  stat,
+  utimes,
+  writeFile,
+} from 'node:fs/promises';
+import path from 'node:path';
+import { deserialize, serialize } from 'node:v8';
+
+import type { Basemap } from '../map/basemap/basemap';
+import { readBasemap } from '../map/basemap/readBasemap';
+import { writeSampleData } from '../sampleData/writeSampleData';
+import type { DataSet } from './dataSet';
+import { CACHE_DIRECTORY, PROJECT_DIRECTORY } from './directories';
+import type { PostgresCluster } from './PostgresCluster';
+import { runServerCli } from './serverProcess';
+import type { Supervisor } from './Supervisor';
+
+/** A change to a file in one of these leads to a new snapshot. */
+const SOURCE_DIRECTORIES = [
+  'dev/sampleData',
+  'dev/map/basemap',
+  'server/migrations',
+];
+const SNAPSHOT_ID_LENGTH = 12;
+const UNUSED_SNAPSHOT_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** Imported roads and crashes: a template database, and the files that belong to it. */
+export interface Snapshot {
+  directory: string;
+  routingDirectory: string;
+  /** Written last, so its presence marks a complete snapshot. */
+  basemapPath: string;
+  /** Starts the name of the template and of every database cloned from it. */
+  databasePrefix: string;
+  templateName: string;
+}
+
+function locateSnapshot(id: string): Snapshot {
+  const directory = path.join(CACHE_DIRECTORY, id);
+  const databasePrefix = `fairmile_${id}_`;
+  return {
+    directory,
+    routingDirectory: path.join(directory, 'routing'),
+    basemapPath: path.join(directory, 'basemap.bin'),
+    databasePrefix,
+    templateName: `${databasePrefix}template`,
+  };
+}
+
+function getSnapshotId(dataSet: DataSet | null): string {
+  // Each checkout has its own routing files, so it needs its own databases.
+  const hash = createHash('sha256')
+    .update(PROJECT_DIRECTORY)
+    .update(JSON.stringify(dataSet));
+  for (const directory of SOURCE_DIRECTORIES.map((name) =>
+    path.join(PROJECT_DIRECTORY, name),
+  )) {
+    const fileNames = readdirSync(directory, {
+      recursive: true,
+      encoding: 'utf8',
+    });
+    for (const fileName of fileNames
+      .filter((name) => /(?<!\.test)\.(ts|sql)$/.test(name))
+      .sort()) {
+      hash.update(readFileSync(path.join(directory, fileName)));
+    }
+  }
+  const inputPaths = dataSet
+    ? [...dataSet.roads, ...dataSet.crashes.flatMap(({ files }) => files)]
+    : [];
+  for (const inputPath of inputPaths)
+    hash.update(
+      String(statSync(inputPath, { throwIfNoEntry: false })?.mtimeMs),
+    );
+  return hash.digest('hex').slice(0, SNAPSHOT_ID_LENGTH);
+}
+
+async function removeSnapshot(
+  cluster: PostgresCluster,
+  { directory, databasePrefix }: Snapshot,
+): Promise<void> {
+  for (const name of await cluster.listDatabases()) {
+    if (name.startsWith(databasePrefix)) await cluster.dropDatabase(name);
+  }
+  await rm(directory, { recursive: true, force: true });
+}
+
+async function removeUnusedSnapshots(cluster: PostgresCluster): Promise<void> {
+  for (const snapshot of (await readdir(CACHE_DIRECTORY)).map(locateSnapshot)) {
+    const { mtimeMs } = await stat(snapshot.directory);
+    if (Date.now() - mtimeMs > UNUSED_SNAPSHOT_LIFETIME_MS)
+      await removeSnapshot(cluster, snapshot);
+  }
+}
+
+async function buildSnapshot(
+  supervisor: Supervisor,
+  cluster: PostgresCluster,
+  snapshot: Snapshot,
+  dataSet: DataSet | null,
+): Promise<void> {
+  console.log(
+    `Loading ${dataSet ? 'the data set' : 'the sample data'}. Later starts reuse it.`,
+  );
+  await removeSnapshot(cluster, snapshot);
+  await mkdir(snapshot.directory, { recursive: true });
+  await cluster.createDatabase(snapshot.templateName);
+
+  const { roads, crashes } =
+    dataSet ?? (await writeSampleData(path.join(snapshot.directory, 'input')));
+  const environment = {
+    DATABASE_URL: cluster.getUrl(snapshot.templateName),
+    ROUTING_DATA_DIR: snapshot.routingDirectory,
+  };
+  await runServerCli(supervisor, ['import-roads', ...roads], environment);
+  for (const { files, options } of crashes) {
+    const optionArgs = Object.entries(options).map(
+      ([name, value]) => `--${name}=${value}`,
+    );
+    await runServerCli(
+      supervisor,
+      ['import-crashes', ...optionArgs, ...files],
+      environment,
+    );
+  }
+  await writeFile(snapshot.basemapPath, serialize(await readBasemap(roads)));
+}
+
+/** Imports `dataSet`, or the sample data when it is null, unless an earlier run has done so. */
+export async function prepareSnapshot(
+  supervisor: Supervisor,
+  cluster: PostgresCluster,
+  dataSet: DataSet | null,
+): Promise<Snapshot> {
+  const snapshot = locateSnapshot(getSnapshotId(dataSet));
+  await cluster.runExclusively(snapshot.templateName, async () => {
+    const hasTemplate = (await cluster.listDatabases()).includes(
+      snapshot.templateName,
+    );
+    if (!hasTemplate || !existsSync(snapshot.basemapPath))
+      await buildSnapshot(supervisor, cluster, snapshot, dataSet);
+  });
+  await utimes(snapshot.directory, new Date(), new Date());
+  await removeUnusedSnapshots(cluster);
+  return snapshot;
+}
+
+export async function loadBasemap({ basemapPath }: Snapshot): Promise<Basemap> {
+  return deserialize(await readFile(basemapPath)) as Basemap;
+}

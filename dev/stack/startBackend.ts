@@ -1,0 +1,63 @@
+import { InputError } from '../commands/runCommand';
+import { startFakeInsurers } from '../insurers/startFakeInsurers';
+import { startLoopbackServer } from '../insurers/startLoopbackServer';
+import { createBasemapListener } from './createBasemapListener';
+import type { PreviewConfig } from './previewConfig';
+import { type ServerEnvironment, startServer } from './serverProcess';
+import { loadBasemap, type Snapshot } from './snapshot';
+import { type Mail, startMailSink } from './startMailSink';
+import type { Supervisor } from './Supervisor';
+
+export type BackendUrls = Pick<
+  PreviewConfig,
+  'apiUrl' | 'basemapUrl' | 'insurerControlUrl'
+>;
+
+interface BackendOptions {
+  snapshot: Snapshot;
+  /** A port of 0 takes a free one. */
+  ports: { api: number; basemap: number; insurerControl: number };
+  environment: ServerEnvironment;
+  onMail: (mail: Mail) => void;
+}
+
+/** Returns `port`, or a free port for 0, once it is known to be unused. */
+export async function probePort(port: number): Promise<number> {
+  const probe = await startLoopbackServer(() => undefined, port).catch(() => {
+    throw new InputError(
+      `Port ${port} is in use. Is npm run dev already running?`,
+    );
+  });
+  await probe.stop();
+  return Number(new URL(probe.url).port);
+}
+
+/** Starts the server, with the fake insurers, the SMTP sink and the basemap around it. */
+export async function startBackend(
+  supervisor: Supervisor,
+  { snapshot, ports, environment, onMail }: BackendOptions,
+): Promise<{ urls: BackendUrls; exited: Promise<void> }> {
+  const insurers = supervisor.add(
+    await startFakeInsurers(ports.insurerControl),
+  );
+  const mailSink = supervisor.add(await startMailSink(onMail));
+  const basemapListener = createBasemapListener(await loadBasemap(snapshot));
+  const basemap = supervisor.add(
+    await startLoopbackServer(basemapListener, ports.basemap),
+  );
+  const server = await startServer(supervisor, await probePort(ports.api), {
+    ROUTING_DATA_DIR: snapshot.routingDirectory,
+    INSURERS: insurers.insurersJson,
+    SMTP_URL: mailSink.smtpUrl,
+    ...environment,
+  });
+
+  return {
+    urls: {
+      apiUrl: server.url,
+      basemapUrl: basemap.url,
+      insurerControlUrl: insurers.controlUrl,
+    },
+    exited: server.exited,
+  };
+}
