@@ -59,6 +59,7 @@ export interface LocationService {
 export type PermissionKind =
   'foreground' | 'background' | 'motion' | 'notifications';
 
+/** `undetermined` means that the system will still show its prompt. */
 export type PermissionState = 'granted' | 'denied' | 'undetermined';
 
 export interface PermissionStatus extends Record<

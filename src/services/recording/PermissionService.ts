@@ -5,21 +5,19 @@ import type {
 } from '@/platform/recording';
 import type { ChangeFeed } from '@/services/ChangeFeed';
 
-/** What stands in the way of recording, in the order in which the user must fix it. */
+/** `background` blocks only automatic detection; the others block every recording. */
 export type LocationBlocker =
-  'foreground' | 'locationOff' | 'approximate' | 'background';
+  'locationOff' | 'foreground' | 'approximate' | 'background';
 
+/** The first thing that the user must change before drives are detected. */
 export function findLocationBlocker(
   status: PermissionStatus,
-  { needsBackground }: { needsBackground: boolean },
 ): LocationBlocker | null {
   // iOS reports every permission as denied while the phone's location is off.
   if (!status.isLocationEnabled) return 'locationOff';
   if (status.foreground !== 'granted') return 'foreground';
   if (!status.isPrecise) return 'approximate';
-  return needsBackground && status.background !== 'granted'
-    ? 'background'
-    : null;
+  return status.background === 'granted' ? null : 'background';
 }
 
 export class PermissionService {

@@ -1,0 +1,53 @@
+import * as Notifications from 'expo-notifications';
+
+import { i18n } from '@/i18n';
+import type { NotificationService } from '@/platform/recording';
+
+const CHANNEL_ID = 'drives';
+
+/** Resolves to null on iOS, which has no channels. */
+export function createNotificationChannel(): Promise<unknown> {
+  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: i18n.t('recording.notifications.channel'),
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+export function createNativeNotifications(): NotificationService {
+  // Without a handler, nothing is shown while the app is open.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    async showNotification({ title, body, tripId }) {
+      // iOS rejects a notification from an app that is not authorised.
+      if (!(await Notifications.getPermissionsAsync()).granted) return;
+      await createNotificationChannel();
+      await Notifications.scheduleNotificationAsync({
+        content: { title, body, data: tripId ? { tripId } : {} },
+        trigger: { channelId: CHANNEL_ID },
+      });
+    },
+
+    subscribeToTripTaps(listener) {
+      function handleResponse(
+        response: Notifications.NotificationResponse | null,
+      ): void {
+        const tripId = response?.notification.request.content.data?.tripId;
+        if (typeof tripId !== 'string') return;
+        Notifications.clearLastNotificationResponse();
+        listener(tripId);
+      }
+      handleResponse(Notifications.getLastNotificationResponse());
+      const subscription =
+        Notifications.addNotificationResponseReceivedListener(handleResponse);
+      return () => subscription.remove();
+    },
+  };
+}

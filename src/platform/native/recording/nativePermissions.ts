@@ -1,0 +1,60 @@
+import * as Location from 'expo-location';
+import * as Notifications from 'expo-notifications';
+
+import type {
+  PermissionKind,
+  PermissionState,
+  SystemPermissions,
+} from '@/platform/recording';
+
+import { createNotificationChannel } from './nativeNotifications';
+
+/** Android reports "denied" for a permission that it will still prompt for. */
+function toPermissionState({
+  granted,
+  canAskAgain,
+}: {
+  granted: boolean;
+  canAskAgain: boolean;
+}): PermissionState {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+const REQUEST_BY_KIND: Record<PermissionKind, () => Promise<unknown>> = {
+  foreground: () => Location.requestForegroundPermissionsAsync(),
+  background: () => Location.requestBackgroundPermissionsAsync(),
+  motion: () => Location.requestMotionActivityPermissionsAsync(),
+  async notifications() {
+    // Android 13 shows no prompt before the app has a channel.
+    await createNotificationChannel();
+    await Notifications.requestPermissionsAsync({ ios: { allowAlert: true } });
+  },
+};
+
+export const nativePermissions: SystemPermissions = {
+  async getStatus() {
+    const [foreground, background, motion, notifications, isLocationEnabled] =
+      await Promise.all([
+        Location.getForegroundPermissionsAsync(),
+        Location.getBackgroundPermissionsAsync(),
+        Location.getMotionActivityPermissionsAsync(),
+        Notifications.getPermissionsAsync(),
+        Location.hasServicesEnabledAsync(),
+      ]);
+    return {
+      foreground: toPermissionState(foreground),
+      background: toPermissionState(background),
+      motion: toPermissionState(motion),
+      notifications: toPermissionState(notifications),
+      isPrecise:
+        foreground.ios?.accuracy !== 'reduced' &&
+        foreground.android?.accuracy !== 'coarse',
+      isLocationEnabled,
+    };
+  },
+
+  async requestPermission(kind) {
+    await REQUEST_BY_KIND[kind]();
+  },
+};

@@ -1,0 +1,26 @@
+import type { Unsubscribe } from '@/platform/device';
+import type { MotionActivity, MotionService } from '@/platform/recording';
+
+/** Switches the motion sensor on and off. Detection works without it, on speed alone. */
+export class ActivityWatcher {
+  private subscription: Promise<Unsubscribe | null> | null = null;
+
+  constructor(
+    private readonly motion: MotionService,
+    private readonly listener: (activity: MotionActivity) => Promise<void>,
+  ) {}
+
+  async setWatching(isWatching: boolean): Promise<void> {
+    const { subscription } = this;
+    if (isWatching) {
+      // Rejects on a phone that has no activity recognition.
+      this.subscription ??= this.motion
+        .watchActivity(this.listener)
+        .catch(() => null);
+      await this.subscription;
+      return;
+    }
+    this.subscription = null;
+    (await subscription)?.();
+  }
+}

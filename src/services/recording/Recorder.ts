@@ -1,0 +1,297 @@
+import { getDistanceM, type LatLon } from '@scoring';
+
+import type { Unsubscribe } from '@/platform/device';
+import type {
+  LocationEvent,
+  MotionService,
+  NotificationService,
+} from '@/platform/recording';
+import type { ChangeFeed } from '@/services/ChangeFeed';
+import type { RouteOption } from '@/services/routing/RoutingService';
+import type { RecordedTrip } from '@/services/trips/Trip';
+import { TaskQueue } from '@/utils/TaskQueue';
+
+import { ActivityWatcher } from './ActivityWatcher';
+import type { DetectionEvent } from './detection/detectionState';
+import { replayFixes } from './detection/drive';
+import { cleanFixes, hasValidPosition } from './detection/fixFilter';
+import { getNextCheckTime, isPositionNeeded } from './detection/schedule';
+import { NO_SUBSCRIPTIONS, stopSubscriptions } from './locationSubscriptions';
+import {
+  processEvent,
+  type EventDependencies,
+  type EventResult,
+} from './processEvent';
+import { readDetectionContext } from './readDetectionContext';
+import {
+  createAlertNotification,
+  createTripNotification,
+  type TripOutcome,
+} from './recorderNotifications';
+import type { RecorderState } from './RecorderRepository';
+import { describeLiveDrive, type RecorderStatus } from './recorderStatus';
+
+const PREFETCH_SPACING_M = 5_000;
+const TRAIL_DURATION_MS = 10 * 60_000;
+
+export interface RecorderDependencies extends EventDependencies {
+  changes: ChangeFeed;
+  hotspotCache: { prefetchRegionAt(point: LatLon): Promise<unknown> };
+  motion: MotionService;
+  notifications: NotificationService;
+  session: {
+    getUserId(): Promise<string | null>;
+    requireUserId(): Promise<string>;
+  };
+  sync: { requestSync(): void };
+  tripScorer: { scoreTrip(id: string): Promise<TripOutcome | null> };
+}
+
+/**
+ * Records drives. It holds no drive in memory, so a background task can create
+ * it anew for every event, without `start`.
+ */
+export class Recorder {
+  private readonly queue = new TaskQueue();
+  private readonly activityWatcher: ActivityWatcher;
+  private unsubscribers: Unsubscribe[] = [];
+  private cancelTimer: Unsubscribe | null = null;
+  private prefetchedPosition: LatLon | null = null;
+  private isStopped = false;
+
+  constructor(private readonly dependencies: RecorderDependencies) {
+    dependencies.location.setListener((event) =>
+      this.handleLocationEvent(event),
+    );
+    this.activityWatcher = new ActivityWatcher(
+      dependencies.motion,
+      async (activity) => {
+        await this.dispatch({ kind: 'activity', activity });
+      },
+    );
+  }
+
+  /** Call at launch and after sign-in. May wait for a position, so do not hold up the launch. */
+  async start(): Promise<void> {
+    const { changes, lifecycle } = this.dependencies;
+    this.isStopped = false;
+    this.unsubscribers.forEach((unsubscribe) => unsubscribe());
+    this.unsubscribers = [
+      lifecycle.subscribe((isForeground) => {
+        // The user may be back from the system's settings.
+        if (isForeground) changes.publish('permissions');
+        else void this.refresh();
+      }),
+      changes.subscribe((topic) => {
+        if (topic === 'permissions') void this.refresh({ isForced: true });
+        if (topic === 'preferences') void this.refresh();
+      }),
+    ];
+    await this.refresh({ isForced: lifecycle.isForeground() });
+  }
+
+  /** Saves the drive under way, and ends all tracking until `start`. */
+  async stop(): Promise<void> {
+    this.unsubscribers.forEach((unsubscribe) => unsubscribe());
+    if ((await this.getStatus()).drive) await this.endDrive();
+    this.isStopped = true;
+    await this.dispatch({ kind: 'wakeUp' });
+    await this.updateState((state) => ({
+      ...state,
+      detection: { ...state.detection, drive: null, parkedFix: null },
+      subscriptions: NO_SUBSCRIPTIONS,
+    }));
+  }
+
+  /** Re-evaluates deadlines, permissions, settings and the battery. */
+  async refresh({ isForced = false } = {}): Promise<void> {
+    const result = await this.dispatch({ kind: 'wakeUp' }, isForced);
+    const { motion } = await this.dependencies.systemPermissions.getStatus();
+    const canWatch = Boolean(
+      result?.context.isForeground && result.context.isDetectionOn,
+    );
+    await this.activityWatcher.setWatching(
+      canWatch && motion === 'granted' && !this.isStopped,
+    );
+  }
+
+  /** Resolves to false when a permission is missing or the OS refuses GPS. */
+  async startManualDrive(plan: RouteOption | null = null): Promise<boolean> {
+    const { changes, repository, session } = this.dependencies;
+    const result = await this.dispatch({ kind: 'manualStart' });
+    if (result?.state.detection.drive?.phase !== 'recording') return false;
+    if (plan) {
+      await repository.savePlan(await session.requireUserId(), plan);
+      changes.publish('recording');
+    }
+    return true;
+  }
+
+  /** Resolves to the id of the trip, or to null when the drive was too short to keep. */
+  async endDrive(): Promise<string | null> {
+    const result = await this.dispatch({ kind: 'manualEnd' });
+    return result?.savedTrips[0]?.id ?? null;
+  }
+
+  dismissNotice(): Promise<void> {
+    return this.updateState((state) => ({ ...state, notice: null }));
+  }
+
+  async getStatus(): Promise<RecorderStatus> {
+    const { repository, session } = this.dependencies;
+    const userId = await session.getUserId();
+    const state = userId === null ? null : await repository.loadState(userId);
+    const { isDetectionOn } = await readDetectionContext(this.dependencies);
+    const drive = state?.detection.drive;
+    return {
+      drive: drive?.phase === 'recording' ? describeLiveDrive(drive) : null,
+      isDetectionOff: !isDetectionOn,
+      notice: state?.notice ?? null,
+    };
+  }
+
+  /** The route with which the current drive was started. */
+  async getPlan(): Promise<RouteOption | null> {
+    const { repository, session } = this.dependencies;
+    return repository.loadPlan(await session.requireUserId());
+  }
+
+  /** The last minutes of the current drive's track, up to the present position. */
+  async getTrail(): Promise<LatLon[]> {
+    const { repository, session } = this.dependencies;
+    const userId = await session.requireUserId();
+    const { drive } = (await repository.loadState(userId)).detection;
+    const position = drive?.progress.position;
+    if (!drive || !position) return [];
+    const afterTs = Math.max(drive.afterTs, position.ts - TRAIL_DURATION_MS);
+    const fixes = await repository.listFixes(userId, afterTs, position.ts);
+    return [...replayFixes(drive, fixes).points, position];
+  }
+
+  private async handleLocationEvent(event: LocationEvent): Promise<void> {
+    const now = this.dependencies.clock.getTime();
+    await this.dispatch(
+      event.kind === 'fixes'
+        ? { kind: 'fixes', fixes: cleanFixes(event.fixes, now) }
+        : event,
+    );
+  }
+
+  /** Slow work runs outside the queue, so that it never delays the next fix. */
+  private async dispatch(
+    event: DetectionEvent,
+    isForced = false,
+  ): Promise<EventResult | null> {
+    const result = await this.enqueueEvent(event, isForced);
+    if (
+      result &&
+      isPositionNeeded(result.state.detection, event, result.context)
+    ) {
+      await this.requestPosition(result);
+    }
+    return result;
+  }
+
+  private async enqueueEvent(
+    event: DetectionEvent,
+    isForced = false,
+  ): Promise<EventResult | null> {
+    const { changes, location, notifications, session } = this.dependencies;
+    const result = await this.queue.runTask(async () => {
+      const userId = await session.getUserId();
+      if (userId === null || this.isStopped) {
+        this.cancelTimer?.();
+        await this.activityWatcher.setWatching(false);
+        await stopSubscriptions(location);
+        return null;
+      }
+      const processed = await processEvent(this.dependencies, {
+        userId,
+        event,
+        isForced,
+      });
+      this.scheduleCheck(processed);
+      return processed;
+    });
+    if (!result) return null;
+
+    changes.publish('recording');
+    this.prefetchHotspots(result.state);
+    for (const alert of result.alerts)
+      await notifications.showNotification(createAlertNotification(alert));
+    for (const trip of result.savedTrips)
+      await this.reportTrip(trip, event.kind === 'manualEnd');
+    return result;
+  }
+
+  private scheduleCheck({ state, context }: EventResult): void {
+    const { clock } = this.dependencies;
+    const checkTime = getNextCheckTime(state.detection, context);
+    this.cancelTimer?.();
+    this.cancelTimer =
+      checkTime === null
+        ? null
+        : clock.startTimer(() => this.refresh(), checkTime - clock.getTime());
+  }
+
+  private async requestPosition({ state }: EventResult): Promise<void> {
+    const { clock, location } = this.dependencies;
+    const fix = await location.getCurrentPosition();
+    if (!fix || !hasValidPosition(fix)) return;
+    await this.enqueueEvent(
+      state.detection.drive
+        ? { kind: 'fixes', fixes: cleanFixes([fix], clock.getTime()) }
+        : { kind: 'parkedPosition', fix },
+    );
+  }
+
+  private prefetchHotspots({ detection }: RecorderState): void {
+    const position = detection.drive?.progress.position ?? detection.parkedFix;
+    const previous = this.prefetchedPosition;
+    if (
+      !position ||
+      (previous && getDistanceM(previous, position) < PREFETCH_SPACING_M)
+    )
+      return;
+    this.prefetchedPosition = position;
+    void this.dependencies.hotspotCache.prefetchRegionAt(position);
+  }
+
+  private async reportTrip(
+    { id, hasFailed }: RecordedTrip,
+    wasEndedByUser: boolean,
+  ): Promise<void> {
+    const { notifications, sync, systemPermissions, tripScorer } =
+      this.dependencies;
+    const trip = await tripScorer
+      .scoreTrip(id)
+      .finally(() => sync.requestSync());
+    // A failure has its own alert, and "End drive" opens the trip.
+    if (!trip || hasFailed || wasEndedByUser) return;
+
+    await notifications.showNotification(createTripNotification(trip));
+    if (
+      (await systemPermissions.getStatus()).notifications === 'undetermined'
+    ) {
+      await this.updateState((state) => ({
+        ...state,
+        notice: state.notice ?? 'notificationsOff',
+      }));
+    }
+  }
+
+  private updateState(
+    computeState: (state: RecorderState) => RecorderState,
+  ): Promise<void> {
+    const { changes, repository, session } = this.dependencies;
+    return this.queue.runTask(async () => {
+      const userId = await session.getUserId();
+      if (userId === null) return;
+      await repository.saveState(
+        userId,
+        computeState(await repository.loadState(userId)),
+      );
+      changes.publish('recording');
+    });
+  }
+}

@@ -1,0 +1,109 @@
+import type { LocationFix } from '@/platform/recording';
+import type { Database } from '@/services/database/Database';
+import type { RouteOption } from '@/services/routing/RoutingService';
+
+import { IDLE_STATE, type DetectionState } from './detection/detectionState';
+import { NO_SUBSCRIPTIONS, type Subscriptions } from './locationSubscriptions';
+import type { RecordingNotice } from './recorderStatus';
+
+export interface RecorderState {
+  detection: DetectionState;
+  /** What the OS was last asked for. It keeps these across the death of the process. */
+  subscriptions: Subscriptions;
+  notice: RecordingNotice | null;
+  hasAnnouncedLowBattery: boolean;
+  uptimeMs: number | null;
+}
+
+const INITIAL_STATE: RecorderState = {
+  detection: IDLE_STATE,
+  subscriptions: NO_SUBSCRIPTIONS,
+  notice: null,
+  hasAnnouncedLowBattery: false,
+  uptimeMs: null,
+};
+
+const FIX_COLUMNS =
+  'ts, lat, lon, accuracy_m AS accuracyM, speed_mps AS speedMps, bearing_deg AS bearingDeg';
+
+/** The recorder's state, and the log of the open drive's fixes, from which its track is built. */
+export class RecorderRepository {
+  constructor(private readonly database: Database) {}
+
+  async loadState(userId: string): Promise<RecorderState> {
+    const row = await this.database.selectRow<{ state_json: string }>(
+      'SELECT state_json FROM recorder_states WHERE user_id = ?',
+      [userId],
+    );
+    return { ...INITIAL_STATE, ...JSON.parse(row?.state_json ?? '{}') };
+  }
+
+  async saveState(userId: string, state: RecorderState): Promise<void> {
+    await this.database.runStatement(
+      `INSERT INTO recorder_states (user_id, state_json) VALUES (?, ?)
+       ON CONFLICT (user_id) DO UPDATE SET state_json = excluded.state_json`,
+      [userId, JSON.stringify(state)],
+    );
+  }
+
+  /** Keeps the more accurate of two fixes with the same timestamp. */
+  appendFixes(userId: string, fixes: readonly LocationFix[]): Promise<void> {
+    return this.database.runTransaction(async (transaction) => {
+      for (const fix of fixes) {
+        await transaction.runStatement(
+          `INSERT INTO recorder_fixes VALUES (?, ?, ?, ?, ?, ?, ?)
+           ON CONFLICT (user_id, ts) DO UPDATE SET
+             lat = excluded.lat, lon = excluded.lon, accuracy_m = excluded.accuracy_m,
+             speed_mps = excluded.speed_mps, bearing_deg = excluded.bearing_deg
+           WHERE excluded.accuracy_m < accuracy_m`,
+          [
+            userId,
+            fix.ts,
+            fix.lat,
+            fix.lon,
+            fix.accuracyM,
+            fix.speedMps,
+            fix.bearingDeg,
+          ],
+        );
+      }
+    });
+  }
+
+  /** The fixes with `afterTs < ts <= lastTs`, in time order. */
+  listFixes(
+    userId: string,
+    afterTs: number,
+    lastTs: number,
+  ): Promise<LocationFix[]> {
+    return this.database.selectRows<LocationFix>(
+      `SELECT ${FIX_COLUMNS} FROM recorder_fixes
+       WHERE user_id = ? AND ts > ? AND ts <= ? ORDER BY ts`,
+      [userId, afterTs, lastTs],
+    );
+  }
+
+  /** Deletes what earlier drives left: their plan, and the fixes up to `lastTs`. */
+  async clearDrive(userId: string, lastTs: number): Promise<void> {
+    await this.database.runStatement(
+      'DELETE FROM recorder_fixes WHERE user_id = ? AND ts <= ?',
+      [userId, lastTs],
+    );
+    await this.savePlan(userId, null);
+  }
+
+  async savePlan(userId: string, plan: RouteOption | null): Promise<void> {
+    await this.database.runStatement(
+      'UPDATE recorder_states SET plan_json = ? WHERE user_id = ?',
+      [plan && JSON.stringify(plan), userId],
+    );
+  }
+
+  async loadPlan(userId: string): Promise<RouteOption | null> {
+    const row = await this.database.selectRow<{ plan_json: string | null }>(
+      'SELECT plan_json FROM recorder_states WHERE user_id = ?',
+      [userId],
+    );
+    return JSON.parse(row?.plan_json ?? 'null');
+  }
+}

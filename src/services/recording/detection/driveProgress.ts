@@ -1,0 +1,205 @@
+import { getDistanceM, type TrackPoint } from '@scoring';
+
+import type { LocationFix } from '@/platform/recording';
+
+import { isAccurate } from './fixFilter';
+import { estimateSpeed, type SpeedEstimate } from './speedEstimate';
+import {
+  CONFIRMING_DISTANCE_M,
+  CONFIRMING_DURATION_MS,
+  CONFIRMING_FIX_COUNT,
+  DRIVING_SPEED_MPS,
+  MAX_PLAUSIBLE_SPEED_MPS,
+  MAX_WALKING_SPEED_MPS,
+  MOTORIZED_SPEED_MPS,
+  MOVING_SPEED_MPS,
+  type Sampling,
+} from './thresholds';
+
+/** A stopped phone must move this far before its speed is believed again. */
+const STOP_RADIUS_M = 35;
+
+/** A constant-size summary of a drive's fixes. Times are 0 for "never". */
+export interface DriveProgress {
+  firstFix: LocationFix | null;
+  lastFix: LocationFix | null;
+  speed: SpeedEstimate | null;
+  /** Where the current stop began; null while moving. */
+  stopFix: LocationFix | null;
+  movingAt: number;
+  drivingAt: number;
+  /** The start of the current unbroken run above the driving speed. */
+  drivingSince: number | null;
+  motorizedFixCount: number;
+  meetsStartRule: boolean;
+  /** The latest accurate fix. */
+  position: TrackPoint | null;
+  /** Where the trip ends if only stops and walking follow. */
+  arrival: TrackPoint | null;
+  hasArrived: boolean;
+  firstPoint: TrackPoint | null;
+  lastPoint: TrackPoint | null;
+  pointCount: number;
+  /** The length of the track from `firstPoint` to `lastPoint`. */
+  distanceM: number;
+}
+
+export const INITIAL_PROGRESS: DriveProgress = {
+  firstFix: null,
+  lastFix: null,
+  speed: null,
+  stopFix: null,
+  movingAt: 0,
+  drivingAt: 0,
+  drivingSince: null,
+  motorizedFixCount: 0,
+  meetsStartRule: false,
+  position: null,
+  arrival: null,
+  hasArrived: false,
+  firstPoint: null,
+  lastPoint: null,
+  pointCount: 0,
+  distanceM: 0,
+};
+
+export interface ProgressOptions {
+  sampling: Sampling;
+  /** Slower movement after a stop does not extend the trip. */
+  resumeSpeedMps: number;
+}
+
+/** `fix` must be later than `progress.lastFix`. */
+export function advanceProgress(
+  progress: DriveProgress,
+  fix: LocationFix,
+  options: ProgressOptions,
+): DriveProgress {
+  if (isImplausibleJump(progress.lastFix, fix)) return progress;
+
+  const speed = estimateSpeed(progress.speed, fix);
+  const next = {
+    ...progress,
+    ...getMovement(progress, fix, speed),
+    firstFix: progress.firstFix ?? fix,
+    lastFix: fix,
+    speed,
+  };
+  if (isAccurate(fix)) {
+    next.position = { ...fix, speedMps: speed.speedMps };
+    Object.assign(
+      next,
+      getArrival(next, next.position, fix, options),
+      getTrackExtension(next, next.position, options.sampling),
+    );
+  }
+  next.meetsStartRule ||= meetsStartRule(next, fix);
+  return next;
+}
+
+export function areSpacedApart(
+  earlier: TrackPoint,
+  later: TrackPoint,
+  sampling: Sampling,
+): boolean {
+  return (
+    later.ts - earlier.ts >= sampling.intervalMs &&
+    getDistanceM(earlier, later) >= sampling.distanceM
+  );
+}
+
+function isImplausibleJump(
+  previous: LocationFix | null,
+  fix: LocationFix,
+): boolean {
+  if (!previous) return false;
+  const minDistanceM =
+    getDistanceM(previous, fix) - previous.accuracyM - fix.accuracyM;
+  return (
+    minDistanceM > (MAX_PLAUSIBLE_SPEED_MPS * (fix.ts - previous.ts)) / 1000
+  );
+}
+
+/** After a stop the estimate still averages over it, so the reported speed is the better guide. */
+function getPeakSpeedMps(fix: LocationFix, estimatedMps: number): number {
+  return Math.max(fix.speedMps ?? 0, estimatedMps);
+}
+
+function getMovement(
+  progress: DriveProgress,
+  fix: LocationFix,
+  { speedMps, isMeasured }: SpeedEstimate,
+): Partial<DriveProgress> {
+  const { stopFix } = progress;
+  const isMoving = stopFix
+    ? getPeakSpeedMps(fix, speedMps) >= MOVING_SPEED_MPS &&
+      getDistanceM(stopFix, fix) >
+        Math.max(STOP_RADIUS_M, stopFix.accuracyM + fix.accuracyM)
+    : speedMps >= MOVING_SPEED_MPS;
+  const isDriving = speedMps > DRIVING_SPEED_MPS;
+  const isMotorized = isMeasured && speedMps >= MOTORIZED_SPEED_MPS;
+  return {
+    stopFix: isMoving ? null : (stopFix ?? fix),
+    movingAt: isMoving ? fix.ts : progress.movingAt,
+    drivingAt: isMoving && isDriving ? fix.ts : progress.drivingAt,
+    drivingSince: isDriving ? (progress.drivingSince ?? fix.ts) : null,
+    motorizedFixCount: progress.motorizedFixCount + (isMotorized ? 1 : 0),
+  };
+}
+
+function getArrival(
+  { arrival, hasArrived, stopFix }: DriveProgress,
+  position: TrackPoint,
+  fix: LocationFix,
+  { resumeSpeedMps }: ProgressOptions,
+): Partial<DriveProgress> {
+  if (!stopFix) {
+    const isResumed =
+      !hasArrived || getPeakSpeedMps(fix, position.speedMps) >= resumeSpeedMps;
+    return isResumed ? { arrival: position, hasArrived: false } : {};
+  }
+  if (hasArrived) return {};
+  if (!arrival) return { arrival: position, hasArrived: true };
+
+  // The first fix of a stop can come minutes after the stop began.
+  const approachMs =
+    (1000 * getDistanceM(arrival, position)) / MAX_WALKING_SPEED_MPS;
+  const ts = Math.min(position.ts, Math.round(arrival.ts + approachMs));
+  return { arrival: { ...position, ts }, hasArrived: true };
+}
+
+function getTrackExtension(
+  { lastPoint, pointCount, distanceM, stopFix }: DriveProgress,
+  position: TrackPoint,
+  sampling: Sampling,
+): Partial<DriveProgress> {
+  if (!lastPoint)
+    return { firstPoint: position, lastPoint: position, pointCount: 1 };
+
+  const stepM = getDistanceM(lastPoint, position);
+  const isDrift =
+    stopFix !== null &&
+    position.speedMps < MOVING_SPEED_MPS &&
+    stepM < 2 * STOP_RADIUS_M;
+  if (isDrift || !areSpacedApart(lastPoint, position, sampling)) return {};
+  return {
+    lastPoint: position,
+    pointCount: pointCount + 1,
+    distanceM: distanceM + stepM,
+  };
+}
+
+function meetsStartRule(progress: DriveProgress, fix: LocationFix): boolean {
+  const { drivingSince, motorizedFixCount, distanceM, firstFix } = progress;
+  if (drivingSince !== null && fix.ts - drivingSince >= CONFIRMING_DURATION_MS)
+    return true;
+  // Inaccurate fixes add nothing to the track, but do show that the phone has travelled.
+  const coveredM = Math.max(
+    distanceM,
+    getDistanceM(firstFix ?? fix, fix) - fix.accuracyM,
+  );
+  return (
+    motorizedFixCount >= CONFIRMING_FIX_COUNT &&
+    coveredM >= CONFIRMING_DISTANCE_M
+  );
+}

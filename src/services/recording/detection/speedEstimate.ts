@@ -1,0 +1,57 @@
+import { getDistanceM } from '@scoring';
+
+import type { LocationFix } from '@/platform/recording';
+
+/** Over a shorter time, position noise dominates a derived speed. */
+const MIN_BASELINE_MS = 4_000;
+
+export interface SpeedEstimate {
+  speedMps: number;
+  /** False when `speedMps` only carries the previous estimate forward. */
+  isMeasured: boolean;
+  /** The latest fix from which the phone has not clearly moved away. */
+  baseline: LocationFix;
+  wasSpeedReported: boolean;
+}
+
+/**
+ * Takes the reported speed, or derives one when there is none, and limits it to
+ * what the displacement allows: a parked phone can report any speed.
+ */
+export function estimateSpeed(
+  previous: SpeedEstimate | null,
+  fix: LocationFix,
+): SpeedEstimate {
+  const wasSpeedReported = Boolean(fix.speedMps);
+  if (!previous) {
+    return {
+      speedMps: fix.speedMps ?? 0,
+      isMeasured: wasSpeedReported,
+      baseline: fix,
+      wasSpeedReported,
+    };
+  }
+
+  const { baseline } = previous;
+  const elapsedS = (fix.ts - baseline.ts) / 1000;
+  const distanceM = getDistanceM(baseline, fix);
+  const noiseM = Math.max(baseline.accuracyM, fix.accuracyM);
+  const isDisplaced =
+    distanceM > noiseM && fix.ts - baseline.ts >= MIN_BASELINE_MS;
+
+  // Android's 0 also means "unknown", so it counts only right after a real reading.
+  const reportedMps =
+    wasSpeedReported || previous.wasSpeedReported ? fix.speedMps : null;
+  const measuredMps =
+    reportedMps ?? (isDisplaced ? distanceM / elapsedS : null);
+  const isMuchMoreAccurate = fix.accuracyM < baseline.accuracyM / 2;
+  return {
+    speedMps: Math.min(
+      measuredMps ?? previous.speedMps,
+      (distanceM + noiseM) / elapsedS,
+    ),
+    isMeasured: measuredMps !== null,
+    baseline: isDisplaced || isMuchMoreAccurate ? fix : baseline,
+    wasSpeedReported,
+  };
+}

@@ -1,0 +1,43 @@
+import type { TrackingMode } from '@rules/account';
+
+const MPS_PER_KMH = 1 / 3.6;
+const MINUTE_MS = 60_000;
+
+export interface Sampling {
+  intervalMs: number;
+  distanceM: number;
+}
+
+export const SAMPLING_BY_MODE: Record<TrackingMode, Sampling> = {
+  high: { intervalMs: 1_000, distanceM: 5 },
+  balanced: { intervalMs: 5_000, distanceM: 25 },
+  saver: { intervalMs: 15_000, distanceM: 100 },
+};
+
+export const LOW_BATTERY_LEVEL = 0.15;
+
+export const GEOFENCE_RADIUS_M = 150;
+export const MAX_ORIGIN_DISTANCE_M = 1_000;
+
+/** A less accurate fix never becomes a track point. */
+export const MAX_POINT_ACCURACY_M = 50;
+/** A less accurate fix says nothing even about whether the phone is moving. */
+export const MAX_FIX_ACCURACY_M = 200;
+
+export const MOVING_SPEED_MPS = 5 * MPS_PER_KMH;
+export const MAX_WALKING_SPEED_MPS = 10 * MPS_PER_KMH;
+export const DRIVING_SPEED_MPS = 15 * MPS_PER_KMH;
+export const MOTORIZED_SPEED_MPS = 30 * MPS_PER_KMH;
+export const MAX_PLAUSIBLE_SPEED_MPS = 300 * MPS_PER_KMH;
+
+export const CONFIRMING_DURATION_MS = MINUTE_MS;
+export const CONFIRMING_DISTANCE_M = 500;
+export const CONFIRMING_FIX_COUNT = 3;
+
+export const CONFIRMING_TIMEOUT_MS = 3 * MINUTE_MS;
+export const STOP_TIMEOUT_MS = 5 * MINUTE_MS;
+export const TUNNEL_TIMEOUT_MS = 15 * MINUTE_MS;
+export const MANUAL_STOP_TIMEOUT_MS = 30 * MINUTE_MS;
+
+export const MIN_TRIP_DISTANCE_M = 500;
+export const MIN_RECORDING_DURATION_MS = 2 * MINUTE_MS;

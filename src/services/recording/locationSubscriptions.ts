@@ -1,0 +1,148 @@
+import type { TrackingMode } from '@rules/account';
+import { getDistanceM, type LatLon } from '@scoring';
+
+import { i18n } from '@/i18n';
+import type { LocationService } from '@/platform/recording';
+
+import type {
+  DetectionContext,
+  DetectionState,
+} from './detection/detectionState';
+import { getDriveMode, type Drive } from './detection/drive';
+import { GEOFENCE_RADIUS_M, SAMPLING_BY_MODE } from './detection/thresholds';
+
+/** A registration can report a false exit, so a geofence this close to the target stays. */
+const GEOFENCE_TOLERANCE_M = 50;
+
+export interface Subscriptions {
+  gpsMode: TrackingMode | null;
+  geofenceCenter: LatLon | null;
+  isStandbyOn: boolean;
+}
+
+export const NO_SUBSCRIPTIONS: Subscriptions = {
+  gpsMode: null,
+  geofenceCenter: null,
+  isStandbyOn: false,
+};
+
+export interface SubscriptionRequest {
+  detection: DetectionState;
+  context: DetectionContext;
+  current: Subscriptions;
+  /** Repeats every call, since the OS may have dropped what it was asked for. */
+  isForced: boolean;
+}
+
+export interface SubscriptionResult {
+  subscriptions: Subscriptions;
+  /** The OS refused something that was not running already. */
+  isRefused: boolean;
+}
+
+/** Brings the OS's subscriptions in line with the detection state. A refused start is retried at the next event. */
+export async function updateSubscriptions(
+  location: LocationService,
+  request: SubscriptionRequest,
+): Promise<SubscriptionResult> {
+  const { current } = request;
+  let isRefused = false;
+  async function keepIfRefused<Value>(
+    update: Promise<Value>,
+    currentValue: Value,
+  ): Promise<Value> {
+    try {
+      return await update;
+    } catch {
+      isRefused ||= !currentValue;
+      return currentValue;
+    }
+  }
+
+  const subscriptions = {
+    isStandbyOn: await keepIfRefused(
+      updateStandby(location, request),
+      current.isStandbyOn,
+    ),
+    gpsMode: await keepIfRefused(updateGps(location, request), current.gpsMode),
+    geofenceCenter: await keepIfRefused(
+      updateGeofence(location, request),
+      current.geofenceCenter,
+    ),
+  };
+  return { subscriptions, isRefused };
+}
+
+export async function stopSubscriptions(
+  location: LocationService,
+): Promise<void> {
+  await location.stopGps();
+  await location.stopGeofence();
+  await location.stopStandby();
+}
+
+function getGpsMode(drive: Drive): TrackingMode {
+  if (drive.isSuppressed) return 'saver';
+  const mode = getDriveMode(drive);
+  // The start rule cannot be judged on a fix every 15 s or 100 m.
+  return drive.phase === 'confirming' && mode === 'saver' ? 'balanced' : mode;
+}
+
+async function updateGps(
+  location: LocationService,
+  { detection: { drive }, current, isForced }: SubscriptionRequest,
+): Promise<TrackingMode | null> {
+  if (!drive) {
+    if (current.gpsMode || isForced) await location.stopGps();
+    return null;
+  }
+  const mode = getGpsMode(drive);
+  if (mode !== current.gpsMode || isForced) {
+    const serviceNotification = drive.needsOwnService
+      ? i18n.t('recording.notifications.manualService', { returnObjects: true })
+      : null;
+    await location.startGps({ ...SAMPLING_BY_MODE[mode], serviceNotification });
+  }
+  return mode;
+}
+
+async function updateGeofence(
+  location: LocationService,
+  { detection, context, current, isForced }: SubscriptionRequest,
+): Promise<LatLon | null> {
+  const currentCenter = current.geofenceCenter;
+  if (!context.isDetectionOn || detection.drive?.phase === 'recording') {
+    if (currentCenter || isForced) await location.stopGeofence();
+    return null;
+  }
+  const { drive, parkedFix } = detection;
+  if (drive || !parkedFix) return currentCenter;
+  if (
+    !isForced &&
+    currentCenter &&
+    getDistanceM(currentCenter, parkedFix) < GEOFENCE_TOLERANCE_M
+  ) {
+    return currentCenter;
+  }
+  const center = { lat: parkedFix.lat, lon: parkedFix.lon };
+  await location.startGeofence(center, GEOFENCE_RADIUS_M);
+  return center;
+}
+
+async function updateStandby(
+  location: LocationService,
+  { detection: { drive }, context, current, isForced }: SubscriptionRequest,
+): Promise<boolean> {
+  const isNeeded =
+    context.isDetectionOn || (drive !== null && !drive.needsOwnService);
+  if (!isNeeded) {
+    if (current.isStandbyOn || isForced) await location.stopStandby();
+    return false;
+  }
+  if (!context.isForeground || (current.isStandbyOn && !isForced))
+    return current.isStandbyOn;
+  await location.startStandby(
+    i18n.t('recording.notifications.standbyService', { returnObjects: true }),
+  );
+  return true;
+}

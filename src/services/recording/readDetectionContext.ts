@@ -1,0 +1,43 @@
+import type { Clock, LifecycleService } from '@/platform/device';
+import type { BatteryService, SystemPermissions } from '@/platform/recording';
+import type { Preferences } from '@/services/preferences/Preferences';
+
+import type { DetectionContext } from './detection/detectionState';
+import { LOW_BATTERY_LEVEL } from './detection/thresholds';
+import { findLocationBlocker } from './PermissionService';
+
+export interface ContextSources {
+  battery: BatteryService;
+  clock: Clock;
+  createId: () => string;
+  lifecycle: LifecycleService;
+  preferences: {
+    getPreferences(): Promise<Pick<Preferences, 'trackingMode' | 'autoDetect'>>;
+  };
+  systemPermissions: SystemPermissions;
+}
+
+/** Polls every source, since neither a revocation nor a falling battery sends a reliable event. */
+export async function readDetectionContext(
+  sources: ContextSources,
+): Promise<DetectionContext> {
+  const [permissions, battery, preferences] = await Promise.all([
+    sources.systemPermissions.getStatus(),
+    sources.battery.getState(),
+    sources.preferences.getPreferences(),
+  ]);
+  const blocker = findLocationBlocker(permissions);
+  return {
+    now: sources.clock.getTime(),
+    selectedMode: preferences.trackingMode,
+    isDetectionOn: preferences.autoDetect && blocker === null,
+    canLocate: blocker === null || blocker === 'background',
+    canLocateInBackground: blocker === null,
+    isBatteryLow:
+      battery.level !== null &&
+      battery.level < LOW_BATTERY_LEVEL &&
+      !battery.isCharging,
+    isForeground: sources.lifecycle.isForeground(),
+    createId: sources.createId,
+  };
+}

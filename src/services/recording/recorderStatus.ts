@@ -1,0 +1,43 @@
+import type { TrackingMode } from '@rules/account';
+import { getDistanceM, type TrackPoint } from '@scoring';
+
+import { getDriveMode, type Drive } from './detection/drive';
+import { findOrigin } from './detection/driveTrack';
+
+/** A message that stays in the app until the user dismisses it. */
+export type RecordingNotice =
+  'permissionRevoked' | 'gpsRefused' | 'notificationsOff';
+
+export interface LiveDrive {
+  id: string;
+  /** Unix time in milliseconds. */
+  startedAt: number;
+  distanceM: number;
+  mode: TrackingMode;
+  /** The battery, not the user's setting, chose `mode`. */
+  isSaverForced: boolean;
+  /** Null until the first accurate fix. */
+  position: TrackPoint | null;
+}
+
+export interface RecorderStatus {
+  /** The drive that is being recorded; null while idle or confirming. */
+  drive: LiveDrive | null;
+  /** The setting is off, or a permission that it needs is missing. */
+  isDetectionOff: boolean;
+  notice: RecordingNotice | null;
+}
+
+export function describeLiveDrive(drive: Drive): LiveDrive {
+  const { firstPoint, distanceM, position } = drive.progress;
+  const origin = firstPoint && findOrigin(drive, firstPoint);
+  const mode = getDriveMode(drive);
+  return {
+    id: drive.id,
+    startedAt: origin?.ts ?? drive.openedAt,
+    distanceM: distanceM + (origin ? getDistanceM(origin, firstPoint) : 0),
+    mode,
+    isSaverForced: mode !== drive.selectedMode,
+    position,
+  };
+}
