@@ -2,7 +2,7 @@ import type { Type } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
-import { json } from 'express';
+import { json, Router } from 'express';
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
 import { MAX_BODY_BYTES, MAX_SYNC_BODY_BYTES } from '../../rules/limits';
@@ -31,7 +31,7 @@ export async function createApp(
     exposedHeaders: ['ETag', 'Retry-After'],
   });
   app.use(helmet(), compression());
-  app.use(SYNC_PATHS, json({ limit: MAX_SYNC_BODY_BYTES }));
+  app.use(Router().put(SYNC_PATHS, json({ limit: MAX_SYNC_BODY_BYTES })));
   app.use(json({ limit: MAX_BODY_BYTES }), checkBodyShape);
 
   await app.get(DatabaseService).applyMigrations();

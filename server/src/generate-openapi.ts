@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { NestFactory } from '@nestjs/core';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { AppModule } from './app.module';
-import { ApiErrorDto } from './common/api-error';
+import { ErrorDto } from './common/api-error';
 import { exitWithError } from './common/exit-with-error';
 import { loadConfig } from './config/app-config';
 import { SERVER_DIRECTORY } from './config/server-directory';
@@ -25,7 +25,7 @@ async function createDocumentText(): Promise<string> {
     .addGlobalResponse({
       status: 'default',
       description: 'An error',
-      type: ApiErrorDto,
+      type: ErrorDto,
     })
     .build();
   const document = SwaggerModule.createDocument(app, baseDocument);

@@ -21,7 +21,7 @@ export class AuthService {
     if (!user) {
       throw new ApiError(
         HttpStatus.CONFLICT,
-        'emailTaken',
+        'email_taken',
         'email already has an account',
       );
     }
@@ -33,7 +33,7 @@ export class AuthService {
     if (!user) {
       throw new ApiError(
         HttpStatus.UNAUTHORIZED,
-        'invalidCredentials',
+        'invalid_credentials',
         'email or password is incorrect',
       );
     }

@@ -45,7 +45,8 @@ export class UsersRepository {
     ]);
   }
 
-  async deleteUser(client: Queryable, userId: string): Promise<void> {
-    await client.query('DELETE FROM users WHERE id = $1', [userId]);
+  /** Cascades to every row of the user; a trigger queues the insurers' erasure notices. */
+  async deleteUser(userId: string): Promise<void> {
+    await this.database.query('DELETE FROM users WHERE id = $1', [userId]);
   }
 }

@@ -17,15 +17,16 @@ import {
   createUnauthorizedError,
   createValidationError,
 } from './api-error';
+import type { ErrorCode } from './error-codes';
 
 /** Fixed messages, because those of Express and its body parser quote the request. */
-const FRAMEWORK_ERRORS: Record<number, [code: string, message: string]> = {
-  400: ['malformedRequest', 'The URL or body could not be parsed'],
-  404: ['notFound', 'No such route'],
-  413: ['bodyTooLarge', 'The body exceeds the size limit of this route'],
-  415: ['unsupportedEncoding', 'The body must be JSON in UTF-8'],
-  429: ['rateLimited', 'Too many requests; see the Retry-After header'],
-  503: ['serviceUnavailable', 'The service is unavailable; retry shortly'],
+const FRAMEWORK_ERRORS: Record<number, [code: ErrorCode, message: string]> = {
+  400: ['malformed_request', 'The URL or body could not be parsed'],
+  404: ['not_found', 'No such route'],
+  413: ['body_too_large', 'The body exceeds the size limit of this route'],
+  415: ['unsupported_encoding', 'The body must be JSON in UTF-8'],
+  429: ['rate_limited', 'Too many requests; see the Retry-After header'],
+  503: ['service_unavailable', 'The service is unavailable; retry shortly'],
 };
 
 function getFrameworkStatus(error: unknown): number {
@@ -45,7 +46,7 @@ export function toApiError(error: unknown): ApiError {
   if (frameworkError) return new ApiError(status, ...frameworkError);
   return new ApiError(
     HttpStatus.INTERNAL_SERVER_ERROR,
-    'internalError',
+    'internal_error',
     'The server failed to handle the request',
   );
 }

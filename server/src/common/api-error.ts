@@ -1,11 +1,12 @@
 import { HttpException, HttpStatus } from '@nestjs/common';
 import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
+import { ERROR_CODES, type ErrorCode } from './error-codes';
 
 export type FieldErrors = Record<string, string>;
 
-export class ApiErrorDto {
-  @ApiProperty({ description: 'Stable; the app maps it to its own text.' })
-  code!: string;
+export class ErrorDto {
+  @ApiProperty({ enum: ERROR_CODES, enumName: 'ErrorCode' })
+  code!: ErrorCode;
 
   @ApiProperty()
   message!: string;
@@ -21,14 +22,14 @@ export class ApiErrorDto {
 export class ApiError extends HttpException {
   constructor(
     status: HttpStatus,
-    readonly code: string,
+    readonly code: ErrorCode,
     message: string,
     readonly fieldErrors?: FieldErrors,
   ) {
     super(message, status);
   }
 
-  toDto(): ApiErrorDto {
+  toDto(): ErrorDto {
     const { code, message, fieldErrors } = this;
     return { code, message, fieldErrors };
   }
@@ -40,7 +41,7 @@ export function createValidationError(
 ): ApiError {
   return new ApiError(
     HttpStatus.UNPROCESSABLE_ENTITY,
-    'validationFailed',
+    'validation_failed',
     message,
     fieldErrors,
   );

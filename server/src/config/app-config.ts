@@ -16,6 +16,8 @@ export type Environment = Record<string, string | undefined>;
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'fatal', 'silent'];
 const MAX_PORT = 65_535;
+/** Leaves 2 s of the app's request timeout for the database and the network. */
+const MAX_INSURER_TIMEOUT_MS = 8_000;
 
 function IntegerSetting(
   minimum: number,
@@ -84,6 +86,9 @@ export class AppConfig {
   /** A JSON array, validated by the insurers module. */
   @Expose()
   readonly INSURERS: string = '[]';
+
+  @IntegerSetting(1, MAX_INSURER_TIMEOUT_MS)
+  readonly INSURER_TIMEOUT_MS: number = 7_000;
 
   @IntegerSetting(1)
   readonly ACCESS_TOKEN_LIFETIME_S: number = 900;

@@ -76,6 +76,17 @@ export class DatabaseService implements Queryable, OnApplicationShutdown {
     });
   }
 
+  /** Skips `job` while any instance runs a job of the same name. */
+  runUnlessLocked(lockName: string, job: () => Promise<void>): Promise<void> {
+    return this.runInTransaction(async (client) => {
+      const { rows } = await client.query<{ isAcquired: boolean }>(
+        'SELECT pg_try_advisory_xact_lock(hashtext($1)) AS "isAcquired"',
+        [lockName],
+      );
+      if (rows[0].isAcquired) await job();
+    });
+  }
+
   async runWithClient<Result>(
     work: (client: PoolClient) => Promise<Result>,
   ): Promise<Result> {

@@ -1,0 +1,47 @@
+import { pipeline } from 'node:stream/promises';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  HttpStatus,
+  Res,
+} from '@nestjs/common';
+import { ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
+import type { Response } from 'express';
+import { CurrentUserId } from '../common/current-user-id.decorator';
+import { AuthRateLimit } from '../common/rate-limits';
+import { AccountService } from './account.service';
+import { DeleteAccountDto, ExportDto } from './dto/account.dto';
+import { ExportService } from './export.service';
+
+@Controller()
+export class AccountController {
+  constructor(
+    private readonly account: AccountService,
+    private readonly dataExport: ExportService,
+  ) {}
+
+  /** A failure in mid-stream closes the connection, so a partial file never looks complete. */
+  @Get('export')
+  @ApiOkResponse({ type: ExportDto })
+  async exportData(
+    @CurrentUserId() userId: string,
+    @Res() response: Response,
+  ): Promise<void> {
+    response.attachment('fairmile-export.json');
+    await pipeline(this.dataExport.streamExport(userId), response);
+  }
+
+  @Delete('account')
+  @AuthRateLimit()
+  @HttpCode(HttpStatus.NO_CONTENT)
+  @ApiNoContentResponse()
+  deleteAccount(
+    @CurrentUserId() userId: string,
+    @Body() { password }: DeleteAccountDto,
+  ): Promise<void> {
+    return this.account.deleteAccount(userId, password);
+  }
+}

@@ -1,0 +1,32 @@
+import { Body, Controller, HttpCode, HttpStatus, Post } from '@nestjs/common';
+import { ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
+import {
+  ConfirmPasswordResetDto,
+  EmailDto,
+  TokenPairDto,
+} from '../auth/dto/auth.dto';
+import { Public } from '../common/public.decorator';
+import { AuthRateLimit } from '../common/rate-limits';
+import { PasswordResetService } from './password-reset.service';
+
+@Public()
+@Controller('auth/password-reset')
+export class PasswordResetController {
+  constructor(private readonly passwordReset: PasswordResetService) {}
+
+  @Post()
+  @AuthRateLimit()
+  @HttpCode(HttpStatus.NO_CONTENT)
+  @ApiNoContentResponse({ description: 'Whether or not the account exists.' })
+  requestReset(@Body() { email }: EmailDto): Promise<void> {
+    return this.passwordReset.requestReset(email);
+  }
+
+  @Post('confirm')
+  @AuthRateLimit()
+  @HttpCode(HttpStatus.OK)
+  @ApiOkResponse({ type: TokenPairDto })
+  confirmReset(@Body() body: ConfirmPasswordResetDto): Promise<TokenPairDto> {
+    return this.passwordReset.confirmReset(body);
+  }
+}

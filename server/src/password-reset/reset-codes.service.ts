@@ -1,0 +1,106 @@
+import { createHmac, randomInt } from 'node:crypto';
+import {
+  type BeforeApplicationShutdown,
+  HttpStatus,
+  Injectable,
+  Logger,
+} from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
+import {
+  normalizeEmail,
+  normalizeResetCode,
+  RESET_CODE_LENGTH,
+} from '../../../rules/account';
+import { UsersRepository } from '../auth/users.repository';
+import { ApiError } from '../common/api-error';
+import { AppConfig } from '../config/app-config';
+import { MailService } from '../mail/mail.service';
+import { ResetCodesRepository } from './reset-codes.repository';
+import { type CodePurpose, createCodeMail } from './reset-mail';
+
+function generateCode(): string {
+  return String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(
+    RESET_CODE_LENGTH,
+    '0',
+  );
+}
+
+/** Emailed codes, which stand in for a forgotten password. */
+@Injectable()
+export class ResetCodesService implements BeforeApplicationShutdown {
+  private readonly logger = new Logger(ResetCodesService.name);
+  private readonly pendingDeliveries = new Set<Promise<void>>();
+
+  constructor(
+    private readonly codes: ResetCodesRepository,
+    private readonly users: UsersRepository,
+    private readonly mail: MailService,
+    private readonly config: AppConfig,
+  ) {}
+
+  /** Resolves before delivery, so neither its duration nor its failure reveals an account. */
+  async requestCode(enteredEmail: string, purpose: CodePurpose): Promise<void> {
+    if (!this.mail.isConfigured()) {
+      throw new ApiError(
+        HttpStatus.SERVICE_UNAVAILABLE,
+        'mail_unavailable',
+        'The server cannot send mail because SMTP_URL is not set',
+      );
+    }
+    const email = normalizeEmail(enteredEmail);
+    const user = await this.users.findByEmail(email);
+    if (!user) return;
+
+    const delivery = this.deliverCode(user.id, email, purpose)
+      .catch((error: unknown) =>
+        this.logger.error({ err: error }, 'Code delivery failed'),
+      )
+      .finally(() => this.pendingDeliveries.delete(delivery));
+    this.pendingDeliveries.add(delivery);
+  }
+
+  /** Spends the code and returns its user's id. */
+  async redeemCode(
+    email: string,
+    code: string,
+    purpose: CodePurpose,
+  ): Promise<string> {
+    const userId = await this.codes.redeemCode(
+      normalizeEmail(email),
+      this.hashCode(normalizeResetCode(code), purpose),
+    );
+    if (userId) return userId;
+    throw new ApiError(
+      HttpStatus.UNPROCESSABLE_ENTITY,
+      'invalid_reset_code',
+      'code is incorrect, expired or already used',
+    );
+  }
+
+  @Cron(CronExpression.EVERY_HOUR)
+  deleteOldCodes(): Promise<void> {
+    return this.codes.deleteUncountedCodes();
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    await Promise.all(this.pendingDeliveries);
+  }
+
+  private async deliverCode(
+    userId: string,
+    email: string,
+    purpose: CodePurpose,
+  ): Promise<void> {
+    const code = generateCode();
+    if (await this.codes.saveCode(userId, this.hashCode(code, purpose))) {
+      await this.mail.sendMail(createCodeMail(email, code, purpose));
+    }
+  }
+
+  /** Keyed, because an unkeyed hash of a few digits is reversed by trying them all. */
+  private hashCode(code: string, purpose: CodePurpose): Buffer {
+    return createHmac('sha256', this.config.JWT_SECRET)
+      .update(`${purpose}:${code}`)
+      .digest();
+  }
+}

@@ -1,0 +1,91 @@
+import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
+import { IsBoolean, IsIn, IsOptional, ValidateIf } from 'class-validator';
+import {
+  type Appearance,
+  APPEARANCES,
+  DISTANCE_UNITS,
+  type DistanceUnits,
+  TRACKING_MODES,
+  type TrackingMode,
+} from '../../../../rules/account';
+import { REGION_CODES } from '../../../../rules/regions';
+import { SatisfiesRule } from '../../common/satisfies-rule.decorator';
+import { isTimestamp } from '../../common/wire-formats';
+
+/** Unlike `IsOptional`, this refuses null. */
+function MayBeOmitted(): PropertyDecorator {
+  return ValidateIf((_dto, value) => value !== undefined);
+}
+
+export class ProfileDto {
+  @ApiProperty({ description: 'The `sub` of the access token.' })
+  id!: string;
+
+  @ApiProperty()
+  email!: string;
+
+  @ApiProperty({ format: 'date-time' })
+  createdAt!: string;
+
+  @ApiProperty({ enum: TRACKING_MODES })
+  trackingMode!: TrackingMode;
+
+  @ApiProperty()
+  autoDetect!: boolean;
+
+  @ApiProperty({ enum: DISTANCE_UNITS })
+  units!: DistanceUnits;
+
+  @ApiProperty({ enum: APPEARANCES })
+  appearance!: Appearance;
+
+  @ApiProperty({ type: String, nullable: true })
+  homeRegion!: string | null;
+
+  @ApiProperty({
+    format: 'date-time',
+    description: 'The Unix epoch until the user changes a setting.',
+  })
+  updatedAt!: string;
+
+  @ApiProperty({ description: 'Changes only through the quote routes.' })
+  quotesOptIn!: boolean;
+
+  @ApiProperty({ type: String, format: 'date-time', nullable: true })
+  optInAt!: string | null;
+}
+
+export class UpdateProfileDto {
+  @ApiProperty({
+    format: 'date-time',
+    description:
+      'When the user made the change. The latest wins, clamped to server time.',
+  })
+  @SatisfiesRule(isTimestamp, 'updatedAt must be an ISO 8601 timestamp')
+  updatedAt!: string;
+
+  @ApiPropertyOptional({ enum: TRACKING_MODES })
+  @MayBeOmitted()
+  @IsIn(TRACKING_MODES)
+  trackingMode?: TrackingMode;
+
+  @ApiPropertyOptional()
+  @MayBeOmitted()
+  @IsBoolean()
+  autoDetect?: boolean;
+
+  @ApiPropertyOptional({ enum: DISTANCE_UNITS })
+  @MayBeOmitted()
+  @IsIn(DISTANCE_UNITS)
+  units?: DistanceUnits;
+
+  @ApiPropertyOptional({ enum: APPEARANCES })
+  @MayBeOmitted()
+  @IsIn(APPEARANCES)
+  appearance?: Appearance;
+
+  @ApiPropertyOptional({ type: String, nullable: true, example: 'US-CA' })
+  @IsOptional()
+  @IsIn(REGION_CODES)
+  homeRegion?: string | null;
+}

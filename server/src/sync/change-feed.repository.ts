@@ -1,0 +1,92 @@
+import { Injectable } from '@nestjs/common';
+import { createUnauthorizedError } from '../common/api-error';
+import { DatabaseService, type Queryable } from '../database/database.service';
+
+/** Each has the columns `user_id`, `id`, `change_number` and `size_bytes`. */
+export type SyncedTable = 'trips' | 'planned_routes';
+
+export interface UserCollection {
+  userId: string;
+  table: SyncedTable;
+}
+
+export interface Change {
+  id: string;
+  changeNumber: string;
+  sizeBytes: number;
+  isDeleted: boolean;
+}
+
+@Injectable()
+export class ChangeFeedRepository {
+  constructor(private readonly database: DatabaseService) {}
+
+  /**
+   * Runs `write` in a transaction that owns `changeCount` consecutive change numbers and
+   * excludes the user's other writes. Numbers never fall behind the clock in microseconds,
+   * so a phone's cursor stays valid after a restore from backup.
+   */
+  writeChanges<Result>(
+    userId: string,
+    changeCount: number,
+    write: (client: Queryable, firstChangeNumber: number) => Promise<Result>,
+  ): Promise<Result> {
+    return this.database.runInTransaction(async (client) => {
+      const { rows } = await client.query<{ lastNumber: string }>(
+        `UPDATE users SET last_change_number = $2 + greatest(
+           last_change_number, (extract(epoch FROM now()) * 1e6)::bigint
+         ) WHERE id = $1 RETURNING last_change_number AS "lastNumber"`,
+        [userId, changeCount],
+      );
+      if (rows.length === 0) throw createUnauthorizedError();
+      return write(client, Number(rows[0].lastNumber) - changeCount + 1);
+    });
+  }
+
+  async hasTombstone(
+    client: Queryable,
+    { userId, table }: UserCollection,
+    id: string,
+  ): Promise<boolean> {
+    const { rowCount } = await client.query(
+      'SELECT FROM tombstones WHERE user_id = $1 AND table_name = $2 AND id = $3',
+      [userId, table, id],
+    );
+    return rowCount === 1;
+  }
+
+  /** An unknown id gets a tombstone too, since its upload may still be in flight. */
+  async deleteRecords(
+    { userId, table }: UserCollection,
+    ids: string[],
+  ): Promise<void> {
+    await this.writeChanges(userId, ids.length, (client, firstChangeNumber) =>
+      client.query(
+        `WITH deleted AS (DELETE FROM ${table} WHERE user_id = $1 AND id = ANY($3))
+         INSERT INTO tombstones (user_id, table_name, id, change_number)
+         SELECT $1, $2, id, $4 + ordinality - 1 FROM unnest($3::uuid[]) WITH ORDINALITY AS ids (id)
+         ON CONFLICT DO NOTHING`,
+        [userId, table, ids, firstChangeNumber],
+      ),
+    );
+  }
+
+  async listChanges(
+    { userId, table }: UserCollection,
+    afterChangeNumber: string,
+    limit: number,
+  ): Promise<Change[]> {
+    const { rows } = await this.database.query<Change>(
+      `(SELECT id, change_number AS "changeNumber", size_bytes AS "sizeBytes", false AS "isDeleted"
+        FROM ${table} WHERE user_id = $1 AND change_number > $3
+        ORDER BY change_number LIMIT $4)
+       UNION ALL
+       (SELECT id, change_number, 0, true
+        FROM tombstones WHERE user_id = $1 AND table_name = $2 AND change_number > $3
+        ORDER BY change_number LIMIT $4)
+       ORDER BY "changeNumber" LIMIT $4`,
+      [userId, table, afterChangeNumber, limit],
+    );
+    return rows;
+  }
+}

@@ -1,0 +1,133 @@
+import { Injectable } from '@nestjs/common';
+import { MAX_SYNC_BATCH_SIZE, SYNC_PAGE_BYTES } from '../../../rules/limits';
+import { ApiError } from '../common/api-error';
+import { UUID_PATTERN } from '../common/wire-formats';
+import type { Queryable } from '../database/database.service';
+import {
+  type Change,
+  ChangeFeedRepository,
+  type UserCollection,
+} from './change-feed.repository';
+import type { PushResultDto, SyncPageDto } from './dto/sync.dto';
+
+const INITIAL_CURSOR = '0';
+
+/** Either step rejects its record alone by throwing an `ApiError`. */
+export interface PushSteps<Prepared> {
+  /** Validates and does the slow work, before the user's write lock is taken. */
+  prepare(record: unknown): Prepared | Promise<Prepared>;
+  save(
+    client: Queryable,
+    prepared: Prepared,
+    changeNumber: number,
+  ): Promise<void>;
+}
+
+type Preparation<Prepared> = { id: string; prepared: Prepared } | PushResultDto;
+
+function getRecordId(record: unknown): string {
+  const id = (record as { id?: unknown } | null)?.id;
+  return typeof id === 'string' && UUID_PATTERN.test(id) ? id : '';
+}
+
+function createRejection(id: string, error: unknown): PushResultDto {
+  if (!(error instanceof ApiError)) throw error;
+  return { id, outcome: 'rejected', code: error.code, message: error.message };
+}
+
+function takePage(changes: Change[]): Change[] {
+  const page: Change[] = [];
+  let pageBytes = 0;
+  for (const change of changes.slice(0, MAX_SYNC_BATCH_SIZE)) {
+    if (page.length > 0 && pageBytes + change.sizeBytes > SYNC_PAGE_BYTES)
+      break;
+    page.push(change);
+    pageBytes += change.sizeBytes;
+  }
+  return page;
+}
+
+/** The sync protocol that trips and planned routes share. */
+@Injectable()
+export class SyncService {
+  constructor(private readonly changeFeed: ChangeFeedRepository) {}
+
+  /** Saves every valid record in one transaction, and reports on each. */
+  async pushRecords<Prepared>(
+    collection: UserCollection,
+    records: unknown[],
+    steps: PushSteps<Prepared>,
+  ): Promise<PushResultDto[]> {
+    const preparations: Preparation<Prepared>[] = [];
+    for (const record of records) {
+      const id = getRecordId(record);
+      try {
+        preparations.push({ id, prepared: await steps.prepare(record) });
+      } catch (error) {
+        preparations.push(createRejection(id, error));
+      }
+    }
+    return this.savePreparations(collection, preparations, steps);
+  }
+
+  /** A record that changes before the caller loads it appears again on a later page. */
+  async getChangePage(
+    collection: UserCollection,
+    cursor = INITIAL_CURSOR,
+  ): Promise<SyncPageDto & { changedIds: string[] }> {
+    const changes = await this.changeFeed.listChanges(
+      collection,
+      cursor,
+      MAX_SYNC_BATCH_SIZE + 1,
+    );
+    const page = takePage(changes);
+    return {
+      changedIds: page
+        .filter(({ isDeleted }) => !isDeleted)
+        .map(({ id }) => id),
+      deletedIds: page.filter(({ isDeleted }) => isDeleted).map(({ id }) => id),
+      nextCursor: page.at(-1)?.changeNumber ?? cursor,
+      hasMore: page.length < changes.length,
+    };
+  }
+
+  deleteRecords(collection: UserCollection, ids: string[]): Promise<void> {
+    return this.changeFeed.deleteRecords(collection, ids);
+  }
+
+  private savePreparations<Prepared>(
+    collection: UserCollection,
+    preparations: Preparation<Prepared>[],
+    steps: PushSteps<Prepared>,
+  ): Promise<PushResultDto[]> {
+    const saveOne = async (
+      client: Queryable,
+      preparation: Preparation<Prepared>,
+      changeNumber: number,
+    ): Promise<PushResultDto> => {
+      if ('outcome' in preparation) return preparation;
+      const { id, prepared } = preparation;
+      if (await this.changeFeed.hasTombstone(client, collection, id)) {
+        return { id, outcome: 'deleted' };
+      }
+      return steps.save(client, prepared, changeNumber).then(
+        () => ({ id, outcome: 'saved' }),
+        (error: unknown) => createRejection(id, error),
+      );
+    };
+
+    return this.changeFeed.writeChanges(
+      collection.userId,
+      preparations.length,
+      async (client, firstChangeNumber) => {
+        const results: PushResultDto[] = [];
+        for (const [index, preparation] of preparations.entries()) {
+          results.push(
+            await saveOne(client, preparation, firstChangeNumber + index),
+          );
+        }
+        return results;
+      },
+    );
+  }
+}

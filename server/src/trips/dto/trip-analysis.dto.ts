@@ -1,0 +1,123 @@
+import { ApiProperty } from '@nestjs/swagger';
+import {
+  MAX_SCORE,
+  type RiskBand,
+  type UnscoredReason,
+} from '../../../../scoring';
+import { HotspotDto } from '../../hotspots/dto/hotspot.dto';
+
+const RISK_BANDS: RiskBand[] = ['low', 'moderate', 'high'];
+const UNSCORED_REASONS: UnscoredReason[] = [
+  'tooShort',
+  'outsideCoverage',
+  'mostlyGaps',
+];
+const FEEDBACK_KINDS = [
+  'highRiskStretch',
+  'saferRouteExists',
+  'improved',
+  'outsideCoverage',
+] as const;
+
+export class TripMeasuresDto {
+  @ApiProperty()
+  distanceM!: number;
+
+  @ApiProperty()
+  coveredShare!: number;
+
+  @ApiProperty()
+  eRef!: number;
+
+  @ApiProperty()
+  totalWeight!: number;
+
+  @ApiProperty()
+  exposure!: number;
+
+  @ApiProperty()
+  relativeExposure!: number;
+
+  @ApiProperty({ type: [Number] })
+  profile!: number[];
+}
+
+export class TripPassDto {
+  @ApiProperty({
+    type: HotspotDto,
+    description: 'A copy, which a refreshed dataset leaves unchanged.',
+  })
+  hotspot!: HotspotDto;
+
+  @ApiProperty()
+  offsetM!: number;
+
+  @ApiProperty({ format: 'date-time' })
+  passedAt!: string;
+}
+
+export class FeedbackItemDto {
+  @ApiProperty({ enum: FEEDBACK_KINDS })
+  kind!: (typeof FEEDBACK_KINDS)[number];
+
+  @ApiProperty({ type: Number, nullable: true })
+  value!: number | null;
+
+  @ApiProperty({ type: Number, nullable: true })
+  startM!: number | null;
+
+  @ApiProperty({ type: Number, nullable: true })
+  endM!: number | null;
+
+  @ApiProperty({ type: String, nullable: true })
+  roadName!: string | null;
+}
+
+export class SaferAlternativeDto {
+  @ApiProperty({ type: 'integer', minimum: 0, maximum: MAX_SCORE })
+  score!: number;
+
+  @ApiProperty({ description: 'Negative when the alternative is faster.' })
+  extraS!: number;
+
+  @ApiProperty({ description: 'Encoded polyline, precision 6.' })
+  polyline!: string;
+
+  @ApiProperty({ type: String, nullable: true })
+  via!: string | null;
+}
+
+/** The phone's own result. It is stored for the user's other phones, and never trusted. */
+export class TripAnalysisDto {
+  @ApiProperty({
+    type: 'integer',
+    nullable: true,
+    minimum: 0,
+    maximum: MAX_SCORE,
+  })
+  score!: number | null;
+
+  @ApiProperty({ type: String, enum: RISK_BANDS, nullable: true })
+  band!: RiskBand | null;
+
+  @ApiProperty({ type: String, nullable: true })
+  regionCode!: string | null;
+
+  @ApiProperty({ type: String, enum: UNSCORED_REASONS, nullable: true })
+  unscoredReason!: UnscoredReason | null;
+
+  @ApiProperty({ type: String, nullable: true })
+  datasetVersion!: string | null;
+
+  @ApiProperty({ type: TripMeasuresDto, nullable: true })
+  measures!: TripMeasuresDto | null;
+
+  @ApiProperty({ type: [TripPassDto] })
+  passes!: TripPassDto[];
+
+  @ApiProperty({ type: [FeedbackItemDto] })
+  feedback!: FeedbackItemDto[];
+
+  @ApiProperty({ type: SaferAlternativeDto, nullable: true })
+  saferAlternative!: SaferAlternativeDto | null;
+}

@@ -1,0 +1,109 @@
+import { ApiProperty } from '@nestjs/swagger';
+import {
+  MAX_SYNC_BATCH_SIZE,
+  MAX_TRIP_LABEL_LENGTH,
+} from '../../../../rules/limits';
+import {
+  MAX_INTEGER_COLUMN,
+  STORABLE_TEXT_PATTERN,
+} from '../../common/wire-formats';
+import { SyncPageDto } from '../../sync/dto/sync.dto';
+import { TripAnalysisDto } from './trip-analysis.dto';
+
+const TRIP_SOURCES = ['auto', 'manual'] as const;
+
+class TripFields {
+  @ApiProperty({ format: 'uuid' })
+  id!: string;
+
+  @ApiProperty({ enum: TRIP_SOURCES })
+  source!: (typeof TRIP_SOURCES)[number];
+
+  @ApiProperty({ format: 'date-time' })
+  startedAt!: string;
+
+  @ApiProperty({ format: 'date-time' })
+  endedAt!: string;
+
+  @ApiProperty({ type: 'integer', minimum: 0, maximum: MAX_INTEGER_COLUMN })
+  distanceM!: number;
+
+  @ApiProperty({ type: 'integer', minimum: 0, maximum: MAX_INTEGER_COLUMN })
+  durationS!: number;
+
+  @ApiProperty()
+  hasFailed!: boolean;
+
+  @ApiProperty({
+    type: String,
+    nullable: true,
+    maxLength: MAX_TRIP_LABEL_LENGTH,
+    pattern: STORABLE_TEXT_PATTERN,
+  })
+  label!: string | null;
+
+  @ApiProperty()
+  isExcluded!: boolean;
+
+  @ApiProperty({
+    type: 'integer',
+    minimum: 0,
+    maximum: MAX_INTEGER_COLUMN,
+    description: 'The analysis with the highest version wins; 0 means none.',
+  })
+  analysisVersion!: number;
+
+  @ApiProperty({
+    type: TripAnalysisDto,
+    nullable: true,
+    description: 'Null in an upload leaves the stored analysis unchanged.',
+  })
+  analysis!: TripAnalysisDto | null;
+}
+
+export class TripUploadDto extends TripFields {
+  @ApiProperty({
+    type: String,
+    format: 'date-time',
+    nullable: true,
+    description:
+      'When the user last edited `label` or `isExcluded`; null when the upload carries no edit. The latest wins, clamped to server time.',
+  })
+  updatedAt!: string | null;
+
+  @ApiProperty({
+    type: String,
+    nullable: true,
+    description:
+      'The points, encoded by rules/trackCodec.ts; null once the server holds them.',
+  })
+  track!: string | null;
+}
+
+export class TripDto extends TripFields {
+  @ApiProperty({
+    format: 'date-time',
+    description: 'The Unix epoch for a trip that the user has never edited.',
+  })
+  updatedAt!: string;
+
+  @ApiProperty({ description: 'The points, encoded by rules/trackCodec.ts.' })
+  track!: string;
+
+  @ApiProperty({
+    type: 'integer',
+    nullable: true,
+    description: 'The score that the server computed from `track`.',
+  })
+  verifiedScore!: number | null;
+}
+
+export class TripBatchDto {
+  @ApiProperty({ type: [TripUploadDto], maxItems: MAX_SYNC_BATCH_SIZE })
+  trips!: TripUploadDto[];
+}
+
+export class TripPageDto extends SyncPageDto {
+  @ApiProperty({ type: [TripDto] })
+  trips!: TripDto[];
+}

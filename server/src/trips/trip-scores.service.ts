@@ -1,0 +1,71 @@
+import { Injectable } from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
+import { decodeTrack } from '../../../rules/trackCodec';
+import { buildTrackPath, scoreTrack, type TrackPoint } from '../../../scoring';
+import { DatabaseService } from '../database/database.service';
+import { HotspotsService } from '../hotspots/hotspots.service';
+import {
+  type ScoreSummary,
+  TripScoresRepository,
+  type Verification,
+} from './trip-scores.repository';
+
+/** Leaves most of the app's 10 s timeout to the insurers. */
+const REQUEST_TIME_LIMIT_MS = 1_000;
+const JOB_TIME_LIMIT_MS = 20_000;
+
+/** Scores trips from their points on the server's current datasets, whatever the phone reported. */
+@Injectable()
+export class TripScoresService {
+  constructor(
+    private readonly scores: TripScoresRepository,
+    private readonly hotspots: HotspotsService,
+    private readonly database: DatabaseService,
+  ) {}
+
+  async verifyTrack(points: TrackPoint[]): Promise<Verification> {
+    // Read first: an import that commits in between then leaves the trip stale, not wrong.
+    const datasetFingerprint = await this.scores.getDatasetFingerprint();
+    const regions = await this.hotspots.loadRegionsAlong(
+      buildTrackPath(points).points,
+    );
+    const result = scoreTrack(points, regions);
+    const verifiedScore = result.status === 'scored' ? result.score : null;
+    return { verifiedScore, datasetFingerprint };
+  }
+
+  /** The figures that insurers receive. */
+  async getScoreSummary(userId: string): Promise<ScoreSummary> {
+    await this.verifyStaleTrips(userId, REQUEST_TIME_LIMIT_MS);
+    return this.scores.getScoreSummary(userId);
+  }
+
+  /** Works through all users' trips after an import, on one instance at a time. */
+  @Cron(CronExpression.EVERY_MINUTE)
+  verifyAllStaleTrips(): Promise<void> {
+    return this.database.runUnlessLocked('verify-stale-trips', () =>
+      this.verifyStaleTrips(null, JOB_TIME_LIMIT_MS),
+    );
+  }
+
+  private async verifyStaleTrips(
+    userId: string | null,
+    timeLimitMs: number,
+  ): Promise<void> {
+    const deadlineMs = Date.now() + timeLimitMs;
+    while (Date.now() < deadlineMs) {
+      const fingerprint = await this.scores.getDatasetFingerprint();
+      const staleTracks = await this.scores.listStaleTracks(
+        fingerprint,
+        userId,
+      );
+      if (staleTracks.length === 0) return;
+      for (const staleTrack of staleTracks) {
+        const verification = await this.verifyTrack(
+          decodeTrack(staleTrack.track),
+        );
+        await this.scores.saveVerification(staleTrack, verification);
+      }
+    }
+  }
+}

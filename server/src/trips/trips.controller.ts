@@ -1,0 +1,54 @@
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  HttpStatus,
+  Put,
+  Query,
+} from '@nestjs/common';
+import { ApiBody, ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
+import { CurrentUserId } from '../common/current-user-id.decorator';
+import {
+  DeleteRecordsDto,
+  PullQueryDto,
+  PushResultListDto,
+} from '../sync/dto/sync.dto';
+import { SyncBatch } from '../sync/sync-batch.decorator';
+import { TripBatchDto, TripPageDto } from './dto/trip.dto';
+import { TripsService } from './trips.service';
+
+@Controller('trips')
+export class TripsController {
+  constructor(private readonly trips: TripsService) {}
+
+  @Get()
+  @ApiOkResponse({ type: TripPageDto })
+  pullTrips(
+    @CurrentUserId() userId: string,
+    @Query() { cursor }: PullQueryDto,
+  ): Promise<TripPageDto> {
+    return this.trips.pullTrips(userId, cursor);
+  }
+
+  @Put()
+  @ApiBody({ type: TripBatchDto })
+  @ApiOkResponse({ type: PushResultListDto })
+  async pushTrips(
+    @CurrentUserId() userId: string,
+    @SyncBatch('trips') records: unknown[],
+  ): Promise<PushResultListDto> {
+    return { results: await this.trips.pushTrips(userId, records) };
+  }
+
+  @Delete()
+  @HttpCode(HttpStatus.NO_CONTENT)
+  @ApiNoContentResponse()
+  deleteTrips(
+    @CurrentUserId() userId: string,
+    @Body() { ids }: DeleteRecordsDto,
+  ): Promise<void> {
+    return this.trips.deleteTrips(userId, ids);
+  }
+}

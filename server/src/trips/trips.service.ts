@@ -1,0 +1,83 @@
+import { HttpStatus, Injectable } from '@nestjs/common';
+import { ApiError, createValidationError } from '../common/api-error';
+import type { Queryable } from '../database/database.service';
+import { createRecordParser } from '../sync/create-record-parser';
+import type { PushResultDto } from '../sync/dto/sync.dto';
+import { SyncService } from '../sync/sync.service';
+import { type TripPageDto, TripUploadDto } from './dto/trip.dto';
+import { parseTrack } from './parse-track';
+import { TripScoresService } from './trip-scores.service';
+import {
+  TripsRepository,
+  type TripWrite,
+  type VerifiedTrack,
+} from './trips.repository';
+
+const table = 'trips';
+const parseTrip = createRecordParser(TripUploadDto);
+
+interface PreparedTrip {
+  trip: TripUploadDto;
+  verifiedTrack: VerifiedTrack | null;
+}
+
+@Injectable()
+export class TripsService {
+  constructor(
+    private readonly trips: TripsRepository,
+    private readonly tripScores: TripScoresService,
+    private readonly sync: SyncService,
+  ) {}
+
+  async pullTrips(userId: string, cursor?: string): Promise<TripPageDto> {
+    const { changedIds, ...page } = await this.sync.getChangePage(
+      { userId, table },
+      cursor,
+    );
+    return { trips: await this.trips.listTrips(userId, changedIds), ...page };
+  }
+
+  pushTrips(userId: string, records: unknown[]): Promise<PushResultDto[]> {
+    return this.sync.pushRecords<PreparedTrip>({ userId, table }, records, {
+      prepare: (record) => this.prepareTrip(record),
+      save: (client, { trip, verifiedTrack }, changeNumber) =>
+        this.saveTrip(client, { userId, changeNumber, trip }, verifiedTrack),
+    });
+  }
+
+  deleteTrips(userId: string, ids: string[]): Promise<void> {
+    return this.sync.deleteRecords({ userId, table }, ids);
+  }
+
+  private async prepareTrip(record: unknown): Promise<PreparedTrip> {
+    const trip = parseTrip(record);
+    if (Date.parse(trip.endedAt) < Date.parse(trip.startedAt)) {
+      throw createValidationError('endedAt must not precede startedAt');
+    }
+    if (trip.track === null) return { trip, verifiedTrack: null };
+
+    const points = parseTrack(trip.track);
+    const verifiedTrack = {
+      ...(await this.tripScores.verifyTrack(points)),
+      firstPointMs: points.at(0)?.ts ?? 0,
+      lastPointMs: points.at(-1)?.ts ?? 0,
+    };
+    return { trip, verifiedTrack };
+  }
+
+  private async saveTrip(
+    client: Queryable,
+    write: TripWrite,
+    verifiedTrack: VerifiedTrack | null,
+  ): Promise<void> {
+    const isInserted =
+      verifiedTrack &&
+      (await this.trips.insertTrip(client, write, verifiedTrack));
+    if (isInserted || (await this.trips.mergeTrip(client, write))) return;
+    throw new ApiError(
+      HttpStatus.UNPROCESSABLE_ENTITY,
+      'track_required',
+      'track is required, because the server does not hold this trip',
+    );
+  }
+}
