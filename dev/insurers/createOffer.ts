@@ -1,0 +1,61 @@
+import {
+  getAgeYears,
+  getCalendarDate,
+  getCalendarYear,
+} from '../../rules/calendarDates';
+import { parsePostcode } from '../../rules/postcodes';
+import type { FakeInsurerProfile } from './insurerCatalog';
+
+export interface QuoteApplication {
+  requestId: string;
+  postcode: string;
+  vehicleYear: number;
+  vehicleMake: string;
+  vehicleModel: string;
+  birthDate: string;
+  avgScore: number;
+  tripCount: number;
+}
+
+const OFFER_VALIDITY_MS = 30 * 24 * 60 * 60 * 1000;
+const GBP_PER_USD = 0.6;
+const PREMIUM_MAKE_PATTERN = /^(audi|bmw|jaguar|mercedes|porsche|tesla)/i;
+
+/** The contract's `quoted` response, priced by score, age and vehicle. */
+export function createOffer(
+  profile: FakeInsurerProfile,
+  application: QuoteApplication,
+): Record<string, unknown> {
+  const currentDate = getCalendarDate(Date.now(), 0);
+  const isBritish = parsePostcode(application.postcode)?.regionCode === 'GB';
+  const premiumCents =
+    profile.basePremiumCents *
+    (1 + (profile.scoreLoading * application.avgScore) / 100) *
+    getAgeFactor(getAgeYears(application.birthDate, currentDate)) *
+    getVehicleFactor(application, getCalendarYear(currentDate)) *
+    (isBritish ? GBP_PER_USD : 1);
+
+  return {
+    status: 'quoted',
+    monthlyPremium: (premiumCents / 100).toFixed(2),
+    currency: isBritish ? 'GBP' : 'USD',
+    expiresAt: getCalendarDate(Date.now() + OFFER_VALIDITY_MS, 0),
+    offerUrl: profile.hasOfferPage
+      ? `https://${profile.id}.example/offers/${application.requestId}`
+      : null,
+  };
+}
+
+function getAgeFactor(ageYears: number): number {
+  return (
+    1 + 0.12 * Math.max(0, 25 - ageYears) + 0.02 * Math.max(0, ageYears - 70)
+  );
+}
+
+function getVehicleFactor(
+  { vehicleYear, vehicleMake }: QuoteApplication,
+  currentYear: number,
+): number {
+  const valueFactor = Math.max(0.9, 1.3 - 0.02 * (currentYear - vehicleYear));
+  return valueFactor * (PREMIUM_MAKE_PATTERN.test(vehicleMake) ? 1.25 : 1);
+}

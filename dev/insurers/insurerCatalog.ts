@@ -1,0 +1,65 @@
+export const INSURER_BEHAVIORS = [
+  'quote',
+  'decline',
+  'stall',
+  'fail',
+  'malformed',
+] as const;
+
+export type InsurerBehavior = (typeof INSURER_BEHAVIORS)[number];
+
+export interface FakeInsurerProfile {
+  id: string;
+  label: string;
+  basePremiumCents: number;
+  /** The share of the base premium that a score of 100 adds. */
+  scoreLoading: number;
+  hasOfferPage: boolean;
+}
+
+export const FAKE_INSURER_PROFILES: FakeInsurerProfile[] = [
+  {
+    id: 'sample-mutual',
+    label: 'Sample Mutual',
+    basePremiumCents: 6400,
+    scoreLoading: 0.9,
+    hasOfferPage: true,
+  },
+  {
+    id: 'example-auto',
+    label: 'Example Auto',
+    basePremiumCents: 8600,
+    scoreLoading: 0.35,
+    hasOfferPage: false,
+  },
+  {
+    id: 'demo-direct',
+    label: 'Demo Direct',
+    basePremiumCents: 8100,
+    scoreLoading: 0.7,
+    hasOfferPage: true,
+  },
+];
+
+/** ZIP codes that force an outcome for one request, without affecting other users. */
+export const SCENARIO_ZIP_CODES = {
+  allDecline: '43291',
+  allFailOnce: '43292',
+  allStallOnce: '43293',
+  oneStallsOnce: '43294',
+} as const;
+
+export function findScenarioBehavior(
+  postcode: string,
+  insurerId: string,
+  isRetry: boolean,
+): InsurerBehavior | null {
+  if (postcode === SCENARIO_ZIP_CODES.allDecline) return 'decline';
+  if (isRetry) return null;
+  if (postcode === SCENARIO_ZIP_CODES.allFailOnce) return 'fail';
+  if (postcode === SCENARIO_ZIP_CODES.allStallOnce) return 'stall';
+  if (postcode === SCENARIO_ZIP_CODES.oneStallsOnce) {
+    return insurerId === 'demo-direct' ? 'stall' : null;
+  }
+  return null;
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard, ListRow, Section } from '@/components/ui';
+import { useFormatter } from '@/hooks/common/useFormatter';
+import { useServices } from '@/hooks/common/useServices';
+import { formatPremium, formatVehicle } from '@/i18n/formatQuote';
+import type { QuoteRequest } from '@/services/quotes/QuoteRequest';
+import {
+  getRequestOutcome,
+  listValidQuotes,
+} from '@/services/quotes/requestOutcome';
+
+export function EarlierRequests({
+  requests,
+}: {
+  requests: QuoteRequest[];
+}): ReactElement | null {
+  const { t } = useTranslation();
+  if (requests.length === 0) return null;
+  return (
+    <Section title={t('quotes.results.earlierTitle')}>
+      <ListCard>
+        {requests.map((request) => (
+          <EarlierRequestRow key={request.id} request={request} />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+function EarlierRequestRow({
+  request,
+}: {
+  request: QuoteRequest;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDay } = useFormatter();
+  const { clock, deviceInfo } = useServices();
+  const currentTime = clock.getTime();
+  const outcome = getRequestOutcome(request, false, currentTime);
+  const [lowestQuote] = listValidQuotes(request, currentTime);
+
+  return (
+    <ListRow
+      icon='car'
+      tone={outcome === 'quoted' ? 'primary' : 'neutral'}
+      title={formatVehicle(request)}
+      subtitle={t('quotes.results.heading', {
+        outcome:
+          outcome === 'quoted'
+            ? t('quotes.results.fromPrice', {
+                price: formatPremium(lowestQuote, deviceInfo.locale),
+              })
+            : t(`quotes.results.outcome.${outcome}`),
+        day: formatDay(Date.parse(request.createdAt)),
+      })}
+      onPress={() =>
+        navigation.navigate('QuoteRequest', { requestId: request.id })
+      }
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Card, IconTile, Text } from '@/components/ui';
+import type { RequestOutcome } from '@/services/quotes/requestOutcome';
+import { SPACING, useTheme } from '@/theme';
+
+const OUTCOME_ICONS = {
+  sending: { icon: 'shield-checkmark', tone: 'primary' },
+  expired: { icon: 'hourglass', tone: 'moderate' },
+  declined: { icon: 'document-text', tone: 'neutral' },
+  error: { icon: 'alert-circle', tone: 'high' },
+  undelivered: { icon: 'cloud-offline', tone: 'high' },
+} as const;
+
+interface Props {
+  outcome: Exclude<RequestOutcome, 'quoted'>;
+  onRetry: (() => void) | null;
+}
+
+/** Explains a request that has no valid quote. */
+export function OutcomeCard({ outcome, onRetry }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
+  return (
+    <Card>
+      <View role='status' aria-live='polite' style={styles.explanation}>
+        {!hasLargeText && <IconTile {...OUTCOME_ICONS[outcome]} size={44} />}
+        <View style={styles.texts}>
+          <Text variant='heading'>
+            {t(`quotes.results.explanation.${outcome}.title`)}
+          </Text>
+          <Text variant='caption' color='secondary'>
+            {t(`quotes.results.explanation.${outcome}.message`)}
+          </Text>
+        </View>
+      </View>
+      {onRetry && (
+        <Button icon='refresh' label={t('common.retry')} onPress={onRetry} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: { flexDirection: 'row', gap: SPACING.md },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ListCard, SectionTitle, Text } from '@/components/ui';
+import { useFormatter } from '@/hooks/common/useFormatter';
+import type { QuoteRequestState } from '@/hooks/quotes/useQuoteRequest';
+import type { QuoteRequest } from '@/services/quotes/QuoteRequest';
+import { SPACING } from '@/theme';
+
+import { OutcomeCard } from './OutcomeCard';
+import { QuoteCard } from './QuoteCard';
+import { RequestSummaryCard } from './RequestSummaryCard';
+import { SubmissionRow } from './SubmissionRow';
+
+interface Props {
+  request: QuoteRequest;
+  state: QuoteRequestState;
+}
+
+export function RequestResults({ request, state }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatter();
+  const { outcome, validQuotes, unquotedInsurers, retryRequest } = state;
+
+  return (
+    <>
+      <RequestSummaryCard
+        request={request}
+        recipientLabels={state.recipientLabels}
+      />
+      <SectionTitle
+        title={t('quotes.results.heading', {
+          outcome:
+            outcome === 'quoted'
+              ? t('quotes.results.quoteCount', { count: validQuotes.length })
+              : t(`quotes.results.outcome.${outcome}`),
+          day: formatDay(Date.parse(request.createdAt)),
+        })}
+      />
+      {outcome !== 'quoted' && (
+        <OutcomeCard outcome={outcome} onRetry={retryRequest} />
+      )}
+      {[...validQuotes, ...state.expiredQuotes].map((quote, index) => (
+        <QuoteCard
+          key={quote.insurerId}
+          quote={quote}
+          isLowest={index === 0 && validQuotes.length > 1}
+          isExpired={index >= validQuotes.length}
+          onOpenOffer={state.openOffer}
+        />
+      ))}
+      {unquotedInsurers.length > 0 && (
+        <ListCard>
+          {unquotedInsurers.map((insurer, index) => (
+            <SubmissionRow
+              key={index}
+              {...insurer}
+              onRetry={outcome === 'quoted' ? retryRequest : null}
+            />
+          ))}
+        </ListCard>
+      )}
+      {outcome === 'quoted' && (
+        <Text variant='caption' color='secondary' style={styles.disclaimer}>
+          {t('quotes.results.disclaimer')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  disclaimer: { marginHorizontal: SPACING.xs },
+});

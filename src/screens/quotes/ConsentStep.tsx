@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EarlierRequests } from '@/components/quotes/EarlierRequests';
+import { WithdrawButton } from '@/components/quotes/WithdrawButton';
+import {
+  Banner,
+  Button,
+  Checkbox,
+  ListCard,
+  ListRow,
+  Screen,
+  Section,
+  Text,
+} from '@/components/ui';
+import { formatInsurerList } from '@/i18n/formatQuote';
+import { SPACING } from '@/theme';
+
+import type { StepProps } from './StepProps';
+
+export function ConsentStep({
+  overview,
+  consent,
+  actions,
+}: StepProps): ReactElement {
+  const { t } = useTranslation();
+  const [isAgreed, setIsAgreed] = useState(false);
+  const isOutdated = consent.status === 'outdated';
+
+  return (
+    <Screen title={t('quotes.title')}>
+      {actions.isWithdrawalDelayed && (
+        <Banner icon='cloud-offline' message={t('quotes.withdrawal.pending')} />
+      )}
+      {isOutdated && <Banner message={t('quotes.consent.outdated')} />}
+      <Text role='heading' variant='display'>
+        {t('quotes.consent.headline')}
+      </Text>
+      <Text color='secondary'>{t('quotes.consent.introduction')}</Text>
+      <Section title={t('quotes.consent.sharedTitle')}>
+        <ListCard>
+          <ListRow icon='speedometer' title={t('quotes.consent.sharedScore')} />
+          <ListRow icon='person' title={t('quotes.consent.sharedDetails')} />
+        </ListCard>
+      </Section>
+      <Section title={t('quotes.consent.neverSharedTitle')}>
+        <ListCard>
+          <ListRow
+            icon='eye-off'
+            tone='low'
+            title={t('quotes.consent.neverShared')}
+          />
+        </ListCard>
+      </Section>
+      <Section title={t('quotes.consent.recipientsTitle')}>
+        <ListCard>
+          <ListRow
+            icon='business'
+            title={formatInsurerList(
+              consent.insurers.map(({ label }) => label),
+            )}
+            subtitle={t('quotes.consent.recipientsNote')}
+          />
+        </ListCard>
+      </Section>
+      {/* Not a pinned footer: on a small phone the box would be reachable before the insurers are seen. */}
+      <View style={styles.agreement}>
+        <Checkbox
+          label={t('quotes.consent.agreement')}
+          isChecked={isAgreed}
+          onChange={setIsAgreed}
+        />
+        <Button
+          label={t('quotes.consent.submit')}
+          isDisabled={!isAgreed}
+          isLoading={actions.isGranting}
+          onPress={() => actions.grantConsent(consent.consentVersion)}
+        />
+        {isOutdated && !actions.isGranting && (
+          <WithdrawButton onPress={actions.withdrawConsent} />
+        )}
+      </View>
+      <EarlierRequests requests={overview.requests} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  agreement: { gap: SPACING.xs, marginTop: 'auto' },
+});

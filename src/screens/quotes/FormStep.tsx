@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { QuoteFormFields } from '@/components/quotes/QuoteFormFields';
+import { SharedDetailsDialog } from '@/components/quotes/SharedDetailsDialog';
+import { TripProgressCard } from '@/components/quotes/TripProgressCard';
+import { Banner, Button, Screen } from '@/components/ui';
+import { useQuoteForm } from '@/hooks/quotes/useQuoteForm';
+import { listRecipientLabels } from '@/services/quotes/eligibility';
+
+import type { StepProps } from './StepProps';
+
+export function FormStep({
+  overview,
+  consent,
+  actions,
+}: StepProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useQuoteForm(overview, consent, actions);
+
+  return (
+    <Screen
+      title={t('quotes.title')}
+      footer={
+        <>
+          {form.refusalMessage !== null && (
+            <Banner icon='information-circle' message={form.refusalMessage} />
+          )}
+          <Button
+            label={t(
+              `quotes.form.${actions.isSubmitting ? 'syncing' : 'submit'}`,
+            )}
+            isLoading={actions.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+    >
+      <TripProgressCard {...consent.eligibility} />
+      <QuoteFormFields
+        control={form.control}
+        setFocus={form.setFocus}
+        dateOrder={form.dateOrder}
+      />
+      <View style={styles.links}>
+        <Button
+          size='link'
+          icon='eye'
+          label={t('quotes.form.preview')}
+          onPress={form.openPreview}
+        />
+        <Button
+          size='link'
+          tone='high'
+          label={t('quotes.withdrawal.action')}
+          onPress={actions.withdrawConsent}
+        />
+      </View>
+      {form.preview && (
+        <SharedDetailsDialog
+          details={{ ...form.preview, ...consent.eligibility }}
+          recipientLabels={listRecipientLabels(consent, form.preview.postcode)}
+          onClose={form.closePreview}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LoadingView, Screen, StatusView } from '@/components/ui';
+import { useQuotesScreen } from '@/hooks/quotes/useQuotesScreen';
+import { describeError } from '@/i18n/describeError';
+
+import { ConsentStep } from './ConsentStep';
+import { FormStep } from './FormStep';
+import { ResultsStep } from './ResultsStep';
+import { UnavailableStep } from './UnavailableStep';
+
+export function QuotesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { overview, loadError, refreshOverview, step, actions } =
+    useQuotesScreen();
+
+  if (!overview?.consent) {
+    return (
+      <Screen title={t('quotes.title')}>
+        {loadError ? (
+          <StatusView
+            icon='cloud-offline'
+            title={t('quotes.loadFailed')}
+            message={describeError(loadError)}
+            action={{ label: t('common.retry'), onPress: refreshOverview }}
+          />
+        ) : (
+          <LoadingView cardHeights={[140, 112, 112]} />
+        )}
+      </Screen>
+    );
+  }
+
+  const stepProps = { overview, consent: overview.consent, actions };
+  switch (step) {
+    case 'unavailable':
+      return <UnavailableStep {...stepProps} />;
+    case 'consent':
+      // The key unticks the box when the terms change.
+      return (
+        <ConsentStep key={overview.consent.consentVersion} {...stepProps} />
+      );
+    case 'form':
+      return <FormStep {...stepProps} />;
+    case 'results':
+      return <ResultsStep {...stepProps} />;
+  }
+}

@@ -1,0 +1,11 @@
+import type { QuoteActions } from '@/hooks/quotes/useQuotesScreen';
+import type {
+  QuoteConsent,
+  QuoteOverview,
+} from '@/services/quotes/QuoteRequest';
+
+export interface StepProps {
+  overview: QuoteOverview;
+  consent: QuoteConsent;
+  actions: QuoteActions;
+}

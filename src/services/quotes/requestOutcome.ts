@@ -1,0 +1,43 @@
+import { getLocalCalendarDate } from '@rules/calendarDates';
+import { isWithinRetryWindow } from '@rules/quotes';
+
+import type { Quote, QuoteRequest } from './QuoteRequest';
+
+export type RequestOutcome =
+  'sending' | 'quoted' | 'expired' | 'declined' | 'error' | 'undelivered';
+
+/** A quote is valid through the whole of its `expiresAt` day on the phone's calendar. */
+export function isQuoteExpired(quote: Quote, currentTime: number): boolean {
+  return quote.expiresAt < getLocalCalendarDate(currentTime);
+}
+
+/** Cheapest first. */
+export function listValidQuotes(
+  request: QuoteRequest,
+  currentTime: number,
+): Quote[] {
+  return request.quotes.filter((quote) => !isQuoteExpired(quote, currentTime));
+}
+
+export function getRequestOutcome(
+  request: QuoteRequest,
+  isSending: boolean,
+  currentTime: number,
+): RequestOutcome {
+  if (listValidQuotes(request, currentTime).length > 0) return 'quoted';
+  if (isSending || request.status === 'sent') return 'sending';
+  if (request.quotes.length > 0) return 'expired';
+  if (!request.isAcknowledged) return 'undelivered';
+  return request.status === 'declined' ? 'declined' : 'error';
+}
+
+export function canRetryRequest(
+  request: QuoteRequest,
+  currentTime: number,
+): boolean {
+  if (!request.isAcknowledged) return true;
+  return (
+    request.submissions.some(({ status }) => status === 'failed') &&
+    isWithinRetryWindow(Date.parse(request.createdAt), currentTime)
+  );
+}
