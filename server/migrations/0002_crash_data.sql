@@ -15,6 +15,7 @@ CREATE TABLE region_datasets (
   last_year integer,
   severity_detail text NOT NULL CHECK (severity_detail IN ('full', 'noSeriousLevel', 'fatalOnly')),
   omits_motorways boolean NOT NULL,
+  covers_whole_region boolean NOT NULL,
   imported_at timestamptz NOT NULL DEFAULT now(),
   CHECK (first_year <= last_year)
 );

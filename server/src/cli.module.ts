@@ -3,10 +3,12 @@ import type { Command } from 'commander';
 import { InjectCommander } from 'nest-commander';
 import type { AppConfig } from './config/app-config';
 import { ConfigModule } from './config/config.module';
+import { CrashImportModule } from './crash-import/crash-import.module';
 import { DatabaseModule } from './database/database.module';
 import { DatabaseService } from './database/database.service';
+import { RoadImportModule } from './road-import/road-import.module';
 
-@Module({ imports: [DatabaseModule] })
+@Module({ imports: [CrashImportModule, DatabaseModule, RoadImportModule] })
 export class CliModule {
   constructor(@InjectCommander() program: Command, database: DatabaseService) {
     program.hook('preAction', () => database.applyMigrations());

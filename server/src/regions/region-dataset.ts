@@ -16,6 +16,7 @@ export interface CrashSource {
   lastYear: number | null;
   severityDetail: SeverityDetail;
   omitsMotorways: boolean;
+  coversWholeRegion: boolean;
 }
 
 /** Everything that is stored about a region's crash data, except its hotspots. */

@@ -15,7 +15,8 @@ export class RegionsRepository {
               json_build_object(
                 'name', source_name, 'attribution', attribution,
                 'firstYear', first_year, 'lastYear', last_year,
-                'severityDetail', severity_detail, 'omitsMotorways', omits_motorways
+                'severityDetail', severity_detail, 'omitsMotorways', omits_motorways,
+                'coversWholeRegion', covers_whole_region
               ) AS source
        FROM region_datasets
        ORDER BY region_code`,

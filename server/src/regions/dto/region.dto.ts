@@ -61,6 +61,12 @@ export class CrashSourceDto implements CrashSource {
       'The source has no motorway crashes, and `coveragePolygon` excludes motorways.',
   })
   omitsMotorways!: boolean;
+
+  @ApiProperty({
+    type: Boolean,
+    description: 'False for the data of a city or a county.',
+  })
+  coversWholeRegion!: boolean;
 }
 
 /** Every nullable property is null exactly when the region has no crash data. */

@@ -1,0 +1,119 @@
+import type { RegionCode } from '../../../rules/regions';
+import { getHotspotWeight, type Hotspot, type LatLon } from '../../../scoring';
+import type { Crash } from './crash';
+import { PointIndex } from './point-index';
+import {
+  comparePositions,
+  groupByPosition,
+  roundCoordinate,
+} from './positions';
+
+export const CLUSTER_RADIUS_M = 30;
+
+/** The crashes at one exact position. */
+interface Site extends LatLon {
+  crashes: Crash[];
+  isClustered: boolean;
+}
+
+interface HotspotContext {
+  regionCode: RegionCode;
+  periodYears: number;
+}
+
+/**
+ * Clusters greedily: the site with the most unclustered crashes within the radius seeds the next
+ * hotspot. Unlike DBSCAN, this cannot chain along a road. Every crash belongs to exactly one
+ * hotspot and lies within the radius of it. The hotspots have no `roadNames` yet.
+ */
+export function clusterCrashes(
+  crashes: readonly Crash[],
+  context: HotspotContext,
+): Hotspot[] {
+  const sites = Array.from(
+    groupByPosition(crashes.toSorted(comparePositions)),
+    (group): Site => ({
+      lat: group[0].lat,
+      lon: group[0].lon,
+      crashes: group,
+      isClustered: false,
+    }),
+  );
+  const index = new PointIndex(sites);
+  const listUnclusteredNear = (center: LatLon): Site[] =>
+    index
+      .listWithin(center, CLUSTER_RADIUS_M)
+      .filter((site) => !site.isClustered);
+
+  // A bucket queue. Densities only fall, so a stale entry is requeued when its turn comes.
+  const sitesByDensity: Site[][] = [];
+  for (const site of sites) {
+    (sitesByDensity[countCrashes(listUnclusteredNear(site))] ??= []).push(site);
+  }
+
+  const hotspots: Hotspot[] = [];
+  for (let density = sitesByDensity.length - 1; density > 0; density--) {
+    for (const seed of sitesByDensity[density] ?? []) {
+      if (seed.isClustered) continue;
+      if (seed.crashes.length === density) {
+        seed.isClustered = true;
+        hotspots.push(createHotspot(seed, seed, seed.crashes, context));
+        continue;
+      }
+
+      const neighbors = listUnclusteredNear(seed);
+      const currentDensity = countCrashes(neighbors);
+      if (currentDensity < density) {
+        (sitesByDensity[currentDensity] ??= []).push(seed);
+        continue;
+      }
+
+      // The densest site may lie at the edge of a junction, out of reach of the crossing road.
+      const center = getCentroid(neighbors);
+      const members = [...new Set([seed, ...listUnclusteredNear(center)])];
+      for (const site of members) site.isClustered = true;
+      const memberCrashes = members.flatMap((site) => site.crashes);
+      hotspots.push(createHotspot(seed, center, memberCrashes, context));
+    }
+  }
+  return hotspots;
+}
+
+function countCrashes(sites: Site[]): number {
+  return sites.reduce((count, site) => count + site.crashes.length, 0);
+}
+
+function getCentroid(sites: Site[]): LatLon {
+  const crashCount = countCrashes(sites);
+  const getMean = (axis: keyof LatLon): number =>
+    sites.reduce((sum, site) => sum + site[axis] * site.crashes.length, 0) /
+    crashCount;
+  return {
+    lat: roundCoordinate(getMean('lat')),
+    lon: roundCoordinate(getMean('lon')),
+  };
+}
+
+function createHotspot(
+  seed: LatLon,
+  { lat, lon }: LatLon,
+  crashes: Crash[],
+  { regionCode, periodYears }: HotspotContext,
+): Hotspot {
+  const counts = { fatal: 0, serious: 0, slight: 0, periodYears };
+  for (const { severity } of crashes) counts[severity]++;
+  const { fatal, serious, slight } = counts;
+  return {
+    // A position seeds at most one hotspot, and the repeated digits compress well.
+    id: `${regionCode}:${seed.lat}:${seed.lon}`,
+    regionCode,
+    lat,
+    lon,
+    fatal,
+    serious,
+    slight,
+    periodYears,
+    weight: getHotspotWeight(counts),
+    roadNames: [],
+  };
+}

@@ -1,0 +1,105 @@
+import { Command, Option } from 'nest-commander';
+import type { YearRange } from '../crash';
+import {
+  DatasetBuilderService,
+  type DatasetOptions,
+} from '../dataset-builder.service';
+import { DatasetWriterService } from '../dataset-writer.service';
+import {
+  DATE_ORDERS,
+  type DateOrder,
+  getSeverityDetail,
+} from '../formats/crash-format';
+import { CRASH_FORMAT_NAMES } from '../formats/crash-formats';
+import { loadCrashFormat } from '../formats/load-crash-format';
+import {
+  ImportCommand,
+  type ImportFlags,
+  type SourcedDataset,
+} from './import-command';
+import { parseChoice, parseYearRange } from './parse-options';
+
+interface ImportCrashesFlags extends ImportFlags {
+  format: string;
+  years: YearRange;
+  injuries?: string[];
+  dateOrder?: DateOrder;
+  sourceName?: string;
+}
+
+@Command({
+  name: 'import-crashes',
+  arguments: '<files...>',
+  description:
+    "Replace a region's hotspots with those of crash files (.csv or .csv.gz)",
+})
+export class ImportCrashesCommand extends ImportCommand<ImportCrashesFlags> {
+  constructor(
+    private readonly builder: DatasetBuilderService,
+    writer: DatasetWriterService,
+  ) {
+    super(writer);
+  }
+
+  protected async buildDataset(
+    options: DatasetOptions,
+    flags: ImportCrashesFlags,
+  ): Promise<SourcedDataset> {
+    const format = await loadCrashFormat(flags.format);
+    const dataset = await this.builder.buildFromCrashes({
+      ...options,
+      format: { ...format, dateOrder: flags.dateOrder ?? format.dateOrder },
+      years: flags.years,
+      injuryFiles: flags.injuries,
+    });
+    const source = {
+      name: flags.sourceName ?? format.sourceName,
+      attribution: flags.attribution ?? format.attribution,
+      severityDetail: getSeverityDetail(format),
+      ...flags.years,
+    };
+    return { ...dataset, source };
+  }
+
+  @Option({
+    flags: '--format <format>',
+    description: `${CRASH_FORMAT_NAMES.join(', ')} or a .json column mapping`,
+    required: true,
+  })
+  parseFormat(text: string): string {
+    return text;
+  }
+
+  @Option({
+    flags: '--years <range>',
+    description: 'such as 2020-2024',
+    required: true,
+  })
+  parseYears(text: string): YearRange {
+    return parseYearRange(text);
+  }
+
+  @Option({
+    flags: '--injuries <file>',
+    description: 'an injury file of ccrs; repeat for each file',
+  })
+  parseInjuries(path: string, earlierPaths: string[] = []): string[] {
+    return [...earlierPaths, path];
+  }
+
+  @Option({
+    flags: '--date-order <order>',
+    description: `${DATE_ORDERS.join(', ')}; replaces the format's order`,
+  })
+  parseDateOrder(text: string): DateOrder {
+    return parseChoice('--date-order', DATE_ORDERS, text);
+  }
+
+  @Option({
+    flags: '--source-name <text>',
+    description: "replaces the format's name in the app",
+  })
+  parseSourceName(text: string): string {
+    return text;
+  }
+}

@@ -1,0 +1,95 @@
+import { difference, FillRule, intersect, type Paths64 } from 'clipper2-ts';
+import type { RegionCode } from '../../../../rules/regions';
+import {
+  type CoveragePolygon,
+  isPointCovered,
+  type LatLon,
+} from '../../../../scoring';
+import type { Bounds } from '../../road-graph/bounds';
+import { getPolygonBounds } from '../positions';
+import { readJsonFile } from '../reading/input-file';
+import { buildCrashHull } from './crash-hull';
+import {
+  type ClassifiedRoad,
+  type MotorwaySurvey,
+  surveyMotorways,
+} from './survey-motorways';
+import { parseGeoJsonArea } from './parse-geojson-area';
+import { bufferLines, PolygonPlane, simplifyShape } from './polygon-plane';
+import { getRegionBoundary } from './region-boundary';
+import { assertCrashesSpanRegion } from './region-span';
+
+/** Every phone downloads every region's polygon; this many vertices are about 20 kB compressed. */
+const MAX_OUTLINE_VERTEX_COUNT = 3_000;
+const MIN_TOLERANCE_M = 5;
+
+/** Wider than a carriageway with GPS error, and narrower than the distance to a frontage road. */
+const CORRIDOR_HALF_WIDTH_M = 20;
+
+interface CoverageInput {
+  /** `region`, `hull` or the path of a GeoJSON file. */
+  coverage: string;
+  regionCode: RegionCode;
+  crashes: readonly LatLon[];
+  streamRoads: (
+    bounds: Bounds,
+  ) => AsyncIterable<ClassifiedRoad> | Iterable<ClassifiedRoad>;
+}
+
+export interface Coverage {
+  coveragePolygon: CoveragePolygon;
+  motorways: MotorwaySurvey | null;
+}
+
+/** The area that the crashes describe: within the region, and without omitted motorways. */
+export async function buildCoverage(input: CoverageInput): Promise<Coverage> {
+  const { coverage, crashes, streamRoads } = input;
+  const plane = new PolygonPlane(crashes[Math.floor(crashes.length / 2)].lat);
+  const shape = await buildOutline(input, plane);
+  const outline = plane.unprojectShape(shape);
+  if (!crashes.some((crash) => isPointCovered(crash, outline))) {
+    throw new Error(
+      `--coverage ${coverage} contains none of the ${crashes.length} crashes`,
+    );
+  }
+
+  const motorways = await surveyMotorways(
+    crashes,
+    streamRoads(getPolygonBounds(outline)),
+    outline,
+  );
+  if (!motorways?.isOmitted) return { coveragePolygon: outline, motorways };
+
+  const lines = motorways.lines.map((points) => plane.projectLine(points));
+  const corridors = simplifyShape(
+    bufferLines(lines, CORRIDOR_HALF_WIDTH_M),
+    MIN_TOLERANCE_M,
+  );
+  const coveragePolygon = plane.unprojectShape(
+    difference(shape, corridors, FillRule.NonZero),
+  );
+  return { coveragePolygon, motorways };
+}
+
+async function buildOutline(
+  { coverage, regionCode, crashes }: CoverageInput,
+  plane: PolygonPlane,
+): Promise<Paths64> {
+  const boundary = plane.projectPolygon(getRegionBoundary(regionCode));
+  if (coverage === 'region') {
+    assertCrashesSpanRegion(crashes, regionCode);
+    return boundary;
+  }
+  const area =
+    coverage === 'hull'
+      ? buildCrashHull(crashes, plane)
+      : plane.projectPolygon(await readJsonFile(coverage, parseGeoJsonArea));
+  return intersect(limitVertexCount(area), boundary, FillRule.NonZero);
+}
+
+function limitVertexCount(shape: Paths64): Paths64 {
+  for (let toleranceM = MIN_TOLERANCE_M; ; toleranceM *= 2) {
+    const simplified = simplifyShape(shape, toleranceM);
+    if (simplified.flat().length <= MAX_OUTLINE_VERTEX_COUNT) return simplified;
+  }
+}

@@ -1,0 +1,111 @@
+import {
+  booleanOpWithPolyTree,
+  ClipType,
+  EndType,
+  FillRule,
+  inflatePaths,
+  isPositive,
+  JoinType,
+  type Path64,
+  type Paths64,
+  type Point64,
+  type PolyPath64,
+  PolyTree64,
+  ramerDouglasPeuckerPaths,
+  union,
+} from 'clipper2-ts';
+import {
+  type CoveragePolygon,
+  type LatLon,
+  METRES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+} from '../../../../scoring';
+
+/** Five decimals resolve a metre, as the plane does. */
+const POSITION_SCALE = 1e5;
+
+/** Corners are cut off at twice the offset, which adds fewer vertices than rounding them. */
+const MITER_LIMIT = 2;
+
+/**
+ * An equirectangular plane in whole metres, for Clipper's integer geometry. Lines that are
+ * straight in GeoJSON stay straight in it. Shapes follow the non-zero fill rule.
+ */
+export class PolygonPlane {
+  private readonly metresPerLonDegree: number;
+
+  constructor(referenceLat: number) {
+    this.metresPerLonDegree =
+      METRES_PER_DEGREE * Math.cos(referenceLat * RADIANS_PER_DEGREE);
+  }
+
+  projectPoint({ lat, lon }: LatLon): Point64 {
+    return {
+      x: Math.round(lon * this.metresPerLonDegree),
+      y: Math.round(lat * METRES_PER_DEGREE),
+    };
+  }
+
+  projectLine(points: readonly LatLon[]): Path64 {
+    return points.map((point) => this.projectPoint(point));
+  }
+
+  /** Accepts rings in either orientation, and merges overlapping polygons. */
+  projectPolygon({ coordinates }: CoveragePolygon): Paths64 {
+    const rings = coordinates.flatMap((polygon) =>
+      polygon.map((ring, ringIndex) => {
+        const path = ring.map(([lon, lat]) => this.projectPoint({ lat, lon }));
+        return isPositive(path) === (ringIndex === 0) ? path : path.reverse();
+      }),
+    );
+    return union(rings, FillRule.Positive);
+  }
+
+  unprojectShape(shape: Paths64): CoveragePolygon {
+    const tree = new PolyTree64();
+    booleanOpWithPolyTree(ClipType.Union, shape, null, tree, FillRule.NonZero);
+    return { type: 'MultiPolygon', coordinates: this.listPolygons(tree) };
+  }
+
+  /** The children of `parent` are shells, theirs are holes, and a hole may hold more shells. */
+  private listPolygons(parent: PolyPath64): number[][][][] {
+    return listChildren(parent).flatMap((shell) => {
+      const holes = listChildren(shell);
+      const rings = [shell, ...holes].map((node) =>
+        this.unprojectRing(node.polygon ?? []),
+      );
+      return [rings, ...holes.flatMap((hole) => this.listPolygons(hole))];
+    });
+  }
+
+  private unprojectRing(path: Path64): number[][] {
+    return [...path, path[0]].map(({ x, y }) =>
+      [x / this.metresPerLonDegree, y / METRES_PER_DEGREE].map(
+        (degrees) => Math.round(degrees * POSITION_SCALE) / POSITION_SCALE,
+      ),
+    );
+  }
+}
+
+export function bufferShape(shape: Paths64, distanceM: number): Paths64 {
+  return inflatePaths(shape, distanceM, JoinType.Square, EndType.Polygon);
+}
+
+export function bufferLines(lines: Paths64, distanceM: number): Paths64 {
+  return inflatePaths(
+    lines,
+    distanceM,
+    JoinType.Miter,
+    EndType.Square,
+    MITER_LIMIT,
+  );
+}
+
+/** Simplifying can make edges cross or collapse a ring; the union repairs both. */
+export function simplifyShape(shape: Paths64, toleranceM: number): Paths64 {
+  return union(ramerDouglasPeuckerPaths(shape, toleranceM), FillRule.Positive);
+}
+
+function listChildren(node: PolyPath64): PolyPath64[] {
+  return Array.from({ length: node.count }, (_, index) => node.child(index));
+}

@@ -1,0 +1,91 @@
+import {
+  type CoveragePolygon,
+  getPathLengthM,
+  isPointCovered,
+  type LatLon,
+  MATCH_RADIUS_M,
+  projectOntoPath,
+} from '../../../../scoring';
+import { getBounds } from '../../road-graph/bounds';
+import { PointIndex } from '../point-index';
+
+/** A source that includes motorways has about as many crashes per km on them as on streets. */
+const MIN_DENSITY_RATIO = 0.2;
+
+/** With fewer expected crashes than this, an empty motorway may be chance. */
+const MIN_EXPECTED_CRASH_COUNT = 10;
+
+export interface ClassifiedRoad {
+  /** The OpenStreetMap `highway` value. */
+  roadClass: string;
+  points: LatLon[];
+}
+
+export interface MotorwaySurvey {
+  motorwayCrashesPerKm: number;
+  streetCrashesPerKm: number;
+  isOmitted: boolean;
+  /** The carriageways and their slip roads. */
+  lines: LatLon[][];
+}
+
+/** The length of a class of roads inside the area, and the crashes on it. */
+class RoadTally {
+  lengthKm = 0;
+  readonly crashes = new Set<LatLon>();
+
+  constructor(
+    private readonly crashIndex: PointIndex<LatLon>,
+    private readonly area: CoveragePolygon,
+  ) {}
+
+  addRoad(points: LatLon[]): void {
+    for (let index = 1; index < points.length; index++) {
+      if (isPointCovered(points[index], this.area))
+        this.addSegment(points.slice(index - 1, index + 1));
+    }
+  }
+
+  private addSegment(segment: LatLon[]): void {
+    this.lengthKm += getPathLengthM(segment) / 1000;
+    for (const crash of this.crashIndex.listNearBounds(
+      getBounds(segment),
+      MATCH_RADIUS_M,
+    )) {
+      if (this.crashes.has(crash)) continue;
+      if (projectOntoPath(crash, segment).distanceM <= MATCH_RADIUS_M)
+        this.crashes.add(crash);
+    }
+  }
+}
+
+/**
+ * Compares crashes per kilometre on motorways and on streets. A crash that is near both counts
+ * for the street, since streets pass under and beside motorways. Null when `area` lacks either.
+ */
+export async function surveyMotorways(
+  crashes: readonly LatLon[],
+  roads: AsyncIterable<ClassifiedRoad> | Iterable<ClassifiedRoad>,
+  area: CoveragePolygon,
+): Promise<MotorwaySurvey | null> {
+  const crashIndex = new PointIndex(crashes);
+  const motorways = new RoadTally(crashIndex, area);
+  const streets = new RoadTally(crashIndex, area);
+  const lines: LatLon[][] = [];
+  for await (const { roadClass, points } of roads) {
+    if (roadClass === 'motorway') motorways.addRoad(points);
+    if (roadClass.startsWith('motorway')) lines.push(points);
+    else streets.addRoad(points);
+  }
+  if (motorways.lengthKm === 0 || streets.lengthKm === 0) return null;
+
+  const motorwayCrashes = [...motorways.crashes].filter(
+    (crash) => !streets.crashes.has(crash),
+  );
+  const motorwayCrashesPerKm = motorwayCrashes.length / motorways.lengthKm;
+  const streetCrashesPerKm = streets.crashes.size / streets.lengthKm;
+  const isOmitted =
+    streetCrashesPerKm * motorways.lengthKm >= MIN_EXPECTED_CRASH_COUNT &&
+    motorwayCrashesPerKm < MIN_DENSITY_RATIO * streetCrashesPerKm;
+  return { motorwayCrashesPerKm, streetCrashesPerKm, isOmitted, lines };
+}

@@ -1,0 +1,52 @@
+import { readFileSync } from 'node:fs';
+import { feature as findCountryFeature } from '@rapideditor/country-coder';
+import type { MultiPolygon, Polygon } from 'geojson';
+import { feature } from 'topojson-client';
+import type { GeometryCollection, Topology } from 'topojson-specification';
+import type { CoveragePolygon } from '../../../../scoring';
+
+export interface Territory {
+  name: string;
+  polygon: CoveragePolygon;
+}
+
+type StateTopology = Topology<{ states: GeometryCollection<{ name: string }> }>;
+
+/** England, Scotland and Wales, with their waters. */
+export function listBritishNations(): Territory[] {
+  return ['GB-ENG', 'GB-SCT', 'GB-WLS'].map(getCountry);
+}
+
+/** Canada and Mexico, with their waters. */
+export function listUsNeighbors(): Territory[] {
+  return ['CA', 'MX'].map(getCountry);
+}
+
+/** The land of every state and the District of Columbia, from the Census Bureau. */
+export function listUsStates(): Territory[] {
+  // The counties file outlines the states with more vertices than the states file does.
+  const path = require.resolve('us-atlas/counties-10m.json');
+  const topology = JSON.parse(readFileSync(path, 'utf8')) as StateTopology;
+  return feature(topology, topology.objects.states).features.map(
+    ({ properties, geometry }) => ({
+      name: properties.name,
+      polygon: convertToMultiPolygon(geometry as Polygon | MultiPolygon),
+    }),
+  );
+}
+
+export function convertToMultiPolygon(
+  geometry: Polygon | MultiPolygon,
+): CoveragePolygon {
+  const coordinates =
+    geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
+  return { type: 'MultiPolygon', coordinates };
+}
+
+function getCountry(code: string): Territory {
+  const { properties, geometry } = findCountryFeature(code)!;
+  return {
+    name: properties.nameEn,
+    polygon: convertToMultiPolygon(geometry as MultiPolygon),
+  };
+}

@@ -1,0 +1,33 @@
+import type { LatLon } from '../../../scoring';
+
+/** Worst first. */
+export const SEVERITIES = ['fatal', 'serious', 'slight'] as const;
+
+export type Severity = (typeof SEVERITIES)[number];
+
+/** `none` is a damage-only crash; `unknown` may or may not have injured anyone. */
+export const INJURY_LEVELS = [...SEVERITIES, 'none', 'unknown'] as const;
+
+export type InjuryLevel = (typeof INJURY_LEVELS)[number];
+
+/** A located injury crash. */
+export interface Crash extends LatLon {
+  severity: Severity;
+}
+
+/** Inclusive. */
+export interface YearRange {
+  firstYear: number;
+  lastYear: number;
+}
+
+export function getWorstLevel<Level extends InjuryLevel>(
+  a: Level,
+  b: Level,
+): Level {
+  return INJURY_LEVELS.indexOf(a) <= INJURY_LEVELS.indexOf(b) ? a : b;
+}
+
+export function countYears({ firstYear, lastYear }: YearRange): number {
+  return lastYear - firstYear + 1;
+}

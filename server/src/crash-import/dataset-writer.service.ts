@@ -1,0 +1,110 @@
+import { createHash } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+import { Injectable } from '@nestjs/common';
+import { getRegionCountry } from '../../../rules/regions';
+import { getCellId, type Hotspot } from '../../../scoring';
+import { DatabaseService } from '../database/database.service';
+import type { VersionedRegion } from '../hotspots/hotspots.repository';
+import {
+  HOTSPOT_PAGE_SIZE,
+  HotspotsService,
+} from '../hotspots/hotspots.service';
+import type { CrashSource } from '../regions/region-dataset';
+import { RiskGraphService } from '../road-graph/risk-graph.service';
+import { DatasetRepository } from './dataset.repository';
+import { comparePositions } from './positions';
+import type { ProgressListener } from './reading/input-file';
+
+const VERSION_LENGTH = 16;
+
+/** The download size is estimated by compressing every so many pages. */
+const SIZE_SAMPLE_STRIDE = 10;
+
+export interface NewDataset extends Omit<VersionedRegion, 'datasetVersion'> {
+  source: CrashSource;
+}
+
+export interface DatasetFingerprint {
+  datasetVersion: string;
+  downloadBytes: number;
+}
+
+@Injectable()
+export class DatasetWriterService {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly repository: DatasetRepository,
+    private readonly hotspots: HotspotsService,
+    private readonly riskGraph: RiskGraphService,
+  ) {}
+
+  /** Replaces the region's data and the risk-adjusted speeds in one transaction. */
+  async replaceDataset(
+    dataset: NewDataset,
+    onProgress?: ProgressListener,
+  ): Promise<DatasetFingerprint> {
+    const pages = paginateByCell(dataset.hotspots);
+    const fingerprint = getFingerprint(dataset, pages);
+    const hotspotCount = dataset.hotspots.length;
+    const countryCode = getRegionCountry(dataset.regionCode);
+    await this.database.runInTransaction(async (transaction) => {
+      await this.repository.resetDataset(transaction, {
+        ...dataset,
+        ...fingerprint,
+        hotspotCount,
+      });
+      for (const [pageIndex, page] of pages.entries()) {
+        const firstRowIndex = pageIndex * HOTSPOT_PAGE_SIZE;
+        onProgress?.(`Saving hotspots: ${firstRowIndex} of ${hotspotCount}`);
+        await this.repository.insertHotspots(transaction, page, firstRowIndex);
+      }
+      await this.riskGraph.rebuild(transaction, countryCode, () => {
+        onProgress?.('Rebuilding risk-adjusted speeds');
+        return this.hotspots.loadCountryRegions(countryCode, transaction);
+      });
+    });
+    await this.repository.refreshStatistics(this.database);
+    return fingerprint;
+  }
+}
+
+/** Neighbours that are stored together are read from fewer disk pages and compress better. */
+function paginateByCell(hotspots: Hotspot[]): Hotspot[][] {
+  const sorted = hotspots
+    .map((hotspot) => ({ hotspot, cellId: getCellId(hotspot) }))
+    .sort(
+      (a, b) => a.cellId - b.cellId || comparePositions(a.hotspot, b.hotspot),
+    )
+    .map(({ hotspot }) => hotspot);
+  return Array.from(
+    { length: Math.ceil(sorted.length / HOTSPOT_PAGE_SIZE) },
+    (_, pageIndex) =>
+      sorted.slice(
+        pageIndex * HOTSPOT_PAGE_SIZE,
+        (pageIndex + 1) * HOTSPOT_PAGE_SIZE,
+      ),
+  );
+}
+
+/** The version is a hash of the content, so importing the same data again downloads nothing. */
+function getFingerprint(
+  { regionCode, eRef, coveragePolygon, source }: NewDataset,
+  pages: Hotspot[][],
+): DatasetFingerprint {
+  const hash = createHash('sha256').update(
+    JSON.stringify([regionCode, eRef, coveragePolygon, source]),
+  );
+  let downloadBytes = 0;
+  let compressionRatio = 1;
+  for (const [pageIndex, page] of pages.entries()) {
+    const json = JSON.stringify(page);
+    hash.update(json);
+    if (pageIndex % SIZE_SAMPLE_STRIDE === 0)
+      compressionRatio = gzipSync(json).length / json.length;
+    downloadBytes += Math.round(json.length * compressionRatio);
+  }
+  return {
+    datasetVersion: hash.digest('hex').slice(0, VERSION_LENGTH),
+    downloadBytes,
+  };
+}

@@ -1,0 +1,30 @@
+import type { CoveragePolygon, LatLon } from '../../../scoring';
+import { type Bounds, getBounds } from '../road-graph/bounds';
+
+/** Six decimals resolve 11 cm; more would only enlarge the phone's download. */
+export function roundCoordinate(degrees: number): number {
+  return Math.round(degrees * 1e6) / 1e6;
+}
+
+export function comparePositions(a: LatLon, b: LatLon): number {
+  return a.lat - b.lat || a.lon - b.lon;
+}
+
+/** Yields the runs of identical positions in points ordered by `comparePositions`. */
+export function* groupByPosition<Point extends LatLon>(
+  sortedPoints: Point[],
+): Generator<Point[]> {
+  let startIndex = 0;
+  for (let index = 1; index <= sortedPoints.length; index++) {
+    const isGroupEnd =
+      index === sortedPoints.length ||
+      comparePositions(sortedPoints[startIndex], sortedPoints[index]) !== 0;
+    if (!isGroupEnd) continue;
+    yield sortedPoints.slice(startIndex, index);
+    startIndex = index;
+  }
+}
+
+export function getPolygonBounds({ coordinates }: CoveragePolygon): Bounds {
+  return getBounds(coordinates.flat(2).map(([lon, lat]) => ({ lat, lon })));
+}

@@ -1,0 +1,70 @@
+import type { LatLon } from '../../../../scoring';
+import type { Crash } from '../crash';
+import { groupByPosition } from '../positions';
+
+const MIN_NAMED_CRASH_COUNT = 20;
+
+/** Allows for a junction of several roads, each spelled in more than one way. */
+const JUNCTION_ROAD_NAME_COUNT = 6;
+
+export interface NamedCrash extends Crash {
+  /** The road that the source names; empty when it names none. */
+  roadName: string;
+}
+
+export interface GeocoderDefault extends LatLon {
+  crashCount: number;
+  roadCount: number;
+}
+
+/**
+ * A geocoder puts the addresses that it cannot find at one point, such as a city's centre. At a
+ * real junction a few road names account for most crashes; at a default they do not.
+ *
+ * `sortedCrashes` must be ordered by `comparePositions`.
+ */
+export function removeGeocoderDefaults(sortedCrashes: NamedCrash[]): {
+  crashes: Crash[];
+  defaults: GeocoderDefault[];
+} {
+  const crashes: Crash[] = [];
+  const defaults: GeocoderDefault[] = [];
+  for (const group of groupByPosition(sortedCrashes)) {
+    const roadCounts =
+      group.length < MIN_NAMED_CRASH_COUNT ? [] : countByRoad(group);
+    if (hasScatteredRoads(roadCounts)) {
+      const [{ lat, lon }] = group;
+      defaults.push({
+        lat,
+        lon,
+        crashCount: group.length,
+        roadCount: roadCounts.length,
+      });
+    } else {
+      for (const crash of group) crashes.push(crash);
+    }
+  }
+  return { crashes, defaults };
+}
+
+/** The number of crashes on each distinct road, largest first. */
+function countByRoad(crashes: NamedCrash[]): number[] {
+  const counts = new Map<string, number>();
+  for (const { roadName } of crashes) {
+    const key = roadName.toLowerCase().replace(/[^a-z\d]/g, '');
+    if (key !== '') counts.set(key, (counts.get(key) ?? 0) + 1);
+  }
+  return [...counts.values()].sort((a, b) => b - a);
+}
+
+function hasScatteredRoads(roadCounts: number[]): boolean {
+  const namedCount = sumCounts(roadCounts);
+  const junctionCount = sumCounts(
+    roadCounts.slice(0, JUNCTION_ROAD_NAME_COUNT),
+  );
+  return namedCount >= MIN_NAMED_CRASH_COUNT && junctionCount < namedCount / 2;
+}
+
+function sumCounts(counts: number[]): number {
+  return counts.reduce((sum, count) => sum + count, 0);
+}

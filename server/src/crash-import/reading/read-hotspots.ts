@@ -1,0 +1,116 @@
+import { JSONParser } from '@streamparser/json';
+import { z } from 'zod';
+import { REGION_CODES, type RegionCode } from '../../../../rules/regions';
+import {
+  getHotspotWeight,
+  type Hotspot,
+  isPointCovered,
+} from '../../../../scoring';
+import { getRegionBoundary } from '../coverage/region-boundary';
+import { comparePositions } from '../positions';
+import {
+  InputFileError,
+  type ProgressListener,
+  streamText,
+} from './input-file';
+import { parseWithSchema } from './parse-with-schema';
+import { RowTally, type SkipReason } from './row-tally';
+
+const MAX_CRASH_COUNT = 1_000_000;
+const MAX_PERIOD_YEARS = 100;
+const MAX_TEXT_LENGTH = 200;
+
+/** Allows for a weight that was rounded to one decimal. */
+const WEIGHT_TOLERANCE = 0.051;
+
+/** PostgreSQL's text holds neither NUL nor an unpaired surrogate. */
+const text = z
+  .string()
+  .min(1)
+  .max(MAX_TEXT_LENGTH)
+  .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'must not contain control characters');
+const crashCount = z.int().min(0).max(MAX_CRASH_COUNT);
+
+const HOTSPOT_SCHEMA = z.object({
+  id: text,
+  regionCode: z.enum(REGION_CODES),
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+  fatal: crashCount,
+  serious: crashCount,
+  slight: crashCount,
+  periodYears: z.int().min(1).max(MAX_PERIOD_YEARS),
+  weight: z.number().optional(),
+  roadNames: z.array(text).default([]),
+});
+
+export interface HotspotReading {
+  /** Ordered by position. */
+  hotspots: Hotspot[];
+  rows: RowTally;
+}
+
+/** Streams files that each hold a JSON array of hotspots, and returns those of the region. */
+export async function readHotspots(
+  files: string[],
+  regionCode: RegionCode,
+  onProgress?: ProgressListener,
+): Promise<HotspotReading> {
+  const hotspotsById = new Map<string, Hotspot>();
+  const rows = new RowTally();
+
+  function findSkipReason(hotspot: Hotspot): SkipReason | null {
+    if (hotspot.weight === 0) return 'noInjury';
+    if (hotspot.regionCode !== regionCode) return 'outsideRegion';
+    if (!isPointCovered(hotspot, getRegionBoundary(regionCode)))
+      return 'outsideRegion';
+    return hotspotsById.has(hotspot.id) ? 'repeatedId' : null;
+  }
+
+  function addElement(element: unknown): void {
+    const hotspot = parseHotspot(element);
+    const skipReason = findSkipReason(hotspot);
+    rows.readCount++;
+    if (skipReason) rows.addSkipped(skipReason);
+    else hotspotsById.set(hotspot.id, hotspot);
+  }
+
+  for (const path of files) await readJsonArray(path, addElement, onProgress);
+  rows.assertAnyUsed(files);
+  return { hotspots: [...hotspotsById.values()].sort(comparePositions), rows };
+}
+
+function parseHotspot(json: unknown): Hotspot {
+  const hotspot = parseWithSchema(HOTSPOT_SCHEMA, json);
+  const weight = getHotspotWeight(hotspot);
+  if (Math.abs((hotspot.weight ?? weight) - weight) > WEIGHT_TOLERANCE) {
+    throw new Error(
+      `weight: ${hotspot.weight} contradicts the crash counts, which give ${weight}`,
+    );
+  }
+  return { ...hotspot, weight };
+}
+
+/** Errors name the element as a row, counted from 1. */
+async function readJsonArray(
+  path: string,
+  onElement: (element: unknown) => void,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  let rowNumber = 1;
+  const parser = new JSONParser({ paths: ['$.*'], keepStack: false });
+  parser.onValue = ({ key, value }) => {
+    if (typeof key !== 'number')
+      throw new Error('the file must hold a JSON array of hotspots');
+    onElement(value);
+    rowNumber++;
+  };
+  try {
+    for await (const chunk of streamText(path, onProgress)) parser.write(chunk);
+    if (!parser.isEnded) parser.end();
+  } catch (error) {
+    throw error instanceof InputFileError
+      ? error
+      : new InputFileError(path, rowNumber, error);
+  }
+}

@@ -1,0 +1,42 @@
+import type { CrashFormat } from '../formats/crash-format';
+import { InjuryIndex } from './injury-index';
+import type { ProgressListener } from './input-file';
+import { createSeverityParser, parseId } from './parse-cell';
+import { readTable } from './read-table';
+
+/** Null for a format without an injury file. */
+export async function readInjuries(
+  paths: string[],
+  format: CrashFormat,
+  onProgress?: ProgressListener,
+): Promise<InjuryIndex | null> {
+  if (!format.injuryColumns) {
+    if (paths.length > 0)
+      throw new Error(
+        `${format.sourceName} has no injury file; remove --injuries`,
+      );
+    return null;
+  }
+  if (paths.length === 0) {
+    throw new Error(
+      `${format.sourceName} records severity in a second file; pass it as --injuries`,
+    );
+  }
+
+  const parseSeverity = createSeverityParser(format);
+  const injuries = new InjuryIndex();
+  for (const path of paths) {
+    await readTable(path, {
+      headers: format.injuryColumns,
+      requiredGroups: [['id'], ['severity']],
+      missingValues: format.missingValues,
+      onProgress,
+      onRow: (row) => {
+        const id = row.parseCell('id', parseId);
+        const level = row.parseCell('severity', parseSeverity);
+        if (id !== null && level !== null) injuries.addInjury(id, level);
+      },
+    });
+  }
+  return injuries;
+}

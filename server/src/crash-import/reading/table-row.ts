@@ -1,0 +1,58 @@
+import type { TableHeader } from './find-header';
+
+const MAX_QUOTED_VALUE_LENGTH = 60;
+
+/** How databases, R, pandas and spreadsheets write a blank cell. */
+export const COMMON_MISSING_VALUES = [
+  'NULL',
+  'null',
+  'NA',
+  'N/A',
+  'n/a',
+  '#N/A',
+  'NaN',
+  'nan',
+  '\\N',
+];
+
+export class TableRow<Column extends string> {
+  constructor(
+    private readonly header: TableHeader<Column>,
+    private readonly cells: string[],
+    private readonly missingValues: readonly string[],
+  ) {}
+
+  hasColumn(column: Column): boolean {
+    return this.header.columnIndexes[column] !== undefined;
+  }
+
+  /** The trimmed cell; empty when it is missing or the file lacks the column. */
+  getText(column: Column): string {
+    const index = this.header.columnIndexes[column];
+    if (index === undefined) return '';
+    const text = this.cells[index].trim();
+    return this.missingValues.includes(text) ? '' : text;
+  }
+
+  /** Null for a blank cell. An error of `parse` is rethrown with the header and the value. */
+  parseCell<Value>(
+    column: Column,
+    parse: (text: string) => Value,
+  ): Value | null {
+    const text = this.getText(column);
+    if (text === '') return null;
+    try {
+      return parse(text);
+    } catch (error) {
+      const header =
+        this.header.cells[this.header.columnIndexes[column]!].trim();
+      const value = JSON.stringify(text.slice(0, MAX_QUOTED_VALUE_LENGTH));
+      throw new Error(
+        `column "${header}": ${value} ${(error as Error).message}`,
+        {
+          cause: error,
+        },
+      );
+    }
+  }
+}
