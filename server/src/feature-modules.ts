@@ -3,6 +3,7 @@ import { AccountModule } from './account/account.module';
 import { HealthModule } from './health/health.module';
 import { HotspotsModule } from './hotspots/hotspots.module';
 import { PasswordResetModule } from './password-reset/password-reset.module';
+import { PlacesModule } from './places/places.module';
 import { PlannedRoutesModule } from './planned-routes/planned-routes.module';
 import { ProfileModule } from './profile/profile.module';
 import { QuotesModule } from './quotes/quotes.module';
@@ -15,6 +16,7 @@ export const FEATURE_MODULES: Type[] = [
   HealthModule,
   HotspotsModule,
   PasswordResetModule,
+  PlacesModule,
   PlannedRoutesModule,
   ProfileModule,
   QuotesModule,

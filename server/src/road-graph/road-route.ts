@@ -35,3 +35,10 @@ export interface RoadRoute {
   durationS: number;
   maneuvers: Maneuver[];
 }
+
+/** `routes` must not be empty. The earliest wins a tie. */
+export function findFastest<Route extends RoadRoute>(routes: Route[]): Route {
+  return routes.reduce((fastest, route) =>
+    route.durationS < fastest.durationS ? route : fastest,
+  );
+}

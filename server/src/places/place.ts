@@ -1,0 +1,13 @@
+import type { PlaceDto } from './dto/place.dto';
+
+export interface Place extends PlaceDto {
+  /** From 0 for a corner shop to 1 for a city. */
+  importance: number;
+}
+
+export interface ImportedPlace extends Place {
+  /** Other names by which the place is found, such as a road number. */
+  aliases: string[];
+  /** Its street, district, town, postcode and category, which narrow a search by name. */
+  context: string[];
+}

@@ -1,0 +1,17 @@
+import type { CountryCode } from '../../../rules/regions';
+import type { LatLon } from '../../../scoring';
+import { type Bounds, getBounds } from '../regions/bounds';
+import { hasOverlap } from './bounds-operations';
+
+/** Boxes suffice: they only select a graph, and the two countries are an ocean apart. */
+const COUNTRY_BOUNDS: Record<CountryCode, Bounds> = {
+  GB: { west: -8.7, south: 49.8, east: 1.8, north: 61 },
+  US: { west: -180, south: 17.5, east: -64.5, north: 72 },
+};
+
+export function findCountryAt(point: LatLon): CountryCode | undefined {
+  const countryCodes = Object.keys(COUNTRY_BOUNDS) as CountryCode[];
+  return countryCodes.find((code) =>
+    hasOverlap(COUNTRY_BOUNDS[code], getBounds([point])),
+  );
+}

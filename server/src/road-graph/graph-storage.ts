@@ -1,0 +1,46 @@
+import { mkdir, readdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { Injectable } from '@nestjs/common';
+
+import { AppConfig } from '../config/app-config';
+import type { CountryCode } from '../../../rules/regions';
+import type { RoadGraph } from './road-graph.repository';
+
+const UUID_PREFIX = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
+
+/**
+ * The files under `ROUTING_DATA_DIR`. Each entry of a country's directory is named by a UUID
+ * and never changes once `road_graphs` refers to it, so an import cannot damage what is served.
+ */
+@Injectable()
+export class GraphStorage {
+  constructor(private readonly config: AppConfig) {}
+
+  getPath(countryCode: CountryCode, entryName = ''): string {
+    return join(this.config.ROUTING_DATA_DIR, countryCode, entryName);
+  }
+
+  /**
+   * Removes what replaced graphs and failed imports left. This runs before an import and not
+   * after it, because servers finish their pending requests on the replaced tiles.
+   */
+  async removeUnusedEntries(
+    countryCode: CountryCode,
+    graph: RoadGraph | null,
+  ): Promise<void> {
+    const usedNames = graph
+      ? [
+          graph.baseTilesId,
+          graph.servedTilesId,
+          ...graph.extracts.map(({ storedName }) => storedName),
+        ]
+      : [];
+    await mkdir(this.getPath(countryCode), { recursive: true });
+    for (const name of await readdir(this.getPath(countryCode))) {
+      if (UUID_PREFIX.test(name) && !usedNames.includes(name)) {
+        await rm(this.getPath(countryCode, name), { recursive: true });
+      }
+    }
+  }
+}

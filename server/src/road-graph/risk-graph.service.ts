@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+
+import { Injectable } from '@nestjs/common';
+
+import type { ScoringRegion } from '../../../scoring';
+import type { Queryable } from '../database/database.service';
+import type { CountryCode } from '../../../rules/regions';
+import { GraphStorage } from './graph-storage';
+import { type RoadGraph, RoadGraphRepository } from './road-graph.repository';
+import { writeRiskTiles } from './write-risk-tiles';
+
+/** Changes the served graph inside an import's transaction, so that both commit or neither. */
+@Injectable()
+export class RiskGraphService {
+  constructor(
+    private readonly graphs: RoadGraphRepository,
+    private readonly storage: GraphStorage,
+  ) {}
+
+  /** `loadRegions` runs under the country's lock, so it sees every earlier import's hotspots. */
+  async rebuild(
+    transaction: Queryable,
+    countryCode: CountryCode,
+    loadRegions: () => Promise<ScoringRegion[]>,
+  ): Promise<void> {
+    const graph = await this.beginChange(transaction, countryCode);
+    if (graph) await this.serveGraph(transaction, graph, await loadRegions());
+  }
+
+  /** Locks the country until the transaction ends, and returns its current graph. */
+  async beginChange(
+    transaction: Queryable,
+    countryCode: CountryCode,
+  ): Promise<RoadGraph | null> {
+    await this.graphs.lockGraph(transaction, countryCode);
+    const graph = await this.graphs.findGraph(countryCode, transaction);
+    await this.storage.removeUnusedEntries(countryCode, graph);
+    return graph;
+  }
+
+  async serveGraph(
+    transaction: Queryable,
+    graph: Omit<RoadGraph, 'servedTilesId'>,
+    regions: ScoringRegion[],
+  ): Promise<void> {
+    let servedTilesId = graph.baseTilesId;
+    if (regions.length > 0) {
+      servedTilesId = randomUUID();
+      await writeRiskTiles(
+        this.storage.getPath(graph.countryCode, graph.baseTilesId),
+        this.storage.getPath(graph.countryCode, servedTilesId),
+        regions,
+      );
+    }
+    await this.graphs.saveGraph(transaction, { ...graph, servedTilesId });
+  }
+}

@@ -1,0 +1,121 @@
+import { existsSync } from 'node:fs';
+
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+
+import { type LatLon, MATCH_RADIUS_M, projectOntoPath } from '../../../scoring';
+import { type Bounds, getBounds } from '../regions/bounds';
+import { expandBounds } from './bounds-operations';
+import type { CountryCode } from '../../../rules/regions';
+import { findCountryAt } from './country';
+import { GraphStorage } from './graph-storage';
+import { RoadGraphRepository } from './road-graph.repository';
+import { findFastest, type RoadRoute } from './road-route';
+import { type Road, RoadsRepository } from './roads.repository';
+import { PLAIN_SEARCH, requestRoutes } from './valhalla/request-routes';
+import {
+  EngineUnavailableError,
+  ValhallaEngine,
+} from './valhalla/valhalla-engine';
+
+const MAX_ROAD_NAME_COUNT = 2;
+const NAMING_BATCH_SIZE = 2_000;
+
+@Injectable()
+export class RoadGraphService implements OnApplicationShutdown {
+  private readonly engines = new Map<CountryCode, ValhallaEngine>();
+
+  constructor(
+    private readonly graphs: RoadGraphRepository,
+    private readonly roads: RoadsRepository,
+    private readonly storage: GraphStorage,
+  ) {}
+
+  async hasGraph(countryCode: CountryCode): Promise<boolean> {
+    return (await this.graphs.findGraph(countryCode)) !== null;
+  }
+
+  /** Reads the graph pointer on each call, so a rebuilt graph serves the next request. */
+  async findEngineAt(point: LatLon): Promise<ValhallaEngine | null> {
+    const countryCode = findCountryAt(point);
+    const graph = countryCode && (await this.graphs.findGraph(countryCode));
+    if (!graph) return null;
+
+    const tileDirectory = this.storage.getPath(
+      graph.countryCode,
+      graph.servedTilesId,
+    );
+    const currentEngine = this.engines.get(graph.countryCode);
+    if (currentEngine?.tileDirectory === tileDirectory) return currentEngine;
+
+    // Valhalla would treat a missing directory as a map without roads.
+    if (!existsSync(tileDirectory)) {
+      throw new EngineUnavailableError(
+        `${tileDirectory} does not exist; ROUTING_DATA_DIR must be the directory that the imports wrote to`,
+      );
+    }
+    currentEngine?.close();
+    const engine = new ValhallaEngine(tileDirectory);
+    this.engines.set(graph.countryCode, engine);
+    return engine;
+  }
+
+  /** Ignores crash risk. */
+  async findFastestRoute(
+    origin: LatLon,
+    destination: LatLon,
+  ): Promise<RoadRoute | null> {
+    const engine = await this.findEngineAt(origin);
+    const routes = engine
+      ? await requestRoutes(engine, origin, destination, PLAIN_SEARCH)
+      : [];
+    return routes.length > 0 ? findFastest(routes) : null;
+  }
+
+  /** The drivable ways, service roads aside, whose bounding box overlaps `bounds`. */
+  streamRoads(countryCode: CountryCode, bounds: Bounds): AsyncIterable<Road> {
+    return this.roads.streamRoads(countryCode, bounds);
+  }
+
+  /** For each point, the names of up to two roads within the match radius, nearest first. */
+  async listRoadNamesAt(
+    countryCode: CountryCode,
+    points: LatLon[],
+  ): Promise<string[][]> {
+    const roadNames: string[][] = [];
+    for (let start = 0; start < points.length; start += NAMING_BATCH_SIZE) {
+      const batch = points.slice(start, start + NAMING_BATCH_SIZE);
+      const areas = batch.map((point) =>
+        expandBounds(getBounds([point]), MATCH_RADIUS_M),
+      );
+      const roadsByPoint = await this.roads.listNamedRoads(countryCode, areas);
+      roadNames.push(
+        ...batch.map((point, index) =>
+          listNearestNames(point, roadsByPoint[index]),
+        ),
+      );
+    }
+    return roadNames;
+  }
+
+  onApplicationShutdown(): void {
+    for (const engine of this.engines.values()) engine.close();
+  }
+}
+
+function listNearestNames(
+  point: LatLon,
+  roads: { name: string; points: LatLon[] }[],
+): string[] {
+  const names = roads
+    .map(({ name, points }) => ({
+      name,
+      distanceM: projectOntoPath(point, points).distanceM,
+    }))
+    .filter(({ distanceM }) => distanceM <= MATCH_RADIUS_M)
+    .sort(
+      (left, right) =>
+        left.distanceM - right.distanceM || left.name.localeCompare(right.name),
+    )
+    .map(({ name }) => name);
+  return [...new Set(names)].slice(0, MAX_ROAD_NAME_COUNT);
+}

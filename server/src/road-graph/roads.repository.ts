@@ -1,0 +1,92 @@
+import { Injectable } from '@nestjs/common';
+
+import type { LatLon } from '../../../scoring';
+import { DatabaseService, type Queryable } from '../database/database.service';
+import { type Bounds, getBounds } from '../regions/bounds';
+import { formatBox } from './bounds-operations';
+import type { CountryCode } from '../../../rules/regions';
+import { decodePolyline, encodePolyline } from './polyline';
+
+export interface Road {
+  name: string | null;
+  /** The OSM `highway` value. */
+  roadClass: string;
+  points: LatLon[];
+}
+
+interface RoadRow extends Omit<Road, 'points'> {
+  polyline: string;
+}
+
+@Injectable()
+export class RoadsRepository {
+  constructor(private readonly database: DatabaseService) {}
+
+  async deleteRoads(
+    transaction: Queryable,
+    countryCode: CountryCode,
+  ): Promise<void> {
+    await transaction.query('DELETE FROM roads WHERE country_code = $1', [
+      countryCode,
+    ]);
+  }
+
+  async insertRoads(
+    transaction: Queryable,
+    countryCode: CountryCode,
+    roads: Road[],
+  ): Promise<void> {
+    await transaction.query(
+      `INSERT INTO roads (country_code, name, road_class, polyline, bounds)
+       SELECT $1, name, road_class, polyline, bounds::box
+       FROM unnest($2::text[], $3::text[], $4::text[], $5::text[])
+         AS road (name, road_class, polyline, bounds)`,
+      [
+        countryCode,
+        roads.map(({ name }) => name),
+        roads.map(({ roadClass }) => roadClass),
+        roads.map(({ points }) => encodePolyline(points)),
+        roads.map(({ points }) => formatBox(getBounds(points))),
+      ],
+    );
+  }
+
+  /** Decodes lazily, since a country's roads fit in memory only while encoded. */
+  async *streamRoads(
+    countryCode: CountryCode,
+    bounds: Bounds,
+  ): AsyncGenerator<Road> {
+    const { rows } = await this.database.query<RoadRow>(
+      `SELECT name, road_class AS "roadClass", polyline
+       FROM roads WHERE country_code = $1 AND bounds && $2::box`,
+      [countryCode, formatBox(bounds)],
+    );
+    for (const { polyline, ...road } of rows)
+      yield { ...road, points: decodePolyline(polyline) };
+  }
+
+  /** For each of `areas`, the named roads whose bounding box overlaps it. */
+  async listNamedRoads(
+    countryCode: CountryCode,
+    areas: Bounds[],
+  ): Promise<{ name: string; points: LatLon[] }[][]> {
+    const { rows } = await this.database.query<{
+      areaIndex: number;
+      name: string;
+      polyline: string;
+    }>(
+      `SELECT area.number::int - 1 AS "areaIndex", name, polyline
+       FROM unnest($2::text[]) WITH ORDINALITY AS area (bounds, number)
+       JOIN roads ON roads.bounds && area.bounds::box
+       WHERE country_code = $1 AND name IS NOT NULL`,
+      [countryCode, areas.map(formatBox)],
+    );
+    const roadsByArea = areas.map(
+      (): { name: string; points: LatLon[] }[] => [],
+    );
+    for (const { areaIndex, name, polyline } of rows) {
+      roadsByArea[areaIndex].push({ name, points: decodePolyline(polyline) });
+    }
+    return roadsByArea;
+  }
+}

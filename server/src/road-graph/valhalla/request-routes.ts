@@ -1,0 +1,129 @@
+import type { LatLon } from '../../../../scoring';
+import { decodePolyline } from '../polyline';
+import type { ManeuverType, RoadRoute } from '../road-route';
+import { type ValhallaEngine, ValhallaError } from './valhalla-engine';
+
+/** `current` is live traffic, of which the tiles have none, so it gives the roads' own speeds. */
+export type SpeedType = 'current' | 'freeflow' | 'constrained';
+
+export interface RouteSearch {
+  speedType: SpeedType;
+  alternateCount: number;
+  /** Overrides of Valhalla's `auto` costing options. */
+  costingOptions?: Record<string, number | boolean>;
+}
+
+export const PLAIN_SEARCH: RouteSearch = {
+  speedType: 'current',
+  alternateCount: 2,
+};
+
+/** Alleys and service roads may start or end a route, but are no shortcuts. */
+const BASE_COSTING_OPTIONS = { alley_penalty: 300, service_penalty: 300 };
+
+/** Too far apart, unconnected regions, no road nearby, no path. */
+const NO_ROUTE_ERROR_CODES = [154, 170, 171, 442];
+
+/** By Valhalla's maneuver type number; every other type is `straight`. */
+const MANEUVER_TYPE_NUMBERS: [ManeuverType, number[]][] = [
+  ['depart', [1, 2, 3]],
+  ['arrive', [4, 5, 6]],
+  ['slightRight', [9, 18, 20, 23]],
+  ['right', [10]],
+  ['sharpRight', [11]],
+  ['uTurn', [12, 13]],
+  ['sharpLeft', [14]],
+  ['left', [15]],
+  ['slightLeft', [16, 19, 21, 24]],
+  ['merge', [25, 37, 38]],
+  ['roundabout', [26, 27]],
+  ['ferry', [28]],
+];
+
+interface ValhallaManeuver {
+  type: number;
+  instruction: string;
+  street_names?: string[];
+  length: number;
+  begin_shape_index: number;
+}
+
+interface ValhallaTrip {
+  legs: [{ shape: string; maneuvers: ValhallaManeuver[] }];
+  summary: { length: number; time: number; time_plain: number | null };
+}
+
+interface ValhallaRouteResponse {
+  trip: ValhallaTrip;
+  alternates?: { trip: ValhallaTrip }[];
+}
+
+/** The routes in Valhalla's order, which is by cost; empty when no road connects the points. */
+export async function requestRoutes(
+  engine: ValhallaEngine,
+  origin: LatLon,
+  destination: LatLon,
+  search: RouteSearch,
+): Promise<RoadRoute[]> {
+  const query = {
+    locations: [origin, destination].map(({ lat, lon }) => ({ lat, lon })),
+    costing: 'auto',
+    costing_options: {
+      auto: {
+        ...BASE_COSTING_OPTIONS,
+        ...search.costingOptions,
+        speed_types: [search.speedType],
+      },
+    },
+    alternates: search.alternateCount,
+    recostings: [{ name: 'plain', costing: 'auto', speed_types: ['current'] }],
+  };
+  try {
+    const response = await engine.request<ValhallaRouteResponse>(
+      'route',
+      query,
+    );
+    return [response, ...(response.alternates ?? [])].map(({ trip }) =>
+      convertTrip(trip),
+    );
+  } catch (error) {
+    if (isNoRouteError(error)) return [];
+    throw error;
+  }
+}
+
+function isNoRouteError(error: unknown): boolean {
+  return (
+    error instanceof ValhallaError &&
+    NO_ROUTE_ERROR_CODES.includes(error.code ?? 0)
+  );
+}
+
+function convertTrip({ legs: [leg], summary }: ValhallaTrip): RoadRoute {
+  // A failed recosting gives null. `time` then stands in: a penalty can only lengthen it.
+  const durationS = summary.time_plain ?? summary.time;
+  return {
+    polyline: leg.shape,
+    points: decodePolyline(leg.shape),
+    distanceM: convertKmToM(summary.length),
+    durationS: Math.round(durationS),
+    maneuvers: leg.maneuvers.map((maneuver) => ({
+      type: getManeuverType(maneuver.type),
+      instruction: maneuver.instruction,
+      roadName: maneuver.street_names?.[0] ?? null,
+      distanceM: convertKmToM(maneuver.length),
+      shapeIndex: maneuver.begin_shape_index,
+    })),
+  };
+}
+
+function getManeuverType(typeNumber: number): ManeuverType {
+  const entry = MANEUVER_TYPE_NUMBERS.find(([, numbers]) =>
+    numbers.includes(typeNumber),
+  );
+  return entry?.[0] ?? 'straight';
+}
+
+function convertKmToM(lengthKm: number): number {
+  return Math.round(lengthKm * 1000);
+}

@@ -1,0 +1,44 @@
+import type { CountryCode } from '../../../../rules/regions';
+// The output of `valhalla_build_config`, which needs Python and so cannot run here.
+import defaults from './valhalla-defaults.json';
+
+/** Applies to each of the engine's threads. */
+const TILE_CACHE_BYTES = 512 * 1024 * 1024;
+
+/** The default of 35 km would route a trip outside the map from the nearest mapped town. */
+const MAX_SNAP_DISTANCE_M = 2_000;
+
+export function createEngineConfig(tileDirectory: string): object {
+  return {
+    ...defaults,
+    // Valhalla's log lines contain coordinates.
+    logging: { type: '' },
+    mjolnir: { tile_dir: tileDirectory, max_cache_size: TILE_CACHE_BYTES },
+    loki: {
+      ...defaults.loki,
+      service_defaults: {
+        ...defaults.loki.service_defaults,
+        search_cutoff: MAX_SNAP_DISTANCE_M,
+      },
+    },
+  };
+}
+
+export function createBuildConfig(
+  tileDirectory: string,
+  countryCode: CountryCode,
+): object {
+  return {
+    logging: { type: 'std_err', color: false },
+    mjolnir: {
+      tile_dir: tileDirectory,
+      // A shortcut keeps its own speed, so it would bypass the risk-adjusted edges that it spans.
+      shortcuts: false,
+      include_bicycle: false,
+      include_pedestrian: false,
+      // No boundary database is built. Valhalla then assumes left-hand traffic when
+      // `use_admin_db` is true, and right-hand traffic when it is false.
+      data_processing: { use_admin_db: countryCode === 'GB' },
+    },
+  };
+}

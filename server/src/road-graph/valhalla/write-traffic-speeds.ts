@@ -1,0 +1,66 @@
+import { appendFile, cp, mkdir, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+
+import { GraphId } from '@valhallajs/valhallajs';
+
+import { runValhallaTool } from './run-valhalla-tool';
+
+export interface EdgeSpeeds {
+  edgeId: number;
+  freeflowKph: number;
+  constrainedKph: number;
+}
+
+/** Digits of a tile id in its path, by hierarchy level. */
+const TILE_ID_DIGIT_COUNTS = [6, 6, 9];
+
+/** Writes to a copy, because the tool changes tiles in place and never clears a speed. */
+export async function writeTrafficSpeeds(
+  baseDirectory: string,
+  outputDirectory: string,
+  speedBatches: AsyncIterable<EdgeSpeeds[]>,
+): Promise<void> {
+  await cp(baseDirectory, outputDirectory, { recursive: true });
+  const csvDirectory = join(outputDirectory, 'speeds');
+  await mkdir(csvDirectory);
+  for await (const batch of speedBatches)
+    await appendSpeeds(csvDirectory, batch);
+  await runValhallaTool(
+    'valhalla_add_predicted_traffic',
+    {
+      logging: { type: 'std_err', color: false },
+      mjolnir: { tile_dir: outputDirectory },
+    },
+    csvDirectory,
+  );
+  await rm(csvDirectory, { recursive: true });
+}
+
+/** The tool expects one CSV file for each graph tile, under the tile's own relative path. */
+async function appendSpeeds(
+  csvDirectory: string,
+  batch: EdgeSpeeds[],
+): Promise<void> {
+  const rowsByPath = new Map<string, string>();
+  for (const { edgeId, freeflowKph, constrainedKph } of batch) {
+    const graphId = new GraphId(edgeId);
+    const path = getTilePath(graphId);
+    const row = `${graphId.toString()},${freeflowKph},${constrainedKph}\n`;
+    rowsByPath.set(path, (rowsByPath.get(path) ?? '') + row);
+  }
+  for (const [tilePath, rows] of rowsByPath) {
+    const path = join(csvDirectory, `${tilePath}.csv`);
+    await mkdir(dirname(path), { recursive: true });
+    await appendFile(path, rows);
+  }
+}
+
+/** Tile 735834 of level 2 is `2/000/735/834`. */
+function getTilePath(graphId: GraphId): string {
+  const level = graphId.level();
+  const digits = String(graphId.tileid()).padStart(
+    TILE_ID_DIGIT_COUNTS[level],
+    '0',
+  );
+  return `${level}${digits.replace(/\d{3}/g, '/$&')}`;
+}

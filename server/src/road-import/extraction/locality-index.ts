@@ -1,0 +1,72 @@
+import KDBush from 'kdbush';
+
+import { getDistanceM, type LatLon } from '../../../../scoring';
+import { getBounds } from '../../regions/bounds';
+import { expandBounds } from '../../road-graph/bounds-operations';
+import type { OsmNode } from '../osm/osm-element';
+
+interface LocalityType {
+  /** How far from its node a locality of this type typically extends. */
+  radiusM: number;
+  importance: number;
+  isDistrict: boolean;
+}
+
+/** By OSM `place` value. */
+const LOCALITY_TYPES = new Map<string, LocalityType>([
+  ['city', { radiusM: 25_000, importance: 1, isDistrict: false }],
+  ['town', { radiusM: 6_000, importance: 0.8, isDistrict: false }],
+  ['village', { radiusM: 2_500, importance: 0.6, isDistrict: false }],
+  ['suburb', { radiusM: 2_000, importance: 0.6, isDistrict: true }],
+  ['quarter', { radiusM: 1_500, importance: 0.5, isDistrict: true }],
+  ['neighbourhood', { radiusM: 1_000, importance: 0.45, isDistrict: true }],
+  ['hamlet', { radiusM: 700, importance: 0.4, isDistrict: true }],
+]);
+
+export interface Locality extends LocalityType, LatLon {
+  name: string;
+}
+
+export function findLocality({
+  lat,
+  lon,
+  tags = {},
+}: OsmNode): Locality | null {
+  const type = LOCALITY_TYPES.get(tags.place ?? '');
+  return type && tags.name ? { ...type, name: tags.name, lat, lon } : null;
+}
+
+/** Names the area of a point from place nodes, since extracts rarely hold whole boundaries. */
+export class LocalityIndex {
+  private readonly index: KDBush;
+  private readonly maxRadiusM: number;
+
+  constructor(private readonly localities: Locality[]) {
+    this.index = new KDBush(localities.length);
+    for (const { lat, lon } of localities) this.index.add(lon, lat);
+    this.index.finish();
+    this.maxRadiusM = localities.reduce(
+      (max, { radiusM }) => Math.max(max, radiusM),
+      0,
+    );
+  }
+
+  /** The nearest locality relative to its radius, if the point is within that radius. */
+  findNameAt(point: LatLon): string | undefined {
+    const { west, south, east, north } = expandBounds(
+      getBounds([point]),
+      this.maxRadiusM,
+    );
+    let name: string | undefined;
+    let lowestRatio = 1;
+    for (const localityIndex of this.index.range(west, south, east, north)) {
+      const locality = this.localities[localityIndex];
+      const ratio = getDistanceM(point, locality) / locality.radiusM;
+      if (ratio < lowestRatio) {
+        name = locality.name;
+        lowestRatio = ratio;
+      }
+    }
+    return name;
+  }
+}

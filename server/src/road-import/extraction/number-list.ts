@@ -1,0 +1,41 @@
+const INITIAL_CAPACITY = 1024;
+
+/** A growable list at 8 bytes a value, outside the JavaScript heap. */
+export class NumberList {
+  private values = new Float64Array(INITIAL_CAPACITY);
+  private length = 0;
+
+  add(value: number): void {
+    if (this.length === this.values.length) {
+      const values = new Float64Array(this.length * 2);
+      values.set(this.values);
+      this.values = values;
+    }
+    this.values[this.length++] = value;
+  }
+
+  getValues(): Float64Array {
+    return this.values.subarray(0, this.length);
+  }
+
+  getSortedDistinctValues(): Float64Array {
+    return this.getValues()
+      .sort()
+      .filter((value, index, values) => value !== values[index - 1]);
+  }
+}
+
+/** Binary search; -1 when `sortedValues` lacks the value. */
+export function findSortedIndex(
+  sortedValues: Float64Array,
+  value: number,
+): number {
+  let low = 0;
+  let high = sortedValues.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (sortedValues[middle] < value) low = middle + 1;
+    else high = middle;
+  }
+  return sortedValues[low] === value ? low : -1;
+}

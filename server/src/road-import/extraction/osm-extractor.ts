@@ -1,0 +1,177 @@
+import type { LatLon } from '../../../../scoring';
+import type { ImportedPlace } from '../../places/place';
+import { getCentre } from '../../road-graph/bounds-operations';
+import type { Road } from '../../road-graph/roads.repository';
+import type {
+  OsmElement,
+  OsmNode,
+  OsmRelation,
+  OsmTags,
+  OsmWay,
+} from '../osm/osm-element';
+import { JunctionFinder } from './junction-finder';
+import { findLocality } from './locality-index';
+import { PlaceFactory } from './place-factory';
+import { findPostcode, isPoiOrAddress } from './place-tags';
+import {
+  getRoadName,
+  getStreetImportance,
+  isPublicRoad,
+  isRoutableWay,
+  isRoutingRelation,
+  isSearchableStreet,
+} from './road-tags';
+import { StreetCollector } from './street-collector';
+import { listAnchorIds, type OsmSurvey } from './survey-osm';
+
+export interface Extraction {
+  /** The input of Valhalla. */
+  routingElements: OsmElement[];
+  roads: Road[];
+  places: ImportedPlace[];
+}
+
+/** The second pass: turns each batch of elements into what the graph and the search need. */
+export class OsmExtractor {
+  /** Roads that the extract's edge cuts off from some of their nodes. */
+  incompleteRoadCount = 0;
+
+  private readonly placeFactory: PlaceFactory;
+  private readonly junctions: JunctionFinder;
+  private readonly streets = new StreetCollector();
+  private readonly postcodeTotals = new Map<
+    string,
+    LatLon & { count: number }
+  >();
+
+  constructor(private readonly survey: OsmSurvey) {
+    this.placeFactory = new PlaceFactory(survey.localities);
+    this.junctions = new JunctionFinder(survey.roadNodes);
+  }
+
+  extractBatch(batch: OsmElement[]): Extraction {
+    const output: Extraction = { routingElements: [], roads: [], places: [] };
+    for (const element of batch) {
+      if (element.type === 'node') this.extractNode(element, output);
+      else if (element.type === 'way') this.extractWay(element, output);
+      else this.extractRelation(element, output);
+    }
+    return output;
+  }
+
+  /** Streets and postcodes, which are complete only after the last batch. */
+  *listAggregatedPlaces(): Generator<ImportedPlace> {
+    for (const street of this.streets.listStreets())
+      yield this.placeFactory.createStreet(street);
+    for (const [postcode, { lat, lon, count }] of this.postcodeTotals) {
+      yield this.placeFactory.createPostcode(postcode, {
+        lat: lat / count,
+        lon: lon / count,
+      });
+    }
+  }
+
+  private extractNode(node: OsmNode, output: Extraction): void {
+    this.survey.anchorNodes.storePosition(node);
+    if (this.survey.roadNodes.storePosition(node))
+      output.routingElements.push(node);
+    if (!node.tags) return;
+    const locality = findLocality(node);
+    if (locality)
+      output.places.push(this.placeFactory.createTown(node.id, locality));
+    else this.extractPoiAndAddress(node, [node], output);
+  }
+
+  private extractWay(way: OsmWay, output: Extraction): void {
+    const { tags = {} } = way;
+    const anchors = this.survey.anchorNodes.listPositions(listAnchorIds(way));
+    if (isRoutableWay(tags)) this.extractRoad(way, tags, output);
+    if (!isSearchableStreet(tags))
+      return this.extractPoiAndAddress(way, anchors, output);
+
+    const name = getRoadName(tags);
+    const middle = anchors.at(-1);
+    if (!name || !middle) return;
+    this.streets.addWay(name, {
+      ...middle,
+      wayId: way.id,
+      importance: getStreetImportance(tags),
+      ref: tags.ref,
+    });
+  }
+
+  private extractRoad(way: OsmWay, tags: OsmTags, output: Extraction): void {
+    const { roadNodes } = this.survey;
+    const refs = findLongestRun(
+      way.refs,
+      (id) => roadNodes.findPosition(id) !== null,
+    );
+    if (refs.length < way.refs.length) this.incompleteRoadCount += 1;
+    if (refs.length < 2) return;
+    output.routingElements.push({ ...way, refs });
+    if (!isPublicRoad(tags)) return;
+
+    const name = getRoadName(tags);
+    output.roads.push({
+      name,
+      roadClass: tags.highway ?? '',
+      points: roadNodes.listPositions(refs),
+    });
+    for (const junction of name ? this.junctions.addWay(name, refs) : []) {
+      const [point] = roadNodes.listPositions([junction.nodeId]);
+      output.places.push(this.placeFactory.createJunction(junction, point));
+    }
+  }
+
+  private extractRelation(relation: OsmRelation, output: Extraction): void {
+    if (isRoutingRelation(relation.tags ?? {}))
+      output.routingElements.push(relation);
+    const anchorIds = this.survey.anchorIdsByRelation.get(relation.id) ?? [];
+    this.extractPoiAndAddress(
+      relation,
+      this.survey.anchorNodes.listPositions(anchorIds),
+      output,
+    );
+  }
+
+  private extractPoiAndAddress(
+    element: OsmElement,
+    anchors: LatLon[],
+    output: Extraction,
+  ): void {
+    const { tags = {} } = element;
+    if (anchors.length === 0 || !isPoiOrAddress(tags)) return;
+    const centre = getCentre(anchors);
+    output.places.push(
+      ...this.placeFactory.createPoiAndAddress(element, centre),
+    );
+
+    const postcode = findPostcode(tags);
+    if (!postcode) return;
+    const { lat, lon, count } = this.postcodeTotals.get(postcode) ?? {
+      lat: 0,
+      lon: 0,
+      count: 0,
+    };
+    this.postcodeTotals.set(postcode, {
+      lat: lat + centre.lat,
+      lon: lon + centre.lon,
+      count: count + 1,
+    });
+  }
+}
+
+/** Joining the nodes on both sides of a missing one would invent a road. */
+function findLongestRun(
+  ids: number[],
+  isPresent: (id: number) => boolean,
+): number[] {
+  let longestRun: number[] = [];
+  let run: number[] = [];
+  for (const id of ids) {
+    if (isPresent(id)) run.push(id);
+    else run = [];
+    if (run.length > longestRun.length) longestRun = run;
+  }
+  return longestRun;
+}

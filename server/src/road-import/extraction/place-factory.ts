@@ -1,0 +1,161 @@
+import type { LatLon } from '../../../../scoring';
+import type { ImportedPlace } from '../../places/place';
+import type { OsmElement } from '../osm/osm-element';
+import type { Junction } from './junction-finder';
+import { type Locality, LocalityIndex } from './locality-index';
+import {
+  findPoiCategory,
+  findPostcode,
+  findStreetAddress,
+  listAliases,
+} from './place-tags';
+import type { Street } from './street-collector';
+
+const ADDRESS_IMPORTANCE = 0.2;
+const POSTCODE_IMPORTANCE = 0.4;
+
+/** Turns map features into search results, each with the district and town that it lies in. */
+export class PlaceFactory {
+  private readonly towns: LocalityIndex;
+  private readonly districts: LocalityIndex;
+
+  constructor(localities: Locality[]) {
+    this.towns = new LocalityIndex(
+      localities.filter(({ isDistrict }) => !isDistrict),
+    );
+    this.districts = new LocalityIndex(
+      localities.filter(({ isDistrict }) => isDistrict),
+    );
+  }
+
+  createTown(nodeId: number, locality: Locality): ImportedPlace {
+    const { name, importance, isDistrict } = locality;
+    const context = listDistinct([
+      isDistrict ? this.towns.findNameAt(locality) : undefined,
+    ]);
+    return createPlace(
+      { id: `node/${nodeId}`, kind: 'town', name, importance, context },
+      locality,
+    );
+  }
+
+  createStreet(street: Street): ImportedPlace {
+    const { wayId, name, importance, ref } = street;
+    const aliases = ref?.split(';') ?? [];
+    return createPlace(
+      {
+        id: `street/${wayId}`,
+        kind: 'street',
+        name,
+        importance,
+        aliases,
+        context: this.listAreaNames(street),
+      },
+      street,
+    );
+  }
+
+  createJunction(
+    { nodeId, roadNames }: Junction,
+    point: LatLon,
+  ): ImportedPlace {
+    const name = roadNames.join(' & ');
+    return createPlace(
+      {
+        id: `junction/${nodeId}/${name}`,
+        kind: 'junction',
+        name,
+        context: this.listAreaNames(point),
+      },
+      point,
+    );
+  }
+
+  createPostcode(name: string, point: LatLon): ImportedPlace {
+    const aliases = [name.replace(' ', '')];
+    return createPlace(
+      {
+        id: `postcode/${name}`,
+        kind: 'postcode',
+        name,
+        importance: POSTCODE_IMPORTANCE,
+        aliases,
+        context: this.listAreaNames(point),
+      },
+      point,
+    );
+  }
+
+  /** A shop with an address gives two places. */
+  createPoiAndAddress(
+    { type, id, tags = {} }: OsmElement,
+    point: LatLon,
+  ): ImportedPlace[] {
+    const address = findStreetAddress(tags);
+    const category = findPoiCategory(tags);
+    const postcode = findPostcode(tags);
+    const district = this.districts.findNameAt(point);
+    const town = tags['addr:city'] ?? this.towns.findNameAt(point);
+    const places: ImportedPlace[] = [];
+    if (address) {
+      const context = listDistinct([district, town, postcode]);
+      places.push(
+        createPlace(
+          {
+            id: `address/${type}/${id}`,
+            kind: 'address',
+            name: address,
+            importance: ADDRESS_IMPORTANCE,
+            context,
+          },
+          point,
+        ),
+      );
+    }
+    if (category && tags.name) {
+      const location = listDistinct([address ?? district, town]).join(', ');
+      const poi = {
+        id: `${type}/${id}`,
+        kind: 'poi' as const,
+        name: tags.name,
+        detail: listDistinct([category.label, location]).join(' · '),
+        importance: category.importance,
+        aliases: listAliases(tags),
+        context: listDistinct([
+          category.label,
+          address,
+          district,
+          town,
+          postcode,
+        ]),
+      };
+      places.push(createPlace(poi, point));
+    }
+    return places;
+  }
+
+  private listAreaNames(point: LatLon): string[] {
+    return listDistinct([
+      this.districts.findNameAt(point),
+      this.towns.findNameAt(point),
+    ]);
+  }
+}
+
+type PlaceFields = Pick<ImportedPlace, 'id' | 'kind' | 'name' | 'context'> &
+  Partial<ImportedPlace>;
+
+function createPlace(fields: PlaceFields, { lat, lon }: LatLon): ImportedPlace {
+  return {
+    detail: fields.context.join(', '),
+    importance: 0,
+    aliases: [],
+    ...fields,
+    lat,
+    lon,
+  };
+}
+
+function listDistinct(names: (string | null | undefined)[]): string[] {
+  return [...new Set(names.filter((name): name is string => Boolean(name)))];
+}

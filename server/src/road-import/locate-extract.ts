@@ -1,0 +1,46 @@
+import type { LatLon } from '../../../scoring';
+import { type Bounds, getBounds } from '../regions/bounds';
+import type { CountryCode } from '../../../rules/regions';
+import { findCountryAt } from '../road-graph/country';
+import { isPublicRoad } from './extraction/road-tags';
+import { mergeOsmFiles } from './osm/merge-osm-files';
+
+export interface LocatedExtract {
+  path: string;
+  countryCode: CountryCode;
+  bounds: Bounds;
+}
+
+/** Reads the whole file, so that a bad one is refused before anything is written. */
+export async function locateExtract(path: string): Promise<LocatedExtract> {
+  let corners: LatLon[] = [];
+  const nodeCounts = new Map<CountryCode | undefined, number>();
+  let hasRoad = false;
+  for await (const batch of mergeOsmFiles([path])) {
+    hasRoad ||= batch.some(
+      ({ type, tags }) => type === 'way' && isPublicRoad(tags ?? {}),
+    );
+    const nodes = batch.filter((element) => element.type === 'node');
+    if (nodes.length === 0) continue;
+    const { west, south, east, north } = getBounds([...corners, ...nodes]);
+    corners = [
+      { lat: south, lon: west },
+      { lat: north, lon: east },
+    ];
+    const countryCode = findCountryAt(nodes[0]);
+    nodeCounts.set(
+      countryCode,
+      (nodeCounts.get(countryCode) ?? 0) + nodes.length,
+    );
+  }
+  if (!hasRoad || corners.length === 0)
+    throw new Error(`${path} holds no drivable road`);
+
+  // By majority, because ferry routes reach far beyond an extract's area.
+  const [[countryCode]] = [...nodeCounts].sort(
+    ([, left], [, right]) => right - left,
+  );
+  if (!countryCode)
+    throw new Error(`${path} lies outside Great Britain and the United States`);
+  return { path, countryCode, bounds: getBounds(corners) };
+}

@@ -1,0 +1,117 @@
+import { appendFile, writeFile } from 'node:fs/promises';
+
+import { Injectable } from '@nestjs/common';
+
+import type { Queryable } from '../database/database.service';
+import type { PlaceKind } from '../places/dto/place.dto';
+import type { ImportedPlace } from '../places/place';
+import { PlacesRepository } from '../places/places.repository';
+import type { CountryCode } from '../../../rules/regions';
+import { RoadsRepository } from '../road-graph/roads.repository';
+import { OsmExtractor } from './extraction/osm-extractor';
+import { surveyOsm } from './extraction/survey-osm';
+import {
+  formatOsmElement,
+  OSM_XML_FOOTER,
+  OSM_XML_HEADER,
+} from './osm/format-osm-xml';
+import { mergeOsmFiles } from './osm/merge-osm-files';
+
+const INSERT_BATCH_SIZE = 5_000;
+const PROGRESS_INTERVAL_ELEMENTS = 1_000_000;
+
+export type ProgressReporter = (message: string) => void;
+
+export interface MapCounts {
+  elementCount: number;
+  roadCount: number;
+  incompleteRoadCount: number;
+  placeCounts: Record<PlaceKind, number>;
+}
+
+interface MapLoad {
+  countryCode: CountryCode;
+  /** Newest first. */
+  extractPaths: string[];
+  /** Receives the roads, as OSM XML for Valhalla. */
+  routingFilePath: string;
+  reportProgress: ProgressReporter;
+}
+
+@Injectable()
+export class MapLoader {
+  constructor(
+    private readonly places: PlacesRepository,
+    private readonly roads: RoadsRepository,
+  ) {}
+
+  /** Replaces the country's roads and places with those of the extracts. */
+  async loadMap(
+    transaction: Queryable,
+    { countryCode, extractPaths, routingFilePath, reportProgress }: MapLoad,
+  ): Promise<MapCounts> {
+    reportProgress('Indexing nodes');
+    const extractor = new OsmExtractor(
+      await surveyOsm(mergeOsmFiles(extractPaths)),
+    );
+    const placeCounts = {
+      town: 0,
+      street: 0,
+      junction: 0,
+      address: 0,
+      postcode: 0,
+      poi: 0,
+    };
+    const insertPlaces = async (
+      places: Iterable<ImportedPlace>,
+    ): Promise<void> => {
+      for (const batch of splitIntoBatches(places, INSERT_BATCH_SIZE)) {
+        await this.places.insertPlaces(transaction, countryCode, batch);
+        for (const { kind } of batch) placeCounts[kind] += 1;
+      }
+    };
+
+    reportProgress('Extracting roads and places');
+    await this.places.deletePlaces(transaction, countryCode);
+    await this.roads.deleteRoads(transaction, countryCode);
+    await writeFile(routingFilePath, OSM_XML_HEADER);
+    let elementCount = 0;
+    let roadCount = 0;
+    for await (const batch of mergeOsmFiles(extractPaths)) {
+      const { routingElements, roads, places } = extractor.extractBatch(batch);
+      await appendFile(
+        routingFilePath,
+        routingElements.map(formatOsmElement).join(''),
+      );
+      if (roads.length > 0)
+        await this.roads.insertRoads(transaction, countryCode, roads);
+      await insertPlaces(places);
+      roadCount += roads.length;
+      elementCount += batch.length;
+      if (elementCount % PROGRESS_INTERVAL_ELEMENTS < batch.length) {
+        reportProgress(`${elementCount.toLocaleString('en')} elements read`);
+      }
+    }
+    await appendFile(routingFilePath, OSM_XML_FOOTER);
+    await insertPlaces(extractor.listAggregatedPlaces());
+    return {
+      elementCount,
+      roadCount,
+      incompleteRoadCount: extractor.incompleteRoadCount,
+      placeCounts,
+    };
+  }
+}
+
+function* splitIntoBatches<Item>(
+  items: Iterable<Item>,
+  batchSize: number,
+): Generator<Item[]> {
+  let batch: Item[] = [];
+  for (const item of items) {
+    if (batch.push(item) < batchSize) continue;
+    yield batch;
+    batch = [];
+  }
+  if (batch.length > 0) yield batch;
+}

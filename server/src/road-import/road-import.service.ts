@@ -1,0 +1,152 @@
+import { randomUUID } from 'node:crypto';
+import { copyFile, rm } from 'node:fs/promises';
+import { basename } from 'node:path';
+
+import { Injectable } from '@nestjs/common';
+
+import { DatabaseService, type Queryable } from '../database/database.service';
+import { HotspotsService } from '../hotspots/hotspots.service';
+import { PlacesRepository } from '../places/places.repository';
+import { hasOverlap } from '../road-graph/bounds-operations';
+import type { CountryCode } from '../../../rules/regions';
+import { GraphStorage } from '../road-graph/graph-storage';
+import { RiskGraphService } from '../road-graph/risk-graph.service';
+import type { StoredExtract } from '../road-graph/road-graph.repository';
+import { runValhallaTool } from '../road-graph/valhalla/run-valhalla-tool';
+import { createBuildConfig } from '../road-graph/valhalla/valhalla-config';
+import { type LocatedExtract, locateExtract } from './locate-extract';
+import { type MapCounts, MapLoader, type ProgressReporter } from './map-loader';
+
+export interface RoadImportOptions {
+  /** Drops the extracts that the country had before. */
+  shouldReplace: boolean;
+  reportProgress: ProgressReporter;
+}
+
+export interface RoadImportReport extends MapCounts {
+  countryCode: CountryCode;
+  /** Every extract now in the country's graph, newest first. */
+  fileNames: string[];
+}
+
+@Injectable()
+export class RoadImportService {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly hotspots: HotspotsService,
+    private readonly mapLoader: MapLoader,
+    private readonly places: PlacesRepository,
+    private readonly riskGraph: RiskGraphService,
+    private readonly storage: GraphStorage,
+  ) {}
+
+  /** Rebuilds the graph and the places of each country that `paths` touch, in one transaction. */
+  async importRoads(
+    paths: string[],
+    options: RoadImportOptions,
+  ): Promise<RoadImportReport[]> {
+    const extracts: LocatedExtract[] = [];
+    for (const path of paths) {
+      options.reportProgress(`Checking ${path}`);
+      extracts.push(await locateExtract(path));
+    }
+    // Sorted, so that two imports take the countries' locks in the same order.
+    const countryCodes = [
+      ...new Set(extracts.map(({ countryCode }) => countryCode)),
+    ].sort();
+    const reports: RoadImportReport[] = [];
+    await this.database.runInTransaction(async (transaction) => {
+      for (const countryCode of countryCodes) {
+        const countryExtracts = extracts.filter(
+          (extract) => extract.countryCode === countryCode,
+        );
+        reports.push(
+          await this.importCountry(
+            transaction,
+            countryCode,
+            countryExtracts,
+            options,
+          ),
+        );
+      }
+    });
+    await this.places.updateStatistics();
+    return reports;
+  }
+
+  private async importCountry(
+    transaction: Queryable,
+    countryCode: CountryCode,
+    newExtracts: LocatedExtract[],
+    options: RoadImportOptions,
+  ): Promise<RoadImportReport> {
+    const reportProgress: ProgressReporter = (message) =>
+      options.reportProgress(`${countryCode}: ${message}`);
+    const getPath = (entryName: string): string =>
+      this.storage.getPath(countryCode, entryName);
+
+    const graph = await this.riskGraph.beginChange(transaction, countryCode);
+    const added = await Promise.all(
+      newExtracts.map((extract) => this.storeExtract(extract)),
+    );
+    const earlier = graph && !options.shouldReplace ? graph.extracts : [];
+    const extracts = [
+      ...added,
+      ...earlier.filter((extract) => !isSuperseded(extract, added)),
+    ];
+
+    const baseTilesId = randomUUID();
+    const routingFilePath = getPath(`${baseTilesId}.osm`);
+    const extractPaths = extracts.map(({ storedName }) => getPath(storedName));
+    const counts = await this.mapLoader.loadMap(transaction, {
+      countryCode,
+      extractPaths,
+      routingFilePath,
+      reportProgress,
+    });
+
+    reportProgress('Building the road graph');
+    await runValhallaTool(
+      'valhalla_build_tiles',
+      createBuildConfig(getPath(baseTilesId), countryCode),
+      routingFilePath,
+    );
+    await rm(routingFilePath);
+
+    const regions = await this.hotspots.loadCountryRegions(countryCode);
+    if (regions.length > 0) reportProgress('Writing risk-adjusted speeds');
+    await this.riskGraph.serveGraph(
+      transaction,
+      { countryCode, extracts, baseTilesId },
+      regions,
+    );
+    return {
+      countryCode,
+      fileNames: extracts.map(({ fileName }) => fileName),
+      ...counts,
+    };
+  }
+
+  /** Keeps a copy, since every later import rebuilds the country from all of its extracts. */
+  private async storeExtract({
+    path,
+    countryCode,
+    bounds,
+  }: LocatedExtract): Promise<StoredExtract> {
+    const storedName =
+      randomUUID() + (path.endsWith('.pbf') ? '.osm.pbf' : '.osm');
+    await copyFile(path, this.storage.getPath(countryCode, storedName));
+    return { fileName: basename(path), storedName, bounds };
+  }
+}
+
+/** The name alone is not enough: every download from openstreetmap.org is called `map.osm`. */
+function isSuperseded(
+  { fileName, bounds }: StoredExtract,
+  added: StoredExtract[],
+): boolean {
+  return added.some(
+    (extract) =>
+      extract.fileName === fileName && hasOverlap(extract.bounds, bounds),
+  );
+}

@@ -1,0 +1,64 @@
+import { Injectable, ServiceUnavailableException } from '@nestjs/common';
+
+import type { LatLon } from '../../../scoring';
+import { HotspotsService } from '../hotspots/hotspots.service';
+import { RoadGraphService } from '../road-graph/road-graph.service';
+import { EngineUnavailableError } from '../road-graph/valhalla/valhalla-engine';
+import type { RouteDto } from './dto/route.dto';
+import { planRoutes } from './plan-routes';
+import { findViaRoad } from './via-road';
+
+/** City trips clear a queue of this length in a second or two, well inside the app's timeout. */
+export const MAX_PENDING_REQUEST_COUNT = 24;
+
+@Injectable()
+export class RoutesService {
+  private pendingRequestCount = 0;
+
+  constructor(
+    private readonly roadGraph: RoadGraphService,
+    private readonly hotspots: HotspotsService,
+  ) {}
+
+  async findRoutes(origin: LatLon, destination: LatLon): Promise<RouteDto[]> {
+    if (this.pendingRequestCount >= MAX_PENDING_REQUEST_COUNT) {
+      throw new ServiceUnavailableException(
+        `${MAX_PENDING_REQUEST_COUNT} route requests are pending`,
+      );
+    }
+    this.pendingRequestCount += 1;
+    try {
+      return await this.searchRoutes(origin, destination);
+    } catch (error) {
+      if (!(error instanceof EngineUnavailableError)) throw error;
+      throw new ServiceUnavailableException(error.message);
+    } finally {
+      this.pendingRequestCount -= 1;
+    }
+  }
+
+  private async searchRoutes(
+    origin: LatLon,
+    destination: LatLon,
+  ): Promise<RouteDto[]> {
+    const engine = await this.roadGraph.findEngineAt(origin);
+    if (!engine) return [];
+    const routes = await planRoutes(engine, origin, destination, (points) =>
+      this.hotspots.loadRegionsAlong(points),
+    );
+    return routes.map((route) => ({
+      polyline: route.polyline,
+      distanceM: route.distanceM,
+      durationS: route.durationS,
+      viaRoad: findViaRoad(route, routes),
+      maneuvers: route.maneuvers.map(
+        ({ type, instruction, distanceM, shapeIndex }) => ({
+          type,
+          instruction,
+          distanceM,
+          shapeIndex,
+        }),
+      ),
+    }));
+  }
+}

@@ -1,0 +1,89 @@
+import { getDistanceM, type LatLon, type RouteScore } from '../../../scoring';
+import { findFastest, type RoadRoute } from '../road-graph/road-route';
+
+export const MAX_SAFER_TIME_RATIO = 1.15;
+const MAX_ALTERNATIVE_TIME_RATIO = 1.35;
+const MAX_SHARED_SHARE = 0.8;
+const MAX_ROUTE_COUNT = 3;
+
+export interface ScoredCandidate extends RoadRoute {
+  score: RouteScore;
+}
+
+/**
+ * The fastest route, the route with the lowest total weight within 15% extra time, and further
+ * routes that differ from those, up to three in all. Fastest first.
+ */
+export function selectRoutes(candidates: ScoredCandidate[]): ScoredCandidate[] {
+  if (candidates.length === 0) return [];
+  const fastest = findFastest(candidates);
+  const alternatives = candidates
+    .filter(
+      (route) =>
+        route.durationS <= fastest.durationS * MAX_ALTERNATIVE_TIME_RATIO &&
+        !isMisleading(route, fastest),
+    )
+    .sort(compareByWeight);
+
+  const safer = alternatives.find(
+    (route) =>
+      route.score.status === 'scored' &&
+      route.durationS <= fastest.durationS * MAX_SAFER_TIME_RATIO,
+  );
+  const selected = [...new Set([fastest, safer ?? fastest])];
+  for (const route of alternatives) {
+    if (selected.length === MAX_ROUTE_COUNT) break;
+    if (
+      selected.every(
+        (other) => getSharedShare(route, other) <= MAX_SHARED_SHARE,
+      )
+    )
+      selected.push(route);
+  }
+  return selected.sort((left, right) => left.durationS - right.durationS);
+}
+
+/** The score divides by length, so a detour can score lower while it passes more crashes. */
+function isMisleading(
+  { score }: ScoredCandidate,
+  { score: fastestScore }: ScoredCandidate,
+): boolean {
+  return (
+    score.status === 'scored' &&
+    fastestScore.status === 'scored' &&
+    score.relativeExposure < fastestScore.relativeExposure &&
+    score.totalWeight > fastestScore.totalWeight
+  );
+}
+
+function compareByWeight(
+  left: ScoredCandidate,
+  right: ScoredCandidate,
+): number {
+  return getWeight(left) - getWeight(right) || left.durationS - right.durationS;
+}
+
+function getWeight({ score }: ScoredCandidate): number {
+  return score.status === 'scored'
+    ? score.totalWeight
+    : Number.MAX_SAFE_INTEGER;
+}
+
+/** The share of the length of `route` that `other` also drives. */
+function getSharedShare(route: RoadRoute, other: RoadRoute): number {
+  const otherKeys = new Set(other.points.map(getPointKey));
+  let sharedM = 0;
+  let totalM = 0;
+  route.points.slice(1).forEach((end, index) => {
+    const start = route.points[index];
+    const lengthM = getDistanceM(start, end);
+    totalM += lengthM;
+    if (otherKeys.has(getPointKey(start)) && otherKeys.has(getPointKey(end)))
+      sharedM += lengthM;
+  });
+  return totalM > 0 ? sharedM / totalM : 1;
+}
+
+function getPointKey({ lat, lon }: LatLon): string {
+  return `${lat},${lon}`;
+}
