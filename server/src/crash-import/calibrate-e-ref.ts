@@ -8,7 +8,7 @@ import {
   MATCH_RADIUS_M,
   scoreRoute,
 } from '../../../scoring';
-import { getBounds } from '../road-graph/bounds';
+import { getBounds } from '../regions/bounds';
 import { PointIndex } from './point-index';
 import type { ProgressListener } from './reading/input-file';
 import { createSeededRandom } from './seeded-random';

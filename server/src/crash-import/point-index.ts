@@ -4,7 +4,8 @@ import {
   METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '../../../scoring';
-import { type Bounds, expandBounds } from '../road-graph/bounds';
+import type { Bounds } from '../regions/bounds';
+import { expandBounds } from '../road-graph/bounds-operations';
 
 /** Finds points by distance, measured on the plane that is tangent at the query point. */
 export class PointIndex<Point extends LatLon> {

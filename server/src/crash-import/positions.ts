@@ -1,5 +1,5 @@
 import type { CoveragePolygon, LatLon } from '../../../scoring';
-import { type Bounds, getBounds } from '../road-graph/bounds';
+import { type Bounds, getBounds } from '../regions/bounds';
 
 /** Six decimals resolve 11 cm; more would only enlarge the phone's download. */
 export function roundCoordinate(degrees: number): number {

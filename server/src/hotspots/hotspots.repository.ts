@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { RegionCode } from '../../../rules/regions';
 import type { CoveragePolygon, ScoringRegion } from '../../../scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
-import type { Bounds } from '../road-graph/bounds';
+import type { Bounds } from '../regions/bounds';
 
 export interface VersionedRegion extends ScoringRegion {
   regionCode: RegionCode;

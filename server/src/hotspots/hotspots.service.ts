@@ -8,7 +8,7 @@ import {
 import { type LatLon, listCellIdsAlong } from '../../../scoring';
 import { ApiError } from '../common/api-error';
 import type { Queryable } from '../database/database.service';
-import { getBounds } from '../road-graph/bounds';
+import { getBounds } from '../regions/bounds';
 import type {
   HotspotPageDto,
   HotspotPageQueryDto,

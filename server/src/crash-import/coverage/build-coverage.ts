@@ -5,7 +5,7 @@ import {
   isPointCovered,
   type LatLon,
 } from '../../../../scoring';
-import type { Bounds } from '../../road-graph/bounds';
+import type { Bounds } from '../../regions/bounds';
 import { getPolygonBounds } from '../positions';
 import { readJsonFile } from '../reading/input-file';
 import { buildCrashHull } from './crash-hull';

@@ -6,7 +6,7 @@ import {
   MATCH_RADIUS_M,
   projectOntoPath,
 } from '../../../../scoring';
-import { getBounds } from '../../road-graph/bounds';
+import { getBounds } from '../../regions/bounds';
 import { PointIndex } from '../point-index';
 
 /** A source that includes motorways has about as many crashes per km on them as on streets. */
