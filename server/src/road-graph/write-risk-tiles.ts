@@ -5,8 +5,7 @@ import {
   MATCH_RADIUS_M,
   type ScoringRegion,
 } from '../../../scoring';
-import { getBounds } from '../regions/bounds';
-import { expandBounds } from './bounds-operations';
+import { getBounds, expandBounds } from './bounds';
 import { getHotspotRisk, getRiskSpeeds, getUncoveredRisk } from './risk-speeds';
 import {
   getMapTileAt,

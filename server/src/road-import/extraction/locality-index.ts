@@ -1,8 +1,7 @@
 import KDBush from 'kdbush';
 
 import { getDistanceM, type LatLon } from '../../../../scoring';
-import { getBounds } from '../../regions/bounds';
-import { expandBounds } from '../../road-graph/bounds-operations';
+import { getBounds, expandBounds } from '../../road-graph/bounds';
 import type { OsmNode } from '../osm/osm-element';
 
 interface LocalityType {

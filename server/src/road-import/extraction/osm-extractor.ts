@@ -1,6 +1,6 @@
 import type { LatLon } from '../../../../scoring';
 import type { ImportedPlace } from '../../places/place';
-import { getCentre } from '../../road-graph/bounds-operations';
+import { getCentre } from '../../road-graph/bounds';
 import type { Road } from '../../road-graph/roads.repository';
 import type {
   OsmElement,
