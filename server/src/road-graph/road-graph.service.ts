@@ -3,7 +3,8 @@ import { existsSync } from 'node:fs';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 
 import { type LatLon, MATCH_RADIUS_M, projectOntoPath } from '../../../scoring';
-import { type Bounds, getBounds, expandBounds } from './bounds';
+import { type Bounds, getBounds } from '../regions/bounds';
+import { expandBounds } from './bounds-operations';
 import type { CountryCode } from '../../../rules/regions';
 import { findCountryAt } from './country';
 import { GraphStorage } from './graph-storage';

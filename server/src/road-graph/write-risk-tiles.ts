@@ -5,7 +5,8 @@ import {
   MATCH_RADIUS_M,
   type ScoringRegion,
 } from '../../../scoring';
-import { getBounds, expandBounds } from './bounds';
+import { getBounds } from '../regions/bounds';
+import { expandBounds } from './bounds-operations';
 import { getHotspotRisk, getRiskSpeeds, getUncoveredRisk } from './risk-speeds';
 import {
   getMapTileAt,

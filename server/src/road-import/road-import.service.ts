@@ -7,7 +7,7 @@ import { Injectable } from '@nestjs/common';
 import { DatabaseService, type Queryable } from '../database/database.service';
 import { HotspotsService } from '../hotspots/hotspots.service';
 import { PlacesRepository } from '../places/places.repository';
-import { hasOverlap } from '../road-graph/bounds';
+import { hasOverlap } from '../road-graph/bounds-operations';
 import type { CountryCode } from '../../../rules/regions';
 import { GraphStorage } from '../road-graph/graph-storage';
 import { RiskGraphService } from '../road-graph/risk-graph.service';

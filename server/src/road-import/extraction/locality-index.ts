@@ -1,7 +1,8 @@
 import KDBush from 'kdbush';
 
 import { getDistanceM, type LatLon } from '../../../../scoring';
-import { getBounds, expandBounds } from '../../road-graph/bounds';
+import { getBounds } from '../../regions/bounds';
+import { expandBounds } from '../../road-graph/bounds-operations';
 import type { OsmNode } from '../osm/osm-element';
 
 interface LocalityType {

@@ -1,6 +1,6 @@
 import type { LatLon } from '../../../../scoring';
 import type { ImportedPlace } from '../../places/place';
-import { getCentre } from '../../road-graph/bounds';
+import { getCentre } from '../../road-graph/bounds-operations';
 import type { Road } from '../../road-graph/roads.repository';
 import type {
   OsmElement,

@@ -1,5 +1,5 @@
 import { getDistanceM, type LatLon } from '../../../../scoring';
-import { getCentre } from '../../road-graph/bounds';
+import { getCentre } from '../../road-graph/bounds-operations';
 
 /** About 1 km. Ways of one name in touching cells are one street. */
 const CELL_SIZE_DEG = 0.01;

@@ -3,25 +3,7 @@ import {
   METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '../../../scoring';
-
-export interface Bounds {
-  west: number;
-  south: number;
-  east: number;
-  north: number;
-}
-
-/** `points` must not be empty. */
-export function getBounds(points: readonly LatLon[]): Bounds {
-  const bounds = { west: 180, south: 90, east: -180, north: -90 };
-  for (const { lat, lon } of points) {
-    bounds.west = Math.min(bounds.west, lon);
-    bounds.south = Math.min(bounds.south, lat);
-    bounds.east = Math.max(bounds.east, lon);
-    bounds.north = Math.max(bounds.north, lat);
-  }
-  return bounds;
-}
+import { type Bounds, getBounds } from '../regions/bounds';
 
 export function getCentre(points: readonly LatLon[]): LatLon {
   const { west, south, east, north } = getBounds(points);
