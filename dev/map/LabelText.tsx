@@ -28,6 +28,7 @@ export function LabelText({ label }: { label: PlacedLabel }): ReactElement {
       textAnchor='middle'
       dominantBaseline='central'
       fill={colors.label}
+      fillOpacity={0.85}
       stroke={colors.land}
       strokeWidth={2.5}
       strokeLinejoin='round'

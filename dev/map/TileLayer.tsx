@@ -15,7 +15,7 @@ const REFERENCE_ZOOM = 12;
 /** Roads widen more slowly than the map grows. */
 const WIDTH_FACTOR_PER_ZOOM_LEVEL = 1.65;
 const ROAD_WIDTHS_PX: Record<LineLayer, { reference: number; min: number }> = {
-  minorRoad: { reference: 1.2, min: 0.6 },
+  minorRoad: { reference: 1.25, min: 0.7 },
   ramp: { reference: 1.3, min: 0.6 },
   majorRoad: { reference: 2.6, min: 1 },
   motorway: { reference: 3.4, min: 2.2 },

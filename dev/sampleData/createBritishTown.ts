@@ -5,12 +5,11 @@ import {
   NAME_PREFIXES,
   NAME_SUFFIXES,
 } from './inventedNames';
-import { type Point, rotateClockwise } from './localFrame';
+import type { Point } from './localFrame';
 import {
   bufferLine,
-  getDistance,
   isInsideRing,
-  listIntegers,
+  offsetLine,
   roundCorners,
 } from './planeGeometry';
 import type { Area, Road, SampleMap } from './sampleMap';
@@ -18,7 +17,7 @@ import { SAMPLE_PLACES } from './samplePlaces';
 import type { SeededRandom } from './SeededRandom';
 import { createStreets } from './streetPattern';
 
-const TOWN_RADIUS_M = 1700;
+const TOWN_RADIUS_M = 2500;
 const BUSINESS_COUNT = 14;
 const STREET_TYPES = [
   ' Road',
@@ -38,6 +37,14 @@ const MAIN_ROADS: Record<string, Point[]> = {
 };
 
 // prettier-ignore
+const RING_ROAD = roundCorners([
+  [0, 1750], [900, 1650], [1500, 600], [1900, -500], [1300, -1450], [100, -1500], [-1000, -1800],
+  [-1650, -700], [-1750, 900], [-800, 1500], [0, 1750],
+], 600);
+/** Slightly outside the ring road, so that streets reach it. */
+const TOWN_RING = offsetLine(RING_ROAD, -5);
+
+// prettier-ignore
 const AREAS: Area[] = [
   {
     kind: 'water',
@@ -47,13 +54,6 @@ const AREAS: Area[] = [
   { kind: 'park', name: 'Wexcombe Common', ring: [[450, -450], [1050, -550], [1000, -1000], [550, -950]] },
   { kind: 'park', name: 'Abbey Fields', ring: [[-1000, 350], [-400, 450], [-350, 150], [-950, 200]] },
 ];
-
-function createRingRoad(): Road {
-  const points = listIntegers(0, 60).map((step) =>
-    rotateClockwise([0, TOWN_RADIUS_M], (step % 60) * 6),
-  );
-  return { roadClass: 'secondary', name: 'Wexcombe Ring Road', points };
-}
 
 export function createBritishTown(random: SeededRandom): SampleMap {
   const { name, lat, lon } = SAMPLE_PLACES.britishTown;
@@ -67,13 +67,13 @@ export function createBritishTown(random: SeededRandom): SampleMap {
   const streets = createStreets(
     {
       center: [-150, -350],
-      radiusM: TOWN_RADIUS_M * 1.4,
+      radiusM: TOWN_RADIUS_M,
       angleDeg: 32,
       blockSizeM: [210, 130],
-      bendAmplitudeM: 110,
-      gapProbability: 0.25,
+      bendAmplitudeM: 75,
+      gapProbability: 0.18,
       isBuildable: (point) =>
-        getDistance(point, [0, 0]) < TOWN_RADIUS_M + 5 &&
+        isInsideRing(TOWN_RING, point) &&
         !AREAS.some(({ ring }) => isInsideRing(ring, point)),
       createName: createNameGenerator(
         [NAME_PREFIXES, NAME_SUFFIXES, STREET_TYPES],
@@ -84,7 +84,11 @@ export function createBritishTown(random: SeededRandom): SampleMap {
   );
   return {
     origin: { lat, lon },
-    roads: connectRoads([...mainRoads, createRingRoad(), ...streets]),
+    roads: connectRoads([
+      ...mainRoads,
+      { roadClass: 'secondary', name: 'Wexcombe Ring Road', points: RING_ROAD },
+      ...streets,
+    ]),
     areas: AREAS,
     landmarks: [
       { point: [0, 0], tags: { place: 'town', name } },

@@ -72,6 +72,7 @@ export async function startServer(
     // Seeding and tests send every request from one address.
     RATE_LIMIT_PER_MINUTE: UNREACHED_RATE_LIMIT,
     AUTH_RATE_LIMIT_PER_MINUTE: UNREACHED_RATE_LIMIT,
+    QUOTE_RATE_LIMIT_PER_DAY: UNREACHED_RATE_LIMIT,
     ...environment,
   });
   await Promise.race([waitUntilHealthy(url), exited]);

@@ -1,0 +1,93 @@
+import { parse, subDays } from 'date-fns';
+
+import { type AppServices, createServices } from '@/services/createServices';
+import type { LatLon } from '@scoring';
+
+import { createFakePlatform } from '../fakes/createFakePlatform';
+import { createMemorySqlite } from '../fakes/createMemorySqlite';
+import { FakeClock } from '../fakes/FakeClock';
+import { SAMPLE_PLACES } from '../sampleData/samplePlaces';
+import { SeededRandom } from '../sampleData/SeededRandom';
+import { createSeedTrack } from './createSeedTrack';
+import { ITINERARIES, type Journey } from './itineraries';
+import { SAMPLE_DRIVERS, type SampleDriverName } from './sampleDrivers';
+
+const TRACK_SEED = 3;
+/** How much of its route a failed trip recorded. */
+const FAILED_TRIP_SHARE = 0.6;
+
+/** The place, moved by as much as `home` is from the sample city's, so that any data set has the journeys. */
+function locatePlace(name: Journey['from'], home: LatLon): LatLon {
+  return {
+    lat: SAMPLE_PLACES[name].lat + home.lat - SAMPLE_PLACES.home.lat,
+    lon: SAMPLE_PLACES[name].lon + home.lon - SAMPLE_PLACES.home.lon,
+  };
+}
+
+async function recordJourney(
+  { routing, trips, tripScorer, createId }: AppServices,
+  journey: Journey,
+  home: LatLon,
+  random: SeededRandom,
+): Promise<void> {
+  const routes = await routing.getRoutes(
+    locatePlace(journey.from, home),
+    locatePlace(journey.to, home),
+  );
+  const route = routes.at(journey.takesDetour ? -1 : 0);
+  // In a custom data set, a moved place may lie off the roads.
+  if (!route) return;
+
+  const id = createId();
+  const startedAt = parse(
+    journey.time,
+    'HH:mm',
+    subDays(Date.now(), journey.daysAgo),
+  ).getTime();
+  const hasFailed = journey.outcome === 'failed';
+  const track = createSeedTrack(route, startedAt, random);
+  const points = hasFailed
+    ? track.slice(0, track.length * FAILED_TRIP_SHARE)
+    : track;
+  await trips.saveRecordedTrip({
+    id,
+    source: 'auto',
+    startedAt,
+    endedAt: points[points.length - 1].ts,
+    points,
+    hasFailed,
+  });
+  await tripScorer.scorePendingTrips();
+  if (journey.label) await trips.renameTrip(id, journey.label);
+  if (journey.outcome === 'excluded') await trips.setTripExcluded(id, true);
+}
+
+async function seedDriver(
+  name: SampleDriverName,
+  apiUrl: string,
+  home: LatLon,
+): Promise<void> {
+  const platform = createFakePlatform({
+    clock: new FakeClock(),
+    openSqlite: createMemorySqlite(),
+  });
+  const services = createServices(platform, { apiUrl });
+  const random = new SeededRandom(TRACK_SEED);
+  await services.account.signUp(SAMPLE_DRIVERS[name]);
+  for (const journey of ITINERARIES[name])
+    await recordJourney(services, journey, home, random);
+
+  const { errorCode } = await services.sync.syncNow();
+  const unsyncedCount = await services.trips.countUnsyncedTrips();
+  if (errorCode !== null || unsyncedCount > 0) {
+    throw new Error(
+      `Seeding ${name} left ${unsyncedCount} trips unsynced; errorCode is ${errorCode}`,
+    );
+  }
+}
+
+/** Each driver signs up on a fake phone, whose app services score and upload the trips. */
+export async function seedDrivers(apiUrl: string, home: LatLon): Promise<void> {
+  const names = Object.keys(SAMPLE_DRIVERS) as SampleDriverName[];
+  await Promise.all(names.map((name) => seedDriver(name, apiUrl, home)));
+}

@@ -1,0 +1,68 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import { PROJECT_DIRECTORY } from '@dev/stack/directories';
+
+const OUTPUT_DIRECTORY = path.join(
+  PROJECT_DIRECTORY,
+  'screenshots',
+  process.env.E2E_LAYOUT ?? '',
+);
+const FAILING_IMPACTS = ['serious', 'critical'];
+/** A spinner never comes to rest. */
+const MAX_SCREENSHOT_COUNT = 5;
+
+/** Repeats the screenshot until two in a row are equal, so that no transition is in it. */
+async function takeStableScreenshot(page: Page): Promise<Buffer> {
+  await page.evaluate(() => document.fonts.ready);
+  await expect(
+    page.locator('[data-testid="map-content"][aria-busy="true"]'),
+  ).toHaveCount(0);
+
+  let previous = await page.screenshot({ animations: 'disabled' });
+  for (let count = 1; count < MAX_SCREENSHOT_COUNT; count++) {
+    const current = await page.screenshot({ animations: 'disabled' });
+    if (current.equals(previous)) break;
+    previous = current;
+  }
+  return previous;
+}
+
+async function listAccessibilityViolations(page: Page): Promise<string[]> {
+  // The legacy mode runs in the page itself; the app has no frames.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => FAILING_IMPACTS.includes(impact ?? ''))
+    .flatMap(({ id, nodes }) =>
+      nodes.map(
+        ({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`,
+      ),
+    );
+}
+
+/** Writes `<stateName>-light.png` and `<stateName>-dark.png`, and checks both with axe. */
+export async function captureState(
+  page: Page,
+  stateName: string,
+): Promise<void> {
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    const fileName = `${stateName}-${colorScheme}.png`;
+    await writeFile(
+      path.join(OUTPUT_DIRECTORY, fileName),
+      await takeStableScreenshot(page),
+    );
+    expect
+      .soft(
+        await listAccessibilityViolations(page),
+        `axe violations in ${fileName}`,
+      )
+      .toEqual([]);
+  }
+}

@@ -1,0 +1,27 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+];
+const MACOS_PATHS = ['Chromium', 'Google Chrome'].map(
+  (name) => `/Applications/${name}.app/Contents/MacOS/${name}`,
+);
+
+export function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    [...candidates, ...MACOS_PATHS].find(existsSync);
+  if (!executablePath)
+    throw new Error(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.',
+    );
+  return executablePath;
+}

@@ -1,0 +1,34 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import { captureState } from './captureState';
+import { Phone } from './Phone';
+
+interface Fixtures {
+  /** The app in `page`. */
+  phone: Phone;
+  secondPhone: Phone;
+  /** Takes a name of the form `<screen>-<state>`. */
+  captureState: (stateName: string) => Promise<void>;
+}
+
+async function providePhone(
+  page: Page,
+  runTest: (phone: Phone) => Promise<void>,
+): Promise<void> {
+  const phone = new Phone(page);
+  await runTest(phone);
+  expect(phone.pageErrors, 'uncaught errors in the page').toEqual([]);
+}
+
+export const test = baseTest.extend<Fixtures>({
+  phone: ({ page }, runTest) => providePhone(page, runTest),
+  secondPhone: async ({ browser }, runTest) => {
+    const page = await browser.newPage();
+    await providePhone(page, runTest);
+    await page.close();
+  },
+  captureState: ({ page }, runTest) =>
+    runTest((stateName) => captureState(page, stateName)),
+});
+
+export { expect };

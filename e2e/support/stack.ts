@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+
+import { type APIRequestContext, expect, request } from '@playwright/test';
+
+import type { ApiSchemas } from '@/services/api/apiTypes';
+import type { TestStackUrls } from '@dev/commands/startTestStack';
+import {
+  type Credentials,
+  SAMPLE_DRIVERS,
+  SAMPLE_PASSWORD,
+  type SampleDriverName,
+} from '@dev/seed/sampleDrivers';
+import type { Mail } from '@dev/stack/startMailSink';
+
+export function getStackUrls(): TestStackUrls {
+  return JSON.parse(process.env.E2E_STACK_URLS ?? '{}');
+}
+
+/** Credentials that no account has yet. */
+export function createCredentials(): Credentials {
+  return {
+    email: `driver.${randomUUID().slice(0, 8)}@example.com`,
+    password: SAMPLE_PASSWORD,
+  };
+}
+
+/** A client of the server's API, signed in as the driver, whose requests throw on an error status. */
+export async function createApiClient(
+  credentials: Credentials,
+): Promise<APIRequestContext> {
+  const options = { baseURL: getStackUrls().apiUrl, failOnStatusCode: true };
+  const anonymousClient = await request.newContext(options);
+  const { accessToken } = await (
+    await anonymousClient.post('/auth/signin', { data: credentials })
+  ).json();
+  return request.newContext({
+    ...options,
+    extraHTTPHeaders: { Authorization: `Bearer ${accessToken}` },
+  });
+}
+
+export async function listServerTrips(
+  credentials: Credentials,
+): Promise<ApiSchemas['TripDto'][]> {
+  const api = await createApiClient(credentials);
+  const trips: ApiSchemas['TripDto'][] = [];
+  let page: ApiSchemas['TripPageDto'] | undefined;
+  do {
+    const response = await api.get('/trips', {
+      params: page?.nextCursor ? { cursor: page.nextCursor } : {},
+    });
+    page = (await response.json()) as ApiSchemas['TripPageDto'];
+    trips.push(...page.trips);
+  } while (page.hasMore);
+  return trips;
+}
+
+/** Creates an account on the server, with its own copy of the trips of `sampleDriver`, if given. */
+export async function createAccount(
+  sampleDriver?: SampleDriverName,
+): Promise<Credentials> {
+  const credentials = createCredentials();
+  const client = await request.newContext({ baseURL: getStackUrls().apiUrl });
+  await expect(
+    await client.post('/auth/signup', { data: credentials }),
+  ).toBeOK();
+  if (!sampleDriver) return credentials;
+
+  const trips = (await listServerTrips(SAMPLE_DRIVERS[sampleDriver])).map(
+    ({ verifiedScore: _verifiedScore, ...trip }) => ({
+      ...trip,
+      id: randomUUID(),
+    }),
+  );
+  const api = await createApiClient(credentials);
+  const { results } = await (
+    await api.put('/trips', { data: { trips } })
+  ).json();
+  expect(results).toMatchObject(trips.map(() => ({ outcome: 'saved' })));
+  return credentials;
+}
+
+/** Resolves to the latest message that the server has sent to `email`. */
+export async function waitForMail(email: string): Promise<Mail> {
+  let messages: Mail[] = [];
+  await expect(async () => {
+    const inbox = (await (
+      await fetch(getStackUrls().inboxUrl)
+    ).json()) as Mail[];
+    messages = inbox.filter(({ recipients }) => recipients.includes(email));
+    expect(messages).not.toHaveLength(0);
+  }).toPass();
+  return messages[messages.length - 1];
+}
