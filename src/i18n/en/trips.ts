@@ -1,1 +1,105 @@
-export const trips = {} as const;
+export const trips = {
+  title: 'Trips',
+  empty: 'No drives yet – your first drive will appear here automatically',
+  loadFailed: 'Couldn’t load your trips',
+  offline:
+    'You’re offline. Drives are still recorded, and sync when you reconnect.',
+  syncFailed: 'Couldn’t sync. Your trips are kept on this phone.',
+  defaultName: {
+    morning: 'Morning drive',
+    afternoon: 'Afternoon drive',
+    evening: 'Evening drive',
+    night: 'Night drive',
+  },
+  tag: {
+    processing: 'Waiting for crash data',
+    unscored: 'Not scored',
+    excluded: 'Not a drive',
+    failed: 'Recording failed',
+    saferRoute: 'Safer route found',
+    notSynced: 'Not synced yet',
+    syncFailed: 'Couldn’t sync',
+  },
+  recording: {
+    title: 'Drive in progress',
+    subtitle: 'Since {{time}} · {{distance}}',
+  },
+  delete: {
+    action: 'Delete trip',
+    title: 'Delete this trip?',
+    message:
+      '“{{name}}” and its route, score and feedback will be erased from all your phones. This can’t be undone.',
+    done: 'Trip deleted',
+  },
+  rename: {
+    action: 'Rename trip',
+    label: 'Trip name',
+    hint: 'Leave it empty to use “{{name}}”.',
+  },
+  exclude: {
+    action: 'Not a drive (I was a passenger)',
+    note: 'Leaves it out of your average and quotes',
+    undoAction: 'Count as a drive',
+    undo: 'Undo',
+  },
+  detail: {
+    map: 'Map of the trip',
+    moreActions: 'More actions',
+    timeRange: '{{day}} · {{start}} – {{end}}',
+    riskProfile: 'Risk along the way',
+    hotspots: 'Hotspots passed · {{total}}',
+    noHotspots: 'No crash hotspots on this route',
+    showMoreHotspots: 'Show more hotspots',
+    gaps: 'Grey dots mark {{distance}} that GPS didn’t record. That part is left out of the score.',
+    syncRefused: 'This trip couldn’t sync. {{reason}}',
+    missingTitle: 'This trip was deleted',
+    loadFailed: 'Couldn’t load this trip',
+  },
+  notice: {
+    processing: {
+      title: 'Waiting for crash data',
+      message:
+        'This trip is scored by itself as soon as the crash data for the area is on your phone.',
+    },
+    excluded: {
+      title: 'Marked as not a drive',
+      message: 'It doesn’t count toward your average or insurance quotes.',
+    },
+    failed: {
+      title: 'Recording stopped early',
+      message:
+        'Location access was turned off during the drive. The part recorded until then is kept, without a score.',
+      action: 'Check location access',
+    },
+    outsideCoverage: {
+      title: 'Risk scoring not available in this area',
+      message:
+        'We have crash data for {{percent}}% of this trip, and a score needs at least 80%.',
+      action: 'See covered areas',
+    },
+    tooShort: {
+      title: 'Too short to score',
+      message: 'A score needs at least {{distance}} of recorded driving.',
+    },
+    mostlyGaps: {
+      title: 'Too little GPS signal to score',
+      message:
+        'More than half of this trip wasn’t recorded, so we can’t tell which roads you took.',
+    },
+  },
+  feedback: {
+    saferRoute: 'A safer route was {{points}} points lower',
+    via: 'Via {{road}}, {{time}}',
+    alternative: 'Dotted on the map, {{time}}',
+    longer: '{{duration}} longer',
+    shorter: '{{duration}} quicker',
+    sameTime: 'about the same time',
+    stretch: 'High-risk stretch',
+    stretchAlong: '{{distance}} along {{road}}',
+    stretchFrom: '{{distance}}, starting {{offset}} into the trip',
+    improved: '{{points}} points below your average',
+    improvedNote: 'Less crash history than your previous 30 days',
+    showOnMap: 'Shows it on the map',
+    showMore: 'Show all feedback',
+  },
+} as const;

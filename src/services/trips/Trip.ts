@@ -1,12 +1,4 @@
-import type {
-  HotspotPass,
-  LatLon,
-  RiskBand,
-  RiskStretch,
-  ScoredRoute,
-  TrackPoint,
-  UnscoredRoute,
-} from '@scoring';
+import type { RiskBand, RiskStretch, TrackPoint, TrackScore } from '@scoring';
 
 export type TripSource = 'auto' | 'manual';
 
@@ -46,18 +38,12 @@ export interface Trip {
   band: RiskBand | null;
   saferAltScore: number | null;
   saferAltExtraS: number | null;
-  /** A few dozen points that outline the route. */
-  thumbnail: LatLon[];
+  /** A few dozen points that outline the route, encoded with precision 6. */
+  thumbnailPolyline: string;
   syncState: 'local' | 'synced';
   /** The error code with which the server refused the latest upload. */
   syncErrorCode: string | null;
 }
-
-export interface TripPass extends HotspotPass {
-  passedAt: number;
-}
-
-export type TripScore = (ScoredRoute & { passes: TripPass[] }) | UnscoredRoute;
 
 /** The text of each kind is composed on screen, in the driver's language and units. */
 export type FeedbackItem =
@@ -79,7 +65,7 @@ export interface SaferAlternative {
 }
 
 export interface TripAnalysis {
-  routeScore: TripScore;
+  routeScore: TrackScore;
   datasetVersion: string | null;
   feedback: FeedbackItem[];
   saferAlternative: SaferAlternative | null;
@@ -89,4 +75,9 @@ export interface TripDetail extends Trip {
   points: TrackPoint[];
   /** Null while the trip is processing, and for a failed trip. */
   analysis: TripAnalysis | null;
+}
+
+/** The score that the app shows: none for an excluded trip. */
+export function getDisplayScore({ status, score }: Trip): number | null {
+  return status === 'scored' ? score : null;
 }

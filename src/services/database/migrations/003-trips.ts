@@ -27,6 +27,7 @@ export const TRIP_SCHEMA = `
     label TEXT,
     is_excluded INTEGER NOT NULL DEFAULT 0,
     updated_at INTEGER NOT NULL,
+    has_pending_edit INTEGER NOT NULL DEFAULT 0,
 
     analysis_version INTEGER NOT NULL DEFAULT 0,
     region_code TEXT,

@@ -1,0 +1,150 @@
+import { v4 as createUuid } from 'uuid';
+
+import { normalizeEmail } from '@rules/account';
+
+import type { AuthTokens, Clock } from '@/platform/device';
+import type { ApiSchemas } from '@/services/api/apiTypes';
+import { DEFAULT_PREFERENCES } from '@/services/preferences/Preferences';
+
+import { RouteError, type Routes } from './routeTypes';
+
+const ACCESS_TOKEN_LIFETIME_S = 15 * 60;
+const EPOCH = new Date(0).toISOString();
+
+interface Account {
+  password: string;
+  profile: ApiSchemas['ProfileDto'];
+}
+
+/** Accounts, tokens and profiles. Tokens are unsigned, and a refresh token does not rotate. */
+export class MemoryAccounts {
+  /** The password-reset code that was last "mailed" to each address. */
+  readonly resetCodes = new Map<string, string>();
+
+  private readonly accounts = new Map<string, Account>();
+  private readonly accessTokens = new Map<
+    string,
+    { userId: string; expiresAt: number }
+  >();
+  private readonly refreshTokens = new Map<string, string>();
+
+  constructor(private readonly clock: Clock) {}
+
+  readonly routes: Routes = {
+    'post /auth/signup': ({ body }) => this.signUp(body),
+    'post /auth/signin': ({ body }) => {
+      const account = this.findAccount(body.email);
+      if (account?.password !== body.password)
+        throw new RouteError(401, 'invalid_credentials');
+      return this.issueTokens(account.profile.id);
+    },
+    'post /auth/refresh': ({ body: { refreshToken } }) => {
+      const userId = this.refreshTokens.get(refreshToken);
+      if (!userId) throw new RouteError(401, 'unauthorized');
+      return this.issueTokens(userId, refreshToken);
+    },
+    'post /auth/signout': ({ body }) =>
+      void this.refreshTokens.delete(body.refreshToken),
+    'post /auth/password-reset': ({ body }) => {
+      const code = Math.random().toFixed(8).slice(2);
+      if (this.findAccount(body.email))
+        this.resetCodes.set(normalizeEmail(body.email), code);
+    },
+    'post /auth/password-reset/confirm': ({ body }) => this.resetPassword(body),
+    'get /profile': ({ userId }) => this.getProfile(userId),
+    'patch /profile': ({ userId, body }) => {
+      const profile = this.getProfile(userId);
+      const editedAt = Math.min(
+        Date.parse(body.updatedAt),
+        this.clock.getTime(),
+      );
+      if (editedAt < Date.parse(profile.updatedAt)) return profile;
+      return Object.assign(profile, body, {
+        updatedAt: new Date(editedAt).toISOString(),
+      });
+    },
+    'delete /account': ({ userId, body }) => {
+      if (this.getAccount(userId).password !== body.password)
+        throw new RouteError(403, 'wrong_password');
+      this.accounts.delete(userId);
+      this.revokeTokens(userId);
+    },
+  };
+
+  /** Returns the id of the user whom the `Authorization` header identifies. */
+  authenticate(header: string): string {
+    const grant = this.accessTokens.get(header.replace('Bearer ', ''));
+    if (!grant || grant.expiresAt <= this.clock.getTime())
+      throw new RouteError(401, 'unauthorized');
+    return grant.userId;
+  }
+
+  getProfile(userId: string): ApiSchemas['ProfileDto'] {
+    return this.getAccount(userId).profile;
+  }
+
+  revokeTokens(userId: string): void {
+    for (const [token, grant] of this.accessTokens) {
+      if (grant.userId === userId) this.accessTokens.delete(token);
+    }
+    for (const [token, ownerId] of this.refreshTokens) {
+      if (ownerId === userId) this.refreshTokens.delete(token);
+    }
+  }
+
+  private signUp({ email, password }: ApiSchemas['SignUpDto']): AuthTokens {
+    if (this.findAccount(email)) throw new RouteError(409, 'email_taken');
+    const id = createUuid();
+    this.accounts.set(id, {
+      password,
+      profile: {
+        ...DEFAULT_PREFERENCES,
+        id,
+        email: normalizeEmail(email),
+        createdAt: new Date(this.clock.getTime()).toISOString(),
+        updatedAt: EPOCH,
+        homeRegion: null,
+        quotesOptIn: false,
+        optInAt: null,
+      },
+    });
+    return this.issueTokens(id);
+  }
+
+  private resetPassword({
+    email,
+    code,
+    password,
+  }: ApiSchemas['ConfirmPasswordResetDto']): AuthTokens {
+    const account = this.findAccount(email);
+    if (!account || this.resetCodes.get(account.profile.email) !== code) {
+      throw new RouteError(422, 'invalid_reset_code');
+    }
+    this.resetCodes.delete(account.profile.email);
+    account.password = password;
+    this.revokeTokens(account.profile.id);
+    return this.issueTokens(account.profile.id);
+  }
+
+  private issueTokens(userId: string, refreshToken = createUuid()): AuthTokens {
+    const iat = Math.floor(this.clock.getTime() / 1000);
+    const exp = iat + ACCESS_TOKEN_LIFETIME_S;
+    const claims = btoa(JSON.stringify({ sub: userId, iat, exp }));
+    const accessToken = `unsigned.${claims}.${createUuid()}`;
+    this.accessTokens.set(accessToken, { userId, expiresAt: exp * 1000 });
+    this.refreshTokens.set(refreshToken, userId);
+    return { accessToken, refreshToken };
+  }
+
+  private findAccount(email: string): Account | undefined {
+    return [...this.accounts.values()].find(
+      ({ profile }) => profile.email === normalizeEmail(email),
+    );
+  }
+
+  private getAccount(userId: string): Account {
+    const account = this.accounts.get(userId);
+    if (!account) throw new RouteError(401, 'unauthorized');
+    return account;
+  }
+}

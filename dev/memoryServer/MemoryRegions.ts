@@ -1,0 +1,92 @@
+import {
+  getRegionCountry,
+  getRegionName,
+  REGION_CODES,
+  type RegionCode,
+} from '@rules/regions';
+import type { ScoringRegion } from '@scoring';
+
+import type { Clock } from '@/platform/device';
+import type { ApiSchemas } from '@/services/api/apiTypes';
+
+import { RouteError, type Routes } from './routeTypes';
+
+const SAMPLE_SOURCE: ApiSchemas['CrashSourceDto'] = {
+  name: 'Sample data',
+  attribution: 'Sample data',
+  firstYear: 2020,
+  lastYear: 2024,
+  severityDetail: 'full',
+  omitsMotorways: false,
+};
+
+interface Dataset extends ScoringRegion {
+  datasetVersion: string;
+  importedAt: string;
+}
+
+export class MemoryRegions {
+  /** Hotspots in one page. Lower it to test paging. */
+  pageSize = 5000;
+
+  private readonly datasets = new Map<string, Dataset>();
+  private importCount = 0;
+
+  constructor(private readonly clock: Clock) {}
+
+  readonly routes: Routes = {
+    'get /regions': () => ({
+      regions: REGION_CODES.map((code) => this.describeRegion(code)),
+    }),
+    'get /hotspots': ({ query }) =>
+      this.getHotspotPage(query.region, query.cursor),
+  };
+
+  /** Replaces the region's data under a new dataset version, as an import does. */
+  addRegion(region: ScoringRegion): void {
+    this.datasets.set(region.regionCode, {
+      ...region,
+      datasetVersion: `v${++this.importCount}`,
+      importedAt: new Date(this.clock.getTime()).toISOString(),
+    });
+  }
+
+  private describeRegion(regionCode: RegionCode): ApiSchemas['RegionDto'] {
+    const dataset = this.datasets.get(regionCode);
+    return {
+      regionCode,
+      name: getRegionName(regionCode),
+      country: getRegionCountry(regionCode),
+      datasetVersion: dataset?.datasetVersion ?? null,
+      coveragePolygon: dataset?.coveragePolygon ?? null,
+      eRef: dataset?.eRef ?? null,
+      hotspotCount: dataset?.hotspots.length ?? 0,
+      downloadBytes: dataset ? JSON.stringify(dataset.hotspots).length : 0,
+      source: dataset ? SAMPLE_SOURCE : null,
+      importedAt: dataset?.importedAt ?? null,
+    };
+  }
+
+  private getHotspotPage(
+    regionCode: RegionCode,
+    cursor: string | undefined,
+  ): ApiSchemas['HotspotPageDto'] {
+    const dataset = this.datasets.get(regionCode);
+    if (!dataset) throw new RouteError(404, 'region_has_no_data');
+    const { datasetVersion, eRef, hotspots } = dataset;
+    const [cursorVersion, offset] = cursor?.split(':') ?? [datasetVersion, 0];
+    if (cursorVersion !== datasetVersion)
+      throw new RouteError(409, 'dataset_changed');
+
+    const endIndex = Number(offset) + this.pageSize;
+    return {
+      regionCode,
+      eRef,
+      datasetVersion,
+      hotspotCount: hotspots.length,
+      hotspots: hotspots.slice(Number(offset), endIndex),
+      nextCursor:
+        endIndex < hotspots.length ? `${datasetVersion}:${endIndex}` : null,
+    };
+  }
+}

@@ -1,0 +1,112 @@
+import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
+
+import type { ScoringRegion } from '@scoring';
+
+import type { Clock } from '@/platform/device';
+import type { ApiSchemas } from '@/services/api/apiTypes';
+
+import { ChangeLog } from './ChangeLog';
+import { MemoryAccounts } from './MemoryAccounts';
+import { MemoryRegions } from './MemoryRegions';
+import { mergeTrip } from './mergeTrip';
+import { createResponse, createResponseError } from './responses';
+import { RouteError, type RouteKey, type Routes } from './routeTypes';
+
+interface ReceivedRequest {
+  route: RouteKey;
+  query: unknown;
+  body: unknown;
+}
+
+type UntypedHandler = (request: {
+  userId: string;
+  query: unknown;
+  body: unknown;
+}) => unknown;
+
+/** The app's API in memory, as an axios adapter. Place search and routes are in dev/fakeRouting.ts. */
+export class MemoryServer {
+  readonly accounts: MemoryAccounts;
+  readonly regions: MemoryRegions;
+  readonly trips = new ChangeLog<ApiSchemas['TripDto']>();
+  readonly plans = new ChangeLog<ApiSchemas['PlannedRouteDto']>();
+  /** Every request that reached the server, oldest first. */
+  readonly requests: ReceivedRequest[] = [];
+
+  private readonly clock: Clock;
+  private readonly routes: Routes;
+
+  constructor({ clock }: { clock: Clock }) {
+    this.clock = clock;
+    this.accounts = new MemoryAccounts(clock);
+    this.regions = new MemoryRegions(clock);
+    this.routes = {
+      ...this.accounts.routes,
+      ...this.regions.routes,
+      ...this.createSyncRoutes(),
+    };
+  }
+
+  readonly adapter: AxiosAdapter = async (config) => {
+    try {
+      const body = await this.handleRequest(config);
+      return createResponse(config, body === undefined ? 204 : 200, body);
+    } catch (error) {
+      throw error instanceof RouteError
+        ? createResponseError(config, error)
+        : error;
+    }
+  };
+
+  addRegion(region: ScoringRegion): void {
+    this.regions.addRegion(region);
+  }
+
+  private handleRequest(config: InternalAxiosRequestConfig): unknown {
+    const route = `${config.method} ${config.url}` as RouteKey;
+    const query: unknown = config.params ?? {};
+    const body: unknown = config.data && JSON.parse(config.data);
+    this.requests.push({ route, query, body });
+
+    const handler = this.routes[route] as UntypedHandler | undefined;
+    if (!handler) throw new RouteError(404, 'not_found', `No route ${route}`);
+    const userId = config.url?.startsWith('/auth/')
+      ? ''
+      : this.accounts.authenticate(String(config.headers.Authorization));
+    return handler({ userId, query, body });
+  }
+
+  private createSyncRoutes(): Routes {
+    const { accounts, clock, plans, trips } = this;
+    return {
+      'get /trips': ({ userId, query }) => {
+        const { records, ...page } = trips.getPage(userId, query.cursor);
+        return { ...page, trips: records };
+      },
+      'put /trips': ({ userId, body }) =>
+        trips.pushRecords(userId, body.trips, (upload, stored) =>
+          mergeTrip(upload, stored, clock.getTime()),
+        ),
+      'delete /trips': ({ userId, body }) =>
+        trips.deleteRecords(userId, body.ids),
+      'get /planned-routes': ({ userId, query }) => {
+        const { records, ...page } = plans.getPage(userId, query.cursor);
+        return { ...page, plannedRoutes: records };
+      },
+      'put /planned-routes': ({ userId, body }) =>
+        plans.pushRecords(
+          userId,
+          body.plannedRoutes,
+          (upload, stored) => stored ?? upload,
+        ),
+      'delete /planned-routes': ({ userId, body }) =>
+        plans.deleteRecords(userId, body.ids),
+      'get /export': ({ userId }) => ({
+        exportedAt: new Date(clock.getTime()).toISOString(),
+        profile: accounts.getProfile(userId),
+        trips: trips.listRecords(userId),
+        plannedRoutes: plans.listRecords(userId),
+      }),
+    };
+  }
+}

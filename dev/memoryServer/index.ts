@@ -1,0 +1,2 @@
+export { FAULTS, FaultSwitch, type Fault } from './FaultSwitch';
+export { MemoryServer } from './MemoryServer';

@@ -1,0 +1,46 @@
+import type {
+  ApiBody,
+  ApiPath,
+  ApiQuery,
+  ApiResponse,
+  ApiSchemas,
+  HttpMethod,
+} from '@/services/api/apiTypes';
+
+interface RouteRequest<
+  Method extends HttpMethod,
+  Path extends ApiPath<Method>,
+> {
+  /** Empty on the routes under `/auth`. */
+  userId: string;
+  query: NonNullable<ApiQuery<Method, Path>>;
+  body: ApiBody<Method, Path>;
+}
+
+/** Handlers keyed like `'put /trips'`, typed from the generated schema. */
+export type Routes = {
+  [
+    Key in RouteKey
+  ]?: Key extends `${infer Method extends HttpMethod} ${infer Path}`
+    ? Path extends ApiPath<Method>
+      ? (
+          request: RouteRequest<Method, Path>,
+        ) => ApiResponse<Method, Path> | Promise<ApiResponse<Method, Path>>
+      : never
+    : never;
+};
+
+export type RouteKey = {
+  [Method in HttpMethod]: `${Method} ${ApiPath<Method>}`;
+}[HttpMethod];
+
+/** Thrown by a handler to answer with an error. */
+export class RouteError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: ApiSchemas['ErrorDto']['code'],
+    message: string = code,
+  ) {
+    super(message);
+  }
+}

@@ -1,0 +1,104 @@
+import { memo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Divider, Icon, SectionTitle, Text } from '@/components/ui';
+import { useFormatter } from '@/hooks/common/useFormatter';
+import type { Trip } from '@/services/trips/Trip';
+import { createStyleHook, RADIUS, SPACING } from '@/theme';
+
+import { TripRow } from './TripRow';
+
+interface Props {
+  trip: Trip;
+  isFirstOfDay: boolean;
+  isLastOfDay: boolean;
+  onOpen: (trip: Trip) => void;
+  onDelete: (trip: Trip) => Promise<boolean>;
+}
+
+/** One slice of a day's card, so that the list can be virtualised row by row. */
+export const TripListItem = memo(function TripListItem({
+  trip,
+  isFirstOfDay,
+  isLastOfDay,
+  onOpen,
+  onDelete,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { formatDay } = useFormatter();
+  const swipeable = useRef<SwipeableMethods>(null);
+
+  async function deleteTrip(): Promise<void> {
+    if (!(await onDelete(trip))) swipeable.current?.close();
+  }
+
+  return (
+    <View>
+      {isFirstOfDay && (
+        <View style={styles.day}>
+          <SectionTitle title={formatDay(trip.startedAt)} />
+        </View>
+      )}
+      <View
+        style={[
+          styles.slice,
+          isFirstOfDay && styles.first,
+          isLastOfDay && styles.last,
+        ]}
+      >
+        {!isFirstOfDay && <Divider />}
+        <Swipeable
+          ref={swipeable}
+          overshootRight={false}
+          renderRightActions={() => <DeleteIndicator />}
+          onSwipeableWillOpen={() => void deleteTrip()}
+          childrenContainerStyle={styles.surface}
+        >
+          <TripRow
+            trip={trip}
+            onPress={() => onOpen(trip)}
+            onDelete={() => void deleteTrip()}
+          />
+        </Swipeable>
+      </View>
+    </View>
+  );
+});
+
+function DeleteIndicator(): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden style={styles.indicator}>
+      <Icon name='trash' color='onFill' />
+      <Text variant='label' color='onFill' maxScale={1.3}>
+        {t('common.delete')}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  day: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  slice: { overflow: 'hidden', backgroundColor: colors.surface },
+  surface: { backgroundColor: colors.surface },
+  first: {
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  last: {
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  indicator: {
+    width: 96,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    backgroundColor: colors.high.text,
+  },
+}));

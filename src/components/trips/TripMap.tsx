@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  listHeaviestPasses,
+  slicePath,
+  type LatLon,
+  type TrackPath,
+} from '@scoring';
+
+import {
+  createDestinationMarker,
+  createFitCamera,
+  createHotspotMarker,
+  createOriginMarker,
+  MapCanvas,
+} from '@/components/map';
+import { getScoreTone } from '@/components/risk';
+import type { MapLine, MapMarker, MapPadding } from '@/platform/map';
+import {
+  getDisplayScore,
+  type FeedbackItem,
+  type TripDetail,
+} from '@/services/trips/Trip';
+import { useTheme } from '@/theme';
+import { decodePolyline } from '@/utils/polyline';
+
+import { splitAtGaps } from './splitAtGaps';
+
+/** Native markers are views, and many of them make a map stutter. */
+const MAX_HOTSPOT_MARKERS = 25;
+
+interface Props {
+  trip: TripDetail;
+  /** Must hold at least one point. */
+  path: TrackPath;
+  selectedFeedback: FeedbackItem | null;
+  padding: MapPadding;
+}
+
+export function TripMap({
+  trip,
+  path,
+  selectedFeedback,
+  padding,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const analysis = trip.status === 'scored' ? trip.analysis : null;
+  const routeScore = analysis?.routeScore;
+  const alternativePolyline = analysis?.saferAlternative?.polyline ?? '';
+  const tone = getScoreTone(getDisplayScore(trip));
+  const isAlternativeSelected = selectedFeedback?.kind === 'saferRouteExists';
+
+  const alternativePoints = useMemo(
+    () => decodePolyline(alternativePolyline),
+    [alternativePolyline],
+  );
+  const stretchPoints = useMemo(
+    (): LatLon[] =>
+      selectedFeedback?.kind === 'highRiskStretch'
+        ? slicePath(path.points, selectedFeedback.startM, selectedFeedback.endM)
+        : [],
+    [path, selectedFeedback],
+  );
+  const camera = useMemo(
+    () =>
+      createFitCamera(
+        stretchPoints.length > 0
+          ? stretchPoints
+          : [...path.points, ...alternativePoints],
+      ),
+    [alternativePoints, path, stretchPoints],
+  );
+
+  const lines = useMemo((): MapLine[] => {
+    const isDimmed = isAlternativeSelected || stretchPoints.length > 0;
+    const drivenLines = splitAtGaps(path).map(({ points, isGap }, index) => ({
+      id: `${isGap ? 'gap' : 'driven'}-${index}`,
+      points,
+      color: colors[isGap || isDimmed ? 'neutral' : tone].line,
+      width: isGap || isDimmed ? 4 : 6,
+      isDotted: isGap,
+    }));
+    const alternativeLine = {
+      id: 'alternative',
+      points: alternativePoints,
+      color: colors.low.line,
+      width: isAlternativeSelected ? 6 : 4,
+      isDotted: !isAlternativeSelected,
+    };
+    const stretchLine = {
+      id: 'stretch',
+      points: stretchPoints,
+      color: colors.high.line,
+      width: 8,
+    };
+    const orderedLines = isAlternativeSelected
+      ? [...drivenLines, alternativeLine]
+      : [alternativeLine, ...drivenLines, stretchLine];
+    return orderedLines.filter(({ points }) => points.length > 1);
+  }, [
+    alternativePoints,
+    colors,
+    isAlternativeSelected,
+    path,
+    stretchPoints,
+    tone,
+  ]);
+
+  const markers = useMemo((): MapMarker[] => {
+    const passes = routeScore?.status === 'scored' ? routeScore.passes : [];
+    return [
+      ...listHeaviestPasses(passes, MAX_HOTSPOT_MARKERS).map(({ hotspot }) =>
+        createHotspotMarker(hotspot, () =>
+          navigation.navigate('Hotspot', { hotspot }),
+        ),
+      ),
+      createOriginMarker(path.points[0]),
+      createDestinationMarker(path.points[path.points.length - 1]),
+    ];
+  }, [navigation, path, routeScore]);
+
+  return (
+    <MapCanvas
+      accessibilityLabel={t('trips.detail.map')}
+      camera={camera}
+      padding={padding}
+      lines={lines}
+      markers={markers}
+    />
+  );
+}

@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_SCORED_LENGTH_M, type UnscoredRoute } from '@scoring';
+
+import { Button, Card, IconTile, Text, type IconName } from '@/components/ui';
+import { useFormatter } from '@/hooks/common/useFormatter';
+import type { TripDetail } from '@/services/trips/Trip';
+import { SPACING, type Tone } from '@/theme';
+
+interface Props {
+  trip: TripDetail;
+  isSyncing: boolean;
+  onRetry: () => void;
+  onUndoExclusion: () => void;
+}
+
+/** Says why a trip has no score, and what the driver can do. */
+export function TripNotice({
+  trip,
+  isSyncing,
+  onRetry,
+  onUndoExclusion,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const routeScore = trip.analysis?.routeScore;
+
+  switch (trip.status) {
+    case 'processing':
+      return (
+        <NoticeCard
+          icon='cloud-download'
+          tone='primary'
+          title={t('trips.notice.processing.title')}
+          message={t('trips.notice.processing.message')}
+          action={{
+            label: t('common.retry'),
+            isLoading: isSyncing,
+            onPress: onRetry,
+          }}
+        />
+      );
+    case 'excluded':
+      return (
+        <NoticeCard
+          icon='person'
+          title={t('trips.notice.excluded.title')}
+          message={t('trips.notice.excluded.message')}
+          action={{ label: t('trips.exclude.undo'), onPress: onUndoExclusion }}
+        />
+      );
+    case 'failed':
+      return (
+        <NoticeCard
+          icon='alert-circle'
+          tone='high'
+          title={t('trips.notice.failed.title')}
+          message={t('trips.notice.failed.message')}
+          action={{
+            label: t('trips.notice.failed.action'),
+            onPress: () =>
+              navigation.navigate(
+                'Tabs',
+                { screen: 'Settings' },
+                { pop: true },
+              ),
+          }}
+        />
+      );
+    default:
+      return routeScore?.status === 'unscored' ? (
+        <UnscoredNotice route={routeScore} />
+      ) : null;
+  }
+}
+
+function UnscoredNotice({ route }: { route: UnscoredRoute }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDistance } = useFormatter();
+  const coverageAction = {
+    label: t('trips.notice.outsideCoverage.action'),
+    onPress: () => navigation.navigate('Coverage'),
+  };
+  return (
+    <NoticeCard
+      icon='map'
+      title={t(`trips.notice.${route.reason}.title`)}
+      message={t(`trips.notice.${route.reason}.message`, {
+        percent: Math.floor(route.coveredShare * 100),
+        distance: formatDistance(MIN_SCORED_LENGTH_M),
+      })}
+      action={route.reason === 'outsideCoverage' ? coverageAction : undefined}
+    />
+  );
+}
+
+interface NoticeCardProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+  action?: { label: string; isLoading?: boolean; onPress: () => void };
+}
+
+function NoticeCard({
+  icon,
+  tone = 'neutral',
+  title,
+  message,
+  action,
+}: NoticeCardProps): ReactElement {
+  return (
+    <Card aria-live='polite'>
+      <View style={styles.content}>
+        <IconTile icon={icon} tone={tone} />
+        <View style={styles.texts}>
+          <Text variant='bodyStrong'>{title}</Text>
+          <Text variant='caption' color='secondary'>
+            {message}
+          </Text>
+        </View>
+      </View>
+      {action && <Button variant='tinted' {...action} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexDirection: 'row', gap: SPACING.md },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { describeScore, getScoreTone, ScoreBadge } from '@/components/risk';
+import { Pill, Text, Touchable } from '@/components/ui';
+import { useFormatter } from '@/hooks/common/useFormatter';
+import { formatTripName } from '@/i18n/describeTrip';
+import { getDisplayScore, type Trip } from '@/services/trips/Trip';
+import { SPACING, useTheme } from '@/theme';
+
+import { listTripTags } from './tripTags';
+import { TripThumbnail } from './TripThumbnail';
+
+interface Props {
+  trip: Trip;
+  onPress: () => void;
+  /** The alternative to swiping: a long press, or a screen reader's action. */
+  onDelete: () => void;
+}
+
+export function TripRow({ trip, onPress, onDelete }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
+  const { formatDistance, formatDuration, formatTime } = useFormatter();
+  const name = formatTripName(trip);
+  const score = getDisplayScore(trip);
+  const tags = listTripTags(trip);
+  const measures = [
+    formatTime(trip.startedAt),
+    formatDistance(trip.distanceM),
+    formatDuration(trip.durationS),
+  ];
+  const tagLabels = tags.map(({ label }) => label);
+
+  return (
+    <Touchable
+      aria-label={[name, ...measures, describeScore(score), ...tagLabels].join(
+        ', ',
+      )}
+      accessibilityActions={[
+        { name: 'delete', label: t('trips.delete.action') },
+      ]}
+      onAccessibilityAction={onDelete}
+      onLongPress={onDelete}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {!hasLargeText && (
+        <TripThumbnail
+          polyline={trip.thumbnailPolyline}
+          tone={getScoreTone(score)}
+        />
+      )}
+      <View style={styles.texts}>
+        <Text variant='bodyStrong' numberOfLines={hasLargeText ? 2 : 1}>
+          {name}
+        </Text>
+        <Text variant='caption' color='secondary'>
+          {measures.map((text) => text.replaceAll(' ', '\u00A0')).join(' · ')}
+        </Text>
+        {tags.length > 0 && (
+          <View style={styles.tags}>
+            {tags.map((tag) => (
+              <Pill key={tag.label} {...tag} />
+            ))}
+          </View>
+        )}
+      </View>
+      <ScoreBadge score={score} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.md,
+  },
+  texts: { flex: 1 },
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.xs,
+    marginTop: SPACING.xs,
+  },
+});

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ScoredRoute } from '@scoring';
+
+import { ScoreGauge } from '@/components/risk';
+import { Button, IconButton, Text } from '@/components/ui';
+import { useFormatter } from '@/hooks/common/useFormatter';
+import { formatTripName } from '@/i18n/describeTrip';
+import type { TripDetail } from '@/services/trips/Trip';
+import { SPACING, useTheme } from '@/theme';
+
+interface Props {
+  trip: TripDetail;
+  score: ScoredRoute | null;
+  onRename: () => void;
+}
+
+export function TripSummary({ trip, score, onRename }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { hasLargeText } = useTheme();
+  const { formatDay, formatDistance, formatDuration, formatTime } =
+    useFormatter();
+  return (
+    <View style={[styles.summary, !hasLargeText && styles.inlineSummary]}>
+      <ScoreGauge score={score?.score ?? null} />
+      <View style={styles.texts}>
+        <View style={styles.title}>
+          <Text role='heading' variant='title'>
+            {formatTripName(trip)}
+          </Text>
+          <View style={styles.compactTarget}>
+            <IconButton
+              icon='pencil'
+              color='secondary'
+              accessibilityLabel={t('trips.rename.action')}
+              onPress={onRename}
+            />
+          </View>
+        </View>
+        <Text variant='caption' color='secondary'>
+          {t('trips.detail.timeRange', {
+            day: formatDay(trip.startedAt),
+            start: formatTime(trip.startedAt),
+            end: formatTime(trip.endedAt),
+          })}
+        </Text>
+        <Text variant='caption' color='secondary'>
+          {formatDistance(trip.distanceM)} · {formatDuration(trip.durationS)}
+        </Text>
+        {score && (
+          <Button
+            size='link'
+            label={t('risk.whyThisScore')}
+            onPress={() =>
+              navigation.navigate('ScoreDetails', {
+                score,
+                datasetVersion: trip.analysis?.datasetVersion,
+              })
+            }
+            style={styles.compactTarget}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.lg },
+  inlineSummary: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flexShrink: 1, alignItems: 'flex-start' },
+  title: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  // The 44-point target overlaps the neighbouring text instead of spacing it out.
+  compactTarget: { marginVertical: -SPACING.sm },
+});

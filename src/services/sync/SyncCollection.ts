@@ -1,0 +1,46 @@
+import type { SqlExecutor } from '@/services/database/Database';
+
+import type { RecordVersion, SyncTable } from './SyncTable';
+
+export interface Upload<Body> extends RecordVersion {
+  body: Body;
+}
+
+export interface UploadResult {
+  id: string;
+  outcome: 'saved' | 'deleted' | 'rejected';
+  code?: string | null;
+}
+
+export interface ChangePage<Remote> {
+  records: Remote[];
+  deletedIds: string[];
+  nextCursor: string;
+  hasMore: boolean;
+}
+
+/** What differs between trips and plans. `Body` is sent to the server, and `Remote` is received. */
+export interface SyncCollection<Body, Remote extends { id: string }> {
+  readonly table: SyncTable;
+
+  /** Resolves to null when the record was deleted in the meantime. */
+  readUpload(executor: SqlExecutor, id: string): Promise<Upload<Body> | null>;
+  sendUploads(userId: string, bodies: Body[]): Promise<UploadResult[]>;
+  /** Runs in the transaction that stores the upload's outcome. */
+  finishUpload?(
+    executor: SqlExecutor,
+    upload: Upload<Body>,
+    isSaved: boolean,
+  ): Promise<void>;
+  sendDeletes(userId: string, ids: string[]): Promise<void>;
+
+  fetchChanges(
+    userId: string,
+    cursor: string | undefined,
+  ): Promise<ChangePage<Remote>>;
+  mergeRemote(
+    executor: SqlExecutor,
+    userId: string,
+    remote: Remote,
+  ): Promise<void>;
+}

@@ -1,0 +1,158 @@
+import type {
+  Clock,
+  LifecycleService,
+  NetworkService,
+  Unsubscribe,
+} from '@/platform/device';
+import { ApiError, type ApiErrorCode } from '@/services/api/ApiError';
+import type { ChangeFeed } from '@/services/ChangeFeed';
+import type { SessionService } from '@/services/session/SessionService';
+import { TaskQueue } from '@/utils/TaskQueue';
+
+import { isConnectionFailure } from './syncErrors';
+
+const FIRST_RETRY_DELAY_MS = 5_000;
+const MAX_RETRY_DELAY_MS = 15 * 60_000;
+
+export type SyncStep = (userId: string) => Promise<unknown>;
+
+/** Subscribes to an event that warrants a sync. */
+export type SyncTrigger = (requestSync: () => void) => Unsubscribe;
+
+export type SyncErrorCode = ApiErrorCode | 'storage_failed';
+
+export interface SyncResult {
+  /** True when every step ran. A record that the server refused keeps its own error. */
+  isComplete: boolean;
+  errorCode: SyncErrorCode | null;
+}
+
+export interface SyncStatus {
+  isOnline: boolean;
+  /** The first sync since launch or sign-in is running, and may bring the user's history. */
+  isFirstSyncRunning: boolean;
+  /** Why the latest sync failed. */
+  errorCode: SyncErrorCode | null;
+}
+
+export interface SyncDependencies {
+  changes: ChangeFeed;
+  clock: Clock;
+  lifecycle: LifecycleService;
+  network: NetworkService;
+  session: SessionService;
+}
+
+/** Decides when to sync: one run at a time, on every trigger, and with backoff after a failure. */
+export class SyncService {
+  private readonly queue = new TaskQueue();
+  private waitingRun: Promise<SyncResult> | null = null;
+  private isFirstSyncRunning = false;
+  private errorCode: SyncErrorCode | null = null;
+  private failureCount = 0;
+  private subscriptions: Unsubscribe[] = [];
+  private cancelRetry: Unsubscribe | null = null;
+
+  constructor(
+    private readonly steps: SyncStep[],
+    private readonly triggers: SyncTrigger[],
+    private readonly dependencies: SyncDependencies,
+  ) {}
+
+  /** Syncs now, and from now on after each trigger, reconnect and return to the foreground. */
+  start(): void {
+    this.stop();
+    const { changes, lifecycle, network } = this.dependencies;
+    this.subscriptions = [
+      ...this.triggers.map((subscribe) => subscribe(() => this.requestSync())),
+      network.subscribe((isOnline) => {
+        changes.publish('sync');
+        if (isOnline) this.requestSync();
+      }),
+      lifecycle.subscribe((isForeground) => {
+        if (isForeground) this.requestSync();
+      }),
+    ];
+    this.isFirstSyncRunning = true;
+    changes.publish('sync');
+    this.requestSync();
+  }
+
+  stop(): void {
+    this.subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
+    this.cancelRetry?.();
+    this.failureCount = 0;
+    this.errorCode = null;
+  }
+
+  requestSync(): void {
+    void this.syncNow();
+  }
+
+  /** Resolves after a run that began after this call; calls during a run share the next one. Never rejects. */
+  syncNow(): Promise<SyncResult> {
+    this.waitingRun ??= this.queue.runTask(() => {
+      this.waitingRun = null;
+      return this.runSync();
+    });
+    return this.waitingRun;
+  }
+
+  async getStatus(): Promise<SyncStatus> {
+    const isOnline = await this.dependencies.network.isOnline();
+    const { isFirstSyncRunning, errorCode } = this;
+    return { isOnline, isFirstSyncRunning, errorCode };
+  }
+
+  private async runSync(): Promise<SyncResult> {
+    this.cancelRetry?.();
+    const errorCode = await this.runSteps().catch(getErrorCode);
+
+    this.isFirstSyncRunning = false;
+    this.errorCode = errorCode;
+    this.failureCount = errorCode === null ? 0 : this.failureCount + 1;
+    if (errorCode !== null && errorCode !== 'signed_out') this.scheduleRetry();
+    this.dependencies.changes.publish('sync');
+    return { isComplete: errorCode === null, errorCode };
+  }
+
+  /** Resolves to the code of the first failure. A step that the server refuses blocks no other step. */
+  private async runSteps(): Promise<SyncErrorCode | null> {
+    const { network, session } = this.dependencies;
+    const activeSession = await session.getSession();
+    if (!activeSession || activeSession.isExpired) return 'signed_out';
+    if (!(await network.isOnline())) return 'network_unreachable';
+
+    let errorCode: SyncErrorCode | null = null;
+    for (const runStep of this.steps) {
+      if ((await session.getUserId()) !== activeSession.userId) {
+        return 'signed_out';
+      }
+      try {
+        await runStep(activeSession.userId);
+      } catch (error) {
+        if (isConnectionFailure(error)) throw error;
+        errorCode ??= getErrorCode(error);
+      }
+    }
+    return errorCode;
+  }
+
+  private scheduleRetry(): void {
+    const isStarted = this.subscriptions.length > 0;
+    if (!isStarted) return;
+    const maxDelayMs = Math.min(
+      FIRST_RETRY_DELAY_MS * 2 ** (this.failureCount - 1),
+      MAX_RETRY_DELAY_MS,
+    );
+    // Jitter keeps phones from returning together after an outage.
+    const delayMs = maxDelayMs * (0.75 + Math.random() / 4);
+    this.cancelRetry = this.dependencies.clock.startTimer(async () => {
+      await this.syncNow();
+    }, delayMs);
+  }
+}
+
+function getErrorCode(error: unknown): SyncErrorCode {
+  return error instanceof ApiError ? error.code : 'storage_failed';
+}

@@ -1,0 +1,127 @@
+import type { SqlValue } from '@/platform/sqlite';
+import type { ChangeFeed } from '@/services/ChangeFeed';
+import type { Database, SqlExecutor } from '@/services/database/Database';
+import { ListenerSet } from '@/utils/ListenerSet';
+
+/** Each name is both a SQLite table and a change topic. */
+export type SyncTableName = 'trips' | 'plans';
+
+/** The assignments that queue a row for upload. */
+export const MARK_LOCAL_SQL = `
+  sync_state = 'local', revision = revision + 1, sync_error_code = NULL`;
+
+/** A row as it was when its upload was read. */
+export interface RecordVersion {
+  id: string;
+  revision: number;
+}
+
+/** The sync bookkeeping that trips and plans share: upload state and pending deletes. */
+export class SyncTable {
+  /** Fires after a change that was made on this phone and awaits upload. */
+  readonly localChanges = new ListenerSet<void>();
+
+  constructor(
+    readonly name: SyncTableName,
+    private readonly database: Database,
+    private readonly changes: ChangeFeed,
+  ) {}
+
+  publishChange(): void {
+    this.changes.publish(this.name);
+  }
+
+  publishLocalChange(): void {
+    this.publishChange();
+    this.localChanges.publish();
+  }
+
+  /** Erases the row and its children at once, and keeps only the id for the server. */
+  async deleteRecord(userId: string, id: string): Promise<void> {
+    await this.database.runTransaction(async (transaction) => {
+      if ((await this.eraseRows(transaction, userId, [id])) === 0) return;
+      await transaction.runStatement(
+        'INSERT OR IGNORE INTO pending_deletes VALUES (?, ?, ?)',
+        [userId, this.name, id],
+      );
+    });
+    // The write-ahead log still holds copies of the erased rows.
+    await this.database.selectRows('PRAGMA wal_checkpoint(TRUNCATE)');
+    this.publishLocalChange();
+  }
+
+  eraseRows(
+    executor: SqlExecutor,
+    userId: string,
+    ids: string[],
+  ): Promise<number> {
+    return executor.runStatement(
+      `DELETE FROM ${this.name}
+       WHERE id IN (SELECT value FROM json_each(?)) AND +user_id = ?`,
+      [JSON.stringify(ids), userId],
+    );
+  }
+
+  async listPendingDeleteIds(
+    userId: string,
+    executor: SqlExecutor = this.database,
+  ): Promise<string[]> {
+    const rows = await executor.selectRows<{ record_id: string }>(
+      'SELECT record_id FROM pending_deletes WHERE user_id = ? AND table_name = ?',
+      [userId, this.name],
+    );
+    return rows.map((row) => row.record_id);
+  }
+
+  async confirmDeletes(userId: string, ids: string[]): Promise<void> {
+    await this.database.runStatement(
+      `DELETE FROM pending_deletes WHERE user_id = ? AND table_name = ?
+         AND record_id IN (SELECT value FROM json_each(?))`,
+      [userId, this.name, JSON.stringify(ids)],
+    );
+  }
+
+  listUntriedIds(userId: string): Promise<string[]> {
+    return this.listLocalIds(userId, 'sync_error_code IS NULL');
+  }
+
+  listFailedIds(userId: string): Promise<string[]> {
+    return this.listLocalIds(userId, 'sync_error_code IS NOT NULL');
+  }
+
+  markSynced(executor: SqlExecutor, version: RecordVersion): Promise<void> {
+    return this.updateIfUnchanged(executor, version, ['synced', null]);
+  }
+
+  markFailed(
+    executor: SqlExecutor,
+    version: RecordVersion,
+    errorCode: string,
+  ): Promise<void> {
+    return this.updateIfUnchanged(executor, version, ['local', errorCode]);
+  }
+
+  private async listLocalIds(
+    userId: string,
+    conditionSql: string,
+  ): Promise<string[]> {
+    const rows = await this.database.selectRows<{ id: string }>(
+      `SELECT id FROM ${this.name}
+       WHERE user_id = ? AND sync_state = 'local' AND ${conditionSql} ORDER BY rowid`,
+      [userId],
+    );
+    return rows.map((row) => row.id);
+  }
+
+  private async updateIfUnchanged(
+    executor: SqlExecutor,
+    { id, revision }: RecordVersion,
+    stateAndErrorCode: SqlValue[],
+  ): Promise<void> {
+    await executor.runStatement(
+      `UPDATE ${this.name} SET sync_state = ?, sync_error_code = ?
+       WHERE id = ? AND revision = ?`,
+      [...stateAndErrorCode, id, revision],
+    );
+  }
+}

@@ -1,0 +1,211 @@
+import { MAX_TRIP_LABEL_LENGTH } from '@rules/limits';
+import { decodeTrack, encodeTrack } from '@rules/trackCodec';
+import { buildTrackPath } from '@scoring';
+
+import type { Clock } from '@/platform/device';
+import type { SqlValue } from '@/platform/sqlite';
+import type { Database } from '@/services/database/Database';
+import type { SessionService } from '@/services/session/SessionService';
+import { MARK_LOCAL_SQL, type SyncTable } from '@/services/sync/SyncTable';
+
+import {
+  ANALYSIS_VERSION,
+  type RecordedTrip,
+  type Trip,
+  type TripAnalysis,
+  type TripDetail,
+} from './Trip';
+import { convertRowToTrip, type TripRow } from './tripRows';
+import {
+  insertRecording,
+  replaceAnalysis,
+  selectAnalysis,
+  selectEncodedPoints,
+  selectTripRow,
+} from './tripStorage';
+
+export type TripCursor = Pick<Trip, 'startedAt' | 'id'>;
+
+export interface TripRepositoryDependencies {
+  clock: Clock;
+  database: Database;
+  session: SessionService;
+}
+
+const NEWEST_CURSOR: TripCursor = {
+  startedAt: Number.MAX_SAFE_INTEGER,
+  id: '',
+};
+
+/** The signed-in user's trips. */
+export class TripRepository {
+  constructor(
+    private readonly table: SyncTable,
+    private readonly dependencies: TripRepositoryDependencies,
+  ) {}
+
+  /** Does nothing when the trip is already stored, or was deleted. */
+  async saveRecordedTrip(trip: RecordedTrip): Promise<void> {
+    const { database, session } = this.dependencies;
+    const userId = await session.requireUserId();
+    const recording = {
+      ...trip,
+      distanceM: Math.round(buildTrackPath(trip.points).distanceM),
+      durationS: Math.round((trip.endedAt - trip.startedAt) / 1000),
+      encodedPoints: encodeTrack(trip.points),
+    };
+    await database.runTransaction(async (transaction) => {
+      const deletedIds = await this.table.listPendingDeleteIds(
+        userId,
+        transaction,
+      );
+      if (deletedIds.includes(trip.id)) return;
+      if (await selectTripRow(transaction, trip.id)) return;
+      await insertRecording(transaction, userId, recording, 'local');
+    });
+    this.table.publishChange();
+  }
+
+  /** Newest first. Pass the last trip of a page as `before` to get the next page. */
+  async listTrips({
+    limit,
+    before = NEWEST_CURSOR,
+  }: {
+    limit: number;
+    before?: TripCursor;
+  }): Promise<Trip[]> {
+    const rows = await this.selectUserRows<TripRow>(
+      `SELECT * FROM trips WHERE user_id = ? AND (started_at, id) < (?, ?)
+       ORDER BY started_at DESC, id DESC LIMIT ?`,
+      [before.startedAt, before.id, limit],
+    );
+    return rows.map(convertRowToTrip);
+  }
+
+  async getTrip(id: string): Promise<TripDetail | null> {
+    const { database, session } = this.dependencies;
+    const userId = await session.getUserId();
+    return database.runTransaction(async (transaction) => {
+      const row = await transaction.selectRow<TripRow>(
+        'SELECT * FROM trips WHERE id = ? AND user_id = ?',
+        [id, userId],
+      );
+      if (!row) return null;
+      return {
+        ...convertRowToTrip(row),
+        points: decodeTrack(await selectEncodedPoints(transaction, id)),
+        analysis: await selectAnalysis(transaction, id),
+      };
+    });
+  }
+
+  /** A blank `label` restores the default name. */
+  async renameTrip(id: string, label: string): Promise<void> {
+    const trimmedLabel = label.trim();
+    if (trimmedLabel.length > MAX_TRIP_LABEL_LENGTH) {
+      throw new RangeError(
+        `label must have at most ${MAX_TRIP_LABEL_LENGTH} characters, received ${trimmedLabel.length}`,
+      );
+    }
+    await this.editTrip(id, 'label', trimmedLabel || null);
+  }
+
+  setTripExcluded(id: string, isExcluded: boolean): Promise<void> {
+    return this.editTrip(id, 'is_excluded', Number(isExcluded));
+  }
+
+  /** Erases the trip with its points, passes and feedback. */
+  async deleteTrip(id: string): Promise<void> {
+    const userId = await this.dependencies.session.requireUserId();
+    await this.table.deleteRecord(userId, id);
+  }
+
+  /** Does nothing when the trip was deleted, or a sync has brought this version already. */
+  async saveAnalysis(
+    id: string,
+    analysis: TripAnalysis,
+    version: number,
+  ): Promise<void> {
+    await this.dependencies.database.runTransaction(async (transaction) => {
+      const changedCount = await transaction.runStatement(
+        `UPDATE trips SET ${MARK_LOCAL_SQL} WHERE id = ? AND analysis_version < ?`,
+        [id, version],
+      );
+      if (changedCount === 0) return;
+      await replaceAnalysis(transaction, id, analysis, version);
+    });
+    this.table.publishChange();
+  }
+
+  /** Oldest first, because `improved` compares a trip with the trips before it. */
+  listIdsAwaitingScore(): Promise<string[]> {
+    return this.listIds(
+      `analysis_version = ${ANALYSIS_VERSION.none} AND NOT has_failed
+       ORDER BY +started_at`,
+    );
+  }
+
+  listIdsAwaitingSaferRoute(): Promise<string[]> {
+    return this.listIds(
+      `analysis_version = ${ANALYSIS_VERSION.awaitingSaferRoute} AND NOT is_excluded
+       ORDER BY +started_at DESC`,
+    );
+  }
+
+  /** The mean of the scored trips that began in `[from, to)`; null when there is none. */
+  async getAverageScore(from: number, to: number): Promise<number | null> {
+    const [row] = await this.selectUserRows<{ average: number | null }>(
+      `SELECT avg(score) AS average FROM trips
+       WHERE user_id = ? AND status = 'scored' AND started_at >= ? AND started_at < ?`,
+      [from, to],
+    );
+    return row.average;
+  }
+
+  /** The trips with changes that the server lacks; signing out would lose them. */
+  async countUnsyncedTrips(): Promise<number> {
+    return (await this.listIds("sync_state = 'local'")).length;
+  }
+
+  /** One JSON text for each trip, so that a long history is never one object graph in memory. */
+  async exportTrips(): Promise<string[]> {
+    const texts: string[] = [];
+    for (const id of await this.listIds('TRUE ORDER BY started_at')) {
+      const trip = await this.getTrip(id);
+      if (trip) texts.push(JSON.stringify(trip));
+    }
+    return texts;
+  }
+
+  private async editTrip(
+    id: string,
+    column: 'label' | 'is_excluded',
+    value: SqlValue,
+  ): Promise<void> {
+    const { clock, database, session } = this.dependencies;
+    // An edit is later than the version that it replaces, even on a phone whose clock is slow.
+    const changedCount = await database.runStatement(
+      `UPDATE trips SET ${column} = ?1, updated_at = max(?2, updated_at + 1),
+         has_pending_edit = 1, ${MARK_LOCAL_SQL}
+       WHERE id = ?3 AND user_id = ?4 AND ${column} IS NOT ?1`,
+      [value, Math.round(clock.getTime()), id, await session.requireUserId()],
+    );
+    if (changedCount > 0) this.table.publishLocalChange();
+  }
+
+  private async listIds(conditionSql: string): Promise<string[]> {
+    const rows = await this.selectUserRows<{ id: string }>(
+      `SELECT id FROM trips WHERE user_id = ? AND ${conditionSql}`,
+    );
+    return rows.map((row) => row.id);
+  }
+
+  /** Binds the user id to the first parameter of `sql`. */
+  private async selectUserRows<Row>(
+    sql: string,
+    params: SqlValue[] = [],
+  ): Promise<Row[]> {
+    const { database, session } = this.dependencies;
+    return database.selectRows(sql, [await session.getUserId(), ...params]);
+  }
+}

@@ -1,0 +1,172 @@
+import { subDays } from 'date-fns';
+
+import {
+  buildTrackPath,
+  scorePlannedRoute,
+  scoreTrack,
+  type LatLon,
+} from '@scoring';
+
+import type { HotspotCache } from '@/services/hotspots/HotspotCache';
+import type { RoutingService } from '@/services/routing/RoutingService';
+import { isConnectionFailure } from '@/services/sync/syncErrors';
+import { decodePolyline } from '@/utils/polyline';
+
+import {
+  chooseSaferAlternative,
+  isRoundTrip,
+  type ScoredOption,
+} from './saferAlternative';
+import { ANALYSIS_VERSION, type TripDetail } from './Trip';
+import { createFeedback, MIN_SCORE_DIFFERENCE } from './tripFeedback';
+import type { TripRepository } from './TripRepository';
+
+const AVERAGE_WINDOW_DAYS = 30;
+
+export interface TripScorerDependencies {
+  hotspotCache: HotspotCache;
+  routing: RoutingService;
+}
+
+/** Scores trips on the phone, and completes the parts that had to wait for the network. */
+export class TripScorer {
+  constructor(
+    private readonly trips: TripRepository,
+    private readonly dependencies: TripScorerDependencies,
+  ) {}
+
+  /**
+   * Needs no network. The trip stays `processing` while its hotspots are not on the phone.
+   * Resolves to null when the trip does not exist.
+   */
+  async scoreTrip(id: string): Promise<TripDetail | null> {
+    const trip = await this.trips.getTrip(id);
+    if (!trip || trip.analysis || trip.status === 'failed') return trip;
+    await this.analyzeTrip(trip);
+    return this.trips.getTrip(id);
+  }
+
+  /** Scores each processing trip whose hotspots are on the phone, and gives their count. */
+  async scoreCachedTrips(): Promise<number> {
+    let scoredCount = 0;
+    for (const id of await this.trips.listIdsAwaitingScore()) {
+      const trip = await this.scoreTrip(id);
+      if (trip?.analysis) scoredCount++;
+    }
+    return scoredCount;
+  }
+
+  /** Downloads the hotspots that processing trips wait for, and scores them. */
+  async scorePendingTrips(): Promise<void> {
+    const ids = await this.trips.listIdsAwaitingScore();
+    await this.processTrips(ids, async (trip) => {
+      await this.dependencies.hotspotCache.downloadRegionsAlong(
+        buildTrackPath(trip.points).points,
+      );
+      await this.analyzeTrip(trip);
+    });
+  }
+
+  async findPendingSaferRoutes(): Promise<void> {
+    const ids = await this.trips.listIdsAwaitingSaferRoute();
+    await this.processTrips(ids, (trip) => this.findSaferRoute(trip));
+  }
+
+  /** A trip that fails stays queued and blocks no other; the first error is rethrown at the end. */
+  private async processTrips(
+    ids: string[],
+    processTrip: (trip: TripDetail) => Promise<void>,
+  ): Promise<void> {
+    const errors: unknown[] = [];
+    for (const id of ids) {
+      try {
+        const trip = await this.trips.getTrip(id);
+        if (trip) await processTrip(trip);
+      } catch (error) {
+        if (isConnectionFailure(error)) throw error;
+        errors.push(error);
+      }
+    }
+    if (errors.length > 0) throw errors[0];
+  }
+
+  private async analyzeTrip(trip: TripDetail): Promise<void> {
+    const loaded = await this.dependencies.hotspotCache.loadRegionsAlong(
+      buildTrackPath(trip.points).points,
+    );
+    if (loaded.status === 'missing') return;
+
+    const routeScore = scoreTrack(trip.points, loaded.regions);
+    const scored = routeScore.status === 'scored' ? routeScore : null;
+    const region = loaded.regions.find(
+      ({ regionCode }) => regionCode === scored?.regionCode,
+    );
+    const averageScore = await this.trips.getAverageScore(
+      subDays(trip.startedAt, AVERAGE_WINDOW_DAYS).getTime(),
+      trip.startedAt,
+    );
+    const canHaveSaferRoute =
+      scored !== null &&
+      scored.score >= MIN_SCORE_DIFFERENCE &&
+      !isRoundTrip(trip.points);
+
+    await this.trips.saveAnalysis(
+      trip.id,
+      {
+        routeScore,
+        datasetVersion: region?.datasetVersion ?? null,
+        feedback: createFeedback(routeScore, averageScore),
+        saferAlternative: null,
+      },
+      canHaveSaferRoute
+        ? ANALYSIS_VERSION.awaitingSaferRoute
+        : ANALYSIS_VERSION.complete,
+    );
+  }
+
+  private async findSaferRoute(trip: TripDetail): Promise<void> {
+    const { analysis, points, score } = trip;
+    if (!analysis || score === null) return;
+    const options = await this.scoreOptions(
+      points[0],
+      points[points.length - 1],
+    );
+    if (!options) return;
+
+    const saferAlternative = chooseSaferAlternative({ points, score }, options);
+    const feedback = [...analysis.feedback];
+    if (saferAlternative) {
+      feedback.unshift({
+        kind: 'saferRouteExists',
+        value: score - saferAlternative.score,
+      });
+    }
+    await this.trips.saveAnalysis(
+      trip.id,
+      { ...analysis, feedback, saferAlternative },
+      ANALYSIS_VERSION.complete,
+    );
+  }
+
+  /** Resolves to null when a region was removed from the phone in the meantime. */
+  private async scoreOptions(
+    origin: LatLon,
+    destination: LatLon,
+  ): Promise<ScoredOption[] | null> {
+    const { hotspotCache, routing } = this.dependencies;
+    const routes = await routing.getRoutes(
+      { lat: origin.lat, lon: origin.lon },
+      { lat: destination.lat, lon: destination.lon },
+    );
+    const options: ScoredOption[] = [];
+    for (const route of routes) {
+      const points = decodePolyline(route.polyline);
+      await hotspotCache.downloadRegionsAlong(points);
+      const loaded = await hotspotCache.loadRegionsAlong(points);
+      if (loaded.status === 'missing') return null;
+      const score = scorePlannedRoute(points, loaded.regions);
+      options.push({ route, points, score });
+    }
+    return options;
+  }
+}

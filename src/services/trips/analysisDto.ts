@@ -1,0 +1,116 @@
+import type { TrackScore } from '@scoring';
+
+import type { ApiSchemas } from '@/services/api/apiTypes';
+
+import type { FeedbackItem, TripAnalysis } from './Trip';
+
+type AnalysisDto = ApiSchemas['TripAnalysisDto'];
+type FeedbackDto = ApiSchemas['FeedbackItemDto'];
+
+const EMPTY_FEEDBACK = {
+  value: null,
+  startM: null,
+  endM: null,
+  roadName: null,
+};
+
+export function convertAnalysisToDto(analysis: TripAnalysis): AnalysisDto {
+  const { routeScore, datasetVersion, saferAlternative } = analysis;
+  const feedback = analysis.feedback.map((item) => ({
+    ...EMPTY_FEEDBACK,
+    ...item,
+  }));
+  const common = { datasetVersion, feedback, saferAlternative };
+  if (routeScore.status === 'unscored') {
+    return {
+      ...common,
+      score: null,
+      band: null,
+      regionCode: null,
+      unscoredReason: routeScore.reason,
+      measures: null,
+      passes: [],
+    };
+  }
+
+  return {
+    ...common,
+    score: routeScore.score,
+    band: routeScore.band,
+    regionCode: routeScore.regionCode,
+    unscoredReason: null,
+    measures: {
+      distanceM: routeScore.distanceM,
+      coveredShare: routeScore.coveredShare,
+      eRef: routeScore.eRef,
+      totalWeight: routeScore.totalWeight,
+      exposure: routeScore.exposure,
+      relativeExposure: routeScore.relativeExposure,
+      profile: routeScore.profile,
+    },
+    passes: routeScore.passes.map((pass) => ({
+      ...pass,
+      passedAt: new Date(pass.passedAt).toISOString(),
+    })),
+  };
+}
+
+export function convertDtoToAnalysis(
+  dto: AnalysisDto,
+  distanceM: number,
+): TripAnalysis {
+  const feedback = dto.feedback.map(convertDtoToFeedback);
+  return {
+    routeScore: convertDtoToScore(dto, feedback, distanceM),
+    datasetVersion: dto.datasetVersion,
+    feedback,
+    saferAlternative: dto.saferAlternative,
+  };
+}
+
+function convertDtoToFeedback({
+  kind,
+  value,
+  startM,
+  endM,
+  roadName,
+}: FeedbackDto): FeedbackItem {
+  return kind === 'highRiskStretch'
+    ? { kind, startM: startM ?? 0, endM: endM ?? 0, roadName }
+    : { kind, value: value ?? 0 };
+}
+
+/** The stretches, and the covered share of an unscored trip, travel as feedback items. */
+function convertDtoToScore(
+  dto: AnalysisDto,
+  feedback: FeedbackItem[],
+  distanceM: number,
+): TrackScore {
+  const { score, band, regionCode, measures } = dto;
+  if (score === null || !band || !regionCode || !measures) {
+    const coverage = dto.feedback.find(
+      ({ kind }) => kind === 'outsideCoverage',
+    );
+    return {
+      status: 'unscored',
+      reason: dto.unscoredReason ?? 'outsideCoverage',
+      distanceM,
+      coveredShare: coverage?.value ?? 0,
+    };
+  }
+
+  return {
+    ...measures,
+    status: 'scored',
+    score,
+    band,
+    regionCode,
+    passes: dto.passes.map((pass) => ({
+      ...pass,
+      passedAt: Date.parse(pass.passedAt),
+    })),
+    stretches: feedback
+      .filter((item) => item.kind === 'highRiskStretch')
+      .map(({ startM, endM, roadName }) => ({ startM, endM, roadName })),
+  };
+}

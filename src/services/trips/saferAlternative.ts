@@ -1,0 +1,77 @@
+import {
+  getDistanceM,
+  getPathLengthM,
+  projectOntoPath,
+  type LatLon,
+  type RouteScore,
+} from '@scoring';
+
+import type { RouteOption } from '@/services/routing/RoutingService';
+
+import { samplePoints } from './samplePoints';
+import type { SaferAlternative } from './Trip';
+import { MIN_SCORE_DIFFERENCE } from './tripFeedback';
+
+const MAX_EXTRA_TIME_PERCENT = 15;
+
+/** Ends closer than this share of the length mean that the drive went out and came back. */
+const ROUND_TRIP_END_DISTANCE_SHARE = 0.25;
+
+const FOLLOWED_SAMPLE_COUNT = 20;
+const FOLLOWED_DISTANCE_M = 60;
+const MIN_FOLLOWED_SHARE = 0.9;
+
+export interface ScoredOption {
+  route: RouteOption;
+  points: LatLon[];
+  score: RouteScore;
+}
+
+export function isRoundTrip(points: LatLon[]): boolean {
+  const endDistanceM = getDistanceM(points[0], points[points.length - 1]);
+  return endDistanceM < ROUND_TRIP_END_DISTANCE_SHARE * getPathLengthM(points);
+}
+
+/**
+ * Time is compared estimate with estimate, so traffic on the day changes nothing. The
+ * driven route's estimate is that of the option that it followed, or else of the fastest.
+ */
+export function chooseSaferAlternative(
+  trip: { points: LatLon[]; score: number },
+  options: ScoredOption[],
+): SaferAlternative | null {
+  const samples = samplePoints(trip.points, FOLLOWED_SAMPLE_COUNT);
+  const followed = options.find(({ points }) => isFollowed(points, samples));
+  const baselineS =
+    followed?.route.durationS ??
+    Math.min(...options.map(({ route }) => route.durationS));
+
+  const alternatives = options.flatMap((option): SaferAlternative[] => {
+    const { route, score } = option;
+    if (option === followed || score.status !== 'scored') return [];
+    const extraS = route.durationS - baselineS;
+    if (trip.score - score.score < MIN_SCORE_DIFFERENCE) return [];
+    if (extraS * 100 > MAX_EXTRA_TIME_PERCENT * baselineS) return [];
+    return [
+      {
+        score: score.score,
+        extraS: Math.round(extraS),
+        polyline: route.polyline,
+        via: route.viaRoad,
+      },
+    ];
+  });
+  alternatives.sort(
+    (first, second) =>
+      first.score - second.score || first.extraS - second.extraS,
+  );
+  return alternatives[0] ?? null;
+}
+
+function isFollowed(routePoints: LatLon[], samples: LatLon[]): boolean {
+  const nearCount = samples.filter(
+    (sample) =>
+      projectOntoPath(sample, routePoints).distanceM <= FOLLOWED_DISTANCE_M,
+  ).length;
+  return nearCount >= MIN_FOLLOWED_SHARE * samples.length;
+}

@@ -1,0 +1,10 @@
+import { getPointAtOffset, measurePath, type LatLon } from '@scoring';
+
+/** At most `pointCount` points at equal distances along the path, both ends included. */
+export function samplePoints(points: LatLon[], pointCount: number): LatLon[] {
+  if (points.length <= pointCount) return points;
+  const path = measurePath(points);
+  return Array.from({ length: pointCount }, (_, index) =>
+    getPointAtOffset(path, (path.lengthM * index) / (pointCount - 1)),
+  );
+}

@@ -1,0 +1,50 @@
+import type { RiskBand } from '@scoring';
+
+import type { Trip, TripSource, TripStatus } from './Trip';
+
+export interface TripRow {
+  id: string;
+  source: TripSource;
+  status: TripStatus;
+  started_at: number;
+  ended_at: number;
+  distance_m: number;
+  duration_s: number;
+  has_failed: number;
+  thumbnail_polyline: string;
+  label: string | null;
+  is_excluded: number;
+  updated_at: number;
+  has_pending_edit: number;
+  analysis_version: number;
+  region_code: string | null;
+  score: number | null;
+  band: RiskBand | null;
+  safer_alt_score: number | null;
+  safer_alt_extra_s: number | null;
+  server_analysis_version: number | null;
+  sync_state: Trip['syncState'];
+  revision: number;
+  sync_error_code: string | null;
+}
+
+export function convertRowToTrip(row: TripRow): Trip {
+  return {
+    id: row.id,
+    source: row.source,
+    status: row.status,
+    startedAt: row.started_at,
+    endedAt: row.ended_at,
+    distanceM: row.distance_m,
+    durationS: row.duration_s,
+    label: row.label,
+    regionCode: row.region_code,
+    score: row.score,
+    band: row.band,
+    saferAltScore: row.safer_alt_score,
+    saferAltExtraS: row.safer_alt_extra_s,
+    thumbnailPolyline: row.thumbnail_polyline,
+    syncState: row.sync_state,
+    syncErrorCode: row.sync_error_code,
+  };
+}
