@@ -16,6 +16,8 @@ export const SEARCH_MARGIN_M = MATCH_RADIUS_M + 1;
 /** Floating-point error of a computed length, so that exact boundaries are inclusive. */
 export const LENGTH_TOLERANCE_M = 1e-5;
 
+const MAX_DISTANCE_M = MATCH_RADIUS_M + LENGTH_TOLERANCE_M;
+
 /** Cells of about 110 m by 110 to 200 m. */
 const SEGMENT_GRID = new Grid(1000, 500);
 
@@ -101,12 +103,12 @@ function findFirstApproach(
       vertices[index],
       vertices[index + 1],
     );
-    if (projection.distanceM > MATCH_RADIUS_M + LENGTH_TOLERANCE_M) continue;
+    if (projection.distanceM > MAX_DISTANCE_M) continue;
     if (!closest || projection.distanceM < closest.distanceM) {
       closest = projection;
     }
     const endDistanceM = getArcLengthM(target, vertices[index + 1]);
-    if (endDistanceM > MATCH_RADIUS_M) break;
+    if (endDistanceM > MAX_DISTANCE_M) break;
     expectedIndex = index + 1;
   }
   return closest;

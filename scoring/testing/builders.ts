@@ -7,8 +7,10 @@ import {
   type CoveragePolygon,
   type Hotspot,
   type LatLon,
+  type ScoredRoute,
   type ScoringRegion,
   type TrackPoint,
+  type UnscoredRoute,
 } from '..';
 
 export const TEST_ORIGIN: LatLon = { lat: 38.58, lon: -121.49 };
@@ -23,6 +25,23 @@ export function createStraightRoute({
   bearingDeg = 0,
 } = {}): LatLon[] {
   return [origin, getDestinationPoint(origin, bearingDeg, lengthM)];
+}
+
+/** Follows each `[bearingDeg, lengthM]` leg in turn. */
+export function createRoute(
+  legs: readonly (readonly [number, number])[],
+  origin = TEST_ORIGIN,
+): LatLon[] {
+  const route = [origin];
+  for (const [bearingDeg, lengthM] of legs) {
+    const previous = route[route.length - 1];
+    route.push(
+      lengthM > 0
+        ? getDestinationPoint(previous, bearingDeg, lengthM)
+        : previous,
+    );
+  }
+  return route;
 }
 
 /** One slight crash in five years by default; `weight` follows the counts unless given. */
@@ -104,6 +123,14 @@ export function createTrack(
     const ts = startTime + Math.round((1000 * alongM) / speedMps);
     return { ...point, ts, speedMps, accuracyM: 5, bearingDeg };
   });
+}
+
+/** Narrows a result, and fails the test when it is unscored. */
+export function requireScored<Scored extends ScoredRoute>(
+  result: Scored | UnscoredRoute,
+): Scored {
+  if (result.status === 'scored') return result;
+  throw new Error(`Expected a scored route, received reason ${result.reason}`);
 }
 
 function createLocator(route: readonly LatLon[]) {
