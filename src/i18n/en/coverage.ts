@@ -1,1 +1,45 @@
-export const coverage = {} as const;
+export const coverage = {
+  title: 'Coverage',
+  introduction:
+    'Crash data downloads by itself where you drive or plan. Download a region now to score drives there with no signal.',
+  search: 'Search regions',
+  clearSearch: 'Clear search',
+  sections: {
+    stored: 'On this phone',
+    available: 'Ready to download',
+    unavailable: 'No crash data yet',
+  },
+  size: {
+    kilobytes: '{{size}} KB',
+    megabytes: '{{size}} MB',
+  },
+  hotspots_one: '1 hotspot · {{size}}',
+  hotspots_other: '{{total}} hotspots · {{size}}',
+  partOfRegion: 'Part of the region',
+  updateAvailable: 'Newer data available',
+  interrupted: 'Download paused',
+  progress: 'Downloading… {{percent}}%',
+  progressLabel: 'Downloading {{region}}',
+  actions: {
+    download: 'Download {{region}}',
+    update: 'Update {{region}}',
+    resume: 'Resume the download of {{region}}',
+    cancel: 'Cancel the download of {{region}}',
+    remove: 'Remove {{region}}',
+  },
+  removal: {
+    title: 'Remove {{region}} from this phone?',
+    message:
+      'Your trips keep their scores. The data downloads again when you next drive or plan there.',
+    confirm: 'Remove',
+  },
+  outdated: 'Couldn’t check for new data.',
+  errorTitle: 'Couldn’t load the regions',
+  noResults: {
+    title: 'No region matches “{{query}}”',
+    message: 'Fairmile covers Great Britain and 29 US states.',
+    action: 'Show all regions',
+  },
+  /** Other names by which drivers search for Great Britain. */
+  britishNames: 'UK, United Kingdom, England, Scotland, Wales',
+} as const;

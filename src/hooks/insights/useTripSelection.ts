@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useServices } from '@/hooks/common/useServices';
+import type { ScoredTripSummary } from '@/services/insights/Insights';
+
+interface TripSelection {
+  selectedIndex: number;
+  selectTrip: (index: number) => void;
+  openSelectedTrip: () => void;
+}
+
+/** The chart's selected trip: the latest, until the user picks another that still exists. */
+export function useTripSelection(trips: ScoredTripSummary[]): TripSelection {
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const [tripId, setTripId] = useState<string | null>(null);
+  const foundIndex = trips.findIndex(({ id }) => id === tripId);
+  const selectedIndex = foundIndex >= 0 ? foundIndex : trips.length - 1;
+
+  return {
+    selectedIndex,
+    selectTrip: (index) => {
+      haptics.playSelection();
+      setTripId(trips[index].id);
+    },
+    openSelectedTrip: () =>
+      navigation.navigate('Trip', { tripId: trips[selectedIndex].id }),
+  };
+}

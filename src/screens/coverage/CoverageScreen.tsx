@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Banner,
+  Icon,
+  IconButton,
+  ListCard,
+  ListRow,
+  LoadingView,
+  Screen,
+  Section,
+  StatusView,
+  Text,
+  TextField,
+} from '@/components/ui';
+import type { RegionSection } from '@/hooks/coverage/groupRegions';
+import { useCoverage } from '@/hooks/coverage/useCoverage';
+import { describeError } from '@/i18n/describeError';
+import { getRegionName } from '@rules/regions';
+
+import { RegionRow } from './RegionRow';
+
+const MAX_QUERY_LENGTH = 40;
+
+export function CoverageScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { sections, error, query, setQuery, refresh } = useCoverage();
+  const clearQuery = () => setQuery('');
+
+  if (!sections) {
+    return (
+      <Screen title={t('coverage.title')}>
+        {error ? (
+          <StatusView
+            icon='cloud-offline'
+            title={t('coverage.errorTitle')}
+            message={describeError(error)}
+            action={{ label: t('common.retry'), onPress: refresh }}
+          />
+        ) : (
+          <LoadingView cardHeights={[52, 96, 96, 280]} />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={t('coverage.title')}>
+      <Text variant='caption' color='secondary'>
+        {t('coverage.introduction')}
+      </Text>
+      <TextField
+        isLabelHidden
+        label={t('coverage.search')}
+        placeholder={t('coverage.search')}
+        value={query}
+        onChangeText={setQuery}
+        maxLength={MAX_QUERY_LENGTH}
+        autoCorrect={false}
+        enterKeyHint='search'
+        leading={<Icon name='search' size={18} color='secondary' />}
+        trailing={
+          query ? (
+            <IconButton
+              icon='close-circle'
+              color='secondary'
+              accessibilityLabel={t('coverage.clearSearch')}
+              onPress={clearQuery}
+            />
+          ) : null
+        }
+      />
+      {error ? (
+        <Banner
+          icon='cloud-offline'
+          message={t('coverage.outdated')}
+          actionLabel={t('common.retry')}
+          onPress={refresh}
+        />
+      ) : null}
+      {sections.map((section) => (
+        <RegionList key={section.kind} {...section} />
+      ))}
+      {sections.length === 0 && (
+        <StatusView
+          icon='search'
+          title={t('coverage.noResults.title', { query: query.trim() })}
+          message={t('coverage.noResults.message')}
+          action={{
+            label: t('coverage.noResults.action'),
+            onPress: clearQuery,
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function RegionList({ kind, regions }: RegionSection): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t(`coverage.sections.${kind}`)}>
+      <ListCard>
+        {regions.map((region) => {
+          const { regionCode, stored, listed } = region;
+          const dataset = stored ?? listed;
+          return dataset ? (
+            <RegionRow key={regionCode} region={region} dataset={dataset} />
+          ) : (
+            <ListRow key={regionCode} title={getRegionName(regionCode)} />
+          );
+        })}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,161 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HotspotRow } from '@/components/risk';
+import {
+  Card,
+  ListCard,
+  LoadingView,
+  MetricRow,
+  MetricTile,
+  Screen,
+  Section,
+  StatusView,
+  Text,
+} from '@/components/ui';
+import { useFormatter } from '@/hooks/common/useFormatter';
+import { useInsights } from '@/hooks/insights/useInsights';
+import { describeError } from '@/i18n/describeError';
+import type { Insights } from '@/services/insights/Insights';
+import { MAX_ANALYSED_TRIP_COUNT } from '@/services/insights/InsightService';
+
+import { AverageCard } from './AverageCard';
+import { EmptyChartIllustration } from './EmptyChartIllustration';
+import { RecommendationCard } from './RecommendationCard';
+import { TripScoreCard } from './TripScoreCard';
+
+const SECONDS_PER_HOUR = 3600;
+
+export function InsightsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen variant='tab' title={t('insights.title')}>
+      <InsightsContent />
+    </Screen>
+  );
+}
+
+function InsightsContent(): ReactElement {
+  const { t } = useTranslation();
+  const { insights, error, journey, refresh, openPlan } = useInsights();
+
+  if (error) {
+    return (
+      <StatusView
+        title={t('insights.errorTitle')}
+        message={describeError(error)}
+        action={{ label: t('common.retry'), onPress: refresh }}
+      />
+    );
+  }
+  if (insights === undefined) {
+    return <LoadingView cardHeights={[144, 275, 68, 180]} />;
+  }
+  if (insights === null) {
+    return (
+      <StatusView
+        illustration={<EmptyChartIllustration />}
+        title={t('insights.empty.title')}
+        message={t('insights.empty.message')}
+        action={{
+          label: t('insights.empty.action'),
+          icon: 'map',
+          onPress: openPlan,
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      <AverageCard {...insights} />
+      <TripScoreCard {...insights} />
+      <Totals {...insights} />
+      {insights.recommendation && journey && (
+        <RecommendationCard
+          recommendation={insights.recommendation}
+          journey={journey}
+          onCompare={openPlan}
+        />
+      )}
+      <FrequentHotspots {...insights} />
+    </>
+  );
+}
+
+function Totals({ totals, allTimeTotals }: Insights): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance, formatDuration, formatNumber } = useFormatter();
+  // A tile is too narrow for hours and minutes.
+  const formatTotalDuration = (durationS: number) =>
+    durationS < SECONDS_PER_HOUR
+      ? formatDuration(durationS)
+      : t('units.hours', {
+          hours: formatNumber(
+            durationS / SECONDS_PER_HOUR,
+            durationS < 100 * SECONDS_PER_HOUR ? 1 : 0,
+          ),
+        });
+
+  return (
+    <>
+      <MetricRow>
+        <MetricTile
+          value={formatNumber(totals.tripCount)}
+          label={t('insights.totals.drives', { count: totals.tripCount })}
+        />
+        <MetricTile
+          value={formatDistance(totals.distanceM)}
+          label={t('insights.totals.distance')}
+        />
+        <MetricTile
+          value={formatTotalDuration(totals.durationS)}
+          label={t('insights.totals.duration')}
+        />
+      </MetricRow>
+      {allTimeTotals.tripCount > totals.tripCount && (
+        <Text variant='caption' color='secondary' isCentered>
+          {t('insights.totals.allTime', {
+            total: formatNumber(allTimeTotals.tripCount),
+            distance: formatDistance(allTimeTotals.distanceM),
+            duration: formatTotalDuration(allTimeTotals.durationS),
+          })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function FrequentHotspots({
+  hotspots,
+  scoredTripCount,
+}: Insights): ReactElement {
+  const { t } = useTranslation();
+  const title =
+    scoredTripCount > MAX_ANALYSED_TRIP_COUNT
+      ? t('insights.hotspots.limitedTitle', { count: MAX_ANALYSED_TRIP_COUNT })
+      : t('insights.hotspots.title', { count: scoredTripCount });
+
+  return (
+    <Section title={title}>
+      {hotspots.length === 0 ? (
+        <Card>
+          <Text color='secondary'>{t('insights.hotspots.none')}</Text>
+        </Card>
+      ) : (
+        <ListCard>
+          {hotspots.map(({ hotspot, tripCount }) => (
+            <HotspotRow
+              key={hotspot.id}
+              hotspot={hotspot}
+              trailing={
+                <Text variant='bodyStrong'>
+                  {t('insights.hotspots.passCount', { count: tripCount })}
+                </Text>
+              }
+            />
+          ))}
+        </ListCard>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ScoreBadge } from '@/components/risk';
+import { IconButton, ListCard, ListRow, Text } from '@/components/ui';
+import { useFormatter } from '@/hooks/common/useFormatter';
+import { useTripSelection } from '@/hooks/insights/useTripSelection';
+import { formatTripName } from '@/i18n/describeTrip';
+import type { Insights } from '@/services/insights/Insights';
+import { MIN_TOUCH_SIZE, SPACING, useTheme } from '@/theme';
+
+import { TripScoreChart } from './TripScoreChart';
+
+export function TripScoreCard({
+  trips,
+  scoredTripCount,
+}: Pick<Insights, 'trips' | 'scoredTripCount'>): ReactElement {
+  const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
+  const { formatDay, formatDistance, formatNumber } = useFormatter();
+  const { selectedIndex, selectTrip, openSelectedTrip } =
+    useTripSelection(trips);
+  const trip = trips[selectedIndex];
+  const selectAdjacentTrip = (step: number) =>
+    selectTrip((selectedIndex + step + trips.length) % trips.length);
+  const badge = <ScoreBadge score={trip.score} />;
+
+  return (
+    <ListCard>
+      <View style={styles.chart}>
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <Text role='heading' variant='bodyStrong'>
+              {t('insights.chart.title')}
+            </Text>
+            {scoredTripCount > trips.length && (
+              <Text variant='caption' color='secondary'>
+                {t('insights.chart.latest', {
+                  count: trips.length,
+                  total: formatNumber(scoredTripCount),
+                })}
+              </Text>
+            )}
+          </View>
+          {trips.length > 1 && (
+            <View style={styles.buttons}>
+              <IconButton
+                icon='chevron-back'
+                color='primary'
+                accessibilityLabel={t('insights.chart.earlier')}
+                onPress={() => selectAdjacentTrip(-1)}
+              />
+              <IconButton
+                icon='chevron-forward'
+                color='primary'
+                accessibilityLabel={t('insights.chart.later')}
+                onPress={() => selectAdjacentTrip(1)}
+              />
+            </View>
+          )}
+        </View>
+        <TripScoreChart
+          trips={trips}
+          selectedIndex={selectedIndex}
+          onSelect={selectTrip}
+        />
+      </View>
+      <View aria-live='polite'>
+        <ListRow
+          title={formatTripName(trip)}
+          subtitle={`${formatDay(trip.startedAt)} · ${formatDistance(trip.distanceM)}`}
+          leading={hasLargeText ? undefined : badge}
+          trailing={hasLargeText ? badge : undefined}
+          onPress={openSelectedTrip}
+        />
+      </View>
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  titles: { flex: 1, paddingVertical: SPACING.sm },
+  buttons: { flexDirection: 'row', marginRight: -SPACING.md },
+});

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Icon, Section, Skeleton, Text } from '@/components/ui';
+import {
+  useRegionSources,
+  type RegionSource,
+} from '@/hooks/scoreDetails/useRegionSources';
+import {
+  formatCrashSource,
+  listSourceLimitations,
+} from '@/i18n/describeCrashSource';
+import { SPACING } from '@/theme';
+
+interface Props {
+  regionCodes: string[];
+  /** The dataset that a trip was scored with, when it may since have been replaced. */
+  datasetVersion?: string | null;
+}
+
+export function SourceSection({
+  regionCodes,
+  datasetVersion,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const sources = useRegionSources(regionCodes);
+  const isEarlierDataset =
+    datasetVersion &&
+    sources?.[0] &&
+    sources[0].datasetVersion !== datasetVersion;
+
+  return (
+    <Section title={t('scoreDetails.source.title')}>
+      {sources ? (
+        <Card>
+          {sources.map((source) => (
+            <SourceDescription key={source.regionCode} {...source} />
+          ))}
+          {sources.length === 0 && (
+            <Text color='secondary'>{t('scoreDetails.source.unknown')}</Text>
+          )}
+          {isEarlierDataset ? (
+            <Note text={t('scoreDetails.source.earlierDataset')} />
+          ) : null}
+        </Card>
+      ) : (
+        <Skeleton height={72} />
+      )}
+    </Section>
+  );
+}
+
+function SourceDescription({ regionCode, source }: RegionSource): ReactElement {
+  return (
+    <>
+      <View>
+        <Text variant='bodyStrong'>{formatCrashSource(source)}</Text>
+        {source.attribution !== source.name && (
+          <Text variant='caption' color='secondary'>
+            {source.attribution}
+          </Text>
+        )}
+      </View>
+      {listSourceLimitations(regionCode, source).map((limitation) => (
+        <Note key={limitation} text={limitation} />
+      ))}
+    </>
+  );
+}
+
+function Note({ text }: { text: string }): ReactElement {
+  return (
+    <View style={styles.note}>
+      <Icon name='information-circle' size={18} color='secondary' />
+      <Text variant='caption'>{text}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', gap: SPACING.sm },
+});

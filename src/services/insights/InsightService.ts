@@ -1,0 +1,131 @@
+import { subDays } from 'date-fns';
+
+import type { Clock } from '@/platform/device';
+import type { Database, SqlExecutor } from '@/services/database/Database';
+import type { SessionService } from '@/services/session/SessionService';
+import { getDistanceM, type Hotspot, type LatLon } from '@scoring';
+
+import {
+  findRiskiestJourney,
+  SAME_PLACE_RADIUS_M,
+} from './findRiskiestJourney';
+import {
+  selectFrequentHotspots,
+  selectJourneyTrips,
+  selectLatestScoredTrips,
+  selectPassedHotspots,
+  selectScoreStatistics,
+  selectTotals,
+  type TripRange,
+} from './insightQueries';
+import type { Insights, JourneyEnd, JourneyRecommendation } from './Insights';
+
+const PERIOD_DAYS = 30;
+const JOURNEY_PERIOD_DAYS = 90;
+const CHART_TRIP_COUNT = 30;
+const HOTSPOT_COUNT = 5;
+
+/** Hotspots and journeys come from at most this many latest trips, which bounds the query time. */
+export const MAX_ANALYSED_TRIP_COUNT = 200;
+
+/** Trips dated in the future, by a clock that was corrected since, count as recent. */
+const END_OF_TIME = Number.MAX_SAFE_INTEGER;
+
+export interface InsightDependencies {
+  clock: Clock;
+  database: Database;
+  session: SessionService;
+}
+
+/** Statistics of the signed-in user's trips, read from SQLite alone. */
+export class InsightService {
+  constructor(private readonly dependencies: InsightDependencies) {}
+
+  /** Null until the user has a scored trip. */
+  async getInsights(): Promise<Insights | null> {
+    const { clock, database, session } = this.dependencies;
+    const userId = await session.requireUserId();
+    return database.runTransaction((sql) =>
+      selectInsights(sql, userId, clock.getTime()),
+    );
+  }
+}
+
+async function selectInsights(
+  sql: SqlExecutor,
+  userId: string,
+  now: number,
+): Promise<Insights | null> {
+  const allTime = { userId, since: -END_OF_TIME, until: END_OF_TIME };
+  const [latestTrip] = await selectLatestScoredTrips(sql, allTime, 1);
+  if (!latestTrip) return null;
+
+  const recent = { ...allTime, since: subtractDays(now, PERIOD_DAYS) };
+  const previous = createPeriod(userId, recent.since);
+  const hasRecentTrip = latestTrip.startedAt > recent.since;
+  const period = hasRecentTrip
+    ? recent
+    : createPeriod(userId, latestTrip.startedAt);
+
+  const statistics = await selectScoreStatistics(sql, period);
+  const previousStatistics = await selectScoreStatistics(sql, previous);
+  const trips = await selectLatestScoredTrips(sql, period, CHART_TRIP_COUNT);
+  return {
+    averageScore: hasRecentTrip ? statistics.averageScore : null,
+    previousAverageScore: previousStatistics.averageScore,
+    periodEnd: hasRecentTrip ? now : latestTrip.startedAt,
+    scoredTripCount: statistics.tripCount,
+    trips: trips.reverse(),
+    totals: await selectTotals(sql, period),
+    allTimeTotals: await selectTotals(sql, allTime),
+    hotspots: await selectFrequentHotspots(sql, period, {
+      tripCount: MAX_ANALYSED_TRIP_COUNT,
+      hotspotCount: HOTSPOT_COUNT,
+    }),
+    recommendation: await selectRecommendation(sql, {
+      ...allTime,
+      since: subtractDays(now, JOURNEY_PERIOD_DAYS),
+    }),
+  };
+}
+
+async function selectRecommendation(
+  sql: SqlExecutor,
+  range: TripRange,
+): Promise<JourneyRecommendation | null> {
+  const journey = findRiskiestJourney(
+    await selectJourneyTrips(sql, range, MAX_ANALYSED_TRIP_COUNT),
+  );
+  if (!journey) return null;
+
+  const { origin, destination, saferAlternative, ...trip } = journey.trip;
+  const hotspots = await selectPassedHotspots(sql, trip.id);
+  return {
+    trip,
+    origin: createJourneyEnd(origin, hotspots),
+    destination: createJourneyEnd(destination, hotspots),
+    tripCount: journey.tripCount,
+    saferAltScore: saferAlternative.score,
+    saferAltExtraS: saferAlternative.extraS,
+  };
+}
+
+/** The phone has no geocoder, so the nearest named hotspot names the place. */
+function createJourneyEnd(point: LatLon, hotspots: Hotspot[]): JourneyEnd {
+  let nearest = { distanceM: SAME_PLACE_RADIUS_M, roadNames: [] as string[] };
+  for (const hotspot of hotspots) {
+    const distanceM = getDistanceM(point, hotspot);
+    if (hotspot.roadNames.length > 0 && distanceM < nearest.distanceM) {
+      nearest = { distanceM, roadNames: hotspot.roadNames };
+    }
+  }
+  return { ...point, roadNames: nearest.roadNames };
+}
+
+function createPeriod(userId: string, until: number): TripRange {
+  return { userId, since: subtractDays(until, PERIOD_DAYS), until };
+}
+
+function subtractDays(time: number, dayCount: number): number {
+  return subDays(time, dayCount).getTime();
+}

@@ -1,0 +1,144 @@
+import type { SqlExecutor } from '@/services/database/Database';
+import type { Hotspot } from '@scoring';
+
+import type { JourneyTrip } from './findRiskiestJourney';
+import type {
+  DrivingTotals,
+  FrequentHotspot,
+  ScoredTripSummary,
+} from './Insights';
+
+/** A user's trips that started after `since` and at or before `until`, in Unix milliseconds. */
+export interface TripRange {
+  userId: string;
+  since: number;
+  until: number;
+}
+
+interface JourneyTripRow extends ScoredTripSummary {
+  startLat: number;
+  startLon: number;
+  endLat: number;
+  endLon: number;
+  saferAltScore: number | null;
+  saferAltExtraS: number;
+}
+
+const IN_RANGE = 'user_id = ? AND started_at > ? AND started_at <= ?';
+const SCORED_TRIPS = `FROM trips WHERE ${IN_RANGE} AND status = 'scored'`;
+const LATEST_SCORED_TRIPS = `${SCORED_TRIPS} ORDER BY started_at DESC LIMIT ?`;
+const SUMMARY_COLUMNS = `id, label, score, started_at AS startedAt,
+  distance_m AS distanceM, duration_s AS durationS`;
+
+function listParams({ userId, since, until }: TripRange) {
+  return [userId, since, until];
+}
+
+export async function selectScoreStatistics(
+  sql: SqlExecutor,
+  range: TripRange,
+): Promise<{ averageScore: number | null; tripCount: number }> {
+  const [statistics] = await sql.selectRows<{
+    averageScore: number | null;
+    tripCount: number;
+  }>(
+    `SELECT round(avg(score)) AS averageScore, count(*) AS tripCount ${SCORED_TRIPS}`,
+    listParams(range),
+  );
+  return statistics;
+}
+
+/** Newest first. */
+export function selectLatestScoredTrips(
+  sql: SqlExecutor,
+  range: TripRange,
+  limit: number,
+): Promise<ScoredTripSummary[]> {
+  return sql.selectRows(`SELECT ${SUMMARY_COLUMNS} ${LATEST_SCORED_TRIPS}`, [
+    ...listParams(range),
+    limit,
+  ]);
+}
+
+export async function selectTotals(
+  sql: SqlExecutor,
+  range: TripRange,
+): Promise<DrivingTotals> {
+  const [totals] = await sql.selectRows<DrivingTotals>(
+    `SELECT count(*) AS tripCount, total(distance_m) AS distanceM,
+       total(duration_s) AS durationS
+     FROM trips WHERE ${IN_RANGE} AND NOT is_excluded`,
+    listParams(range),
+  );
+  return totals;
+}
+
+/** Among equally frequent hotspots the heaviest comes first. */
+export async function selectFrequentHotspots(
+  sql: SqlExecutor,
+  range: TripRange,
+  limits: { tripCount: number; hotspotCount: number },
+): Promise<FrequentHotspot[]> {
+  // The grouping reads only the index; each group then reads one stored copy.
+  const rows = await sql.selectRows<{ hotspotJson: string; tripCount: number }>(
+    `SELECT hotspot_json AS hotspotJson, tripCount
+     FROM (
+       SELECT max(rowid) AS passRowId, count(*) AS tripCount FROM trip_passes
+       WHERE trip_id IN (SELECT id ${LATEST_SCORED_TRIPS})
+       GROUP BY hotspot_id
+     ) JOIN trip_passes ON trip_passes.rowid = passRowId
+     ORDER BY tripCount DESC, hotspot_json ->> 'weight' DESC, hotspot_id LIMIT ?`,
+    [...listParams(range), limits.tripCount, limits.hotspotCount],
+  );
+  return rows.map(({ hotspotJson, tripCount }) => ({
+    hotspot: JSON.parse(hotspotJson),
+    tripCount,
+  }));
+}
+
+/** Newest first. */
+export async function selectJourneyTrips(
+  sql: SqlExecutor,
+  range: TripRange,
+  limit: number,
+): Promise<JourneyTrip[]> {
+  const rows = await sql.selectRows<JourneyTripRow>(
+    `SELECT ${SUMMARY_COLUMNS}, start_lat AS startLat, start_lon AS startLon,
+       end_lat AS endLat, end_lon AS endLon, safer_alt_score AS saferAltScore,
+       safer_alt_extra_s AS saferAltExtraS
+     ${LATEST_SCORED_TRIPS}`,
+    [...listParams(range), limit],
+  );
+  return rows.map(mapJourneyTripRow);
+}
+
+export async function selectPassedHotspots(
+  sql: SqlExecutor,
+  tripId: string,
+): Promise<Hotspot[]> {
+  const rows = await sql.selectRows<{ hotspot_json: string }>(
+    'SELECT hotspot_json FROM trip_passes WHERE trip_id = ?',
+    [tripId],
+  );
+  return rows.map((row) => JSON.parse(row.hotspot_json));
+}
+
+function mapJourneyTripRow({
+  startLat,
+  startLon,
+  endLat,
+  endLon,
+  saferAltScore,
+  saferAltExtraS,
+  ...summary
+}: JourneyTripRow): JourneyTrip {
+  return {
+    ...summary,
+    origin: { lat: startLat, lon: startLon },
+    destination: { lat: endLat, lon: endLon },
+    saferAlternative:
+      saferAltScore === null
+        ? null
+        : { score: saferAltScore, extraS: saferAltExtraS },
+  };
+}
