@@ -1,12 +1,13 @@
 import { differenceInCalendarDays, isSameYear } from 'date-fns';
 
+import type { DistanceUnits } from '@rules/account';
+
 import type { Clock } from '@/platform/device';
-import type { Units } from '@/services/preferences/Preferences';
 
 import { i18n } from '.';
 
-const METERS_PER_MILE = 1609.344;
-const METERS_PER_FOOT = 0.3048;
+const METRES_PER_MILE = 1609.344;
+const METRES_PER_FOOT = 0.3048;
 
 export interface DistanceParts {
   value: string;
@@ -31,10 +32,10 @@ export interface Formatter {
 
 export function createFormatter(
   locale: string,
-  units: Units,
+  units: DistanceUnits,
   clock: Clock,
 ): Formatter {
-  const isMetric = units === 'kilometers';
+  const isMetric = units === 'kilometres';
   // Constructing an Intl format is slow on Hermes, so each is built once.
   const numberFormats = new Map<number, Intl.NumberFormat>();
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
@@ -72,19 +73,19 @@ export function createFormatter(
   }
 
   function getDistanceParts(distanceM: number): DistanceParts {
-    const value = distanceM / (isMetric ? 1000 : METERS_PER_MILE);
+    const value = distanceM / (isMetric ? 1000 : METRES_PER_MILE);
     return {
       value: formatNumber(value, value < 9.95 ? 1 : 0),
-      unit: i18n.t(isMetric ? 'units.kilometers' : 'units.miles'),
+      unit: i18n.t(isMetric ? 'units.kilometres' : 'units.miles'),
     };
   }
 
   function formatDistance(distanceM: number): string {
     if (isMetric && distanceM < 950) {
-      return `${formatNumber(roundToStep(distanceM, 10))} ${i18n.t('units.meters')}`;
+      return `${formatNumber(roundToStep(distanceM, 10))} ${i18n.t('units.metres')}`;
     }
-    if (!isMetric && distanceM < METERS_PER_MILE / 10) {
-      return `${formatNumber(roundToStep(distanceM / METERS_PER_FOOT, 50))} ${i18n.t('units.feet')}`;
+    if (!isMetric && distanceM < METRES_PER_MILE / 10) {
+      return `${formatNumber(roundToStep(distanceM / METRES_PER_FOOT, 50))} ${i18n.t('units.feet')}`;
     }
     const { value, unit } = getDistanceParts(distanceM);
     return `${value} ${unit}`;

@@ -3,13 +3,10 @@ import type {
   RouteProp,
 } from '@react-navigation/native';
 
-import type { Hotspot, LatLon, ScoredRoute } from '@scoring';
+import type { Hotspot, ScoredRoute } from '@scoring';
 
+import type { PlanEndName, Waypoint } from '@/services/planning/RoutePlan';
 import type { RouteOption } from '@/services/routing/RoutingService';
-
-export interface Waypoint extends LatLon {
-  label: string;
-}
 
 export type TabParams = {
   Plan: { origin: Waypoint; destination: Waypoint } | undefined;
@@ -25,8 +22,9 @@ export type StackParams = {
   PasswordReset: { email: string };
   Permissions: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  PlaceSearch: { end: PlanEndName };
   Directions: { route: RouteOption; destinationLabel: string };
-  ScoreDetails: { score: ScoredRoute };
+  ScoreDetails: { score: ScoredRoute; datasetVersion?: string | null };
   Hotspot: { hotspot: Hotspot };
   Trip: { tripId: string };
   LiveDrive: undefined;

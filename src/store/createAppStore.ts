@@ -11,13 +11,14 @@ import type { ChangeTopic } from '@/services/ChangeFeed';
 import type { AppServices } from '@/services/createServices';
 
 import { appApi } from './appApi';
+import { planSlice } from './slices/planSlice';
 import {
   sessionLoaded,
   sessionLoadFailed,
   sessionSlice,
 } from './slices/sessionSlice';
 
-const rootReducer = combineSlices(appApi, sessionSlice);
+const rootReducer = combineSlices(appApi, planSlice, sessionSlice);
 
 export type AppState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<AppState, AppServices, UnknownAction>;
@@ -44,10 +45,11 @@ export async function loadSession(
     const session = await services.session.getSession();
     const hasFinishedOnboarding =
       await services.account.hasFinishedOnboarding();
-    const previousUserId = store.getState().session.session?.userId;
+    const previousSession = store.getState().session.session;
     store.dispatch(sessionLoaded({ session, hasFinishedOnboarding }));
-    if (session?.userId !== previousUserId)
+    if (previousSession && previousSession.userId !== session?.userId) {
       store.dispatch(appApi.util.resetApiState());
+    }
   } catch {
     store.dispatch(sessionLoadFailed());
   }

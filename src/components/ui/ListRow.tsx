@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING, type Tone } from '@/theme';
 
@@ -18,6 +18,8 @@ interface Props {
   /** Replaces the chevron. In a row with `onPress` it must not be a control. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
   onPress?: () => void;
   accessibilityLabel?: string;
 }
@@ -27,6 +29,7 @@ export function ListRow({
   subtitle,
   icon,
   isDestructive = false,
+  isBusy = false,
   tone = isDestructive ? 'high' : 'primary',
   leading,
   trailing,
@@ -46,8 +49,9 @@ export function ListRow({
           </Text>
         ) : null}
       </View>
+      {isBusy && <ActivityIndicator aria-hidden />}
       {trailing ??
-        (onPress && (
+        (onPress && !isBusy && (
           <Icon name='chevron-forward' size={18} color='secondary' />
         ))}
     </>
@@ -57,6 +61,8 @@ export function ListRow({
   return (
     <Touchable
       aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={isBusy}
       onPress={() => onPress()}
       style={styles.row}
     >

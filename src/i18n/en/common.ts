@@ -1,3 +1,5 @@
+import { quoteErrors } from './quotes';
+
 export const common = {
   appName: 'Fairmile',
   back: 'Back',
@@ -31,8 +33,8 @@ export const common = {
 export const units = {
   miles: 'mi',
   feet: 'ft',
-  kilometers: 'km',
-  meters: 'm',
+  kilometres: 'km',
+  metres: 'm',
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
@@ -59,9 +61,19 @@ export const risk = {
 
 /** Keyed by the API's error code. */
 export const errors = {
+  ...quoteErrors,
   unknown: 'Something went wrong. Please try again.',
   network_unreachable:
     'Can’t reach Fairmile. Check your connection and try again.',
   timeout: 'Fairmile is taking too long to answer. Please try again.',
   signed_out: 'Please sign in again.',
+  email_taken: 'That email already has an account. Sign in instead.',
+  invalid_credentials:
+    'That email and password don’t match. Check them and try again.',
+  invalid_reset_code:
+    'That code is wrong or has expired. Check it, or ask for a new one.',
+  wrong_password: 'That isn’t your password.',
+  rate_limited: 'Too many attempts. Wait a minute and try again.',
+  service_unavailable:
+    'Fairmile is busy right now. Please try again in a moment.',
 } as const;

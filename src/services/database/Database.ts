@@ -1,4 +1,8 @@
-import type { SqliteConnection, SqliteOpener, SqlValue } from '@/platform/sqlite';
+import type {
+  SqliteConnection,
+  SqliteOpener,
+  SqlValue,
+} from '@/platform/sqlite';
 import { TaskQueue } from '@/utils/TaskQueue';
 
 import { applyMigrations } from './applyMigrations';
@@ -62,7 +66,7 @@ export class Database implements SqlExecutor {
   private async connect(): Promise<SqlExecutor> {
     const connection = await this.openSqlite();
     await connection.executeScript(
-      'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;',
+      'PRAGMA auto_vacuum = FULL; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;',
     );
     await applyMigrations(connection);
     return createExecutor(connection);

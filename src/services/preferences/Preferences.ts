@@ -1,12 +1,11 @@
-import type { ApiSchemas } from '@/services/api/apiTypes';
+import type { Appearance, DistanceUnits, TrackingMode } from '@rules/account';
 
-export type Preferences = Pick<
-  ApiSchemas['ProfileDto'],
-  'trackingMode' | 'autoDetect' | 'units' | 'appearance'
->;
-
-export type TrackingMode = Preferences['trackingMode'];
-export type Units = Preferences['units'];
+export interface Preferences {
+  trackingMode: TrackingMode;
+  autoDetect: boolean;
+  units: DistanceUnits;
+  appearance: Appearance;
+}
 
 export const DEFAULT_PREFERENCES: Preferences = {
   trackingMode: 'balanced',

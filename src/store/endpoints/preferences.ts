@@ -6,7 +6,7 @@ export const { useGetPreferencesQuery, useUpdatePreferencesMutation } =
   appApi.injectEndpoints({
     endpoints: (build) => ({
       getPreferences: build.query<Preferences, void>(
-        defineQuery(['preferences'], ({ preferences }) =>
+        defineQuery(['preferences', 'session'], ({ preferences }) =>
           preferences.getPreferences(),
         ),
       ),

@@ -1,0 +1,103 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_ID = 'app.fairmile';
+const BRAND_COLOR = '#2F4BDB';
+const ALWAYS_PURPOSE =
+  'Fairmile uses your location, even when the app is closed, to notice when a drive starts and to record it. GPS stays off while you are parked.';
+
+const isRelease = process.env.APP_VARIANT === 'release';
+
+/** A release refuses to build without `name`; a development build uses `developmentValue`. */
+function readSetting(name: string, developmentValue: string): string {
+  const value = process.env[name];
+  if (!value && isRelease)
+    throw new Error(`${name} is required when APP_VARIANT is "release"`);
+  return value || developmentValue;
+}
+
+function readApiUrl(): string {
+  const apiUrl = readSetting('EXPO_PUBLIC_API_URL', 'http://localhost:3000');
+  if (isRelease && !apiUrl.startsWith('https://')) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must start with https:// in a release, received ${apiUrl}`,
+    );
+  }
+  return apiUrl.replace(/\/$/, '');
+}
+
+const config: ExpoConfig = {
+  name: 'Fairmile',
+  slug: 'fairmile',
+  scheme: 'fairmile',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    // A backup would copy the trips to another phone, beyond the reach of sign-out.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Fairmile uses your location to plan routes from where you are and to record the drives that you start.',
+        locationAlwaysAndWhenInUsePermission: ALWAYS_PURPOSE,
+        locationAlwaysPermission: ALWAYS_PURPOSE,
+        motionUsagePermission:
+          'Fairmile uses motion activity to tell driving from walking and cycling.',
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        isAndroidMotionActivityEnabled: true,
+      },
+    ],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_COLOR },
+    ],
+    [
+      'expo-secure-store',
+      { faceIDPermission: false, configureAndroidBackup: false },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: BRAND_COLOR,
+        dark: { backgroundColor: '#0D1020' },
+      },
+    ],
+    [
+      'react-native-maps',
+      { androidGoogleMapsApiKey: readSetting('ANDROID_MAPS_API_KEY', '') },
+    ],
+    'expo-background-task',
+    'expo-localization',
+    'expo-sqlite',
+  ],
+  extra: { apiUrl: readApiUrl() },
+};
+
+export default config;

@@ -1,0 +1,20 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import { defineBackgroundSyncTask } from '@/platform/native/backgroundSyncTask';
+import { createNativePlatform } from '@/platform/native/createNativePlatform';
+import { defineLocationTasks } from '@/platform/native/recording/locationTasks';
+import { NativeRoot } from '@/platform/native/NativeRoot';
+import { createServices } from '@/services/createServices';
+
+// The OS runs this module without rendering anything when it wakes the app for a task.
+const services = createServices(createNativePlatform(), {
+  apiUrl: Constants.expoConfig?.extra?.apiUrl,
+});
+defineLocationTasks();
+defineBackgroundSyncTask(() => services.sync.syncNow());
+
+void preventAutoHideAsync();
+registerRootComponent(() => createElement(NativeRoot, { services }));

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Logo } from '@/components/brand/Logo';
+import { Banner, Screen, Text } from '@/components/ui';
+import { SPACING } from '@/theme';
+
+interface Props {
+  title: string;
+  message: string;
+  errorMessage: string | null;
+  actions: ReactNode;
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+/** The actions follow the fields, so that both fit above the keyboard. */
+export function AuthFrame({
+  title,
+  message,
+  errorMessage,
+  actions,
+  onBack,
+  children,
+}: Props): ReactElement {
+  return (
+    <Screen onBack={onBack}>
+      <Logo size={44} />
+      <View style={styles.introduction}>
+        <Text role='heading' variant='display'>
+          {title}
+        </Text>
+        <Text color='secondary'>{message}</Text>
+      </View>
+      {children}
+      {errorMessage && <Banner tone='high' message={errorMessage} />}
+      <View style={styles.actions}>{actions}</View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: SPACING.xs, marginBottom: SPACING.sm },
+  actions: { gap: SPACING.xs, marginTop: SPACING.sm },
+});

@@ -1,0 +1,149 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listHeaviestPasses, type Hotspot, type LatLon } from '@scoring';
+
+import {
+  createDestinationMarker,
+  createHotspotMarker,
+  createOriginMarker,
+  MapCanvas,
+} from '@/components/map';
+import { describeScore, getScoreTone } from '@/components/risk';
+import { useFormatter } from '@/hooks/common/useFormatter';
+import type { RouteComparison } from '@/hooks/plan/useRouteComparison';
+import type { VisibleHotspots } from '@/hooks/plan/useVisibleHotspots';
+import type { MapCamera, MapLine, MapMarker, MapPadding } from '@/platform/map';
+import {
+  getScoreValue,
+  type RankedRoute,
+} from '@/services/planning/compareRoutes';
+import { findCalloutPositions } from '@/services/planning/findCalloutPositions';
+import type { RoutePlan } from '@/services/planning/RoutePlan';
+import { useTheme } from '@/theme';
+import { decodePolyline } from '@/utils/polyline';
+
+import { RouteCallout } from './RouteCallout';
+
+const ROUTE_HOTSPOT_COUNT = 10;
+/** Appended to a hex colour: about 65% opacity. */
+const UNSELECTED_ALPHA = 'A6';
+
+interface Props {
+  plan: RoutePlan | null;
+  comparison: RouteComparison;
+  visibleHotspots: VisibleHotspots;
+  position: LatLon | null;
+  camera: MapCamera;
+  padding: MapPadding;
+  onLongPress: (position: LatLon) => void;
+}
+
+/** The heaviest on any of the routes, which shows what a safer one avoids. */
+function listRouteHotspots(ranking: RankedRoute[]): Hotspot[] {
+  const passes = ranking.flatMap(({ score }) =>
+    score?.status === 'scored' ? score.passes : [],
+  );
+  const uniquePasses = [
+    ...new Map(passes.map((pass) => [pass.hotspot.id, pass])).values(),
+  ];
+  return listHeaviestPasses(uniquePasses, ROUTE_HOTSPOT_COUNT).map(
+    ({ hotspot }) => hotspot,
+  );
+}
+
+export function PlanMap({
+  plan,
+  comparison,
+  visibleHotspots,
+  position,
+  camera,
+  padding,
+  onLongPress,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatDuration } = useFormatter();
+  const navigation = useNavigation();
+  const { ranking, selected, selectRoute } = comparison;
+  const paths = useMemo(
+    () => ranking.map(({ route }) => decodePolyline(route.polyline)),
+    [ranking],
+  );
+  const calloutPositions = useMemo(() => findCalloutPositions(paths), [paths]);
+
+  function createLines(option: RankedRoute, index: number): MapLine[] {
+    const score = getScoreValue(option.score);
+    const points = paths[index];
+    if (option !== selected) {
+      const color = colors[getScoreTone(score)].line + UNSELECTED_ALPHA;
+      return [
+        {
+          id: `route-${index}`,
+          points,
+          color,
+          width: 4.5,
+          onPress: () => selectRoute(option.route),
+        },
+      ];
+    }
+    return [
+      { id: 'selected-outline', points, color: colors.surface, width: 10 },
+      {
+        id: `route-${index}`,
+        points,
+        color: colors[score === null ? 'primary' : getScoreTone(score)].line,
+        width: 6.5,
+      },
+    ];
+  }
+
+  function createCallout(option: RankedRoute, index: number): MapMarker {
+    const score = getScoreValue(option.score);
+    const duration = formatDuration(option.route.durationS);
+    const isSelected = option === selected;
+    return {
+      id: `callout-${index}-${score}-${duration}-${isSelected}`,
+      position: calloutPositions[index],
+      content: (
+        <RouteCallout
+          score={score}
+          duration={duration}
+          isSelected={isSelected}
+        />
+      ),
+      accessibilityLabel: `${describeScore(score)}, ${duration}`,
+      onPress: () => selectRoute(option.route),
+    };
+  }
+
+  const drawOrder = [...ranking.entries()].sort(
+    ([, first], [, second]) =>
+      Number(first === selected) - Number(second === selected),
+  );
+  const origin = plan?.origin ?? position;
+  const markers = [
+    ...[...visibleHotspots.hotspots, ...listRouteHotspots(ranking)].map(
+      (hotspot) =>
+        createHotspotMarker(hotspot, () =>
+          navigation.navigate('Hotspot', { hotspot }),
+        ),
+    ),
+    ...(origin ? [createOriginMarker(origin)] : []),
+    ...(plan ? [createDestinationMarker(plan.destination)] : []),
+    ...drawOrder.map(([index, option]) => createCallout(option, index)),
+  ];
+
+  return (
+    <MapCanvas
+      accessibilityLabel={t('plan.map')}
+      camera={camera}
+      padding={padding}
+      lines={drawOrder.flatMap(([index, option]) => createLines(option, index))}
+      markers={markers}
+      onLongPress={onLongPress}
+      onBoundsChange={visibleHotspots.setBounds}
+    />
+  );
+}

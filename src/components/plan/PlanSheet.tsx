@@ -1,0 +1,82 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Touchable } from '@/components/ui';
+import { createStyleHook, RADIUS, SHADOWS, SPACING } from '@/theme';
+
+interface Props {
+  collapsedHeight: number;
+  expandedHeight: number;
+  isExpanded: boolean;
+  onExpandedChange: (isExpanded: boolean) => void;
+  children: ReactNode;
+}
+
+export function PlanSheet({
+  collapsedHeight,
+  expandedHeight,
+  isExpanded,
+  onExpandedChange,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const snapPoints = useMemo(
+    () => [collapsedHeight, expandedHeight],
+    [collapsedHeight, expandedHeight],
+  );
+  return (
+    <BottomSheet
+      index={isExpanded ? 1 : 0}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      // The default makes the sheet one element for screen readers, which hides its content.
+      accessible={false}
+      accessibilityRole='none'
+      accessibilityLabel={null}
+      handleComponent={null}
+      backgroundComponent={null}
+      style={styles.sheet}
+      onChange={(index) => onExpandedChange(index === 1)}
+    >
+      <Touchable
+        aria-label={t(isExpanded ? 'plan.collapse' : 'plan.expand')}
+        hitSlop={SPACING.md}
+        onPress={() => onExpandedChange(!isExpanded)}
+        style={styles.handle}
+      >
+        <View style={styles.grip} />
+      </Touchable>
+      <BottomSheetScrollView
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  sheet: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+    ...SHADOWS.floating,
+  },
+  handle: { height: 24, alignItems: 'center', justifyContent: 'center' },
+  grip: {
+    width: 40,
+    height: 4,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.border,
+  },
+  content: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
+}));

@@ -1,0 +1,134 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { HotspotDot } from '@/components/map/markers';
+import { Banner, LoadingView, StatusView, Text } from '@/components/ui';
+import type { PlanScreenState } from '@/hooks/plan/usePlanScreen';
+import { describeError } from '@/i18n/describeError';
+import { SPACING } from '@/theme';
+
+import { LocationPrompt } from './LocationPrompt';
+import { RouteList } from './RouteList';
+import { SavedPlanList } from './SavedPlanList';
+
+function Introduction({ hasHotspots }: { hasHotspots: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <Text role='heading' variant='title'>
+        {t('plan.idle.title')}
+      </Text>
+      <Text color='secondary'>{t('plan.idle.message')}</Text>
+      {hasHotspots && (
+        <View style={styles.legend}>
+          <HotspotDot weight={4} />
+          <Text variant='caption' color='secondary'>
+            {t('plan.idle.legend')}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function PlanSheetContent({
+  screen,
+}: {
+  screen: PlanScreenState;
+}): ReactElement {
+  const { t } = useTranslation();
+  const {
+    view,
+    request,
+    comparison,
+    visibleHotspots,
+    isExpanded,
+    setIsExpanded,
+    resolveLocationProblem,
+  } = screen;
+
+  switch (view.kind) {
+    case 'idle':
+      return (
+        <>
+          <Introduction hasHotspots={visibleHotspots.hotspots.length > 0} />
+          <SavedPlanList />
+        </>
+      );
+    case 'needsLocation':
+      return (
+        <>
+          <LocationPrompt
+            problem={view.problem}
+            onResolve={resolveLocationProblem}
+            onChoosePlace={() => request.editEnd(view.end)}
+          />
+          <SavedPlanList />
+        </>
+      );
+    case 'loading':
+      return (
+        <>
+          <Text aria-live='polite' variant='caption' color='secondary'>
+            {t('plan.loading')}
+          </Text>
+          <LoadingView cardHeights={[100, 74, 74]} />
+        </>
+      );
+    case 'failed':
+      return (
+        <StatusView
+          icon='cloud-offline'
+          tone='high'
+          title={t('plan.errorTitle')}
+          message={describeError(view.error)}
+          action={{ label: t('common.retry'), onPress: request.retry }}
+        />
+      );
+    case 'noRoute':
+      return (
+        <StatusView
+          icon='trail-sign'
+          title={t('plan.noRoute.title')}
+          message={t('plan.noRoute.message')}
+          action={{
+            label: t('plan.noRoute.action'),
+            onPress: () => request.editEnd('destination'),
+          }}
+        />
+      );
+    case 'routes':
+      return (
+        <>
+          {view.error && (
+            <Banner
+              tone='high'
+              message={t('plan.staleResult', {
+                reason: describeError(view.error),
+                destination: view.plan.destination.label,
+              })}
+              actionLabel={t('common.retry')}
+              onPress={request.retry}
+            />
+          )}
+          <RouteList
+            plan={view.plan}
+            comparison={comparison}
+            isExpanded={isExpanded}
+            onExpandedChange={setIsExpanded}
+          />
+        </>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  legend: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginTop: SPACING.xs,
+    marginLeft: -SPACING.xs,
+  },
+});

@@ -1,0 +1,203 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  listHeaviestPasses,
+  MIN_COVERED_SHARE,
+  type RouteScore,
+  type ScoredRoute,
+} from '@scoring';
+
+import { HotspotRow, RiskProfileChart, ScoreBadge } from '@/components/risk';
+import { Button, Pill, Text, Touchable } from '@/components/ui';
+import { useFormatter } from '@/hooks/common/useFormatter';
+import { describeRoute, getExtraMinutes } from '@/i18n/describeRoute';
+import {
+  getScoreValue,
+  type RankedRoute,
+} from '@/services/planning/compareRoutes';
+import type { RoutePlan } from '@/services/planning/RoutePlan';
+import { createStyleHook, RADIUS, SPACING } from '@/theme';
+
+const TOP_HOTSPOT_COUNT = 3;
+
+interface Props {
+  plan: RoutePlan;
+  option: RankedRoute;
+  isSelected: boolean;
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+/** Null unless the route is unscored for being only partly covered. */
+function getUncoveredPercent(score: RouteScore | null): number | null {
+  if (
+    score?.status !== 'unscored' ||
+    score.coveredShare === 0 ||
+    score.coveredShare >= MIN_COVERED_SHARE
+  )
+    return null;
+  return Math.round((1 - score.coveredShare) * 100);
+}
+
+function TopHotspots({ score }: { score: ScoredRoute }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const hotspots = listHeaviestPasses(score.passes, TOP_HOTSPOT_COUNT).map(
+    ({ hotspot }) => hotspot,
+  );
+  if (hotspots.length === 0) {
+    return (
+      <Text variant='caption' color='secondary' style={styles.inset}>
+        {t('plan.route.noHotspots')}
+      </Text>
+    );
+  }
+  const [{ periodYears }] = hotspots;
+  const hasOnePeriod = hotspots.every(
+    (hotspot) => hotspot.periodYears === periodYears,
+  );
+  return (
+    <>
+      <Text variant='overline' color='secondary' style={styles.inset}>
+        {hasOnePeriod
+          ? t('plan.route.topHotspotsWithPeriod', { count: periodYears })
+          : t('plan.route.topHotspots')}
+      </Text>
+      {hotspots.map((hotspot, index) => (
+        <HotspotRow key={hotspot.id} hotspot={hotspot} rank={index + 1} />
+      ))}
+    </>
+  );
+}
+
+export function RouteCard({
+  plan,
+  option,
+  isSelected,
+  isExpanded,
+  onPress,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const navigation = useNavigation();
+  const { route, score } = option;
+  const scored = score?.status === 'scored' ? score : null;
+  const uncoveredPercent = getUncoveredPercent(score);
+
+  return (
+    <View
+      testID='route-card'
+      style={[styles.card, isSelected && styles.selectedCard]}
+    >
+      <Touchable
+        aria-expanded={isSelected && isExpanded}
+        onPress={onPress}
+        style={styles.summary}
+      >
+        <View style={styles.header}>
+          <ScoreBadge
+            score={score ? getScoreValue(score) : (plan.saved?.score ?? null)}
+          />
+          <View style={styles.texts}>
+            <View style={styles.titleLine}>
+              <Text variant='heading'>
+                {formatter.formatDuration(route.durationS)}
+              </Text>
+              {option.isSaferChoice && !plan.saved && (
+                <Pill
+                  tone='low'
+                  icon='shield-checkmark'
+                  label={t('plan.route.saferChoice')}
+                />
+              )}
+              {option.isFastest && plan.routes.length > 1 && (
+                <Pill label={t('plan.route.fastest')} />
+              )}
+            </View>
+            <Text variant='caption' color='secondary'>
+              {describeRoute(
+                formatter,
+                route,
+                getExtraMinutes(route, plan.routes[0]),
+              )}
+            </Text>
+            {uncoveredPercent !== null && (
+              <Text variant='caption' color='secondary'>
+                {t('plan.route.uncovered', { percent: uncoveredPercent })}
+              </Text>
+            )}
+          </View>
+        </View>
+        {isSelected && scored && (
+          <RiskProfileChart profile={scored.profile} height={22} />
+        )}
+      </Touchable>
+      {isSelected && isExpanded && (
+        <>
+          {scored && <TopHotspots score={scored} />}
+          <View style={styles.links}>
+            {scored && (
+              <Button
+                size='link'
+                label={t('risk.whyThisScore')}
+                onPress={() =>
+                  navigation.navigate('ScoreDetails', { score: scored })
+                }
+              />
+            )}
+            <Button
+              size='link'
+              label={t('plan.directions.title')}
+              onPress={() =>
+                navigation.navigate('Directions', {
+                  route,
+                  destinationLabel: plan.destination.label,
+                })
+              }
+            />
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  // The padding keeps the content still when the border thickens.
+  card: {
+    padding: 1,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.card,
+  },
+  selectedCard: {
+    padding: 0,
+    borderWidth: 2,
+    borderColor: colors.primary.line,
+  },
+  summary: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1, gap: 2 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  inset: { marginHorizontal: 14, marginTop: SPACING.xs },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xl,
+    paddingHorizontal: 14,
+  },
+}));

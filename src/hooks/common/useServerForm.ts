@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import {
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+
+import { describeError } from '@/i18n/describeError';
+
+export interface ServerForm<Values extends FieldValues> {
+  control: Control<Values>;
+  errorMessage: string | null;
+  isSubmitting: boolean;
+  submit: () => void;
+  focusField: (name: FieldPath<Values>) => void;
+  getValues: () => Values;
+}
+
+/** A form that keeps its text and shows the reason when `send` is refused. */
+export function useServerForm<Values extends FieldValues>(
+  defaultValues: DefaultValues<Values>,
+  send: (values: Values) => Promise<unknown>,
+): ServerForm<Values> {
+  const { control, formState, getValues, handleSubmit, setFocus } =
+    useForm<Values>({ defaultValues });
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { isSubmitting } = formState;
+
+  function submit(): void {
+    if (isSubmitting) return;
+    setErrorMessage(null);
+    void handleSubmit((values) =>
+      send(values).catch((error: unknown) =>
+        setErrorMessage(describeError(error)),
+      ),
+    )();
+  }
+
+  return {
+    control,
+    errorMessage,
+    isSubmitting,
+    submit,
+    focusField: setFocus,
+    getValues,
+  };
+}

@@ -1,0 +1,30 @@
+import { showErrorToast } from '@/hooks/common/toast';
+import { useServices } from '@/hooks/common/useServices';
+import type { LocationProblem } from '@/services/planning/locatePhone';
+import {
+  useAllowLocationMutation,
+  useLocatePhoneQuery,
+} from '@/store/endpoints/plan';
+
+interface LocationAccess {
+  problem: LocationProblem | null;
+  /** Shows the prompt, opens the phone's settings, or looks for the position again. */
+  resolveProblem: () => void;
+}
+
+export function useLocationAccess(): LocationAccess {
+  const { links } = useServices();
+  const { data, refetch } = useLocatePhoneQuery();
+  const [allowLocation] = useAllowLocationMutation();
+  const problem = data?.problem ?? null;
+
+  function resolveProblem(): void {
+    if (problem === 'undetermined')
+      allowLocation().unwrap().catch(showErrorToast);
+    else if (problem === 'denied')
+      links.openSystemSettings().catch(showErrorToast);
+    else void refetch();
+  }
+
+  return { problem, resolveProblem };
+}

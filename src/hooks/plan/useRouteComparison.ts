@@ -1,0 +1,71 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useMemo, useState } from 'react';
+
+import { useServices } from '@/hooks/common/useServices';
+import {
+  getRouteVerdict,
+  rankRoutes,
+  type RankedRoute,
+  type RouteVerdict,
+} from '@/services/planning/compareRoutes';
+import type { RoutePlan } from '@/services/planning/RoutePlan';
+import type { RouteOption } from '@/services/routing/RoutingService';
+import {
+  useDownloadRouteRegionsMutation,
+  useScoreRoutesQuery,
+} from '@/store/endpoints/plan';
+
+export interface RouteComparison {
+  ranking: RankedRoute[];
+  selected: RankedRoute | null;
+  verdict: RouteVerdict | null;
+  scoringStatus: 'scoring' | 'downloading' | 'failed' | 'done';
+  selectRoute: (route: RouteOption) => void;
+  retryScoring: () => void;
+}
+
+/** Scores the plan's routes on the phone, first downloading any region that it lacks. */
+export function useRouteComparison(plan: RoutePlan | null): RouteComparison {
+  const { haptics } = useServices();
+  const polylines = useMemo(
+    () => plan?.routes.map(({ polyline }) => polyline),
+    [plan],
+  );
+  const { currentData: scores, isError } = useScoreRoutesQuery(
+    polylines ?? skipToken,
+  );
+  const [downloadRegions, download] = useDownloadRouteRegionsMutation();
+  const [chosenRoute, setChosenRoute] = useState<RouteOption | null>(null);
+  const ranking = useMemo(
+    () => rankRoutes(plan?.routes ?? [], scores ?? null),
+    [plan, scores],
+  );
+
+  useEffect(() => {
+    if (polylines) void downloadRegions(polylines);
+  }, [downloadRegions, polylines]);
+
+  function getScoringStatus(): RouteComparison['scoringStatus'] {
+    if (scores) return 'done';
+    if (isError) return 'failed';
+    if (scores === undefined) return 'scoring';
+    return download.isError ? 'failed' : 'downloading';
+  }
+
+  function selectRoute(route: RouteOption): void {
+    haptics.playSelection();
+    setChosenRoute(route);
+  }
+
+  return {
+    ranking,
+    selected:
+      ranking.find(({ route }) => route === chosenRoute) ??
+      ranking.at(0) ??
+      null,
+    verdict: getRouteVerdict(ranking),
+    scoringStatus: getScoringStatus(),
+    selectRoute,
+    retryScoring: () => void downloadRegions(polylines ?? []),
+  };
+}

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast, showToast } from '@/hooks/common/toast';
+import { useConfirmation } from '@/hooks/common/useConfirmation';
+import {
+  getScoreValue,
+  type RankedRoute,
+} from '@/services/planning/compareRoutes';
+import type { RoutePlan } from '@/services/planning/RoutePlan';
+import type { SavedPlan } from '@/services/plans/SavedPlan';
+import {
+  useDeletePlanMutation,
+  useListSavedPlansQuery,
+  useSavePlanMutation,
+} from '@/store/endpoints/plan';
+import { useAppDispatch } from '@/store/hooks';
+import { planOpened } from '@/store/slices/planSlice';
+
+interface SavedPlans {
+  savedPlans: SavedPlan[];
+  isSaving: boolean;
+  savePlan: (plan: RoutePlan, choice: RankedRoute) => void;
+  openPlan: (savedPlan: SavedPlan) => void;
+  deletePlan: (savedPlan: SavedPlan) => void;
+}
+
+export function useSavedPlans(): SavedPlans {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const requestConfirmation = useConfirmation();
+  const { data: savedPlans = [] } = useListSavedPlansQuery();
+  const [save, { isLoading: isSaving }] = useSavePlanMutation();
+  const [remove] = useDeletePlanMutation();
+
+  function savePlan(
+    { origin, destination }: RoutePlan,
+    { route, score }: RankedRoute,
+  ): void {
+    save({
+      origin,
+      originLabel: origin.label,
+      destination,
+      destLabel: destination.label,
+      route,
+      score: getScoreValue(score),
+    })
+      .unwrap()
+      .then(() => showToast(t('plan.save.done')), showErrorToast);
+  }
+
+  function openPlan({
+    origin,
+    originLabel,
+    destination,
+    destLabel,
+    route,
+    score,
+  }: SavedPlan): void {
+    dispatch(
+      planOpened({
+        origin: { ...origin, label: originLabel },
+        destination: { ...destination, label: destLabel },
+        routes: [route],
+        saved: { score },
+      }),
+    );
+  }
+
+  async function confirmAndDelete({ id, destLabel }: SavedPlan): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      icon: 'trash',
+      title: t('plan.save.deleteTitle'),
+      message: t('plan.save.deleteMessage', { destination: destLabel }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await remove(id).unwrap();
+  }
+
+  return {
+    savedPlans,
+    isSaving,
+    savePlan,
+    openPlan,
+    deletePlan: (savedPlan) =>
+      void confirmAndDelete(savedPlan).catch(showErrorToast),
+  };
+}

@@ -1,0 +1,62 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import {
+  notificationAsync,
+  NotificationFeedbackType,
+  selectionAsync,
+} from 'expo-haptics';
+import { AppState, Linking } from 'react-native';
+
+import type {
+  Clock,
+  HapticsService,
+  LifecycleService,
+  LinkService,
+  NetworkService,
+} from '../device';
+
+export const systemClock: Clock = {
+  getTime: () => Date.now(),
+  startTimer(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
+
+/** `isConnected` is null until the first reading; a request then decides. */
+function isConnected(state: NetInfoState): boolean {
+  return state.isConnected !== false;
+}
+
+export function createNetworkService(): NetworkService {
+  // On iOS the library would otherwise poll a Google address to test reachability.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return {
+    isOnline: async () => isConnected(await NetInfo.fetch()),
+    subscribe: (listener) =>
+      NetInfo.addEventListener((state) => listener(isConnected(state))),
+  };
+}
+
+export const appLifecycle: LifecycleService = {
+  isForeground: () => AppState.currentState === 'active',
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', (state) =>
+      listener(state === 'active'),
+    );
+    return () => subscription.remove();
+  },
+};
+
+// A phone without a vibrator rejects these calls.
+export const systemHaptics: HapticsService = {
+  playSelection: () => void selectionAsync().catch(() => undefined),
+  playSuccess: () =>
+    void notificationAsync(NotificationFeedbackType.Success).catch(
+      () => undefined,
+    ),
+};
+
+export const systemLinks: LinkService = {
+  openUrl: (url) => Linking.openURL(url),
+  openSystemSettings: () => Linking.openSettings(),
+};

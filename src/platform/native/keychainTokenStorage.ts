@@ -1,0 +1,25 @@
+import * as SecureStore from 'expo-secure-store';
+
+import type { TokenStorage } from '../device';
+
+const TOKENS_KEY = 'auth-tokens';
+
+/** The default accessibility would make background sync fail on a locked phone. */
+const KEYCHAIN_OPTIONS = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
+
+/** Both tokens share one item, so that they are replaced together. */
+export const keychainTokenStorage: TokenStorage = {
+  async readTokens() {
+    const json = await SecureStore.getItemAsync(TOKENS_KEY, KEYCHAIN_OPTIONS);
+    return json === null ? null : JSON.parse(json);
+  },
+  writeTokens: (tokens) =>
+    SecureStore.setItemAsync(
+      TOKENS_KEY,
+      JSON.stringify(tokens),
+      KEYCHAIN_OPTIONS,
+    ),
+  deleteTokens: () => SecureStore.deleteItemAsync(TOKENS_KEY, KEYCHAIN_OPTIONS),
+};

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { WelcomeMap } from '@/components/auth/WelcomeMap';
+import { Logo } from '@/components/brand/Logo';
+import { Button, Icon, Text } from '@/components/ui';
+import { createStyleHook, RADIUS, SHADOWS, SPACING } from '@/theme';
+
+export function WelcomeScreen(): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrollView bounces={false} contentContainerStyle={styles.screen}>
+      <View style={styles.map}>
+        <View style={StyleSheet.absoluteFill}>
+          <WelcomeMap />
+        </View>
+      </View>
+      <View
+        style={[
+          styles.sheet,
+          { paddingBottom: Math.max(insets.bottom, SPACING.sm) },
+        ]}
+      >
+        <View style={styles.row}>
+          <Logo size={34} />
+          <Text variant='title'>{t('common.appName')}</Text>
+        </View>
+        <Text role='heading' variant='display'>
+          {t('auth.welcome.title')}
+        </Text>
+        <Text color='secondary'>{t('auth.welcome.message')}</Text>
+        <View style={styles.row}>
+          <Icon name='battery-half' color='secondary' />
+          <Text variant='caption' color='secondary'>
+            {t('auth.welcome.battery')}
+          </Text>
+        </View>
+        <View style={styles.actions}>
+          <Button
+            label={t('auth.welcome.signUp')}
+            onPress={() => navigation.navigate('SignUp')}
+          />
+          <Button
+            label={t('auth.welcome.signIn')}
+            variant='plain'
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </View>
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  screen: { flexGrow: 1 },
+  map: { flexGrow: 1, minHeight: 200, marginBottom: -RADIUS.sheet },
+  sheet: {
+    gap: SPACING.md,
+    padding: SPACING.xl,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+    ...SHADOWS.floating,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  actions: { gap: SPACING.xs, marginTop: SPACING.sm },
+}));

@@ -1,0 +1,124 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { EndsCard } from '@/components/plan/EndsCard';
+import { PlanMap } from '@/components/plan/PlanMap';
+import { PlanSheet } from '@/components/plan/PlanSheet';
+import { PlanSheetContent } from '@/components/plan/PlanSheetContent';
+import { RouteActions } from '@/components/plan/RouteActions';
+import { IconButton } from '@/components/ui';
+import { usePlanCamera } from '@/hooks/plan/usePlanCamera';
+import { usePlanScreen, type PlanView } from '@/hooks/plan/usePlanScreen';
+import { SPACING, useTheme } from '@/theme';
+
+const ENDS_CARD_HEIGHT = 89;
+const ACTIONS_HEIGHT = 72;
+const MAX_COLLAPSED_SHARE = 0.56;
+const COLLAPSED_HEIGHTS = {
+  idle: 124,
+  needsLocation: 220,
+  loading: 324,
+  routes: 324,
+  noRoute: 300,
+  failed: 300,
+};
+const SAVED_PLANS_HEIGHT = 130;
+
+/** The height of the collapsed sheet together with the actions below it. */
+function getPanelHeight(
+  view: PlanView,
+  screenHeight: number,
+  fontScale: number,
+): number {
+  const height =
+    COLLAPSED_HEIGHTS[view.kind] +
+    (view.kind === 'idle' && view.hasSavedPlans ? SAVED_PLANS_HEIGHT : 0);
+  return Math.round(
+    Math.min(height * fontScale, screenHeight * MAX_COLLAPSED_SHARE),
+  );
+}
+
+function PlanLayout({ screenHeight }: { screenHeight: number }): ReactElement {
+  const { t } = useTranslation();
+  const { fontScale } = useTheme();
+  const insets = useSafeAreaInsets();
+  const screen = usePlanScreen();
+  const { view, request, comparison } = screen;
+  const { camera, position, resetCamera } = usePlanCamera(request.plan);
+  const cardTop = insets.top + SPACING.sm;
+  const panelHeight = getPanelHeight(view, screenHeight, fontScale);
+  const actionsHeight = view.kind === 'routes' ? ACTIONS_HEIGHT : 0;
+
+  return (
+    <>
+      <PlanMap
+        plan={request.plan}
+        comparison={comparison}
+        visibleHotspots={screen.visibleHotspots}
+        position={position}
+        camera={camera}
+        padding={{
+          top: cardTop + ENDS_CARD_HEIGHT + SPACING.xxl,
+          right: SPACING.xxl,
+          bottom: panelHeight + SPACING.sm,
+          left: SPACING.xxl,
+        }}
+        onLongPress={request.dropDestination}
+      />
+      {!screen.isExpanded && (
+        <View style={[styles.endsCard, { top: cardTop }]}>
+          <EndsCard request={request} />
+        </View>
+      )}
+      {(request.plan ?? position) && (
+        <View style={[styles.mapButton, { bottom: panelHeight + SPACING.md }]}>
+          <IconButton
+            variant='floating'
+            icon={request.plan ? 'scan' : 'locate'}
+            accessibilityLabel={t(
+              request.plan ? 'plan.showRoutes' : 'plan.locate',
+            )}
+            onPress={resetCamera}
+          />
+        </View>
+      )}
+      <View style={styles.sheetArea}>
+        <PlanSheet
+          collapsedHeight={panelHeight - actionsHeight}
+          expandedHeight={screenHeight - cardTop - actionsHeight}
+          isExpanded={screen.isExpanded}
+          onExpandedChange={screen.setIsExpanded}
+        >
+          <PlanSheetContent screen={screen} />
+        </PlanSheet>
+      </View>
+      {view.kind === 'routes' && comparison.selected && (
+        <RouteActions plan={view.plan} selected={comparison.selected} />
+      )}
+    </>
+  );
+}
+
+export function PlanScreen(): ReactElement {
+  const [height, setHeight] = useState(0);
+  return (
+    // A hidden tab reports a height of 0.
+    <View
+      style={styles.screen}
+      onLayout={({ nativeEvent }) =>
+        setHeight(nativeEvent.layout.height || height)
+      }
+    >
+      {height > 0 && <PlanLayout screenHeight={height} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  endsCard: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
+  mapButton: { position: 'absolute', right: SPACING.lg },
+  sheetArea: { flex: 1, pointerEvents: 'box-none' },
+});

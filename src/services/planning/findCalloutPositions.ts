@@ -1,0 +1,48 @@
+import {
+  getDistanceM,
+  getPointAtOffset,
+  measurePath,
+  type LatLon,
+} from '@scoring';
+
+const SAMPLE_COUNT = 40;
+/** Routes share their ends, so callouts keep to the middle. */
+const END_SAMPLE_COUNT = 7;
+
+function samplePath(points: LatLon[]): LatLon[] {
+  const path = measurePath(points);
+  return Array.from({ length: SAMPLE_COUNT }, (_, index) =>
+    getPointAtOffset(path, (path.lengthM * index) / (SAMPLE_COUNT - 1)),
+  );
+}
+
+function getClearanceM(point: LatLon, obstacles: LatLon[]): number {
+  return Math.min(
+    ...obstacles.map((obstacle) => getDistanceM(point, obstacle)),
+  );
+}
+
+/** For each route, a point on it that is far from the other routes and from the earlier callouts. */
+export function findCalloutPositions(routes: LatLon[][]): LatLon[] {
+  const samples = routes.map(samplePath);
+  const positions: LatLon[] = [];
+  for (const ownSamples of samples) {
+    const otherSamples = samples.filter((other) => other !== ownSamples).flat();
+    const occupied = [
+      ownSamples[0],
+      ownSamples[SAMPLE_COUNT - 1],
+      ...positions,
+    ];
+    const [best] = ownSamples
+      .slice(END_SAMPLE_COUNT, -END_SAMPLE_COUNT)
+      .map((point) => ({
+        point,
+        clearanceM:
+          getClearanceM(point, occupied) +
+          getClearanceM(point, [...occupied, ...otherSamples]),
+      }))
+      .sort((first, second) => second.clearanceM - first.clearanceM);
+    positions.push(best.point);
+  }
+  return positions;
+}
