@@ -1,8 +1,16 @@
+import type { Server } from 'node:http';
 import type { Type } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
-import { json, Router } from 'express';
+import {
+  json,
+  type NextFunction,
+  type Request,
+  type Response,
+  Router,
+  urlencoded,
+} from 'express';
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
 import { MAX_BODY_BYTES, MAX_SYNC_BODY_BYTES } from '../../rules/limits';
@@ -13,6 +21,29 @@ import { assertStrongSecret } from './config/assert-strong-secret';
 import { DatabaseService } from './database/database.service';
 
 const SYNC_PATHS = ['/trips', '/planned-routes'];
+const FORM_PATH = '/delete-account';
+/** Above the 60 s of common load balancers, which must be the side that closes. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+
+/** Keeps personal data out of the phone's HTTP cache; a route of shared data overrides it. */
+function forbidCaching(
+  _request: Request,
+  response: Response,
+  next: NextFunction,
+): void {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
+function configureKeepAlive(server: Server): void {
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  // `close` ends only the connections that are idle at that moment, and waits for the rest.
+  server.on('request', (_request, response) =>
+    response.on('finish', () => {
+      if (!server.listening) server.closeIdleConnections();
+    }),
+  );
+}
 
 /** Returns the HTTP application on a migrated database, ready for `listen`. */
 export async function createApp(
@@ -30,9 +61,11 @@ export async function createApp(
     origin: config.CORS_ORIGINS.split(',').map((origin) => origin.trim()),
     exposedHeaders: ['ETag', 'Retry-After'],
   });
-  app.use(helmet(), compression());
+  app.use(helmet(), compression(), forbidCaching);
   app.use(Router().put(SYNC_PATHS, json({ limit: MAX_SYNC_BODY_BYTES })));
+  app.use(FORM_PATH, urlencoded({ limit: MAX_BODY_BYTES }));
   app.use(json({ limit: MAX_BODY_BYTES }), checkBodyShape);
+  configureKeepAlive(app.getHttpServer());
 
   await app.get(DatabaseService).applyMigrations();
   return app;

@@ -2,6 +2,7 @@ import type { Type } from '@nestjs/common';
 import { AccountModule } from './account/account.module';
 import { HealthModule } from './health/health.module';
 import { HotspotsModule } from './hotspots/hotspots.module';
+import { PagesModule } from './pages/pages.module';
 import { PasswordResetModule } from './password-reset/password-reset.module';
 import { PlacesModule } from './places/places.module';
 import { PlannedRoutesModule } from './planned-routes/planned-routes.module';
@@ -15,6 +16,7 @@ export const FEATURE_MODULES: Type[] = [
   AccountModule,
   HealthModule,
   HotspotsModule,
+  PagesModule,
   PasswordResetModule,
   PlacesModule,
   PlannedRoutesModule,

@@ -1,8 +1,8 @@
+import { Logger } from '@nestjs/common';
 import { exitWithError } from './common/exit-with-error';
 import { loadConfig } from './config/app-config';
 import { createApp } from './create-app';
 import { FEATURE_MODULES } from './feature-modules';
-import { Logger } from '@nestjs/common';
 
 async function startServer(): Promise<void> {
   const config = loadConfig(process.env);

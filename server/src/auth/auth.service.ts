@@ -29,22 +29,19 @@ export class AuthService {
   }
 
   async signIn(credentials: SignInDto): Promise<TokenPairDto> {
-    const user = await this.findUserByCredentials(credentials);
-    if (!user) {
-      throw new ApiError(
-        HttpStatus.UNAUTHORIZED,
-        'invalid_credentials',
-        'email or password is incorrect',
-      );
-    }
-    return this.sessions.startSession(user);
+    return this.sessions.startSession(
+      await this.verifyCredentials(credentials),
+    );
   }
 
-  async findUserByCredentials({
-    email,
-    password,
-  }: SignInDto): Promise<User | null> {
+  async verifyCredentials({ email, password }: SignInDto): Promise<User> {
     const user = await this.users.findByEmail(normalizeEmail(email));
-    return (await verifyPassword(password, user?.passwordHash)) ? user : null;
+    const isCorrect = await verifyPassword(password, user?.passwordHash);
+    if (user && isCorrect) return user;
+    throw new ApiError(
+      HttpStatus.UNAUTHORIZED,
+      'invalid_credentials',
+      'email or password is incorrect',
+    );
   }
 }

@@ -35,7 +35,7 @@ function getFrameworkStatus(error: unknown): number {
   return (error as { status?: number } | null)?.status ?? 0;
 }
 
-export function toApiError(error: unknown): ApiError {
+function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (isDeletedUserError(error)) return createUnauthorizedError();
   if (isUnstorableTextError(error)) {
@@ -57,17 +57,17 @@ export class ApiErrorFilter implements ExceptionFilter {
 
   catch(error: unknown, host: ArgumentsHost): void {
     const apiError = toApiError(error);
-    const status = apiError.getStatus();
-    if (status >= HttpStatus.INTERNAL_SERVER_ERROR) {
+    if (apiError.getStatus() >= HttpStatus.INTERNAL_SERVER_ERROR) {
       this.logger.error({ err: error }, apiError.code);
     }
-
-    const response = host.switchToHttp().getResponse<Response>();
-    if (response.headersSent) {
-      // Closing the socket is the only way left to mark a streamed body as incomplete.
-      response.destroy();
-      return;
+    // `pipeline` has already closed the connection of a stream that failed.
+    if (!host.switchToHttp().getResponse<Response>().headersSent) {
+      this.sendError(apiError, host);
     }
-    response.status(status).json(apiError.toDto());
+  }
+
+  protected sendError(error: ApiError, host: ArgumentsHost): void {
+    const response = host.switchToHttp().getResponse<Response>();
+    response.status(error.getStatus()).json(error.toDto());
   }
 }

@@ -28,7 +28,10 @@ export class InsurerClient {
   ): Promise<InsurerOutcome> {
     try {
       const response = await postSigned(insurer, 'quotes', application, signal);
-      return parseInsurerDecision(await readLimitedText(response), currency);
+      return parseInsurerDecision(
+        await readLimitedText(response, signal),
+        currency,
+      );
     } catch (error) {
       this.logFailure('Quote request', insurer, error);
       return { status: 'failed' };
@@ -104,18 +107,24 @@ async function postSigned(
   return response;
 }
 
-/** Counts decompressed bytes, and closes the connection at the limit. */
-async function readLimitedText(response: Response): Promise<string> {
+/** Counts decompressed bytes, and closes the connection at the limit or on `signal`. */
+async function readLimitedText(
+  response: Response,
+  signal: AbortSignal,
+): Promise<string> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
-  for await (const chunk of response.body ?? []) {
-    byteCount += chunk.byteLength;
-    if (byteCount > MAX_RESPONSE_BYTES) {
-      throw new InsurerResponseError(
-        `body must be at most ${MAX_RESPONSE_BYTES} bytes`,
-      );
-    }
-    chunks.push(chunk);
-  }
+  const sink = new WritableStream<Uint8Array>({
+    write(chunk) {
+      byteCount += chunk.byteLength;
+      if (byteCount > MAX_RESPONSE_BYTES) {
+        throw new InsurerResponseError(
+          `body must be at most ${MAX_RESPONSE_BYTES} bytes`,
+        );
+      }
+      chunks.push(chunk);
+    },
+  });
+  await response.body?.pipeTo(sink, { signal });
   return Buffer.concat(chunks).toString('utf8');
 }

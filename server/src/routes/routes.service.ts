@@ -5,7 +5,8 @@ import { HotspotsService } from '../hotspots/hotspots.service';
 import { RoadGraphService } from '../road-graph/road-graph.service';
 import { EngineUnavailableError } from '../road-graph/valhalla/valhalla-engine';
 import type { RouteDto } from './dto/route.dto';
-import { planRoutes } from './plan-routes';
+import { findCandidates, SEARCHES } from './find-candidates';
+import { selectRoutes } from './select-routes';
 import { findViaRoad } from './via-road';
 
 /** City trips clear a queue of this length in a second or two, well inside the app's timeout. */
@@ -43,9 +44,12 @@ export class RoutesService {
   ): Promise<RouteDto[]> {
     const engine = await this.roadGraph.findEngineAt(origin);
     if (!engine) return [];
-    const routes = await planRoutes(engine, origin, destination, (points) =>
-      this.hotspots.loadRegionsAlong(points),
+    const candidates = await findCandidates(
+      engine,
+      { origin, destination, searches: SEARCHES },
+      (points) => this.hotspots.loadRegionsAlong(points),
     );
+    const routes = selectRoutes(candidates);
     return routes.map((route) => ({
       polyline: route.polyline,
       distanceM: route.distanceM,

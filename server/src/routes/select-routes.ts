@@ -25,12 +25,9 @@ export function selectRoutes(candidates: ScoredCandidate[]): ScoredCandidate[] {
     )
     .sort(compareByWeight);
 
-  const safer = alternatives.find(
-    (route) =>
-      route.score.status === 'scored' &&
-      route.durationS <= fastest.durationS * MAX_SAFER_TIME_RATIO,
-  );
-  const selected = [...new Set([fastest, safer ?? fastest])];
+  const selected = [
+    ...new Set([fastest, findSaferRoute(alternatives, fastest)]),
+  ];
   for (const route of alternatives) {
     if (selected.length === MAX_ROUTE_COUNT) break;
     if (
@@ -41,6 +38,19 @@ export function selectRoutes(candidates: ScoredCandidate[]): ScoredCandidate[] {
       selected.push(route);
   }
   return selected.sort((left, right) => left.durationS - right.durationS);
+}
+
+/** The scored route with the lowest weight within the time limit; otherwise `fastest`. */
+export function findSaferRoute(
+  candidates: ScoredCandidate[],
+  fastest: ScoredCandidate,
+): ScoredCandidate {
+  const timelyRoutes = candidates.filter(
+    (route) =>
+      route.score.status === 'scored' &&
+      route.durationS <= fastest.durationS * MAX_SAFER_TIME_RATIO,
+  );
+  return timelyRoutes.sort(compareByWeight)[0] ?? fastest;
 }
 
 /** The score divides by length, so a detour can score lower while it passes more crashes. */

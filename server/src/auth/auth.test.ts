@@ -1,0 +1,219 @@
+import { randomUUID } from 'node:crypto';
+import { JwtService } from '@nestjs/jwt';
+import { describe, expect, it } from 'vitest';
+import { ProfileModule } from '../profile/profile.module';
+import { createApiClient, type TestUser } from '../testing/api-client';
+import { setUpTestServer } from '../testing/test-server';
+import type { TokenPairDto } from './dto/auth.dto';
+import { SessionsService } from './sessions.service';
+
+const server = setUpTestServer([ProfileModule]);
+
+function createCredentials(overrides: object = {}): object {
+  return {
+    email: `${randomUUID()}@example.com`,
+    password: 'correct horse',
+    ...overrides,
+  };
+}
+
+function postRefresh({ refreshToken }: TokenPairDto) {
+  return server.api.post('/auth/refresh').send({ refreshToken });
+}
+
+function getProfile(accessToken: string) {
+  return createApiClient(server.url, accessToken).get('/profile');
+}
+
+async function endGracePeriod(user: TestUser): Promise<void> {
+  await server.database.query(
+    "UPDATE refresh_tokens SET rotated_at = rotated_at - interval '1 hour' WHERE user_id = $1",
+    [user.id],
+  );
+}
+
+describe('sign-up', () => {
+  it('issues an access token whose subject is the user', async () => {
+    const user = await server.createUser();
+
+    const response = await getProfile(user.accessToken);
+
+    expect(response.body).toMatchObject({ id: user.id, email: user.email });
+  });
+
+  it('stores only hashes of the password and the refresh token', async () => {
+    const user = await server.createUser();
+
+    const { rows } = await server.database.query(
+      `SELECT password_hash, token_hash = sha256($2) AS is_token_hashed
+       FROM users JOIN refresh_tokens ON user_id = id WHERE id = $1`,
+      [user.id, Buffer.from(user.refreshToken)],
+    );
+
+    expect(rows).toEqual([
+      {
+        password_hash: expect.stringMatching(/^\$argon2id\$/),
+        is_token_hashed: true,
+      },
+    ]);
+  });
+
+  it('refuses an address that differs from a registered one only in case', async () => {
+    const { email } = await server.createUser();
+
+    const response = await server.api
+      .post('/auth/signup')
+      .send(createCredentials({ email: email.toUpperCase() }));
+
+    expect([response.status, response.body.code]).toEqual([409, 'email_taken']);
+  });
+
+  it.each([
+    ['email', 'driver'],
+    ['email', 'a@example.com, b@example.com'],
+    ['email', 'a@example.com\r\nBcc: b@example.com'],
+    ['password', 'short'],
+    ['password', 'x'.repeat(129)],
+  ])('reports an invalid %s (case %#)', async (field, value) => {
+    const response = await server.api
+      .post('/auth/signup')
+      .send(createCredentials({ [field]: value }))
+      .expect(422);
+
+    expect(Object.keys(response.body.fieldErrors)).toEqual([field]);
+  });
+});
+
+describe('sign-in', () => {
+  it('matches the address regardless of case and surrounding spaces', async () => {
+    const { email, password } = await server.createUser();
+
+    await server.api
+      .post('/auth/signin')
+      .send({ email: ` ${email.toUpperCase()} `, password })
+      .expect(200);
+  });
+
+  it('matches a password however its accents are composed', async () => {
+    const credentials = createCredentials({ password: 'caf\u00e9 au lait' });
+    await server.api.post('/auth/signup').send(credentials);
+
+    await server.api
+      .post('/auth/signin')
+      .send({ ...credentials, password: 'cafe\u0301 au lait' })
+      .expect(200);
+  });
+
+  it('answers a wrong password and an unknown address alike', async () => {
+    const { email } = await server.createUser();
+
+    const wrongPassword = await server.api
+      .post('/auth/signin')
+      .send(createCredentials({ email }))
+      .expect(401);
+    const unknownAddress = await server.api
+      .post('/auth/signin')
+      .send(createCredentials())
+      .expect(401);
+
+    expect(wrongPassword.body).toEqual(unknownAddress.body);
+  });
+});
+
+describe('access token', () => {
+  it.each([
+    ['is signed with another secret', { secret: randomUUID() }],
+    ['has expired', { expiresIn: -1 }],
+  ])('is refused when it %s', async (_title, options) => {
+    const user = await server.createUser();
+    const jwt = server.app.get(JwtService);
+    const { sub, sid } = jwt.decode<{ sub: string; sid: string }>(
+      user.accessToken,
+    );
+
+    await getProfile(jwt.sign({ sub, sid }, options)).expect(401);
+  });
+});
+
+describe('refresh', () => {
+  it('returns a new pair that works', async () => {
+    const user = await server.createUser();
+
+    const { body: tokens } = await postRefresh(user).expect(200);
+
+    expect(tokens.refreshToken).not.toBe(user.refreshToken);
+    await getProfile(tokens.accessToken).expect(200);
+  });
+
+  it('can be repeated after a lost response', async () => {
+    const user = await server.createUser();
+    await postRefresh(user).expect(200);
+
+    const { body: tokens } = await postRefresh(user).expect(200);
+    await endGracePeriod(user);
+
+    await postRefresh(tokens).expect(200);
+  });
+
+  it('leaves the result of either of two concurrent requests valid', async () => {
+    const user = await server.createUser();
+
+    const responses = await Promise.all([postRefresh(user), postRefresh(user)]);
+    await endGracePeriod(user);
+
+    for (const { body } of responses) await postRefresh(body).expect(200);
+  });
+
+  it('ends the session when a token is replayed after the grace period', async () => {
+    const user = await server.createUser();
+    const { body: tokens } = await postRefresh(user);
+    await endGracePeriod(user);
+
+    await postRefresh(user).expect(401);
+
+    await postRefresh(tokens).expect(401);
+  });
+
+  it('refuses the token of an expired session', async () => {
+    const user = await server.createUser();
+    await server.database.query(
+      'UPDATE sessions SET expires_at = now() WHERE user_id = $1',
+      [user.id],
+    );
+
+    await postRefresh(user).expect(401);
+  });
+
+  it('still works after the clean-up job', async () => {
+    const user = await server.createUser();
+
+    await server.app.get(SessionsService).deleteExpiredSessions();
+
+    await postRefresh(user).expect(200);
+  });
+});
+
+describe('sign-out', () => {
+  it('revokes both tokens at once', async () => {
+    const user = await server.createUser();
+
+    await server.api
+      .post('/auth/signout')
+      .send({ refreshToken: user.refreshToken })
+      .expect(204);
+
+    await getProfile(user.accessToken).expect(401);
+    await postRefresh(user).expect(401);
+  });
+
+  it('leaves the other phones signed in', async () => {
+    const { email, password, refreshToken } = await server.createUser();
+    const otherPhone = await server.api
+      .post('/auth/signin')
+      .send({ email, password });
+
+    await server.api.post('/auth/signout').send({ refreshToken });
+
+    await getProfile(otherPhone.body.accessToken).expect(200);
+  });
+});

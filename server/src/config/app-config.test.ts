@@ -1,0 +1,42 @@
+import { describe, expect, it } from 'vitest';
+import { loadConfig } from './app-config';
+import { assertStrongSecret } from './assert-strong-secret';
+
+describe('loadConfig', () => {
+  it('uses the default of an empty variable', () => {
+    expect(loadConfig({ PORT: '' }).PORT).toBe(3000);
+  });
+
+  it('converts a numeric variable', () => {
+    expect(loadConfig({ PORT: '8080' }).PORT).toBe(8080);
+  });
+
+  it.each([
+    ['PORT', 'eighty'],
+    ['PORT', '70000'],
+    ['LOG_LEVEL', 'loud'],
+    ['SMTP_URL', 'mail.example.com'],
+    ['RATE_LIMIT_PER_MINUTE', '0'],
+  ])('names %s when it is %s', (name, value) => {
+    expect(() => loadConfig({ [name]: value })).toThrow(name);
+  });
+});
+
+describe('assertStrongSecret', () => {
+  it.each([
+    '',
+    'secret',
+    'a'.repeat(64),
+    'please-change-me-before-going-to-production',
+  ])('refuses "%s"', (secret) => {
+    expect(() => assertStrongSecret('JWT_SECRET', secret)).toThrow(
+      'JWT_SECRET',
+    );
+  });
+
+  it('accepts 32 hexadecimal digits', () => {
+    expect(() =>
+      assertStrongSecret('JWT_SECRET', '9f86d081884c7d659a2feaa0c55ad015'),
+    ).not.toThrow();
+  });
+});

@@ -1,0 +1,35 @@
+import { type ArgumentsHost, Catch } from '@nestjs/common';
+import type { Request, Response } from 'express';
+import type { ApiError } from '../common/api-error';
+import { ApiErrorFilter } from '../common/api-error.filter';
+import type { ErrorCode } from '../common/error-codes';
+import { renderDeletionForm } from './deletion-pages';
+
+const DEFAULT_ERROR_TEXT =
+  "We couldn't finish that just now. Try again in a few minutes.";
+const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
+  validation_failed: 'Enter the email address of your account.',
+  invalid_credentials: "That email and password don't match an account.",
+  invalid_reset_code: 'That code is wrong or has expired.',
+  rate_limited: 'Too many attempts. Wait a minute, then try again.',
+  mail_unavailable:
+    "We can't send email at the moment. Use your password, or try later.",
+};
+
+/** Shows the form again with its error, where the API would answer with JSON. */
+@Catch()
+export class DeletionFormFilter extends ApiErrorFilter {
+  protected override sendError(error: ApiError, host: ArgumentsHost): void {
+    const http = host.switchToHttp();
+    const { email, code } = (http.getRequest<Request>().body ?? {}) as Record<
+      string,
+      unknown
+    >;
+    const page = renderDeletionForm({
+      email: typeof email === 'string' ? email : '',
+      usesCode: code !== undefined,
+      errorText: ERROR_TEXTS[error.code] ?? DEFAULT_ERROR_TEXT,
+    });
+    http.getResponse<Response>().status(error.getStatus()).send(page);
+  }
+}

@@ -1,0 +1,20 @@
+/** Markup that is safe to embed as it is. */
+export class Html {
+  constructor(readonly markup: string) {}
+}
+
+function toMarkup(value: Html | string | number): string {
+  if (value instanceof Html) return value.markup;
+  return String(value).replace(
+    /[&<>"']/g,
+    (character) => `&#${character.charCodeAt(0)};`,
+  );
+}
+
+/** A template tag that escapes every interpolated value except other `Html`. */
+export function html(
+  strings: TemplateStringsArray,
+  ...values: (Html | string | number)[]
+): Html {
+  return new Html(String.raw({ raw: strings }, ...values.map(toMarkup)));
+}

@@ -1,0 +1,85 @@
+import { describe, expect, it } from 'vitest';
+import { ProfileModule } from '../profile/profile.module';
+import { setUpSmtpInbox } from '../testing/smtp-inbox';
+import { setUpTestServer } from '../testing/test-server';
+import { PagesModule } from './pages.module';
+
+const inbox = setUpSmtpInbox();
+const server = setUpTestServer([PagesModule, ProfileModule], () => ({
+  SMTP_URL: inbox.url,
+  OPERATOR_NAME: 'Miles & Co',
+}));
+
+function submitForm(fields: Record<string, string>) {
+  return server.api
+    .post('/delete-account')
+    .type('form')
+    .send(fields)
+    .expect('Content-Type', /html/);
+}
+
+describe('privacy notice', () => {
+  it('names the operator', async () => {
+    const response = await server.api
+      .get('/privacy')
+      .expect('Content-Type', /html/);
+
+    expect(response.text).toContain('Miles &#38; Co');
+  });
+});
+
+describe('deletion page', () => {
+  it('deletes the account whose password is given', async () => {
+    const { email, password, api } = await server.createUser();
+
+    const response = await submitForm({ email, password });
+
+    expect(response.text).toContain('Your account is deleted');
+    await api.get('/profile').expect(401);
+  });
+
+  it('deletes the account whose emailed code is given', async () => {
+    const { email, api } = await server.createUser();
+    await submitForm({ email, password: '', intent: 'sendCode' }).expect(200);
+
+    await submitForm({ email, code: await inbox.takeCode(email) }).expect(200);
+
+    await api.get('/profile').expect(401);
+  });
+
+  it('does not take a password-reset code', async () => {
+    const { email } = await server.createUser();
+    await server.api.post('/auth/password-reset').send({ email });
+
+    await submitForm({ email, code: await inbox.takeCode(email) }).expect(422);
+  });
+
+  it.each([
+    { password: 'wrong' },
+    { password: '' },
+    { code: '' },
+    { code: '12345678' },
+  ] as Record<string, string>[])(
+    'keeps the account and the typed address after %o',
+    async (fields) => {
+      const { email, api } = await server.createUser();
+
+      const response = await submitForm({ email, ...fields });
+
+      expect(response.text).toContain('role="alert"');
+      expect(response.text).toContain(`value="${email}"`);
+      await api.get('/profile').expect(200);
+    },
+  );
+
+  it('shows typed markup as text', async () => {
+    const response = await submitForm({
+      email: '"><b>bold</b>',
+      password: 'x',
+    });
+
+    expect(response.text).toContain(
+      'value="&#34;&#62;&#60;b&#62;bold&#60;/b&#62;"',
+    );
+  });
+});

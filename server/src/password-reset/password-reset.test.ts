@@ -1,0 +1,201 @@
+import { describe, expect, it } from 'vitest';
+import { ProfileModule } from '../profile/profile.module';
+import type { TestUser } from '../testing/api-client';
+import { setUpSmtpInbox } from '../testing/smtp-inbox';
+import { setUpTestServer } from '../testing/test-server';
+import { PasswordResetModule } from './password-reset.module';
+import {
+  MAX_ATTEMPTS_PER_CODE,
+  MAX_CODES_PER_HOUR,
+} from './reset-codes.repository';
+import { ResetCodesService } from './reset-codes.service';
+
+const NEW_PASSWORD = 'a new password';
+
+const inbox = setUpSmtpInbox();
+const server = setUpTestServer([PasswordResetModule, ProfileModule], () => ({
+  SMTP_URL: inbox.url,
+}));
+
+function postReset(email: string) {
+  return server.api.post('/auth/password-reset').send({ email });
+}
+
+async function requestCode({ email }: TestUser): Promise<string> {
+  await postReset(email).expect(204);
+  return inbox.takeCode(email);
+}
+
+function postConfirmation(email: string, code: string) {
+  return server.api
+    .post('/auth/password-reset/confirm')
+    .send({ email, code, password: NEW_PASSWORD });
+}
+
+function getWrongCode(code: string): string {
+  return (code[0] === '0' ? '1' : '0') + code.slice(1);
+}
+
+function waitForDeliveries(): Promise<void> {
+  return server.app.get(ResetCodesService).beforeApplicationShutdown();
+}
+
+it('replaces the password', async () => {
+  const user = await server.createUser();
+  const { email, password } = user;
+
+  await postConfirmation(email, await requestCode(user)).expect(200);
+
+  await server.api.post('/auth/signin').send({ email, password }).expect(401);
+  await server.api
+    .post('/auth/signin')
+    .send({ email, password: NEW_PASSWORD })
+    .expect(200);
+});
+
+it('signs out the other phones', async () => {
+  const user = await server.createUser();
+
+  await postConfirmation(user.email, await requestCode(user));
+
+  await user.api.get('/profile').expect(401);
+  await server.api
+    .post('/auth/refresh')
+    .send({ refreshToken: user.refreshToken })
+    .expect(401);
+});
+
+it('accepts the address in any case and the code with spaces', async () => {
+  const { email } = await server.createUser();
+  await postReset(` ${email.toUpperCase()}`);
+  const code = await inbox.takeCode(email);
+
+  await postConfirmation(
+    email.toUpperCase(),
+    `${code.slice(0, 4)} ${code.slice(4)} `,
+  ).expect(200);
+});
+
+it('answers for an unknown address as for an account, and sends nothing', async () => {
+  await postReset('nobody@example.com').expect(204);
+  await waitForDeliveries();
+
+  expect(inbox.listMessages('nobody@example.com')).toEqual([]);
+});
+
+it('refuses a wrong code and an unknown address alike', async () => {
+  const user = await server.createUser();
+  const wrongCode = getWrongCode(await requestCode(user));
+
+  const knownAddress = await postConfirmation(user.email, wrongCode).expect(
+    422,
+  );
+  const unknownAddress = await postConfirmation(
+    'nobody@example.com',
+    wrongCode,
+  ).expect(422);
+
+  expect(knownAddress.body).toEqual(unknownAddress.body);
+});
+
+it('accepts a code once, even from concurrent requests', async () => {
+  const user = await server.createUser();
+  const code = await requestCode(user);
+
+  const responses = await Promise.all(
+    [1, 2, 3].map(() => postConfirmation(user.email, code)),
+  );
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, 422, 422]);
+});
+
+it('refuses an expired code', async () => {
+  const user = await server.createUser();
+  const code = await requestCode(user);
+  await server.database.query(
+    "UPDATE password_reset_codes SET expires_at = expires_at - interval '15 minutes' WHERE user_id = $1",
+    [user.id],
+  );
+
+  await postConfirmation(user.email, code).expect(422);
+});
+
+it('refuses a code that a newer one replaced', async () => {
+  const user = await server.createUser();
+  const firstCode = await requestCode(user);
+  await requestCode(user);
+
+  await postConfirmation(user.email, firstCode).expect(422);
+});
+
+it("refuses another user's code", async () => {
+  const [user, otherUser] = [
+    await server.createUser(),
+    await server.createUser(),
+  ];
+  await requestCode(user);
+
+  await postConfirmation(user.email, await requestCode(otherUser)).expect(422);
+});
+
+it.each([
+  [200, MAX_ATTEMPTS_PER_CODE - 1],
+  [422, MAX_ATTEMPTS_PER_CODE],
+])(
+  'answers the right code with %i after %i wrong attempts',
+  async (expectedStatus, attemptCount) => {
+    const user = await server.createUser();
+    const code = await requestCode(user);
+    for (let attempt = 0; attempt < attemptCount; attempt++) {
+      await postConfirmation(user.email, getWrongCode(code));
+    }
+
+    await postConfirmation(user.email, code).expect(expectedStatus);
+  },
+);
+
+it('limits the messages that one address receives in an hour', async () => {
+  const { email } = await server.createUser();
+
+  await Promise.all(
+    Array.from({ length: MAX_CODES_PER_HOUR + 3 }, () =>
+      postReset(email).expect(204),
+    ),
+  );
+  await waitForDeliveries();
+
+  expect(inbox.listMessages(email)).toHaveLength(MAX_CODES_PER_HOUR);
+});
+
+describe('when TLS is required and the mail server offers none', () => {
+  const strictServer = setUpTestServer([PasswordResetModule], () => ({
+    SMTP_URL: `${inbox.url}?requireTLS=true`,
+  }));
+
+  it('sends nothing, and the response does not show the failure', async () => {
+    const { email } = await strictServer.createUser();
+
+    await strictServer.api
+      .post('/auth/password-reset')
+      .send({ email })
+      .expect(204);
+    await strictServer.app.get(ResetCodesService).beforeApplicationShutdown();
+
+    expect(inbox.listMessages(email)).toEqual([]);
+  });
+});
+
+describe('without SMTP_URL', () => {
+  const serverWithoutMail = setUpTestServer([PasswordResetModule]);
+
+  it('says that mail is unavailable', async () => {
+    const response = await serverWithoutMail.api
+      .post('/auth/password-reset')
+      .send({ email: 'nobody@example.com' });
+
+    expect([response.status, response.body.code]).toEqual([
+      503,
+      'mail_unavailable',
+    ]);
+  });
+});

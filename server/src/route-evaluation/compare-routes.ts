@@ -1,0 +1,109 @@
+import {
+  findMatchingHotspots,
+  getHotspotWeight,
+  getTotalWeight,
+  type Hotspot,
+  type LatLon,
+  MATCH_RADIUS_M,
+  type ScoringRegion,
+} from '../../../scoring';
+import type { Crash } from '../crash-import/crash';
+import { PointIndex } from '../crash-import/point-index';
+import { getBounds } from '../regions/bounds';
+import { PLAIN_SEARCH } from '../road-graph/valhalla/request-routes';
+import type { ValhallaEngine } from '../road-graph/valhalla/valhalla-engine';
+import { findCandidates, SEARCHES } from '../routes/find-candidates';
+import {
+  findSaferRoute,
+  type ScoredCandidate,
+  selectRoutes,
+} from '../routes/select-routes';
+
+export interface RouteComparison {
+  fastest: ScoredCandidate;
+  /** The lowest weight within the time limit among Valhalla's plain alternatives. */
+  plain: ScoredCandidate;
+  /** The same among the routes that the server returns. */
+  crashAware: ScoredCandidate;
+}
+
+export interface RouteTotals {
+  earlierWeight: number;
+  laterWeight: number;
+  durationS: number;
+  distanceM: number;
+  uncoveredM: number;
+  maneuverCount: number;
+}
+
+/** Chooses on the region's hotspots alone; null when the fastest route is unscored. */
+export async function compareRoutes(
+  engine: ValhallaEngine,
+  origin: LatLon,
+  destination: LatLon,
+  region: ScoringRegion,
+): Promise<RouteComparison | null> {
+  const loadRegions = async (): Promise<ScoringRegion[]> => [region];
+  const [plainCandidates, allCandidates] = await Promise.all(
+    [[PLAIN_SEARCH], SEARCHES].map((searches) =>
+      findCandidates(engine, { origin, destination, searches }, loadRegions),
+    ),
+  );
+  const returnedRoutes = selectRoutes(allCandidates);
+  const [fastest] = returnedRoutes;
+  if (fastest?.score.status !== 'scored') return null;
+  return {
+    fastest,
+    plain: findSaferRoute([fastest, ...plainCandidates], fastest),
+    crashAware: findSaferRoute(returnedRoutes, fastest),
+  };
+}
+
+/** A later crash counts when it lies within the match radius of the route, as a hotspot would. */
+export function sumRoutes(
+  routes: ScoredCandidate[],
+  laterCrashes: Crash[],
+): RouteTotals {
+  const crashIndex = new PointIndex(laterCrashes.map(convertToHotspot));
+  const sum = (getValue: (route: ScoredCandidate) => number): number =>
+    routes.reduce((total, route) => total + getValue(route), 0);
+  return {
+    earlierWeight: sum(({ score }) =>
+      score.status === 'scored' ? score.totalWeight : 0,
+    ),
+    laterWeight: sum(({ points }) =>
+      getTotalWeight(
+        findMatchingHotspots(
+          points,
+          crashIndex.listNearBounds(getBounds(points), MATCH_RADIUS_M),
+        ),
+      ),
+    ),
+    durationS: sum(({ durationS }) => durationS),
+    distanceM: sum(({ distanceM }) => distanceM),
+    uncoveredM: sum(({ score }) => score.distanceM * (1 - score.coveredShare)),
+    maneuverCount: sum(({ maneuvers }) => maneuvers.length),
+  };
+}
+
+function convertToHotspot(
+  { lat, lon, severity }: Crash,
+  index: number,
+): Hotspot {
+  const counts = {
+    fatal: 0,
+    serious: 0,
+    slight: 0,
+    [severity]: 1,
+    periodYears: 1,
+  };
+  return {
+    id: String(index),
+    regionCode: '',
+    lat,
+    lon,
+    ...counts,
+    weight: getHotspotWeight(counts),
+    roadNames: [],
+  };
+}

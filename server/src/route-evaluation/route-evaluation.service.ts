@@ -1,0 +1,157 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { Injectable } from '@nestjs/common';
+
+import { getRegionCountry } from '../../../rules/regions';
+import type { CoveragePolygon, LatLon, ScoringRegion } from '../../../scoring';
+import { calibrateERef } from '../crash-import/calibrate-e-ref';
+import { clusterCrashes } from '../crash-import/cluster-crashes';
+import { buildCoverage } from '../crash-import/coverage/build-coverage';
+import { countYears, type Crash, type YearRange } from '../crash-import/crash';
+import {
+  type CrashFileOptions,
+  readCrashes,
+} from '../crash-import/reading/read-crashes';
+import { sampleRoutes } from '../crash-import/sample-routes';
+import { type Bounds, getBounds } from '../regions/bounds';
+import { hasOverlap } from '../road-graph/bounds-operations';
+import { GraphStorage } from '../road-graph/graph-storage';
+import { RoadGraphRepository } from '../road-graph/road-graph.repository';
+import { RoadGraphService } from '../road-graph/road-graph.service';
+import { ValhallaEngine } from '../road-graph/valhalla/valhalla-engine';
+import { writeRiskTiles } from '../road-graph/write-risk-tiles';
+import { compareRoutes, type RouteComparison } from './compare-routes';
+
+/** Differs from the seed of the calibration, so that the two share no routes. */
+const PAIR_SEED = 2;
+
+/** A sampled pair can still drop out, when one of its ends is uncovered. */
+const SAMPLED_ROUTES_PER_PAIR = 1.5;
+
+export interface EvaluationOptions extends CrashFileOptions {
+  testYears: YearRange;
+  /** Restricts a national file to one city. */
+  bounds?: Bounds;
+  pairCount: number;
+}
+
+export interface Evaluation {
+  region: ScoringRegion;
+  laterCrashes: Crash[];
+  comparisons: RouteComparison[];
+}
+
+/** Works on a temporary copy of the imported graph, and changes nothing that is served. */
+@Injectable()
+export class RouteEvaluationService {
+  constructor(
+    private readonly graphs: RoadGraphRepository,
+    private readonly roadGraph: RoadGraphService,
+    private readonly storage: GraphStorage,
+  ) {}
+
+  async evaluateRoutes(options: EvaluationOptions): Promise<Evaluation> {
+    const { regionCode, years, testYears, pairCount, onProgress } = options;
+    if (testYears.firstYear <= years.lastYear) {
+      throw new Error(
+        `--test-years must begin after ${years.lastYear}, received ${testYears.firstYear}`,
+      );
+    }
+    const countryCode = getRegionCountry(regionCode);
+    const graph = await this.graphs.findGraph(countryCode);
+    if (!graph)
+      throw new Error(
+        `${countryCode} has no road graph; run import-roads first`,
+      );
+
+    const crashes = await readCrashesInBounds(options, years);
+    const laterCrashes = await readCrashesInBounds(options, testYears);
+    const region = await this.buildRegion(crashes, options);
+    const sample = await sampleRoutes({
+      ...this.createSampleInput(crashes, region.coveragePolygon),
+      routeCount: Math.ceil(pairCount * SAMPLED_ROUTES_PER_PAIR),
+      seed: PAIR_SEED,
+    });
+
+    const tileDirectory = await mkdtemp(join(tmpdir(), 'fairmile-evaluation-'));
+    const engine = new ValhallaEngine(tileDirectory);
+    try {
+      onProgress?.('Writing risk-adjusted speeds');
+      await writeRiskTiles(
+        this.storage.getPath(countryCode, graph.baseTilesId),
+        tileDirectory,
+        [region],
+      );
+      const comparisons: RouteComparison[] = [];
+      for (const points of sample) {
+        if (comparisons.length === pairCount) break;
+        onProgress?.(`Routing: ${comparisons.length} of ${pairCount} pairs`);
+        const comparison = await compareRoutes(
+          engine,
+          points[0],
+          points[points.length - 1],
+          region,
+        );
+        if (comparison) comparisons.push(comparison);
+      }
+      return { region, laterCrashes, comparisons };
+    } finally {
+      engine.close();
+      await rm(tileDirectory, { recursive: true });
+    }
+  }
+
+  /** The steps of `import-crashes --coverage hull`. */
+  private async buildRegion(
+    crashes: Crash[],
+    { regionCode, years, onProgress }: EvaluationOptions,
+  ): Promise<ScoringRegion> {
+    const hotspots = clusterCrashes(crashes, {
+      regionCode,
+      periodYears: countYears(years),
+    });
+    const { coveragePolygon } = await buildCoverage({
+      coverage: 'hull',
+      regionCode,
+      crashes,
+      streamRoads: (bounds) =>
+        this.roadGraph.streamRoads(getRegionCountry(regionCode), bounds),
+    });
+    const eRef = await calibrateERef({
+      ...this.createSampleInput(crashes, coveragePolygon),
+      hotspots,
+      onProgress,
+    });
+    return { regionCode, eRef, coveragePolygon, hotspots };
+  }
+
+  private createSampleInput(
+    crashes: Crash[],
+    coveragePolygon: CoveragePolygon,
+  ) {
+    const findRoute = async (
+      origin: LatLon,
+      destination: LatLon,
+    ): Promise<LatLon[] | null> =>
+      (await this.roadGraph.findFastestRoute(origin, destination))?.points ??
+      null;
+    return { crashes, coveragePolygon, findRoute };
+  }
+}
+
+async function readCrashesInBounds(
+  options: EvaluationOptions,
+  years: YearRange,
+): Promise<Crash[]> {
+  const { bounds } = options;
+  const { crashes } = await readCrashes({ ...options, years });
+  const keptCrashes = bounds
+    ? crashes.filter((crash) => hasOverlap(bounds, getBounds([crash])))
+    : crashes;
+  if (keptCrashes.length > 0) return keptCrashes;
+  throw new Error(
+    `--bounds holds no crash of ${years.firstYear}-${years.lastYear}`,
+  );
+}

@@ -1,0 +1,202 @@
+import { describe, expect, it } from 'vitest';
+import {
+  MAX_SYNC_BATCH_SIZE,
+  MAX_SYNC_BODY_BYTES,
+  MAX_TRACK_POINTS,
+  MAX_TRIP_LABEL_LENGTH,
+} from '../../../rules/limits';
+import {
+  createHotspot,
+  createStraightRoute,
+  createTrack,
+} from '../../../scoring/testing/builders';
+import { setUpTestServer } from '../testing/test-server';
+import {
+  createAnalysis,
+  createDrivePoints,
+  createTripUpload,
+} from './testing/trip-builders';
+import { pullAllTrips, pushTrips } from './testing/trip-requests';
+import { TripsModule } from './trips.module';
+
+const server = setUpTestServer([TripsModule]);
+
+function createSecondlyPoints(pointCount: number) {
+  const route = createStraightRoute({
+    lengthM: (pointCount - 1) * 25,
+    bearingDeg: 90,
+  });
+  return createTrack(route, { speedMps: 25, intervalS: 1 });
+}
+
+describe('a valid upload', () => {
+  it('is returned unchanged, with its points, passes and feedback', async () => {
+    const { api } = await server.createUser();
+    const trip = createTripUpload({
+      label: `Zoë's "school run" 🚗'); --`,
+      updatedAt: '2020-01-01T00:00:00.000Z',
+      analysis: createAnalysis(),
+    });
+
+    await pushTrips(api, trip);
+
+    expect(await pullAllTrips(api)).toEqual([{ ...trip, verifiedScore: null }]);
+  });
+
+  it('is stored once when it is repeated', async () => {
+    const { api } = await server.createUser();
+    const trip = createTripUpload();
+
+    await Promise.all([pushTrips(api, trip, trip), pushTrips(api, trip)]);
+
+    expect(await pullAllTrips(api)).toHaveLength(1);
+  });
+
+  it('loses the fields that the API does not define', async () => {
+    const { api } = await server.createUser();
+    const analysis = createAnalysis();
+
+    await pushTrips(api, {
+      ...createTripUpload({ analysis }),
+      analysis: { ...analysis, note: 'x' },
+    });
+
+    expect((await pullAllTrips(api))[0].analysis).toEqual(analysis);
+  });
+
+  it.each([0, 1])('may be a failed trip of %i points', async (pointCount) => {
+    const { api } = await server.createUser();
+    const points = createDrivePoints().slice(0, pointCount);
+
+    const [result] = await pushTrips(
+      api,
+      createTripUpload({ points, hasFailed: true }),
+    );
+
+    expect(result.outcome).toBe('saved');
+  });
+
+  it('may be a 12-hour drive in High mode that passes 5,000 hotspots', async () => {
+    const { api } = await server.createUser();
+    const trip = createTripUpload({
+      points: createSecondlyPoints(12 * 3600),
+      analysis: createAnalysis({
+        hotspots: Array.from({ length: 5000 }, () => createHotspot()),
+      }),
+    });
+
+    await pushTrips(api, trip);
+
+    expect((await pullAllTrips(api))[0].track).toBe(trip.track);
+  });
+});
+
+describe('an invalid upload', () => {
+  it('does not block the trips around it', async () => {
+    const { api } = await server.createUser();
+    const trips = [
+      createTripUpload({ points: createSecondlyPoints(10_800) }),
+      createTripUpload({ distanceM: -1 }),
+      createTripUpload(),
+    ];
+
+    const results = await pushTrips(api, ...trips);
+
+    expect(results).toEqual([
+      { id: trips[0].id, outcome: 'saved' },
+      {
+        id: trips[1].id,
+        outcome: 'rejected',
+        code: 'validation_failed',
+        message: expect.stringContaining('distanceM'),
+      },
+      { id: trips[2].id, outcome: 'saved' },
+    ]);
+  });
+
+  it.each<[string, () => object]>([
+    [
+      'a long label',
+      () => createTripUpload({ label: 'x'.repeat(MAX_TRIP_LABEL_LENGTH + 1) }),
+    ],
+    ['a NUL in the label', () => createTripUpload({ label: 'a\0b' })],
+    ['an id that is no UUID', () => createTripUpload({ id: 'trip-1' })],
+    [
+      'an end before the start',
+      () => createTripUpload({ endedAt: '2001-01-01T00:00:00Z' }),
+    ],
+    [
+      'a time without a zone',
+      () => createTripUpload({ startedAt: '2026-01-15T08:00:00' }),
+    ],
+    [
+      'a score above 100',
+      () => createTripUpload({ analysis: createAnalysis({ score: 101 }) }),
+    ],
+    ['a truncated track', () => createTripUpload({ track: '__' })],
+    [
+      'points out of order',
+      () => ({
+        ...createTripUpload(),
+        track: createTripUpload({ points: createDrivePoints().reverse() })
+          .track,
+      }),
+    ],
+    [
+      'too many points',
+      () =>
+        createTripUpload({
+          points: createSecondlyPoints(MAX_TRACK_POINTS + 1),
+        }),
+    ],
+    [
+      'a track around the globe',
+      () =>
+        createTripUpload({
+          points: createDrivePoints().map((point, index) => ({
+            ...point,
+            lon: (index % 2) * 90,
+          })),
+        }),
+    ],
+  ])('is rejected for %s', async (_title, createRecord) => {
+    const { api } = await server.createUser();
+
+    const [result] = await pushTrips(api, createRecord());
+
+    expect(result).toMatchObject({
+      outcome: 'rejected',
+      code: 'validation_failed',
+    });
+  });
+
+  it('asks for the track of a trip that the server does not hold', async () => {
+    const { api } = await server.createUser();
+
+    const [result] = await pushTrips(api, createTripUpload({ track: null }));
+
+    expect(result.code).toBe('track_required');
+  });
+
+  it('is refused whole when the batch is too long', async () => {
+    const { api } = await server.createUser();
+
+    await api
+      .put('/trips')
+      .send({ trips: new Array(MAX_SYNC_BATCH_SIZE + 1).fill({}) })
+      .expect(422);
+  });
+
+  it('is refused whole when the body is too large', async () => {
+    const { api } = await server.createUser();
+
+    const response = await api
+      .put('/trips')
+      .send({ trips: ['x'.repeat(MAX_SYNC_BODY_BYTES)] });
+
+    expect([response.status, response.body.code]).toEqual([
+      413,
+      'body_too_large',
+    ]);
+  });
+});
