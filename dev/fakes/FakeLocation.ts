@@ -21,10 +21,11 @@ export interface FakeLocationOptions {
   permissions: FakePermissions;
   storage: TextStorage;
   system: PhoneSystem;
+  startPosition: LatLon;
 }
 
 interface LocationState {
-  position: LocationFix | null;
+  position: LocationFix;
   gps: GpsOptions | null;
   geofence: { center: LatLon; radiusM: number; isInside: boolean } | null;
   isStandbyRunning: boolean;
@@ -33,9 +34,6 @@ interface LocationState {
 
 /** Android's rate for an app in the background with no foreground service. */
 const THROTTLED_INTERVAL_MS = 20 * 60_000;
-
-/** 24th St and Folsom St, San Francisco. */
-const DEFAULT_POSITION: LatLon = { lat: 37.75248, lon: -122.41405 };
 
 /** The OS's location service, with the refusals and delivery rules of `system`. */
 export class FakeLocation
@@ -52,10 +50,12 @@ export class FakeLocation
   private completedGpsMs = 0;
 
   constructor(private readonly options: FakeLocationOptions) {
+    const { startPosition } = options;
     const now = options.clock.getTime();
     super(options.storage, 'fairmile.location', {
       position: {
-        ...DEFAULT_POSITION,
+        lat: startPosition.lat,
+        lon: startPosition.lon,
         ts: now,
         accuracyM: 5,
         speedMps: 0,
@@ -166,8 +166,7 @@ export class FakeLocation
   private async checkGeofence(): Promise<void> {
     const { geofence, position } = this.getValue();
     const { background } = this.options.permissions.getValue();
-    if (!geofence || !position || background !== 'granted' || !this.canLocate())
-      return;
+    if (!geofence || background !== 'granted' || !this.canLocate()) return;
 
     const distanceM = getDistanceM(geofence.center, position);
     const isInside =

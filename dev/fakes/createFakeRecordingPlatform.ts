@@ -1,3 +1,5 @@
+import type { LatLon } from '@scoring';
+
 import type { Clock, LifecycleService, Unsubscribe } from '@/platform/device';
 import type {
   BatteryService,
@@ -11,6 +13,7 @@ import type {
 } from '@/platform/recording';
 import { ListenerSet } from '@/utils/ListenerSet';
 
+import { SAMPLE_PLACES } from '../sampleData/samplePlaces';
 import { FakeLocation, type PhoneSystem } from './FakeLocation';
 import { FakePermissions } from './FakePermissions';
 import { createMemoryStorage, type TextStorage } from './FakeTokenStorage';
@@ -93,6 +96,7 @@ interface FakeRecordingOptions {
   /** Pass `localStorage` to keep permissions, position and battery across a reload. */
   storage?: TextStorage;
   system?: PhoneSystem;
+  startPosition?: LatLon;
 }
 
 export function createFakeRecordingPlatform({
@@ -100,6 +104,7 @@ export function createFakeRecordingPlatform({
   lifecycle,
   storage = createMemoryStorage(),
   system = 'android',
+  startPosition = SAMPLE_PLACES.home,
 }: FakeRecordingOptions): FakeRecordingPlatform {
   const permissions = new FakePermissions(storage, lifecycle);
   return {
@@ -114,6 +119,7 @@ export function createFakeRecordingPlatform({
       permissions,
       storage,
       system,
+      startPosition,
     }),
     motion: new FakeMotion(permissions, lifecycle),
     notifications: new FakeNotifications(permissions),

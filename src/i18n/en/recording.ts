@@ -37,7 +37,6 @@ export const recording = {
       'Your phone would not start GPS. Check that location is on and try again.',
   },
   live: {
-    title: 'Live drive',
     map: 'Map of your drive',
     minimize: 'Minimise, and keep recording',
     recording: 'Recording',
@@ -54,16 +53,22 @@ export const recording = {
     end: 'End drive',
     tooShort: 'That drive was too short to save',
     lowBattery: 'Battery below 15%, so Battery saver is on for this drive',
-    offRoute: 'You’ve left the planned route',
-    offRouteHint: 'Your drive is still being recorded.',
-    notOnRoute: 'Head to the planned route',
-    arrived: 'You’ve arrived',
-    arrivedHint: 'End the drive to see your score.',
+    approaching: {
+      title: 'Head to the planned route',
+      message: 'Turns appear once you reach it.',
+    },
+    offRoute: {
+      title: 'You’ve left the planned route',
+      message: 'Your drive is still being recorded.',
+    },
+    arrived: {
+      title: 'You’ve arrived',
+      message: 'Once parked, end the drive to see your score.',
+    },
     hotspotAhead: 'Crash hotspot in {{distance}}',
-    remaining: '{{distance}} to go',
   },
   permissions: {
-    step: 'Step {{number}} of {{count}}',
+    step: 'Step {{number}} of {{total}}',
     skip: 'Not now',
     continue: 'Continue',
     continueWithout: 'Continue without it',

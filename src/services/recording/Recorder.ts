@@ -105,6 +105,7 @@ export class Recorder {
 
   /** Re-evaluates deadlines, permissions, settings and the battery. */
   async refresh({ isForced = false } = {}): Promise<void> {
+    if (isForced) this.prefetchedPosition = null;
     const result = await this.dispatch({ kind: 'wakeUp' }, isForced);
     const { motion } = await this.dependencies.systemPermissions.getStatus();
     const canWatch = Boolean(
@@ -117,13 +118,13 @@ export class Recorder {
 
   /** Resolves to false when a permission is missing or the OS refuses GPS. */
   async startManualDrive(plan: RouteOption | null = null): Promise<boolean> {
-    const { changes, repository, session } = this.dependencies;
-    const result = await this.dispatch({ kind: 'manualStart' });
+    const { repository, session } = this.dependencies;
+    const result = await this.dispatch({
+      kind: 'manualStart',
+      isGuided: plan !== null,
+    });
     if (result?.state.detection.drive?.phase !== 'recording') return false;
-    if (plan) {
-      await repository.savePlan(await session.requireUserId(), plan);
-      changes.publish('recording');
-    }
+    await repository.savePlan(await session.requireUserId(), plan);
     return true;
   }
 

@@ -81,8 +81,13 @@ export async function stopSubscriptions(
   await location.stopStandby();
 }
 
-function getGpsMode(drive: Drive): TrackingMode {
+/** The rate of the receiver. The drive's own mode still spaces the stored points. */
+function getGpsMode(drive: Drive, context: DetectionContext): TrackingMode {
   if (drive.isSuppressed) return 'saver';
+  // A drive's own service could not be slowed down again from the background.
+  const isShowingTurns =
+    drive.isGuided && context.isForeground && !drive.needsOwnService;
+  if (isShowingTurns && !context.isBatteryLow) return 'high';
   const mode = getDriveMode(drive);
   // The start rule cannot be judged on a fix every 15 s or 100 m.
   return drive.phase === 'confirming' && mode === 'saver' ? 'balanced' : mode;
@@ -90,13 +95,13 @@ function getGpsMode(drive: Drive): TrackingMode {
 
 async function updateGps(
   location: LocationService,
-  { detection: { drive }, current, isForced }: SubscriptionRequest,
+  { detection: { drive }, context, current, isForced }: SubscriptionRequest,
 ): Promise<TrackingMode | null> {
   if (!drive) {
     if (current.gpsMode || isForced) await location.stopGps();
     return null;
   }
-  const mode = getGpsMode(drive);
+  const mode = getGpsMode(drive, context);
   if (mode !== current.gpsMode || isForced) {
     const serviceNotification = drive.needsOwnService
       ? i18n.t('recording.notifications.manualService', { returnObjects: true })

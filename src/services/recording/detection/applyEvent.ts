@@ -58,6 +58,7 @@ function createDrive(
     parkedFix: state.parkedFix,
     selectedMode: context.selectedMode,
     modeChanges: [],
+    isGuided: false,
     isSuppressed: openedAt < state.suppressedUntil,
     needsBackground: context.canLocateInBackground,
     needsOwnService: !context.isDetectionOn,
@@ -146,7 +147,7 @@ function applySignal(
     case 'activity':
       return applyActivity(step, event.activity, context);
     case 'manualStart':
-      return startManualDrive(step, context);
+      return startManualDrive(step, event.isGuided, context);
     case 'manualEnd':
       return endManually(step, context);
     case 'gpsRefused':
@@ -180,6 +181,7 @@ function applyActivity(
 /** Takes over a drive that is under way, but not a walk to the car. */
 function startManualDrive(
   step: Transition,
+  isGuided: boolean,
   context: DetectionContext,
 ): Transition {
   if (!context.canLocate) return step;
@@ -190,7 +192,7 @@ function startManualDrive(
     (current.phase === 'recording' || current.progress.drivingAt > 0);
   if (isUnderWay) {
     return updateState(step, {
-      drive: { ...current, phase: 'recording', source: 'manual' },
+      drive: { ...current, phase: 'recording', source: 'manual', isGuided },
     });
   }
 
@@ -199,6 +201,7 @@ function startManualDrive(
     ...createDrive(idleStep.state, context.now, context),
     phase: 'recording',
     source: 'manual',
+    isGuided,
     parkedFix: null,
     isSuppressed: false,
   };

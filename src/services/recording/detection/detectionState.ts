@@ -27,10 +27,8 @@ export type DetectionEvent =
   | { kind: 'fixes'; fixes: LocationFix[] }
   | { kind: 'parkedPosition'; fix: LocationFix }
   | { kind: 'activity'; activity: MotionActivity }
-  | {
-      kind:
-        'geofenceExit' | 'wakeUp' | 'manualStart' | 'manualEnd' | 'gpsRefused';
-    };
+  | { kind: 'manualStart'; isGuided: boolean }
+  | { kind: 'geofenceExit' | 'wakeUp' | 'manualEnd' | 'gpsRefused' };
 
 /** The phone and its settings at the time of an event. */
 export interface DetectionContext {

@@ -42,6 +42,8 @@ export interface Drive {
   selectedMode: TrackingMode;
   /** When a low battery forced saver mode, or stopped forcing it. */
   modeChanges: ModeChange[];
+  /** Started from a plan, whose turns Live drive shows. */
+  isGuided: boolean;
   /** The remainder of a drive that the user ended: it only waits for the next stop. */
   isSuppressed: boolean;
   /** Opened with the "always" permission, and fails without it. */

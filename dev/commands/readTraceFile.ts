@@ -1,0 +1,72 @@
+import { readFileSync } from 'node:fs';
+
+import { parse } from 'csv-parse/sync';
+
+import type { LocationFix } from '@/platform/recording';
+
+import { InputError } from './runCommand';
+
+const REQUIRED_COLUMNS = ['ts', 'latitude', 'longitude', 'accuracy'];
+/** The year 2100. A larger `ts` is in milliseconds. */
+const MAX_TS_S = 4_102_444_800;
+
+type Row = Record<string, string | undefined>;
+
+/** Reads a CSV with `ts` (Unix seconds), `latitude`, `longitude`, `accuracy`, and optionally `sensed_speed` and `bearing`. */
+export function readTraceFile(filePath: string): LocationFix[] {
+  const rows = parseRows(filePath);
+  if (rows.length === 0) throw new InputError(`${filePath} has no rows`);
+  const missingColumns = REQUIRED_COLUMNS.filter(
+    (column) => !(column in rows[0]),
+  );
+  if (missingColumns.length > 0) {
+    throw new InputError(
+      `${filePath} lacks the columns ${missingColumns.join(', ')}`,
+    );
+  }
+  return rows.map((row, index) =>
+    parseFix(row, `${filePath}, row ${index + 1}`),
+  );
+}
+
+function parseRows(filePath: string): Row[] {
+  try {
+    return parse(readFileSync(filePath), {
+      bom: true,
+      columns: (header: string[]) => header.map((name) => name.toLowerCase()),
+      skip_empty_lines: true,
+      trim: true,
+    });
+  } catch (error) {
+    throw new InputError(
+      `Cannot read ${filePath}: ${(error as Error).message}`,
+    );
+  }
+}
+
+/** Null for a blank cell, for which `Number` would give 0, and for text such as `null`. */
+function parseNumber(text: string | undefined): number | null {
+  return text && Number.isFinite(Number(text)) ? Number(text) : null;
+}
+
+function parseFix(row: Row, location: string): LocationFix {
+  const [tsS, lat, lon, accuracyM] = REQUIRED_COLUMNS.map((column) => {
+    const value = parseNumber(row[column]);
+    if (value === null)
+      throw new InputError(`${location}: ${column} must be a number`);
+    return value;
+  });
+  if (tsS < 0 || tsS > MAX_TS_S) {
+    throw new InputError(
+      `${location}: ts must be in Unix seconds, received ${tsS}`,
+    );
+  }
+  return {
+    ts: Math.round(tsS * 1000),
+    lat,
+    lon,
+    accuracyM,
+    speedMps: parseNumber(row.sensed_speed),
+    bearingDeg: parseNumber(row.bearing),
+  };
+}

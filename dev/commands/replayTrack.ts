@@ -1,0 +1,75 @@
+import { parseArgs } from 'node:util';
+
+import { TRACKING_MODES } from '@rules/account';
+
+import type { TripDetail } from '@/services/trips/Trip';
+
+import { replayTrace } from '../simulator/replayTrace';
+import { readHotspotsFile } from './readHotspotsFile';
+import { readTraceFile } from './readTraceFile';
+import { InputError, runCommand } from './runCommand';
+
+const USAGE = `Usage: npm run -s replay-track -- --track FILE [--hotspots FILE] [--mode MODE] [--system SYSTEM]
+
+  --track     CSV: ts (Unix seconds), latitude, longitude, accuracy, sensed_speed, bearing
+  --hotspots  { regions: [{ regionCode, eRef, coveragePolygon, hotspots }] }
+  --mode      high, balanced (default) or saver
+  --system    android (default) or ios: whose delivery rules to simulate`;
+
+function parseChoice<Choice extends string>(
+  name: string,
+  value: string,
+  choices: readonly Choice[],
+): Choice {
+  const choice = choices.find((candidate) => candidate === value);
+  if (!choice)
+    throw new InputError(
+      `--${name} must be one of ${choices.join(', ')}, received "${value}"`,
+    );
+  return choice;
+}
+
+function buildTripReport(trip: TripDetail): object {
+  const routeScore = trip.analysis?.routeScore;
+  return {
+    status: trip.status,
+    score: trip.score,
+    startedAt: new Date(trip.startedAt).toISOString(),
+    endedAt: new Date(trip.endedAt).toISOString(),
+    distanceM: trip.distanceM,
+    durationS: trip.durationS,
+    hotspotIds:
+      routeScore?.status === 'scored'
+        ? routeScore.passes.map(({ hotspot }) => hotspot.id)
+        : [],
+    trackPoints: trip.points.map((point) => ({
+      ...point,
+      ts: new Date(point.ts).toISOString(),
+    })),
+  };
+}
+
+async function printTrips(): Promise<void> {
+  const { values } = parseArgs({
+    options: {
+      track: { type: 'string' },
+      hotspots: { type: 'string' },
+      mode: { type: 'string', default: 'balanced' },
+      system: { type: 'string', default: 'android' },
+      help: { type: 'boolean' },
+    },
+  });
+  if (values.help) return console.log(USAGE);
+  if (!values.track) throw new InputError(`--track is required\n${USAGE}`);
+
+  const { trips } = await replayTrace(readTraceFile(values.track), {
+    preferences: {
+      trackingMode: parseChoice('mode', values.mode, TRACKING_MODES),
+    },
+    system: parseChoice('system', values.system, ['android', 'ios']),
+    regions: values.hotspots ? readHotspotsFile(values.hotspots) : [],
+  });
+  console.log(JSON.stringify({ trips: trips.map(buildTripReport) }, null, 2));
+}
+
+void runCommand(printTrips);

@@ -1,0 +1,259 @@
+import { slicePath, type LatLon } from '@scoring';
+
+import type { LocationFix, PermissionKind } from '@/platform/recording';
+import type { AppServices } from '@/services/createServices';
+import { ListenerSet } from '@/utils/ListenerSet';
+import { decodePolyline } from '@/utils/polyline';
+
+import type { FakePlatform } from '../fakes/createFakePlatform';
+import { ALL_PERMISSIONS_GRANTED } from '../fakes/FakePermissions';
+import type { InsurerBehavior } from '../insurers/insurerCatalog';
+import {
+  FAULTS,
+  type Fault,
+  type FaultSwitch,
+} from '../memoryServer/FaultSwitch';
+import { SAMPLE_DRIVERS, type SampleDriverName } from '../seed/sampleDrivers';
+import type { PreviewConfig } from '../stack/previewConfig';
+import {
+  scriptAcceptanceCheck4,
+  scriptAcceptanceCheck5,
+} from './acceptanceScripts';
+import { createParkedFix, GpsTrace } from './GpsTrace';
+import type { SimulatorClock } from './SimulatorClock';
+
+/** Long enough for the end rule in every tracking mode. */
+const PARKING_DURATION_S = 320;
+const HEARTBEAT_MS = 1000;
+/** Slow enough to watch. */
+const PANEL_SPEED_UP = 20;
+
+export const SERVER_FAULTS = FAULTS.filter((fault) => fault !== 'offline');
+
+export interface SimulatorState {
+  isPlaying: boolean;
+  isOnline: boolean;
+  serverFault: Fault;
+  /** Simulated seconds per real second; `Infinity` runs as fast as the recorder can. */
+  speedUp: number;
+  hasSignal: boolean;
+}
+
+export interface DriveOptions {
+  speedKmh?: number;
+  /** Stops here with the drive still open, instead of parking until it ends. */
+  untilM?: number;
+}
+
+interface SimulatorOptions {
+  platform: FakePlatform<SimulatorClock>;
+  services: AppServices;
+  faults: FaultSwitch;
+  config: PreviewConfig;
+}
+
+/** Moves the fake phone and breaks its surroundings, for the panel and the end-to-end tests. */
+export class Simulator extends ListenerSet<SimulatorState> {
+  private state: SimulatorState = {
+    isPlaying: false,
+    isOnline: true,
+    serverFault: 'none',
+    speedUp: Infinity,
+    hasSignal: true,
+  };
+
+  private activeTrace: GpsTrace | null = null;
+
+  constructor(private readonly options: SimulatorOptions) {
+    super();
+    if (options.config.isPanelVisible) this.setSpeedUp(PANEL_SPEED_UP);
+    setInterval(() => {
+      if (this.state.hasSignal && !this.state.isPlaying) {
+        void options.platform.location.movePhone(this.createCurrentFix());
+      }
+    }, HEARTBEAT_MS);
+  }
+
+  getState(): SimulatorState {
+    return this.state;
+  }
+
+  getPosition(): LatLon {
+    const { lat, lon } = this.options.platform.location.getValue().position;
+    return { lat, lon };
+  }
+
+  setSpeedUp(speedUp: number): void {
+    this.updateState({ speedUp });
+  }
+
+  setSignal(hasSignal: boolean): void {
+    this.updateState({ hasSignal });
+  }
+
+  /** Puts the phone somewhere without a drive. */
+  async parkAt(position: LatLon): Promise<void> {
+    const { platform, services } = this.options;
+    this.cancelPlayback();
+    await services.recorder.stop();
+    platform.location.updateValue({
+      position: createParkedFix(position, platform.clock.getTime()),
+    });
+    await services.recorder.start();
+  }
+
+  drivePath(
+    points: LatLon[],
+    { speedKmh, untilM }: DriveOptions = {},
+  ): Promise<void> {
+    return this.playTrace((trace) =>
+      untilM === undefined
+        ? trace.followPath(points, speedKmh).stayParked(PARKING_DURATION_S)
+        : trace.followPath(slicePath(points, 0, untilM), speedKmh),
+    );
+  }
+
+  /** Takes the fastest route from the phone's position. */
+  async driveTo({ lat, lon }: LatLon, options?: DriveOptions): Promise<void> {
+    const [route] = await this.options.services.routing.getRoutes(
+      this.getPosition(),
+      { lat, lon },
+    );
+    if (!route) throw new Error('No road leads to that destination');
+    await this.drivePath(decodePolyline(route.polyline), options);
+  }
+
+  /** Follows the plan with which the current drive was started. */
+  async drivePlan(options?: DriveOptions): Promise<void> {
+    const plan = await this.options.services.recorder.getPlan();
+    if (!plan)
+      throw new Error('Choose a route on Plan and tap "Start drive" first');
+    await this.drivePath(decodePolyline(plan.polyline), options);
+  }
+
+  /** Leaves the drive open. */
+  driveStraight(distanceM: number, bearingDeg = 0): Promise<void> {
+    return this.playTrace((trace) =>
+      trace.moveStraight(distanceM, undefined, bearingDeg),
+    );
+  }
+
+  stayParked(durationS = PARKING_DURATION_S): Promise<void> {
+    return this.playTrace((trace) => trace.stayParked(durationS));
+  }
+
+  runAcceptanceCheck4(): Promise<void> {
+    return this.playTrace(scriptAcceptanceCheck4);
+  }
+
+  runAcceptanceCheck5(): Promise<void> {
+    return this.playTrace(scriptAcceptanceCheck5);
+  }
+
+  cancelPlayback(): void {
+    this.activeTrace = null;
+    this.updateState({ isPlaying: false });
+  }
+
+  setOnline(isOnline: boolean): void {
+    this.updateState({ isOnline });
+    this.applyFault();
+    this.options.platform.network.setOnline(isOnline);
+  }
+
+  setServerFault(serverFault: Fault): void {
+    this.updateState({ serverFault });
+    this.applyFault();
+  }
+
+  async setInsurerBehavior(
+    insurerId: string,
+    behavior: InsurerBehavior,
+  ): Promise<void> {
+    await fetch(
+      `${this.options.config.insurerControlUrl}/${insurerId}/${behavior}`,
+      { method: 'POST' },
+    );
+  }
+
+  /** `level` is 0 to 1. */
+  async setBatteryLevel(level: number): Promise<void> {
+    this.options.platform.battery.updateValue({ level });
+    await this.options.services.recorder.refresh();
+  }
+
+  setPromptAnswer(answer: 'granted' | 'denied'): void {
+    this.options.platform.systemPermissions.promptAnswer = answer;
+  }
+
+  grantPermissions(): Promise<void> {
+    return this.visitSettings((permissions) =>
+      permissions.updateValue(ALL_PERMISSIONS_GRANTED),
+    );
+  }
+
+  revokePermission(kind: PermissionKind): Promise<void> {
+    return this.visitSettings((permissions) =>
+      permissions.revokePermission(kind),
+    );
+  }
+
+  async signInAs(name: SampleDriverName): Promise<void> {
+    const { account } = this.options.services;
+    await this.grantPermissions();
+    await account.signIn(SAMPLE_DRIVERS[name]);
+    await account.finishOnboarding();
+  }
+
+  private async visitSettings(
+    change: (permissions: FakePlatform['systemPermissions']) => void,
+  ): Promise<void> {
+    const { platform, services } = this.options;
+    platform.lifecycle.setForeground(false);
+    change(platform.systemPermissions);
+    platform.lifecycle.setForeground(true);
+    await services.recorder.refresh();
+  }
+
+  private async playTrace(
+    script: (trace: GpsTrace) => GpsTrace,
+  ): Promise<void> {
+    const { platform, services } = this.options;
+    // The geofence must be in place before the phone leaves it.
+    await services.recorder.refresh();
+    const trace = script(
+      new GpsTrace(this.getPosition(), platform.clock.getTime()),
+    );
+    this.activeTrace = trace;
+    this.updateState({ isPlaying: true, hasSignal: true });
+    try {
+      for (const fix of trace.fixes) {
+        const delayMs = 1000 / this.state.speedUp;
+        if (delayMs > 0)
+          await new Promise((resolve) => setTimeout(resolve, delayMs));
+        if (this.activeTrace !== trace) return;
+        await platform.clock.advanceTo(fix.ts);
+        await platform.location.movePhone(fix);
+      }
+    } finally {
+      if (this.activeTrace === trace) this.cancelPlayback();
+    }
+  }
+
+  private createCurrentFix(): LocationFix {
+    return createParkedFix(
+      this.getPosition(),
+      this.options.platform.clock.getTime(),
+    );
+  }
+
+  private applyFault(): void {
+    const { isOnline, serverFault } = this.state;
+    this.options.faults.setFault(isOnline ? serverFault : 'offline');
+  }
+
+  private updateState(changes: Partial<SimulatorState>): void {
+    this.state = { ...this.state, ...changes };
+    this.publish(this.state);
+  }
+}

@@ -1,0 +1,42 @@
+import type { Clock, Unsubscribe } from '@/platform/device';
+
+import { FakeClock } from '../fakes/FakeClock';
+import type { TextStorage } from '../fakes/FakeTokenStorage';
+import { StoredValue } from '../fakes/StoredValue';
+
+const TICK_MS = 50;
+
+/** Follows real time, and can skip ahead. The time skipped survives a reload. */
+export class SimulatorClock implements Clock {
+  private readonly offset: StoredValue<{ skippedMs: number }>;
+  private readonly timers: FakeClock;
+
+  constructor(storage: TextStorage) {
+    this.offset = new StoredValue(storage, 'fairmile.clock', { skippedMs: 0 });
+    this.timers = new FakeClock(this.getTime());
+    setInterval(() => void this.timers.advanceTo(this.getTime()), TICK_MS);
+  }
+
+  getTime(): number {
+    return Date.now() + this.offset.getValue().skippedMs;
+  }
+
+  startTimer(
+    callback: () => void | Promise<void>,
+    delayMs: number,
+  ): Unsubscribe {
+    return this.timers.startTimer(
+      callback,
+      this.getTime() + delayMs - this.timers.getTime(),
+    );
+  }
+
+  /** Runs and awaits the timers that fall due. Never moves backwards. */
+  advanceTo(targetTime: number): Promise<void> {
+    const { skippedMs } = this.offset.getValue();
+    this.offset.updateValue({
+      skippedMs: Math.max(skippedMs, targetTime - Date.now()),
+    });
+    return this.timers.advanceTo(this.getTime());
+  }
+}

@@ -1,0 +1,80 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LatLon } from '@scoring';
+
+import { showErrorToast, showToast } from '@/hooks/common/toast';
+import { useServices } from '@/hooks/common/useServices';
+import type { LiveDrive } from '@/services/recording/recorderStatus';
+import {
+  useEndDriveMutation,
+  useGetDriveTrailQuery,
+  useGetRecorderStatusQuery,
+} from '@/store/endpoints/recording';
+
+import { usePlanGuidance, type PlanGuidance } from './usePlanGuidance';
+
+const NO_TRAIL: LatLon[] = [];
+
+interface LiveDriveState {
+  drive: LiveDrive | null;
+  trail: LatLon[];
+  guidance: PlanGuidance | null;
+  isEnding: boolean;
+  endDrive: () => void;
+  minimize: () => void;
+}
+
+export function useLiveDrive(): LiveDriveState {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { haptics, keepAwake, recorder } = useServices();
+  const { data: status } = useGetRecorderStatusQuery();
+  const { data: trail = NO_TRAIL } = useGetDriveTrailQuery();
+  const [end] = useEndDriveMutation();
+  // Keeps the last figures on screen while the trip is scored.
+  const [endingDrive, setEndingDrive] = useState<LiveDrive | null>(null);
+  const drive = endingDrive ?? status?.drive ?? null;
+  const guidance = usePlanGuidance(drive?.position ?? null);
+
+  useEffect(() => keepAwake.keepScreenOn(), [keepAwake]);
+
+  const hasDrive = drive !== null;
+  useEffect(() => {
+    if (hasDrive) return;
+    let isCurrent = true;
+    // The cached status can predate a drive that has just started.
+    void recorder.getStatus().then((current) => {
+      if (isCurrent && !current.drive)
+        navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Trips' }));
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [hasDrive, navigation, recorder]);
+
+  async function endDrive(): Promise<void> {
+    setEndingDrive(drive);
+    try {
+      const tripId = await end().unwrap();
+      haptics.playSuccess();
+      if (tripId)
+        return navigation.dispatch(StackActions.replace('Trip', { tripId }));
+      showToast(t('recording.live.tooShort'));
+      navigation.goBack();
+    } catch (error) {
+      setEndingDrive(null);
+      showErrorToast(error);
+    }
+  }
+
+  return {
+    drive,
+    trail,
+    guidance,
+    isEnding: endingDrive !== null,
+    endDrive: () => void endDrive(),
+    minimize: () => navigation.goBack(),
+  };
+}

@@ -1,0 +1,151 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Button,
+  ListCard,
+  ListRow,
+  Screen,
+  Text,
+  type IconName,
+} from '@/components/ui';
+import {
+  STEP_KINDS,
+  type PermissionStep,
+  type StepKind,
+} from '@/hooks/recording/permissionSteps';
+import { usePermissionSteps } from '@/hooks/recording/usePermissionSteps';
+import { createStyleHook, RADIUS, SPACING } from '@/theme';
+
+import { PermissionIllustration } from './PermissionIllustration';
+
+const POINT_ICONS: Record<StepKind, [IconName, IconName]> = {
+  foreground: ['navigate', 'phone-portrait'],
+  background: ['car-sport', 'battery-half'],
+  motion: ['leaf', 'lock-closed'],
+};
+
+export function PermissionsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { step, isRequesting, requestPermission, skipStep, openSettings } =
+    usePermissionSteps();
+  if (!step) return <Screen variant='headerless'>{null}</Screen>;
+
+  const { kind, denial } = step;
+  const footer = (
+    <>
+      {denial ? (
+        <Button
+          icon='settings'
+          label={t('common.openSettings')}
+          onPress={openSettings}
+        />
+      ) : (
+        <>
+          <Text variant='caption' color='secondary' isCentered>
+            {t(`recording.permissions.${kind}.prompt`)}
+          </Text>
+          <Button
+            label={t('recording.permissions.continue')}
+            isLoading={isRequesting}
+            onPress={() => requestPermission(kind)}
+          />
+        </>
+      )}
+      <Button
+        variant='plain'
+        label={t(
+          `recording.permissions.${denial ? 'continueWithout' : 'skip'}`,
+        )}
+        onPress={() => skipStep(kind)}
+      />
+    </>
+  );
+  return (
+    <Screen key={kind} variant='headerless' footer={footer}>
+      <StepIndicator kind={kind} />
+      <StepExplanation {...step} />
+    </Screen>
+  );
+}
+
+function StepIndicator({ kind }: { kind: StepKind }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const currentIndex = STEP_KINDS.indexOf(kind);
+  return (
+    <View
+      accessible
+      role='progressbar'
+      aria-label={t('recording.permissions.step', {
+        number: currentIndex + 1,
+        total: STEP_KINDS.length,
+      })}
+      style={styles.indicator}
+    >
+      {STEP_KINDS.map((stepKind, index) => (
+        <View
+          key={stepKind}
+          style={[
+            styles.segment,
+            index <= currentIndex && styles.reachedSegment,
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+function StepExplanation({ kind, denial }: PermissionStep): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const [firstIcon, secondIcon] = POINT_ICONS[kind];
+  return (
+    <View style={styles.explanation}>
+      <PermissionIllustration kind={kind} isDenied={denial !== null} />
+      <View aria-live='polite' style={styles.texts}>
+        <Text role='heading' variant='display' isCentered>
+          {denial
+            ? t(`recording.permissions.${denial}.deniedTitle`)
+            : t(`recording.permissions.${kind}.title`)}
+        </Text>
+        <Text color='secondary' isCentered>
+          {denial
+            ? t(`recording.permissions.${denial}.deniedMessage`)
+            : t(`recording.permissions.${kind}.message`)}
+        </Text>
+      </View>
+      {!denial && (
+        <ListCard>
+          <ListRow
+            icon={firstIcon}
+            title={t(`recording.permissions.${kind}.firstPoint`)}
+          />
+          <ListRow
+            icon={secondIcon}
+            title={t(`recording.permissions.${kind}.secondPoint`)}
+          />
+        </ListCard>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  indicator: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: 6,
+    marginTop: SPACING.md,
+  },
+  segment: {
+    width: 36,
+    height: 5,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.border,
+  },
+  reachedSegment: { backgroundColor: colors.primary.line },
+  explanation: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg },
+  texts: { gap: SPACING.sm, paddingHorizontal: SPACING.xs },
+}));

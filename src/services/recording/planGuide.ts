@@ -1,0 +1,118 @@
+import {
+  getDistanceM,
+  listHeaviestPasses,
+  projectOntoPath,
+  scorePlannedRoute,
+  slicePath,
+  type HotspotPass,
+  type LatLon,
+  type ScoredRoute,
+  type ScoringRegion,
+} from '@scoring';
+
+import type { RouteOption } from '@/services/routing/RoutingService';
+import { decodePolyline } from '@/utils/polyline';
+
+const OFF_ROUTE_DISTANCE_M = 60;
+const ARRIVAL_DISTANCE_M = 40;
+/** Searching ahead first keeps the two passes of a U-turn apart. */
+const SEARCH_AHEAD_M = 300;
+
+/** A major hotspot alone gives its kilometre this share of the reference exposure... */
+const MAJOR_HOTSPOT_SHARE = 0.2;
+/** ...or is one of the heaviest, which Plan lists for the route. */
+const LISTED_HOTSPOT_COUNT = 3;
+
+export type PlannedTurn = Pick<
+  RouteOption['maneuvers'][number],
+  'type' | 'instruction'
+> & {
+  offsetM: number;
+};
+
+export interface PlanGuide {
+  points: LatLon[];
+  lengthM: number;
+  score: number | null;
+  turns: PlannedTurn[];
+  majorHotspots: HotspotPass[];
+}
+
+export interface PlanProgress {
+  status: 'approaching' | 'onRoute' | 'offRoute' | 'arrived';
+  offsetM: number;
+}
+
+export const PLAN_START: PlanProgress = { status: 'onRoute', offsetM: 0 };
+
+/** `regions` is empty when the hotspots are not on the phone; the turns still work. */
+export function buildPlanGuide(
+  route: RouteOption,
+  regions: readonly ScoringRegion[],
+): PlanGuide {
+  const points = decodePolyline(route.polyline);
+  const offsetsM = [0];
+  for (let index = 1; index < points.length; index++) {
+    offsetsM.push(
+      offsetsM[index - 1] + getDistanceM(points[index - 1], points[index]),
+    );
+  }
+  const lengthM = offsetsM[offsetsM.length - 1];
+  const routeScore = scorePlannedRoute(points, regions);
+  const isScored = routeScore.status === 'scored';
+  return {
+    points,
+    lengthM,
+    score: isScored ? routeScore.score : null,
+    turns: route.maneuvers
+      .filter(({ type }) => type !== 'depart')
+      .map(({ type, instruction, shapeIndex }) => ({
+        type,
+        instruction,
+        offsetM: offsetsM[shapeIndex] ?? lengthM,
+      })),
+    majorHotspots: isScored ? listMajorHotspots(routeScore) : [],
+  };
+}
+
+function listMajorHotspots({ passes, eRef }: ScoredRoute): HotspotPass[] {
+  const listedPasses = listHeaviestPasses(passes, LISTED_HOTSPOT_COUNT);
+  return passes.filter(
+    (pass) =>
+      pass.hotspot.weight >= MAJOR_HOTSPOT_SHARE * eRef ||
+      listedPasses.includes(pass),
+  );
+}
+
+export function locateOnPlan(
+  guide: PlanGuide,
+  position: LatLon,
+  previous: PlanProgress,
+): PlanProgress {
+  const section = slicePath(
+    guide.points,
+    previous.offsetM,
+    previous.offsetM + SEARCH_AHEAD_M,
+  );
+  const ahead = projectOntoPath(position, section);
+  const isAhead =
+    ahead.distanceM <= OFF_ROUTE_DISTANCE_M &&
+    ahead.offsetM < SEARCH_AHEAD_M - 1;
+  const { offsetM, distanceM } = isAhead
+    ? { ...ahead, offsetM: previous.offsetM + ahead.offsetM }
+    : projectOntoPath(position, guide.points);
+
+  if (distanceM <= OFF_ROUTE_DISTANCE_M) {
+    return {
+      status:
+        guide.lengthM - offsetM <= ARRIVAL_DISTANCE_M ? 'arrived' : 'onRoute',
+      offsetM,
+    };
+  }
+  // Looking for a parking space is not leaving the route.
+  if (previous.status === 'arrived') return previous;
+  const hasJoined = Math.max(offsetM, previous.offsetM) > 0;
+  return hasJoined
+    ? { status: 'offRoute', offsetM }
+    : { status: 'approaching', offsetM: 0 };
+}
