@@ -19,7 +19,7 @@ export function RouteActions({
   const styles = useStyles();
   const { t } = useTranslation();
   const { hasLargeText } = useTheme();
-  const startDrive = useStartDrive();
+  const { startDrive } = useStartDrive();
   const { savedPlans, isSaving, savePlan, deletePlan } = useSavedPlans();
   const savedPlan = savedPlans.find(
     ({ route }) => route.polyline === selected.route.polyline,

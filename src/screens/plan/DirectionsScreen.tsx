@@ -14,7 +14,7 @@ export function DirectionsScreen({
 }: ScreenProps<'Directions'>): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const startDrive = useStartDrive();
+  const { startDrive } = useStartDrive();
   const { route, destinationLabel } = params;
   return (
     <Screen

@@ -36,7 +36,7 @@ export function AboutScreen(): ReactElement {
             icon='warning'
             tone='high'
             title={t('settings.about.hotspots')}
-            subtitle={t('settings.about.hotspotsNote', SEVERITY_WEIGHTS)}
+            subtitle={t('settings.about.hotspotsNote', { ...SEVERITY_WEIGHTS })}
           />
           <ListRow
             icon='git-branch'
