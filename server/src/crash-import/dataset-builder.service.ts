@@ -88,9 +88,7 @@ export class DatasetBuilderService {
     });
     const eRef =
       suppliedERef ??
-      (await calibrateERef({
-        crashes,
-        hotspots,
+      (await calibrateERef(hotspots, {
         coveragePolygon,
         onProgress,
         findRoute: async (origin, destination) =>

@@ -38,12 +38,13 @@ export class ListRegionsCommand extends CommandRunner {
     const widths = HEADINGS.map((_, column) =>
       Math.max(...rows.map((row) => row[column].length)),
     );
-    for (const row of rows) {
-      const line = row
+    const lines = rows.map((row) =>
+      row
         .map((cell, column) => cell.padEnd(widths[column]))
-        .join('  ');
-      process.stdout.write(`${line.trimEnd()}\n`);
-    }
+        .join('  ')
+        .trimEnd(),
+    );
+    process.stdout.write(`${lines.join('\n')}\n`);
   }
 }
 
