@@ -12,7 +12,7 @@ export const CRASH_YEARS = { first: 2020, last: 2024 };
 const RECORDED_RADIUS_M = 14_000;
 /** The distance from the origin at which traffic has halved. */
 const TRAFFIC_HALF_DISTANCE_M = 4500;
-const CRASHES_PER_UNIT_TRAFFIC = 0.06;
+const CRASHES_PER_UNIT_TRAFFIC = 0.085;
 /** Of the logarithm of a junction's crash rate; the long tail makes a few junctions dominate. */
 const RATE_SPREAD = 0.85;
 const POSITION_ERROR_M = 6;
@@ -28,14 +28,18 @@ const RELATIVE_TRAFFIC: Record<RoadClass, number> = {
   residential: 0.8,
 };
 
-/** Corridors with a worse record than their traffic explains. */
+/** Corridors with a better or worse record than their traffic explains. */
 const CORRIDOR_FACTORS: Record<string, number | undefined> = {
-  '16th Street': 2.5,
+  '12th Street': 0.5,
+  '16th Street': 3.2,
+  '21st Street': 0.35,
   'Alhambra Boulevard': 2,
   'Arden Way': 3,
   Broadway: 2.5,
   'Capital City Freeway': 3,
+  'E Street': 0.4,
   'Florin Road': 4,
+  'H Street': 0.4,
   'High Street': 3,
   'J Street': 2,
   'Stockton Boulevard': 3,

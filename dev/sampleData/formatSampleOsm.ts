@@ -17,19 +17,25 @@ import {
   type SampleMap,
 } from './sampleMap';
 
-const SPEED_LIMITS_MPH: Record<RoadClass, number> = {
-  motorway: 55,
-  motorway_link: 30,
-  primary: 30,
-  secondary: 25,
-  tertiary: 25,
-  residential: 20,
+/** Typical speeds in city traffic, with the waits at signals. */
+const SPEEDS_KPH: Record<RoadClass, number> = {
+  motorway: 40,
+  motorway_link: 26,
+  primary: 31,
+  secondary: 30,
+  tertiary: 29,
+  residential: 21,
 };
+const RURAL_FREEWAY = { name: 'Interstate 80', speedKph: 105 };
 
 function getRoadTags({ roadClass, name, isOneWay }: Road): OsmTags {
   return {
     highway: roadClass,
-    maxspeed: `${SPEED_LIMITS_MPH[roadClass]} mph`,
+    'maxspeed:practical': String(
+      name === RURAL_FREEWAY.name
+        ? RURAL_FREEWAY.speedKph
+        : SPEEDS_KPH[roadClass],
+    ),
     ...(name && { name }),
     ...(isOneWay && { oneway: 'yes' }),
   };

@@ -27,7 +27,7 @@ const MAIN_STREETS: MainStreets = {
   'Capitol Avenue': ['secondary'], 'N Street': ['tertiary', 1], 'P Street': ['secondary', -1],
   'Q Street': ['secondary', 1], 'R Street': ['tertiary'], 'T Street': ['tertiary'],
   'W Street': ['tertiary', -1], 'X Street': ['tertiary', 1], Broadway: ['primary'],
-  '2nd Avenue': ['tertiary'], '6th Avenue': ['tertiary'],
+  '3rd Avenue': ['tertiary'], '6th Avenue': ['tertiary'],
   '3rd Street': ['tertiary'], '5th Street': ['secondary'], '9th Street': ['secondary', 1],
   '10th Street': ['secondary', -1], '12th Street': ['secondary'], '15th Street': ['primary', 1],
   '16th Street': ['primary', -1], '19th Street': ['secondary', 1], '21st Street': ['secondary', -1],
