@@ -7,6 +7,7 @@ import type { ApiSchemas } from '@/services/api/apiTypes';
 
 import { ChangeLog } from './ChangeLog';
 import { MemoryAccounts } from './MemoryAccounts';
+import { MemoryQuotes } from './MemoryQuotes';
 import { MemoryRegions } from './MemoryRegions';
 import { mergeTrip } from './mergeTrip';
 import { createResponse, createResponseError } from './responses';
@@ -27,6 +28,7 @@ type UntypedHandler = (request: {
 /** The app's API in memory, as an axios adapter. Place search and routes are in dev/fakeRouting.ts. */
 export class MemoryServer {
   readonly accounts: MemoryAccounts;
+  readonly quotes: MemoryQuotes;
   readonly regions: MemoryRegions;
   readonly trips = new ChangeLog<ApiSchemas['TripDto']>();
   readonly plans = new ChangeLog<ApiSchemas['PlannedRouteDto']>();
@@ -39,9 +41,11 @@ export class MemoryServer {
   constructor({ clock }: { clock: Clock }) {
     this.clock = clock;
     this.accounts = new MemoryAccounts(clock);
+    this.quotes = new MemoryQuotes(clock);
     this.regions = new MemoryRegions(clock);
     this.routes = {
       ...this.accounts.routes,
+      ...this.quotes.routes,
       ...this.regions.routes,
       ...this.createSyncRoutes(),
     };

@@ -1,0 +1,184 @@
+import { describe, expect, it } from 'vitest';
+import type { TestUser } from '../testing/api-client';
+import { pushTrips } from '../trips/testing/trip-requests';
+import {
+  createQuoteBody,
+  createScoredTrips,
+  getConsent,
+  grantConsent,
+  listQuoteRequests,
+  postQuoteRequest,
+  requestQuotes,
+  withdrawConsent,
+} from './testing/quote-requests';
+import { QuoteServer } from './testing/quote-server';
+
+const stack = new QuoteServer();
+
+async function listConsentEvents(user: TestUser): Promise<unknown[]> {
+  const { rows } = await stack.server.database.query(
+    `SELECT action, consent_version, insurer_labels, recorded_at
+     FROM quote_consent_events WHERE user_id = $1 ORDER BY id`,
+    [user.id],
+  );
+  return rows;
+}
+
+describe('GET /quote-consent', () => {
+  it('starts without consent, and names the insurers', async () => {
+    const consent = await getConsent(await stack.server.createUser());
+
+    expect(consent).toMatchObject({
+      status: 'none',
+      grantedAt: null,
+      insurers: [
+        { label: 'Sample Mutual' },
+        { label: 'Example Auto' },
+        { label: 'Demo Direct' },
+      ],
+    });
+  });
+
+  it("reveals no insurer's URL or secret", async () => {
+    const { insurers } = await getConsent(await stack.server.createUser());
+
+    expect(Object.keys(insurers[0])).toEqual(['id', 'label', 'regionCodes']);
+  });
+
+  it('reports the verified trips so far', async () => {
+    const user = await stack.createApplicant(createScoredTrips(3));
+
+    expect((await getConsent(user)).eligibility).toEqual({
+      avgScore: 28,
+      tripCount: 3,
+    });
+  });
+
+  it("is unaffected by another user's consent", async () => {
+    await stack.createApplicant();
+
+    expect((await getConsent(await stack.server.createUser())).status).toBe(
+      'none',
+    );
+  });
+});
+
+describe('PUT /quote-consent', () => {
+  it('refuses a version that is not current', async () => {
+    const user = await stack.server.createUser();
+
+    const response = await user.api
+      .put('/quote-consent')
+      .send({ consentVersion: '0-stale' });
+
+    expect(response).toMatchObject({
+      status: 409,
+      body: { code: 'consent_outdated' },
+    });
+  });
+
+  it('refuses consent when no insurer is configured', async () => {
+    const user = await stack.reconnectUser(await stack.server.createUser(), {
+      INSURERS: '[]',
+    });
+    const { consentVersion } = await getConsent(user);
+
+    const response = await user.api
+      .put('/quote-consent')
+      .send({ consentVersion });
+
+    expect(response).toMatchObject({
+      status: 409,
+      body: { code: 'quotes_unavailable' },
+    });
+  });
+
+  it('records each grant and withdrawal once, with its version and time', async () => {
+    const user = await stack.server.createUser();
+
+    const { consentVersion } = await grantConsent(user);
+    await grantConsent(user);
+    await withdrawConsent(user);
+    await withdrawConsent(user);
+
+    const common = {
+      consent_version: consentVersion,
+      recorded_at: expect.any(Date),
+    };
+    expect(await listConsentEvents(user)).toEqual([
+      {
+        ...common,
+        action: 'granted',
+        insurer_labels: ['Sample Mutual', 'Example Auto', 'Demo Direct'],
+      },
+      { ...common, action: 'withdrawn', insurer_labels: [] },
+    ]);
+  });
+});
+
+describe('without current consent', () => {
+  it('refuses a request with 403 and calls no insurer', async () => {
+    const user = await stack.server.createUser();
+    await pushTrips(user.api, ...createScoredTrips());
+    const body = createQuoteBody();
+
+    const response = await postQuoteRequest(user, {
+      ...body,
+      quotesOptIn: true,
+    });
+
+    expect(response).toMatchObject({
+      status: 403,
+      body: { code: 'consent_required' },
+    });
+    expect(stack.countApplications(body.id)).toEqual([0, 0, 0]);
+  });
+
+  it('refuses a request after a withdrawal', async () => {
+    const user = await stack.createApplicant();
+    await withdrawConsent(user);
+
+    await postQuoteRequest(user).expect(403);
+  });
+});
+
+describe('when the operator changes the insurers', () => {
+  function removeFirstInsurer(user: TestUser): Promise<TestUser> {
+    return stack.reconnectUser(user, {
+      INSURERS: JSON.stringify(stack.insurerConfigs.slice(1)),
+    });
+  }
+
+  it('refuses requests until consent is granted again', async () => {
+    const user = await removeFirstInsurer(await stack.createApplicant());
+
+    expect((await getConsent(user)).status).toBe('outdated');
+    await postQuoteRequest(user).expect(403);
+    await grantConsent(user);
+    await postQuoteRequest(user).expect(200);
+  });
+
+  it('keeps earlier requests readable', async () => {
+    const user = await stack.createApplicant();
+    const request = await requestQuotes(user);
+
+    expect(await listQuoteRequests(await removeFirstInsurer(user))).toEqual([
+      request,
+    ]);
+  });
+
+  it('keeps consent when only secrets and order change', async () => {
+    const rotatedConfigs = stack.insurerConfigs
+      .map((config) => ({
+        ...config,
+        signingSecret: `${config.signingSecret}-rotated`,
+      }))
+      .reverse();
+
+    const user = await stack.reconnectUser(await stack.createApplicant(), {
+      INSURERS: JSON.stringify(rotatedConfigs),
+    });
+
+    expect((await getConsent(user)).status).toBe('granted');
+  });
+});

@@ -1,0 +1,189 @@
+import { describe, expect, it } from 'vitest';
+import { ErasureNoticesService } from '../insurers/erasure-notices.service';
+import type { TestUser } from '../testing/api-client';
+import type { TestServer } from '../testing/test-server';
+import {
+  createQuoteBody,
+  grantConsent,
+  postQuoteRequest,
+  requestQuotes,
+  withdrawConsent,
+} from './testing/quote-requests';
+import { QuoteServer, WAIT_TIMEOUT_MS } from './testing/quote-server';
+
+const stack = new QuoteServer();
+
+async function countQuoteRows(user: TestUser): Promise<number> {
+  const { rows } = await stack.server.database.query(
+    `SELECT FROM quote_requests WHERE user_id = $1
+     UNION ALL SELECT FROM insurer_submissions WHERE user_id = $1
+     UNION ALL SELECT FROM quotes WHERE user_id = $1`,
+    [user.id],
+  );
+  return rows.length;
+}
+
+async function listNotices(
+  requestId: string,
+): Promise<Record<string, unknown>[]> {
+  const { rows } = await stack.server.database.query(
+    'SELECT * FROM erasure_notices WHERE request_id = $1',
+    [requestId],
+  );
+  return rows;
+}
+
+async function makeNoticesDue(): Promise<void> {
+  await stack.server.database.query(
+    'UPDATE erasure_notices SET next_attempt_at = now()',
+  );
+}
+
+/** The first call may only join a scheduled delivery that began before the notice existed. */
+async function sendDueNotices(
+  server: TestServer = stack.server,
+): Promise<void> {
+  await server.app.get(ErasureNoticesService).sendDueNotices();
+  await server.app.get(ErasureNoticesService).sendDueNotices();
+}
+
+describe('withdrawal', () => {
+  it('leaves no request, submission or quote', async () => {
+    const user = await stack.createApplicant();
+    await requestQuotes(user);
+    await requestQuotes(user);
+    expect(await countQuoteRows(user)).toBe(14);
+
+    await withdrawConsent(user);
+
+    expect(await countQuoteRows(user)).toBe(0);
+  });
+
+  it('discards the answers to a request in flight, even after a new grant', async () => {
+    const user = await stack.createApplicant();
+    const body = createQuoteBody();
+    stack.setBehaviors('stall');
+    const response = postQuoteRequest(user, body).then();
+    await stack.waitForApplications(body.id);
+
+    await withdrawConsent(user);
+    await grantConsent(user);
+    stack.setBehaviors('quote');
+
+    expect((await response).status).toBe(403);
+    expect(await countQuoteRows(user)).toBe(0);
+  });
+
+  it('erases whatever reached an insurer when it races with many requests', async () => {
+    const user = await stack.createApplicant();
+    const bodies = Array.from({ length: 12 }, () => createQuoteBody());
+
+    const responses = bodies.map((body) => postQuoteRequest(user, body).then());
+    await Promise.race(responses);
+    await withdrawConsent(user);
+    const statuses = (await Promise.all(responses)).map(({ status }) => status);
+    await makeNoticesDue();
+    await sendDueNotices();
+
+    expect(
+      statuses.filter((status) => status !== 200 && status !== 403),
+    ).toEqual([]);
+    expect(await countQuoteRows(user)).toBe(0);
+    expect(bodies.map(({ id }) => stack.countErasures(id))).toEqual(
+      bodies.map(({ id }) => stack.countApplications(id)),
+    );
+  });
+});
+
+describe('erasure notices', () => {
+  it('reach every insurer that was asked, whatever it answered, without being prompted', async () => {
+    const user = await stack.createApplicant();
+    stack.setBehaviors('quote', 'decline', 'malformed');
+    const { id } = await requestQuotes(user);
+
+    await withdrawConsent(user);
+
+    await expect
+      .poll(() => listNotices(id), { timeout: WAIT_TIMEOUT_MS })
+      .toEqual([]);
+    expect(stack.countErasures(id)).toEqual([1, 1, 1]);
+  });
+
+  it('outlive a deleted account', async () => {
+    const user = await stack.createApplicant();
+    const { id } = await requestQuotes(user);
+
+    await user.api
+      .delete('/account')
+      .send({ password: user.password })
+      .expect(204);
+    await sendDueNotices();
+
+    expect(stack.countErasures(id)).toEqual([1, 1, 1]);
+  });
+
+  it('wait, holding only ids, after an insurer fails', async () => {
+    const user = await stack.createApplicant();
+    const { id } = await requestQuotes(user);
+    stack.setBehaviors('fail');
+
+    await withdrawConsent(user);
+    await sendDueNotices();
+
+    expect(await listNotices(id)).toEqual([
+      {
+        request_id: id,
+        insurer_id: 'sample-mutual',
+        attempt_count: 1,
+        next_attempt_at: expect.any(Date),
+      },
+    ]);
+  });
+
+  it('are retried until acknowledged', async () => {
+    const user = await stack.createApplicant();
+    const { id } = await requestQuotes(user);
+    stack.setBehaviors('fail');
+    await withdrawConsent(user);
+
+    for (const behavior of ['fail', 'fail', 'quote', 'quote'] as const) {
+      stack.setBehaviors(behavior);
+      await makeNoticesDue();
+      await sendDueNotices();
+    }
+
+    expect(stack.countErasures(id)).toEqual([1, 1, 1]);
+  });
+
+  it('cannot overtake a request in flight', async () => {
+    const user = await stack.createApplicant();
+    const body = createQuoteBody();
+    stack.setBehaviors('stall');
+    const response = postQuoteRequest(user, body).then();
+    await stack.waitForApplications(body.id);
+
+    await withdrawConsent(user);
+    await sendDueNotices();
+
+    expect(await listNotices(body.id)).toMatchObject(
+      Array(3).fill({ attempt_count: 0 }),
+    );
+    stack.setBehaviors('quote');
+    await response;
+  });
+
+  it('are sent once when two instances deliver together', async () => {
+    const user = await stack.createApplicant();
+    const secondInstance = await stack.startInstance();
+    const requests = await Promise.all(
+      Array.from({ length: 10 }, () => requestQuotes(user)),
+    );
+
+    await withdrawConsent(user);
+    await Promise.all([sendDueNotices(), sendDueNotices(secondInstance)]);
+
+    expect(requests.flatMap(({ id }) => stack.countErasures(id))).toEqual(
+      Array(30).fill(1),
+    );
+  });
+});

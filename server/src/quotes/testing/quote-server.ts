@@ -1,0 +1,105 @@
+import { afterAll, afterEach, beforeAll, onTestFinished, vi } from 'vitest';
+import type { FakeInsurer } from '../../../../dev/insurers/FakeInsurer';
+import type { InsurerBehavior } from '../../../../dev/insurers/insurerCatalog';
+import {
+  startFakeInsurers,
+  type FakeInsurers,
+} from '../../../../dev/insurers/startFakeInsurers';
+import { AccountModule } from '../../account/account.module';
+import type { Environment } from '../../config/app-config';
+import type { Insurer } from '../../insurers/parse-insurers';
+import { createApiClient, type TestUser } from '../../testing/api-client';
+import { startTestServer, type TestServer } from '../../testing/test-server';
+import type { TripUploadDto } from '../../trips/dto/trip.dto';
+import { seedDataset } from '../../trips/testing/seed-dataset';
+import { QuotesModule } from '../quotes.module';
+import { prepareApplicant } from './quote-requests';
+
+const MODULES = [QuotesModule, AccountModule];
+
+export const WAIT_TIMEOUT_MS = 30_000;
+
+/** The server with its three fake insurers, for the enclosing test file. */
+export class QuoteServer {
+  server!: TestServer;
+  private fakes!: FakeInsurers;
+
+  constructor() {
+    beforeAll(async () => {
+      this.fakes = await startFakeInsurers();
+      this.server = await startTestServer(MODULES, {
+        INSURERS: this.fakes.insurersJson,
+      });
+      await seedDataset(this.server.database);
+    });
+    afterEach(() => this.setBehaviors('quote', 'quote', 'quote'));
+    afterAll(async () => {
+      await this.server.stop();
+      await this.fakes.stop();
+    });
+  }
+
+  /** Sample Mutual, Example Auto and Demo Direct. */
+  get insurers(): FakeInsurer[] {
+    return this.fakes.insurers;
+  }
+
+  get insurerConfigs(): Insurer[] {
+    return JSON.parse(this.fakes.insurersJson);
+  }
+
+  setBehaviors(...behaviors: InsurerBehavior[]): void {
+    behaviors.forEach((behavior, index) =>
+      this.insurers[index].setBehavior(behavior),
+    );
+  }
+
+  /** How often each insurer has received the request. */
+  countApplications(requestId: string): number[] {
+    return this.insurers.map(
+      ({ receivedApplications }) =>
+        receivedApplications.filter(
+          (received) => received.requestId === requestId,
+        ).length,
+    );
+  }
+
+  async waitForApplications(requestId: string): Promise<void> {
+    await vi.waitUntil(
+      () => !this.countApplications(requestId).includes(0),
+      WAIT_TIMEOUT_MS,
+    );
+  }
+
+  /** How often each insurer has acknowledged the request's erasure. */
+  countErasures(requestId: string): number[] {
+    return this.insurers.map(
+      ({ erasedRequestIds }) =>
+        erasedRequestIds.filter((id) => id === requestId).length,
+    );
+  }
+
+  async createApplicant(trips?: TripUploadDto[]): Promise<TestUser> {
+    return prepareApplicant(await this.server.createUser(), trips);
+  }
+
+  /** Starts another instance on the same database, until the test ends. */
+  async startInstance(environment: Environment = {}): Promise<TestServer> {
+    const instance = await startTestServer(MODULES, {
+      DATABASE_URL: this.server.databaseUrl,
+      INSURERS: this.fakes.insurersJson,
+      ...environment,
+    });
+    onTestFinished(instance.stop);
+    return instance;
+  }
+
+  /** Gives the same user, connected to another instance with these settings. */
+  async reconnectUser(
+    user: TestUser,
+    environment?: Environment,
+  ): Promise<TestUser> {
+    const { url } = await this.startInstance(environment);
+    return { ...user, api: createApiClient(url, user.accessToken) };
+  }
+}

@@ -1,0 +1,64 @@
+import type {
+  Quote,
+  QuoteApplication,
+  QuoteConsent,
+  QuoteRequest,
+} from '../QuoteRequest';
+
+export const TEST_APPLICATION: QuoteApplication = {
+  postcode: '43215',
+  vehicleYear: 2019,
+  vehicleMake: 'Toyota',
+  vehicleModel: 'Corolla',
+  birthDate: '1991-04-18',
+};
+
+export function createConsent(
+  overrides: Partial<QuoteConsent> = {},
+): QuoteConsent {
+  return {
+    consentVersion: 'version-1',
+    status: 'none',
+    grantedAt: null,
+    insurers: [
+      { id: 'sample-mutual', label: 'Sample Mutual', regionCodes: ['US-OH'] },
+    ],
+    eligibility: { avgScore: 31, tripCount: 18 },
+    ...overrides,
+  };
+}
+
+export function createQuote(overrides: Partial<Quote> = {}): Quote {
+  return {
+    insurerId: 'sample-mutual',
+    insurerLabel: 'Sample Mutual',
+    monthlyPremium: '94.20',
+    currency: 'USD',
+    expiresAt: '2026-02-09',
+    offerUrl: null,
+    ...overrides,
+  };
+}
+
+export function createQuoteRequest(
+  overrides: Partial<QuoteRequest> = {},
+): QuoteRequest {
+  return {
+    ...TEST_APPLICATION,
+    id: 'request-1',
+    avgScore: 31,
+    tripCount: 18,
+    status: 'quoted',
+    createdAt: '2026-01-10T12:00:00.000Z',
+    quotes: [createQuote()],
+    submissions: [
+      {
+        insurerId: 'sample-mutual',
+        insurerLabel: 'Sample Mutual',
+        status: 'quoted',
+      },
+    ],
+    isAcknowledged: true,
+    ...overrides,
+  };
+}
