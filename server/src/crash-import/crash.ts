@@ -21,13 +21,14 @@ export interface YearRange {
   lastYear: number;
 }
 
+export interface CrashPeriod extends YearRange {
+  /** Fewer than the range holds when the files lack a year inside it. */
+  periodYears: number;
+}
+
 export function getWorstLevel<Level extends InjuryLevel>(
   a: Level,
   b: Level,
 ): Level {
   return INJURY_LEVELS.indexOf(a) <= INJURY_LEVELS.indexOf(b) ? a : b;
-}
-
-export function countYears({ firstYear, lastYear }: YearRange): number {
-  return lastYear - firstYear + 1;
 }

@@ -10,9 +10,12 @@ import { calibrateERef } from './calibrate-e-ref';
 import { clusterCrashes } from './cluster-crashes';
 import { buildCoverage } from './coverage/build-coverage';
 import type { MotorwaySurvey } from './coverage/survey-motorways';
-import { countYears, type Crash } from './crash';
 import type { ProgressListener } from './reading/input-file';
-import { type CrashFileOptions, readCrashes } from './reading/read-crashes';
+import {
+  type CrashFileOptions,
+  type CrashReading,
+  readCrashes,
+} from './reading/read-crashes';
 import { readHotspots } from './reading/read-hotspots';
 import type { RowTally } from './reading/row-tally';
 
@@ -42,16 +45,22 @@ export class DatasetBuilderService {
 
   async buildFromCrashes(
     options: DatasetOptions & CrashFileOptions,
-  ): Promise<BuiltDataset & { crashes: Crash[] }> {
-    const { regionCode, years, onProgress } = options;
-    const { crashes, rows, notes } = await readCrashes(options);
+  ): Promise<BuiltDataset & CrashReading> {
+    const { regionCode, onProgress } = options;
+    const { crashes, period, rows, notes } = await readCrashes(options);
     onProgress?.(`Clustering ${crashes.length} crashes`);
     const hotspots = clusterCrashes(crashes, {
       regionCode,
-      periodYears: countYears(years),
+      periodYears: period.periodYears,
     });
     const dataset = await this.completeDataset(options, hotspots, crashes);
-    return { ...dataset, crashes, rows, notes: [...notes, ...dataset.notes] };
+    return {
+      ...dataset,
+      crashes,
+      period,
+      rows,
+      notes: [...notes, ...dataset.notes],
+    };
   }
 
   async buildFromHotspots(options: DatasetOptions): Promise<BuiltDataset> {

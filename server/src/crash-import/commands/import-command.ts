@@ -36,7 +36,7 @@ export abstract class ImportCommand<
     );
     const source = {
       ...dataset.source,
-      omitsMotorways: dataset.motorways?.isOmitted ?? false,
+      omitsMotorways: dataset.motorways?.verdict === 'omitted',
       coversWholeRegion: coverage === 'region',
     };
     const fingerprint = dryRun

@@ -56,7 +56,8 @@ export class ImportCrashesCommand extends ImportCommand<ImportCrashesFlags> {
       name: flags.sourceName ?? format.sourceName,
       attribution: flags.attribution ?? format.attribution,
       severityDetail: getSeverityDetail(format),
-      ...flags.years,
+      firstYear: dataset.period.firstYear,
+      lastYear: dataset.period.lastYear,
     };
     return { ...dataset, source };
   }

@@ -3,6 +3,13 @@ import type { MotorwaySurvey } from '../coverage/survey-motorways';
 import type { BuiltDataset } from '../dataset-builder.service';
 import type { DatasetFingerprint } from '../dataset-writer.service';
 
+const VERDICT_LABELS: Record<MotorwaySurvey['verdict'], string> = {
+  included: 'included',
+  omitted: 'omitted by the source and cut out of the coverage',
+  inconclusive:
+    'kept, with too few crashes to tell whether the source omits them',
+};
+
 /** `fingerprint` is null after a dry run. */
 export function formatImportReport(
   dataset: BuiltDataset,
@@ -55,8 +62,6 @@ export function formatCount(count: number): string {
 
 function describeMotorways(survey: MotorwaySurvey | null): string {
   if (!survey) return 'none among the imported roads of this area';
-  const verdict = survey.isOmitted
-    ? 'omitted by the source and cut out of the coverage'
-    : 'included';
-  return `${verdict} (${survey.motorwayCrashesPerKm.toFixed(2)} crashes per km, against ${survey.streetCrashesPerKm.toFixed(2)} on other roads)`;
+
+  return `${VERDICT_LABELS[survey.verdict]} (${survey.motorwayCrashesPerKm.toFixed(2)} crashes per km, against ${survey.streetCrashesPerKm.toFixed(2)} on other roads)`;
 }

@@ -58,7 +58,8 @@ export async function buildCoverage(input: CoverageInput): Promise<Coverage> {
     streamRoads(getPolygonBounds(outline)),
     outline,
   );
-  if (!motorways?.isOmitted) return { coveragePolygon: outline, motorways };
+  if (motorways?.verdict !== 'omitted')
+    return { coveragePolygon: outline, motorways };
 
   const lines = motorways.lines.map((points) => plane.projectLine(points));
   const corridors = simplifyShape(

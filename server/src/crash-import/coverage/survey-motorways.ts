@@ -24,7 +24,7 @@ export interface ClassifiedRoad {
 export interface MotorwaySurvey {
   motorwayCrashesPerKm: number;
   streetCrashesPerKm: number;
-  isOmitted: boolean;
+  verdict: 'included' | 'omitted' | 'inconclusive';
   /** The carriageways and their slip roads. */
   lines: LatLon[][];
 }
@@ -84,8 +84,19 @@ export async function surveyMotorways(
   );
   const motorwayCrashesPerKm = motorwayCrashes.length / motorways.lengthKm;
   const streetCrashesPerKm = streets.crashes.size / streets.lengthKm;
-  const isOmitted =
-    streetCrashesPerKm * motorways.lengthKm >= MIN_EXPECTED_CRASH_COUNT &&
-    motorwayCrashesPerKm < MIN_DENSITY_RATIO * streetCrashesPerKm;
-  return { motorwayCrashesPerKm, streetCrashesPerKm, isOmitted, lines };
+  const verdict = getVerdict(
+    motorwayCrashes.length,
+    streetCrashesPerKm * motorways.lengthKm,
+  );
+  return { motorwayCrashesPerKm, streetCrashesPerKm, verdict, lines };
+}
+
+function getVerdict(
+  crashCount: number,
+  expectedCrashCount: number,
+): MotorwaySurvey['verdict'] {
+  if (crashCount >= MIN_DENSITY_RATIO * expectedCrashCount) return 'included';
+  return expectedCrashCount >= MIN_EXPECTED_CRASH_COUNT
+    ? 'omitted'
+    : 'inconclusive';
 }

@@ -1,4 +1,4 @@
-import { countYears, type YearRange } from '../crash';
+import type { CrashPeriod, YearRange } from '../crash';
 import type { CrashDate } from './crash-row-parser';
 
 const MONTHS_PER_YEAR = 12;
@@ -7,14 +7,20 @@ const MONTHS_PER_YEAR = 12;
 const MIN_CONCLUSIVE_MEAN = 20;
 
 /**
- * Finds the periods that the files lack. Weights are divided by the number of years, so an
- * absent period would lower them.
+ * Finds the years and months that the files lack. Weights are divided by the number of years,
+ * so counting an absent year would lower them.
  */
 export class MonthTally {
   private rowCount = 0;
   private readonly monthsByYear = new Map<number, Set<number | null>>();
+  private readonly requestedYears: number[];
 
-  constructor(private readonly years: YearRange) {}
+  constructor({ firstYear, lastYear }: YearRange) {
+    this.requestedYears = Array.from(
+      { length: lastYear - firstYear + 1 },
+      (_, index) => firstYear + index,
+    );
+  }
 
   addRow({ year, month }: CrashDate): void {
     this.rowCount++;
@@ -23,32 +29,43 @@ export class MonthTally {
     else this.monthsByYear.set(year, new Set([month]));
   }
 
-  assertNoYearMissing(): void {
-    const { firstYear, lastYear } = this.years;
-    const yearCount = countYears(this.years);
-    if (this.rowCount / yearCount < MIN_CONCLUSIVE_MEAN) return;
+  getPeriod(): CrashPeriod {
+    const years = this.requestedYears.filter(
+      (year) => !this.isYearAbsent(year),
+    );
+    return {
+      firstYear: years[0],
+      lastYear: years[years.length - 1],
+      periodYears: years.length,
+    };
+  }
 
-    const missingYears = Array.from(
-      { length: yearCount },
-      (_, index) => firstYear + index,
-    ).filter((year) => !this.monthsByYear.has(year));
-    if (missingYears.length === 0) return;
-    throw new Error(
-      `the files have no rows for ${missingYears.join(', ')}; add them or narrow --years ${firstYear}-${lastYear}`,
+  listNotes(): string[] {
+    return this.requestedYears.flatMap((year) => {
+      if (this.isYearAbsent(year))
+        return [`${year} has no rows and is left out of the period`];
+      const months = this.monthsByYear.get(year);
+      if (!months || !this.isYearIncomplete(months)) return [];
+      return [
+        `${year} has rows in only ${months.size} of ${MONTHS_PER_YEAR} months, but counts as a whole year`,
+      ];
+    });
+  }
+
+  private get meanRowsPerYear(): number {
+    return this.rowCount / this.requestedYears.length;
+  }
+
+  private isYearAbsent(year: number): boolean {
+    return (
+      !this.monthsByYear.has(year) &&
+      this.meanRowsPerYear >= MIN_CONCLUSIVE_MEAN
     );
   }
 
-  listIncompleteYearNotes(): string[] {
-    const monthCount = MONTHS_PER_YEAR * countYears(this.years);
-    if (this.rowCount / monthCount < MIN_CONCLUSIVE_MEAN) return [];
-    return [...this.monthsByYear]
-      .filter(
-        ([, months]) => !months.has(null) && months.size < MONTHS_PER_YEAR,
-      )
-      .sort(([a], [b]) => a - b)
-      .map(
-        ([year, months]) =>
-          `${year} has rows in only ${months.size} of ${MONTHS_PER_YEAR} months, but counts as a whole year`,
-      );
+  private isYearIncomplete(months: Set<number | null>): boolean {
+    const isConclusive =
+      this.meanRowsPerYear / MONTHS_PER_YEAR >= MIN_CONCLUSIVE_MEAN;
+    return isConclusive && !months.has(null) && months.size < MONTHS_PER_YEAR;
   }
 }

@@ -1,6 +1,6 @@
 import type { RegionCode } from '../../../../rules/regions';
 import { getRegionBoundary } from '../coverage/region-boundary';
-import type { Crash, YearRange } from '../crash';
+import type { Crash, CrashPeriod, YearRange } from '../crash';
 import type { CrashFormat } from '../formats/crash-format';
 import { comparePositions } from '../positions';
 import { CrashCollector } from './crash-collector';
@@ -23,6 +23,7 @@ export interface CrashFileOptions {
 export interface CrashReading {
   /** Ordered by position, so that later steps do not depend on the order of rows or files. */
   crashes: Crash[];
+  period: CrashPeriod;
   rows: RowTally;
   notes: string[];
 }
@@ -62,7 +63,7 @@ export async function readCrashes(
   const { crashes, defaults } = removeGeocoderDefaults(
     collector.crashes.sort(comparePositions),
   );
-  const notes = months.listIncompleteYearNotes();
+  const notes = months.listNotes();
   for (const { lat, lon, crashCount, roadCount } of defaults) {
     rows.addSkipped('geocoderDefault', crashCount);
     notes.push(
@@ -70,7 +71,6 @@ export async function readCrashes(
     );
   }
   rows.assertAnyUsed(files);
-  months.assertNoYearMissing();
   injuries?.assertNoYearMissing();
-  return { crashes, rows, notes };
+  return { crashes, period: months.getPeriod(), rows, notes };
 }
