@@ -1,14 +1,21 @@
 import { VectorTile, type VectorTileFeature } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 
-import { type LatLon, RADIANS_PER_DEGREE } from '../../../../scoring';
+import {
+  interpolatePoint,
+  type LatLon,
+  RADIANS_PER_DEGREE,
+} from '../../../../scoring';
+import { replaceIndex } from './graph-id';
 import type { ValhallaEngine } from './valhalla-engine';
 
 /** The lowest zoom at which Valhalla draws every road class. */
 const ZOOM = 14;
 const TILES_PER_AXIS = 2 ** ZOOM;
+const LOCATE_RADIUS_M = 10;
 const EDGE_ATTRIBUTES = [
   'edge.id',
+  'edge.leaves_tile',
   'edge.length',
   'edge.speed_forward',
   'edge.speed_backward',
@@ -28,6 +35,10 @@ export interface GraphEdge {
   /** The part inside the map tile and a margin of at least 37 m. */
   points: LatLon[];
 }
+
+type LocateResponse = [
+  { edges: { edge_id: { id: number; value: number } }[] | null },
+];
 
 export function getMapTileAt({ lat, lon }: LatLon): MapTile {
   const mercatorY = Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE));
@@ -50,28 +61,56 @@ export async function readGraphEdges(
   });
   const layer = new VectorTile(new PbfReader(bytes)).layers.edges;
   if (!layer) return [];
-  return Array.from({ length: layer.length }, (_, index) =>
-    convertFeature(layer.feature(index), mapTile),
+  const features = Array.from({ length: layer.length }, (_, index) =>
+    layer.feature(index),
+  );
+  return Promise.all(
+    features.map((feature) => convertFeature(engine, feature, mapTile)),
   );
 }
 
-function convertFeature(
+async function convertFeature(
+  engine: ValhallaEngine,
   feature: VectorTileFeature,
   { x, y }: MapTile,
-): GraphEdge {
+): Promise<GraphEdge> {
   const properties = feature.properties as Record<string, number>;
   const geometry = feature.toGeoJSON(x, y, ZOOM).geometry as {
     coordinates: number[][];
   };
+  const points = geometry.coordinates.map(([lon, lat]) => ({ lat, lon }));
+
+  // The feature's id is the forward edge's. Of the backward edge it gives only the index.
+  const forwardId = Number(feature.id);
+  const backwardIndex = properties['edge_id:bwd'];
+  const backwardId = properties.leaves_tile
+    ? await locateEdgeId(
+        engine,
+        interpolatePoint(points[0], points[1], 0.5),
+        backwardIndex,
+      )
+    : replaceIndex(forwardId, backwardIndex);
+  const directions = [{ id: forwardId, speedKph: properties['speed:fwd'] }];
+  if (backwardId)
+    directions.push({ id: backwardId, speedKph: properties['speed:bwd'] });
   return {
-    directions: ['fwd', 'bwd']
-      .map((direction) => ({
-        id: properties[`edge_id:${direction}`],
-        speedKph: properties[`speed:${direction}`],
-      }))
-      .filter(({ speedKph }) => speedKph > 0),
+    directions,
     lengthM: properties.length,
     roadClass: properties.road_class,
-    points: geometry.coordinates.map(([lon, lat]) => ({ lat, lon })),
+    points,
   };
+}
+
+/** The drivable edge at `point` that has `index` in its graph tile. */
+async function locateEdgeId(
+  engine: ValhallaEngine,
+  point: LatLon,
+  index: number,
+): Promise<number | undefined> {
+  const [{ edges }] = await engine.request<LocateResponse>('locate', {
+    locations: [{ ...point, radius: LOCATE_RADIUS_M, minimum_reachability: 0 }],
+    costing: 'auto',
+    verbose: true,
+  });
+  return edges?.find(({ edge_id }) => edge_id.id === index)?.edge_id.value;
 }

@@ -42,7 +42,10 @@ export class ValhallaEngine {
   constructor(readonly tileDirectory: string) {}
 
   /** Starts the worker on first use, and again after it has crashed. */
-  request<Result>(action: 'route' | 'tile', query: object): Promise<Result> {
+  request<Result>(
+    action: 'route' | 'locate' | 'tile',
+    query: object,
+  ): Promise<Result> {
     const worker = (this.worker ??= this.startWorker());
     const id = this.nextRequestId++;
     return new Promise<unknown>((resolve, reject) => {

@@ -1,8 +1,7 @@
 import { appendFile, cp, mkdir, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
-import { GraphId } from '@valhallajs/valhallajs';
-
+import { formatGraphId, getGraphTilePath } from './graph-id';
 import { runValhallaTool } from './run-valhalla-tool';
 
 export interface EdgeSpeeds {
@@ -10,9 +9,6 @@ export interface EdgeSpeeds {
   freeflowKph: number;
   constrainedKph: number;
 }
-
-/** Digits of a tile id in its path, by hierarchy level. */
-const TILE_ID_DIGIT_COUNTS = [6, 6, 9];
 
 /** Writes to a copy, because the tool changes tiles in place and never clears a speed. */
 export async function writeTrafficSpeeds(
@@ -43,9 +39,8 @@ async function appendSpeeds(
 ): Promise<void> {
   const rowsByPath = new Map<string, string>();
   for (const { edgeId, freeflowKph, constrainedKph } of batch) {
-    const graphId = new GraphId(edgeId);
-    const path = getTilePath(graphId);
-    const row = `${graphId.toString()},${freeflowKph},${constrainedKph}\n`;
+    const path = getGraphTilePath(edgeId);
+    const row = `${formatGraphId(edgeId)},${freeflowKph},${constrainedKph}\n`;
     rowsByPath.set(path, (rowsByPath.get(path) ?? '') + row);
   }
   for (const [tilePath, rows] of rowsByPath) {
@@ -53,14 +48,4 @@ async function appendSpeeds(
     await mkdir(dirname(path), { recursive: true });
     await appendFile(path, rows);
   }
-}
-
-/** Tile 735834 of level 2 is `2/000/735/834`. */
-function getTilePath(graphId: GraphId): string {
-  const level = graphId.level();
-  const digits = String(graphId.tileid()).padStart(
-    TILE_ID_DIGIT_COUNTS[level],
-    '0',
-  );
-  return `${level}${digits.replace(/\d{3}/g, '/$&')}`;
 }

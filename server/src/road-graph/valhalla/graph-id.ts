@@ -1,0 +1,34 @@
+/** A Valhalla graph id packs a level (3 bits), a tile id (22 bits) and an index in that tile. */
+const LEVEL_RANGE = 2 ** 3;
+const TILE_RANGE = 2 ** 25;
+
+/** The digits of a tile id in the tile's path, by level. */
+const TILE_ID_DIGIT_COUNTS = [6, 6, 9];
+
+/** The id of the edge at `index` in the same graph tile as `graphId`. */
+export function replaceIndex(graphId: number, index: number): number {
+  return (graphId % TILE_RANGE) + index * TILE_RANGE;
+}
+
+/** Such as `2/735834/17`. */
+export function formatGraphId(graphId: number): string {
+  const { level, tileId, index } = unpackGraphId(graphId);
+  return `${level}/${tileId}/${index}`;
+}
+
+/** Such as `2/000/735/834`, without an extension. */
+export function getGraphTilePath(graphId: number): string {
+  const { level, tileId } = unpackGraphId(graphId);
+  const digits = String(tileId).padStart(TILE_ID_DIGIT_COUNTS[level], '0');
+  return `${level}${digits.replace(/\d{3}/g, '/$&')}`;
+}
+
+function unpackGraphId(
+  graphId: number,
+): Record<'level' | 'tileId' | 'index', number> {
+  return {
+    level: graphId % LEVEL_RANGE,
+    tileId: Math.floor((graphId % TILE_RANGE) / LEVEL_RANGE),
+    index: Math.floor(graphId / TILE_RANGE),
+  };
+}
