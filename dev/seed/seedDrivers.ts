@@ -34,7 +34,7 @@ async function recordJourney(
     locatePlace(journey.from, home),
     locatePlace(journey.to, home),
   );
-  const route = routes.at(journey.takesDetour ? -1 : 0);
+  const route = routes.at(journey.routeIndex ?? 0) ?? routes.at(-1);
   // In a custom data set, a moved place may lie off the roads.
   if (!route) return;
 
