@@ -1,0 +1,58 @@
+import { afterEach, beforeEach, expect, inject, it } from 'vitest';
+import { HealthModule } from '../health/health.module';
+import {
+  createDatabase,
+  type TemporaryDatabase,
+} from '../testing/create-database';
+import { startTestServer, type TestServer } from '../testing/test-server';
+import { createTripUpload } from '../trips/testing/trip-builders';
+import { pullAllTrips, pushTrips } from '../trips/testing/trip-requests';
+import { TripsModule } from '../trips/trips.module';
+import {
+  type DatabaseProxy,
+  startDatabaseProxy,
+} from './testing/database-proxy';
+import { startPausedUpload } from './testing/paused-upload';
+
+let database: TemporaryDatabase;
+let proxy: DatabaseProxy;
+let server: TestServer;
+
+beforeEach(async () => {
+  database = await createDatabase(inject('templateDatabaseName'));
+  proxy = await startDatabaseProxy(database.url);
+  server = await startTestServer([HealthModule, TripsModule], {
+    DATABASE_URL: proxy.url,
+  });
+});
+
+afterEach(async () => {
+  await server.stop();
+  await proxy.stop();
+  await database.drop();
+});
+
+it('answers 503, never 401, while PostgreSQL is down', async () => {
+  const { api, refreshToken } = await server.createUser();
+
+  await proxy.stop();
+
+  await server.api.get('/health').expect(503);
+  await server.api.post('/auth/refresh').send({ refreshToken }).expect(503);
+  const response = await api.get('/trips').expect(503);
+  expect(response.body.code).toBe('service_unavailable');
+});
+
+it('recovers by itself, with the acknowledged write and none of the interrupted one', async () => {
+  const { api } = await server.createUser();
+  const acknowledgedTrip = createTripUpload();
+  await pushTrips(api, acknowledgedTrip);
+  const upload = await startPausedUpload(api, database.url);
+
+  await proxy.stop();
+  await upload.resume();
+  await proxy.start();
+
+  expect(await upload.status).toBe(503);
+  expect(await pullAllTrips(api)).toMatchObject([{ id: acknowledgedTrip.id }]);
+});

@@ -1,0 +1,153 @@
+import fc from 'fast-check';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { MAX_BODY_BYTES } from '../../../rules/limits';
+import { type PopulatedUser, setUpFullServer } from './testing/full-server';
+import { SAMPLE_REQUESTS, sendRequest } from './testing/sample-requests';
+
+const SEED = 7;
+const RUNS_PER_ROUTE = 60;
+const RESPONSE_TIMEOUT_MS = 20_000;
+const DEEP_NESTING = '['.repeat(20_000) + ']'.repeat(20_000);
+
+const MALFORMED_VALUES = fc.oneof(
+  fc.constantFrom<unknown>(
+    ...[
+      undefined,
+      null,
+      true,
+      [],
+      [[]],
+      [null],
+      {},
+      { toString: null },
+      { constructor: 'x' },
+      { length: 1 },
+    ],
+    ...[-1, 0.5, 2 ** 31, 2 ** 63, 1e308, 5e-324],
+    ...[
+      '',
+      ' ',
+      '\0',
+      'a\0b',
+      "'; --",
+      '%',
+      '\\',
+      ':*&|!(',
+      '9'.repeat(30),
+      'x'.repeat(3000),
+    ],
+    ...['0000-00-00', '2026-02-31T25:00:00Z', '9999-12-31T23:59:59-23:59'],
+  ),
+  fc.string({ unit: 'binary' }),
+  fc.jsonValue({ maxDepth: 2 }),
+);
+
+const MALFORMED_BODIES = [
+  '',
+  '{',
+  'null',
+  '[]',
+  '"text"',
+  '{"__proto__":{"id":1}}',
+  '{"email":"\\ud800","label":1e999}',
+  `{"origin":${DEEP_NESTING}}`,
+];
+
+const { server, createPopulatedUser } = setUpFullServer();
+
+function listPaths(value: unknown): string[][] {
+  if (typeof value !== 'object' || value === null) return [];
+  return Object.entries(value).flatMap(([key, child]) => [
+    [key],
+    ...listPaths(child).map((path) => [key, ...path]),
+  ]);
+}
+
+function replaceAtPath<Value>(
+  value: Value,
+  [key, ...rest]: string[],
+  replacement: unknown,
+): Value {
+  const copy = structuredClone(value) as Record<string, unknown>;
+  copy[key] =
+    rest.length > 0 ? replaceAtPath(copy[key], rest, replacement) : replacement;
+  return copy as Value;
+}
+
+describe.each(Object.entries(SAMPLE_REQUESTS))('%s', (route, createRequest) => {
+  let user: PopulatedUser;
+
+  beforeAll(async () => {
+    user = await createPopulatedUser();
+  });
+
+  it('answers below 500 whatever value a field has', async () => {
+    const request = {
+      query: { unknown: '' },
+      ...(await createRequest(user, user)),
+    };
+    const fieldPaths = listPaths(request).filter((path) => path.length > 1);
+
+    await fc.assert(
+      fc.asyncProperty(
+        fc.constantFrom(...fieldPaths),
+        MALFORMED_VALUES,
+        async (path, value) => {
+          const response = await sendRequest(
+            user.api,
+            route,
+            replaceAtPath(request, path, value),
+          ).timeout(RESPONSE_TIMEOUT_MS);
+          expect(response.status).toBeLessThan(500);
+        },
+      ),
+      {
+        seed: SEED,
+        numRuns: Math.min(RUNS_PER_ROUTE, 10 * fieldPaths.length),
+        endOnFailure: true,
+      },
+    );
+  });
+
+  it('answers below 500 whatever the body is', async () => {
+    for (const body of MALFORMED_BODIES) {
+      const response = await sendRequest(user.api, route, {})
+        .type('json')
+        .send(body)
+        .timeout(RESPONSE_TIMEOUT_MS);
+
+      expect(response.status, body.slice(0, 40)).toBeLessThan(500);
+    }
+  });
+});
+
+it.each([
+  [400, 'malformed_request', { 'Content-Encoding': 'gzip' }, '{}'],
+  [413, 'body_too_large', {}, `{"email":"${'x'.repeat(MAX_BODY_BYTES)}"}`],
+  [415, 'unsupported_encoding', { 'Content-Encoding': 'unknown' }, '{}'],
+  [422, 'validation_failed', { 'Content-Type': 'text/plain' }, 'text'],
+])(
+  'answers an unreadable body with %i %s',
+  async (expectedStatus, expectedCode, headers, body) => {
+    const response = await server.api
+      .post('/auth/signin')
+      .type('json')
+      .set(headers)
+      .send(body);
+
+    expect([response.status, response.body.code]).toEqual([
+      expectedStatus,
+      expectedCode,
+    ]);
+  },
+);
+
+it.each(['/missing', '/%E0%A4%A'])(
+  'answers the path %s in the error format',
+  async (path) => {
+    const response = await server.api.get(path);
+
+    expect(response.status).toBeLessThan(500);
+    expect(Object.keys(response.body)).toEqual(['code', 'message']);
+  },
+);
