@@ -9,10 +9,11 @@ import { seedDrivers } from '../seed/seedDrivers';
 import { readDataSet } from '../stack/dataSet';
 import { DEV_PORTS } from '../stack/devPorts';
 import { PostgresCluster } from '../stack/PostgresCluster';
+import { probePort } from '../stack/probePort';
 import { runExpo } from '../stack/runExpo';
 import { assertServerIsInstalled } from '../stack/serverProcess';
 import { prepareSnapshot } from '../stack/snapshot';
-import { probePort, startBackend } from '../stack/startBackend';
+import { startBackend } from '../stack/startBackend';
 import type { Mail } from '../stack/startMailSink';
 import { runSupervised, type Supervisor } from '../stack/Supervisor';
 import { InputError } from './runCommand';
@@ -67,12 +68,9 @@ async function startDev(supervisor: Supervisor): Promise<void> {
   const startPosition = dataSet?.startPosition ?? SAMPLE_PLACES.home;
   assertServerIsInstalled();
   const cluster = supervisor.add(await PostgresCluster.connect());
-  for (const port of [
-    DEV_PORTS.api,
-    DEV_PORTS.basemap,
-    DEV_PORTS.insurerControl,
-  ])
-    await probePort(port);
+  const { expo: expoPort, ...backendPorts } = DEV_PORTS;
+  await Promise.all(Object.values(backendPorts).map(probePort));
+  if (!flags['server-only']) await probePort(expoPort);
 
   const snapshot = await prepareSnapshot(supervisor, cluster, dataSet);
   const databaseName = `${snapshot.databasePrefix}dev`;
@@ -85,7 +83,7 @@ async function startDev(supervisor: Supervisor): Promise<void> {
   });
   const backend = await startBackend(supervisor, {
     snapshot,
-    ports: DEV_PORTS,
+    ports: backendPorts,
     environment: {
       DATABASE_URL: cluster.getUrl(databaseName),
       CORS_ORIGINS: PREVIEW_ORIGINS.join(','),

@@ -24,6 +24,8 @@ async function startTestStack(supervisor: Supervisor): Promise<void> {
   const cluster = supervisor.add(await PostgresCluster.connect());
   const snapshot = await prepareSnapshot(supervisor, cluster, null);
   const databaseName = `${snapshot.databasePrefix}e2e_${process.pid}`;
+  // A killed run may have left this name behind.
+  await cluster.dropDatabase(databaseName);
   await cluster.createDatabase(databaseName, snapshot.templateName);
   supervisor.add({ stop: () => cluster.dropDatabase(databaseName) });
 

@@ -4,6 +4,7 @@ import type {
   MapComponent,
   MapLine,
   MapMarker,
+  MapPadding,
   MapProps,
 } from '@/platform/map';
 import { useTheme } from '@/theme';
@@ -32,6 +33,7 @@ const BOUNDS_DEBOUNCE_MS = 120;
 interface MapContentProps {
   basemapUrl: string;
   viewport: Viewport;
+  padding: MapPadding;
   lines?: MapLine[];
   markers?: MapMarker[];
 }
@@ -39,6 +41,7 @@ interface MapContentProps {
 function MapContent({
   basemapUrl,
   viewport,
+  padding,
   lines = [],
   markers = [],
 }: MapContentProps): ReactElement {
@@ -50,6 +53,7 @@ function MapContent({
   const labels = placeLabels(
     tiles.flatMap((tile) => tile.labels),
     viewport,
+    padding,
     [...linePixels.flat(), ...markerPixels],
   );
 
@@ -125,6 +129,7 @@ export function createSvgMap(basemapUrl: string): MapComponent {
           <MapContent
             basemapUrl={basemapUrl}
             viewport={viewport}
+            padding={padding}
             lines={props.lines}
             markers={props.markers}
           />

@@ -1,3 +1,5 @@
+import type { MapPadding } from '@/platform/map';
+
 import type { Vector } from './mercator';
 import { LABEL_KINDS, type MapLabel } from './tileFormat';
 import { toPixel, type Viewport } from './viewport';
@@ -44,20 +46,25 @@ function isNearBox(
   );
 }
 
-function isInsideViewport(
+function isInsideFrame(
   { center, halfWidth, halfHeight }: LabelBox,
   viewport: Viewport,
+  padding: MapPadding,
 ): boolean {
   return (
     Math.min(center.x, viewport.width - center.x) > halfWidth &&
-    Math.min(center.y, viewport.height - center.y) > halfHeight
+    Math.min(
+      center.y - padding.top,
+      viewport.height - padding.bottom - center.y,
+    ) > halfHeight
   );
 }
 
-/** Selects labels that are whole, distinct, apart from each other and clear of `obstaclePixels`. */
+/** Selects labels that are uncovered, distinct, apart from each other and clear of `obstaclePixels`. */
 export function placeLabels(
   labels: MapLabel[],
   viewport: Viewport,
+  padding: MapPadding,
   obstaclePixels: Vector[],
 ): PlacedLabel[] {
   const candidates = LABEL_KINDS.flatMap((kind) =>
@@ -69,7 +76,7 @@ export function placeLabels(
   for (const candidate of candidates) {
     const label = { ...candidate, pixel: toPixel(viewport, candidate.point) };
     const box = getLabelBox(label);
-    if (placedByText.has(label.text) || !isInsideViewport(box, viewport))
+    if (placedByText.has(label.text) || !isInsideFrame(box, viewport, padding))
       continue;
     const spacing = LABEL_SPACING_PX[label.kind];
     const isBlocked =

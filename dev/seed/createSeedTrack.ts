@@ -1,19 +1,14 @@
 import type { RouteOption } from '@/services/routing/RoutingService';
 import { decodePolyline } from '@/utils/polyline';
-import {
-  getBearingDeg,
-  getDestinationPoint,
-  getPathLengthM,
-  getPointAtOffset,
-  measurePath,
-  type TrackPoint,
-} from '@scoring';
+import { getDestinationPoint, type TrackPoint } from '@scoring';
 
 import type { SeededRandom } from '../sampleData/SeededRandom';
+import { GpsTrace } from '../simulator/GpsTrace';
 
 /** The time interval of the Balanced tracking mode. */
 const FIX_INTERVAL_S = 5;
-const POSITION_ERROR_M = 2;
+const MAX_POSITION_ERROR_M = 2;
+const KMH_PER_MPS = 3.6;
 
 /** The points that a phone would have stored on `route`, in somewhat slower traffic than estimated. */
 export function createSeedTrack(
@@ -22,28 +17,22 @@ export function createSeedTrack(
   random: SeededRandom,
 ): TrackPoint[] {
   const routePoints = decodePolyline(route.polyline);
-  const path = measurePath(routePoints);
-  const lengthM = getPathLengthM(routePoints);
-  const meanSpeedMps =
-    lengthM / (route.durationS * random.getNumber(1.05, 1.3));
+  const speedMps =
+    route.distanceM / (route.durationS * random.getNumber(1.05, 1.4));
+  const { fixes } = new GpsTrace(routePoints[0], startedAt).followPath(
+    routePoints,
+    speedMps * KMH_PER_MPS,
+  );
 
-  const points: TrackPoint[] = [];
-  let offsetM = 0;
-  while (offsetM < lengthM) {
-    const position = getPointAtOffset(path, offsetM);
-    const speedMps = meanSpeedMps * random.getNumber(0.7, 1.3);
-    points.push({
+  return fixes
+    .filter((_, index) => index % FIX_INTERVAL_S === 0)
+    .map((fix) => ({
+      ...fix,
       ...getDestinationPoint(
-        position,
+        fix,
         random.getNumber(0, 360),
-        random.getNumber(0, POSITION_ERROR_M),
+        random.getNumber(0, MAX_POSITION_ERROR_M),
       ),
-      ts: startedAt + points.length * FIX_INTERVAL_S * 1000,
       speedMps,
-      accuracyM: random.getNumber(4, 10),
-      bearingDeg: getBearingDeg(position, getPointAtOffset(path, offsetM + 1)),
-    });
-    offsetM += speedMps * FIX_INTERVAL_S;
-  }
-  return points;
+    }));
 }

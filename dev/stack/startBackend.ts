@@ -1,8 +1,8 @@
-import { InputError } from '../commands/runCommand';
 import { startFakeInsurers } from '../insurers/startFakeInsurers';
 import { startLoopbackServer } from '../insurers/startLoopbackServer';
 import { createBasemapListener } from './createBasemapListener';
 import type { PreviewConfig } from './previewConfig';
+import { probePort } from './probePort';
 import { type ServerEnvironment, startServer } from './serverProcess';
 import { loadBasemap, type Snapshot } from './snapshot';
 import { type Mail, startMailSink } from './startMailSink';
@@ -19,17 +19,6 @@ interface BackendOptions {
   ports: { api: number; basemap: number; insurerControl: number };
   environment: ServerEnvironment;
   onMail: (mail: Mail) => void;
-}
-
-/** Returns `port`, or a free port for 0, once it is known to be unused. */
-export async function probePort(port: number): Promise<number> {
-  const probe = await startLoopbackServer(() => undefined, port).catch(() => {
-    throw new InputError(
-      `Port ${port} is in use. Is npm run dev already running?`,
-    );
-  });
-  await probe.stop();
-  return Number(new URL(probe.url).port);
 }
 
 /** Starts the server, with the fake insurers, the SMTP sink and the basemap around it. */

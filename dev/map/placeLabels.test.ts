@@ -1,0 +1,62 @@
+import type { Vector } from './mercator';
+import { placeLabels } from './placeLabels';
+import type { MapLabel } from './tileFormat';
+
+/** Projected coordinates equal pixels. */
+const VIEWPORT = {
+  width: 400,
+  height: 800,
+  origin: { x: 0, y: 0 },
+  worldSizePx: 1,
+};
+const PADDING = { top: 100, right: 0, bottom: 0, left: 0 };
+const CENTER = { x: 200, y: 400 };
+
+function createLabel(overrides: Partial<MapLabel> = {}): MapLabel {
+  return {
+    kind: 'neighbourhood',
+    text: 'Midtown',
+    point: CENTER,
+    angleDeg: 0,
+    ...overrides,
+  };
+}
+
+function listPlacedTexts(
+  labels: MapLabel[],
+  obstaclePixels: Vector[] = [],
+): string[] {
+  return placeLabels(labels, VIEWPORT, PADDING, obstaclePixels).map(
+    ({ text }) => text,
+  );
+}
+
+describe('placeLabels', () => {
+  it('prefers a neighbourhood to an overlapping road name', () => {
+    const labels = [
+      createLabel({ kind: 'majorRoad', text: 'J Street' }),
+      createLabel({ text: 'Midtown' }),
+    ];
+
+    expect(listPlacedTexts(labels)).toEqual(['Midtown']);
+  });
+
+  it('shows a repeated text once', () => {
+    expect(
+      listPlacedTexts([
+        createLabel(),
+        createLabel({ point: { x: 200, y: 700 } }),
+      ]),
+    ).toHaveLength(1);
+  });
+
+  it('omits a label under a marker', () => {
+    expect(listPlacedTexts([createLabel()], [CENTER])).toEqual([]);
+  });
+
+  it('omits a label in the padding', () => {
+    expect(
+      listPlacedTexts([createLabel({ point: { x: 200, y: 90 } })]),
+    ).toEqual([]);
+  });
+});

@@ -1,0 +1,45 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { readDataSet } from './dataSet';
+
+const directory = mkdtempSync(path.join(tmpdir(), 'fairmile-data-set-'));
+afterAll(() => rmSync(directory, { recursive: true }));
+
+function writeDataSet(overrides: object): string {
+  const filePath = path.join(directory, 'data-set.json');
+  const defaults = {
+    startPosition: { lat: 51.45, lon: -2.6 },
+    roads: ['city.osm'],
+    crashes: [],
+  };
+  writeFileSync(filePath, JSON.stringify({ ...defaults, ...overrides }));
+  return filePath;
+}
+
+describe('readDataSet', () => {
+  it('resolves paths against the directory of the file', () => {
+    const dataSet = readDataSet(writeDataSet({ roads: ['maps/city.osm'] }));
+
+    expect(dataSet.roads).toEqual([path.join(directory, 'maps', 'city.osm')]);
+  });
+
+  it('keeps the options of a crash import', () => {
+    const options = { region: 'GB', years: '2021-2025' };
+
+    const dataSet = readDataSet(
+      writeDataSet({ crashes: [{ files: ['crashes.csv'], options }] }),
+    );
+
+    expect(dataSet.crashes[0].options).toEqual(options);
+  });
+
+  it('names the invalid field', () => {
+    const filePath = writeDataSet({ startPosition: { lat: 95, lon: 0 } });
+
+    expect(() => readDataSet(filePath)).toThrow(
+      '$.startPosition.lat must be a latitude',
+    );
+  });
+});
