@@ -6,7 +6,7 @@ import type { TrackPoint } from '../scoring/types';
  * the character scheme of encoded polylines.
  */
 const FIELD_COUNT = 6;
-const UNITS_PER_DEGREE = 1e6;
+export const UNITS_PER_DEGREE = 1e6;
 const UNITS_PER_METER = 10;
 const UNKNOWN_BEARING = -1;
 

@@ -18,6 +18,7 @@ const SAMPLE_SOURCE: ApiSchemas['CrashSourceDto'] = {
   lastYear: 2024,
   severityDetail: 'full',
   omitsMotorways: false,
+  coversWholeRegion: true,
 };
 
 interface Dataset extends ScoringRegion {

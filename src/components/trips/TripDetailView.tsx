@@ -7,26 +7,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { buildTrackPath, type TrackPath } from '@scoring';
 
 import { RiskProfileChart } from '@/components/risk';
-import {
-  Banner,
-  Button,
-  Card,
-  Dialog,
-  IconButton,
-  Text,
-} from '@/components/ui';
+import { Banner, Card, IconButton, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import { useTripDetail } from '@/hooks/trips/useTripDetail';
 import { describeError } from '@/i18n/describeError';
-import { formatTripName } from '@/i18n/describeTrip';
 import type { TripDetail } from '@/services/trips/Trip';
-import { createStyleHook, RADIUS, SHADOWS, SPACING } from '@/theme';
+import {
+  createStyleHook,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SHADOWS,
+  SPACING,
+} from '@/theme';
 
 import { FeedbackList } from './FeedbackList';
 import { PassedHotspots } from './PassedHotspots';
 import { RenameTripDialog } from './RenameTripDialog';
 import { TripActions } from './TripActions';
 import { TripMap } from './TripMap';
+import { TripMenu } from './TripMenu';
 import { TripNotice } from './TripNotice';
 import { TripSummary } from './TripSummary';
 
@@ -56,6 +55,7 @@ export function TripDetailView({ trip }: { trip: TripDetail }): ReactElement {
   const score =
     analysis?.routeScore.status === 'scored' ? analysis.routeScore : null;
   const gapLengthM = getGapLengthM(path);
+  const buttonTop = insets.top + SPACING.sm;
   const closeDialog = (): void => state.setDialog(null);
   const actions = (
     <TripActions
@@ -66,7 +66,7 @@ export function TripDetailView({ trip }: { trip: TripDetail }): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <View style={[styles.buttons, { top: insets.top + SPACING.sm }]}>
+      <View style={[styles.buttons, { top: buttonTop }]}>
         <IconButton
           variant='floating'
           icon='chevron-back'
@@ -77,7 +77,7 @@ export function TripDetailView({ trip }: { trip: TripDetail }): ReactElement {
           variant='floating'
           icon='ellipsis-horizontal'
           accessibilityLabel={t('trips.detail.moreActions')}
-          onPress={() => state.setDialog('actions')}
+          onPress={() => state.setDialog('menu')}
         />
       </View>
       <View style={styles.map}>
@@ -150,15 +150,13 @@ export function TripDetailView({ trip }: { trip: TripDetail }): ReactElement {
         </ScrollView>
       </View>
 
-      {state.dialog === 'actions' && (
-        <Dialog title={formatTripName(trip)} onClose={closeDialog}>
+      {state.dialog === 'menu' && (
+        <TripMenu
+          top={buttonTop + MIN_TOUCH_SIZE + SPACING.sm}
+          onClose={closeDialog}
+        >
           {actions}
-          <Button
-            variant='plain'
-            label={t('common.close')}
-            onPress={closeDialog}
-          />
-        </Dialog>
+        </TripMenu>
       )}
       {state.dialog === 'rename' && (
         <RenameTripDialog

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { showErrorToast } from '@/hooks/common/toast';
+import { useAndroidBack } from '@/hooks/common/useAndroidBack';
 import type { FeedbackItem, TripDetail } from '@/services/trips/Trip';
 import {
   useRenameTripMutation,
@@ -11,7 +12,7 @@ import {
 
 import { useDeleteTrip } from './useDeleteTrip';
 
-type TripDialog = 'actions' | 'rename' | null;
+type TripDialog = 'menu' | 'rename' | null;
 
 export interface TripActionHandlers {
   startRenaming: () => void;
@@ -39,6 +40,8 @@ export function useTripDetail(trip: TripDetail): TripDetailState {
   const [setTripExcluded] = useSetTripExcludedMutation();
   const [syncNow, { isLoading: isSyncing }] = useSyncNowMutation();
   const confirmAndDelete = useDeleteTrip();
+
+  useAndroidBack(dialog === 'menu' ? () => setDialog(null) : null);
 
   const isSelectionListed =
     trip.status === 'scored' &&

@@ -4,17 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { TripDetailView } from '@/components/trips/TripDetailView';
 import { LoadingView, Screen, StatusView } from '@/components/ui';
+import { useTrip } from '@/hooks/trips/useTrip';
 import type { ScreenProps } from '@/navigators/routes';
-import { useGetTripQuery } from '@/store/endpoints/trips';
 
 export function TripScreen({ route }: ScreenProps<'Trip'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const {
-    currentData: trip,
-    isError,
-    refetch,
-  } = useGetTripQuery(route.params.tripId);
+  const { trip, isError, reloadTrip } = useTrip(route.params.tripId);
 
   if (trip) return <TripDetailView key={trip.id} trip={trip} />;
   return (
@@ -30,7 +26,7 @@ export function TripScreen({ route }: ScreenProps<'Trip'>): ReactElement {
       {trip === undefined && isError && (
         <StatusView
           title={t('trips.detail.loadFailed')}
-          action={{ label: t('common.retry'), onPress: refetch }}
+          action={{ label: t('common.retry'), onPress: reloadTrip }}
         />
       )}
       {trip === undefined && !isError && (

@@ -36,7 +36,7 @@ export function TripsScreen(): ReactElement {
     label: t('common.startDrive'),
     icon: 'play',
     isLoading: isStarting,
-    onPress: () => void startDrive(),
+    onPress: () => startDrive(),
   } as const;
 
   function renderTrip({ item, index }: ListRenderItemInfo<Trip>): ReactElement {

@@ -32,6 +32,9 @@ export interface TripRepositoryDependencies {
   session: SessionService;
 }
 
+/** Control characters, and half an emoji that a length limit cut; the server refuses both. */
+const UNSTORABLE_CHARACTERS = /[\p{Cc}\p{Cs}]+/gu;
+
 const NEWEST_CURSOR: TripCursor = {
   startedAt: Number.MAX_SAFE_INTEGER,
   id: '',
@@ -101,7 +104,7 @@ export class TripRepository {
 
   /** A blank `label` restores the default name. */
   async renameTrip(id: string, label: string): Promise<void> {
-    const trimmedLabel = label.trim();
+    const trimmedLabel = label.replace(UNSTORABLE_CHARACTERS, ' ').trim();
     if (trimmedLabel.length > MAX_TRIP_LABEL_LENGTH) {
       throw new RangeError(
         `label must have at most ${MAX_TRIP_LABEL_LENGTH} characters, received ${trimmedLabel.length}`,

@@ -1,8 +1,8 @@
 import { getPointAtOffset, measurePath, type LatLon } from '@scoring';
 
-/** At most `pointCount` points at equal distances along the path, both ends included. */
+/** `pointCount` points at equal distances along the path, both ends included. */
 export function samplePoints(points: LatLon[], pointCount: number): LatLon[] {
-  if (points.length <= pointCount) return points;
+  if (points.length < 2) return points;
   const path = measurePath(points);
   return Array.from({ length: pointCount }, (_, index) =>
     getPointAtOffset(path, (path.lengthM * index) / (pointCount - 1)),

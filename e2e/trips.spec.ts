@@ -1,0 +1,131 @@
+import type { Credentials } from '@dev/seed/sampleDrivers';
+import { SAMPLE_PLACES } from '@dev/sampleData/samplePlaces';
+
+import { expect, test } from './support/fixtures';
+import { listServerTrips } from './support/stack';
+import { getTripRow, swipeLeft } from './support/tripList';
+
+async function listServerLabels(
+  credentials: Credentials,
+): Promise<(string | null)[]> {
+  return (await listServerTrips(credentials)).map(({ label }) => label);
+}
+
+test('acceptance check 1: a fresh account sees the empty state and the manual start button', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsNewDriver();
+
+  await phone.openTab('Trips');
+
+  await expect(
+    page.getByText(
+      'No drives yet – your first drive will appear here automatically',
+    ),
+  ).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Start drive' })).toBeVisible();
+});
+
+test('acceptance check 8: a trip deleted offline is gone at once, and from the server after sync', async ({
+  page,
+  phone,
+}) => {
+  const credentials = await phone.openAsSampleDriver('commuter');
+  await phone.openTab('Trips');
+  await page.evaluate(() => fairmile.simulator.setOnline(false));
+
+  await swipeLeft(getTripRow(page, /Morning commute.*Risk score/));
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(getTripRow(page, 'Drive home')).toBeVisible();
+  await expect(getTripRow(page, 'Morning commute')).toHaveCount(0);
+  expect(await listServerLabels(credentials)).toContain('Morning commute');
+
+  await page.evaluate(() => fairmile.simulator.setOnline(true));
+
+  await expect
+    .poll(() => listServerLabels(credentials))
+    .not.toContain('Morning commute');
+});
+
+test('a second phone gets a recorded drive with its name, score and feedback', async ({
+  page,
+  phone,
+  secondPhone,
+}) => {
+  const credentials = await phone.openAsNewDriver();
+  await page.evaluate(
+    (park) => fairmile.simulator.driveTo(park),
+    SAMPLE_PLACES.park,
+  );
+  await phone.openTab('Trips');
+  await getTripRow(page, 'Safer route found').click();
+  await page.getByRole('button', { name: 'Rename trip' }).first().click();
+  await page.getByRole('textbox', { name: 'Trip name' }).fill('Picnic');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect.poll(() => listServerLabels(credentials)).toEqual(['Picnic']);
+  const [{ verifiedScore }] = await listServerTrips(credentials);
+
+  await secondPhone.openAs(credentials);
+  await secondPhone.openTab('Trips');
+  await getTripRow(
+    secondPhone.page,
+    new RegExp(`Picnic.*Risk score ${verifiedScore},`),
+  ).click();
+
+  await expect(
+    secondPhone.page.getByText(/A safer route was \d+ points lower/),
+  ).toBeVisible();
+  await expect(
+    secondPhone.page.getByTestId('map-line-alternative'),
+  ).toBeAttached();
+});
+
+test('"Not a drive" hides the score until it is undone', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsSampleDriver('commuter');
+  await phone.openTab('Trips');
+  await getTripRow(page, 'Morning commute').click();
+  const scoreLink = page.getByRole('button', { name: 'Why this score?' });
+
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page
+    .getByTestId('trip-menu')
+    .getByRole('button', { name: 'Not a drive (I was a passenger)' })
+    .click();
+  await expect(scoreLink).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(scoreLink).toBeVisible();
+});
+
+test('a high-risk stretch is highlighted on the map when its feedback is pressed', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsSampleDriver('commuter');
+  await phone.openTab('Trips');
+  await getTripRow(page, 'Soccer practice').click();
+
+  await page.getByRole('switch', { name: 'High-risk stretch' }).first().click();
+
+  await expect(page.getByTestId('map-line-stretch')).toBeAttached();
+});
+
+test('deleting a trip from its screen returns to the list without it', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsSampleDriver('commuter');
+  await phone.openTab('Trips');
+  await getTripRow(page, 'Morning commute').click();
+
+  await page.getByRole('button', { name: 'Delete trip' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(getTripRow(page, 'Drive home')).toBeVisible();
+  await expect(getTripRow(page, 'Morning commute')).toHaveCount(0);
+});

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+
+import { RADIUS, SHADOWS, SPACING } from '@/theme';
+
+interface Props {
+  top: number;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Not a modal: its items open dialogs, and iOS cannot present one modal while another is closing. */
+export function TripMenu({ top, onClose, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      style={[styles.overlay, { paddingTop: top }]}
+    >
+      <Pressable
+        role='button'
+        aria-label={t('common.close')}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <ScrollView testID='trip-menu' style={styles.menu}>
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    zIndex: 2,
+    alignItems: 'flex-end',
+    padding: SPACING.lg,
+  },
+  menu: {
+    flexGrow: 0,
+    width: 330,
+    maxWidth: '100%',
+    borderRadius: RADIUS.card,
+    ...SHADOWS.floating,
+  },
+});

@@ -1,0 +1,15 @@
+import { buildTrackPath } from '@scoring';
+import { createStraightRoute, createTrack } from '@scoring/testing/builders';
+
+import { splitAtGaps } from './splitAtGaps';
+
+it('separates a tunnel from the recorded sections around it', () => {
+  const points = createTrack(createStraightRoute({ lengthM: 2000 }));
+  const path = buildTrackPath([...points.slice(0, 5), ...points.slice(-3)]);
+
+  expect(splitAtGaps(path)).toMatchObject([
+    { isGap: false, points: { length: 5 } },
+    { isGap: true, points: { length: 2 } },
+    { isGap: false, points: { length: 3 } },
+  ]);
+});

@@ -1,0 +1,311 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
+import { MAX_SYNC_BATCH_SIZE } from '@rules/limits';
+import { createStraightRoute } from '@scoring/testing/builders';
+
+import type { ApiSchemas } from '@/services/api/apiTypes';
+import {
+  CLEAR_ROUTE,
+  createRecordedTrip,
+  UNCOVERED_ROUTE,
+} from '@dev/testing/tripBuilders';
+import {
+  createTestBackend,
+  TestPhone,
+  type TestBackend,
+} from '@dev/testing/TestPhone';
+
+let backend: TestBackend;
+let phone: TestPhone;
+
+function listUploadedBatches(): ApiSchemas['TripUploadDto'][][] {
+  return backend.server.requests
+    .filter(({ route }) => route === 'put /trips')
+    .map(({ body }) => (body as ApiSchemas['TripBatchDto']).trips);
+}
+
+function listServerTrips(): ApiSchemas['TripDto'][] {
+  return backend.server.trips.listRecords(phone.userId);
+}
+
+function recordTripWithPoints(pointCount: number): Promise<string> {
+  const route = createStraightRoute({
+    origin: UNCOVERED_ROUTE[0],
+    lengthM: 10 * (pointCount - 1),
+  });
+  return phone.recordTrip(createRecordedTrip({ route, intervalS: 1 }));
+}
+
+async function syncInOrder(...phones: TestPhone[]): Promise<void> {
+  for (const nextPhone of phones) expect(await nextPhone.syncNow()).toBe(true);
+}
+
+beforeEach(async () => {
+  backend = createTestBackend();
+  phone = await TestPhone.create(backend);
+  await phone.services.hotspotCache.downloadRegion('US-CA');
+});
+
+describe('uploading', () => {
+  it('splits a long backlog into batches within the limit', async () => {
+    for (let count = 0; count <= MAX_SYNC_BATCH_SIZE; count++) {
+      await phone.recordTrip(createRecordedTrip({ route: CLEAR_ROUTE }));
+    }
+
+    await phone.syncNow();
+
+    expect(listUploadedBatches().map((batch) => batch.length)).toEqual([
+      MAX_SYNC_BATCH_SIZE,
+      1,
+    ]);
+  });
+
+  it('sends a 12-hour drive in a request of its own', async () => {
+    await recordTripWithPoints(100);
+    await recordTripWithPoints(43_200);
+    await recordTripWithPoints(100);
+
+    await phone.syncNow();
+
+    expect(listUploadedBatches().map((batch) => batch.length)).toEqual([
+      1, 1, 1,
+    ]);
+  });
+
+  it('sends neither the track nor the analysis again with a rename', async () => {
+    const id = await phone.recordTrip();
+    await phone.syncNow();
+
+    await phone.services.trips.renameTrip(id, 'Commute');
+    await phone.syncNow();
+
+    expect(listUploadedBatches().at(-1)).toMatchObject([
+      { label: 'Commute', track: null, analysis: null },
+    ]);
+  });
+
+  it('keeps a trip local when it changes while its upload is in flight', async () => {
+    const id = await phone.recordTrip(
+      createRecordedTrip({ route: CLEAR_ROUTE }),
+    );
+    phone.interruptRequest('put /trips', async () => {
+      await phone.services.trips.renameTrip(id, 'Commute');
+      phone.faults.setFault('offline');
+    });
+
+    await phone.syncNow();
+
+    expect(await phone.getTrip(id)).toMatchObject({
+      label: 'Commute',
+      syncState: 'local',
+    });
+  });
+
+  it.each([
+    'delay',
+    'validation',
+    'unavailable',
+    'lostResponse',
+    'offline',
+  ] as const)(
+    'leaves a trip local on the fault %s, and stores it once afterwards',
+    async (fault) => {
+      const id = await phone.recordTrip();
+      phone.faults.setRule(({ url }) => (url === '/trips' ? fault : 'none'));
+      await phone.syncNow();
+      expect((await phone.getTrip(id))?.syncState).toBe('local');
+
+      phone.faults.setFault('none');
+      await phone.syncNow();
+
+      expect(listServerTrips()).toMatchObject([{ id }]);
+      expect(await phone.getTrip(id)).toMatchObject({
+        syncState: 'synced',
+        syncErrorCode: null,
+      });
+    },
+  );
+
+  it.each([
+    ['its result', (id: string) => backend.server.trips.refusedIds.add(id)],
+    [
+      'the whole request',
+      (id: string) =>
+        phone.faults.setRule(({ data }) =>
+          data?.includes(id) ? 'validation' : 'none',
+        ),
+    ],
+  ])(
+    'syncs a 10,800-point trip and a small one around a trip refused in %s',
+    async (_where, refuseTrip) => {
+      const ids = [
+        await recordTripWithPoints(10_800),
+        await phone.recordTrip(),
+        await recordTripWithPoints(100),
+      ];
+      refuseTrip(ids[1]);
+
+      await phone.syncNow();
+
+      expect(
+        await Promise.all(ids.map((id) => phone.getTrip(id))),
+      ).toMatchObject([
+        { syncState: 'synced' },
+        { syncState: 'local', syncErrorCode: 'validation_failed' },
+        { syncState: 'synced' },
+      ]);
+    },
+  );
+
+  it('syncs the other trips when a very long one times out', async () => {
+    const longId = await recordTripWithPoints(43_200);
+    const shortId = await recordTripWithPoints(100);
+    phone.faults.setRule(({ data }) =>
+      data?.includes(longId) ? 'delay' : 'none',
+    );
+
+    await phone.syncNow();
+
+    expect(listServerTrips()).toMatchObject([{ id: shortId }]);
+    expect((await phone.getTrip(longId))?.syncErrorCode).toBe('timeout');
+  });
+});
+
+describe('deleting', () => {
+  it('erases an offline delete at once, and on the server after the next sync', async () => {
+    const id = await phone.recordTrip();
+    await phone.syncNow();
+    phone.platform.network.setOnline(false);
+
+    await phone.services.trips.deleteTrip(id);
+    await phone.syncNow();
+    expect(await phone.getTrip(id)).toBeNull();
+    expect(listServerTrips()).toHaveLength(1);
+
+    phone.platform.network.setOnline(true);
+    await phone.syncNow();
+    expect(listServerTrips()).toEqual([]);
+  });
+
+  it('does not restore a trip that is deleted while its download is in flight', async () => {
+    const id = await phone.recordTrip();
+    phone.interruptRequest('get /trips', () =>
+      phone.services.trips.deleteTrip(id),
+    );
+
+    await phone.syncNow();
+
+    expect(await phone.getTrip(id)).toBeNull();
+  });
+});
+
+describe('two phones', () => {
+  it('gives a new phone a history of several pages, identical in every field', async () => {
+    for (let count = 0; count < MAX_SYNC_BATCH_SIZE; count++)
+      await phone.recordTrip();
+    await phone.recordTrip(createRecordedTrip({ route: UNCOVERED_ROUTE }));
+    await phone.recordTrip(createRecordedTrip({ hasFailed: true }));
+    const newPhone = await TestPhone.create(backend);
+
+    await syncInOrder(phone, newPhone);
+
+    expect((await newPhone.services.trips.exportTrips()).sort()).toEqual(
+      (await phone.services.trips.exportTrips()).sort(),
+    );
+  });
+
+  it('returns the score to the phone that computed it unchanged', async () => {
+    const id = await phone.recordTrip();
+    const expectedScore = (await phone.getTrip(id))?.analysis?.routeScore;
+
+    await phone.syncNow();
+
+    expect((await phone.getTrip(id))?.analysis?.routeScore).toEqual(
+      expectedScore,
+    );
+  });
+
+  it('keeps the latest edit, whichever phone syncs last', async () => {
+    const otherPhone = await TestPhone.create(backend);
+    const id = await phone.recordTrip();
+    await syncInOrder(phone, otherPhone);
+    await phone.services.trips.renameTrip(id, 'Earlier');
+    await backend.clock.advanceBy(millisecondsInMinute);
+    await otherPhone.services.trips.renameTrip(id, 'Later');
+
+    await syncInOrder(otherPhone, phone);
+
+    expect(await phone.getTrip(id)).toMatchObject({
+      label: 'Later',
+      syncState: 'synced',
+    });
+  });
+
+  it('lets a delete win over a later edit', async () => {
+    const otherPhone = await TestPhone.create(backend);
+    const id = await phone.recordTrip();
+    await syncInOrder(phone, otherPhone);
+    await phone.services.trips.deleteTrip(id);
+    await backend.clock.advanceBy(millisecondsInMinute);
+    await otherPhone.services.trips.renameTrip(id, 'Keep me');
+
+    await syncInOrder(phone, otherPhone);
+
+    expect(await otherPhone.getTrip(id)).toBeNull();
+  });
+
+  it('does not let late feedback from a phone with a fast clock undo a rename', async () => {
+    const fastPhone = await TestPhone.create(backend, {
+      clockOffsetMs: millisecondsInDay,
+    });
+    const id = await fastPhone.recordTrip();
+    await fastPhone.services.trips.renameTrip(id, 'Earlier');
+    fastPhone.interruptRequest('put /trips', async () =>
+      fastPhone.faults.setFault('offline'),
+    );
+    await fastPhone.syncNow();
+    await backend.clock.advanceBy(millisecondsInMinute);
+    await phone.syncNow();
+    await phone.services.trips.renameTrip(id, 'Later');
+    await phone.syncNow();
+
+    fastPhone.faults.setFault('none');
+    await fastPhone.services.hotspotCache.downloadRegion('US-CA');
+    await fastPhone.services.tripScorer.scoreTrip(id);
+    await fastPhone.syncNow();
+
+    expect(await fastPhone.getTrip(id)).toMatchObject({
+      label: 'Later',
+      score: 50,
+    });
+  });
+
+  it('lets a phone with a slow clock replace an edit that it has seen', async () => {
+    const slowPhone = await TestPhone.create(backend, {
+      clockOffsetMs: -millisecondsInDay,
+    });
+    const id = await phone.recordTrip();
+    await phone.services.trips.renameTrip(id, 'Earlier');
+    await syncInOrder(phone, slowPhone);
+
+    await slowPhone.services.trips.renameTrip(id, 'Later');
+    await syncInOrder(slowPhone, phone);
+
+    expect((await phone.getTrip(id))?.label).toBe('Later');
+  });
+});
+
+it('stores nothing of a user who signs out while their history is in flight', async () => {
+  await phone.recordTrip();
+  await phone.syncNow();
+  const newPhone = await TestPhone.create(backend);
+  newPhone.interruptRequest('get /trips', () =>
+    newPhone.services.session.eraseActiveUser(),
+  );
+
+  await newPhone.syncNow();
+
+  expect(
+    await newPhone.services.database.selectRows('SELECT id FROM trips'),
+  ).toEqual([]);
+});

@@ -1,0 +1,177 @@
+import { MAX_TRIP_LABEL_LENGTH } from '@rules/limits';
+import { TEST_START_TIME } from '@scoring/testing/builders';
+
+import { decodePolyline } from '@/utils/polyline';
+
+import { createRecordedTrip } from '@dev/testing/tripBuilders';
+import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
+import type { TripRepository } from './TripRepository';
+
+let phone: TestPhone;
+let trips: TripRepository;
+
+beforeEach(async () => {
+  phone = await TestPhone.create(createTestBackend());
+  await phone.services.hotspotCache.downloadRegion('US-CA');
+  trips = phone.services.trips;
+});
+
+describe('saving', () => {
+  it('measures the distance and duration of a recorded trip', async () => {
+    const id = await phone.recordTrip();
+
+    expect(await trips.getTrip(id)).toMatchObject({
+      distanceM: 4000,
+      durationS: 400,
+      syncState: 'local',
+    });
+  });
+
+  it('stores a thumbnail of 32 points for a long track', async () => {
+    await phone.recordTrip(createRecordedTrip({ intervalS: 1 }));
+
+    const [trip] = await trips.listTrips({ limit: 1 });
+
+    expect(decodePolyline(trip.thumbnailPolyline)).toHaveLength(32);
+  });
+
+  it('keeps the edits when the same trip is handed over twice', async () => {
+    const trip = createRecordedTrip();
+    await trips.saveRecordedTrip(trip);
+    await trips.renameTrip(trip.id, 'School run');
+
+    await trips.saveRecordedTrip(trip);
+
+    expect(await trips.listTrips({ limit: 5 })).toMatchObject([
+      { label: 'School run' },
+    ]);
+  });
+
+  it('does not restore a deleted trip that is handed over again', async () => {
+    const trip = createRecordedTrip();
+    await trips.saveRecordedTrip(trip);
+    await trips.deleteTrip(trip.id);
+
+    await trips.saveRecordedTrip(trip);
+
+    expect(await trips.getTrip(trip.id)).toBeNull();
+  });
+});
+
+describe('listing', () => {
+  it('pages newest first, without skipping trips that share a start time', async () => {
+    for (const [id, minute] of Object.entries({
+      a: 0,
+      b: 1,
+      c: 1,
+      d: 1,
+      e: 2,
+    })) {
+      await trips.saveRecordedTrip(
+        createRecordedTrip({
+          id,
+          startedAt: TEST_START_TIME + minute * 60_000,
+        }),
+      );
+    }
+
+    const firstPage = await trips.listTrips({ limit: 2 });
+    const secondPage = await trips.listTrips({
+      limit: 5,
+      before: firstPage[1],
+    });
+
+    expect([...firstPage, ...secondPage].map(({ id }) => id)).toEqual([
+      'e',
+      'd',
+      'c',
+      'b',
+      'a',
+    ]);
+  });
+
+  it('shows the next user of the phone nothing of the previous one', async () => {
+    const id = await phone.recordTrip();
+
+    await phone.signIn('other@example.com');
+
+    expect(await phone.listTripIds()).toEqual([]);
+    expect(await trips.getTrip(id)).toBeNull();
+  });
+});
+
+describe('editing', () => {
+  it.each([
+    ['  School run ', 'School run'],
+    ['   ', null],
+    ["'); DROP TABLE trips; --", "'); DROP TABLE trips; --"],
+    ['Home\u0000\nagain', 'Home again'],
+    ['Cut \uD83D', 'Cut'],
+    ['Beach 🏖️', 'Beach 🏖️'],
+  ])('stores the label %j as %j', async (label, expectedLabel) => {
+    const id = await phone.recordTrip();
+
+    await trips.renameTrip(id, label);
+
+    expect((await trips.getTrip(id))?.label).toBe(expectedLabel);
+  });
+
+  it('refuses a label over the limit', async () => {
+    const id = await phone.recordTrip();
+
+    await expect(
+      trips.renameTrip(id, 'x'.repeat(MAX_TRIP_LABEL_LENGTH + 1)),
+    ).rejects.toThrow(RangeError);
+  });
+
+  it('leaves an excluded trip out of the average', async () => {
+    await trips.setTripExcluded(await phone.recordTrip(), true);
+
+    expect(await trips.getAverageScore(0, Number.MAX_SAFE_INTEGER)).toBeNull();
+  });
+
+  it('restores the score when an exclusion is undone', async () => {
+    const id = await phone.recordTrip();
+    await trips.setTripExcluded(id, true);
+
+    await trips.setTripExcluded(id, false);
+
+    expect(await trips.getTrip(id)).toMatchObject({
+      status: 'scored',
+      score: 50,
+    });
+  });
+});
+
+it.each(['trips', 'trip_tracks', 'trip_passes', 'trip_analyses'])(
+  'erases the rows of %s with a deleted trip',
+  async (table) => {
+    const id = await phone.recordTrip();
+    const selectRows = () =>
+      phone.services.database.selectRows(`SELECT * FROM ${table}`);
+    expect(await selectRows()).toHaveLength(1);
+
+    await trips.deleteTrip(id);
+
+    expect(await selectRows()).toEqual([]);
+  },
+);
+
+it('counts only the trips that the server lacks as unsynced', async () => {
+  await phone.recordTrip();
+  await phone.syncNow();
+
+  await phone.recordTrip();
+
+  expect(await trips.countUnsyncedTrips()).toBe(1);
+});
+
+it('exports each trip with its points, passes and feedback', async () => {
+  const id = await phone.recordTrip();
+
+  const texts = await trips.exportTrips();
+
+  expect(texts.map((text) => JSON.parse(text))).toEqual([
+    await trips.getTrip(id),
+  ]);
+});

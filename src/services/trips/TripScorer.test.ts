@@ -1,0 +1,221 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { createRouteOption } from '@dev/fakeRouting';
+import { TEST_START_TIME } from '@scoring/testing/builders';
+
+import { ApiError } from '@/services/api/ApiError';
+
+import {
+  CLEAR_ROUTE,
+  createRecordedTrip,
+  createTestRegion,
+  DETOUR_ROUTE,
+  RISKY_ROUTE,
+  UNCOVERED_ROUTE,
+} from '@dev/testing/tripBuilders';
+import {
+  createTestBackend,
+  TestPhone,
+  type TestBackend,
+} from '@dev/testing/TestPhone';
+
+let backend: TestBackend;
+let phone: TestPhone;
+
+async function listFeedback(id: string) {
+  return (await phone.getTrip(id))?.analysis?.feedback;
+}
+
+beforeEach(async () => {
+  backend = createTestBackend();
+  phone = await TestPhone.create(backend);
+});
+
+describe('without the hotspots on the phone', () => {
+  it('leaves the trip processing, with no score', async () => {
+    const id = await phone.recordTrip();
+
+    expect(await phone.getTrip(id)).toMatchObject({
+      status: 'processing',
+      score: null,
+    });
+  });
+
+  it('downloads them, scores the trip and uploads the score in one sync', async () => {
+    const id = await phone.recordTrip();
+
+    await phone.syncNow();
+
+    expect(await phone.getTrip(id)).toMatchObject({
+      status: 'scored',
+      score: 50,
+      syncState: 'synced',
+    });
+  });
+
+  it('scores the trip by itself when they arrive', async () => {
+    const { changes, hotspotCache, sync } = phone.services;
+    phone.platform.network.setOnline(false);
+    sync.start();
+    const id = await phone.recordTrip();
+    const tripChange = new Promise<void>((resolve) => {
+      changes.subscribe((topic) => topic === 'trips' && resolve());
+    });
+
+    await hotspotCache.downloadRegion('US-CA');
+    await tripChange;
+
+    expect(await phone.getTrip(id)).toMatchObject({ status: 'scored' });
+  });
+});
+
+describe('with the hotspots on the phone', () => {
+  beforeEach(() => phone.services.hotspotCache.downloadRegion('US-CA'));
+
+  it('scores a trip offline', async () => {
+    phone.faults.setFault('offline');
+
+    const id = await phone.recordTrip();
+
+    expect(await phone.getTrip(id)).toMatchObject({
+      status: 'scored',
+      score: 50,
+      band: 'moderate',
+      regionCode: 'US-CA',
+    });
+  });
+
+  it('does not score a failed trip', async () => {
+    const id = await phone.recordTrip(createRecordedTrip({ hasFailed: true }));
+
+    await phone.syncNow();
+
+    expect(await phone.getTrip(id)).toMatchObject({
+      status: 'failed',
+      analysis: null,
+      syncState: 'synced',
+    });
+  });
+
+  it('names a high-risk stretch after its road', async () => {
+    const id = await phone.recordTrip();
+
+    expect(await listFeedback(id)).toMatchObject([
+      { kind: 'highRiskStretch', roadName: 'Elm Street' },
+    ]);
+  });
+
+  it('leaves a trip outside coverage unscored, with outsideCoverage', async () => {
+    const id = await phone.recordTrip(
+      createRecordedTrip({ route: UNCOVERED_ROUTE }),
+    );
+
+    expect(await phone.getTrip(id)).toMatchObject({
+      status: 'unscored',
+      analysis: { feedback: [{ kind: 'outsideCoverage', value: 0 }] },
+    });
+  });
+
+  it.each([
+    { ageDays: 29, expectedFeedback: [{ kind: 'improved', value: 50 }] },
+    { ageDays: 31, expectedFeedback: [] },
+    { ageDays: -1, expectedFeedback: [] },
+  ])(
+    'gives $expectedFeedback when the only other trip is $ageDays days older',
+    async ({ ageDays, expectedFeedback }) => {
+      await phone.recordTrip(
+        createRecordedTrip({
+          startedAt: TEST_START_TIME - ageDays * millisecondsInDay,
+        }),
+      );
+
+      const id = await phone.recordTrip(
+        createRecordedTrip({ route: CLEAR_ROUTE }),
+      );
+
+      expect(await listFeedback(id)).toEqual(expectedFeedback);
+    },
+  );
+
+  it('keeps the score, dataset version and hotspot copies when the dataset is refreshed', async () => {
+    const id = await phone.recordTrip();
+    backend.server.addRegion(createTestRegion({ fatal: 2 }));
+    await backend.clock.advanceBy(8 * millisecondsInDay);
+
+    await phone.syncNow();
+
+    expect((await phone.getTrip(await phone.recordTrip()))?.score).toBe(100);
+    expect(await phone.getTrip(id)).toMatchObject({
+      score: 50,
+      analysis: {
+        datasetVersion: 'v1',
+        routeScore: { passes: [{ hotspot: { fatal: 1 } }] },
+      },
+    });
+  });
+
+  describe('the safer route', () => {
+    beforeEach(() => {
+      phone.routing.routes = [
+        createRouteOption(RISKY_ROUTE, { durationS: 600 }),
+        createRouteOption(DETOUR_ROUTE, {
+          durationS: 660,
+          viaRoad: 'Oak Avenue',
+        }),
+      ];
+    });
+
+    it('is added by the next sync', async () => {
+      const id = await phone.recordTrip();
+
+      await phone.syncNow();
+
+      expect(await phone.getTrip(id)).toMatchObject({
+        saferAltScore: 0,
+        saferAltExtraS: 60,
+        analysis: {
+          saferAlternative: { via: 'Oak Avenue' },
+          feedback: [
+            { kind: 'saferRouteExists', value: 50 },
+            { kind: 'highRiskStretch' },
+          ],
+        },
+      });
+    });
+
+    it('stays queued while routing is unavailable', async () => {
+      const id = await phone.recordTrip();
+      phone.routing.error = new ApiError(
+        'service_unavailable',
+        'Overloaded',
+        503,
+      );
+      await phone.syncNow();
+      phone.routing.error = null;
+
+      await phone.syncNow();
+
+      expect((await phone.getTrip(id))?.saferAltScore).toBe(0);
+    });
+
+    it('is requested once, also when no route exists', async () => {
+      phone.routing.routes = [];
+      await phone.recordTrip();
+
+      await phone.syncNow();
+      await phone.syncNow();
+
+      expect(phone.routing.routeRequestCount).toBe(1);
+    });
+
+    it('is not requested for a round trip', async () => {
+      await phone.recordTrip(
+        createRecordedTrip({ route: [...RISKY_ROUTE, RISKY_ROUTE[0]] }),
+      );
+
+      await phone.syncNow();
+
+      expect(phone.routing.routeRequestCount).toBe(0);
+    });
+  });
+});
