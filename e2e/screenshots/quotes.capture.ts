@@ -1,0 +1,138 @@
+import { SCENARIO_ZIP_CODES } from '@dev/insurers/insurerCatalog';
+import type { SimulatorClock } from '@dev/simulator/SimulatorClock';
+
+import { expect, test } from '../support/fixtures';
+import { QuotesPage } from '../support/QuotesPage';
+
+const EXPIRY_ADVANCE_MS = 32 * 24 * 60 * 60 * 1000;
+
+test('quotes: consent and the form', async ({ phone, page, captureState }) => {
+  const quotes = new QuotesPage(phone);
+  await phone.openAsSampleDriver('newcomer');
+  await quotes.openFromSettings();
+  await expect(quotes.agreement).toBeVisible();
+  await captureState('quotes-consent');
+
+  await quotes.grantConsent();
+  await quotes.submitForm();
+  await expect(page.getByText('At least 5 scored trips needed')).toBeVisible();
+  await captureState('quotes-too-few-trips');
+});
+
+test('quotes: from the form to withdrawal', async ({
+  phone,
+  page,
+  captureState,
+}) => {
+  const quotes = new QuotesPage(phone);
+  await phone.openAsSampleDriver('commuter');
+  await quotes.optIn();
+  await quotes.submitForm({
+    'ZIP or postcode': '4321',
+    Year: '1978',
+    Model: '',
+  });
+  await expect(page.getByText('Enter a year from 1980')).toBeVisible();
+  await captureState('quotes-invalid');
+
+  await quotes.fillForm();
+  await quotes.getField('Model').blur();
+  await captureState('quotes-form');
+
+  await quotes.getButton('See what will be sent').click();
+  await captureState('quotes-preview');
+  await quotes.getButton('Close').click();
+
+  await quotes.getButton('Get quotes').click();
+  await expect(quotes.quoteCards).toHaveCount(3);
+  await captureState('quotes-results');
+
+  await quotes.getButton('See what was shared').click();
+  await captureState('quotes-shared');
+  await quotes.getButton('Close').click();
+
+  await quotes.getButton('Withdraw consent').click();
+  await expect(quotes.getButton('Withdraw and delete')).toBeVisible();
+  await captureState('quotes-withdraw');
+});
+
+test('quotes: insurers that stall, decline or fail', async ({
+  phone,
+  page,
+  captureState,
+}) => {
+  const quotes = new QuotesPage(phone);
+  await phone.openAsSampleDriver('commuter');
+  await quotes.optIn();
+  await quotes.submitForm({
+    'ZIP or postcode': SCENARIO_ZIP_CODES.oneStallsOnce,
+  });
+  await expect(page.getByText('Demo Direct didn’t answer')).toBeVisible();
+  await captureState('quotes-partial');
+
+  await quotes.getButton('Request new quotes').click();
+  await quotes.submitForm({ 'ZIP or postcode': SCENARIO_ZIP_CODES.allDecline });
+  await expect(page.getByText('No offers this time')).toBeVisible();
+  await captureState('quotes-declined');
+
+  await quotes.getButton('Request new quotes').click();
+  await quotes.submitForm({
+    'ZIP or postcode': SCENARIO_ZIP_CODES.allFailOnce,
+  });
+  await expect(page.getByText('We couldn’t get your quotes')).toBeVisible();
+  await captureState('quotes-error');
+});
+
+test('quotes: sending', async ({ phone, page, captureState }) => {
+  const quotes = new QuotesPage(phone);
+  await phone.openAsSampleDriver('commuter');
+  await quotes.optIn();
+  // The request is never answered and never times out, however long the capture takes.
+  await page.route('**/quote-requests', (route) =>
+    route.request().method() === 'POST' ? undefined : route.continue(),
+  );
+  await page.evaluate(() => {
+    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', {
+      set: () => undefined,
+    });
+  });
+  await quotes.submitForm();
+  await expect(page.getByText('Asking insurers for prices')).toBeVisible();
+  await captureState('quotes-sending');
+});
+
+test('quotes: offline, then expired', async ({ phone, page, captureState }) => {
+  const quotes = new QuotesPage(phone);
+  await phone.openAsSampleDriver('commuter');
+  await quotes.optIn();
+  await quotes.setOnline(false);
+  await quotes.submitForm();
+  await expect(page.getByText('Your request didn’t go through')).toBeVisible();
+  await captureState('quotes-offline');
+
+  await quotes.setOnline(true);
+  await quotes.getButton('Try again').click();
+  await expect(quotes.quoteCards).toHaveCount(3);
+  await quotes.getButton('Back').click();
+  await page.evaluate((advanceMs) => {
+    const clock = globalThis.fairmile.services.clock as SimulatorClock;
+    return clock.advanceTo(clock.getTime() + advanceMs);
+  }, EXPIRY_ADVANCE_MS);
+  await quotes.openFromSettings();
+  await expect(page.getByText('These quotes have expired')).toBeVisible();
+  await captureState('quotes-expired');
+});
+
+test('quotes: unavailable', async ({ phone, page, captureState }) => {
+  await page.route('**/quote-consent', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), insurers: [] },
+    });
+  });
+  await phone.openAsNewDriver();
+  await new QuotesPage(phone).openFromSettings();
+  await expect(page.getByText('Quotes aren’t available yet')).toBeVisible();
+  await captureState('quotes-unavailable');
+});
