@@ -1,4 +1,5 @@
-import type { MeasuredPath, PathVertex } from './path';
+import type { Vertex } from './geodesy';
+import type { MeasuredPath } from './path';
 import type { CoveragePolygon, LatLon } from './types';
 
 const EDGES_PER_STRIP = 4;
@@ -76,8 +77,8 @@ export class PolygonIndex {
   }
 
   private collectCrossings(
-    start: PathVertex,
-    end: PathVertex,
+    start: Vertex,
+    end: Vertex,
     offsetsM: number[],
   ): void {
     const minLat = Math.min(start.lat, end.lat);

@@ -1,4 +1,4 @@
-import { getPointAtOffset, measurePath, type MeasuredPath } from './path';
+import { getPointAtOffset, type MeasuredPath } from './path';
 import { PolygonIndex } from './PolygonIndex';
 import type { CoveragePolygon, LatLon } from './types';
 
@@ -6,7 +6,7 @@ interface CoveredArea {
   coveragePolygon: CoveragePolygon;
 }
 
-export interface RegionShare<Region> {
+interface RegionShare<Region> {
   region: Region;
   lengthM: number;
 }
@@ -27,23 +27,6 @@ export function getCoveredLengthM(
 ): number {
   const shares = measureRegionShares(path, [{ coveragePolygon }]);
   return shares.length > 0 ? shares[0].lengthM : 0;
-}
-
-/** The regions whose coverage the path enters, longest share first. */
-export function listRegionsAlong<Region extends CoveredArea>(
-  points: readonly LatLon[],
-  regions: readonly Region[],
-): Region[] {
-  const path = measurePath(points);
-  if (path.vertices.length === 1) {
-    return regions.filter(({ coveragePolygon }) =>
-      isPointCovered(points[0], coveragePolygon),
-    );
-  }
-  return regions
-    .flatMap((region) => measureRegionShares(path, [region]))
-    .sort(compareShares)
-    .map(({ region }) => region);
 }
 
 /**
@@ -73,14 +56,9 @@ export function measureRegionShares<Region extends CoveredArea>(
     );
     if (regionIndex >= 0) shares[regionIndex].lengthM += lengthM;
   }
-  return shares.filter(({ lengthM }) => lengthM > 0).sort(compareShares);
-}
-
-function compareShares<Region>(
-  a: RegionShare<Region>,
-  b: RegionShare<Region>,
-): number {
-  return b.lengthM - a.lengthM;
+  return shares
+    .filter(({ lengthM }) => lengthM > 0)
+    .sort((a, b) => b.lengthM - a.lengthM);
 }
 
 function getPolygonIndex(polygon: CoveragePolygon): PolygonIndex {

@@ -1,40 +1,47 @@
 import type { LatLon } from './types';
 
+const { asin, atan2, cos, sin, sqrt } = Math;
+
 /** The IUGG mean radius. All distances are great-circle distances on this sphere. */
 const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
-/** Earth-centred Cartesian coordinates in metres. */
-export interface Vector {
+/** A point with its earth-centred Cartesian coordinates, in metres. */
+export interface Vertex extends LatLon {
   x: number;
   y: number;
   z: number;
+  /** Distance from the start of the path that the vertex belongs to. */
+  offsetM: number;
 }
 
-export function convertToVector({ lat, lon }: LatLon): Vector {
+export function createVertex({ lat, lon }: LatLon): Vertex {
   const latRad = lat * RADIANS_PER_DEGREE;
   const lonRad = lon * RADIANS_PER_DEGREE;
-  const parallelRadiusM = EARTH_RADIUS_M * Math.cos(latRad);
+  const parallelRadiusM = EARTH_RADIUS_M * cos(latRad);
   return {
-    x: parallelRadiusM * Math.cos(lonRad),
-    y: parallelRadiusM * Math.sin(lonRad),
-    z: EARTH_RADIUS_M * Math.sin(latRad),
+    lat,
+    lon,
+    x: parallelRadiusM * cos(lonRad),
+    y: parallelRadiusM * sin(lonRad),
+    z: EARTH_RADIUS_M * sin(latRad),
+    offsetM: 0,
   };
 }
 
-export function getArcLengthM(from: Vector, to: Vector): number {
+/** Over 250 m, a chord is shorter than its arc by 0.00000002 m. */
+export function getChordLengthM(from: Vertex, to: Vertex): number {
   const dx = to.x - from.x;
   const dy = to.y - from.y;
   const dz = to.z - from.z;
-  const halfChordM = Math.sqrt(dx * dx + dy * dy + dz * dz) / 2;
-  return (
-    2 * EARTH_RADIUS_M * Math.asin(Math.min(1, halfChordM / EARTH_RADIUS_M))
-  );
+  return sqrt(dx * dx + dy * dy + dz * dz);
 }
 
 export function getDistanceM(from: LatLon, to: LatLon): number {
-  return getArcLengthM(convertToVector(from), convertToVector(to));
+  const diameterM = 2 * EARTH_RADIUS_M;
+  const chordLengthM = getChordLengthM(createVertex(from), createVertex(to));
+  return diameterM * asin(Math.min(1, chordLengthM / diameterM));
 }
 
 /** The initial bearing, clockwise from north, from 0 up to 360. */
@@ -42,11 +49,11 @@ export function getBearingDeg(from: LatLon, to: LatLon): number {
   const fromLatRad = from.lat * RADIANS_PER_DEGREE;
   const toLatRad = to.lat * RADIANS_PER_DEGREE;
   const deltaLonRad = (to.lon - from.lon) * RADIANS_PER_DEGREE;
-  const east = Math.sin(deltaLonRad) * Math.cos(toLatRad);
+  const east = sin(deltaLonRad) * cos(toLatRad);
   const north =
-    Math.cos(fromLatRad) * Math.sin(toLatRad) -
-    Math.sin(fromLatRad) * Math.cos(toLatRad) * Math.cos(deltaLonRad);
-  return (Math.atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360;
+    cos(fromLatRad) * sin(toLatRad) -
+    sin(fromLatRad) * cos(toLatRad) * cos(deltaLonRad);
+  return (atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
 /** The signed rotation between two bearings, from -180 up to 180; clockwise is positive. */
@@ -61,18 +68,18 @@ export function getDestinationPoint(
 ): LatLon {
   const angleRad = distanceM / EARTH_RADIUS_M;
   const bearingRad = bearingDeg * RADIANS_PER_DEGREE;
-  const sinOriginLat = Math.sin(origin.lat * RADIANS_PER_DEGREE);
-  const cosOriginLat = Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  const sinOriginLat = sin(origin.lat * RADIANS_PER_DEGREE);
+  const cosOriginLat = cos(origin.lat * RADIANS_PER_DEGREE);
   const sinLat =
-    sinOriginLat * Math.cos(angleRad) +
-    cosOriginLat * Math.sin(angleRad) * Math.cos(bearingRad);
-  const deltaLonRad = Math.atan2(
-    Math.sin(bearingRad) * Math.sin(angleRad) * cosOriginLat,
-    Math.cos(angleRad) - sinOriginLat * sinLat,
+    sinOriginLat * cos(angleRad) +
+    cosOriginLat * sin(angleRad) * cos(bearingRad);
+  const deltaLonRad = atan2(
+    sin(bearingRad) * sin(angleRad) * cosOriginLat,
+    cos(angleRad) - sinOriginLat * sinLat,
   );
   const lon = origin.lon + deltaLonRad / RADIANS_PER_DEGREE;
   return {
-    lat: Math.asin(Math.max(-1, Math.min(1, sinLat))) / RADIANS_PER_DEGREE,
+    lat: asin(Math.max(-1, Math.min(1, sinLat))) / RADIANS_PER_DEGREE,
     lon: Math.abs(lon) > 180 ? lon - Math.sign(lon) * 360 : lon,
   };
 }

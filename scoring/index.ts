@@ -1,8 +1,5 @@
-export {
-  getCoveredLengthM,
-  isPointCovered,
-  listRegionsAlong,
-} from './coverage';
+export { getBounds, hasOverlap } from './bounds';
+export { getCoveredLengthM, isPointCovered } from './coverage';
 export {
   getHotspotWeight,
   getRiskBand,
@@ -29,7 +26,6 @@ export {
 export {
   getPathLengthM,
   getPointAtOffset,
-  MAX_PATH_LENGTH_M,
   measurePath,
   projectOntoPath,
   slicePath,
@@ -44,7 +40,8 @@ export {
   scoreRoute,
   type RouteCandidate,
 } from './routeScore';
-export { getCellId, listCellIdRanges, listCellIdsAlong } from './storageCells';
+export { getCellId, listCellIdsAlong, listCellIdsIn } from './storageCells';
+export { MAX_PATH_LENGTH_M } from './subdivision';
 export { buildTrackPath, scoreTrack, type TrackPath } from './track';
 export type * from './types';
 export { listWindowExposures } from './windows';

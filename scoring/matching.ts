@@ -1,4 +1,4 @@
-import { convertToVector, getArcLengthM } from './geodesy';
+import { createVertex, type Vertex } from './geodesy';
 import { Grid } from './grid';
 import {
   measurePath,
@@ -6,6 +6,7 @@ import {
   type MeasuredPath,
   type SegmentProjection,
 } from './path';
+import { listSearchBoxes, type SearchBox } from './searchBoxes';
 import type { Hotspot, HotspotPass, LatLon, PathRange } from './types';
 
 export const MATCH_RADIUS_M = 30;
@@ -18,11 +19,8 @@ export const LENGTH_TOLERANCE_M = 1e-5;
 
 const MAX_DISTANCE_M = MATCH_RADIUS_M + LENGTH_TOLERANCE_M;
 
-/** Cells of about 110 m by 110 to 200 m. */
-const SEGMENT_GRID = new Grid(1000, 500);
-
-/** For each cell, the ascending indexes of the start vertices of the segments near it. */
-type SegmentIndex = Map<number, number[]>;
+/** Cells of about 440 m by 440 to 800 m. */
+const BOX_GRID = new Grid(250, 125);
 
 /** The hotspots within 30 m of the route's segments, each at its first pass, in route order. */
 export function findMatchingHotspots(
@@ -32,17 +30,19 @@ export function findMatchingHotspots(
   return matchHotspots(measurePath(points), [], hotspots);
 }
 
-/** `gaps` are ordered, and their segments match nothing. */
+/** The segments inside `gaps` match nothing. */
 export function matchHotspots(
   path: MeasuredPath,
   gaps: readonly PathRange[],
   hotspots: readonly Hotspot[],
 ): HotspotPass[] {
-  const segmentIndex = buildSegmentIndex(path, gaps);
+  const boxIndex = buildBoxIndex(path);
   const passes: HotspotPass[] = [];
-  for (const hotspot of hotspots) {
-    const candidates = segmentIndex.get(SEGMENT_GRID.getCellId(hotspot));
-    const approach = candidates && findFirstApproach(hotspot, path, candidates);
+  for (let index = 0; index < hotspots.length; index++) {
+    const hotspot = hotspots[index];
+    const boxes = boxIndex.get(BOX_GRID.getCellId(hotspot));
+    const approach =
+      boxes && findFirstApproach(hotspot, path.vertices, gaps, boxes);
     if (approach) passes.push({ hotspot, offsetM: approach.offsetM });
   }
   return passes.sort(comparePasses);
@@ -63,53 +63,72 @@ function comparePasses(a: HotspotPass, b: HotspotPass): number {
   return a.offsetM - b.offsetM || (a.hotspot.id < b.hotspot.id ? -1 : 1);
 }
 
-function buildSegmentIndex(
-  { vertices }: MeasuredPath,
-  gaps: readonly PathRange[],
-): SegmentIndex {
-  const segmentIndex: SegmentIndex = new Map();
-  let index = 0;
-  const addSegment = (cellId: number) => {
-    const indexes = segmentIndex.get(cellId);
-    if (indexes) indexes.push(index);
-    else segmentIndex.set(cellId, [index]);
-  };
-
-  let gapIndex = 0;
-  for (; index < vertices.length - 1; index++) {
-    const start = vertices[index];
-    const end = vertices[index + 1];
-    const middleM = (start.offsetM + end.offsetM) / 2;
-    while (gapIndex < gaps.length && gaps[gapIndex].endM < middleM) gapIndex++;
-    if (gapIndex < gaps.length && gaps[gapIndex].startM < middleM) continue;
-    SEGMENT_GRID.visitCellsNearSegment(start, end, SEARCH_MARGIN_M, addSegment);
+function buildBoxIndex({ vertices }: MeasuredPath): Map<number, SearchBox[]> {
+  const boxIndex = new Map<number, SearchBox[]>();
+  for (const box of listSearchBoxes(vertices, SEARCH_MARGIN_M)) {
+    for (const cellId of BOX_GRID.listCellIds(box)) {
+      const boxes = boxIndex.get(cellId);
+      if (boxes) boxes.push(box);
+      else boxIndex.set(cellId, [box]);
+    }
   }
-  return segmentIndex;
+  return boxIndex;
 }
 
-/** The closest approach during the path's first stay inside the match radius. */
+/** The path's first approach to within the match radius, at its closest point. */
 function findFirstApproach(
   hotspot: Hotspot,
-  { vertices }: MeasuredPath,
-  candidates: readonly number[],
+  vertices: readonly Vertex[],
+  gaps: readonly PathRange[],
+  boxes: readonly SearchBox[],
 ): SegmentProjection | null {
-  const target = convertToVector(hotspot);
-  let closest: SegmentProjection | null = null;
-  let expectedIndex = 0;
-  for (const index of candidates) {
-    if (closest && index !== expectedIndex) break;
-    const projection = projectOntoSegment(
-      target,
-      vertices[index],
-      vertices[index + 1],
-    );
-    if (projection.distanceM > MAX_DISTANCE_M) continue;
-    if (!closest || projection.distanceM < closest.distanceM) {
-      closest = projection;
+  const { lat, lon } = hotspot;
+  for (let boxIndex = 0; boxIndex < boxes.length; boxIndex++) {
+    const box = boxes[boxIndex];
+    if (lat < box.south || lat > box.north) continue;
+    if (lon < box.west || lon > box.east) continue;
+
+    const target = createVertex(hotspot);
+    // The path cannot come within the radius in less than its distance from it.
+    let reachableFromM = 0;
+    for (let index = box.firstIndex; index < box.lastIndex; index++) {
+      const end = vertices[index + 1];
+      if (end.offsetM < reachableFromM) continue;
+      const projection = projectOntoSegment(target, vertices[index], end);
+      if (projection.distanceM > MAX_DISTANCE_M) {
+        reachableFromM = end.offsetM + projection.distanceM - MAX_DISTANCE_M;
+      } else if (!isInGap(vertices, index, gaps)) {
+        return followApproach(target, vertices, gaps, index + 1, projection);
+      }
     }
-    const endDistanceM = getArcLengthM(target, vertices[index + 1]);
-    if (endDistanceM > MAX_DISTANCE_M) break;
-    expectedIndex = index + 1;
+  }
+  return null;
+}
+
+/** Improves on `first` for as long as the segments from `startIndex` come closer. */
+function followApproach(
+  target: Vertex,
+  vertices: readonly Vertex[],
+  gaps: readonly PathRange[],
+  startIndex: number,
+  first: SegmentProjection,
+): SegmentProjection {
+  let closest = first;
+  for (let index = startIndex; index < vertices.length - 1; index++) {
+    const start = vertices[index];
+    const hasPassed = closest.offsetM < start.offsetM - LENGTH_TOLERANCE_M;
+    if (hasPassed || isInGap(vertices, index, gaps)) break;
+    closest = projectOntoSegment(target, start, vertices[index + 1]);
   }
   return closest;
+}
+
+function isInGap(
+  vertices: readonly Vertex[],
+  index: number,
+  gaps: readonly PathRange[],
+): boolean {
+  if (gaps.length === 0) return false;
+  const middleM = (vertices[index].offsetM + vertices[index + 1].offsetM) / 2;
+  return gaps.some(({ startM, endM }) => startM < middleM && middleM < endM);
 }

@@ -1,26 +1,16 @@
 import {
-  convertToVector,
-  getArcLengthM,
+  createVertex,
+  getChordLengthM,
   getDistanceM,
   interpolatePoint,
-  type Vector,
+  type Vertex,
 } from './geodesy';
+import { subdividePath } from './subdivision';
 import type { LatLon } from './types';
-
-/** Bounds the memory and time of subdivision. Seattle to Key West is 5,600 km. */
-export const MAX_PATH_LENGTH_M = 10_000_000;
-
-/** A chord of this length deviates from its arc by about a millimetre. */
-const MAX_SEGMENT_LENGTH_M = 250;
-
-export interface PathVertex extends LatLon, Vector {
-  /** Distance from the start of the path. */
-  offsetM: number;
-}
 
 /** Distinct consecutive vertices, close enough to treat each segment as straight. */
 export interface MeasuredPath {
-  vertices: PathVertex[];
+  vertices: Vertex[];
   lengthM: number;
 }
 
@@ -45,30 +35,25 @@ export function getPathLengthM(points: readonly LatLon[]): number {
 
 /** Throws a RangeError for an invalid coordinate or a path over `MAX_PATH_LENGTH_M`. */
 export function measurePath(points: readonly LatLon[]): MeasuredPath {
-  const vertices: PathVertex[] = [];
-  let lengthM = 0;
-  for (let index = 0; index < points.length; index++) {
-    assertValidPoint(points[index], index);
-    const vertex = createVertex(points[index], 0);
-    if (index > 0) {
-      const previous = vertices[vertices.length - 1];
-      const segmentLengthM = getArcLengthM(previous, vertex);
-      if (segmentLengthM === 0) continue;
-      lengthM += segmentLengthM;
-      vertex.offsetM = lengthM;
-      if (segmentLengthM > MAX_SEGMENT_LENGTH_M) {
-        subdivideSegment(previous, vertex, vertices);
-      }
-    }
+  if (points.length === 0) return { vertices: [], lengthM: 0 };
+
+  const candidates = subdividePath(points).map(createVertex);
+  let previous = candidates[0];
+  const vertices = [previous];
+  for (let index = 1; index < candidates.length; index++) {
+    const vertex = candidates[index];
+    vertex.offsetM = previous.offsetM + getChordLengthM(previous, vertex);
+    if (vertex.offsetM === previous.offsetM) continue;
     vertices.push(vertex);
+    previous = vertex;
   }
-  return { vertices, lengthM };
+  return { vertices, lengthM: previous.offsetM };
 }
 
 export function projectOntoSegment(
-  target: Vector,
-  start: PathVertex,
-  end: PathVertex,
+  target: Vertex,
+  start: Vertex,
+  end: Vertex,
 ): SegmentProjection {
   const segmentX = end.x - start.x;
   const segmentY = end.y - start.y;
@@ -99,11 +84,11 @@ export function projectOntoPath(
   }
   const path = measurePath(points);
   const { vertices } = path;
-  const vector = convertToVector(target);
+  const targetVertex = createVertex(target);
   let nearest: SegmentProjection = { offsetM: 0, distanceM: Infinity };
   for (let index = 1; index < vertices.length; index++) {
     const projection = projectOntoSegment(
-      vector,
+      targetVertex,
       vertices[index - 1],
       vertices[index],
     );
@@ -160,38 +145,4 @@ export function findLastIndexAtOffset(
     else high = middle - 1;
   }
   return low;
-}
-
-function createVertex(point: LatLon, offsetM: number): PathVertex {
-  const { x, y, z } = convertToVector(point);
-  return { lat: point.lat, lon: point.lon, x, y, z, offsetM };
-}
-
-function subdivideSegment(
-  start: PathVertex,
-  end: PathVertex,
-  output: PathVertex[],
-): void {
-  if (end.offsetM > MAX_PATH_LENGTH_M) {
-    throw new RangeError(`path length must be at most ${MAX_PATH_LENGTH_M} m`);
-  }
-  const lengthM = end.offsetM - start.offsetM;
-  const partCount = Math.ceil(lengthM / MAX_SEGMENT_LENGTH_M);
-  for (let part = 1; part < partCount; part++) {
-    const fraction = part / partCount;
-    output.push(
-      createVertex(
-        interpolatePoint(start, end, fraction),
-        start.offsetM + fraction * lengthM,
-      ),
-    );
-  }
-}
-
-/** The message omits the values, because errors reach logs and coordinates must not. */
-function assertValidPoint({ lat, lon }: LatLon, index: number): void {
-  if (Math.abs(lat) <= 90 && Math.abs(lon) <= 180) return;
-  throw new RangeError(
-    `points[${index}] must have lat from -90 to 90 and lon from -180 to 180`,
-  );
 }

@@ -1,7 +1,8 @@
 import { Grid } from './grid';
 import { SEARCH_MARGIN_M } from './matching';
-import { measurePath } from './path';
-import type { LatLon } from './types';
+import { listSearchBoxes } from './searchBoxes';
+import { subdividePath } from './subdivision';
+import type { Bounds, LatLon } from './types';
 
 /**
  * Cells of about 550 m by 700 to 1,000 m, whose ids fit a 32-bit integer.
@@ -15,24 +16,10 @@ export function getCellId(point: LatLon): number {
 
 /** The distinct cells that can hold a hotspot matching the path. */
 export function listCellIdsAlong(points: readonly LatLon[]): number[] {
-  const { vertices } = measurePath(points);
-  const cellIds = new Set<number>();
-  const addCellId = (cellId: number) => cellIds.add(cellId);
-  for (let index = 0; index < vertices.length; index++) {
-    STORAGE_GRID.visitCellsNearSegment(
-      vertices[Math.max(0, index - 1)],
-      vertices[index],
-      SEARCH_MARGIN_M,
-      addCellId,
-    );
-  }
-  return [...cellIds];
+  const boxes = listSearchBoxes(subdividePath(points), SEARCH_MARGIN_M);
+  return [...new Set(boxes.flatMap(listCellIdsIn))];
 }
 
-/** Inclusive ranges of the ids of the cells that intersect a bounding box. */
-export function listCellIdRanges(
-  southWest: LatLon,
-  northEast: LatLon,
-): [number, number][] {
-  return STORAGE_GRID.listCellIdRanges(southWest, northEast);
+export function listCellIdsIn(bounds: Bounds): number[] {
+  return STORAGE_GRID.listCellIds(bounds);
 }

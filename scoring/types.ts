@@ -3,6 +3,13 @@ export interface LatLon {
   lon: number;
 }
 
+export interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
 export type RiskBand = 'low' | 'moderate' | 'high';
 
 /** Crashes, counted by their worst injury. */

@@ -3,8 +3,8 @@ import { useCallback } from 'react';
 
 import { i18n } from '@/i18n';
 import { formatHotspotName } from '@/i18n/describeHotspot';
-import type { Waypoint } from '@/navigators/routes';
 import type { Insights, JourneyEnd } from '@/services/insights/Insights';
+import type { Waypoint } from '@/services/planning/RoutePlan';
 import { useGetInsightsQuery } from '@/store/endpoints/insights';
 
 export interface JourneyWaypoints {

@@ -88,7 +88,7 @@ export class HotspotCache {
     return regionCode ? 'covered' : 'uncovered';
   }
 
-  /** Among the downloaded regions; empty when `bounds` is over 55 km tall. */
+  /** Among the downloaded regions; empty when `bounds` spans over half a degree. */
   listHeaviestHotspots(bounds: MapBounds, limit: number): Promise<Hotspot[]> {
     return this.reader.listHeaviestHotspots(bounds, limit);
   }

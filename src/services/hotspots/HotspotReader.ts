@@ -1,9 +1,10 @@
 import type { MapBounds } from '@/platform/map';
 import type { Database, SqlExecutor } from '@/services/database/Database';
-import { getBounds } from '@/utils/bounds';
 import type { RegionCode } from '@rules/regions';
 import {
+  getBounds,
   getCoveredLengthM,
+  hasOverlap,
   isPointCovered,
   listCellIdsAlong,
   measurePath,
@@ -29,7 +30,7 @@ import { selectHeaviestHotspots, selectHotspotsInCells } from './hotspotTable';
 /** An outdated dataset still scores a path, unless its successor covers this share more of it. */
 const MAX_UNSTORED_SHARE = 0.01;
 
-/** Ranking a larger area, about 55 km tall, would hold the database for too long. */
+/** Ranking a larger area would hold the database for too long. */
 const MAX_RANKED_SPAN_DEG = 0.5;
 
 /** Reads the cache without the network. One transaction per read isolates it from a swap. */
@@ -81,7 +82,8 @@ export class HotspotReader {
     bounds: MapBounds,
     limit: number,
   ): Promise<Hotspot[]> {
-    if (bounds.north - bounds.south > MAX_RANKED_SPAN_DEG) return [];
+    const { south, west, north, east } = bounds;
+    if (Math.max(north - south, east - west) > MAX_RANKED_SPAN_DEG) return [];
     return this.database.runTransaction(async (sql) => {
       const hotspots: Hotspot[] = [];
       for (const dataset of await selectDatasetsIn(sql, bounds)) {
@@ -137,11 +139,7 @@ async function selectDatasetsIn(
   sql: SqlExecutor,
   bounds: MapBounds,
 ): Promise<Dataset[]> {
-  return (await selectDatasets(sql)).filter(
-    ({ south, west, north, east }) =>
-      south <= bounds.north &&
-      north >= bounds.south &&
-      west <= bounds.east &&
-      east >= bounds.west,
+  return (await selectDatasets(sql)).filter((dataset) =>
+    hasOverlap(dataset, bounds),
   );
 }

@@ -1,8 +1,7 @@
 import type { ApiSchemas } from '@/services/api/apiTypes';
 import type { SqlExecutor } from '@/services/database/Database';
-import { getBounds } from '@/utils/bounds';
 import type { RegionCode } from '@rules/regions';
-import type { CoveragePolygon } from '@scoring';
+import { getBounds, type CoveragePolygon } from '@scoring';
 
 import type { Dataset } from './Dataset';
 

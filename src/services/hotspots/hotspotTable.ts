@@ -1,6 +1,6 @@
 import type { MapBounds } from '@/platform/map';
 import type { SqlExecutor } from '@/services/database/Database';
-import { getCellId, listCellIdRanges, type Hotspot } from '@scoring';
+import { getCellId, listCellIdsIn, type Hotspot } from '@scoring';
 
 import type { Dataset } from './Dataset';
 
@@ -11,8 +11,11 @@ type HotspotRow = Omit<Hotspot, 'regionCode' | 'roadNames'> & {
   roadNamesJson: string;
 };
 
-const HOTSPOT_COLUMNS = `hotspots.id, lat, lon, fatal, serious, slight, weight,
-  period_years AS periodYears, road_names_json AS roadNamesJson`;
+const SELECT_IN_CELLS = `
+  SELECT id, lat, lon, fatal, serious, slight, weight,
+    period_years AS periodYears, road_names_json AS roadNamesJson
+  FROM hotspots
+  WHERE dataset_id = ? AND cell_id IN (SELECT value FROM json_each(?))`;
 
 /** Idempotent, because a download that resumes repeats its last page. */
 export async function insertHotspots(
@@ -71,32 +74,25 @@ export async function selectHotspotsInCells(
   dataset: Dataset,
   cellIds: readonly number[],
 ): Promise<Hotspot[]> {
-  const rows = await sql.selectRows<HotspotRow>(
-    `SELECT ${HOTSPOT_COLUMNS} FROM hotspots
-     WHERE dataset_id = ? AND cell_id IN (SELECT value FROM json_each(?))`,
-    [dataset.id, JSON.stringify(cellIds)],
-  );
+  const rows = await sql.selectRows<HotspotRow>(SELECT_IN_CELLS, [
+    dataset.id,
+    JSON.stringify(cellIds),
+  ]);
   return rows.map((row) => mapHotspotRow(row, dataset));
 }
 
 export async function selectHeaviestHotspots(
   sql: SqlExecutor,
   dataset: Dataset,
-  { south, west, north, east }: MapBounds,
+  bounds: MapBounds,
   limit: number,
 ): Promise<Hotspot[]> {
-  const cellIdRanges = listCellIdRanges(
-    { lat: south, lon: west },
-    { lat: north, lon: east },
-  );
-  // CROSS JOIN fixes the join order, so that each range is one index seek.
+  const { south, west, north, east } = bounds;
+  const cellIdsJson = JSON.stringify(listCellIdsIn(bounds));
   const rows = await sql.selectRows<HotspotRow>(
-    `SELECT ${HOTSPOT_COLUMNS} FROM json_each(?) AS ranges CROSS JOIN hotspots
-     WHERE dataset_id = ?
-       AND cell_id BETWEEN ranges.value ->> 0 AND ranges.value ->> 1
-       AND lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?
-     ORDER BY weight DESC, hotspots.id LIMIT ?`,
-    [JSON.stringify(cellIdRanges), dataset.id, south, north, west, east, limit],
+    `${SELECT_IN_CELLS} AND lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?
+     ORDER BY weight DESC, id LIMIT ?`,
+    [dataset.id, cellIdsJson, south, north, west, east, limit],
   );
   return rows.map((row) => mapHotspotRow(row, dataset));
 }
