@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import type { LatLon } from '@scoring';
@@ -18,10 +19,12 @@ export interface CustomDataSet extends DataSet {
 /** The file paths in a data set file are relative to it. */
 export function readDataSet(filePath: string): CustomDataSet {
   const json = JsonValue.readFile(filePath);
-  const resolvePaths = (list: JsonValue): string[] =>
-    list
-      .getItems(1)
-      .map((item) => path.resolve(path.dirname(filePath), item.getString()));
+  const resolvePath = (item: JsonValue): string => {
+    const resolvedPath = path.resolve(path.dirname(filePath), item.getString());
+    if (!existsSync(resolvedPath))
+      throw item.createError('the path of an existing file');
+    return resolvedPath;
+  };
   const readOptions = (options: JsonValue): Record<string, string> =>
     Object.fromEntries(
       Object.keys(options.value ?? {}).map((name) => [
@@ -36,12 +39,12 @@ export function readDataSet(filePath: string): CustomDataSet {
       lat: position.getProperty('lat').getLatitude(),
       lon: position.getProperty('lon').getLongitude(),
     },
-    roads: resolvePaths(json.getProperty('roads')),
+    roads: json.getProperty('roads').getItems(1).map(resolvePath),
     crashes: json
       .getProperty('crashes')
       .getItems()
       .map((item) => ({
-        files: resolvePaths(item.getProperty('files')),
+        files: item.getProperty('files').getItems(1).map(resolvePath),
         options: readOptions(item.getProperty('options')),
       })),
   };

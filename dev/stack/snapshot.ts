@@ -1,5 +1,4 @@
-import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import {
   mkdir,
   readdir,
@@ -16,18 +15,12 @@ import type { Basemap } from '../map/basemap/basemap';
 import { readBasemap } from '../map/basemap/readBasemap';
 import { writeSampleData } from '../sampleData/writeSampleData';
 import type { DataSet } from './dataSet';
-import { CACHE_DIRECTORY, PROJECT_DIRECTORY } from './directories';
+import { CACHE_DIRECTORY } from './directories';
+import { getSnapshotId } from './getSnapshotId';
 import type { PostgresCluster } from './PostgresCluster';
 import { runServerCli } from './serverProcess';
 import type { Supervisor } from './Supervisor';
 
-/** A change to a file in one of these leads to a new snapshot. */
-const SOURCE_DIRECTORIES = [
-  'dev/sampleData',
-  'dev/map/basemap',
-  'server/migrations',
-];
-const SNAPSHOT_ID_LENGTH = 12;
 const UNUSED_SNAPSHOT_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Imported roads and crashes: a template database, and the files that belong to it. */
@@ -51,34 +44,6 @@ function locateSnapshot(id: string): Snapshot {
     databasePrefix,
     templateName: `${databasePrefix}template`,
   };
-}
-
-function getSnapshotId(dataSet: DataSet | null): string {
-  // Each checkout has its own routing files, so it needs its own databases.
-  const hash = createHash('sha256')
-    .update(PROJECT_DIRECTORY)
-    .update(JSON.stringify(dataSet));
-  for (const directory of SOURCE_DIRECTORIES.map((name) =>
-    path.join(PROJECT_DIRECTORY, name),
-  )) {
-    const fileNames = readdirSync(directory, {
-      recursive: true,
-      encoding: 'utf8',
-    });
-    for (const fileName of fileNames
-      .filter((name) => /(?<!\.test)\.(ts|sql)$/.test(name))
-      .sort()) {
-      hash.update(readFileSync(path.join(directory, fileName)));
-    }
-  }
-  const inputPaths = dataSet
-    ? [...dataSet.roads, ...dataSet.crashes.flatMap(({ files }) => files)]
-    : [];
-  for (const inputPath of inputPaths)
-    hash.update(
-      String(statSync(inputPath, { throwIfNoEntry: false })?.mtimeMs),
-    );
-  return hash.digest('hex').slice(0, SNAPSHOT_ID_LENGTH);
 }
 
 async function removeSnapshot(
