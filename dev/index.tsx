@@ -31,6 +31,7 @@ const platform = createFakePlatform({
   openSqlite: openExpoSqlite,
   storage: localStorage,
   locale: navigator.language,
+  startPosition: config.startPosition,
 });
 const services = createServices(
   { ...addBrowserActions(platform), MapView: createSvgMap(config.basemapUrl) },

@@ -1,5 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
+import type { LatLon } from '@scoring';
+
 import type { PlatformServices } from '@/platform';
 import type {
   BackgroundSyncScheduler,
@@ -72,6 +74,7 @@ interface FakePlatformOptions<PlatformClock> {
   /** Pass `localStorage` to keep the phone's state across a reload. */
   storage?: TextStorage;
   system?: PhoneSystem;
+  startPosition?: LatLon;
   locale?: string;
 }
 
@@ -83,11 +86,18 @@ export function createFakePlatform<
   openSqlite,
   storage,
   system,
+  startPosition,
   locale = 'en-US',
 }: FakePlatformOptions<PlatformClock>): FakePlatform<PlatformClock> {
   const lifecycle = new FakeLifecycle();
   return {
-    ...createFakeRecordingPlatform({ clock, lifecycle, storage, system }),
+    ...createFakeRecordingPlatform({
+      clock,
+      lifecycle,
+      storage,
+      system,
+      startPosition,
+    }),
     MapView: () => null,
     backgroundSync: new FakeBackgroundSync(),
     clock,

@@ -1,0 +1,76 @@
+import { expect, test } from '../support/fixtures';
+import { findButton } from '../support/planSteps';
+import { createAccount } from '../support/stack';
+
+const FORMS = [
+  {
+    screen: 'sign-in',
+    link: 'I already have an account',
+    submit: 'Sign in',
+    refusal: 'don’t match',
+  },
+  {
+    screen: 'sign-up',
+    link: 'Create account',
+    submit: 'Create account',
+    refusal: 'already has an account',
+  },
+];
+
+for (const { screen, link, submit, refusal } of FORMS) {
+  test(screen, async ({ phone, page, captureState }) => {
+    const { email } = await createAccount();
+    await phone.openSignedOut();
+    await findButton(page, link).click();
+    await captureState(`${screen}-default`);
+
+    await page.getByRole('textbox', { name: 'Email' }).fill('driver@example');
+    await findButton(page, submit).click();
+    await expect(page.getByText('Enter an email address')).toBeVisible();
+    await captureState(`${screen}-invalid`);
+
+    await page.getByRole('textbox', { name: 'Email' }).fill(email);
+    await page.getByLabel('Password', { exact: true }).fill('not the password');
+    await findButton(page, submit).click();
+    await expect(page.getByText(refusal)).toBeVisible();
+    await captureState(`${screen}-error`);
+  });
+}
+
+test('welcome and password reset', async ({ phone, page, captureState }) => {
+  await phone.openSignedOut();
+  await findButton(page, 'Create account').waitFor();
+  await captureState('welcome-default');
+
+  await findButton(page, 'I already have an account').click();
+  await page.getByRole('textbox', { name: 'Email' }).fill('driver@example.com');
+  await findButton(page, 'Forgot your password?').click();
+  await captureState('password-reset-email');
+
+  await findButton(page, 'Send code').click();
+  await expect(page.getByText('Check your email')).toBeVisible();
+  await captureState('password-reset-code');
+});
+
+test('settings', async ({ phone, page, captureState }) => {
+  await phone.openAsNewDriver();
+  await phone.openTab('Settings');
+  await expect(page.getByText('Tracking frequency')).toBeVisible();
+  await captureState('settings-default');
+
+  await findButton(page, /^About Fairmile/).click();
+  await captureState('about-default');
+  await findButton(page, 'Back').click();
+  await findButton(page, 'Delete account').scrollIntoViewIfNeeded();
+  await captureState('settings-account');
+
+  await page.evaluate(() => fairmile.simulator.setOnline(false));
+  await page.evaluate(() => fairmile.simulator.runAcceptanceCheck4());
+  await findButton(page, /^Sign out/).click();
+  await expect(page.getByText('will be lost')).toBeVisible();
+  await captureState('settings-sign-out');
+  await findButton(page, 'Cancel').click();
+
+  await findButton(page, 'Delete account').click();
+  await captureState('settings-delete-account');
+});

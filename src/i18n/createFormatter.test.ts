@@ -1,0 +1,45 @@
+import { FakeClock } from '@dev/fakes/FakeClock';
+
+import { createFormatter } from './createFormatter';
+
+const clock = new FakeClock(new Date(2027, 0, 10, 0, 30).getTime());
+
+it.each([
+  [120, 'miles', '400 ft'],
+  [6276, 'miles', '3.9 mi'],
+  [228_500, 'miles', '142 mi'],
+  [124, 'kilometres', '120 m'],
+  [996, 'kilometres', '1.0 km'],
+  [9980, 'kilometres', '10 km'],
+])('formats %d m in %s as %s', (distanceM, units, expectedText) => {
+  expect(createFormatter('en-US', units, clock).formatDistance(distanceM)).toBe(
+    expectedText,
+  );
+});
+
+it.each([
+  [10, '1 min'],
+  [780, '13 min'],
+  [3590, '1 h'],
+  [24_000, '6 h 40 min'],
+])('formats %d s as %s', (durationS, expectedText) => {
+  expect(
+    createFormatter('en-US', 'miles', clock).formatDuration(durationS),
+  ).toBe(expectedText);
+});
+
+it('calls an hour before midnight yesterday', () => {
+  const time = new Date(2027, 0, 9, 23).getTime();
+
+  expect(createFormatter('en-US', 'miles', clock).formatDay(time)).toBe(
+    'Yesterday',
+  );
+});
+
+it('orders a date by the locale, with the year of an earlier year', () => {
+  const time = new Date(2026, 11, 12).getTime();
+
+  expect(createFormatter('en-GB', 'miles', clock).formatDate(time)).toBe(
+    '12 Dec 2026',
+  );
+});
