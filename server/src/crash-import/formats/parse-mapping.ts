@@ -53,7 +53,9 @@ const MAPPING_SCHEMA = z
     'injuryColumns needs an id column that is unique across years',
   )
   .refine(({ severityCodes = {} }) => {
-    const codes = Object.values(severityCodes).flat();
+    const codes = Object.values(severityCodes)
+      .flat()
+      .map((code) => code.toLowerCase());
     return new Set(codes).size === codes.length;
   }, 'severityCodes must list each code once');
 

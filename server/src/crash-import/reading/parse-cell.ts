@@ -3,6 +3,7 @@ import type { CrashFormat } from '../formats/crash-format';
 
 const DECIMAL_PATTERN = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
 const ROUNDED_ID_PATTERN = /^\d[.,]\d+e\+\d+$/i;
+const LABEL_SEPARATOR = / [-–] /;
 const UNICODE_MINUS = '\u2212';
 
 /** Coordinates have no thousands separator, so a comma is a decimal mark. */
@@ -25,14 +26,17 @@ export function parseBoolean(text: string): boolean {
   throw new Error('is not true or false');
 }
 
-/** Distinct ids that a spreadsheet has rounded would count as repeats of one crash. */
+/**
+ * Drops the ".0" that a data frame appends to a numeric id. Refuses an id that a spreadsheet has
+ * rounded, since distinct crashes would count as repeats of one.
+ */
 export function parseId(text: string): string {
   if (ROUNDED_ID_PATTERN.test(text)) {
     throw new Error(
       "is an id that a spreadsheet rounded; import the publisher's original file",
     );
   }
-  return text;
+  return text.replace(/^(\d+)\.0$/, '$1');
 }
 
 /** The parser accepts a code in any case, alone or before its label, as in "K - FATAL INJURY". */
@@ -47,7 +51,7 @@ export function createSeverityParser({
   return (text) => {
     const level =
       levels.get(normalizeCode(text)) ??
-      levels.get(normalizeCode(text.split(' - ')[0]));
+      levels.get(normalizeCode(text.split(LABEL_SEPARATOR)[0]));
     if (level) return level;
     const codes = Object.values(severityCodes).flat();
     throw new Error(`is not a severity code; expected ${codes.join(', ')}`);

@@ -1,0 +1,234 @@
+import { join } from 'node:path';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
+import { isPointCovered } from '../../../../scoring';
+import { createHotspot } from '../../../../scoring/testing/builders';
+import type { VersionedRegion } from '../../hotspots/hotspots.repository';
+import { HotspotsService } from '../../hotspots/hotspots.service';
+import type { RegionDto } from '../../regions/dto/region.dto';
+import { RegionsService } from '../../regions/regions.service';
+import { RiskGraphService } from '../../road-graph/risk-graph.service';
+import { RoadGraphService } from '../../road-graph/road-graph.service';
+import { setUpTestServer } from '../../testing/test-server';
+import { CrashImportModule } from '../crash-import.module';
+import { runCli } from '../testing/cli-process';
+import {
+  createDataSfRow,
+  createDataSfRowAt,
+  type CsvRow,
+  formatCsv,
+  getOffsetPoint,
+} from '../testing/crash-builders';
+import {
+  formatTownOsm,
+  MOTORWAY_EAST_M,
+  TOWN_JUNCTIONS,
+} from '../testing/grid-town';
+import {
+  TEST_DIRECTORY,
+  writeInputFile,
+  writeJsonFile,
+} from '../testing/input-files';
+
+const ROUTING_DATA_DIR = join(TEST_DIRECTORY, 'routing');
+const LOCK_TIMEOUT_MS = 50_000;
+
+const server = setUpTestServer([CrashImportModule], () => ({
+  ROUTING_DATA_DIR,
+}));
+
+function runCommand(
+  commandLine: string,
+  ...paths: string[]
+): ReturnType<typeof runCli> {
+  return runCli({ DATABASE_URL: server.databaseUrl, ROUTING_DATA_DIR }, [
+    ...commandLine.split(' '),
+    ...paths,
+  ]);
+}
+
+function importRows(rows: CsvRow[], flags = ''): ReturnType<typeof runCli> {
+  return runCommand(
+    `import-crashes --region US-CA --format datasf --years 2024 --coverage hull ${flags}`.trim(),
+    writeInputFile(formatCsv(rows)),
+  );
+}
+
+async function loadCalifornia(): Promise<VersionedRegion> {
+  return (await server.app.get(HotspotsService).loadRegion('US-CA'))!;
+}
+
+async function findRegion(regionCode: string): Promise<RegionDto | undefined> {
+  const regions = await server.app.get(RegionsService).listRegions();
+  return regions.find((region) => region.regionCode === regionCode);
+}
+
+async function getTileDirectory(): Promise<string | undefined> {
+  return (
+    await server.app.get(RoadGraphService).findEngineAt(TOWN_JUNCTIONS[0])
+  )?.tileDirectory;
+}
+
+async function waitUntilBlockedOnLock(): Promise<void> {
+  const sql =
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'";
+  await vi.waitUntil(
+    async () => (await server.database.query(sql)).rowCount,
+    LOCK_TIMEOUT_MS,
+  );
+}
+
+let plainTileDirectory: string | undefined;
+let output: { stdout: string; stderr: string };
+
+// Three slight crashes at every junction give each hotspot the weight 3.
+beforeAll(async () => {
+  await runCommand('import-roads', writeInputFile(formatTownOsm(), 'town.osm'));
+  plainTileDirectory = await getTileDirectory();
+  const rows = [...TOWN_JUNCTIONS, ...TOWN_JUNCTIONS, ...TOWN_JUNCTIONS].map(
+    createDataSfRowAt,
+  );
+  output = await importRows(
+    [...rows, createDataSfRow({ tb_latitude: '' })],
+    '--source-name Sample',
+  );
+});
+
+describe('import-crashes', () => {
+  it('reports the rows read, used and skipped', () => {
+    expect(output.stdout).toContain(
+      'Rows read: 364\nRows used: 363\nRows skipped, no coordinates: 1\n',
+    );
+  });
+
+  it('shows progress on stderr', () => {
+    expect(output.stderr).toMatch(
+      /Reading .*Sampling routes.*Saving hotspots/s,
+    );
+  });
+
+  it('names the hotspots from the road graph', async () => {
+    const { hotspots } = await loadCalifornia();
+
+    expect(
+      hotspots.map(({ roadNames }) => roadNames.toSorted()),
+    ).toContainEqual(['Avenue 2', 'Street 7']);
+  });
+
+  it('calibrates eRef to the four junctions that 1 km of the grid can pass', async () => {
+    expect((await loadCalifornia()).eRef).toBe(12);
+  });
+
+  it('cuts the omitted motorway out of the coverage', async () => {
+    const { coveragePolygon } = await loadCalifornia();
+
+    expect(
+      isPointCovered(getOffsetPoint(MOTORWAY_EAST_M, 450), coveragePolygon),
+    ).toBe(false);
+  });
+
+  it('credits the source', async () => {
+    expect((await findRegion('US-CA'))?.source).toEqual({
+      name: 'Sample',
+      attribution: expect.stringContaining('San Francisco') as string,
+      firstYear: 2024,
+      lastYear: 2024,
+      severityDetail: 'full',
+      omitsMotorways: true,
+      coversWholeRegion: false,
+    });
+  });
+
+  it('serves new tiles with risk-adjusted speeds', async () => {
+    expect(await getTileDirectory()).not.toBe(plainTileDirectory);
+  });
+
+  it('exits with 1 and changes nothing for a bad file', async () => {
+    const expectedRegion = await loadCalifornia();
+
+    await expect(
+      importRows([
+        createDataSfRow(),
+        createDataSfRow({ tb_latitude: 'north' }),
+      ]),
+    ).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining(
+        'crashes.csv, row 3: column "tb_latitude"',
+      ) as string,
+    });
+    expect(await loadCalifornia()).toEqual(expectedRegion);
+  });
+
+  it('changes nothing in a dry run', async () => {
+    const expectedRegion = await loadCalifornia();
+
+    await importRows([createDataSfRow()], '--e-ref 1 --dry-run');
+
+    expect(await loadCalifornia()).toEqual(expectedRegion);
+  });
+
+  it('changes nothing when it is killed after writing its hotspots', async () => {
+    const expectedRegion = await loadCalifornia();
+
+    // The import takes the country's lock last, so holding it stops the import before its commit.
+    await server.database.runInTransaction(async (transaction) => {
+      await server.app.get(RiskGraphService).beginChange(transaction, 'US');
+      const importing = importRows([createDataSfRow()], '--e-ref 1');
+      await waitUntilBlockedOnLock();
+      importing.child.kill('SIGKILL');
+      await expect(importing).rejects.toMatchObject({ signal: 'SIGKILL' });
+    });
+
+    // The row lock is free once the killed import's transaction has ended.
+    await server.database.query('SELECT FROM region_datasets FOR UPDATE');
+    expect(await loadCalifornia()).toEqual(expectedRegion);
+  });
+
+  it('has no default coverage', async () => {
+    await expect(
+      runCommand(
+        'import-crashes --region GB --format stats19 --years 2024 a.csv',
+      ),
+    ).rejects.toThrow("required option '--coverage <area>'");
+  });
+});
+
+describe('import-hotspots', () => {
+  const commandLine =
+    'import-hotspots --region GB --coverage hull --source-name Council';
+  const hotspot = createHotspot({
+    regionCode: 'GB',
+    lat: 51.45,
+    lon: -2.58,
+    roadNames: ['Park Row'],
+  });
+
+  it('stores the hotspots with the supplied eRef', async () => {
+    await runCommand(`${commandLine} --e-ref 1.5`, writeJsonFile([hotspot]));
+
+    expect(
+      await server.app.get(HotspotsService).loadRegion('GB'),
+    ).toMatchObject({ eRef: 1.5, hotspots: [hotspot] });
+  });
+
+  it('asks for roads or an eRef when the country has no graph', async () => {
+    await expect(
+      runCommand(commandLine, writeJsonFile([hotspot])),
+    ).rejects.toThrow('run import-roads first or pass --e-ref');
+  });
+});
+
+it("list-regions shows a region's years, hotspot count, eRef, age and source", async () => {
+  const { stdout } = await runCommand('list-regions');
+
+  expect(stdout).toMatch(
+    /^US-CA +California +2024-2024 +121 +12 +0 d +Sample; no motorways$/m,
+  );
+  expect(stdout).toMatch(/^US-WI +Wisconsin .* no data$/m);
+});
+
+it('export-hotspots prints a hotspots file', async () => {
+  const { stdout } = await runCommand('export-hotspots --region us-ca');
+
+  expect(JSON.parse(stdout)).toEqual({ regions: [await loadCalifornia()] });
+});

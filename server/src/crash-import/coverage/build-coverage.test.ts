@@ -1,0 +1,320 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import {
+  getDestinationPoint,
+  isPointCovered,
+  type LatLon,
+} from '../../../../scoring';
+import {
+  createBoxPolygon,
+  createBoxRing,
+  TEST_ORIGIN,
+} from '../../../../scoring/testing/builders';
+import { createCorruptionArbitrary } from '../testing/corruption';
+import {
+  createCrashes,
+  createGridPoints,
+  getOffsetPoint,
+} from '../testing/crash-builders';
+import {
+  MOTORWAY_EAST_M,
+  TOWN_JUNCTIONS,
+  TOWN_ROADS,
+} from '../testing/grid-town';
+import { writeInputFile, writeJsonFile } from '../testing/input-files';
+import { buildCoverage, type Coverage } from './build-coverage';
+
+function buildWith(
+  overrides: Partial<Parameters<typeof buildCoverage>[0]>,
+): Promise<Coverage> {
+  return buildCoverage({
+    coverage: 'hull',
+    regionCode: 'US-CA',
+    crashes: TOWN_JUNCTIONS,
+    streamRoads: () => [],
+    ...overrides,
+  });
+}
+
+/** Crashes every 0.1 degrees in a box. */
+function createWideCrashes(
+  south: number,
+  west: number,
+  north: number,
+  east: number,
+): LatLon[] {
+  const listSteps = (from: number, to: number): number[] =>
+    Array.from(
+      { length: Math.round((to - from) * 10) + 1 },
+      (_, step) => from + step / 10,
+    );
+  return listSteps(south, north).flatMap((lat) =>
+    listSteps(west, east).map((lon) => ({ lat, lon })),
+  );
+}
+
+describe('hull', () => {
+  it('covers the streets between the crashes and a margin around them', async () => {
+    const { coveragePolygon } = await buildWith({});
+
+    expect(isPointCovered(getOffsetPoint(150, 150), coveragePolygon)).toBe(
+      true,
+    );
+    expect(isPointCovered(getOffsetPoint(-200, 1500), coveragePolygon)).toBe(
+      true,
+    );
+    expect(isPointCovered(getOffsetPoint(-300, 1500), coveragePolygon)).toBe(
+      false,
+    );
+  });
+
+  it('does not stretch to a misplaced crash', async () => {
+    const { coveragePolygon } = await buildWith({
+      crashes: [...TOWN_JUNCTIONS, getOffsetPoint(50_000, 1500)],
+    });
+
+    expect(isPointCovered(getOffsetPoint(10_000, 1500), coveragePolygon)).toBe(
+      false,
+    );
+  });
+
+  it('covers two towns without the land between them', async () => {
+    const secondTown = TOWN_JUNCTIONS.map((point) =>
+      getDestinationPoint(point, 90, 20_000),
+    );
+
+    const { coveragePolygon } = await buildWith({
+      crashes: [...TOWN_JUNCTIONS, ...secondTown],
+    });
+
+    const eastingsM = [1500, 10_000, 21_500];
+    expect(
+      eastingsM.map((eastM) =>
+        isPointCovered(getOffsetPoint(eastM, 1500), coveragePolygon),
+      ),
+    ).toEqual([true, false, true]);
+  });
+
+  it('covers the area between a few busy junctions', async () => {
+    const crashes = createGridPoints(5000, 5000).flatMap((corner) =>
+      createCrashes(50, corner),
+    );
+
+    const { coveragePolygon } = await buildWith({ crashes });
+
+    expect(isPointCovered(getOffsetPoint(2500, 1000), coveragePolygon)).toBe(
+      true,
+    );
+  });
+
+  it.each([1, 2, 5])('covers %d crashes along one road', async (crashCount) => {
+    const crashes = Array.from({ length: crashCount }, (_, index) =>
+      getOffsetPoint(0, 1000 * index),
+    );
+
+    const { coveragePolygon } = await buildWith({ crashes });
+
+    expect(
+      crashes.filter((crash) => isPointCovered(crash, coveragePolygon)),
+    ).toEqual(crashes);
+  });
+});
+
+describe('region', () => {
+  it('covers the whole state when the crashes span it', async () => {
+    const crashes = createWideCrashes(37.3, -113.7, 41.7, -109.3);
+
+    const { coveragePolygon } = await buildWith({
+      coverage: 'region',
+      regionCode: 'US-UT',
+      crashes,
+    });
+
+    expect(isPointCovered({ lat: 37.05, lon: -113.95 }, coveragePolygon)).toBe(
+      true,
+    );
+  });
+
+  it("refuses a city's crashes, even with a few strays across the state", async () => {
+    const strays = [
+      { lat: 32.7, lon: -117.1 },
+      { lat: 41.7, lon: -124.1 },
+      { lat: 34.8, lon: -114.7 },
+    ];
+
+    await expect(
+      buildWith({
+        coverage: 'region',
+        crashes: [...TOWN_JUNCTIONS, ...strays],
+      }),
+    ).rejects.toThrow(/the crashes span only \d% of California/);
+  });
+
+  it('refuses crashes of England and Wales for Great Britain', async () => {
+    const crashes = createWideCrashes(50, -6, 55.5, 1.7);
+
+    await expect(
+      buildWith({ coverage: 'region', regionCode: 'GB', crashes }),
+    ).rejects.toThrow('of Scotland');
+  });
+});
+
+describe('GeoJSON file', () => {
+  const polygon = { type: 'Polygon', coordinates: [createBoxRing()] };
+  const feature = { type: 'Feature', properties: null, geometry: polygon };
+
+  it.each([
+    polygon,
+    createBoxPolygon(),
+    feature,
+    { type: 'FeatureCollection', features: [feature, feature] },
+  ])('reads a $type', async (geoJson) => {
+    const { coveragePolygon } = await buildWith({
+      coverage: writeJsonFile(geoJson),
+    });
+
+    expect(isPointCovered(getOffsetPoint(-50_000, 0), coveragePolygon)).toBe(
+      true,
+    );
+  });
+
+  it('keeps a hole that has the orientation of its shell', async () => {
+    const hole = createBoxRing({
+      south: 38,
+      west: -122,
+      north: 38.2,
+      east: -121.8,
+    });
+
+    const { coveragePolygon } = await buildWith({
+      coverage: writeJsonFile({
+        type: 'Polygon',
+        coordinates: [createBoxRing(), hole],
+      }),
+    });
+
+    expect(isPointCovered({ lat: 38.1, lon: -121.9 }, coveragePolygon)).toBe(
+      false,
+    );
+  });
+
+  it('clips the area to the region', async () => {
+    const reno = { lat: 39.53, lon: -119.81 };
+
+    const { coveragePolygon } = await buildWith({
+      coverage: writeJsonFile(createBoxPolygon({ east: -118 })),
+    });
+
+    expect(isPointCovered(reno, coveragePolygon)).toBe(false);
+  });
+
+  it('simplifies a detailed outline for the phone', async () => {
+    const ring = Array.from({ length: 12_000 }, (_, index) =>
+      getDestinationPoint(
+        TEST_ORIGIN,
+        index * 0.03,
+        50_000 + 20 * Math.sin(index),
+      ),
+    ).map(({ lat, lon }) => [lon, lat]);
+
+    const { coveragePolygon } = await buildWith({
+      coverage: writeJsonFile({ type: 'Polygon', coordinates: [ring] }),
+    });
+
+    expect(coveragePolygon.coordinates.flat(2).length).toBeLessThanOrEqual(
+      3_000,
+    );
+  });
+
+  it.each([
+    ['a point', { type: 'Point', coordinates: [0, 0] }, 'input.json: type:'],
+    [
+      'projected coordinates',
+      { type: 'Polygon', coordinates: [createBoxRing({ west: 6e6 })] },
+      'in WGS 84 degrees',
+    ],
+    [
+      'an area without the crashes',
+      createBoxPolygon({ north: 38 }),
+      'contains none of the 121 crashes',
+    ],
+  ])('refuses %s', async (_, geoJson, expectedMessage) => {
+    await expect(
+      buildWith({ coverage: writeJsonFile(geoJson) }),
+    ).rejects.toThrow(expectedMessage);
+  });
+
+  it('reads any corrupted file into a polygon or an error that names it', async () => {
+    await fc.assert(
+      fc.asyncProperty(
+        createCorruptionArbitrary(JSON.stringify(polygon)),
+        async (content) => {
+          const coverage = writeInputFile(content, 'area.geojson');
+
+          const result = await buildWith({ coverage }).catch(
+            (error: Error) => error,
+          );
+
+          if (result instanceof Error)
+            expect(result.message).toContain('area.geojson');
+          else
+            expect(
+              result.coveragePolygon.coordinates.flat(3).every(Number.isFinite),
+            ).toBe(true);
+        },
+      ),
+      { seed: 1, numRuns: 200 },
+    );
+  });
+});
+
+describe('motorways', () => {
+  const streamRoads = () => TOWN_ROADS;
+  const streetCrashes = TOWN_JUNCTIONS.flatMap((junction) =>
+    createCrashes(3, junction),
+  );
+  const motorwayPoint = getOffsetPoint(MOTORWAY_EAST_M, 450);
+
+  it('cuts out a motorway without crashes, and keeps the land beside it', async () => {
+    const { coveragePolygon } = await buildWith({
+      crashes: streetCrashes,
+      streamRoads,
+    });
+
+    expect(isPointCovered(motorwayPoint, coveragePolygon)).toBe(false);
+    expect(
+      isPointCovered(
+        getOffsetPoint(MOTORWAY_EAST_M + 30, 450),
+        coveragePolygon,
+      ),
+    ).toBe(true);
+  });
+
+  it('keeps a motorway with crashes', async () => {
+    const crashes = [...streetCrashes, ...createCrashes(10, motorwayPoint)];
+
+    const { coveragePolygon } = await buildWith({ crashes, streamRoads });
+
+    expect(isPointCovered(motorwayPoint, coveragePolygon)).toBe(true);
+  });
+
+  it('does not count the crashes of a street that passes under the motorway', async () => {
+    const crashes = [
+      ...streetCrashes,
+      ...createCrashes(50, getOffsetPoint(MOTORWAY_EAST_M, 600)),
+    ];
+
+    expect((await buildWith({ crashes, streamRoads })).motorways?.verdict).toBe(
+      'omitted',
+    );
+  });
+
+  it('draws no conclusion from few crashes', async () => {
+    const { motorways } = await buildWith({
+      crashes: createGridPoints(3000, 1500),
+      streamRoads,
+    });
+
+    expect(motorways?.verdict).toBe('inconclusive');
+  });
+});

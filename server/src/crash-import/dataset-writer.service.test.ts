@@ -1,0 +1,97 @@
+import { expect, it } from 'vitest';
+import { createHotspot } from '../../../scoring/testing/builders';
+import {
+  HOTSPOT_PAGE_SIZE,
+  HotspotsService,
+} from '../hotspots/hotspots.service';
+import { setUpTestServer } from '../testing/test-server';
+import { CrashImportModule } from './crash-import.module';
+import {
+  DatasetWriterService,
+  type NewDataset,
+} from './dataset-writer.service';
+import { createDataset, createHotspots } from './testing/dataset-builders';
+import { TEST_DIRECTORY } from './testing/input-files';
+
+const server = setUpTestServer([CrashImportModule], () => ({
+  ROUTING_DATA_DIR: TEST_DIRECTORY,
+}));
+
+async function saveDataset(dataset: NewDataset): Promise<string> {
+  return (await server.app.get(DatasetWriterService).replaceDataset(dataset))
+    .datasetVersion;
+}
+
+async function loadHotspots(regionCode: NewDataset['regionCode'] = 'US-CA') {
+  return (await server.app.get(HotspotsService).loadRegion(regionCode))
+    ?.hotspots;
+}
+
+it("replaces all of the region's hotspots", async () => {
+  await saveDataset(createDataset({ hotspots: createHotspots(3) }));
+  const replacement = createDataset();
+
+  await saveDataset(replacement);
+
+  expect(await loadHotspots()).toEqual(replacement.hotspots);
+});
+
+it('leaves other regions unchanged', async () => {
+  const hotspots = [createHotspot({ regionCode: 'US-NV' })];
+  await saveDataset(createDataset({ regionCode: 'US-NV', hotspots }));
+
+  await saveDataset(createDataset());
+
+  expect(await loadHotspots('US-NV')).toEqual(hotspots);
+});
+
+it('keeps the earlier data when a later page fails', async () => {
+  const earlier = createDataset();
+  await saveDataset(earlier);
+  const hotspots = [
+    ...createHotspots(HOTSPOT_PAGE_SIZE),
+    createHotspot({ lat: 39.5, fatal: -1 }),
+  ];
+
+  await expect(saveDataset(createDataset({ hotspots }))).rejects.toThrow(
+    'violates check constraint',
+  );
+
+  expect(await loadHotspots()).toEqual(earlier.hotspots);
+});
+
+it('keeps exactly one of two concurrent imports', async () => {
+  const datasets = [2, 3].map((hotspotCount) =>
+    createDataset({ hotspots: createHotspots(hotspotCount) }),
+  );
+
+  await Promise.all(datasets.map(saveDataset));
+
+  expect(datasets.map(({ hotspots }) => hotspots)).toContainEqual(
+    await loadHotspots(),
+  );
+});
+
+it('stores road names with SQL and array syntax as text', async () => {
+  const hotspots = [
+    createHotspot({ roadNames: ['O\'Farrell "St", {\\N}', 'NULL'] }),
+  ];
+
+  await saveDataset(createDataset({ hotspots }));
+
+  expect(await loadHotspots()).toEqual(hotspots);
+});
+
+it('keeps the version when the content is the same', async () => {
+  const dataset = createDataset();
+
+  expect(await saveDataset(dataset)).toBe(await saveDataset(dataset));
+});
+
+it('changes the version when only eRef differs', async () => {
+  const dataset = createDataset({ eRef: 1 });
+
+  expect(await saveDataset(dataset)).not.toBe(
+    await saveDataset({ ...dataset, eRef: 2 }),
+  );
+});
