@@ -66,7 +66,7 @@ async function printTrips(): Promise<void> {
     preferences: {
       trackingMode: parseChoice('mode', values.mode, TRACKING_MODES),
     },
-    system: parseChoice('system', values.system, ['android', 'ios']),
+    system: parseChoice('system', values.system, ['android', 'ios'] as const),
     regions: values.hotspots ? readHotspotsFile(values.hotspots) : [],
   });
   console.log(JSON.stringify({ trips: trips.map(buildTripReport) }, null, 2));

@@ -17,6 +17,7 @@ import { ALL_PERMISSIONS_GRANTED } from '../fakes/FakePermissions';
 import { createMemoryStorage } from '../fakes/FakeTokenStorage';
 import { FaultSwitch, MemoryServer } from '../memoryServer';
 import { SAMPLE_DRIVERS } from '../seed/sampleDrivers';
+import { KillableSqlite } from '../testing/KillableSqlite';
 
 const MAX_LISTED_TRIPS = 10_000;
 
@@ -35,8 +36,8 @@ export class SimulatedPhone {
   readonly faults = new FaultSwitch(async () => undefined);
   platform: FakePlatform;
   services: AppServices;
+  readonly sqlite = new KillableSqlite(createMemorySqlite());
   private readonly storage = createMemoryStorage();
-  private readonly openSqlite = createMemorySqlite();
 
   private constructor(private readonly options: PhoneOptions) {
     this.clock = new FakeClock(options.parkedFix.ts);
@@ -78,9 +79,9 @@ export class SimulatedPhone {
   }
 
   /** Drops everything in memory. The next location event starts a new process in the background. */
-  async killProcess(): Promise<void> {
-    await this.services.sync.syncNow();
+  killProcess(): void {
     this.services.sync.stop();
+    this.sqlite.cancelKill();
     this.clock.cancelTimers();
     [this.platform, this.services] = this.createProcess();
     this.platform.lifecycle.setForeground(false);
@@ -97,7 +98,8 @@ export class SimulatedPhone {
   }
 
   private createProcess(): [FakePlatform, AppServices] {
-    const { clock, openSqlite, storage } = this;
+    const { clock, storage } = this;
+    const openSqlite = () => this.sqlite.openConnection();
     const platform = createFakePlatform({
       clock,
       openSqlite,

@@ -12,7 +12,7 @@ import {
   type IconName,
 } from '@/components/ui';
 import { useRecordingBanners } from '@/hooks/recording/useRecordingBanners';
-import type { RecordingNotice } from '@/services/recording/recorderStatus';
+import type { RecordingNotice } from '@/services/recording/notices';
 import { SPACING, useTheme, type Tone } from '@/theme';
 
 const NOTICE_ICONS: Record<RecordingNotice, { icon: IconName; tone: Tone }> = {

@@ -1,5 +1,5 @@
 import { showErrorToast } from '@/hooks/common/toast';
-import type { RecordingNotice } from '@/services/recording/recorderStatus';
+import type { RecordingNotice } from '@/services/recording/notices';
 import {
   useDismissNoticeMutation,
   useGetRecorderStatusQuery,

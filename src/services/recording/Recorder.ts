@@ -1,14 +1,9 @@
-import { getDistanceM, type LatLon } from '@scoring';
+import type { LatLon } from '@scoring';
 
 import type { Unsubscribe } from '@/platform/device';
-import type {
-  LocationEvent,
-  MotionService,
-  NotificationService,
-} from '@/platform/recording';
+import type { LocationEvent, MotionService } from '@/platform/recording';
 import type { ChangeFeed } from '@/services/ChangeFeed';
 import type { RouteOption } from '@/services/routing/RoutingService';
-import type { RecordedTrip } from '@/services/trips/Trip';
 import { TaskQueue } from '@/utils/TaskQueue';
 
 import { ActivityWatcher } from './ActivityWatcher';
@@ -16,6 +11,7 @@ import type { DetectionEvent } from './detection/detectionState';
 import { replayFixes } from './detection/drive';
 import { cleanFixes, hasValidPosition } from './detection/fixFilter';
 import { getNextCheckTime, isPositionNeeded } from './detection/schedule';
+import { EventFollowUp, type FollowUpDependencies } from './EventFollowUp';
 import { NO_SUBSCRIPTIONS, stopSubscriptions } from './locationSubscriptions';
 import {
   processEvent,
@@ -23,28 +19,19 @@ import {
   type EventResult,
 } from './processEvent';
 import { readDetectionContext } from './readDetectionContext';
-import {
-  createAlertNotification,
-  createTripNotification,
-  type TripOutcome,
-} from './recorderNotifications';
 import type { RecorderState } from './RecorderRepository';
 import { describeLiveDrive, type RecorderStatus } from './recorderStatus';
 
-const PREFETCH_SPACING_M = 5_000;
 const TRAIL_DURATION_MS = 10 * 60_000;
 
-export interface RecorderDependencies extends EventDependencies {
+export interface RecorderDependencies
+  extends EventDependencies, FollowUpDependencies {
   changes: ChangeFeed;
-  hotspotCache: { prefetchRegionAt(point: LatLon): Promise<unknown> };
   motion: MotionService;
-  notifications: NotificationService;
   session: {
     getUserId(): Promise<string | null>;
     requireUserId(): Promise<string>;
   };
-  sync: { requestSync(): void };
-  tripScorer: { scoreTrip(id: string): Promise<TripOutcome | null> };
 }
 
 /**
@@ -54,15 +41,16 @@ export interface RecorderDependencies extends EventDependencies {
 export class Recorder {
   private readonly queue = new TaskQueue();
   private readonly activityWatcher: ActivityWatcher;
+  private readonly followUp: EventFollowUp;
   private unsubscribers: Unsubscribe[] = [];
   private cancelTimer: Unsubscribe | null = null;
-  private prefetchedPosition: LatLon | null = null;
   private isStopped = false;
 
   constructor(private readonly dependencies: RecorderDependencies) {
     dependencies.location.setListener((event) =>
       this.handleLocationEvent(event),
     );
+    this.followUp = new EventFollowUp(dependencies);
     this.activityWatcher = new ActivityWatcher(
       dependencies.motion,
       async (activity) => {
@@ -105,7 +93,7 @@ export class Recorder {
 
   /** Re-evaluates deadlines, permissions, settings and the battery. */
   async refresh({ isForced = false } = {}): Promise<void> {
-    if (isForced) this.prefetchedPosition = null;
+    if (isForced) this.followUp.resetPrefetch();
     const result = await this.dispatch({ kind: 'wakeUp' }, isForced);
     const { motion } = await this.dependencies.systemPermissions.getStatus();
     const canWatch = Boolean(
@@ -135,7 +123,10 @@ export class Recorder {
   }
 
   dismissNotice(): Promise<void> {
-    return this.updateState((state) => ({ ...state, notice: null }));
+    return this.updateState((state) => ({
+      ...state,
+      notices: { ...state.notices, notice: null },
+    }));
   }
 
   async getStatus(): Promise<RecorderStatus> {
@@ -147,14 +138,16 @@ export class Recorder {
     return {
       drive: drive?.phase === 'recording' ? describeLiveDrive(drive) : null,
       isDetectionOff: !isDetectionOn,
-      notice: state?.notice ?? null,
+      notice: state?.notices.notice ?? null,
     };
   }
 
   /** The route with which the current drive was started. */
   async getPlan(): Promise<RouteOption | null> {
     const { repository, session } = this.dependencies;
-    return repository.loadPlan(await session.requireUserId());
+    const userId = await session.requireUserId();
+    const { drive } = (await repository.loadState(userId)).detection;
+    return drive?.isGuided ? repository.loadPlan(userId) : null;
   }
 
   /** The last minutes of the current drive's track, up to the present position. */
@@ -197,7 +190,7 @@ export class Recorder {
     event: DetectionEvent,
     isForced = false,
   ): Promise<EventResult | null> {
-    const { changes, location, notifications, session } = this.dependencies;
+    const { changes, location, session } = this.dependencies;
     const result = await this.queue.runTask(async () => {
       const userId = await session.getUserId();
       if (userId === null || this.isStopped) {
@@ -217,11 +210,7 @@ export class Recorder {
     if (!result) return null;
 
     changes.publish('recording');
-    this.prefetchHotspots(result.state);
-    for (const alert of result.alerts)
-      await notifications.showNotification(createAlertNotification(alert));
-    for (const trip of result.savedTrips)
-      await this.reportTrip(trip, event.kind === 'manualEnd');
+    await this.followUp.handleResult(result, event);
     return result;
   }
 
@@ -244,41 +233,6 @@ export class Recorder {
         ? { kind: 'fixes', fixes: cleanFixes([fix], clock.getTime()) }
         : { kind: 'parkedPosition', fix },
     );
-  }
-
-  private prefetchHotspots({ detection }: RecorderState): void {
-    const position = detection.drive?.progress.position ?? detection.parkedFix;
-    const previous = this.prefetchedPosition;
-    if (
-      !position ||
-      (previous && getDistanceM(previous, position) < PREFETCH_SPACING_M)
-    )
-      return;
-    this.prefetchedPosition = position;
-    void this.dependencies.hotspotCache.prefetchRegionAt(position);
-  }
-
-  private async reportTrip(
-    { id, hasFailed }: RecordedTrip,
-    wasEndedByUser: boolean,
-  ): Promise<void> {
-    const { notifications, sync, systemPermissions, tripScorer } =
-      this.dependencies;
-    const trip = await tripScorer
-      .scoreTrip(id)
-      .finally(() => sync.requestSync());
-    // A failure has its own alert, and "End drive" opens the trip.
-    if (!trip || hasFailed || wasEndedByUser) return;
-
-    await notifications.showNotification(createTripNotification(trip));
-    if (
-      (await systemPermissions.getStatus()).notifications === 'undetermined'
-    ) {
-      await this.updateState((state) => ({
-        ...state,
-        notice: state.notice ?? 'notificationsOff',
-      }));
-    }
   }
 
   private updateState(

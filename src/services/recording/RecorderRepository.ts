@@ -4,22 +4,20 @@ import type { RouteOption } from '@/services/routing/RoutingService';
 
 import { IDLE_STATE, type DetectionState } from './detection/detectionState';
 import { NO_SUBSCRIPTIONS, type Subscriptions } from './locationSubscriptions';
-import type { RecordingNotice } from './recorderStatus';
+import { NO_NOTICES, type NoticeState } from './notices';
 
 export interface RecorderState {
   detection: DetectionState;
   /** What the OS was last asked for. It keeps these across the death of the process. */
   subscriptions: Subscriptions;
-  notice: RecordingNotice | null;
-  hasAnnouncedLowBattery: boolean;
+  notices: NoticeState;
   uptimeMs: number | null;
 }
 
 const INITIAL_STATE: RecorderState = {
   detection: IDLE_STATE,
   subscriptions: NO_SUBSCRIPTIONS,
-  notice: null,
-  hasAnnouncedLowBattery: false,
+  notices: NO_NOTICES,
   uptimeMs: null,
 };
 

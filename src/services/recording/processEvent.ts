@@ -12,6 +12,7 @@ import type {
 import { replayFixes, withProgress, type Drive } from './detection/drive';
 import { buildRecordedTrip } from './detection/driveTrack';
 import { updateSubscriptions } from './locationSubscriptions';
+import { updateNotices, type RecorderAlert } from './notices';
 import {
   readDetectionContext,
   type ContextSources,
@@ -23,10 +24,6 @@ export interface EventDependencies extends ContextSources {
   repository: RecorderRepository;
   trips: { saveRecordedTrip(trip: RecordedTrip): Promise<unknown> };
 }
-
-/** Something that the user must be told. */
-export type RecorderAlert =
-  'permissionRevoked' | 'gpsRefused' | 'lowBattery' | 'rebooted';
 
 export interface EventResult {
   state: RecorderState;
@@ -57,14 +54,19 @@ export async function processEvent(
   const uptimeMs = await location.getUptimeMs();
   const hasRebooted = (uptimeMs ?? 0) < (previous.uptimeMs ?? 0);
 
-  let transition = await applyAndLogEvent(
+  const transition = await applyAndLogEvent(
     repository,
     userId,
     previous.detection,
     event,
     context,
   );
-  const isRevoked = transition.endedDrives.some(({ hasFailed }) => hasFailed);
+  // iOS suspends the app soon after GPS stops, so the trips are saved before it does.
+  const savedTrips = await saveTrips(
+    dependencies,
+    userId,
+    transition.endedDrives,
+  );
   const { subscriptions, isRefused } = await updateSubscriptions(location, {
     detection: transition.state,
     context,
@@ -74,54 +76,44 @@ export async function processEvent(
     },
     isForced,
   });
-  if (transition.state.drive && !subscriptions.gpsMode) {
-    transition = abandonDrive(transition, context);
-  }
+  const hasNoGps =
+    transition.state.drive !== null && subscriptions.gpsMode === null;
+  const refusal = hasNoGps
+    ? applyEvent(transition.state, { kind: 'gpsRefused' }, context)
+    : null;
+  savedTrips.push(
+    ...(await saveTrips(dependencies, userId, refusal?.endedDrives ?? [])),
+  );
+  const detection = refusal?.state ?? transition.state;
 
-  const isSaverForced =
-    context.isBatteryLow &&
-    transition.state.drive?.phase === 'recording' &&
-    transition.state.drive.selectedMode !== 'saver';
-  const alertFlags: Record<RecorderAlert, boolean> = {
-    permissionRevoked: isRevoked,
-    gpsRefused: isRefused && previous.notice !== 'gpsRefused',
-    lowBattery: isSaverForced && !previous.hasAnnouncedLowBattery,
-    rebooted:
+  const { notices, alerts } = updateNotices(previous.notices, {
+    context,
+    drive: detection.drive,
+    isRevoked: transition.endedDrives.some(({ hasFailed }) => hasFailed),
+    isRefused,
+    hasGpsStarted:
+      subscriptions.gpsMode !== null && previous.subscriptions.gpsMode === null,
+    hasLostStandby:
       hasRebooted &&
       previous.subscriptions.isStandbyOn &&
       !context.isForeground,
-  };
-  const hasGpsStarted =
-    subscriptions.gpsMode !== null && previous.subscriptions.gpsMode === null;
-  const state: RecorderState = {
-    detection: transition.state,
-    subscriptions,
-    notice: getNotice(previous.notice, { isRevoked, isRefused, hasGpsStarted }),
-    hasAnnouncedLowBattery:
-      context.isBatteryLow &&
-      (previous.hasAnnouncedLowBattery || isSaverForced),
-    uptimeMs,
-  };
-
-  const savedTrips = await saveTrips(
-    dependencies,
-    userId,
-    transition.endedDrives,
-  );
+    hasSavedTrip: savedTrips.length > 0,
+  });
+  const state = { detection, subscriptions, notices, uptimeMs };
   await repository.saveState(userId, state);
-  if (hasDriveClosed(previous.detection, transition)) {
+
+  const openDrive =
+    previous.detection.drive ?? transition.endedDrives[0]?.drive;
+  if (openDrive && openDrive.id !== detection.drive?.id) {
     await repository.clearDrive(
       userId,
-      state.detection.drive?.afterTs ?? Number.MAX_SAFE_INTEGER,
+      detection.drive?.afterTs ?? Number.MAX_SAFE_INTEGER,
     );
   }
-  const alerts = (Object.keys(alertFlags) as RecorderAlert[]).filter(
-    (alert) => alertFlags[alert],
-  );
   return { state, context, savedTrips, alerts };
 }
 
-export function listDriveFixes(
+function listDriveFixes(
   repository: RecorderRepository,
   userId: string,
   drive: Drive,
@@ -165,41 +157,6 @@ async function applyAndLogEvent(
     event,
     context,
   );
-}
-
-function abandonDrive(
-  transition: Transition,
-  context: DetectionContext,
-): Transition {
-  const { state, endedDrives } = applyEvent(
-    transition.state,
-    { kind: 'gpsRefused' },
-    context,
-  );
-  return { state, endedDrives: [...transition.endedDrives, ...endedDrives] };
-}
-
-function hasDriveClosed(
-  previous: DetectionState,
-  { state, endedDrives }: Transition,
-): boolean {
-  return (
-    endedDrives.length > 0 ||
-    (previous.drive !== null && previous.drive.id !== state.drive?.id)
-  );
-}
-
-function getNotice(
-  notice: RecorderState['notice'],
-  {
-    isRevoked,
-    isRefused,
-    hasGpsStarted,
-  }: Record<'isRevoked' | 'isRefused' | 'hasGpsStarted', boolean>,
-): RecorderState['notice'] {
-  if (isRevoked) return 'permissionRevoked';
-  if (isRefused) return 'gpsRefused';
-  return notice === 'gpsRefused' && hasGpsStarted ? null : notice;
 }
 
 async function saveTrips(

@@ -33,6 +33,7 @@ export async function readDetectionContext(
     isDetectionOn: preferences.autoDetect && blocker === null,
     canLocate: blocker === null || blocker === 'background',
     canLocateInBackground: blocker === null,
+    canAskToNotify: permissions.notifications === 'undetermined',
     isBatteryLow:
       battery.level !== null &&
       battery.level < LOW_BATTERY_LEVEL &&

@@ -3,10 +3,7 @@ import { getDistanceM, type TrackPoint } from '@scoring';
 
 import { getDriveMode, type Drive } from './detection/drive';
 import { findOrigin } from './detection/driveTrack';
-
-/** A message that stays in the app until the user dismisses it. */
-export type RecordingNotice =
-  'permissionRevoked' | 'gpsRefused' | 'notificationsOff';
+import type { RecordingNotice } from './notices';
 
 export interface LiveDrive {
   id: string;

@@ -8,17 +8,19 @@ import type {
   DetectionState,
   Transition,
 } from './detectionState';
-import { addFix, getDeadline, getDriveMode, type Drive } from './drive';
-import { INITIAL_PROGRESS, type DriveProgress } from './driveProgress';
+import { addFix, getDriveMode, type Drive } from './drive';
 import { isAccurate } from './fixFilter';
 import {
   CONFIRMING_TIMEOUT_MS,
   GEOFENCE_RADIUS_M,
   MOVING_SPEED_MPS,
 } from './thresholds';
-
-/** A fix from before GPS was requested is a cached one; older than this, it is from elsewhere. */
-const MAX_CACHED_FIX_AGE_MS = 30_000;
+import {
+  closeDrive,
+  closeIfExpired,
+  createDrive,
+  updateState,
+} from './transitions';
 
 /** The drive detector: idle, confirming, recording. Pure, apart from `context.createId`. */
 export function applyEvent(
@@ -31,76 +33,11 @@ export function applyEvent(
   if (event.kind === 'fixes') {
     for (const fix of event.fixes) step = applyFix(step, fix, context);
   }
+  step = failIfCutOff(step, context);
   step = closeIfExpired(step, context.now);
   step = applySignal(step, event, context);
   step = applyPermissions(step, context);
   return applyBattery(step, context);
-}
-
-function updateState(
-  step: Transition,
-  changes: Partial<DetectionState>,
-): Transition {
-  return { ...step, state: { ...step.state, ...changes } };
-}
-
-function createDrive(
-  state: DetectionState,
-  openedAt: number,
-  context: DetectionContext,
-): Drive {
-  return {
-    id: context.createId(),
-    phase: 'confirming',
-    source: 'auto',
-    openedAt,
-    afterTs: Math.max(state.closedTs, openedAt - MAX_CACHED_FIX_AGE_MS),
-    parkedFix: state.parkedFix,
-    selectedMode: context.selectedMode,
-    modeChanges: [],
-    isGuided: false,
-    isSuppressed: openedAt < state.suppressedUntil,
-    needsBackground: context.canLocateInBackground,
-    needsOwnService: !context.isDetectionOn,
-    nonAutomotiveSince: null,
-    progress: INITIAL_PROGRESS,
-  };
-}
-
-/** The latest accurate fix, unless a later and coarser one contradicts it. */
-function findParkedFix({
-  position,
-  lastFix,
-}: DriveProgress): LocationFix | null {
-  if (!position || !lastFix) return lastFix;
-  return getDistanceM(position, lastFix) <= lastFix.accuracyM
-    ? position
-    : lastFix;
-}
-
-function closeDrive(
-  step: Transition,
-  closedAt: number,
-  hasFailed = false,
-): Transition {
-  const { drive, closedTs } = step.state;
-  if (!drive) return step;
-  const ended =
-    drive.phase === 'recording' ? [{ drive, closedAt, hasFailed }] : [];
-  return {
-    state: {
-      drive: null,
-      parkedFix: findParkedFix(drive.progress),
-      closedTs: drive.progress.lastFix?.ts ?? closedTs,
-      suppressedUntil: 0,
-    },
-    endedDrives: [...step.endedDrives, ...ended],
-  };
-}
-
-function closeIfExpired(step: Transition, time: number): Transition {
-  const { drive } = step.state;
-  return drive && time >= getDeadline(drive) ? closeDrive(step, time) : step;
 }
 
 function applyFix(
@@ -125,9 +62,8 @@ function applyFix(
     isAccurate(fix) &&
     getDistanceM(state.parkedFix, fix) > GEOFENCE_RADIUS_M + fix.accuracyM;
   if (!hasLeft || !context.isDetectionOn) return step;
-  return updateState(step, {
-    drive: addFix(createDrive(state, fix.ts, context), fix),
-  });
+  const drive = { ...createDrive(state, fix.ts, context), afterTs: fix.ts - 1 };
+  return updateState(step, { drive: addFix(drive, fix) });
 }
 
 function applySignal(
@@ -221,6 +157,15 @@ function isAllowed(drive: Drive, context: DetectionContext): boolean {
   return drive.needsBackground
     ? context.canLocateInBackground
     : context.canLocate;
+}
+
+/** Android kills the process on a revocation, so it can be noticed long after the deadline. */
+function failIfCutOff(step: Transition, context: DetectionContext): Transition {
+  const { drive } = step.state;
+  const wasMoving = drive?.progress.stopFix === null;
+  return wasMoving && !isAllowed(drive, context)
+    ? closeDrive(step, context.now, true)
+    : step;
 }
 
 function applyPermissions(

@@ -37,6 +37,7 @@ export interface DetectionContext {
   isDetectionOn: boolean;
   canLocate: boolean;
   canLocateInBackground: boolean;
+  canAskToNotify: boolean;
   isBatteryLow: boolean;
   isForeground: boolean;
   createId: () => string;

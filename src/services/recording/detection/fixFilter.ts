@@ -1,3 +1,5 @@
+import { UNITS_PER_DEGREE } from '@rules/trackCodec';
+
 import type { LocationFix } from '@/platform/recording';
 
 import {
@@ -43,16 +45,27 @@ export function cleanFixes(
         first.ts - second.ts || first.accuracyM - second.accuracyM,
     )
     .filter((fix, index, sorted) => fix.ts !== sorted[index - 1]?.ts)
-    .map(clearUnknownMotion);
+    .map(normalizeFix);
 }
 
 /** iOS reports unknown values as negative. Android reports 0, so a bearing needs a speed. */
-function clearUnknownMotion(fix: LocationFix): LocationFix {
+function normalizeFix(fix: LocationFix): LocationFix {
   const speedMps = keepInRange(fix.speedMps, MAX_PLAUSIBLE_SPEED_MPS);
   const bearingDeg = speedMps ? keepInRange(fix.bearingDeg, 360) : null;
-  return { ...fix, speedMps, bearingDeg };
+  return {
+    ...fix,
+    lat: roundCoordinate(fix.lat),
+    lon: roundCoordinate(fix.lon),
+    speedMps,
+    bearingDeg,
+  };
 }
 
 function keepInRange(value: number | null, limit: number): number | null {
   return value !== null && value >= 0 && value < limit ? value : null;
+}
+
+/** Rounds as a stored track does, so that storing cannot bring two points under the distance interval. */
+function roundCoordinate(degrees: number): number {
+  return Math.round(degrees * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
 }

@@ -1,0 +1,59 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { readTraceFile } from './readTraceFile';
+
+const HEADER = 'ts,latitude,longitude,accuracy,sensed_speed,bearing,altitude';
+const directory = mkdtempSync(path.join(tmpdir(), 'fairmile-trace-'));
+
+function readTrace(text: string) {
+  const filePath = path.join(directory, 'trace.csv');
+  writeFileSync(filePath, text);
+  return readTraceFile(filePath);
+}
+
+afterAll(() => rmSync(directory, { recursive: true }));
+
+describe('readTraceFile', () => {
+  it('converts fractional seconds to whole milliseconds', () => {
+    expect(
+      readTrace(`${HEADER}\n1700000000.9996,51.5,-0.1,8,12.5,90,3\n`),
+    ).toEqual([
+      {
+        ts: 1_700_000_001_000,
+        lat: 51.5,
+        lon: -0.1,
+        accuracyM: 8,
+        speedMps: 12.5,
+        bearingDeg: 90,
+      },
+    ]);
+  });
+
+  it('reads a blank speed or bearing as unknown, not as 0', () => {
+    expect(
+      readTrace(`${HEADER}\n1700000000,51.5,-0.1,8,,null,3`),
+    ).toMatchObject([{ speedMps: null, bearingDeg: null }]);
+  });
+
+  it('accepts a BOM, CRLF, blank lines and upper-case headers', () => {
+    expect(
+      readTrace(
+        `\uFEFF${HEADER.toUpperCase()}\r\n\r\n1700000000,51.5,-0.1,8,0,0,3\r\n`,
+      ),
+    ).toHaveLength(1);
+  });
+
+  it.each([
+    ['has no rows', HEADER],
+    ['lacks the columns latitude, accuracy', 'ts,longitude\n1700000000,-0.1'],
+    ['row 1: latitude must be a number', `${HEADER}\n1700000000,,-0.1,8,0,0,3`],
+    [
+      'ts must be in Unix seconds',
+      `${HEADER}\n1700000000000,51.5,-0.1,8,0,0,3`,
+    ],
+  ])('refuses a file with "%s"', (expectedMessage, text) => {
+    expect(() => readTrace(text)).toThrow(expectedMessage);
+  });
+});

@@ -1,0 +1,195 @@
+import type { Page } from '@playwright/test';
+
+import { decodeTrack } from '@rules/trackCodec';
+
+import {
+  driveTowardPark,
+  startManualDrive,
+  startPlannedDrive,
+} from './support/driveSteps';
+import { expect, test } from './support/fixtures';
+import { findButton } from './support/planSteps';
+import { listServerTrips } from './support/stack';
+import { getTripRow } from './support/tripList';
+
+const DETECTION_OFF_BANNER = 'Automatic trip detection off – tap to enable';
+
+function openLiveDrive(page: Page): Promise<void> {
+  return findButton(page, /^Recording drive/).click();
+}
+
+test('acceptance check 4: 20 km/h for 70 s, then 5 minutes parked, gives one new trip', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsNewDriver();
+  await phone.openTab('Trips');
+
+  await page.evaluate(() => fairmile.simulator.runAcceptanceCheck4());
+
+  await expect(getTripRow(page, /0\.3 mi.*Risk score/)).toHaveCount(1);
+  await expect(page.getByText('Recording drive')).toHaveCount(0);
+});
+
+test('acceptance check 5: a drive of 0.3 km saves no trip', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsNewDriver();
+
+  await page.evaluate(() => fairmile.simulator.runAcceptanceCheck5());
+
+  await phone.openTab('Trips');
+  await expect(page.getByText('No drives yet')).toBeVisible();
+});
+
+test('acceptance check 6: Battery saver spaces track points at least 15 s apart', async ({
+  page,
+  phone,
+}) => {
+  const credentials = await phone.openAsNewDriver();
+  await phone.openTab('Settings');
+  await page.getByRole('radio', { name: 'Battery saver' }).click();
+  await expect(
+    page.getByRole('radio', { name: 'Battery saver' }),
+  ).toBeChecked();
+
+  await driveTowardPark(page, 3000);
+  await page.evaluate(() => fairmile.simulator.stayParked());
+
+  await expect.poll(() => listServerTrips(credentials)).toHaveLength(1);
+  const [{ track }] = await listServerTrips(credentials);
+  const points = decodeTrack(track);
+  const intervalsMs = points
+    .slice(1)
+    .map((point, index) => point.ts - points[index].ts);
+  expect(intervalsMs.length).toBeGreaterThan(10);
+  expect(Math.min(...intervalsMs)).toBeGreaterThanOrEqual(15_000);
+});
+
+test('acceptance check 11: revoking background location during a drive fails the trip, with a notice', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsNewDriver();
+  await driveTowardPark(page, 1500);
+  await openLiveDrive(page);
+
+  await page.evaluate(() => fairmile.simulator.revokePermission('background'));
+
+  await expect(
+    page.getByText('Location access was turned off during your drive'),
+  ).toBeVisible();
+  await expect(getTripRow(page, 'Recording failed')).toHaveCount(1);
+});
+
+test('a first run asks for "while using", "always" and motion, then opens Plan', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsNewDriver({ isOnboarded: false });
+
+  for (const title of [
+    'Start from where you are',
+    'Record drives automatically',
+    'Catch drives sooner',
+  ]) {
+    await expect(page.getByRole('heading', { name: title })).toBeVisible();
+    await findButton(page, 'Continue').click();
+  }
+
+  await expect(page.getByRole('tab', { name: 'Plan' })).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+  await phone.openTab('Trips');
+  await expect(page.getByText('No drives yet')).toBeVisible();
+  await expect(page.getByText(DETECTION_OFF_BANNER)).toHaveCount(0);
+});
+
+test('the detection-off banner leads to the system settings, and goes once access is granted', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsNewDriver({ deniedPermission: 'background' });
+  await phone.openTab('Trips');
+  await findButton(page, DETECTION_OFF_BANNER).click();
+  await expect(findButton(page, 'Open phone settings')).toBeVisible();
+
+  await page.evaluate(() => fairmile.simulator.grantPermissions());
+
+  await expect(page.getByText('No drives yet')).toBeVisible();
+  await expect(page.getByText(DETECTION_OFF_BANNER)).toHaveCount(0);
+});
+
+test('a manual drive with only "while using" survives a restart, and ends on its scored trip', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsNewDriver({ deniedPermission: 'background' });
+  await startManualDrive(phone);
+  await driveTowardPark(page, 2000);
+
+  await phone.restartApp();
+  await phone.openTab('Insights');
+  await openLiveDrive(page);
+  await expect(page.getByText('1.2 mi', { exact: true })).toBeVisible();
+  await findButton(page, 'End drive').click();
+
+  await expect(findButton(page, 'Why this score?')).toBeVisible();
+});
+
+test('ending a drive at once says that it was too short', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsNewDriver();
+  await startManualDrive(phone);
+
+  await findButton(page, 'End drive').click();
+
+  await expect(
+    page.getByText('That drive was too short to save'),
+  ).toBeVisible();
+  await expect(page.getByText('No drives yet')).toBeVisible();
+});
+
+test('"Start drive" explains a denied location permission', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsNewDriver({ deniedPermission: 'foreground' });
+  await phone.openTab('Trips');
+
+  await findButton(page, 'Start drive').click();
+
+  await expect(
+    page.getByText('Allow location access while you use the app'),
+  ).toBeVisible();
+});
+
+test('a planned drive keeps its turns after leaving the screen, and announces the arrival', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsNewDriver();
+  await startPlannedDrive(phone);
+  await findButton(page, 'Minimise, and keep recording').click();
+  await openLiveDrive(page);
+  await expect(page.getByText(/^(Turn|Bear|Keep) (left|right)/)).toBeVisible();
+
+  await page.evaluate(() => fairmile.simulator.drivePlan({ untilM: Infinity }));
+
+  await expect(page.getByText('You’ve arrived')).toBeVisible();
+});
+
+test('the simulator panel runs a drive', async ({ page, phone }) => {
+  await phone.openAsNewDriver({ config: { isPanelVisible: true } });
+  await phone.openTab('Trips');
+  await findButton(page, 'Simulator').click();
+
+  await page.getByLabel('Speed-up').selectOption('Infinity');
+  await findButton(page, 'Check 4').click();
+
+  await expect(getTripRow(page, /0\.3 mi/)).toHaveCount(1);
+});

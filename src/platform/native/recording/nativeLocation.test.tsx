@@ -1,0 +1,213 @@
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
+
+import type { GpsOptions, LocationEvent } from '@/platform/recording';
+
+import { defineLocationTasks, LOCATION_TASKS } from './locationTasks';
+import { nativeLocation } from './nativeLocation';
+
+jest.mock('expo-task-manager', () => ({
+  defineTask: jest.fn(),
+  isTaskRegisteredAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(),
+}));
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  getCurrentPositionAsync: jest.fn(),
+  startGeofencingAsync: jest.fn(),
+  startLocationUpdatesAsync: jest.fn(),
+}));
+
+const GPS_OPTIONS: GpsOptions = {
+  intervalMs: 5000,
+  distanceM: 25,
+  serviceNotification: null,
+};
+const NOTIFICATION = { title: 'Title', body: 'Body' };
+const NATIVE_LOCATION: Location.LocationObject = {
+  timestamp: 1_700_000_000_000.6,
+  coords: {
+    latitude: 51.5,
+    longitude: -0.1,
+    accuracy: 8,
+    speed: -1,
+    heading: -1,
+    altitude: 0,
+    altitudeAccuracy: 0,
+  },
+};
+
+function getStartedOptions(): Location.LocationTaskOptions | undefined {
+  return jest.mocked(Location.startLocationUpdatesAsync).mock.lastCall?.[1];
+}
+
+async function runTask(
+  taskName: string,
+  data: unknown,
+  error: TaskManager.TaskManagerError | null = null,
+): Promise<LocationEvent[]> {
+  const events: LocationEvent[] = [];
+  nativeLocation.setListener(async (event) => {
+    await Promise.resolve();
+    events.push(event);
+  });
+  defineLocationTasks();
+  const executors = new Map(jest.mocked(TaskManager.defineTask).mock.calls);
+  await executors.get(taskName)?.({
+    data,
+    error,
+    executionInfo: { eventId: '1', taskName },
+  });
+  return events;
+}
+
+afterEach(() => jest.clearAllMocks());
+
+describe('on Android', () => {
+  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
+
+  it('asks for timed fixes with no distance filter, and no service that the background could not start', async () => {
+    await nativeLocation.startGps(GPS_OPTIONS);
+
+    expect(getStartedOptions()).toEqual({
+      accuracy: Location.Accuracy.High,
+      timeInterval: 5250,
+      distanceInterval: 0,
+    });
+  });
+
+  it('runs GPS in a service when given a notification', async () => {
+    await nativeLocation.startGps({
+      ...GPS_OPTIONS,
+      serviceNotification: NOTIFICATION,
+    });
+
+    expect(getStartedOptions()?.foregroundService).toEqual({
+      notificationTitle: 'Title',
+      notificationBody: 'Body',
+    });
+  });
+
+  it('runs standby as a second task that owns the service and does not use GPS', async () => {
+    await nativeLocation.startStandby(NOTIFICATION);
+
+    expect(Location.startLocationUpdatesAsync).toHaveBeenCalledWith(
+      LOCATION_TASKS.standby,
+      expect.objectContaining({
+        accuracy: Location.Accuracy.Lowest,
+        foregroundService: expect.anything(),
+      }),
+    );
+  });
+});
+
+describe('on iOS', () => {
+  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'ios'));
+
+  it('asks for a distance filter that never pauses', async () => {
+    await nativeLocation.startGps(GPS_OPTIONS);
+
+    expect(getStartedOptions()).toEqual({
+      accuracy: Location.Accuracy.High,
+      distanceInterval: 25,
+      activityType: Location.ActivityType.AutomotiveNavigation,
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+    });
+  });
+
+  it('has no standby', async () => {
+    await nativeLocation.startStandby(NOTIFICATION);
+
+    expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+    expect(await nativeLocation.getUptimeMs()).toBeNull();
+  });
+});
+
+describe('subscriptions', () => {
+  it('registers one geofence that reports exits', async () => {
+    await nativeLocation.startGeofence({ lat: 51.5, lon: -0.1 }, 150);
+
+    expect(Location.startGeofencingAsync).toHaveBeenCalledWith(
+      LOCATION_TASKS.geofence,
+      [
+        expect.objectContaining({
+          latitude: 51.5,
+          longitude: -0.1,
+          radius: 150,
+          notifyOnExit: true,
+        }),
+      ],
+    );
+  });
+
+  it.each([
+    [true, [[LOCATION_TASKS.geofence]]],
+    [false, []],
+  ])(
+    'unregisters a task only if it is registered (%s)',
+    async (isRegistered, expectedCalls) => {
+      jest
+        .mocked(TaskManager.isTaskRegisteredAsync)
+        .mockResolvedValue(isRegistered);
+
+      await nativeLocation.stopGeofence();
+
+      expect(jest.mocked(TaskManager.unregisterTaskAsync).mock.calls).toEqual(
+        expectedCalls,
+      );
+    },
+  );
+
+  it('gives no position when the library rejects', async () => {
+    jest
+      .mocked(Location.getCurrentPositionAsync)
+      .mockRejectedValue(new Error('Current location is unavailable'));
+
+    expect(await nativeLocation.getCurrentPosition()).toBeNull();
+  });
+});
+
+describe('the tasks', () => {
+  it.each([LOCATION_TASKS.gps, LOCATION_TASKS.standby])(
+    '%s waits for the listener to take its fixes',
+    async (taskName) => {
+      expect(await runTask(taskName, { locations: [NATIVE_LOCATION] })).toEqual(
+        [
+          {
+            kind: 'fixes',
+            fixes: [
+              {
+                ts: 1_700_000_000_001,
+                lat: 51.5,
+                lon: -0.1,
+                accuracyM: 8,
+                speedMps: -1,
+                bearingDeg: -1,
+              },
+            ],
+          },
+        ],
+      );
+    },
+  );
+
+  it.each([
+    [Location.GeofencingEventType.Exit, 'geofenceExit'],
+    [Location.GeofencingEventType.Enter, 'wakeUp'],
+  ])('report geofence event %i as %s', async (eventType, kind) => {
+    expect(await runTask(LOCATION_TASKS.geofence, { eventType })).toEqual([
+      { kind },
+    ]);
+  });
+
+  it('wake the recorder on an error, so that it checks the permissions', async () => {
+    expect(
+      await runTask(LOCATION_TASKS.gps, null, {
+        code: 1,
+        message: 'kCLErrorDenied',
+      }),
+    ).toEqual([{ kind: 'wakeUp' }]);
+  });
+});

@@ -1,0 +1,86 @@
+import { getDistanceM, type LatLon } from '@scoring';
+
+import { i18n } from '@/i18n';
+import type {
+  NotificationService,
+  NotificationText,
+} from '@/platform/recording';
+import type { Trip } from '@/services/trips/Trip';
+
+import type {
+  DetectionEvent,
+  DetectionState,
+} from './detection/detectionState';
+import type { EventResult } from './processEvent';
+
+const PREFETCH_SPACING_M = 5_000;
+
+export interface FollowUpDependencies {
+  hotspotCache: { prefetchRegionAt(point: LatLon): Promise<void> };
+  notifications: NotificationService;
+  sync: { requestSync(): void };
+  tripScorer: { scoreTrip(id: string): Promise<Trip | null> };
+}
+
+/** The slow work after a stored event: hotspot downloads, scoring, notifications and sync. */
+export class EventFollowUp {
+  private prefetchedPosition: LatLon | null = null;
+
+  constructor(private readonly dependencies: FollowUpDependencies) {}
+
+  /** Makes the next event prefetch again, since the last attempt may have been offline. */
+  resetPrefetch(): void {
+    this.prefetchedPosition = null;
+  }
+
+  async handleResult(
+    { state, alerts, savedTrips }: EventResult,
+    event: DetectionEvent,
+  ): Promise<void> {
+    const { notifications, sync, tripScorer } = this.dependencies;
+    this.prefetchHotspots(state.detection);
+    for (const alert of alerts) {
+      const text = i18n.t(`recording.notifications.${alert}`, {
+        returnObjects: true,
+      });
+      await notifications.showNotification({ ...text, tripId: null });
+    }
+    for (const { id, hasFailed } of savedTrips) {
+      const trip = await tripScorer
+        .scoreTrip(id)
+        .finally(() => sync.requestSync());
+      // A failure has its own alert, and "End drive" opens the trip.
+      if (!trip || hasFailed || event.kind === 'manualEnd') continue;
+      await notifications.showNotification({
+        ...describeTrip(trip),
+        tripId: id,
+      });
+    }
+  }
+
+  private prefetchHotspots({ drive, parkedFix }: DetectionState): void {
+    const position = drive?.progress.position ?? parkedFix;
+    const previous = this.prefetchedPosition;
+    if (
+      !position ||
+      (previous && getDistanceM(previous, position) < PREFETCH_SPACING_M)
+    )
+      return;
+    this.prefetchedPosition = position;
+    void this.dependencies.hotspotCache.prefetchRegionAt(position);
+  }
+}
+
+function describeTrip({ status, score, band }: Trip): NotificationText {
+  if (score === null || band === null) {
+    const key = status === 'processing' ? 'processing' : 'unscored';
+    return i18n.t(`recording.notifications.${key}`, { returnObjects: true });
+  }
+  return {
+    title: i18n.t('recording.notifications.scored.title', {
+      score,
+      band: i18n.t(`risk.band.${band}`),
+    }),
+    body: i18n.t('recording.notifications.scored.body'),
+  };
+}

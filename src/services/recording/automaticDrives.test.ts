@@ -1,0 +1,285 @@
+import {
+  scriptAcceptanceCheck4,
+  scriptAcceptanceCheck5,
+} from '@dev/simulator/acceptanceScripts';
+import { TRACKING_MODES } from '@rules/account';
+import { buildTrackPath, getDistanceM } from '@scoring';
+import {
+  createHotspotNearRoute,
+  createRegion,
+  createStraightRoute,
+} from '@scoring/testing/builders';
+
+import {
+  createPhone,
+  createTrace,
+  getLiveDrive,
+  isGpsOn,
+  listDistancesKm,
+  listNotificationTitles,
+  MINUTE_MS,
+  PARKED_FIX,
+  playTrace,
+  recordTrips,
+  settleTrips,
+} from './testing/scenarios';
+
+describe('starting', () => {
+  it.each(TRACKING_MODES)(
+    'acceptance check 4: 20 km/h for 70 s, then 5 minutes parked, gives one trip in %s mode',
+    async (trackingMode) => {
+      const phone = await createPhone({ preferences: { trackingMode } });
+
+      await playTrace(phone, scriptAcceptanceCheck4);
+
+      expect(await phone.listTrips()).toMatchObject([
+        {
+          status: 'scored',
+          source: 'auto',
+          distanceM: expect.closeTo(539, -1),
+          durationS: expect.closeTo(99, -1),
+        },
+      ]);
+    },
+  );
+
+  it('acceptance check 4: ends on time on iOS, which sends no fix while parked', async () => {
+    const phone = await createPhone({ system: 'ios' });
+
+    await playTrace(phone, scriptAcceptanceCheck4);
+
+    expect(await phone.listTrips()).toMatchObject([{ status: 'scored' }]);
+  });
+
+  it('acceptance check 5: a drive of 0.3 km saves no trip', async () => {
+    expect(
+      await recordTrips(scriptAcceptanceCheck5(createTrace()).fixes),
+    ).toEqual([]);
+  });
+
+  it('discards a confirmed drive under 0.5 km', async () => {
+    const phone = await createPhone();
+
+    await playTrace(phone, (trace) => trace.moveStraight(480, 16));
+    const liveDrive = await getLiveDrive(phone);
+    await playTrace(phone, (trace) => trace.stayParked(310));
+
+    expect(liveDrive).not.toBeNull();
+    expect(await phone.listTrips()).toEqual([]);
+  });
+
+  it('confirms stop-and-go traffic by 500 m and three fixes at 30 km/h', async () => {
+    const trace = createTrace();
+    for (let block = 0; block < 5; block++)
+      trace.moveStraight(200, 35).stayParked(40);
+
+    expect(listDistancesKm(await recordTrips(trace.fixes))).toEqual([1]);
+  });
+
+  it('keeps confirming, and keeps the buffer, while the phone keeps reaching 15 km/h', async () => {
+    const trace = createTrace();
+    for (let block = 0; block < 8; block++)
+      trace.moveStraight(200, 20).stayParked(60);
+
+    const trips = await recordTrips(
+      trace.moveStraight(1000, 20).stayParked(30).fixes,
+    );
+
+    expect(listDistancesKm(trips)).toEqual([2.6]);
+  });
+
+  it('records no trip for a walk or a run', async () => {
+    const { fixes } = createTrace()
+      .moveStraight(1500, 5)
+      .moveStraight(1500, 12)
+      .stayParked(30);
+
+    expect(await recordTrips(fixes)).toEqual([]);
+  });
+
+  it('begins at the parked position, with the unobserved segment as a gap', async () => {
+    const [trip] = await recordTrips(
+      createTrace().moveStraight(2000).stayParked(30).fixes,
+    );
+
+    expect(getDistanceM(trip.points[0], PARKED_FIX)).toBeLessThan(1);
+    expect(buildTrackPath(trip.points).gaps).toEqual([
+      { startM: 0, endM: expect.closeTo(155, -1) },
+    ]);
+  });
+
+  it('begins at the first fix when the parked position is over 1 km away', async () => {
+    const { fixes } = createTrace()
+      .loseSignal(120, 1200)
+      .moveStraight(2000)
+      .stayParked(30);
+
+    expect(listDistancesKm(await recordTrips(fixes))).toEqual([2]);
+  });
+
+  it('starts at once when the motion sensor reports a vehicle', async () => {
+    const phone = await createPhone();
+    await phone.setForeground(true);
+
+    await phone.platform.motion.reportActivity('automotive');
+
+    expect(await getLiveDrive(phone)).toMatchObject({ distanceM: 0 });
+  });
+
+  it('neither tracks nor records while automatic detection is off', async () => {
+    const phone = await createPhone({ preferences: { autoDetect: false } });
+
+    await playTrace(phone, (trace) => trace.moveStraight(2000));
+
+    expect(await settleTrips(phone)).toEqual([]);
+    expect(phone.platform.location.getValue()).toMatchObject({
+      gps: null,
+      geofence: null,
+      isStandbyRunning: false,
+    });
+  });
+});
+
+describe('ending', () => {
+  it('continues through a stop of just under 5 minutes', async () => {
+    const { fixes } = createTrace()
+      .moveStraight(2000)
+      .stayParked(285)
+      .moveStraight(2000)
+      .stayParked(30);
+
+    expect(listDistancesKm(await recordTrips(fixes))).toEqual([4]);
+  });
+
+  it('continues through 10 minutes of traffic at 6 km/h', async () => {
+    const { fixes } = createTrace()
+      .moveStraight(2000)
+      .moveStraight(1000, 6)
+      .moveStraight(2000)
+      .stayParked(30);
+
+    expect(listDistancesKm(await recordTrips(fixes))).toEqual([5]);
+  });
+
+  it('leaves the walk from the car out of the trip', async () => {
+    const { fixes } = createTrace()
+      .moveStraight(2000)
+      .stayParked(60)
+      .moveStraight(400, 5.5, 90)
+      .stayParked(30);
+
+    expect(await recordTrips(fixes)).toMatchObject([
+      {
+        distanceM: expect.closeTo(2000, -1),
+        durationS: expect.closeTo(182, -1),
+      },
+    ]);
+  });
+
+  it('ends a brisk walk after 5 minutes without an automotive activity', async () => {
+    const phone = await createPhone();
+    await phone.setForeground(true);
+    await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(20));
+
+    await phone.platform.motion.reportActivity('other');
+    await playTrace(phone, (trace) => trace.moveStraight(520, 6));
+
+    expect(await phone.listTrips()).toHaveLength(1);
+  });
+
+  it('continues at driving speed whatever the motion sensor reports', async () => {
+    const phone = await createPhone();
+    await phone.setForeground(true);
+    await playTrace(phone, (trace) => trace.moveStraight(1000));
+
+    await phone.platform.motion.reportActivity('other');
+    await playTrace(phone, (trace) => trace.moveStraight(5000).stayParked(30));
+
+    expect(listDistancesKm(await settleTrips(phone))).toEqual([6]);
+  });
+
+  it('has GPS on only from the geofence exit until 5 minutes after the stop', async () => {
+    const phone = await createPhone();
+
+    await playTrace(phone, (trace) =>
+      trace.stayParked(600).moveStraight(2150).stayParked(3600),
+    );
+
+    expect(phone.platform.location.getGpsOnMs() / MINUTE_MS).toBeCloseTo(
+      3 + 5,
+      0,
+    );
+    expect(isGpsOn(phone)).toBe(false);
+  });
+
+  it('leaves none of the fixes in its log after the trip is saved', async () => {
+    const phone = await createPhone();
+
+    await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(310));
+
+    expect(
+      await phone.services.database.selectRows('SELECT ts FROM recorder_fixes'),
+    ).toEqual([]);
+  });
+});
+
+describe('after a drive', () => {
+  const hotspot = createHotspotNearRoute(
+    createStraightRoute({ lengthM: 2150 }),
+    { alongM: 1000, slight: 4 },
+  );
+  const regions = [createRegion({ hotspots: [hotspot] })];
+
+  it('scores the trip offline, and notifies the driver of the score', async () => {
+    const phone = await createPhone({ regions });
+    phone.faults.setFault('offline');
+
+    await playTrace(phone, (trace) => trace.moveStraight(2150).stayParked(310));
+
+    const [trip] = await phone.listTrips();
+    expect(trip).toMatchObject({ score: 40, syncState: 'local' });
+    expect(phone.platform.notifications.shown).toMatchObject([
+      { title: 'Drive scored 40 · Moderate', tripId: trip.id },
+    ]);
+  });
+
+  it('offers notifications after the first trip that could not be announced', async () => {
+    const phone = await createPhone();
+    phone.platform.systemPermissions.updateValue({
+      notifications: 'undetermined',
+    });
+
+    await playTrace(phone, scriptAcceptanceCheck4);
+
+    expect(listNotificationTitles(phone)).toEqual([]);
+    expect((await phone.services.recorder.getStatus()).notice).toBe(
+      'notificationsOff',
+    );
+  });
+
+  it('does not repeat the offer once it is dismissed', async () => {
+    const phone = await createPhone();
+    phone.platform.systemPermissions.updateValue({
+      notifications: 'undetermined',
+    });
+    await playTrace(phone, scriptAcceptanceCheck4);
+
+    await phone.services.recorder.dismissNotice();
+    await playTrace(phone, scriptAcceptanceCheck4);
+
+    expect((await phone.services.recorder.getStatus()).notice).toBeNull();
+  });
+
+  it('has downloaded the hotspots of a region by the time it is crossed', async () => {
+    const phone = await createPhone({ regions: [] });
+    phone.server.addRegion(regions[0]);
+    await phone.services.hotspotCache.refreshRegionList();
+
+    await playTrace(phone, (trace) => trace.moveStraight(8000, 100));
+    await phone.services.sync.syncNow();
+
+    expect(
+      await phone.services.hotspotCache.loadRegionsAlong([PARKED_FIX]),
+    ).toMatchObject({ status: 'ready' });
+  });
+});

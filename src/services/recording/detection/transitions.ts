@@ -1,0 +1,80 @@
+import { getDistanceM } from '@scoring';
+
+import type { LocationFix } from '@/platform/recording';
+
+import type {
+  DetectionContext,
+  DetectionState,
+  Transition,
+} from './detectionState';
+import { getDeadline, type Drive } from './drive';
+import { INITIAL_PROGRESS, type DriveProgress } from './driveProgress';
+
+/** A fix from before GPS was requested is a cached one; older than this, it is from elsewhere. */
+const MAX_CACHED_FIX_AGE_MS = 30_000;
+
+export function updateState(
+  step: Transition,
+  changes: Partial<DetectionState>,
+): Transition {
+  return { ...step, state: { ...step.state, ...changes } };
+}
+
+export function createDrive(
+  state: DetectionState,
+  openedAt: number,
+  context: DetectionContext,
+): Drive {
+  return {
+    id: context.createId(),
+    phase: 'confirming',
+    source: 'auto',
+    openedAt,
+    afterTs: Math.max(state.closedTs, openedAt - MAX_CACHED_FIX_AGE_MS),
+    parkedFix: state.parkedFix,
+    selectedMode: context.selectedMode,
+    modeChanges: [],
+    isGuided: false,
+    isSuppressed: openedAt < state.suppressedUntil,
+    needsBackground: context.canLocateInBackground,
+    needsOwnService: !context.isDetectionOn,
+    nonAutomotiveSince: null,
+    progress: INITIAL_PROGRESS,
+  };
+}
+
+/** The latest accurate fix, unless a later and coarser one contradicts it. */
+function findParkedFix({
+  position,
+  lastFix,
+}: DriveProgress): LocationFix | null {
+  if (!position || !lastFix) return lastFix;
+  return getDistanceM(position, lastFix) <= lastFix.accuracyM
+    ? position
+    : lastFix;
+}
+
+export function closeDrive(
+  step: Transition,
+  closedAt: number,
+  hasFailed = false,
+): Transition {
+  const { drive, closedTs } = step.state;
+  if (!drive) return step;
+  const ended =
+    drive.phase === 'recording' ? [{ drive, closedAt, hasFailed }] : [];
+  return {
+    state: {
+      drive: null,
+      parkedFix: findParkedFix(drive.progress),
+      closedTs: drive.progress.lastFix?.ts ?? closedTs,
+      suppressedUntil: 0,
+    },
+    endedDrives: [...step.endedDrives, ...ended],
+  };
+}
+
+export function closeIfExpired(step: Transition, time: number): Transition {
+  const { drive } = step.state;
+  return drive && time >= getDeadline(drive) ? closeDrive(step, time) : step;
+}

@@ -1,0 +1,274 @@
+import { createRouteOption } from '@dev/fakeRouting';
+import type {
+  PhoneOptions,
+  SimulatedPhone,
+} from '@dev/simulator/SimulatedPhone';
+import { createStraightRoute } from '@scoring/testing/builders';
+
+import {
+  createPhone,
+  getLiveDrive,
+  isGpsOn,
+  listDistancesKm,
+  listNotificationTitles,
+  playTrace,
+  settleTrips,
+} from './testing/scenarios';
+
+const PLAN = createRouteOption(createStraightRoute({ lengthM: 3000 }));
+
+async function createOpenPhone(
+  options?: Partial<PhoneOptions>,
+): Promise<SimulatedPhone> {
+  const phone = await createPhone(options);
+  await phone.setForeground(true);
+  return phone;
+}
+
+async function createWhileUsingPhone(
+  options?: Partial<PhoneOptions>,
+): Promise<SimulatedPhone> {
+  const phone = await createPhone(options);
+  phone.platform.systemPermissions.revokePermission('background');
+  await phone.setForeground(true);
+  return phone;
+}
+
+describe('a manual drive', () => {
+  it('is saved and scored when the user ends it', async () => {
+    const phone = await createOpenPhone();
+    await phone.services.recorder.startManualDrive();
+    await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(10));
+
+    const tripId = await phone.services.recorder.endDrive();
+
+    expect(await phone.listTrips()).toMatchObject([
+      { id: tripId, source: 'manual', status: 'scored' },
+    ]);
+    expect(isGpsOn(phone)).toBe(false);
+  });
+
+  it.each([
+    ['0.5 km', 450, 10],
+    ['2 minutes', 1000, 40],
+  ])('is discarded under %s', async (_name, distanceM, speedKmh) => {
+    const phone = await createOpenPhone();
+    await phone.services.recorder.startManualDrive();
+    await playTrace(phone, (trace) => trace.moveStraight(distanceM, speedKmh));
+
+    expect(await phone.services.recorder.endDrive()).toBeNull();
+    expect(await phone.listTrips()).toEqual([]);
+  });
+
+  it('ends by itself only after 30 minutes parked', async () => {
+    const phone = await createOpenPhone();
+    await phone.services.recorder.startManualDrive();
+
+    await playTrace(phone, (trace) =>
+      trace.moveStraight(2000).stayParked(29 * 60),
+    );
+    const driveAfter29Minutes = await getLiveDrive(phone);
+    await playTrace(phone, (trace) => trace.stayParked(60));
+
+    expect(driveAfter29Minutes).not.toBeNull();
+    expect(listDistancesKm(await phone.listTrips())).toEqual([2]);
+  });
+
+  it.each(['android', 'ios'] as const)(
+    'continues in the background with only "while using" on %s',
+    async (system) => {
+      const phone = await createWhileUsingPhone({ system });
+      await phone.services.recorder.startManualDrive();
+
+      await phone.setForeground(false);
+      await playTrace(phone, (trace) =>
+        trace.moveStraight(2000).stayParked(10),
+      );
+
+      const [trip] = await settleTrips(phone);
+      expect(trip.points.length).toBeGreaterThan(25);
+    },
+  );
+
+  it('survives a low battery in the background, where Android refuses to restart its service', async () => {
+    const phone = await createWhileUsingPhone();
+    await phone.services.recorder.startManualDrive();
+    await phone.setForeground(false);
+
+    phone.platform.battery.updateValue({ level: 0.1 });
+    await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(10));
+
+    expect(await phone.services.recorder.getStatus()).toMatchObject({
+      drive: { mode: 'saver' },
+      notice: null,
+    });
+  });
+
+  it.each([
+    ['without location permission', { foreground: 'denied' }],
+    ['with an approximate location', { isPrecise: false }],
+    ['while location is switched off', { isLocationEnabled: false }],
+  ] as const)('does not start %s', async (_name, status) => {
+    const phone = await createOpenPhone();
+    phone.platform.systemPermissions.updateValue(status);
+
+    expect(await phone.services.recorder.startManualDrive()).toBe(false);
+  });
+
+  it('does not start when the OS refuses GPS', async () => {
+    const phone = await createOpenPhone();
+    phone.platform.location.isGpsRefused = true;
+
+    expect(await phone.services.recorder.startManualDrive()).toBe(false);
+  });
+
+  it('takes over a detected drive without losing its track', async () => {
+    const phone = await createOpenPhone();
+    await playTrace(phone, (trace) => trace.moveStraight(2000));
+
+    await phone.services.recorder.startManualDrive();
+    await playTrace(phone, (trace) => trace.moveStraight(1000).stayParked(10));
+    await phone.services.recorder.endDrive();
+
+    expect(listDistancesKm(await phone.listTrips())).toEqual([3]);
+  });
+});
+
+describe('"End drive" in a moving vehicle', () => {
+  it('pauses detection until the next stop', async () => {
+    const phone = await createOpenPhone();
+    await playTrace(phone, (trace) => trace.moveStraight(2000));
+
+    await phone.services.recorder.endDrive();
+    await phone.platform.motion.reportActivity('automotive');
+    await playTrace(phone, (trace) =>
+      trace
+        .moveStraight(5000)
+        .stayParked(240)
+        .moveStraight(3000)
+        .stayParked(30),
+    );
+
+    expect(listDistancesKm(await settleTrips(phone))).toEqual([2, 3]);
+  });
+
+  it('does not swallow a drive on the next day', async () => {
+    const phone = await createOpenPhone();
+    await playTrace(phone, (trace) => trace.moveStraight(2000));
+
+    await phone.services.recorder.endDrive();
+    await playTrace(phone, (trace) =>
+      trace.loseSignal(86_400).moveStraight(3000).stayParked(30),
+    );
+
+    expect(listDistancesKm(await settleTrips(phone))).toEqual([2, 3]);
+  });
+});
+
+describe('the plan of a drive', () => {
+  it('survives the death of the process', async () => {
+    const phone = await createOpenPhone();
+    await phone.services.recorder.startManualDrive(PLAN);
+
+    phone.killProcess();
+
+    expect(await phone.services.recorder.getPlan()).toEqual(PLAN);
+  });
+
+  it('is forgotten when the drive ends', async () => {
+    const phone = await createOpenPhone();
+    await phone.services.recorder.startManualDrive(PLAN);
+
+    await phone.services.recorder.endDrive();
+
+    expect(await phone.services.recorder.getPlan()).toBeNull();
+  });
+
+  it('gets a fix every second only while the app is open', async () => {
+    const phone = await createOpenPhone({
+      preferences: { trackingMode: 'saver' },
+    });
+    await phone.services.recorder.startManualDrive(PLAN);
+    const foregroundGps = phone.platform.location.getValue().gps;
+
+    await phone.setForeground(false);
+
+    expect(foregroundGps?.intervalMs).toBe(1000);
+    expect(phone.platform.location.getValue().gps?.intervalMs).toBe(15_000);
+  });
+});
+
+describe('losing access during a drive', () => {
+  it('acceptance check 11: revoking background location fails the trip, keeps its track and shows a notice', async () => {
+    const phone = await createPhone();
+    await playTrace(phone, (trace) => trace.moveStraight(2000));
+
+    phone.platform.systemPermissions.revokePermission('background');
+    await playTrace(phone, (trace) => trace.moveStraight(2000));
+
+    expect(await phone.listTrips()).toMatchObject([
+      { status: 'failed', score: null, distanceM: expect.closeTo(2000, -2.3) },
+    ]);
+    expect(await phone.services.recorder.getStatus()).toEqual({
+      drive: null,
+      isDetectionOff: true,
+      notice: 'permissionRevoked',
+    });
+    expect(listNotificationTitles(phone)).toEqual(['Recording stopped']);
+    expect(isGpsOn(phone)).toBe(false);
+  });
+
+  it('fails the trip at the next launch, even hours after Android killed the process for it', async () => {
+    const phone = await createPhone();
+    await playTrace(phone, (trace) => trace.moveStraight(2000));
+
+    phone.platform.systemPermissions.revokePermission('background');
+    phone.killProcess();
+    await phone.clock.advanceBy(2 * 3_600_000);
+    await phone.services.recorder.start();
+
+    expect(await phone.listTrips()).toMatchObject([{ status: 'failed' }]);
+  });
+
+  it('keeps the score of a trip whose car was already parked', async () => {
+    const phone = await createPhone();
+    await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(60));
+
+    phone.platform.systemPermissions.revokePermission('background');
+    phone.killProcess();
+    await phone.clock.advanceBy(2 * 3_600_000);
+    await phone.services.recorder.start();
+
+    expect(await phone.listTrips()).toMatchObject([{ status: 'scored' }]);
+  });
+
+  it('keeps a failed manual drive however short', async () => {
+    const phone = await createWhileUsingPhone();
+    await phone.services.recorder.startManualDrive();
+    await playTrace(phone, (trace) => trace.moveStraight(200));
+
+    phone.platform.systemPermissions.updateValue({ isPrecise: false });
+    await phone.services.recorder.refresh();
+
+    expect(await phone.listTrips()).toMatchObject([{ status: 'failed' }]);
+  });
+});
+
+describe('signing out', () => {
+  it('ends all tracking', async () => {
+    const phone = await createOpenPhone();
+    await playTrace(phone, (trace) => trace.moveStraight(2000));
+
+    await phone.services.account.signOut();
+    await playTrace(phone, (trace) => trace.moveStraight(2000));
+
+    expect(phone.platform.location.getValue()).toMatchObject({
+      gps: null,
+      geofence: null,
+      isStandbyRunning: false,
+    });
+    expect(
+      await phone.services.database.selectRows('SELECT ts FROM recorder_fixes'),
+    ).toEqual([]);
+  });
+});
