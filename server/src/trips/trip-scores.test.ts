@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createStraightRoute } from '../../../scoring/testing/builders';
 import type { TestUser } from '../testing/api-client';
 import { setUpTestServer } from '../testing/test-server';
@@ -13,6 +13,7 @@ import { pullAllTrips, pushTrips } from './testing/trip-requests';
 import { TripScoresService } from './trip-scores.service';
 import { TripsModule } from './trips.module';
 
+const JOB_TIMEOUT_MS = 20_000;
 const NO_TRIPS = { avgScore: null, tripCount: 0 };
 /** Lies in the covered area, and passes no hotspot. */
 const QUIET_ROUTE = createStraightRoute({ lengthM: 2000, bearingDeg: 90 });
@@ -66,9 +67,13 @@ describe('verification', () => {
     const user = await createUserWithTrips(createTripUpload());
     await seedDataset(server.database, { eRef: 2 });
 
-    await server.app.get(TripScoresService).verifyAllStaleTrips();
-
-    expect(await pullAllTrips(user.api)).toMatchObject([{ verifiedScore: 14 }]);
+    // The call is skipped when the scheduled run happens to hold the lock.
+    await vi.waitFor(async () => {
+      await server.app.get(TripScoresService).verifyAllStaleTrips();
+      expect(await pullAllTrips(user.api)).toMatchObject([
+        { verifiedScore: 14 },
+      ]);
+    }, JOB_TIMEOUT_MS);
   });
 });
 
