@@ -1,9 +1,9 @@
 import {
+  getBounds,
   type Hotspot,
   listWindowExposures,
   MATCH_RADIUS_M,
 } from '../../../scoring';
-import { getBounds } from '../regions/bounds';
 import { PointIndex } from './point-index';
 import { type RouteSampleOptions, sampleRoutes } from './sample-routes';
 

@@ -1,10 +1,10 @@
 import KDBush from 'kdbush';
 import {
+  type Bounds,
   type LatLon,
   METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '../../../scoring';
-import type { Bounds } from '../regions/bounds';
 import { expandBounds } from '../road-graph/bounds-operations';
 
 /** Finds points by distance, measured on the plane that is tangent at the query point. */

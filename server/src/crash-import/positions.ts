@@ -1,5 +1,9 @@
-import type { CoveragePolygon, LatLon } from '../../../scoring';
-import { type Bounds, getBounds } from '../regions/bounds';
+import {
+  type Bounds,
+  type CoveragePolygon,
+  getBounds,
+  type LatLon,
+} from '../../../scoring';
 
 /** Six decimals resolve 11 cm; more would only enlarge the phone's download. */
 export function roundCoordinate(degrees: number): number {

@@ -1,8 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { RegionCode } from '../../../rules/regions';
-import type { CoveragePolygon, ScoringRegion } from '../../../scoring';
+import type { Bounds, CoveragePolygon, ScoringRegion } from '../../../scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
-import type { Bounds } from '../regions/bounds';
 
 export interface VersionedRegion extends ScoringRegion {
   regionCode: RegionCode;

@@ -5,10 +5,9 @@ import {
   REGION_CODES,
   type RegionCode,
 } from '../../../rules/regions';
-import { type LatLon, listCellIdsAlong } from '../../../scoring';
+import { getBounds, type LatLon, listCellIdsAlong } from '../../../scoring';
 import { ApiError } from '../common/api-error';
 import type { Queryable } from '../database/database.service';
-import { getBounds } from '../regions/bounds';
 import type {
   HotspotPageDto,
   HotspotPageQueryDto,

@@ -10,7 +10,7 @@ import { RiskGraphService } from '../../road-graph/risk-graph.service';
 import { RoadGraphService } from '../../road-graph/road-graph.service';
 import { setUpTestServer } from '../../testing/test-server';
 import { CrashImportModule } from '../crash-import.module';
-import { runCli } from '../testing/cli-process';
+import { runCli } from '../../testing/cli-process';
 import {
   createDataSfRow,
   createDataSfRowAt,
@@ -19,9 +19,9 @@ import {
   getOffsetPoint,
 } from '../testing/crash-builders';
 import {
-  formatTownOsm,
   MOTORWAY_EAST_M,
   TOWN_JUNCTIONS,
+  writeTownOsmFile,
 } from '../testing/grid-town';
 import {
   TEST_DIRECTORY,
@@ -82,7 +82,10 @@ let output: { stdout: string; stderr: string };
 
 // Three slight crashes at every junction give each hotspot the weight 3.
 beforeAll(async () => {
-  await runCommand('import-roads', writeInputFile(formatTownOsm(), 'town.osm'));
+  await runCommand(
+    'import-roads',
+    await writeTownOsmFile(join(TEST_DIRECTORY, 'town.osm')),
+  );
   plainTileDirectory = await getTileDirectory();
   const rows = [...TOWN_JUNCTIONS, ...TOWN_JUNCTIONS, ...TOWN_JUNCTIONS].map(
     createDataSfRowAt,

@@ -1,12 +1,12 @@
 import {
   type CoveragePolygon,
+  getBounds,
   getPathLengthM,
   isPointCovered,
   type LatLon,
   MATCH_RADIUS_M,
   projectOntoPath,
 } from '../../../../scoring';
-import { getBounds } from '../../regions/bounds';
 import { PointIndex } from '../point-index';
 
 /** A source that includes motorways has about as many crashes per km on them as on streets. */

@@ -5,7 +5,7 @@ import type { CrashRow, CrashRowParser } from './crash-row-parser';
 import type { NamedCrash } from './geocoder-defaults';
 import type { InjuryIndex } from './injury-index';
 import { MonthTally } from './month-tally';
-import { copyText, parseBoolean, parseId } from './parse-cell';
+import { copyText, memoizeParser, parseBoolean, parseId } from './parse-cell';
 import { RowTally, type SkipReason } from './row-tally';
 
 interface CollectorOptions {
@@ -22,7 +22,7 @@ export class CrashCollector {
   readonly rows = new RowTally();
   readonly months: MonthTally;
   private readonly crashesById = new Map<string, NamedCrash>();
-  private readonly roadNames = new Map<string, string>();
+  private readonly internRoadName = memoizeParser(copyText);
 
   constructor(private readonly options: CollectorOptions) {
     this.months = new MonthTally(options.years);
@@ -67,14 +67,5 @@ export class CrashCollector {
     this.crashes.push(crash);
     if (key !== null) this.crashesById.set(copyText(key), crash);
     return null;
-  }
-
-  private internRoadName(name: string): string {
-    let copy = this.roadNames.get(name);
-    if (copy === undefined) {
-      copy = copyText(name);
-      this.roadNames.set(copy, copy);
-    }
-    return copy;
   }
 }

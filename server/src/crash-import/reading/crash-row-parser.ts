@@ -3,7 +3,12 @@ import { getWorstLevel, type InjuryLevel } from '../crash';
 import type { CrashColumn, CrashFormat } from '../formats/crash-format';
 import { roundCoordinate } from '../positions';
 import type { TableLayout } from './find-header';
-import { createSeverityParser, parseCount, parseDegrees } from './parse-cell';
+import {
+  createSeverityParser,
+  memoizeParser,
+  parseCount,
+  parseDegrees,
+} from './parse-cell';
 import { parseDate, parseMonth, parseYear } from './parse-date';
 import type { TableRow } from './table-row';
 
@@ -36,9 +41,11 @@ const REQUIRED_GROUPS: CrashColumn[][] = [
 export class CrashRowParser {
   readonly layout: TableLayout<CrashColumn>;
   private readonly parseSeverity: (text: string) => InjuryLevel;
+  private readonly parseDate: (text: string) => CrashDate;
 
   constructor(private readonly format: CrashFormat) {
     this.parseSeverity = createSeverityParser(format);
+    this.parseDate = memoizeParser((text) => parseDate(text, format.dateOrder));
     this.layout = {
       headers: format.columns,
       requiredGroups: REQUIRED_GROUPS.filter((group) =>
@@ -48,9 +55,7 @@ export class CrashRowParser {
   }
 
   getDate(row: CrashRow): CrashDate | null {
-    const date = row.parseCell('date', (text) =>
-      parseDate(text, this.format.dateOrder),
-    );
+    const date = row.parseCell('date', this.parseDate);
     if (date) return date;
     const year = row.parseCell('year', parseYear);
     return year === null

@@ -4,6 +4,7 @@ import type { CrashFormat } from '../formats/crash-format';
 const DECIMAL_PATTERN = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
 const ROUNDED_ID_PATTERN = /^\d[.,]\d+e\+\d+$/i;
 const LABEL_SEPARATOR = / [-–] /;
+const MAX_MEMOIZED_COUNT = 20_000;
 const UNICODE_MINUS = '\u2212';
 
 /** Coordinates have no thousands separator, so a comma is a decimal mark. */
@@ -36,7 +37,7 @@ export function parseId(text: string): string {
       "is an id that a spreadsheet rounded; import the publisher's original file",
     );
   }
-  return text.replace(/^(\d+)\.0$/, '$1');
+  return text.endsWith('.0') ? text.slice(0, -2) : text;
 }
 
 /** The parser accepts a code in any case, alone or before its label, as in "K - FATAL INJURY". */
@@ -48,14 +49,14 @@ export function createSeverityParser({
     for (const code of severityCodes[level] ?? [])
       levels.set(normalizeCode(code), level);
   }
-  return (text) => {
+  return memoizeParser((text) => {
     const level =
       levels.get(normalizeCode(text)) ??
       levels.get(normalizeCode(text.split(LABEL_SEPARATOR)[0]));
     if (level) return level;
     const codes = Object.values(severityCodes).flat();
     throw new Error(`is not a severity code; expected ${codes.join(', ')}`);
-  };
+  });
 }
 
 function normalizeCode(code: string): string {
@@ -64,7 +65,22 @@ function normalizeCode(code: string): string {
     : code.toLowerCase();
 }
 
+/** For a column with few distinct values. Values beyond `MAX_MEMOIZED_COUNT` are parsed each time. */
+export function memoizeParser<Value>(
+  parse: (text: string) => Value,
+): (text: string) => Value {
+  const values = new Map<string, Value>();
+  return (text) => {
+    const memoizedValue = values.get(text);
+    if (memoizedValue !== undefined) return memoizedValue;
+    const value = parse(text);
+    if (values.size < MAX_MEMOIZED_COUNT) values.set(copyText(text), value);
+    return value;
+  };
+}
+
 /** A cell is a slice of its chunk of the file, and retaining it would retain the whole chunk. */
 export function copyText(text: string): string {
-  return Buffer.from(text).toString();
+  // Slicing a concatenation makes V8 copy both parts into one new string.
+  return ` ${text}`.slice(1);
 }

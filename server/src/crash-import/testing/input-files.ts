@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll } from 'vitest';
+import { setUpTemporaryDirectory } from '../../road-import/testing/temporary-directory';
 
 /** Holds the files of the test file that imports this module. */
-export const TEST_DIRECTORY = mkdtempSync(
-  join(tmpdir(), 'fairmile-crash-import-'),
-);
-
-afterAll(() => rmSync(TEST_DIRECTORY, { recursive: true }));
+export const TEST_DIRECTORY = setUpTemporaryDirectory();
 
 /** Returns the path, which ends with `fileName`. */
 export function writeInputFile(

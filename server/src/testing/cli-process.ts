@@ -1,7 +1,7 @@
 import { execFile, type PromiseWithChild } from 'node:child_process';
 import { promisify } from 'node:util';
-import type { Environment } from '../../config/app-config';
-import { SERVER_DIRECTORY } from '../../config/server-directory';
+import type { Environment } from '../config/app-config';
+import { SERVER_DIRECTORY } from '../config/server-directory';
 
 /** Runs cli.ts as its own process. Rejects with `code` and `stderr` when it fails. */
 export function runCli(
