@@ -71,8 +71,7 @@ test('the seeded driver opts in, gets quotes and withdraws', async ({
   page,
 }) => {
   const quotes = new QuotesPage(phone);
-  const credentials = await phone.openAsSampleDriver('commuter');
-  await quotes.optIn();
+  const credentials = await quotes.openAsApplicant();
 
   await quotes.submitForm();
   await expect(quotes.quoteCards).toHaveCount(3);
@@ -102,8 +101,7 @@ test('a failed request is retried under the same id', async ({
 }) => {
   const quotes = new QuotesPage(phone);
   const posts = recordQuotePosts(page);
-  await phone.openAsSampleDriver('commuter');
-  await quotes.optIn();
+  await quotes.openAsApplicant();
   await quotes.submitForm({
     'ZIP or postcode': SCENARIO_ZIP_CODES.allFailOnce,
   });
@@ -134,8 +132,7 @@ test('the draft survives a restart', async ({ phone, page }) => {
 
 test('an earlier request is readable offline', async ({ phone, page }) => {
   const quotes = new QuotesPage(phone);
-  await phone.openAsSampleDriver('commuter');
-  await quotes.optIn();
+  await quotes.openAsApplicant();
   await quotes.submitForm({ 'ZIP or postcode': 'BS1 4DJ' });
   await quotes.getButton('Request new quotes').click();
   await quotes.submitForm({ Model: 'Camry' });
@@ -152,8 +149,7 @@ test('an offline withdrawal clears the phone at once and the server on reconnect
   page,
 }) => {
   const quotes = new QuotesPage(phone);
-  const credentials = await phone.openAsSampleDriver('commuter');
-  await quotes.optIn();
+  const credentials = await quotes.openAsApplicant();
   await quotes.submitForm();
   await expect(quotes.quoteCards).toHaveCount(3);
 

@@ -2,7 +2,8 @@ import { createHmac, randomBytes } from 'node:crypto';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 
-import { createOffer, type QuoteApplication } from './createOffer';
+import type { QuoteApplication } from '../../server/src/insurers/insurer-contract';
+import { createOffer } from './createOffer';
 import {
   findScenarioBehavior,
   type FakeInsurerProfile,

@@ -4,18 +4,8 @@ import {
   getCalendarYear,
 } from '../../rules/calendarDates';
 import { parsePostcode } from '../../rules/postcodes';
+import type { QuoteApplication } from '../../server/src/insurers/insurer-contract';
 import type { FakeInsurerProfile } from './insurerCatalog';
-
-export interface QuoteApplication {
-  requestId: string;
-  postcode: string;
-  vehicleYear: number;
-  vehicleMake: string;
-  vehicleModel: string;
-  birthDate: string;
-  avgScore: number;
-  tripCount: number;
-}
 
 const OFFER_VALIDITY_MS = 30 * 24 * 60 * 60 * 1000;
 const GBP_PER_USD = 0.6;

@@ -25,8 +25,7 @@ test('quotes: from the form to withdrawal', async ({
   captureState,
 }) => {
   const quotes = new QuotesPage(phone);
-  await phone.openAsSampleDriver('commuter');
-  await quotes.optIn();
+  await quotes.openAsApplicant();
   await quotes.submitForm({
     'ZIP or postcode': '4321',
     Year: '1978',
@@ -62,8 +61,7 @@ test('quotes: insurers that stall, decline or fail', async ({
   captureState,
 }) => {
   const quotes = new QuotesPage(phone);
-  await phone.openAsSampleDriver('commuter');
-  await quotes.optIn();
+  await quotes.openAsApplicant();
   await quotes.submitForm({
     'ZIP or postcode': SCENARIO_ZIP_CODES.oneStallsOnce,
   });
@@ -85,8 +83,7 @@ test('quotes: insurers that stall, decline or fail', async ({
 
 test('quotes: sending', async ({ phone, page, captureState }) => {
   const quotes = new QuotesPage(phone);
-  await phone.openAsSampleDriver('commuter');
-  await quotes.optIn();
+  await quotes.openAsApplicant();
   // The request is never answered and never times out, however long the capture takes.
   await page.route('**/quote-requests', (route) =>
     route.request().method() === 'POST' ? undefined : route.continue(),
@@ -103,8 +100,7 @@ test('quotes: sending', async ({ phone, page, captureState }) => {
 
 test('quotes: offline, then expired', async ({ phone, page, captureState }) => {
   const quotes = new QuotesPage(phone);
-  await phone.openAsSampleDriver('commuter');
-  await quotes.optIn();
+  await quotes.openAsApplicant();
   await quotes.setOnline(false);
   await quotes.submitForm();
   await expect(page.getByText('Your request didn’t go through')).toBeVisible();

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { Credentials } from '@dev/seed/sampleDrivers';
+
 import type { Phone } from './Phone';
 
 const DEFAULT_FORM = {
@@ -49,6 +51,13 @@ export class QuotesPage {
   async optIn(): Promise<void> {
     await this.openFromSettings();
     await this.grantConsent();
+  }
+
+  /** Signs in as the driver with enough trips, and opts in. */
+  async openAsApplicant(): Promise<Credentials> {
+    const credentials = await this.phone.openAsSampleDriver('commuter');
+    await this.optIn();
+    return credentials;
   }
 
   async fillForm(overrides: FormValues = {}): Promise<void> {

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DatabaseService, type Queryable } from '../database/database.service';
-import { lockUser } from './lock-user';
+import { lockUser } from '../database/lock-user';
 
 export interface StoredConsent {
   consentVersion: string;

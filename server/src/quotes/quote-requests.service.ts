@@ -6,6 +6,7 @@ import {
 import { getRegionCountry } from '../../../rules/regions';
 import { AppConfig } from '../config/app-config';
 import { DatabaseService, type Queryable } from '../database/database.service';
+import { lockUser } from '../database/lock-user';
 import { InsurerClient } from '../insurers/insurer.client';
 import type { QuoteApplication } from '../insurers/insurer-contract';
 import { InsurerRegistry } from '../insurers/insurer.registry';
@@ -14,7 +15,6 @@ import { TripScoresService } from '../trips/trip-scores.service';
 import type { CreateQuoteRequestDto } from './dto/create-quote-request.dto';
 import type { QuoteEligibilityDto } from './dto/quote-consent.dto';
 import type { QuoteRequestDto } from './dto/quote-request.dto';
-import { lockUser } from './lock-user';
 import { QuoteConsentService } from './quote-consent.service';
 import { createQuoteError } from './quote-errors';
 import {

@@ -48,7 +48,7 @@ function EarlierRequestRow({
       icon='car'
       tone={outcome === 'quoted' ? 'primary' : 'neutral'}
       title={formatVehicle(request)}
-      subtitle={t('quotes.results.heading', {
+      subtitle={t('quotes.results.summary', {
         outcome:
           outcome === 'quoted'
             ? t('quotes.results.fromPrice', {

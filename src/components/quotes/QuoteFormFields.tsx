@@ -56,7 +56,8 @@ export function QuoteFormFields({
             mask={createDateMask(dateOrder)}
             placeholder={formatDatePattern(dateOrder)}
             inputMode='numeric'
-            autoComplete='birthdate-full'
+            // Autofill services choose their own date order, which could swap day and month.
+            autoComplete='off'
             onSubmitEditing={() => setFocus('vehicleYear')}
             style={halfStyle}
           />
@@ -77,6 +78,7 @@ export function QuoteFormFields({
             control={control}
             name='vehicleMake'
             label={t('quotes.form.vehicleMake')}
+            placeholder={t('quotes.form.makeExample')}
             maxLength={MAX_VEHICLE_NAME_LENGTH}
             autoCapitalize='words'
             autoComplete='off'
@@ -87,6 +89,7 @@ export function QuoteFormFields({
             control={control}
             name='vehicleModel'
             label={t('quotes.form.vehicleModel')}
+            placeholder={t('quotes.form.modelExample')}
             maxLength={MAX_VEHICLE_NAME_LENGTH}
             autoCapitalize='words'
             autoComplete='off'

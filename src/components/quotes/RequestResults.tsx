@@ -22,6 +22,7 @@ export function RequestResults({ request, state }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
   const { outcome, validQuotes, unquotedInsurers, retryRequest } = state;
+  const day = formatDay(Date.parse(request.createdAt));
 
   return (
     <>
@@ -30,13 +31,11 @@ export function RequestResults({ request, state }: Props): ReactElement {
         recipientLabels={state.recipientLabels}
       />
       <SectionTitle
-        title={t('quotes.results.heading', {
-          outcome:
-            outcome === 'quoted'
-              ? t('quotes.results.quoteCount', { count: validQuotes.length })
-              : t(`quotes.results.outcome.${outcome}`),
-          day: formatDay(Date.parse(request.createdAt)),
-        })}
+        title={
+          outcome === 'quoted'
+            ? t('quotes.results.quoted', { count: validQuotes.length, day })
+            : t('quotes.results.requested', { day })
+        }
       />
       {outcome !== 'quoted' && (
         <OutcomeCard outcome={outcome} onRetry={retryRequest} />

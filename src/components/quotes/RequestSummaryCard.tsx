@@ -35,7 +35,7 @@ export function RequestSummaryCard({
 
   return (
     <Card style={!hasLargeText && styles.inlineCard}>
-      <ScoreGauge score={request.avgScore} size={84} />
+      <ScoreGauge score={request.avgScore} />
       <View style={!hasLargeText && styles.inlineTexts}>
         <Text variant='heading'>{formatVehicle(request)}</Text>
         <Text variant='caption' color='secondary'>

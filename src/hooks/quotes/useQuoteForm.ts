@@ -67,10 +67,11 @@ export function useQuoteForm(
   function getRefusalMessage(): string | null {
     if (isSubmitting) return null;
     // Said even when a field is invalid: correcting that field would not help.
-    if (formState.isSubmitted && !hasEnoughTrips(consent)) {
+    if ((formState.isSubmitted || submitError) && !hasEnoughTrips(consent)) {
       return describeError({ code: 'too_few_trips' });
     }
-    return submitError ? describeError(submitError) : null;
+    const isResolved = submitError?.code === 'too_few_trips';
+    return submitError && !isResolved ? describeError(submitError) : null;
   }
 
   return {

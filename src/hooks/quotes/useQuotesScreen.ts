@@ -26,7 +26,7 @@ export interface QuoteActions {
   openForm: () => void;
   submitRequest: (application: QuoteApplication) => void;
   isSubmitting: boolean;
-  submitError: unknown;
+  submitError: { code?: string } | undefined;
 }
 
 interface QuotesScreenState {

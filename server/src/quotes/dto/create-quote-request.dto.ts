@@ -23,16 +23,17 @@ import {
   MIN_AGE_YEARS,
   MIN_VEHICLE_YEAR,
 } from '../../../../rules/quotes';
+import { SatisfiesRule } from '../../common/satisfies-rule.decorator';
 
-const VEHICLE_NAME_REQUIREMENT = `printable text of 1 to ${MAX_VEHICLE_NAME_LENGTH} characters`;
+const VEHICLE_NAME_MESSAGE = `$property must be printable text of 1 to ${MAX_VEHICLE_NAME_LENGTH} characters`;
 
 /** Applies a shared rule on the applicant's own calendar date. */
-function SatisfiesRule(
+function SatisfiesDateRule(
   requirement: string,
   isValid: (value: unknown, currentDate: string) => boolean,
 ): PropertyDecorator {
   return ValidateBy({
-    name: 'satisfiesRule',
+    name: 'satisfiesDateRule',
     validator: {
       validate: (value, context) =>
         isValid(value, getApplicantDate(context?.object)),
@@ -49,10 +50,6 @@ function getApplicantDate(body?: { utcOffsetMinutes?: unknown }): string {
   return getCalendarDate(Date.now(), isUsable ? offset : 0);
 }
 
-function isVehicleName(value: unknown): boolean {
-  return typeof value === 'string' && isValidVehicleName(value);
-}
-
 export class CreateQuoteRequestDto {
   @ApiProperty({
     format: 'uuid',
@@ -63,13 +60,13 @@ export class CreateQuoteRequestDto {
 
   @ApiProperty({ example: '43215' })
   @SatisfiesRule(
-    'a US ZIP code or a UK postcode',
-    (value) => typeof value === 'string' && parsePostcode(value) !== null,
+    (text) => parsePostcode(text) !== null,
+    '$property must be a US ZIP code or a UK postcode',
   )
   postcode!: string;
 
   @ApiProperty({ type: 'integer', minimum: MIN_VEHICLE_YEAR })
-  @SatisfiesRule(
+  @SatisfiesDateRule(
     `an integer from ${MIN_VEHICLE_YEAR} to next year`,
     (value, currentDate) =>
       typeof value === 'number' && isValidVehicleYear(value, currentDate),
@@ -77,15 +74,15 @@ export class CreateQuoteRequestDto {
   vehicleYear!: number;
 
   @ApiProperty({ maxLength: MAX_VEHICLE_NAME_LENGTH })
-  @SatisfiesRule(VEHICLE_NAME_REQUIREMENT, isVehicleName)
+  @SatisfiesRule(isValidVehicleName, VEHICLE_NAME_MESSAGE)
   vehicleMake!: string;
 
   @ApiProperty({ maxLength: MAX_VEHICLE_NAME_LENGTH })
-  @SatisfiesRule(VEHICLE_NAME_REQUIREMENT, isVehicleName)
+  @SatisfiesRule(isValidVehicleName, VEHICLE_NAME_MESSAGE)
   vehicleModel!: string;
 
   @ApiProperty({ format: 'date' })
-  @SatisfiesRule(
+  @SatisfiesDateRule(
     `a YYYY-MM-DD date that gives an age from ${MIN_AGE_YEARS} to ${MAX_AGE_YEARS}`,
     (value, currentDate) =>
       typeof value === 'string' && isValidBirthDate(value, currentDate),

@@ -1,7 +1,7 @@
-import type { Queryable } from '../database/database.service';
+import type { Queryable } from './database.service';
 
 /**
- * Serialises one user's quote writes until the transaction ends. Account deletion
+ * Serialises one user's writes until the transaction ends. Account deletion
  * also locks this row first, so the two cannot deadlock.
  */
 export async function lockUser(
