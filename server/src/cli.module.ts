@@ -7,8 +7,16 @@ import { CrashImportModule } from './crash-import/crash-import.module';
 import { DatabaseModule } from './database/database.module';
 import { DatabaseService } from './database/database.service';
 import { RoadImportModule } from './road-import/road-import.module';
+import { RouteEvaluationModule } from './route-evaluation/route-evaluation.module';
 
-@Module({ imports: [CrashImportModule, DatabaseModule, RoadImportModule] })
+@Module({
+  imports: [
+    CrashImportModule,
+    DatabaseModule,
+    RoadImportModule,
+    RouteEvaluationModule,
+  ],
+})
 export class CliModule {
   constructor(@InjectCommander() program: Command, database: DatabaseService) {
     program.hook('preAction', () => database.applyMigrations());

@@ -6,8 +6,8 @@ export interface Place extends PlaceDto {
 }
 
 export interface ImportedPlace extends Place {
-  /** Other names by which the place is found, such as a road number. */
+  /** Other names by which the place is found, such as a road number or a category. */
   aliases: string[];
-  /** Its street, district, town, postcode and category, which narrow a search by name. */
+  /** Its street, district, town and postcode, which narrow a search by name. */
   context: string[];
 }

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { Injectable } from '@nestjs/common';
 
 import type { LatLon } from '../../../scoring';
@@ -20,10 +22,9 @@ export class PlacesService {
     for (const words of listQueryVariants(text)) {
       const exactResults = await this.findPlaces(words, near);
       if (exactResults.length > 0) return exactResults;
-      const tolerantResults = await this.findPlaces(
-        await this.allowMistakes(words),
-        near,
-      );
+      const tolerantWords = await this.allowMistakes(words);
+      if (isDeepStrictEqual(tolerantWords, words)) continue;
+      const tolerantResults = await this.findPlaces(tolerantWords, near);
       if (tolerantResults.length > 0) return tolerantResults;
     }
     return [];
@@ -51,7 +52,10 @@ export class PlacesService {
       ...edits.flat(),
     ]);
     return typedWords.map((word, index) => ({
-      spellings: [word, ...edits[index].filter((edit) => knownWords.has(edit))],
+      spellings: [
+        ...words[index].spellings,
+        ...edits[index].filter((edit) => knownWords.has(edit)),
+      ],
       isPrefix:
         words[index].isPrefix ||
         (SHORTENABLE_WORD.test(word) && !knownWords.has(word)),

@@ -19,8 +19,10 @@ const IMPORTANCE_WEIGHT = 0.5;
 const WEIGHT_PER_TENFOLD_DISTANCE = 0.2;
 const PREFIX_MATCH_WEIGHT = 0.7;
 const CONTEXT_MATCH_WEIGHT = 0.4;
-/** People often leave out "Street", so its absence from a query costs little. */
-const UNMATCHED_ROAD_TYPE_WEIGHT = 0.2;
+/** People often leave out "Street" and "The", so their absence from a query costs little. */
+const OPTIONAL_WORD_WEIGHT = 0.1;
+/** People search for cities from far away, and for shops nearby. */
+const DISTANCE_DISCOUNT_AT_FULL_IMPORTANCE = 0.6;
 
 export function rankPlaces(
   candidates: Place[],
@@ -51,16 +53,19 @@ function getRelevance(
   near: LatLon | null,
 ): number {
   const distanceKm = near ? getDistanceM(place, near) / 1000 : 0;
+  const distanceWeight =
+    WEIGHT_PER_TENFOLD_DISTANCE *
+    (1 - DISTANCE_DISCOUNT_AT_FULL_IMPORTANCE * place.importance);
   return (
     getNameSimilarity(place.name, words) +
     IMPORTANCE_WEIGHT * place.importance -
-    WEIGHT_PER_TENFOLD_DISTANCE * Math.log10(1 + distanceKm)
+    distanceWeight * Math.log10(1 + distanceKm)
   );
 }
 
 /** From 0 to 1; 1 when the query and the name have the same words. */
 function getNameSimilarity(name: string, words: QueryWord[]): number {
-  const unmatchedWords = splitWords(name).filter((word) => !isStopWord(word));
+  const unmatchedWords = splitWords(name);
   let matchedWeight = 0;
   for (const word of words) {
     const exactIndex = unmatchedWords.findIndex((nameWord) =>
@@ -80,7 +85,8 @@ function getNameSimilarity(name: string, words: QueryWord[]): number {
     unmatchedWords.splice(index, 1);
   }
   const unmatchedWeight = unmatchedWords.reduce(
-    (sum, word) => sum + (isRoadType(word) ? UNMATCHED_ROAD_TYPE_WEIGHT : 1),
+    (sum, word) =>
+      sum + (isRoadType(word) || isStopWord(word) ? OPTIONAL_WORD_WEIGHT : 1),
     0,
   );
   return matchedWeight / (words.length + unmatchedWeight);

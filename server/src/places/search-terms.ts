@@ -73,7 +73,9 @@ function listPlaceTerms(place: ImportedPlace): string[] {
     ...addField(CONTEXT_FIELD, contextWords),
     ...addField(
       FULL_NAME_FIELD,
-      names.map((name) => listKeyWords(splitWords(name)).join('_')),
+      names
+        .map((name) => listKeyWords(splitWords(name)).join('_'))
+        .filter(Boolean),
     ),
     ...addField(
       PROMINENT_FIELD,
@@ -110,7 +112,7 @@ export function buildPlaceQueries(words: QueryWord[]): PlaceQueries {
       : null,
     address:
       hasLaterWords && isHouseNumber(typedWords[0])
-        ? buildQuery(laterWords, [firstWord.spellings[0]])
+        ? buildQuery(laterWords, firstWord.spellings)
         : null,
   };
 }

@@ -1,9 +1,10 @@
 import {
+  type Bounds,
+  getBounds,
   type LatLon,
   METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '../../../scoring';
-import { type Bounds, getBounds } from '../regions/bounds';
 
 export function getCentre(points: readonly LatLon[]): LatLon {
   const { west, south, east, north } = getBounds(points);
@@ -22,15 +23,6 @@ export function expandBounds(
     east: east + marginLon,
     north: north + marginLat,
   };
-}
-
-export function hasOverlap(left: Bounds, right: Bounds): boolean {
-  return (
-    left.west <= right.east &&
-    right.west <= left.east &&
-    left.south <= right.north &&
-    right.south <= left.north
-  );
 }
 
 /** The input syntax of PostgreSQL's `box` type. */

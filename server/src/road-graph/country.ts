@@ -1,7 +1,10 @@
 import type { CountryCode } from '../../../rules/regions';
-import type { LatLon } from '../../../scoring';
-import { type Bounds, getBounds } from '../regions/bounds';
-import { hasOverlap } from './bounds-operations';
+import {
+  type Bounds,
+  getBounds,
+  hasOverlap,
+  type LatLon,
+} from '../../../scoring';
 
 /** Boxes suffice: they only select a graph, and the two countries are an ocean apart. */
 const COUNTRY_BOUNDS: Record<CountryCode, Bounds> = {

@@ -1,76 +1,120 @@
 /**
- * Crash-aware routing. Valhalla minimises time and has no per-edge risk cost, but each edge has
- * two spare speeds, meant for night and day traffic. This module fills them so that an edge
- * takes its real time plus a penalty for the crash risk on it:
+ * Crash-aware routing. Valhalla minimises time and has no cost for risk, but each edge has two
+ * spare speeds, meant for traffic by night (`freeflow`) and by day (`constrained`). This module
+ * fills them so that an edge takes its real time plus a penalty for its risk:
  *
- *   speed = length / (duration + penalty × risk)
+ *     speed = length / (duration + penalty × risk)
  *
- * A search on such speeds trades time against risk at the rate of the penalty.
+ * A search on such speeds trades time for risk at the rate of the penalty. The unit of risk is
+ * one kilometre at the region's reference exposure, so the penalties hold in every region.
  */
 import {
   getDistanceM,
+  getPointAtOffset,
   type Hotspot,
   isPointCovered,
   type LatLon,
   MATCH_RADIUS_M,
+  measurePath,
   projectOntoPath,
   type ScoringRegion,
 } from '../../../scoring';
 import type { GraphEdge } from './valhalla/read-graph-edges';
 import type { EdgeSpeeds } from './valhalla/write-traffic-speeds';
 
-export const MODEL = {
-  low: 150,
-  high: 400,
-  uncovered: 0.5,
-  getWeight: (h: Hotspot) => h.weight,
-  classCost: (_edge: GraphEdge) => 1,
-};
+/** The low penalty finds cheap detours, and the high one uses the whole time allowance. */
+const LOW_PENALTY_S = 180;
+const HIGH_PENALTY_S = 380;
+
+/** A road without crash data counts as a score of 50, so that it never looks free of risk. */
+const UNCOVERED_RISK_PER_M = 0.5 / 1000;
 
 const KPH_PER_MPS = 3.6;
 
-export function getHotspotRisk(
-  edge: GraphEdge,
-  hotspot: Hotspot,
-  eRef: number,
-): number {
-  return (getPassShare(edge.points, hotspot) * MODEL.getWeight(hotspot)) / eRef;
+/** Valhalla stores whole km/h, and reads 0 as "no speed". */
+const MIN_SPEED_KPH = 1;
+
+export interface RiskPoint extends LatLon {
+  risk: number;
 }
 
-function getPassShare(points: LatLon[], hotspot: Hotspot): number {
-  if (projectOntoPath(hotspot, points).distanceM > MATCH_RADIUS_M) return 0;
-  const ends = [points[0], points[points.length - 1]];
-  return (
-    ends.filter((end) => getDistanceM(end, hotspot) > MATCH_RADIUS_M).length / 2
+/**
+ * Gives every crash the region's mean weight. Whether a crash was fatal is largely chance, so a
+ * hotspot's crash count predicts its later weight better than its weight does.
+ */
+export function listRiskPoints({ hotspots, eRef }: ScoringRegion): RiskPoint[] {
+  const totalWeight = hotspots.reduce((sum, { weight }) => sum + weight, 0);
+  const totalRate = hotspots.reduce(
+    (sum, hotspot) => sum + getCrashesPerYear(hotspot),
+    0,
   );
+  return hotspots
+    .filter((hotspot) => getCrashesPerYear(hotspot) > 0)
+    .map((hotspot) => ({
+      lat: hotspot.lat,
+      lon: hotspot.lon,
+      risk: (getCrashesPerYear(hotspot) * totalWeight) / totalRate / eRef,
+    }));
 }
 
-export function getUncoveredRisk(
+/**
+ * A route passes a hotspot on any number of edges, but enters and leaves its circle once. Half
+ * of the risk at each crossing of the circle therefore adds up to the risk of one pass.
+ */
+export function getEdgeRisk(
+  { points }: GraphEdge,
+  riskPoint: RiskPoint,
+): number {
+  if (projectOntoPath(riskPoint, points).distanceM > MATCH_RADIUS_M) return 0;
+  const ends = [points[0], points[points.length - 1]];
+  const crossingCount = ends.filter(
+    (end) => getDistanceM(end, riskPoint) > MATCH_RADIUS_M,
+  ).length;
+  return (crossingCount * riskPoint.risk) / 2;
+}
+
+/**
+ * Edges without risk get speeds too: Valhalla lowers the cost of a junction that follows an edge
+ * with a traffic speed, which would otherwise reward passing a hotspot.
+ */
+export function getRiskSpeeds(
   edge: GraphEdge,
+  hotspotRisk: number,
+  regions: ScoringRegion[],
+): EdgeSpeeds[] {
+  const risk = Math.max(hotspotRisk, getUncoveredRisk(edge, regions));
+  return edge.directions.map(({ id, speedKph }) => ({
+    edgeId: id,
+    freeflowKph: addDelay(speedKph, edge.lengthM, LOW_PENALTY_S * risk),
+    constrainedKph: addDelay(speedKph, edge.lengthM, HIGH_PENALTY_S * risk),
+  }));
+}
+
+function getCrashesPerYear({
+  fatal,
+  serious,
+  slight,
+  periodYears,
+}: Hotspot): number {
+  return (fatal + serious + slight) / periodYears;
+}
+
+function getUncoveredRisk(
+  { points, lengthM }: GraphEdge,
   regions: ScoringRegion[],
 ): number {
-  const middle = edge.points[Math.floor(edge.points.length / 2)];
+  const path = measurePath(points);
+  const middle = getPointAtOffset(path, path.lengthM / 2);
   const isCovered = regions.some(({ coveragePolygon }) =>
     isPointCovered(middle, coveragePolygon),
   );
-  return isCovered ? 0 : (MODEL.uncovered * edge.lengthM) / 1000;
+  return isCovered ? 0 : UNCOVERED_RISK_PER_M * lengthM;
 }
 
-export function getRiskSpeeds(edge: GraphEdge, risk: number): EdgeSpeeds[] {
-  return edge.directions.map(({ id, speedKph }) => {
-    const durationS =
-      (MODEL.classCost(edge) * edge.lengthM * KPH_PER_MPS) / speedKph;
-    const getSpeedKph = (penaltyS: number): number =>
-      Math.max(
-        1,
-        Math.round(
-          (edge.lengthM * KPH_PER_MPS) / (durationS + penaltyS * risk),
-        ),
-      );
-    return {
-      edgeId: id,
-      freeflowKph: getSpeedKph(MODEL.low),
-      constrainedKph: getSpeedKph(MODEL.high),
-    };
-  });
+function addDelay(speedKph: number, lengthM: number, delayS: number): number {
+  const durationS = (lengthM * KPH_PER_MPS) / speedKph;
+  return Math.max(
+    MIN_SPEED_KPH,
+    Math.round((lengthM * KPH_PER_MPS) / (durationS + delayS)),
+  );
 }

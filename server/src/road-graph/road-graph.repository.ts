@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 
+import type { Bounds } from '../../../scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
-import type { Bounds } from '../regions/bounds';
 import type { CountryCode } from '../../../rules/regions';
 
 export interface StoredExtract {

@@ -2,8 +2,13 @@ import { existsSync } from 'node:fs';
 
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 
-import { type LatLon, MATCH_RADIUS_M, projectOntoPath } from '../../../scoring';
-import { type Bounds, getBounds } from '../regions/bounds';
+import {
+  type Bounds,
+  getBounds,
+  type LatLon,
+  MATCH_RADIUS_M,
+  projectOntoPath,
+} from '../../../scoring';
 import { expandBounds } from './bounds-operations';
 import type { CountryCode } from '../../../rules/regions';
 import { findCountryAt } from './country';

@@ -1,8 +1,7 @@
 import { Injectable } from '@nestjs/common';
 
-import type { LatLon } from '../../../scoring';
+import { type Bounds, getBounds, type LatLon } from '../../../scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
-import { type Bounds, getBounds } from '../regions/bounds';
 import { formatBox } from './bounds-operations';
 import type { CountryCode } from '../../../rules/regions';
 import { decodePolyline, encodePolyline } from './polyline';

@@ -1,13 +1,15 @@
-import KDBush from 'kdbush';
-
 import {
-  type Hotspot,
+  getBounds,
   MATCH_RADIUS_M,
   type ScoringRegion,
 } from '../../../scoring';
-import { getBounds } from '../regions/bounds';
-import { expandBounds } from './bounds-operations';
-import { getHotspotRisk, getRiskSpeeds, getUncoveredRisk } from './risk-speeds';
+import { PointIndex } from '../crash-import/point-index';
+import {
+  getEdgeRisk,
+  getRiskSpeeds,
+  listRiskPoints,
+  type RiskPoint,
+} from './risk-speeds';
 import {
   getMapTileAt,
   type GraphEdge,
@@ -22,8 +24,14 @@ import {
 
 const NEIGHBOUR_OFFSETS = [-1, 0, 1];
 
-interface TileHotspots extends MapTile {
-  hotspots: Hotspot[];
+interface RiskTile {
+  mapTile: MapTile;
+  riskPoints: RiskPoint[];
+}
+
+interface EdgeRisk {
+  edge: GraphEdge;
+  risk: number;
 }
 
 /** Copies the tiles of `baseDirectory` to `outputDirectory` and adds the risk-adjusted speeds. */
@@ -44,93 +52,70 @@ export async function writeRiskTiles(
   }
 }
 
+/**
+ * Holds two rows of map tiles at a time. An edge gathers risk from each tile that it crosses, so
+ * its speeds are final once a whole row has not listed it.
+ */
 async function* streamRiskSpeeds(
   engine: ValhallaEngine,
   regions: ScoringRegion[],
 ): AsyncGenerator<EdgeSpeeds[]> {
-  // An edge that crosses map tiles gathers risk from each, so speeds wait until its row of tiles
-  // and the following rows no longer list it.
-  let openEdges = new Map<number, EdgeRisk>();
-  for (const row of groupHotspotsByTile(regions)) {
-    const rowEdges = new Map<number, EdgeRisk>();
-    for (const tile of row) {
-      const edges = await readGraphEdges(engine, { x: tile.x, y: tile.y });
-      const risks = measureHotspotRisks(edges, tile.hotspots, regions);
-      edges.forEach((edge, index) => {
-        const key = Math.min(...edge.directions.map(({ id }) => id));
-        const entry = rowEdges.get(key) ??
-          openEdges.get(key) ?? { edge, hotspotRisk: 0 };
-        entry.hotspotRisk += risks[index];
-        rowEdges.set(key, entry);
-        openEdges.delete(key);
-      });
+  const listSpeeds = (edgeRisks: Map<number, EdgeRisk>): EdgeSpeeds[] =>
+    [...edgeRisks.values()].flatMap(({ edge, risk }) =>
+      getRiskSpeeds(edge, risk, regions),
+    );
+
+  let previousRow = new Map<number, EdgeRisk>();
+  for (const tiles of listTileRows(regions.flatMap(listRiskPoints))) {
+    const row = new Map<number, EdgeRisk>();
+    const risksByTile = await Promise.all(
+      tiles.map((tile) => measureEdgeRisks(engine, tile)),
+    );
+    for (const { edge, risk } of risksByTile.flat()) {
+      // Two tiles may list an edge in opposite directions.
+      const key = Math.min(...edge.directions.map(({ id }) => id));
+      const earlierRisk = (row.get(key) ?? previousRow.get(key))?.risk ?? 0;
+      row.set(key, { edge, risk: earlierRisk + risk });
+      previousRow.delete(key);
     }
-    yield listSpeeds(openEdges, regions);
-    openEdges = rowEdges;
+    yield listSpeeds(previousRow);
+    previousRow = row;
   }
-  yield listSpeeds(openEdges, regions);
+  yield listSpeeds(previousRow);
 }
 
-interface EdgeRisk {
-  edge: GraphEdge;
-  hotspotRisk: number;
-}
-
-function listSpeeds(
-  edgeRisks: Map<number, EdgeRisk>,
-  regions: ScoringRegion[],
-): EdgeSpeeds[] {
-  return [...edgeRisks.values()].flatMap(({ edge, hotspotRisk }) =>
-    getRiskSpeeds(edge, Math.max(hotspotRisk, getUncoveredRisk(edge, regions))),
-  );
-}
-
-/** Rows, from north to south, of the map tiles that hold a hotspot or border on one that does. */
-function groupHotspotsByTile(regions: ScoringRegion[]): TileHotspots[][] {
-  const rows = new Map<number, Map<number, TileHotspots>>();
-  const addTile = (x: number, y: number): TileHotspots => {
-    const row = rows.get(y) ?? new Map<number, TileHotspots>();
-    const tile = row.get(x) ?? { x, y, hotspots: [] };
+/** The map tiles that hold a point or border on one that does, in rows from north to south. */
+function listTileRows(riskPoints: RiskPoint[]): RiskTile[][] {
+  const rows = new Map<number, Map<number, RiskTile>>();
+  const addTile = (x: number, y: number): RiskTile => {
+    const row = rows.get(y) ?? new Map<number, RiskTile>();
+    const tile = row.get(x) ?? { mapTile: { x, y }, riskPoints: [] };
     rows.set(y, row.set(x, tile));
     return tile;
   };
-  for (const hotspot of regions.flatMap(({ hotspots }) => hotspots)) {
-    const { x, y } = getMapTileAt(hotspot);
+  for (const riskPoint of riskPoints) {
+    const { x, y } = getMapTileAt(riskPoint);
     for (const offsetX of NEIGHBOUR_OFFSETS) {
       for (const offsetY of NEIGHBOUR_OFFSETS)
         addTile(x + offsetX, y + offsetY);
     }
-    addTile(x, y).hotspots.push(hotspot);
+    addTile(x, y).riskPoints.push(riskPoint);
   }
   return [...rows]
     .sort(([leftY], [rightY]) => leftY - rightY)
     .map(([, row]) => [...row.values()]);
 }
 
-function measureHotspotRisks(
-  edges: GraphEdge[],
-  hotspots: Hotspot[],
-  regions: ScoringRegion[],
-): number[] {
-  const eRefs = Object.fromEntries(
-    regions.map(({ regionCode, eRef }) => [regionCode, eRef]),
-  );
-  const hotspotIndex = new KDBush(hotspots.length);
-  for (const { lat, lon } of hotspots) hotspotIndex.add(lon, lat);
-  hotspotIndex.finish();
-
-  return edges.map((edge) => {
-    const { west, south, east, north } = expandBounds(
-      getBounds(edge.points),
-      MATCH_RADIUS_M,
-    );
-    return hotspotIndex
-      .range(west, south, east, north)
-      .map((index) => hotspots[index])
-      .reduce(
-        (sum, hotspot) =>
-          sum + getHotspotRisk(edge, hotspot, eRefs[hotspot.regionCode]),
-        0,
-      );
-  });
+async function measureEdgeRisks(
+  engine: ValhallaEngine,
+  { mapTile, riskPoints }: RiskTile,
+): Promise<EdgeRisk[]> {
+  const edges = await readGraphEdges(engine, mapTile);
+  const pointIndex = new PointIndex(riskPoints);
+  return edges.map((edge) => ({
+    edge,
+    risk: pointIndex
+      .listNearBounds(getBounds(edge.points), MATCH_RADIUS_M)
+      .reduce((sum, riskPoint) => sum + getEdgeRisk(edge, riskPoint), 0),
+  }));
 }

@@ -1,5 +1,4 @@
-import type { LatLon } from '../../../scoring';
-import { type Bounds, getBounds } from '../regions/bounds';
+import { type Bounds, getBounds, type LatLon } from '../../../scoring';
 import type { CountryCode } from '../../../rules/regions';
 import { findCountryAt } from '../road-graph/country';
 import { isPublicRoad } from './extraction/road-tags';

@@ -1,5 +1,6 @@
 import {
   findMatchingHotspots,
+  getBounds,
   getHotspotWeight,
   getTotalWeight,
   type Hotspot,
@@ -9,7 +10,7 @@ import {
 } from '../../../scoring';
 import type { Crash } from '../crash-import/crash';
 import { PointIndex } from '../crash-import/point-index';
-import { getBounds } from '../regions/bounds';
+import { findFastest } from '../road-graph/road-route';
 import { PLAIN_SEARCH } from '../road-graph/valhalla/request-routes';
 import type { ValhallaEngine } from '../road-graph/valhalla/valhalla-engine';
 import { findCandidates, SEARCHES } from '../routes/find-candidates';
@@ -20,7 +21,11 @@ import {
 } from '../routes/select-routes';
 
 export interface RouteComparison {
+  /** The first route that the server returns; a search on risk-adjusted speeds may find it. */
   fastest: ScoredCandidate;
+  /** The fastest of Valhalla's plain routes, which is what a planner without crash data shows. */
+  plainFastest: ScoredCandidate;
+
   /** The lowest weight within the time limit among Valhalla's plain alternatives. */
   plain: ScoredCandidate;
   /** The same among the routes that the server returns. */
@@ -54,6 +59,7 @@ export async function compareRoutes(
   if (fastest?.score.status !== 'scored') return null;
   return {
     fastest,
+    plainFastest: findFastest(plainCandidates),
     plain: findSaferRoute([fastest, ...plainCandidates], fastest),
     crashAware: findSaferRoute(returnedRoutes, fastest),
   };

@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 
 import { Command, CommandRunner, Option } from 'nest-commander';
 
+import type { Bounds } from '../../../scoring';
 import type { RegionCode } from '../../../rules/regions';
 import {
   parseRegionCode,
@@ -10,7 +11,6 @@ import {
 import { createProgressPrinter } from '../crash-import/commands/progress-printer';
 import type { YearRange } from '../crash-import/crash';
 import { loadCrashFormat } from '../crash-import/formats/load-crash-format';
-import type { Bounds } from '../regions/bounds';
 import { formatEvaluation, formatRoutesAsGeoJson } from './format-evaluation';
 import { RouteEvaluationService } from './route-evaluation.service';
 

@@ -23,8 +23,8 @@ export function formatEvaluation({
   laterCrashes,
   comparisons,
 }: Evaluation): string {
-  const [fastest, plain, crashAware] = (
-    ['fastest', 'plain', 'crashAware'] as const
+  const [fastest, plainFastest, plain, crashAware] = (
+    ['fastest', 'plainFastest', 'plain', 'crashAware'] as const
   ).map((choice) =>
     sumRoutes(
       comparisons.map((comparison) => comparison[choice]),
@@ -55,6 +55,7 @@ export function formatEvaluation({
     formatRow(`Uncovered (fastest: ${fastestUncovered})`, otherUncovered),
     '',
     `Crash-aware reduction over plain reduction, test years: ${Number.isFinite(reductionRatio) ? reductionRatio.toFixed(2) : 'undefined'}`,
+    `Crash-aware against the fastest plain route: weight ${formatPercent(crashAware.laterWeight / plainFastest.laterWeight - 1, 'exceptZero')} in the test years, time ${formatPercent(crashAware.durationS / plainFastest.durationS - 1, 'exceptZero')}`,
     ...TOP_HOTSPOT_SHARES.map(
       (share) =>
         `Fatal and serious crashes of the test years at the top ${share * 100}% of hotspots: ${formatPercent(measureConcentration(region.hotspots, laterCrashes, share))}`,

@@ -5,18 +5,23 @@ import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
 
 import { getRegionCountry } from '../../../rules/regions';
-import type { CoveragePolygon, LatLon, ScoringRegion } from '../../../scoring';
+import {
+  type Bounds,
+  getBounds,
+  hasOverlap,
+  type LatLon,
+  type ScoringRegion,
+} from '../../../scoring';
 import { calibrateERef } from '../crash-import/calibrate-e-ref';
 import { clusterCrashes } from '../crash-import/cluster-crashes';
 import { buildCoverage } from '../crash-import/coverage/build-coverage';
-import { countYears, type Crash, type YearRange } from '../crash-import/crash';
+import type { Crash, YearRange } from '../crash-import/crash';
 import {
   type CrashFileOptions,
+  type CrashReading,
   readCrashes,
 } from '../crash-import/reading/read-crashes';
 import { sampleRoutes } from '../crash-import/sample-routes';
-import { type Bounds, getBounds } from '../regions/bounds';
-import { hasOverlap } from '../road-graph/bounds-operations';
 import { GraphStorage } from '../road-graph/graph-storage';
 import { RoadGraphRepository } from '../road-graph/road-graph.repository';
 import { RoadGraphService } from '../road-graph/road-graph.service';
@@ -66,11 +71,16 @@ export class RouteEvaluationService {
         `${countryCode} has no road graph; run import-roads first`,
       );
 
-    const crashes = await readCrashesInBounds(options, years);
-    const laterCrashes = await readCrashesInBounds(options, testYears);
-    const region = await this.buildRegion(crashes, options);
+    const earlierReading = await readCrashesInBounds(options, years);
+    const { crashes: laterCrashes } = await readCrashesInBounds(
+      options,
+      testYears,
+    );
+    const region = await this.buildRegion(earlierReading, options);
     const sample = await sampleRoutes({
-      ...this.createSampleInput(crashes, region.coveragePolygon),
+      crashes: region.hotspots,
+      coveragePolygon: region.coveragePolygon,
+      findRoute: this.findRoute,
       routeCount: Math.ceil(pairCount * SAMPLED_ROUTES_PER_PAIR),
       seed: PAIR_SEED,
     });
@@ -105,12 +115,12 @@ export class RouteEvaluationService {
 
   /** The steps of `import-crashes --coverage hull`. */
   private async buildRegion(
-    crashes: Crash[],
-    { regionCode, years, onProgress }: EvaluationOptions,
+    { crashes, period }: CrashReading,
+    { regionCode, onProgress }: EvaluationOptions,
   ): Promise<ScoringRegion> {
     const hotspots = clusterCrashes(crashes, {
       regionCode,
-      periodYears: countYears(years),
+      periodYears: period.periodYears,
     });
     const { coveragePolygon } = await buildCoverage({
       coverage: 'hull',
@@ -119,38 +129,32 @@ export class RouteEvaluationService {
       streamRoads: (bounds) =>
         this.roadGraph.streamRoads(getRegionCountry(regionCode), bounds),
     });
-    const eRef = await calibrateERef({
-      ...this.createSampleInput(crashes, coveragePolygon),
-      hotspots,
+    const eRef = await calibrateERef(hotspots, {
+      coveragePolygon,
+      findRoute: this.findRoute,
       onProgress,
     });
     return { regionCode, eRef, coveragePolygon, hotspots };
   }
 
-  private createSampleInput(
-    crashes: Crash[],
-    coveragePolygon: CoveragePolygon,
-  ) {
-    const findRoute = async (
-      origin: LatLon,
-      destination: LatLon,
-    ): Promise<LatLon[] | null> =>
-      (await this.roadGraph.findFastestRoute(origin, destination))?.points ??
-      null;
-    return { crashes, coveragePolygon, findRoute };
-  }
+  private readonly findRoute = async (
+    origin: LatLon,
+    destination: LatLon,
+  ): Promise<LatLon[] | null> =>
+    (await this.roadGraph.findFastestRoute(origin, destination))?.points ??
+    null;
 }
 
 async function readCrashesInBounds(
   options: EvaluationOptions,
   years: YearRange,
-): Promise<Crash[]> {
+): Promise<CrashReading> {
   const { bounds } = options;
-  const { crashes } = await readCrashes({ ...options, years });
-  const keptCrashes = bounds
-    ? crashes.filter((crash) => hasOverlap(bounds, getBounds([crash])))
-    : crashes;
-  if (keptCrashes.length > 0) return keptCrashes;
+  const reading = await readCrashes({ ...options, years });
+  const crashes = reading.crashes.filter(
+    (crash) => !bounds || hasOverlap(bounds, getBounds([crash])),
+  );
+  if (crashes.length > 0) return { ...reading, crashes };
   throw new Error(
     `--bounds holds no crash of ${years.firstYear}-${years.lastYear}`,
   );

@@ -1,8 +1,8 @@
 import { getDistanceM, type LatLon, type RouteScore } from '../../../scoring';
 import { findFastest, type RoadRoute } from '../road-graph/road-route';
 
-export const MAX_SAFER_TIME_RATIO = 1.15;
-const MAX_ALTERNATIVE_TIME_RATIO = 1.35;
+const MAX_SAFER_TIME_RATIO = 1.15;
+const MAX_ALTERNATIVE_TIME_RATIO = 1.25;
 const MAX_SHARED_SHARE = 0.8;
 const MAX_ROUTE_COUNT = 3;
 

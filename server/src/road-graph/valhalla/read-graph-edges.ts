@@ -31,7 +31,7 @@ export interface GraphEdge {
   /** One entry for each direction of travel; `id` is a Valhalla graph id. */
   directions: { id: number; speedKph: number }[];
   lengthM: number;
-  roadClass: number;
+
   /** The part inside the map tile and a margin of at least 37 m. */
   points: LatLon[];
 }
@@ -96,7 +96,7 @@ async function convertFeature(
   return {
     directions,
     lengthM: properties.length,
-    roadClass: properties.road_class,
+
     points,
   };
 }

@@ -1,11 +1,11 @@
 import KDBush from 'kdbush';
 
-import { getDistanceM, type LatLon } from '../../../../scoring';
-import { getBounds } from '../../regions/bounds';
+import { getBounds, getDistanceM, type LatLon } from '../../../../scoring';
 import { expandBounds } from '../../road-graph/bounds-operations';
 import type { OsmNode } from '../osm/osm-element';
 
 interface LocalityType {
+  label: string;
   /** How far from its node a locality of this type typically extends. */
   radiusM: number;
   importance: number;
@@ -14,13 +14,34 @@ interface LocalityType {
 
 /** By OSM `place` value. */
 const LOCALITY_TYPES = new Map<string, LocalityType>([
-  ['city', { radiusM: 25_000, importance: 1, isDistrict: false }],
-  ['town', { radiusM: 6_000, importance: 0.8, isDistrict: false }],
-  ['village', { radiusM: 2_500, importance: 0.6, isDistrict: false }],
-  ['suburb', { radiusM: 2_000, importance: 0.6, isDistrict: true }],
-  ['quarter', { radiusM: 1_500, importance: 0.5, isDistrict: true }],
-  ['neighbourhood', { radiusM: 1_000, importance: 0.45, isDistrict: true }],
-  ['hamlet', { radiusM: 700, importance: 0.4, isDistrict: true }],
+  [
+    'city',
+    { label: 'City', radiusM: 25_000, importance: 1, isDistrict: false },
+  ],
+  [
+    'town',
+    { label: 'Town', radiusM: 6_000, importance: 0.8, isDistrict: false },
+  ],
+  [
+    'village',
+    { label: 'Village', radiusM: 2_500, importance: 0.6, isDistrict: false },
+  ],
+  [
+    'suburb',
+    { label: 'District', radiusM: 2_000, importance: 0.6, isDistrict: true },
+  ],
+  [
+    'quarter',
+    { label: 'District', radiusM: 1_500, importance: 0.5, isDistrict: true },
+  ],
+  [
+    'neighbourhood',
+    { label: 'District', radiusM: 1_000, importance: 0.45, isDistrict: true },
+  ],
+  [
+    'hamlet',
+    { label: 'Hamlet', radiusM: 700, importance: 0.4, isDistrict: true },
+  ],
 ]);
 
 export interface Locality extends LocalityType, LatLon {

@@ -29,12 +29,19 @@ export class PlaceFactory {
   }
 
   createTown(nodeId: number, locality: Locality): ImportedPlace {
-    const { name, importance, isDistrict } = locality;
+    const { name, label, importance, isDistrict } = locality;
     const context = listDistinct([
       isDistrict ? this.towns.findNameAt(locality) : undefined,
     ]);
     return createPlace(
-      { id: `node/${nodeId}`, kind: 'town', name, importance, context },
+      {
+        id: `node/${nodeId}`,
+        kind: 'town',
+        name,
+        detail: [label, ...context].join(' · '),
+        importance,
+        context,
+      },
       locality,
     );
   }
@@ -120,14 +127,8 @@ export class PlaceFactory {
         name: tags.name,
         detail: listDistinct([category.label, location]).join(' · '),
         importance: category.importance,
-        aliases: listAliases(tags),
-        context: listDistinct([
-          category.label,
-          address,
-          district,
-          town,
-          postcode,
-        ]),
+        aliases: [...listAliases(tags), category.label],
+        context: listDistinct([address, district, town, postcode]),
       };
       places.push(createPlace(poi, point));
     }

@@ -1,0 +1,91 @@
+import { join } from 'node:path';
+
+import { beforeAll } from 'vitest';
+
+import type { LatLon } from '../../../../scoring';
+import { CrashImportModule } from '../../crash-import/crash-import.module';
+import type { PlaceDto, PlaceListDto } from '../../places/dto/place.dto';
+import { PlacesModule } from '../../places/places.module';
+import type { RouteDto, RouteListDto } from '../../routes/dto/route.dto';
+import { RoutesModule } from '../../routes/routes.module';
+import type { ApiClient } from '../../testing/api-client';
+import { setUpTestServer, type TestServer } from '../../testing/test-server';
+import { RoadImportModule } from '../road-import.module';
+import {
+  type RoadImportOptions,
+  type RoadImportReport,
+  RoadImportService,
+} from '../road-import.service';
+import { type OsmMap, writeOsmFile } from './osm-map';
+import { setUpTemporaryDirectory } from './temporary-directory';
+
+type ImportOptions = Partial<RoadImportOptions>;
+
+export interface MapServer {
+  server: TestServer;
+  directory: string;
+  routingDirectory: string;
+  getApi: () => ApiClient;
+  importFiles: (
+    paths: string[],
+    options?: ImportOptions,
+  ) => Promise<RoadImportReport[]>;
+  /** Replaces the map of the country, unless `options` says otherwise. */
+  importMap: (
+    map: OsmMap,
+    options?: ImportOptions & { fileName?: string },
+  ) => Promise<RoadImportReport[]>;
+  findRoutes: (origin: LatLon, destination: LatLon) => Promise<RouteDto[]>;
+  searchPlaces: (query: string, near?: LatLon) => Promise<PlaceDto[]>;
+}
+
+/** A running server with a signed-in user, and the importers that feed it. */
+export function setUpMapServer(): MapServer {
+  const directory = setUpTemporaryDirectory();
+  const routingDirectory = join(directory, 'routing');
+  const server = setUpTestServer(
+    [CrashImportModule, PlacesModule, RoadImportModule, RoutesModule],
+    () => ({ ROUTING_DATA_DIR: routingDirectory }),
+  );
+  let api: ApiClient;
+  beforeAll(async () => {
+    ({ api } = await server.createUser());
+  });
+
+  const importFiles: MapServer['importFiles'] = (paths, options) =>
+    server.app
+      .get(RoadImportService)
+      .importRoads(paths, {
+        shouldReplace: true,
+        reportProgress: () => {},
+        ...options,
+      });
+  return {
+    server,
+    directory,
+    routingDirectory,
+    getApi: () => api,
+    importFiles,
+    importMap: async (map, options = {}) => {
+      const path = await writeOsmFile(
+        join(directory, options.fileName ?? 'map.osm'),
+        map.listElements(),
+      );
+      return importFiles([path], options);
+    },
+    findRoutes: async (origin, destination) => {
+      const response = await api
+        .post('/routes')
+        .send({ origin, destination })
+        .expect(200);
+      return (response.body as RouteListDto).routes;
+    },
+    searchPlaces: async (query, near) => {
+      const response = await api
+        .get('/places')
+        .query({ query, ...near })
+        .expect(200);
+      return (response.body as PlaceListDto).places;
+    },
+  };
+}

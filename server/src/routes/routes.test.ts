@@ -1,0 +1,224 @@
+import { rename } from 'node:fs/promises';
+
+import { describe, expect, it } from 'vitest';
+
+import { getDistanceM, type LatLon } from '../../../scoring';
+import { decodePolyline } from '../road-graph/polyline';
+import { setUpMapServer } from '../road-import/testing/map-server';
+import {
+  CALIFORNIA_ORIGIN,
+  ENGLAND_ORIGIN,
+  OsmMap,
+} from '../road-import/testing/osm-map';
+import { MAX_PENDING_REQUEST_COUNT, RoutesService } from './routes.service';
+
+const { server, routingDirectory, getApi, importMap, findRoutes } =
+  setUpMapServer();
+
+/** East along Oak Street, then north along Elm Street, which also runs south. */
+function createCornerMap(origin = CALIFORNIA_ORIGIN): {
+  map: OsmMap;
+  start: LatLon;
+  end: LatLon;
+} {
+  const map = new OsmMap(origin);
+  map.addRoad('Oak Street', [
+    [0, 0],
+    [1000, 0],
+    [1500, 0],
+  ]);
+  map.addRoad('Elm Street', [
+    [1000, -500],
+    [1000, 0],
+    [1000, 500],
+  ]);
+  return { map, start: map.getPoint([0, 0]), end: map.getPoint([1000, 500]) };
+}
+
+describe('POST /routes', () => {
+  it('returns no route before any roads are imported', async () => {
+    const { start, end } = createCornerMap(ENGLAND_ORIGIN);
+
+    expect(await findRoutes(start, end)).toEqual([]);
+  });
+
+  it('describes a route with its distance, via road and maneuvers', async () => {
+    const { map, start, end } = createCornerMap();
+    await importMap(map);
+
+    const [route] = await findRoutes(start, end);
+
+    expect(route).toMatchObject({
+      distanceM: expect.closeTo(1500, -1),
+      viaRoad: 'Oak Street',
+      maneuvers: [
+        { type: 'depart', distanceM: expect.closeTo(1000, -1) },
+        { type: 'left', instruction: 'Turn left onto Elm Street.' },
+        { type: 'arrive', distanceM: 0 },
+      ],
+    });
+    const turnPoint = decodePolyline(route.polyline)[
+      route.maneuvers[1].shapeIndex
+    ];
+    expect(getDistanceM(turnPoint, map.getPoint([1000, 0]))).toBeLessThan(1);
+  });
+
+  it.each([
+    ['left', 'the United States', CALIFORNIA_ORIGIN],
+    ['right', 'Great Britain', ENGLAND_ORIGIN],
+  ])(
+    'takes longer to turn %s across oncoming traffic in %s',
+    async (expectedSlowerTurn, _country, origin) => {
+      const { map, start, end } = createCornerMap(origin);
+      await importMap(map);
+
+      const [leftRoute] = await findRoutes(start, end);
+      const [rightRoute] = await findRoutes(start, map.getPoint([1000, -500]));
+
+      expect(leftRoute.durationS).not.toBe(rightRoute.durationS);
+      expect(
+        leftRoute.durationS > rightRoute.durationS ? 'left' : 'right',
+      ).toBe(expectedSlowerTurn);
+    },
+  );
+
+  it('obeys a turn restriction', async () => {
+    const map = new OsmMap();
+    const fromId = map.addRoad('Oak Street', [
+      [0, 0],
+      [1000, 0],
+    ]);
+    const toId = map.addRoad('Elm Street', [
+      [1000, 0],
+      [1000, 500],
+      [1000, 900],
+    ]);
+    map.addRoad('Ring Road', [
+      [1000, 0],
+      [1500, 0],
+      [1500, 500],
+      [1000, 500],
+    ]);
+    map.addRelation(
+      [
+        { type: 'way', ref: fromId, role: 'from' },
+        { type: 'node', ref: map.addNode([1000, 0]), role: 'via' },
+        { type: 'way', ref: toId, role: 'to' },
+      ],
+      { type: 'restriction', restriction: 'no_left_turn' },
+    );
+    await importMap(map);
+
+    const [route] = await findRoutes(
+      map.getPoint([0, 0]),
+      map.getPoint([1000, 900]),
+    );
+
+    expect(route.distanceM).toBeCloseTo(2900, -2);
+  });
+
+  it('offers no shortcut through an alley', async () => {
+    const map = new OsmMap();
+    map.addRoad('Ring Road', [
+      [0, 0],
+      [500, 0],
+      [500, 400],
+      [600, 400],
+      [600, 0],
+      [1100, 0],
+    ]);
+    map.addRoad(
+      'Back Alley',
+      [
+        [500, 0],
+        [600, 0],
+      ],
+      { highway: 'service', service: 'alley' },
+    );
+    await importMap(map);
+
+    const routes = await findRoutes(
+      map.getPoint([0, 0]),
+      map.getPoint([1100, 0]),
+    );
+
+    expect(routes.map(({ distanceM }) => distanceM)).toEqual([
+      expect.closeTo(1900, -2),
+    ]);
+  });
+
+  it.each<[string, (map: OsmMap) => LatLon]>([
+    ['3 km from any road', (map) => map.getPoint([1000, 3500])],
+    ['on an unconnected road', (map) => map.getPoint([9000, 0])],
+    ['in the other country', () => ENGLAND_ORIGIN],
+    ['at the pole', () => ({ lat: 90, lon: 180 })],
+  ])(
+    'returns no route to a destination %s',
+    async (_description, getDestination) => {
+      const { map, start } = createCornerMap();
+      map.addRoad('Island Road', [
+        [8500, 0],
+        [9500, 0],
+      ]);
+      await importMap(map);
+
+      expect(await findRoutes(start, getDestination(map))).toEqual([]);
+    },
+  );
+
+  it('returns an empty trip when both ends are the same point', async () => {
+    const { map, end } = createCornerMap();
+    await importMap(map);
+
+    expect(await findRoutes(end, end)).toMatchObject([{ distanceM: 0 }]);
+  });
+
+  it('refuses requests beyond the queue limit, and accepts them again afterwards', async () => {
+    const { map, start, end } = createCornerMap();
+    await importMap(map);
+    const routes = server.app.get(RoutesService);
+
+    const results = await Promise.allSettled(
+      Array.from({ length: MAX_PENDING_REQUEST_COUNT + 1 }, () =>
+        routes.findRoutes(start, end),
+      ),
+    );
+
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject(
+      [{ reason: { status: 503 } }],
+    );
+    expect(await findRoutes(start, end)).toHaveLength(1);
+  });
+
+  it('answers 503 while the tile directory is missing', async () => {
+    const { map, start, end } = createCornerMap();
+    await importMap(map);
+    await rename(routingDirectory, `${routingDirectory}-moved`);
+
+    await getApi()
+      .post('/routes')
+      .send({ origin: start, destination: end })
+      .expect(503);
+  });
+
+  it.each([
+    [undefined],
+    [null],
+    [[]],
+    [{ lat: 91, lon: 0 }],
+    [{ lat: '38', lon: '-121' }],
+    [{ lat: 38 }],
+  ])('refuses the origin %j', async (origin) => {
+    await getApi()
+      .post('/routes')
+      .send({ origin, destination: CALIFORNIA_ORIGIN })
+      .expect(422);
+  });
+
+  it('requires a token', async () => {
+    await server.api
+      .post('/routes')
+      .send({ origin: CALIFORNIA_ORIGIN, destination: CALIFORNIA_ORIGIN })
+      .expect(401);
+  });
+});
