@@ -107,6 +107,37 @@ describe('corner restoration', () => {
     expect(requireScored(result).passes).toHaveLength(1);
   });
 
+  it('restores a turn next to a stop from the road that led to the stop', () => {
+    const { corner, track } = createTurn(60);
+    track[2] = { ...track[2], speedMps: 0, bearingDeg: null };
+
+    const { points } = buildTrackPath(track);
+
+    expect(getDistanceM(points[3], corner)).toBeLessThan(0.1);
+  });
+
+  it('takes the turn before the final stop as a right angle', () => {
+    const { corner, track } = createTurn(90);
+    const stop = { ...track[3], speedMps: 0, bearingDeg: null };
+
+    const { points } = buildTrackPath([...track.slice(0, 3), stop]);
+
+    expect(getDistanceM(points[3], corner)).toBeLessThan(0.1);
+  });
+
+  it('restores both corners of a move to a parallel street', () => {
+    const route = createRoute([
+      [0, 185],
+      [90, 80],
+      [0, 185],
+    ]);
+
+    const { points } = buildTrackPath(createTrack(route, { intervalS: 15 }));
+
+    expect(getDistanceM(points[2], route[1])).toBeLessThan(0.1);
+    expect(getDistanceM(points[3], route[2])).toBeLessThan(0.1);
+  });
+
   it.each([10, 175])('adds no corner to a turn of %d degrees', (turnDeg) => {
     const { track } = createTurn(turnDeg);
 

@@ -1,6 +1,6 @@
-import { findCorner } from './corners';
+import { findCorners } from './corners';
 import { getDistanceM } from './geodesy';
-import { findLastIndexAtOffset, measurePath } from './path';
+import { findLastIndexAtOffset, getPathLengthM, measurePath } from './path';
 import { scorePath } from './routeScore';
 import type {
   LatLon,
@@ -34,27 +34,26 @@ export function buildTrackPath(trackPoints: readonly TrackPoint[]): TrackPath {
   const points: TrackPathPoint[] = [];
   const gaps: PathRange[] = [];
   let distanceM = 0;
-  const appendPoint = ({ lat, lon }: LatLon, ts: number, lengthM: number) => {
-    distanceM += lengthM;
-    points.push({ lat, lon, ts, offsetM: distanceM });
-  };
-
   trackPoints.forEach((to, index) => {
-    if (index === 0) return appendPoint(to, to.ts, 0);
-
-    const from = trackPoints[index - 1];
-    const lengthM = getDistanceM(from, to);
-    if (isGap(from, to, lengthM) || (index === 1 && isParkedPosition(from))) {
+    const from = trackPoints[Math.max(0, index - 1)];
+    let lengthM = getDistanceM(from, to);
+    const isUnobserved =
+      isGap(from, to, lengthM) || (index === 1 && isParkedPosition(from));
+    if (isUnobserved)
       gaps.push({ startM: distanceM, endM: distanceM + lengthM });
-      return appendPoint(to, to.ts, lengthM);
+
+    const corners = isUnobserved
+      ? []
+      : findCorners(trackPoints, index, lengthM);
+    if (corners.length > 0) {
+      lengthM = getPathLengthM([from, ...corners, to]);
+      const paceMsPerM = (to.ts - from.ts) / lengthM;
+      points.push(
+        ...locateCorners(points[points.length - 1], corners, paceMsPerM),
+      );
     }
-
-    const corner = findCorner(from, to, lengthM);
-    if (!corner) return appendPoint(to, to.ts, lengthM);
-
-    const cornerTs = Math.round(from.ts + corner.fraction * (to.ts - from.ts));
-    appendPoint(corner.point, cornerTs, getDistanceM(from, corner.point));
-    appendPoint(to, to.ts, getDistanceM(corner.point, to));
+    distanceM += lengthM;
+    points.push({ lat: to.lat, lon: to.lon, ts: to.ts, offsetM: distanceM });
   });
   return { points, gaps, distanceM };
 }
@@ -74,6 +73,18 @@ export function scoreTrack(
     passedAt: getTimeAtOffset(points, offsetM),
   }));
   return { ...result, passes };
+}
+
+function locateCorners(
+  start: TrackPathPoint,
+  corners: LatLon[],
+  paceMsPerM: number,
+): TrackPathPoint[] {
+  return corners.map((corner, index) => {
+    const lengthM = getPathLengthM([start, ...corners.slice(0, index + 1)]);
+    const ts = start.ts + Math.round(lengthM * paceMsPerM);
+    return { ...corner, ts, offsetM: start.offsetM + lengthM };
+  });
 }
 
 function isGap(from: TrackPoint, to: TrackPoint, lengthM: number): boolean {
