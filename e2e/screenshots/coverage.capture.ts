@@ -1,0 +1,27 @@
+import { expect, test } from '../support/fixtures';
+
+test('coverage', async ({ page, phone, captureState }) => {
+  await phone.openAsNewDriver();
+  await page.evaluate(() =>
+    fairmile.services.hotspotCache.downloadRegion('US-CA'),
+  );
+  await phone.openTab('Settings');
+  await page.getByRole('button', { name: /^Coverage/ }).click();
+  await expect(page.getByText('On this phone')).toBeVisible();
+  await captureState('coverage-default');
+
+  // The sample town fits in one page: announce a second one, and never answer it.
+  await page.route('**/hotspots?*', async (route) => {
+    if (route.request().url().includes('cursor=')) return;
+    const response = await route.fetch();
+    const { hotspots, ...rest } = await response.json();
+    const firstHalf = hotspots.slice(0, hotspots.length / 2);
+    await route.fulfill({
+      response,
+      json: { ...rest, hotspots: firstHalf, nextCursor: 'next' },
+    });
+  });
+  await page.getByRole('button', { name: 'Download Great Britain' }).click();
+  await expect(page.getByText(/Downloading… [45]\d%/)).toBeVisible();
+  await captureState('coverage-downloading');
+});

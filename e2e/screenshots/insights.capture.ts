@@ -1,0 +1,34 @@
+import { SAMPLE_PLACES } from '@dev/sampleData/samplePlaces';
+
+import { expect, test } from '../support/fixtures';
+
+test('insights without a trip and with one', async ({
+  page,
+  phone,
+  captureState,
+}) => {
+  await phone.openAsNewDriver();
+  await phone.openTab('Insights');
+  await expect(page.getByText('Your insights start with')).toBeVisible();
+  await captureState('insights-empty');
+
+  await page.evaluate(
+    (destination) => fairmile.simulator.driveTo(destination),
+    SAMPLE_PLACES.park,
+  );
+  await expect(page.getByText('From 1 scored drive')).toBeVisible();
+  await captureState('insights-single-trip');
+});
+
+test('insights of a commuter', async ({ page, phone, captureState }) => {
+  await phone.openAsSampleDriver('commuter');
+  await phone.openTab('Insights');
+  await expect(page.getByText('30-day average')).toBeVisible();
+  await captureState('insights-default');
+
+  await page
+    .getByRole('button', { name: /×$/ })
+    .last()
+    .scrollIntoViewIfNeeded();
+  await captureState('insights-recommendation');
+});
