@@ -90,7 +90,7 @@ test('a first run asks for "while using", "always" and motion, then opens Plan',
   await phone.openAsNewDriver({ isOnboarded: false });
 
   for (const title of [
-    'Start from where you are',
+    'Start where you are',
     'Record drives automatically',
     'Catch drives sooner',
   ]) {

@@ -10,7 +10,7 @@ import type { LocationFix } from '@/platform/recording';
 
 const ACCURACY_M = 5;
 const MPS_PER_KMH = 1 / 3.6;
-export const DEFAULT_SPEED_KMH = 40;
+const DEFAULT_SPEED_KMH = 40;
 
 export function createParkedFix({ lat, lon }: LatLon, ts: number): LocationFix {
   return { lat, lon, ts, accuracyM: ACCURACY_M, speedMps: 0, bearingDeg: null };

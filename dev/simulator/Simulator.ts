@@ -2,6 +2,7 @@ import { slicePath, type LatLon } from '@scoring';
 
 import type { LocationFix, PermissionKind } from '@/platform/recording';
 import type { AppServices } from '@/services/createServices';
+import { SAMPLING_BY_MODE } from '@/services/recording/detection/thresholds';
 import { ListenerSet } from '@/utils/ListenerSet';
 import { decodePolyline } from '@/utils/polyline';
 
@@ -224,10 +225,11 @@ export class Simulator extends ListenerSet<SimulatorState> {
     const trace = script(
       new GpsTrace(this.getPosition(), platform.clock.getTime()),
     );
+    const fixes = await this.selectFixes(trace.fixes);
     this.activeTrace = trace;
     this.updateState({ isPlaying: true, hasSignal: true });
     try {
-      for (const fix of trace.fixes) {
+      for (const fix of fixes) {
         const delayMs = 1000 / this.state.speedUp;
         if (delayMs > 0)
           await new Promise((resolve) => setTimeout(resolve, delayMs));
@@ -238,6 +240,17 @@ export class Simulator extends ListenerSet<SimulatorState> {
     } finally {
       if (this.activeTrace === trace) this.cancelPlayback();
     }
+  }
+
+  /** At unlimited speed-up nobody watches, so fixes that the mode would not store only cost renders. */
+  private async selectFixes(fixes: LocationFix[]): Promise<LocationFix[]> {
+    const { trackingMode } =
+      await this.options.services.preferences.getPreferences();
+    if (this.state.speedUp < Infinity || trackingMode === 'high') return fixes;
+    const stride = SAMPLING_BY_MODE.balanced.intervalMs / 1000;
+    return fixes.filter(
+      (_fix, index) => (fixes.length - 1 - index) % stride === 0,
+    );
   }
 
   private createCurrentFix(): LocationFix {

@@ -81,6 +81,7 @@ export function SimulatorPanel({
             ['Park 5 min', () => simulator.stayParked()],
             ['Check 4', () => simulator.runAcceptanceCheck4()],
             ['Check 5', () => simulator.runAcceptanceCheck5()],
+            ['Jump home', () => simulator.parkAt(SAMPLE_PLACES.home)],
             ['Cancel', () => simulator.cancelPlayback()],
           )}
         </Group>

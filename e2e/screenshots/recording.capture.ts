@@ -8,7 +8,7 @@ import { findButton } from '../support/planSteps';
 
 test('the permission steps', async ({ page, phone, captureState }) => {
   await phone.openAsNewDriver({ isOnboarded: false });
-  await expect(page.getByText('Start from where you are')).toBeVisible();
+  await expect(page.getByText('Start where you are')).toBeVisible();
   await captureState('permissions-foreground');
 
   await findButton(page, 'Continue').click();

@@ -76,6 +76,8 @@ export class Phone {
       },
     );
     expect(syncResult).toMatchObject({ errorCode: null });
+    // The permission steps opened at sign-in, and stay open while a permission is missing.
+    if (isOnboarded && deniedPermission) await this.restartApp();
   }
 
   async openAsNewDriver(options?: OpenOptions): Promise<Credentials> {

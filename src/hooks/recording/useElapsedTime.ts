@@ -5,7 +5,7 @@ import { useServices } from '@/hooks/common/useServices';
 const TICK_MS = 1000;
 
 /** `06:48`, or `1:06:48` from the first hour. */
-export function formatElapsedTime(elapsedMs: number): string {
+function formatElapsedTime(elapsedMs: number): string {
   const totalSeconds = Math.max(0, Math.floor(elapsedMs / 1000));
   const hours = Math.floor(totalSeconds / 3600);
   const minutesAndSeconds = [

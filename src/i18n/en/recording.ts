@@ -73,13 +73,12 @@ export const recording = {
     continue: 'Continue',
     continueWithout: 'Continue without it',
     foreground: {
-      title: 'Start from where you are',
+      title: 'Start where you are',
       message:
         'Fairmile uses your location to plan routes from here and to record the drives you start.',
-      firstPoint: 'GPS runs only while you drive',
-      secondPoint: 'Drives are scored on your phone, even with no signal',
-      prompt:
-        'Next, your phone will ask. Allow precise location while using the app.',
+      firstPoint: 'GPS stays off while you’re parked',
+      secondPoint: 'Drives are scored on your phone, even offline',
+      prompt: 'When asked, allow it while using the app.',
       deniedTitle: 'Location is not allowed',
       deniedMessage:
         'You can still plan routes from an address, but Fairmile can’t record drives. To change that, allow location in your phone’s settings.',
@@ -90,9 +89,8 @@ export const recording = {
         'With location set to “Always”, Fairmile notices when you drive off and records the trip, even when the app is closed.',
       firstPoint: 'Just drive, park and read your score',
       secondPoint: 'Long drives use battery. You choose how much in Settings',
-      prompt:
-        'Next, your phone will ask. Choose “Always” or “Allow all the time”.',
-      deniedTitle: 'Automatic detection is off',
+      prompt: 'When asked, choose “Always” or “Allow all the time”.',
+      deniedTitle: 'Detection is off',
       deniedMessage:
         'You can still tap “Start drive” before you set off. To record automatically, set location to “Always” in your phone’s settings.',
     },
@@ -102,7 +100,7 @@ export const recording = {
         'While the app is open, your phone’s motion sensor tells driving from walking, so trips start and end on time.',
       firstPoint: 'Uses almost no battery',
       secondPoint: 'Motion data never leaves your phone',
-      prompt: 'Next, your phone will ask for motion or physical activity.',
+      prompt: 'When asked, allow motion or physical activity.',
       deniedTitle: 'Motion is not allowed',
       deniedMessage:
         'Fairmile will detect drives from your speed instead. You can allow motion in your phone’s settings at any time.',
@@ -130,7 +128,7 @@ export const recording = {
     },
     nextDrive: 'Applies from your next drive.',
     detection: 'Automatic detection',
-    detectionOn: 'GPS runs only while you drive',
+    detectionOn: 'GPS stays off while you’re parked',
     detectionOff: 'Tap “Start drive” to record a trip',
     detectionBlocked: 'Waiting for location access',
     blockers: {
@@ -164,7 +162,7 @@ export const recording = {
     channel: 'Drives',
     standbyService: {
       title: 'Automatic trip detection is on',
-      body: 'GPS runs only while you drive.',
+      body: 'GPS stays off while you’re parked.',
     },
     manualService: {
       title: 'Recording your drive',

@@ -117,6 +117,8 @@ const useStyles = createStyleHook((colors) => ({
     gap: SPACING.md,
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
     ...SHADOWS.floating,

@@ -5,7 +5,6 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import {
   getBearingDeg,
   getDistanceM,
-  slicePath,
   type LatLon,
   type TrackPoint,
 } from '@scoring';
@@ -19,6 +18,7 @@ import {
 import { getScoreTone } from '@/components/risk/scoreLabels';
 import type { PlanGuidance } from '@/hooks/recording/usePlanGuidance';
 import type { MapCamera, MapLine, MapMarker, MapPadding } from '@/platform/map';
+import { slicePlan } from '@/services/recording/planGuide';
 import { useTheme, type Colors } from '@/theme';
 
 const CITY_SPAN_M = 1_000;
@@ -85,7 +85,7 @@ function createPlanLine(
 ): MapLine {
   return {
     id: 'planned',
-    points: slicePath(guide.points, offsetM, offsetM + DRAWN_PLAN_LENGTH_M),
+    points: slicePlan(guide, offsetM, DRAWN_PLAN_LENGTH_M),
     color: colors[getScoreTone(guide.score)].line,
     width: LINE_WIDTH,
   };

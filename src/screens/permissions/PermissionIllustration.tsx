@@ -51,7 +51,7 @@ export function PermissionIllustration({
         </Defs>
         <G clipPath='url(#disc)' strokeLinecap='round' strokeLinejoin='round'>
           <Rect width={200} height={200} fill={tone.tint} />
-          <Scene kind={kind} tone={tone} />
+          <Scene kind={isDenied ? 'foreground' : kind} tone={tone} />
         </G>
       </Svg>
       <View

@@ -36,8 +36,4 @@ export class PermissionService {
     this.changes.publish('permissions');
     return this.getStatus();
   }
-
-  requestForeground(): Promise<PermissionStatus> {
-    return this.requestPermission('foreground');
-  }
 }

@@ -107,7 +107,7 @@ export class Recorder {
   /** Resolves to false when a permission is missing or the OS refuses GPS. */
   async startManualDrive(plan: RouteOption | null = null): Promise<boolean> {
     const { repository, session } = this.dependencies;
-    const result = await this.dispatch({
+    const result = await this.enqueueEvent({
       kind: 'manualStart',
       isGuided: plan !== null,
     });
@@ -118,7 +118,7 @@ export class Recorder {
 
   /** Resolves to the id of the trip, or to null when the drive was too short to keep. */
   async endDrive(): Promise<string | null> {
-    const result = await this.dispatch({ kind: 'manualEnd' });
+    const result = await this.enqueueEvent({ kind: 'manualEnd' });
     return result?.savedTrips[0]?.id ?? null;
   }
 
@@ -171,7 +171,7 @@ export class Recorder {
     );
   }
 
-  /** Slow work runs outside the queue, so that it never delays the next fix. */
+  /** Can wait half a minute for a position, so the user's commands use `enqueueEvent` alone. */
   private async dispatch(
     event: DetectionEvent,
     isForced = false,
@@ -186,6 +186,7 @@ export class Recorder {
     return result;
   }
 
+  /** Slow work runs outside the queue, so that it never delays the next fix. */
   private async enqueueEvent(
     event: DetectionEvent,
     isForced = false,

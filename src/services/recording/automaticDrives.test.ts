@@ -117,6 +117,16 @@ describe('starting', () => {
     expect(listDistancesKm(await recordTrips(fixes))).toEqual([2]);
   });
 
+  it('counts the live distance from the parked position to the latest fix', async () => {
+    const phone = await createPhone({ system: 'ios' });
+
+    await playTrace(phone, (trace) => trace.moveStraight(2010, 108));
+
+    expect(await getLiveDrive(phone)).toMatchObject({
+      distanceM: expect.closeTo(2010, 0),
+    });
+  });
+
   it('starts at once when the motion sensor reports a vehicle', async () => {
     const phone = await createPhone();
     await phone.setForeground(true);

@@ -115,6 +115,9 @@ async function updateGeofence(
   location: LocationService,
   { detection, context, current, isForced }: SubscriptionRequest,
 ): Promise<LatLon | null> {
+  // iOS keeps the geofence, which will wake the app. Android drops it, so it must be registered again.
+  if (context.isDetectionPaused) return null;
+
   const currentCenter = current.geofenceCenter;
   if (!context.isDetectionOn || detection.drive?.phase === 'recording') {
     if (currentCenter || isForced) await location.stopGeofence();
@@ -138,6 +141,8 @@ async function updateStandby(
   location: LocationService,
   { detection: { drive }, context, current, isForced }: SubscriptionRequest,
 ): Promise<boolean> {
+  if (context.isDetectionPaused) return current.isStandbyOn;
+
   const isNeeded =
     context.isDetectionOn || (drive !== null && !drive.needsOwnService);
   if (!isNeeded) {

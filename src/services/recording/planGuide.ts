@@ -32,6 +32,8 @@ export type PlannedTurn = Pick<
 
 export interface PlanGuide {
   points: LatLon[];
+  /** The distance of each point from the start. */
+  offsetsM: number[];
   lengthM: number;
   score: number | null;
   turns: PlannedTurn[];
@@ -62,6 +64,7 @@ export function buildPlanGuide(
   const isScored = routeScore.status === 'scored';
   return {
     points,
+    offsetsM,
     lengthM,
     score: isScored ? routeScore.score : null,
     turns: route.maneuvers
@@ -84,16 +87,31 @@ function listMajorHotspots({ passes, eRef }: ScoredRoute): HotspotPass[] {
   );
 }
 
+/** Measures only the points near the slice, since this runs for every fix on plans of any length. */
+export function slicePlan(
+  { points, offsetsM }: PlanGuide,
+  startM: number,
+  lengthM: number,
+): LatLon[] {
+  const findIndexAfter = (offsetM: number): number => {
+    const index = offsetsM.findIndex((pointOffsetM) => pointOffsetM > offsetM);
+    return index === -1 ? offsetsM.length : index;
+  };
+  const firstIndex = findIndexAfter(startM) - 1;
+  const localStartM = startM - offsetsM[firstIndex];
+  const nearbyPoints = points.slice(
+    firstIndex,
+    findIndexAfter(startM + lengthM) + 1,
+  );
+  return slicePath(nearbyPoints, localStartM, localStartM + lengthM);
+}
+
 export function locateOnPlan(
   guide: PlanGuide,
   position: LatLon,
   previous: PlanProgress,
 ): PlanProgress {
-  const section = slicePath(
-    guide.points,
-    previous.offsetM,
-    previous.offsetM + SEARCH_AHEAD_M,
-  );
+  const section = slicePlan(guide, previous.offsetM, SEARCH_AHEAD_M);
   const ahead = projectOntoPath(position, section);
   const isAhead =
     ahead.distanceM <= OFF_ROUTE_DISTANCE_M &&

@@ -31,6 +31,7 @@ export async function readDetectionContext(
     now: sources.clock.getTime(),
     selectedMode: preferences.trackingMode,
     isDetectionOn: preferences.autoDetect && blocker === null,
+    isDetectionPaused: preferences.autoDetect && blocker === 'locationOff',
     canLocate: blocker === null || blocker === 'background',
     canLocateInBackground: blocker === null,
     canAskToNotify: permissions.notifications === 'undetermined',

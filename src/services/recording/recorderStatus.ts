@@ -26,13 +26,17 @@ export interface RecorderStatus {
 }
 
 export function describeLiveDrive(drive: Drive): LiveDrive {
-  const { firstPoint, distanceM, position } = drive.progress;
+  const { firstPoint, lastPoint, distanceM, position, stopFix } =
+    drive.progress;
   const origin = firstPoint && findOrigin(drive, firstPoint);
+  const departureM = origin ? getDistanceM(origin, firstPoint) : 0;
+  const unsampledM =
+    lastPoint && position ? getDistanceM(lastPoint, stopFix ?? position) : 0;
   const mode = getDriveMode(drive);
   return {
     id: drive.id,
     startedAt: origin?.ts ?? drive.openedAt,
-    distanceM: distanceM + (origin ? getDistanceM(origin, firstPoint) : 0),
+    distanceM: departureM + distanceM + unsampledM,
     mode,
     isSaverForced: mode !== drive.selectedMode,
     position,

@@ -37,6 +37,7 @@ function createContext(
     now,
     selectedMode,
     isDetectionOn: true,
+    isDetectionPaused: false,
     canLocate: true,
     canLocateInBackground: true,
     canAskToNotify: false,

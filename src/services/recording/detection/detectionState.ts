@@ -35,6 +35,8 @@ export interface DetectionContext {
   now: number;
   selectedMode: TrackingMode;
   isDetectionOn: boolean;
+  /** Only the phone's location switch stands in the way, and it may come back on with the app closed. */
+  isDetectionPaused: boolean;
   canLocate: boolean;
   canLocateInBackground: boolean;
   canAskToNotify: boolean;

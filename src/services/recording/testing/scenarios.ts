@@ -97,3 +97,15 @@ export function isGpsOn(phone: SimulatedPhone): boolean {
 export function listNotificationTitles(phone: SimulatedPhone): string[] {
   return phone.platform.notifications.shown.map(({ title }) => title);
 }
+
+export function createFiveKmFixes(): LocationFix[] {
+  return createTrace().moveStraight(5000).stayParked(30).fixes;
+}
+
+export async function recordBatches(
+  batches: LocationFix[][],
+): Promise<TripDetail[]> {
+  const phone = await createPhone();
+  await deliverBatches(phone, batches);
+  return settleTrips(phone);
+}

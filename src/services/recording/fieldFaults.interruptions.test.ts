@@ -1,9 +1,7 @@
 import { buildTrackPath, getDestinationPoint, getDistanceM } from '@scoring';
 
-import type { LocationFix } from '@/platform/recording';
-import type { TripDetail } from '@/services/trips/Trip';
-
 import {
+  createFiveKmFixes,
   createPhone,
   createTrace,
   deliverBatches,
@@ -13,199 +11,10 @@ import {
   MINUTE_MS,
   PARKED_FIX,
   playTrace,
+  recordBatches,
   recordTrips,
   settleTrips,
-  splitIntoBatches,
 } from './testing/scenarios';
-
-function createFiveKmFixes(): LocationFix[] {
-  return createTrace().moveStraight(5000).stayParked(30).fixes;
-}
-
-async function recordBatches(batches: LocationFix[][]): Promise<TripDetail[]> {
-  const phone = await createPhone();
-  await deliverBatches(phone, batches);
-  return settleTrips(phone);
-}
-
-function listTracks(trips: TripDetail[]): TripDetail['points'][] {
-  return trips.map((trip) => trip.points);
-}
-
-describe('faulty delivery', () => {
-  it('records the same trip when every batch is delivered twice', async () => {
-    const batches = splitIntoBatches(createFiveKmFixes(), 20);
-
-    const trips = await recordBatches(
-      batches.flatMap((batch) => [batch, batch]),
-    );
-
-    expect(listDistancesKm(trips)).toEqual([5]);
-    expect(listTracks(trips)).toEqual(listTracks(await recordBatches(batches)));
-  });
-
-  it('records the same trip when batches arrive out of order', async () => {
-    const batches = splitIntoBatches(createFiveKmFixes(), 20);
-    const swapped = [
-      ...batches.slice(0, 5),
-      batches[7],
-      batches[6],
-      batches[5],
-      ...batches.slice(8),
-    ];
-
-    const trips = await recordBatches(swapped);
-
-    expect(listDistancesKm(trips)).toEqual([5]);
-    expect(listTracks(trips)).toEqual(listTracks(await recordBatches(batches)));
-  });
-
-  it('starts no second trip when a batch is repeated after the trip has ended', async () => {
-    const phone = await createPhone();
-    const fixes = createFiveKmFixes();
-    await phone.playFixes(fixes);
-    await settleTrips(phone);
-
-    await deliverBatches(phone, [fixes]);
-
-    expect(await settleTrips(phone)).toHaveLength(1);
-  });
-
-  it.each([
-    ['in one batch', 2],
-    ['in separate batches', 1],
-  ])(
-    'keeps the more accurate of two fixes that share a timestamp %s',
-    async (_name, batchSize) => {
-      const fixes = createTrace()
-        .moveStraight(1500)
-        .stayParked(5)
-        .fixes.flatMap((fix) => [
-          { ...fix, ...getDestinationPoint(fix, 90, 30), accuracyM: 40 },
-          fix,
-        ]);
-
-      const [trip] = await recordBatches(splitIntoBatches(fixes, batchSize));
-
-      expect(trip.points.filter((point) => point.accuracyM === 40)).toEqual([]);
-      expect(
-        trip.points
-          .flatMap((point) => [point.lat, point.lon, point.speedMps])
-          .every(Number.isFinite),
-      ).toBe(true);
-      expect(listDistancesKm([trip])).toEqual([1.5]);
-    },
-  );
-
-  it('drops a fix stamped 90 minutes ahead, and accepts the later fixes', async () => {
-    const phone = await createPhone();
-    const fixes = createFiveKmFixes();
-    await phone.playFixes(fixes.slice(0, 200));
-
-    const futureFix = { ...fixes[200], ts: fixes[200].ts + 90 * MINUTE_MS };
-    await phone.platform.location.deliverEvent({
-      kind: 'fixes',
-      fixes: [futureFix],
-    });
-    await phone.playFixes(fixes.slice(201));
-
-    const trips = await settleTrips(phone);
-    expect(listDistancesKm(trips)).toEqual([5]);
-    expect(trips[0].durationS).toBeLessThan(460);
-  });
-});
-
-describe('faulty fixes', () => {
-  it('drops 16 consecutive fixes at 0,0 inside a 5 km drive', async () => {
-    const fixes = createFiveKmFixes().map((fix, index) =>
-      index >= 200 && index < 216 ? { ...fix, lat: 0, lon: 0 } : fix,
-    );
-
-    const trips = await recordTrips(fixes, {
-      preferences: { trackingMode: 'high' },
-    });
-
-    expect(listDistancesKm(trips)).toEqual([5]);
-  });
-
-  it('drops a fix that claims good accuracy 3 km off the road', async () => {
-    const fixes = createFiveKmFixes().map((fix, index) =>
-      index === 200 ? { ...fix, ...getDestinationPoint(fix, 90, 3000) } : fix,
-    );
-
-    const trips = await recordTrips(fixes, {
-      preferences: { trackingMode: 'high' },
-    });
-
-    expect(listDistancesKm(trips)).toEqual([5]);
-  });
-
-  it.each([-1, null, 0])(
-    'derives the speed when it is always %s',
-    async (speedMps) => {
-      const fixes = createTrace()
-        .moveStraight(2100, 50.4)
-        .stayParked(60)
-        .fixes.filter((_fix, index) => index % 5 === 4)
-        .map((fix) => ({ ...fix, speedMps, bearingDeg: speedMps }));
-
-      const [trip] = await recordTrips(fixes);
-
-      expect(listDistancesKm([trip])).toEqual([2.1]);
-      expect(trip.points[10]).toMatchObject({ speedMps: 14, bearingDeg: null });
-    },
-  );
-
-  it('records no trip in 8 h parked when every tenth fix is 2 km away with accuracy 1,500 m', async () => {
-    const phone = await createPhone();
-    const tower = {
-      ...getDestinationPoint(PARKED_FIX, 90, 2000),
-      accuracyM: 1500,
-    };
-
-    for (let minute = 1; minute <= 8 * 60; minute++) {
-      const fix = { ...PARKED_FIX, ts: PARKED_FIX.ts + minute * MINUTE_MS };
-      const isFaulty = minute % 10 === 0;
-      if (isFaulty)
-        await phone.platform.location.deliverEvent({ kind: 'geofenceExit' });
-      await deliverBatches(phone, [[isFaulty ? { ...fix, ...tower } : fix]]);
-    }
-
-    expect(await settleTrips(phone)).toEqual([]);
-  });
-
-  it('invents no segment from first fixes with accuracy 700 m and 1,200 m', async () => {
-    const phone = await createPhone();
-    await phone.platform.location.deliverEvent({ kind: 'geofenceExit' });
-    const [first, second, ...fixes] = createFiveKmFixes();
-
-    await deliverBatches(phone, [
-      [{ ...first, ...getDestinationPoint(first, 90, 600), accuracyM: 700 }],
-      [
-        {
-          ...second,
-          ...getDestinationPoint(second, 270, 900),
-          accuracyM: 1200,
-        },
-      ],
-    ]);
-    await phone.playFixes(fixes);
-
-    expect(listDistancesKm(await settleTrips(phone))).toEqual([5]);
-  });
-
-  it('does not begin a trip at a parked position with accuracy 700 m', async () => {
-    const parkedFix = {
-      ...PARKED_FIX,
-      ...getDestinationPoint(PARKED_FIX, 90, 600),
-      accuracyM: 700,
-    };
-
-    expect(
-      listDistancesKm(await recordTrips(createFiveKmFixes(), { parkedFix })),
-    ).toEqual([5]);
-  });
-});
 
 describe('the end of a drive', () => {
   it('comes after 5 minutes although one fix a minute claims 14 km/h within 15 m', async () => {
@@ -384,6 +193,20 @@ describe('faults of the OS', () => {
 
     expect(await phone.listTrips()).toHaveLength(1);
     expect((await phone.services.recorder.getStatus()).notice).toBeNull();
+  });
+
+  it('resumes detection in the background when the location switch comes back on', async () => {
+    const phone = await createPhone();
+    const { location, systemPermissions } = phone.platform;
+    systemPermissions.updateValue({ isLocationEnabled: false });
+    location.updateValue({ geofence: null });
+    await location.deliverEvent({ kind: 'wakeUp' });
+
+    systemPermissions.updateValue({ isLocationEnabled: true });
+    await deliverBatches(phone, [[PARKED_FIX]]);
+    await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(310));
+
+    expect(listDistancesKm(await phone.listTrips())).toEqual([2]);
   });
 
   it('asks the user to open the app after an Android reboot, and then records again', async () => {
