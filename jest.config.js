@@ -45,6 +45,12 @@ module.exports = {
       ...shared,
       displayName: 'react-native',
       preset: 'jest-expo',
+      moduleNameMapper: {
+        ...shared.moduleNameMapper,
+        // Metro takes this entry point; Jest's default one has no worklets.
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
       resolver: 'react-native-worklets/jest/resolver',
       testMatch: ['<rootDir>/**/*.test.tsx'],
       transform: { ...expoPreset.transform, '\\.mjs$': 'babel-jest' },

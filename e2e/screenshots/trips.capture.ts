@@ -79,7 +79,7 @@ test('a drive in progress', async ({ page, phone, captureState }) => {
 test('scored trips', async ({ page, phone, captureState }) => {
   await phone.openAsSampleDriver('commuter');
   await phone.openTab('Trips');
-  await openTrip(page, 'Drive home');
+  await openTrip(page, 'Groceries');
   await captureState('trip-scored');
 
   await page.getByRole('button', { name: 'More actions' }).click();

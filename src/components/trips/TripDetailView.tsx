@@ -32,6 +32,8 @@ import { TripSummary } from './TripSummary';
 /** The departure from the parked position is a gap on every detected trip, and needs no note. */
 const MIN_NOTED_GAP_M = 400;
 
+const MAP_BUTTON_INSET = SPACING.lg + MIN_TOUCH_SIZE + SPACING.sm;
+
 /** The map stays in view above the scrolling sheet, because feedback highlights on it. */
 export function TripDetailView({ trip }: { trip: TripDetail }): ReactElement {
   const styles = useStyles();
@@ -44,9 +46,9 @@ export function TripDetailView({ trip }: { trip: TripDetail }): ReactElement {
   const mapPadding = useMemo(
     () => ({
       top: insets.top + 40,
-      right: 56,
+      right: MAP_BUTTON_INSET,
       bottom: RADIUS.sheet + SPACING.md,
-      left: 56,
+      left: MAP_BUTTON_INSET,
     }),
     [insets.top],
   );

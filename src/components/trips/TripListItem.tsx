@@ -1,4 +1,4 @@
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, {
@@ -31,6 +31,7 @@ export const TripListItem = memo(function TripListItem({
   const styles = useStyles();
   const { formatDay } = useFormatter();
   const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
 
   async function deleteTrip(): Promise<void> {
     if (!(await onDelete(trip))) swipeable.current?.close();
@@ -55,13 +56,15 @@ export const TripListItem = memo(function TripListItem({
           ref={swipeable}
           overshootRight={false}
           renderRightActions={() => <DeleteIndicator />}
+          onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+          onSwipeableClose={() => setIsSwiped(false)}
           onSwipeableWillOpen={() => void deleteTrip()}
           childrenContainerStyle={styles.surface}
         >
           <TripRow
             trip={trip}
-            onPress={() => onOpen(trip)}
-            onDelete={() => void deleteTrip()}
+            onPress={() => !isSwiped && onOpen(trip)}
+            onDelete={() => !isSwiped && deleteTrip()}
           />
         </Swipeable>
       </View>

@@ -28,8 +28,8 @@ import { decodePolyline } from '@/utils/polyline';
 
 import { splitAtGaps } from './splitAtGaps';
 
-/** Native markers are views, and many of them make a map stutter. */
-const MAX_HOTSPOT_MARKERS = 25;
+/** More would hide the line. Selecting a stretch shows the heaviest within it. */
+const MAX_HOTSPOT_MARKERS = 12;
 
 interface Props {
   trip: TripDetail;
@@ -53,6 +53,8 @@ export function TripMap({
   const alternativePolyline = analysis?.saferAlternative?.polyline ?? '';
   const tone = getScoreTone(getDisplayScore(trip));
   const isAlternativeSelected = selectedFeedback?.kind === 'saferRouteExists';
+  const stretch =
+    selectedFeedback?.kind === 'highRiskStretch' ? selectedFeedback : null;
 
   const alternativePoints = useMemo(
     () => decodePolyline(alternativePolyline),
@@ -60,10 +62,8 @@ export function TripMap({
   );
   const stretchPoints = useMemo(
     (): LatLon[] =>
-      selectedFeedback?.kind === 'highRiskStretch'
-        ? slicePath(path.points, selectedFeedback.startM, selectedFeedback.endM)
-        : [],
-    [path, selectedFeedback],
+      stretch ? slicePath(path.points, stretch.startM, stretch.endM) : [],
+    [path, stretch],
   );
   const camera = useMemo(
     () =>
@@ -112,16 +112,22 @@ export function TripMap({
 
   const markers = useMemo((): MapMarker[] => {
     const passes = routeScore?.status === 'scored' ? routeScore.passes : [];
+    const visiblePasses = stretch
+      ? passes.filter(
+          ({ offsetM }) => offsetM >= stretch.startM && offsetM <= stretch.endM,
+        )
+      : passes;
     return [
-      ...listHeaviestPasses(passes, MAX_HOTSPOT_MARKERS).map(({ hotspot }) =>
-        createHotspotMarker(hotspot, () =>
-          navigation.navigate('Hotspot', { hotspot }),
-        ),
+      ...listHeaviestPasses(visiblePasses, MAX_HOTSPOT_MARKERS).map(
+        ({ hotspot }) =>
+          createHotspotMarker(hotspot, () =>
+            navigation.navigate('Hotspot', { hotspot }),
+          ),
       ),
       createOriginMarker(path.points[0]),
       createDestinationMarker(path.points[path.points.length - 1]),
     ];
-  }, [navigation, path, routeScore]);
+  }, [navigation, path, routeScore, stretch]);
 
   return (
     <MapCanvas

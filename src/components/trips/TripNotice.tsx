@@ -37,7 +37,7 @@ export function TripNotice({
           title={t('trips.notice.processing.title')}
           message={t('trips.notice.processing.message')}
           action={{
-            label: t('common.retry'),
+            label: t('trips.notice.processing.action'),
             isLoading: isSyncing,
             onPress: onRetry,
           }}

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 
-import { RADIANS_PER_DEGREE, type LatLon } from '@scoring';
+import { getBounds, RADIANS_PER_DEGREE, type LatLon } from '@scoring';
 
 import { RADIUS, useTheme, type Tone } from '@/theme';
-import { getBounds } from '@/utils/bounds';
 import { decodePolyline } from '@/utils/polyline';
 
 const SIZE = 56;

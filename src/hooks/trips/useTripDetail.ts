@@ -65,6 +65,11 @@ export function useTripDetail(trip: TripDetail): TripDetailState {
       .then(() => setDialog(null), showErrorToast);
   }
 
+  async function retrySync(): Promise<void> {
+    const { data } = await syncNow();
+    if (data?.errorCode) showErrorToast({ code: data.errorCode });
+  }
+
   return {
     dialog,
     setDialog,
@@ -78,6 +83,6 @@ export function useTripDetail(trip: TripDetail): TripDetailState {
     },
     saveLabel,
     isSyncing,
-    retrySync: () => void syncNow(),
+    retrySync: () => void retrySync(),
   };
 }

@@ -59,7 +59,8 @@ export const trips = {
     processing: {
       title: 'Waiting for crash data',
       message:
-        'This trip is scored by itself as soon as the crash data for the area is on your phone.',
+        'This trip gets its score as soon as the crash data for the area has downloaded.',
+      action: 'Download now',
     },
     excluded: {
       title: 'Marked as not a drive',

@@ -66,6 +66,7 @@ export class SyncService {
     this.subscriptions = [
       ...this.triggers.map((subscribe) => subscribe(() => this.requestSync())),
       network.subscribe((isOnline) => {
+        this.errorCode = null;
         changes.publish('sync');
         if (isOnline) this.requestSync();
       }),

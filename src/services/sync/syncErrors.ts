@@ -15,3 +15,10 @@ export function isContentRefusal(error: unknown): boolean {
 export function isConnectionFailure(error: unknown): boolean {
   return error instanceof ApiError && error.status === null;
 }
+
+/** The server asks for fewer requests. */
+export function isOverload(error: unknown): boolean {
+  return (
+    error instanceof ApiError && (error.status === 429 || error.status === 503)
+  );
+}

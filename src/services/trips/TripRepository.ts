@@ -53,6 +53,9 @@ export class TripRepository {
     const userId = await session.requireUserId();
     const recording = {
       ...trip,
+      // iOS reports fractions of a millisecond, which the API's times cannot hold.
+      startedAt: Math.round(trip.startedAt),
+      endedAt: Math.round(trip.endedAt),
       distanceM: Math.round(buildTrackPath(trip.points).distanceM),
       durationS: Math.round((trip.endedAt - trip.startedAt) / 1000),
       encodedPoints: encodeTrack(trip.points),

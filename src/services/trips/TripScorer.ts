@@ -9,7 +9,7 @@ import {
 
 import type { HotspotCache } from '@/services/hotspots/HotspotCache';
 import type { RoutingService } from '@/services/routing/RoutingService';
-import { isConnectionFailure } from '@/services/sync/syncErrors';
+import { isConnectionFailure, isOverload } from '@/services/sync/syncErrors';
 import { decodePolyline } from '@/utils/polyline';
 
 import {
@@ -83,7 +83,7 @@ export class TripScorer {
         const trip = await this.trips.getTrip(id);
         if (trip) await processTrip(trip);
       } catch (error) {
-        if (isConnectionFailure(error)) throw error;
+        if (isConnectionFailure(error) || isOverload(error)) throw error;
         errors.push(error);
       }
     }
