@@ -4,18 +4,20 @@ import { FONTS, useTheme } from '@/theme';
 
 import type { PlacedLabel } from './placeLabels';
 
+const AREA_STYLE: CSSProperties = {
+  fontFamily: FONTS.bold,
+  fontSize: 9,
+  letterSpacing: 0.5,
+  textTransform: 'uppercase',
+};
 const ROAD_STYLE = {
   fontFamily: FONTS.semiBold,
   fontSize: 10,
 };
 const LABEL_STYLES: Record<PlacedLabel['kind'], CSSProperties> = {
-  town: { fontFamily: FONTS.bold, fontSize: 12 },
-  neighbourhood: {
-    fontFamily: FONTS.bold,
-    fontSize: 9,
-    letterSpacing: 0.5,
-    textTransform: 'uppercase',
-  },
+  town: { fontFamily: FONTS.bold, fontSize: 11 },
+  state: AREA_STYLE,
+  neighbourhood: AREA_STYLE,
   majorRoad: ROAD_STYLE,
   minorRoad: ROAD_STYLE,
 };

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useTheme } from '@/theme';
 
@@ -14,54 +14,49 @@ import { getZoom, toPixel, type Viewport } from './viewport';
 const REFERENCE_ZOOM = 12;
 /** Roads widen more slowly than the map grows. */
 const WIDTH_FACTOR_PER_ZOOM_LEVEL = 1.65;
-const ROAD_WIDTHS_PX: Record<LineLayer, { reference: number; min: number }> = {
-  minorRoad: { reference: 1.25, min: 0.7 },
-  ramp: { reference: 1.3, min: 0.6 },
-  majorRoad: { reference: 2.6, min: 1 },
-  motorway: { reference: 3.4, min: 2.2 },
-};
+const LINE_STYLES = {
+  border: { color: 'motorway', referenceWidthPx: 1, minWidthPx: 1 },
+  minorRoad: { color: 'minorRoad', referenceWidthPx: 1.25, minWidthPx: 0.7 },
+  ramp: { color: 'motorway', referenceWidthPx: 1.3, minWidthPx: 0.6 },
+  majorRoad: { color: 'majorRoad', referenceWidthPx: 2.6, minWidthPx: 1 },
+  motorway: { color: 'motorway', referenceWidthPx: 3.4, minWidthPx: 2.2 },
+} as const;
 
-function getRoadWidthPx(layer: LineLayer, zoom: number): number {
-  const { reference, min } = ROAD_WIDTHS_PX[layer];
+function getLineWidthPx(layer: LineLayer, zoom: number): number {
+  const { referenceWidthPx, minWidthPx } = LINE_STYLES[layer];
   return Math.max(
-    min,
-    reference * WIDTH_FACTOR_PER_ZOOM_LEVEL ** (zoom - REFERENCE_ZOOM),
+    minWidthPx,
+    referenceWidthPx * WIDTH_FACTOR_PER_ZOOM_LEVEL ** (zoom - REFERENCE_ZOOM),
   );
 }
 
-interface TileLayerProps {
-  tile: LoadedTile;
-  viewport: Viewport;
+interface TileDrawingProps {
+  paths: LoadedTile['paths'];
+  sizePx: number;
+  zoom: number;
 }
 
-export function TileLayer({ tile, viewport }: TileLayerProps): ReactElement {
+/** None of its props changes during a pan. */
+const TileDrawing = memo(function TileDrawing({
+  paths,
+  sizePx,
+  zoom,
+}: TileDrawingProps) {
   const colors = useTheme().colors.map;
-  const tileCount = 2 ** tile.zoom;
-  const corner = toPixel(viewport, {
-    x: tile.column / tileCount,
-    y: tile.row / tileCount,
-  });
-  const sizePx = viewport.worldSizePx / tileCount;
-  // Whole pixels leave no seam, and a constant size lets a pan move the tile without a repaint.
+  // Rounding up leaves no seam between tiles.
   const canvasSizePx = Math.ceil(sizePx);
   const unitsPerPx = TILE_EXTENT / sizePx;
 
   return (
     <svg
-      aria-hidden
       width={canvasSizePx}
       height={canvasSizePx}
       viewBox={`0 0 ${canvasSizePx * unitsPerPx} ${canvasSizePx * unitsPerPx}`}
-      style={{
-        position: 'absolute',
-        background: colors.land,
-        transform: `translate(${Math.round(corner.x)}px, ${Math.round(corner.y)}px)`,
-        willChange: 'transform',
-      }}
+      style={{ display: 'block', background: colors.land }}
     >
       {AREA_LAYERS.map((layer) => (
         <g key={layer} fill={colors[layer]} fillRule='evenodd'>
-          {tile.paths[layer]?.map((path, index) => (
+          {paths[layer]?.map((path, index) => (
             <path key={index} d={path} />
           ))}
         </g>
@@ -69,14 +64,45 @@ export function TileLayer({ tile, viewport }: TileLayerProps): ReactElement {
       {LINE_LAYERS.map((layer) => (
         <path
           key={layer}
-          d={tile.paths[layer]?.join('')}
+          d={paths[layer]?.join('')}
           fill='none'
-          stroke={colors[layer === 'ramp' ? 'motorway' : layer]}
-          strokeWidth={getRoadWidthPx(layer, getZoom(viewport)) * unitsPerPx}
+          stroke={colors[LINE_STYLES[layer].color]}
+          strokeWidth={getLineWidthPx(layer, zoom) * unitsPerPx}
           strokeLinecap='round'
           strokeLinejoin='round'
         />
       ))}
     </svg>
+  );
+});
+
+interface TileLayerProps {
+  tile: LoadedTile;
+  viewport: Viewport;
+}
+
+export function TileLayer({ tile, viewport }: TileLayerProps): ReactElement {
+  const tileCount = 2 ** tile.zoom;
+  const corner = toPixel(viewport, {
+    x: tile.column / tileCount,
+    y: tile.row / tileCount,
+  });
+
+  return (
+    <div
+      aria-hidden
+      style={{
+        position: 'absolute',
+        pointerEvents: 'none',
+        transform: `translate(${Math.round(corner.x)}px, ${Math.round(corner.y)}px)`,
+        willChange: 'transform',
+      }}
+    >
+      <TileDrawing
+        paths={tile.paths}
+        sizePx={viewport.worldSizePx / tileCount}
+        zoom={getZoom(viewport)}
+      />
+    </div>
   );
 }

@@ -18,6 +18,7 @@ const CHARACTER_WIDTH_PX = 6.6;
 const LINE_HEIGHT_PX = 12;
 const LABEL_SPACING_PX: Record<MapLabel['kind'], number> = {
   town: 24,
+  state: 8,
   neighbourhood: 52,
   majorRoad: 12,
   minorRoad: 12,

@@ -8,6 +8,7 @@ export const MAX_TILE_ZOOM = 17;
 /** In drawing order. */
 export const AREA_LAYERS = ['park', 'water'] as const;
 export const LINE_LAYERS = [
+  'border',
   'minorRoad',
   'ramp',
   'majorRoad',
@@ -20,6 +21,7 @@ export type Layer = (typeof AREA_LAYERS)[number] | LineLayer;
 /** In order of precedence when labels overlap. */
 export const LABEL_KINDS = [
   'town',
+  'state',
   'neighbourhood',
   'majorRoad',
   'minorRoad',

@@ -16,7 +16,7 @@ export interface Viewport extends Size {
 }
 
 const EQUATOR_LENGTH_M = 40_075_017;
-const MIN_WORLD_SIZE_PX = TILE_SIZE_PX * 2;
+const MIN_WORLD_SIZE_PX = TILE_SIZE_PX;
 const MAX_WORLD_SIZE_PX = TILE_SIZE_PX * 2 ** MAX_TILE_ZOOM;
 /** Keeps a route visible when sheets cover almost the whole map. */
 const MIN_FRAME_SIZE_PX = 80;

@@ -1,13 +1,18 @@
 import type { RequestListener } from 'node:http';
 
 import type { Basemap } from '../map/basemap/basemap';
-import { createTileRenderer } from '../map/basemap/createTileRenderer';
+import { createTileRenderer } from '../map/tiles/createTileRenderer';
+import { readWorldOutlines } from '../map/tiles/readWorldOutlines';
 
 const TILE_PATH = /^\/(\d{1,2})\/(\d+)\/(\d+)$/;
 
 /** Serves `GET /{zoom}/{column}/{row}` to the preview's map. */
 export function createBasemapListener(basemap: Basemap): RequestListener {
-  const renderTile = createTileRenderer(basemap);
+  const world = readWorldOutlines();
+  const renderTile = createTileRenderer({
+    features: [...world.features, ...basemap.features],
+    labels: [...world.labels, ...basemap.labels],
+  });
   return (request, response) => {
     const match = TILE_PATH.exec(request.url ?? '');
     if (!match) {

@@ -11,8 +11,10 @@ import type { Basemap, Feature } from './basemap';
 import { joinLines } from './joinLines';
 import { listSeaRings } from './listSeaRings';
 
+type OsmLayer = Exclude<Layer, 'border'>;
+
 /** OSM tags, as `key=value`, by the layer that draws them. */
-const LAYER_TAGS: Record<Layer, RegExp> = {
+const LAYER_TAGS: Record<OsmLayer, RegExp> = {
   motorway: /^highway=motorway$/,
   ramp: /^highway=motorway_link$/,
   majorRoad: /^highway=(trunk|primary|secondary)(_link)?$/,
@@ -36,7 +38,7 @@ function findLayer(tags: OsmTags = {}): Layer | undefined {
   const pairs = LAYER_KEYS.filter((key) => tags[key]).map(
     (key) => `${key}=${tags[key]}`,
   );
-  return (Object.keys(LAYER_TAGS) as Layer[]).find((layer) =>
+  return (Object.keys(LAYER_TAGS) as OsmLayer[]).find((layer) =>
     pairs.some((pair) => LAYER_TAGS[layer].test(pair)),
   );
 }

@@ -7,8 +7,8 @@ import {
   TILE_SIZE_PX,
   type TileAddress,
 } from '../tileFormat';
-import type { Basemap, Feature } from './basemap';
-import { getBox, isOverlapping } from './box';
+import type { Basemap, Feature } from '../basemap/basemap';
+import { getBox, isOverlapping } from '../basemap/box';
 
 const UNITS_PER_PX = TILE_EXTENT / TILE_SIZE_PX;
 /** Wide enough for the stroke of a road that passes just outside the tile. */
@@ -18,13 +18,15 @@ const MIN_VERTEX_SPACING = 1.2 * UNITS_PER_PX;
 const MIN_LAYER_ZOOMS: Record<Layer, number> = {
   motorway: 0,
   water: 0,
+  border: 0,
   park: 8,
   majorRoad: 8,
   ramp: 10,
   minorRoad: 11,
 };
 const LABEL_ZOOMS: Record<MapLabel['kind'], { min: number; max: number }> = {
-  town: { min: 0, max: 10 },
+  state: { min: 3, max: 6 },
+  town: { min: 3, max: 10 },
   neighbourhood: { min: 11, max: 14 },
   majorRoad: { min: 14, max: Infinity },
   minorRoad: { min: 15, max: Infinity },
@@ -102,8 +104,10 @@ export function createTileRenderer({
       getOutsideBits(toTileUnits(point)) === 0;
 
     const visibleFeatures = features.filter(
-      ({ layer }, index) =>
-        isOverlapping(boxes[index], tileBox) && zoom >= MIN_LAYER_ZOOMS[layer],
+      ({ layer, maxZoom = Infinity }, index) =>
+        isOverlapping(boxes[index], tileBox) &&
+        zoom >= MIN_LAYER_ZOOMS[layer] &&
+        zoom <= maxZoom,
     );
     const paths: Tile['paths'] = {};
     for (const { layer, lines } of visibleFeatures) {

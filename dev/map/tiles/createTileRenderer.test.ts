@@ -1,6 +1,6 @@
 import type { Vector } from '../mercator';
 import { type Tile, TILE_EXTENT } from '../tileFormat';
-import type { Feature } from './basemap';
+import type { Feature } from '../basemap/basemap';
 import { createTileRenderer } from './createTileRenderer';
 
 /** Renders one road, given by its x coordinates in the units of the tile at the origin. */
