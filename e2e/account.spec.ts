@@ -42,7 +42,9 @@ test('signs up and goes on to the permission steps', async ({
   await fillCredentials(page, createCredentials());
   await findButton(page, 'Create account').click();
 
-  await expect(page.getByText(/Step 1 of 3/i)).toBeVisible();
+  await expect(
+    page.getByRole('progressbar', { name: 'Step 1 of 3' }),
+  ).toBeVisible();
 });
 
 test('explains a wrong password and keeps the email', async ({
@@ -84,7 +86,9 @@ test('resets the password with the code from the email', async ({
   await page.getByLabel('New password').last().fill('a brand new password');
   await findButton(page, 'Save new password').click();
 
-  await expect(page.getByText(/Step 1 of 3/i)).toBeVisible();
+  await expect(
+    page.getByRole('progressbar', { name: 'Step 1 of 3' }),
+  ).toBeVisible();
   await expect(
     createApiClient({ email, password: 'a brand new password' }),
   ).resolves.toBeDefined();

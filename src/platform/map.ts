@@ -1,13 +1,8 @@
 import type { ComponentType, ReactElement } from 'react';
 
-import type { LatLon } from '@scoring';
+import type { Bounds, LatLon } from '@scoring';
 
-export interface MapBounds {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
-}
+export type MapBounds = Bounds;
 
 export interface MapPadding {
   top: number;

@@ -1,7 +1,6 @@
-import type { LatLon } from '@scoring';
+import { getBounds, type LatLon } from '@scoring';
 
 import type { MapCamera } from '@/platform/map';
-import { getBounds } from '@/utils/bounds';
 
 /** About 170 m, so that a single point does not zoom the map in fully. */
 const MARGIN_DEG = 0.0015;

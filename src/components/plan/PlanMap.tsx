@@ -53,6 +53,23 @@ function listRouteHotspots(ranking: RankedRoute[]): Hotspot[] {
   );
 }
 
+/** Joins each end, such as the middle of a park, to the road where the route stops. */
+function createAccessLines(
+  { origin, destination }: RoutePlan,
+  path: LatLon[],
+  color: string,
+): MapLine[] {
+  const style = { color, width: 3, isDotted: true };
+  return [
+    { id: 'from-origin', points: [origin, path[0]], ...style },
+    {
+      id: 'to-destination',
+      points: [path[path.length - 1], destination],
+      ...style,
+    },
+  ];
+}
+
 export function PlanMap({
   plan,
   comparison,
@@ -122,6 +139,10 @@ export function PlanMap({
     ([, first], [, second]) =>
       Number(first === selected) - Number(second === selected),
   );
+  const accessLines =
+    plan && paths.length > 0
+      ? createAccessLines(plan, paths[0], colors.neutral.line)
+      : [];
   const origin = plan?.origin ?? position;
   const markers = [
     ...[...visibleHotspots.hotspots, ...listRouteHotspots(ranking)].map(
@@ -140,7 +161,10 @@ export function PlanMap({
       accessibilityLabel={t('plan.map')}
       camera={camera}
       padding={padding}
-      lines={drawOrder.flatMap(([index, option]) => createLines(option, index))}
+      lines={[
+        ...accessLines,
+        ...drawOrder.flatMap(([index, option]) => createLines(option, index)),
+      ]}
       markers={markers}
       onLongPress={onLongPress}
       onBoundsChange={visibleHotspots.setBounds}

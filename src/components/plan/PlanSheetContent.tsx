@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { HotspotDot } from '@/components/map/markers';
-import { Banner, LoadingView, StatusView, Text } from '@/components/ui';
+import { Banner, StatusView, Text } from '@/components/ui';
 import type { PlanScreenState } from '@/hooks/plan/usePlanScreen';
 import { describeError } from '@/i18n/describeError';
 import { SPACING } from '@/theme';
 
 import { LocationPrompt } from './LocationPrompt';
 import { RouteList } from './RouteList';
+import { RouteListSkeleton } from './RouteListSkeleton';
 import { SavedPlanList } from './SavedPlanList';
 
 function Introduction({ hasHotspots }: { hasHotspots: boolean }): ReactElement {
@@ -68,14 +69,7 @@ export function PlanSheetContent({
         </>
       );
     case 'loading':
-      return (
-        <>
-          <Text aria-live='polite' variant='caption' color='secondary'>
-            {t('plan.loading')}
-          </Text>
-          <LoadingView cardHeights={[100, 74, 74]} />
-        </>
-      );
+      return <RouteListSkeleton />;
     case 'failed':
       return (
         <StatusView

@@ -10,7 +10,12 @@ import {
   type ScoredRoute,
 } from '@scoring';
 
-import { HotspotRow, RiskProfileChart, ScoreBadge } from '@/components/risk';
+import {
+  HotspotRow,
+  RiskProfileChart,
+  ScoreBadge,
+  ScoreBadgeSkeleton,
+} from '@/components/risk';
 import { Button, Pill, Text, Touchable } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import { describeRoute, getExtraMinutes } from '@/i18n/describeRoute';
@@ -28,6 +33,7 @@ interface Props {
   option: RankedRoute;
   isSelected: boolean;
   isExpanded: boolean;
+  isAwaitingScore: boolean;
   onPress: () => void;
 }
 
@@ -78,6 +84,7 @@ export function RouteCard({
   option,
   isSelected,
   isExpanded,
+  isAwaitingScore,
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -99,9 +106,13 @@ export function RouteCard({
         style={styles.summary}
       >
         <View style={styles.header}>
-          <ScoreBadge
-            score={score ? getScoreValue(score) : (plan.saved?.score ?? null)}
-          />
+          {isAwaitingScore ? (
+            <ScoreBadgeSkeleton />
+          ) : (
+            <ScoreBadge
+              score={score ? getScoreValue(score) : (plan.saved?.score ?? null)}
+            />
+          )}
           <View style={styles.texts}>
             <View style={styles.titleLine}>
               <Text variant='heading'>

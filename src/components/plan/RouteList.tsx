@@ -103,6 +103,7 @@ export function RouteList({
           option={option}
           isSelected={option === selected}
           isExpanded={isExpanded}
+          isAwaitingScore={comparison.scoringStatus === 'downloading'}
           onPress={() =>
             option === selected
               ? onExpandedChange(!isExpanded)

@@ -16,7 +16,7 @@ export const settings = {
     coverage: 'Coverage',
     coverageNote: 'Great Britain and {{count}} US states',
     export: 'Export my data',
-    exportNote: 'Everything Fairmile holds about you, as JSON',
+    exportNote: 'All of it, in one JSON file',
   },
   account: {
     title: 'Account',

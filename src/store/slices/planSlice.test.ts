@@ -1,0 +1,43 @@
+import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
+
+import { createAppStore } from '../createAppStore';
+import { planCleared, planRoutes } from './planSlice';
+
+const ORIGIN = { label: 'Home', lat: 38.55, lon: -121.49 };
+
+function createEnds(label) {
+  return { origin: ORIGIN, destination: { label, lat: 38.58, lon: -121.46 } };
+}
+
+/** The first request for routes is answered only when `answerFirstRequest` is called. */
+async function createStoreWithSlowRouting() {
+  const phone = await TestPhone.create(createTestBackend());
+  let answerFirstRequest;
+  const firstAnswer = new Promise(
+    (resolve) => (answerFirstRequest = () => resolve([])),
+  );
+  jest.spyOn(phone.routing, 'getRoutes').mockReturnValueOnce(firstAnswer);
+  return { store: createAppStore(phone.services), answerFirstRequest };
+}
+
+it('ignores the answer to a request that a later one has replaced', async () => {
+  const { store, answerFirstRequest } = await createStoreWithSlowRouting();
+  const firstRequest = store.dispatch(planRoutes(createEnds('First')));
+  await store.dispatch(planRoutes(createEnds('Second')));
+
+  answerFirstRequest();
+  await firstRequest;
+
+  expect(store.getState().plan.plan.destination.label).toBe('Second');
+});
+
+it('ignores an answer that arrives after the plan was cleared', async () => {
+  const { store, answerFirstRequest } = await createStoreWithSlowRouting();
+  const request = store.dispatch(planRoutes(createEnds('First')));
+  store.dispatch(planCleared());
+
+  answerFirstRequest();
+  await request;
+
+  expect(store.getState().plan.plan).toBeNull();
+});
