@@ -1,12 +1,10 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { describe, expect, it } from 'vitest';
 
-import { SERVER_DIRECTORY } from '../config/server-directory';
 import { RoadGraphService } from '../road-graph/road-graph.service';
+import { runCli } from '../testing/cli-process';
 import { setUpMapServer } from './testing/map-server';
 import {
   CALIFORNIA_ORIGIN,
@@ -239,21 +237,16 @@ describe('a failed import', () => {
     await server.database.runInTransaction(async (transaction) => {
       // Holds the import at its last statement, however fast the machine is.
       await transaction.query('SELECT FROM road_graphs FOR UPDATE');
-      const child = spawn(
-        process.execPath,
-        ['-r', '@swc-node/register', 'src/cli.ts', 'import-roads', path],
+      const run = runCli(
         {
-          cwd: SERVER_DIRECTORY,
-          env: {
-            DATABASE_URL: server.databaseUrl,
-            ROUTING_DATA_DIR: routingDirectory,
-          },
+          DATABASE_URL: server.databaseUrl,
+          ROUTING_DATA_DIR: routingDirectory,
         },
+        ['import-roads', path],
       );
-      const closed = once(child, 'close');
       await expect.poll(countBlockedSessions, { timeout: 50_000 }).toBe(1);
-      child.kill('SIGKILL');
-      await closed;
+      run.child.kill('SIGKILL');
+      await expect(run).rejects.toMatchObject({ signal: 'SIGKILL' });
     });
 
     await expectInService(map, 'Old Street');

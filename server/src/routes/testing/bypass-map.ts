@@ -1,0 +1,35 @@
+import type { LatLon } from '../../../../scoring';
+import { OsmMap } from '../../road-import/testing/osm-map';
+
+/** 2 km west of a meridian, so that the middle of the map crosses from one graph tile to the next. */
+const ORIGIN = { lat: 38.58, lon: -121.022 };
+
+export interface BypassMap {
+  map: OsmMap;
+  west: LatLon;
+  middle: LatLon;
+  east: LatLon;
+}
+
+/** Main Street, 4 km, with a bypass around its middle that is too short for a plain alternative. */
+export function createBypassMap(bypassOffsetM = 80): BypassMap {
+  const map = new OsmMap(ORIGIN);
+  map.addRoad('Main Street', [
+    [0, 0],
+    [1800, 0],
+    [2200, 0],
+    [4000, 0],
+  ]);
+  map.addRoad('Quiet Street', [
+    [1800, 0],
+    [1850, bypassOffsetM],
+    [2150, bypassOffsetM],
+    [2200, 0],
+  ]);
+  return {
+    map,
+    west: map.getPoint([0, 0]),
+    middle: map.getPoint([2000, 0]),
+    east: map.getPoint([4000, 0]),
+  };
+}

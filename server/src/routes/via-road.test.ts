@@ -1,0 +1,53 @@
+import { describe, expect, it } from 'vitest';
+
+import type { RoadRoute } from '../road-graph/road-route';
+import { findViaRoad } from './via-road';
+
+function createRoute(
+  legs: [roadName: string | null, distanceM: number][],
+): RoadRoute {
+  const maneuvers = legs.map(([roadName, distanceM]) => ({
+    type: 'left' as const,
+    instruction: '',
+    shapeIndex: 0,
+    roadName,
+    distanceM,
+  }));
+  return { polyline: '', points: [], distanceM: 0, durationS: 0, maneuvers };
+}
+
+describe('findViaRoad', () => {
+  it('names the road with the longest total length', () => {
+    const route = createRoute([
+      ['Oak Street', 600],
+      ['Elm Street', 900],
+      ['Oak Street', 600],
+    ]);
+
+    expect(findViaRoad(route, [route])).toBe('Oak Street');
+  });
+
+  it('skips a long road that the other routes share', () => {
+    const routes = [
+      createRoute([
+        ['I 80', 90_000],
+        ['Oak Street', 600],
+      ]),
+      createRoute([
+        ['I 80', 90_000],
+        ['Elm Street', 700],
+      ]),
+    ];
+
+    expect(routes.map((route) => findViaRoad(route, routes))).toEqual([
+      'Oak Street',
+      'Elm Street',
+    ]);
+  });
+
+  it('is null when no road has a name', () => {
+    const route = createRoute([[null, 600]]);
+
+    expect(findViaRoad(route, [route])).toBeNull();
+  });
+});
