@@ -8,7 +8,7 @@ export interface VersionedRegion extends ScoringRegion {
   datasetVersion: string;
 }
 
-export interface HotspotRange extends Omit<VersionedRegion, 'coveragePolygon'> {
+interface HotspotRange extends Omit<VersionedRegion, 'coveragePolygon'> {
   hotspotCount: number;
 }
 

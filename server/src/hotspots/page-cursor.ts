@@ -1,6 +1,6 @@
 export const PAGE_CURSOR_PATTERN = /^[0-9a-f]{1,64}\.\d{1,9}$/;
 
-export interface PageCursor {
+interface PageCursor {
   datasetVersion: string;
   rowIndex: number;
 }

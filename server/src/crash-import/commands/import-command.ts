@@ -4,7 +4,12 @@ import type { CrashSource } from '../../regions/region-dataset';
 import type { BuiltDataset, DatasetOptions } from '../dataset-builder.service';
 import type { DatasetWriterService } from '../dataset-writer.service';
 import { formatImportReport } from './import-report';
-import { parseCoverage, parseERef, parseRegionCode } from './parse-options';
+import {
+  parseCoverage,
+  parseCredit,
+  parseERef,
+  parseRegionCode,
+} from './parse-options';
 import { createProgressPrinter } from './progress-printer';
 
 export interface ImportFlags {
@@ -82,7 +87,7 @@ export abstract class ImportCommand<
     description: "the publisher's credit, shown in the app",
   })
   parseAttribution(text: string): string {
-    return text;
+    return parseCredit('--attribution', text);
   }
 
   @Option({

@@ -17,7 +17,7 @@ import {
   type ImportFlags,
   type SourcedDataset,
 } from './import-command';
-import { parseChoice, parseYearRange } from './parse-options';
+import { parseChoice, parseCredit, parseYearRange } from './parse-options';
 
 interface ImportCrashesFlags extends ImportFlags {
   format: string;
@@ -101,6 +101,6 @@ export class ImportCrashesCommand extends ImportCommand<ImportCrashesFlags> {
     description: "replaces the format's name in the app",
   })
   parseSourceName(text: string): string {
-    return text;
+    return parseCredit('--source-name', text);
   }
 }

@@ -14,7 +14,7 @@ import {
   type ImportFlags,
   type SourcedDataset,
 } from './import-command';
-import { parseChoice, parseYearRange } from './parse-options';
+import { parseChoice, parseCredit, parseYearRange } from './parse-options';
 
 interface ImportHotspotsFlags extends ImportFlags {
   sourceName: string;
@@ -56,7 +56,7 @@ export class ImportHotspotsCommand extends ImportCommand<ImportHotspotsFlags> {
     required: true,
   })
   parseSourceName(text: string): string {
-    return text;
+    return parseCredit('--source-name', text);
   }
 
   @Option({

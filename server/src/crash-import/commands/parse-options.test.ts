@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import {
   parseCoverage,
+  parseCredit,
   parseERef,
   parseRegionCode,
   parseYearRange,
@@ -35,5 +36,11 @@ it('refuses a state that is not covered', () => {
 it('refuses a misspelled coverage before reading any file', () => {
   expect(() => parseCoverage('hul')).toThrow(
     '--coverage must be region, hull or a .geojson file',
+  );
+});
+
+it('refuses a blank credit', () => {
+  expect(() => parseCredit('--attribution', ' ')).toThrow(
+    '--attribution must not be blank',
   );
 });

@@ -23,10 +23,20 @@ export function parseERef(text: string): number {
 }
 
 export function parseCoverage(text: string): string {
-  if (/^(region|hull)$|\.(geo)?json(\.gz)?$/i.test(text)) return text;
+  if (
+    text === 'region' ||
+    text === 'hull' ||
+    /\.(geo)?json(\.gz)?$/i.test(text)
+  )
+    return text;
   throw new Error(
     `--coverage must be region, hull or a .geojson file, received "${text}"`,
   );
+}
+
+export function parseCredit(flag: string, text: string): string {
+  if (text.trim() !== '') return text.trim();
+  throw new Error(`${flag} must not be blank`);
 }
 
 export function parseChoice<Choice extends string>(

@@ -9,8 +9,8 @@ import {
 } from '../../../../scoring';
 import { PointIndex } from '../point-index';
 
-/** A source that includes motorways has about as many crashes per km on them as on streets. */
-const MIN_DENSITY_RATIO = 0.2;
+/** The ratio is 0.4 in Bristol's data, which includes motorways, and 0.003 in San Francisco's. */
+const MIN_DENSITY_RATIO = 0.1;
 
 /** With fewer expected crashes than this, an empty motorway may be chance. */
 const MIN_EXPECTED_CRASH_COUNT = 10;

@@ -159,7 +159,7 @@ export const CRASH_FORMATS = {
   penndot: PENNDOT,
 } as const;
 
-export type CrashFormatName = keyof typeof CRASH_FORMATS;
+type CrashFormatName = keyof typeof CRASH_FORMATS;
 
 export const CRASH_FORMAT_NAMES = Object.keys(
   CRASH_FORMATS,

@@ -12,7 +12,7 @@ export interface NamedCrash extends Crash {
   roadName: string;
 }
 
-export interface GeocoderDefault extends LatLon {
+interface GeocoderDefault extends LatLon {
   crashCount: number;
   roadCount: number;
 }

@@ -14,7 +14,7 @@ const DATE_PATTERN =
   /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? +)?(\d{1,4}|[a-z]{3,9})(?:st|nd|rd|th)?[-/., ]+(\d{1,2}|[a-z]{3,9})(?:st|nd|rd|th)?[-/., ]+(\d{1,4})(?:$|[t, ])/i;
 const COMPACT_DATE_PATTERN = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:$|[t ])/i;
 
-export interface YearMonth {
+interface YearMonth {
   year: number;
   /** From 1 to 12. */
   month: number;
