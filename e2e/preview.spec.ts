@@ -29,12 +29,12 @@ test.describe('the preview map', () => {
     await expect.poll(getLabelX).toBeCloseTo(startX + 40, 0);
   });
 
-  test('zooms out from neighbourhoods to towns with the wheel', async ({
+  test('zooms out from neighbourhoods to states with the wheel', async ({
     page,
   }) => {
     await page.mouse.wheel(0, 2400);
 
-    await expect(getMapLabel(page, 'Sacramento')).toBeVisible();
+    await expect(getMapLabel(page, 'California')).toBeVisible();
   });
 });
 

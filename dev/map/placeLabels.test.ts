@@ -50,13 +50,21 @@ describe('placeLabels', () => {
     ).toHaveLength(1);
   });
 
-  it('omits a label under a marker', () => {
-    expect(listPlacedTexts([createLabel()], [CENTER])).toEqual([]);
+  it('omits a road name under a marker', () => {
+    expect(
+      listPlacedTexts([createLabel({ kind: 'majorRoad' })], [CENTER]),
+    ).toEqual([]);
+  });
+
+  it('moves the name of a neighbourhood off a marker', () => {
+    const [label] = placeLabels([createLabel()], VIEWPORT, PADDING, [CENTER]);
+
+    expect(label.pixel).toEqual({ x: CENTER.x, y: CENTER.y - 20 });
   });
 
   it('omits a label in the padding', () => {
     expect(
-      listPlacedTexts([createLabel({ point: { x: 200, y: 90 } })]),
+      listPlacedTexts([createLabel({ point: { x: 200, y: 50 } })]),
     ).toEqual([]);
   });
 });

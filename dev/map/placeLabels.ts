@@ -23,6 +23,9 @@ const LABEL_SPACING_PX: Record<MapLabel['kind'], number> = {
   majorRoad: 12,
   minorRoad: 12,
 };
+/** Where else the name of an area may stand when its own point is taken. */
+// prettier-ignore
+const AREA_LABEL_OFFSETS_PX = [[0, 0], [0, -20], [0, 20], [-45, 0], [45, 0]];
 const OBSTACLE_CLEARANCE_PX = 8;
 
 function getLabelBox({ text, angleDeg, pixel }: PlacedLabel): LabelBox {
@@ -61,6 +64,16 @@ function isInsideFrame(
   );
 }
 
+function listPlacements(label: MapLabel, viewport: Viewport): PlacedLabel[] {
+  const { x, y } = toPixel(viewport, label.point);
+  const isArea = label.kind === 'neighbourhood' || label.kind === 'state';
+  const offsets = isArea ? AREA_LABEL_OFFSETS_PX : [[0, 0]];
+  return offsets.map(([right, down]) => ({
+    ...label,
+    pixel: { x: x + right, y: y + down },
+  }));
+}
+
 /** Selects labels that are uncovered, distinct, apart from each other and clear of `obstaclePixels`. */
 export function placeLabels(
   labels: MapLabel[],
@@ -74,8 +87,9 @@ export function placeLabels(
   const placedByText = new Map<string, PlacedLabel>();
   const placedBoxes: LabelBox[] = [];
 
-  for (const candidate of candidates) {
-    const label = { ...candidate, pixel: toPixel(viewport, candidate.point) };
+  for (const label of candidates.flatMap((candidate) =>
+    listPlacements(candidate, viewport),
+  )) {
     const box = getLabelBox(label);
     if (placedByText.has(label.text) || !isInsideFrame(box, viewport, padding))
       continue;
