@@ -4,11 +4,11 @@ export const scoreDetails = {
     moderate: 'Some crash history',
     high: 'Heavy crash history',
   },
-  summary_zero: 'No recorded injury crashes along these {{distance}}.',
-  summary_one: 'Passes 1 crash hotspot in {{distance}}.',
-  summary_other: 'Passes {{total}} crash hotspots in {{distance}}.',
+  summary_zero: 'No recorded injury crashes in {{distance}}',
+  summary_one: '1 crash hotspot in {{distance}}',
+  summary_other: '{{total}} crash hotspots in {{distance}}',
   partlyCovered:
-    'We have no crash data for {{percent}}% of this route, so its real score may be higher.',
+    'We have no crash data for {{percent}}% of this route, so its score could be higher.',
   crashes: {
     title: 'Crashes on this route',
     titleWithYears_one: 'Crashes on this route · 1 year',
@@ -17,7 +17,7 @@ export const scoreDetails = {
     serious: 'Serious',
     slight: 'Slight',
     weights:
-      'A fatal crash counts {{fatal}} points, a serious one {{serious}} and a slight one {{slight}}.',
+      'A fatal crash adds {{fatal}} crash points, a serious one adds {{serious}} and a slight one adds {{slight}}.',
   },
   comparison: {
     title: 'How it compares',
@@ -29,7 +29,7 @@ export const scoreDetails = {
     capped:
       'This route has at least as many crash points as a high-crash road, so it scores {{score}}.',
     definition:
-      'In {{region}}, about 1 in 20 stretches of road reaches that level.',
+      'Only about 1 in 20 stretches of road in this area reaches that level.',
   },
   profileTitle: 'Risk along the way',
   hotspots: {

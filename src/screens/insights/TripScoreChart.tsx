@@ -144,10 +144,11 @@ function ScoreAxis(): ReactElement[] {
   ));
 }
 
-/** The first, middle and last date, without repeats. */
+/** The first and last date, and the middle one where it fits, without repeats. */
 function DateAxis({ dates }: { dates: string[] }): ReactElement {
+  const { hasLargeText } = useTheme();
   const first = dates[0];
-  const middle = dates[Math.floor(dates.length / 2)];
+  const middle = hasLargeText ? first : dates[Math.floor(dates.length / 2)];
   const last = dates[dates.length - 1];
   const labels = [...new Set([first, middle, last])];
   const justifyContent = labels.length > 1 ? 'space-between' : 'center';

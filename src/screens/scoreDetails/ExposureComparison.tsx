@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { Card, Section, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import { createStyleHook, RADIUS, SPACING, useTheme, type Tone } from '@/theme';
-import { getRegionName, isRegionCode } from '@rules/regions';
 import { MAX_SCORE, type ScoredRoute } from '@scoring';
 
 const BAR_HEIGHT = 10;
@@ -16,15 +15,12 @@ interface Props {
 }
 
 export function ExposureComparison({
-  score: { score, band, totalWeight, distanceM, regionCode },
+  score: { score, band, totalWeight, distanceM },
   referenceWeight,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   const maxWeight = Math.max(totalWeight, referenceWeight);
-  const region = isRegionCode(regionCode)
-    ? getRegionName(regionCode)
-    : regionCode;
   const conclusion = score < MAX_SCORE ? 'share' : 'capped';
 
   return (
@@ -46,7 +42,7 @@ export function ExposureComparison({
         />
         <Text variant='caption' color='secondary'>
           {t(`scoreDetails.comparison.${conclusion}`, { score })}{' '}
-          {t('scoreDetails.comparison.definition', { region })}
+          {t('scoreDetails.comparison.definition')}
         </Text>
       </Card>
     </Section>

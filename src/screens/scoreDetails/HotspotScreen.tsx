@@ -13,7 +13,7 @@ import { RADIUS, SPACING } from '@/theme';
 import { CrashCountTiles } from './CrashCountTiles';
 import { SourceSection } from './SourceSection';
 
-const MAP_HEIGHT = 280;
+const MAP_HEIGHT = 320;
 const MAP_SPAN_M = 500;
 
 export function HotspotScreen({ route }: ScreenProps<'Hotspot'>): ReactElement {

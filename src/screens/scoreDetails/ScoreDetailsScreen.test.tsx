@@ -1,0 +1,41 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { renderApp } from '@dev/testing/renderApp';
+import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
+import { createTestRegion } from '@dev/testing/tripBuilders';
+
+async function setUpScoredTrip() {
+  const backend = createTestBackend();
+  const phone = await TestPhone.create(backend);
+  await phone.services.hotspotCache.downloadRegion('US-CA');
+  await phone.services.trips.renameTrip(await phone.recordTrip(), 'School run');
+  return { phone, server: backend.server };
+}
+
+async function openScoreDetails(phone: TestPhone): Promise<void> {
+  await renderApp(phone, 'Trips');
+  await userEvent.press(await screen.findByText('School run'));
+  await userEvent.press(await screen.findByText('Why this score?'));
+}
+
+it('sets the route against the reference for its length', async () => {
+  const { phone } = await setUpScoredTrip();
+
+  await openScoreDetails(phone);
+
+  expect(await screen.findByText('2.0 points a year')).toBeVisible();
+  expect(screen.getByText('4.0 points a year')).toBeVisible();
+});
+
+it('says when the trip was scored with earlier data', async () => {
+  const { phone, server } = await setUpScoredTrip();
+  server.addRegion(createTestRegion({ fatal: 2 }));
+  await phone.services.hotspotCache.refreshRegionList();
+  await phone.services.hotspotCache.downloadRegion('US-CA');
+
+  await openScoreDetails(phone);
+
+  expect(
+    await screen.findByText(/an earlier release of the data/),
+  ).toBeVisible();
+});
