@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { RESET_CODE_LIFETIME_MINUTES } from '../../../rules/account';
 import { DatabaseService } from '../database/database.service';
+import { lockUser } from '../database/lock-user';
 
 export const MAX_ATTEMPTS_PER_CODE = 5;
 export const MAX_CODES_PER_HOUR = 5;
@@ -13,9 +14,7 @@ export class ResetCodesRepository {
   saveCode(userId: string, codeHash: Buffer): Promise<boolean> {
     return this.database.runInTransaction(async (client) => {
       // The lock keeps concurrent requests from each seeing a count below the limit.
-      await client.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [
-        userId,
-      ]);
+      await lockUser(client, userId);
       const { rowCount } = await client.query(
         `SELECT FROM password_reset_codes
          WHERE user_id = $1 AND created_at > now() - interval '1 hour'`,
