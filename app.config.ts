@@ -9,22 +9,18 @@ const ALWAYS_PURPOSE =
 
 const isRelease = process.env.APP_VARIANT === 'release';
 
-/** A release refuses to build without `name`; a development build uses `developmentValue`. */
-function readSetting(name: string, developmentValue: string): string {
-  const value = process.env[name];
-  if (!value && isRelease)
-    throw new Error(`${name} is required when APP_VARIANT is "release"`);
-  return value || developmentValue;
-}
+const apiUrl = process.env.EXPO_PUBLIC_API_URL || 'http://localhost:3000';
+const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
 
-function readApiUrl(): string {
-  const apiUrl = readSetting('EXPO_PUBLIC_API_URL', 'http://localhost:3000');
-  if (isRelease && !apiUrl.startsWith('https://')) {
-    throw new Error(
-      `EXPO_PUBLIC_API_URL must start with https:// in a release, received ${apiUrl}`,
-    );
-  }
-  return apiUrl.replace(/\/$/, '');
+if (isRelease && !apiUrl.startsWith('https://')) {
+  throw new Error(
+    `EXPO_PUBLIC_API_URL must start with https:// when APP_VARIANT is "release", received ${apiUrl}`,
+  );
+}
+if (isRelease && !androidGoogleMapsApiKey) {
+  throw new Error(
+    'ANDROID_MAPS_API_KEY is required when APP_VARIANT is "release"',
+  );
 }
 
 const config: ExpoConfig = {
@@ -89,15 +85,12 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#0D1020' },
       },
     ],
-    [
-      'react-native-maps',
-      { androidGoogleMapsApiKey: readSetting('ANDROID_MAPS_API_KEY', '') },
-    ],
+    ['react-native-maps', { androidGoogleMapsApiKey }],
     'expo-background-task',
     'expo-localization',
     'expo-sqlite',
   ],
-  extra: { apiUrl: readApiUrl() },
+  extra: { apiUrl: apiUrl.replace(/\/$/, '') },
 };
 
 export default config;
