@@ -112,6 +112,20 @@ test('a failed request is retried under the same id', async ({
   expect(posts).toEqual([posts[0], posts[0]]);
 });
 
+test('an invalid form shows its errors and focuses the first', async ({
+  phone,
+  page,
+}) => {
+  const quotes = new QuotesPage(phone);
+  await quotes.openAsApplicant();
+
+  await quotes.submitForm({ 'Date of birth': '02291991', Year: '1978' });
+
+  await expect(page.getByText('Enter a date as MM/DD/YYYY')).toBeVisible();
+  await expect(page.getByText('Enter a year from 1980')).toBeVisible();
+  await expect(quotes.getField('Date of birth')).toBeFocused();
+});
+
 test('the draft survives a restart', async ({ phone, page }) => {
   const quotes = new QuotesPage(phone);
   await phone.openAsNewDriver();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button, ListRow } from '@/components/ui';
-import { useTheme } from '@/theme';
+import { SPACING, useTheme } from '@/theme';
 
 const STATUS_ICONS = {
   pending: { icon: 'paper-plane', tone: 'primary' },
@@ -24,23 +24,33 @@ export function SubmissionRow({
   onRetry,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  return (
-    <ListRow
-      {...STATUS_ICONS[status]}
-      title={t(`quotes.results.submission.${status}`, {
-        insurer: insurerLabel,
-      })}
-      trailing={
-        <>
-          {status === 'pending' && (
-            <ActivityIndicator aria-hidden color={colors.primary.line} />
-          )}
-          {status === 'failed' && onRetry && (
-            <Button size='link' label={t('common.retry')} onPress={onRetry} />
-          )}
-        </>
-      }
+  const { colors, hasLargeText } = useTheme();
+  const retryButton = status === 'failed' && onRetry && (
+    <Button
+      size='link'
+      label={t('common.retry')}
+      onPress={onRetry}
+      style={hasLargeText && styles.stackedRetry}
     />
   );
+  const spinner = status === 'pending' && (
+    <ActivityIndicator aria-hidden color={colors.primary.line} />
+  );
+
+  return (
+    <>
+      <ListRow
+        {...(!hasLargeText && STATUS_ICONS[status])}
+        title={t(`quotes.results.submission.${status}`, {
+          insurer: insurerLabel,
+        })}
+        trailing={spinner || (!hasLargeText && retryButton)}
+      />
+      {hasLargeText && retryButton}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  stackedRetry: { marginHorizontal: 14, marginBottom: SPACING.sm },
+});
