@@ -10,6 +10,7 @@ import { mergeFeatures, type Road, type SampleMap } from '../sampleMap';
 import type { SeededRandom } from '../SeededRandom';
 import { createArterials } from './arterials';
 import { createGridLandmarks, createGridStreets } from './centralGrid';
+import { createCountryside } from './countryside';
 import { SACRAMENTO_ORIGIN } from './gridFrame';
 import { createInterstateTowns } from './interstate';
 import { AREAS, FREEWAYS } from './landscape';
@@ -53,6 +54,7 @@ export function createSacramento(random: SeededRandom): SampleMap {
     { roads: createFreewayRoads(FREEWAYS, exitStreets) },
     { landmarks: createBusinesses(gridStreets, GRID_BUSINESS_COUNT, random) },
     { landmarks: createBusinesses(arterials, SUBURBAN_BUSINESS_COUNT, random) },
+    createCountryside(random),
   ]);
   return {
     ...features,
