@@ -18,9 +18,11 @@ import type { Mail } from '../stack/startMailSink';
 import { runSupervised, type Supervisor } from '../stack/Supervisor';
 import { InputError } from './runCommand';
 
-const EXPO_ARGS = ['start', `--port=${DEV_PORTS.expo}`];
+const DEFAULT_EXPO_PORT = 8081;
+const EXPO_PORT = Number(process.env.RCT_METRO_PORT || DEFAULT_EXPO_PORT);
+const EXPO_ARGS = ['start', `--port=${EXPO_PORT}`];
 const PREVIEW_ORIGINS = ['localhost', '127.0.0.1'].map(
-  (host) => `http://${host}:${DEV_PORTS.expo}`,
+  (host) => `http://${host}:${EXPO_PORT}`,
 );
 
 function printMail({ recipients, subject, text }: Mail): void {
@@ -68,9 +70,8 @@ async function startDev(supervisor: Supervisor): Promise<void> {
   const startPosition = dataSet?.startPosition ?? SAMPLE_PLACES.home;
   assertServerIsInstalled();
   const cluster = supervisor.add(await PostgresCluster.connect());
-  const { expo: expoPort, ...backendPorts } = DEV_PORTS;
-  await Promise.all(Object.values(backendPorts).map(probePort));
-  if (!flags['server-only']) await probePort(expoPort);
+  await Promise.all(Object.values(DEV_PORTS).map(probePort));
+  if (!flags['server-only']) await probePort(EXPO_PORT);
 
   const snapshot = await prepareSnapshot(supervisor, cluster, dataSet);
   const databaseName = `${snapshot.databasePrefix}dev`;
@@ -83,7 +84,7 @@ async function startDev(supervisor: Supervisor): Promise<void> {
   });
   const backend = await startBackend(supervisor, {
     snapshot,
-    ports: backendPorts,
+    ports: DEV_PORTS,
     environment: {
       DATABASE_URL: cluster.getUrl(databaseName),
       CORS_ORIGINS: PREVIEW_ORIGINS.join(','),
