@@ -3,15 +3,13 @@ import { Injectable } from '@nestjs/common';
 import type { CountryCode } from '../../../rules/regions';
 import type { LatLon } from '../../../scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
+import { buildCandidateSql } from './candidate-sql';
 import type { ImportedPlace, Place } from './place';
 import {
   formatPlaceTerms,
   listIndexedWords,
   type PlaceQueries,
-  type TermQuery,
 } from './search-terms';
-
-const CANDIDATES_PER_QUERY = 40;
 
 @Injectable()
 export class PlacesRepository {
@@ -22,43 +20,8 @@ export class PlacesRepository {
     queries: PlaceQueries,
     near: LatLon | null,
   ): Promise<Place[]> {
-    const values: string[] = [];
-    const addValue = (value: string): string => `$${values.push(value)}`;
-    const byDistance =
-      near && `position <-> ${addValue(`(${near.lon},${near.lat})`)}::point`;
-    const formatSelect = (
-      query: TermQuery | null,
-      order: string | null,
-      condition = 'true',
-    ): string[] =>
-      query === null
-        ? []
-        : [
-            // ts_match_vq is the function behind @@; calling it by name keeps it off the index.
-            `(SELECT id, kind, name, detail, importance, position[1] AS lat, position[0] AS lon
-              FROM places
-              WHERE terms @@ ${addValue(query.indexed)}::tsquery
-                AND ts_match_vq(terms, ${addValue(query.complete)}::tsquery) AND ${condition}
-              ${order ? `ORDER BY ${order}` : ''} LIMIT ${CANDIDATES_PER_QUERY})`,
-          ];
-    const selects = [
-      ...formatSelect(
-        queries.name,
-        byDistance,
-        `kind NOT IN ('address', 'junction')`,
-      ),
-      ...formatSelect(
-        queries.prominent,
-        `importance DESC, ${byDistance ?? 'id'}`,
-      ),
-      ...formatSelect(queries.fullName, byDistance ?? 'importance DESC'),
-      ...formatSelect(queries.junction, byDistance),
-      ...formatSelect(queries.address, byDistance),
-    ];
-    const { rows } = await this.database.query<Place>(
-      selects.join(' UNION ALL '),
-      values,
-    );
+    const { sql, values } = buildCandidateSql(queries, near);
+    const { rows } = await this.database.query<Place>(sql, values);
     return rows;
   }
 
@@ -107,7 +70,7 @@ export class PlacesRepository {
     );
   }
 
-  /** The planner chooses between the term index and the position index from these statistics. */
+  /** Also merges the term index's pending entries, which every search would otherwise scan. */
   async updateStatistics(): Promise<void> {
     await this.database.query('VACUUM (ANALYZE) places, place_words, roads');
   }

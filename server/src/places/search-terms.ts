@@ -15,9 +15,6 @@ const JUNCTION_FIELD = 'junction';
 /** Places from this importance on are found at any distance, however many nearer ones match. */
 const MIN_PROMINENT_IMPORTANCE = 0.6;
 
-/** A shorter prefix matches so many lexemes that the other words find the rows sooner. */
-const MIN_INDEXED_PREFIX_LENGTH = 3;
-
 export interface QueryWord {
   /** The typed word first, then its spelling corrections. */
   spellings: string[];
@@ -61,8 +58,12 @@ function listPlaceTerms(place: ImportedPlace): string[] {
   const names = [place.name, ...place.aliases];
   const nameWords = listIndexedWords(names);
   const contextWords = listIndexedWords(place.context);
-  if (place.kind === 'junction')
-    return addField(JUNCTION_FIELD, [...nameWords, ...contextWords]);
+  if (place.kind === 'junction') {
+    return [
+      ...addField(JUNCTION_FIELD, nameWords),
+      ...addField(CONTEXT_FIELD, contextWords),
+    ];
+  }
   if (place.kind === 'address') {
     return [...new Set(nameWords.filter(isHouseNumber))].flatMap(
       (houseNumber) => addField(houseNumber, [...nameWords, ...contextWords]),
@@ -108,7 +109,11 @@ export function buildPlaceQueries(words: QueryWord[]): PlaceQueries {
     prominent: buildQuery(words, [PROMINENT_FIELD], laterFields),
     fullName: buildQuery([fullName], [FULL_NAME_FIELD]),
     junction: hasLaterWords
-      ? buildQuery(words.map(addOrdinalSpellings), [JUNCTION_FIELD])
+      ? buildQuery(
+          words.map(addOrdinalSpellings),
+          [JUNCTION_FIELD],
+          [JUNCTION_FIELD, CONTEXT_FIELD],
+        )
       : null,
     address:
       hasLaterWords && isHouseNumber(typedWords[0])
@@ -133,14 +138,11 @@ function buildQuery(
   const clauses = words.map((word, index) =>
     formatClause(word, index === 0 ? firstFields : laterFields),
   );
+  // The index must read every row under a prefix, whereas it can skip through those of a whole word.
   const indexedClauses = clauses.filter(
-    (_, index) => index === 0 || !isShortPrefix(words[index]),
+    (_, index) => index === 0 || !words[index].isPrefix,
   );
   return { indexed: indexedClauses.join(' & '), complete: clauses.join(' & ') };
-}
-
-function isShortPrefix({ spellings, isPrefix }: QueryWord): boolean {
-  return isPrefix && spellings[0].length < MIN_INDEXED_PREFIX_LENGTH;
 }
 
 /** Words hold only letters and digits, so they need no escaping inside the quotes. */

@@ -110,6 +110,21 @@ describe('selectRoutes', () => {
     expect(durations).toEqual([1000, 1100, 1200]);
   });
 
+  it.each([
+    [1500, [1000, 1500]],
+    [1501, [1000]],
+  ])(
+    'allows the only scored route 50%% extra time: %i s',
+    (durationS, expectedDurations) => {
+      const durations = selectDurations([
+        { durationS: 1000, weight: null },
+        { durationS, weight: 10 },
+      ]);
+
+      expect(durations).toEqual(expectedDurations);
+    },
+  );
+
   it('returns the fastest distinct routes outside coverage', () => {
     expect(
       selectDurations(

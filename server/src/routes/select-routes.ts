@@ -3,6 +3,7 @@ import { findFastest, type RoadRoute } from '../road-graph/road-route';
 
 const MAX_SAFER_TIME_RATIO = 1.15;
 const MAX_ALTERNATIVE_TIME_RATIO = 1.25;
+const MAX_ONLY_SCORED_TIME_RATIO = 1.5;
 const MAX_SHARED_SHARE = 0.8;
 const MAX_ROUTE_COUNT = 3;
 
@@ -17,11 +18,11 @@ export interface ScoredCandidate extends RoadRoute {
 export function selectRoutes(candidates: ScoredCandidate[]): ScoredCandidate[] {
   if (candidates.length === 0) return [];
   const fastest = findFastest(candidates);
+  const maxDurationS = getMaxDurationS(candidates, fastest);
   const alternatives = candidates
     .filter(
       (route) =>
-        route.durationS <= fastest.durationS * MAX_ALTERNATIVE_TIME_RATIO &&
-        !isMisleading(route, fastest),
+        route.durationS <= maxDurationS && !isMisleading(route, fastest),
     )
     .sort(compareByWeight);
 
@@ -51,6 +52,24 @@ export function findSaferRoute(
       route.durationS <= fastest.durationS * MAX_SAFER_TIME_RATIO,
   );
   return timelyRoutes.sort(compareByWeight)[0] ?? fastest;
+}
+
+/** Stretches the limit to admit one scored route, when the quicker ones all run on uncovered motorways. */
+function getMaxDurationS(
+  candidates: ScoredCandidate[],
+  fastest: ScoredCandidate,
+): number {
+  const scoredDurationS = Math.min(
+    ...candidates
+      .filter(({ score }) => score.status === 'scored')
+      .map(({ durationS }) => durationS),
+  );
+  const maxDurationS = fastest.durationS * MAX_ALTERNATIVE_TIME_RATIO;
+  const isScoredRouteUsable =
+    scoredDurationS <= fastest.durationS * MAX_ONLY_SCORED_TIME_RATIO;
+  return isScoredRouteUsable
+    ? Math.max(maxDurationS, scoredDurationS)
+    : maxDurationS;
 }
 
 /** The score divides by length, so a detour can score lower while it passes more crashes. */

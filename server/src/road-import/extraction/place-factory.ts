@@ -67,12 +67,16 @@ export class PlaceFactory {
     point: LatLon,
   ): ImportedPlace {
     const name = roadNames.join(' & ');
+    const detail = this.listAreaNames(point).join(', ');
+    // With the district, "24th & Mission" would match every junction of 24th in the Mission.
+    const context = listDistinct([this.towns.findNameAt(point)]);
     return createPlace(
       {
         id: `junction/${nodeId}/${name}`,
         kind: 'junction',
         name,
-        context: this.listAreaNames(point),
+        detail,
+        context,
       },
       point,
     );
