@@ -1,9 +1,4 @@
-import type {
-  Quote,
-  QuoteApplication,
-  QuoteConsent,
-  QuoteRequest,
-} from '../QuoteRequest';
+import type { Quote, QuoteApplication, QuoteRequest } from '../QuoteRequest';
 
 export const TEST_APPLICATION: QuoteApplication = {
   postcode: '43215',
@@ -12,21 +7,6 @@ export const TEST_APPLICATION: QuoteApplication = {
   vehicleModel: 'Corolla',
   birthDate: '1991-04-18',
 };
-
-export function createConsent(
-  overrides: Partial<QuoteConsent> = {},
-): QuoteConsent {
-  return {
-    consentVersion: 'version-1',
-    status: 'none',
-    grantedAt: null,
-    insurers: [
-      { id: 'sample-mutual', label: 'Sample Mutual', regionCodes: ['US-OH'] },
-    ],
-    eligibility: { avgScore: 31, tripCount: 18 },
-    ...overrides,
-  };
-}
 
 export function createQuote(overrides: Partial<Quote> = {}): Quote {
   return {
