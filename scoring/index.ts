@@ -30,7 +30,6 @@ export {
   projectOntoPath,
   slicePath,
   type MeasuredPath,
-  type PathProjection,
 } from './path';
 export {
   findSaferChoiceIndex,
@@ -38,7 +37,6 @@ export {
   MIN_SCORED_LENGTH_M,
   scorePlannedRoute,
   scoreRoute,
-  type RouteCandidate,
 } from './routeScore';
 export { getCellId, listCellIdsAlong, listCellIdsIn } from './storageCells';
 export { MAX_PATH_LENGTH_M } from './subdivision';

@@ -10,8 +10,8 @@ export const coverage = {
     unavailable: 'No crash data yet',
   },
   size: {
-    kilobytes: '{{size}} KB',
-    megabytes: '{{size}} MB',
+    kilobytes: '{{size}}\u00A0KB',
+    megabytes: '{{size}}\u00A0MB',
   },
   hotspots_one: '1 hotspot · {{size}}',
   hotspots_other: '{{total}} hotspots · {{size}}',
@@ -30,7 +30,7 @@ export const coverage = {
   removal: {
     title: 'Remove {{region}} from this phone?',
     message:
-      'Your trips keep their scores. The data downloads again when you next drive or plan there.',
+      'Your trips keep their scores. The data downloads again if you’re in the region or plan a route there.',
     confirm: 'Remove',
   },
   outdated: 'Couldn’t check for new data.',

@@ -80,14 +80,6 @@ export class HotspotCache {
     );
   }
 
-  async getCoverageAt(
-    point: LatLon,
-  ): Promise<'covered' | 'uncovered' | 'unknown'> {
-    if (!(await this.hasRegionList())) return 'unknown';
-    const regionCode = await this.reader.findRegionCodeAt(point);
-    return regionCode ? 'covered' : 'uncovered';
-  }
-
   /** Among the downloaded regions; empty when `bounds` spans over half a degree. */
   listHeaviestHotspots(bounds: MapBounds, limit: number): Promise<Hotspot[]> {
     return this.reader.listHeaviestHotspots(bounds, limit);
@@ -95,8 +87,9 @@ export class HotspotCache {
 
   /** All regions; null until the region list has been fetched once. */
   async listRegions(): Promise<RegionStatus[] | null> {
-    if (!(await this.hasRegionList())) return null;
-    const datasets = await selectDatasets(this.dependencies.database);
+    const { database } = this.dependencies;
+    if ((await selectListFetchTime(database)) === null) return null;
+    const datasets = await selectDatasets(database);
     return REGION_CODES.map((regionCode) => ({
       regionCode,
       listed: findDataset(datasets, regionCode, 'listed'),
@@ -125,10 +118,6 @@ export class HotspotCache {
 
   removeRegion(regionCode: RegionCode): Promise<void> {
     return this.downloader.removeRegion(regionCode);
-  }
-
-  private async hasRegionList(): Promise<boolean> {
-    return (await selectListFetchTime(this.dependencies.database)) !== null;
   }
 
   private async downloadRegions(regionCodes: RegionCode[]): Promise<void> {

@@ -1,0 +1,116 @@
+import { UNCOVERED_ROUTE } from '@dev/testing/tripBuilders';
+import { getBounds } from '@scoring';
+import {
+  createBoxPolygon,
+  createHotspot,
+  createHotspotNearRoute,
+  createRegion,
+  createStraightRoute,
+  TEST_ORIGIN,
+} from '@scoring/testing/builders';
+
+import {
+  loadRegion,
+  NEVADA_POINT,
+  ROUTE,
+  setUpPhone,
+} from './testing/setUpPhone';
+
+const NEVADA = createRegion({
+  regionCode: 'US-NV',
+  coveragePolygon: createBoxPolygon({ north: 42, west: -120, east: -114 }),
+});
+
+describe('loadRegionsAlong', () => {
+  it('reports missing data before the region list was ever fetched', async () => {
+    const { cache } = await setUpPhone();
+
+    expect(await cache.loadRegionsAlong(UNCOVERED_ROUTE)).toEqual({
+      status: 'missing',
+      regionCodes: [],
+    });
+  });
+
+  it('names the regions along the route that are not downloaded', async () => {
+    const { cache, server } = await setUpPhone();
+    server.addRegion(NEVADA);
+    await cache.downloadRegion('US-CA');
+
+    expect(await cache.loadRegionsAlong([TEST_ORIGIN, NEVADA_POINT])).toEqual({
+      status: 'missing',
+      regionCodes: ['US-NV'],
+    });
+  });
+
+  it('is ready with no region outside all coverage', async () => {
+    const { cache } = await setUpPhone();
+    await cache.downloadRegionsAlong(UNCOVERED_ROUTE);
+
+    expect(await cache.loadRegionsAlong(UNCOVERED_ROUTE)).toEqual({
+      status: 'ready',
+      regions: [],
+    });
+  });
+
+  it('gives the hotspots unchanged after a restart with the network off', async () => {
+    const hotspot = createHotspot({
+      id: '007',
+      fatal: 1,
+      serious: 2,
+      slight: 3,
+      roadNames: ['O\'Farrell "St"', 'Heol y Frenhines ŵ'],
+    });
+    const { cache, phone } = await setUpPhone([hotspot]);
+    await cache.downloadRegionsAlong(ROUTE);
+    phone.faults.setFault('offline');
+    phone.restartApp();
+
+    expect(await loadRegion(phone.services.hotspotCache)).toEqual({
+      ...createRegion({ hotspots: [hotspot] }),
+      datasetVersion: 'v2',
+    });
+  });
+
+  it('reads only the cells along the route', async () => {
+    const near = createHotspotNearRoute(ROUTE, { offsetM: 29 });
+    const far = createHotspotNearRoute(ROUTE, { offsetM: 2000 });
+    const { cache } = await setUpPhone([near, far]);
+    await cache.downloadRegionsAlong(ROUTE);
+
+    expect((await loadRegion(cache)).hotspots).toMatchObject([{ id: near.id }]);
+  });
+
+  it('reports a route as missing when only a newer dataset covers it', async () => {
+    const { cache, server } = await setUpPhone();
+    await cache.downloadRegion('US-CA');
+    server.addRegion(
+      createRegion({ coveragePolygon: createBoxPolygon({ north: 42 }) }),
+    );
+    await cache.refreshRegionList();
+    const route = createStraightRoute({ origin: { ...TEST_ORIGIN, lat: 41 } });
+
+    expect(await cache.loadRegionsAlong(route)).toEqual({
+      status: 'missing',
+      regionCodes: ['US-CA'],
+    });
+  });
+});
+
+describe('listHeaviestHotspots', () => {
+  it('gives the heaviest inside the bounds', async () => {
+    const { cache } = await setUpPhone([
+      createHotspotNearRoute(ROUTE, { alongM: 100, weight: 1 }),
+      createHotspotNearRoute(ROUTE, { alongM: 2000, weight: 2 }),
+      createHotspotNearRoute(ROUTE, { alongM: 3900, weight: 3 }),
+      createHotspotNearRoute(ROUTE, { offsetM: 200, weight: 9 }),
+    ]);
+    await cache.downloadRegion('US-CA');
+
+    const hotspots = await cache.listHeaviestHotspots(
+      getBounds(ROUTE, 0.001),
+      2,
+    );
+
+    expect(hotspots).toMatchObject([{ weight: 3 }, { weight: 2 }]);
+  });
+});
