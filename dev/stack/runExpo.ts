@@ -23,7 +23,12 @@ export function runExpo(
       entry === 'preview'
         ? path.join(PROJECT_DIRECTORY, 'dev')
         : PROJECT_DIRECTORY,
-    env: { ...process.env, ...environment },
+    // The preview needs no Expo account, so it also starts without a network.
+    env: {
+      ...process.env,
+      ...(entry === 'preview' && { EXPO_OFFLINE: '1' }),
+      ...environment,
+    },
     stdio: 'inherit',
   });
 }
