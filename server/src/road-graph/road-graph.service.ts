@@ -16,7 +16,7 @@ import { GraphStorage } from './graph-storage';
 import { RoadGraphRepository } from './road-graph.repository';
 import { findFastest, type RoadRoute } from './road-route';
 import { type Road, RoadsRepository } from './roads.repository';
-import { PLAIN_SEARCH, requestRoutes } from './valhalla/request-routes';
+import { PLAIN_SPEED_TYPE, requestRoutes } from './valhalla/request-routes';
 import {
   EngineUnavailableError,
   ValhallaEngine,
@@ -71,7 +71,7 @@ export class RoadGraphService implements OnApplicationShutdown {
   ): Promise<RoadRoute | null> {
     const engine = await this.findEngineAt(origin);
     const routes = engine
-      ? await requestRoutes(engine, origin, destination, PLAIN_SEARCH)
+      ? await requestRoutes(engine, origin, destination, PLAIN_SPEED_TYPE)
       : [];
     return routes.length > 0 ? findFastest(routes) : null;
   }

@@ -11,9 +11,9 @@ import {
 import type { Crash } from '../crash-import/crash';
 import { PointIndex } from '../crash-import/point-index';
 import { findFastest } from '../road-graph/road-route';
-import { PLAIN_SEARCH } from '../road-graph/valhalla/request-routes';
+import { PLAIN_SPEED_TYPE } from '../road-graph/valhalla/request-routes';
 import type { ValhallaEngine } from '../road-graph/valhalla/valhalla-engine';
-import { findCandidates, SEARCHES } from '../routes/find-candidates';
+import { findCandidates, ALL_SPEED_TYPES } from '../routes/find-candidates';
 import {
   findSaferRoute,
   type ScoredCandidate,
@@ -21,7 +21,7 @@ import {
 } from '../routes/select-routes';
 
 export interface RouteComparison {
-  /** The first route that the server returns; a search on risk-adjusted speeds may find it. */
+  /** The first route that the server returns; a speedType on risk-adjusted speeds may find it. */
   fastest: ScoredCandidate;
   /** The fastest of Valhalla's plain routes, which is what a planner without crash data shows. */
   plainFastest: ScoredCandidate;
@@ -50,8 +50,8 @@ export async function compareRoutes(
 ): Promise<RouteComparison | null> {
   const loadRegions = async (): Promise<ScoringRegion[]> => [region];
   const [plainCandidates, allCandidates] = await Promise.all(
-    [[PLAIN_SEARCH], SEARCHES].map((searches) =>
-      findCandidates(engine, { origin, destination, searches }, loadRegions),
+    [[PLAIN_SPEED_TYPE], ALL_SPEED_TYPES].map((speedTypes) =>
+      findCandidates(engine, { origin, destination, speedTypes }, loadRegions),
     ),
   );
   const returnedRoutes = selectRoutes(allCandidates);
@@ -60,7 +60,7 @@ export async function compareRoutes(
   return {
     fastest,
     plainFastest: findFastest(plainCandidates),
-    plain: findSaferRoute([fastest, ...plainCandidates], fastest),
+    plain: findSaferRoute(selectRoutes([fastest, ...plainCandidates]), fastest),
     crashAware: findSaferRoute(returnedRoutes, fastest),
   };
 }

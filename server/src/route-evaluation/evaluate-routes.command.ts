@@ -77,8 +77,8 @@ export class EvaluateRoutesCommand extends CommandRunner {
   }
 
   @Option({
-    flags: '--injuries <files...>',
-    description: 'the injury files of ccrs',
+    flags: '--injuries <file>',
+    description: 'as for import-crashes',
   })
   parseInjuries(path: string, earlierPaths: string[] = []): string[] {
     return [...earlierPaths, path];

@@ -4,34 +4,34 @@ import {
   type ScoringRegion,
 } from '../../../scoring';
 import {
-  PLAIN_SEARCH,
+  PLAIN_SPEED_TYPE,
   requestRoutes,
-  type RouteSearch,
+  type SpeedType,
 } from '../road-graph/valhalla/request-routes';
 import type { ValhallaEngine } from '../road-graph/valhalla/valhalla-engine';
 import type { ScoredCandidate } from './select-routes';
 
-export const SEARCHES: RouteSearch[] = [
-  PLAIN_SEARCH,
-  { speedType: 'freeflow', alternateCount: 2 },
-  { speedType: 'constrained', alternateCount: 2 },
+export const ALL_SPEED_TYPES: SpeedType[] = [
+  PLAIN_SPEED_TYPE,
+  'freeflow',
+  'constrained',
 ];
 
 interface CandidateQuery {
   origin: LatLon;
   destination: LatLon;
-  searches: RouteSearch[];
+  speedTypes: SpeedType[];
 }
 
-/** Runs the searches at once, and scores each distinct route as the phone will. */
+/** Searches on each type of speed at once, and scores each distinct route as the phone will. */
 export async function findCandidates(
   engine: ValhallaEngine,
-  { origin, destination, searches }: CandidateQuery,
+  { origin, destination, speedTypes }: CandidateQuery,
   loadRegionsAlong: (points: LatLon[]) => Promise<ScoringRegion[]>,
 ): Promise<ScoredCandidate[]> {
   const results = await Promise.all(
-    searches.map((search) =>
-      requestRoutes(engine, origin, destination, search),
+    speedTypes.map((speedType) =>
+      requestRoutes(engine, origin, destination, speedType),
     ),
   );
   const routes = [

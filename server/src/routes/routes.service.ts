@@ -5,7 +5,7 @@ import { HotspotsService } from '../hotspots/hotspots.service';
 import { RoadGraphService } from '../road-graph/road-graph.service';
 import { EngineUnavailableError } from '../road-graph/valhalla/valhalla-engine';
 import type { RouteDto } from './dto/route.dto';
-import { findCandidates, SEARCHES } from './find-candidates';
+import { findCandidates, ALL_SPEED_TYPES } from './find-candidates';
 import { selectRoutes } from './select-routes';
 import { findViaRoad } from './via-road';
 
@@ -46,7 +46,7 @@ export class RoutesService {
     if (!engine) return [];
     const candidates = await findCandidates(
       engine,
-      { origin, destination, searches: SEARCHES },
+      { origin, destination, speedTypes: ALL_SPEED_TYPES },
       (points) => this.hotspots.loadRegionsAlong(points),
     );
     const routes = selectRoutes(candidates);

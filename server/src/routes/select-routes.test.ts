@@ -8,20 +8,34 @@ import {
   createStraightRoute,
   requireScored,
 } from '../../../scoring/testing/builders';
+import type { Maneuver } from '../road-graph/road-route';
 import { type ScoredCandidate, selectRoutes } from './select-routes';
+
+const TURN: Maneuver = {
+  type: 'left',
+  instruction: '',
+  roadName: null,
+  distanceM: 0,
+  shapeIndex: 0,
+};
 
 interface CandidateOptions {
   durationS: number;
   /** Null for an unscored route. */
   weight: number | null;
   lengthM?: number;
+  maneuverCount?: number;
+
   /** Candidates with the same bearing drive the same road. */
   bearingDeg?: number;
 }
 
 function createCandidates(optionsList: CandidateOptions[]): ScoredCandidate[] {
   return optionsList.map(
-    ({ durationS, weight, lengthM = 5000, bearingDeg }, index) => {
+    (
+      { durationS, weight, lengthM = 5000, maneuverCount = 0, bearingDeg },
+      index,
+    ) => {
       const points = createStraightRoute({
         lengthM,
         bearingDeg: bearingDeg ?? 10 * index,
@@ -40,7 +54,7 @@ function createCandidates(optionsList: CandidateOptions[]): ScoredCandidate[] {
         points,
         distanceM: lengthM,
         durationS,
-        maneuvers: [],
+        maneuvers: Array.from({ length: maneuverCount }, () => TURN),
         score: scorePlannedRoute(points, regions),
       };
     },
@@ -97,6 +111,16 @@ describe('selectRoutes', () => {
     ]);
 
     expect(durations).toEqual([1000]);
+  });
+
+  it('leaves out a route with far more maneuvers than the fastest', () => {
+    const durations = selectDurations([
+      { durationS: 1000, weight: 40, maneuverCount: 12 },
+      { durationS: 1050, weight: 10, maneuverCount: 22 },
+      { durationS: 1100, weight: 20, maneuverCount: 21 },
+    ]);
+
+    expect(durations).toEqual([1000, 1100]);
   });
 
   it('prefers scored alternatives to unscored ones', () => {

@@ -4,6 +4,8 @@ import { findFastest, type RoadRoute } from '../road-graph/road-route';
 const MAX_SAFER_TIME_RATIO = 1.15;
 const MAX_ALTERNATIVE_TIME_RATIO = 1.25;
 const MAX_ONLY_SCORED_TIME_RATIO = 1.5;
+const MAX_MANEUVER_RATIO = 1.75;
+const MIN_EXTRA_MANEUVER_ALLOWANCE = 6;
 const MAX_SHARED_SHARE = 0.8;
 const MAX_ROUTE_COUNT = 3;
 
@@ -22,7 +24,9 @@ export function selectRoutes(candidates: ScoredCandidate[]): ScoredCandidate[] {
   const alternatives = candidates
     .filter(
       (route) =>
-        route.durationS <= maxDurationS && !isMisleading(route, fastest),
+        route.durationS <= maxDurationS &&
+        !isMisleading(route, fastest) &&
+        !hasTooManyManeuvers(route, fastest),
     )
     .sort(compareByWeight);
 
@@ -70,6 +74,19 @@ function getMaxDurationS(
   return isScoredRouteUsable
     ? Math.max(maxDurationS, scoredDurationS)
     : maxDurationS;
+}
+
+/** Catches zigzags through side streets. A fastest route on an uncovered motorway is no fair measure. */
+function hasTooManyManeuvers(
+  route: ScoredCandidate,
+  fastest: ScoredCandidate,
+): boolean {
+  const baseCount = fastest.maneuvers.length;
+  const maxCount = Math.max(
+    baseCount * MAX_MANEUVER_RATIO,
+    baseCount + MIN_EXTRA_MANEUVER_ALLOWANCE,
+  );
+  return fastest.score.status === 'scored' && route.maneuvers.length > maxCount;
 }
 
 /** The score divides by length, so a detour can score lower while it passes more crashes. */

@@ -6,20 +6,13 @@ import { type ValhallaEngine, ValhallaError } from './valhalla-engine';
 /** `current` is live traffic, of which the tiles have none, so it gives the roads' own speeds. */
 export type SpeedType = 'current' | 'freeflow' | 'constrained';
 
-export interface RouteSearch {
-  speedType: SpeedType;
-  alternateCount: number;
-  /** Overrides of Valhalla's `auto` costing options. */
-  costingOptions?: Record<string, number | boolean>;
-}
+export const PLAIN_SPEED_TYPE: SpeedType = 'current';
 
-export const PLAIN_SEARCH: RouteSearch = {
-  speedType: 'current',
-  alternateCount: 2,
-};
+/** The most that Valhalla's default limits allow. */
+const ALTERNATE_COUNT = 2;
 
 /** Alleys and service roads may start or end a route, but are no shortcuts. */
-const BASE_COSTING_OPTIONS = { alley_penalty: 300, service_penalty: 300 };
+const COSTING_OPTIONS = { alley_penalty: 300, service_penalty: 300 };
 
 /** Too far apart, unconnected regions, no road nearby, no path. */
 const NO_ROUTE_ERROR_CODES = [154, 170, 171, 442];
@@ -63,20 +56,21 @@ export async function requestRoutes(
   engine: ValhallaEngine,
   origin: LatLon,
   destination: LatLon,
-  search: RouteSearch,
+  speedType: SpeedType,
 ): Promise<RoadRoute[]> {
   const query = {
     locations: [origin, destination].map(({ lat, lon }) => ({ lat, lon })),
     costing: 'auto',
     costing_options: {
       auto: {
-        ...BASE_COSTING_OPTIONS,
-        ...search.costingOptions,
-        speed_types: [search.speedType],
+        ...COSTING_OPTIONS,
+        speed_types: [speedType],
       },
     },
-    alternates: search.alternateCount,
-    recostings: [{ name: 'plain', costing: 'auto', speed_types: ['current'] }],
+    alternates: ALTERNATE_COUNT,
+    recostings: [
+      { name: 'plain', costing: 'auto', speed_types: [PLAIN_SPEED_TYPE] },
+    ],
   };
   try {
     const response = await engine.request<ValhallaRouteResponse>(
