@@ -51,7 +51,7 @@ export function ScoreGauge({ score, size = 96 }: Props): ReactElement {
       style={{ width: size, height: size + 4 }}
     >
       <Svg width={size} height={size} viewBox='0 0 100 100'>
-        <Path {...ARC_STROKE} stroke={colors.surfaceMuted} />
+        <Path {...ARC_STROKE} stroke={colors.border} />
         {score !== null && (
           <AnimatedPath
             {...ARC_STROKE}
