@@ -52,7 +52,7 @@ export const recording = {
     distance: 'Distance',
     end: 'End drive',
     tooShort: 'That drive was too short to save',
-    lowBattery: 'Battery below 15%, so Battery saver is on for this drive',
+    lowBattery: 'Battery below 15%: tracking less often',
     approaching: {
       title: 'Head to the planned route',
       message: 'Turns appear once you reach it.',

@@ -6,10 +6,11 @@ import { Banner, Pill, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import { useElapsedTime } from '@/hooks/recording/useElapsedTime';
 import type { LiveDrive } from '@/services/recording/recorderStatus';
-import { SPACING } from '@/theme';
+import { SPACING, useTheme } from '@/theme';
 
 export function DriveFigures({ drive }: { drive: LiveDrive }): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
   const elapsedTime = useElapsedTime(drive.startedAt);
   const distance = useFormatter().getDistanceParts(drive.distanceM);
   return (
@@ -23,7 +24,9 @@ export function DriveFigures({ drive }: { drive: LiveDrive }): ReactElement {
         <Pill
           icon={drive.isSaverForced ? 'battery-dead' : 'battery-half'}
           tone={drive.isSaverForced ? 'moderate' : 'neutral'}
-          label={t(`recording.live.modes.${drive.mode}`)}
+          label={t(
+            `${hasLargeText ? 'recording' : 'recording.live'}.modes.${drive.mode}`,
+          )}
         />
       </View>
       <View style={styles.row}>

@@ -216,6 +216,52 @@ describe('the drive detector', () => {
     );
   });
 
+  it('adds no distance and no time while a parked phone scatters within its accuracy', () => {
+    const drive = createTrace().moveStraight(3000);
+    const driveFixCount = drive.fixes.length;
+    const { fixes } = drive.stayParked(900);
+    const scatterArbitrary = fc.array(
+      fc.record({ bearingDeg: fc.nat(359), errorPercent: fc.nat(130) }),
+      { minLength: 20, maxLength: 60 },
+    );
+    fc.assert(
+      fc.property(
+        scatterArbitrary,
+        fc.integer({ min: 5, max: 45 }),
+        fc.boolean(),
+        modeArbitrary,
+        (scatter, accuracyM, hasSpeed, mode) => {
+          const noisyFixes = fixes.map((fix, index) => {
+            const { bearingDeg, errorPercent } =
+              scatter[index % scatter.length];
+            const noise = {
+              ...getDestinationPoint(
+                fix,
+                bearingDeg,
+                (accuracyM * errorPercent) / 100,
+              ),
+              accuracyM,
+            };
+            return {
+              ...fix,
+              ...(index >= driveFixCount && noise),
+              ...(!hasSpeed && { speedMps: null }),
+            };
+          });
+
+          const [trip] = detectTrips(noisyFixes, mode).trips;
+
+          expect(getPathLengthM(trip.points)).toBeCloseTo(3000, -2.5);
+          expect((trip.endedAt - trip.startedAt) / 1000).toBeCloseTo(
+            driveFixCount,
+            -2,
+          );
+        },
+      ),
+      { ...PROPERTY_OPTIONS, numRuns: 30 },
+    );
+  });
+
   it('measures any straight drive to within 10 m', () => {
     const distanceArbitrary = fc.integer({
       min: 2 * MIN_TRIP_DISTANCE_M,

@@ -3,7 +3,7 @@ import { getDistanceM, type TrackPoint } from '@scoring';
 import type { LocationFix } from '@/platform/recording';
 
 import { isAccurate } from './fixFilter';
-import { estimateSpeed, type SpeedEstimate } from './speedEstimate';
+import { estimateSpeed, getNoiseM, type SpeedEstimate } from './speedEstimate';
 import {
   CONFIRMING_DISTANCE_M,
   CONFIRMING_DURATION_MS,
@@ -16,8 +16,8 @@ import {
   type Sampling,
 } from './thresholds';
 
-/** A stopped phone must move this far before its speed is believed again. */
-const STOP_RADIUS_M = 35;
+/** A stopped phone must move this far, beyond the noise, before its speed is believed again. */
+const STOP_RADIUS_M = 25;
 
 /** A constant-size summary of a drive's fixes. Times are 0 for "never". */
 export interface DriveProgress {
@@ -85,8 +85,10 @@ export function advanceProgress(
     lastFix: fix,
     speed,
   };
-  if (isAccurate(fix)) {
-    next.position = { ...fix, speedMps: speed.speedMps };
+  if (isAccurate(fix)) next.position = { ...fix, speedMps: speed.speedMps };
+  // While the speed is only carried forward, the phone may have stopped and the fix be noise.
+  const isConclusive = speed.isMeasured || next.stopFix !== null;
+  if (isAccurate(fix) && isConclusive && next.position) {
     Object.assign(
       next,
       getArrival(next, next.position, fix, options),
@@ -133,14 +135,13 @@ function getMovement(
   const { stopFix } = progress;
   const isMoving = stopFix
     ? getPeakSpeedMps(fix, speedMps) >= MOVING_SPEED_MPS &&
-      getDistanceM(stopFix, fix) >
-        Math.max(STOP_RADIUS_M, stopFix.accuracyM + fix.accuracyM)
+      getDistanceM(stopFix, fix) > STOP_RADIUS_M + getNoiseM(stopFix, fix)
     : speedMps >= MOVING_SPEED_MPS;
   const isDriving = speedMps > DRIVING_SPEED_MPS;
   const isMotorized = isMeasured && speedMps >= MOTORIZED_SPEED_MPS;
   return {
     stopFix: isMoving ? null : (stopFix ?? fix),
-    movingAt: isMoving ? fix.ts : progress.movingAt,
+    movingAt: isMoving && isMeasured ? fix.ts : progress.movingAt,
     drivingAt: isMoving && isDriving ? fix.ts : progress.drivingAt,
     drivingSince: isDriving ? (progress.drivingSince ?? fix.ts) : null,
     motorizedFixCount: progress.motorizedFixCount + (isMotorized ? 1 : 0),
@@ -180,7 +181,7 @@ function getTrackExtension(
   const isDrift =
     stopFix !== null &&
     position.speedMps < MOVING_SPEED_MPS &&
-    stepM < 2 * STOP_RADIUS_M;
+    stepM < STOP_RADIUS_M + getNoiseM(lastPoint, position);
   if (isDrift || !areSpacedApart(lastPoint, position, sampling)) return {};
   return {
     lastPoint: position,

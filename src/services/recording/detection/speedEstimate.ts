@@ -5,6 +5,14 @@ import type { LocationFix } from '@/platform/recording';
 /** Over a shorter time, position noise dominates a derived speed. */
 const MIN_BASELINE_MS = 4_000;
 
+/** One fix in three lies outside its reported accuracy; almost none lies twice as far. */
+const ERROR_FACTOR = 2;
+
+/** How far apart two fixes of a motionless phone can lie. */
+export function getNoiseM(first: LocationFix, second: LocationFix): number {
+  return ERROR_FACTOR * Math.hypot(first.accuracyM, second.accuracyM);
+}
+
 export interface SpeedEstimate {
   speedMps: number;
   /** False when `speedMps` only carries the previous estimate forward. */
@@ -35,7 +43,7 @@ export function estimateSpeed(
   const { baseline } = previous;
   const elapsedS = (fix.ts - baseline.ts) / 1000;
   const distanceM = getDistanceM(baseline, fix);
-  const noiseM = Math.max(baseline.accuracyM, fix.accuracyM);
+  const noiseM = getNoiseM(baseline, fix);
   const isDisplaced =
     distanceM > noiseM && fix.ts - baseline.ts >= MIN_BASELINE_MS;
 
