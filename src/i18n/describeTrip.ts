@@ -18,3 +18,8 @@ export function formatTripName(
 ): string {
   return trip.label ?? formatDefaultTripName(trip.startedAt);
 }
+
+/** `3:10 PM · 2.4 mi`. A line breaks between the parts, never inside one. */
+export function joinMeasures(parts: string[]): string {
+  return parts.map((part) => part.replaceAll(' ', '\u00A0')).join(' · ');
+}

@@ -32,7 +32,7 @@ import { TripSummary } from './TripSummary';
 /** The departure from the parked position is a gap on every detected trip, and needs no note. */
 const MIN_NOTED_GAP_M = 400;
 
-const MAP_BUTTON_INSET = SPACING.lg + MIN_TOUCH_SIZE + SPACING.sm;
+const MAP_BUTTON_INSET = SPACING.lg + MIN_TOUCH_SIZE + SPACING.lg;
 
 /** The map stays in view above the scrolling sheet, because feedback highlights on it. */
 export function TripDetailView({ trip }: { trip: TripDetail }): ReactElement {
@@ -106,11 +106,11 @@ export function TripDetailView({ trip }: { trip: TripDetail }): ReactElement {
             score={score}
             onRename={state.actions.startRenaming}
           />
-          {trip.syncErrorCode && (
+          {trip.syncError && (
             <Banner
               icon='cloud-offline'
               message={t('trips.detail.syncRefused', {
-                reason: describeError({ code: trip.syncErrorCode }),
+                reason: describeError(trip.syncError),
               })}
               actionLabel={t('common.retry')}
               onPress={state.retrySync}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeScore, getScoreTone, ScoreBadge } from '@/components/risk';
 import { Pill, Text, Touchable } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
-import { formatTripName } from '@/i18n/describeTrip';
+import { formatTripName, joinMeasures } from '@/i18n/describeTrip';
 import { getDisplayScore, type Trip } from '@/services/trips/Trip';
 import { SPACING, useTheme } from '@/theme';
 
@@ -57,7 +57,7 @@ export function TripRow({ trip, onPress, onDelete }: Props): ReactElement {
           {name}
         </Text>
         <Text variant='caption' color='secondary'>
-          {measures.map((text) => text.replaceAll(' ', '\u00A0')).join(' · ')}
+          {joinMeasures(measures)}
         </Text>
         {tags.length > 0 && (
           <View style={styles.tags}>

@@ -8,7 +8,7 @@ import type { ScoredRoute } from '@scoring';
 import { ScoreGauge } from '@/components/risk';
 import { Button, IconButton, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
-import { formatTripName } from '@/i18n/describeTrip';
+import { formatTripName, joinMeasures } from '@/i18n/describeTrip';
 import type { TripDetail } from '@/services/trips/Trip';
 import { SPACING, useTheme } from '@/theme';
 
@@ -29,7 +29,7 @@ export function TripSummary({ trip, score, onRename }: Props): ReactElement {
       <ScoreGauge score={score?.score ?? null} />
       <View style={styles.texts}>
         <View style={styles.title}>
-          <Text role='heading' variant='title'>
+          <Text role='heading' variant='title' numberOfLines={3}>
             {formatTripName(trip)}
           </Text>
           <View style={styles.compactTarget}>
@@ -42,14 +42,19 @@ export function TripSummary({ trip, score, onRename }: Props): ReactElement {
           </View>
         </View>
         <Text variant='caption' color='secondary'>
-          {t('trips.detail.timeRange', {
-            day: formatDay(trip.startedAt),
-            start: formatTime(trip.startedAt),
-            end: formatTime(trip.endedAt),
-          })}
+          {joinMeasures([
+            formatDay(trip.startedAt),
+            t('trips.detail.timeRange', {
+              start: formatTime(trip.startedAt),
+              end: formatTime(trip.endedAt),
+            }),
+          ])}
         </Text>
         <Text variant='caption' color='secondary'>
-          {formatDistance(trip.distanceM)} · {formatDuration(trip.durationS)}
+          {joinMeasures([
+            formatDistance(trip.distanceM),
+            formatDuration(trip.durationS),
+          ])}
         </Text>
         {score && (
           <Button

@@ -36,10 +36,10 @@ function getStatusTag({ status, saferAltScore }: Trip): TripTag | null {
   }
 }
 
-function getSyncTag({ syncState, syncErrorCode }: Trip): TripTag | null {
+function getSyncTag({ syncState, syncError }: Trip): TripTag | null {
   if (syncState === 'synced') return null;
   const icon = 'cloud-offline-outline';
-  return syncErrorCode
+  return syncError
     ? { label: i18n.t('trips.tag.syncFailed'), tone: 'moderate', icon }
     : { label: i18n.t('trips.tag.notSynced'), icon };
 }

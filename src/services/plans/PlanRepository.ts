@@ -1,7 +1,7 @@
 import type { Clock } from '@/platform/device';
 import type { Database, SqlExecutor } from '@/services/database/Database';
 import type { SessionService } from '@/services/session/SessionService';
-import type { SyncTable } from '@/services/sync/SyncTable';
+import { parseSyncError, type SyncTable } from '@/services/sync/SyncTable';
 
 import type { PlanDraft, SavedPlan } from './SavedPlan';
 
@@ -11,7 +11,7 @@ export interface PlanRow {
   plan_json: string;
   sync_state: SavedPlan['syncState'];
   revision: number;
-  sync_error_code: string | null;
+  sync_error_json: string | null;
 }
 
 export interface PlanRepositoryDependencies {
@@ -35,7 +35,7 @@ export class PlanRepository {
       id: createId(),
       createdAt: Math.round(clock.getTime()),
       syncState: 'local',
-      syncErrorCode: null,
+      syncError: null,
     };
     await insertPlan(database, await session.requireUserId(), plan);
     this.table.publishLocalChange();
@@ -54,7 +54,7 @@ export class PlanRepository {
       id: row.id,
       createdAt: row.created_at,
       syncState: row.sync_state,
-      syncErrorCode: row.sync_error_code,
+      syncError: parseSyncError(row.sync_error_json),
     }));
   }
 
@@ -72,7 +72,7 @@ export function parsePlanDraft(row: PlanRow): PlanDraft {
 export async function insertPlan(
   executor: SqlExecutor,
   userId: string,
-  plan: Omit<SavedPlan, 'syncErrorCode'>,
+  plan: Omit<SavedPlan, 'syncError'>,
 ): Promise<void> {
   // Callers may pass richer objects, and the server refuses unknown fields.
   const draft: PlanDraft = {

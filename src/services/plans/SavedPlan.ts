@@ -1,6 +1,7 @@
 import type { LatLon } from '@scoring';
 
 import type { RouteOption } from '@/services/routing/RoutingService';
+import type { SyncError } from '@/services/sync/SyncTable';
 
 export interface PlanDraft {
   origin: LatLon;
@@ -17,6 +18,5 @@ export interface SavedPlan extends PlanDraft {
   /** Unix time in milliseconds. */
   createdAt: number;
   syncState: 'local' | 'synced';
-  /** The error code with which the server refused the upload. */
-  syncErrorCode: string | null;
+  syncError: SyncError | null;
 }

@@ -121,7 +121,7 @@ describe('uploading', () => {
       expect(listServerTrips()).toMatchObject([{ id }]);
       expect(await phone.getTrip(id)).toMatchObject({
         syncState: 'synced',
-        syncErrorCode: null,
+        syncError: null,
       });
     },
   );
@@ -151,7 +151,10 @@ describe('uploading', () => {
         await Promise.all(ids.map((id) => phone.getTrip(id))),
       ).toMatchObject([
         { syncState: 'synced' },
-        { syncState: 'local', syncErrorCode: 'validation_failed' },
+        {
+          syncState: 'local',
+          syncError: { code: 'validation_failed', message: expect.any(String) },
+        },
         { syncState: 'synced' },
       ]);
     },
@@ -167,7 +170,7 @@ describe('uploading', () => {
     await phone.syncNow();
 
     expect(listServerTrips()).toMatchObject([{ id: shortId }]);
-    expect((await phone.getTrip(longId))?.syncErrorCode).toBe('timeout');
+    expect((await phone.getTrip(longId))?.syncError?.code).toBe('timeout');
   });
 });
 

@@ -105,7 +105,12 @@ export class CollectionSync<Body, Remote extends { id: string }> {
       if (!isCausedByRecords(error, bodies)) throw error;
       if (uploads.length === 1) {
         await this.storeResults(userId, uploads, [
-          { id: uploads[0].id, outcome: 'rejected', code: error.code },
+          {
+            id: uploads[0].id,
+            outcome: 'rejected',
+            code: error.code,
+            message: error.message,
+          },
         ]);
         return;
       }
@@ -131,11 +136,10 @@ export class CollectionSync<Body, Remote extends { id: string }> {
         await this.collection.finishUpload?.(transaction, upload, isSaved);
         await (isSaved
           ? table.markSynced(transaction, upload)
-          : table.markFailed(
-              transaction,
-              upload,
-              result?.code ?? 'unexpected_response',
-            ));
+          : table.markFailed(transaction, upload, {
+              code: result?.code ?? 'unexpected_response',
+              message: result?.message,
+            }));
       }
     });
     table.publishChange();

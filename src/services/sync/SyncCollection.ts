@@ -9,7 +9,8 @@ export interface Upload<Body> extends RecordVersion {
 export interface UploadResult {
   id: string;
   outcome: 'saved' | 'deleted' | 'rejected';
-  code?: string | null;
+  code?: string;
+  message?: string;
 }
 
 export interface ChangePage<Remote> {

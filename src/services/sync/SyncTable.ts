@@ -8,12 +8,22 @@ export type SyncTableName = 'trips' | 'plans';
 
 /** The assignments that queue a row for upload. */
 export const MARK_LOCAL_SQL = `
-  sync_state = 'local', revision = revision + 1, sync_error_code = NULL`;
+  sync_state = 'local', revision = revision + 1, sync_error_json = NULL`;
 
 /** A row as it was when its upload was read. */
 export interface RecordVersion {
   id: string;
   revision: number;
+}
+
+/** Why the latest upload of a record failed. */
+export interface SyncError {
+  code: string;
+  message?: string;
+}
+
+export function parseSyncError(json: string | null): SyncError | null {
+  return json === null ? null : (JSON.parse(json) as SyncError);
 }
 
 /** The sync bookkeeping that trips and plans share: upload state and pending deletes. */
@@ -82,11 +92,11 @@ export class SyncTable {
   }
 
   listUntriedIds(userId: string): Promise<string[]> {
-    return this.listLocalIds(userId, 'sync_error_code IS NULL');
+    return this.listLocalIds(userId, 'sync_error_json IS NULL');
   }
 
   listFailedIds(userId: string): Promise<string[]> {
-    return this.listLocalIds(userId, 'sync_error_code IS NOT NULL');
+    return this.listLocalIds(userId, 'sync_error_json IS NOT NULL');
   }
 
   markSynced(executor: SqlExecutor, version: RecordVersion): Promise<void> {
@@ -96,9 +106,12 @@ export class SyncTable {
   markFailed(
     executor: SqlExecutor,
     version: RecordVersion,
-    errorCode: string,
+    error: SyncError,
   ): Promise<void> {
-    return this.updateIfUnchanged(executor, version, ['local', errorCode]);
+    return this.updateIfUnchanged(executor, version, [
+      'local',
+      JSON.stringify(error),
+    ]);
   }
 
   private async listLocalIds(
@@ -116,12 +129,12 @@ export class SyncTable {
   private async updateIfUnchanged(
     executor: SqlExecutor,
     { id, revision }: RecordVersion,
-    stateAndErrorCode: SqlValue[],
+    stateAndError: SqlValue[],
   ): Promise<void> {
     await executor.runStatement(
-      `UPDATE ${this.name} SET sync_state = ?, sync_error_code = ?
+      `UPDATE ${this.name} SET sync_state = ?, sync_error_json = ?
        WHERE id = ? AND revision = ?`,
-      [...stateAndErrorCode, id, revision],
+      [...stateAndError, id, revision],
     );
   }
 }

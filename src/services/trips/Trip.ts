@@ -1,5 +1,7 @@
 import type { RiskBand, RiskStretch, TrackPoint, TrackScore } from '@scoring';
 
+import type { SyncError } from '@/services/sync/SyncTable';
+
 export type TripSource = 'auto' | 'manual';
 
 /** A drive that is still recording belongs to the recorder, and is not a trip yet. */
@@ -41,8 +43,7 @@ export interface Trip {
   /** A few dozen points that outline the route, encoded with precision 6. */
   thumbnailPolyline: string;
   syncState: 'local' | 'synced';
-  /** The error code with which the server refused the latest upload. */
-  syncErrorCode: string | null;
+  syncError: SyncError | null;
 }
 
 /** The text of each kind is composed on screen, in the driver's language and units. */

@@ -51,14 +51,18 @@ export class TripRepository {
   async saveRecordedTrip(trip: RecordedTrip): Promise<void> {
     const { database, session } = this.dependencies;
     const userId = await session.requireUserId();
+    const encodedPoints = encodeTrack(trip.points);
+    // The server and other phones see only the rounded points, and must get the same results.
+    const points = decodeTrack(encodedPoints);
     const recording = {
       ...trip,
+      points,
+      encodedPoints,
       // iOS reports fractions of a millisecond, which the API's times cannot hold.
       startedAt: Math.round(trip.startedAt),
       endedAt: Math.round(trip.endedAt),
-      distanceM: Math.round(buildTrackPath(trip.points).distanceM),
+      distanceM: Math.round(buildTrackPath(points).distanceM),
       durationS: Math.round((trip.endedAt - trip.startedAt) / 1000),
-      encodedPoints: encodeTrack(trip.points),
     };
     await database.runTransaction(async (transaction) => {
       const deletedIds = await this.table.listPendingDeleteIds(

@@ -1,5 +1,7 @@
 import type { RiskBand } from '@scoring';
 
+import { parseSyncError } from '@/services/sync/SyncTable';
+
 import type { Trip, TripSource, TripStatus } from './Trip';
 
 export interface TripRow {
@@ -25,7 +27,7 @@ export interface TripRow {
   server_analysis_version: number | null;
   sync_state: Trip['syncState'];
   revision: number;
-  sync_error_code: string | null;
+  sync_error_json: string | null;
 }
 
 export function convertRowToTrip(row: TripRow): Trip {
@@ -45,6 +47,6 @@ export function convertRowToTrip(row: TripRow): Trip {
     saferAltExtraS: row.safer_alt_extra_s,
     thumbnailPolyline: row.thumbnail_polyline,
     syncState: row.sync_state,
-    syncErrorCode: row.sync_error_code,
+    syncError: parseSyncError(row.sync_error_json),
   };
 }

@@ -6,7 +6,7 @@
 const SYNC_COLUMNS = `
     sync_state TEXT NOT NULL CHECK (sync_state IN ('local', 'synced')),
     revision INTEGER NOT NULL DEFAULT 1,
-    sync_error_code TEXT`;
+    sync_error_json TEXT`;
 
 export const TRIP_SCHEMA = `
   CREATE TABLE trips (
