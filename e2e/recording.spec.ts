@@ -91,7 +91,7 @@ test('a first run asks for "while using", "always" and motion, then opens Plan',
 
   for (const title of [
     'Start where you are',
-    'Record drives automatically',
+    'Record drives without lifting a finger',
     'Catch drives sooner',
   ]) {
     await expect(page.getByRole('heading', { name: title })).toBeVisible();

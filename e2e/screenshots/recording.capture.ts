@@ -12,7 +12,9 @@ test('the permission steps', async ({ page, phone, captureState }) => {
   await captureState('permissions-foreground');
 
   await findButton(page, 'Continue').click();
-  await expect(page.getByText('Record drives automatically')).toBeVisible();
+  await expect(
+    page.getByText('Record drives without lifting a finger'),
+  ).toBeVisible();
   await captureState('permissions-background');
 
   await page.evaluate(() => fairmile.simulator.setPromptAnswer('denied'));

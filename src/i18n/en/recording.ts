@@ -76,19 +76,19 @@ export const recording = {
       title: 'Start where you are',
       message:
         'Fairmile uses your location to plan routes from here and to record the drives you start.',
-      firstPoint: 'GPS stays off while you’re parked',
-      secondPoint: 'Drives are scored on your phone, even offline',
+      firstPoint: 'Drives are scored on your phone',
+      secondPoint: 'Insurers never see where you go',
       prompt: 'When asked, allow it while using the app.',
       deniedTitle: 'Location is not allowed',
       deniedMessage:
         'You can still plan routes from an address, but Fairmile can’t record drives. To change that, allow location in your phone’s settings.',
     },
     background: {
-      title: 'Record drives automatically',
+      title: 'Record drives without lifting a finger',
       message:
-        'With location set to “Always”, Fairmile notices when you drive off and records the trip, even when the app is closed.',
-      firstPoint: 'Just drive, park and read your score',
-      secondPoint: 'Long drives use battery. You choose how much in Settings',
+        'Fairmile uses your location, even when the app is closed, to notice and record your drives.',
+      firstPoint: 'GPS stays off while you’re parked',
+      secondPoint: 'You choose how much battery it uses',
       prompt: 'When asked, choose “Always” or “Allow all the time”.',
       deniedTitle: 'Detection is off',
       deniedMessage:

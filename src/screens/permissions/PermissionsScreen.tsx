@@ -21,8 +21,8 @@ import { createStyleHook, RADIUS, SPACING } from '@/theme';
 import { PermissionIllustration } from './PermissionIllustration';
 
 const POINT_ICONS: Record<StepKind, [IconName, IconName]> = {
-  foreground: ['navigate', 'phone-portrait'],
-  background: ['car-sport', 'battery-half'],
+  foreground: ['phone-portrait', 'lock-closed'],
+  background: ['moon', 'battery-half'],
   motion: ['leaf', 'lock-closed'],
 };
 
@@ -72,18 +72,9 @@ export function PermissionsScreen(): ReactElement {
 
 function StepIndicator({ kind }: { kind: StepKind }): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
   const currentIndex = STEP_KINDS.indexOf(kind);
   return (
-    <View
-      accessible
-      role='progressbar'
-      aria-label={t('recording.permissions.step', {
-        number: currentIndex + 1,
-        total: STEP_KINDS.length,
-      })}
-      style={styles.indicator}
-    >
+    <View aria-hidden style={styles.indicator}>
       {STEP_KINDS.map((stepKind, index) => (
         <View
           key={stepKind}
@@ -105,12 +96,18 @@ function StepExplanation({ kind, denial }: PermissionStep): ReactElement {
     <View style={styles.explanation}>
       <PermissionIllustration kind={kind} isDenied={denial !== null} />
       <View aria-live='polite' style={styles.texts}>
-        <Text role='heading' variant='display' isCentered>
+        <Text variant='overline' color='primary'>
+          {t('recording.permissions.step', {
+            number: STEP_KINDS.indexOf(kind) + 1,
+            total: STEP_KINDS.length,
+          })}
+        </Text>
+        <Text role='heading' variant='display'>
           {denial
             ? t(`recording.permissions.${denial}.deniedTitle`)
             : t(`recording.permissions.${kind}.title`)}
         </Text>
-        <Text color='secondary' isCentered>
+        <Text color='secondary'>
           {denial
             ? t(`recording.permissions.${denial}.deniedMessage`)
             : t(`recording.permissions.${kind}.message`)}
@@ -135,17 +132,16 @@ function StepExplanation({ kind, denial }: PermissionStep): ReactElement {
 const useStyles = createStyleHook((colors) => ({
   indicator: {
     flexDirection: 'row',
-    justifyContent: 'center',
     gap: 6,
-    marginTop: SPACING.md,
+    marginTop: SPACING.sm,
   },
   segment: {
-    width: 36,
+    flex: 1,
     height: 5,
     borderRadius: RADIUS.full,
     backgroundColor: colors.border,
   },
   reachedSegment: { backgroundColor: colors.primary.line },
   explanation: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg },
-  texts: { gap: SPACING.sm, paddingHorizontal: SPACING.xs },
+  texts: { gap: SPACING.sm },
 }));
