@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { createUnauthorizedError } from '../common/api-error';
+import { JobRunner } from '../database/job-runner';
 import type { TokenPairDto } from './dto/auth.dto';
 import { type Session, SessionsRepository } from './sessions.repository';
 import type { User } from './users.repository';
@@ -27,6 +28,7 @@ export class SessionsService {
   constructor(
     private readonly sessions: SessionsRepository,
     private readonly jwt: JwtService,
+    private readonly jobs: JobRunner,
   ) {}
 
   async startSession(user: User): Promise<TokenPairDto> {
@@ -67,7 +69,9 @@ export class SessionsService {
 
   @Cron(CronExpression.EVERY_HOUR)
   deleteExpiredSessions(): Promise<void> {
-    return this.sessions.deleteExpired();
+    return this.jobs.runOncePer('hour', 'delete-expired-sessions', () =>
+      this.sessions.deleteExpired(),
+    );
   }
 
   private createTokenPair(

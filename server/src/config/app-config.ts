@@ -16,6 +16,7 @@ export type Environment = Record<string, string | undefined>;
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'fatal', 'silent'];
 const MAX_PORT = 65_535;
+const MAX_QUERY_TIMEOUT_MS = 3_600_000;
 /** Leaves 2 s of the app's request timeout for the database and the network. */
 const MAX_INSURER_TIMEOUT_MS = 8_000;
 
@@ -42,6 +43,10 @@ export class AppConfig {
 
   @IntegerSetting(2)
   readonly DATABASE_POOL_SIZE: number = 10;
+
+  /** 0 disables the timeout, as the commands do. */
+  @IntegerSetting(0, MAX_QUERY_TIMEOUT_MS)
+  readonly DATABASE_QUERY_TIMEOUT_MS: number = 5_000;
 
   /** Required by the HTTP server only; see `assertStrongSecret`. */
   @Expose()

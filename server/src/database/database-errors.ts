@@ -1,13 +1,14 @@
 import { DatabaseError } from 'pg';
 
-/** Connection exception, insufficient resources, operator intervention, transaction rollback. */
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|53|57|40)/;
+/** Connection exception, insufficient resources, operator intervention, rollback, idle timeout. */
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|53|57|40|25P03)/;
 /** A NUL character, which neither text nor jsonb can hold. */
 const UNSTORABLE_TEXT_SQLSTATES = ['22021', '22P05'];
 const FOREIGN_KEY_VIOLATION = '23503';
 const SOCKET_ERROR_CODES = ['ECONNRESET', 'EPIPE', 'ETIMEDOUT'];
-/** pg reports a lost connection as a plain Error, without a code. */
-const LOST_CONNECTION_PATTERN = /^Connection terminated|is not queryable$/;
+/** pg reports a lost connection and its `query_timeout` as a plain Error, without a code. */
+const LOST_CONNECTION_PATTERN =
+  /^Connection terminated|is not queryable$|^Query read timeout$/;
 
 export class DatabaseUnavailableError extends Error {
   constructor(cause: unknown) {

@@ -1,6 +1,10 @@
 import { Global, Module } from '@nestjs/common';
 import { DatabaseService } from './database.service';
+import { JobRunner } from './job-runner';
 
 @Global()
-@Module({ providers: [DatabaseService], exports: [DatabaseService] })
+@Module({
+  providers: [DatabaseService, JobRunner],
+  exports: [DatabaseService, JobRunner],
+})
 export class DatabaseModule {}

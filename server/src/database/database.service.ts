@@ -4,6 +4,7 @@ import { runner } from 'node-pg-migrate';
 import {
   Pool,
   type PoolClient,
+  type PoolConfig,
   type QueryResult,
   type QueryResultRow,
   TypeOverrides,
@@ -11,7 +12,10 @@ import {
 } from 'pg';
 import { AppConfig } from '../config/app-config';
 import { SERVER_DIRECTORY } from '../config/server-directory';
-import { DatabaseUnavailableError } from './database-errors';
+import {
+  DatabaseUnavailableError,
+  isTransientDatabaseError,
+} from './database-errors';
 
 /** Half of the app's request timeout, so that the app receives the 503. */
 const CONNECTION_TIMEOUT_MS = 5_000;
@@ -30,74 +34,40 @@ export class DatabaseService implements Queryable, OnApplicationShutdown {
   private readonly pool: Pool;
 
   constructor(private readonly config: AppConfig) {
-    const typeParsers = new TypeOverrides();
-    // By default pg reads a date as local midnight, which shifts the day in some time zones.
-    typeParsers.setTypeParser(types.builtins.DATE, (text) => text);
-    this.pool = new Pool({
-      connectionString: config.DATABASE_URL,
+    const timeoutMs = config.DATABASE_QUERY_TIMEOUT_MS;
+    this.pool = this.createPool({
       max: config.DATABASE_POOL_SIZE,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
-      application_name: 'fairmile',
-      types: typeParsers,
+      // pg stops waiting for a PostgreSQL that is frozen or cut off.
+      query_timeout: timeoutMs,
+      // PostgreSQL ends the abandoned work, which would otherwise keep its locks.
+      statement_timeout: timeoutMs,
+      idle_in_transaction_session_timeout: timeoutMs,
     });
-    // An 'error' event without a listener ends the process. The pool emits one for an idle
-    // client and discards it; a client in use emits its own and rejects its next query.
-    this.pool.on('error', () => {});
-    this.pool.on('connect', (client) =>
-      client.on('error', (error) =>
-        this.logger.warn(`PostgreSQL connection lost: ${error.message}`),
-      ),
-    );
   }
 
   query<Row extends QueryResultRow>(
     sql: string,
     values?: unknown[],
   ): Promise<QueryResult<Row>> {
-    return this.runWithClient((client) => client.query<Row>(sql, values));
+    return runWithClient(this.pool, (client) => client.query<Row>(sql, values));
   }
 
   /** Commits when `work` resolves and rolls back when it rejects. */
   runInTransaction<Result>(
     work: (client: PoolClient) => Promise<Result>,
   ): Promise<Result> {
-    return this.runWithClient(async (client) => {
+    return runWithClient(this.pool, async (client) => {
       await client.query('BEGIN');
       try {
         const result = await work(client);
         await client.query('COMMIT');
         return result;
       } catch (error) {
-        // ROLLBACK fails only on a lost connection, which has already ended the transaction.
-        await client.query('ROLLBACK').catch(() => {});
+        // After a transient error the connection is closed instead, which also rolls back.
+        if (!isTransientDatabaseError(error)) await client.query('ROLLBACK');
         throw error;
       }
     });
-  }
-
-  /** Skips `job` while any instance runs a job of the same name. */
-  runUnlessLocked(lockName: string, job: () => Promise<void>): Promise<void> {
-    return this.runInTransaction(async (client) => {
-      const { rows } = await client.query<{ isAcquired: boolean }>(
-        'SELECT pg_try_advisory_xact_lock(hashtext($1)) AS "isAcquired"',
-        [lockName],
-      );
-      if (rows[0].isAcquired) await job();
-    });
-  }
-
-  async runWithClient<Result>(
-    work: (client: PoolClient) => Promise<Result>,
-  ): Promise<Result> {
-    const client = await this.pool.connect().catch((error: unknown) => {
-      throw new DatabaseUnavailableError(error);
-    });
-    try {
-      return await work(client);
-    } finally {
-      client.release();
-    }
   }
 
   /** Instances that start together queue on an advisory lock, so each migration runs once. */
@@ -107,7 +77,9 @@ export class DatabaseService implements Queryable, OnApplicationShutdown {
         'DATABASE_URL must be set to postgres://USER:PASSWORD@HOST:PORT/DATABASE',
       );
     }
-    const migrations = await this.runWithClient((dbClient) =>
+    // A pool of its own, because a migration may outlast the query timeout.
+    const pool = this.createPool({ max: 1 });
+    const migrations = await runWithClient(pool, (dbClient) =>
       runner({
         dbClient,
         dir: join(SERVER_DIRECTORY, 'migrations'),
@@ -117,7 +89,7 @@ export class DatabaseService implements Queryable, OnApplicationShutdown {
         advisoryLockMode: 'wait',
         log: () => {},
       }),
-    );
+    ).finally(() => pool.end());
     for (const { name } of migrations) {
       this.logger.log(`Applied migration ${name}`);
     }
@@ -125,5 +97,47 @@ export class DatabaseService implements Queryable, OnApplicationShutdown {
 
   async onApplicationShutdown(): Promise<void> {
     await this.pool.end();
+  }
+
+  private createPool(options: PoolConfig): Pool {
+    const typeParsers = new TypeOverrides();
+    // By default pg reads a date as local midnight, which shifts the day in some time zones.
+    typeParsers.setTypeParser(types.builtins.DATE, (text) => text);
+    const pool = new Pool({
+      connectionString: this.config.DATABASE_URL,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+      application_name: 'fairmile',
+      types: typeParsers,
+      ...options,
+    });
+    // An 'error' event without a listener ends the process. The pool emits one for an idle
+    // client and discards it; a client in use emits its own and rejects its next query.
+    pool.on('error', () => {});
+    pool.on('connect', (client) =>
+      client.on('error', (error) =>
+        this.logger.warn(`PostgreSQL connection lost: ${error.message}`),
+      ),
+    );
+    return pool;
+  }
+}
+
+async function runWithClient<Result>(
+  pool: Pool,
+  work: (client: PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect().catch((error: unknown) => {
+    throw new DatabaseUnavailableError(error);
+  });
+  let shouldClose = false;
+  try {
+    return await work(client);
+  } catch (error) {
+    // A query that timed out may still be running, inside an open transaction.
+    shouldClose = isTransientDatabaseError(error);
+    throw error;
+  } finally {
+    client.release(shouldClose);
   }
 }

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { RegionCode } from '../../../rules/regions';
-import type { Bounds, CoveragePolygon, ScoringRegion } from '../../../scoring';
+import type { Bounds, Hotspot, ScoringRegion } from '../../../scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
 
 export interface VersionedRegion extends ScoringRegion {
@@ -12,21 +12,33 @@ interface HotspotRange extends Omit<VersionedRegion, 'coveragePolygon'> {
   hotspotCount: number;
 }
 
-interface NearbyRegion extends Omit<VersionedRegion, 'coveragePolygon'> {
-  /** Null when `datasetVersion` is among `knownVersions`. */
-  coveragePolygon: CoveragePolygon | null;
+export interface RegionCoverage extends Omit<VersionedRegion, 'hotspots'> {
+  bounds: Bounds;
 }
+
+/** Rows that were read from the datasets that `datasetFingerprint` identifies. */
+export interface DatasetRows<Row> {
+  datasetFingerprint: string;
+  rows: Row[];
+}
+
+const FINGERPRINT_COLUMN = `(
+  SELECT md5(coalesce(string_agg(region_code || dataset_version, ',' ORDER BY region_code), ''))
+  FROM region_datasets) AS "datasetFingerprint"`;
+
+const DATASET_COLUMNS = `region_code AS "regionCode", dataset_version AS "datasetVersion", e_ref AS "eRef"`;
+
+const HOTSPOT_COLUMNS = `id, region_code AS "regionCode", lat, lon, fatal, serious, slight,
+  period_years AS "periodYears", weight, road_names AS "roadNames"`;
 
 /**
  * Selects each dataset with those of its hotspots that meet `condition`. One statement reads
  * one snapshot, so a concurrent import never mixes two versions in a result.
  */
 function selectDatasetColumns(condition: string): string {
-  return `
-    region_code AS "regionCode", dataset_version AS "datasetVersion", e_ref AS "eRef",
+  return `${DATASET_COLUMNS},
     (SELECT coalesce(json_agg(hotspot), '[]') FROM (
-       SELECT id, region_code AS "regionCode", lat, lon, fatal, serious, slight,
-              period_years AS "periodYears", weight, road_names AS "roadNames"
+       SELECT ${HOTSPOT_COLUMNS}
        FROM hotspots
        WHERE hotspots.region_code = region_datasets.region_code AND ${condition}
      ) AS hotspot) AS hotspots`;
@@ -50,20 +62,29 @@ export class HotspotsRepository {
     return rows[0];
   }
 
-  async listNearbyRegions(
-    { west, south, east, north }: Bounds,
-    cellIds: number[],
-    knownVersions: string[],
-  ): Promise<NearbyRegion[]> {
-    const { rows } = await this.database.query<NearbyRegion>(
-      `SELECT CASE WHEN dataset_version <> ALL ($2) THEN coverage_polygon END AS "coveragePolygon",
-              ${selectDatasetColumns('cell_id = ANY ($1)')}
-       FROM region_datasets
-       WHERE coverage_bounds && box(point($3, $4), point($5, $6))
-       ORDER BY region_code`,
-      [cellIds, knownVersions, west, south, east, north],
+  /** Changes whenever any region's dataset does. */
+  async getDatasetFingerprint(): Promise<string> {
+    const { rows } = await this.database.query<{ datasetFingerprint: string }>(
+      `SELECT ${FINGERPRINT_COLUMN}`,
     );
-    return rows;
+    return rows[0].datasetFingerprint;
+  }
+
+  listCoverages(): Promise<DatasetRows<RegionCoverage>> {
+    return this.selectWithFingerprint(
+      `SELECT ${DATASET_COLUMNS}, coverage_polygon AS "coveragePolygon", json_build_object(
+         'west', (coverage_bounds[1])[0], 'south', (coverage_bounds[1])[1],
+         'east', (coverage_bounds[0])[0], 'north', (coverage_bounds[0])[1]
+       ) AS bounds
+       FROM region_datasets ORDER BY region_code`,
+    );
+  }
+
+  listHotspotsInCells(cellIds: number[]): Promise<DatasetRows<Hotspot>> {
+    return this.selectWithFingerprint(
+      `SELECT ${HOTSPOT_COLUMNS} FROM hotspots WHERE cell_id = ANY ($1)`,
+      [cellIds],
+    );
   }
 
   async listRegions(
@@ -78,5 +99,17 @@ export class HotspotsRepository {
       [regionCodes],
     );
     return rows;
+  }
+
+  private async selectWithFingerprint<Row>(
+    sql: string,
+    values?: unknown[],
+  ): Promise<DatasetRows<Row>> {
+    const { rows } = await this.database.query<DatasetRows<Row>>(
+      `SELECT ${FINGERPRINT_COLUMN}, coalesce(json_agg(selected), '[]') AS rows
+       FROM (${sql}) AS selected`,
+      values,
+    );
+    return rows[0];
   }
 }

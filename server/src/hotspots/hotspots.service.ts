@@ -8,6 +8,7 @@ import {
 import { getBounds, type LatLon, listCellIdsAlong } from '../../../scoring';
 import { ApiError } from '../common/api-error';
 import type { Queryable } from '../database/database.service';
+import { DatasetCache } from './dataset-cache';
 import type {
   HotspotPageDto,
   HotspotPageQueryDto,
@@ -21,15 +22,14 @@ import { formatPageCursor, parsePageCursor } from './page-cursor';
 /** About 90 kB compressed, which a slow mobile link delivers within the app's timeout. */
 export const HOTSPOT_PAGE_SIZE = 5000;
 
-type CachedCoverage = Pick<
-  VersionedRegion,
-  'datasetVersion' | 'coveragePolygon'
->;
+interface ScoringData {
+  datasetFingerprint: string;
+  regions: VersionedRegion[];
+}
 
 @Injectable()
 export class HotspotsService {
-  /** Scoring indexes each polygon object once, so requests share the object of a version. */
-  private readonly coverageCache = new Map<RegionCode, CachedCoverage>();
+  private cache: DatasetCache | null = null;
 
   constructor(private readonly repository: HotspotsRepository) {}
 
@@ -69,23 +69,31 @@ export class HotspotsService {
   async loadRegionsAlong(
     points: readonly LatLon[],
   ): Promise<VersionedRegion[]> {
-    if (points.length === 0) return [];
+    return (await this.loadScoringData(points)).regions;
+  }
 
-    // A concurrent request may replace a cache entry while the query runs.
-    const knownCoverages = new Map(this.coverageCache);
-    const regions = await this.repository.listNearbyRegions(
-      getBounds(points),
-      listCellIdsAlong(points),
-      [...knownCoverages.values()].map(({ datasetVersion }) => datasetVersion),
-    );
-    return regions.map((region) => {
-      const { regionCode, datasetVersion } = region;
-      const coveragePolygon =
-        region.coveragePolygon ??
-        knownCoverages.get(regionCode)!.coveragePolygon;
-      this.coverageCache.set(regionCode, { datasetVersion, coveragePolygon });
-      return { ...region, coveragePolygon };
-    });
+  /** The regions of `loadRegionsAlong`, and the state of the datasets that they come from. */
+  async loadScoringData(points: readonly LatLon[]): Promise<ScoringData> {
+    const cache = await this.loadCurrentCache();
+    const { datasetFingerprint } = cache;
+    if (points.length === 0) return { datasetFingerprint, regions: [] };
+
+    const cellIds = listCellIdsAlong(points);
+    const missingIds = cache.listMissingCellIds(cellIds);
+    if (missingIds.length > 0) {
+      const loaded = await this.repository.listHotspotsInCells(missingIds);
+      // An import has committed since the cache was checked.
+      if (loaded.datasetFingerprint !== datasetFingerprint) {
+        return this.loadScoringData(points);
+      }
+      cache.addCells(missingIds, loaded.rows);
+    }
+    const regions = cache.listRegions(getBounds(points), cellIds);
+    return { datasetFingerprint, regions };
+  }
+
+  getDatasetFingerprint(): Promise<string> {
+    return this.repository.getDatasetFingerprint();
   }
 
   /** The country's regions that have data, each with all of its hotspots. */
@@ -104,5 +112,15 @@ export class HotspotsService {
   ): Promise<VersionedRegion | undefined> {
     const [region] = await this.repository.listRegions([regionCode]);
     return region;
+  }
+
+  private async loadCurrentCache(): Promise<DatasetCache> {
+    const fingerprint = await this.getDatasetFingerprint();
+    if (this.cache?.datasetFingerprint !== fingerprint || this.cache.isFull()) {
+      const { datasetFingerprint, rows } =
+        await this.repository.listCoverages();
+      this.cache = new DatasetCache(datasetFingerprint, rows);
+    }
+    return this.cache;
   }
 }

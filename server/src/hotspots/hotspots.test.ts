@@ -170,6 +170,26 @@ describe('loadRegionsAlong', () => {
     ).toEqual([]);
   });
 
+  it('adds the cells of a longer path to those that it has read', async () => {
+    const hotspots = [100, 5000].map((alongM) =>
+      createHotspotNearRoute(ROUTE, { alongM }),
+    );
+    await saveDataset({ hotspots });
+    await loadRegionsAlong(createStraightRoute({ lengthM: 500 }));
+
+    expect(await loadRegionsAlong()).toMatchObject([{ hotspots }]);
+  });
+
+  it('loads the hotspots of a replaced dataset', async () => {
+    await saveDataset({ hotspots: [createHotspotNearRoute(ROUTE)] });
+    await loadRegionsAlong();
+    const hotspots = [createHotspotNearRoute(ROUTE, { fatal: 3 })];
+
+    await saveDataset({ hotspots });
+
+    expect(await loadRegionsAlong()).toMatchObject([{ hotspots }]);
+  });
+
   it('reuses the polygon object of an unchanged dataset', async () => {
     await saveDataset();
 

@@ -1,6 +1,7 @@
 import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
 import { Cron, CronExpression, Interval } from '@nestjs/schedule';
 import { AppConfig } from '../config/app-config';
+import { JobRunner } from '../database/job-runner';
 import { ErasureNoticesRepository } from './erasure-notices.repository';
 import { InsurerClient } from './insurer.client';
 import { InsurerRegistry } from './insurer.registry';
@@ -21,6 +22,7 @@ export class ErasureNoticesService implements OnModuleDestroy {
     private readonly registry: InsurerRegistry,
     private readonly client: InsurerClient,
     private readonly notices: ErasureNoticesRepository,
+    private readonly jobs: JobRunner,
   ) {}
 
   /** Insurers are served independently, so a stalled one delays no other. */
@@ -38,7 +40,18 @@ export class ErasureNoticesService implements OnModuleDestroy {
   }
 
   @Cron(CronExpression.EVERY_HOUR)
-  async reportUndeliverableNotices(): Promise<void> {
+  reportUndeliverableNotices(): Promise<void> {
+    return this.jobs.runOncePer('hour', 'report-undeliverable-notices', () =>
+      this.logUnconfiguredInsurers(),
+    );
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    this.isStopping = true;
+    await Promise.allSettled(this.deliveriesByInsurerId.values());
+  }
+
+  private async logUnconfiguredInsurers(): Promise<void> {
     const insurerIds = await this.notices.listUnconfiguredInsurerIds(
       this.registry.listAllInsurers().map(({ id }) => id),
     );
@@ -47,11 +60,6 @@ export class ErasureNoticesService implements OnModuleDestroy {
         `Erasure notices wait for insurer ${insurerId}; restore it in INSURERS with "regions": []`,
       );
     }
-  }
-
-  async onModuleDestroy(): Promise<void> {
-    this.isStopping = true;
-    await Promise.allSettled(this.deliveriesByInsurerId.values());
   }
 
   private startDelivery(insurer: Insurer): Promise<void> {

@@ -14,6 +14,7 @@ import {
 import { UsersRepository } from '../auth/users.repository';
 import { ApiError } from '../common/api-error';
 import { AppConfig } from '../config/app-config';
+import { JobRunner } from '../database/job-runner';
 import { MailService } from '../mail/mail.service';
 import { ResetCodesRepository } from './reset-codes.repository';
 import { type CodePurpose, createCodeMail } from './reset-mail';
@@ -36,6 +37,7 @@ export class ResetCodesService implements BeforeApplicationShutdown {
     private readonly users: UsersRepository,
     private readonly mail: MailService,
     private readonly config: AppConfig,
+    private readonly jobs: JobRunner,
   ) {}
 
   /** Resolves before delivery, so neither its duration nor its failure reveals an account. */
@@ -79,7 +81,9 @@ export class ResetCodesService implements BeforeApplicationShutdown {
 
   @Cron(CronExpression.EVERY_HOUR)
   deleteOldCodes(): Promise<void> {
-    return this.codes.deleteUncountedCodes();
+    return this.jobs.runOncePer('hour', 'delete-old-codes', () =>
+      this.codes.deleteUncountedCodes(),
+    );
   }
 
   async beforeApplicationShutdown(): Promise<void> {

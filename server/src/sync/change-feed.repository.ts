@@ -43,16 +43,18 @@ export class ChangeFeedRepository {
     });
   }
 
-  async hasTombstone(
+  /** Those of `ids` that have a tombstone, spelled as in `ids`. */
+  async listDeletedIds(
     client: Queryable,
     { userId, table }: UserCollection,
-    id: string,
-  ): Promise<boolean> {
-    const { rowCount } = await client.query(
-      'SELECT FROM tombstones WHERE user_id = $1 AND table_name = $2 AND id = $3',
-      [userId, table, id],
+    ids: string[],
+  ): Promise<string[]> {
+    const { rows } = await client.query<{ candidate: string }>(
+      `SELECT candidate FROM unnest($3::text[]) AS candidate
+       JOIN tombstones ON user_id = $1 AND table_name = $2 AND id = candidate::uuid`,
+      [userId, table, ids],
     );
-    return rowCount === 1;
+    return rows.map(({ candidate }) => candidate);
   }
 
   /** An unknown id gets a tombstone too, since its upload may still be in flight. */

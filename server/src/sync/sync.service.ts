@@ -100,30 +100,35 @@ export class SyncService {
     preparations: Preparation<Prepared>[],
     steps: PushSteps<Prepared>,
   ): Promise<PushResultDto[]> {
-    const saveOne = async (
-      client: Queryable,
-      preparation: Preparation<Prepared>,
-      changeNumber: number,
-    ): Promise<PushResultDto> => {
-      if ('outcome' in preparation) return preparation;
-      const { id, prepared } = preparation;
-      if (await this.changeFeed.hasTombstone(client, collection, id)) {
-        return { id, outcome: 'deleted' };
-      }
-      return steps.save(client, prepared, changeNumber).then(
-        () => ({ id, outcome: 'saved' }),
-        (error: unknown) => createRejection(id, error),
-      );
-    };
-
+    const preparedIds = preparations
+      .filter((preparation) => 'prepared' in preparation)
+      .map(({ id }) => id);
     return this.changeFeed.writeChanges(
       collection.userId,
       preparations.length,
       async (client, firstChangeNumber) => {
+        const deletedIds = await this.changeFeed.listDeletedIds(
+          client,
+          collection,
+          preparedIds,
+        );
+        const savePreparation = async (
+          preparation: Preparation<Prepared>,
+          changeNumber: number,
+        ): Promise<PushResultDto> => {
+          if ('outcome' in preparation) return preparation;
+          const { id, prepared } = preparation;
+          if (deletedIds.includes(id)) return { id, outcome: 'deleted' };
+          return steps.save(client, prepared, changeNumber).then(
+            () => ({ id, outcome: 'saved' }),
+            (error: unknown) => createRejection(id, error),
+          );
+        };
+
         const results: PushResultDto[] = [];
         for (const [index, preparation] of preparations.entries()) {
           results.push(
-            await saveOne(client, preparation, firstChangeNumber + index),
+            await savePreparation(preparation, firstChangeNumber + index),
           );
         }
         return results;

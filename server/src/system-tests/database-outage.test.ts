@@ -1,4 +1,12 @@
-import { afterEach, beforeEach, expect, inject, it } from 'vitest';
+import {
+  afterEach,
+  beforeEach,
+  expect,
+  inject,
+  it,
+  onTestFinished,
+  vi,
+} from 'vitest';
 import { HealthModule } from '../health/health.module';
 import {
   createDatabase,
@@ -13,6 +21,8 @@ import {
   startDatabaseProxy,
 } from './testing/database-proxy';
 import { startPausedUpload } from './testing/paused-upload';
+
+const RECOVERY_TIMEOUT_MS = 30_000;
 
 let database: TemporaryDatabase;
 let proxy: DatabaseProxy;
@@ -55,4 +65,20 @@ it('recovers by itself, with the acknowledged write and none of the interrupted 
 
   expect(await upload.status).toBe(503);
   expect(await pullAllTrips(api)).toMatchObject([{ id: acknowledgedTrip.id }]);
+});
+
+it('answers 503 when PostgreSQL stops responding, and then reconnects', async () => {
+  const { api, stop } = await startTestServer([HealthModule], {
+    DATABASE_URL: proxy.url,
+    DATABASE_QUERY_TIMEOUT_MS: '1000',
+  });
+  onTestFinished(stop);
+  const waitUntilHealthy = () =>
+    vi.waitFor(() => api.get('/health').expect(200), RECOVERY_TIMEOUT_MS);
+  await waitUntilHealthy();
+
+  proxy.freezeConnections();
+
+  await api.get('/health').expect(503);
+  await waitUntilHealthy();
 });

@@ -24,15 +24,6 @@ export interface ScoreSummary {
 export class TripScoresRepository {
   constructor(private readonly database: DatabaseService) {}
 
-  async getDatasetFingerprint(): Promise<string> {
-    const { rows } = await this.database.query<{ fingerprint: string }>(
-      `SELECT md5(coalesce(string_agg(region_code || dataset_version, ',' ORDER BY region_code), ''))
-         AS fingerprint
-       FROM region_datasets`,
-    );
-    return rows[0].fingerprint;
-  }
-
   /** Lists some of the trips, of one user or of all, that were verified on other datasets. */
   async listStaleTracks(
     datasetFingerprint: string,

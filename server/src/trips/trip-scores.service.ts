@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { decodeTrack } from '../../../rules/trackCodec';
 import { buildTrackPath, scoreTrack, type TrackPoint } from '../../../scoring';
-import { DatabaseService } from '../database/database.service';
+import { JobRunner } from '../database/job-runner';
 import { HotspotsService } from '../hotspots/hotspots.service';
 import {
   type ScoreSummary,
@@ -20,13 +20,11 @@ export class TripScoresService {
   constructor(
     private readonly scores: TripScoresRepository,
     private readonly hotspots: HotspotsService,
-    private readonly database: DatabaseService,
+    private readonly jobs: JobRunner,
   ) {}
 
   async verifyTrack(points: TrackPoint[]): Promise<Verification> {
-    // Read first: an import that commits in between then leaves the trip stale, not wrong.
-    const datasetFingerprint = await this.scores.getDatasetFingerprint();
-    const regions = await this.hotspots.loadRegionsAlong(
+    const { datasetFingerprint, regions } = await this.hotspots.loadScoringData(
       buildTrackPath(points).points,
     );
     const result = scoreTrack(points, regions);
@@ -40,10 +38,10 @@ export class TripScoresService {
     return this.scores.getScoreSummary(userId);
   }
 
-  /** Works through all users' trips after an import, on one instance at a time. */
+  /** Works through all users' trips after an import. */
   @Cron(CronExpression.EVERY_MINUTE)
   verifyAllStaleTrips(): Promise<void> {
-    return this.database.runUnlessLocked('verify-stale-trips', () =>
+    return this.jobs.runOncePer('minute', 'verify-stale-trips', () =>
       this.verifyStaleTrips(null, JOB_TIME_LIMIT_MS),
     );
   }
@@ -54,7 +52,7 @@ export class TripScoresService {
   ): Promise<void> {
     const deadlineMs = Date.now() + timeLimitMs;
     while (Date.now() < deadlineMs) {
-      const fingerprint = await this.scores.getDatasetFingerprint();
+      const fingerprint = await this.hotspots.getDatasetFingerprint();
       const staleTracks = await this.scores.listStaleTracks(
         fingerprint,
         userId,

@@ -67,8 +67,9 @@ describe('verification', () => {
     const user = await createUserWithTrips(createTripUpload());
     await seedDataset(server.database, { eRef: 2 });
 
-    // The call is skipped when the scheduled run happens to hold the lock.
+    // The call is skipped when the scheduled run has just started.
     await vi.waitFor(async () => {
+      await server.database.query('DELETE FROM job_runs');
       await server.app.get(TripScoresService).verifyAllStaleTrips();
       expect(await pullAllTrips(user.api)).toMatchObject([
         { verifiedScore: 14 },

@@ -8,6 +8,8 @@ export interface DatabaseProxy {
   /** Drops every connection and refuses new ones, as a stopped PostgreSQL does. */
   stop: () => Promise<void>;
   start: () => Promise<void>;
+  /** Keeps the open connections but forwards nothing on them, as after a network partition. */
+  freezeConnections: () => void;
 }
 
 export async function startDatabaseProxy(
@@ -34,6 +36,7 @@ export async function startDatabaseProxy(
       sockets.forEach((socket) => socket.destroy());
       await once(listener.close(), 'close');
     },
+    freezeConnections: () => sockets.forEach((socket) => socket.unpipe()),
     start: async () => {
       await once(listener.listen(proxyPort, '127.0.0.1'), 'listening');
     },

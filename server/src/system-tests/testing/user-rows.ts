@@ -10,6 +10,7 @@ const SHARED_TABLES = [
   'places',
   'place_words',
   'erasure_notices',
+  'job_runs',
 ];
 
 export async function listUserTables(database: Queryable): Promise<string[]> {

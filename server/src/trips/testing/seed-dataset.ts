@@ -5,7 +5,7 @@ import {
   createHotspotNearRoute,
 } from '../../../../scoring/testing/builders';
 import { DatasetRepository } from '../../crash-import/dataset.repository';
-import type { Queryable } from '../../database/database.service';
+import type { DatabaseService } from '../../database/database.service';
 import { TEST_ROUTE } from './trip-builders';
 
 /** With an eRef of 1, these give `TEST_ROUTE` the score 28. */
@@ -16,30 +16,32 @@ const TEST_HOTSPOTS = [
 
 /** Replaces California's crash data with a dataset around `TEST_ROUTE`. */
 export async function seedDataset(
-  database: Queryable,
+  database: DatabaseService,
   {
     eRef = 1,
     hotspots = TEST_HOTSPOTS,
   }: { eRef?: number; hotspots?: Hotspot[] } = {},
 ): Promise<void> {
   const datasets = new DatasetRepository();
-  await datasets.resetDataset(database, {
-    regionCode: 'US-CA',
-    datasetVersion: randomUUID(),
-    eRef,
-    coveragePolygon: createBoxPolygon(),
-    hotspotCount: hotspots.length,
-    downloadBytes: 0,
-    source: {
-      name: 'Test data',
-      attribution: 'Test data',
-      firstYear: null,
-      lastYear: null,
-      severityDetail: 'full',
-      omitsMotorways: false,
-      coversWholeRegion: false,
-    },
+  await database.runInTransaction(async (transaction) => {
+    await datasets.resetDataset(transaction, {
+      regionCode: 'US-CA',
+      datasetVersion: randomUUID(),
+      eRef,
+      coveragePolygon: createBoxPolygon(),
+      hotspotCount: hotspots.length,
+      downloadBytes: 0,
+      source: {
+        name: 'Test data',
+        attribution: 'Test data',
+        firstYear: null,
+        lastYear: null,
+        severityDetail: 'full',
+        omitsMotorways: false,
+        coversWholeRegion: false,
+      },
+    });
+    await datasets.insertHotspots(transaction, hotspots, 0);
   });
-  await datasets.insertHotspots(database, hotspots, 0);
   await datasets.refreshStatistics(database);
 }
