@@ -81,19 +81,21 @@ export function addFix(drive: Drive, fix: LocationFix): Drive {
   return withProgress(drive, advanceDriveProgress(drive, drive.progress, fix));
 }
 
-/** Recomputes the progress from `fixes`, which must be in time order, and collects the track points. */
+/** Recomputes the progress from `fixes`, which must be in time order, and collects the accurate positions and the track points among them. */
 export function replayFixes(
   drive: Drive,
   fixes: readonly LocationFix[],
-): { progress: DriveProgress; points: TrackPoint[] } {
+): { progress: DriveProgress; points: TrackPoint[]; positions: TrackPoint[] } {
   const points: TrackPoint[] = [];
+  const positions: TrackPoint[] = [];
   let progress = INITIAL_PROGRESS;
   for (const fix of fixes) {
     progress = advanceDriveProgress(drive, progress, fix);
     if (progress.lastPoint && progress.pointCount > points.length)
       points.push(progress.lastPoint);
+    if (progress.position?.ts === fix.ts) positions.push(progress.position);
   }
-  return { progress, points };
+  return { progress, points, positions };
 }
 
 /** When silence from the receiver becomes either a tunnel or a stop; null when it cannot be a tunnel. */

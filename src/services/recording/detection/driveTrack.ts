@@ -3,6 +3,7 @@ import { buildTrackPath, getDistanceM, type TrackPoint } from '@scoring';
 import type { LocationFix } from '@/platform/recording';
 import type { RecordedTrip } from '@/services/trips/Trip';
 
+import { preserveCorners } from './cornerPreservation';
 import type { EndedDrive } from './detectionState';
 import { getDriveMode, replayFixes, type Drive } from './drive';
 import { areSpacedApart } from './driveProgress';
@@ -60,11 +61,21 @@ export function buildRecordedTrip(
   { drive, closedAt, hasFailed }: EndedDrive,
   fixes: readonly LocationFix[],
 ): RecordedTrip | null {
-  const { progress, points: sampledPoints } = replayFixes(drive, fixes);
+  const {
+    progress,
+    points: sampledPoints,
+    positions,
+  } = replayFixes(drive, fixes);
   if (!progress.arrival) return null;
 
   const origin = findOrigin(drive, sampledPoints[0]);
-  const track = endAtArrival(drive, sampledPoints, progress.arrival);
+  const sampledTrack = endAtArrival(drive, sampledPoints, progress.arrival);
+  const isAlwaysSaver = sampledTrack.every(
+    ({ ts }, index) => index === 0 || getDriveMode(drive, ts) === 'saver',
+  );
+  const track = isAlwaysSaver
+    ? preserveCorners(sampledTrack, positions, SAMPLING_BY_MODE.saver)
+    : sampledTrack;
   const points = origin ? [origin, ...track] : track;
   const startedAt = points[0].ts;
   const isTooShort =

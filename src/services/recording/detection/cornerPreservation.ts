@@ -1,0 +1,118 @@
+import {
+  buildTrackPath,
+  getDistanceM,
+  projectOntoPath,
+  type TrackPoint,
+} from '@scoring';
+
+import { areSpacedApart } from './driveProgress';
+import type { Sampling } from './thresholds';
+
+/** Closer positions say the same about the road. */
+const MIN_CANDIDATE_SPACING_M = 20;
+/** How many admissible predecessors of each point are compared. */
+const PREDECESSOR_COUNT = 3;
+/** A deviation within this is GPS noise. */
+const NOISE_M = 8;
+/** Makes the denser of two equally faithful tracks win. */
+const COST_PER_SKIPPED_POSITION = 1;
+
+interface Choice {
+  cost: number;
+  previousIndex: number;
+}
+
+/**
+ * Keeping the first position that meets both intervals skips those near corners,
+ * where a car is slow and the hotspots are. This chooses anew between the ends of
+ * `track`, by dynamic programming: of all the tracks that meet the intervals, the
+ * one whose scored path passes closest to the positions that it leaves out.
+ */
+export function preserveCorners(
+  track: TrackPoint[],
+  positions: readonly TrackPoint[],
+  sampling: Sampling,
+): TrackPoint[] {
+  const candidates = listCandidates(track, positions);
+  const choices: Choice[] = [{ cost: 0, previousIndex: -1 }];
+  for (let index = 1; index < candidates.length; index++) {
+    choices.push(choosePredecessor(candidates, choices, index, sampling));
+  }
+
+  const points: TrackPoint[] = [];
+  for (
+    let index = candidates.length - 1;
+    index >= 0;
+    index = choices[index].previousIndex
+  ) {
+    points.push(candidates[index]);
+  }
+  return points.reverse();
+}
+
+/** Includes every point of `track`, so that one admissible choice always exists. */
+function listCandidates(
+  track: TrackPoint[],
+  positions: readonly TrackPoint[],
+): TrackPoint[] {
+  const trackPoints = new Set(track);
+  const innerPositions = positions.filter(
+    (position) =>
+      !trackPoints.has(position) &&
+      position.ts > track[0].ts &&
+      position.ts < track[track.length - 1].ts,
+  );
+  const candidates: TrackPoint[] = [];
+  for (const point of [...track, ...innerPositions].sort(
+    (first, second) => first.ts - second.ts,
+  )) {
+    const isDistinct =
+      trackPoints.has(point) ||
+      getDistanceM(candidates[candidates.length - 1], point) >=
+        MIN_CANDIDATE_SPACING_M;
+    if (isDistinct) candidates.push(point);
+  }
+  return candidates;
+}
+
+function choosePredecessor(
+  candidates: TrackPoint[],
+  choices: Choice[],
+  index: number,
+  sampling: Sampling,
+): Choice {
+  let best: Choice = { cost: Infinity, previousIndex: -1 };
+  let comparedCount = 0;
+  for (
+    let previousIndex = index - 1;
+    previousIndex >= 0 && comparedCount < PREDECESSOR_COUNT;
+    previousIndex--
+  ) {
+    const isAdmissible =
+      choices[previousIndex].cost < Infinity &&
+      areSpacedApart(candidates[previousIndex], candidates[index], sampling);
+    if (!isAdmissible) continue;
+    comparedCount++;
+    const cost =
+      choices[previousIndex].cost +
+      getSegmentCost(candidates.slice(previousIndex, index + 1));
+    if (cost < best.cost) best = { cost, previousIndex };
+  }
+  return best;
+}
+
+/** The cost of keeping only the first and the last of `points`. */
+function getSegmentCost(points: TrackPoint[]): number {
+  const skippedPoints = points.slice(1, -1);
+  if (skippedPoints.length === 0) return 0;
+  const path = buildTrackPath([points[0], points[points.length - 1]]);
+  // A gap matches no hotspot, so it is as bad as missing the road by the gap's length.
+  const gapCost = path.gaps.length > 0 ? path.distanceM ** 2 : 0;
+  return skippedPoints.reduce((cost, point) => {
+    const deviationM = Math.max(
+      0,
+      projectOntoPath(point, path.points).distanceM - NOISE_M,
+    );
+    return cost + deviationM ** 2 + COST_PER_SKIPPED_POSITION;
+  }, gapCost);
+}
