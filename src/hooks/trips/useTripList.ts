@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import type { LiveDrive } from '@/services/recording/recorderStatus';
 import type { Trip } from '@/services/trips/Trip';
@@ -26,7 +26,7 @@ interface TripListState {
 
 export function useTripList(): TripListState {
   const navigation = useNavigation();
-  const { data, isError, hasNextPage, fetchNextPage, refetch } =
+  const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } =
     useListTripsInfiniteQuery();
   const { data: syncStatus } = useGetSyncStatusQuery();
   const { data: recorderStatus } = useGetRecorderStatusQuery();
@@ -34,6 +34,15 @@ export function useTripList(): TripListState {
   const deleteTrip = useDeleteTrip();
 
   const trips = useMemo(() => data?.pages.flat() ?? [], [data]);
+
+  // The list reports its end only once, and a page request during a refetch is dropped.
+  const [requiredCount, setRequiredCount] = useState(0);
+  const shouldFetchNextPage =
+    trips.length < requiredCount && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (shouldFetchNextPage) void fetchNextPage();
+  }, [fetchNextPage, shouldFetchNextPage]);
+
   const openTrip = useCallback(
     (trip: Trip) => navigation.navigate('Trip', { tripId: trip.id }),
     [navigation],
@@ -61,9 +70,7 @@ export function useTripList(): TripListState {
       void refetch();
       void syncNow();
     },
-    loadNextPage: () => {
-      if (hasNextPage) void fetchNextPage();
-    },
+    loadNextPage: () => setRequiredCount(trips.length + 1),
     openTrip,
     deleteTrip,
   };

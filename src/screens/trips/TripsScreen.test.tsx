@@ -45,13 +45,14 @@ it('fetches a trip of another phone on pull to refresh', async () => {
   expect(await screen.findByRole('button', TRIP_ROW)).toBeOnTheScreen();
 });
 
-it('loads the next page at the end of the list', async () => {
+it('loads the next page at the end of the list, even while the list is reloading', async () => {
   for (let count = 0; count < 60; count++) {
     await phone.recordTrip(createRecordedTrip({ hasFailed: true }));
   }
   await openTripsTab();
   await waitFor(() => expect(getTripList().props.data).toHaveLength(50));
 
+  act(() => getTripList().props.refreshControl.props.onRefresh());
   fireEvent(getTripList(), 'endReached');
 
   await waitFor(() => expect(getTripList().props.data).toHaveLength(60));

@@ -160,6 +160,19 @@ describe('uploading', () => {
     },
   );
 
+  it('sends the track again when the server turns out to lack it', async () => {
+    const id = await phone.recordTrip(
+      createRecordedTrip({ route: CLEAR_ROUTE }),
+    );
+    await phone.services.database.runStatement(
+      'UPDATE trips SET server_analysis_version = 2',
+    );
+
+    await syncInOrder(phone, phone);
+
+    expect(listServerTrips()).toMatchObject([{ id, analysis: { score: 0 } }]);
+  });
+
   it('syncs the other trips when a very long one times out', async () => {
     const longId = await recordTripWithPoints(43_200);
     const shortId = await recordTripWithPoints(100);
