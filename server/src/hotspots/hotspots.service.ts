@@ -65,26 +65,27 @@ export class HotspotsService {
     return { ...range, nextCursor };
   }
 
-  /** A superset of the regions that the path enters, each with its hotspots near the path. */
+  /** A superset of the regions that the paths enter, each with its hotspots near them. */
   async loadRegionsAlong(
-    points: readonly LatLon[],
+    ...paths: (readonly LatLon[])[]
   ): Promise<VersionedRegion[]> {
-    return (await this.loadScoringData(points)).regions;
+    return (await this.loadScoringData(...paths)).regions;
   }
 
   /** The regions of `loadRegionsAlong`, and the state of the datasets that they come from. */
-  async loadScoringData(points: readonly LatLon[]): Promise<ScoringData> {
+  async loadScoringData(...paths: (readonly LatLon[])[]): Promise<ScoringData> {
     const cache = await this.loadCurrentCache();
     const { datasetFingerprint } = cache;
+    const points = paths.flat();
     if (points.length === 0) return { datasetFingerprint, regions: [] };
 
-    const cellIds = listCellIdsAlong(points);
+    const cellIds = [...new Set(paths.flatMap(listCellIdsAlong))];
     const missingIds = cache.listMissingCellIds(cellIds);
     if (missingIds.length > 0) {
       const loaded = await this.repository.listHotspotsInCells(missingIds);
       // An import has committed since the cache was checked.
       if (loaded.datasetFingerprint !== datasetFingerprint) {
-        return this.loadScoringData(points);
+        return this.loadScoringData(...paths);
       }
       cache.addCells(missingIds, loaded.rows);
     }

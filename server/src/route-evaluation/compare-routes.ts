@@ -13,7 +13,7 @@ import { PointIndex } from '../crash-import/point-index';
 import { findFastest } from '../road-graph/road-route';
 import { PLAIN_SPEED_TYPE } from '../road-graph/valhalla/request-routes';
 import type { ValhallaEngine } from '../road-graph/valhalla/valhalla-engine';
-import { findCandidates, ALL_SPEED_TYPES } from '../routes/find-candidates';
+import { ALL_SPEED_TYPES, findCandidates } from '../routes/find-candidates';
 import {
   findSaferRoute,
   type ScoredCandidate,
@@ -21,7 +21,7 @@ import {
 } from '../routes/select-routes';
 
 export interface RouteComparison {
-  /** The first route that the server returns; a speedType on risk-adjusted speeds may find it. */
+  /** The first route that the server returns; a search on risk-adjusted speeds may find it. */
   fastest: ScoredCandidate;
   /** The fastest of Valhalla's plain routes, which is what a planner without crash data shows. */
   plainFastest: ScoredCandidate;

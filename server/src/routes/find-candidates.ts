@@ -27,7 +27,7 @@ interface CandidateQuery {
 export async function findCandidates(
   engine: ValhallaEngine,
   { origin, destination, speedTypes }: CandidateQuery,
-  loadRegionsAlong: (points: LatLon[]) => Promise<ScoringRegion[]>,
+  loadRegionsAlong: (paths: LatLon[][]) => Promise<ScoringRegion[]>,
 ): Promise<ScoredCandidate[]> {
   const results = await Promise.all(
     speedTypes.map((speedType) =>
@@ -37,13 +37,9 @@ export async function findCandidates(
   const routes = [
     ...new Map(results.flat().map((route) => [route.polyline, route])).values(),
   ];
-  return Promise.all(
-    routes.map(async (route) => ({
-      ...route,
-      score: scorePlannedRoute(
-        route.points,
-        await loadRegionsAlong(route.points),
-      ),
-    })),
-  );
+  const regions = await loadRegionsAlong(routes.map(({ points }) => points));
+  return routes.map((route) => ({
+    ...route,
+    score: scorePlannedRoute(route.points, regions),
+  }));
 }

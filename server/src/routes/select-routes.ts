@@ -116,20 +116,22 @@ function getWeight({ score }: ScoredCandidate): number {
 }
 
 /** The share of the length of `route` that `other` also drives. */
-function getSharedShare(route: RoadRoute, other: RoadRoute): number {
+function getSharedShare(
+  { points, distanceM }: RoadRoute,
+  other: RoadRoute,
+): number {
+  if (distanceM === 0) return 1;
   const otherKeys = new Set(other.points.map(getPointKey));
+  const isShared = points.map((point) => otherKeys.has(getPointKey(point)));
   let sharedM = 0;
-  let totalM = 0;
-  route.points.slice(1).forEach((end, index) => {
-    const start = route.points[index];
-    const lengthM = getDistanceM(start, end);
-    totalM += lengthM;
-    if (otherKeys.has(getPointKey(start)) && otherKeys.has(getPointKey(end)))
-      sharedM += lengthM;
-  });
-  return totalM > 0 ? sharedM / totalM : 1;
+  for (let index = 1; index < points.length; index++) {
+    if (isShared[index - 1] && isShared[index])
+      sharedM += getDistanceM(points[index - 1], points[index]);
+  }
+  return sharedM / distanceM;
 }
 
-function getPointKey({ lat, lon }: LatLon): string {
-  return `${lat},${lon}`;
+/** Distinct for points of six decimals, and far cheaper than a string. */
+function getPointKey({ lat, lon }: LatLon): number {
+  return Math.round(lat * 1e6) * 360 + lon;
 }

@@ -1,9 +1,13 @@
 import { type ChildProcess, fork } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
 import { createEngineConfig } from './valhalla-config';
 
 const WORKER_PATH = join(__dirname, 'valhalla-worker.js');
+
+/** Leaves a core to the server, so that it can still refuse requests while routing is saturated. */
+const THREAD_COUNT = Math.max(2, availableParallelism() - 1);
 
 /** Valhalla refused the request; `code` is its internal error code. */
 export class ValhallaError extends Error {
@@ -66,6 +70,7 @@ export class ValhallaEngine {
     const config = JSON.stringify(createEngineConfig(this.tileDirectory));
     const worker = fork(WORKER_PATH, [config], {
       execArgv: [],
+      env: { UV_THREADPOOL_SIZE: String(THREAD_COUNT) },
       serialization: 'advanced',
     });
     worker.on('message', (reply: WorkerReply) => this.handleReply(reply));
