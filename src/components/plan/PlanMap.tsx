@@ -37,6 +37,7 @@ interface Props {
   position: LatLon | null;
   camera: MapCamera;
   padding: MapPadding;
+  hasCallouts: boolean;
   onLongPress: (position: LatLon) => void;
 }
 
@@ -77,6 +78,7 @@ export function PlanMap({
   position,
   camera,
   padding,
+  hasCallouts,
   onLongPress,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -153,7 +155,9 @@ export function PlanMap({
     ),
     ...(origin ? [createOriginMarker(origin)] : []),
     ...(plan ? [createDestinationMarker(plan.destination)] : []),
-    ...drawOrder.map(([index, option]) => createCallout(option, index)),
+    ...(hasCallouts
+      ? drawOrder.map(([index, option]) => createCallout(option, index))
+      : []),
   ];
 
   return (

@@ -1,5 +1,9 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -27,6 +31,15 @@ export function PlanSheet({
     () => [collapsedHeight, expandedHeight],
     [collapsedHeight, expandedHeight],
   );
+  const isFocused = useIsFocused();
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+
+  function handleSnap(index: number): void {
+    if (!isFocused) return;
+    if (index === 0) scrollRef.current?.scrollTo({ y: 0 });
+    onExpandedChange(index === 1);
+  }
+
   return (
     <BottomSheet
       index={isExpanded ? 1 : 0}
@@ -40,7 +53,7 @@ export function PlanSheet({
       handleComponent={null}
       backgroundComponent={null}
       style={styles.sheet}
-      onChange={(index) => onExpandedChange(index === 1)}
+      onChange={handleSnap}
     >
       <Touchable
         aria-label={t(isExpanded ? 'plan.collapse' : 'plan.expand')}
@@ -51,6 +64,7 @@ export function PlanSheet({
         <View style={styles.grip} />
       </Touchable>
       <BottomSheetScrollView
+        ref={scrollRef}
         tabIndex={0}
         contentContainerStyle={styles.content}
       >

@@ -9,7 +9,7 @@ import { getExtraMinutes } from '@/i18n/describeRoute';
 import type { RoutePlan } from '@/services/planning/RoutePlan';
 import { createStyleHook, RADIUS, SPACING } from '@/theme';
 
-import { RouteCard } from './RouteCard';
+import { RouteOptionCard } from './RouteOptionCard';
 
 interface Props {
   plan: RoutePlan;
@@ -97,7 +97,7 @@ export function RouteList({
         <ScoringSummary plan={plan} comparison={comparison} />
       </View>
       {ranking.map((option) => (
-        <RouteCard
+        <RouteOptionCard
           key={option.route.polyline}
           plan={plan}
           option={option}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EndsCard } from '@/components/plan/EndsCard';
@@ -15,7 +15,9 @@ import { SPACING, useTheme } from '@/theme';
 
 const ENDS_CARD_HEIGHT = 89;
 const ACTIONS_HEIGHT = 72;
-const MAX_COLLAPSED_SHARE = 0.56;
+const MAX_COLLAPSED_SHARE = 0.5;
+/** On a shorter strip of map the routes' callouts would cover each other. */
+const MIN_CALLOUT_MAP_HEIGHT = 200;
 const COLLAPSED_HEIGHTS = {
   idle: 124,
   needsLocation: 220,
@@ -40,7 +42,13 @@ function getPanelHeight(
   );
 }
 
-function PlanLayout({ screenHeight }: { screenHeight: number }): ReactElement {
+interface ScreenLayout {
+  screenHeight: number;
+  /** A covered screen may be laid out with no height, which would collapse the sheet. */
+  isHidden: boolean;
+}
+
+function PlanLayout({ screenHeight, isHidden }: ScreenLayout): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useTheme();
   const insets = useSafeAreaInsets();
@@ -49,6 +57,12 @@ function PlanLayout({ screenHeight }: { screenHeight: number }): ReactElement {
   const { camera, position, resetCamera } = usePlanCamera(request.plan);
   const cardTop = insets.top + SPACING.sm;
   const panelHeight = getPanelHeight(view, screenHeight, fontScale);
+  const mapPadding = {
+    top: cardTop + ENDS_CARD_HEIGHT + SPACING.xxl,
+    right: SPACING.xxl,
+    bottom: panelHeight + SPACING.sm,
+    left: SPACING.xxl,
+  };
   const actionsHeight = view.kind === 'routes' ? ACTIONS_HEIGHT : 0;
 
   return (
@@ -59,12 +73,11 @@ function PlanLayout({ screenHeight }: { screenHeight: number }): ReactElement {
         visibleHotspots={screen.visibleHotspots}
         position={position}
         camera={camera}
-        padding={{
-          top: cardTop + ENDS_CARD_HEIGHT + SPACING.xxl,
-          right: SPACING.xxl,
-          bottom: panelHeight + SPACING.sm,
-          left: SPACING.xxl,
-        }}
+        padding={mapPadding}
+        hasCallouts={
+          screenHeight - mapPadding.top - mapPadding.bottom >=
+          MIN_CALLOUT_MAP_HEIGHT
+        }
         onLongPress={request.dropDestination}
       />
       {!screen.isExpanded && (
@@ -85,14 +98,16 @@ function PlanLayout({ screenHeight }: { screenHeight: number }): ReactElement {
         </View>
       )}
       <View style={styles.sheetArea}>
-        <PlanSheet
-          collapsedHeight={panelHeight - actionsHeight}
-          expandedHeight={screenHeight - cardTop - actionsHeight}
-          isExpanded={screen.isExpanded}
-          onExpandedChange={screen.setIsExpanded}
-        >
-          <PlanSheetContent screen={screen} />
-        </PlanSheet>
+        {!isHidden && (
+          <PlanSheet
+            collapsedHeight={panelHeight - actionsHeight}
+            expandedHeight={screenHeight - cardTop - actionsHeight}
+            isExpanded={screen.isExpanded}
+            onExpandedChange={screen.setIsExpanded}
+          >
+            <PlanSheetContent screen={screen} />
+          </PlanSheet>
+        )}
       </View>
       {view.kind === 'routes' && comparison.selected && (
         <RouteActions plan={view.plan} selected={comparison.selected} />
@@ -102,16 +117,22 @@ function PlanLayout({ screenHeight }: { screenHeight: number }): ReactElement {
 }
 
 export function PlanScreen(): ReactElement {
-  const [height, setHeight] = useState(0);
+  const [layout, setLayout] = useState<ScreenLayout>({
+    screenHeight: 0,
+    isHidden: true,
+  });
+
+  function updateLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const { height } = nativeEvent.layout;
+    setLayout({
+      screenHeight: height || layout.screenHeight,
+      isHidden: height === 0,
+    });
+  }
+
   return (
-    // A hidden tab reports a height of 0.
-    <View
-      style={styles.screen}
-      onLayout={({ nativeEvent }) =>
-        setHeight(nativeEvent.layout.height || height)
-      }
-    >
-      {height > 0 && <PlanLayout screenHeight={height} />}
+    <View style={styles.screen} onLayout={updateLayout}>
+      {layout.screenHeight > 0 && <PlanLayout {...layout} />}
     </View>
   );
 }

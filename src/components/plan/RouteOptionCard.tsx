@@ -79,7 +79,7 @@ function TopHotspots({ score }: { score: ScoredRoute }): ReactElement {
   );
 }
 
-export function RouteCard({
+export function RouteOptionCard({
   plan,
   option,
   isSelected,
