@@ -1,0 +1,116 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
+import {
+  createTestBackend,
+  TestPhone,
+  type TestBackend,
+} from '@dev/testing/TestPhone';
+import { createRecordedTrip, UNCOVERED_ROUTE } from '@dev/testing/tripBuilders';
+import { MAX_SYNC_BATCH_SIZE } from '@rules/limits';
+
+let backend: TestBackend;
+let phone: TestPhone;
+
+async function syncInOrder(...phones: TestPhone[]): Promise<void> {
+  for (const nextPhone of phones) expect(await nextPhone.syncNow()).toBe(true);
+}
+
+beforeEach(async () => {
+  backend = createTestBackend();
+  phone = await TestPhone.create(backend);
+  await phone.services.hotspotCache.downloadRegion('US-CA');
+});
+
+it('gives a new phone a history of several pages, identical in every field', async () => {
+  for (let count = 0; count < MAX_SYNC_BATCH_SIZE; count++)
+    await phone.recordTrip();
+  await phone.recordTrip(createRecordedTrip({ route: UNCOVERED_ROUTE }));
+  await phone.recordTrip(createRecordedTrip({ hasFailed: true }));
+  const newPhone = await TestPhone.create(backend);
+
+  await syncInOrder(phone, newPhone);
+
+  expect((await newPhone.services.trips.exportTrips()).sort()).toEqual(
+    (await phone.services.trips.exportTrips()).sort(),
+  );
+});
+
+it('returns the score to the phone that computed it unchanged', async () => {
+  const id = await phone.recordTrip();
+  const expectedScore = (await phone.getTrip(id))?.analysis?.routeScore;
+
+  await phone.syncNow();
+
+  expect((await phone.getTrip(id))?.analysis?.routeScore).toEqual(
+    expectedScore,
+  );
+});
+
+it('keeps the latest edit, whichever phone syncs last', async () => {
+  const otherPhone = await TestPhone.create(backend);
+  const id = await phone.recordTrip();
+  await syncInOrder(phone, otherPhone);
+  await phone.services.trips.renameTrip(id, 'Earlier');
+  await backend.clock.advanceBy(millisecondsInMinute);
+  await otherPhone.services.trips.renameTrip(id, 'Later');
+
+  await syncInOrder(otherPhone, phone);
+
+  expect(await phone.getTrip(id)).toMatchObject({
+    label: 'Later',
+    syncState: 'synced',
+  });
+});
+
+it('lets a delete win over a later edit', async () => {
+  const otherPhone = await TestPhone.create(backend);
+  const id = await phone.recordTrip();
+  await syncInOrder(phone, otherPhone);
+  await phone.services.trips.deleteTrip(id);
+  await backend.clock.advanceBy(millisecondsInMinute);
+  await otherPhone.services.trips.renameTrip(id, 'Keep me');
+
+  await syncInOrder(phone, otherPhone);
+
+  expect(await otherPhone.getTrip(id)).toBeNull();
+});
+
+it('does not let late feedback from a phone with a fast clock undo a rename', async () => {
+  const fastPhone = await TestPhone.create(backend, {
+    clockOffsetMs: millisecondsInDay,
+  });
+  const id = await fastPhone.recordTrip();
+  await fastPhone.services.trips.renameTrip(id, 'Earlier');
+  fastPhone.interruptRequest('put /trips', async () =>
+    fastPhone.faults.setFault('offline'),
+  );
+  await fastPhone.syncNow();
+  await backend.clock.advanceBy(millisecondsInMinute);
+  await phone.syncNow();
+  await phone.services.trips.renameTrip(id, 'Later');
+  await phone.syncNow();
+
+  fastPhone.faults.setFault('none');
+  await fastPhone.services.hotspotCache.downloadRegion('US-CA');
+  await fastPhone.services.tripScorer.scoreTrip(id);
+  await fastPhone.syncNow();
+
+  expect(await fastPhone.getTrip(id)).toMatchObject({
+    label: 'Later',
+    score: 50,
+  });
+});
+
+it('lets a phone with a slow clock replace an edit that it has seen', async () => {
+  const slowPhone = await TestPhone.create(backend, {
+    clockOffsetMs: -millisecondsInDay,
+  });
+  const id = await phone.recordTrip();
+  await phone.services.trips.renameTrip(id, 'Earlier');
+  await syncInOrder(phone, slowPhone);
+
+  await slowPhone.services.trips.renameTrip(id, 'Later');
+  await syncInOrder(slowPhone, phone);
+
+  expect((await phone.getTrip(id))?.label).toBe('Later');
+});
