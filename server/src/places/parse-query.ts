@@ -6,7 +6,7 @@ const NEIGHBOURING_NUMBER_OFFSETS = [0, -2, 2, -1, 1, -4, 4, -6, 6];
 const ZIP_EXTENSION = /(?<=\b\d{5})-?\d{4}\b/g;
 
 /** The last word is a prefix, since it may be half typed. */
-export function parseQuery(text: string): QueryWord[] {
+function parseQuery(text: string): QueryWord[] {
   const allWords = splitWords(text.replace(ZIP_EXTENSION, ''));
   const keyWords = allWords.filter((word) => !isStopWord(word));
   // "The" alone may be the start of "Theatre".

@@ -50,7 +50,7 @@ export function listIndexedWords(texts: string[]): string[] {
 }
 
 /** The words by which two names compare as equal. */
-export function listKeyWords(words: string[]): string[] {
+function listKeyWords(words: string[]): string[] {
   return words.filter((word) => !isStopWord(word)).map(abbreviateWord);
 }
 

@@ -1,6 +1,6 @@
 import { ApiProperty } from '@nestjs/swagger';
 
-export const PLACE_KINDS = [
+const PLACE_KINDS = [
   'town',
   'street',
   'junction',

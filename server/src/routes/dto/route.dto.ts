@@ -2,7 +2,7 @@ import { ApiProperty } from '@nestjs/swagger';
 
 import { MANEUVER_TYPES, type ManeuverType } from '../../road-graph/road-route';
 
-export class ManeuverDto {
+class ManeuverDto {
   @ApiProperty({ enum: MANEUVER_TYPES, enumName: 'ManeuverType' })
   type!: ManeuverType;
 
