@@ -48,6 +48,10 @@ function addTown(): void {
     'addr:housenumber': '9',
     'addr:street': 'Quay Road',
   });
+  map.addRoad('Souvenir Street', [
+    [0, -3000],
+    [200, -3000],
+  ]);
   const outlineId = map.addWay(
     [
       [600, 600],
@@ -64,7 +68,10 @@ function addTown(): void {
     name: 'Heron Park',
   });
   for (let index = 0; index < 60; index++) {
-    map.addNode([index, 70], { shop: 'gift', name: `Marlow Gifts ${index}` });
+    map.addNode([index, 70], {
+      shop: 'gift',
+      name: `Marlow Souvenir Gifts ${index}`,
+    });
   }
 }
 
@@ -128,6 +135,7 @@ describe('GET /places', () => {
     ],
     ['a name with "and" for "&"', 'bolt and nut', 'Bolt & Nut'],
     ['a category', 'hardware', 'Bolt & Nut'],
+    ['a street behind many nearer matches', 'Souvenir', 'Souvenir Street'],
     ['a distant town behind many nearer matches', 'Marlow', 'Marlow'],
   ])('finds %s', async (_description, query, expectedName) => {
     const [place] = await searchPlaces(query, centre);

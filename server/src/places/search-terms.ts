@@ -4,7 +4,12 @@
  * number itself, which keeps every address lookup small.
  */
 import type { ImportedPlace } from './place';
-import { abbreviateWord, isStopWord, splitWords } from './search-words';
+import {
+  abbreviateWord,
+  isRoadType,
+  isStopWord,
+  splitWords,
+} from './search-words';
 
 const NAME_FIELD = 'name';
 const CONTEXT_FIELD = 'context';
@@ -72,17 +77,19 @@ function listPlaceTerms(place: ImportedPlace): string[] {
   return [
     ...addField(NAME_FIELD, nameWords),
     ...addField(CONTEXT_FIELD, contextWords),
-    ...addField(
-      FULL_NAME_FIELD,
-      names
-        .map((name) => listKeyWords(splitWords(name)).join('_'))
-        .filter(Boolean),
-    ),
+    ...addField(FULL_NAME_FIELD, names.flatMap(listFullNameKeys)),
     ...addField(
       PROMINENT_FIELD,
       place.importance >= MIN_PROMINENT_IMPORTANCE ? nameWords : [],
     ),
   ];
+}
+
+/** Also without the road type, so that "Market" finds Market Street behind any number of nearer markets. */
+function listFullNameKeys(name: string): string[] {
+  const words = listKeyWords(splitWords(name));
+  const baseWords = isRoadType(words.at(-1) ?? '') ? words.slice(0, -1) : words;
+  return [words.join('_'), baseWords.join('_')].filter(Boolean);
 }
 
 function addField(field: string, words: string[]): string[] {
