@@ -10,16 +10,16 @@ import { calibrateERef } from './calibrate-e-ref';
 import { clusterCrashes } from './cluster-crashes';
 import { buildCoverage } from './coverage/build-coverage';
 import type { MotorwaySurvey } from './coverage/survey-motorways';
+import type { CrashPeriod } from './crash';
 import type { ProgressListener } from './reading/input-file';
-import {
-  type CrashFileOptions,
-  type CrashReading,
-  readCrashes,
-} from './reading/read-crashes';
+import { type CrashFileOptions, readCrashes } from './reading/read-crashes';
 import { readHotspots } from './reading/read-hotspots';
 import type { RowTally } from './reading/row-tally';
 
 const NAMING_BATCH_SIZE = 10_000;
+
+/** Over 99% of a city's crashes lie on its roads; the rest allows for a less exact source. */
+const MIN_MAPPED_CRASH_SHARE = 0.8;
 
 export interface DatasetOptions {
   files: string[];
@@ -28,6 +28,8 @@ export interface DatasetOptions {
   coverage: string;
   /** Calibrated on the road graph when absent. */
   eRef?: number;
+  /** Unless true, the roads of the area must have been imported. */
+  includesMotorways?: boolean;
   onProgress?: ProgressListener;
 }
 
@@ -45,7 +47,7 @@ export class DatasetBuilderService {
 
   async buildFromCrashes(
     options: DatasetOptions & CrashFileOptions,
-  ): Promise<BuiltDataset & CrashReading> {
+  ): Promise<BuiltDataset & { period: CrashPeriod }> {
     const { regionCode, onProgress } = options;
     const { crashes, period, rows, notes } = await readCrashes(options);
     onProgress?.(`Clustering ${crashes.length} crashes`);
@@ -56,7 +58,6 @@ export class DatasetBuilderService {
     const dataset = await this.completeDataset(options, hotspots, crashes);
     return {
       ...dataset,
-      crashes,
       period,
       rows,
       notes: [...notes, ...dataset.notes],
@@ -76,7 +77,13 @@ export class DatasetBuilderService {
   }
 
   private async completeDataset(
-    { regionCode, coverage, eRef: suppliedERef, onProgress }: DatasetOptions,
+    {
+      regionCode,
+      coverage,
+      eRef: suppliedERef,
+      includesMotorways,
+      onProgress,
+    }: DatasetOptions,
     hotspots: Hotspot[],
     crashes: LatLon[],
   ): Promise<Omit<BuiltDataset, 'rows'>> {
@@ -89,12 +96,16 @@ export class DatasetBuilderService {
     }
 
     onProgress?.('Building the coverage polygon');
-    const { coveragePolygon, motorways } = await buildCoverage({
-      coverage,
-      regionCode,
-      crashes,
-      streamRoads: (bounds) => this.roadGraph.streamRoads(countryCode, bounds),
-    });
+    const { coveragePolygon, motorways, mappedCrashShare } =
+      await buildCoverage({
+        coverage,
+        regionCode,
+        crashes,
+        includesMotorways,
+        streamRoads: (bounds) =>
+          this.roadGraph.streamRoads(countryCode, bounds),
+      });
+    assertMotorwaysSurveyed(mappedCrashShare, includesMotorways);
     const eRef =
       suppliedERef ??
       (await calibrateERef(hotspots, {
@@ -109,7 +120,7 @@ export class DatasetBuilderService {
     const notes = hotspots.some(({ roadNames }) => roadNames.length > 0)
       ? []
       : [
-          'no imported road passes these hotspots, so they are unnamed and omitted motorways cannot be detected; run import-roads and import again',
+          'no imported road passes these hotspots, so they are unnamed; run import-roads and import again',
         ];
     return { regionCode, eRef, coveragePolygon, hotspots, motorways, notes };
   }
@@ -138,4 +149,19 @@ export class DatasetBuilderService {
         hotspot.roadNames = roadNames[index];
     }
   }
+}
+
+/** Without the roads, motorways that the source omits would stay covered and look free of crashes. */
+function assertMotorwaysSurveyed(
+  mappedCrashShare: number,
+  includesMotorways: boolean | undefined,
+): void {
+  if (includesMotorways || mappedCrashShare >= MIN_MAPPED_CRASH_SHARE) return;
+  const alternative =
+    includesMotorways === false
+      ? ''
+      : ', or pass --includes-motorways if the source records them';
+  throw new Error(
+    `cannot cut omitted motorways out of the coverage: only ${Math.floor(100 * mappedCrashShare)}% of the crashes lie on imported roads; run import-roads for the whole area first${alternative}`,
+  );
 }

@@ -11,7 +11,9 @@ export function roundCoordinate(degrees: number): number {
 }
 
 export function comparePositions(a: LatLon, b: LatLon): number {
-  return a.lat - b.lat || a.lon - b.lon;
+  // Returning a fraction would allocate a number for each of millions of comparisons.
+  if (a.lat !== b.lat) return a.lat < b.lat ? -1 : 1;
+  return Math.sign(a.lon - b.lon);
 }
 
 /** Yields the runs of identical positions in points ordered by `comparePositions`. */

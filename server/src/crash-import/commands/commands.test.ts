@@ -31,6 +31,7 @@ import {
 
 const ROUTING_DATA_DIR = join(TEST_DIRECTORY, 'routing');
 const LOCK_TIMEOUT_MS = 50_000;
+const JUNCTION_ROW = createDataSfRowAt(TOWN_JUNCTIONS[0]);
 
 const server = setUpTestServer([CrashImportModule], () => ({
   ROUTING_DATA_DIR,
@@ -165,7 +166,7 @@ describe('import-crashes', () => {
   it('changes nothing in a dry run', async () => {
     const expectedRegion = await loadCalifornia();
 
-    await importRows([createDataSfRow()], '--e-ref 1 --dry-run');
+    await importRows([JUNCTION_ROW], '--e-ref 1 --dry-run');
 
     expect(await loadCalifornia()).toEqual(expectedRegion);
   });
@@ -176,7 +177,7 @@ describe('import-crashes', () => {
     // The import takes the country's lock last, so holding it stops the import before its commit.
     await server.database.runInTransaction(async (transaction) => {
       await server.app.get(RiskGraphService).beginChange(transaction, 'US');
-      const importing = importRows([createDataSfRow()], '--e-ref 1');
+      const importing = importRows([JUNCTION_ROW], '--e-ref 1');
       await waitUntilBlockedOnLock();
       importing.child.kill('SIGKILL');
       await expect(importing).rejects.toMatchObject({ signal: 'SIGKILL' });
@@ -185,6 +186,14 @@ describe('import-crashes', () => {
     // The row lock is free once the killed import's transaction has ended.
     await server.database.query('SELECT FROM region_datasets FOR UPDATE');
     expect(await loadCalifornia()).toEqual(expectedRegion);
+  });
+
+  it('refuses a source without motorways where the roads are missing', async () => {
+    const row = createDataSfRowAt(getOffsetPoint(20_000, 0));
+
+    await expect(
+      importRows([row], '--e-ref 1 --includes-motorways'),
+    ).rejects.toThrow('only 0% of the crashes lie on imported roads');
   });
 
   it('has no default coverage', async () => {
@@ -207,11 +216,20 @@ describe('import-hotspots', () => {
   });
 
   it('stores the hotspots with the supplied eRef', async () => {
-    await runCommand(`${commandLine} --e-ref 1.5`, writeJsonFile([hotspot]));
+    await runCommand(
+      `${commandLine} --e-ref 1.5 --includes-motorways`,
+      writeJsonFile([hotspot]),
+    );
 
     expect(
       await server.app.get(HotspotsService).loadRegion('GB'),
     ).toMatchObject({ eRef: 1.5, hotspots: [hotspot] });
+  });
+
+  it('asks for roads when the source may omit motorways', async () => {
+    await expect(
+      runCommand(`${commandLine} --e-ref 1.5`, writeJsonFile([hotspot])),
+    ).rejects.toThrow('or pass --includes-motorways');
   });
 
   it('asks for roads or an eRef when the country has no graph', async () => {

@@ -17,6 +17,7 @@ export interface ImportFlags {
   coverage: string;
   eRef?: number;
   attribution?: string;
+  includesMotorways?: boolean;
   dryRun?: boolean;
 }
 
@@ -33,10 +34,16 @@ export abstract class ImportCommand<
   }
 
   async run(files: string[], flags: Flags): Promise<void> {
-    const { region: regionCode, coverage, eRef, dryRun } = flags;
+    const {
+      region: regionCode,
+      coverage,
+      eRef,
+      includesMotorways,
+      dryRun,
+    } = flags;
     const onProgress = createProgressPrinter();
     const dataset = await this.buildDataset(
-      { files, regionCode, coverage, eRef, onProgress },
+      { files, regionCode, coverage, eRef, includesMotorways, onProgress },
       flags,
     );
     const source = {
@@ -88,6 +95,15 @@ export abstract class ImportCommand<
   })
   parseAttribution(text: string): string {
     return parseCredit('--attribution', text);
+  }
+
+  @Option({
+    flags: '--includes-motorways',
+    description:
+      'the source records motorway crashes, so the import needs no roads',
+  })
+  parseIncludesMotorways(): boolean {
+    return true;
   }
 
   @Option({

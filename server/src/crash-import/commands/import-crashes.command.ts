@@ -49,6 +49,7 @@ export class ImportCrashesCommand extends ImportCommand<ImportCrashesFlags> {
     const dataset = await this.builder.buildFromCrashes({
       ...options,
       format: { ...format, dateOrder: flags.dateOrder ?? format.dateOrder },
+      includesMotorways: format.includesMotorways ?? options.includesMotorways,
       years: flags.years,
       injuryFiles: flags.injuries,
     });

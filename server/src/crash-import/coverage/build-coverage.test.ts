@@ -309,6 +309,16 @@ describe('motorways', () => {
     );
   });
 
+  it('cuts out the motorways of a source known to omit them, however few its crashes', async () => {
+    const { coveragePolygon } = await buildWith({
+      crashes: createGridPoints(3000, 1500),
+      includesMotorways: false,
+      streamRoads,
+    });
+
+    expect(isPointCovered(motorwayPoint, coveragePolygon)).toBe(false);
+  });
+
   it('draws no conclusion from few crashes', async () => {
     const { motorways } = await buildWith({
       crashes: createGridPoints(3000, 1500),

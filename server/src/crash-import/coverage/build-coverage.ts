@@ -11,7 +11,7 @@ import { readJsonFile } from '../reading/input-file';
 import { buildCrashHull } from './crash-hull';
 import {
   type ClassifiedRoad,
-  type MotorwaySurvey,
+  type RoadSurvey,
   surveyMotorways,
 } from './survey-motorways';
 import { parseGeoJsonArea } from './parse-geojson-area';
@@ -31,19 +31,20 @@ interface CoverageInput {
   coverage: string;
   regionCode: RegionCode;
   crashes: readonly LatLon[];
+  /** What the source is known to do; absent when that is unknown. */
+  includesMotorways?: boolean;
   streamRoads: (
     bounds: Bounds,
   ) => AsyncIterable<ClassifiedRoad> | Iterable<ClassifiedRoad>;
 }
 
-export interface Coverage {
+export interface Coverage extends RoadSurvey {
   coveragePolygon: CoveragePolygon;
-  motorways: MotorwaySurvey | null;
 }
 
 /** The area that the crashes describe: within the region, and without omitted motorways. */
 export async function buildCoverage(input: CoverageInput): Promise<Coverage> {
-  const { coverage, crashes, streamRoads } = input;
+  const { coverage, crashes, includesMotorways, streamRoads } = input;
   const plane = new PolygonPlane(crashes[Math.floor(crashes.length / 2)].lat);
   const shape = await buildOutline(input, plane);
   const outline = plane.unprojectShape(shape);
@@ -53,13 +54,15 @@ export async function buildCoverage(input: CoverageInput): Promise<Coverage> {
     );
   }
 
-  const motorways = await surveyMotorways(
+  const survey = await surveyMotorways({
     crashes,
-    streamRoads(getPolygonBounds(outline)),
-    outline,
-  );
+    roads: streamRoads(getPolygonBounds(outline)),
+    area: outline,
+    includesMotorways,
+  });
+  const { motorways } = survey;
   if (motorways?.verdict !== 'omitted')
-    return { coveragePolygon: outline, motorways };
+    return { ...survey, coveragePolygon: outline };
 
   const lines = motorways.lines.map((points) => plane.projectLine(points));
   const corridors = simplifyShape(
@@ -69,7 +72,7 @@ export async function buildCoverage(input: CoverageInput): Promise<Coverage> {
   const coveragePolygon = plane.unprojectShape(
     difference(shape, corridors, FillRule.NonZero),
   );
-  return { coveragePolygon, motorways };
+  return { ...survey, coveragePolygon };
 }
 
 async function buildOutline(

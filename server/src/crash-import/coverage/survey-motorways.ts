@@ -29,6 +29,21 @@ export interface MotorwaySurvey {
   lines: LatLon[][];
 }
 
+export interface RoadSurvey {
+  /** The share of the area's crashes that lie on an imported road. */
+  mappedCrashShare: number;
+  /** Null when the area lacks motorways or streets. */
+  motorways: MotorwaySurvey | null;
+}
+
+interface SurveyInput {
+  crashes: readonly LatLon[];
+  roads: AsyncIterable<ClassifiedRoad> | Iterable<ClassifiedRoad>;
+  area: CoveragePolygon;
+  /** What the source is known to do; absent when that is unknown. */
+  includesMotorways?: boolean;
+}
+
 /** The length of a class of roads inside the area, and the crashes on it. */
 class RoadTally {
   lengthKm = 0;
@@ -41,8 +56,9 @@ class RoadTally {
 
   addRoad(points: LatLon[]): void {
     for (let index = 1; index < points.length; index++) {
-      if (isPointCovered(points[index], this.area))
-        this.addSegment(points.slice(index - 1, index + 1));
+      const segment = points.slice(index - 1, index + 1);
+      if (segment.some((point) => isPointCovered(point, this.area)))
+        this.addSegment(segment);
     }
   }
 
@@ -61,13 +77,14 @@ class RoadTally {
 
 /**
  * Compares crashes per kilometre on motorways and on streets. A crash that is near both counts
- * for the street, since streets pass under and beside motorways. Null when `area` lacks either.
+ * for the street, since streets pass under and beside motorways.
  */
-export async function surveyMotorways(
-  crashes: readonly LatLon[],
-  roads: AsyncIterable<ClassifiedRoad> | Iterable<ClassifiedRoad>,
-  area: CoveragePolygon,
-): Promise<MotorwaySurvey | null> {
+export async function surveyMotorways({
+  crashes,
+  roads,
+  area,
+  includesMotorways,
+}: SurveyInput): Promise<RoadSurvey> {
   const crashIndex = new PointIndex(crashes);
   const motorways = new RoadTally(crashIndex, area);
   const streets = new RoadTally(crashIndex, area);
@@ -77,7 +94,14 @@ export async function surveyMotorways(
     if (roadClass.startsWith('motorway')) lines.push(points);
     else streets.addRoad(points);
   }
-  if (motorways.lengthKm === 0 || streets.lengthKm === 0) return null;
+  const coveredCrashes = crashes.filter((crash) => isPointCovered(crash, area));
+  const mappedCrashShare =
+    coveredCrashes.filter(
+      (crash) => streets.crashes.has(crash) || motorways.crashes.has(crash),
+    ).length / coveredCrashes.length;
+  if (motorways.lengthKm === 0 || streets.lengthKm === 0) {
+    return { mappedCrashShare, motorways: null };
+  }
 
   const motorwayCrashes = [...motorways.crashes].filter(
     (crash) => !streets.crashes.has(crash),
@@ -87,15 +111,21 @@ export async function surveyMotorways(
   const verdict = getVerdict(
     motorwayCrashes.length,
     streetCrashesPerKm * motorways.lengthKm,
+    includesMotorways,
   );
-  return { motorwayCrashesPerKm, streetCrashesPerKm, verdict, lines };
+  return {
+    mappedCrashShare,
+    motorways: { motorwayCrashesPerKm, streetCrashesPerKm, verdict, lines },
+  };
 }
 
 function getVerdict(
   crashCount: number,
   expectedCrashCount: number,
+  includesMotorways: boolean | undefined,
 ): MotorwaySurvey['verdict'] {
   if (crashCount >= MIN_DENSITY_RATIO * expectedCrashCount) return 'included';
+  if (includesMotorways === false) return 'omitted';
   return expectedCrashCount >= MIN_EXPECTED_CRASH_COUNT
     ? 'omitted'
     : 'inconclusive';

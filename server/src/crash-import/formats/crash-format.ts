@@ -38,6 +38,8 @@ export interface CrashFormat {
   /** A second file with a row for each person, whose worst code is the crash's severity. */
   injuryColumns?: Required<ColumnHeaders<'id' | 'severity'>>;
   idRepeatsAcrossYears?: boolean;
+  /** Whether the publisher records crashes on motorways; absent when that is unknown. */
+  includesMotorways?: boolean;
   /** Cell values that mean "blank" in every column. */
   missingValues?: string[];
   missingLatitudes?: number[];

@@ -4,6 +4,7 @@ const STATS19: CrashFormat = {
   sourceName: 'Department for Transport (STATS19)',
   attribution:
     'Contains public sector information licensed under the Open Government Licence v3.0',
+  includesMotorways: true,
   columns: {
     id: ['collision_index', 'accident_index'],
     latitude: ['latitude'],
@@ -24,6 +25,7 @@ const DATASF: CrashFormat = {
   sourceName: 'DataSF',
   attribution:
     'City and County of San Francisco, Traffic Crashes Resulting in Injury',
+  includesMotorways: false,
   columns: {
     id: ['case_id_pkey'],
     latitude: ['tb_latitude'],
@@ -44,6 +46,7 @@ const DATASF: CrashFormat = {
 const CCRS: CrashFormat = {
   sourceName: 'California Highway Patrol (CCRS)',
   attribution: 'California Highway Patrol, California Crash Reporting System',
+  includesMotorways: true,
   columns: {
     id: ['Collision Id'],
     latitude: ['Latitude'],
@@ -72,6 +75,7 @@ const FARS: CrashFormat = {
   sourceName: 'NHTSA (FARS)',
   attribution:
     'National Highway Traffic Safety Administration, Fatality Analysis Reporting System',
+  includesMotorways: true,
   columns: {
     id: ['ST_CASE'],
     latitude: ['LATITUDE'],
@@ -90,6 +94,7 @@ const NYC: CrashFormat = {
   sourceName: 'NYPD (NYC Open Data)',
   attribution:
     'New York City Police Department, Motor Vehicle Collisions, NYC Open Data',
+  includesMotorways: true,
   columns: {
     id: ['COLLISION_ID'],
     latitude: ['LATITUDE'],
@@ -106,6 +111,7 @@ const TXDOT: CrashFormat = {
   sourceName: 'TxDOT (CRIS)',
   attribution:
     'Texas Department of Transportation, Crash Records Information System',
+  includesMotorways: true,
   columns: {
     id: ['Crash ID'],
     latitude: ['Latitude'],
@@ -131,6 +137,7 @@ const PENNDOT: CrashFormat = {
   sourceName: 'PennDOT',
   attribution:
     'Pennsylvania Department of Transportation, public crash database',
+  includesMotorways: true,
   columns: {
     id: ['CRN'],
     // LATITUDE and LONGITUDE hold degrees-minutes text.

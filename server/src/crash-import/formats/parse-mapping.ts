@@ -25,6 +25,7 @@ const MAPPING_SCHEMA = z
       .strictObject({ id: textList, severity: textList })
       .optional(),
     idRepeatsAcrossYears: z.boolean().optional(),
+    includesMotorways: z.boolean().optional(),
     missingValues: z.array(text).optional(),
     missingLatitudes: z.array(z.number()).optional(),
     missingLongitudes: z.array(z.number()).optional(),

@@ -54,8 +54,9 @@ export class CrashCollector {
     if (!position) return 'missingCoordinates';
     if (!isPointCovered(position, boundary)) return 'outsideRegion';
 
-    const key =
-      id !== null && format.idRepeatsAcrossYears ? `${date.year} ${id}` : id;
+    // `join` copies the id out of its chunk into a flat string, which a Map compares fastest.
+    const idScope = format.idRepeatsAcrossYears ? date.year : '';
+    const key = id === null ? null : [idScope, id].join(' ');
     const earlierCrash = key === null ? undefined : this.crashesById.get(key);
     if (earlierCrash) {
       earlierCrash.severity = getWorstLevel(earlierCrash.severity, severity);
@@ -65,7 +66,7 @@ export class CrashCollector {
     const roadName = this.internRoadName(row.getText('roadName'));
     const crash = { lat: position.lat, lon: position.lon, severity, roadName };
     this.crashes.push(crash);
-    if (key !== null) this.crashesById.set(copyText(key), crash);
+    if (key !== null) this.crashesById.set(key, crash);
     return null;
   }
 }

@@ -30,8 +30,11 @@ export function removeGeocoderDefaults(sortedCrashes: NamedCrash[]): {
   const crashes: Crash[] = [];
   const defaults: GeocoderDefault[] = [];
   for (const group of groupByPosition(sortedCrashes)) {
-    const roadCounts =
-      group.length < MIN_NAMED_CRASH_COUNT ? [] : countByRoad(group);
+    if (group.length < MIN_NAMED_CRASH_COUNT) {
+      crashes.push(...group);
+      continue;
+    }
+    const roadCounts = countByRoad(group);
     if (hasScatteredRoads(roadCounts)) {
       const [{ lat, lon }] = group;
       defaults.push({

@@ -5,7 +5,7 @@ import { pipeline, type Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 
-const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 64 * 1024;
 
 export type ProgressListener = (message: string) => void;
 
@@ -32,12 +32,15 @@ export async function* streamText(
     const bytes: Readable = /\.gz$/i.test(path)
       ? pipeline(file, createGunzip({ chunkSize: CHUNK_BYTES }), () => {})
       : file;
-    const decoder = new TextDecoder();
-    for await (const chunk of bytes as AsyncIterable<Buffer>) {
+    let isFirstChunk = true;
+    for await (const chunk of bytes.setEncoding(
+      'utf8',
+    ) as AsyncIterable<string>) {
       onProgress?.(
         `Reading ${basename(path)}: ${Math.round((100 * file.bytesRead) / size)}%`,
       );
-      yield decoder.decode(chunk, { stream: true });
+      yield isFirstChunk ? chunk.replace(/^\uFEFF/, '') : chunk;
+      isFirstChunk = false;
     }
   } catch (error) {
     throw new InputFileError(path, null, error);

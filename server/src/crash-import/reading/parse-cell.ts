@@ -9,7 +9,7 @@ const UNICODE_MINUS = '\u2212';
 
 /** Coordinates have no thousands separator, so a comma is a decimal mark. */
 export function parseDegrees(text: string): number {
-  if (DECIMAL_PATTERN.test(text)) return Number(text);
+  if (DECIMAL_PATTERN.test(text)) return Number.parseFloat(text);
   const normalized = text.replace(',', '.').replace(UNICODE_MINUS, '-');
   if (!DECIMAL_PATTERN.test(normalized))
     throw new Error('is not in decimal degrees');

@@ -22,10 +22,6 @@ export class TableRow<Column extends string> {
     private readonly missingValues: readonly string[],
   ) {}
 
-  hasColumn(column: Column): boolean {
-    return this.header.columnIndexes[column] !== undefined;
-  }
-
   /** The trimmed cell; empty when it is missing or the file lacks the column. */
   getText(column: Column): string {
     const index = this.header.columnIndexes[column];
