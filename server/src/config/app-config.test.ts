@@ -16,6 +16,8 @@ describe('loadConfig', () => {
     ['PORT', '70000'],
     ['LOG_LEVEL', 'loud'],
     ['SMTP_URL', 'mail.example.com'],
+    ['SMTP_URL', 'smtp://user:12/ab@mail.example.com'],
+    ['SMTP_URL', 'smtp://mail.example.com:port'],
     ['RATE_LIMIT_PER_MINUTE', '0'],
   ])('names %s when it is %s', (name, value) => {
     expect(() => loadConfig({ [name]: value })).toThrow(name);

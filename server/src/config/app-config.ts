@@ -5,11 +5,12 @@ import {
   IsIn,
   IsInt,
   IsOptional,
-  Matches,
   Max,
   Min,
   validateSync,
 } from 'class-validator';
+import { SatisfiesRule } from '../common/satisfies-rule.decorator';
+import { isValidSmtpUrl } from '../mail/smtp-url';
 import { SERVER_DIRECTORY } from './server-directory';
 
 export type Environment = Record<string, string | undefined>;
@@ -74,9 +75,10 @@ export class AppConfig {
 
   @Expose()
   @IsOptional()
-  @Matches(/^smtps?:\/\/./, {
-    message: 'SMTP_URL must start with smtp:// or smtps://',
-  })
+  @SatisfiesRule(
+    isValidSmtpUrl,
+    'SMTP_URL must be an smtp:// or smtps:// URL, with its user name and password percent-encoded',
+  )
   readonly SMTP_URL?: string;
 
   @Expose()

@@ -15,7 +15,7 @@ export interface QuoteApplication {
   tripCount: number;
 }
 
-export interface Offer {
+interface Offer {
   monthlyPremium: string;
   currency: Currency;
   expiresAt: string;

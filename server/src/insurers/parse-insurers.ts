@@ -10,21 +10,17 @@ import {
 } from 'class-validator';
 
 import { REGION_CODES, type RegionCode } from '../../../rules/regions';
+import { isLoopbackUrl } from '../common/is-loopback-url';
 
 const MAX_LABEL_LENGTH = 60;
 const MIN_SIGNING_SECRET_LENGTH = 32;
-const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
 function isPermittedBaseUrl(value: unknown): boolean {
   if (typeof value !== 'string' || !URL.canParse(value)) return false;
-  const { protocol, hostname, username, password, search, hash } = new URL(
-    value,
-  );
+  const url = new URL(value);
+  const { protocol, username, password, search, hash } = url;
   if (username || password || search || hash) return false;
-  return (
-    protocol === 'https:' ||
-    (protocol === 'http:' && LOOPBACK_HOSTNAMES.includes(hostname))
-  );
+  return protocol === 'https:' || (protocol === 'http:' && isLoopbackUrl(url));
 }
 
 /** One entry of the `INSURERS` variable. */

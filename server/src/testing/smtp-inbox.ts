@@ -1,14 +1,11 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
-import { afterAll, beforeAll, vi } from 'vitest';
+import { beforeAll, vi } from 'vitest';
 import { RESET_CODE_LENGTH } from '../../../rules/account';
+import { startSmtpServer } from './start-smtp-server';
 
 const DELIVERY_TIMEOUT_MS = 20_000;
 const CODE_LINE_PATTERN = new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`, 'm');
 
-export interface SmtpInbox {
+interface SmtpInbox {
   url: string;
   /** The raw messages that no test has taken yet. */
   listMessages: (recipient: string) => string[];
@@ -21,17 +18,6 @@ export function setUpSmtpInbox(): SmtpInbox {
   const messagesByRecipient = new Map<string, string[]>();
   const listMessages = (recipient: string): string[] =>
     messagesByRecipient.get(recipient) ?? [];
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onData: async (stream, { envelope }, acknowledge) => {
-      const message = await text(stream);
-      for (const { address } of envelope.rcptTo) {
-        messagesByRecipient.set(address, [...listMessages(address), message]);
-      }
-      acknowledge();
-    },
-  });
   const inbox: SmtpInbox = {
     url: '',
     listMessages,
@@ -44,10 +30,16 @@ export function setUpSmtpInbox(): SmtpInbox {
   };
 
   beforeAll(async () => {
-    const listener = smtpServer.listen(0, '127.0.0.1');
-    await once(listener, 'listening');
-    inbox.url = `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`;
+    const { host, stop } = await startSmtpServer(
+      { disabledCommands: ['AUTH', 'STARTTLS'] },
+      (message, { envelope }) => {
+        for (const { address } of envelope.rcptTo) {
+          messagesByRecipient.set(address, [...listMessages(address), message]);
+        }
+      },
+    );
+    inbox.url = `smtp://${host}`;
+    return stop;
   });
-  afterAll(() => new Promise<void>((resolve) => smtpServer.close(resolve)));
   return inbox;
 }

@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+import {
+  SMTPServer,
+  type SMTPServerOptions,
+  type SMTPServerSession,
+} from 'smtp-server';
+
+interface LoopbackSmtpServer {
+  /** The address and port. */
+  host: string;
+  stop: () => Promise<void>;
+}
+
+/** Runs a real SMTP server on loopback. Its TLS certificate is self-signed. */
+export async function startSmtpServer(
+  options: SMTPServerOptions,
+  onMessage: (message: string, session: SMTPServerSession) => void,
+): Promise<LoopbackSmtpServer> {
+  const server = new SMTPServer({
+    disableReverseLookup: true,
+    onData: async (stream, session, acknowledge) => {
+      onMessage(await text(stream), session);
+      acknowledge();
+    },
+    ...options,
+  });
+  // A client that refuses the certificate causes an 'error' event, which would end the process.
+  server.on('error', () => {});
+  const listener = server.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  return {
+    host: `127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    stop: () => new Promise((resolve) => server.close(resolve)),
+  };
+}
