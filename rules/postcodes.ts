@@ -1,6 +1,6 @@
 import { findZipState } from './zipStates';
 
-export interface Postcode {
+interface Postcode {
   /** Canonical spelling: `02134`, `10001-0001` or `W1K 7DA`. */
   text: string;
   /** `GB` or `US-XX`; null outside Great Britain, the 50 states and DC. */

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-export interface LoopbackServer {
+interface LoopbackServer {
   url: string;
   stop(): Promise<void>;
 }

@@ -17,7 +17,7 @@ export interface RegionCoverage extends Omit<VersionedRegion, 'hotspots'> {
 }
 
 /** Rows that were read from the datasets that `datasetFingerprint` identifies. */
-export interface DatasetRows<Row> {
+interface DatasetRows<Row> {
   datasetFingerprint: string;
   rows: Row[];
 }

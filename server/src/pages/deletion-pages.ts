@@ -5,7 +5,7 @@ import {
 import { type Html, html } from './html';
 import { renderPage } from './render-page';
 
-export interface DeletionFormState {
+interface DeletionFormState {
   email?: string;
   /** Asks for the emailed code in place of the password. */
   usesCode?: boolean;

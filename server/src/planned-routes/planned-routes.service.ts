@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { assertValidPolyline } from '../sync/assert-valid-polyline';
 import { createRecordParser } from '../sync/create-record-parser';
 import type { PushResultDto } from '../sync/dto/sync.dto';
 import { SyncService } from '../sync/sync.service';
@@ -38,7 +39,11 @@ export class PlannedRoutesService {
     records: unknown[],
   ): Promise<PushResultDto[]> {
     return this.sync.pushRecords({ userId, table }, records, {
-      prepare: parsePlannedRoute,
+      prepare: (record) => {
+        const plan = parsePlannedRoute(record);
+        assertValidPolyline('route.polyline', plan.route.polyline);
+        return plan;
+      },
       save: (client, plan, changeNumber) =>
         this.plans.insertPlannedRoute(client, userId, plan, changeNumber),
     });

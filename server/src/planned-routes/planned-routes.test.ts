@@ -40,6 +40,10 @@ it('acknowledges a repeated upload', async () => {
 it.each([
   ['a long label', { destLabel: 'x'.repeat(MAX_PLACE_LABEL_LENGTH + 1) }],
   ['an origin off the globe', { origin: { lat: 91, lon: 0 } }],
+  [
+    'a malformed polyline',
+    { route: { ...createPlannedRoute().route, polyline: '~' } },
+  ],
   ['no route', { route: undefined }],
 ])('rejects a plan with %s and saves the next', async (_title, overrides) => {
   const { api } = await server.createUser();

@@ -23,7 +23,7 @@ export class QuoteConsentService {
   }
 
   async getConsent(userId: string): Promise<QuoteConsentDto> {
-    const [consent, eligibility] = await Promise.all([
+    const [consent, { avgScore, tripCount }] = await Promise.all([
       this.consents.findConsent(userId),
       this.tripScores.getScoreSummary(userId),
     ]);
@@ -34,7 +34,7 @@ export class QuoteConsentService {
       insurers: this.registry
         .listActiveInsurers()
         .map(({ id, label, regions }) => ({ id, label, regionCodes: regions })),
-      eligibility,
+      eligibility: { avgScore, tripCount },
     };
   }
 

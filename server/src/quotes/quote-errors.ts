@@ -32,6 +32,10 @@ const QUOTE_ERRORS = {
     HttpStatus.TOO_MANY_REQUESTS,
     'The daily limit of quote requests is reached; it resets at 00:00 UTC',
   ],
+  service_unavailable: [
+    HttpStatus.SERVICE_UNAVAILABLE,
+    'The trips are being verified against new crash data; retry shortly',
+  ],
 } as const;
 
 export function createQuoteError(code: keyof typeof QUOTE_ERRORS): ApiError {

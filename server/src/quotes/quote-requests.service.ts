@@ -11,9 +11,9 @@ import { InsurerClient } from '../insurers/insurer.client';
 import type { QuoteApplication } from '../insurers/insurer-contract';
 import { InsurerRegistry } from '../insurers/insurer.registry';
 import type { Insurer } from '../insurers/parse-insurers';
+import type { ScoreSummary } from '../trips/trip-scores.repository';
 import { TripScoresService } from '../trips/trip-scores.service';
 import type { CreateQuoteRequestDto } from './dto/create-quote-request.dto';
-import type { QuoteEligibilityDto } from './dto/quote-consent.dto';
 import type { QuoteRequestDto } from './dto/quote-request.dto';
 import { QuoteConsentService } from './quote-consent.service';
 import { createQuoteError } from './quote-errors';
@@ -108,8 +108,9 @@ export class QuoteRequestsService {
     transaction: Queryable,
     userId: string,
     form: QuoteForm,
-    { avgScore, tripCount }: QuoteEligibilityDto,
+    { avgScore, tripCount, isStale }: ScoreSummary,
   ): Promise<Dispatch> {
+    if (isStale) throw createQuoteError('service_unavailable');
     if (avgScore === null || tripCount < MIN_SCORED_TRIP_COUNT) {
       throw createQuoteError('too_few_trips');
     }

@@ -1,4 +1,5 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { seedDataset } from '../trips/testing/seed-dataset';
 import { createAnalysis } from '../trips/testing/trip-builders';
 import {
   createQuoteBody,
@@ -55,6 +56,24 @@ describe('what an insurer receives', () => {
       avgScore: 28,
       tripCount: 5,
     });
+  });
+
+  it('is nothing while some scores come from a replaced dataset', async () => {
+    const { database } = stack.server;
+    const user = await stack.createApplicant();
+    const body = createQuoteBody();
+    // Discarding the new scores stands in for a history too long to verify within one request.
+    await database.query(
+      'CREATE RULE keep_scores AS ON UPDATE TO trips DO INSTEAD NOTHING',
+    );
+    onTestFinished(async () => {
+      await database.query('DROP RULE keep_scores ON trips');
+    });
+    await seedDataset(database);
+
+    await postQuoteRequest(user, body).expect(503);
+
+    expect(stack.countApplications(body.id)).toEqual([0, 0, 0]);
   });
 
   it("is nothing when it does not quote in the postcode's region", async () => {

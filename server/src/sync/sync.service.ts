@@ -13,7 +13,7 @@ import type { PushResultDto, SyncPageDto } from './dto/sync.dto';
 const INITIAL_CURSOR = '0';
 
 /** Either step rejects its record alone by throwing an `ApiError`. */
-export interface PushSteps<Prepared> {
+interface PushSteps<Prepared> {
   /** Validates and does the slow work, before the user's write lock is taken. */
   prepare(record: unknown): Prepared | Promise<Prepared>;
   save(

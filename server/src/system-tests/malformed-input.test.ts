@@ -23,7 +23,7 @@ const MALFORMED_VALUES = fc.oneof(
       { constructor: 'x' },
       { length: 1 },
     ],
-    ...[-1, 0.5, 2 ** 31, 2 ** 63, 1e308, 5e-324],
+    ...[0, 90, -180, -1, 0.5, 2 ** 31, 2 ** 63, 1e308, 5e-324],
     ...[
       '',
       ' ',
@@ -53,7 +53,9 @@ const MALFORMED_BODIES = [
   `{"origin":${DEEP_NESTING}}`,
 ];
 
-const { server, createPopulatedUser } = setUpFullServer();
+const { server, createPopulatedUser, importTown } = setUpFullServer();
+
+beforeAll(importTown);
 
 function listPaths(value: unknown): string[][] {
   if (typeof value !== 'object' || value === null) return [];
@@ -73,6 +75,18 @@ function replaceAtPath<Value>(
     rest.length > 0 ? replaceAtPath(copy[key], rest, replacement) : replacement;
   return copy as Value;
 }
+
+it.each([
+  ['GET /places', 'places'],
+  ['POST /routes', 'routes'],
+])('%s has road data behind its sample request', async (route, key) => {
+  const user = await createPopulatedUser();
+  const request = await SAMPLE_REQUESTS[route](user, user);
+
+  const response = await sendRequest(user.api, route, request).expect(200);
+
+  expect(response.body[key]).not.toHaveLength(0);
+});
 
 describe.each(Object.entries(SAMPLE_REQUESTS))('%s', (route, createRequest) => {
   let user: PopulatedUser;

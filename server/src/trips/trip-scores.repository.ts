@@ -9,7 +9,7 @@ export interface Verification {
   datasetFingerprint: string;
 }
 
-export interface StoredTrack {
+interface StoredTrack {
   userId: string;
   id: string;
   track: string;
@@ -18,6 +18,8 @@ export interface StoredTrack {
 export interface ScoreSummary {
   avgScore: number | null;
   tripCount: number;
+  /** True while some trips still have the score of a replaced dataset. */
+  isStale: boolean;
 }
 
 @Injectable()
@@ -55,7 +57,10 @@ export class TripScoresRepository {
    * Nobody is on two drives at once, so trips whose points overlap in time are one drive,
    * uploaded twice or recorded by two phones. Its longest recording counts.
    */
-  async getScoreSummary(userId: string): Promise<ScoreSummary> {
+  async getScoreSummary(
+    userId: string,
+    datasetFingerprint: string,
+  ): Promise<ScoreSummary> {
     const { rows } = await this.database.query<ScoreSummary>(
       `WITH eligible AS (
          SELECT id, verified_score, lower(track_period) AS start_time, upper(track_period) AS end_time
@@ -74,9 +79,10 @@ export class TripScoresRepository {
          SELECT DISTINCT ON (drive_number) verified_score FROM numbered
          ORDER BY drive_number, end_time - start_time DESC, verified_score DESC
        )
-       SELECT round(avg(verified_score))::integer AS "avgScore", count(*)::integer AS "tripCount"
+       SELECT round(avg(verified_score))::integer AS "avgScore", count(*)::integer AS "tripCount",
+         EXISTS (SELECT FROM trips WHERE user_id = $1 AND dataset_fingerprint <> $2) AS "isStale"
        FROM drives`,
-      [userId],
+      [userId, datasetFingerprint],
     );
     return rows[0];
   }

@@ -35,7 +35,8 @@ export class TripScoresService {
   /** The figures that insurers receive. */
   async getScoreSummary(userId: string): Promise<ScoreSummary> {
     await this.verifyStaleTrips(userId, REQUEST_TIME_LIMIT_MS);
-    return this.scores.getScoreSummary(userId);
+    const fingerprint = await this.hotspots.getDatasetFingerprint();
+    return this.scores.getScoreSummary(userId, fingerprint);
   }
 
   /** Works through all users' trips after an import. */

@@ -159,6 +159,15 @@ describe('an invalid upload', () => {
           })),
         }),
     ],
+    [
+      'a safer route with a malformed polyline',
+      () =>
+        createTripUpload({
+          analysis: createAnalysis({
+            saferAlternative: { score: 1, extraS: 0, polyline: '~', via: null },
+          }),
+        }),
+    ],
   ])('is rejected for %s', async (_title, createRecord) => {
     const { api } = await server.createUser();
 

@@ -1,6 +1,7 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
 import { ApiError, createValidationError } from '../common/api-error';
 import type { Queryable } from '../database/database.service';
+import { assertValidPolyline } from '../sync/assert-valid-polyline';
 import { createRecordParser } from '../sync/create-record-parser';
 import type { PushResultDto } from '../sync/dto/sync.dto';
 import { SyncService } from '../sync/sync.service';
@@ -53,6 +54,13 @@ export class TripsService {
     const trip = parseTrip(record);
     if (Date.parse(trip.endedAt) < Date.parse(trip.startedAt)) {
       throw createValidationError('endedAt must not precede startedAt');
+    }
+    const alternative = trip.analysis?.saferAlternative;
+    if (alternative) {
+      assertValidPolyline(
+        'analysis.saferAlternative.polyline',
+        alternative.polyline,
+      );
     }
     if (trip.track === null) return { trip, verifiedTrack: null };
 

@@ -3,7 +3,7 @@ import type { Database } from '@/services/database/Database';
 import { QuoteRepository } from './QuoteRepository';
 import { QuoteService, type QuoteServiceDependencies } from './QuoteService';
 
-export interface QuoteServices {
+interface QuoteServices {
   quotes: QuoteService;
 }
 

@@ -1,8 +1,10 @@
+import { join } from 'node:path';
 import { afterAll, beforeAll } from 'vitest';
 import {
   type FakeInsurers,
   startFakeInsurers,
 } from '../../../../dev/insurers/startFakeInsurers';
+import { writeTownOsmFile } from '../../crash-import/testing/grid-town';
 import { FEATURE_MODULES } from '../../feature-modules';
 import { createPlannedRoute } from '../../planned-routes/testing/planned-route-builders';
 import {
@@ -10,6 +12,9 @@ import {
   prepareApplicant,
   requestQuotes,
 } from '../../quotes/testing/quote-requests';
+import { RoadImportModule } from '../../road-import/road-import.module';
+import { RoadImportService } from '../../road-import/road-import.service';
+import { setUpTemporaryDirectory } from '../../road-import/testing/temporary-directory';
 import type { TestUser } from '../../testing/api-client';
 import { setUpSmtpInbox } from '../../testing/smtp-inbox';
 import { setUpTestServer, type TestServer } from '../../testing/test-server';
@@ -25,10 +30,12 @@ export interface PopulatedUser extends TestUser {
   quoteRequestId: string;
 }
 
-export interface FullServer {
+interface FullServer {
   server: TestServer;
   /** Returns a user with rows in every table that can hold a user's data. */
   createPopulatedUser: () => Promise<PopulatedUser>;
+  /** Gives place search and routing the grid town. */
+  importTown: () => Promise<void>;
 }
 
 /** Runs every feature, with a mail server and insurers, for the enclosing file. */
@@ -36,10 +43,18 @@ export function setUpFullServer(): FullServer {
   let insurers: FakeInsurers;
   afterAll(() => insurers.stop());
   const inbox = setUpSmtpInbox();
-  const server = setUpTestServer(FEATURE_MODULES, async () => {
-    insurers = await startFakeInsurers();
-    return { SMTP_URL: inbox.url, INSURERS: insurers.insurersJson };
-  });
+  const directory = setUpTemporaryDirectory();
+  const server = setUpTestServer(
+    [...FEATURE_MODULES, RoadImportModule],
+    async () => {
+      insurers = await startFakeInsurers();
+      return {
+        SMTP_URL: inbox.url,
+        INSURERS: insurers.insurersJson,
+        ROUTING_DATA_DIR: join(directory, 'routing'),
+      };
+    },
+  );
 
   async function createPopulatedUser(): Promise<PopulatedUser> {
     const trips = createScoredTrips().map((trip) => ({
@@ -71,6 +86,13 @@ export function setUpFullServer(): FullServer {
     };
   }
 
+  async function importTown(): Promise<void> {
+    const path = await writeTownOsmFile(join(directory, 'town.osm'));
+    await server.app
+      .get(RoadImportService)
+      .importRoads([path], { shouldReplace: true, reportProgress: () => {} });
+  }
+
   beforeAll(() => seedDataset(server.database));
-  return { server, createPopulatedUser };
+  return { server, createPopulatedUser, importTown };
 }

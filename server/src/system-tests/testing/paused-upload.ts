@@ -6,7 +6,7 @@ import { createTripUpload } from '../../trips/testing/trip-builders';
 const LOCK_ID = 1;
 const PAUSE_TIMEOUT_MS = 20_000;
 
-export interface PausedUpload {
+interface PausedUpload {
   /** The HTTP status, or null when the connection closed without a response. */
   status: Promise<number | null>;
   resume: () => Promise<void>;

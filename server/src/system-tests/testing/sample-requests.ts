@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Test } from 'supertest';
+import { TOWN_JUNCTIONS } from '../../crash-import/testing/grid-town';
 import { createPlannedRoute } from '../../planned-routes/testing/planned-route-builders';
 import {
   createQuoteBody,
@@ -12,7 +13,7 @@ import {
 } from '../../trips/testing/trip-builders';
 import type { PopulatedUser } from './full-server';
 
-export interface SampleRequest {
+interface SampleRequest {
   query?: object;
   body?: object;
 }
@@ -24,7 +25,6 @@ type RequestFactory = (
 ) => SampleRequest | Promise<SampleRequest>;
 
 const FUTURE_TIME = '2999-01-01T00:00:00Z';
-const POSITION = { lat: 38.58, lon: -121.49 };
 
 const createEmptyRequest: RequestFactory = () => ({});
 
@@ -64,9 +64,9 @@ export const PROTECTED_REQUESTS: Record<string, RequestFactory> = {
   'DELETE /account': (_caller, { password }) => ({ body: { password } }),
   'GET /regions': createEmptyRequest,
   'GET /hotspots': () => ({ query: { region: 'US-CA', cursor: undefined } }),
-  'GET /places': () => ({ query: { query: 'park', ...POSITION } }),
+  'GET /places': () => ({ query: { query: 'avenue', ...TOWN_JUNCTIONS[0] } }),
   'POST /routes': () => ({
-    body: { origin: POSITION, destination: { ...POSITION, lat: 38.6 } },
+    body: { origin: TOWN_JUNCTIONS[0], destination: TOWN_JUNCTIONS.at(-1) },
   }),
   'GET /trips': () => ({ query: { cursor: '0' } }),
   'PUT /trips': (_caller, { id: userId, tripId }) => ({
