@@ -26,10 +26,30 @@ const CAMERA = {
   bounds: { south: 51, west: -3, north: 52, east: -2 },
 };
 
+const LAYOUT_EVENT = { nativeEvent: { layout: { width: 390, height: 700 } } };
+
 function renderMap(props = {}) {
   mockFitToCoordinates.mockClear();
   render(<NativeMap accessibilityLabel='Map' camera={CAMERA} {...props} />);
   return screen.getByTestId('map');
+}
+
+function renderReadyMap() {
+  const map = renderMap();
+  act(() => map.props.onMapReady());
+  act(() => map.props.onLayout(LAYOUT_EVENT));
+  mockFitToCoordinates.mockClear();
+  return map;
+}
+
+function raiseBottomPadding() {
+  screen.rerender(
+    <NativeMap
+      accessibilityLabel='Map'
+      camera={CAMERA}
+      padding={{ top: 0, right: 0, bottom: 300, left: 0 }}
+    />,
+  );
 }
 
 function createMarker(id, overrides = {}) {
@@ -53,12 +73,28 @@ it('fits the camera’s bounds once the map is ready and has a size', () => {
   const map = renderMap();
 
   act(() => map.props.onMapReady());
-  act(() => map.props.onLayout());
+  act(() => map.props.onLayout(LAYOUT_EVENT));
 
   expect(mockFitToCoordinates).toHaveBeenCalledWith([
     { latitude: 51, longitude: -3 },
     { latitude: 52, longitude: -2 },
   ]);
+});
+
+it('fits the camera again when the padding changes', () => {
+  renderReadyMap();
+
+  raiseBottomPadding();
+
+  expect(mockFitToCoordinates).toHaveBeenCalledTimes(1);
+});
+
+it('stays where the user moved it when the padding changes', () => {
+  renderReadyMap().props.onTouchMove();
+
+  raiseBottomPadding();
+
+  expect(mockFitToCoordinates).not.toHaveBeenCalled();
 });
 
 it('reports the visible region as bounds', () => {
