@@ -14,7 +14,7 @@ const services = createServices(createNativePlatform(), {
   apiUrl: Constants.expoConfig?.extra?.apiUrl,
 });
 defineLocationTasks();
-defineBackgroundSyncTask(() => services.sync.syncNow());
+defineBackgroundSyncTask(() => services.account.runPeriodicWork());
 
 void preventAutoHideAsync();
 registerRootComponent(() => createElement(NativeRoot, { services }));

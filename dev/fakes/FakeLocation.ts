@@ -91,6 +91,8 @@ export class FakeLocation
   async stopGps(): Promise<void> {
     this.completedGpsMs = this.getGpsOnMs();
     this.gpsStartedAt = null;
+    // Both tasks share Android's one service.
+    if (this.getValue().gps?.serviceNotification) await this.stopStandby();
     this.updateValue({ gps: null });
   }
 

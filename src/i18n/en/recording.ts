@@ -192,9 +192,9 @@ export const recording = {
       title: 'Battery saver is on',
       body: 'Your battery is below 15%, so Fairmile is tracking less often.',
     },
-    rebooted: {
+    standbyLost: {
       title: 'Open Fairmile to keep recording drives',
-      body: 'Automatic detection paused when your phone restarted.',
+      body: 'Automatic detection paused after a restart or an update.',
     },
   },
 } as const;

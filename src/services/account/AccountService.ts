@@ -3,6 +3,7 @@ import { normalizeEmail, normalizeResetCode } from '@rules/account';
 import type { AuthTokens } from '@/platform/device';
 import type { AppServices } from '@/services/createServices';
 import type { UserValueKey } from '@/services/session/UserValueStore';
+import type { SyncResult } from '@/services/sync/SyncService';
 
 const ONBOARDING_KEY: UserValueKey<boolean> = {
   name: 'hasFinishedOnboarding',
@@ -79,6 +80,13 @@ export class AccountService {
     if ((await session.getUserId()) === null) return;
     sync.start();
     await Promise.all([recorder.start(), backgroundSync.register()]);
+  }
+
+  /** The OS's periodic task. It also ends a drive whose deadline passed with no fix or timer. */
+  async runPeriodicWork(): Promise<SyncResult> {
+    const { recorder, sync } = this.services;
+    await recorder.refresh();
+    return sync.syncNow();
   }
 
   /** Tries to sync, then reports what is still only on this phone. */

@@ -18,19 +18,29 @@ const PREFETCH_SPACING_M = 5_000;
 export interface FollowUpDependencies {
   hotspotCache: { prefetchRegionAt(point: LatLon): Promise<void> };
   notifications: NotificationService;
-  sync: { requestSync(): void };
+  sync: { syncNow(): Promise<unknown> };
   tripScorer: { scoreTrip(id: string): Promise<Trip | null> };
 }
 
 /** The slow work after a stored event: hotspot downloads, scoring, notifications and sync. */
 export class EventFollowUp {
   private prefetchedPosition: LatLon | null = null;
+  private pendingPrefetch: Promise<unknown> | null = null;
+  private pendingSync: Promise<unknown> | null = null;
 
   constructor(private readonly dependencies: FollowUpDependencies) {}
 
   /** Makes the next event prefetch again, since the last attempt may have been offline. */
   resetPrefetch(): void {
     this.prefetchedPosition = null;
+  }
+
+  /** Waits for the download and the sync that began since the previous call. */
+  async waitForTransfers(): Promise<void> {
+    const transfers = [this.pendingPrefetch, this.pendingSync];
+    this.pendingPrefetch = null;
+    this.pendingSync = null;
+    await Promise.all(transfers);
   }
 
   async handleResult(
@@ -46,9 +56,9 @@ export class EventFollowUp {
       await notifications.showNotification({ ...text, tripId: null });
     }
     for (const { id, hasFailed } of savedTrips) {
-      const trip = await tripScorer
-        .scoreTrip(id)
-        .finally(() => sync.requestSync());
+      const trip = await tripScorer.scoreTrip(id).finally(() => {
+        this.pendingSync = sync.syncNow();
+      });
       // A failure has its own alert, and "End drive" opens the trip.
       if (!trip || hasFailed || event.kind === 'manualEnd') continue;
       await notifications.showNotification({
@@ -67,7 +77,8 @@ export class EventFollowUp {
     )
       return;
     this.prefetchedPosition = position;
-    void this.dependencies.hotspotCache.prefetchRegionAt(position);
+    this.pendingPrefetch =
+      this.dependencies.hotspotCache.prefetchRegionAt(position);
   }
 }
 

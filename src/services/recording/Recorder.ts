@@ -169,6 +169,8 @@ export class Recorder {
         ? { kind: 'fixes', fixes: cleanFixes(event.fixes, now) }
         : event,
     );
+    // With no screen open, Android destroys the JavaScript runtime 2 s after the task settles.
+    await this.followUp.waitForTransfers();
   }
 
   /** Can wait half a minute for a position, so the user's commands use `enqueueEvent` alone. */

@@ -12,6 +12,7 @@ export interface RecorderState {
   subscriptions: Subscriptions;
   notices: NoticeState;
   uptimeMs: number | null;
+  appVersion: string | null;
 }
 
 const INITIAL_STATE: RecorderState = {
@@ -19,6 +20,7 @@ const INITIAL_STATE: RecorderState = {
   subscriptions: NO_SUBSCRIPTIONS,
   notices: NO_NOTICES,
   uptimeMs: null,
+  appVersion: null,
 };
 
 const FIX_COLUMNS =

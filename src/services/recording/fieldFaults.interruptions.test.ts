@@ -45,6 +45,44 @@ describe('the end of a drive', () => {
     expect(listDistancesKm(await phone.listTrips())).toEqual([3]);
   });
 
+  it.each(['android', 'ios'] as const)(
+    'comes although fixes with no speed jump 45 m and claim an accuracy of 10 m on %s',
+    async (system) => {
+      const phone = await createPhone({
+        system,
+        preferences: { trackingMode: 'high' },
+      });
+      const { fixes } = createTrace().moveStraight(3000).stayParked(480);
+
+      await phone.playFixes(
+        fixes.map((fix, index) => ({
+          ...fix,
+          ...(fix.speedMps === 0 && getDestinationPoint(fix, index * 137, 45)),
+          accuracyM: 10,
+          speedMps: null,
+        })),
+      );
+
+      const [trip] = await phone.listTrips();
+      expect(Math.abs(trip.distanceM - 3000)).toBeLessThan(150);
+    },
+  );
+
+  it('does not come at a U-turn when no speed is reported', async () => {
+    const { fixes } = createTrace()
+      .moveStraight(2000)
+      .moveStraight(2000, 40, 180)
+      .stayParked(60);
+
+    const trips = await recordTrips(
+      fixes.map((fix) => ({ ...fix, speedMps: null })),
+    );
+
+    expect(trips.map(({ distanceM }) => distanceM / 1000)).toEqual([
+      expect.closeTo(4, 0),
+    ]);
+  });
+
   it('is the last fix when fixes stop at 40 km/h and the app next runs 2 h later', async () => {
     const phone = await createPhone({ preferences: { trackingMode: 'high' } });
     await playTrace(phone, (trace) => trace.moveStraight(3000));

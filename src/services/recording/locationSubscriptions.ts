@@ -59,18 +59,21 @@ export async function updateSubscriptions(
     }
   }
 
-  const subscriptions = {
-    isStandbyOn: await keepIfRefused(
-      updateStandby(location, request),
-      current.isStandbyOn,
-    ),
-    gpsMode: await keepIfRefused(updateGps(location, request), current.gpsMode),
-    geofenceCenter: await keepIfRefused(
-      updateGeofence(location, request),
-      current.geofenceCenter,
-    ),
-  };
-  return { subscriptions, isRefused };
+  // iOS may suspend the app once GPS stops, and only a geofence can wake it again.
+  const geofenceCenter = await keepIfRefused(
+    updateGeofence(location, request),
+    current.geofenceCenter,
+  );
+  const gpsMode = await keepIfRefused(
+    updateGps(location, request),
+    current.gpsMode,
+  );
+  // Last, since stopping a drive's own service would also stop standby.
+  const isStandbyOn = await keepIfRefused(
+    updateStandby(location, request),
+    current.isStandbyOn,
+  );
+  return { subscriptions: { geofenceCenter, gpsMode, isStandbyOn }, isRefused };
 }
 
 export async function stopSubscriptions(
@@ -141,11 +144,11 @@ async function updateStandby(
   location: LocationService,
   { detection: { drive }, context, current, isForced }: SubscriptionRequest,
 ): Promise<boolean> {
-  if (context.isDetectionPaused) return current.isStandbyOn;
+  // Both tasks share Android's one service, so stopping either would end the other's.
+  if (context.isDetectionPaused || drive?.needsOwnService)
+    return current.isStandbyOn;
 
-  const isNeeded =
-    context.isDetectionOn || (drive !== null && !drive.needsOwnService);
-  if (!isNeeded) {
+  if (!context.isDetectionOn && !drive) {
     if (current.isStandbyOn || isForced) await location.stopStandby();
     return false;
   }

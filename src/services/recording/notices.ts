@@ -7,7 +7,7 @@ export type RecordingNotice =
 
 /** A message that is sent once, as a notification. */
 export type RecorderAlert =
-  'permissionRevoked' | 'gpsRefused' | 'lowBattery' | 'rebooted';
+  'permissionRevoked' | 'gpsRefused' | 'lowBattery' | 'standbyLost';
 
 export interface NoticeState {
   notice: RecordingNotice | null;
@@ -47,7 +47,7 @@ export function updateNotices(
     alerts.push('gpsRefused');
   if (isSaverForced && !previous.hasAnnouncedLowBattery)
     alerts.push('lowBattery');
-  if (facts.hasLostStandby) alerts.push('rebooted');
+  if (facts.hasLostStandby) alerts.push('standbyLost');
 
   const notice = selectNotice(previous, facts);
   const notices = {

@@ -1,3 +1,4 @@
+import type { DeviceInfo } from '@/platform/device';
 import type { LocationFix, LocationService } from '@/platform/recording';
 import type { RecordedTrip } from '@/services/trips/Trip';
 
@@ -20,6 +21,7 @@ import {
 import type { RecorderRepository, RecorderState } from './RecorderRepository';
 
 export interface EventDependencies extends ContextSources {
+  deviceInfo: DeviceInfo;
   location: LocationService;
   repository: RecorderRepository;
   trips: { saveRecordedTrip(trip: RecordedTrip): Promise<unknown> };
@@ -52,7 +54,8 @@ export async function processEvent(
   const previous = await repository.loadState(userId);
   const context = await readDetectionContext(dependencies);
   const uptimeMs = await location.getUptimeMs();
-  const hasRebooted = (uptimeMs ?? 0) < (previous.uptimeMs ?? 0);
+  const { appVersion } = dependencies.deviceInfo;
+  const isServiceLost = hasLostService(previous, uptimeMs, appVersion);
 
   const transition = await applyAndLogEvent(
     repository,
@@ -72,7 +75,7 @@ export async function processEvent(
     context,
     current: {
       ...previous.subscriptions,
-      ...(hasRebooted && { isStandbyOn: false }),
+      ...(isServiceLost && { isStandbyOn: false }),
     },
     isForced,
   });
@@ -94,12 +97,12 @@ export async function processEvent(
     hasGpsStarted:
       subscriptions.gpsMode !== null && previous.subscriptions.gpsMode === null,
     hasLostStandby:
-      hasRebooted &&
+      isServiceLost &&
       previous.subscriptions.isStandbyOn &&
       !context.isForeground,
     hasSavedTrip: savedTrips.length > 0,
   });
-  const state = { detection, subscriptions, notices, uptimeMs };
+  const state = { detection, subscriptions, notices, uptimeMs, appVersion };
   await repository.saveState(userId, state);
 
   const openDrive =
@@ -111,6 +114,16 @@ export async function processEvent(
     );
   }
   return { state, context, savedTrips, alerts };
+}
+
+/** After a reboot or an app update, Android restores the tasks but not their foreground service. */
+function hasLostService(
+  previous: RecorderState,
+  uptimeMs: number | null,
+  appVersion: string,
+): boolean {
+  if (uptimeMs === null || previous.uptimeMs === null) return false;
+  return uptimeMs < previous.uptimeMs || appVersion !== previous.appVersion;
 }
 
 function listDriveFixes(

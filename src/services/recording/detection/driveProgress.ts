@@ -130,12 +130,13 @@ function getPeakSpeedMps(fix: LocationFix, estimatedMps: number): number {
 function getMovement(
   progress: DriveProgress,
   fix: LocationFix,
-  { speedMps, isMeasured }: SpeedEstimate,
+  { speedMps, isMeasured, isScattered }: SpeedEstimate,
 ): Partial<DriveProgress> {
   const { stopFix } = progress;
   const isMoving = stopFix
     ? getPeakSpeedMps(fix, speedMps) >= MOVING_SPEED_MPS &&
-      getDistanceM(stopFix, fix) > STOP_RADIUS_M + getNoiseM(stopFix, fix)
+      getDistanceM(stopFix, fix) >
+        STOP_RADIUS_M + getNoiseM(stopFix, fix, isScattered)
     : speedMps >= MOVING_SPEED_MPS;
   const isDriving = speedMps > DRIVING_SPEED_MPS;
   const isMotorized = isMeasured && speedMps >= MOTORIZED_SPEED_MPS;
@@ -170,7 +171,7 @@ function getArrival(
 }
 
 function getTrackExtension(
-  { lastPoint, pointCount, distanceM, stopFix }: DriveProgress,
+  { lastPoint, pointCount, distanceM, speed, stopFix }: DriveProgress,
   position: TrackPoint,
   sampling: Sampling,
 ): Partial<DriveProgress> {
@@ -181,7 +182,7 @@ function getTrackExtension(
   const isDrift =
     stopFix !== null &&
     position.speedMps < MOVING_SPEED_MPS &&
-    stepM < STOP_RADIUS_M + getNoiseM(lastPoint, position);
+    stepM < STOP_RADIUS_M + getNoiseM(lastPoint, position, speed?.isScattered);
   if (isDrift || !areSpacedApart(lastPoint, position, sampling)) return {};
   return {
     lastPoint: position,

@@ -8,9 +8,19 @@ const MIN_BASELINE_MS = 4_000;
 /** One fix in three lies outside its reported accuracy; almost none lies twice as far. */
 const ERROR_FACTOR = 2;
 
+/** Indoors and between tall buildings, fixes jump this far whatever accuracy they claim. */
+const SCATTER_SPAN_M = 120;
+
 /** How far apart two fixes of a motionless phone can lie. */
-export function getNoiseM(first: LocationFix, second: LocationFix): number {
-  return ERROR_FACTOR * Math.hypot(first.accuracyM, second.accuracyM);
+export function getNoiseM(
+  first: LocationFix,
+  second: LocationFix,
+  isScattered = false,
+): number {
+  return Math.max(
+    ERROR_FACTOR * Math.hypot(first.accuracyM, second.accuracyM),
+    isScattered ? SCATTER_SPAN_M : 0,
+  );
 }
 
 export interface SpeedEstimate {
@@ -19,7 +29,25 @@ export interface SpeedEstimate {
   isMeasured: boolean;
   /** The latest fix from which the phone has not clearly moved away. */
   baseline: LocationFix;
+  previousBaseline: LocationFix;
   wasSpeedReported: boolean;
+  /** The fixes jump to and fro by more than their reported accuracy. */
+  isScattered: boolean;
+}
+
+/** Scatter begins with a jump back that no reported speed explains, and lasts until the phone leaves its span. */
+function detectScatter(
+  { baseline, previousBaseline, isScattered }: SpeedEstimate,
+  fix: LocationFix,
+): boolean {
+  const distanceM = getDistanceM(baseline, fix);
+  if (fix.speedMps || distanceM > SCATTER_SPAN_M) return false;
+  if (isScattered) return true;
+  return (
+    distanceM > getNoiseM(baseline, fix) &&
+    getDistanceM(previousBaseline, fix) <
+      getDistanceM(previousBaseline, baseline)
+  );
 }
 
 /**
@@ -36,14 +64,17 @@ export function estimateSpeed(
       speedMps: fix.speedMps ?? 0,
       isMeasured: wasSpeedReported,
       baseline: fix,
+      previousBaseline: fix,
       wasSpeedReported,
+      isScattered: false,
     };
   }
 
   const { baseline } = previous;
   const elapsedS = (fix.ts - baseline.ts) / 1000;
   const distanceM = getDistanceM(baseline, fix);
-  const noiseM = getNoiseM(baseline, fix);
+  const isScattered = detectScatter(previous, fix);
+  const noiseM = getNoiseM(baseline, fix, isScattered);
   const isDisplaced =
     distanceM > noiseM && fix.ts - baseline.ts >= MIN_BASELINE_MS;
 
@@ -60,6 +91,8 @@ export function estimateSpeed(
     ),
     isMeasured: measuredMps !== null,
     baseline: isDisplaced || isMuchMoreAccurate ? fix : baseline,
+    previousBaseline: isDisplaced ? baseline : previous.previousBaseline,
     wasSpeedReported,
+    isScattered,
   };
 }

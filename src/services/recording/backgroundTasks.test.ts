@@ -1,0 +1,85 @@
+import { createRegion } from '@scoring/testing/builders';
+
+import {
+  createPhone,
+  listDistancesKm,
+  listNotificationTitles,
+  MINUTE_MS,
+  playTrace,
+  settleTrips,
+} from './testing/scenarios';
+
+/** A phone whose process, and so its timer, ended with a drive open, 20 minutes ago. */
+async function createPhoneWithOverdueDrive() {
+  const phone = await createPhone();
+  await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(10));
+  phone.killProcess();
+  await phone.clock.advanceBy(20 * MINUTE_MS);
+  return phone;
+}
+
+describe('a location task with no screen open', () => {
+  it('settles only after the trip that it ended is synced', async () => {
+    const phone = await createPhoneWithOverdueDrive();
+
+    await phone.platform.location.deliverEvent({ kind: 'wakeUp' });
+
+    expect(await phone.listTrips()).toMatchObject([{ syncState: 'synced' }]);
+  });
+
+  it('settles only after the hotspots at the position are downloaded', async () => {
+    const phone = await createPhone({ regions: [] });
+    phone.server.addRegion(createRegion());
+    phone.killProcess();
+    await phone.clock.advanceBy(8 * 24 * 60 * MINUTE_MS);
+    const { location } = phone.platform;
+
+    await location.deliverEvent({ kind: 'wakeUp' });
+
+    expect(phone.server.requests.at(-1).route).toBe('get /hotspots');
+  });
+});
+
+describe('the periodic task', () => {
+  it('ends, scores and syncs a drive whose deadline has passed', async () => {
+    const phone = await createPhoneWithOverdueDrive();
+
+    await phone.services.account.runPeriodicWork();
+
+    expect(await phone.listTrips()).toMatchObject([
+      { status: 'scored', syncState: 'synced' },
+    ]);
+  });
+});
+
+describe('the foreground service', () => {
+  it.each([
+    ['android', ['Open Fairmile to keep recording drives']],
+    ['ios', []],
+  ] as const)(
+    'after an app update on %s sends the notifications %j',
+    async (system, expectedTitles) => {
+      const phone = await createPhone({ system });
+      phone.killProcess();
+      phone.platform.deviceInfo.appVersion = '99.0.0';
+
+      await phone.platform.location.deliverEvent({ kind: 'wakeUp' });
+
+      expect(listNotificationTitles(phone)).toEqual(expectedTitles);
+    },
+  );
+
+  it('outlasts a manual drive during which detection was switched on', async () => {
+    const phone = await createPhone({ preferences: { autoDetect: false } });
+    const { preferences, recorder } = phone.services;
+    await phone.setForeground(true);
+    await recorder.startManualDrive();
+    await preferences.updatePreferences({ autoDetect: true });
+    await recorder.endDrive();
+    await phone.setForeground(false);
+
+    await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(10));
+
+    expect(listDistancesKm(await settleTrips(phone))).toEqual([2]);
+  });
+});
