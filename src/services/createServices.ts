@@ -59,7 +59,7 @@ function createCoreServices(
   const database = new Database(platform.openSqlite);
   const session = new SessionService(database, changes);
   const userValues = new UserValueStore(database, session);
-  const sendRequest = createHttpSender(apiUrl, httpAdapter);
+  const sendRequest = createHttpSender(apiUrl, clock, httpAdapter);
   const tokens = new TokenManager({
     sendRequest,
     tokenStorage,

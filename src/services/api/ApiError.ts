@@ -27,11 +27,14 @@ export class ApiError extends Error {
 }
 
 /** Drops the axios error, whose config holds the request's tokens and body. */
-export function toApiError(error: unknown): unknown {
+export function toApiError(error: unknown, isPastDeadline: boolean): unknown {
   if (!isAxiosError<Partial<ErrorBody> | undefined>(error)) return error;
   if (!error.response) {
+    // React Native on Android reports its timeout as a plain network error.
     const isTimeout =
-      error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
+      isPastDeadline ||
+      error.code === 'ECONNABORTED' ||
+      error.code === 'ETIMEDOUT';
     return new ApiError(
       isTimeout ? 'timeout' : 'network_unreachable',
       error.message,
