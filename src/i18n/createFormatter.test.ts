@@ -5,12 +5,12 @@ import { createFormatter } from './createFormatter';
 const clock = new FakeClock(new Date(2027, 0, 10, 0, 30).getTime());
 
 it.each([
-  [120, 'miles', '400 ft'],
-  [6276, 'miles', '3.9 mi'],
-  [228_500, 'miles', '142 mi'],
-  [124, 'kilometres', '120 m'],
-  [996, 'kilometres', '1.0 km'],
-  [9980, 'kilometres', '10 km'],
+  [120, 'miles', '400\u00A0ft'],
+  [6276, 'miles', '3.9\u00A0mi'],
+  [228_500, 'miles', '142\u00A0mi'],
+  [124, 'kilometres', '120\u00A0m'],
+  [996, 'kilometres', '1.0\u00A0km'],
+  [9980, 'kilometres', '10\u00A0km'],
 ])('formats %d m in %s as %s', (distanceM, units, expectedText) => {
   expect(createFormatter('en-US', units, clock).formatDistance(distanceM)).toBe(
     expectedText,
@@ -18,10 +18,10 @@ it.each([
 });
 
 it.each([
-  [10, '1 min'],
-  [780, '13 min'],
-  [3590, '1 h'],
-  [24_000, '6 h 40 min'],
+  [10, '1\u00A0min'],
+  [780, '13\u00A0min'],
+  [3590, '1\u00A0h'],
+  [24_000, '6\u00A0h 40\u00A0min'],
 ])('formats %d s as %s', (durationS, expectedText) => {
   expect(
     createFormatter('en-US', 'miles', clock).formatDuration(durationS),

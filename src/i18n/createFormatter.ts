@@ -80,15 +80,22 @@ export function createFormatter(
     };
   }
 
+  function getShortDistanceParts(distanceM: number): DistanceParts {
+    const value = isMetric
+      ? roundToStep(distanceM, 10)
+      : roundToStep(distanceM / METRES_PER_FOOT, 50);
+    return {
+      value: formatNumber(value),
+      unit: i18n.t(isMetric ? 'units.metres' : 'units.feet'),
+    };
+  }
+
   function formatDistance(distanceM: number): string {
-    if (isMetric && distanceM < 950) {
-      return `${formatNumber(roundToStep(distanceM, 10))} ${i18n.t('units.metres')}`;
-    }
-    if (!isMetric && distanceM < METRES_PER_MILE / 10) {
-      return `${formatNumber(roundToStep(distanceM / METRES_PER_FOOT, 50))} ${i18n.t('units.feet')}`;
-    }
-    const { value, unit } = getDistanceParts(distanceM);
-    return `${value} ${unit}`;
+    const isShort = distanceM < (isMetric ? 950 : METRES_PER_MILE / 10);
+    const { value, unit } = isShort
+      ? getShortDistanceParts(distanceM)
+      : getDistanceParts(distanceM);
+    return i18n.t('units.distance', { value, unit });
   }
 
   function formatDay(time: number): string {

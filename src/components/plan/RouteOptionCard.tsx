@@ -94,6 +94,8 @@ export function RouteOptionCard({
   const { route, score } = option;
   const scored = score?.status === 'scored' ? score : null;
   const uncoveredPercent = getUncoveredPercent(score);
+  // The collapsed sheet has room for the links when no other route needs it.
+  const hasLinks = isSelected && (isExpanded || plan.routes.length === 1);
 
   return (
     <View
@@ -147,31 +149,29 @@ export function RouteOptionCard({
           <RiskProfileChart profile={scored.profile} height={22} />
         )}
       </Touchable>
-      {isSelected && isExpanded && (
-        <>
-          {scored && <TopHotspots score={scored} />}
-          <View style={styles.links}>
-            {scored && (
-              <Button
-                size='link'
-                label={t('risk.whyThisScore')}
-                onPress={() =>
-                  navigation.navigate('ScoreDetails', { score: scored })
-                }
-              />
-            )}
+      {isSelected && isExpanded && scored && <TopHotspots score={scored} />}
+      {hasLinks && (
+        <View style={styles.links}>
+          {scored && (
             <Button
               size='link'
-              label={t('plan.directions.title')}
+              label={t('risk.whyThisScore')}
               onPress={() =>
-                navigation.navigate('Directions', {
-                  route,
-                  destinationLabel: plan.destination.label,
-                })
+                navigation.navigate('ScoreDetails', { score: scored })
               }
             />
-          </View>
-        </>
+          )}
+          <Button
+            size='link'
+            label={t('plan.directions.title')}
+            onPress={() =>
+              navigation.navigate('Directions', {
+                route,
+                destinationLabel: plan.destination.label,
+              })
+            }
+          />
+        </View>
       )}
     </View>
   );

@@ -30,14 +30,16 @@ export const common = {
   },
 } as const;
 
+/** A no-break space (U+00A0) keeps each number on the line of its unit. */
 export const units = {
+  distance: '{{value}}\u00A0{{unit}}',
   miles: 'mi',
   feet: 'ft',
   kilometres: 'km',
   metres: 'm',
-  minutes: '{{minutes}} min',
-  hours: '{{hours}} h',
-  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  minutes: '{{minutes}}\u00A0min',
+  hours: '{{hours}}\u00A0h',
+  hoursAndMinutes: '{{hours}}\u00A0h {{minutes}}\u00A0min',
 } as const;
 
 export const risk = {
@@ -46,9 +48,9 @@ export const risk = {
   scoreLabel: 'Risk score {{score}}, {{band}}',
   whyThisScore: 'Why this score?',
   notAvailable: 'Risk scoring not available in this area',
-  fatal: '{{count}} fatal',
-  serious: '{{count}} serious',
-  slight: '{{count}} slight',
+  fatal: '{{count}}\u00A0fatal',
+  serious: '{{count}}\u00A0serious',
+  slight: '{{count}}\u00A0slight',
   unnamedHotspot: 'Unnamed road',
   profile: {
     start: 'Start',

@@ -32,6 +32,7 @@ export function HotspotScreen({ route }: ScreenProps<'Hotspot'>): ReactElement {
       <View style={styles.map}>
         <MapCanvas
           camera={camera}
+          isInteractive={false}
           markers={[createHotspotMarker(hotspot)]}
           accessibilityLabel={t('scoreDetails.hotspot.mapLabel', { name })}
         />
