@@ -1,4 +1,5 @@
 import type { Server } from 'node:http';
+import { finished } from 'node:stream/promises';
 import type { Type } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
@@ -15,6 +16,8 @@ import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
 import { MAX_BODY_BYTES, MAX_SYNC_BODY_BYTES } from '../../rules/limits';
 import { AppModule } from './app.module';
+import { authenticateRequest } from './auth/authenticate-request';
+import { SessionsService } from './auth/sessions.service';
 import { checkBodyShape } from './common/check-body-shape';
 import type { AppConfig } from './config/app-config';
 import { assertStrongSecret } from './config/assert-strong-secret';
@@ -33,6 +36,24 @@ function forbidCaching(
 ): void {
   response.setHeader('Cache-Control', 'no-store');
   next();
+}
+
+/** Guards run after parsing, and an anonymous client must not make the server parse megabytes. */
+function createSyncBodyParser(sessions: SessionsService): Router {
+  return Router().put(
+    SYNC_PATHS,
+    async (request, _response, next) => {
+      try {
+        await authenticateRequest(request, sessions);
+      } catch (error) {
+        // A client that is still sending would see a broken pipe instead of the status.
+        await finished(request.resume());
+        throw error;
+      }
+      next();
+    },
+    json({ limit: MAX_SYNC_BODY_BYTES }),
+  );
 }
 
 function configureKeepAlive(server: Server): void {
@@ -62,7 +83,7 @@ export async function createApp(
     exposedHeaders: ['ETag', 'Retry-After'],
   });
   app.use(helmet(), compression(), forbidCaching);
-  app.use(Router().put(SYNC_PATHS, json({ limit: MAX_SYNC_BODY_BYTES })));
+  app.use(createSyncBodyParser(app.get(SessionsService)));
   app.use(FORM_PATH, urlencoded({ limit: MAX_BODY_BYTES }));
   app.use(json({ limit: MAX_BODY_BYTES }), checkBodyShape);
   configureKeepAlive(app.getHttpServer());

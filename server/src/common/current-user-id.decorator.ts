@@ -2,7 +2,7 @@ import { createParamDecorator } from '@nestjs/common';
 import type { Request } from 'express';
 
 export interface AuthenticatedRequest extends Request {
-  /** Set by `AccessTokenGuard` on every route that is not public. */
+  /** Set by `authenticateRequest` on every route that is not public. */
   userId?: string;
 }
 

@@ -1,5 +1,6 @@
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { beforeAll, expect, it } from 'vitest';
+import { MAX_SYNC_BODY_BYTES } from '../../../rules/limits';
 import { type PopulatedUser, setUpFullServer } from './testing/full-server';
 import {
   PROTECTED_REQUESTS,
@@ -91,3 +92,18 @@ it.each(Object.entries(SAMPLE_REQUESTS))(
 it('forbids caching of personal data', async () => {
   await owner.api.get('/trips').expect('Cache-Control', 'no-store');
 });
+
+it.each(['/trips', '/planned-routes'])(
+  'PUT %s checks the token before it parses a large body',
+  async (path) => {
+    const unparsableBody = '{'.repeat(MAX_SYNC_BODY_BYTES);
+
+    await server.api
+      .put(path)
+      .auth('expired', { type: 'bearer' })
+      .set('Connection', 'close')
+      .type('json')
+      .send(unparsableBody)
+      .expect(401);
+  },
+);
