@@ -3,6 +3,7 @@ import { subDays } from 'date-fns';
 import type { Clock } from '@/platform/device';
 import type { Database, SqlExecutor } from '@/services/database/Database';
 import type { SessionService } from '@/services/session/SessionService';
+import { getAveragePeriodStart } from '@/services/trips/averagePeriod';
 import { getDistanceM, type Hotspot, type LatLon } from '@scoring';
 
 import {
@@ -20,7 +21,6 @@ import {
 } from './insightQueries';
 import type { Insights, JourneyEnd, JourneyRecommendation } from './Insights';
 
-const PERIOD_DAYS = 30;
 const JOURNEY_PERIOD_DAYS = 90;
 const CHART_TRIP_COUNT = 30;
 const HOTSPOT_COUNT = 5;
@@ -60,7 +60,7 @@ async function selectInsights(
   const [latestTrip] = await selectLatestScoredTrips(sql, allTime, 1);
   if (!latestTrip) return null;
 
-  const recent = { ...allTime, since: subtractDays(now, PERIOD_DAYS) };
+  const recent = { ...allTime, since: getAveragePeriodStart(now) };
   const previous = createPeriod(userId, recent.since);
   const hasRecentTrip = latestTrip.startedAt > recent.since;
   const period = hasRecentTrip
@@ -84,7 +84,7 @@ async function selectInsights(
     }),
     recommendation: await selectRecommendation(sql, {
       ...allTime,
-      since: subtractDays(now, JOURNEY_PERIOD_DAYS),
+      since: subDays(now, JOURNEY_PERIOD_DAYS).getTime(),
     }),
   };
 }
@@ -123,9 +123,5 @@ function createJourneyEnd(point: LatLon, hotspots: Hotspot[]): JourneyEnd {
 }
 
 function createPeriod(userId: string, until: number): TripRange {
-  return { userId, since: subtractDays(until, PERIOD_DAYS), until };
-}
-
-function subtractDays(time: number, dayCount: number): number {
-  return subDays(time, dayCount).getTime();
+  return { userId, since: getAveragePeriodStart(until), until };
 }

@@ -1,20 +1,10 @@
-import {
-  getDistanceM,
-  getPointAtOffset,
-  measurePath,
-  type LatLon,
-} from '@scoring';
+import { getDistanceM, type LatLon } from '@scoring';
+
+import { samplePoints } from '@/utils/samplePoints';
 
 const SAMPLE_COUNT = 40;
 /** Routes share their ends, so callouts keep to the middle. */
 const END_SAMPLE_COUNT = 7;
-
-function samplePath(points: LatLon[]): LatLon[] {
-  const path = measurePath(points);
-  return Array.from({ length: SAMPLE_COUNT }, (_, index) =>
-    getPointAtOffset(path, (path.lengthM * index) / (SAMPLE_COUNT - 1)),
-  );
-}
 
 function getClearanceM(point: LatLon, obstacles: LatLon[]): number {
   return Math.min(
@@ -24,7 +14,7 @@ function getClearanceM(point: LatLon, obstacles: LatLon[]): number {
 
 /** For each route, a point on it that is far from the other routes and from the earlier callouts. */
 export function findCalloutPositions(routes: LatLon[][]): LatLon[] {
-  const samples = routes.map(samplePath);
+  const samples = routes.map((route) => samplePoints(route, SAMPLE_COUNT));
   const positions: LatLon[] = [];
   for (const ownSamples of samples) {
     const otherSamples = samples.filter((other) => other !== ownSamples).flat();

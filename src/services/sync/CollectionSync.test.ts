@@ -224,3 +224,18 @@ it('stores nothing of a user who signs out while their history is in flight', as
     await newPhone.services.database.selectRows('SELECT id FROM trips'),
   ).toEqual([]);
 });
+
+it('downloads the whole history of a user who signs out and in while a page is in flight', async () => {
+  const olderId = await phone.recordTrip();
+  await phone.syncNow();
+  await phone.recordTrip();
+  phone.interruptRequest('get /trips', async () => {
+    await phone.services.session.eraseActiveUser();
+    await phone.signIn();
+  });
+
+  await phone.syncNow();
+  await phone.syncNow();
+
+  expect(await phone.listTripIds()).toContain(olderId);
+});

@@ -15,7 +15,7 @@ import type {
 } from './SyncCollection';
 import { isContentRefusal } from './syncErrors';
 
-/** Uploads within the 10 s timeout at 250 kbit/s. A larger record is sent alone. */
+/** Bounds what a failed request must repeat. A larger record is sent alone. */
 const MAX_BATCH_BYTES = 256 * 1024;
 
 interface Dependencies {
@@ -58,6 +58,12 @@ export class CollectionSync<Body, Remote extends { id: string }> {
     if (ids.length === 0) return;
     await this.pushRecords(userId, ids);
     await this.pullChanges(userId);
+  }
+
+  /** Whether this phone has received a page for the signed-in user. */
+  async hasPulled(): Promise<boolean> {
+    const cursor = await this.dependencies.userValues.getValue(this.cursorKey);
+    return cursor !== null;
   }
 
   private async pushDeletes(userId: string): Promise<void> {
@@ -154,9 +160,10 @@ export class CollectionSync<Body, Remote extends { id: string }> {
       await this.mergePage(userId, page);
       const { nextCursor } = page;
       if (nextCursor === cursor) return;
+      // A sign-out in the meantime erased the earlier pages, so the pull must restart.
       cursor = await userValues.updateValue(
         this.cursorKey,
-        () => nextCursor,
+        (storedCursor) => (storedCursor === cursor ? nextCursor : storedCursor),
         userId,
       );
     } while (page.hasMore);

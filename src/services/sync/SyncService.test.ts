@@ -79,6 +79,31 @@ it('syncs the trips although the profile is refused', async () => {
   expect((await phone.getTrip(id))?.syncState).toBe('synced');
 });
 
+describe('isFirstSyncRunning', () => {
+  async function getValueAtLaunch(): Promise<boolean> {
+    phone.restartApp();
+    phone.faults.setRule(() => new Promise(() => undefined));
+    phone.services.sync.start();
+    return (await phone.services.sync.getStatus()).isFirstSyncRunning;
+  }
+
+  it('is true while a new phone waits for the history', async () => {
+    expect(await getValueAtLaunch()).toBe(true);
+  });
+
+  it('is false at a later launch of an account without trips', async () => {
+    await sync.syncNow();
+
+    expect(await getValueAtLaunch()).toBe(false);
+  });
+
+  it('is false on a new phone that is offline', async () => {
+    phone.platform.network.setOnline(false);
+
+    expect(await getValueAtLaunch()).toBe(false);
+  });
+});
+
 describe('once started', () => {
   beforeEach(startSync);
 

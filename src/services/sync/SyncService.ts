@@ -29,7 +29,7 @@ export interface SyncResult {
 
 export interface SyncStatus {
   isOnline: boolean;
-  /** The first sync since launch or sign-in is running, and may bring the user's history. */
+  /** The user's first sync on this phone is running, and may bring their history. */
   isFirstSyncRunning: boolean;
   /** Why the latest sync failed. */
   errorCode: SyncErrorCode | null;
@@ -43,11 +43,16 @@ export interface SyncDependencies {
   session: SessionService;
 }
 
+interface Dependencies extends SyncDependencies {
+  hasPulledTrips: () => Promise<boolean>;
+}
+
 /** Decides when to sync: one run at a time, on every trigger, and with backoff after a failure. */
 export class SyncService {
   private readonly queue = new TaskQueue();
   private waitingRun: Promise<SyncResult> | null = null;
-  private isFirstSyncRunning = false;
+  /** From `start` until a run ends. */
+  private isStarting = false;
   private errorCode: SyncErrorCode | null = null;
   private failureCount = 0;
   private subscriptions: Unsubscribe[] = [];
@@ -56,7 +61,7 @@ export class SyncService {
   constructor(
     private readonly steps: SyncStep[],
     private readonly triggers: SyncTrigger[],
-    private readonly dependencies: SyncDependencies,
+    private readonly dependencies: Dependencies,
   ) {}
 
   /** Syncs now, and from now on after each trigger, reconnect and return to the foreground. */
@@ -74,7 +79,7 @@ export class SyncService {
         if (isForeground) this.requestSync();
       }),
     ];
-    this.isFirstSyncRunning = true;
+    this.isStarting = true;
     changes.publish('sync');
     this.requestSync();
   }
@@ -100,16 +105,18 @@ export class SyncService {
   }
 
   async getStatus(): Promise<SyncStatus> {
-    const isOnline = await this.dependencies.network.isOnline();
-    const { isFirstSyncRunning, errorCode } = this;
-    return { isOnline, isFirstSyncRunning, errorCode };
+    const { hasPulledTrips, network } = this.dependencies;
+    const isOnline = await network.isOnline();
+    const isFirstSyncRunning =
+      this.isStarting && isOnline && !(await hasPulledTrips());
+    return { isOnline, isFirstSyncRunning, errorCode: this.errorCode };
   }
 
   private async runSync(): Promise<SyncResult> {
     this.cancelRetry?.();
     const errorCode = await this.runSteps().catch(getErrorCode);
 
-    this.isFirstSyncRunning = false;
+    this.isStarting = false;
     this.errorCode = errorCode;
     this.failureCount = errorCode === null ? 0 : this.failureCount + 1;
     if (errorCode !== null && errorCode !== 'signed_out') this.scheduleRetry();

@@ -1,5 +1,3 @@
-import { subDays } from 'date-fns';
-
 import {
   buildTrackPath,
   scorePlannedRoute,
@@ -12,6 +10,7 @@ import type { RoutingService } from '@/services/routing/RoutingService';
 import { isConnectionFailure, isOverload } from '@/services/sync/syncErrors';
 import { decodePolyline } from '@/utils/polyline';
 
+import { getAveragePeriodStart } from './averagePeriod';
 import {
   chooseSaferAlternative,
   isRoundTrip,
@@ -20,8 +19,6 @@ import {
 import { ANALYSIS_VERSION, type TripDetail } from './Trip';
 import { createFeedback, MIN_SCORE_DIFFERENCE } from './tripFeedback';
 import type { TripRepository } from './TripRepository';
-
-const AVERAGE_WINDOW_DAYS = 30;
 
 export interface TripScorerDependencies {
   hotspotCache: HotspotCache;
@@ -102,7 +99,7 @@ export class TripScorer {
       ({ regionCode }) => regionCode === scored?.regionCode,
     );
     const averageScore = await this.trips.getAverageScore(
-      subDays(trip.startedAt, AVERAGE_WINDOW_DAYS).getTime(),
+      getAveragePeriodStart(trip.startedAt),
       trip.startedAt,
     );
     const canHaveSaferRoute =
@@ -154,10 +151,7 @@ export class TripScorer {
     destination: LatLon,
   ): Promise<ScoredOption[] | null> {
     const { hotspotCache, routing } = this.dependencies;
-    const routes = await routing.getRoutes(
-      { lat: origin.lat, lon: origin.lon },
-      { lat: destination.lat, lon: destination.lon },
-    );
+    const routes = await routing.getRoutes(origin, destination);
     const options: ScoredOption[] = [];
     for (const route of routes) {
       const points = decodePolyline(route.polyline);

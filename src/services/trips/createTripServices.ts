@@ -82,6 +82,9 @@ export function createTripServices(dependencies: Dependencies): TripServices {
     trips,
     tripScorer,
     plans,
-    sync: new SyncService(steps, triggers, dependencies),
+    sync: new SyncService(steps, triggers, {
+      ...dependencies,
+      hasPulledTrips: () => tripSync.hasPulled(),
+    }),
   };
 }

@@ -7,8 +7,8 @@ import {
 } from '@scoring';
 
 import type { RouteOption } from '@/services/routing/RoutingService';
+import { samplePoints } from '@/utils/samplePoints';
 
-import { samplePoints } from './samplePoints';
 import type { SaferAlternative } from './Trip';
 import { MIN_SCORE_DIFFERENCE } from './tripFeedback';
 

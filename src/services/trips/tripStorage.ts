@@ -2,8 +2,8 @@ import type { LatLon, TrackScore } from '@scoring';
 
 import type { SqlExecutor } from '@/services/database/Database';
 import { encodePolyline } from '@/utils/polyline';
+import { samplePoints } from '@/utils/samplePoints';
 
-import { samplePoints } from './samplePoints';
 import type { RecordedTrip, TripAnalysis } from './Trip';
 import type { TripRow } from './tripRows';
 

@@ -2,7 +2,7 @@ import { getPointAtOffset, measurePath, type LatLon } from '@scoring';
 
 /** `pointCount` points at equal distances along the path, both ends included. */
 export function samplePoints(points: LatLon[], pointCount: number): LatLon[] {
-  if (points.length < 2) return points;
+  if (points.length === 0) return [];
   const path = measurePath(points);
   return Array.from({ length: pointCount }, (_, index) =>
     getPointAtOffset(path, (path.lengthM * index) / (pointCount - 1)),
