@@ -4,7 +4,10 @@ export interface Clock {
   /** Unix time in milliseconds. */
   getTime(): number;
   /** Calls `callback` once after `delayMs`; the returned function cancels it. */
-  startTimer(callback: () => void | Promise<void>, delayMs: number): Unsubscribe;
+  startTimer(
+    callback: () => void | Promise<void>,
+    delayMs: number,
+  ): Unsubscribe;
 }
 
 export interface NetworkService {

@@ -53,13 +53,11 @@ export function setUpMapServer(): MapServer {
   });
 
   const importFiles: MapServer['importFiles'] = (paths, options) =>
-    server.app
-      .get(RoadImportService)
-      .importRoads(paths, {
-        shouldReplace: true,
-        reportProgress: () => {},
-        ...options,
-      });
+    server.app.get(RoadImportService).importRoads(paths, {
+      shouldReplace: true,
+      reportProgress: () => {},
+      ...options,
+    });
   return {
     server,
     directory,
