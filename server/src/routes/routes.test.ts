@@ -10,7 +10,7 @@ import {
   ENGLAND_ORIGIN,
   OsmMap,
 } from '../road-import/testing/osm-map';
-import { MAX_PENDING_REQUEST_COUNT, RoutesService } from './routes.service';
+import { MAX_PENDING_REQUEST_COUNT, RouteQueue } from './route-queue';
 
 const { server, routingDirectory, getApi, importMap, findRoutes } =
   setUpMapServer();
@@ -33,6 +33,20 @@ function createCornerMap(origin = CALIFORNIA_ORIGIN): {
     [1000, 500],
   ]);
   return { map, start: map.getPoint([0, 0]), end: map.getPoint([1000, 500]) };
+}
+
+/** The queue stays full until the returned function is called. */
+function fillQueue(): () => Promise<unknown> {
+  const queue = server.app.get(RouteQueue);
+  let finishTasks = (): void => {};
+  const finished = new Promise<void>((resolve) => (finishTasks = resolve));
+  const tasks = Array.from({ length: MAX_PENDING_REQUEST_COUNT }, () =>
+    queue.runTask(() => finished),
+  );
+  return () => {
+    finishTasks();
+    return Promise.allSettled(tasks);
+  };
 }
 
 describe('POST /routes', () => {
@@ -173,20 +187,34 @@ describe('POST /routes', () => {
     expect(await findRoutes(end, end)).toMatchObject([{ distanceM: 0 }]);
   });
 
-  it('refuses requests beyond the queue limit, and accepts them again afterwards', async () => {
+  it('answers 503 before validation while the queue is full', async () => {
+    const drainQueue = fillQueue();
+
+    const response = await getApi().post('/routes').send({});
+    await drainQueue();
+
+    expect(response).toMatchObject({
+      status: 503,
+      body: { code: 'service_unavailable' },
+    });
+  });
+
+  it('serves other API routes while the queue is full', async () => {
+    const drainQueue = fillQueue();
+
+    const response = await getApi().get('/places').query({ query: 'oak' });
+    await drainQueue();
+
+    expect(response.status).toBe(200);
+  });
+
+  it('accepts requests again once a full queue has drained', async () => {
     const { map, start, end } = createCornerMap();
     await importMap(map);
-    const routes = server.app.get(RoutesService);
+    const drainQueue = fillQueue();
 
-    const results = await Promise.allSettled(
-      Array.from({ length: MAX_PENDING_REQUEST_COUNT + 1 }, () =>
-        routes.findRoutes(start, end),
-      ),
-    );
+    await drainQueue();
 
-    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject(
-      [{ reason: { status: 503 } }],
-    );
     expect(await findRoutes(start, end)).toHaveLength(1);
   });
 

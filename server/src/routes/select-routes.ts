@@ -131,7 +131,7 @@ function getSharedShare(
   return sharedM / distanceM;
 }
 
-/** Distinct for points of six decimals, and far cheaper than a string. */
+/** Distinct for points half a metre or more apart, and far cheaper than a string. */
 function getPointKey({ lat, lon }: LatLon): number {
   return Math.round(lat * 1e6) * 360 + lon;
 }

@@ -6,8 +6,14 @@ import { createEngineConfig } from './valhalla-config';
 
 const WORKER_PATH = join(__dirname, 'valhalla-worker.js');
 
+/** Two route requests of three searches each. Every thread holds a tile cache of its own. */
+const MAX_THREAD_COUNT = 6;
+
 /** Leaves a core to the server, so that it can still refuse requests while routing is saturated. */
-const THREAD_COUNT = Math.max(2, availableParallelism() - 1);
+const THREAD_COUNT = Math.min(
+  MAX_THREAD_COUNT,
+  Math.max(2, availableParallelism() - 1),
+);
 
 /** Valhalla refused the request; `code` is its internal error code. */
 export class ValhallaError extends Error {

@@ -1,0 +1,52 @@
+import { afterEach, describe, expect, it, vi } from 'vitest';
+
+import {
+  MAX_PENDING_REQUEST_COUNT,
+  MAX_WAIT_MS,
+  RouteQueue,
+} from './route-queue';
+
+function runTasks(
+  taskCount: number,
+  task: () => Promise<unknown>,
+): Promise<PromiseSettledResult<unknown>[]> {
+  const queue = new RouteQueue();
+  return Promise.allSettled(
+    Array.from({ length: taskCount }, () => queue.runTask(task)),
+  );
+}
+
+afterEach(() => {
+  vi.useRealTimers();
+});
+
+describe('RouteQueue', () => {
+  it('refuses only the task beyond the pending limit', async () => {
+    const results = await runTasks(
+      MAX_PENDING_REQUEST_COUNT + 1,
+      async () => {},
+    );
+
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject(
+      [{ reason: { status: 503 } }],
+    );
+  });
+
+  it.each([
+    [MAX_WAIT_MS, { status: 'fulfilled' }],
+    [MAX_WAIT_MS + 1, { reason: { status: 503 } }],
+  ])(
+    'settles a task that waited %i ms as %j',
+    async (taskDurationMs, expectedResult) => {
+      vi.useFakeTimers();
+
+      const results = runTasks(
+        3,
+        () => new Promise((resolve) => setTimeout(resolve, taskDurationMs)),
+      );
+      await vi.runAllTimersAsync();
+
+      expect((await results).at(-1)).toMatchObject(expectedResult);
+    },
+  );
+});
