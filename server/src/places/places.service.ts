@@ -22,10 +22,10 @@ export class PlacesService {
     for (const words of listQueryVariants(text)) {
       const exactResults = await this.findPlaces(words, near);
       if (exactResults.length > 0) return exactResults;
-      const tolerantWords = await this.allowMistakes(words);
-      if (isDeepStrictEqual(tolerantWords, words)) continue;
-      const tolerantResults = await this.findPlaces(tolerantWords, near);
-      if (tolerantResults.length > 0) return tolerantResults;
+      const correctedWords = await this.addCorrections(words);
+      if (isDeepStrictEqual(correctedWords, words)) continue;
+      const correctedResults = await this.findPlaces(correctedWords, near);
+      if (correctedResults.length > 0) return correctedResults;
     }
     return [];
   }
@@ -42,7 +42,7 @@ export class PlacesService {
   }
 
   /** Lets each word have one typo, and a word that the map does not know be cut short. */
-  private async allowMistakes(words: QueryWord[]): Promise<QueryWord[]> {
+  private async addCorrections(words: QueryWord[]): Promise<QueryWord[]> {
     const typedWords = words.map(({ spellings }) => spellings[0]);
     const edits = typedWords.map((word) =>
       CORRECTABLE_WORD.test(word) ? listSingleEdits(word) : [],

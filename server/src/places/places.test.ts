@@ -195,6 +195,12 @@ describe('GET /places', () => {
     },
   );
 
+  it('returns nothing for a word that normalization expands sixfold', async () => {
+    const query = '㌖'.repeat(MAX_PLACE_QUERY_LENGTH);
+
+    expect(await searchPlaces(query)).toEqual([]);
+  });
+
   it('answers any text', async () => {
     const text = fc.oneof(
       fc.string(),

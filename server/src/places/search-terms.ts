@@ -20,6 +20,9 @@ const JUNCTION_FIELD = 'junction';
 /** Places from this importance on are found at any distance, however many nearer ones match. */
 const MIN_PROMINENT_IMPORTANCE = 0.6;
 
+/** PostgreSQL refuses a lexeme over 2,046 bytes, and a UTF-16 unit takes up to three. */
+const MAX_TERM_LENGTH = 600;
+
 export interface QueryWord {
   /** The typed word first, then its spelling corrections. */
   spellings: string[];
@@ -93,7 +96,11 @@ function listFullNameKeys(name: string): string[] {
 }
 
 function addField(field: string, words: string[]): string[] {
-  return words.map((word) => `${field}:${word}`);
+  return words.map((word) => formatTerm(field, word));
+}
+
+function formatTerm(field: string, word: string): string {
+  return `${field}:${word}`.slice(0, MAX_TERM_LENGTH);
 }
 
 /** "12" and "221b", but not "24th". */
@@ -161,7 +168,7 @@ function formatClause(
     ...addField(field, spellings.map(abbreviateWord)).map(
       (term) => `'${term}'`,
     ),
-    ...(isPrefix ? [`'${field}:${spellings[0]}':*`] : []),
+    ...(isPrefix ? [`'${formatTerm(field, spellings[0])}':*`] : []),
   ]);
   return `(${terms.join(' | ')})`;
 }

@@ -78,6 +78,14 @@ describe('importing roads', () => {
     });
   });
 
+  it("imports a name of OpenStreetMap's maximum length in Hangul", async () => {
+    const roadName = '한'.repeat(255);
+
+    await importMap(createOneRoadMap(roadName));
+
+    expect(await searchPlaces('한한')).toMatchObject([{ name: roadName }]);
+  });
+
   it('serves a rebuilt map without a restart', async () => {
     const map = createOneRoadMap('Old Street');
     await importMap(map);
