@@ -58,7 +58,7 @@ export class DatasetWriterService {
         onProgress?.(`Saving hotspots: ${firstRowIndex} of ${hotspotCount}`);
         await this.repository.insertHotspots(transaction, page, firstRowIndex);
       }
-      await this.riskGraph.rebuild(transaction, countryCode, () => {
+      await this.riskGraph.rebuildRiskTiles(transaction, countryCode, () => {
         onProgress?.('Rebuilding risk-adjusted speeds');
         return this.hotspots.loadCountryRegions(countryCode, transaction);
       });

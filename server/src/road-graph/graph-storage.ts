@@ -3,8 +3,8 @@ import { join } from 'node:path';
 
 import { Injectable } from '@nestjs/common';
 
-import { AppConfig } from '../config/app-config';
 import type { CountryCode } from '../../../rules/regions';
+import { AppConfig } from '../config/app-config';
 import type { RoadGraph } from './road-graph.repository';
 
 const UUID_PREFIX = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;

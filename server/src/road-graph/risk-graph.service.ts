@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { Injectable } from '@nestjs/common';
 
+import type { CountryCode } from '../../../rules/regions';
 import type { ScoringRegion } from '../../../scoring';
 import type { Queryable } from '../database/database.service';
-import type { CountryCode } from '../../../rules/regions';
 import { GraphStorage } from './graph-storage';
 import { type RoadGraph, RoadGraphRepository } from './road-graph.repository';
 import { writeRiskTiles } from './write-risk-tiles';
@@ -18,7 +18,7 @@ export class RiskGraphService {
   ) {}
 
   /** `loadRegions` runs under the country's lock, so it sees every earlier import's hotspots. */
-  async rebuild(
+  async rebuildRiskTiles(
     transaction: Queryable,
     countryCode: CountryCode,
     loadRegions: () => Promise<ScoringRegion[]>,

@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 
+import type { CountryCode } from '../../../rules/regions';
 import type { Bounds } from '../../../scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
-import type { CountryCode } from '../../../rules/regions';
 
 export interface StoredExtract {
   /** The name of the file that the maintainer imported. */

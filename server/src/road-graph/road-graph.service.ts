@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 
+import type { CountryCode } from '../../../rules/regions';
 import {
   type Bounds,
   getBounds,
@@ -10,7 +11,6 @@ import {
   projectOntoPath,
 } from '../../../scoring';
 import { expandBounds } from './bounds-operations';
-import type { CountryCode } from '../../../rules/regions';
 import { findCountryAt } from './country';
 import { GraphStorage } from './graph-storage';
 import { RoadGraphRepository } from './road-graph.repository';

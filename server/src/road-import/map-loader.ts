@@ -2,11 +2,11 @@ import { appendFile, writeFile } from 'node:fs/promises';
 
 import { Injectable } from '@nestjs/common';
 
+import type { CountryCode } from '../../../rules/regions';
 import type { Queryable } from '../database/database.service';
 import type { PlaceKind } from '../places/dto/place.dto';
 import type { ImportedPlace } from '../places/place';
 import { PlacesRepository } from '../places/places.repository';
-import type { CountryCode } from '../../../rules/regions';
 import { RoadsRepository } from '../road-graph/roads.repository';
 import { OsmExtractor } from './extraction/osm-extractor';
 import { surveyOsm } from './extraction/survey-osm';

@@ -4,11 +4,11 @@ import { basename } from 'node:path';
 
 import { Injectable } from '@nestjs/common';
 
+import type { CountryCode } from '../../../rules/regions';
 import { hasOverlap } from '../../../scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
 import { HotspotsService } from '../hotspots/hotspots.service';
 import { PlacesRepository } from '../places/places.repository';
-import type { CountryCode } from '../../../rules/regions';
 import { GraphStorage } from '../road-graph/graph-storage';
 import { RiskGraphService } from '../road-graph/risk-graph.service';
 import type { StoredExtract } from '../road-graph/road-graph.repository';

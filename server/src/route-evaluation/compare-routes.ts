@@ -25,7 +25,6 @@ export interface RouteComparison {
   fastest: ScoredCandidate;
   /** The fastest of Valhalla's plain routes, which is what a planner without crash data shows. */
   plainFastest: ScoredCandidate;
-
   /** The lowest weight within the time limit among Valhalla's plain alternatives. */
   plain: ScoredCandidate;
   /** The same among the routes that the server returns. */

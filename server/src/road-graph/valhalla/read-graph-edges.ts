@@ -31,7 +31,6 @@ export interface GraphEdge {
   /** One entry for each direction of travel; `id` is a Valhalla graph id. */
   directions: { id: number; speedKph: number }[];
   lengthM: number;
-
   /** The part inside the map tile and a margin of at least 37 m. */
   points: LatLon[];
 }
@@ -93,12 +92,7 @@ async function convertFeature(
   const directions = [{ id: forwardId, speedKph: properties['speed:fwd'] }];
   if (backwardId)
     directions.push({ id: backwardId, speedKph: properties['speed:bwd'] });
-  return {
-    directions,
-    lengthM: properties.length,
-
-    points,
-  };
+  return { directions, lengthM: properties.length, points };
 }
 
 /** The drivable edge at `point` that has `index` in its graph tile. */
