@@ -5,6 +5,7 @@ import path from 'node:path';
 import { readTraceFile } from './readTraceFile';
 
 const HEADER = 'ts,latitude,longitude,accuracy,sensed_speed,bearing,altitude';
+const ROW = '1700000000,51.5,-0.1,8,12.5,,3';
 const directory = mkdtempSync(path.join(tmpdir(), 'fairmile-trace-'));
 
 function readTrace(text: string) {
@@ -37,18 +38,26 @@ describe('readTraceFile', () => {
     ).toMatchObject([{ speedMps: null, bearingDeg: null }]);
   });
 
-  it('accepts a BOM, CRLF, blank lines and upper-case headers', () => {
-    expect(
-      readTrace(
-        `\uFEFF${HEADER.toUpperCase()}\r\n\r\n1700000000,51.5,-0.1,8,0,0,3\r\n`,
-      ),
-    ).toHaveLength(1);
+  it.each([
+    ['a BOM', `\uFEFF${HEADER}\n${ROW}`],
+    ['mixed line endings', `${HEADER}\r\n${ROW}\n`],
+    ['blank rows', `${HEADER}\n\n${ROW}\n,,,,,,\n`],
+    ['upper-case headers', `${HEADER.toUpperCase()}\n${ROW}`],
+    ['spaces in headers', `${HEADER.replace('_', ' ')}\n${ROW}`],
+    ['semicolons', `${HEADER}\n${ROW}`.replaceAll(',', ';')],
+    ['tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
+  ])('reads a file with %s like a clean one', (_variation, text) => {
+    expect(readTrace(text)).toEqual(readTrace(`${HEADER}\n${ROW}`));
   });
 
   it.each([
     ['has no rows', HEADER],
     ['lacks the columns latitude, accuracy', 'ts,longitude\n1700000000,-0.1'],
     ['row 1: latitude must be a number', `${HEADER}\n1700000000,,-0.1,8,0,0,3`],
+    [
+      'latitude must be from -90 to 90',
+      `${HEADER}\n1700000000,-122.4,37.8,8,0,0,3`,
+    ],
     [
       'ts must be in Unix seconds',
       `${HEADER}\n1700000000000,51.5,-0.1,8,0,0,3`,

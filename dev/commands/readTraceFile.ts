@@ -33,8 +33,12 @@ function parseRows(filePath: string): Row[] {
   try {
     return parse(readFileSync(filePath), {
       bom: true,
-      columns: (header: string[]) => header.map((name) => name.toLowerCase()),
+      columns: (header: string[]) =>
+        header.map((name) => name.toLowerCase().replace(/[ -]/g, '_')),
+      delimiter: [',', ';', '\t'],
+      record_delimiter: ['\r\n', '\n', '\r'],
       skip_empty_lines: true,
+      skip_records_with_empty_values: true,
       trim: true,
     });
   } catch (error) {
@@ -59,6 +63,11 @@ function parseFix(row: Row, location: string): LocationFix {
   if (tsS < 0 || tsS > MAX_TS_S) {
     throw new InputError(
       `${location}: ts must be in Unix seconds, received ${tsS}`,
+    );
+  }
+  if (Math.abs(lat) > 90 || Math.abs(lon) > 180) {
+    throw new InputError(
+      `${location}: latitude must be from -90 to 90, and longitude from -180 to 180`,
     );
   }
   return {
