@@ -166,12 +166,27 @@ it('counts only the trips that the server lacks as unsynced', async () => {
   expect(await trips.countUnsyncedTrips()).toBe(1);
 });
 
-it('exports each trip with its points, passes and feedback', async () => {
+it('exports each trip with its points, passes and feedback, and ISO 8601 times', async () => {
   const id = await phone.recordTrip();
 
   const texts = await trips.exportTrips();
 
-  expect(texts.map((text) => JSON.parse(text))).toEqual([
-    await trips.getTrip(id),
+  expect(texts.map((text) => JSON.parse(text))).toMatchObject([
+    {
+      id,
+      startedAt: '2026-01-15T08:00:00.000Z',
+      trackPoints: expect.arrayContaining([
+        expect.objectContaining({ ts: '2026-01-15T08:00:20.000Z' }),
+      ]),
+      analysis: {
+        passes: [
+          {
+            hotspot: { id: 'elm' },
+            passedAt: expect.stringMatching(/^2026-01-15T08:03/),
+          },
+        ],
+        feedback: [{ kind: 'highRiskStretch', roadName: 'Elm Street' }],
+      },
+    },
   ]);
 });

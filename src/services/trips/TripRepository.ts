@@ -8,6 +8,7 @@ import type { Database } from '@/services/database/Database';
 import type { SessionService } from '@/services/session/SessionService';
 import { MARK_LOCAL_SQL, type SyncTable } from '@/services/sync/SyncTable';
 
+import { formatExportedTrip } from './formatExportedTrip';
 import {
   ANALYSIS_VERSION,
   type RecordedTrip,
@@ -182,7 +183,7 @@ export class TripRepository {
     const texts: string[] = [];
     for (const id of await this.listIds('TRUE ORDER BY started_at')) {
       const trip = await this.getTrip(id);
-      if (trip) texts.push(JSON.stringify(trip));
+      if (trip) texts.push(formatExportedTrip(trip));
     }
     return texts;
   }
