@@ -60,16 +60,33 @@ export class FeedbackItemDto {
   @ApiProperty({ enum: FEEDBACK_KINDS })
   kind!: (typeof FEEDBACK_KINDS)[number];
 
-  @ApiProperty({ type: Number, nullable: true })
+  @ApiProperty({
+    type: Number,
+    nullable: true,
+    description:
+      'Points lower for saferRouteExists and improved; the covered share, 0 to 1, for outsideCoverage.',
+  })
   value!: number | null;
 
-  @ApiProperty({ type: Number, nullable: true })
+  @ApiProperty({
+    type: Number,
+    nullable: true,
+    description: 'Of a highRiskStretch.',
+  })
   startM!: number | null;
 
-  @ApiProperty({ type: Number, nullable: true })
+  @ApiProperty({
+    type: Number,
+    nullable: true,
+    description: 'Of a highRiskStretch.',
+  })
   endM!: number | null;
 
-  @ApiProperty({ type: String, nullable: true })
+  @ApiProperty({
+    type: String,
+    nullable: true,
+    description: 'Of a highRiskStretch.',
+  })
   roadName!: string | null;
 }
 
