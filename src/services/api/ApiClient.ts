@@ -19,6 +19,8 @@ interface RequestOptions<
   body?: ApiBody<Method, Path>;
   /** Refuses to send under another user's token. Pass it with a user's local data. */
   userId?: string;
+  /** For a response that can be large. */
+  timeoutMs?: number;
 }
 
 /** The typed HTTP API. Every method rejects with an `ApiError`. */
@@ -31,10 +33,10 @@ export class ApiClient {
   request<Method extends HttpMethod, Path extends ApiPath<Method>>(
     method: Method,
     url: Path,
-    { query, body, userId }: RequestOptions<Method, Path> = {},
+    { query, body, userId, timeoutMs }: RequestOptions<Method, Path> = {},
   ): Promise<ApiResponse<Method, Path>> {
     return this.sendAuthorized(
-      { method, url, params: query, data: body },
+      { method, url, params: query, data: body, timeout: timeoutMs },
       userId,
     );
   }
