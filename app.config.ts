@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -93,4 +94,8 @@ const config: ExpoConfig = {
   extra: { apiUrl: apiUrl.replace(/\/$/, '') },
 };
 
-export default config;
+// expo-notifications always adds the push entitlement, which local notifications do not need.
+export default withEntitlementsPlist(config, (modConfig) => {
+  delete modConfig.modResults['aps-environment'];
+  return modConfig;
+});

@@ -71,6 +71,18 @@ describe('Info.plist', () => {
   }
 });
 
+describe('the iOS entitlements', () => {
+  it('leave out push notifications', () => {
+    assert.doesNotMatch(
+      readFileSync(
+        join(copyDirectory, 'ios/Fairmile/Fairmile.entitlements'),
+        'utf8',
+      ),
+      /aps-environment/,
+    );
+  });
+});
+
 describe('AndroidManifest.xml', () => {
   for (const permission of [
     'ACCESS_FINE_LOCATION',
