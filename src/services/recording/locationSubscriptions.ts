@@ -85,7 +85,10 @@ export async function stopSubscriptions(
 }
 
 /** The rate of the receiver. The drive's own mode still spaces the stored points. */
-function getGpsMode(drive: Drive, context: DetectionContext): TrackingMode {
+export function getGpsMode(
+  drive: Drive,
+  context: DetectionContext,
+): TrackingMode {
   if (drive.isSuppressed) return 'saver';
   // A drive's own service could not be slowed down again from the background.
   const isShowingTurns =
