@@ -1,11 +1,12 @@
 import type { ApiClient } from '@/services/api/ApiClient';
 import type { ApiSchemas } from '@/services/api/apiTypes';
 import type { SqlExecutor } from '@/services/database/Database';
-import type {
-  ChangePage,
-  SyncCollection,
-  Upload,
-  UploadResult,
+import {
+  PULL_TIMEOUT_MS,
+  type ChangePage,
+  type SyncCollection,
+  type Upload,
+  type UploadResult,
 } from '@/services/sync/SyncCollection';
 import type { SyncTable } from '@/services/sync/SyncTable';
 
@@ -61,7 +62,7 @@ export class PlanCollection implements SyncCollection<PlanDto, PlanDto> {
     const { plannedRoutes, ...page } = await this.api.request(
       'get',
       '/planned-routes',
-      { query: { cursor }, userId },
+      { query: { cursor }, userId, timeoutMs: PULL_TIMEOUT_MS },
     );
     return { ...page, records: plannedRoutes };
   }

@@ -2,6 +2,7 @@ import { MAX_SYNC_BATCH_SIZE } from '@rules/limits';
 import { createStraightRoute } from '@scoring/testing/builders';
 
 import type { ApiSchemas } from '@/services/api/apiTypes';
+import type { FaultRule } from '@dev/memoryServer/FaultSwitch';
 import {
   CLEAR_ROUTE,
   createRecordedTrip,
@@ -238,4 +239,22 @@ it('downloads the whole history of a user who signs out and in while a page is i
   await phone.syncNow();
 
   expect(await phone.listTripIds()).toContain(olderId);
+});
+
+it('carries a 12-hour drive to another phone at 128 kbit/s', async () => {
+  const bytesPerMs = 16;
+  const id = await recordTripWithPoints(43_200);
+  const newPhone = await TestPhone.create(backend);
+  const limitBandwidth: FaultRule = ({ url, data, timeout = 0 }) => {
+    if (url !== '/trips') return 'none';
+    const payload: string = data ?? JSON.stringify(listServerTrips());
+    return timeout < payload.length / bytesPerMs ? 'delay' : 'none';
+  };
+  phone.faults.setRule(limitBandwidth);
+  newPhone.faults.setRule(limitBandwidth);
+
+  await phone.syncNow();
+  await newPhone.syncNow();
+
+  expect(await newPhone.listTripIds()).toEqual([id]);
 });

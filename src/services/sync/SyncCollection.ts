@@ -2,6 +2,12 @@ import type { SqlExecutor } from '@/services/database/Database';
 
 import type { RecordVersion, SyncTable } from './SyncTable';
 
+/**
+ * Fits a page of `SYNC_PAGE_BYTES` at 128 kbit/s. An unresponsive server still
+ * ends a run after the usual timeout, because the profile is requested first.
+ */
+export const PULL_TIMEOUT_MS = 70_000;
+
 export interface Upload<Body> extends RecordVersion {
   body: Body;
 }

@@ -3,11 +3,12 @@ import { decodeTrack } from '@rules/trackCodec';
 import type { ApiClient } from '@/services/api/ApiClient';
 import type { ApiSchemas } from '@/services/api/apiTypes';
 import type { SqlExecutor } from '@/services/database/Database';
-import type {
-  ChangePage,
-  SyncCollection,
-  Upload,
-  UploadResult,
+import {
+  PULL_TIMEOUT_MS,
+  type ChangePage,
+  type SyncCollection,
+  type Upload,
+  type UploadResult,
 } from '@/services/sync/SyncCollection';
 import type { SyncTable } from '@/services/sync/SyncTable';
 
@@ -111,6 +112,7 @@ export class TripCollection implements SyncCollection<TripUpload, TripDto> {
     const { trips, ...page } = await this.api.request('get', '/trips', {
       query: { cursor },
       userId,
+      timeoutMs: PULL_TIMEOUT_MS,
     });
     return { ...page, records: trips };
   }
