@@ -16,18 +16,22 @@ export function comparePositions(a: LatLon, b: LatLon): number {
   return Math.sign(a.lon - b.lon);
 }
 
-/** Yields the runs of identical positions in points ordered by `comparePositions`. */
+/** Yields the runs of `minCount` or more identical positions in points ordered by `comparePositions`. */
 export function* groupByPosition<Point extends LatLon>(
   sortedPoints: Point[],
+  minCount = 1,
 ): Generator<Point[]> {
+  const isSamePosition = (indexA: number, indexB: number): boolean =>
+    indexB < sortedPoints.length &&
+    comparePositions(sortedPoints[indexA], sortedPoints[indexB]) === 0;
   let startIndex = 0;
-  for (let index = 1; index <= sortedPoints.length; index++) {
-    const isGroupEnd =
-      index === sortedPoints.length ||
-      comparePositions(sortedPoints[startIndex], sortedPoints[index]) !== 0;
-    if (!isGroupEnd) continue;
-    yield sortedPoints.slice(startIndex, index);
-    startIndex = index;
+  while (startIndex < sortedPoints.length) {
+    let endIndex = startIndex + 1;
+    while (isSamePosition(startIndex, endIndex)) endIndex++;
+    if (endIndex - startIndex >= minCount) {
+      yield sortedPoints.slice(startIndex, endIndex);
+    }
+    startIndex = endIndex;
   }
 }
 

@@ -27,26 +27,24 @@ export function removeGeocoderDefaults(sortedCrashes: NamedCrash[]): {
   crashes: Crash[];
   defaults: GeocoderDefault[];
 } {
-  const crashes: Crash[] = [];
   const defaults: GeocoderDefault[] = [];
-  for (const group of groupByPosition(sortedCrashes)) {
-    if (group.length < MIN_NAMED_CRASH_COUNT) {
-      crashes.push(...group);
-      continue;
-    }
+  const excludedCrashes = new Set<Crash>();
+  for (const group of groupByPosition(sortedCrashes, MIN_NAMED_CRASH_COUNT)) {
     const roadCounts = countByRoad(group);
-    if (hasScatteredRoads(roadCounts)) {
-      const [{ lat, lon }] = group;
-      defaults.push({
-        lat,
-        lon,
-        crashCount: group.length,
-        roadCount: roadCounts.length,
-      });
-    } else {
-      for (const crash of group) crashes.push(crash);
-    }
+    if (!hasScatteredRoads(roadCounts)) continue;
+    const [{ lat, lon }] = group;
+    defaults.push({
+      lat,
+      lon,
+      crashCount: group.length,
+      roadCount: roadCounts.length,
+    });
+    for (const crash of group) excludedCrashes.add(crash);
   }
+  const crashes =
+    defaults.length === 0
+      ? sortedCrashes
+      : sortedCrashes.filter((crash) => !excludedCrashes.has(crash));
   return { crashes, defaults };
 }
 
