@@ -3,10 +3,9 @@ import { parseArgs } from 'node:util';
 
 import type { LatLon } from '@scoring';
 
-import { SAMPLE_PLACES } from '../sampleData/samplePlaces';
 import { SAMPLE_DRIVERS, SAMPLE_PASSWORD } from '../seed/sampleDrivers';
 import { seedDrivers } from '../seed/seedDrivers';
-import { readDataSet } from '../stack/dataSet';
+import { getStartPosition, readConfiguredDataSet } from '../stack/dataSet';
 import { DEV_PORTS } from '../stack/devPorts';
 import { PostgresCluster } from '../stack/PostgresCluster';
 import { probePort } from '../stack/probePort';
@@ -64,10 +63,8 @@ async function startDev(supervisor: Supervisor): Promise<void> {
   const { values: flags } = parseArgs({
     options: { phone: { type: 'boolean' }, 'server-only': { type: 'boolean' } },
   });
-  const dataSet = process.env.DATA_SET
-    ? readDataSet(process.env.DATA_SET)
-    : null;
-  const startPosition = dataSet?.startPosition ?? SAMPLE_PLACES.home;
+  const dataSet = readConfiguredDataSet();
+  const startPosition = getStartPosition(dataSet);
   assertServerIsInstalled();
   const cluster = supervisor.add(await PostgresCluster.connect());
   await Promise.all(Object.values(DEV_PORTS).map(probePort));

@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { LatLon } from '@scoring';
 
 import { JsonValue } from '../commands/JsonValue';
+import { SAMPLE_PLACES } from '../sampleData/samplePlaces';
 
 /** The input files of the server's importers. */
 export interface DataSet {
@@ -48,4 +49,13 @@ export function readDataSet(filePath: string): CustomDataSet {
         options: readOptions(item.getProperty('options')),
       })),
   };
+}
+
+/** The data set named by `DATA_SET`; null stands for the sample data. */
+export function readConfiguredDataSet(): CustomDataSet | null {
+  return process.env.DATA_SET ? readDataSet(process.env.DATA_SET) : null;
+}
+
+export function getStartPosition(dataSet: CustomDataSet | null): LatLon {
+  return dataSet?.startPosition ?? SAMPLE_PLACES.home;
 }

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { type APIRequestContext, expect, request } from '@playwright/test';
 
 import type { ApiSchemas } from '@/services/api/apiTypes';
-import type { TestStackUrls } from '@dev/commands/startTestStack';
 import {
   type Credentials,
   SAMPLE_DRIVERS,
@@ -11,6 +10,7 @@ import {
   type SampleDriverName,
 } from '@dev/seed/sampleDrivers';
 import type { Mail } from '@dev/stack/startMailSink';
+import type { TestStackUrls } from '@dev/stack/testStack';
 
 export function getStackUrls(): TestStackUrls {
   return JSON.parse(process.env.E2E_STACK_URLS ?? '{}');
@@ -55,17 +55,11 @@ export async function listServerTrips(
   return trips;
 }
 
-/** Creates an account on the server, with its own copy of the trips of `sampleDriver`, if given. */
-export async function createAccount(
-  sampleDriver?: SampleDriverName,
-): Promise<Credentials> {
-  const credentials = createCredentials();
-  const client = await request.newContext({ baseURL: getStackUrls().apiUrl });
-  await expect(
-    await client.post('/auth/signup', { data: credentials }),
-  ).toBeOK();
-  if (!sampleDriver) return credentials;
-
+/** Uploads a copy of each trip of `sampleDriver` to the account of `credentials`. */
+export async function copySampleTrips(
+  sampleDriver: SampleDriverName,
+  credentials: Credentials,
+): Promise<void> {
   const trips = (await listServerTrips(SAMPLE_DRIVERS[sampleDriver])).map(
     ({ verifiedScore: _verifiedScore, ...trip }) => ({
       ...trip,
@@ -77,6 +71,18 @@ export async function createAccount(
     await api.put('/trips', { data: { trips } })
   ).json();
   expect(results).toMatchObject(trips.map(() => ({ outcome: 'saved' })));
+}
+
+/** Creates an account on the server, with its own copy of the trips of `sampleDriver`, if given. */
+export async function createAccount(
+  sampleDriver?: SampleDriverName,
+): Promise<Credentials> {
+  const credentials = createCredentials();
+  const client = await request.newContext({ baseURL: getStackUrls().apiUrl });
+  await expect(
+    await client.post('/auth/signup', { data: credentials }),
+  ).toBeOK();
+  if (sampleDriver) await copySampleTrips(sampleDriver, credentials);
   return credentials;
 }
 
