@@ -27,7 +27,7 @@ test('acceptance check 4: 20 km/h for 70 s, then 5 minutes parked, gives one new
 
   await page.evaluate(() => fairmile.simulator.runAcceptanceCheck4());
 
-  await expect(getTripRow(page, /0\.3 mi.*Risk score/)).toHaveCount(1);
+  await expect(getTripRow(page, /0\.3\smi.*Risk score/)).toHaveCount(1);
   await expect(page.getByText('Recording drive')).toHaveCount(0);
 });
 
@@ -139,6 +139,23 @@ test('a manual drive with only "while using" survives a restart, and ends on its
   await expect(findButton(page, 'Why this score?')).toBeVisible();
 });
 
+test('a completed plan leads back to Trips, and leaves Plan ready for the next one', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsNewDriver();
+  await startPlannedDrive(phone);
+  await page.evaluate(() => fairmile.simulator.drivePlan());
+  await expect(page.getByText('You’ve arrived')).toBeVisible();
+
+  await findButton(page, 'End drive').click();
+  await findButton(page, 'Back').click();
+
+  await expect(getTripRow(page, /Risk score/)).toHaveCount(1);
+  await phone.openTab('Plan');
+  await expect(findButton(page, 'Where to?')).toBeVisible();
+});
+
 test('ending a drive at once says that it was too short', async ({
   page,
   phone,
@@ -191,5 +208,5 @@ test('the simulator panel runs a drive', async ({ page, phone }) => {
   await page.getByLabel('Speed-up').selectOption('Infinity');
   await findButton(page, 'Check 4').click();
 
-  await expect(getTripRow(page, /0\.3 mi/)).toHaveCount(1);
+  await expect(getTripRow(page, /0\.3\smi/)).toHaveCount(1);
 });

@@ -21,12 +21,14 @@ function ToastCard({
   const styles = useStyles();
   if (!message) return null;
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, isError && styles.error]}>
       <Icon
         name={isError ? 'alert-circle' : 'checkmark-circle'}
-        color={isError ? 'high' : 'low'}
+        color='onFill'
       />
-      <Text variant='bodyStrong'>{message}</Text>
+      <Text variant='bodyStrong' color='onFill'>
+        {message}
+      </Text>
     </View>
   );
 }
@@ -44,10 +46,10 @@ const useStyles = createStyleHook((colors) => ({
     maxWidth: '92%',
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
-    borderWidth: 1,
-    borderColor: colors.border,
     borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
+    // A solid fill separates the toast from the cards that it covers.
+    backgroundColor: colors.text,
     ...SHADOWS.floating,
   },
+  error: { backgroundColor: colors.high.text },
 }));

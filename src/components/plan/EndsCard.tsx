@@ -83,6 +83,8 @@ export function EndsCard({ request }: { request: PlanRequest }): ReactElement {
 const useStyles = createStyleHook((colors) => ({
   card: {
     flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
     ...SHADOWS.floating,

@@ -12,6 +12,9 @@ import { formatTripName, joinMeasures } from '@/i18n/describeTrip';
 import type { TripDetail } from '@/services/trips/Trip';
 import { SPACING, useTheme } from '@/theme';
 
+/** A longer name is set smaller, so that all of it shows. */
+const MAX_TITLE_LENGTH = 28;
+
 interface Props {
   trip: TripDetail;
   score: ScoredRoute | null;
@@ -24,13 +27,17 @@ export function TripSummary({ trip, score, onRename }: Props): ReactElement {
   const { hasLargeText } = useTheme();
   const { formatDay, formatDistance, formatDuration, formatTime } =
     useFormatter();
+  const name = formatTripName(trip);
   return (
     <View style={[styles.summary, !hasLargeText && styles.inlineSummary]}>
       <ScoreGauge score={score?.score ?? null} />
       <View style={styles.texts}>
         <View style={styles.title}>
-          <Text role='heading' variant='title' numberOfLines={3}>
-            {formatTripName(trip)}
+          <Text
+            role='heading'
+            variant={name.length > MAX_TITLE_LENGTH ? 'bodyStrong' : 'title'}
+          >
+            {name}
           </Text>
           <View style={styles.compactTarget}>
             <IconButton

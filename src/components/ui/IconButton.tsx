@@ -42,5 +42,10 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  floating: { backgroundColor: colors.surface, ...SHADOWS.floating },
+  floating: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    ...SHADOWS.floating,
+  },
 }));

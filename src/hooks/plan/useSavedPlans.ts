@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast, showToast } from '@/hooks/common/toast';
+import { showErrorToast } from '@/hooks/common/toast';
 import { useConfirmation } from '@/hooks/common/useConfirmation';
 import {
   getScoreValue,
@@ -45,7 +45,7 @@ export function useSavedPlans(): SavedPlans {
       score: getScoreValue(score),
     })
       .unwrap()
-      .then(() => showToast(t('plan.save.done')), showErrorToast);
+      .catch(showErrorToast);
   }
 
   function openPlan({

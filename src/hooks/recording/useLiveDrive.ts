@@ -12,10 +12,13 @@ import {
   useGetDriveTrailQuery,
   useGetRecorderStatusQuery,
 } from '@/store/endpoints/recording';
+import { useAppDispatch } from '@/store/hooks';
+import { planCleared } from '@/store/slices/planSlice';
 
 import { usePlanGuidance, type PlanGuidance } from './usePlanGuidance';
 
 const NO_TRAIL: LatLon[] = [];
+const POP_TO_TRIPS = StackActions.popTo('Tabs', { screen: 'Trips' });
 
 interface LiveDriveState {
   drive: LiveDrive | null;
@@ -28,6 +31,7 @@ interface LiveDriveState {
 
 export function useLiveDrive(): LiveDriveState {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { haptics, keepAwake, recorder } = useServices();
   const { data: status } = useGetRecorderStatusQuery();
@@ -46,21 +50,27 @@ export function useLiveDrive(): LiveDriveState {
     let isCurrent = true;
     // The cached status can predate a drive that has just started.
     void recorder.getStatus().then((current) => {
-      if (isCurrent && !current.drive)
-        navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Trips' }));
+      if (isCurrent && !current.drive) navigation.dispatch(POP_TO_TRIPS);
     });
     return () => {
       isCurrent = false;
     };
   }, [hasDrive, navigation, recorder]);
 
+  /** Back then leads to Trips, and not to the Directions of a finished drive. */
+  function openTrip(tripId: string): void {
+    navigation.dispatch(POP_TO_TRIPS);
+    navigation.navigate('Trip', { tripId });
+  }
+
   async function endDrive(): Promise<void> {
     setEndingDrive(drive);
     try {
       const tripId = await end().unwrap();
       haptics.playSuccess();
-      if (tripId)
-        return navigation.dispatch(StackActions.replace('Trip', { tripId }));
+      // Before arrival, the driver may have stopped on the way and still need the routes.
+      if (guidance?.status === 'arrived') dispatch(planCleared());
+      if (tripId) return openTrip(tripId);
       showToast(t('recording.live.tooShort'));
       navigation.goBack();
     } catch (error) {

@@ -103,7 +103,6 @@ export const plan = {
   save: {
     action: 'Save plan',
     saved: 'Saved',
-    done: 'Plan saved',
     notSynced: 'Not synced yet',
     deleteLabel: 'Delete the plan to {{destination}}',
     deleteTitle: 'Delete this plan?',

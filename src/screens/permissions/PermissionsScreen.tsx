@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
   ListCard,
   ListRow,
+  ProgressBar,
   Screen,
   Text,
   type IconName,
@@ -16,7 +17,8 @@ import {
   type StepKind,
 } from '@/hooks/recording/permissionSteps';
 import { usePermissionSteps } from '@/hooks/recording/usePermissionSteps';
-import { createStyleHook, RADIUS, SPACING } from '@/theme';
+import { i18n } from '@/i18n';
+import { SPACING } from '@/theme';
 
 import { PermissionIllustration } from './PermissionIllustration';
 
@@ -64,32 +66,26 @@ export function PermissionsScreen(): ReactElement {
   );
   return (
     <Screen key={kind} variant='headerless' footer={footer}>
-      <StepIndicator kind={kind} />
+      <View style={styles.progress}>
+        <ProgressBar
+          progress={(STEP_KINDS.indexOf(kind) + 1) / STEP_KINDS.length}
+          segmentCount={STEP_KINDS.length}
+          accessibilityLabel={describeStep(kind)}
+        />
+      </View>
       <StepExplanation {...step} />
     </Screen>
   );
 }
 
-function StepIndicator({ kind }: { kind: StepKind }): ReactElement {
-  const styles = useStyles();
-  const currentIndex = STEP_KINDS.indexOf(kind);
-  return (
-    <View aria-hidden style={styles.indicator}>
-      {STEP_KINDS.map((stepKind, index) => (
-        <View
-          key={stepKind}
-          style={[
-            styles.segment,
-            index <= currentIndex && styles.reachedSegment,
-          ]}
-        />
-      ))}
-    </View>
-  );
+function describeStep(kind: StepKind): string {
+  return i18n.t('recording.permissions.step', {
+    number: STEP_KINDS.indexOf(kind) + 1,
+    total: STEP_KINDS.length,
+  });
 }
 
 function StepExplanation({ kind, denial }: PermissionStep): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   const [firstIcon, secondIcon] = POINT_ICONS[kind];
   return (
@@ -97,10 +93,7 @@ function StepExplanation({ kind, denial }: PermissionStep): ReactElement {
       <PermissionIllustration kind={kind} isDenied={denial !== null} />
       <View aria-live='polite' style={styles.texts}>
         <Text variant='overline' color='primary'>
-          {t('recording.permissions.step', {
-            number: STEP_KINDS.indexOf(kind) + 1,
-            total: STEP_KINDS.length,
-          })}
+          {describeStep(kind)}
         </Text>
         <Text role='heading' variant='display'>
           {denial
@@ -129,19 +122,8 @@ function StepExplanation({ kind, denial }: PermissionStep): ReactElement {
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
-  indicator: {
-    flexDirection: 'row',
-    gap: 6,
-    marginTop: SPACING.sm,
-  },
-  segment: {
-    flex: 1,
-    height: 5,
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.border,
-  },
-  reachedSegment: { backgroundColor: colors.primary.line },
+const styles = StyleSheet.create({
+  progress: { marginTop: SPACING.sm },
   explanation: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg },
   texts: { gap: SPACING.sm },
-}));
+});

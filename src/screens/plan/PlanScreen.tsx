@@ -13,7 +13,7 @@ import { usePlanCamera } from '@/hooks/plan/usePlanCamera';
 import { usePlanScreen, type PlanView } from '@/hooks/plan/usePlanScreen';
 import { SPACING, useTheme } from '@/theme';
 
-const ENDS_CARD_HEIGHT = 89;
+const ENDS_CARD_HEIGHT = 91;
 const ACTIONS_HEIGHT = 72;
 const MAX_COLLAPSED_SHARE = 0.5;
 /** On a shorter strip of map the routes' callouts would cover each other. */
