@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import { createRouteOption } from '@dev/fakeRouting';
 import { TEST_START_TIME } from '@scoring/testing/builders';
@@ -193,6 +193,26 @@ describe('with the hotspots on the phone', () => {
       await phone.syncNow();
       phone.routing.error = null;
 
+      await phone.syncNow();
+
+      expect((await phone.getTrip(id))?.saferAltScore).toBe(0);
+    });
+
+    it('lets the next sync complete when its request times out', async () => {
+      await phone.recordTrip();
+      phone.routing.error = new ApiError('timeout', 'No response');
+      await phone.syncNow();
+
+      expect(await phone.syncNow()).toBe(true);
+    });
+
+    it('is requested again an hour after a timeout', async () => {
+      const id = await phone.recordTrip();
+      phone.routing.error = new ApiError('timeout', 'No response');
+      await phone.syncNow();
+      phone.routing.error = null;
+
+      await backend.clock.advanceBy(millisecondsInHour);
       await phone.syncNow();
 
       expect((await phone.getTrip(id))?.saferAltScore).toBe(0);

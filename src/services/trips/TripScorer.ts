@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import {
   buildTrackPath,
   scorePlannedRoute,
@@ -5,6 +7,8 @@ import {
   type LatLon,
 } from '@scoring';
 
+import type { Clock } from '@/platform/device';
+import { ApiError } from '@/services/api/ApiError';
 import type { HotspotCache } from '@/services/hotspots/HotspotCache';
 import type { RoutingService } from '@/services/routing/RoutingService';
 import { isConnectionFailure, isOverload } from '@/services/sync/syncErrors';
@@ -20,13 +24,20 @@ import { ANALYSIS_VERSION, type TripDetail } from './Trip';
 import { createFeedback, MIN_SCORE_DIFFERENCE } from './tripFeedback';
 import type { TripRepository } from './TripRepository';
 
+/** A timeout ends the sync, and the routing of a very long trip may time out on every attempt. */
+const ROUTING_RETRY_DELAY_MS = millisecondsInHour;
+
 export interface TripScorerDependencies {
+  clock: Clock;
   hotspotCache: HotspotCache;
   routing: RoutingService;
 }
 
 /** Scores trips on the phone, and completes the parts that had to wait for the network. */
 export class TripScorer {
+  /** Unix milliseconds, by trip id. */
+  private readonly routingRetryTimes = new Map<string, number>();
+
   constructor(
     private readonly trips: TripRepository,
     private readonly dependencies: TripScorerDependencies,
@@ -65,8 +76,20 @@ export class TripScorer {
   }
 
   async findPendingSaferRoutes(): Promise<void> {
-    const ids = await this.trips.listIdsAwaitingSaferRoute();
-    await this.processTrips(ids, (trip) => this.findSaferRoute(trip));
+    const now = this.dependencies.clock.getTime();
+    const ids = (await this.trips.listIdsAwaitingSaferRoute()).filter(
+      (id) => (this.routingRetryTimes.get(id) ?? now) <= now,
+    );
+    await this.processTrips(ids, async (trip) => {
+      try {
+        await this.findSaferRoute(trip);
+      } catch (error) {
+        if (error instanceof ApiError && error.code === 'timeout') {
+          this.routingRetryTimes.set(trip.id, now + ROUTING_RETRY_DELAY_MS);
+        }
+        throw error;
+      }
+    });
   }
 
   /** A trip that fails stays queued and blocks no other; the first error is rethrown at the end. */
