@@ -19,15 +19,28 @@ const ROAD_TYPE_ABBREVIATIONS: Record<string, string> = {
   Terrace: 'Ter',
 };
 
+const DIRECTION_ABBREVIATIONS: Record<string, string> = {
+  North: 'N',
+  Northeast: 'NE',
+  East: 'E',
+  Southeast: 'SE',
+  South: 'S',
+  Southwest: 'SW',
+  West: 'W',
+  Northwest: 'NW',
+};
+
 const ROAD_TYPE_PATTERN = new RegExp(
-  ` (${Object.keys(ROAD_TYPE_ABBREVIATIONS).join('|')})$`,
+  ` (${Object.keys(ROAD_TYPE_ABBREVIATIONS).join('|')})(?: (${Object.keys(DIRECTION_ABBREVIATIONS).join('|')}))?$`,
 );
 
-/** `Market Street` gives `Market St`. */
+/** `Market Street` gives `Market St`, and `Edgewood Avenue Northeast` gives `Edgewood Ave NE`. */
 export function formatRoadName(roadName: string): string {
   return roadName.replace(
     ROAD_TYPE_PATTERN,
-    (_match, roadType: string) => ` ${ROAD_TYPE_ABBREVIATIONS[roadType]}`,
+    (_match, roadType: string, direction?: string) =>
+      ` ${ROAD_TYPE_ABBREVIATIONS[roadType]}` +
+      (direction ? ` ${DIRECTION_ABBREVIATIONS[direction]}` : ''),
   );
 }
 

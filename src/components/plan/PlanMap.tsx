@@ -19,11 +19,11 @@ import {
   getScoreValue,
   type RankedRoute,
 } from '@/services/planning/compareRoutes';
-import { findCalloutPositions } from '@/services/planning/findCalloutPositions';
 import type { RoutePlan } from '@/services/planning/RoutePlan';
 import { useTheme } from '@/theme';
 import { decodePolyline } from '@/utils/polyline';
 
+import { placeCallouts } from './placeCallouts';
 import { RouteCallout } from './RouteCallout';
 
 const ROUTE_HOTSPOT_COUNT = 10;
@@ -90,7 +90,7 @@ export function PlanMap({
     () => ranking.map(({ route }) => decodePolyline(route.polyline)),
     [ranking],
   );
-  const calloutPositions = useMemo(() => findCalloutPositions(paths), [paths]);
+  const calloutPlacements = useMemo(() => placeCallouts(paths), [paths]);
 
   function createLines(option: RankedRoute, index: number): MapLine[] {
     const score = getScoreValue(option.score);
@@ -124,7 +124,7 @@ export function PlanMap({
     const isSelected = option === selected;
     return {
       id: `callout-${index}-${score}-${duration}-${isSelected}`,
-      position: calloutPositions[index],
+      ...calloutPlacements[index],
       content: (
         <RouteCallout
           score={score}

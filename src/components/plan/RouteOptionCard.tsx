@@ -18,6 +18,7 @@ import {
 } from '@/components/risk';
 import { Button, Pill, Text, Touchable } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
+import { useMotorwayNote } from '@/hooks/scoreDetails/useMotorwayNote';
 import { describeRoute, getExtraMinutes } from '@/i18n/describeRoute';
 import {
   getScoreValue,
@@ -46,6 +47,23 @@ function getUncoveredPercent(score: RouteScore | null): number | null {
   )
     return null;
   return Math.round((1 - score.coveredShare) * 100);
+}
+
+function CoverageNote({
+  percent,
+  polyline,
+}: {
+  percent: number;
+  polyline: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const motorwayNote = useMotorwayNote(polyline);
+  return (
+    <Text variant='caption' color='secondary'>
+      {t('plan.route.uncovered', { percent })}
+      {motorwayNote && `. ${motorwayNote}`}
+    </Text>
+  );
 }
 
 function TopHotspots({ score }: { score: ScoredRoute }): ReactElement {
@@ -139,9 +157,10 @@ export function RouteOptionCard({
               )}
             </Text>
             {uncoveredPercent !== null && (
-              <Text variant='caption' color='secondary'>
-                {t('plan.route.uncovered', { percent: uncoveredPercent })}
-              </Text>
+              <CoverageNote
+                percent={uncoveredPercent}
+                polyline={route.polyline}
+              />
             )}
           </View>
         </View>

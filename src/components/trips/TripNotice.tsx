@@ -7,6 +7,7 @@ import { MIN_SCORED_LENGTH_M, type UnscoredRoute } from '@scoring';
 
 import { Button, Card, IconTile, Text, type IconName } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
+import { useMotorwayNote } from '@/hooks/scoreDetails/useMotorwayNote';
 import type { TripDetail } from '@/services/trips/Trip';
 import { SPACING, type Tone } from '@/theme';
 
@@ -72,15 +73,27 @@ export function TripNotice({
       );
     default:
       return routeScore?.status === 'unscored' ? (
-        <UnscoredNotice route={routeScore} />
+        <UnscoredNotice route={routeScore} polyline={trip.thumbnailPolyline} />
       ) : null;
   }
 }
 
-function UnscoredNotice({ route }: { route: UnscoredRoute }): ReactElement {
+function UnscoredNotice({
+  route,
+  polyline,
+}: {
+  route: UnscoredRoute;
+  polyline: string;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDistance } = useFormatter();
+  const isOutsideCoverage = route.reason === 'outsideCoverage';
+  const motorwayNote = useMotorwayNote(isOutsideCoverage ? polyline : null);
+  const reason = t(`trips.notice.${route.reason}.message`, {
+    percent: Math.floor(route.coveredShare * 100),
+    distance: formatDistance(MIN_SCORED_LENGTH_M),
+  });
   const coverageAction = {
     label: t('trips.notice.outsideCoverage.action'),
     onPress: () => navigation.navigate('Coverage'),
@@ -89,11 +102,8 @@ function UnscoredNotice({ route }: { route: UnscoredRoute }): ReactElement {
     <NoticeCard
       icon='map'
       title={t(`trips.notice.${route.reason}.title`)}
-      message={t(`trips.notice.${route.reason}.message`, {
-        percent: Math.floor(route.coveredShare * 100),
-        distance: formatDistance(MIN_SCORED_LENGTH_M),
-      })}
-      action={route.reason === 'outsideCoverage' ? coverageAction : undefined}
+      message={motorwayNote ? `${reason} ${motorwayNote}` : reason}
+      action={isOutsideCoverage ? coverageAction : undefined}
     />
   );
 }

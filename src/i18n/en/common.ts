@@ -19,11 +19,6 @@ export const common = {
     Insights: 'Insights',
     Settings: 'Settings',
   },
-  discard: {
-    title: 'Discard what you typed?',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
   crash: {
     title: 'Something went wrong',
     message: 'Your trips are still on this phone.',
@@ -48,6 +43,10 @@ export const risk = {
   scoreLabel: 'Risk score {{score}}, {{band}}',
   whyThisScore: 'Why this score?',
   notAvailable: 'Risk scoring not available in this area',
+  omitsMotorways: {
+    US: 'Crash records here leave out freeways.',
+    GB: 'Crash records here leave out motorways.',
+  },
   fatal: '{{count}}\u00A0fatal',
   serious: '{{count}}\u00A0serious',
   slight: '{{count}}\u00A0slight',

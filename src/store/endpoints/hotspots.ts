@@ -2,12 +2,14 @@ import type {
   DownloadProgress,
   RegionStatus,
 } from '@/services/hotspots/Dataset';
+import { decodePolyline } from '@/utils/polyline';
 import type { RegionCode } from '@rules/regions';
 
 import { appApi, defineMutation, defineQuery } from '../appApi';
 
 export const {
   useListRegionsQuery,
+  useListRegionCodesAlongQuery,
   useListDownloadsQuery,
   useRefreshRegionListMutation,
   useDownloadRegionMutation,
@@ -19,6 +21,16 @@ export const {
       defineQuery(['hotspots'], ({ hotspotCache }) =>
         hotspotCache.listRegions(),
       ),
+    ),
+    listRegionCodesAlong: build.query<string[], string>(
+      defineQuery(['hotspots'], async ({ hotspotCache }, polyline) => {
+        const result = await hotspotCache.loadRegionsAlong(
+          decodePolyline(polyline),
+        );
+        return result.status === 'ready'
+          ? result.regions.map(({ regionCode }) => regionCode)
+          : result.regionCodes;
+      }),
     ),
     listDownloads: build.query<DownloadProgress[], void>(
       defineQuery(['hotspotDownloads'], async ({ hotspotCache }) =>
