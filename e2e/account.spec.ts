@@ -42,9 +42,7 @@ test('signs up and goes on to the permission steps', async ({
   await fillCredentials(page, createCredentials());
   await findButton(page, 'Create account').click();
 
-  await expect(
-    page.getByRole('progressbar', { name: 'Step 1 of 3' }),
-  ).toBeVisible();
+  await expect(page.getByText('Step 1 of 3')).toBeVisible();
 });
 
 test('explains a wrong password and keeps the email', async ({
@@ -86,9 +84,7 @@ test('resets the password with the code from the email', async ({
   await page.getByLabel('New password').last().fill('a brand new password');
   await findButton(page, 'Save new password').click();
 
-  await expect(
-    page.getByRole('progressbar', { name: 'Step 1 of 3' }),
-  ).toBeVisible();
+  await expect(page.getByText('Step 1 of 3')).toBeVisible();
   await expect(
     createApiClient({ email, password: 'a brand new password' }),
   ).resolves.toBeDefined();
@@ -170,6 +166,26 @@ test('deletes the account on the server and returns to Welcome', async ({
 
   await expect(page.getByText('Know the road')).toBeVisible();
   await expect(createApiClient(credentials)).rejects.toThrow('401');
+});
+
+test('lets another phone of a deleted account remove its trips', async ({
+  phone,
+  secondPhone,
+}) => {
+  const credentials = await phone.openAsSampleDriver('newcomer');
+  await secondPhone.openAs(credentials);
+  await submitDeletion(phone, credentials.password);
+  await expect(phone.page.getByText('Know the road')).toBeVisible();
+  const { page } = secondPhone;
+  await secondPhone.restartApp();
+
+  await findButton(page, 'Remove my trips from this phone').click();
+  await findButton(page, 'Sign out anyway').click();
+
+  await expect(page.getByText('Know the road')).toBeVisible();
+  expect(
+    await page.evaluate(() => fairmile.services.session.getUserId()),
+  ).toBeNull();
 });
 
 test('brings the units chosen on one phone to another', async ({
