@@ -12,7 +12,7 @@ const MACOS_PATHS = ['Chromium', 'Google Chrome'].map(
 );
 
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );

@@ -3,7 +3,14 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -33,6 +40,11 @@ export function PlanSheet({
   );
   const isFocused = useIsFocused();
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const sheetRef = useRef<BottomSheet>(null);
+  const snapIndex = isExpanded ? 1 : 0;
+  // When its `index` prop changes, the sheet writes a shared value during render.
+  const [initialSnapIndex] = useState(snapIndex);
+  useEffect(() => sheetRef.current?.snapToIndex(snapIndex), [snapIndex]);
 
   function handleSnap(index: number): void {
     if (!isFocused) return;
@@ -42,7 +54,8 @@ export function PlanSheet({
 
   return (
     <BottomSheet
-      index={isExpanded ? 1 : 0}
+      ref={sheetRef}
+      index={initialSnapIndex}
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       animateOnMount={false}

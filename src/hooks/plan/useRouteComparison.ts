@@ -41,9 +41,11 @@ export function useRouteComparison(plan: RoutePlan | null): RouteComparison {
     [plan, scores],
   );
 
+  // The download reads the same hotspots to find what is missing, which would delay the scores.
+  const hasScoringEnded = scores !== undefined;
   useEffect(() => {
-    if (polylines) void downloadRegions(polylines);
-  }, [downloadRegions, polylines]);
+    if (polylines && hasScoringEnded) void downloadRegions(polylines);
+  }, [downloadRegions, hasScoringEnded, polylines]);
 
   function getScoringStatus(): RouteComparison['scoringStatus'] {
     if (scores) return 'done';

@@ -22,6 +22,7 @@ export const auth = {
     message: 'Sign in to see your trips and plan your next drive.',
     expired: 'Please sign in again. Your trips are still on this phone.',
     submit: 'Sign in',
+    erase: 'Remove my trips from this phone',
     forgotPassword: 'Forgot your password?',
   },
   signUp: {

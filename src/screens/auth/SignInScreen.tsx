@@ -6,6 +6,7 @@ import { AuthFrame } from '@/components/auth/AuthFrame';
 import { EmailField, PasswordField } from '@/components/auth/fields';
 import { Button } from '@/components/ui';
 import { useSignIn } from '@/hooks/auth/useCredentialForms';
+import { useAccountActions } from '@/hooks/settings/useAccountActions';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +20,7 @@ export function SignInScreen(): ReactElement {
     focusField,
     getValues,
   } = useSignIn();
+  const { isSigningOut, signOut } = useAccountActions();
   return (
     <AuthFrame
       title={t('auth.signIn.title')}
@@ -39,6 +41,14 @@ export function SignInScreen(): ReactElement {
               navigation.navigate('PasswordReset', { email: getValues().email })
             }
           />
+          {isExpired && (
+            <Button
+              label={t('auth.signIn.erase')}
+              variant='plain'
+              isLoading={isSigningOut}
+              onPress={signOut}
+            />
+          )}
         </>
       }
     >
