@@ -23,7 +23,7 @@ function ToastCard({
   return (
     <View style={[styles.toast, isError && styles.error]}>
       <Icon
-        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        name={isError ? 'alert-circle' : 'information-circle'}
         color='onFill'
       />
       <Text variant='bodyStrong' color='onFill'>

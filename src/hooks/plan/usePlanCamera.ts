@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { LatLon } from '@scoring';
 
@@ -7,6 +7,7 @@ import { useServices } from '@/hooks/common/useServices';
 import type { MapCamera } from '@/platform/map';
 import type { RoutePlan } from '@/services/planning/RoutePlan';
 import { useLocatePhoneQuery } from '@/store/endpoints/plan';
+import { useGetRecorderStatusQuery } from '@/store/endpoints/recording';
 import { decodePolyline } from '@/utils/polyline';
 
 const NEIGHBOURHOOD_SPAN_M = 3500;
@@ -53,6 +54,16 @@ export function usePlanCamera(plan: RoutePlan | null): PlanCamera {
     () => ({ ...createCamera(plan, followedPosition, locale), resetCount }),
     [plan, followedPosition, locale, resetCount],
   );
+
+  const { isRecording } = useGetRecorderStatusQuery(undefined, {
+    selectFromResult: (result) => ({
+      isRecording: Boolean(result.data?.drive),
+    }),
+  });
+  // A drive ends away from the position that the map last showed.
+  useEffect(() => {
+    if (!isRecording) void refetch();
+  }, [isRecording, refetch]);
 
   function resetCamera(): void {
     setResetCount(resetCount + 1);
