@@ -179,3 +179,20 @@ test('lists the turns of the selected route', async ({ phone, page }) => {
 
   await expect(page.getByText(/^Turn (left|right)/).first()).toBeVisible();
 });
+
+test('offers to download again a region that was removed under an open plan', async ({
+  phone,
+  page,
+}) => {
+  await planToPark(phone);
+  await phone.openTab('Settings');
+  await findButton(page, /^Coverage/).click();
+  await findButton(page, 'Remove California').click();
+  await findButton(page, 'Remove').click();
+  await findButton(page, 'Back').click();
+  await phone.openTab('Plan');
+
+  await findButton(page, /Try again/).click();
+
+  await expect(page.getByText('Safer choice', { exact: true })).toBeVisible();
+});

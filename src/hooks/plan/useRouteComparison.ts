@@ -31,9 +31,11 @@ export function useRouteComparison(plan: RoutePlan | null): RouteComparison {
     () => plan?.routes.map(({ polyline }) => polyline),
     [plan],
   );
-  const { currentData: scores, isError } = useScoreRoutesQuery(
-    polylines ?? skipToken,
-  );
+  const {
+    currentData: scores,
+    isError,
+    isFetching,
+  } = useScoreRoutesQuery(polylines ?? skipToken);
   const [downloadRegions, download] = useDownloadRouteRegionsMutation();
   const [chosenRoute, setChosenRoute] = useState<RouteOption | null>(null);
   const ranking = useMemo(
@@ -51,7 +53,10 @@ export function useRouteComparison(plan: RoutePlan | null): RouteComparison {
     if (scores) return 'done';
     if (isError) return 'failed';
     if (scores === undefined) return 'scoring';
-    return download.isError ? 'failed' : 'downloading';
+    // Data is also missing after a successful download once the driver removes the region.
+    const hasDownloadEnded =
+      download.originalArgs === polylines && !download.isLoading;
+    return hasDownloadEnded && !isFetching ? 'failed' : 'downloading';
   }
 
   function selectRoute(route: RouteOption): void {

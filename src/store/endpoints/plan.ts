@@ -66,11 +66,13 @@ export const {
         scorePolylines(hotspotCache, polylines),
       ),
     ),
-    downloadRouteRegions: build.mutation<void, string[]>(
-      defineMutation(({ hotspotCache }, polylines) =>
+    downloadRouteRegions: build.mutation<void, string[]>({
+      ...defineMutation(({ hotspotCache }, polylines: string[]) =>
         downloadRegionsAlongPolylines(hotspotCache, polylines),
       ),
-    ),
+      // The change feed invalidates a tick later, when the download would already look failed.
+      invalidatesTags: ['hotspots'],
+    }),
     listVisibleHotspots: build.query<Hotspot[], MapBounds>(
       defineQuery(['hotspots'], ({ hotspotCache }, bounds) =>
         hotspotCache.listHeaviestHotspots(bounds, VISIBLE_HOTSPOT_COUNT),
