@@ -45,7 +45,7 @@ export const trips = {
   detail: {
     map: 'Map of the trip',
     moreActions: 'More actions',
-    timeRange: '{{start}} – {{end}}',
+    timeRange: '{{start}}–{{end}}',
     riskProfile: 'Risk along the way',
     hotspots: 'Hotspots passed · {{total}}',
     noHotspots: 'No crash hotspots on this route',
