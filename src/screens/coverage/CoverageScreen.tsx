@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RegionRow } from '@/components/coverage/RegionRow';
 import {
   Banner,
   Icon,
@@ -18,8 +19,6 @@ import type { RegionSection } from '@/hooks/coverage/groupRegions';
 import { useCoverage } from '@/hooks/coverage/useCoverage';
 import { describeError } from '@/i18n/describeError';
 import { getRegionName } from '@rules/regions';
-
-import { RegionRow } from './RegionRow';
 
 const MAX_QUERY_LENGTH = 40;
 

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AverageCard } from '@/components/insights/AverageCard';
+import { EmptyChartIllustration } from '@/components/insights/EmptyChartIllustration';
+import { RecommendationCard } from '@/components/insights/RecommendationCard';
+import { TripScoreCard } from '@/components/insights/TripScoreCard';
 import { HotspotRow } from '@/components/risk';
 import {
   Card,
@@ -18,11 +22,6 @@ import { useInsights } from '@/hooks/insights/useInsights';
 import { describeError } from '@/i18n/describeError';
 import type { Insights } from '@/services/insights/Insights';
 import { MAX_ANALYSED_TRIP_COUNT } from '@/services/insights/InsightService';
-
-import { AverageCard } from './AverageCard';
-import { EmptyChartIllustration } from './EmptyChartIllustration';
-import { RecommendationCard } from './RecommendationCard';
-import { TripScoreCard } from './TripScoreCard';
 
 const SECONDS_PER_HOUR = 3600;
 

@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AcquiringView } from '@/components/liveDrive/AcquiringView';
+import { DriveFigures } from '@/components/liveDrive/DriveFigures';
+import {
+  GuidanceCard,
+  HotspotAhead,
+} from '@/components/liveDrive/GuidanceCard';
+import { LiveMap } from '@/components/liveDrive/LiveMap';
 import { Button, IconButton } from '@/components/ui';
 import { useLiveDrive } from '@/hooks/recording/useLiveDrive';
 import { createStyleHook, RADIUS, SHADOWS, SPACING } from '@/theme';
-
-import { AcquiringView } from './AcquiringView';
-import { DriveFigures } from './DriveFigures';
-import { GuidanceCard, HotspotAhead } from './GuidanceCard';
-import { LiveMap } from './LiveMap';
 
 export function LiveDriveScreen(): ReactElement {
   const styles = useStyles();

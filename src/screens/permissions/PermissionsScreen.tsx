@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PermissionIllustration } from '@/components/permissions/PermissionIllustration';
 import {
   Button,
   ListCard,
@@ -19,8 +20,6 @@ import {
 import { usePermissionSteps } from '@/hooks/recording/usePermissionSteps';
 import { i18n } from '@/i18n';
 import { SPACING } from '@/theme';
-
-import { PermissionIllustration } from './PermissionIllustration';
 
 const POINT_ICONS: Record<StepKind, [IconName, IconName]> = {
   foreground: ['phone-portrait', 'lock-closed'],

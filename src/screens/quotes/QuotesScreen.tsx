@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConsentStep } from '@/components/quotes/ConsentStep';
+import { FormStep } from '@/components/quotes/FormStep';
+import { ResultsStep } from '@/components/quotes/ResultsStep';
+import { UnavailableStep } from '@/components/quotes/UnavailableStep';
 import { LoadingView, Screen, StatusView } from '@/components/ui';
 import { useQuotesScreen } from '@/hooks/quotes/useQuotesScreen';
 import { describeError } from '@/i18n/describeError';
-
-import { ConsentStep } from './ConsentStep';
-import { FormStep } from './FormStep';
-import { ResultsStep } from './ResultsStep';
-import { UnavailableStep } from './UnavailableStep';
 
 export function QuotesScreen(): ReactElement {
   const { t } = useTranslation();

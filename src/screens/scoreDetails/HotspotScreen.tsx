@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { createHotspotMarker, MapCanvas } from '@/components/map';
+import { CrashCountTiles } from '@/components/scoreDetails/CrashCountTiles';
+import { SourceSection } from '@/components/scoreDetails/SourceSection';
 import { Screen, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import { formatHotspotName } from '@/i18n/describeHotspot';
 import type { ScreenProps } from '@/navigators/routes';
 import type { MapCamera } from '@/platform/map';
 import { RADIUS, SPACING } from '@/theme';
-
-import { CrashCountTiles } from './CrashCountTiles';
-import { SourceSection } from './SourceSection';
 
 const MAP_HEIGHT = 320;
 const MAP_SPAN_M = 500;

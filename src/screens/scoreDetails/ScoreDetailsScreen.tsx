@@ -4,6 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { GaugeCard } from '@/components/risk/GaugeCard';
 import { HotspotRow, RiskProfileChart } from '@/components/risk';
+import { CrashCountTiles } from '@/components/scoreDetails/CrashCountTiles';
+import { ExposureComparison } from '@/components/scoreDetails/ExposureComparison';
+import { SourceSection } from '@/components/scoreDetails/SourceSection';
 import {
   Banner,
   Button,
@@ -20,10 +23,6 @@ import { useScoreDetails } from '@/hooks/scoreDetails/useScoreDetails';
 import type { ScreenProps } from '@/navigators/routes';
 import { SPACING } from '@/theme';
 import { SEVERITY_WEIGHTS } from '@scoring';
-
-import { CrashCountTiles } from './CrashCountTiles';
-import { ExposureComparison } from './ExposureComparison';
-import { SourceSection } from './SourceSection';
 
 const LIMIT_ICONS = [
   ['chance', 'dice'],

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EarlierRequests } from '@/components/quotes/EarlierRequests';
-import { WithdrawButton } from '@/components/quotes/WithdrawButton';
 import { Screen, StatusView } from '@/components/ui';
 import { isOptedIn } from '@/services/quotes/QuoteRequest';
 
+import { EarlierRequests } from './EarlierRequests';
 import type { StepProps } from './StepProps';
+import { WithdrawButton } from './WithdrawButton';
 
 export function UnavailableStep({
   overview,

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EarlierRequests } from '@/components/quotes/EarlierRequests';
-import { RequestResults } from '@/components/quotes/RequestResults';
-import { WithdrawButton } from '@/components/quotes/WithdrawButton';
 import { Button, Screen } from '@/components/ui';
 import { useQuoteRequest } from '@/hooks/quotes/useQuoteRequest';
 
+import { EarlierRequests } from './EarlierRequests';
+import { RequestResults } from './RequestResults';
 import type { StepProps } from './StepProps';
+import { WithdrawButton } from './WithdrawButton';
 
 export function ResultsStep({ overview, actions }: StepProps): ReactElement {
   const { t } = useTranslation();

@@ -2,8 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EarlierRequests } from '@/components/quotes/EarlierRequests';
-import { WithdrawButton } from '@/components/quotes/WithdrawButton';
 import {
   Banner,
   Button,
@@ -17,7 +15,9 @@ import {
 import { formatInsurerList } from '@/i18n/formatQuote';
 import { SPACING } from '@/theme';
 
+import { EarlierRequests } from './EarlierRequests';
 import type { StepProps } from './StepProps';
+import { WithdrawButton } from './WithdrawButton';
 
 export function ConsentStep({
   overview,

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { QuoteFormFields } from '@/components/quotes/QuoteFormFields';
-import { SharedDetailsDialog } from '@/components/quotes/SharedDetailsDialog';
-import { TripProgressCard } from '@/components/quotes/TripProgressCard';
 import { Banner, Button, Screen } from '@/components/ui';
 import { useQuoteForm } from '@/hooks/quotes/useQuoteForm';
 import { listRecipientLabels } from '@/services/quotes/eligibility';
 
+import { QuoteFormFields } from './QuoteFormFields';
+import { SharedDetailsDialog } from './SharedDetailsDialog';
 import type { StepProps } from './StepProps';
+import { TripProgressCard } from './TripProgressCard';
 
 export function FormStep({
   overview,
