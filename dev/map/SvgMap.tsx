@@ -21,12 +21,12 @@ import { useViewport } from './useViewport';
 import {
   fromPixel,
   getBounds,
+  NO_PADDING,
   listVisibleTiles,
   toPixel,
   type Viewport,
 } from './viewport';
 
-const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 /** Native maps report their bounds once they have come to rest. */
 const BOUNDS_DEBOUNCE_MS = 120;
 
@@ -99,7 +99,7 @@ export function createSvgMap(basemapUrl: string): MapComponent {
     });
 
     const reportBounds = useEffectEvent((settled: Viewport) =>
-      props.onBoundsChange?.(getBounds(settled)),
+      props.onBoundsChange?.(getBounds(settled, padding)),
     );
     useEffect(() => {
       if (!viewport) return;

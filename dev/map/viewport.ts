@@ -130,10 +130,18 @@ export function getZoom({ worldSizePx }: Viewport): number {
   return Math.log2(worldSizePx / TILE_SIZE_PX);
 }
 
-export function getBounds(viewport: Viewport): MapBounds {
-  const topLeft = unprojectPoint(viewport.origin);
+export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
+
+/** The bounds of the area inside `padding`. */
+export function getBounds(viewport: Viewport, padding = NO_PADDING): MapBounds {
+  const topLeft = unprojectPoint(
+    fromPixel(viewport, { x: padding.left, y: padding.top }),
+  );
   const bottomRight = unprojectPoint(
-    fromPixel(viewport, { x: viewport.width, y: viewport.height }),
+    fromPixel(viewport, {
+      x: viewport.width - padding.right,
+      y: viewport.height - padding.bottom,
+    }),
   );
   return {
     north: topLeft.lat,

@@ -47,6 +47,7 @@ export interface MapProps {
   isInteractive?: boolean;
   accessibilityLabel: string;
   onLongPress?: (position: LatLon) => void;
+  /** Reports the area inside `padding` once the map comes to rest. */
   onBoundsChange?: (bounds: MapBounds) => void;
 }
 
