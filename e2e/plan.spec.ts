@@ -196,3 +196,24 @@ test('offers to download again a region that was removed under an open plan', as
 
   await expect(page.getByText('Safer choice', { exact: true })).toBeVisible();
 });
+
+test('explains an unscored route where the crash records omit freeways', async ({
+  phone,
+  page,
+}) => {
+  await page.route('**/regions', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll(
+      '"omitsMotorways":false',
+      '"omitsMotorways":true',
+    );
+    await route.fulfill({ response, body });
+  });
+  await phone.openAsNewDriver();
+
+  await chooseDestination(page, SAMPLE_PLACES.townWithoutData.name);
+
+  await expect(page.getByTestId('route-card').first()).toContainText(
+    'Crash records here leave out freeways',
+  );
+});
