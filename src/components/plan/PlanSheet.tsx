@@ -44,7 +44,13 @@ export function PlanSheet({
   const snapIndex = isExpanded ? 1 : 0;
   // When its `index` prop changes, the sheet writes a shared value during render.
   const [initialSnapIndex] = useState(snapIndex);
-  useEffect(() => sheetRef.current?.snapToIndex(snapIndex), [snapIndex]);
+  useEffect(() => {
+    // The sheet takes new snap points on the UI thread, a frame after this render.
+    const frame = requestAnimationFrame(() =>
+      sheetRef.current?.snapToIndex(snapIndex),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [snapIndex, snapPoints]);
 
   function handleSnap(index: number): void {
     if (!isFocused) return;
