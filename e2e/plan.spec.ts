@@ -217,3 +217,17 @@ test('explains an unscored route where the crash records omit freeways', async (
     'Crash records here leave out freeways',
   );
 });
+
+test('shows a plan that was saved just before the route was cleared', async ({
+  phone,
+  page,
+}) => {
+  await planToPark(phone);
+
+  await findButton(page, 'Save plan').click();
+  await findButton(page, 'Clear route').click();
+
+  await expect(
+    findButton(page, `Delete the plan to ${park.name}`),
+  ).toBeInViewport({ ratio: 1 });
+});

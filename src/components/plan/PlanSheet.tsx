@@ -20,6 +20,8 @@ import { createStyleHook, RADIUS, SHADOWS, SPACING } from '@/theme';
 interface Props {
   collapsedHeight: number;
   expandedHeight: number;
+  /** The height of whatever lies over the sheet's bottom edge. */
+  coveredHeight: number;
   isExpanded: boolean;
   onExpandedChange: (isExpanded: boolean) => void;
   children: ReactNode;
@@ -28,6 +30,7 @@ interface Props {
 export function PlanSheet({
   collapsedHeight,
   expandedHeight,
+  coveredHeight,
   isExpanded,
   onExpandedChange,
   children,
@@ -44,13 +47,7 @@ export function PlanSheet({
   const snapIndex = isExpanded ? 1 : 0;
   // When its `index` prop changes, the sheet writes a shared value during render.
   const [initialSnapIndex] = useState(snapIndex);
-  useEffect(() => {
-    // The sheet takes new snap points on the UI thread, a frame after this render.
-    const frame = requestAnimationFrame(() =>
-      sheetRef.current?.snapToIndex(snapIndex),
-    );
-    return () => cancelAnimationFrame(frame);
-  }, [snapIndex, snapPoints]);
+  useEffect(() => sheetRef.current?.snapToIndex(snapIndex), [snapIndex]);
 
   function handleSnap(index: number): void {
     if (!isFocused) return;
@@ -85,7 +82,10 @@ export function PlanSheet({
       <BottomSheetScrollView
         ref={scrollRef}
         tabIndex={0}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: coveredHeight + SPACING.lg },
+        ]}
       >
         {children}
       </BottomSheetScrollView>
@@ -110,6 +110,5 @@ const useStyles = createStyleHook((colors) => ({
   content: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.lg,
   },
 }));

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { HotspotDot } from '@/components/map/markers';
-import { Banner, StatusView, Text } from '@/components/ui';
+import { Banner, Button, Text } from '@/components/ui';
 import type { PlanScreenState } from '@/hooks/plan/usePlanScreen';
 import { describeError } from '@/i18n/describeError';
 import { SPACING } from '@/theme';
 
-import { LocationPrompt } from './LocationPrompt';
 import { RouteList } from './RouteList';
 import { RouteListSkeleton } from './RouteListSkeleton';
 import { SavedPlanList } from './SavedPlanList';
+import { SheetPrompt } from './SheetPrompt';
 
 function Introduction({ hasHotspots }: { hasHotspots: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -60,11 +60,22 @@ export function PlanSheetContent({
     case 'needsLocation':
       return (
         <>
-          <LocationPrompt
-            problem={view.problem}
-            onResolve={resolveLocationProblem}
-            onChoosePlace={() => request.editEnd(view.end)}
-          />
+          <SheetPrompt
+            icon='navigate'
+            tone={view.problem === 'undetermined' ? 'primary' : 'moderate'}
+            title={t(`plan.location.${view.problem}.title`)}
+            message={t(`plan.location.${view.problem}.message`)}
+          >
+            <Button
+              label={t(`plan.location.${view.problem}.action`)}
+              onPress={resolveLocationProblem}
+            />
+            <Button
+              variant='plain'
+              label={t('plan.location.choosePlace')}
+              onPress={() => request.editEnd(view.end)}
+            />
+          </SheetPrompt>
           <SavedPlanList />
         </>
       );
@@ -72,25 +83,28 @@ export function PlanSheetContent({
       return <RouteListSkeleton />;
     case 'failed':
       return (
-        <StatusView
+        <SheetPrompt
           icon='cloud-offline'
           tone='high'
           title={t('plan.errorTitle')}
           message={describeError(view.error)}
-          action={{ label: t('common.retry'), onPress: request.retry }}
-        />
+        >
+          <Button label={t('common.retry')} onPress={request.retry} />
+        </SheetPrompt>
       );
     case 'noRoute':
       return (
-        <StatusView
+        <SheetPrompt
           icon='trail-sign'
+          tone='primary'
           title={t('plan.noRoute.title')}
           message={t('plan.noRoute.message')}
-          action={{
-            label: t('plan.noRoute.action'),
-            onPress: () => request.editEnd('destination'),
-          }}
-        />
+        >
+          <Button
+            label={t('plan.noRoute.action')}
+            onPress={() => request.editEnd('destination')}
+          />
+        </SheetPrompt>
       );
     case 'routes':
       return (

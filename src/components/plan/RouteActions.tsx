@@ -9,6 +9,9 @@ import type { RankedRoute } from '@/services/planning/compareRoutes';
 import type { RoutePlan } from '@/services/planning/RoutePlan';
 import { createStyleHook, SPACING, useTheme } from '@/theme';
 
+export const ROUTE_ACTIONS_HEIGHT = 72;
+
+/** Lies over the sheet, which loses its position when its container and snap points change together. */
 export function RouteActions({
   plan,
   selected,
@@ -49,6 +52,10 @@ export function RouteActions({
 
 const useStyles = createStyleHook((colors) => ({
   actions: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
     flexDirection: 'row',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,

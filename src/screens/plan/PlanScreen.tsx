@@ -7,14 +7,16 @@ import { EndsCard } from '@/components/plan/EndsCard';
 import { PlanMap } from '@/components/plan/PlanMap';
 import { PlanSheet } from '@/components/plan/PlanSheet';
 import { PlanSheetContent } from '@/components/plan/PlanSheetContent';
-import { RouteActions } from '@/components/plan/RouteActions';
+import {
+  ROUTE_ACTIONS_HEIGHT,
+  RouteActions,
+} from '@/components/plan/RouteActions';
 import { IconButton } from '@/components/ui';
 import { usePlanCamera } from '@/hooks/plan/usePlanCamera';
 import { usePlanScreen, type PlanView } from '@/hooks/plan/usePlanScreen';
 import { SPACING, useTheme } from '@/theme';
 
 const ENDS_CARD_HEIGHT = 91;
-const ACTIONS_HEIGHT = 72;
 const MAX_COLLAPSED_SHARE = 0.5;
 /** On a shorter strip of map the routes' callouts would cover each other. */
 const MIN_CALLOUT_MAP_HEIGHT = 200;
@@ -23,13 +25,12 @@ const COLLAPSED_HEIGHTS = {
   needsLocation: 220,
   loading: 324,
   routes: 324,
-  noRoute: 300,
-  failed: 300,
+  noRoute: 188,
+  failed: 170,
 };
 const SAVED_PLANS_HEIGHT = 130;
 
-/** The height of the collapsed sheet together with the actions below it. */
-function getPanelHeight(
+function getCollapsedHeight(
   view: PlanView,
   screenHeight: number,
   fontScale: number,
@@ -56,14 +57,13 @@ function PlanLayout({ screenHeight, isHidden }: ScreenLayout): ReactElement {
   const { view, request, comparison } = screen;
   const { camera, position, resetCamera } = usePlanCamera(request.plan);
   const cardTop = insets.top + SPACING.sm;
-  const panelHeight = getPanelHeight(view, screenHeight, fontScale);
+  const collapsedHeight = getCollapsedHeight(view, screenHeight, fontScale);
   const mapPadding = {
     top: cardTop + ENDS_CARD_HEIGHT + SPACING.xxl,
     right: SPACING.xxl,
-    bottom: panelHeight + SPACING.sm,
+    bottom: collapsedHeight + SPACING.sm,
     left: SPACING.xxl,
   };
-  const actionsHeight = view.kind === 'routes' ? ACTIONS_HEIGHT : 0;
 
   return (
     <>
@@ -86,7 +86,9 @@ function PlanLayout({ screenHeight, isHidden }: ScreenLayout): ReactElement {
         </View>
       )}
       {(request.plan ?? position) && (
-        <View style={[styles.mapButton, { bottom: panelHeight + SPACING.md }]}>
+        <View
+          style={[styles.mapButton, { bottom: collapsedHeight + SPACING.md }]}
+        >
           <IconButton
             variant='floating'
             icon={request.plan ? 'scan' : 'locate'}
@@ -97,18 +99,19 @@ function PlanLayout({ screenHeight, isHidden }: ScreenLayout): ReactElement {
           />
         </View>
       )}
-      <View style={styles.sheetArea}>
-        {!isHidden && (
-          <PlanSheet
-            collapsedHeight={panelHeight - actionsHeight}
-            expandedHeight={screenHeight - cardTop - actionsHeight}
-            isExpanded={screen.isExpanded}
-            onExpandedChange={screen.setIsExpanded}
-          >
-            <PlanSheetContent screen={screen} />
-          </PlanSheet>
-        )}
-      </View>
+      {!isHidden && (
+        <PlanSheet
+          // A mounted sheet misses the second of two quick changes of its height.
+          key={collapsedHeight}
+          collapsedHeight={collapsedHeight}
+          expandedHeight={screenHeight - cardTop}
+          coveredHeight={view.kind === 'routes' ? ROUTE_ACTIONS_HEIGHT : 0}
+          isExpanded={screen.isExpanded}
+          onExpandedChange={screen.setIsExpanded}
+        >
+          <PlanSheetContent screen={screen} />
+        </PlanSheet>
+      )}
       {view.kind === 'routes' && comparison.selected && (
         <RouteActions plan={view.plan} selected={comparison.selected} />
       )}
@@ -141,5 +144,4 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   endsCard: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
   mapButton: { position: 'absolute', right: SPACING.lg },
-  sheetArea: { flex: 1, pointerEvents: 'box-none' },
 });
