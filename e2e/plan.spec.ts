@@ -5,6 +5,7 @@ import {
   chooseDestination,
   chooseOrigin,
   findButton,
+  pressSheetButton,
   searchDestination,
   skipPermissionSteps,
 } from './support/planSteps';
@@ -85,7 +86,7 @@ test('gets the routes on a retry after a failed request', async ({
   await page.route('**/routes', (route) => route.abort(), { times: 1 });
   await chooseDestination(page, park.name);
 
-  await findButton(page, 'Try again').click();
+  await pressSheetButton(page, 'Try again');
 
   await expect(page.getByText('Safer choice', { exact: true })).toBeVisible();
 });
@@ -98,7 +99,7 @@ test('plans the route as soon as location is allowed', async ({
   await skipPermissionSteps(phone);
   await chooseDestination(page, park.name);
 
-  await findButton(page, 'Allow location').click();
+  await pressSheetButton(page, 'Allow location');
 
   await expect(page.getByText('Safer choice', { exact: true })).toBeVisible();
 });
@@ -152,7 +153,7 @@ test('reopens, scored, a plan that was saved offline', async ({
   await expect(findButton(page, 'Saved')).toBeVisible();
   await phone.restartApp();
 
-  await findButton(page, /^Risk score/).click();
+  await pressSheetButton(page, /^Risk score/);
 
   await expect(page.getByText('Your saved route')).toBeVisible();
   expect(await readScores(page.getByTestId('route-card'))).toEqual([
@@ -165,7 +166,7 @@ test('deletes a saved plan after confirmation', async ({ phone, page }) => {
   await findButton(page, 'Save plan').click();
   await findButton(page, 'Clear route').click();
 
-  await findButton(page, `Delete the plan to ${park.name}`).click();
+  await pressSheetButton(page, `Delete the plan to ${park.name}`);
   await findButton(page, 'Delete').click();
 
   await expect(page.getByText('Saved plans')).toBeHidden();
@@ -174,7 +175,7 @@ test('deletes a saved plan after confirmation', async ({ phone, page }) => {
 test('lists the turns of the selected route', async ({ phone, page }) => {
   await planToPark(phone);
 
-  await findButton(page, 'Show more').click();
+  await pressSheetButton(page, 'Show more');
   await findButton(page, 'Directions').click();
 
   await expect(page.getByText(/^Turn (left|right)/).first()).toBeVisible();
@@ -192,7 +193,7 @@ test('offers to download again a region that was removed under an open plan', as
   await findButton(page, 'Back').click();
   await phone.openTab('Plan');
 
-  await findButton(page, /Try again/).click();
+  await pressSheetButton(page, /Try again/);
 
   await expect(page.getByText('Safer choice', { exact: true })).toBeVisible();
 });

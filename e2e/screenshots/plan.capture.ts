@@ -4,6 +4,7 @@ import { expect, test } from '../support/fixtures';
 import {
   chooseDestination,
   findButton,
+  pressSheetButton,
   searchDestination,
   skipPermissionSteps,
 } from '../support/planSteps';
@@ -27,14 +28,14 @@ test('plan with routes', async ({ phone, page, captureState }) => {
   await expect(page.getByText('Safer choice', { exact: true })).toBeVisible();
   await captureState('plan-routes');
 
-  await findButton(page, 'Show more').click();
+  await pressSheetButton(page, 'Show more');
   await expect(findButton(page, 'Directions')).toBeVisible();
   await captureState('plan-expanded');
 
   await findButton(page, 'Directions').click();
   await captureState('plan-directions');
   await findButton(page, 'Back').click();
-  await findButton(page, 'Show less').click();
+  await pressSheetButton(page, 'Show less');
 
   await page.route('**/routes', (route) => route.abort());
   await findButton(page, 'Swap start and destination').click();
@@ -101,7 +102,7 @@ test('plan without location', async ({ phone, page, captureState }) => {
   await captureState('plan-permission');
 
   await page.evaluate(() => fairmile.simulator.setPromptAnswer('denied'));
-  await findButton(page, 'Allow location').click();
+  await pressSheetButton(page, 'Allow location');
   await expect(page.getByText('Location is off for Fairmile')).toBeVisible();
   await captureState('plan-denied');
 });

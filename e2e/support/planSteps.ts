@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Phone } from './Phone';
 
@@ -35,4 +35,14 @@ export async function chooseOrigin(page: Page, name: string): Promise<void> {
 export async function skipPermissionSteps(phone: Phone): Promise<void> {
   await phone.page.evaluate(() => fairmile.services.account.finishOnboarding());
   await phone.restartApp();
+}
+
+/** Waits for Plan's sheet to rise; Playwright would otherwise scroll to it while it is off screen. */
+export async function pressSheetButton(
+  page: Page,
+  name: string | RegExp,
+): Promise<void> {
+  const button = findButton(page, name);
+  await expect(button).toBeInViewport();
+  await button.click();
 }

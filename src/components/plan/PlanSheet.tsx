@@ -3,14 +3,7 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import {
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -43,11 +36,6 @@ export function PlanSheet({
   );
   const isFocused = useIsFocused();
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
-  const sheetRef = useRef<BottomSheet>(null);
-  const snapIndex = isExpanded ? 1 : 0;
-  // When its `index` prop changes, the sheet writes a shared value during render.
-  const [initialSnapIndex] = useState(snapIndex);
-  useEffect(() => sheetRef.current?.snapToIndex(snapIndex), [snapIndex]);
 
   function handleSnap(index: number): void {
     if (!isFocused) return;
@@ -57,11 +45,9 @@ export function PlanSheet({
 
   return (
     <BottomSheet
-      ref={sheetRef}
-      index={initialSnapIndex}
+      index={isExpanded ? 1 : 0}
       snapPoints={snapPoints}
       enableDynamicSizing={false}
-      animateOnMount={false}
       // The default makes the sheet one element for screen readers, which hides its content.
       accessible={false}
       accessibilityRole='none'
