@@ -1,5 +1,8 @@
+import { resolve } from 'node:path';
 import swc from 'unplugin-swc';
 import { defineConfig } from 'vitest/config';
+
+const ROOT_DIRECTORY = resolve(import.meta.dirname, '..');
 
 export default defineConfig({
   // Nest needs decorator metadata, which only SWC emits. The options are inline because the
@@ -19,6 +22,14 @@ export default defineConfig({
       },
     }),
   ],
+  resolve: {
+    alias: [
+      {
+        find: /^@(dev|rules|scoring)\b/,
+        replacement: `${ROOT_DIRECTORY}/$1`,
+      },
+    ],
+  },
   test: {
     include: ['src/**/*.test.ts'],
     globalSetup: 'src/testing/global-setup.ts',

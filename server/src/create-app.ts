@@ -14,7 +14,7 @@ import {
 } from 'express';
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
-import { MAX_BODY_BYTES, MAX_SYNC_BODY_BYTES } from '../../rules/limits';
+import { MAX_BODY_BYTES, MAX_SYNC_BODY_BYTES } from '@rules/limits';
 import { AppModule } from './app.module';
 import { authenticateRequest } from './auth/authenticate-request';
 import { SessionsService } from './auth/sessions.service';

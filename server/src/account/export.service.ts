@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { decodeTrack } from '../../../rules/trackCodec';
+import { decodeTrack } from '@rules/trackCodec';
 import { PlannedRoutesRepository } from '../planned-routes/planned-routes.repository';
 import { ProfileService } from '../profile/profile.service';
 import type { TripDto } from '../trips/dto/trip.dto';

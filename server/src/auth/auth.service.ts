@@ -1,5 +1,5 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
-import { normalizeEmail } from '../../../rules/account';
+import { normalizeEmail } from '@rules/account';
 import { ApiError } from '../common/api-error';
 import type { SignInDto, SignUpDto, TokenPairDto } from './dto/auth.dto';
 import { hashPassword, verifyPassword } from './passwords';

@@ -1,5 +1,5 @@
 import type { NextFunction, Request, Response } from 'express';
-import { MAX_JSON_DEPTH } from '../../../rules/limits';
+import { MAX_JSON_DEPTH } from '@rules/limits';
 import { createValidationError } from './api-error';
 
 function exceedsDepth(value: unknown, remainingDepth: number): boolean {

@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
-import type { Hotspot, LatLon } from '../../../scoring';
+import type { Hotspot, LatLon } from '@scoring';
 import {
   createBoxPolygon,
   createHotspot,
   createStraightRoute,
-} from '../../../scoring/testing/builders';
+} from '@scoring/testing/builders';
 import { calibrateERef } from './calibrate-e-ref';
 import { createGridPoints, getOffsetPoint } from './testing/crash-builders';
 

@@ -3,7 +3,7 @@ import {
   type Hotspot,
   listWindowExposures,
   MATCH_RADIUS_M,
-} from '../../../scoring';
+} from '@scoring';
 import { PointIndex } from './point-index';
 import { type RouteSampleOptions, sampleRoutes } from './sample-routes';
 

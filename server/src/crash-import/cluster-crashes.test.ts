@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { getDistanceM, type Hotspot } from '../../../scoring';
-import { TEST_ORIGIN } from '../../../scoring/testing/builders';
+import { getDistanceM, type Hotspot } from '@scoring';
+import { TEST_ORIGIN } from '@scoring/testing/builders';
 import { CLUSTER_RADIUS_M, clusterCrashes } from './cluster-crashes';
 import { type Crash, SEVERITIES } from './crash';
 import { createCrashes, getOffsetPoint } from './testing/crash-builders';

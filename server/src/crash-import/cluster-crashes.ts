@@ -1,5 +1,5 @@
-import type { RegionCode } from '../../../rules/regions';
-import { getHotspotWeight, type Hotspot, type LatLon } from '../../../scoring';
+import type { RegionCode } from '@rules/regions';
+import { getHotspotWeight, type Hotspot, type LatLon } from '@scoring';
 import type { Crash } from './crash';
 import { PointIndex } from './point-index';
 import {

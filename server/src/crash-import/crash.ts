@@ -1,4 +1,4 @@
-import type { LatLon } from '../../../scoring';
+import type { LatLon } from '@scoring';
 
 /** Worst first. */
 export const SEVERITIES = ['fatal', 'serious', 'slight'] as const;

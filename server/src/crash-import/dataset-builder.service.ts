@@ -3,8 +3,8 @@ import {
   type CountryCode,
   getRegionCountry,
   type RegionCode,
-} from '../../../rules/regions';
-import type { Hotspot, LatLon, ScoringRegion } from '../../../scoring';
+} from '@rules/regions';
+import type { Hotspot, LatLon, ScoringRegion } from '@scoring';
 import { RoadGraphService } from '../road-graph/road-graph.service';
 import { calibrateERef } from './calibrate-e-ref';
 import { clusterCrashes } from './cluster-crashes';

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createHotspot } from '../../../scoring/testing/builders';
+import { createHotspot } from '@scoring/testing/builders';
 import {
   HOTSPOT_PAGE_SIZE,
   HotspotsService,

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { Injectable } from '@nestjs/common';
-import { getRegionCountry } from '../../../rules/regions';
-import { getCellId, type Hotspot } from '../../../scoring';
+import { getRegionCountry } from '@rules/regions';
+import { getCellId, type Hotspot } from '@scoring';
 import { DatabaseService } from '../database/database.service';
 import type { VersionedRegion } from '../hotspots/hotspots.repository';
 import {

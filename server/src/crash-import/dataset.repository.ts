@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { getCellId, type Hotspot } from '../../../scoring';
+import { getCellId, type Hotspot } from '@scoring';
 import type { Queryable } from '../database/database.service';
 import type { RegionDataset } from '../regions/region-dataset';
 import { formatBox } from '../road-graph/bounds-operations';

@@ -4,7 +4,7 @@ import {
   type LatLon,
   METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
-} from '../../../scoring';
+} from '@scoring';
 import { expandBounds } from '../road-graph/bounds-operations';
 
 /** Finds points by distance, measured on the plane that is tangent at the query point. */

@@ -3,7 +3,7 @@ import {
   type CoveragePolygon,
   getBounds,
   type LatLon,
-} from '../../../scoring';
+} from '@scoring';
 
 /** Six decimals resolve 11 cm; more would only enlarge the phone's download. */
 export function roundCoordinate(degrees: number): number {

@@ -4,7 +4,7 @@ import {
   getPathLengthM,
   type LatLon,
   scoreRoute,
-} from '../../../scoring';
+} from '@scoring';
 import { PointIndex } from './point-index';
 import { comparePositions } from './positions';
 import type { ProgressListener } from './reading/input-file';

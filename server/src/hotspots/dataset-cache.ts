@@ -1,9 +1,4 @@
-import {
-  type Bounds,
-  getCellId,
-  hasOverlap,
-  type Hotspot,
-} from '../../../scoring';
+import { type Bounds, getCellId, hasOverlap, type Hotspot } from '@scoring';
 import type { RegionCoverage, VersionedRegion } from './hotspots.repository';
 
 /** Cells and hotspots together; about 60 MB. */

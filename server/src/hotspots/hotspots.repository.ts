@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import type { RegionCode } from '../../../rules/regions';
-import type { Bounds, Hotspot, ScoringRegion } from '../../../scoring';
+import type { RegionCode } from '@rules/regions';
+import type { Bounds, Hotspot, ScoringRegion } from '@scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
 
 export interface VersionedRegion extends ScoringRegion {

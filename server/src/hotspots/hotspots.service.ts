@@ -4,8 +4,8 @@ import {
   getRegionCountry,
   REGION_CODES,
   type RegionCode,
-} from '../../../rules/regions';
-import { getBounds, type LatLon, listCellIdsAlong } from '../../../scoring';
+} from '@rules/regions';
+import { getBounds, type LatLon, listCellIdsAlong } from '@scoring';
 import { ApiError } from '../common/api-error';
 import type { Queryable } from '../database/database.service';
 import { DatasetCache } from './dataset-cache';

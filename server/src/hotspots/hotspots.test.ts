@@ -4,7 +4,7 @@ import {
   createHotspot,
   createHotspotNearRoute,
   createStraightRoute,
-} from '../../../scoring/testing/builders';
+} from '@scoring/testing/builders';
 import { CrashImportModule } from '../crash-import/crash-import.module';
 import {
   type DatasetFingerprint,

@@ -4,7 +4,7 @@ import { text } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 import { Logger } from '@nestjs/common';
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
-import { startLoopbackServer } from '../../../dev/insurers/startLoopbackServer';
+import { startLoopbackServer } from '@dev/insurers/startLoopbackServer';
 import {
   InsurerClient,
   MAX_RESPONSE_BYTES,

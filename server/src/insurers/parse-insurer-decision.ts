@@ -2,7 +2,7 @@ import {
   getCalendarDate,
   isCalendarDate,
   MIN_UTC_OFFSET_MINUTES,
-} from '../../../rules/calendarDates';
+} from '@rules/calendarDates';
 import {
   InsurerResponseError,
   type Currency,

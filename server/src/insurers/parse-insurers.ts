@@ -9,7 +9,7 @@ import {
   validateSync,
 } from 'class-validator';
 
-import { REGION_CODES, type RegionCode } from '../../../rules/regions';
+import { REGION_CODES, type RegionCode } from '@rules/regions';
 import { isLoopbackUrl } from '../common/is-loopback-url';
 
 const MAX_LABEL_LENGTH = 60;

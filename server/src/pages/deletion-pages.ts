@@ -1,7 +1,4 @@
-import {
-  RESET_CODE_LENGTH,
-  RESET_CODE_LIFETIME_MINUTES,
-} from '../../../rules/account';
+import { RESET_CODE_LENGTH, RESET_CODE_LIFETIME_MINUTES } from '@rules/account';
 import { type Html, html } from './html';
 import { renderPage } from './render-page';
 

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { RESET_CODE_LIFETIME_MINUTES } from '../../../rules/account';
+import { RESET_CODE_LIFETIME_MINUTES } from '@rules/account';
 import { DatabaseService } from '../database/database.service';
 import { lockUser } from '../database/lock-user';
 

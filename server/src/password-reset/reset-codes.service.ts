@@ -10,7 +10,7 @@ import {
   normalizeEmail,
   normalizeResetCode,
   RESET_CODE_LENGTH,
-} from '../../../rules/account';
+} from '@rules/account';
 import { UsersRepository } from '../auth/users.repository';
 import { ApiError } from '../common/api-error';
 import { AppConfig } from '../config/app-config';

@@ -1,4 +1,4 @@
-import { RESET_CODE_LIFETIME_MINUTES } from '../../../rules/account';
+import { RESET_CODE_LIFETIME_MINUTES } from '@rules/account';
 import type { Mail } from '../mail/mail.service';
 
 export type CodePurpose = 'passwordReset' | 'accountDeletion';

@@ -1,4 +1,4 @@
-import type { LatLon } from '../../../scoring';
+import type { LatLon } from '@scoring';
 import type { PlaceQueries, TermQuery } from './search-terms';
 
 const CANDIDATES_PER_QUERY = 40;

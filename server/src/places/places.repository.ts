@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 
-import type { CountryCode } from '../../../rules/regions';
-import type { LatLon } from '../../../scoring';
+import type { CountryCode } from '@rules/regions';
+import type { LatLon } from '@scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
 import { buildCandidateSql } from './candidate-sql';
 import type { ImportedPlace, Place } from './place';

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { Injectable } from '@nestjs/common';
 
-import type { LatLon } from '../../../scoring';
+import type { LatLon } from '@scoring';
 import type { PlaceDto } from './dto/place.dto';
 import { listQueryVariants } from './parse-query';
 import { PlacesRepository } from './places.repository';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { MAX_PLACE_QUERY_LENGTH } from '../../../rules/places';
+import { MAX_PLACE_QUERY_LENGTH } from '@rules/places';
 import { setUpMapServer } from '../road-import/testing/map-server';
 import { ENGLAND_ORIGIN, OsmMap } from '../road-import/testing/osm-map';
 

@@ -1,4 +1,4 @@
-import { getDistanceM, type LatLon } from '../../../scoring';
+import { getDistanceM, type LatLon } from '@scoring';
 import type { PlaceDto } from './dto/place.dto';
 import type { Place } from './place';
 import type { QueryWord } from './search-terms';

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { MAX_PLACE_LABEL_LENGTH } from '../../../rules/limits';
+import { MAX_PLACE_LABEL_LENGTH } from '@rules/limits';
 import type { ApiClient } from '../testing/api-client';
 import { setUpTestServer } from '../testing/test-server';
 import { PlannedRoutesModule } from './planned-routes.module';

@@ -1,5 +1,5 @@
 import { HttpStatus } from '@nestjs/common';
-import { MIN_SCORED_TRIP_COUNT } from '../../../rules/quotes';
+import { MIN_SCORED_TRIP_COUNT } from '@rules/quotes';
 import { ApiError } from '../common/api-error';
 
 const QUOTE_ERRORS = {

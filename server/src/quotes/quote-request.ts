@@ -1,6 +1,6 @@
-import { parsePostcode } from '../../../rules/postcodes';
-import { normalizeVehicleName } from '../../../rules/quotes';
-import { isRegionCode, type RegionCode } from '../../../rules/regions';
+import { parsePostcode } from '@rules/postcodes';
+import { normalizeVehicleName } from '@rules/quotes';
+import { isRegionCode, type RegionCode } from '@rules/regions';
 import type { QuoteApplication } from '../insurers/insurer-contract';
 import type { CreateQuoteRequestDto } from './dto/create-quote-request.dto';
 import type {

@@ -1,9 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import {
-  isWithinRetryWindow,
-  MIN_SCORED_TRIP_COUNT,
-} from '../../../rules/quotes';
-import { getRegionCountry } from '../../../rules/regions';
+import { isWithinRetryWindow, MIN_SCORED_TRIP_COUNT } from '@rules/quotes';
+import { getRegionCountry } from '@rules/regions';
 import { AppConfig } from '../config/app-config';
 import { DatabaseService, type Queryable } from '../database/database.service';
 import { lockUser } from '../database/lock-user';

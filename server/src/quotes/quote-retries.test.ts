@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { SCENARIO_ZIP_CODES } from '../../../dev/insurers/insurerCatalog';
+import { SCENARIO_ZIP_CODES } from '@dev/insurers/insurerCatalog';
 import type { TestUser } from '../testing/api-client';
 import { pushTrips } from '../trips/testing/trip-requests';
 import {

@@ -1,5 +1,5 @@
-import type { RegionCode } from '../../../rules/regions';
-import type { CoveragePolygon } from '../../../scoring';
+import type { RegionCode } from '@rules/regions';
+import type { CoveragePolygon } from '@scoring';
 
 export const SEVERITY_DETAILS = [
   'full',

@@ -1,10 +1,6 @@
 import { Injectable } from '@nestjs/common';
 
-import {
-  getRegionCountry,
-  getRegionName,
-  REGION_CODES,
-} from '../../../rules/regions';
+import { getRegionCountry, getRegionName, REGION_CODES } from '@rules/regions';
 import type { RegionDto } from './dto/region.dto';
 import { RegionsRepository } from './regions.repository';
 

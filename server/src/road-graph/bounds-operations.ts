@@ -4,7 +4,7 @@ import {
   type LatLon,
   METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
-} from '../../../scoring';
+} from '@scoring';
 
 export function getCentre(points: readonly LatLon[]): LatLon {
   const { west, south, east, north } = getBounds(points);

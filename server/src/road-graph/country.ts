@@ -1,10 +1,5 @@
-import type { CountryCode } from '../../../rules/regions';
-import {
-  type Bounds,
-  getBounds,
-  hasOverlap,
-  type LatLon,
-} from '../../../scoring';
+import type { CountryCode } from '@rules/regions';
+import { type Bounds, getBounds, hasOverlap, type LatLon } from '@scoring';
 
 /** Boxes suffice: they only select a graph, and the two countries are an ocean apart. */
 const COUNTRY_BOUNDS: Record<CountryCode, Bounds> = {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { Injectable } from '@nestjs/common';
 
-import type { CountryCode } from '../../../rules/regions';
+import type { CountryCode } from '@rules/regions';
 import { AppConfig } from '../config/app-config';
 import type { RoadGraph } from './road-graph.repository';
 

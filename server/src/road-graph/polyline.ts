@@ -1,6 +1,6 @@
 import { decode, encode } from '@googlemaps/polyline-codec';
 
-import type { LatLon } from '../../../scoring';
+import type { LatLon } from '@scoring';
 
 const POLYLINE_PRECISION = 6;
 

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { Injectable } from '@nestjs/common';
 
-import type { CountryCode } from '../../../rules/regions';
-import type { ScoringRegion } from '../../../scoring';
+import type { CountryCode } from '@rules/regions';
+import type { ScoringRegion } from '@scoring';
 import type { Queryable } from '../database/database.service';
 import { GraphStorage } from './graph-storage';
 import { type RoadGraph, RoadGraphRepository } from './road-graph.repository';

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { getPathLengthM, type LatLon, slicePath } from '../../../scoring';
+import { getPathLengthM, type LatLon, slicePath } from '@scoring';
 import {
   createHotspot,
   createHotspotNearRoute,
   createRegion,
   createStraightRoute,
-} from '../../../scoring/testing/builders';
+} from '@scoring/testing/builders';
 import { getEdgeRisk, getRiskSpeeds, listRiskPoints } from './risk-speeds';
 import type { GraphEdge } from './valhalla/read-graph-edges';
 

@@ -18,7 +18,7 @@ import {
   measurePath,
   projectOntoPath,
   type ScoringRegion,
-} from '../../../scoring';
+} from '@scoring';
 import type { GraphEdge } from './valhalla/read-graph-edges';
 import type { EdgeSpeeds } from './valhalla/write-traffic-speeds';
 

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 
-import type { CountryCode } from '../../../rules/regions';
-import type { Bounds } from '../../../scoring';
+import type { CountryCode } from '@rules/regions';
+import type { Bounds } from '@scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
 
 export interface StoredExtract {

@@ -2,14 +2,14 @@ import { existsSync } from 'node:fs';
 
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 
-import type { CountryCode } from '../../../rules/regions';
+import type { CountryCode } from '@rules/regions';
 import {
   type Bounds,
   getBounds,
   type LatLon,
   MATCH_RADIUS_M,
   projectOntoPath,
-} from '../../../scoring';
+} from '@scoring';
 import { expandBounds } from './bounds-operations';
 import { findCountryAt } from './country';
 import { GraphStorage } from './graph-storage';

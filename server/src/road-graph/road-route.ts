@@ -1,4 +1,4 @@
-import type { LatLon } from '../../../scoring';
+import type { LatLon } from '@scoring';
 
 export const MANEUVER_TYPES = [
   'depart',

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 
-import type { CountryCode } from '../../../rules/regions';
-import { type Bounds, getBounds, type LatLon } from '../../../scoring';
+import type { CountryCode } from '@rules/regions';
+import { type Bounds, getBounds, type LatLon } from '@scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
 import { formatBox } from './bounds-operations';
 import { decodePolyline, encodePolyline } from './polyline';

@@ -1,8 +1,4 @@
-import {
-  getBounds,
-  MATCH_RADIUS_M,
-  type ScoringRegion,
-} from '../../../scoring';
+import { getBounds, MATCH_RADIUS_M, type ScoringRegion } from '@scoring';
 import { PointIndex } from '../crash-import/point-index';
 import {
   getEdgeRisk,

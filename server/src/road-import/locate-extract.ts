@@ -1,5 +1,5 @@
-import type { CountryCode } from '../../../rules/regions';
-import { type Bounds, getBounds, type LatLon } from '../../../scoring';
+import type { CountryCode } from '@rules/regions';
+import { type Bounds, getBounds, type LatLon } from '@scoring';
 import { findCountryAt } from '../road-graph/country';
 import { isPublicRoad } from './extraction/road-tags';
 import { mergeOsmFiles } from './osm/merge-osm-files';

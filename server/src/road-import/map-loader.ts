@@ -2,7 +2,7 @@ import { appendFile, writeFile } from 'node:fs/promises';
 
 import { Injectable } from '@nestjs/common';
 
-import type { CountryCode } from '../../../rules/regions';
+import type { CountryCode } from '@rules/regions';
 import type { Queryable } from '../database/database.service';
 import type { PlaceKind } from '../places/dto/place.dto';
 import type { ImportedPlace } from '../places/place';

@@ -4,8 +4,8 @@ import { basename } from 'node:path';
 
 import { Injectable } from '@nestjs/common';
 
-import type { CountryCode } from '../../../rules/regions';
-import { hasOverlap } from '../../../scoring';
+import type { CountryCode } from '@rules/regions';
+import { hasOverlap } from '@scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
 import { HotspotsService } from '../hotspots/hotspots.service';
 import { PlacesRepository } from '../places/places.repository';

@@ -7,7 +7,7 @@ import {
   type LatLon,
   MATCH_RADIUS_M,
   type ScoringRegion,
-} from '../../../scoring';
+} from '@scoring';
 import type { Crash } from '../crash-import/crash';
 import { PointIndex } from '../crash-import/point-index';
 import { findFastest } from '../road-graph/road-route';

@@ -2,8 +2,8 @@ import { writeFile } from 'node:fs/promises';
 
 import { Command, CommandRunner, Option } from 'nest-commander';
 
-import type { RegionCode } from '../../../rules/regions';
-import type { Bounds } from '../../../scoring';
+import type { RegionCode } from '@rules/regions';
+import type { Bounds } from '@scoring';
 import {
   parseRegionCode,
   parseYearRange,

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { createHotspot } from '../../../scoring/testing/builders';
+import { createHotspot } from '@scoring/testing/builders';
 import { setUpMapServer } from '../road-import/testing/map-server';
 import type { Offset } from '../road-import/testing/osm-map';
 import { createBypassMap } from '../routes/testing/bypass-map';

@@ -1,4 +1,4 @@
-import { type Hotspot, MATCH_RADIUS_M } from '../../../scoring';
+import { type Hotspot, MATCH_RADIUS_M } from '@scoring';
 import type { Crash } from '../crash-import/crash';
 import { PointIndex } from '../crash-import/point-index';
 

@@ -4,14 +4,14 @@ import { join } from 'node:path';
 
 import { Injectable } from '@nestjs/common';
 
-import { getRegionCountry } from '../../../rules/regions';
+import { getRegionCountry } from '@rules/regions';
 import {
   type Bounds,
   getBounds,
   hasOverlap,
   type LatLon,
   type ScoringRegion,
-} from '../../../scoring';
+} from '@scoring';
 import { calibrateERef } from '../crash-import/calibrate-e-ref';
 import { clusterCrashes } from '../crash-import/cluster-crashes';
 import { buildCoverage } from '../crash-import/coverage/build-coverage';

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import type { LatLon } from '../../../scoring';
-import { createHotspot, createRegion } from '../../../scoring/testing/builders';
+import type { LatLon } from '@scoring';
+import { createHotspot, createRegion } from '@scoring/testing/builders';
 import { DatasetWriterService } from '../crash-import/dataset-writer.service';
 import { createDataset } from '../crash-import/testing/dataset-builders';
 import { setUpMapServer } from '../road-import/testing/map-server';

@@ -1,8 +1,4 @@
-import {
-  type LatLon,
-  scorePlannedRoute,
-  type ScoringRegion,
-} from '../../../scoring';
+import { type LatLon, scorePlannedRoute, type ScoringRegion } from '@scoring';
 import {
   PLAIN_SPEED_TYPE,
   requestRoutes,

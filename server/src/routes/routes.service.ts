@@ -1,6 +1,6 @@
 import { Injectable, ServiceUnavailableException } from '@nestjs/common';
 
-import type { LatLon } from '../../../scoring';
+import type { LatLon } from '@scoring';
 import { HotspotsService } from '../hotspots/hotspots.service';
 import { RoadGraphService } from '../road-graph/road-graph.service';
 import { EngineUnavailableError } from '../road-graph/valhalla/valhalla-engine';

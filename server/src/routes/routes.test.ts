@@ -2,7 +2,7 @@ import { rename } from 'node:fs/promises';
 
 import { describe, expect, it } from 'vitest';
 
-import { getDistanceM, type LatLon } from '../../../scoring';
+import { getDistanceM, type LatLon } from '@scoring';
 import { decodePolyline } from '../road-graph/polyline';
 import { setUpMapServer } from '../road-import/testing/map-server';
 import {

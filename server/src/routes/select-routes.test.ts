@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { scorePlannedRoute } from '../../../scoring';
+import { scorePlannedRoute } from '@scoring';
 import {
   createHotspotNearRoute,
   createRegion,
   createStraightRoute,
   requireScored,
-} from '../../../scoring/testing/builders';
+} from '@scoring/testing/builders';
 import type { Maneuver } from '../road-graph/road-route';
 import { type ScoredCandidate, selectRoutes } from './select-routes';
 

@@ -1,4 +1,4 @@
-import { getDistanceM, type LatLon, type RouteScore } from '../../../scoring';
+import { getDistanceM, type LatLon, type RouteScore } from '@scoring';
 import { findFastest, type RoadRoute } from '../road-graph/road-route';
 
 const MAX_SAFER_TIME_RATIO = 1.15;

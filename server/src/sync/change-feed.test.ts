@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { MAX_SYNC_BATCH_SIZE, SYNC_PAGE_BYTES } from '../../../rules/limits';
+import { MAX_SYNC_BATCH_SIZE, SYNC_PAGE_BYTES } from '@rules/limits';
 import type { ApiClient } from '../testing/api-client';
 import { setUpTestServer } from '../testing/test-server';
 import {

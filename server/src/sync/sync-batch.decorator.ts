@@ -1,6 +1,6 @@
 import { createParamDecorator } from '@nestjs/common';
 import type { Request } from 'express';
-import { MAX_SYNC_BATCH_SIZE } from '../../../rules/limits';
+import { MAX_SYNC_BATCH_SIZE } from '@rules/limits';
 import { createValidationError } from '../common/api-error';
 
 /**

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { MAX_SYNC_BATCH_SIZE, SYNC_PAGE_BYTES } from '../../../rules/limits';
+import { MAX_SYNC_BATCH_SIZE, SYNC_PAGE_BYTES } from '@rules/limits';
 import { ApiError } from '../common/api-error';
 import { UUID_PATTERN } from '../common/wire-formats';
 import type { Queryable } from '../database/database.service';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { MAX_BODY_BYTES } from '../../../rules/limits';
+import { MAX_BODY_BYTES } from '@rules/limits';
 import { type PopulatedUser, setUpFullServer } from './testing/full-server';
 import { SAMPLE_REQUESTS, sendRequest } from './testing/sample-requests';
 

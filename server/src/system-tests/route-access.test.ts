@@ -1,6 +1,6 @@
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { beforeAll, expect, it } from 'vitest';
-import { MAX_SYNC_BODY_BYTES } from '../../../rules/limits';
+import { MAX_SYNC_BODY_BYTES } from '@rules/limits';
 import { type PopulatedUser, setUpFullServer } from './testing/full-server';
 import {
   PROTECTED_REQUESTS,

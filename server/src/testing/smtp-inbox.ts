@@ -1,5 +1,5 @@
 import { beforeAll, vi } from 'vitest';
-import { RESET_CODE_LENGTH } from '../../../rules/account';
+import { RESET_CODE_LENGTH } from '@rules/account';
 import { startSmtpServer } from './start-smtp-server';
 
 const DELIVERY_TIMEOUT_MS = 20_000;

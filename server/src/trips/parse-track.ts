@@ -1,10 +1,6 @@
-import { MAX_TRACK_POINTS } from '../../../rules/limits';
-import { decodeTrack } from '../../../rules/trackCodec';
-import {
-  buildTrackPath,
-  MAX_PATH_LENGTH_M,
-  type TrackPoint,
-} from '../../../scoring';
+import { MAX_TRACK_POINTS } from '@rules/limits';
+import { decodeTrack } from '@rules/trackCodec';
+import { buildTrackPath, MAX_PATH_LENGTH_M, type TrackPoint } from '@scoring';
 import { createValidationError } from '../common/api-error';
 import { isTimeInRange } from '../common/wire-formats';
 

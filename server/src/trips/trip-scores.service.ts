@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
-import { decodeTrack } from '../../../rules/trackCodec';
-import { buildTrackPath, scoreTrack, type TrackPoint } from '../../../scoring';
+import { decodeTrack } from '@rules/trackCodec';
+import { buildTrackPath, scoreTrack, type TrackPoint } from '@scoring';
 import { JobRunner } from '../database/job-runner';
 import { HotspotsService } from '../hotspots/hotspots.service';
 import {

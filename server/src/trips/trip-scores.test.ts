@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { createStraightRoute } from '../../../scoring/testing/builders';
+import { createStraightRoute } from '@scoring/testing/builders';
 import type { TestUser } from '../testing/api-client';
 import { setUpTestServer } from '../testing/test-server';
 import type { TripUploadDto } from './dto/trip.dto';

@@ -4,12 +4,12 @@ import {
   MAX_SYNC_BODY_BYTES,
   MAX_TRACK_POINTS,
   MAX_TRIP_LABEL_LENGTH,
-} from '../../../rules/limits';
+} from '@rules/limits';
 import {
   createHotspot,
   createStraightRoute,
   createTrack,
-} from '../../../scoring/testing/builders';
+} from '@scoring/testing/builders';
 import { setUpTestServer } from '../testing/test-server';
 import {
   createAnalysis,

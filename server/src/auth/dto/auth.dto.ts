@@ -8,7 +8,7 @@ import {
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
   RESET_CODE_LENGTH,
-} from '../../../../rules/account';
+} from '@rules/account';
 import { SatisfiesRule } from '../../common/satisfies-rule.decorator';
 
 export class EmailDto {

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
-import { isPointCovered } from '../../../../scoring';
-import { createHotspot } from '../../../../scoring/testing/builders';
+import { isPointCovered } from '@scoring';
+import { createHotspot } from '@scoring/testing/builders';
 import type { VersionedRegion } from '../../hotspots/hotspots.repository';
 import { HotspotsService } from '../../hotspots/hotspots.service';
 import type { RegionDto } from '../../regions/dto/region.dto';

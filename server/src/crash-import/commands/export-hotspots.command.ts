@@ -1,5 +1,5 @@
 import { Command, CommandRunner, Option } from 'nest-commander';
-import type { RegionCode } from '../../../../rules/regions';
+import type { RegionCode } from '@rules/regions';
 import { HotspotsService } from '../../hotspots/hotspots.service';
 import { parseRegionCode } from './parse-options';
 

@@ -1,5 +1,5 @@
 import { CommandRunner, Option } from 'nest-commander';
-import type { RegionCode } from '../../../../rules/regions';
+import type { RegionCode } from '@rules/regions';
 import type { CrashSource } from '../../regions/region-dataset';
 import type { BuiltDataset, DatasetOptions } from '../dataset-builder.service';
 import type { DatasetWriterService } from '../dataset-writer.service';

@@ -1,4 +1,4 @@
-import { REGION_CODES, type RegionCode } from '../../../../rules/regions';
+import { REGION_CODES, type RegionCode } from '@rules/regions';
 import type { YearRange } from '../crash';
 
 export function parseRegionCode(text: string): RegionCode {

@@ -1,15 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import {
-  getDestinationPoint,
-  isPointCovered,
-  type LatLon,
-} from '../../../../scoring';
+import { getDestinationPoint, isPointCovered, type LatLon } from '@scoring';
 import {
   createBoxPolygon,
   createBoxRing,
   TEST_ORIGIN,
-} from '../../../../scoring/testing/builders';
+} from '@scoring/testing/builders';
 import { createCorruptionArbitrary } from '../testing/corruption';
 import {
   createCrashes,

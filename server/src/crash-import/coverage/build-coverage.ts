@@ -1,11 +1,11 @@
 import { difference, FillRule, intersect, type Paths64 } from 'clipper2-ts';
-import type { RegionCode } from '../../../../rules/regions';
+import type { RegionCode } from '@rules/regions';
 import {
   type Bounds,
   type CoveragePolygon,
   isPointCovered,
   type LatLon,
-} from '../../../../scoring';
+} from '@scoring';
 import { getPolygonBounds } from '../positions';
 import { readJsonFile } from '../reading/input-file';
 import { buildCrashHull } from './crash-hull';

@@ -1,6 +1,6 @@
 import { FillRule, type Path64, type Paths64, union } from 'clipper2-ts';
 import Delaunator from 'delaunator';
-import type { LatLon } from '../../../../scoring';
+import type { LatLon } from '@scoring';
 import { PointIndex } from '../point-index';
 import { bufferLines, bufferShape, type PolygonPlane } from './polygon-plane';
 

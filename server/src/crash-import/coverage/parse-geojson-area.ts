@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CoveragePolygon } from '../../../../scoring';
+import type { CoveragePolygon } from '@scoring';
 import { parseWithSchema } from '../reading/parse-with-schema';
 import { convertToMultiPolygon } from './territories';
 

@@ -19,7 +19,7 @@ import {
   type LatLon,
   METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
-} from '../../../../scoring';
+} from '@scoring';
 
 /** Five decimals resolve a metre, as the plane does. */
 const POSITION_SCALE = 1e5;

@@ -1,10 +1,6 @@
 import { expect, it } from 'vitest';
-import { REGION_CODES, type RegionCode } from '../../../../rules/regions';
-import {
-  interpolatePoint,
-  isPointCovered,
-  type LatLon,
-} from '../../../../scoring';
+import { REGION_CODES, type RegionCode } from '@rules/regions';
+import { interpolatePoint, isPointCovered, type LatLon } from '@scoring';
 import { getRegionBoundary } from './region-boundary';
 
 const POINT_COUNT = 100;

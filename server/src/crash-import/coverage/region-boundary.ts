@@ -5,8 +5,8 @@ import {
   type Paths64,
   union,
 } from 'clipper2-ts';
-import { getRegionName, type RegionCode } from '../../../../rules/regions';
-import type { CoveragePolygon } from '../../../../scoring';
+import { getRegionName, type RegionCode } from '@rules/regions';
+import type { CoveragePolygon } from '@scoring';
 import { getPolygonBounds } from '../positions';
 import { bufferShape, PolygonPlane, simplifyShape } from './polygon-plane';
 import {

@@ -1,5 +1,5 @@
-import type { RegionCode } from '../../../../rules/regions';
-import { getDistanceM, isPointCovered, type LatLon } from '../../../../scoring';
+import type { RegionCode } from '@rules/regions';
+import { getDistanceM, isPointCovered, type LatLon } from '@scoring';
 import { getPolygonBounds } from '../positions';
 import { PointIndex } from '../point-index';
 import { listRegionTerritories } from './region-boundary';

@@ -6,7 +6,7 @@ import {
   type LatLon,
   MATCH_RADIUS_M,
   projectOntoPath,
-} from '../../../../scoring';
+} from '@scoring';
 import { PointIndex } from '../point-index';
 
 /** The ratio is 0.4 in Bristol's data, which includes motorways, and 0.003 in San Francisco's. */

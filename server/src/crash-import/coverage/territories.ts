@@ -3,7 +3,7 @@ import { feature as findCountryFeature } from '@rapideditor/country-coder';
 import type { MultiPolygon, Polygon } from 'geojson';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
-import type { CoveragePolygon } from '../../../../scoring';
+import type { CoveragePolygon } from '@scoring';
 
 export interface Territory {
   name: string;

@@ -1,4 +1,4 @@
-import { type CoveragePolygon, isPointCovered } from '../../../../scoring';
+import { type CoveragePolygon, isPointCovered } from '@scoring';
 import { getWorstLevel, type YearRange } from '../crash';
 import type { CrashFormat } from '../formats/crash-format';
 import type { CrashRow, CrashRowParser } from './crash-row-parser';

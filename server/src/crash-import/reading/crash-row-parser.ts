@@ -1,4 +1,4 @@
-import type { LatLon } from '../../../../scoring';
+import type { LatLon } from '@scoring';
 import { getWorstLevel, type InjuryLevel } from '../crash';
 import type { CrashColumn, CrashFormat } from '../formats/crash-format';
 import { roundCoordinate } from '../positions';

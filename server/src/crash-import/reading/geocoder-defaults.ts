@@ -1,4 +1,4 @@
-import type { LatLon } from '../../../../scoring';
+import type { LatLon } from '@scoring';
 import type { Crash } from '../crash';
 import { groupByPosition } from '../positions';
 

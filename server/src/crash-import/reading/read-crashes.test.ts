@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { TEST_ORIGIN } from '../../../../scoring/testing/builders';
+import { TEST_ORIGIN } from '@scoring/testing/builders';
 import {
   createDataSfRow,
   type CsvRow,

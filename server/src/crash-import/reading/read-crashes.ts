@@ -1,4 +1,4 @@
-import type { RegionCode } from '../../../../rules/regions';
+import type { RegionCode } from '@rules/regions';
 import { getRegionBoundary } from '../coverage/region-boundary';
 import type { Crash, CrashPeriod, YearRange } from '../crash';
 import type { CrashFormat } from '../formats/crash-format';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { createHotspot } from '../../../../scoring/testing/builders';
+import { createHotspot } from '@scoring/testing/builders';
 import { createCorruptionArbitrary } from '../testing/corruption';
 import { writeInputFile, writeJsonFile } from '../testing/input-files';
 import { type HotspotReading, readHotspots } from './read-hotspots';

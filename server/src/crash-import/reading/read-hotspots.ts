@@ -1,11 +1,7 @@
 import { JSONParser } from '@streamparser/json';
 import { z } from 'zod';
-import { REGION_CODES, type RegionCode } from '../../../../rules/regions';
-import {
-  getHotspotWeight,
-  type Hotspot,
-  isPointCovered,
-} from '../../../../scoring';
+import { REGION_CODES, type RegionCode } from '@rules/regions';
+import { getHotspotWeight, type Hotspot, isPointCovered } from '@scoring';
 import { getRegionBoundary } from '../coverage/region-boundary';
 import { comparePositions } from '../positions';
 import {

@@ -1,5 +1,5 @@
-import { getDestinationPoint, type LatLon } from '../../../../scoring';
-import { TEST_ORIGIN } from '../../../../scoring/testing/builders';
+import { getDestinationPoint, type LatLon } from '@scoring';
+import { TEST_ORIGIN } from '@scoring/testing/builders';
 import type { Crash, Severity } from '../crash';
 import { CRASH_FORMATS } from '../formats/crash-formats';
 import {

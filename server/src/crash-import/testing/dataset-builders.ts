@@ -1,9 +1,9 @@
-import type { Hotspot } from '../../../../scoring';
+import type { Hotspot } from '@scoring';
 import {
   createBoxPolygon,
   createHotspot,
   TEST_ORIGIN,
-} from '../../../../scoring/testing/builders';
+} from '@scoring/testing/builders';
 import type { NewDataset } from '../dataset-writer.service';
 
 /** California's dataset, with one hotspot and a box around `TEST_ORIGIN`. */

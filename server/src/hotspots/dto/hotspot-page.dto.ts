@@ -1,7 +1,7 @@
 import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
 import { IsIn, IsOptional, Matches } from 'class-validator';
 
-import { REGION_CODES, type RegionCode } from '../../../../rules/regions';
+import { REGION_CODES, type RegionCode } from '@rules/regions';
 import { PAGE_CURSOR_PATTERN } from '../page-cursor';
 import { HotspotDto } from './hotspot.dto';
 

@@ -1,6 +1,6 @@
 import { ApiProperty } from '@nestjs/swagger';
 
-import type { Hotspot } from '../../../../scoring';
+import type { Hotspot } from '@scoring';
 
 export class HotspotDto implements Hotspot {
   @ApiProperty({ type: String })

@@ -2,7 +2,7 @@ import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
 import { Transform } from 'class-transformer';
 import { IsString, Max, MaxLength, Min, ValidateIf } from 'class-validator';
 
-import { MAX_PLACE_QUERY_LENGTH } from '../../../../rules/places';
+import { MAX_PLACE_QUERY_LENGTH } from '@rules/places';
 
 /** `Number('')` is 0, which would turn a blank coordinate into a valid one. */
 function parseCoordinate({ value }: { value: unknown }): unknown {

@@ -1,9 +1,6 @@
 import { ApiProperty } from '@nestjs/swagger';
-import {
-  MAX_PLACE_LABEL_LENGTH,
-  MAX_SYNC_BATCH_SIZE,
-} from '../../../../rules/limits';
-import { MAX_SCORE } from '../../../../scoring';
+import { MAX_PLACE_LABEL_LENGTH, MAX_SYNC_BATCH_SIZE } from '@rules/limits';
+import { MAX_SCORE } from '@scoring';
 import { STORABLE_TEXT_PATTERN } from '../../common/wire-formats';
 import { RouteEndDto } from '../../routes/dto/route-request.dto';
 import { RouteDto } from '../../routes/dto/route.dto';

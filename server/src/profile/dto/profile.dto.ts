@@ -7,8 +7,8 @@ import {
   type DistanceUnits,
   TRACKING_MODES,
   type TrackingMode,
-} from '../../../../rules/account';
-import { REGION_CODES } from '../../../../rules/regions';
+} from '@rules/account';
+import { REGION_CODES } from '@rules/regions';
 import { SatisfiesRule } from '../../common/satisfies-rule.decorator';
 import { isTimestamp } from '../../common/wire-formats';
 

@@ -12,8 +12,8 @@ import {
   getCalendarDate,
   MAX_UTC_OFFSET_MINUTES,
   MIN_UTC_OFFSET_MINUTES,
-} from '../../../../rules/calendarDates';
-import { parsePostcode } from '../../../../rules/postcodes';
+} from '@rules/calendarDates';
+import { parsePostcode } from '@rules/postcodes';
 import {
   isValidBirthDate,
   isValidVehicleName,
@@ -22,7 +22,7 @@ import {
   MAX_VEHICLE_NAME_LENGTH,
   MIN_AGE_YEARS,
   MIN_VEHICLE_YEAR,
-} from '../../../../rules/quotes';
+} from '@rules/quotes';
 import { SatisfiesRule } from '../../common/satisfies-rule.decorator';
 
 const VEHICLE_NAME_MESSAGE = `$property must be printable text of 1 to ${MAX_VEHICLE_NAME_LENGTH} characters`;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Test } from 'supertest';
-import { MIN_SCORED_TRIP_COUNT } from '../../../../rules/quotes';
+import { MIN_SCORED_TRIP_COUNT } from '@rules/quotes';
 import type { TestUser } from '../../testing/api-client';
 import type { TripUploadDto } from '../../trips/dto/trip.dto';
 import {

@@ -1,10 +1,10 @@
 import { afterAll, afterEach, beforeAll, onTestFinished, vi } from 'vitest';
-import type { FakeInsurer } from '../../../../dev/insurers/FakeInsurer';
-import type { InsurerBehavior } from '../../../../dev/insurers/insurerCatalog';
+import type { FakeInsurer } from '@dev/insurers/FakeInsurer';
+import type { InsurerBehavior } from '@dev/insurers/insurerCatalog';
 import {
   startFakeInsurers,
   type FakeInsurers,
-} from '../../../../dev/insurers/startFakeInsurers';
+} from '@dev/insurers/startFakeInsurers';
 import { AccountModule } from '../../account/account.module';
 import type { Environment } from '../../config/app-config';
 import type { Insurer } from '../../insurers/parse-insurers';

@@ -5,8 +5,8 @@ import {
   type CountryCode,
   REGION_CODES,
   type RegionCode,
-} from '../../../../rules/regions';
-import type { CoveragePolygon } from '../../../../scoring';
+} from '@rules/regions';
+import type { CoveragePolygon } from '@scoring';
 import {
   type CrashSource,
   SEVERITY_DETAILS,

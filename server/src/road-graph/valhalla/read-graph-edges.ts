@@ -1,11 +1,7 @@
 import { VectorTile, type VectorTileFeature } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 
-import {
-  interpolatePoint,
-  type LatLon,
-  RADIANS_PER_DEGREE,
-} from '../../../../scoring';
+import { interpolatePoint, type LatLon, RADIANS_PER_DEGREE } from '@scoring';
 import { replaceIndex } from './graph-id';
 import type { ValhallaEngine } from './valhalla-engine';
 

@@ -1,4 +1,4 @@
-import type { LatLon } from '../../../../scoring';
+import type { LatLon } from '@scoring';
 import { decodePolyline } from '../polyline';
 import type { ManeuverType, RoadRoute } from '../road-route';
 import { type ValhallaEngine, ValhallaError } from './valhalla-engine';

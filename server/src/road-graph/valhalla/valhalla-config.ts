@@ -1,4 +1,4 @@
-import type { CountryCode } from '../../../../rules/regions';
+import type { CountryCode } from '@rules/regions';
 // The output of `valhalla_build_config`, which needs Python and so cannot run here.
 import defaults from './valhalla-defaults.json';
 

@@ -1,6 +1,6 @@
 import KDBush from 'kdbush';
 
-import { getBounds, getDistanceM, type LatLon } from '../../../../scoring';
+import { getBounds, getDistanceM, type LatLon } from '@scoring';
 import { expandBounds } from '../../road-graph/bounds-operations';
 import type { OsmNode } from '../osm/osm-element';
 

@@ -1,4 +1,4 @@
-import type { LatLon } from '../../../../scoring';
+import type { LatLon } from '@scoring';
 import type { OsmNode } from '../osm/osm-element';
 import { findSortedIndex } from './number-list';
 

@@ -1,4 +1,4 @@
-import type { LatLon } from '../../../../scoring';
+import type { LatLon } from '@scoring';
 import type { ImportedPlace } from '../../places/place';
 import { getCentre } from '../../road-graph/bounds-operations';
 import type { Road } from '../../road-graph/roads.repository';

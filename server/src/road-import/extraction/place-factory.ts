@@ -1,4 +1,4 @@
-import type { LatLon } from '../../../../scoring';
+import type { LatLon } from '@scoring';
 import type { ImportedPlace } from '../../places/place';
 import type { OsmElement } from '../osm/osm-element';
 import type { Junction } from './junction-finder';

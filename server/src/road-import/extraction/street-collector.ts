@@ -1,4 +1,4 @@
-import { getDistanceM, type LatLon } from '../../../../scoring';
+import { getDistanceM, type LatLon } from '@scoring';
 import { getCentre } from '../../road-graph/bounds-operations';
 
 /** About 1 km. Ways of one name in touching cells are one street. */

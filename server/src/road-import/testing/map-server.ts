@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import { beforeAll } from 'vitest';
 
-import type { LatLon } from '../../../../scoring';
+import type { LatLon } from '@scoring';
 import { CrashImportModule } from '../../crash-import/crash-import.module';
 import type { PlaceDto, PlaceListDto } from '../../places/dto/place.dto';
 import { PlacesModule } from '../../places/places.module';

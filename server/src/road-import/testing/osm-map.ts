@@ -1,10 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 
-import {
-  type LatLon,
-  METRES_PER_DEGREE,
-  RADIANS_PER_DEGREE,
-} from '../../../../scoring';
+import { type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@scoring';
 import {
   formatOsmElement,
   OSM_XML_FOOTER,

@@ -1,4 +1,4 @@
-import type { LatLon } from '../../../../scoring';
+import type { LatLon } from '@scoring';
 import { OsmMap } from '../../road-import/testing/osm-map';
 
 /** 2 km west of a meridian, so that the middle of the map crosses from one graph tile to the next. */

@@ -1,6 +1,6 @@
 import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
 import { ArrayMaxSize, IsOptional, Matches } from 'class-validator';
-import { MAX_DELETE_BATCH_SIZE } from '../../../../rules/limits';
+import { MAX_DELETE_BATCH_SIZE } from '@rules/limits';
 import { ERROR_CODES, type ErrorCode } from '../../common/error-codes';
 import { UUID_PATTERN } from '../../common/wire-formats';
 

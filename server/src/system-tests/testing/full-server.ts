@@ -3,7 +3,7 @@ import { afterAll, beforeAll } from 'vitest';
 import {
   type FakeInsurers,
   startFakeInsurers,
-} from '../../../../dev/insurers/startFakeInsurers';
+} from '@dev/insurers/startFakeInsurers';
 import { writeTownOsmFile } from '../../crash-import/testing/grid-town';
 import { FEATURE_MODULES } from '../../feature-modules';
 import { createPlannedRoute } from '../../planned-routes/testing/planned-route-builders';

@@ -1,9 +1,5 @@
 import { ApiProperty } from '@nestjs/swagger';
-import {
-  MAX_SCORE,
-  type RiskBand,
-  type UnscoredReason,
-} from '../../../../scoring';
+import { MAX_SCORE, type RiskBand, type UnscoredReason } from '@scoring';
 import { HotspotDto } from '../../hotspots/dto/hotspot.dto';
 
 const RISK_BANDS: RiskBand[] = ['low', 'moderate', 'high'];

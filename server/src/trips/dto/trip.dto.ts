@@ -1,8 +1,5 @@
 import { ApiProperty } from '@nestjs/swagger';
-import {
-  MAX_SYNC_BATCH_SIZE,
-  MAX_TRIP_LABEL_LENGTH,
-} from '../../../../rules/limits';
+import { MAX_SYNC_BATCH_SIZE, MAX_TRIP_LABEL_LENGTH } from '@rules/limits';
 import {
   MAX_INTEGER_COLUMN,
   STORABLE_TEXT_PATTERN,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { Hotspot } from '../../../../scoring';
+import type { Hotspot } from '@scoring';
 import {
   createBoxPolygon,
   createHotspotNearRoute,
-} from '../../../../scoring/testing/builders';
+} from '@scoring/testing/builders';
 import { DatasetRepository } from '../../crash-import/dataset.repository';
 import type { DatabaseService } from '../../database/database.service';
 import { TEST_ROUTE } from './trip-builders';

@@ -1,16 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { encodeTrack } from '../../../../rules/trackCodec';
-import {
-  getPathLengthM,
-  type Hotspot,
-  type TrackPoint,
-} from '../../../../scoring';
+import { encodeTrack } from '@rules/trackCodec';
+import { getPathLengthM, type Hotspot, type TrackPoint } from '@scoring';
 import {
   createHotspot,
   createStraightRoute,
   createTrack,
   TEST_START_TIME,
-} from '../../../../scoring/testing/builders';
+} from '@scoring/testing/builders';
 import type { TripAnalysisDto } from '../dto/trip-analysis.dto';
 import type { TripUploadDto } from '../dto/trip.dto';
 
