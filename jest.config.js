@@ -23,6 +23,7 @@ const shared = {
     '^@dev/(.*)$': '<rootDir>/dev/$1',
     '^@rules/(.*)$': '<rootDir>/rules/$1',
     '^@scoring(/.*)?$': '<rootDir>/scoring$1',
+    '^@server/(.*)$': '<rootDir>/server/src/$1',
   },
   modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/.dev-data/'],
   transformIgnorePatterns: [
