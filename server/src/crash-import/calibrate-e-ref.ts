@@ -4,7 +4,7 @@ import {
   listWindowExposures,
   MATCH_RADIUS_M,
 } from '@scoring';
-import { PointIndex } from './point-index';
+import { PointIndex } from '../geometry/point-index';
 import { type RouteSampleOptions, sampleRoutes } from './sample-routes';
 
 const SAMPLE_ROUTE_COUNT = 500;

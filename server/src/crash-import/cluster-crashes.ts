@@ -1,7 +1,7 @@
 import type { RegionCode } from '@rules/regions';
 import { getHotspotWeight, type Hotspot, type LatLon } from '@scoring';
 import type { Crash } from './crash';
-import { PointIndex } from './point-index';
+import { PointIndex } from '../geometry/point-index';
 import {
   comparePositions,
   groupByPosition,

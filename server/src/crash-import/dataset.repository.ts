@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { getCellId, type Hotspot } from '@scoring';
 import type { Queryable } from '../database/database.service';
 import type { RegionDataset } from '../regions/region-dataset';
-import { formatBox } from '../road-graph/bounds-operations';
+import { formatBox } from '../geometry/bounds';
 import { getPolygonBounds } from './positions';
 
 @Injectable()

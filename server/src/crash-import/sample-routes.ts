@@ -5,7 +5,7 @@ import {
   type LatLon,
   scoreRoute,
 } from '@scoring';
-import { PointIndex } from './point-index';
+import { PointIndex } from '../geometry/point-index';
 import { comparePositions } from './positions';
 import type { ProgressListener } from './reading/input-file';
 import { createSeededRandom } from './seeded-random';

@@ -10,7 +10,7 @@ import {
   MATCH_RADIUS_M,
   projectOntoPath,
 } from '@scoring';
-import { expandBounds } from './bounds-operations';
+import { expandBounds } from '../geometry/bounds';
 import { findCountryAt } from './country';
 import { GraphStorage } from './graph-storage';
 import { RoadGraphRepository } from './road-graph.repository';

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { CountryCode } from '@rules/regions';
 import { type Bounds, getBounds, type LatLon } from '@scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
-import { formatBox } from './bounds-operations';
+import { formatBox } from '../geometry/bounds';
 import { decodePolyline, encodePolyline } from './polyline';
 
 export interface Road {

@@ -1,5 +1,5 @@
 import { getBounds, MATCH_RADIUS_M, type ScoringRegion } from '@scoring';
-import { PointIndex } from '../crash-import/point-index';
+import { PointIndex } from '../geometry/point-index';
 import {
   getEdgeRisk,
   getRiskSpeeds,

@@ -9,7 +9,7 @@ import {
   type ScoringRegion,
 } from '@scoring';
 import type { Crash } from '../crash-import/crash';
-import { PointIndex } from '../crash-import/point-index';
+import { PointIndex } from '../geometry/point-index';
 import { findFastest } from '../road-graph/road-route';
 import { PLAIN_SPEED_TYPE } from '../road-graph/valhalla/request-routes';
 import type { ValhallaEngine } from '../road-graph/valhalla/valhalla-engine';

@@ -1,6 +1,6 @@
 import { type Hotspot, MATCH_RADIUS_M } from '@scoring';
 import type { Crash } from '../crash-import/crash';
-import { PointIndex } from '../crash-import/point-index';
+import { PointIndex } from '../geometry/point-index';
 
 /** The share of the fatal and serious `laterCrashes` that lie at the heaviest `hotspotShare` of hotspots. */
 export function measureConcentration(

@@ -1,7 +1,7 @@
 import { FillRule, type Path64, type Paths64, union } from 'clipper2-ts';
 import Delaunator from 'delaunator';
 import type { LatLon } from '@scoring';
-import { PointIndex } from '../point-index';
+import { PointIndex } from '../../geometry/point-index';
 import { bufferLines, bufferShape, type PolygonPlane } from './polygon-plane';
 
 /** Keeps the outermost streets, and the GPS error around them, inside the hull. */

@@ -1,7 +1,7 @@
 import type { RegionCode } from '@rules/regions';
 import { getDistanceM, isPointCovered, type LatLon } from '@scoring';
 import { getPolygonBounds } from '../positions';
-import { PointIndex } from '../point-index';
+import { PointIndex } from '../../geometry/point-index';
 import { listRegionTerritories } from './region-boundary';
 import type { Territory } from './territories';
 

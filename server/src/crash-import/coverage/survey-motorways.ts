@@ -7,7 +7,7 @@ import {
   MATCH_RADIUS_M,
   projectOntoPath,
 } from '@scoring';
-import { PointIndex } from '../point-index';
+import { PointIndex } from '../../geometry/point-index';
 
 /** The ratio is 0.4 in Bristol's data, which includes motorways, and 0.003 in San Francisco's. */
 const MIN_DENSITY_RATIO = 0.1;

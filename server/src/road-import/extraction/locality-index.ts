@@ -1,7 +1,7 @@
 import KDBush from 'kdbush';
 
 import { getBounds, getDistanceM, type LatLon } from '@scoring';
-import { expandBounds } from '../../road-graph/bounds-operations';
+import { expandBounds } from '../../geometry/bounds';
 import type { OsmNode } from '../osm/osm-element';
 
 interface LocalityType {

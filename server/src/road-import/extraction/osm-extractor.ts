@@ -1,6 +1,6 @@
 import type { LatLon } from '@scoring';
 import type { ImportedPlace } from '../../places/place';
-import { getCentre } from '../../road-graph/bounds-operations';
+import { getBoundsCenter } from '../../geometry/bounds';
 import type { Road } from '../../road-graph/roads.repository';
 import type {
   OsmElement,
@@ -141,7 +141,7 @@ export class OsmExtractor {
   ): void {
     const { tags = {} } = element;
     if (anchors.length === 0 || !isPoiOrAddress(tags)) return;
-    const centre = getCentre(anchors);
+    const centre = getBoundsCenter(anchors);
     output.places.push(
       ...this.placeFactory.createPoiAndAddress(element, centre),
     );

@@ -1,5 +1,5 @@
 import { getDistanceM, type LatLon } from '@scoring';
-import { getCentre } from '../../road-graph/bounds-operations';
+import { getBoundsCenter } from '../../geometry/bounds';
 
 /** About 1 km. Ways of one name in touching cells are one street. */
 const CELL_SIZE_DEG = 0.01;
@@ -30,7 +30,7 @@ export class StreetCollector {
   *listStreets(): Generator<Street> {
     for (const [name, allWays] of this.waysByName) {
       for (const ways of groupTouchingWays(allWays)) {
-        const centre = getCentre(ways);
+        const centre = getBoundsCenter(ways);
         const centralWay = ways.reduce((nearest, way) =>
           getDistanceM(way, centre) < getDistanceM(nearest, centre)
             ? way

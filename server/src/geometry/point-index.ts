@@ -5,7 +5,7 @@ import {
   METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '@scoring';
-import { expandBounds } from '../road-graph/bounds-operations';
+import { expandBounds } from './bounds';
 
 /** Finds points by distance, measured on the plane that is tangent at the query point. */
 export class PointIndex<Point extends LatLon> {

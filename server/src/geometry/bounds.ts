@@ -6,7 +6,7 @@ import {
   RADIANS_PER_DEGREE,
 } from '@scoring';
 
-export function getCentre(points: readonly LatLon[]): LatLon {
+export function getBoundsCenter(points: readonly LatLon[]): LatLon {
   const { west, south, east, north } = getBounds(points);
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }
