@@ -1,15 +1,35 @@
+import { getMetersPerLonDegree, METERS_PER_DEGREE } from './geodesy';
 import type { Bounds, LatLon } from './types';
 
-/** The bounding box of `points`, extended by `marginDeg` on each side. */
-export function getBounds(points: readonly LatLon[], marginDeg = 0): Bounds {
+export function getBounds(points: readonly LatLon[]): Bounds {
   const bounds = { south: 90, west: 180, north: -90, east: -180 };
   for (const { lat, lon } of points) {
-    bounds.south = Math.min(bounds.south, lat - marginDeg);
-    bounds.north = Math.max(bounds.north, lat + marginDeg);
-    bounds.west = Math.min(bounds.west, lon - marginDeg);
-    bounds.east = Math.max(bounds.east, lon + marginDeg);
+    bounds.south = Math.min(bounds.south, lat);
+    bounds.north = Math.max(bounds.north, lat);
+    bounds.west = Math.min(bounds.west, lon);
+    bounds.east = Math.max(bounds.east, lon);
   }
   return bounds;
+}
+
+export function getBoundsCenter(points: readonly LatLon[]): LatLon {
+  const { south, west, north, east } = getBounds(points);
+  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+}
+
+/** Extends each side of the bounds by at least `marginM`. */
+export function expandBounds(
+  { south, west, north, east }: Bounds,
+  marginM: number,
+): Bounds {
+  const latMarginDeg = marginM / METERS_PER_DEGREE;
+  const lonMarginDeg = marginM / getMetersPerLonDegree(Math.max(north, -south));
+  return {
+    south: south - latMarginDeg,
+    west: west - lonMarginDeg,
+    north: north + latMarginDeg,
+    east: east + lonMarginDeg,
+  };
 }
 
 export function hasOverlap(a: Bounds, b: Bounds): boolean {

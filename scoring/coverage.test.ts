@@ -1,5 +1,5 @@
 import { getCoveredLengthM, isPointCovered } from './coverage';
-import { METRES_PER_DEGREE } from './geodesy';
+import { METERS_PER_DEGREE } from './geodesy';
 import { measurePath } from './path';
 import { createBoxRing } from './testing/builders';
 import type { CoveragePolygon } from './types';
@@ -68,7 +68,7 @@ describe('getCoveredLengthM', () => {
 
     expect(
       getCoveredLengthM(path, createPolygon([createSquare(0, 1), hole])),
-    ).toBeCloseTo(0.0009 * METRES_PER_DEGREE);
+    ).toBeCloseTo(0.0009 * METERS_PER_DEGREE);
   });
 
   it('measures a path that enters and leaves exactly through vertices', () => {
@@ -84,7 +84,7 @@ describe('getCoveredLengthM', () => {
     );
 
     expect(getCoveredLengthM(path, createPolygon([diamond]))).toBeCloseTo(
-      0.02 * METRES_PER_DEGREE,
+      0.02 * METERS_PER_DEGREE,
     );
   });
 });

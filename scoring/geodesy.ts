@@ -5,7 +5,13 @@ const { asin, atan2, cos, sin, sqrt } = Math;
 /** The IUGG mean radius. All distances are great-circle distances on this sphere. */
 const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
-export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+export const METERS_PER_KM = 1000;
+
+/** The length of one degree of longitude at latitude `lat`. */
+export function getMetersPerLonDegree(lat: number): number {
+  return METERS_PER_DEGREE * cos(lat * RADIANS_PER_DEGREE);
+}
 
 /** A point with its earth-centred Cartesian coordinates, in metres. */
 export interface Vertex extends LatLon {

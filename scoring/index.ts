@@ -1,4 +1,4 @@
-export { getBounds, hasOverlap } from './bounds';
+export { expandBounds, getBounds, getBoundsCenter, hasOverlap } from './bounds';
 export { getCoveredLengthM, isPointCovered } from './coverage';
 export {
   getHotspotWeight,
@@ -13,9 +13,11 @@ export {
   getBearingDeg,
   getDestinationPoint,
   getDistanceM,
+  getMetersPerLonDegree,
   getTurnDeg,
   interpolatePoint,
-  METRES_PER_DEGREE,
+  METERS_PER_DEGREE,
+  METERS_PER_KM,
   RADIANS_PER_DEGREE,
 } from './geodesy';
 export {

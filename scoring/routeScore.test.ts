@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE } from './geodesy';
+import { METERS_PER_DEGREE } from './geodesy';
 import {
   findSaferChoiceIndex,
   scorePlannedRoute,
@@ -18,7 +18,7 @@ import type { ScoringRegion } from './types';
 const TEN_KM_ROUTE = createStraightRoute({ lengthM: 10_000 });
 
 function getLatAt(alongM: number): number {
-  return TEST_ORIGIN.lat + alongM / METRES_PER_DEGREE;
+  return TEST_ORIGIN.lat + alongM / METERS_PER_DEGREE;
 }
 
 function createRegionUpTo(alongM: number): ScoringRegion {

@@ -5,6 +5,7 @@ import {
   getTotalWeight,
   RATIO_TOLERANCE,
 } from './formula';
+import { METERS_PER_KM } from './geodesy';
 import { LENGTH_TOLERANCE_M, matchHotspots } from './matching';
 import { measurePath, type MeasuredPath } from './path';
 import type {
@@ -24,7 +25,6 @@ import {
 export const MIN_SCORED_LENGTH_M = 500;
 export const MIN_COVERED_SHARE = 0.8;
 const MAX_GAP_SHARE = 0.5;
-const METRES_PER_KM = 1000;
 
 /** Boundary crossings are located to about a millimetre. */
 const COVERAGE_TOLERANCE_M = 0.01;
@@ -97,7 +97,7 @@ export function scorePath(
   const hotspots = regions.flatMap((region) => region.hotspots);
   const passes = matchHotspots(path, gaps, hotspots);
   const relativePasses = addRelativeWeights(passes, regions);
-  const observedKm = (distanceM - gapM) / METRES_PER_KM;
+  const observedKm = (distanceM - gapM) / METERS_PER_KM;
   const totalWeight = getTotalWeight(passes);
   const relativeExposure =
     relativePasses.reduce((sum, pass) => sum + pass.relativeWeight, 0) /

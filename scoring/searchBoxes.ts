@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from './geodesy';
+import { expandBounds } from './bounds';
 import type { Bounds, LatLon } from './types';
 
 /** A run ends once its height plus width exceeds this, about 150 m. */
@@ -22,7 +22,6 @@ export function listSearchBoxes(
   points: readonly LatLon[],
   marginM: number,
 ): SearchBox[] {
-  const latMargin = marginM / METRES_PER_DEGREE;
   const boxes: SearchBox[] = [];
   let firstIndex = 0;
   while (firstIndex < points.length - 1) {
@@ -30,12 +29,7 @@ export function listSearchBoxes(
     firstIndex = box.lastIndex;
     if (Math.abs(box.south) > MAX_LAT || box.east - box.west > 180) continue;
 
-    const lonMargin = latMargin / Math.cos(box.south * RADIANS_PER_DEGREE);
-    box.south -= latMargin;
-    box.north += latMargin;
-    box.west -= lonMargin;
-    box.east += lonMargin;
-    boxes.push(box);
+    boxes.push(Object.assign(box, expandBounds(box, marginM)));
   }
   return boxes;
 }

@@ -1,3 +1,5 @@
+import { getMetersPerLonDegree } from '@scoring';
+
 import type { MapBounds, MapCamera, MapPadding } from '@/platform/map';
 
 import { projectPosition, unprojectPoint, type Vector } from './mercator';
@@ -15,7 +17,6 @@ export interface Viewport extends Size {
   worldSizePx: number;
 }
 
-const EQUATOR_LENGTH_M = 40_075_017;
 const MIN_WORLD_SIZE_PX = TILE_SIZE_PX;
 const MAX_WORLD_SIZE_PX = TILE_SIZE_PX * 2 ** MAX_TILE_ZOOM;
 /** Keeps a route visible when sheets cover almost the whole map. */
@@ -61,8 +62,7 @@ export function frameCamera(
   };
 
   if (camera.kind === 'center') {
-    const parallelLengthM =
-      EQUATOR_LENGTH_M * Math.cos((camera.center.lat * Math.PI) / 180);
+    const parallelLengthM = 360 * getMetersPerLonDegree(camera.center.lat);
     const worldSizePx = clampWorldSize(
       (size.width * parallelLengthM) / camera.spanM,
     );

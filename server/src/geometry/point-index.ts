@@ -1,11 +1,11 @@
 import KDBush from 'kdbush';
 import {
+  expandBounds,
+  METERS_PER_DEGREE,
+  RADIANS_PER_DEGREE,
   type Bounds,
   type LatLon,
-  METRES_PER_DEGREE,
-  RADIANS_PER_DEGREE,
 } from '@scoring';
-import { expandBounds } from './bounds';
 
 /** Finds points by distance, measured on the plane that is tangent at the query point. */
 export class PointIndex<Point extends LatLon> {
@@ -20,7 +20,7 @@ export class PointIndex<Point extends LatLon> {
   listWithin(center: LatLon, radiusM: number): Point[] {
     const { lat, lon } = center;
     const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
-    const radiusDeg = radiusM / METRES_PER_DEGREE;
+    const radiusDeg = radiusM / METERS_PER_DEGREE;
     const bounds = { west: lon, south: lat, east: lon, north: lat };
     return this.listNearBounds(bounds, radiusM).filter(
       (point) =>

@@ -4,13 +4,13 @@ import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 
 import type { CountryCode } from '@rules/regions';
 import {
-  type Bounds,
+  expandBounds,
   getBounds,
-  type LatLon,
   MATCH_RADIUS_M,
   projectOntoPath,
+  type Bounds,
+  type LatLon,
 } from '@scoring';
-import { expandBounds } from '../geometry/bounds';
 import { findCountryAt } from './country';
 import { GraphStorage } from './graph-storage';
 import { RoadGraphRepository } from './road-graph.repository';

@@ -2,7 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 
-import { getBounds, RADIANS_PER_DEGREE, type LatLon } from '@scoring';
+import {
+  expandBounds,
+  getBounds,
+  getBoundsCenter,
+  RADIANS_PER_DEGREE,
+  type LatLon,
+} from '@scoring';
 
 import { RADIUS, useTheme, type Tone } from '@/theme';
 import { decodePolyline } from '@/utils/polyline';
@@ -10,8 +16,8 @@ import { decodePolyline } from '@/utils/polyline';
 const SIZE = 56;
 const DRAWING_SIZE = 38;
 
-/** About 10 m, so that a path of one point has an extent. */
-const MARGIN_DEG = 0.0001;
+/** Gives the bounds of a single point a nonzero size. */
+const MARGIN_M = 10;
 
 interface Props {
   polyline: string;
@@ -47,8 +53,11 @@ export function TripThumbnail({ polyline, tone }: Props): ReactElement {
 }
 
 function projectPoints(points: LatLon[]): { x: number; y: number }[] {
-  const { south, west, north, east } = getBounds(points, MARGIN_DEG);
-  const center = { lat: (south + north) / 2, lon: (west + east) / 2 };
+  const { south, west, north, east } = expandBounds(
+    getBounds(points),
+    MARGIN_M,
+  );
+  const center = getBoundsCenter(points);
   const lonScale = Math.cos(center.lat * RADIANS_PER_DEGREE);
   const scale =
     DRAWING_SIZE / Math.max(north - south, (east - west) * lonScale);

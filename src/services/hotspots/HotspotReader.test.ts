@@ -1,5 +1,5 @@
 import { UNCOVERED_ROUTE } from '@dev/testing/tripBuilders';
-import { getBounds } from '@scoring';
+import { expandBounds, getBounds } from '@scoring';
 import {
   createBoxPolygon,
   createHotspot,
@@ -107,7 +107,7 @@ describe('listHeaviestHotspots', () => {
     await cache.downloadRegion('US-CA');
 
     const hotspots = await cache.listHeaviestHotspots(
-      getBounds(ROUTE, 0.001),
+      expandBounds(getBounds(ROUTE), 100),
       2,
     );
 

@@ -1,4 +1,4 @@
-import { getDistanceM, METRES_PER_DEGREE, type LatLon } from '@scoring';
+import { getDistanceM, METERS_PER_DEGREE, type LatLon } from '@scoring';
 
 import type { ScoredTripSummary } from './Insights';
 
@@ -64,7 +64,7 @@ function groupByJourney(trips: readonly JourneyTrip[]): JourneyTrip[][] {
 /** The latitude test spares most pairs the trigonometry. */
 function isSamePlace(a: LatLon, b: LatLon): boolean {
   return (
-    Math.abs(a.lat - b.lat) * METRES_PER_DEGREE <= SAME_PLACE_RADIUS_M &&
+    Math.abs(a.lat - b.lat) * METERS_PER_DEGREE <= SAME_PLACE_RADIUS_M &&
     getDistanceM(a, b) <= SAME_PLACE_RADIUS_M
   );
 }

@@ -15,10 +15,10 @@ import {
   union,
 } from 'clipper2-ts';
 import {
+  getMetersPerLonDegree,
+  METERS_PER_DEGREE,
   type CoveragePolygon,
   type LatLon,
-  METRES_PER_DEGREE,
-  RADIANS_PER_DEGREE,
 } from '@scoring';
 
 /** Five decimals resolve a metre, as the plane does. */
@@ -35,14 +35,13 @@ export class PolygonPlane {
   private readonly metresPerLonDegree: number;
 
   constructor(referenceLat: number) {
-    this.metresPerLonDegree =
-      METRES_PER_DEGREE * Math.cos(referenceLat * RADIANS_PER_DEGREE);
+    this.metresPerLonDegree = getMetersPerLonDegree(referenceLat);
   }
 
   projectPoint({ lat, lon }: LatLon): Point64 {
     return {
       x: Math.round(lon * this.metresPerLonDegree),
-      y: Math.round(lat * METRES_PER_DEGREE),
+      y: Math.round(lat * METERS_PER_DEGREE),
     };
   }
 
@@ -80,7 +79,7 @@ export class PolygonPlane {
 
   private unprojectRing(path: Path64): number[][] {
     return [...path, path[0]].map(({ x, y }) =>
-      [x / this.metresPerLonDegree, y / METRES_PER_DEGREE].map(
+      [x / this.metresPerLonDegree, y / METERS_PER_DEGREE].map(
         (degrees) => Math.round(degrees * POSITION_SCALE) / POSITION_SCALE,
       ),
     );

@@ -1,7 +1,6 @@
 import KDBush from 'kdbush';
 
-import { getBounds, getDistanceM, type LatLon } from '@scoring';
-import { expandBounds } from '../../geometry/bounds';
+import { expandBounds, getBounds, getDistanceM, type LatLon } from '@scoring';
 import type { OsmNode } from '../osm/osm-element';
 
 interface LocalityType {

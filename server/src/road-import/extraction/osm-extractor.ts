@@ -1,6 +1,5 @@
-import type { LatLon } from '@scoring';
+import { getBoundsCenter, type LatLon } from '@scoring';
 import type { ImportedPlace } from '../../places/place';
-import { getBoundsCenter } from '../../geometry/bounds';
 import type { Road } from '../../road-graph/roads.repository';
 import type {
   OsmElement,

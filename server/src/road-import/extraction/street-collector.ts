@@ -1,5 +1,4 @@
-import { getDistanceM, type LatLon } from '@scoring';
-import { getBoundsCenter } from '../../geometry/bounds';
+import { getBoundsCenter, getDistanceM, type LatLon } from '@scoring';
 
 /** About 1 km. Ways of one name in touching cells are one street. */
 const CELL_SIZE_DEG = 0.01;

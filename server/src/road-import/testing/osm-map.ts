@@ -1,6 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 
-import { type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@scoring';
+import {
+  getMetersPerLonDegree,
+  METERS_PER_DEGREE,
+  type LatLon,
+} from '@scoring';
 import {
   formatOsmElement,
   OSM_XML_FOOTER,
@@ -34,8 +38,8 @@ export class OsmMap {
   getPoint([eastM, northM]: Offset): LatLon {
     const { lat, lon } = this.origin;
     return {
-      lat: lat + northM / METRES_PER_DEGREE,
-      lon: lon + eastM / METRES_PER_DEGREE / Math.cos(lat * RADIANS_PER_DEGREE),
+      lat: lat + northM / METERS_PER_DEGREE,
+      lon: lon + eastM / getMetersPerLonDegree(lat),
     };
   }
 
