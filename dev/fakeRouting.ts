@@ -1,3 +1,4 @@
+import { encodePolyline } from '@rules/polyline';
 import {
   getDistanceM,
   getPathLengthM,
@@ -9,8 +10,7 @@ import type {
   Place,
   RouteOption,
   RoutingService,
-} from '@/services/routing/RoutingService';
-import { encodePolyline } from '@/utils/polyline';
+} from '@/services/planning/RoutingService';
 
 import { SAMPLE_PLACES } from './sampleData/samplePlaces';
 

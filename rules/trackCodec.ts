@@ -1,68 +1,20 @@
 import type { TrackPoint } from '../scoring/types';
+import { decodeRows, encodeRows } from './deltaCodec';
+import { parsePosition, UNITS_PER_DEGREE } from './polyline';
 
-/**
- * A track travels and is stored as one string, about a tenth the size of its JSON.
- * Each point is six integers, written as differences from the previous point in
- * the character scheme of encoded polylines.
- */
+/** An encoded track is about a tenth the size of its JSON. */
 const FIELD_COUNT = 6;
-export const UNITS_PER_DEGREE = 1e6;
 const UNITS_PER_METER = 10;
 const UNKNOWN_BEARING = -1;
 
-const FIRST_CHAR_CODE = 63;
-const DIGIT_BASE = 32;
-/** Ten base-32 digits stay below 2^53, so decoding is exact. */
-const MAX_DIGIT_SCALE = DIGIT_BASE ** 9;
-
 /** Keeps time to 1 ms, position to 11 cm, speed and accuracy to 0.1, and bearing to 1°. */
 export function encodeTrack(points: readonly TrackPoint[]): string {
-  let previousFields: number[] = new Array<number>(FIELD_COUNT).fill(0);
-  return points
-    .map((point) => {
-      const fields = quantizePoint(point);
-      let text = '';
-      for (let index = 0; index < FIELD_COUNT; index++) {
-        text += encodeInteger(fields[index] - previousFields[index]);
-      }
-      previousFields = fields;
-      return text;
-    })
-    .join('');
+  return encodeRows(points, quantizePoint);
 }
 
-/** Throws a RangeError when `text` is not a whole number of points, or a position is off the globe. */
+/** Throws a RangeError when `text` is malformed or a coordinate is out of range. */
 export function decodeTrack(text: string): TrackPoint[] {
-  const points: TrackPoint[] = [];
-  const fields = new Array<number>(FIELD_COUNT).fill(0);
-  let fieldIndex = 0;
-  let value = 0;
-  let scale = 1;
-
-  for (let index = 0; index < text.length; index++) {
-    const digit = text.charCodeAt(index) - FIRST_CHAR_CODE;
-    if (digit < 0 || digit >= 2 * DIGIT_BASE || scale > MAX_DIGIT_SCALE) {
-      throw new RangeError(`track has an invalid character at index ${index}`);
-    }
-    if (digit >= DIGIT_BASE) {
-      value += (digit - DIGIT_BASE) * scale;
-      scale *= DIGIT_BASE;
-      continue;
-    }
-    value += digit * scale;
-    fields[fieldIndex++] += value % 2 === 0 ? value / 2 : -(value + 1) / 2;
-    value = 0;
-    scale = 1;
-    if (fieldIndex === FIELD_COUNT) {
-      points.push(restorePoint(fields, points.length));
-      fieldIndex = 0;
-    }
-  }
-
-  if (fieldIndex !== 0 || scale !== 1) {
-    throw new RangeError(`track ends inside point ${points.length}`);
-  }
-  return points;
+  return decodeRows(text, FIELD_COUNT, restorePoint);
 }
 
 function quantizePoint(point: TrackPoint): number[] {
@@ -78,12 +30,11 @@ function quantizePoint(point: TrackPoint): number[] {
   ];
 }
 
-function restorePoint(fields: number[], pointIndex: number): TrackPoint {
-  const lat = fields[1] / UNITS_PER_DEGREE;
-  const lon = fields[2] / UNITS_PER_DEGREE;
-  if (Math.abs(lat) > 90 || Math.abs(lon) > 180) {
-    throw new RangeError(`track point ${pointIndex} is not a valid position`);
-  }
+function restorePoint(
+  fields: readonly number[],
+  pointIndex: number,
+): TrackPoint {
+  const { lat, lon } = parsePosition(fields[1], fields[2], pointIndex);
   return {
     ts: fields[0],
     lat,
@@ -92,20 +43,4 @@ function restorePoint(fields: number[], pointIndex: number): TrackPoint {
     accuracyM: fields[4] / UNITS_PER_METER,
     bearingDeg: fields[5] < 0 ? null : fields[5],
   };
-}
-
-// Arithmetic replaces bit operations, which would truncate a timestamp to 32 bits.
-function encodeInteger(integer: number): string {
-  if (!Number.isSafeInteger(integer)) {
-    throw new RangeError('every field of a track point must be finite');
-  }
-  let value = integer < 0 ? -2 * integer - 1 : 2 * integer;
-  let text = '';
-  while (value >= DIGIT_BASE) {
-    text += String.fromCharCode(
-      FIRST_CHAR_CODE + DIGIT_BASE + (value % DIGIT_BASE),
-    );
-    value = Math.floor(value / DIGIT_BASE);
-  }
-  return text + String.fromCharCode(FIRST_CHAR_CODE + value);
 }

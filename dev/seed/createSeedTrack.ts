@@ -1,5 +1,5 @@
-import type { RouteOption } from '@/services/routing/RoutingService';
-import { decodePolyline } from '@/utils/polyline';
+import type { RouteOption } from '@/services/planning/RoutingService';
+import { decodePolyline } from '@rules/polyline';
 import { getDestinationPoint, type TrackPoint } from '@scoring';
 
 import type { SeededRandom } from '../sampleData/SeededRandom';

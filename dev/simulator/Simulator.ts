@@ -1,10 +1,10 @@
+import { decodePolyline } from '@rules/polyline';
 import { slicePath, type LatLon } from '@scoring';
 
 import type { LocationFix, PermissionKind } from '@/platform/recording';
 import type { AppServices } from '@/services/createServices';
 import { SAMPLING_BY_MODE } from '@/services/recording/detection/thresholds';
 import { ListenerSet } from '@/utils/ListenerSet';
-import { decodePolyline } from '@/utils/polyline';
 
 import type { FakePlatform } from '../fakes/createFakePlatform';
 import { ALL_PERMISSIONS_GRANTED } from '../fakes/FakePermissions';

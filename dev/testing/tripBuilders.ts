@@ -11,7 +11,7 @@ import {
   TEST_START_TIME,
 } from '@scoring/testing/builders';
 
-import type { PlanDraft } from '@/services/plans/SavedPlan';
+import type { Plan } from '@/services/planning/Plan';
 
 import type { RecordedTrip } from '@/services/trips/Trip';
 
@@ -65,7 +65,7 @@ export function createRecordedTrip({
   };
 }
 
-export function createPlanDraft(overrides: Partial<PlanDraft> = {}): PlanDraft {
+export function createPlan(overrides: Partial<Plan> = {}): Plan {
   return {
     origin: RISKY_ROUTE[0],
     originLabel: 'Home',

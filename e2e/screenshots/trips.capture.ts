@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { decodePolyline } from '@/utils/polyline';
 import { SAMPLE_PLACES } from '@dev/sampleData/samplePlaces';
+
+import { decodePolyline } from '@rules/polyline';
 
 import { expect, test } from '../support/fixtures';
 import { getTripRow, swipeLeft } from '../support/tripList';

@@ -1,4 +1,4 @@
-import type { RouteOption } from '@/services/routing/RoutingService';
+import type { RouteOption } from '@/services/planning/RoutingService';
 
 import { i18n } from '.';
 import { getDisplayMinutes, type Formatter } from './createFormatter';

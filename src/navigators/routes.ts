@@ -5,8 +5,8 @@ import type {
 
 import type { Hotspot, ScoredRoute } from '@scoring';
 
-import type { PlanEndName, Waypoint } from '@/services/planning/RoutePlan';
-import type { RouteOption } from '@/services/routing/RoutingService';
+import type { EndpointName, Waypoint } from '@/services/planning/RouteSearch';
+import type { RouteOption } from '@/services/planning/RoutingService';
 
 export type TabParams = {
   Plan: { origin: Waypoint; destination: Waypoint } | undefined;
@@ -22,7 +22,7 @@ export type StackParams = {
   PasswordReset: { email: string };
   Permissions: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  PlaceSearch: { end: PlanEndName };
+  PlaceSearch: { end: EndpointName };
   Directions: { route: RouteOption; destinationLabel: string };
   ScoreDetails: { score: ScoredRoute; datasetVersion?: string | null };
   Hotspot: { hotspot: Hotspot };

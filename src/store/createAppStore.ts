@@ -11,14 +11,14 @@ import type { ChangeTopic } from '@/services/ChangeFeed';
 import type { AppServices } from '@/services/createServices';
 
 import { appApi } from './appApi';
-import { planSlice } from './slices/planSlice';
+import { routeSearchSlice } from './slices/routeSearchSlice';
 import {
   sessionLoaded,
   sessionLoadFailed,
   sessionSlice,
 } from './slices/sessionSlice';
 
-const rootReducer = combineSlices(appApi, planSlice, sessionSlice);
+const rootReducer = combineSlices(appApi, routeSearchSlice, sessionSlice);
 
 export type AppState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<AppState, AppServices, UnknownAction>;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, IconButton, Text, Touchable } from '@/components/ui';
-import type { PlanRequest } from '@/hooks/plan/usePlanRequest';
-import type { PlanEnd, PlanEndName } from '@/services/planning/RoutePlan';
+import type { RouteSearch } from '@/hooks/plan/useRouteSearch';
+import type { Endpoint, EndpointName } from '@/services/planning/RouteSearch';
 import {
   createStyleHook,
   MIN_TOUCH_SIZE,
@@ -14,9 +14,9 @@ import {
 } from '@/theme';
 
 interface EndRowProps {
-  name: PlanEndName;
-  end: PlanEnd | null;
-  onPress: (name: PlanEndName) => void;
+  name: EndpointName;
+  end: Endpoint | null;
+  onPress: (name: EndpointName) => void;
 }
 
 function EndRow({ name, end, onPress }: EndRowProps): ReactElement {
@@ -49,7 +49,7 @@ function EndRow({ name, end, onPress }: EndRowProps): ReactElement {
 }
 
 /** The floating card with the origin and the destination. */
-export function EndsCard({ request }: { request: PlanRequest }): ReactElement {
+export function EndsCard({ request }: { request: RouteSearch }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { ends, editEnd, swapEnds, clear } = request;

@@ -4,7 +4,7 @@ import { getDistanceM, type LatLon } from '@scoring';
 
 import { ListCard, ListRow, Text, type IconName } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
-import type { Place } from '@/services/routing/RoutingService';
+import type { Place } from '@/services/planning/RoutingService';
 
 const PLACE_ICONS: Record<Place['kind'], IconName> = {
   address: 'home',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { decodePolyline } from '@rules/polyline';
 import { listHeaviestPasses, type Hotspot, type LatLon } from '@scoring';
 
 import {
@@ -19,9 +20,8 @@ import {
   getScoreValue,
   type RankedRoute,
 } from '@/services/planning/compareRoutes';
-import type { RoutePlan } from '@/services/planning/RoutePlan';
+import type { RouteSearchResult } from '@/services/planning/RouteSearch';
 import { useTheme } from '@/theme';
-import { decodePolyline } from '@/utils/polyline';
 
 import { placeCallouts } from './placeCallouts';
 import { RouteCallout } from './RouteCallout';
@@ -31,7 +31,7 @@ const ROUTE_HOTSPOT_COUNT = 10;
 const UNSELECTED_ALPHA = 'A6';
 
 interface Props {
-  plan: RoutePlan | null;
+  plan: RouteSearchResult | null;
   comparison: RouteComparison;
   visibleHotspots: VisibleHotspots;
   position: LatLon | null;
@@ -56,7 +56,7 @@ function listRouteHotspots(ranking: RankedRoute[]): Hotspot[] {
 
 /** Joins each end, such as the middle of a park, to the road where the route stops. */
 function createAccessLines(
-  { origin, destination }: RoutePlan,
+  { origin, destination }: RouteSearchResult,
   path: LatLon[],
   color: string,
 ): MapLine[] {

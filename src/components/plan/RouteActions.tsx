@@ -6,7 +6,7 @@ import { Button } from '@/components/ui';
 import { useSavedPlans } from '@/hooks/plan/useSavedPlans';
 import { useStartDrive } from '@/hooks/recording/useStartDrive';
 import type { RankedRoute } from '@/services/planning/compareRoutes';
-import type { RoutePlan } from '@/services/planning/RoutePlan';
+import type { RouteSearchResult } from '@/services/planning/RouteSearch';
 import { createStyleHook, SPACING, useTheme } from '@/theme';
 
 export const ROUTE_ACTIONS_HEIGHT = 72;
@@ -16,7 +16,7 @@ export function RouteActions({
   plan,
   selected,
 }: {
-  plan: RoutePlan;
+  plan: RouteSearchResult;
   selected: RankedRoute;
 }): ReactElement {
   const styles = useStyles();

@@ -6,13 +6,13 @@ import { Banner, ProgressBar, Text } from '@/components/ui';
 import { useDownloadProgress } from '@/hooks/plan/useDownloadProgress';
 import type { RouteComparison } from '@/hooks/plan/useRouteComparison';
 import { getExtraMinutes } from '@/i18n/describeRoute';
-import type { RoutePlan } from '@/services/planning/RoutePlan';
+import type { RouteSearchResult } from '@/services/planning/RouteSearch';
 import { createStyleHook, RADIUS, SPACING } from '@/theme';
 
 import { RouteOptionCard } from './RouteOptionCard';
 
 interface Props {
-  plan: RoutePlan;
+  plan: RouteSearchResult;
   comparison: RouteComparison;
   isExpanded: boolean;
   onExpandedChange: (isExpanded: boolean) => void;

@@ -24,13 +24,13 @@ import {
   getScoreValue,
   type RankedRoute,
 } from '@/services/planning/compareRoutes';
-import type { RoutePlan } from '@/services/planning/RoutePlan';
+import type { RouteSearchResult } from '@/services/planning/RouteSearch';
 import { createStyleHook, RADIUS, SPACING } from '@/theme';
 
 const TOP_HOTSPOT_COUNT = 3;
 
 interface Props {
-  plan: RoutePlan;
+  plan: RouteSearchResult;
   option: RankedRoute;
   isSelected: boolean;
   isExpanded: boolean;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import type { RouteOption } from '@/services/routing/RoutingService';
+import type { RouteOption } from '@/services/planning/RoutingService';
 import { useTheme } from '@/theme';
 
 type ManeuverType = RouteOption['maneuvers'][number]['type'];

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { decodePolyline } from '@rules/polyline';
 import {
   listHeaviestPasses,
   slicePath,
@@ -24,7 +25,6 @@ import {
   type TripDetail,
 } from '@/services/trips/Trip';
 import { useTheme } from '@/theme';
-import { decodePolyline } from '@/utils/polyline';
 
 import { splitAtGaps } from './splitAtGaps';
 

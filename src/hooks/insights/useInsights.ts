@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import { i18n } from '@/i18n';
 import { formatHotspotName } from '@/i18n/describeHotspot';
 import type { Insights, JourneyEnd } from '@/services/insights/Insights';
-import type { Waypoint } from '@/services/planning/RoutePlan';
+import type { Waypoint } from '@/services/planning/RouteSearch';
 import { useGetInsightsQuery } from '@/store/endpoints/insights';
 
 export interface JourneyWaypoints {

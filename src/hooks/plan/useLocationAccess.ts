@@ -1,20 +1,20 @@
 import { showErrorToast } from '@/hooks/common/toast';
 import { useServices } from '@/hooks/common/useServices';
-import type { LocationProblem } from '@/services/planning/locatePhone';
+import type { LocationErrorCode } from '@/services/planning/getDeviceLocation';
 import {
   useAllowLocationMutation,
-  useLocatePhoneQuery,
+  useGetDeviceLocationQuery,
 } from '@/store/endpoints/plan';
 
 interface LocationAccess {
-  problem: LocationProblem | null;
+  problem: LocationErrorCode | null;
   /** Shows the prompt, opens the phone's settings, or looks for the position again. */
   resolveProblem: () => void;
 }
 
 export function useLocationAccess(): LocationAccess {
   const { links } = useServices();
-  const { data, refetch } = useLocatePhoneQuery();
+  const { data, refetch } = useGetDeviceLocationQuery();
   const [allowLocation] = useAllowLocationMutation();
   const problem = data?.problem ?? null;
 

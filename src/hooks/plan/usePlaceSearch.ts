@@ -6,17 +6,17 @@ import type { LatLon } from '@scoring';
 
 import { showErrorToast } from '@/hooks/common/toast';
 import { describeError } from '@/i18n/describeError';
-import type { PlanEnd, PlanEndName } from '@/services/planning/RoutePlan';
-import type { Place } from '@/services/routing/RoutingService';
+import type { Endpoint, EndpointName } from '@/services/planning/RouteSearch';
+import type { Place } from '@/services/planning/RoutingService';
 import {
   useAddRecentPlaceMutation,
   useClearRecentPlacesMutation,
   useListRecentPlacesQuery,
-  useLocatePhoneQuery,
+  useGetDeviceLocationQuery,
   useSearchPlacesQuery,
 } from '@/store/endpoints/plan';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { planRoutes } from '@/store/slices/planSlice';
+import { searchRoutes } from '@/store/slices/routeSearchSlice';
 
 const DEBOUNCE_MS = 200;
 const MIN_QUERY_LENGTH = 2;
@@ -65,19 +65,19 @@ function useSearchResults(text: string, near: LatLon | null): SearchResults {
   return { status: isSettled ? 'empty' : 'loading' };
 }
 
-export function usePlaceSearch(endName: PlanEndName): PlaceSearch {
+export function usePlaceSearch(endName: EndpointName): PlaceSearch {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const ends = useAppSelector((state) => state.plan.ends);
-  const position = useLocatePhoneQuery().data?.position ?? null;
+  const ends = useAppSelector((state) => state.routeSearch.ends);
+  const position = useGetDeviceLocationQuery().data?.position ?? null;
   const [addRecentPlace] = useAddRecentPlaceMutation();
   const [clearRecentPlaces] = useClearRecentPlacesMutation();
   const [text, setText] = useState('');
   const otherEnd = endName === 'origin' ? ends.destination : ends.origin;
   const near = otherEnd && otherEnd !== 'currentLocation' ? otherEnd : position;
 
-  function chooseEnd(end: PlanEnd): void {
-    void dispatch(planRoutes({ ...ends, [endName]: end }));
+  function chooseEnd(end: Endpoint): void {
+    void dispatch(searchRoutes({ ...ends, [endName]: end }));
     navigation.goBack();
   }
 

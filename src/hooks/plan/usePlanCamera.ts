@@ -1,14 +1,14 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { decodePolyline } from '@rules/polyline';
 import type { LatLon } from '@scoring';
 
 import { createFitCamera } from '@/components/map';
 import { useServices } from '@/hooks/common/useServices';
 import type { MapCamera } from '@/platform/map';
-import type { RoutePlan } from '@/services/planning/RoutePlan';
-import { useLocatePhoneQuery } from '@/store/endpoints/plan';
+import type { RouteSearchResult } from '@/services/planning/RouteSearch';
+import { useGetDeviceLocationQuery } from '@/store/endpoints/plan';
 import { useGetRecorderStatusQuery } from '@/store/endpoints/recording';
-import { decodePolyline } from '@/utils/polyline';
 
 const NEIGHBOURHOOD_SPAN_M = 3500;
 const GREAT_BRITAIN: MapCamera = {
@@ -21,7 +21,7 @@ const UNITED_STATES: MapCamera = {
 };
 
 function createCamera(
-  plan: RoutePlan | null,
+  plan: RouteSearchResult | null,
   position: LatLon | null,
   locale: string,
 ): MapCamera {
@@ -43,9 +43,9 @@ interface PlanCamera {
   resetCamera: () => void;
 }
 
-export function usePlanCamera(plan: RoutePlan | null): PlanCamera {
+export function usePlanCamera(plan: RouteSearchResult | null): PlanCamera {
   const { locale } = useServices().deviceInfo;
-  const { data, refetch } = useLocatePhoneQuery();
+  const { data, refetch } = useGetDeviceLocationQuery();
   const position = data?.position ?? null;
   const followedPosition = plan ? null : position;
   const [resetCount, setResetCount] = useState(0);

@@ -1,13 +1,16 @@
 import { useState } from 'react';
 
 import { useAndroidBack } from '@/hooks/common/useAndroidBack';
-import type { LocationProblem } from '@/services/planning/locatePhone';
-import type { PlanEndName, RoutePlan } from '@/services/planning/RoutePlan';
+import type { LocationErrorCode } from '@/services/planning/getDeviceLocation';
+import type {
+  EndpointName,
+  RouteSearchResult,
+} from '@/services/planning/RouteSearch';
 import type { ServiceError } from '@/store/appApi';
 import { useListSavedPlansQuery } from '@/store/endpoints/plan';
 
 import { useLocationAccess } from './useLocationAccess';
-import { usePlanRequest, type PlanRequest } from './usePlanRequest';
+import { useRouteSearch, type RouteSearch } from './useRouteSearch';
 import { useRouteComparison, type RouteComparison } from './useRouteComparison';
 import { useVisibleHotspots, type VisibleHotspots } from './useVisibleHotspots';
 
@@ -15,14 +18,14 @@ export type PlanView =
   | { kind: 'idle'; hasSavedPlans: boolean }
   | { kind: 'loading' }
   | { kind: 'noRoute' }
-  | { kind: 'needsLocation'; problem: LocationProblem; end: PlanEndName }
+  | { kind: 'needsLocation'; problem: LocationErrorCode; end: EndpointName }
   | { kind: 'failed'; error: ServiceError }
   /** With an `error`, `plan` is the result before the failed request. */
-  | { kind: 'routes'; plan: RoutePlan; error: ServiceError | null };
+  | { kind: 'routes'; plan: RouteSearchResult; error: ServiceError | null };
 
 export interface PlanScreenState {
   view: PlanView;
-  request: PlanRequest;
+  request: RouteSearch;
   comparison: RouteComparison;
   visibleHotspots: VisibleHotspots;
   isExpanded: boolean;
@@ -31,8 +34,8 @@ export interface PlanScreenState {
 }
 
 function selectView(
-  { ends, plan, failure, isLoading }: PlanRequest,
-  problem: LocationProblem | null,
+  { ends, plan, failure, isLoading }: RouteSearch,
+  problem: LocationErrorCode | null,
   hasSavedPlans: boolean,
 ): PlanView {
   const end = ends.origin === 'currentLocation' ? 'origin' : 'destination';
@@ -50,13 +53,13 @@ function selectView(
 }
 
 export function usePlanScreen(): PlanScreenState {
-  const request = usePlanRequest();
+  const request = useRouteSearch();
   const location = useLocationAccess();
   const comparison = useRouteComparison(request.plan);
   const visibleHotspots = useVisibleHotspots(request.plan === null);
   const hasSavedPlans = Boolean(useListSavedPlansQuery().data?.length);
   // The sheet collapses whenever the ends change, so that the map shows the result.
-  const [expandedEnds, setExpandedEnds] = useState<PlanRequest['ends'] | null>(
+  const [expandedEnds, setExpandedEnds] = useState<RouteSearch['ends'] | null>(
     null,
   );
   const isExpanded = expandedEnds === request.ends;

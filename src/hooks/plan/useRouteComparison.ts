@@ -3,13 +3,13 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { useServices } from '@/hooks/common/useServices';
 import {
-  getRouteVerdict,
+  compareRoutes,
   rankRoutes,
   type RankedRoute,
-  type RouteVerdict,
+  type RouteComparisonResult,
 } from '@/services/planning/compareRoutes';
-import type { RoutePlan } from '@/services/planning/RoutePlan';
-import type { RouteOption } from '@/services/routing/RoutingService';
+import type { RouteSearchResult } from '@/services/planning/RouteSearch';
+import type { RouteOption } from '@/services/planning/RoutingService';
 import {
   useDownloadRouteRegionsMutation,
   useScoreRoutesQuery,
@@ -18,14 +18,16 @@ import {
 export interface RouteComparison {
   ranking: RankedRoute[];
   selected: RankedRoute | null;
-  verdict: RouteVerdict | null;
+  verdict: RouteComparisonResult | null;
   scoringStatus: 'scoring' | 'downloading' | 'failed' | 'done';
   selectRoute: (route: RouteOption) => void;
   retryScoring: () => void;
 }
 
 /** Scores the plan's routes on the phone, first downloading any region that it lacks. */
-export function useRouteComparison(plan: RoutePlan | null): RouteComparison {
+export function useRouteComparison(
+  plan: RouteSearchResult | null,
+): RouteComparison {
   const { haptics } = useServices();
   const polylines = useMemo(
     () => plan?.routes.map(({ polyline }) => polyline),
@@ -70,7 +72,7 @@ export function useRouteComparison(plan: RoutePlan | null): RouteComparison {
       ranking.find(({ route }) => route === chosenRoute) ??
       ranking.at(0) ??
       null,
-    verdict: getRouteVerdict(ranking),
+    verdict: compareRoutes(ranking),
     scoringStatus: getScoringStatus(),
     selectRoute,
     retryScoring: () => void downloadRegions(polylines ?? []),

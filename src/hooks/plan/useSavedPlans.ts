@@ -6,20 +6,20 @@ import {
   getScoreValue,
   type RankedRoute,
 } from '@/services/planning/compareRoutes';
-import type { RoutePlan } from '@/services/planning/RoutePlan';
-import type { SavedPlan } from '@/services/plans/SavedPlan';
+import type { RouteSearchResult } from '@/services/planning/RouteSearch';
+import type { SavedPlan } from '@/services/planning/Plan';
 import {
   useDeletePlanMutation,
   useListSavedPlansQuery,
   useSavePlanMutation,
 } from '@/store/endpoints/plan';
 import { useAppDispatch } from '@/store/hooks';
-import { planOpened } from '@/store/slices/planSlice';
+import { routeSearchRestored } from '@/store/slices/routeSearchSlice';
 
 interface SavedPlans {
   savedPlans: SavedPlan[];
   isSaving: boolean;
-  savePlan: (plan: RoutePlan, choice: RankedRoute) => void;
+  savePlan: (plan: RouteSearchResult, choice: RankedRoute) => void;
   openPlan: (savedPlan: SavedPlan) => void;
   deletePlan: (savedPlan: SavedPlan) => void;
 }
@@ -33,7 +33,7 @@ export function useSavedPlans(): SavedPlans {
   const [remove] = useDeletePlanMutation();
 
   function savePlan(
-    { origin, destination }: RoutePlan,
+    { origin, destination }: RouteSearchResult,
     { route, score }: RankedRoute,
   ): void {
     save({
@@ -57,7 +57,7 @@ export function useSavedPlans(): SavedPlans {
     score,
   }: SavedPlan): void {
     dispatch(
-      planOpened({
+      routeSearchRestored({
         origin: { ...origin, label: originLabel },
         destination: { ...destination, label: destLabel },
         routes: [route],

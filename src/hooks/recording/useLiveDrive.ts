@@ -13,7 +13,7 @@ import {
   useGetRecorderStatusQuery,
 } from '@/store/endpoints/recording';
 import { useAppDispatch } from '@/store/hooks';
-import { planCleared } from '@/store/slices/planSlice';
+import { routeSearchCleared } from '@/store/slices/routeSearchSlice';
 
 import { usePlanGuidance, type PlanGuidance } from './usePlanGuidance';
 
@@ -69,7 +69,7 @@ export function useLiveDrive(): LiveDriveState {
       const tripId = await end().unwrap();
       haptics.playSuccess();
       // Before arrival, the driver may have stopped on the way and still need the routes.
-      if (guidance?.status === 'arrived') dispatch(planCleared());
+      if (guidance?.status === 'arrived') dispatch(routeSearchCleared());
       if (tripId) return openTrip(tripId);
       showToast(t('recording.live.tooShort'));
       navigation.goBack();

@@ -5,7 +5,7 @@ import { showErrorToast } from '@/hooks/common/toast';
 import { useConfirmation } from '@/hooks/common/useConfirmation';
 import { useServices } from '@/hooks/common/useServices';
 import { findLocationBlocker } from '@/services/recording/PermissionService';
-import type { RouteOption } from '@/services/routing/RoutingService';
+import type { RouteOption } from '@/services/planning/RoutingService';
 import {
   useRequestPermissionMutation,
   useStartDriveMutation,

@@ -6,7 +6,7 @@ import {
   createStraightRoute,
 } from '@scoring/testing/builders';
 
-import { getRouteVerdict, rankRoutes } from './compareRoutes';
+import { compareRoutes, rankRoutes } from './compareRoutes';
 
 const POINTS = createStraightRoute({ lengthM: 10_000 });
 
@@ -56,9 +56,9 @@ describe('rankRoutes', () => {
   });
 });
 
-describe('getRouteVerdict', () => {
+describe('compareRoutes', () => {
   it('gives the share of the fastest route’s crash weight that the safer one avoids', () => {
-    expect(getRouteVerdict(rankByCrashCounts([40, 10]))).toEqual({
+    expect(compareRoutes(rankByCrashCounts([40, 10]))).toEqual({
       kind: 'avoidsExposure',
       avoidedPercent: 75,
     });
@@ -72,7 +72,7 @@ describe('getRouteVerdict', () => {
     ['onlyRoute', 'there is one route', [10]],
     ['outsideCoverage', 'no route is covered', [null, null]],
   ])('is %s when %s', (expectedKind, _condition, crashCounts) => {
-    expect(getRouteVerdict(rankByCrashCounts(crashCounts))).toEqual({
+    expect(compareRoutes(rankByCrashCounts(crashCounts))).toEqual({
       kind: expectedKind,
     });
   });

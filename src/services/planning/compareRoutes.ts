@@ -1,6 +1,6 @@
 import { findSaferChoiceIndex, type RouteScore } from '@scoring';
 
-import type { RouteOption } from '@/services/routing/RoutingService';
+import type { RouteOption } from './RoutingService';
 
 /** Below this share of crash weight, the difference is within the data's noise. */
 const MIN_NOTABLE_REDUCTION = 0.1;
@@ -13,7 +13,7 @@ export interface RankedRoute {
   isFastest: boolean;
 }
 
-export type RouteVerdict =
+export type RouteComparisonResult =
   | { kind: 'avoidsExposure'; avoidedPercent: number }
   | {
       kind:
@@ -68,7 +68,9 @@ function getReduction(
 }
 
 /** What choosing the safer route buys. Null while there are no scores. */
-export function getRouteVerdict(ranking: RankedRoute[]): RouteVerdict | null {
+export function compareRoutes(
+  ranking: RankedRoute[],
+): RouteComparisonResult | null {
   const [safer] = ranking;
   const fastest = ranking.find(({ isFastest }) => isFastest);
   if (!safer?.score || !fastest) return null;

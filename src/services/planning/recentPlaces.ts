@@ -1,5 +1,5 @@
 import type { AppServices } from '@/services/createServices';
-import type { Place } from '@/services/routing/RoutingService';
+import type { Place } from './RoutingService';
 import type { UserValueKey } from '@/services/session/UserValueStore';
 
 const MAX_RECENT_PLACE_COUNT = 8;

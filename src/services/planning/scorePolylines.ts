@@ -1,7 +1,7 @@
+import { decodePolyline } from '@rules/polyline';
 import { scorePlannedRoute, type RouteScore } from '@scoring';
 
 import type { HotspotCache } from '@/services/hotspots/HotspotCache';
-import { decodePolyline } from '@/utils/polyline';
 
 /** Uses no network. Null until every route can be scored, so that none wins by missing data. */
 export async function scorePolylines(

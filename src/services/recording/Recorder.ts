@@ -3,7 +3,7 @@ import type { LatLon } from '@scoring';
 import type { Unsubscribe } from '@/platform/device';
 import type { LocationEvent, MotionService } from '@/platform/recording';
 import type { ChangeFeed } from '@/services/ChangeFeed';
-import type { RouteOption } from '@/services/routing/RoutingService';
+import type { RouteOption } from '@/services/planning/RoutingService';
 import { TaskQueue } from '@/utils/TaskQueue';
 
 import { ActivityWatcher } from './ActivityWatcher';

@@ -1,6 +1,6 @@
 import type { LocationFix } from '@/platform/recording';
 import type { Database } from '@/services/database/Database';
-import type { RouteOption } from '@/services/routing/RoutingService';
+import type { RouteOption } from '@/services/planning/RoutingService';
 
 import { IDLE_STATE, type DetectionState } from './detection/detectionState';
 import { NO_SUBSCRIPTIONS, type Subscriptions } from './locationSubscriptions';

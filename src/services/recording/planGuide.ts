@@ -1,3 +1,4 @@
+import { decodePolyline } from '@rules/polyline';
 import {
   getDistanceM,
   listHeaviestPasses,
@@ -10,8 +11,7 @@ import {
   type ScoringRegion,
 } from '@scoring';
 
-import type { RouteOption } from '@/services/routing/RoutingService';
-import { decodePolyline } from '@/utils/polyline';
+import type { RouteOption } from '@/services/planning/RoutingService';
 
 const OFF_ROUTE_DISTANCE_M = 60;
 const ARRIVAL_DISTANCE_M = 40;

@@ -1,6 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { createPlanDraft } from '@dev/testing/tripBuilders';
+import { createPlan } from '@dev/testing/tripBuilders';
 import {
   createTestBackend,
   TestPhone,
@@ -113,7 +113,7 @@ describe('once started', () => {
       'a return to the foreground',
       () => phone.platform.lifecycle.setForeground(true),
     ],
-    ['a saved plan', () => phone.services.plans.savePlan(createPlanDraft())],
+    ['a saved plan', () => phone.services.plans.savePlan(createPlan())],
   ])('syncs after %s', async (_event, triggerEvent) => {
     await triggerEvent();
     await flushPromises();

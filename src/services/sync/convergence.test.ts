@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { FAULTS, type Fault } from '@dev/memoryServer';
 
-import { createPlanDraft, createRecordedTrip } from '@dev/testing/tripBuilders';
+import { createPlan, createRecordedTrip } from '@dev/testing/tripBuilders';
 import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
 
 const EDIT_KINDS = [
@@ -117,7 +117,7 @@ class Scenario {
       );
       this.expectedTrips.set(id, { label: null, isExcluded: false });
     } else if (kind === 'savePlan') {
-      this.expectedPlanIds.add((await plans.savePlan(createPlanDraft())).id);
+      this.expectedPlanIds.add((await plans.savePlan(createPlan())).id);
     } else if (kind === 'deletePlan') {
       const plan = pickItem(await plans.listPlans(), targetIndex);
       if (!plan) return;

@@ -1,7 +1,6 @@
 import { MAX_TRIP_LABEL_LENGTH } from '@rules/limits';
+import { decodePolyline } from '@rules/polyline';
 import { TEST_START_TIME } from '@scoring/testing/builders';
-
-import { decodePolyline } from '@/utils/polyline';
 
 import { createRecordedTrip } from '@dev/testing/tripBuilders';
 import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';

@@ -1,5 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
+import { decodePolyline } from '@rules/polyline';
 import {
   buildTrackPath,
   scorePlannedRoute,
@@ -10,9 +11,8 @@ import {
 import type { Clock } from '@/platform/device';
 import { ApiError } from '@/services/api/ApiError';
 import type { HotspotCache } from '@/services/hotspots/HotspotCache';
-import type { RoutingService } from '@/services/routing/RoutingService';
+import type { RoutingService } from '@/services/planning/RoutingService';
 import { isConnectionFailure, isOverload } from '@/services/sync/syncErrors';
-import { decodePolyline } from '@/utils/polyline';
 
 import { getAveragePeriodStart } from './averagePeriod';
 import {

@@ -1,3 +1,4 @@
+import { isWithinExtraTimeLimit } from '@rules/extraTime';
 import {
   getDistanceM,
   getPathLengthM,
@@ -6,13 +7,11 @@ import {
   type RouteScore,
 } from '@scoring';
 
-import type { RouteOption } from '@/services/routing/RoutingService';
+import type { RouteOption } from '@/services/planning/RoutingService';
 import { samplePoints } from '@/utils/samplePoints';
 
 import type { SaferAlternative } from './Trip';
 import { MIN_SCORE_DIFFERENCE } from './tripFeedback';
-
-const MAX_EXTRA_TIME_PERCENT = 15;
 
 /** Ends closer than this share of the length mean that the drive went out and came back. */
 const ROUND_TRIP_END_DISTANCE_SHARE = 0.25;
@@ -51,7 +50,7 @@ export function chooseSaferAlternative(
     if (option === followed || score.status !== 'scored') return [];
     const extraS = route.durationS - baselineS;
     if (trip.score - score.score < MIN_SCORE_DIFFERENCE) return [];
-    if (extraS * 100 > MAX_EXTRA_TIME_PERCENT * baselineS) return [];
+    if (!isWithinExtraTimeLimit(route.durationS, baselineS)) return [];
     return [
       {
         score: score.score,

@@ -1,7 +1,7 @@
+import { encodePolyline } from '@rules/polyline';
 import type { LatLon, TrackScore } from '@scoring';
 
 import type { SqlExecutor } from '@/services/database/Database';
-import { encodePolyline } from '@/utils/polyline';
 import { samplePoints } from '@/utils/samplePoints';
 
 import type { RecordedTrip, TripAnalysis } from './Trip';

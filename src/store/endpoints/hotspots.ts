@@ -2,7 +2,7 @@ import type {
   DownloadProgress,
   RegionStatus,
 } from '@/services/hotspots/Dataset';
-import { decodePolyline } from '@/utils/polyline';
+import { decodePolyline } from '@rules/polyline';
 import type { RegionCode } from '@rules/regions';
 
 import { appApi, defineMutation, defineQuery } from '../appApi';

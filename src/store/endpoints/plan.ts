@@ -2,9 +2,9 @@ import type { Hotspot, LatLon, RouteScore } from '@scoring';
 
 import type { MapBounds } from '@/platform/map';
 import {
-  locatePhone,
-  type PhoneLocation,
-} from '@/services/planning/locatePhone';
+  getDeviceLocation,
+  type DeviceLocation,
+} from '@/services/planning/getDeviceLocation';
 import {
   addRecentPlace,
   clearRecentPlaces,
@@ -14,15 +14,15 @@ import {
   downloadRegionsAlongPolylines,
   scorePolylines,
 } from '@/services/planning/scorePolylines';
-import type { PlanDraft, SavedPlan } from '@/services/plans/SavedPlan';
-import type { Place } from '@/services/routing/RoutingService';
+import type { Plan, SavedPlan } from '@/services/planning/Plan';
+import type { Place } from '@/services/planning/RoutingService';
 
 import { appApi, defineMutation, defineQuery } from '../appApi';
 
 const VISIBLE_HOTSPOT_COUNT = 20;
 
 export const {
-  useLocatePhoneQuery,
+  useGetDeviceLocationQuery,
   useAllowLocationMutation,
   useSearchPlacesQuery,
   useListRecentPlacesQuery,
@@ -36,9 +36,9 @@ export const {
   useDeletePlanMutation,
 } = appApi.injectEndpoints({
   endpoints: (build) => ({
-    locatePhone: build.query<PhoneLocation, void>(
+    getDeviceLocation: build.query<DeviceLocation, void>(
       defineQuery(['permissions'], async (services) => {
-        const phoneLocation = await locatePhone(services);
+        const phoneLocation = await getDeviceLocation(services);
         if (phoneLocation.position)
           void services.hotspotCache.prefetchRegionAt(phoneLocation.position);
         return phoneLocation;
@@ -81,7 +81,7 @@ export const {
     listSavedPlans: build.query<SavedPlan[], void>(
       defineQuery(['plans'], ({ plans }) => plans.listPlans()),
     ),
-    savePlan: build.mutation<SavedPlan, PlanDraft>(
+    savePlan: build.mutation<SavedPlan, Plan>(
       defineMutation(({ plans }, draft) => plans.savePlan(draft)),
     ),
     deletePlan: build.mutation<void, string>(

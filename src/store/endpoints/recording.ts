@@ -1,10 +1,10 @@
+import { decodePolyline } from '@rules/polyline';
 import type { LatLon } from '@scoring';
 
 import type { PermissionKind, PermissionStatus } from '@/platform/recording';
 import { buildPlanGuide, type PlanGuide } from '@/services/recording/planGuide';
 import type { RecorderStatus } from '@/services/recording/recorderStatus';
-import type { RouteOption } from '@/services/routing/RoutingService';
-import { decodePolyline } from '@/utils/polyline';
+import type { RouteOption } from '@/services/planning/RoutingService';
 
 import { appApi, defineMutation, defineQuery } from '../appApi';
 

@@ -1,4 +1,4 @@
-import { UNITS_PER_DEGREE } from '@rules/trackCodec';
+import { UNITS_PER_DEGREE } from '@rules/polyline';
 
 import type { LocationFix } from '@/platform/recording';
 

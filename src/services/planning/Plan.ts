@@ -1,9 +1,9 @@
 import type { LatLon } from '@scoring';
 
-import type { RouteOption } from '@/services/routing/RoutingService';
+import type { RouteOption } from './RoutingService';
 import type { SyncError } from '@/services/sync/SyncTable';
 
-export interface PlanDraft {
+export interface Plan {
   origin: LatLon;
   originLabel: string;
   destination: LatLon;
@@ -13,7 +13,7 @@ export interface PlanDraft {
   score: number | null;
 }
 
-export interface SavedPlan extends PlanDraft {
+export interface SavedPlan extends Plan {
   id: string;
   /** Unix time in milliseconds. */
   createdAt: number;

@@ -2,17 +2,17 @@ import type { LatLon } from '@scoring';
 
 import type { AppServices } from '@/services/createServices';
 
-export type LocationProblem = 'undetermined' | 'denied' | 'noSignal';
+export type LocationErrorCode = 'undetermined' | 'denied' | 'noSignal';
 
-export type PhoneLocation =
+export type DeviceLocation =
   | { position: LatLon; problem: null }
-  | { position: null; problem: LocationProblem };
+  | { position: null; problem: LocationErrorCode };
 
 /** Never shows the system's prompt. */
-export async function locatePhone({
+export async function getDeviceLocation({
   location,
   permissions,
-}: Pick<AppServices, 'location' | 'permissions'>): Promise<PhoneLocation> {
+}: Pick<AppServices, 'location' | 'permissions'>): Promise<DeviceLocation> {
   const { foreground, isLocationEnabled } = await permissions.getStatus();
   if (!isLocationEnabled) return { position: null, problem: 'denied' };
   if (foreground !== 'granted') return { position: null, problem: foreground };

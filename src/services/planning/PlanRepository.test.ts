@@ -1,4 +1,4 @@
-import { createPlanDraft } from '@dev/testing/tripBuilders';
+import { createPlan } from '@dev/testing/tripBuilders';
 import {
   createTestBackend,
   TestPhone,
@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 
 it('saves and reopens a whole plan offline', async () => {
-  const draft = createPlanDraft();
+  const draft = createPlan();
   phone.faults.setFault('offline');
 
   await phone.services.plans.savePlan(draft);
@@ -26,9 +26,9 @@ it('saves and reopens a whole plan offline', async () => {
 
 it('lists the newest plan first', async () => {
   const { plans } = phone.services;
-  await plans.savePlan(createPlanDraft({ destLabel: 'Gym' }));
+  await plans.savePlan(createPlan({ destLabel: 'Gym' }));
   await backend.clock.advanceBy(1000);
-  await plans.savePlan(createPlanDraft({ destLabel: 'Park' }));
+  await plans.savePlan(createPlan({ destLabel: 'Park' }));
 
   expect(await plans.listPlans()).toMatchObject([
     { destLabel: 'Park' },
@@ -37,7 +37,7 @@ it('lists the newest plan first', async () => {
 });
 
 it('brings a plan to a second phone', async () => {
-  const plan = await phone.services.plans.savePlan(createPlanDraft());
+  const plan = await phone.services.plans.savePlan(createPlan());
   const secondPhone = await TestPhone.create(backend);
 
   await phone.syncNow();
@@ -49,7 +49,7 @@ it('brings a plan to a second phone', async () => {
 });
 
 it('removes a deleted plan from the server', async () => {
-  const { id } = await phone.services.plans.savePlan(createPlanDraft());
+  const { id } = await phone.services.plans.savePlan(createPlan());
   await phone.syncNow();
 
   await phone.services.plans.deletePlan(id);

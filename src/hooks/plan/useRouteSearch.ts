@@ -10,15 +10,18 @@ import type { LatLon } from '@scoring';
 
 import { useServices } from '@/hooks/common/useServices';
 import type { TabParams } from '@/navigators/routes';
-import type { PlanEndName } from '@/services/planning/RoutePlan';
+import type { EndpointName } from '@/services/planning/RouteSearch';
 import type { AppState } from '@/store/createAppStore';
-import { useLocatePhoneQuery } from '@/store/endpoints/plan';
+import { useGetDeviceLocationQuery } from '@/store/endpoints/plan';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { planCleared, planRoutes } from '@/store/slices/planSlice';
+import {
+  routeSearchCleared,
+  searchRoutes,
+} from '@/store/slices/routeSearchSlice';
 
-export type PlanRequest = Omit<AppState['plan'], 'pendingRequestId'> & {
+export type RouteSearch = Omit<AppState['routeSearch'], 'pendingRequestId'> & {
   isLoading: boolean;
-  editEnd: (end: PlanEndName) => void;
+  editEnd: (end: EndpointName) => void;
   dropDestination: (position: LatLon) => void;
   swapEnds: () => void;
   retry: () => void;
@@ -26,22 +29,22 @@ export type PlanRequest = Omit<AppState['plan'], 'pendingRequestId'> & {
 };
 
 /** The two ends of the plan, and the request for the routes between them. */
-export function usePlanRequest(): PlanRequest {
+export function useRouteSearch(): RouteSearch {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { haptics } = useServices();
   const { params } = useRoute<RouteProp<TabParams, 'Plan'>>();
   const { ends, plan, failure, pendingRequestId } = useAppSelector(
-    (state) => state.plan,
+    (state) => state.routeSearch,
   );
-  const isLocated = Boolean(useLocatePhoneQuery().data?.position);
+  const isLocated = Boolean(useGetDeviceLocationQuery().data?.position);
   const retryAfterLocationFailure = useEffectEvent(() => {
-    if (failure?.kind === 'location') void dispatch(planRoutes(ends));
+    if (failure?.kind === 'location') void dispatch(searchRoutes(ends));
   });
 
   useEffect(() => {
-    if (params) void dispatch(planRoutes(params));
+    if (params) void dispatch(searchRoutes(params));
   }, [dispatch, params]);
 
   useEffect(() => {
@@ -51,7 +54,7 @@ export function usePlanRequest(): PlanRequest {
   function dropDestination(position: LatLon): void {
     haptics.playSelection();
     void dispatch(
-      planRoutes({
+      searchRoutes({
         ...ends,
         destination: { ...position, label: t('plan.droppedPin') },
       }),
@@ -61,7 +64,7 @@ export function usePlanRequest(): PlanRequest {
   function swapEnds(): void {
     if (ends.destination)
       void dispatch(
-        planRoutes({ origin: ends.destination, destination: ends.origin }),
+        searchRoutes({ origin: ends.destination, destination: ends.origin }),
       );
   }
 
@@ -73,7 +76,7 @@ export function usePlanRequest(): PlanRequest {
     editEnd: (end) => navigation.navigate('PlaceSearch', { end }),
     dropDestination,
     swapEnds,
-    retry: () => void dispatch(planRoutes(ends)),
-    clear: () => dispatch(planCleared()),
+    retry: () => void dispatch(searchRoutes(ends)),
+    clear: () => dispatch(routeSearchCleared()),
   };
 }

@@ -1,15 +1,15 @@
 import type { LatLon } from '@scoring';
 
-import type { RouteOption } from '@/services/routing/RoutingService';
+import type { RouteOption } from './RoutingService';
 
 export interface Waypoint extends LatLon {
   label: string;
 }
 
-export type PlanEndName = 'origin' | 'destination';
-export type PlanEnd = Waypoint | 'currentLocation';
+export type EndpointName = 'origin' | 'destination';
+export type Endpoint = Waypoint | 'currentLocation';
 
-export interface RoutePlan {
+export interface RouteSearchResult {
   origin: Waypoint;
   destination: Waypoint;
   /** Fastest first. */

@@ -1,7 +1,7 @@
 import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
 
 import { createAppStore } from '../createAppStore';
-import { planCleared, planRoutes } from './planSlice';
+import { routeSearchCleared, searchRoutes } from './routeSearchSlice';
 
 const ORIGIN = { label: 'Home', lat: 38.55, lon: -121.49 };
 
@@ -22,22 +22,22 @@ async function createStoreWithSlowRouting() {
 
 it('ignores the answer to a request that a later one has replaced', async () => {
   const { store, answerFirstRequest } = await createStoreWithSlowRouting();
-  const firstRequest = store.dispatch(planRoutes(createEnds('First')));
-  await store.dispatch(planRoutes(createEnds('Second')));
+  const firstRequest = store.dispatch(searchRoutes(createEnds('First')));
+  await store.dispatch(searchRoutes(createEnds('Second')));
 
   answerFirstRequest();
   await firstRequest;
 
-  expect(store.getState().plan.plan.destination.label).toBe('Second');
+  expect(store.getState().routeSearch.plan.destination.label).toBe('Second');
 });
 
 it('ignores an answer that arrives after the plan was cleared', async () => {
   const { store, answerFirstRequest } = await createStoreWithSlowRouting();
-  const request = store.dispatch(planRoutes(createEnds('First')));
-  store.dispatch(planCleared());
+  const request = store.dispatch(searchRoutes(createEnds('First')));
+  store.dispatch(routeSearchCleared());
 
   answerFirstRequest();
   await request;
 
-  expect(store.getState().plan.plan).toBeNull();
+  expect(store.getState().routeSearch.plan).toBeNull();
 });

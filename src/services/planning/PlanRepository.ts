@@ -1,0 +1,91 @@
+import type { Clock } from '@/platform/device';
+import type { Database, SqlExecutor } from '@/services/database/Database';
+import type { SessionService } from '@/services/session/SessionService';
+import { parseSyncError, type SyncTable } from '@/services/sync/SyncTable';
+
+import type { Plan, SavedPlan } from './Plan';
+
+export interface PlanRow {
+  id: string;
+  created_at: number;
+  plan_json: string;
+  sync_state: SavedPlan['syncState'];
+  revision: number;
+  sync_error_json: string | null;
+}
+
+export interface PlanRepositoryDependencies {
+  clock: Clock;
+  createId: () => string;
+  database: Database;
+  session: SessionService;
+}
+
+/** The signed-in user's saved plans. A plan never changes after it is saved. */
+export class PlanRepository {
+  constructor(
+    private readonly table: SyncTable,
+    private readonly dependencies: PlanRepositoryDependencies,
+  ) {}
+
+  async savePlan(draft: Plan): Promise<SavedPlan> {
+    const { clock, createId, database, session } = this.dependencies;
+    const plan: SavedPlan = {
+      ...draft,
+      id: createId(),
+      createdAt: Math.round(clock.getTime()),
+      syncState: 'local',
+      syncError: null,
+    };
+    await insertPlan(database, await session.requireUserId(), plan);
+    this.table.publishLocalChange();
+    return plan;
+  }
+
+  /** Newest first. */
+  async listPlans(): Promise<SavedPlan[]> {
+    const { database, session } = this.dependencies;
+    const rows = await database.selectRows<PlanRow>(
+      'SELECT * FROM plans WHERE user_id = ? ORDER BY created_at DESC, id',
+      [await session.getUserId()],
+    );
+    return rows.map((row) => ({
+      ...parsePlan(row),
+      id: row.id,
+      createdAt: row.created_at,
+      syncState: row.sync_state,
+      syncError: parseSyncError(row.sync_error_json),
+    }));
+  }
+
+  async deletePlan(id: string): Promise<void> {
+    const userId = await this.dependencies.session.requireUserId();
+    await this.table.deleteRecord(userId, id);
+  }
+}
+
+export function parsePlan(row: PlanRow): Plan {
+  return JSON.parse(row.plan_json) as Plan;
+}
+
+/** Does nothing when the plan is already stored. */
+export async function insertPlan(
+  executor: SqlExecutor,
+  userId: string,
+  plan: Omit<SavedPlan, 'syncError'>,
+): Promise<void> {
+  // Callers may pass richer objects, and the server refuses unknown fields.
+  const draft: Plan = {
+    origin: { lat: plan.origin.lat, lon: plan.origin.lon },
+    originLabel: plan.originLabel,
+    destination: { lat: plan.destination.lat, lon: plan.destination.lon },
+    destLabel: plan.destLabel,
+    route: plan.route,
+    score: plan.score,
+  };
+  await executor.runStatement(
+    `INSERT INTO plans (id, user_id, created_at, plan_json, sync_state)
+     VALUES (?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`,
+    [plan.id, userId, plan.createdAt, JSON.stringify(draft), plan.syncState],
+  );
+}
