@@ -1,38 +1,64 @@
-import { type DynamicModule, Module, type Type } from '@nestjs/common';
+import { Module } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
 import { ThrottlerGuard, ThrottlerModule } from '@nestjs/throttler';
 import { LoggerModule } from 'nestjs-pino';
+import { AccountModule } from './account/account.module';
 import { AccessTokenGuard } from './auth/access-token.guard';
 import { AuthModule } from './auth/auth.module';
 import { ApiErrorFilter } from './common/api-error.filter';
 import { createLoggerOptions } from './common/logger-options';
 import { createThrottlerOptions } from './common/rate-limits';
 import { validationPipe } from './common/validation.pipe';
-import type { AppConfig } from './config/app-config';
-import { ConfigModule } from './config/config.module';
+import { appConfig } from './config/app-config';
+import { AppConfigModule } from './config/app-config.module';
 import { DatabaseModule } from './database/database.module';
+import { HealthModule } from './health/health.module';
+import { HotspotsModule } from './hotspots/hotspots.module';
+import { PagesModule } from './pages/pages.module';
+import { PasswordResetModule } from './password-reset/password-reset.module';
+import { PlacesModule } from './places/places.module';
+import { PlannedRoutesModule } from './planned-routes/planned-routes.module';
+import { ProfileModule } from './profile/profile.module';
+import { QuotesModule } from './quotes/quotes.module';
+import { RegionsModule } from './regions/regions.module';
+import { RoutesModule } from './routes/routes.module';
+import { TripsModule } from './trips/trips.module';
 
 @Module({
-  imports: [DatabaseModule, ScheduleModule.forRoot(), AuthModule],
+  imports: [
+    AppConfigModule,
+    DatabaseModule,
+    LoggerModule.forRootAsync({
+      inject: [appConfig.KEY],
+      useFactory: createLoggerOptions,
+    }),
+    ScheduleModule.forRoot(),
+    ThrottlerModule.forRootAsync({
+      inject: [appConfig.KEY],
+      useFactory: createThrottlerOptions,
+    }),
+
+    AccountModule,
+    AuthModule,
+    HealthModule,
+    HotspotsModule,
+    PagesModule,
+    PasswordResetModule,
+    PlacesModule,
+    PlannedRoutesModule,
+    ProfileModule,
+    QuotesModule,
+    RegionsModule,
+    RoutesModule,
+    TripsModule,
+  ],
   providers: [
     { provide: APP_FILTER, useClass: ApiErrorFilter },
     { provide: APP_PIPE, useValue: validationPipe },
-    // Guards run in this order: the throttler counts by the authenticated user.
+    // `ThrottlerGuard` counts by `request.userId`, so `AccessTokenGuard` must precede it.
     { provide: APP_GUARD, useClass: AccessTokenGuard },
     { provide: APP_GUARD, useClass: ThrottlerGuard },
   ],
 })
-export class AppModule {
-  static forRoot(config: AppConfig, featureModules: Type[]): DynamicModule {
-    return {
-      module: AppModule,
-      imports: [
-        ConfigModule.forRoot(config),
-        LoggerModule.forRoot(createLoggerOptions(config)),
-        ThrottlerModule.forRoot(createThrottlerOptions(config)),
-        ...featureModules,
-      ],
-    };
-  }
-}
+export class AppModule {}

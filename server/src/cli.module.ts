@@ -1,8 +1,7 @@
-import { type DynamicModule, Module } from '@nestjs/common';
+import { Module } from '@nestjs/common';
 import type { Command } from 'commander';
 import { InjectCommander } from 'nest-commander';
-import type { AppConfig } from './config/app-config';
-import { ConfigModule } from './config/config.module';
+import { AppConfigModule } from './config/app-config.module';
 import { CrashImportModule } from './crash-import/crash-import.module';
 import { DatabaseModule } from './database/database.module';
 import { DatabaseService } from './database/database.service';
@@ -11,6 +10,7 @@ import { RouteEvaluationModule } from './route-evaluation/route-evaluation.modul
 
 @Module({
   imports: [
+    AppConfigModule,
     CrashImportModule,
     DatabaseModule,
     RoadImportModule,
@@ -20,9 +20,5 @@ import { RouteEvaluationModule } from './route-evaluation/route-evaluation.modul
 export class CliModule {
   constructor(@InjectCommander() program: Command, database: DatabaseService) {
     program.hook('preAction', () => database.applyMigrations());
-  }
-
-  static forRoot(config: AppConfig): DynamicModule {
-    return { module: CliModule, imports: [ConfigModule.forRoot(config)] };
   }
 }

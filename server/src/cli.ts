@@ -1,14 +1,13 @@
 import { CommandFactory } from 'nest-commander';
 import { CliModule } from './cli.module';
 import { exitWithError } from './common/exit-with-error';
-import { loadConfig } from './config/app-config';
 
 async function runCli(): Promise<void> {
-  // npm runs a script in the package's directory; paths are relative to the caller's.
+  // npm runs scripts in the package directory, but file arguments are relative to `INIT_CWD`.
   process.chdir(process.env.INIT_CWD ?? '.');
-  // A statement of an import can run for minutes, or wait for another import's lock.
-  const config = loadConfig({ ...process.env, DATABASE_QUERY_TIMEOUT_MS: '0' });
-  await CommandFactory.run(CliModule.forRoot(config), {
+  // Commands disable `DATABASE_QUERY_TIMEOUT_MS`, because one import statement can run for minutes.
+  process.env.DATABASE_QUERY_TIMEOUT_MS = '0';
+  await CommandFactory.run(CliModule, {
     cliName: 'cli',
     logger: false,
     abortOnError: false,

@@ -5,18 +5,17 @@ import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { AppModule } from './app.module';
 import { ErrorDto } from './common/api-error';
 import { exitWithError } from './common/exit-with-error';
-import { loadConfig } from './config/app-config';
 import { SERVER_DIRECTORY } from './config/server-directory';
-import { FEATURE_MODULES } from './feature-modules';
 
 const DOCUMENT_PATH = join(SERVER_DIRECTORY, 'openapi.json');
 
 async function createDocumentText(): Promise<string> {
-  // Preview mode instantiates no provider, so it needs no database.
-  const app = await NestFactory.create(
-    AppModule.forRoot(loadConfig({}), FEATURE_MODULES),
-    { preview: true, abortOnError: false, logger: false },
-  );
+  // With `preview: true` Nest instantiates no provider, so `DATABASE_URL` is not required.
+  const app = await NestFactory.create(AppModule, {
+    preview: true,
+    abortOnError: false,
+    logger: false,
+  });
   const baseDocument = new DocumentBuilder()
     .setTitle('Fairmile API')
     .setVersion('1')

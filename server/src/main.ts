@@ -1,14 +1,24 @@
 import { Logger } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { AppModule } from './app.module';
 import { exitWithError } from './common/exit-with-error';
-import { loadConfig } from './config/app-config';
-import { createApp } from './create-app';
-import { FEATURE_MODULES } from './feature-modules';
+import { type AppConfig, appConfig } from './config/app-config';
+import { configureApp } from './configure-app';
+import { DatabaseService } from './database/database.service';
 
 async function startServer(): Promise<void> {
-  const config = loadConfig(process.env);
-  const app = await createApp(config, FEATURE_MODULES);
+  const app = await NestFactory.create<NestExpressApplication>(AppModule, {
+    bodyParser: false,
+    abortOnError: false,
+    logger: false,
+  });
+  configureApp(app);
   app.enableShutdownHooks();
-  await app.listen(config.PORT, config.HOST);
+  await app.get(DatabaseService).applyMigrations();
+
+  const { PORT, HOST } = app.get<AppConfig>(appConfig.KEY);
+  await app.listen(PORT, HOST);
   Logger.log(`Listening on ${await app.getUrl()}`, 'Server');
 }
 

@@ -1,7 +1,8 @@
 import { createSecretKey } from 'node:crypto';
 import { Module } from '@nestjs/common';
 import { JwtModule, type JwtModuleOptions } from '@nestjs/jwt';
-import { AppConfig } from '../config/app-config';
+import { type AppConfig, appConfig } from '../config/app-config';
+import { assertStrongSecret } from '../config/assert-strong-secret';
 import { AuthController } from './auth.controller';
 import { AuthService } from './auth.service';
 import { SessionsRepository } from './sessions.repository';
@@ -9,6 +10,7 @@ import { SessionsService } from './sessions.service';
 import { UsersRepository } from './users.repository';
 
 function createJwtOptions(config: AppConfig): JwtModuleOptions {
+  assertStrongSecret('JWT_SECRET', config.JWT_SECRET);
   return {
     // Given a string, jsonwebtoken first tries to parse it as a public key on every call.
     secret: createSecretKey(config.JWT_SECRET, 'utf8'),
@@ -23,7 +25,7 @@ function createJwtOptions(config: AppConfig): JwtModuleOptions {
 @Module({
   imports: [
     JwtModule.registerAsync({
-      inject: [AppConfig],
+      inject: [appConfig.KEY],
       useFactory: createJwtOptions,
     }),
   ],

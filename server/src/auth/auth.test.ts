@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { JwtService } from '@nestjs/jwt';
 import { describe, expect, it } from 'vitest';
-import { ProfileModule } from '../profile/profile.module';
 import { createApiClient, type TestUser } from '../testing/api-client';
 import { setUpTestServer } from '../testing/test-server';
 import type { TokenPairDto } from './dto/auth.dto';
 import { SessionsService } from './sessions.service';
 
-const server = setUpTestServer([ProfileModule]);
+const server = setUpTestServer();
 
 function createCredentials(overrides: object = {}): object {
   return {

@@ -1,10 +1,9 @@
 import { expect, it } from 'vitest';
-import { ProfileModule } from '../profile/profile.module';
 import { setUpTestServer } from '../testing/test-server';
 
 const LIMIT = 3;
 
-const server = setUpTestServer([ProfileModule], () => ({
+const server = setUpTestServer(() => ({
   RATE_LIMIT_PER_MINUTE: String(LIMIT + 1),
   AUTH_RATE_LIMIT_PER_MINUTE: String(LIMIT),
 }));

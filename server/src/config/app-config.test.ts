@@ -1,14 +1,14 @@
 import { describe, expect, it } from 'vitest';
-import { loadConfig } from './app-config';
+import { parseConfig } from './app-config';
 import { assertStrongSecret } from './assert-strong-secret';
 
-describe('loadConfig', () => {
+describe('parseConfig', () => {
   it('uses the default of an empty variable', () => {
-    expect(loadConfig({ PORT: '' }).PORT).toBe(3000);
+    expect(parseConfig({ PORT: '' }).PORT).toBe(3000);
   });
 
   it('converts a numeric variable', () => {
-    expect(loadConfig({ PORT: '8080' }).PORT).toBe(8080);
+    expect(parseConfig({ PORT: '8080' }).PORT).toBe(8080);
   });
 
   it.each([
@@ -20,7 +20,7 @@ describe('loadConfig', () => {
     ['SMTP_URL', 'smtp://mail.example.com:port'],
     ['RATE_LIMIT_PER_MINUTE', '0'],
   ])('names %s when it is %s', (name, value) => {
-    expect(() => loadConfig({ [name]: value })).toThrow(name);
+    expect(() => parseConfig({ [name]: value })).toThrow(name);
   });
 });
 

@@ -1,129 +1,83 @@
-import 'reflect-metadata';
 import { join, resolve } from 'node:path';
-import { Expose, plainToInstance, Transform, Type } from 'class-transformer';
-import {
-  IsIn,
-  IsInt,
-  IsOptional,
-  Max,
-  Min,
-  validateSync,
-} from 'class-validator';
-import { SatisfiesRule } from '../common/satisfies-rule.decorator';
-import { isValidSmtpUrl } from '../mail/smtp-url';
+import { Inject } from '@nestjs/common';
+import { registerAs } from '@nestjs/config';
+import { z } from 'zod';
 import { SERVER_DIRECTORY } from './server-directory';
 
 export type Environment = Record<string, string | undefined>;
 
-const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'fatal', 'silent'];
 const MAX_PORT = 65_535;
 const MAX_QUERY_TIMEOUT_MS = 3_600_000;
-/** Leaves 2 s of the app's request timeout for the database and the network. */
+/** `INSURER_TIMEOUT_MS` must leave 2 s of the app's 10 s request timeout for PostgreSQL and the network. */
 const MAX_INSURER_TIMEOUT_MS = 8_000;
+/** Rejects an unescaped `/`, `?` or `#` in the password, with which `URL` parses the user name as the host. */
+const SMTP_URL_PATTERN = /^smtps?:\/\/[^/?#]+([/?#][^@]*)?$/;
 
-function IntegerSetting(
-  minimum: number,
-  maximum = Number.MAX_SAFE_INTEGER,
-): PropertyDecorator {
-  const decorators = [
-    Expose(),
-    Type(() => Number),
-    IsInt(),
-    Min(minimum),
-    Max(maximum),
-  ];
-  return (target, key) =>
-    decorators.forEach((decorate) => decorate(target, key));
+const integerSchema = z.coerce.number().int();
+const positiveIntegerSchema = integerSchema.min(1);
+
+/** docs/deployment.md describes each variable of `configSchema`. */
+const configSchema = z.object({
+  /** `applyMigrations` validates `DATABASE_URL`, so that `cli --help` runs without it. */
+  DATABASE_URL: z.string().default(''),
+  DATABASE_POOL_SIZE: integerSchema.min(2).default(10),
+  /** A `DATABASE_QUERY_TIMEOUT_MS` of 0 disables the timeout. */
+  DATABASE_QUERY_TIMEOUT_MS: integerSchema
+    .min(0)
+    .max(MAX_QUERY_TIMEOUT_MS)
+    .default(5_000),
+  /** `AuthModule` validates `JWT_SECRET`, so that the commands run without it. */
+  JWT_SECRET: z.string().default(''),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: integerSchema.min(0).max(MAX_PORT).default(3000),
+  TRUSTED_PROXY_COUNT: integerSchema.min(0).default(0),
+  CORS_ORIGINS: z.string().default(''),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'fatal', 'silent'])
+    .default('info'),
+  ROUTING_DATA_DIR: z
+    .string()
+    .transform((directory) => resolve(directory))
+    .default(join(SERVER_DIRECTORY, 'data', 'routing')),
+  SMTP_URL: z
+    .string()
+    .refine(
+      (url) => SMTP_URL_PATTERN.test(url) && URL.canParse(url),
+      'must be an smtp:// or smtps:// URL, with its user name and password percent-encoded',
+    )
+    .optional(),
+  MAIL_FROM: z.string().default('Fairmile <no-reply@localhost>'),
+  OPERATOR_NAME: z.string().optional(),
+  PRIVACY_CONTACT: z.string().optional(),
+  /** `parseInsurers` validates the JSON array in `INSURERS`. */
+  INSURERS: z.string().default('[]'),
+  INSURER_TIMEOUT_MS: positiveIntegerSchema
+    .max(MAX_INSURER_TIMEOUT_MS)
+    .default(7_000),
+  ACCESS_TOKEN_LIFETIME_S: positiveIntegerSchema.default(900),
+  RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(600),
+  AUTH_RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(20),
+  QUOTE_RATE_LIMIT_PER_DAY: positiveIntegerSchema.default(20),
+});
+
+export type AppConfig = Readonly<z.infer<typeof configSchema>>;
+
+/** Validates `environment`. A variable with an empty value takes its default. */
+export function parseConfig(environment: Environment): AppConfig {
+  const result = configSchema.safeParse(
+    Object.fromEntries(
+      Object.entries(environment).filter(([, value]) => value),
+    ),
+  );
+  if (result.success) return result.data;
+  const messages = result.error.issues.map(
+    ({ path, message }) => `${path.join('.')}: ${message}`,
+  );
+  throw new Error(`Invalid environment: ${messages.join('; ')}`);
 }
 
-/** The validated environment. Each setting is described in docs/deployment.md. */
-export class AppConfig {
-  /** Required, but checked at first use so that `cli --help` needs no database. */
-  @Expose()
-  readonly DATABASE_URL: string = '';
+export const appConfig = registerAs('app', () => parseConfig(process.env));
 
-  @IntegerSetting(2)
-  readonly DATABASE_POOL_SIZE: number = 10;
-
-  /** 0 disables the timeout, as the commands do. */
-  @IntegerSetting(0, MAX_QUERY_TIMEOUT_MS)
-  readonly DATABASE_QUERY_TIMEOUT_MS: number = 5_000;
-
-  /** Required by the HTTP server only; see `assertStrongSecret`. */
-  @Expose()
-  readonly JWT_SECRET: string = '';
-
-  @Expose()
-  readonly HOST: string = '127.0.0.1';
-
-  @IntegerSetting(0, MAX_PORT)
-  readonly PORT: number = 3000;
-
-  @IntegerSetting(0)
-  readonly TRUSTED_PROXY_COUNT: number = 0;
-
-  @Expose()
-  readonly CORS_ORIGINS: string = '';
-
-  @Expose()
-  @IsIn(LOG_LEVELS)
-  readonly LOG_LEVEL: string = 'info';
-
-  @Expose()
-  @Transform(({ value }: { value?: string }) => value && resolve(value))
-  readonly ROUTING_DATA_DIR: string = join(SERVER_DIRECTORY, 'data', 'routing');
-
-  @Expose()
-  @IsOptional()
-  @SatisfiesRule(
-    isValidSmtpUrl,
-    'SMTP_URL must be an smtp:// or smtps:// URL, with its user name and password percent-encoded',
-  )
-  readonly SMTP_URL?: string;
-
-  @Expose()
-  readonly MAIL_FROM: string = 'Fairmile <no-reply@localhost>';
-
-  @Expose()
-  readonly OPERATOR_NAME?: string;
-
-  @Expose()
-  readonly PRIVACY_CONTACT?: string;
-
-  /** A JSON array, validated by the insurers module. */
-  @Expose()
-  readonly INSURERS: string = '[]';
-
-  @IntegerSetting(1, MAX_INSURER_TIMEOUT_MS)
-  readonly INSURER_TIMEOUT_MS: number = 7_000;
-
-  @IntegerSetting(1)
-  readonly ACCESS_TOKEN_LIFETIME_S: number = 900;
-
-  @IntegerSetting(1)
-  readonly RATE_LIMIT_PER_MINUTE: number = 600;
-
-  @IntegerSetting(1)
-  readonly AUTH_RATE_LIMIT_PER_MINUTE: number = 20;
-
-  @IntegerSetting(1)
-  readonly QUOTE_RATE_LIMIT_PER_DAY: number = 20;
-}
-
-export function loadConfig(environment: Environment): AppConfig {
-  const nonEmptyEntries = Object.entries(environment).filter(
-    ([, value]) => value,
-  );
-  const config = plainToInstance(
-    AppConfig,
-    Object.fromEntries(nonEmptyEntries),
-    { excludeExtraneousValues: true, exposeUnsetFields: false },
-  );
-  const messages = validateSync(config, { stopAtFirstError: true }).flatMap(
-    (error) => Object.values(error.constraints ?? {}),
-  );
-  if (messages.length > 0) {
-    throw new Error(`Invalid environment: ${messages.join('; ')}`);
-  }
-  return config;
+export function InjectConfig(): ParameterDecorator {
+  return Inject(appConfig.KEY);
 }

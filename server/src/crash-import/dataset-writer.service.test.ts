@@ -13,9 +13,12 @@ import {
 import { createDataset, createHotspots } from './testing/dataset-builders';
 import { TEST_DIRECTORY } from './testing/input-files';
 
-const server = setUpTestServer([CrashImportModule], () => ({
-  ROUTING_DATA_DIR: TEST_DIRECTORY,
-}));
+const server = setUpTestServer(
+  () => ({
+    ROUTING_DATA_DIR: TEST_DIRECTORY,
+  }),
+  [CrashImportModule],
+);
 
 async function saveDataset(dataset: NewDataset): Promise<string> {
   return (await server.app.get(DatasetWriterService).replaceDataset(dataset))

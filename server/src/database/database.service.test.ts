@@ -1,12 +1,12 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { loadConfig } from '../config/app-config';
+import { parseConfig } from '../config/app-config';
 import { setUpTestServer } from '../testing/test-server';
 import { isTransientDatabaseError } from './database-errors';
 import { DatabaseService } from './database.service';
 
 const RECONNECT_TIMEOUT_MS = 20_000;
 
-const server = setUpTestServer([]);
+const server = setUpTestServer();
 
 it('rolls back a transaction whose work fails', async () => {
   const transaction = server.database.runInTransaction(async (client) => {
@@ -30,7 +30,7 @@ it('reads a date as text, so that no time zone shifts it', async () => {
 
 it('discards the writes of a transaction that times out', async () => {
   const database = new DatabaseService(
-    loadConfig({
+    parseConfig({
       DATABASE_URL: server.databaseUrl,
       DATABASE_QUERY_TIMEOUT_MS: '1000',
     }),

@@ -10,7 +10,7 @@ import {
   TypeOverrides,
   types,
 } from 'pg';
-import { AppConfig } from '../config/app-config';
+import { type AppConfig, InjectConfig } from '../config/app-config';
 import { SERVER_DIRECTORY } from '../config/server-directory';
 import {
   DatabaseUnavailableError,
@@ -33,7 +33,7 @@ export class DatabaseService implements Queryable, OnApplicationShutdown {
   private readonly logger = new Logger(DatabaseService.name);
   private readonly pool: Pool;
 
-  constructor(private readonly config: AppConfig) {
+  constructor(@InjectConfig() private readonly config: AppConfig) {
     const timeoutMs = config.DATABASE_QUERY_TIMEOUT_MS;
     this.pool = this.createPool({
       max: config.DATABASE_POOL_SIZE,

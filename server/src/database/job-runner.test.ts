@@ -2,7 +2,7 @@ import { expect, it, vi } from 'vitest';
 import { setUpTestServer } from '../testing/test-server';
 import { JobRunner } from './job-runner';
 
-const server = setUpTestServer([]);
+const server = setUpTestServer();
 
 function runOnNewInstance(
   jobName: string,

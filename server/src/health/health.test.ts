@@ -1,8 +1,7 @@
 import { expect, it } from 'vitest';
 import { setUpTestServer } from '../testing/test-server';
-import { HealthModule } from './health.module';
 
-const server = setUpTestServer([HealthModule]);
+const server = setUpTestServer();
 
 it('reports ok without a token', async () => {
   const response = await server.api.get('/health').expect(200);

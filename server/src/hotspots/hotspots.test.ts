@@ -25,9 +25,12 @@ import { HOTSPOT_PAGE_SIZE, HotspotsService } from './hotspots.service';
 const FIRST_PAGE_PATH = '/hotspots?region=US-CA';
 const ROUTE = createStraightRoute({ lengthM: 10_000 });
 
-const server = setUpTestServer([CrashImportModule], () => ({
-  ROUTING_DATA_DIR: TEST_DIRECTORY,
-}));
+const server = setUpTestServer(
+  () => ({
+    ROUTING_DATA_DIR: TEST_DIRECTORY,
+  }),
+  [CrashImportModule],
+);
 let api: ApiClient;
 
 beforeAll(async () => {

@@ -1,6 +1,6 @@
 import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
 import { Cron, CronExpression, Interval } from '@nestjs/schedule';
-import { AppConfig } from '../config/app-config';
+import { type AppConfig, InjectConfig } from '../config/app-config';
 import { JobRunner } from '../database/job-runner';
 import { ErasureNoticesRepository } from './erasure-notices.repository';
 import { InsurerClient } from './insurer.client';
@@ -18,7 +18,7 @@ export class ErasureNoticesService implements OnModuleDestroy {
   private isStopping = false;
 
   constructor(
-    private readonly config: AppConfig,
+    @InjectConfig() private readonly config: AppConfig,
     private readonly registry: InsurerRegistry,
     private readonly client: InsurerClient,
     private readonly notices: ErasureNoticesRepository,

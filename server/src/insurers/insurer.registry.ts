@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { AppConfig } from '../config/app-config';
+import { type AppConfig, InjectConfig } from '../config/app-config';
 import { parseInsurers, type Insurer } from './parse-insurers';
 
 /** The operator's insurers. An invalid `INSURERS` value stops the server at startup. */
@@ -7,7 +7,7 @@ import { parseInsurers, type Insurer } from './parse-insurers';
 export class InsurerRegistry {
   private readonly insurers: Insurer[];
 
-  constructor(config: AppConfig) {
+  constructor(@InjectConfig() config: AppConfig) {
     this.insurers = parseInsurers(config.INSURERS);
   }
 

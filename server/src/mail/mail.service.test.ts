@@ -1,6 +1,6 @@
 import type { SMTPServerOptions } from 'smtp-server';
 import { expect, it, onTestFinished } from 'vitest';
-import { loadConfig } from '../config/app-config';
+import { parseConfig } from '../config/app-config';
 import { startSmtpServer } from '../testing/start-smtp-server';
 import { MailService } from './mail.service';
 import { addDefaultOptions } from './smtp-url';
@@ -33,7 +33,7 @@ async function deliverMail(
       deliveries.push({ user, isEncrypted: secure }),
   );
   onTestFinished(stop);
-  const config = loadConfig({ SMTP_URL: urlTemplate.replace('HOST', host) });
+  const config = parseConfig({ SMTP_URL: urlTemplate.replace('HOST', host) });
   await new MailService(config).sendMail({
     to: 'driver@example.com',
     subject: 'Subject',

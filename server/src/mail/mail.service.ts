@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { createTransport, type Transporter } from 'nodemailer';
-import { AppConfig } from '../config/app-config';
+import { type AppConfig, InjectConfig } from '../config/app-config';
 import { addDefaultOptions } from './smtp-url';
 
 export interface Mail {
@@ -13,7 +13,7 @@ export interface Mail {
 export class MailService {
   private readonly transport: Transporter | null;
 
-  constructor({ SMTP_URL, MAIL_FROM }: AppConfig) {
+  constructor(@InjectConfig() { SMTP_URL, MAIL_FROM }: AppConfig) {
     this.transport = SMTP_URL
       ? createTransport(addDefaultOptions(SMTP_URL), { from: MAIL_FROM })
       : null;

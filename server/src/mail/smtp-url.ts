@@ -2,18 +2,11 @@ import { isLoopbackUrl } from '../common/is-loopback-url';
 
 const SMTP_TIMEOUT_MS = '15000';
 
-/** An unescaped `/`, `?` or `#` in the password would make the user name the host. */
-const SMTP_URL_PATTERN = /^smtps?:\/\/[^/?#]+([/?#][^@]*)?$/;
-
-export function isValidSmtpUrl(text: string): boolean {
-  return SMTP_URL_PATTERN.test(text) && URL.canParse(text);
-}
-
-/** Nodemailer reads its options from the URL's query; those that the operator set prevail. */
+/** Adds Nodemailer's options as query parameters. Parameters that `smtpUrl` already has take precedence. */
 export function addDefaultOptions(smtpUrl: string): string {
   const url = new URL(smtpUrl);
-  // A local relay usually offers STARTTLS with a self-signed certificate, which would be refused.
-  // Elsewhere, the password and the code would go out unencrypted if STARTTLS were not offered.
+  // `ignoreTLS` applies on loopback, where a relay's self-signed certificate would fail validation.
+  // `requireTLS` prevents a plaintext fallback on other hosts when STARTTLS is not offered.
   const tlsOption = isLoopbackUrl(url) ? 'ignoreTLS' : 'requireTLS';
   url.search = new URLSearchParams({
     [tlsOption]: 'true',

@@ -10,7 +10,7 @@ import {
 import { ApiConsumes, ApiOkResponse } from '@nestjs/swagger';
 import { Public } from '../common/public.decorator';
 import { AuthRateLimit } from '../common/rate-limits';
-import { AppConfig } from '../config/app-config';
+import { type AppConfig, InjectConfig } from '../config/app-config';
 import { DeletionFormFilter } from './deletion-form.filter';
 import { DeletionFormService } from './deletion-form.service';
 import { renderDeletionForm } from './deletion-pages';
@@ -24,7 +24,7 @@ import { renderPrivacyPage } from './privacy-page';
 export class PagesController {
   constructor(
     private readonly deletionForm: DeletionFormService,
-    private readonly config: AppConfig,
+    @InjectConfig() private readonly config: AppConfig,
   ) {}
 
   @Get('privacy')

@@ -1,11 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { ProfileModule } from '../profile/profile.module';
 import { setUpSmtpInbox } from '../testing/smtp-inbox';
 import { setUpTestServer } from '../testing/test-server';
-import { PagesModule } from './pages.module';
 
 const inbox = setUpSmtpInbox();
-const server = setUpTestServer([PagesModule, ProfileModule], () => ({
+const server = setUpTestServer(() => ({
   SMTP_URL: inbox.url,
   OPERATOR_NAME: 'Miles & Co',
 }));

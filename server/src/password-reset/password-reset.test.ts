@@ -1,9 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { ProfileModule } from '../profile/profile.module';
 import type { TestUser } from '../testing/api-client';
 import { setUpSmtpInbox } from '../testing/smtp-inbox';
 import { setUpTestServer } from '../testing/test-server';
-import { PasswordResetModule } from './password-reset.module';
 import {
   MAX_ATTEMPTS_PER_CODE,
   MAX_CODES_PER_HOUR,
@@ -13,7 +11,7 @@ import { ResetCodesService } from './reset-codes.service';
 const NEW_PASSWORD = 'a new password';
 
 const inbox = setUpSmtpInbox();
-const server = setUpTestServer([PasswordResetModule, ProfileModule], () => ({
+const server = setUpTestServer(() => ({
   SMTP_URL: inbox.url,
 }));
 
@@ -168,7 +166,7 @@ it('limits the messages that one address receives in an hour', async () => {
 });
 
 describe('when TLS is required and the mail server offers none', () => {
-  const strictServer = setUpTestServer([PasswordResetModule], () => ({
+  const strictServer = setUpTestServer(() => ({
     SMTP_URL: `${inbox.url}?requireTLS=true`,
   }));
 
@@ -186,7 +184,7 @@ describe('when TLS is required and the mail server offers none', () => {
 });
 
 describe('without SMTP_URL', () => {
-  const serverWithoutMail = setUpTestServer([PasswordResetModule]);
+  const serverWithoutMail = setUpTestServer();
 
   it('says that mail is unavailable', async () => {
     const response = await serverWithoutMail.api

@@ -13,7 +13,7 @@ import {
 } from '@rules/account';
 import { UsersRepository } from '../auth/users.repository';
 import { ApiError } from '../common/api-error';
-import { AppConfig } from '../config/app-config';
+import { type AppConfig, InjectConfig } from '../config/app-config';
 import { JobRunner } from '../database/job-runner';
 import { MailService } from '../mail/mail.service';
 import { ResetCodesRepository } from './reset-codes.repository';
@@ -36,7 +36,7 @@ export class ResetCodesService implements BeforeApplicationShutdown {
     private readonly codes: ResetCodesRepository,
     private readonly users: UsersRepository,
     private readonly mail: MailService,
-    private readonly config: AppConfig,
+    @InjectConfig() private readonly config: AppConfig,
     private readonly jobs: JobRunner,
   ) {}
 

@@ -2,10 +2,9 @@ import { expect, it } from 'vitest';
 import { MAX_PLACE_LABEL_LENGTH } from '@rules/limits';
 import type { ApiClient } from '../testing/api-client';
 import { setUpTestServer } from '../testing/test-server';
-import { PlannedRoutesModule } from './planned-routes.module';
 import { createPlannedRoute } from './testing/planned-route-builders';
 
-const server = setUpTestServer([PlannedRoutesModule]);
+const server = setUpTestServer();
 
 async function pushPlans(
   api: ApiClient,

@@ -2,12 +2,11 @@ import { expect, it } from 'vitest';
 import type { TestUser } from '../testing/api-client';
 import { setUpTestServer } from '../testing/test-server';
 import type { ProfileDto } from './dto/profile.dto';
-import { ProfileModule } from './profile.module';
 
 const EARLIER = '2020-01-01T00:00:00.000Z';
 const LATER = '2020-01-02T00:00:00.000Z';
 
-const server = setUpTestServer([ProfileModule]);
+const server = setUpTestServer();
 
 async function patchProfile(
   user: TestUser,

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { isWithinRetryWindow, MIN_SCORED_TRIP_COUNT } from '@rules/quotes';
 import { getRegionCountry } from '@rules/regions';
-import { AppConfig } from '../config/app-config';
+import { type AppConfig, InjectConfig } from '../config/app-config';
 import { DatabaseService, type Queryable } from '../database/database.service';
 import { lockUser } from '../database/lock-user';
 import { InsurerClient } from '../insurers/insurer.client';
@@ -40,7 +40,7 @@ interface Dispatch {
 @Injectable()
 export class QuoteRequestsService {
   constructor(
-    private readonly config: AppConfig,
+    @InjectConfig() private readonly config: AppConfig,
     private readonly database: DatabaseService,
     private readonly requests: QuoteRequestsRepository,
     private readonly consent: QuoteConsentService,

@@ -6,9 +6,12 @@ import { TEST_DIRECTORY } from '../crash-import/testing/input-files';
 import { setUpTestServer } from '../testing/test-server';
 import type { RegionDto, RegionListDto } from './dto/region.dto';
 
-const server = setUpTestServer([CrashImportModule], () => ({
-  ROUTING_DATA_DIR: TEST_DIRECTORY,
-}));
+const server = setUpTestServer(
+  () => ({
+    ROUTING_DATA_DIR: TEST_DIRECTORY,
+  }),
+  [CrashImportModule],
+);
 const dataset = createDataset({ regionCode: 'US-CA', eRef: 25 });
 let regions: RegionDto[];
 

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
 
 import type { CountryCode } from '@rules/regions';
-import { AppConfig } from '../config/app-config';
+import { type AppConfig, InjectConfig } from '../config/app-config';
 import type { RoadGraph } from './road-graph.repository';
 
 const UUID_PREFIX = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
@@ -15,7 +15,7 @@ const UUID_PREFIX = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
  */
 @Injectable()
 export class GraphStorage {
-  constructor(private readonly config: AppConfig) {}
+  constructor(@InjectConfig() private readonly config: AppConfig) {}
 
   getPath(countryCode: CountryCode, entryName = ''): string {
     return join(this.config.ROUTING_DATA_DIR, countryCode, entryName);

@@ -12,9 +12,8 @@ import {
   pullTripPage,
   pushTrips,
 } from '../trips/testing/trip-requests';
-import { TripsModule } from '../trips/trips.module';
 
-const server = setUpTestServer([TripsModule]);
+const server = setUpTestServer();
 
 function createShortTrips(tripCount: number) {
   const points = createDrivePoints().slice(0, 2);

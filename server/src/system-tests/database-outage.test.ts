@@ -7,7 +7,6 @@ import {
   onTestFinished,
   vi,
 } from 'vitest';
-import { HealthModule } from '../health/health.module';
 import {
   createDatabase,
   type TemporaryDatabase,
@@ -15,7 +14,6 @@ import {
 import { startTestServer, type TestServer } from '../testing/test-server';
 import { createTripUpload } from '../trips/testing/trip-builders';
 import { pullAllTrips, pushTrips } from '../trips/testing/trip-requests';
-import { TripsModule } from '../trips/trips.module';
 import {
   type DatabaseProxy,
   startDatabaseProxy,
@@ -31,7 +29,7 @@ let server: TestServer;
 beforeEach(async () => {
   database = await createDatabase(inject('templateDatabaseName'));
   proxy = await startDatabaseProxy(database.url);
-  server = await startTestServer([HealthModule, TripsModule], {
+  server = await startTestServer({
     DATABASE_URL: proxy.url,
   });
 });
@@ -68,7 +66,7 @@ it('recovers by itself, with the acknowledged write and none of the interrupted 
 });
 
 it('answers 503 when PostgreSQL stops responding, and then reconnects', async () => {
-  const { api, stop } = await startTestServer([HealthModule], {
+  const { api, stop } = await startTestServer({
     DATABASE_URL: proxy.url,
     DATABASE_QUERY_TIMEOUT_MS: '1000',
   });

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { Client, escapeIdentifier } from 'pg';
+import { Client, escapeIdentifier, escapeLiteral } from 'pg';
 import { DatabaseUnavailableError } from '../database/database-errors';
 
 const ADMIN_URL =
@@ -24,7 +24,19 @@ async function runAdminStatement(sql: string): Promise<void> {
   }
 }
 
-/** Creates a uniquely named database beside the one at `DATABASE_URL`, which stays untouched. */
+/**
+ * `DROP DATABASE … WITH (FORCE)` fails for a non-superuser while an autovacuum worker is connected.
+ * A plain `DROP DATABASE` terminates those workers, so only the role's own sessions are terminated first.
+ */
+async function dropDatabase(name: string): Promise<void> {
+  await runAdminStatement(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = ${escapeLiteral(name)} AND usename = current_user`,
+  );
+  await runAdminStatement(`DROP DATABASE ${name}`);
+}
+
+/** Creates a database with a unique name on the server at `DATABASE_URL`. */
 export async function createDatabase(
   templateName = 'template0',
 ): Promise<TemporaryDatabase> {
@@ -37,6 +49,6 @@ export async function createDatabase(
   return {
     name,
     url: url.href,
-    drop: () => runAdminStatement(`DROP DATABASE ${name} WITH (FORCE)`),
+    drop: () => dropDatabase(name),
   };
 }

@@ -1,5 +1,5 @@
 import type { TestProject } from 'vitest/node';
-import { loadConfig } from '../config/app-config';
+import { parseConfig } from '../config/app-config';
 import { DatabaseService } from '../database/database.service';
 import { createDatabase } from './create-database';
 
@@ -15,7 +15,7 @@ export default async function createTemplateDatabase(
 ): Promise<() => Promise<void>> {
   const template = await createDatabase();
   const database = new DatabaseService(
-    loadConfig({ DATABASE_URL: template.url }),
+    parseConfig({ DATABASE_URL: template.url }),
   );
   try {
     await database.applyMigrations();

@@ -1,7 +1,10 @@
 import type { INestApplication, Type } from '@nestjs/common';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { Test } from '@nestjs/testing';
 import { afterAll, beforeAll, inject } from 'vitest';
-import { type Environment, loadConfig } from '../config/app-config';
-import { createApp } from '../create-app';
+import { AppModule } from '../app.module';
+import { appConfig, type Environment, parseConfig } from '../config/app-config';
+import { configureApp } from '../configure-app';
 import { DatabaseService } from '../database/database.service';
 import {
   type ApiClient,
@@ -17,29 +20,38 @@ export interface TestServer {
   url: string;
   database: DatabaseService;
   databaseUrl: string;
-  /** Sends no token. */
+  /** `api` sends no Authorization header. */
   api: ApiClient;
   createUser: () => Promise<TestUser>;
   stop: () => Promise<void>;
 }
 
 /**
- * Starts the application with `modules` on a loopback port. It gets its own clone of the
- * migrated template, unless `environment` names a `DATABASE_URL`.
+ * Starts `AppModule` on a loopback port, with a clone of the template database unless
+ * `environment` sets `DATABASE_URL`. `commandModules` adds the providers of CLI commands.
  */
 export async function startTestServer(
-  modules: Type[],
   environment: Environment = {},
+  commandModules: Type[] = [],
 ): Promise<TestServer> {
   const clone = environment.DATABASE_URL
     ? undefined
     : await createDatabase(inject('templateDatabaseName'));
-  const config = loadConfig({
+  const config = parseConfig({
     ...TEST_ENVIRONMENT,
     DATABASE_URL: clone?.url,
     ...environment,
   });
-  const app = await createApp(config, modules);
+  const testingModule = await Test.createTestingModule({
+    imports: [AppModule, ...commandModules],
+  })
+    .overrideProvider(appConfig.KEY)
+    .useValue(config)
+    .compile();
+  const app = testingModule.createNestApplication<NestExpressApplication>({
+    bodyParser: false,
+  });
+  configureApp(app);
   await app.listen(config.PORT, config.HOST);
   const url = await app.getUrl();
   return {
@@ -56,16 +68,16 @@ export async function startTestServer(
   };
 }
 
-/** Runs one server for the enclosing file or `describe`; its fields are set in `beforeAll`. */
+/** Starts one server for the enclosing file or `describe`. `beforeAll` assigns the fields of the result. */
 export function setUpTestServer(
-  modules: Type[],
   getEnvironment: () => Environment | Promise<Environment> = () => ({}),
+  commandModules: Type[] = [],
 ): TestServer {
   const server = {} as TestServer;
   beforeAll(async () => {
     Object.assign(
       server,
-      await startTestServer(modules, await getEnvironment()),
+      await startTestServer(await getEnvironment(), commandModules),
     );
   });
   afterAll(() => server.stop());

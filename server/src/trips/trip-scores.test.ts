@@ -11,7 +11,6 @@ import {
 } from './testing/trip-builders';
 import { pullAllTrips, pushTrips } from './testing/trip-requests';
 import { TripScoresService } from './trip-scores.service';
-import { TripsModule } from './trips.module';
 
 const JOB_TIMEOUT_MS = 20_000;
 const NO_TRIPS = { avgScore: null, tripCount: 0 };
@@ -21,7 +20,7 @@ const UNCOVERED_ROUTE = createStraightRoute({
   origin: { lat: 33.75, lon: -84.39 },
 });
 
-const server = setUpTestServer([TripsModule]);
+const server = setUpTestServer();
 
 beforeEach(() => seedDataset(server.database));
 

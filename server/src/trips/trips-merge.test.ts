@@ -4,12 +4,11 @@ import { setUpTestServer } from '../testing/test-server';
 import type { TripDto, TripUploadDto } from './dto/trip.dto';
 import { createAnalysis, createTripUpload } from './testing/trip-builders';
 import { pullAllTrips, pullTripPage, pushTrips } from './testing/trip-requests';
-import { TripsModule } from './trips.module';
 
 const EARLIER = '2020-01-01T00:00:00.000Z';
 const LATER = '2020-01-02T00:00:00.000Z';
 
-const server = setUpTestServer([TripsModule]);
+const server = setUpTestServer();
 
 /** Uploads a trip, then each change to it without the track, and returns the stored result. */
 async function applyChanges(

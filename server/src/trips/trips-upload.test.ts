@@ -17,9 +17,8 @@ import {
   createTripUpload,
 } from './testing/trip-builders';
 import { pullAllTrips, pushTrips } from './testing/trip-requests';
-import { TripsModule } from './trips.module';
 
-const server = setUpTestServer([TripsModule]);
+const server = setUpTestServer();
 
 function createSecondlyPoints(pointCount: number) {
   const route = createStraightRoute({

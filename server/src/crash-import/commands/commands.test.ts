@@ -33,9 +33,12 @@ const ROUTING_DATA_DIR = join(TEST_DIRECTORY, 'routing');
 const LOCK_TIMEOUT_MS = 50_000;
 const JUNCTION_ROW = createDataSfRowAt(TOWN_JUNCTIONS[0]);
 
-const server = setUpTestServer([CrashImportModule], () => ({
-  ROUTING_DATA_DIR,
-}));
+const server = setUpTestServer(
+  () => ({
+    ROUTING_DATA_DIR,
+  }),
+  [CrashImportModule],
+);
 
 function runCommand(
   commandLine: string,

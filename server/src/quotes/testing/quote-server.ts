@@ -5,17 +5,13 @@ import {
   startFakeInsurers,
   type FakeInsurers,
 } from '@dev/insurers/startFakeInsurers';
-import { AccountModule } from '../../account/account.module';
 import type { Environment } from '../../config/app-config';
 import type { Insurer } from '../../insurers/parse-insurers';
 import { createApiClient, type TestUser } from '../../testing/api-client';
 import { startTestServer, type TestServer } from '../../testing/test-server';
 import type { TripUploadDto } from '../../trips/dto/trip.dto';
 import { seedDataset } from '../../trips/testing/seed-dataset';
-import { QuotesModule } from '../quotes.module';
 import { prepareApplicant } from './quote-requests';
-
-const MODULES = [QuotesModule, AccountModule];
 
 export const WAIT_TIMEOUT_MS = 30_000;
 
@@ -27,7 +23,7 @@ export class QuoteServer {
   constructor() {
     beforeAll(async () => {
       this.fakes = await startFakeInsurers();
-      this.server = await startTestServer(MODULES, {
+      this.server = await startTestServer({
         INSURERS: this.fakes.insurersJson,
       });
       await seedDataset(this.server.database);
@@ -85,7 +81,7 @@ export class QuoteServer {
 
   /** Starts another instance on the same database, until the test ends. */
   async startInstance(environment: Environment = {}): Promise<TestServer> {
-    const instance = await startTestServer(MODULES, {
+    const instance = await startTestServer({
       DATABASE_URL: this.server.databaseUrl,
       INSURERS: this.fakes.insurersJson,
       ...environment,

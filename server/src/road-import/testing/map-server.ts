@@ -5,9 +5,7 @@ import { beforeAll } from 'vitest';
 import type { LatLon } from '@scoring';
 import { CrashImportModule } from '../../crash-import/crash-import.module';
 import type { PlaceDto, PlaceListDto } from '../../places/dto/place.dto';
-import { PlacesModule } from '../../places/places.module';
 import type { RouteDto, RouteListDto } from '../../routes/dto/route.dto';
-import { RoutesModule } from '../../routes/routes.module';
 import type { ApiClient } from '../../testing/api-client';
 import { setUpTestServer, type TestServer } from '../../testing/test-server';
 import { RoadImportModule } from '../road-import.module';
@@ -44,8 +42,8 @@ export function setUpMapServer(): MapServer {
   const directory = setUpTemporaryDirectory();
   const routingDirectory = join(directory, 'routing');
   const server = setUpTestServer(
-    [CrashImportModule, PlacesModule, RoadImportModule, RoutesModule],
     () => ({ ROUTING_DATA_DIR: routingDirectory }),
+    [CrashImportModule, RoadImportModule],
   );
   let api: ApiClient;
   beforeAll(async () => {

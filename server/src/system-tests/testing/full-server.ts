@@ -5,7 +5,6 @@ import {
   startFakeInsurers,
 } from '@dev/insurers/startFakeInsurers';
 import { writeTownOsmFile } from '../../crash-import/testing/grid-town';
-import { FEATURE_MODULES } from '../../feature-modules';
 import { createPlannedRoute } from '../../planned-routes/testing/planned-route-builders';
 import {
   createScoredTrips,
@@ -44,17 +43,14 @@ export function setUpFullServer(): FullServer {
   afterAll(() => insurers.stop());
   const inbox = setUpSmtpInbox();
   const directory = setUpTemporaryDirectory();
-  const server = setUpTestServer(
-    [...FEATURE_MODULES, RoadImportModule],
-    async () => {
-      insurers = await startFakeInsurers();
-      return {
-        SMTP_URL: inbox.url,
-        INSURERS: insurers.insurersJson,
-        ROUTING_DATA_DIR: join(directory, 'routing'),
-      };
-    },
-  );
+  const server = setUpTestServer(async () => {
+    insurers = await startFakeInsurers();
+    return {
+      SMTP_URL: inbox.url,
+      INSURERS: insurers.insurersJson,
+      ROUTING_DATA_DIR: join(directory, 'routing'),
+    };
+  }, [RoadImportModule]);
 
   async function createPopulatedUser(): Promise<PopulatedUser> {
     const trips = createScoredTrips().map((trip) => ({

@@ -1,7 +1,5 @@
 import type { Server } from 'node:http';
 import { finished } from 'node:stream/promises';
-import type { Type } from '@nestjs/common';
-import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
 import {
@@ -15,21 +13,18 @@ import {
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
 import { MAX_BODY_BYTES, MAX_SYNC_BODY_BYTES } from '@rules/limits';
-import { AppModule } from './app.module';
 import { authenticateRequest } from './auth/authenticate-request';
 import { SessionsService } from './auth/sessions.service';
 import { checkBodyShape } from './common/check-body-shape';
-import type { AppConfig } from './config/app-config';
-import { assertStrongSecret } from './config/assert-strong-secret';
-import { DatabaseService } from './database/database.service';
+import { type AppConfig, appConfig } from './config/app-config';
 
 const SYNC_PATHS = ['/trips', '/planned-routes'];
 const FORM_PATH = '/delete-account';
-/** Above the 60 s of common load balancers, which must be the side that closes. */
+/** `KEEP_ALIVE_TIMEOUT_MS` exceeds a load balancer's usual 60 s, so that the balancer closes idle connections first. */
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
-/** Keeps personal data out of the phone's HTTP cache; a route of shared data overrides it. */
-function forbidCaching(
+/** Sets `Cache-Control: no-store` as the default. Routes that return public data override the header. */
+function disableCaching(
   _request: Request,
   response: Response,
   next: NextFunction,
@@ -38,7 +33,7 @@ function forbidCaching(
   next();
 }
 
-/** Guards run after parsing, and an anonymous client must not make the server parse megabytes. */
+/** Authenticates before `json` parses up to `MAX_SYNC_BODY_BYTES`, because Nest runs guards after middleware. */
 function createSyncBodyParser(sessions: SessionsService): Router {
   return Router().put(
     SYNC_PATHS,
@@ -46,7 +41,7 @@ function createSyncBodyParser(sessions: SessionsService): Router {
       try {
         await authenticateRequest(request, sessions);
       } catch (error) {
-        // A client that is still sending would see a broken pipe instead of the status.
+        // Drains `request`, because a client that is still sending would receive EPIPE instead of the 401.
         await finished(request.resume());
         throw error;
       }
@@ -58,7 +53,7 @@ function createSyncBodyParser(sessions: SessionsService): Router {
 
 function configureKeepAlive(server: Server): void {
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-  // `close` ends only the connections that are idle at that moment, and waits for the rest.
+  // `server.close` ends only the connections that are idle when it is called, so later ones are closed here.
   server.on('request', (_request, response) =>
     response.on('finish', () => {
       if (!server.listening) server.closeIdleConnections();
@@ -66,28 +61,18 @@ function configureKeepAlive(server: Server): void {
   );
 }
 
-/** Returns the HTTP application on a migrated database, ready for `listen`. */
-export async function createApp(
-  config: AppConfig,
-  featureModules: Type[],
-): Promise<NestExpressApplication> {
-  assertStrongSecret('JWT_SECRET', config.JWT_SECRET);
-  const app = await NestFactory.create<NestExpressApplication>(
-    AppModule.forRoot(config, featureModules),
-    { bodyParser: false, abortOnError: false, logger: false },
-  );
+/** Adds the middleware that `AppModule` expects. Create `app` with `bodyParser: false`. */
+export function configureApp(app: NestExpressApplication): void {
+  const config = app.get<AppConfig>(appConfig.KEY);
   app.useLogger(app.get(Logger));
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   app.enableCors({
     origin: config.CORS_ORIGINS.split(',').map((origin) => origin.trim()),
     exposedHeaders: ['ETag', 'Retry-After'],
   });
-  app.use(helmet(), compression(), forbidCaching);
+  app.use(helmet(), compression(), disableCaching);
   app.use(createSyncBodyParser(app.get(SessionsService)));
   app.use(FORM_PATH, urlencoded({ limit: MAX_BODY_BYTES }));
   app.use(json({ limit: MAX_BODY_BYTES }), checkBodyShape);
   configureKeepAlive(app.getHttpServer());
-
-  await app.get(DatabaseService).applyMigrations();
-  return app;
 }
