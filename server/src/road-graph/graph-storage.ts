@@ -11,7 +11,7 @@ const UUID_PREFIX = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 
 /**
  * The files under `ROUTING_DATA_DIR`. Each entry of a country's directory is named by a UUID
- * and never changes once `road_graphs` refers to it, so an import cannot damage what is served.
+ * and never changes once `road_graphs` refers to it, so an import cannot modify the tiles in service.
  */
 @Injectable()
 export class GraphStorage {
@@ -22,8 +22,8 @@ export class GraphStorage {
   }
 
   /**
-   * Removes what replaced graphs and failed imports left. This runs before an import and not
-   * after it, because servers finish their pending requests on the replaced tiles.
+   * Deletes the entries that `graph` does not reference. It runs before an import, because
+   * servers still read the replaced tiles for their pending requests after one.
    */
   async removeUnusedEntries(
     countryCode: CountryCode,

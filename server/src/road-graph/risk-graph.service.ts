@@ -9,7 +9,7 @@ import { GraphStorage } from './graph-storage';
 import { type RoadGraph, RoadGraphRepository } from './road-graph.repository';
 import { writeRiskTiles } from './write-risk-tiles';
 
-/** Changes the served graph inside an import's transaction, so that both commit or neither. */
+/** Updates `road_graphs` inside an import's transaction, so that the graph and the imported rows commit atomically. */
 @Injectable()
 export class RiskGraphService {
   constructor(
@@ -17,7 +17,7 @@ export class RiskGraphService {
     private readonly storage: GraphStorage,
   ) {}
 
-  /** `loadRegions` runs under the country's lock, so it sees every earlier import's hotspots. */
+  /** `loadRegions` runs under the country's lock, so it reads the hotspots of every committed import. */
   async rebuildRiskTiles(
     transaction: Queryable,
     countryCode: CountryCode,

@@ -22,7 +22,7 @@ function createEdge(points: LatLon[] = ROAD): GraphEdge {
 }
 
 describe('listRiskPoints', () => {
-  it("shares the region's weight over eRef by crash count", () => {
+  it('distributes totalWeight / eRef in proportion to crash counts', () => {
     const hotspots = [
       createHotspot({ fatal: 1, slight: 0, periodYears: 1 }),
       createHotspot({ slight: 2, periodYears: 1 }),
@@ -37,7 +37,7 @@ describe('listRiskPoints', () => {
 });
 
 describe('getEdgeRisk', () => {
-  it('adds up to one pass however the road is divided into edges', () => {
+  it('sums to the risk of one pass for any division of the road into edges', () => {
     const cuts = fc.uniqueArray(fc.integer({ min: 440, max: 560 }), {
       maxLength: 6,
     });
@@ -86,13 +86,13 @@ describe('getRiskSpeeds', () => {
     ]);
   });
 
-  it('treats an uncovered kilometre as half a unit of risk', () => {
+  it('assigns a risk of 0.5 to an uncovered 1 km edge', () => {
     expect(getRiskSpeeds(createEdge(), 0, [])).toEqual(
       getRiskSpeeds(createEdge(), 0.5, [createRegion()]),
     );
   });
 
-  it('never gives a speed of 0, which would restore the plain speed', () => {
+  it('clamps the speed to 1 km/h, because Valhalla reads 0 as unset', () => {
     expect(getRiskSpeeds(createEdge(), 1000, [createRegion()])).toMatchObject([
       { freeflowKph: 1, constrainedKph: 1 },
     ]);

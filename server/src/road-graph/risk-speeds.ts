@@ -1,12 +1,12 @@
 /**
- * Crash-aware routing. Valhalla minimises time and has no cost for risk, but each edge has two
+ * Crash-aware routing. Valhalla minimizes time and has no cost for risk, but each edge has two
  * spare speeds, meant for traffic by night (`freeflow`) and by day (`constrained`). This module
  * fills them so that an edge takes its real time plus a penalty for its risk:
  *
  *     speed = length / (duration + penalty × risk)
  *
  * A search on such speeds trades time for risk at the rate of the penalty. The unit of risk is
- * one kilometre at the region's reference exposure, so the penalties hold in every region.
+ * one kilometer at the region's reference exposure, so the penalties hold in every region.
  */
 import {
   getDistanceM,
@@ -22,11 +22,11 @@ import {
 import type { GraphEdge } from './valhalla/read-graph-edges';
 import type { EdgeSpeeds } from './valhalla/write-traffic-speeds';
 
-/** The low penalty finds cheap detours, and the high one uses the whole time allowance. */
+/** `LOW_PENALTY_S` yields short detours; `HIGH_PENALTY_S` yields detours near the 15% duration limit. */
 const LOW_PENALTY_S = 180;
 const HIGH_PENALTY_S = 380;
 
-/** A road without crash data counts as a score of 50, so that it never looks free of risk. */
+/** An uncovered edge has the risk of a score of 50, so that the search does not prefer it. */
 const UNCOVERED_RISK_PER_M = 0.5 / 1000;
 
 const KPH_PER_MPS = 3.6;

@@ -5,20 +5,20 @@ import type { Bounds } from '@scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
 
 export interface StoredExtract {
-  /** The name of the file that the maintainer imported. */
+  /** The base name of the path passed to `import-roads`. */
   fileName: string;
-  /** The name of its copy in the country's directory. */
+  /** The file name of the copy under `ROUTING_DATA_DIR`. */
   storedName: string;
   bounds: Bounds;
 }
 
 export interface RoadGraph {
   countryCode: CountryCode;
-  /** Newest first. */
+  /** Ordered by import time, descending. */
   extracts: StoredExtract[];
-  /** The tiles as Valhalla built them. */
+  /** The directory name of the unmodified output of `valhalla_build_tiles`. */
   baseTilesId: string;
-  /** The tiles with risk-adjusted speeds; equal to `baseTilesId` in a country without hotspots. */
+  /** The directory name of the tiles with risk-adjusted speeds; equal to `baseTilesId` in a country without hotspots. */
   servedTilesId: string;
 }
 
@@ -39,7 +39,7 @@ export class RoadGraphRepository {
     return rows[0] ?? null;
   }
 
-  /** Waits for the country's other imports; the lock ends with the transaction. */
+  /** Serializes the imports of `countryCode` with an advisory lock that is held until `transaction` ends. */
   async lockGraph(
     transaction: Queryable,
     countryCode: CountryCode,

@@ -14,7 +14,7 @@ import {
 import { findCountryAt } from './country';
 import { GraphStorage } from './graph-storage';
 import { RoadGraphRepository } from './road-graph.repository';
-import { findFastest, type RoadRoute } from './road-route';
+import { findFastestRoute, type RoadRoute } from './road-route';
 import { type Road, RoadsRepository } from './roads.repository';
 import { PLAIN_SPEED_TYPE, requestRoutes } from './valhalla/request-routes';
 import {
@@ -39,7 +39,7 @@ export class RoadGraphService implements OnApplicationShutdown {
     return (await this.graphs.findGraph(countryCode)) !== null;
   }
 
-  /** Reads the graph pointer on each call, so a rebuilt graph serves the next request. */
+  /** Reads `servedTilesId` on each call, so that the first request after an import uses the new tiles. */
   async findEngineAt(point: LatLon): Promise<ValhallaEngine | null> {
     const countryCode = findCountryAt(point);
     const graph = countryCode && (await this.graphs.findGraph(countryCode));
@@ -52,7 +52,7 @@ export class RoadGraphService implements OnApplicationShutdown {
     const currentEngine = this.engines.get(graph.countryCode);
     if (currentEngine?.tileDirectory === tileDirectory) return currentEngine;
 
-    // Valhalla would treat a missing directory as a map without roads.
+    // Valhalla reports a missing `tileDirectory` as an empty graph instead of an error.
     if (!existsSync(tileDirectory)) {
       throw new EngineUnavailableError(
         `${tileDirectory} does not exist; ROUTING_DATA_DIR must be the directory that the imports wrote to`,
@@ -64,7 +64,7 @@ export class RoadGraphService implements OnApplicationShutdown {
     return engine;
   }
 
-  /** Ignores crash risk. */
+  /** Searches with `PLAIN_SPEED_TYPE`, which has no risk penalty. */
   async findFastestRoute(
     origin: LatLon,
     destination: LatLon,
@@ -73,15 +73,15 @@ export class RoadGraphService implements OnApplicationShutdown {
     const routes = engine
       ? await requestRoutes(engine, origin, destination, PLAIN_SPEED_TYPE)
       : [];
-    return routes.length > 0 ? findFastest(routes) : null;
+    return routes.length > 0 ? findFastestRoute(routes) : null;
   }
 
-  /** The drivable ways, service roads aside, whose bounding box overlaps `bounds`. */
+  /** Yields the drivable ways, except `highway=service`, whose bounding box overlaps `bounds`. */
   streamRoads(countryCode: CountryCode, bounds: Bounds): AsyncIterable<Road> {
     return this.roads.streamRoads(countryCode, bounds);
   }
 
-  /** For each point, the names of up to two roads within the match radius, nearest first. */
+  /** Returns, for each of `points`, up to `MAX_ROAD_NAME_COUNT` road names within `MATCH_RADIUS_M`, by ascending distance. */
   async listRoadNamesAt(
     countryCode: CountryCode,
     points: LatLon[],

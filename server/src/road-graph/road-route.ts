@@ -21,7 +21,7 @@ export type ManeuverType = (typeof MANEUVER_TYPES)[number];
 export interface Maneuver {
   type: ManeuverType;
   instruction: string;
-  /** The road that the maneuver leads onto. */
+  /** The name of the road that follows the maneuver. */
   roadName: string | null;
   distanceM: number;
   shapeIndex: number;
@@ -31,13 +31,15 @@ export interface RoadRoute {
   polyline: string;
   points: LatLon[];
   distanceM: number;
-  /** Driving time at the roads' real speeds, without any risk penalty. */
+  /** The duration at the edges' base speeds, without a risk penalty. */
   durationS: number;
   maneuvers: Maneuver[];
 }
 
-/** `routes` must not be empty. The earliest wins a tie. */
-export function findFastest<Route extends RoadRoute>(routes: Route[]): Route {
+/** `routes` must not be empty. For equal `durationS`, the lowest index is returned. */
+export function findFastestRoute<Route extends RoadRoute>(
+  routes: Route[],
+): Route {
   return routes.reduce((fastest, route) =>
     route.durationS < fastest.durationS ? route : fastest,
   );

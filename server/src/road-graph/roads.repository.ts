@@ -50,7 +50,7 @@ export class RoadsRepository {
     );
   }
 
-  /** Decodes lazily, since a country's roads fit in memory only while encoded. */
+  /** Decodes each `polyline` on demand, because the decoded roads of a country would exceed the heap limit. */
   async *streamRoads(
     countryCode: CountryCode,
     bounds: Bounds,

@@ -18,7 +18,7 @@ import {
   writeTrafficSpeeds,
 } from './valhalla/write-traffic-speeds';
 
-const NEIGHBOUR_OFFSETS = [-1, 0, 1];
+const NEIGHBOR_OFFSETS = [-1, 0, 1];
 
 interface RiskTile {
   mapTile: MapTile;
@@ -49,8 +49,8 @@ export async function writeRiskTiles(
 }
 
 /**
- * Holds two rows of map tiles at a time. An edge gathers risk from each tile that it crosses, so
- * its speeds are final once a whole row has not listed it.
+ * Keeps two rows of map tiles in memory. An edge accumulates risk from each tile that it crosses,
+ * so its speeds are final when it is in `previousRow` and not in `row`.
  */
 async function* streamRiskSpeeds(
   engine: ValhallaEngine,
@@ -80,7 +80,7 @@ async function* streamRiskSpeeds(
   yield listSpeeds(previousRow);
 }
 
-/** The map tiles that hold a point or border on one that does, in rows from north to south. */
+/** Returns the map tiles that contain one of `riskPoints`, and their neighbors, in rows from north to south. */
 function listTileRows(riskPoints: RiskPoint[]): RiskTile[][] {
   const rows = new Map<number, Map<number, RiskTile>>();
   const addTile = (x: number, y: number): RiskTile => {
@@ -91,9 +91,8 @@ function listTileRows(riskPoints: RiskPoint[]): RiskTile[][] {
   };
   for (const riskPoint of riskPoints) {
     const { x, y } = getMapTileAt(riskPoint);
-    for (const offsetX of NEIGHBOUR_OFFSETS) {
-      for (const offsetY of NEIGHBOUR_OFFSETS)
-        addTile(x + offsetX, y + offsetY);
+    for (const offsetX of NEIGHBOR_OFFSETS) {
+      for (const offsetY of NEIGHBOR_OFFSETS) addTile(x + offsetX, y + offsetY);
     }
     addTile(x, y).riskPoints.push(riskPoint);
   }

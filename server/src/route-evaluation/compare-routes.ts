@@ -10,7 +10,7 @@ import {
 } from '@scoring';
 import type { Crash } from '../crash-import/crash';
 import { PointIndex } from '../geometry/point-index';
-import { findFastest } from '../road-graph/road-route';
+import { findFastestRoute } from '../road-graph/road-route';
 import { PLAIN_SPEED_TYPE } from '../road-graph/valhalla/request-routes';
 import type { ValhallaEngine } from '../road-graph/valhalla/valhalla-engine';
 import { ALL_SPEED_TYPES, findCandidates } from '../routes/find-candidates';
@@ -23,24 +23,24 @@ import {
 export interface RouteComparison {
   /** The first route that the server returns; a search on risk-adjusted speeds may find it. */
   fastest: ScoredCandidate;
-  /** The fastest of Valhalla's plain routes, which is what a planner without crash data shows. */
+  /** The fastest route of the `PLAIN_SPEED_TYPE` search. */
   plainFastest: ScoredCandidate;
   /** The lowest weight within the time limit among Valhalla's plain alternatives. */
   plain: ScoredCandidate;
-  /** The same among the routes that the server returns. */
+  /** The lowest weight within the time limit among the routes of `selectRoutes`. */
   crashAware: ScoredCandidate;
 }
 
 export interface RouteTotals {
-  earlierWeight: number;
-  laterWeight: number;
+  trainingPeriodWeight: number;
+  testPeriodWeight: number;
   durationS: number;
   distanceM: number;
   uncoveredM: number;
   maneuverCount: number;
 }
 
-/** Chooses on the region's hotspots alone; null when the fastest route is unscored. */
+/** Selects routes with `region.hotspots` only. Returns null when the fastest route is unscored. */
 export async function compareRoutes(
   engine: ValhallaEngine,
   origin: LatLon,
@@ -58,25 +58,25 @@ export async function compareRoutes(
   if (fastest?.score.status !== 'scored') return null;
   return {
     fastest,
-    plainFastest: findFastest(plainCandidates),
+    plainFastest: findFastestRoute(plainCandidates),
     plain: findSaferRoute(selectRoutes([fastest, ...plainCandidates]), fastest),
     crashAware: findSaferRoute(returnedRoutes, fastest),
   };
 }
 
-/** A later crash counts when it lies within the match radius of the route, as a hotspot would. */
+/** A crash of `testPeriodCrashes` counts when it lies within `MATCH_RADIUS_M` of the route. */
 export function sumRoutes(
   routes: ScoredCandidate[],
-  laterCrashes: Crash[],
+  testPeriodCrashes: Crash[],
 ): RouteTotals {
-  const crashIndex = new PointIndex(laterCrashes.map(convertToHotspot));
+  const crashIndex = new PointIndex(testPeriodCrashes.map(convertToHotspot));
   const sum = (getValue: (route: ScoredCandidate) => number): number =>
     routes.reduce((total, route) => total + getValue(route), 0);
   return {
-    earlierWeight: sum(({ score }) =>
+    trainingPeriodWeight: sum(({ score }) =>
       score.status === 'scored' ? score.totalWeight : 0,
     ),
-    laterWeight: sum(({ points }) =>
+    testPeriodWeight: sum(({ points }) =>
       getTotalWeight(
         findMatchingHotspots(
           points,

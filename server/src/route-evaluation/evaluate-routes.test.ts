@@ -45,7 +45,7 @@ function evaluateRoutes(...options: string[]): Promise<{ stdout: string }> {
 }
 
 describe('evaluate-routes', () => {
-  /** In 2021, the bypass has a quarter as many crashes as the road it avoids; in 2020 it had none. */
+  /** The bypass has 0 crashes in 2020 and 3 in 2021; the parallel section of Main Street has 24 and 12. */
   beforeAll(async () => {
     const ends: Offset[] = [0, 300, 600, 3400, 3700, 4000].map((eastM) => [
       eastM,
@@ -73,7 +73,7 @@ describe('evaluate-routes', () => {
     await importMap(map);
   });
 
-  it('measures the chosen routes on the crashes of the test years', async () => {
+  it('reports the change in crash weight for --test-years', async () => {
     const geoJsonPath = join(directory, 'routes.geojson');
 
     const { stdout } = await evaluateRoutes(
@@ -91,7 +91,7 @@ describe('evaluate-routes', () => {
     ).toHaveLength(10);
   });
 
-  it('refuses test years that overlap the hotspot years', async () => {
+  it('rejects test years that overlap the hotspot years', async () => {
     await expect(
       evaluateRoutes('--test-years', '2020-2021'),
     ).rejects.toMatchObject({

@@ -11,8 +11,8 @@ const COLUMN_WIDTH = 14;
 const LABEL_WIDTH = 32;
 
 const MEASURE_LABELS: [keyof RouteTotals, string][] = [
-  ['laterWeight', 'Crash weight, test years'],
-  ['earlierWeight', 'Crash weight, hotspot years'],
+  ['testPeriodWeight', 'Crash weight, test years'],
+  ['trainingPeriodWeight', 'Crash weight, hotspot years'],
   ['durationS', 'Time'],
   ['distanceM', 'Distance'],
   ['maneuverCount', 'Maneuvers'],
@@ -20,7 +20,7 @@ const MEASURE_LABELS: [keyof RouteTotals, string][] = [
 
 export function formatEvaluation({
   region,
-  laterCrashes,
+  testPeriodCrashes,
   comparisons,
 }: Evaluation): string {
   const [fastest, plainFastest, plain, crashAware] = (
@@ -28,20 +28,21 @@ export function formatEvaluation({
   ).map((choice) =>
     sumRoutes(
       comparisons.map((comparison) => comparison[choice]),
-      laterCrashes,
+      testPeriodCrashes,
     ),
   );
   const getChange = (totals: RouteTotals, measure: keyof RouteTotals): number =>
     totals[measure] / fastest[measure] - 1;
   const reductionRatio =
-    getChange(crashAware, 'laterWeight') / getChange(plain, 'laterWeight');
+    getChange(crashAware, 'testPeriodWeight') /
+    getChange(plain, 'testPeriodWeight');
   const [fastestUncovered, ...otherUncovered] = [
     fastest,
     plain,
     crashAware,
   ].map(({ uncoveredM, distanceM }) => formatPercent(uncoveredM / distanceM));
   return [
-    `${comparisons.length} pairs, ${region.hotspots.length} hotspots, eRef ${region.eRef}, ${laterCrashes.length} crashes in the test years`,
+    `${comparisons.length} pairs, ${region.hotspots.length} hotspots, eRef ${region.eRef}, ${testPeriodCrashes.length} crashes in the test years`,
     '',
     formatRow('Against the fastest route', ['Plain', 'Crash-aware']),
     ...MEASURE_LABELS.map(([measure, label]) =>
@@ -55,16 +56,16 @@ export function formatEvaluation({
     formatRow(`Uncovered (fastest: ${fastestUncovered})`, otherUncovered),
     '',
     `Crash-aware reduction over plain reduction, test years: ${Number.isFinite(reductionRatio) ? reductionRatio.toFixed(2) : 'undefined'}`,
-    `Crash-aware against the fastest plain route: weight ${formatPercent(crashAware.laterWeight / plainFastest.laterWeight - 1, 'exceptZero')} in the test years, time ${formatPercent(crashAware.durationS / plainFastest.durationS - 1, 'exceptZero')}`,
+    `Crash-aware against the fastest plain route: weight ${formatPercent(crashAware.testPeriodWeight / plainFastest.testPeriodWeight - 1, 'exceptZero')} in the test years, time ${formatPercent(crashAware.durationS / plainFastest.durationS - 1, 'exceptZero')}`,
     ...TOP_HOTSPOT_SHARES.map(
       (share) =>
-        `Fatal and serious crashes of the test years at the top ${share * 100}% of hotspots: ${formatPercent(measureConcentration(region.hotspots, laterCrashes, share))}`,
+        `Fatal and serious crashes of the test years at the top ${share * 100}% of hotspots: ${formatPercent(measureConcentration(region.hotspots, testPeriodCrashes, share))}`,
     ),
     '',
   ].join('\n');
 }
 
-/** The fastest and the crash-aware route of each pair, for a map viewer. */
+/** Returns a FeatureCollection with the `fastest` and `crashAware` routes of each comparison. */
 export function formatRoutesAsGeoJson(comparisons: RouteComparison[]): string {
   const features = comparisons.flatMap((comparison, pairIndex) =>
     (['fastest', 'crashAware'] as const).map((choice) => {

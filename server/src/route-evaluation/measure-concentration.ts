@@ -2,10 +2,10 @@ import { type Hotspot, MATCH_RADIUS_M } from '@scoring';
 import type { Crash } from '../crash-import/crash';
 import { PointIndex } from '../geometry/point-index';
 
-/** The share of the fatal and serious `laterCrashes` that lie at the heaviest `hotspotShare` of hotspots. */
+/** The share of the fatal and serious `testPeriodCrashes` that lie at the heaviest `hotspotShare` of hotspots. */
 export function measureConcentration(
   hotspots: Hotspot[],
-  laterCrashes: Crash[],
+  testPeriodCrashes: Crash[],
   hotspotShare: number,
 ): number {
   const heaviestHotspots = hotspots
@@ -15,7 +15,7 @@ export function measureConcentration(
     )
     .slice(0, Math.round(hotspots.length * hotspotShare));
   const hotspotIndex = new PointIndex(heaviestHotspots);
-  const severeCrashes = laterCrashes.filter(
+  const severeCrashes = testPeriodCrashes.filter(
     ({ severity }) => severity !== 'slight',
   );
   const matchedCrashes = severeCrashes.filter(

@@ -32,7 +32,7 @@ import { compareRoutes, type RouteComparison } from './compare-routes';
 /** Differs from the seed of the calibration, so that the two share no routes. */
 const PAIR_SEED = 2;
 
-/** A sampled pair can still drop out, when one of its ends is uncovered. */
+/** Oversamples, because `compareRoutes` returns null for a pair with an uncovered endpoint. */
 const SAMPLED_ROUTES_PER_PAIR = 1.5;
 
 export interface EvaluationOptions extends CrashFileOptions {
@@ -44,11 +44,11 @@ export interface EvaluationOptions extends CrashFileOptions {
 
 export interface Evaluation {
   region: ScoringRegion;
-  laterCrashes: Crash[];
+  testPeriodCrashes: Crash[];
   comparisons: RouteComparison[];
 }
 
-/** Works on a temporary copy of the imported graph, and changes nothing that is served. */
+/** Evaluates on a temporary copy of the base tiles; the served tiles and the database are not modified. */
 @Injectable()
 export class RouteEvaluationService {
   constructor(
@@ -71,12 +71,12 @@ export class RouteEvaluationService {
         `${countryCode} has no road graph; run import-roads first`,
       );
 
-    const earlierReading = await readCrashesInBounds(options, years);
-    const { crashes: laterCrashes } = await readCrashesInBounds(
+    const trainingReading = await readCrashesInBounds(options, years);
+    const { crashes: testPeriodCrashes } = await readCrashesInBounds(
       options,
       testYears,
     );
-    const region = await this.buildRegion(earlierReading, options);
+    const region = await this.buildRegion(trainingReading, options);
     const sample = await sampleRoutes({
       crashes: region.hotspots,
       coveragePolygon: region.coveragePolygon,
@@ -106,14 +106,14 @@ export class RouteEvaluationService {
         );
         if (comparison) comparisons.push(comparison);
       }
-      return { region, laterCrashes, comparisons };
+      return { region, testPeriodCrashes, comparisons };
     } finally {
       engine.close();
       await rm(tileDirectory, { recursive: true });
     }
   }
 
-  /** The steps of `import-crashes --coverage hull`. */
+  /** Applies the steps of `import-crashes --coverage hull`. */
   private async buildRegion(
     { crashes, period }: CrashReading,
     { regionCode, onProgress }: EvaluationOptions,
@@ -156,6 +156,6 @@ async function readCrashesInBounds(
   );
   if (crashes.length > 0) return { ...reading, crashes };
   throw new Error(
-    `--bounds holds no crash of ${years.firstYear}-${years.lastYear}`,
+    `--bounds contains no crash of ${years.firstYear}-${years.lastYear}`,
   );
 }

@@ -31,18 +31,20 @@ describe('crash-aware routes', () => {
     await importHotspotAt(middle);
   });
 
-  it('offers a detour around a hotspot in both directions', async () => {
-    expect(await listViaRoads(west, east)).toEqual([
-      'Main Street',
-      'Quiet Street',
-    ]);
-    expect(await listViaRoads(east, west)).toEqual([
-      'Main Street',
-      'Quiet Street',
-    ]);
-  });
+  it.each([
+    ['eastbound', west, east],
+    ['westbound', east, west],
+  ])(
+    'returns a detour around a hotspot %s',
+    async (_direction, origin, destination) => {
+      expect(await listViaRoads(origin, destination)).toEqual([
+        'Main Street',
+        'Quiet Street',
+      ]);
+    },
+  );
 
-  it('gives the true duration of a route that still passes a hotspot', async () => {
+  it('excludes the risk penalty from durationS', async () => {
     await importHotspotAt(map.getPoint([500, 0]));
 
     const routes = await findRoutes(west, east);
@@ -52,19 +54,19 @@ describe('crash-aware routes', () => {
     ]);
   });
 
-  it('forgets a hotspot that a later import lacks', async () => {
+  it('returns no detour after an import removes the hotspot', async () => {
     await importHotspotAt(map.getPoint([2000, 900]));
 
     expect(await listViaRoads()).toEqual(['Main Street']);
   });
 
-  it('keeps avoiding the hotspot after the roads are imported again', async () => {
+  it('returns the detour after the roads are imported again', async () => {
     await importMap(map);
 
     expect(await listViaRoads()).toEqual(['Main Street', 'Quiet Street']);
   });
 
-  it('offers no detour that takes far longer', async () => {
+  it('omits a detour that exceeds the duration limit', async () => {
     await importMap(createBypassMap(900).map);
 
     expect(await listViaRoads()).toEqual(['Main Street']);

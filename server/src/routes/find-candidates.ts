@@ -19,7 +19,7 @@ interface CandidateQuery {
   speedTypes: SpeedType[];
 }
 
-/** Searches on each type of speed at once, and scores each distinct route as the phone will. */
+/** Runs one search for each of `speedTypes` concurrently, and applies `scorePlannedRoute` to each distinct route. */
 export async function findCandidates(
   engine: ValhallaEngine,
   { origin, destination, speedTypes }: CandidateQuery,

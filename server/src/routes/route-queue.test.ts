@@ -21,7 +21,7 @@ afterEach(() => {
 });
 
 describe('RouteQueue', () => {
-  it('refuses only the task beyond the pending limit', async () => {
+  it('rejects only the task that exceeds MAX_PENDING_REQUEST_COUNT', async () => {
     const results = await runTasks(
       MAX_PENDING_REQUEST_COUNT + 1,
       async () => {},

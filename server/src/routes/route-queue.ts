@@ -1,10 +1,10 @@
 import { Injectable, ServiceUnavailableException } from '@nestjs/common';
 import pLimit from 'p-limit';
 
-/** Scoring runs on the event loop, so more at once would delay every other API route. */
+/** Scoring runs on the event loop, so a higher concurrency would delay every other API route. */
 const MAX_RUNNING_REQUEST_COUNT = 2;
 
-/** City trips clear a queue of this length in about a second. */
+/** A queue of this many urban route requests drains in about 1 s. */
 export const MAX_PENDING_REQUEST_COUNT = 24;
 
 /** Half of the app's request timeout, so that no search runs for a client that has timed out. */

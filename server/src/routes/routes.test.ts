@@ -15,7 +15,7 @@ import { MAX_PENDING_REQUEST_COUNT, RouteQueue } from './route-queue';
 const { server, routingDirectory, getApi, importMap, findRoutes } =
   setUpMapServer();
 
-/** East along Oak Street, then north along Elm Street, which also runs south. */
+/** Creates two perpendicular roads; the route from `start` to `end` has one left turn. */
 function createCornerMap(origin = CALIFORNIA_ORIGIN): {
   map: OsmMap;
   start: LatLon;
@@ -56,7 +56,7 @@ describe('POST /routes', () => {
     expect(await findRoutes(start, end)).toEqual([]);
   });
 
-  it('describes a route with its distance, via road and maneuvers', async () => {
+  it('returns distanceM, viaRoad and maneuvers', async () => {
     const { map, start, end } = createCornerMap();
     await importMap(map);
 
@@ -81,7 +81,7 @@ describe('POST /routes', () => {
     ['left', 'the United States', CALIFORNIA_ORIGIN],
     ['right', 'Great Britain', ENGLAND_ORIGIN],
   ])(
-    'takes longer to turn %s across oncoming traffic in %s',
+    'returns a longer durationS for a %s turn in %s',
     async (expectedSlowerTurn, _country, origin) => {
       const { map, start, end } = createCornerMap(origin);
       await importMap(map);
@@ -131,7 +131,7 @@ describe('POST /routes', () => {
     expect(route.distanceM).toBeCloseTo(2900, -2);
   });
 
-  it('offers no shortcut through an alley', async () => {
+  it('excludes an alley that would shorten the route', async () => {
     const map = new OsmMap();
     map.addRoad('Ring Road', [
       [0, 0],
@@ -180,14 +180,14 @@ describe('POST /routes', () => {
     },
   );
 
-  it('returns an empty trip when both ends are the same point', async () => {
+  it('returns distanceM 0 when origin equals destination', async () => {
     const { map, end } = createCornerMap();
     await importMap(map);
 
     expect(await findRoutes(end, end)).toMatchObject([{ distanceM: 0 }]);
   });
 
-  it('answers 503 before validation while the queue is full', async () => {
+  it('returns 503 before validation while the queue is full', async () => {
     const drainQueue = fillQueue();
 
     const response = await getApi().post('/routes').send({});
@@ -218,7 +218,7 @@ describe('POST /routes', () => {
     expect(await findRoutes(start, end)).toHaveLength(1);
   });
 
-  it('answers 503 while the tile directory is missing', async () => {
+  it('returns 503 while the tile directory is missing', async () => {
     const { map, start, end } = createCornerMap();
     await importMap(map);
     await rename(routingDirectory, `${routingDirectory}-moved`);
@@ -236,14 +236,14 @@ describe('POST /routes', () => {
     [{ lat: 91, lon: 0 }],
     [{ lat: '38', lon: '-121' }],
     [{ lat: 38 }],
-  ])('refuses the origin %j', async (origin) => {
+  ])('returns 422 for the origin %j', async (origin) => {
     await getApi()
       .post('/routes')
       .send({ origin, destination: CALIFORNIA_ORIGIN })
       .expect(422);
   });
 
-  it('requires a token', async () => {
+  it('returns 401 without an access token', async () => {
     await server.api
       .post('/routes')
       .send({ origin: CALIFORNIA_ORIGIN, destination: CALIFORNIA_ORIGIN })

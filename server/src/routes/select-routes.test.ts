@@ -26,7 +26,7 @@ interface CandidateOptions {
   lengthM?: number;
   maneuverCount?: number;
 
-  /** Candidates with the same bearing drive the same road. */
+  /** Candidates with equal `bearingDeg` have the same geometry. */
   bearingDeg?: number;
 }
 
@@ -68,7 +68,7 @@ function selectDurations(optionsList: CandidateOptions[]): number[] {
 }
 
 describe('selectRoutes', () => {
-  it('returns the fastest route and the two lightest others, fastest first', () => {
+  it('returns the fastest route and the two lowest-weight alternatives, ordered by durationS', () => {
     const durations = selectDurations([
       { durationS: 1100, weight: 10 },
       { durationS: 1010, weight: 35 },
@@ -94,7 +94,7 @@ describe('selectRoutes', () => {
     },
   );
 
-  it('leaves out a third route that repeats the second', () => {
+  it('omits a third route that overlaps the second', () => {
     const durations = selectDurations([
       { durationS: 1000, weight: 40 },
       { durationS: 1050, weight: 10, bearingDeg: 90 },
@@ -104,7 +104,7 @@ describe('selectRoutes', () => {
     expect(durations).toEqual([1000, 1050]);
   });
 
-  it('leaves out a detour that scores lower but passes more weight', () => {
+  it('omits a route with a lower score and a higher totalWeight', () => {
     const durations = selectDurations([
       { durationS: 1000, weight: 20, lengthM: 5000 },
       { durationS: 1050, weight: 22, lengthM: 8000 },
@@ -113,7 +113,7 @@ describe('selectRoutes', () => {
     expect(durations).toEqual([1000]);
   });
 
-  it('leaves out a route with far more maneuvers than the fastest', () => {
+  it('omits a route with over 1.75 times the maneuvers of the fastest', () => {
     const durations = selectDurations([
       { durationS: 1000, weight: 40, maneuverCount: 12 },
       { durationS: 1050, weight: 10, maneuverCount: 22 },
@@ -173,7 +173,7 @@ describe('selectRoutes', () => {
           const fastestS = Math.min(
             ...optionsList.map(({ durationS }) => durationS),
           );
-          const timelyWeights = optionsList
+          const eligibleWeights = optionsList
             .filter(({ durationS }) => durationS <= 1.15 * fastestS)
             .map(({ weight }) => weight);
 
@@ -183,7 +183,7 @@ describe('selectRoutes', () => {
           expect(routes[0].durationS).toBe(fastestS);
           expect(
             routes.map(({ score }) => requireScored(score).totalWeight),
-          ).toContain(Math.min(...timelyWeights));
+          ).toContain(Math.min(...eligibleWeights));
         },
       ),
       { seed: 1 },

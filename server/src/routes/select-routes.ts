@@ -1,12 +1,12 @@
 import { getDistanceM, type LatLon, type RouteScore } from '@scoring';
-import { findFastest, type RoadRoute } from '../road-graph/road-route';
+import { findFastestRoute, type RoadRoute } from '../road-graph/road-route';
 
 const MAX_SAFER_TIME_RATIO = 1.15;
 const MAX_ALTERNATIVE_TIME_RATIO = 1.25;
 const MAX_ONLY_SCORED_TIME_RATIO = 1.5;
 const MAX_MANEUVER_RATIO = 1.75;
 const MIN_EXTRA_MANEUVER_ALLOWANCE = 6;
-const MAX_SHARED_SHARE = 0.8;
+const MAX_OVERLAP_RATIO = 0.8;
 const MAX_ROUTE_COUNT = 3;
 
 export interface ScoredCandidate extends RoadRoute {
@@ -19,13 +19,13 @@ export interface ScoredCandidate extends RoadRoute {
  */
 export function selectRoutes(candidates: ScoredCandidate[]): ScoredCandidate[] {
   if (candidates.length === 0) return [];
-  const fastest = findFastest(candidates);
+  const fastest = findFastestRoute(candidates);
   const maxDurationS = getMaxDurationS(candidates, fastest);
   const alternatives = candidates
     .filter(
       (route) =>
         route.durationS <= maxDurationS &&
-        !isMisleading(route, fastest) &&
+        !hasLowerScoreButHigherWeight(route, fastest) &&
         !hasTooManyManeuvers(route, fastest),
     )
     .sort(compareByWeight);
@@ -37,7 +37,7 @@ export function selectRoutes(candidates: ScoredCandidate[]): ScoredCandidate[] {
     if (selected.length === MAX_ROUTE_COUNT) break;
     if (
       selected.every(
-        (other) => getSharedShare(route, other) <= MAX_SHARED_SHARE,
+        (other) => getOverlapRatio(route, other) <= MAX_OVERLAP_RATIO,
       )
     )
       selected.push(route);
@@ -50,15 +50,15 @@ export function findSaferRoute(
   candidates: ScoredCandidate[],
   fastest: ScoredCandidate,
 ): ScoredCandidate {
-  const timelyRoutes = candidates.filter(
+  const eligibleRoutes = candidates.filter(
     (route) =>
       route.score.status === 'scored' &&
       route.durationS <= fastest.durationS * MAX_SAFER_TIME_RATIO,
   );
-  return timelyRoutes.sort(compareByWeight)[0] ?? fastest;
+  return eligibleRoutes.sort(compareByWeight)[0] ?? fastest;
 }
 
-/** Stretches the limit to admit one scored route, when the quicker ones all run on uncovered motorways. */
+/** Raises the limit up to `MAX_ONLY_SCORED_TIME_RATIO` when every faster candidate is unscored. */
 function getMaxDurationS(
   candidates: ScoredCandidate[],
   fastest: ScoredCandidate,
@@ -76,7 +76,7 @@ function getMaxDurationS(
     : maxDurationS;
 }
 
-/** Catches zigzags through side streets. A fastest route on an uncovered motorway is no fair measure. */
+/** Applies only when `fastest` is scored, because a motorway route has few maneuvers. */
 function hasTooManyManeuvers(
   route: ScoredCandidate,
   fastest: ScoredCandidate,
@@ -90,7 +90,7 @@ function hasTooManyManeuvers(
 }
 
 /** The score divides by length, so a detour can score lower while it passes more crashes. */
-function isMisleading(
+function hasLowerScoreButHigherWeight(
   { score }: ScoredCandidate,
   { score: fastestScore }: ScoredCandidate,
 ): boolean {
@@ -116,7 +116,7 @@ function getWeight({ score }: ScoredCandidate): number {
 }
 
 /** The share of the length of `route` that `other` also drives. */
-function getSharedShare(
+function getOverlapRatio(
   { points, distanceM }: RoadRoute,
   other: RoadRoute,
 ): number {
@@ -131,7 +131,7 @@ function getSharedShare(
   return sharedM / distanceM;
 }
 
-/** Distinct for points half a metre or more apart, and far cheaper than a string. */
+/** Returns a numeric key, which is distinct for points at least 0.5 m apart and faster to hash than a string. */
 function getPointKey({ lat, lon }: LatLon): number {
   return Math.round(lat * 1e6) * 360 + lon;
 }

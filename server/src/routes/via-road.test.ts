@@ -17,7 +17,7 @@ function createRoute(
 }
 
 describe('findViaRoad', () => {
-  it('names the road with the longest total length', () => {
+  it('returns the road with the longest total length', () => {
     const route = createRoute([
       ['Oak Street', 600],
       ['Elm Street', 900],
@@ -45,7 +45,7 @@ describe('findViaRoad', () => {
     ]);
   });
 
-  it('is null when no road has a name', () => {
+  it('returns null when no road has a name', () => {
     const route = createRoute([[null, 600]]);
 
     expect(findViaRoad(route, [route])).toBeNull();

@@ -1,6 +1,6 @@
 import type { RoadRoute } from '../road-graph/road-route';
 
-/** The road on which `route` runs furthest beyond what any other of `routes` does. */
+/** Returns the road name whose length in `route` most exceeds its length in every other of `routes`. */
 export function findViaRoad(
   route: RoadRoute,
   routes: RoadRoute[],
@@ -13,10 +13,11 @@ export function findViaRoad(
       0,
       ...otherRoutes.map((other) => getLengthOnRoadM(other, roadName)),
     );
-    return [{ roadName, lengthM, ownM: Math.max(0, lengthM - sharedM) }];
+    return [{ roadName, lengthM, exclusiveM: Math.max(0, lengthM - sharedM) }];
   });
   roads.sort(
-    (left, right) => right.ownM - left.ownM || right.lengthM - left.lengthM,
+    (left, right) =>
+      right.exclusiveM - left.exclusiveM || right.lengthM - left.lengthM,
   );
   return roads[0]?.roadName ?? null;
 }

@@ -2,7 +2,7 @@
 const LEVEL_RANGE = 2 ** 3;
 const TILE_RANGE = 2 ** 25;
 
-/** The digits of a tile id in the tile's path, by level. */
+/** The number of digits of a tile id in the tile's path, indexed by level. */
 const TILE_ID_DIGIT_COUNTS = [6, 6, 9];
 
 /** The id of the edge at `index` in the same graph tile as `graphId`. */
@@ -10,13 +10,13 @@ export function replaceIndex(graphId: number, index: number): number {
   return (graphId % TILE_RANGE) + index * TILE_RANGE;
 }
 
-/** Such as `2/735834/17`. */
+/** Returns `level/tileId/index`, such as `2/735834/17`. */
 export function formatGraphId(graphId: number): string {
   const { level, tileId, index } = unpackGraphId(graphId);
   return `${level}/${tileId}/${index}`;
 }
 
-/** Such as `2/000/735/834`, without an extension. */
+/** Returns the tile's relative path without an extension, such as `2/000/735/834`. */
 export function getGraphTilePath(graphId: number): string {
   const { level, tileId } = unpackGraphId(graphId);
   const digits = String(tileId).padStart(TILE_ID_DIGIT_COUNTS[level], '0');

@@ -5,7 +5,7 @@ import { interpolatePoint, type LatLon, RADIANS_PER_DEGREE } from '@scoring';
 import { replaceIndex } from './graph-id';
 import type { ValhallaEngine } from './valhalla-engine';
 
-/** The lowest zoom at which Valhalla draws every road class. */
+/** The lowest zoom level at which Valhalla's vector tiles contain every road class. */
 const ZOOM = 14;
 const TILES_PER_AXIS = 2 ** ZOOM;
 const LOCATE_RADIUS_M = 10;
@@ -17,7 +17,7 @@ const EDGE_ATTRIBUTES = [
   'edge.speed_backward',
 ];
 
-/** A Web Mercator map tile; not one of the graph's own tiles. */
+/** A Web Mercator tile at `ZOOM`, as distinct from a Valhalla graph tile. */
 export interface MapTile {
   x: number;
   y: number;
@@ -27,7 +27,7 @@ export interface GraphEdge {
   /** One entry for each direction of travel; `id` is a Valhalla graph id. */
   directions: { id: number; speedKph: number }[];
   lengthM: number;
-  /** The part inside the map tile and a margin of at least 37 m. */
+  /** The geometry, clipped to the map tile plus a margin of at least 37 m. */
   points: LatLon[];
 }
 
@@ -43,7 +43,7 @@ export function getMapTileAt({ lat, lon }: LatLon): MapTile {
   };
 }
 
-/** Valhalla's vector tiles are its only bulk listing of edges with their ids. */
+/** Uses the `tile` action, which is Valhalla's only bulk query for edges and their ids. */
 export async function readGraphEdges(
   engine: ValhallaEngine,
   mapTile: MapTile,
@@ -75,7 +75,7 @@ async function convertFeature(
   };
   const points = geometry.coordinates.map(([lon, lat]) => ({ lat, lon }));
 
-  // The feature's id is the forward edge's. Of the backward edge it gives only the index.
+  // `feature.id` is the graph id of the forward edge; `edge_id:bwd` is only an index in a graph tile.
   const forwardId = Number(feature.id);
   const backwardIndex = properties['edge_id:bwd'];
   const backwardId = properties.leaves_tile

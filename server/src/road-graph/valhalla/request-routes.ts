@@ -3,21 +3,21 @@ import { decodePolyline } from '../polyline';
 import type { ManeuverType, RoadRoute } from '../road-route';
 import { type ValhallaEngine, ValhallaError } from './valhalla-engine';
 
-/** `current` is live traffic, of which the tiles have none, so it gives the roads' own speeds. */
+/** `current` selects live traffic speeds. The tiles contain none, so Valhalla uses the edges' base speeds. */
 export type SpeedType = 'current' | 'freeflow' | 'constrained';
 
 export const PLAIN_SPEED_TYPE: SpeedType = 'current';
 
-/** The most that Valhalla's default limits allow. */
+/** Equals `service_limits.max_alternates`. */
 const ALTERNATE_COUNT = 2;
 
-/** Alleys and service roads may start or end a route, but are no shortcuts. */
+/** Penalties in seconds that restrict alleys and service roads to the ends of a route. */
 const COSTING_OPTIONS = { alley_penalty: 300, service_penalty: 300 };
 
-/** Too far apart, unconnected regions, no road nearby, no path. */
+/** Valhalla's codes for: distance limit exceeded, unconnected regions, no edge near a location, no path. */
 const NO_ROUTE_ERROR_CODES = [154, 170, 171, 442];
 
-/** By Valhalla's maneuver type number; every other type is `straight`. */
+/** Maps each `ManeuverType` to Valhalla's type numbers. An unlisted number maps to `straight`. */
 const MANEUVER_TYPE_NUMBERS: [ManeuverType, number[]][] = [
   ['depart', [1, 2, 3]],
   ['arrive', [4, 5, 6]],
@@ -94,7 +94,7 @@ function isNoRouteError(error: unknown): boolean {
 }
 
 function convertTrip({ legs: [leg], summary }: ValhallaTrip): RoadRoute {
-  // A failed recosting gives null. `time` then stands in: a penalty can only lengthen it.
+  // `time_plain` is null when recosting fails. `time` includes the risk penalty, so it is an upper bound.
   const durationS = summary.time_plain ?? summary.time;
   return {
     polyline: leg.shape,

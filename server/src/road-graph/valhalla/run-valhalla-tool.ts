@@ -32,7 +32,7 @@ export async function runValhallaTool(
   }
 }
 
-/** The package's launcher exits with 0 when a signal kills the tool, so it only finds the tool. */
+/** `valhalla-cli.js` exits with 0 when a signal kills the tool, so it is used only to resolve the binary's directory. */
 async function getToolDirectory(): Promise<string> {
   const { stdout } = await promisify(execFile)(process.execPath, [
     VALHALLA_CLI_PATH,

@@ -1,11 +1,11 @@
 import type { CountryCode } from '@rules/regions';
-// The output of `valhalla_build_config`, which needs Python and so cannot run here.
+// The output of `valhalla_build_config`, committed because that tool requires Python.
 import defaults from './valhalla-defaults.json';
 
-/** Applies to each of the engine's threads. */
+/** Valhalla allocates one tile cache of this size per thread. */
 const TILE_CACHE_BYTES = 512 * 1024 * 1024;
 
-/** The default of 35 km would route a trip outside the map from the nearest mapped town. */
+/** Valhalla's default `search_cutoff` of 35 km would snap a location outside the extract to a distant road. */
 const MAX_SNAP_DISTANCE_M = 2_000;
 
 export function createEngineConfig(tileDirectory: string): object {
@@ -32,7 +32,7 @@ export function createBuildConfig(
     logging: { type: 'std_err', color: false },
     mjolnir: {
       tile_dir: tileDirectory,
-      // A shortcut keeps its own speed, so it would bypass the risk-adjusted edges that it spans.
+      // A shortcut edge stores its own speed, so it would bypass the risk-adjusted edges that it spans.
       shortcuts: false,
       include_bicycle: false,
       include_pedestrian: false,

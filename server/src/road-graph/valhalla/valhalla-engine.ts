@@ -6,16 +6,16 @@ import { createEngineConfig } from './valhalla-config';
 
 const WORKER_PATH = join(__dirname, 'valhalla-worker.js');
 
-/** Two route requests of three searches each. Every thread holds a tile cache of its own. */
+/** Allows two route requests of three searches each. Each thread allocates a tile cache. */
 const MAX_THREAD_COUNT = 6;
 
-/** Leaves a core to the server, so that it can still refuse requests while routing is saturated. */
+/** Reserves one core for the event loop, which must reject requests while routing is saturated. */
 const THREAD_COUNT = Math.min(
   MAX_THREAD_COUNT,
   Math.max(2, availableParallelism() - 1),
 );
 
-/** Valhalla refused the request; `code` is its internal error code. */
+/** Valhalla rejected the request; `code` is its internal error code. */
 export class ValhallaError extends Error {
   constructor(
     readonly code: number | undefined,
@@ -41,7 +41,7 @@ interface PendingRequest {
 /**
  * Valhalla on one tile directory, in a child process. In the server's own process the bindings
  * would occupy the libuv thread pool that password hashing and compression need, and would
- * keep a replaced graph in memory for good: they cache it per thread, by memory address.
+ * never release a replaced graph: they cache it per thread, by memory address.
  */
 export class ValhallaEngine {
   private worker: ChildProcess | null = null;
@@ -64,7 +64,7 @@ export class ValhallaEngine {
     }) as Promise<Result>;
   }
 
-  /** Ends the worker once the pending requests are answered. */
+  /** Terminates the worker when `pendingRequests` is empty. */
   close(): void {
     this.isClosed = true;
     if (this.pendingRequests.size > 0) return;
@@ -80,9 +80,9 @@ export class ValhallaEngine {
       serialization: 'advanced',
     });
     worker.on('message', (reply: WorkerReply) => this.handleReply(reply));
-    worker.on('error', ({ message }) => this.handleWorkerEnd(worker, message));
+    worker.on('error', ({ message }) => this.handleWorkerExit(worker, message));
     worker.on('exit', (code, signal) =>
-      this.handleWorkerEnd(worker, signal ?? `exit code ${code}`),
+      this.handleWorkerExit(worker, signal ?? `exit code ${code}`),
     );
     return worker;
   }
@@ -95,12 +95,12 @@ export class ValhallaEngine {
     if (this.isClosed) this.close();
   }
 
-  private handleWorkerEnd(worker: ChildProcess, reason: string): void {
+  private handleWorkerExit(worker: ChildProcess, reason: string): void {
     if (worker !== this.worker) return;
     this.worker = null;
     for (const { reject } of this.pendingRequests.values()) {
       reject(
-        new EngineUnavailableError(`The Valhalla worker ended: ${reason}`),
+        new EngineUnavailableError(`The Valhalla worker exited: ${reason}`),
       );
     }
     this.pendingRequests.clear();

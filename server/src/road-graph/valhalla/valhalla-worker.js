@@ -11,8 +11,8 @@ process.on('message', async ({ id, action, query }) => {
   }
 });
 
-// Ctrl-C and service managers signal the whole process group. The worker must outlive the
-// requests that its parent is draining, so it ends only with the channel.
+// SIGINT and SIGTERM reach the whole process group. The worker must serve the requests that its
+// parent is draining, so it exits only when the IPC channel disconnects.
 process.on('SIGINT', () => {});
 process.on('SIGTERM', () => {});
 process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));

@@ -10,7 +10,7 @@ export interface EdgeSpeeds {
   constrainedKph: number;
 }
 
-/** Writes to a copy, because the tool changes tiles in place and never clears a speed. */
+/** Copies `baseDirectory` first, because `valhalla_add_predicted_traffic` modifies tiles in place and never clears a speed. */
 export async function writeTrafficSpeeds(
   baseDirectory: string,
   outputDirectory: string,
@@ -32,7 +32,7 @@ export async function writeTrafficSpeeds(
   await rm(csvDirectory, { recursive: true });
 }
 
-/** The tool expects one CSV file for each graph tile, under the tile's own relative path. */
+/** `valhalla_add_predicted_traffic` expects one CSV file for each graph tile, under the tile's own relative path. */
 async function appendSpeeds(
   csvDirectory: string,
   batch: EdgeSpeeds[],

@@ -38,7 +38,7 @@ export class RouteDto {
   @ApiProperty({
     type: String,
     nullable: true,
-    description: 'The road that best tells this route from the others.',
+    description: 'The road on which this route differs most from the others.',
   })
   viaRoad!: string | null;
 

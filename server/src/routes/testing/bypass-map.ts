@@ -1,7 +1,7 @@
 import type { LatLon } from '@scoring';
 import { OsmMap } from '../../road-import/testing/osm-map';
 
-/** 2 km west of a meridian, so that the middle of the map crosses from one graph tile to the next. */
+/** 2 km west of a graph tile boundary, so that the middle edges span two graph tiles. */
 const ORIGIN = { lat: 38.58, lon: -121.022 };
 
 export interface BypassMap {
@@ -11,7 +11,7 @@ export interface BypassMap {
   east: LatLon;
 }
 
-/** Main Street, 4 km, with a bypass around its middle that is too short for a plain alternative. */
+/** Creates a 4 km road with a 400 m bypass, which is too short for Valhalla to return as an alternate. */
 export function createBypassMap(bypassOffsetM = 80): BypassMap {
   const map = new OsmMap(ORIGIN);
   map.addRoad('Main Street', [
