@@ -3,103 +3,197 @@ import type { AxiosAdapter } from 'axios';
 import type { PlatformServices } from '@/platform';
 
 import { AccountService } from './account/AccountService';
+import { DataExporter } from './account/DataExporter';
 import { ApiClient } from './api/ApiClient';
 import { createHttpSender } from './api/createHttpSender';
 import { TokenManager } from './api/TokenManager';
 import { ChangeFeed } from './ChangeFeed';
 import { Database } from './database/Database';
-import { createHotspotServices } from './hotspots/createHotspotServices';
-import { createInsightServices } from './insights/createInsightServices';
+import { HotspotCache } from './hotspots/HotspotCache';
+import { InsightService } from './insights/InsightService';
+import { PlanRepository } from './plans/PlanRepository';
 import { PreferenceService } from './preferences/PreferenceService';
-import { createQuoteServices } from './quotes/createQuoteServices';
-import { createRecordingServices } from './recording/createRecordingServices';
+import { QuoteRepository } from './quotes/QuoteRepository';
+import { QuoteService } from './quotes/QuoteService';
+import { PermissionService } from './recording/PermissionService';
+import { Recorder } from './recording/Recorder';
+import { RecorderRepository } from './recording/RecorderRepository';
 import { createApiRouting } from './routing/createApiRouting';
 import type { RoutingService } from './routing/RoutingService';
 import { SessionService } from './session/SessionService';
 import { UserValueStore } from './session/UserValueStore';
-import { createTripServices } from './trips/createTripServices';
+import { SyncPipeline } from './sync/SyncPipeline';
+import { SyncService } from './sync/SyncService';
+import { SyncTable } from './sync/SyncTable';
+import { TripRepository } from './trips/TripRepository';
+import { TripScorer } from './trips/TripScorer';
 
 export interface ServiceOptions {
   apiUrl: string;
-  /** Defaults to axios' own. */
+  /** Defaults to the adapter that axios selects. */
   httpAdapter?: AxiosAdapter;
-  /** Defaults to the API's routing. */
+  /** Defaults to `createApiRouting`. */
   routing?: RoutingService;
 }
 
-interface CoreServices extends PlatformServices {
+export interface AppServices extends PlatformServices {
+  account: AccountService;
   api: ApiClient;
   apiUrl: string;
   changes: ChangeFeed;
   database: Database;
+  dataExporter: DataExporter;
+  hotspotCache: HotspotCache;
+  insights: InsightService;
+  permissions: PermissionService;
+  plans: PlanRepository;
   preferences: PreferenceService;
+  quotes: QuoteService;
+  recorder: Recorder;
   routing: RoutingService;
   session: SessionService;
+  sync: SyncService;
   tokens: TokenManager;
+  trips: TripRepository;
+  tripScorer: TripScorer;
   userValues: UserValueStore;
 }
 
-export interface AppServices
-  extends
-    CoreServices,
-    ReturnType<typeof createHotspotServices>,
-    ReturnType<typeof createQuoteServices>,
-    ReturnType<typeof createTripServices>,
-    ReturnType<typeof createRecordingServices>,
-    ReturnType<typeof createInsightServices> {
-  account: AccountService;
-}
-
-function createCoreServices(
-  platform: PlatformServices,
-  { apiUrl, httpAdapter, routing }: ServiceOptions,
-): CoreServices {
-  const { clock, tokenStorage } = platform;
-  const changes = new ChangeFeed();
-  const database = new Database(platform.openSqlite);
-  const session = new SessionService(database, changes);
-  const userValues = new UserValueStore(database, session);
-  const sendRequest = createHttpSender(apiUrl, clock, httpAdapter);
-  const tokens = new TokenManager({
-    sendRequest,
-    tokenStorage,
-    session,
-    clock,
-  });
-  const api = new ApiClient(sendRequest, tokens);
-  return {
-    ...platform,
-    api,
-    apiUrl,
-    changes,
-    database,
-    preferences: new PreferenceService({
-      api,
-      changes,
-      clock,
-      session,
-      userValues,
-    }),
-    routing: routing ?? createApiRouting(api),
-    session,
-    tokens,
-    userValues,
-  };
-}
-
-/** Builds every service, without I/O. Each feature may use those before it. */
+/** Constructs every service in dependency order. Performs no I/O. */
 export function createServices(
   platform: PlatformServices,
   options: ServiceOptions,
 ): AppServices {
-  const core = createCoreServices(platform, options);
-  const withHotspots = { ...core, ...createHotspotServices(core) };
-  const withQuotes = { ...withHotspots, ...createQuoteServices(withHotspots) };
-  const withTrips = { ...withQuotes, ...createTripServices(withQuotes) };
-  const features = {
-    ...withTrips,
-    ...createRecordingServices(withTrips),
-    ...createInsightServices(withTrips),
+  const { apiUrl } = options;
+  const { clock, createId, fileSharing, lifecycle, systemPermissions } =
+    platform;
+
+  const changes = new ChangeFeed();
+  const database = new Database(platform.openSqlite);
+  const session = new SessionService(database, changes);
+  const userValues = new UserValueStore(database, session);
+
+  const sendRequest = createHttpSender(apiUrl, clock, options.httpAdapter);
+  const tokens = new TokenManager({
+    clock,
+    sendRequest,
+    session,
+    tokenStorage: platform.tokenStorage,
+  });
+  const api = new ApiClient(sendRequest, tokens);
+  const routing = options.routing ?? createApiRouting(api);
+
+  const preferences = new PreferenceService({
+    api,
+    changes,
+    clock,
+    session,
+    userValues,
+  });
+  const hotspotCache = new HotspotCache({ api, changes, clock, database });
+  const insights = new InsightService({ clock, database, session });
+  const quotes = new QuoteService(
+    { api, changes, clock, createId, session },
+    new QuoteRepository(database, changes),
+  );
+
+  const planTable = new SyncTable('plans', database, changes);
+  const plans = new PlanRepository(planTable, {
+    clock,
+    createId,
+    database,
+    session,
+  });
+
+  const tripTable = new SyncTable('trips', database, changes);
+  const trips = new TripRepository(tripTable, { clock, database, session });
+  const tripScorer = new TripScorer(trips, { clock, hotspotCache, routing });
+
+  const syncPipeline = new SyncPipeline({
+    api,
+    changes,
+    database,
+    hotspotCache,
+    planTable,
+    preferences,
+    quotes,
+    tripScorer,
+    tripTable,
+    userValues,
+  });
+  const sync = new SyncService(syncPipeline, {
+    changes,
+    clock,
+    lifecycle,
+    network: platform.network,
+    session,
+  });
+
+  const permissions = new PermissionService(systemPermissions, changes);
+  const recorder = new Recorder({
+    battery: platform.battery,
+    changes,
+    clock,
+    createId,
+    deviceInfo: platform.deviceInfo,
+    hotspotCache,
+    lifecycle,
+    location: platform.location,
+    motion: platform.motion,
+    notifications: platform.notifications,
+    preferences,
+    repository: new RecorderRepository(database),
+    session,
+    sync,
+    systemPermissions,
+    trips,
+    tripScorer,
+  });
+
+  const dataExporter = new DataExporter({
+    api,
+    clock,
+    fileSharing,
+    plans,
+    quotes,
+    trips,
+    userValues,
+  });
+  const account = new AccountService({
+    api,
+    backgroundSync: platform.backgroundSync,
+    changes,
+    fileSharing,
+    quotes,
+    recorder,
+    session,
+    sync,
+    tokens,
+    trips,
+    userValues,
+  });
+
+  return {
+    ...platform,
+    account,
+    api,
+    apiUrl,
+    changes,
+    database,
+    dataExporter,
+    hotspotCache,
+    insights,
+    permissions,
+    plans,
+    preferences,
+    quotes,
+    recorder,
+    routing,
+    session,
+    sync,
+    tokens,
+    trips,
+    tripScorer,
+    userValues,
   };
-  return { ...features, account: new AccountService(features) };
 }

@@ -1,27 +1,24 @@
 import { useServerForm, type ServerForm } from '@/hooks/common/useServerForm';
+import { useServices } from '@/hooks/common/useServices';
 import { useSession } from '@/hooks/common/useSession';
 import type { EmailCredentials } from '@/services/account/AccountService';
-import {
-  useSignInMutation,
-  useSignUpMutation,
-} from '@/store/endpoints/account';
 
 export function useSignIn(): ServerForm<EmailCredentials> & {
   isExpired: boolean;
 } {
   const { session } = useSession();
-  const [signIn] = useSignInMutation();
+  const { account } = useServices();
   const form = useServerForm<EmailCredentials>(
     { email: session?.email ?? '', password: '' },
-    (credentials) => signIn(credentials).unwrap(),
+    (credentials) => account.signIn(credentials),
   );
   return { ...form, isExpired: session !== null };
 }
 
 export function useSignUp(): ServerForm<EmailCredentials> {
-  const [signUp] = useSignUpMutation();
+  const { account } = useServices();
   return useServerForm<EmailCredentials>(
     { email: '', password: '' },
-    (credentials) => signUp(credentials).unwrap(),
+    (credentials) => account.signUp(credentials),
   );
 }

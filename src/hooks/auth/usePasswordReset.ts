@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showErrorToast, showToast } from '@/hooks/common/toast';
 import { useServerForm, type ServerForm } from '@/hooks/common/useServerForm';
-import {
-  useRequestPasswordResetMutation,
-  useResetPasswordMutation,
-} from '@/store/endpoints/account';
+import { useServices } from '@/hooks/common/useServices';
 
 interface PasswordReset {
   /** The address that a code was requested for; null on the first step. */
@@ -20,27 +17,27 @@ interface PasswordReset {
 export function usePasswordReset(initialEmail: string): PasswordReset {
   const { t } = useTranslation();
   const [sentEmail, setSentEmail] = useState<string | null>(null);
-  const [requestCode] = useRequestPasswordResetMutation();
-  const [resetPassword] = useResetPasswordMutation();
+  const { account } = useServices();
 
   const emailForm = useServerForm<{ email: string }>(
     { email: initialEmail },
     async ({ email }) => {
-      await requestCode(email).unwrap();
+      await account.requestPasswordReset(email);
       setSentEmail(email.trim());
     },
   );
   const codeForm = useServerForm<{ code: string; password: string }>(
     { code: '', password: '' },
     async (values) => {
-      await resetPassword({ ...values, ...emailForm.getValues() }).unwrap();
+      await account.resetPassword({ ...values, ...emailForm.getValues() });
       showToast(t('auth.reset.done'));
     },
   );
 
   function resendCode(): void {
-    requestCode(emailForm.getValues().email)
-      .unwrap()
+    account
+      .requestPasswordReset(emailForm.getValues().email)
+
       .then(() => showToast(t('auth.reset.resent')), showErrorToast);
   }
 

@@ -2,12 +2,10 @@ import {
   DEFAULT_PREFERENCES,
   type Preferences,
 } from '@/services/preferences/Preferences';
-import {
-  useGetPreferencesQuery,
-  useUpdatePreferencesMutation,
-} from '@/store/endpoints/preferences';
+import { useGetPreferencesQuery } from '@/store/endpoints/preferences';
 
 import { showErrorToast } from './toast';
+import { useServices } from './useServices';
 
 interface PreferencesState {
   preferences: Preferences;
@@ -16,10 +14,12 @@ interface PreferencesState {
 
 export function usePreferences(): PreferencesState {
   const { data: preferences = DEFAULT_PREFERENCES } = useGetPreferencesQuery();
-  const [update] = useUpdatePreferencesMutation();
+  const services = useServices();
   return {
     preferences,
     updatePreferences: (changes) =>
-      void update(changes).unwrap().catch(showErrorToast),
+      void services.preferences
+        .updatePreferences(changes)
+        .catch(showErrorToast),
   };
 }

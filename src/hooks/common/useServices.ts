@@ -4,7 +4,7 @@ import type { AppServices } from '@/services/createServices';
 
 export const ServicesContext = createContext<AppServices | null>(null);
 
-/** For device services such as the map, haptics and the clock. Data comes from the store. */
+/** Provides commands and device services. Read data through the store queries, which refetch on `ChangeFeed` topics. */
 export function useServices(): AppServices {
   const services = use(ServicesContext);
   if (!services)

@@ -1,12 +1,9 @@
-import { useConfirmation } from '@/hooks/common/useConfirmation';
 import { showErrorToast } from '@/hooks/common/toast';
+import { useCommand } from '@/hooks/common/useCommand';
+import { useConfirmation } from '@/hooks/common/useConfirmation';
+import { useServices } from '@/hooks/common/useServices';
 import { i18n } from '@/i18n';
 import type { UnsyncedChanges } from '@/services/account/AccountService';
-import {
-  useExportDataMutation,
-  usePrepareSignOutMutation,
-  useSignOutMutation,
-} from '@/store/endpoints/account';
 
 interface AccountActions {
   isExporting: boolean;
@@ -34,12 +31,14 @@ function listSignOutWarnings({
 
 export function useAccountActions(): AccountActions {
   const requestConfirmation = useConfirmation();
-  const [exportData, exportState] = useExportDataMutation();
-  const [prepareSignOut, preparation] = usePrepareSignOutMutation();
-  const [signOut] = useSignOutMutation();
+  const { account, dataExporter } = useServices();
+  const exportCommand = useCommand();
+  const signOutCommand = useCommand();
 
   async function confirmAndSignOut(): Promise<void> {
-    const warnings = listSignOutWarnings(await prepareSignOut().unwrap());
+    const warnings = listSignOutWarnings(
+      await signOutCommand.runCommand(() => account.prepareSignOut()),
+    );
     const losesData = warnings.length > 0;
     const isConfirmed = await requestConfirmation({
       icon: 'log-out',
@@ -52,13 +51,16 @@ export function useAccountActions(): AccountActions {
       ),
       isDestructive: losesData,
     });
-    if (isConfirmed) await signOut().unwrap();
+    if (isConfirmed) await account.signOut();
   }
 
   return {
-    isExporting: exportState.isLoading,
-    isSigningOut: preparation.isLoading,
-    exportData: () => void exportData().unwrap().catch(showErrorToast),
+    isExporting: exportCommand.isRunning,
+    isSigningOut: signOutCommand.isRunning,
+    exportData: () =>
+      void exportCommand
+        .runCommand(() => dataExporter.shareExport())
+        .catch(showErrorToast),
     signOut: () => void confirmAndSignOut().catch(showErrorToast),
   };
 }

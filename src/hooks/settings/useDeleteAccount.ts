@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/hooks/common/toast';
 import { useServerForm, type ServerForm } from '@/hooks/common/useServerForm';
-import { useDeleteAccountMutation } from '@/store/endpoints/account';
+import { useServices } from '@/hooks/common/useServices';
 
 export function useDeleteAccount(): ServerForm<{ password: string }> {
   const { t } = useTranslation();
-  const [deleteAccount] = useDeleteAccountMutation();
+  const { account } = useServices();
   return useServerForm<{ password: string }>(
     { password: '' },
     async ({ password }) => {
-      await deleteAccount(password).unwrap();
+      await account.deleteAccount(password);
       showToast(t('settings.deleteAccount.done'));
     },
   );

@@ -1,8 +1,6 @@
 import { ALL_PERMISSIONS_GRANTED } from '@dev/fakes/FakePermissions';
 import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
 
-import { exportUserData } from './exportUserData';
-
 const CREDENTIALS = { email: 'driver@example.com', password: 'correct-horse' };
 
 let phone;
@@ -50,7 +48,7 @@ describe('sign-out', () => {
   });
 
   it('deletes an exported file', async () => {
-    await exportUserData(phone.services);
+    await phone.services.dataExporter.shareExport();
 
     await phone.services.account.signOut();
 
@@ -107,7 +105,7 @@ describe('after a sign-in has expired', () => {
 it('exports the unsynced trips in one valid JSON file', async () => {
   const tripIds = [await phone.recordTrip(), await phone.recordTrip()];
 
-  await exportUserData(phone.services);
+  await phone.services.dataExporter.shareExport();
 
   const [json] = phone.platform.fileSharing.files.values();
   expect(

@@ -1,9 +1,22 @@
 import { normalizeEmail, normalizeResetCode } from '@rules/account';
 
-import type { AuthTokens } from '@/platform/device';
-import type { AppServices } from '@/services/createServices';
-import type { UserValueKey } from '@/services/session/UserValueStore';
-import type { SyncResult } from '@/services/sync/SyncService';
+import type {
+  AuthTokens,
+  BackgroundSyncScheduler,
+  FileSharingService,
+} from '@/platform/device';
+import type { ApiClient } from '@/services/api/ApiClient';
+import type { TokenManager } from '@/services/api/TokenManager';
+import type { ChangeFeed } from '@/services/ChangeFeed';
+import type { QuoteService } from '@/services/quotes/QuoteService';
+import type { Recorder } from '@/services/recording/Recorder';
+import type { SessionService } from '@/services/session/SessionService';
+import type {
+  UserValueKey,
+  UserValueStore,
+} from '@/services/session/UserValueStore';
+import type { SyncResult, SyncService } from '@/services/sync/SyncService';
+import type { TripRepository } from '@/services/trips/TripRepository';
 
 const ONBOARDING_KEY: UserValueKey<boolean> = {
   name: 'hasFinishedOnboarding',
@@ -23,14 +36,26 @@ export interface UnsyncedChanges {
   isRecording: boolean;
 }
 
-type Dependencies = Omit<AppServices, 'account'>;
+interface Dependencies {
+  api: ApiClient;
+  backgroundSync: BackgroundSyncScheduler;
+  changes: ChangeFeed;
+  fileSharing: FileSharingService;
+  quotes: QuoteService;
+  recorder: Recorder;
+  session: SessionService;
+  sync: SyncService;
+  tokens: TokenManager;
+  trips: TripRepository;
+  userValues: UserValueStore;
+}
 
 /** Starts and ends a user's use of this phone, along with everything that runs for them. */
 export class AccountService {
-  constructor(private readonly services: Dependencies) {}
+  constructor(private readonly dependencies: Dependencies) {}
 
   async signUp({ email, password }: EmailCredentials): Promise<void> {
-    const tokens = await this.services.api.postPublic('/auth/signup', {
+    const tokens = await this.dependencies.api.postPublic('/auth/signup', {
       email,
       password,
     });
@@ -38,7 +63,7 @@ export class AccountService {
   }
 
   async signIn({ email, password }: EmailCredentials): Promise<void> {
-    const tokens = await this.services.api.postPublic('/auth/signin', {
+    const tokens = await this.dependencies.api.postPublic('/auth/signin', {
       email,
       password,
     });
@@ -46,7 +71,7 @@ export class AccountService {
   }
 
   async requestPasswordReset(email: string): Promise<void> {
-    await this.services.api.postPublic('/auth/password-reset', { email });
+    await this.dependencies.api.postPublic('/auth/password-reset', { email });
   }
 
   async resetPassword({
@@ -54,7 +79,7 @@ export class AccountService {
     password,
     code,
   }: EmailCredentials & { code: string }): Promise<void> {
-    const tokens = await this.services.api.postPublic(
+    const tokens = await this.dependencies.api.postPublic(
       '/auth/password-reset/confirm',
       {
         email,
@@ -66,17 +91,17 @@ export class AccountService {
   }
 
   hasFinishedOnboarding(): Promise<boolean> {
-    return this.services.userValues.getValue(ONBOARDING_KEY);
+    return this.dependencies.userValues.getValue(ONBOARDING_KEY);
   }
 
   async finishOnboarding(): Promise<void> {
-    await this.services.userValues.setValue(ONBOARDING_KEY, true);
-    this.services.changes.publish('session');
+    await this.dependencies.userValues.setValue(ONBOARDING_KEY, true);
+    this.dependencies.changes.publish('session');
   }
 
   /** Runs at launch and after sign-in. No screen waits for it. */
   async startBackgroundWork(): Promise<void> {
-    const { backgroundSync, recorder, session, sync } = this.services;
+    const { backgroundSync, recorder, session, sync } = this.dependencies;
     if ((await session.getUserId()) === null) return;
     sync.start();
     await Promise.all([recorder.start(), backgroundSync.register()]);
@@ -84,14 +109,14 @@ export class AccountService {
 
   /** The OS's periodic task. It also ends a drive whose deadline passed with no fix or timer. */
   async runPeriodicWork(): Promise<SyncResult> {
-    const { recorder, sync } = this.services;
+    const { recorder, sync } = this.dependencies;
     await recorder.refresh();
     return sync.syncNow();
   }
 
   /** Tries to sync, then reports what is still only on this phone. */
   async prepareSignOut(): Promise<UnsyncedChanges> {
-    const { quotes, recorder, sync, trips } = this.services;
+    const { quotes, recorder, sync, trips } = this.dependencies;
     const { isComplete } = await sync.syncNow();
     return {
       tripCount: await trips.countUnsyncedTrips(),
@@ -102,7 +127,7 @@ export class AccountService {
   }
 
   async signOut(): Promise<void> {
-    const { api, tokens } = this.services;
+    const { api, tokens } = this.dependencies;
     const credentials = await tokens.loadCredentials().catch(() => null);
     await this.erasePhone();
     if (!credentials) return;
@@ -113,7 +138,7 @@ export class AccountService {
   }
 
   async deleteAccount(password: string): Promise<void> {
-    await this.services.api.request('delete', '/account', {
+    await this.dependencies.api.request('delete', '/account', {
       body: { password },
     });
     await this.erasePhone();
@@ -123,7 +148,7 @@ export class AccountService {
     email: string,
     issuedTokens: AuthTokens,
   ): Promise<void> {
-    const { recorder, session, tokens } = this.services;
+    const { recorder, session, tokens } = this.dependencies;
     const { userId } = await tokens.storeTokens(issuedTokens);
     const previousUserId = await session.getUserId();
     if (previousUserId !== null && previousUserId !== userId)
@@ -134,7 +159,7 @@ export class AccountService {
 
   private async erasePhone(): Promise<void> {
     const { backgroundSync, fileSharing, recorder, session, sync, tokens } =
-      this.services;
+      this.dependencies;
     sync.stop();
     await recorder.stop();
     await session.eraseActiveUser();

@@ -6,6 +6,7 @@ import type {
   UserValueKey,
   UserValueStore,
 } from '@/services/session/UserValueStore';
+import { ListenerSet } from '@/utils/ListenerSet';
 
 import { DEFAULT_PREFERENCES, type Preferences } from './Preferences';
 
@@ -42,6 +43,9 @@ function isSameJson(first: unknown, second: unknown): boolean {
 }
 
 export class PreferenceService {
+  /** Publishes after each `updatePreferences` call. */
+  readonly localChanges = new ListenerSet<void>();
+
   constructor(private readonly dependencies: Dependencies) {}
 
   async getPreferences(): Promise<Preferences> {
@@ -65,6 +69,7 @@ export class PreferenceService {
       }),
     );
     changes.publish('preferences');
+    this.localChanges.publish();
   }
 
   /** Sends the pending edit, if any, and adopts the server's profile. */

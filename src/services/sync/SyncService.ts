@@ -10,14 +10,10 @@ import type { SessionService } from '@/services/session/SessionService';
 import { TaskQueue } from '@/utils/TaskQueue';
 
 import { isConnectionFailure } from './syncErrors';
+import type { SyncPipeline } from './SyncPipeline';
 
 const FIRST_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 15 * 60_000;
-
-export type SyncStep = (userId: string) => Promise<unknown>;
-
-/** Subscribes to an event that warrants a sync. */
-export type SyncTrigger = (requestSync: () => void) => Unsubscribe;
 
 export type SyncErrorCode = ApiErrorCode | 'storage_failed';
 
@@ -35,16 +31,12 @@ export interface SyncStatus {
   errorCode: SyncErrorCode | null;
 }
 
-export interface SyncDependencies {
+interface Dependencies {
   changes: ChangeFeed;
   clock: Clock;
   lifecycle: LifecycleService;
   network: NetworkService;
   session: SessionService;
-}
-
-interface Dependencies extends SyncDependencies {
-  hasPulledTrips: () => Promise<boolean>;
 }
 
 /** Decides when to sync: one run at a time, on every trigger, and with backoff after a failure. */
@@ -59,8 +51,7 @@ export class SyncService {
   private cancelRetry: Unsubscribe | null = null;
 
   constructor(
-    private readonly steps: SyncStep[],
-    private readonly triggers: SyncTrigger[],
+    private readonly pipeline: SyncPipeline,
     private readonly dependencies: Dependencies,
   ) {}
 
@@ -69,7 +60,7 @@ export class SyncService {
     this.stop();
     const { changes, lifecycle, network } = this.dependencies;
     this.subscriptions = [
-      ...this.triggers.map((subscribe) => subscribe(() => this.requestSync())),
+      ...this.pipeline.subscribeToTriggers(() => this.requestSync()),
       network.subscribe((isOnline) => {
         this.errorCode = null;
         changes.publish('sync');
@@ -105,10 +96,9 @@ export class SyncService {
   }
 
   async getStatus(): Promise<SyncStatus> {
-    const { hasPulledTrips, network } = this.dependencies;
-    const isOnline = await network.isOnline();
+    const isOnline = await this.dependencies.network.isOnline();
     const isFirstSyncRunning =
-      this.isStarting && isOnline && !(await hasPulledTrips());
+      this.isStarting && isOnline && !(await this.pipeline.hasPulledTrips());
     return { isOnline, isFirstSyncRunning, errorCode: this.errorCode };
   }
 
@@ -132,7 +122,7 @@ export class SyncService {
     if (!(await network.isOnline())) return 'network_unreachable';
 
     let errorCode: SyncErrorCode | null = null;
-    for (const runStep of this.steps) {
+    for (const runStep of this.pipeline.steps) {
       if ((await session.getUserId()) !== activeSession.userId) {
         return 'signed_out';
       }

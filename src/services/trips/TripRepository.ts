@@ -27,7 +27,7 @@ import {
 
 export type TripCursor = Pick<Trip, 'startedAt' | 'id'>;
 
-export interface TripRepositoryDependencies {
+interface Dependencies {
   clock: Clock;
   database: Database;
   session: SessionService;
@@ -45,7 +45,7 @@ const NEWEST_CURSOR: TripCursor = {
 export class TripRepository {
   constructor(
     private readonly table: SyncTable,
-    private readonly dependencies: TripRepositoryDependencies,
+    private readonly dependencies: Dependencies,
   ) {}
 
   /** Does nothing when the trip is already stored, or was deleted. */

@@ -1,0 +1,33 @@
+import { useCallback, useState } from 'react';
+
+interface Command {
+  /** Resolves or rejects as `command` does. Its identity is stable across renders. */
+  runCommand: <Result>(command: () => Promise<Result>) => Promise<Result>;
+  isRunning: boolean;
+  /** The latest rejection; reset to null when a command starts. */
+  error: unknown;
+}
+
+/** Tracks the pending and error state of a service call. */
+export function useCommand(): Command {
+  const [runningCount, setRunningCount] = useState(0);
+  const [error, setError] = useState<unknown>(null);
+
+  const runCommand = useCallback(
+    async <Result>(command: () => Promise<Result>) => {
+      setRunningCount((count) => count + 1);
+      setError(null);
+      try {
+        return await command();
+      } catch (commandError) {
+        setError(commandError);
+        throw commandError;
+      } finally {
+        setRunningCount((count) => count - 1);
+      }
+    },
+    [],
+  );
+
+  return { runCommand, isRunning: runningCount > 0, error };
+}
