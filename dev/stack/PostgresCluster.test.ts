@@ -18,7 +18,7 @@ describe('PostgresCluster.connect', () => {
     );
   });
 
-  it('keeps the password out of the message', async () => {
+  it('omits the password from the error message', async () => {
     expect(await getConnectionError()).not.toContain('secret-password');
   });
 

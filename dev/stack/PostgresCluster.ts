@@ -19,7 +19,7 @@ function describeConnectionFailure(
   ].join('\n');
 }
 
-/** Manages databases beside the one at `DATABASE_URL`, which stays untouched. */
+/** Creates and drops databases in the cluster of `DATABASE_URL`, without modifying the database that it names. */
 export class PostgresCluster {
   private constructor(
     private readonly client: Client,
@@ -40,7 +40,7 @@ export class PostgresCluster {
     await client.connect().catch((error: Error) => {
       throw new InputError(describeConnectionFailure(client, error));
     });
-    // An idle client reports a restart of PostgreSQL as an event, which would otherwise end the process.
+    // An idle `client` emits `error` when PostgreSQL restarts, and an unhandled `error` event terminates the process.
     client.on('error', (error) =>
       console.error(`PostgreSQL: ${error.message}`),
     );
@@ -69,13 +69,22 @@ export class PostgresCluster {
     );
   }
 
+  /**
+   * Avoids `WITH (FORCE)`, which fails for a non-superuser while an autovacuum worker is connected.
+   * A plain `DROP DATABASE` terminates autovacuum workers itself.
+   */
   async dropDatabase(name: string): Promise<void> {
     await this.client.query(
-      `DROP DATABASE IF EXISTS ${escapeIdentifier(name)} WITH (FORCE)`,
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = $1 AND usename = current_user AND backend_type = 'client backend'`,
+      [name],
+    );
+    await this.client.query(
+      `DROP DATABASE IF EXISTS ${escapeIdentifier(name)}`,
     );
   }
 
-  /** Excludes other processes that use the same `lockName`. */
+  /** Runs `task` while holding the PostgreSQL advisory lock for `lockName`. */
   async runExclusively(
     lockName: string,
     task: () => Promise<void>,

@@ -12,7 +12,7 @@ describe('Supervisor', () => {
     expect(stoppedNames).toEqual(['server', 'database']);
   });
 
-  it('ends a child process that is still running', async () => {
+  it('sends SIGTERM to a running child process', async () => {
     const supervisor = new Supervisor();
     const exited = supervisor.runNode(
       'The server',

@@ -24,7 +24,7 @@ async function stopProcess(
   clearTimeout(timer);
 }
 
-/** Owns a command's servers and child processes, so that none outlives the command. */
+/** Tracks servers and child processes so that `stopAll` can stop them before the command exits. */
 export class Supervisor {
   private readonly resources: Stoppable[] = [];
 
@@ -64,16 +64,16 @@ export class Supervisor {
   }
 }
 
-/** Runs `main` until it ends or a stop signal arrives, then stops what it started and exits. */
+/** Runs `main` until it settles or one of `STOP_SIGNALS` arrives, then calls `stopAll` and exits. */
 export async function runSupervised(
   main: (supervisor: Supervisor) => Promise<void>,
 ): Promise<never> {
   const supervisor = new Supervisor();
-  // The handlers stay installed: npm and the terminal each deliver the same Ctrl-C.
-  const signalled = new Promise<void>((resolve) =>
+  // Uses `on` instead of `once`, because Ctrl-C delivers SIGINT twice: from npm and from the terminal.
+  const signaled = new Promise<void>((resolve) =>
     STOP_SIGNALS.forEach((signal) => process.on(signal, () => resolve())),
   );
-  await runCommand(() => Promise.race([main(supervisor), signalled]));
+  await runCommand(() => Promise.race([main(supervisor), signaled]));
   await supervisor.stopAll();
   process.exit();
 }

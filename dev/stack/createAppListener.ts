@@ -43,7 +43,7 @@ async function fetchResponse(url: string): Promise<CachedResponse> {
   };
 }
 
-/** Fetches each file from a running Metro once, so that edits during a test run do not reach it. */
+/** Caches each response from `metroUrl`, so that source edits do not affect a test run in progress. */
 export function createMetroListener(metroUrl: string): RequestListener {
   const responsesByPath = new Map<string, Promise<CachedResponse>>();
   return (request, response) => {

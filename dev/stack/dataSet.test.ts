@@ -27,7 +27,7 @@ describe('readDataSet', () => {
     expect(dataSet.roads).toEqual([path.join(directory, 'city.osm')]);
   });
 
-  it('keeps the options of a crash import', () => {
+  it('returns the options of a crashes entry unchanged', () => {
     const options = { region: 'GB', years: '2021-2025' };
 
     const dataSet = readDataSet(
@@ -37,7 +37,7 @@ describe('readDataSet', () => {
     expect(dataSet.crashes[0].options).toEqual(options);
   });
 
-  it('rejects a missing file before any import starts', () => {
+  it('rejects a roads path that does not exist', () => {
     const filePath = writeDataSet({ roads: ['missing.osm'] });
 
     expect(() => readDataSet(filePath)).toThrow(

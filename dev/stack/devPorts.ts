@@ -1,4 +1,4 @@
-/** The fixed ports of the backend of `npm run dev`. Its other services take free ports. */
+/** Fixed ports of `npm run dev`. Its other services listen on ephemeral ports. */
 export const DEV_PORTS = {
   api: 3000,
   basemap: 3001,

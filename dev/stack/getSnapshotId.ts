@@ -25,10 +25,10 @@ function listInputPaths({ roads, crashes }: DataSet): string[] {
   return [...roads, ...crashes.flatMap(({ files }) => files)];
 }
 
-/** Changes with the generator, the migrations and the files of `dataSet`. */
+/** Hashes the files in `SOURCE_DIRECTORIES` and the modification times of the files in `dataSet`. */
 export function getSnapshotId(dataSet: DataSet | null): string {
   const hash = createHash('sha256');
-  // Each checkout has its own routing files, so it needs its own databases.
+  // `PROJECT_DIRECTORY` is hashed because a database references the routing files of one checkout.
   hash.update(PROJECT_DIRECTORY).update(JSON.stringify(dataSet));
   for (const sourcePath of SOURCE_DIRECTORIES.flatMap(listSourcePaths)) {
     hash.update(readFileSync(sourcePath));

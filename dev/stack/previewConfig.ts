@@ -8,7 +8,7 @@ export interface PreviewConfig {
   apiUrl: string;
   basemapUrl: string;
   insurerControlUrl: string;
-  /** Where the fake phone is parked. */
+  /** Initial position of the fake location service. */
   startPosition: LatLon;
   isPanelVisible: boolean;
   fontScale: number;

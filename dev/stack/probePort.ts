@@ -1,7 +1,7 @@
 import { InputError } from '../commands/runCommand';
 import { startLoopbackServer } from '../insurers/startLoopbackServer';
 
-/** Returns `port`, or a free port for 0, once it is known to be unused. */
+/** Returns `port` after checking that it can be bound, or an ephemeral port when `port` is 0. */
 export async function probePort(port: number): Promise<number> {
   const probe = await startLoopbackServer(() => undefined, port).catch(() => {
     throw new InputError(

@@ -23,7 +23,7 @@ export function runExpo(
       entry === 'preview'
         ? path.join(PROJECT_DIRECTORY, 'dev')
         : PROJECT_DIRECTORY,
-    // The preview needs no Expo account, so it also starts without a network.
+    // `EXPO_OFFLINE` lets the preview start without a network connection or an Expo account.
     env: {
       ...process.env,
       ...(entry === 'preview' && { EXPO_OFFLINE: '1' }),

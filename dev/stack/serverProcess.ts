@@ -9,13 +9,13 @@ import type { Supervisor } from './Supervisor';
 
 const TYPESCRIPT_LOADER = '@swc-node/register';
 const HEALTH_POLL_INTERVAL_MS = 150;
-const UNREACHED_RATE_LIMIT = '100000';
+const DEV_RATE_LIMIT = '100000';
 
 export type ServerEnvironment = Record<string, string>;
 
 export interface RunningServer {
   url: string;
-  /** Settles when the process ends. */
+  /** Settles when the server process exits. */
   exited: Promise<void>;
 }
 
@@ -69,10 +69,10 @@ export async function startServer(
     PORT: String(port),
     JWT_SECRET: randomBytes(32).toString('hex'),
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
-    // Seeding and tests send every request from one address.
-    RATE_LIMIT_PER_MINUTE: UNREACHED_RATE_LIMIT,
-    AUTH_RATE_LIMIT_PER_MINUTE: UNREACHED_RATE_LIMIT,
-    QUOTE_RATE_LIMIT_PER_DAY: UNREACHED_RATE_LIMIT,
+    // The rate limits are raised because seeding and tests send all requests from one IP address.
+    RATE_LIMIT_PER_MINUTE: DEV_RATE_LIMIT,
+    AUTH_RATE_LIMIT_PER_MINUTE: DEV_RATE_LIMIT,
+    QUOTE_RATE_LIMIT_PER_DAY: DEV_RATE_LIMIT,
     ...environment,
   });
   await Promise.race([waitUntilHealthy(url), exited]);

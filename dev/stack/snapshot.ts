@@ -23,18 +23,18 @@ import type { Supervisor } from './Supervisor';
 
 const UNUSED_SNAPSHOT_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** Imported roads and crashes: a template database, and the files that belong to it. */
+/** A template database with imported roads and crashes, and the routing files that it references. */
 export interface Snapshot {
   directory: string;
   routingDirectory: string;
-  /** Written last, so its presence marks a complete snapshot. */
+  /** `buildSnapshot` writes this file last, so it exists only for a complete snapshot. */
   basemapPath: string;
-  /** Starts the name of the template and of every database cloned from it. */
+  /** Name prefix of the template database and its clones. */
   databasePrefix: string;
   templateName: string;
 }
 
-function locateSnapshot(id: string): Snapshot {
+function getSnapshotPaths(id: string): Snapshot {
   const directory = path.join(CACHE_DIRECTORY, id);
   const databasePrefix = `fairmile_${id}_`;
   return {
@@ -57,7 +57,9 @@ async function removeSnapshot(
 }
 
 async function removeUnusedSnapshots(cluster: PostgresCluster): Promise<void> {
-  for (const snapshot of (await readdir(CACHE_DIRECTORY)).map(locateSnapshot)) {
+  for (const snapshot of (await readdir(CACHE_DIRECTORY)).map(
+    getSnapshotPaths,
+  )) {
     const { mtimeMs } = await stat(snapshot.directory);
     if (Date.now() - mtimeMs > UNUSED_SNAPSHOT_LIFETIME_MS)
       await removeSnapshot(cluster, snapshot);
@@ -97,13 +99,13 @@ async function buildSnapshot(
   await writeFile(snapshot.basemapPath, serialize(await readBasemap(roads)));
 }
 
-/** Imports `dataSet`, or the sample data when it is null, unless an earlier run has done so. */
+/** Imports `dataSet`, or the sample data when it is null, unless its snapshot is cached. */
 export async function prepareSnapshot(
   supervisor: Supervisor,
   cluster: PostgresCluster,
   dataSet: DataSet | null,
 ): Promise<Snapshot> {
-  const snapshot = locateSnapshot(getSnapshotId(dataSet));
+  const snapshot = getSnapshotPaths(getSnapshotId(dataSet));
   await cluster.runExclusively(snapshot.templateName, async () => {
     const hasTemplate = (await cluster.listDatabases()).includes(
       snapshot.templateName,

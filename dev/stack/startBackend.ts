@@ -15,13 +15,13 @@ export type BackendUrls = Pick<
 
 interface BackendOptions {
   snapshot: Snapshot;
-  /** A port of 0 takes a free one. */
+  /** Port 0 selects an ephemeral port. */
   ports: { api: number; basemap: number; insurerControl: number };
   environment: ServerEnvironment;
   onMail: (mail: Mail) => void;
 }
 
-/** Starts the server, with the fake insurers, the SMTP sink and the basemap around it. */
+/** Starts the API server, the fake insurers, the SMTP sink and the basemap server. */
 export async function startBackend(
   supervisor: Supervisor,
   { snapshot, ports, environment, onMail }: BackendOptions,

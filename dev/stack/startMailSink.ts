@@ -18,7 +18,7 @@ export interface MailSink {
   stop(): Promise<void>;
 }
 
-/** An SMTP server on a free loopback port, which hands each message to `onMail` and delivers none. */
+/** Starts an SMTP server on an ephemeral loopback port that passes each message to `onMail` instead of delivering it. */
 export async function startMailSink(
   onMail: (mail: Mail) => void,
 ): Promise<MailSink> {

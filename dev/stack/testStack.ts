@@ -11,11 +11,11 @@ import type { Supervisor } from './Supervisor';
 
 export interface TestStackUrls extends BackendUrls {
   appUrl: string;
-  /** Lists every message that the server has sent, as JSON. */
+  /** URL that returns all messages received by the SMTP sink as JSON. */
   inboxUrl: string;
 }
 
-/** The stack of one test or benchmark run: free ports, and a database that is dropped afterwards. */
+/** Starts a backend on ephemeral ports, with a cloned database that `supervisor` drops when it stops. */
 export async function startTestStack(
   supervisor: Supervisor,
   dataSet: CustomDataSet | null,
@@ -24,7 +24,7 @@ export async function startTestStack(
   const cluster = supervisor.add(await PostgresCluster.connect());
   const snapshot = await prepareSnapshot(supervisor, cluster, dataSet);
   const databaseName = `${snapshot.databasePrefix}e2e_${process.pid}`;
-  // A killed run may have left this name behind.
+  // `databaseName` already exists if a run with the same pid was killed.
   await cluster.dropDatabase(databaseName);
   await cluster.createDatabase(databaseName, snapshot.templateName);
   supervisor.add({ stop: () => cluster.dropDatabase(databaseName) });

@@ -26,7 +26,8 @@ export class ImportRoadsCommand extends CommandRunner {
 
   @Option({
     flags: '--replace',
-    description: "drop the extracts that the files' countries had before",
+    description:
+      "discard the previously imported extracts of the files' countries",
   })
   parseReplace(): boolean {
     return true;

@@ -10,7 +10,7 @@ export interface LocatedExtract {
   bounds: Bounds;
 }
 
-/** Reads the whole file, so that a bad one is refused before anything is written. */
+/** Parses all of `path`, so that an invalid file is rejected before the import writes anything. */
 export async function locateExtract(path: string): Promise<LocatedExtract> {
   let corners: LatLon[] = [];
   const nodeCounts = new Map<CountryCode | undefined, number>();
@@ -33,13 +33,13 @@ export async function locateExtract(path: string): Promise<LocatedExtract> {
     );
   }
   if (!hasRoad || corners.length === 0)
-    throw new Error(`${path} holds no drivable road`);
+    throw new Error(`${path} contains no drivable road`);
 
-  // By majority, because ferry routes reach far beyond an extract's area.
+  // `countryCode` is chosen by node count, because ferry ways extend into other countries.
   const [[countryCode]] = [...nodeCounts].sort(
     ([, left], [, right]) => right - left,
   );
   if (!countryCode)
-    throw new Error(`${path} lies outside Great Britain and the United States`);
+    throw new Error(`${path} is outside Great Britain and the United States`);
   return { path, countryCode, bounds: getBounds(corners) };
 }

@@ -9,7 +9,7 @@ import type { ImportedPlace } from '../places/place';
 import { PlacesRepository } from '../places/places.repository';
 import { RoadsRepository } from '../road-graph/roads.repository';
 import { OsmExtractor } from './extraction/osm-extractor';
-import { surveyOsm } from './extraction/survey-osm';
+import { scanOsmElements } from './extraction/scan-osm';
 import {
   formatOsmElement,
   OSM_XML_FOOTER,
@@ -31,9 +31,9 @@ export interface MapCounts {
 
 interface MapLoad {
   countryCode: CountryCode;
-  /** Newest first. */
+  /** Ordered from newest to oldest. */
   extractPaths: string[];
-  /** Receives the roads, as OSM XML for Valhalla. */
+  /** Output path of the OSM XML file that `valhalla_build_tiles` reads. */
   routingFilePath: string;
   reportProgress: ProgressReporter;
 }
@@ -45,14 +45,14 @@ export class MapLoader {
     private readonly roads: RoadsRepository,
   ) {}
 
-  /** Replaces the country's roads and places with those of the extracts. */
+  /** Replaces the `roads` and `places` rows of `countryCode` with the contents of `extractPaths`. */
   async loadMap(
     transaction: Queryable,
     { countryCode, extractPaths, routingFilePath, reportProgress }: MapLoad,
   ): Promise<MapCounts> {
     reportProgress('Indexing nodes');
     const extractor = new OsmExtractor(
-      await surveyOsm(mergeOsmFiles(extractPaths)),
+      await scanOsmElements(mergeOsmFiles(extractPaths)),
     );
     const placeCounts = {
       town: 0,

@@ -18,14 +18,14 @@ import { type LocatedExtract, locateExtract } from './locate-extract';
 import { type MapCounts, MapLoader, type ProgressReporter } from './map-loader';
 
 export interface RoadImportOptions {
-  /** Drops the extracts that the country had before. */
+  /** When true, the country's previously imported extracts are discarded. */
   shouldReplace: boolean;
   reportProgress: ProgressReporter;
 }
 
 export interface RoadImportReport extends MapCounts {
   countryCode: CountryCode;
-  /** Every extract now in the country's graph, newest first. */
+  /** File names of all extracts in the resulting graph, from newest to oldest. */
   fileNames: string[];
 }
 
@@ -40,7 +40,7 @@ export class RoadImportService {
     private readonly storage: GraphStorage,
   ) {}
 
-  /** Rebuilds the graph and the places of each country that `paths` touch, in one transaction. */
+  /** Rebuilds the graph and places of each country that has an extract in `paths`, in one transaction. */
   async importRoads(
     paths: string[],
     options: RoadImportOptions,
@@ -50,7 +50,7 @@ export class RoadImportService {
       options.reportProgress(`Checking ${path}`);
       extracts.push(await locateExtract(path));
     }
-    // Sorted, so that two imports take the countries' locks in the same order.
+    // `countryCodes` is sorted so that concurrent imports acquire their advisory locks in the same order.
     const countryCodes = [
       ...new Set(extracts.map(({ countryCode }) => countryCode)),
     ].sort();
@@ -127,7 +127,7 @@ export class RoadImportService {
     };
   }
 
-  /** Keeps a copy, since every later import rebuilds the country from all of its extracts. */
+  /** Copies `path` to `ROUTING_DATA_DIR`, because each later import rebuilds the graph from all extracts. */
   private async storeExtract({
     path,
     countryCode,
@@ -140,7 +140,7 @@ export class RoadImportService {
   }
 }
 
-/** The name alone is not enough: every download from openstreetmap.org is called `map.osm`. */
+/** Compares `bounds` as well as `fileName`, because every openstreetmap.org download is named `map.osm`. */
 function isSuperseded(
   { fileName, bounds }: StoredExtract,
   added: StoredExtract[],

@@ -2,14 +2,14 @@ import type { NodeTable } from './node-table';
 
 export interface Junction {
   nodeId: number;
-  /** Two different names, in alphabetical order. */
+  /** Two distinct road names, sorted alphabetically. */
   roadNames: string[];
 }
 
-/** Finds the nodes that roads of different names share. */
+/** Finds the nodes shared by ways with different names. */
 export class JunctionFinder {
   private readonly wayNames: string[] = [''];
-  /** For each road node, the index in `wayNames` of the first way through it; 0 for none. */
+  /** For each entry of `roadNodes`, the `wayNames` index of the first way that references it, or 0. */
   private readonly firstWayIndexes: Uint32Array;
   private readonly junctionNames = new Map<number, string[]>();
 
@@ -17,7 +17,7 @@ export class JunctionFinder {
     this.firstWayIndexes = new Uint32Array(roadNodes.size);
   }
 
-  /** Returns the junctions that this way forms with the ways added before it. */
+  /** Returns the junctions between `nodeIds` and the previously added ways. */
   addWay(name: string, nodeIds: number[]): Junction[] {
     const wayIndex = this.wayNames.push(name) - 1;
     return nodeIds.flatMap((nodeId) => {

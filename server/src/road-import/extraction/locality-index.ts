@@ -5,13 +5,13 @@ import type { OsmNode } from '../osm/osm-element';
 
 interface LocalityType {
   label: string;
-  /** How far from its node a locality of this type typically extends. */
+  /** Typical radius of this locality type around its node. */
   radiusM: number;
   importance: number;
   isDistrict: boolean;
 }
 
-/** By OSM `place` value. */
+/** Keyed by the value of the OSM `place` tag. */
 const LOCALITY_TYPES = new Map<string, LocalityType>([
   [
     'city',
@@ -56,7 +56,7 @@ export function findLocality({
   return type && tags.name ? { ...type, name: tags.name, lat, lon } : null;
 }
 
-/** Names the area of a point from place nodes, since extracts rarely hold whole boundaries. */
+/** Indexes OSM `place` nodes, because extracts rarely contain complete boundary relations. */
 export class LocalityIndex {
   private readonly index: KDBush;
   private readonly maxRadiusM: number;
@@ -71,7 +71,7 @@ export class LocalityIndex {
     );
   }
 
-  /** The nearest locality relative to its radius, if the point is within that radius. */
+  /** Returns the name of the locality with the lowest ratio of distance to `radiusM`, if that ratio is below 1. */
   findNameAt(point: LatLon): string | undefined {
     const { west, south, east, north } = expandBounds(
       getBounds([point]),

@@ -2,7 +2,7 @@ import type { LatLon } from '@scoring';
 import type { OsmNode } from '../osm/osm-element';
 import { findSortedIndex } from './number-list';
 
-/** The positions of a fixed set of nodes, at 24 bytes a node. */
+/** Stores the coordinates of the nodes in `sortedIds` in typed arrays, using 24 bytes per node. */
 export class NodeTable {
   private readonly lats: Float64Array;
   private readonly lons: Float64Array;
@@ -16,7 +16,7 @@ export class NodeTable {
     return this.sortedIds.length;
   }
 
-  /** Returns false, and stores nothing, for a node outside the set. */
+  /** Returns false when `id` is not in `sortedIds`. */
   storePosition({ id, lat, lon }: OsmNode): boolean {
     const index = this.findIndex(id);
     if (index < 0) return false;

@@ -1,6 +1,6 @@
 const INITIAL_CAPACITY = 1024;
 
-/** A growable list at 8 bytes a value, outside the JavaScript heap. */
+/** A growable `Float64Array`, whose values are stored outside the JavaScript heap. */
 export class NumberList {
   private values = new Float64Array(INITIAL_CAPACITY);
   private length = 0;
@@ -25,7 +25,7 @@ export class NumberList {
   }
 }
 
-/** Binary search; -1 when `sortedValues` lacks the value. */
+/** Returns the index of `value` by binary search, or -1 when it is absent. */
 export function findSortedIndex(
   sortedValues: Float64Array,
   value: number,

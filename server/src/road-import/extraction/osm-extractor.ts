@@ -21,18 +21,18 @@ import {
   isSearchableStreet,
 } from './road-tags';
 import { StreetCollector } from './street-collector';
-import { listAnchorIds, type OsmSurvey } from './survey-osm';
+import { listAnchorIds, type OsmScan } from './scan-osm';
 
 export interface Extraction {
-  /** The input of Valhalla. */
+  /** The elements passed to `valhalla_build_tiles`. */
   routingElements: OsmElement[];
   roads: Road[];
   places: ImportedPlace[];
 }
 
-/** The second pass: turns each batch of elements into what the graph and the search need. */
+/** Second pass over the file: converts each batch of OSM elements to an `Extraction`. */
 export class OsmExtractor {
-  /** Roads that the extract's edge cuts off from some of their nodes. */
+  /** Number of routable ways that reference a node missing from the extracts. */
   incompleteRoadCount = 0;
 
   private readonly placeFactory: PlaceFactory;
@@ -43,9 +43,9 @@ export class OsmExtractor {
     LatLon & { count: number }
   >();
 
-  constructor(private readonly survey: OsmSurvey) {
-    this.placeFactory = new PlaceFactory(survey.localities);
-    this.junctions = new JunctionFinder(survey.roadNodes);
+  constructor(private readonly scan: OsmScan) {
+    this.placeFactory = new PlaceFactory(scan.localities);
+    this.junctions = new JunctionFinder(scan.roadNodes);
   }
 
   extractBatch(batch: OsmElement[]): Extraction {
@@ -58,7 +58,7 @@ export class OsmExtractor {
     return output;
   }
 
-  /** Streets and postcodes, which are complete only after the last batch. */
+  /** Yields streets and postcodes. Call it after the last `extractBatch`, since both aggregate many elements. */
   *listAggregatedPlaces(): Generator<ImportedPlace> {
     for (const street of this.streets.listStreets())
       yield this.placeFactory.createStreet(street);
@@ -71,8 +71,8 @@ export class OsmExtractor {
   }
 
   private extractNode(node: OsmNode, output: Extraction): void {
-    this.survey.anchorNodes.storePosition(node);
-    if (this.survey.roadNodes.storePosition(node))
+    this.scan.anchorNodes.storePosition(node);
+    if (this.scan.roadNodes.storePosition(node))
       output.routingElements.push(node);
     if (!node.tags) return;
     const locality = findLocality(node);
@@ -83,7 +83,7 @@ export class OsmExtractor {
 
   private extractWay(way: OsmWay, output: Extraction): void {
     const { tags = {} } = way;
-    const anchors = this.survey.anchorNodes.listPositions(listAnchorIds(way));
+    const anchors = this.scan.anchorNodes.listPositions(listAnchorIds(way));
     if (isRoutableWay(tags)) this.extractRoad(way, tags, output);
     if (!isSearchableStreet(tags))
       return this.extractPoiAndAddress(way, anchors, output);
@@ -100,7 +100,7 @@ export class OsmExtractor {
   }
 
   private extractRoad(way: OsmWay, tags: OsmTags, output: Extraction): void {
-    const { roadNodes } = this.survey;
+    const { roadNodes } = this.scan;
     const refs = findLongestRun(
       way.refs,
       (id) => roadNodes.findPosition(id) !== null,
@@ -125,10 +125,10 @@ export class OsmExtractor {
   private extractRelation(relation: OsmRelation, output: Extraction): void {
     if (isRoutingRelation(relation.tags ?? {}))
       output.routingElements.push(relation);
-    const anchorIds = this.survey.anchorIdsByRelation.get(relation.id) ?? [];
+    const anchorIds = this.scan.anchorIdsByRelation.get(relation.id) ?? [];
     this.extractPoiAndAddress(
       relation,
-      this.survey.anchorNodes.listPositions(anchorIds),
+      this.scan.anchorNodes.listPositions(anchorIds),
       output,
     );
   }
@@ -140,9 +140,9 @@ export class OsmExtractor {
   ): void {
     const { tags = {} } = element;
     if (anchors.length === 0 || !isPoiOrAddress(tags)) return;
-    const centre = getBoundsCenter(anchors);
+    const center = getBoundsCenter(anchors);
     output.places.push(
-      ...this.placeFactory.createPoiAndAddress(element, centre),
+      ...this.placeFactory.createPoiAndAddress(element, center),
     );
 
     const postcode = findPostcode(tags);
@@ -153,14 +153,14 @@ export class OsmExtractor {
       count: 0,
     };
     this.postcodeTotals.set(postcode, {
-      lat: lat + centre.lat,
-      lon: lon + centre.lon,
+      lat: lat + center.lat,
+      lon: lon + center.lon,
       count: count + 1,
     });
   }
 }
 
-/** Joining the nodes on both sides of a missing one would invent a road. */
+/** Returns the longest contiguous slice of present `ids`. Skipping a missing id would create a nonexistent segment. */
 function findLongestRun(
   ids: number[],
   isPresent: (id: number) => boolean,

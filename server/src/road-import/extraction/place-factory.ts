@@ -14,7 +14,7 @@ import type { Street } from './street-collector';
 const ADDRESS_IMPORTANCE = 0.2;
 const POSTCODE_IMPORTANCE = 0.4;
 
-/** Turns map features into search results, each with the district and town that it lies in. */
+/** Creates an `ImportedPlace` for a map feature, with its district and town as `context`. */
 export class PlaceFactory {
   private readonly towns: LocalityIndex;
   private readonly districts: LocalityIndex;
@@ -68,7 +68,7 @@ export class PlaceFactory {
   ): ImportedPlace {
     const name = roadNames.join(' & ');
     const detail = this.listAreaNames(point).join(', ');
-    // With the district, "24th & Mission" would match every junction of 24th in the Mission.
+    // `context` omits the district, or the query "24th & Mission" would match every 24th Street junction in the Mission district.
     const context = listDistinct([this.towns.findNameAt(point)]);
     return createPlace(
       {
@@ -97,7 +97,7 @@ export class PlaceFactory {
     );
   }
 
-  /** A shop with an address gives two places. */
+  /** Returns two places when `tags` describe both a POI and a street address. */
   createPoiAndAddress(
     { type, id, tags = {} }: OsmElement,
     point: LatLon,

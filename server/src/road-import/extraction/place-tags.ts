@@ -17,7 +17,7 @@ const POI_KEYS = [
   'building',
 ];
 
-/** Of these keys only the listed values are destinations. */
+/** For these OSM keys, only the listed values are indexed as POIs. */
 const ALLOWED_VALUES: Record<string, string[] | undefined> = {
   aeroway: ['aerodrome', 'terminal'],
   railway: ['station', 'halt'],
@@ -36,7 +36,7 @@ const EXCLUDED_VALUES = new Set([
   'no',
 ]);
 
-/** Where the tag's own value would read badly. */
+/** Overrides the label that `findPoiCategory` derives from the tag value. */
 const CATEGORY_LABELS = new Map([
   ['aerodrome', 'Airport'],
   ['convenience', 'Convenience store'],
@@ -104,7 +104,7 @@ export function listAliases(tags: OsmTags): string[] {
   );
 }
 
-/** A ZIP code without its extension, or a full UK postcode with its space. */
+/** Normalizes `addr:postcode` to a five-digit ZIP code or a UK postcode with one space. */
 export function findPostcode(tags: OsmTags): string | null {
   const text = tags['addr:postcode']?.toUpperCase() ?? '';
   const ukParts = /^([A-Z]{1,2}\d[A-Z\d]?) ?(\d[A-Z]{2})$/.exec(text);

@@ -1,6 +1,6 @@
 import type { OsmTags } from '../osm/osm-element';
 
-/** The classes of public road, with the search importance of a street of that class. */
+/** Search importance by OSM `highway` value. The keys define the public road classes. */
 const ROAD_CLASS_IMPORTANCE = new Map([
   ['motorway', 0.5],
   ['trunk', 0.5],
@@ -28,7 +28,7 @@ export function isPublicRoad({ highway = '', area }: OsmTags): boolean {
   );
 }
 
-/** Valhalla applies the access tags; this only leaves out what no route should use. */
+/** Filters by `highway`, `service` and `route` only, because Valhalla evaluates the access tags. */
 export function isRoutableWay(tags: OsmTags): boolean {
   const { highway, service = '', route = '', area } = tags;
   if (highway === 'service')
@@ -46,7 +46,7 @@ export function isSearchableStreet(tags: OsmTags): boolean {
   return isStreet && getRoadName(tags) !== null;
 }
 
-/** A road without a name goes by its first number, such as "M32". */
+/** Returns `name`, or the first `ref` value (such as "M32") when `name` is empty. */
 export function getRoadName({ name, ref }: OsmTags): string | null {
   return name || ref?.split(';')[0] || null;
 }

@@ -1,13 +1,13 @@
 import { getBoundsCenter, getDistanceM, type LatLon } from '@scoring';
 
-/** About 1 km. Ways of one name in touching cells are one street. */
+/** About 1 km. Ways with the same name in adjacent cells form one `Street`. */
 const CELL_SIZE_DEG = 0.01;
-const NEIGHBOUR_OFFSETS = [-1, 0, 1];
+const NEIGHBOR_OFFSETS = [-1, 0, 1];
 
 export interface StreetWay extends LatLon {
   wayId: number;
   importance: number;
-  /** The road number. */
+  /** The OSM `ref` tag, such as "A38". */
   ref: string | undefined;
 }
 
@@ -15,7 +15,7 @@ export interface Street extends StreetWay {
   name: string;
 }
 
-/** Joins the many ways of a street into one search result, and keeps namesakes apart. */
+/** Groups ways by name and adjacency, so that distant streets with the same name stay separate. */
 export class StreetCollector {
   private readonly waysByName = new Map<string, StreetWay[]>();
 
@@ -25,13 +25,13 @@ export class StreetCollector {
     else this.waysByName.set(name, [way]);
   }
 
-  /** Each street is placed on its most central way. */
+  /** A `Street` has the position of the way nearest to the center of its group's bounds. */
   *listStreets(): Generator<Street> {
     for (const [name, allWays] of this.waysByName) {
-      for (const ways of groupTouchingWays(allWays)) {
-        const centre = getBoundsCenter(ways);
+      for (const ways of groupAdjacentWays(allWays)) {
+        const center = getBoundsCenter(ways);
         const centralWay = ways.reduce((nearest, way) =>
-          getDistanceM(way, centre) < getDistanceM(nearest, centre)
+          getDistanceM(way, center) < getDistanceM(nearest, center)
             ? way
             : nearest,
         );
@@ -45,7 +45,7 @@ export class StreetCollector {
   }
 }
 
-function* groupTouchingWays(ways: StreetWay[]): Generator<StreetWay[]> {
+function* groupAdjacentWays(ways: StreetWay[]): Generator<StreetWay[]> {
   const waysByCell = new Map<string, StreetWay[]>();
   for (const way of ways) {
     const cellKey = getCellKey(way);
@@ -53,20 +53,20 @@ function* groupTouchingWays(ways: StreetWay[]): Generator<StreetWay[]> {
   }
   for (const [cellKey, group] of waysByCell) {
     waysByCell.delete(cellKey);
-    // A flood fill: the loop also visits the ways that it appends.
+    // Flood fill: the iterator also visits the ways appended to `group`.
     for (const way of group) {
-      for (const neighbourKey of listNeighbourKeys(way)) {
-        group.push(...(waysByCell.get(neighbourKey) ?? []));
-        waysByCell.delete(neighbourKey);
+      for (const neighborKey of listNeighborKeys(way)) {
+        group.push(...(waysByCell.get(neighborKey) ?? []));
+        waysByCell.delete(neighborKey);
       }
     }
     yield group;
   }
 }
 
-function listNeighbourKeys(point: LatLon): string[] {
-  return NEIGHBOUR_OFFSETS.flatMap((rowOffset) =>
-    NEIGHBOUR_OFFSETS.map((columnOffset) =>
+function listNeighborKeys(point: LatLon): string[] {
+  return NEIGHBOR_OFFSETS.flatMap((rowOffset) =>
+    NEIGHBOR_OFFSETS.map((columnOffset) =>
       getCellKey(point, rowOffset, columnOffset),
     ),
   );

@@ -6,7 +6,7 @@ export const OSM_XML_FOOTER = '</osm>\n';
 
 const COORDINATE_DECIMALS = 7;
 
-/** One line of OSM XML. */
+/** Serializes `element` as one line of OSM XML. */
 export function formatOsmElement(element: OsmElement): string {
   const tags = Object.entries(element.tags ?? {})
     .map(
@@ -36,7 +36,7 @@ export function formatOsmElement(element: OsmElement): string {
   }
 }
 
-/** Control characters are not allowed in XML 1.0, even when escaped. */
+/** Replaces control characters with spaces, because XML 1.0 forbids them even when escaped. */
 function escapeXml(text: string): string {
   return text
     .replace(/[\p{Cc}\uFFFE\uFFFF]/gu, ' ')

@@ -10,9 +10,8 @@ interface Cursor {
 }
 
 /**
- * Streams several extracts as one sorted file. Neighbouring extracts repeat
- * the elements on their border, which Valhalla would turn into duplicate
- * edges; the copy in the earliest of `paths` is kept.
+ * Merges the sorted files at `paths` into one sorted stream. For an id that occurs in several files,
+ * only the element from the first path is kept, because Valhalla would create duplicate edges.
  */
 export async function* mergeOsmFiles(
   paths: string[],
@@ -51,7 +50,7 @@ async function* readSortedOsmFile(path: string): AsyncGenerator<OsmElement[]> {
   }
 }
 
-/** Returns the cursors whose files have elements left. */
+/** Loads the next batch of each consumed cursor, and returns the cursors that are not at end of file. */
 async function refillCursors(cursors: Cursor[]): Promise<Cursor[]> {
   for (const cursor of cursors.filter(isBatchConsumed)) {
     const next = await cursor.batches.next();

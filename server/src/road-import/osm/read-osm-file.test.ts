@@ -51,7 +51,7 @@ function encodeFileBlock(type: string, payload: Uint8Array): Buffer {
   return Buffer.concat([Buffer.from([0, 0, 0, header.length]), header, blob]);
 }
 
-/** One untagged node, id 7, at 38.5, -121.25; the field numbers are those of osmformat.proto. */
+/** Encodes one untagged node with id 7 at 38.5, -121.25. Field numbers follow osmformat.proto. */
 function encodePbfFile(): Buffer {
   const node = encodeMessage((writer) => {
     writer.writeSVarintField(1, 7);
@@ -75,7 +75,7 @@ function encodePbfFile(): Buffer {
 }
 
 describe('readOsmFile', () => {
-  it('reads back the XML that it is given, markup in tags included', async () => {
+  it('round-trips elements through XML, including markup characters in tag values', async () => {
     const elements: OsmElement[] = [
       createNode(1, 'Tom & Jerry’s <"Café">'),
       { type: 'way', id: 1, refs: [1, 2], tags: { highway: 'primary' } },
@@ -90,7 +90,7 @@ describe('readOsmFile', () => {
     expect(await collectElements(readOsmFile(path))).toEqual(elements);
   });
 
-  it('reads PBF without its header block', async () => {
+  it('omits the OSMHeader block from the elements of a PBF file', async () => {
     expect(await readContent('node.osm.pbf', encodePbfFile())).toEqual([
       { type: 'node', id: 7, lat: 38.5, lon: -121.25 },
     ]);
@@ -148,7 +148,7 @@ describe('readOsmFile', () => {
 });
 
 describe('mergeOsmFiles', () => {
-  it('gives each id once, in order, from the first file that holds it', async () => {
+  it('yields each id once, in ascending order, from the first file that contains it', async () => {
     const idLists = fc.array(fc.uniqueArray(fc.integer({ min: 1, max: 20 })), {
       minLength: 1,
       maxLength: 3,
@@ -178,7 +178,7 @@ describe('mergeOsmFiles', () => {
     );
   });
 
-  it('refuses an unsorted file and says how to sort it', async () => {
+  it('rejects an unsorted file with an error that names osmium sort', async () => {
     const path = await writeOsmFile(join(directory, 'unsorted.osm'), [
       createNode(2),
       createNode(1),

@@ -28,7 +28,7 @@ export interface MapServer {
     paths: string[],
     options?: ImportOptions,
   ) => Promise<RoadImportReport[]>;
-  /** Replaces the map of the country, unless `options` says otherwise. */
+  /** Writes `map` to a file and imports it. `options.shouldReplace` defaults to true. */
   importMap: (
     map: OsmMap,
     options?: ImportOptions & { fileName?: string },
@@ -37,7 +37,7 @@ export interface MapServer {
   searchPlaces: (query: string, near?: LatLon) => Promise<PlaceDto[]>;
 }
 
-/** A running server with a signed-in user, and the importers that feed it. */
+/** Starts a test server with the import, place and route modules, and creates an authenticated user. */
 export function setUpMapServer(): MapServer {
   const directory = setUpTemporaryDirectory();
   const routingDirectory = join(directory, 'routing');

@@ -18,13 +18,13 @@ import type {
   OsmWay,
 } from '../osm/osm-element';
 
-/** Metres east and north of a map's origin. */
+/** Meters east and north of the `OsmMap` origin. */
 export type Offset = [eastM: number, northM: number];
 
 export const CALIFORNIA_ORIGIN: LatLon = { lat: 38.58, lon: -121.49 };
 export const ENGLAND_ORIGIN: LatLon = { lat: 51.4, lon: -1.9 };
 
-/** Builds a small OSM file. Ways that pass through the same offset share a node. */
+/** Builds OSM elements for tests. Ways that contain the same `Offset` share a node. */
 export class OsmMap {
   private readonly nodes = new Map<string, OsmNode>();
   private readonly ways: OsmWay[] = [];

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { afterAll } from 'vitest';
 
-/** A directory that lasts for the enclosing file or `describe`. */
+/** Creates a directory that is removed in `afterAll` of the enclosing suite. */
 export function setUpTemporaryDirectory(): string {
   const directory = mkdtempSync(join(tmpdir(), 'fairmile-roads-'));
   afterAll(() => rmSync(directory, { recursive: true }));

@@ -5,48 +5,48 @@ import { findSortedIndex, NumberList } from './number-list';
 import { isPoiOrAddress } from './place-tags';
 import { isRoutableWay, isSearchableStreet } from './road-tags';
 
-/** What the second pass must know before it reaches the nodes, which come first in a file. */
-export interface OsmSurvey {
+/** Result of the first pass. Nodes precede ways in an OSM file, so `OsmExtractor` needs the referenced node ids in advance. */
+export interface OsmScan {
   roadNodes: NodeTable;
-  /** The few nodes of each building, park or other area that locate it. */
+  /** The nodes selected by `listAnchorIds`, which determine the position of a street, POI or address. */
   anchorNodes: NodeTable;
   anchorIdsByRelation: Map<number, number[]>;
   localities: Locality[];
 }
 
-/** The first and the middle node lie on opposite sides of an outline. */
+/** Returns the first and middle ids of `refs`, which are on opposite sides of a closed way. */
 export function listAnchorIds({ refs }: OsmWay): number[] {
   return refs.length > 0 ? [refs[0], refs[Math.floor(refs.length / 2)]] : [];
 }
 
-/** The first pass. It keeps ids only, so that the positions of most nodes are never stored. */
-export async function surveyOsm(
+/** First pass over `batches`. Collects node ids only, so that coordinates of unreferenced nodes are never stored. */
+export async function scanOsmElements(
   batches: AsyncIterable<OsmElement[]>,
-): Promise<OsmSurvey> {
+): Promise<OsmScan> {
   const roadNodeIds = new NumberList();
   const anchorIds = new NumberList();
-  const outlines = new OutlineList();
+  const wayAnchors = new WayAnchorList();
   const anchorIdsByRelation = new Map<number, number[]>();
   const localities: Locality[] = [];
 
-  const surveyWay = (way: OsmWay): void => {
+  const scanWay = (way: OsmWay): void => {
     const { tags = {} } = way;
-    outlines.add(way);
+    wayAnchors.add(way);
     if (isRoutableWay(tags)) way.refs.forEach((id) => roadNodeIds.add(id));
     if (isSearchableStreet(tags) || isPoiOrAddress(tags))
       listAnchorIds(way).forEach((id) => anchorIds.add(id));
   };
-  const surveyRelation = (relation: OsmRelation): void => {
+  const scanRelation = (relation: OsmRelation): void => {
     if (!isPoiOrAddress(relation.tags ?? {})) return;
-    const ids = outlines.listAnchorIds(relation);
+    const ids = wayAnchors.listAnchorIds(relation);
     ids.forEach((id) => anchorIds.add(id));
     anchorIdsByRelation.set(relation.id, ids);
   };
 
   for await (const batch of batches) {
     for (const element of batch) {
-      if (element.type === 'way') surveyWay(element);
-      else if (element.type === 'relation') surveyRelation(element);
+      if (element.type === 'way') scanWay(element);
+      else if (element.type === 'relation') scanRelation(element);
       else {
         const locality = element.tags && findLocality(element);
         if (locality) localities.push(locality);
@@ -61,8 +61,8 @@ export async function surveyOsm(
   };
 }
 
-/** The anchors of every way, because any way may be the outline of a later relation. */
-class OutlineList {
+/** Stores the anchor ids of every way, because a later relation can reference any way as a member. */
+class WayAnchorList {
   private readonly wayIds = new NumberList();
   private readonly anchorIdPairs = new NumberList();
 
