@@ -16,9 +16,9 @@ import { createAppStore } from '@/store/createAppStore';
 
 interface Props {
   services: AppServices;
-  /** The phone's text size setting. */
+  /** The OS text scale factor, where 1 is the default size. */
   fontScale: number;
-  /** Called when the first screen can be shown. */
+  /** Called once `LaunchGate` can render the first screen. */
   onReady?: () => void;
 }
 

@@ -48,7 +48,7 @@ module.exports = {
       preset: 'jest-expo',
       moduleNameMapper: {
         ...shared.moduleNameMapper,
-        // Metro takes this entry point; Jest's default one has no worklets.
+        // Metro resolves this entry point; the one that Jest resolves has no compiled worklets.
         '^react-native-gesture-handler/ReanimatedSwipeable$':
           'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       },

@@ -20,7 +20,7 @@ import { SimulatorPanel } from './simulator/SimulatorPanel';
 import { readPreviewConfig } from './stack/previewConfig';
 
 declare global {
-  /** The end-to-end tests' and the browser console's way into the preview. */
+  /** Exposes `services` and `simulator` to end-to-end tests and the browser console. */
   var fairmile: { services: AppServices; simulator: Simulator };
 }
 

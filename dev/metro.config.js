@@ -8,9 +8,9 @@ config.resolver.blockList = [
   ...config.resolver.blockList,
   /\/(\.dev-data|server\/node_modules|test-results|screenshots)\//,
 ];
-// expo-sqlite runs as WebAssembly in a browser.
+// expo-sqlite loads a `.wasm` asset in the browser.
 config.resolver.assetExts.push('wasm');
-// With the default, class-validator's re-exports are undefined and the page stays blank.
+// With `experimentalImportSupport` enabled, class-validator's re-exports are undefined at run time.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: false, inlineRequires: false },
 });

@@ -5,7 +5,7 @@ import { getPhoneLayout } from './support/phoneLayout';
 
 const MINUTE_MS = 60_000;
 
-// Workers load this file again and inherit the value, so concurrent runs keep separate results.
+// Workers reload this file and inherit `E2E_RUN_ID`, so each run has one `outputDir`.
 process.env.E2E_RUN_ID ??= String(process.pid);
 
 export default defineConfig({
@@ -42,7 +42,7 @@ export default defineConfig({
     name: 'stack',
     command: 'node --import tsx dev/commands/startTestStack.ts',
     cwd: '..',
-    // Playwright hands the named group to the tests as the variable E2E_STACK_URLS.
+    // Playwright exports the named capture group as the environment variable `E2E_STACK_URLS`.
     wait: { stdout: /Test stack ready: (?<e2e_stack_urls>\{.*\})/ },
     timeout: 15 * MINUTE_MS,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },

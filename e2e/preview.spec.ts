@@ -9,13 +9,13 @@ function getMapLabel(page: Page, text: string): Locator {
   return page.getByTestId('map-content').getByText(text, { exact: true });
 }
 
-test.describe('the preview map', () => {
+test.describe('SvgMap', () => {
   test.beforeEach(async ({ phone, page }) => {
     await phone.openAsNewDriver();
     await getMapLabel(page, 'Land Park').hover({ force: true });
   });
 
-  test('follows a drag', async ({ page }) => {
+  test('pans 40 px after a 40 px drag', async ({ page }) => {
     const label = getMapLabel(page, 'Land Park');
     const getLabelX = async (): Promise<number> =>
       (await label.boundingBox())?.x ?? NaN;
@@ -29,17 +29,15 @@ test.describe('the preview map', () => {
     await expect.poll(getLabelX).toBeCloseTo(startX + 40, 0);
   });
 
-  test('zooms out from neighbourhoods to states with the wheel', async ({
-    page,
-  }) => {
+  test('renders state labels after a wheel zoom-out', async ({ page }) => {
     await page.mouse.wheel(0, 2400);
 
     await expect(getMapLabel(page, 'California')).toBeVisible();
   });
 });
 
-test.describe('the sample drivers', () => {
-  test('the commuter has trips of every band and every kind of feedback', async () => {
+test.describe('seedDrivers', () => {
+  test('seeds the commuter with every band and every feedback kind', async () => {
     const analyses = (await listServerTrips(SAMPLE_DRIVERS.commuter)).map(
       ({ analysis }) => analysis,
     );
@@ -60,7 +58,7 @@ test.describe('the sample drivers', () => {
     );
   });
 
-  test('the newcomer has three trips that the server verified', async () => {
+  test('seeds the newcomer with 3 trips that have a verifiedScore', async () => {
     const trips = await listServerTrips(SAMPLE_DRIVERS.newcomer);
 
     expect(trips.map(({ verifiedScore }) => verifiedScore)).toEqual(

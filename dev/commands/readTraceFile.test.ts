@@ -32,7 +32,7 @@ describe('readTraceFile', () => {
     ]);
   });
 
-  it('reads a blank speed or bearing as unknown, not as 0', () => {
+  it('parses a blank or non-numeric speed and bearing as null', () => {
     expect(
       readTrace(`${HEADER}\n1700000000,51.5,-0.1,8,,null,3`),
     ).toMatchObject([{ speedMps: null, bearingDeg: null }]);
@@ -46,9 +46,12 @@ describe('readTraceFile', () => {
     ['spaces in headers', `${HEADER.replace('_', ' ')}\n${ROW}`],
     ['semicolons', `${HEADER}\n${ROW}`.replaceAll(',', ';')],
     ['tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
-  ])('reads a file with %s like a clean one', (_variation, text) => {
-    expect(readTrace(text)).toEqual(readTrace(`${HEADER}\n${ROW}`));
-  });
+  ])(
+    'parses a file with %s to the same fixes as the canonical file',
+    (_variation, text) => {
+      expect(readTrace(text)).toEqual(readTrace(`${HEADER}\n${ROW}`));
+    },
+  );
 
   it.each([
     ['has no rows', HEADER],
@@ -62,7 +65,7 @@ describe('readTraceFile', () => {
       'ts must be in Unix seconds',
       `${HEADER}\n1700000000000,51.5,-0.1,8,0,0,3`,
     ],
-  ])('refuses a file with "%s"', (expectedMessage, text) => {
+  ])('rejects a file with the error "%s"', (expectedMessage, text) => {
     expect(() => readTrace(text)).toThrow(expectedMessage);
   });
 });

@@ -7,7 +7,7 @@ import type { LocationFix } from '@/platform/recording';
 import { InputError } from './runCommand';
 
 const REQUIRED_COLUMNS = ['ts', 'latitude', 'longitude', 'accuracy'];
-/** The year 2100. A larger `ts` is in milliseconds. */
+/** 2100-01-01 in Unix seconds; a larger `ts` indicates milliseconds. */
 const MAX_TS_S = 4_102_444_800;
 
 type Row = Record<string, string | undefined>;
@@ -48,7 +48,7 @@ function parseRows(filePath: string): Row[] {
   }
 }
 
-/** Null for a blank cell, for which `Number` would give 0, and for text such as `null`. */
+/** Returns null for blank `text`, which `Number` converts to 0, and for non-numeric `text`. */
 function parseNumber(text: string | undefined): number | null {
   return text && Number.isFinite(Number(text)) ? Number(text) : null;
 }

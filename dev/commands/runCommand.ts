@@ -1,4 +1,4 @@
-/** A fault in a command's arguments or files, reported without a stack trace. */
+/** An invalid argument or input file; `runCommand` prints it without a stack trace. */
 export class InputError extends Error {}
 
 function isInputError(error: unknown): error is Error {

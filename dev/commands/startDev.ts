@@ -75,7 +75,7 @@ async function startDev(supervisor: Supervisor): Promise<void> {
   let isSeeded = (await cluster.listDatabases()).includes(databaseName);
   if (!isSeeded)
     await cluster.createDatabase(databaseName, snapshot.templateName);
-  // An interrupted first start must not leave a database without its drivers.
+  // Drops the database when the process stops before `seedDrivers` has finished.
   supervisor.add({
     stop: async () => isSeeded || cluster.dropDatabase(databaseName),
   });

@@ -17,7 +17,7 @@ const ROAD_STYLE = {
 const LABEL_STYLES: Record<PlacedLabel['kind'], CSSProperties> = {
   town: { fontFamily: FONTS.bold, fontSize: 11 },
   state: AREA_STYLE,
-  neighbourhood: AREA_STYLE,
+  neighborhood: AREA_STYLE,
   majorRoad: ROAD_STYLE,
   minorRoad: ROAD_STYLE,
 };

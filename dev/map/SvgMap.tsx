@@ -27,7 +27,7 @@ import {
   type Viewport,
 } from './viewport';
 
-/** Native maps report their bounds once they have come to rest. */
+/** Debounces `onBoundsChange`, which native maps call only after a movement ends. */
 const BOUNDS_DEBOUNCE_MS = 120;
 
 interface MapContentProps {
@@ -86,7 +86,7 @@ function MapContent({
   );
 }
 
-/** The browser preview's map. `basemapUrl` is the address of the development stack's tile server. */
+/** Creates the browser preview's map component; `basemapUrl` is the tile server's base URL. */
 export function createSvgMap(basemapUrl: string): MapComponent {
   return function SvgMap(props: MapProps): ReactElement {
     const { camera, padding = NO_PADDING, isInteractive = true } = props;

@@ -12,7 +12,7 @@ import type { LoadedTile } from './useTiles';
 import { getZoom, toPixel, type Viewport } from './viewport';
 
 const REFERENCE_ZOOM = 12;
-/** Roads widen more slowly than the map grows. */
+/** Below 2, so that line widths grow more slowly than the map scale. */
 const WIDTH_FACTOR_PER_ZOOM_LEVEL = 1.65;
 const LINE_STYLES = {
   border: { color: 'motorway', referenceWidthPx: 1, minWidthPx: 1 },
@@ -36,14 +36,14 @@ interface TileDrawingProps {
   zoom: number;
 }
 
-/** None of its props changes during a pan. */
+/** Memoized because `paths`, `sizePx` and `zoom` are constant during a pan. */
 const TileDrawing = memo(function TileDrawing({
   paths,
   sizePx,
   zoom,
 }: TileDrawingProps) {
   const colors = useTheme().colors.map;
-  // Rounding up leaves no seam between tiles.
+  // `Math.ceil` prevents subpixel gaps between adjacent tiles.
   const canvasSizePx = Math.ceil(sizePx);
   const unitsPerPx = TILE_EXTENT / sizePx;
 

@@ -5,7 +5,7 @@ export interface Vector {
   y: number;
 }
 
-/** Web Mercator, with the world as the unit square and y growing southwards. */
+/** Projects to Web Mercator on the unit square; `y` increases southward. */
 export function projectPosition({ lat, lon }: LatLon): Vector {
   return {
     x: lon / 360 + 0.5,

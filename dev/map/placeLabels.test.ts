@@ -2,7 +2,7 @@ import type { Vector } from './mercator';
 import { placeLabels } from './placeLabels';
 import type { MapLabel } from './tileFormat';
 
-/** Projected coordinates equal pixels. */
+/** With `worldSizePx` 1, projected coordinates equal pixel coordinates. */
 const VIEWPORT = {
   width: 400,
   height: 800,
@@ -14,7 +14,7 @@ const CENTER = { x: 200, y: 400 };
 
 function createLabel(overrides: Partial<MapLabel> = {}): MapLabel {
   return {
-    kind: 'neighbourhood',
+    kind: 'neighborhood',
     text: 'Midtown',
     point: CENTER,
     angleDeg: 0,
@@ -32,7 +32,7 @@ function listPlacedTexts(
 }
 
 describe('placeLabels', () => {
-  it('prefers a neighbourhood to an overlapping road name', () => {
+  it('prioritizes a neighborhood label over an overlapping road label', () => {
     const labels = [
       createLabel({ kind: 'majorRoad', text: 'J Street' }),
       createLabel({ text: 'Midtown' }),
@@ -41,7 +41,7 @@ describe('placeLabels', () => {
     expect(listPlacedTexts(labels)).toEqual(['Midtown']);
   });
 
-  it('shows a repeated text once', () => {
+  it('deduplicates labels by text', () => {
     expect(
       listPlacedTexts([
         createLabel(),
@@ -50,13 +50,13 @@ describe('placeLabels', () => {
     ).toHaveLength(1);
   });
 
-  it('omits a road name under a marker', () => {
+  it('omits a road label that overlaps an obstacle pixel', () => {
     expect(
       listPlacedTexts([createLabel({ kind: 'majorRoad' })], [CENTER]),
     ).toEqual([]);
   });
 
-  it('moves the name of a neighbourhood off a marker', () => {
+  it('offsets a neighborhood label by 20 px from an obstacle pixel', () => {
     const [label] = placeLabels([createLabel()], VIEWPORT, PADDING, [CENTER]);
 
     expect(label.pixel).toEqual({ x: CENTER.x, y: CENTER.y - 20 });

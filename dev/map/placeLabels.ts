@@ -19,11 +19,11 @@ const LINE_HEIGHT_PX = 12;
 const LABEL_SPACING_PX: Record<MapLabel['kind'], number> = {
   town: 24,
   state: 8,
-  neighbourhood: 52,
+  neighborhood: 52,
   majorRoad: 12,
   minorRoad: 12,
 };
-/** Where else the name of an area may stand when its own point is taken. */
+/** Candidate offsets of an area label, in order of preference. */
 // prettier-ignore
 const AREA_LABEL_OFFSETS_PX = [[0, 0], [0, -20], [0, 20], [-45, 0], [45, 0]];
 const OBSTACLE_CLEARANCE_PX = 8;
@@ -66,7 +66,7 @@ function isInsideFrame(
 
 function listPlacements(label: MapLabel, viewport: Viewport): PlacedLabel[] {
   const { x, y } = toPixel(viewport, label.point);
-  const isArea = label.kind === 'neighbourhood' || label.kind === 'state';
+  const isArea = label.kind === 'neighborhood' || label.kind === 'state';
   const offsets = isArea ? AREA_LABEL_OFFSETS_PX : [[0, 0]];
   return offsets.map(([right, down]) => ({
     ...label,
@@ -74,7 +74,7 @@ function listPlacements(label: MapLabel, viewport: Viewport): PlacedLabel[] {
   }));
 }
 
-/** Selects labels that are uncovered, distinct, apart from each other and clear of `obstaclePixels`. */
+/** Selects labels with unique text that lie inside `padding` and overlap neither each other nor `obstaclePixels`. */
 export function placeLabels(
   labels: MapLabel[],
   viewport: Viewport,

@@ -5,7 +5,7 @@ export const TILE_SIZE_PX = 512;
 export const TILE_EXTENT = 4096;
 export const MAX_TILE_ZOOM = 17;
 
-/** In drawing order. */
+/** `AREA_LAYERS` and `LINE_LAYERS` are in ascending z-order. */
 export const AREA_LAYERS = ['park', 'water'] as const;
 export const LINE_LAYERS = [
   'border',
@@ -18,11 +18,11 @@ export const LINE_LAYERS = [
 export type LineLayer = (typeof LINE_LAYERS)[number];
 export type Layer = (typeof AREA_LAYERS)[number] | LineLayer;
 
-/** In order of precedence when labels overlap. */
+/** In descending priority for overlapping labels. */
 export const LABEL_KINDS = [
   'town',
   'state',
-  'neighbourhood',
+  'neighborhood',
   'majorRoad',
   'minorRoad',
 ] as const;

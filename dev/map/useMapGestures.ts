@@ -23,7 +23,7 @@ function getPixelDistance(first: Vector, second: Vector): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
-/** Drag pans; the wheel, a double click or a pinch zooms. */
+/** Returns DOM handlers that pan on a drag and zoom on a wheel event, double click or pinch. */
 export function useMapGestures(
   updateViewport: ViewportUpdater,
   onLongPress: (pixel: Vector) => void,
@@ -59,7 +59,7 @@ export function useMapGestures(
     if (!isDragging && getPixelDistance(start, end) < DRAG_THRESHOLD_PX) return;
 
     cancelLongPress();
-    // Capturing only now leaves a plain click to the marker or line under the pointer.
+    // `setPointerCapture` is deferred to the first move, so that markers and lines still receive clicks.
     event.currentTarget.setPointerCapture(event.pointerId);
     pixelsByPointerId.current.set(event.pointerId, end);
     const pivot = [...pixelsByPointerId.current.values()].find(

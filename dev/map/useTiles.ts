@@ -19,7 +19,7 @@ function loadTile(
     fetch(url)
       .then((response) => response.json() as Promise<Tile>)
       .catch(() => {
-        // Like a native map without a network, stay blank and ask again on the next move.
+        // A failed request is evicted from the cache, so the next viewport change retries it.
         tileRequestsByUrl.delete(url);
         return EMPTY_TILE;
       })
@@ -28,7 +28,7 @@ function loadTile(
   return request;
 }
 
-/** Keeps returning the previous tiles until all of `addresses` have loaded. */
+/** Returns the previous tiles until every tile of `addresses` has loaded. */
 export function useTiles(
   basemapUrl: string,
   addresses: TileAddress[],

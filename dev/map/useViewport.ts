@@ -16,7 +16,7 @@ function useElementSize(
   useLayoutEffect(() => {
     const observer = new ResizeObserver(([{ contentRect }]) => {
       const { width, height } = contentRect;
-      // A hidden tab measures 0 × 0, and must keep its viewport.
+      // A hidden tab measures 0 × 0; ignoring that size preserves its viewport.
       if (width > 0 && height > 0) setSize({ width, height });
     });
     if (elementRef.current) observer.observe(elementRef.current);
@@ -26,7 +26,7 @@ function useElementSize(
   return size;
 }
 
-/** The viewport frames `camera` until the user moves the map, and again when `camera` changes. */
+/** Derives the viewport from `camera`; a gesture overrides it until `camera` changes. */
 export function useViewport(
   elementRef: RefObject<HTMLElement | null>,
   camera: MapCamera,

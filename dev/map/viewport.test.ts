@@ -37,7 +37,7 @@ describe('frameCamera', () => {
     expect(widthM).toBeCloseTo(4000, -1);
   });
 
-  it('fits the bounds into the area that the padding leaves', () => {
+  it('fits bounds into the area inside padding', () => {
     const bounds = { south: 38.5, west: -121.481, north: 38.6, east: -121.479 };
 
     const viewport = frameCamera({ kind: 'fit', bounds }, SIZE, {
@@ -52,7 +52,7 @@ describe('frameCamera', () => {
     expect(getY(bounds.south)).toBeCloseTo(500);
   });
 
-  it('centres bounds that are a single point', () => {
+  it('centers zero-area bounds', () => {
     const bounds = {
       south: CENTER.lat,
       north: CENTER.lat,
@@ -70,7 +70,7 @@ describe('frameCamera', () => {
 });
 
 describe('moveViewport', () => {
-  it('keeps the dragged point under the pointer at any zoom factor', () => {
+  it('maps the point at startPixel to endPixel for any zoomFactor', () => {
     const pixels = fc.record({ x: fc.nat(SIZE.width), y: fc.nat(SIZE.height) });
     const viewport = createViewport();
 
@@ -94,7 +94,7 @@ describe('moveViewport', () => {
 });
 
 describe('listVisibleTiles', () => {
-  it('lists no tile beyond the edge of the world', () => {
+  it('clamps tile indexes to the valid range', () => {
     const viewport = {
       ...SIZE,
       worldSizePx: 1024,

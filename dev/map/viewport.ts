@@ -13,13 +13,13 @@ export interface Size {
 export interface Viewport extends Size {
   /** The projected point at the top left corner. */
   origin: Vector;
-  /** The width of the whole world. */
+  /** The pixel width of the projected unit square. */
   worldSizePx: number;
 }
 
 const MIN_WORLD_SIZE_PX = TILE_SIZE_PX;
 const MAX_WORLD_SIZE_PX = TILE_SIZE_PX * 2 ** MAX_TILE_ZOOM;
-/** Keeps a route visible when sheets cover almost the whole map. */
+/** The minimum frame size when `padding` covers most of the map. */
 const MIN_FRAME_SIZE_PX = 80;
 
 function clampWorldSize(worldSizePx: number): number {

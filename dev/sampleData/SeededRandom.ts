@@ -1,4 +1,4 @@
-/** A reproducible generator (mulberry32). */
+/** A seeded pseudorandom number generator (mulberry32). */
 export class SeededRandom {
   constructor(private state: number) {}
 
@@ -19,7 +19,7 @@ export class SeededRandom {
     return this.getNumber() < probability;
   }
 
-  /** Normal, with mean 0. */
+  /** Returns a normally distributed value with mean 0. */
   getGaussian(standardDeviation: number): number {
     const radius = Math.sqrt(-2 * Math.log(1 - this.getNumber()));
     return (

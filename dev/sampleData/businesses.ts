@@ -26,7 +26,7 @@ const BUSINESS_TYPES: [label: string, tags: Record<string, string>][] = [
   ['Fitness', { leisure: 'fitness_centre' }],
 ];
 
-/** Places with invented names beside the main roads among `roads`. */
+/** Creates `count` landmarks with generated names along the primary and secondary `roads`. */
 export function createBusinesses(
   roads: Road[],
   count: number,

@@ -24,7 +24,7 @@ function createCrossStreet(
 }
 
 describe('connectRoads', () => {
-  it('gives crossing streets a shared vertex', () => {
+  it('inserts a shared vertex where two streets intersect', () => {
     const [mainStreet, crossStreet] = connectRoads([
       MAIN_STREET,
       createCrossStreet(-500),
@@ -34,13 +34,13 @@ describe('connectRoads', () => {
     expect(crossStreet.points).toContainEqual([0, 0]);
   });
 
-  it('trims the overshoot of a street that ends at another', () => {
+  it('trims a 12 m dead end beyond a junction', () => {
     const [, crossStreet] = connectRoads([MAIN_STREET, createCrossStreet(-12)]);
 
     expect(crossStreet.points[0]).toEqual([0, 0]);
   });
 
-  it('drops a freeway that only passes over the streets', () => {
+  it('removes a motorway that shares no vertex with the network', () => {
     const freeway: Road = {
       roadClass: 'motorway',
       points: [

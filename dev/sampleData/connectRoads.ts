@@ -73,7 +73,7 @@ function joinSegments(segments: Segment[]): Point[] {
   );
 }
 
-/** Streets meet wherever they cross; freeways pass over them. */
+/** Inserts a shared vertex at every intersection of two non-freeway `roads`. */
 function addJunctions(roads: Road[]): Road[] {
   const segmentsOfRoads = roads.map((road) =>
     listSegments(road.points).map((ends): Segment => ({
@@ -104,7 +104,7 @@ export function indexNodes(roads: Road[]): Map<string, RoadNode> {
   return nodes;
 }
 
-/** Removes short dead ends, and those of one-way roads, from which no route leads out. */
+/** Removes dead ends shorter than `MIN_DEAD_END_LENGTH_M`, and all one-way dead ends. */
 function trimDeadEnds(roads: Road[]): Road[] {
   const nodes = indexNodes(roads);
   return roads.map((road) => {
@@ -126,7 +126,7 @@ function trimDeadEnds(roads: Road[]): Road[] {
 function listConnectedRoads(roads: Road[]): Road[] {
   const nodes = indexNodes(roads);
   const reached = new Set([roads[0]]);
-  // Iteration also visits the roads that the loop adds.
+  // A `Set` iterator also visits the roads that the loop adds to `reached`.
   for (const road of reached) {
     for (const point of road.points) {
       nodes
@@ -137,7 +137,7 @@ function listConnectedRoads(roads: Road[]): Road[] {
   return roads.filter((road) => reached.has(road));
 }
 
-/** Turns overlapping lines into one network, without the roads that `roads[0]` does not lead to. */
+/** Joins `roads` at their intersections and returns the connected component of `roads[0]`. */
 export function connectRoads(roads: Road[]): Road[] {
   const connectedRoads = listConnectedRoads(addJunctions(roads));
   return trimDeadEnds(connectedRoads).filter(({ points }) => points.length > 1);

@@ -11,11 +11,11 @@ function createTownCrashes(seed = 1): ReturnType<typeof createCrashes> {
 }
 
 describe('createCrashes', () => {
-  it('gives the same crashes for the same seed', () => {
+  it('returns the same crashes for the same seed', () => {
     expect(createTownCrashes(7)).toEqual(createTownCrashes(7));
   });
 
-  it('has crashes in every year that the import asks for, and in no other', () => {
+  it('generates crashes in exactly the years of CRASH_YEARS', () => {
     const years = new Set(
       createTownCrashes().map(({ date }) => date.getUTCFullYear()),
     );

@@ -8,13 +8,13 @@ import type { SeededRandom } from './SeededRandom';
 
 export const CRASH_YEARS = { first: 2020, last: 2024 };
 
-/** Crashes are recorded this far from the origin, which leaves the interstate's towns without data. */
+/** Crashes are generated within this radius of the origin, so the interstate towns have none. */
 const RECORDED_RADIUS_M = 14_000;
 /** The distance from the origin at which traffic has halved. */
 const TRAFFIC_HALF_DISTANCE_M = 4500;
 const CRASHES_PER_UNIT_TRAFFIC = 0.085;
-/** Of the logarithm of a junction's crash rate; the long tail makes a few junctions dominate. */
-const RATE_SPREAD = 0.85;
+/** The standard deviation of a junction's log-normal crash rate multiplier. */
+const LOG_RATE_STANDARD_DEVIATION = 0.85;
 const POSITION_ERROR_M = 6;
 const FATAL_SHARE = 0.012;
 const SERIOUS_SHARE = 0.11;
@@ -28,7 +28,7 @@ const RELATIVE_TRAFFIC: Record<RoadClass, number> = {
   residential: 0.8,
 };
 
-/** Corridors with a better or worse record than their traffic explains. */
+/** Crash rate multipliers by road name. */
 const CORRIDOR_FACTORS: Record<string, number | undefined> = {
   '12th Street': 0.5,
   '16th Street': 3.2,
@@ -66,9 +66,9 @@ function getExpectedCrashCount({ point, roads }: RoadNode): number {
   );
 }
 
-function getSeverity(draw: number): SampleCrash['severity'] {
-  if (draw < FATAL_SHARE) return 'fatal';
-  return draw < FATAL_SHARE + SERIOUS_SHARE ? 'serious' : 'slight';
+function getSeverity(randomValue: number): SampleCrash['severity'] {
+  if (randomValue < FATAL_SHARE) return 'fatal';
+  return randomValue < FATAL_SHARE + SERIOUS_SHARE ? 'serious' : 'slight';
 }
 
 export function createCrashes(
@@ -77,7 +77,8 @@ export function createCrashes(
 ): SampleCrash[] {
   return [...indexNodes(roads).values()].flatMap((node) => {
     const rate =
-      getExpectedCrashCount(node) * Math.exp(random.getGaussian(RATE_SPREAD));
+      getExpectedCrashCount(node) *
+      Math.exp(random.getGaussian(LOG_RATE_STANDARD_DEVIATION));
     return Array.from(
       { length: Math.floor(rate + random.getNumber()) },
       () => ({

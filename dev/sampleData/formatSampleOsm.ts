@@ -2,12 +2,12 @@ import {
   formatOsmElement,
   OSM_XML_FOOTER,
   OSM_XML_HEADER,
-} from '../../server/src/road-import/osm/format-osm-xml';
+} from '@server/road-import/osm/format-osm-xml';
 import type {
   OsmNode,
   OsmTags,
   OsmWay,
-} from '../../server/src/road-import/osm/osm-element';
+} from '@server/road-import/osm/osm-element';
 import { type Point, toPosition } from './localFrame';
 import {
   type Area,
@@ -17,7 +17,7 @@ import {
   type SampleMap,
 } from './sampleMap';
 
-/** Typical speeds in city traffic, with the waits at signals. */
+/** Mean urban speeds by road class, including signal delays. */
 const SPEEDS_KPH: Record<RoadClass, number> = {
   motorway: 40,
   motorway_link: 26,

@@ -28,7 +28,7 @@ function attachAtOffset(carriageway: Road, offsetM: number): Point | null {
   return point;
 }
 
-/** The exit to `street` and the entrance from it: one half of a diamond interchange. */
+/** Creates the off-ramp to `street` and the on-ramp from it: half of a diamond interchange. */
 function createStreetRamps(
   carriageway: Road,
   rampLine: Point[],
@@ -76,7 +76,7 @@ function createConnectors(source: Road, target: Road): Road[] {
     : [];
 }
 
-/** Carriageways and ramps for right-hand traffic. Adds the ramps' junctions to `exitStreets`. */
+/** Creates carriageways and ramps for right-hand traffic. Mutates `exitStreets` to insert the ramp junctions. */
 export function createFreewayRoads(
   freeways: Freeway[],
   exitStreets: Road[],

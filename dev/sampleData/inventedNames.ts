@@ -13,7 +13,7 @@ export const NAME_SUFFIXES =
     ' ',
   );
 
-/** Returns a function that joins one random item of each list, and avoids repeating a name. */
+/** Returns a generator that concatenates one random item of each of `partLists`, retrying on a duplicate. */
 export function createNameGenerator(
   partLists: string[][],
   random: SeededRandom,

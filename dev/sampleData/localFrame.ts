@@ -5,7 +5,7 @@ import {
   type LatLon,
 } from '@scoring';
 
-/** Metres east and north of a frame's origin. */
+/** Meters east and north of a frame's origin. */
 export type Point = readonly [x: number, y: number];
 
 export function toPosition(origin: LatLon, [x, y]: Point): LatLon {

@@ -67,7 +67,7 @@ export function findSegmentCrossing(
     : null;
 }
 
-/** The first crossing, with its distance along `line`. */
+/** Returns the first intersection with `other`, and its offset along `line`. */
 export function findLineCrossing(
   line: Point[],
   other: Point[],
@@ -96,7 +96,7 @@ export function insertVertex(line: Point[], point: Point): void {
   line.splice(detoursM.indexOf(Math.min(...detoursM)) + 1, 0, point);
 }
 
-/** A quadratic Bézier curve. */
+/** Samples a quadratic Bézier curve in `CURVE_SEGMENT_COUNT` segments. */
 export function createCurve(start: Point, control: Point, end: Point): Point[] {
   return listIntegers(0, CURVE_SEGMENT_COUNT).map((step) => {
     const fraction = step / CURVE_SEGMENT_COUNT;
@@ -111,21 +111,21 @@ export function createCurve(start: Point, control: Point, end: Point): Point[] {
 export function roundCorners(line: Point[], radiusM: number): Point[] {
   return line.flatMap((corner, index) => {
     if (index === 0 || index === line.length - 1) return [corner];
-    const stepTowards = (neighbour: Point): Point =>
+    const getPointToward = (neighbor: Point): Point =>
       interpolate(
         corner,
-        neighbour,
-        Math.min(0.48, radiusM / getDistance(corner, neighbour)),
+        neighbor,
+        Math.min(0.48, radiusM / getDistance(corner, neighbor)),
       );
     return createCurve(
-      stepTowards(line[index - 1]),
+      getPointToward(line[index - 1]),
       corner,
-      stepTowards(line[index + 1]),
+      getPointToward(line[index + 1]),
     );
   });
 }
 
-/** The parallel of a smooth line; a positive `offsetM` is to the right. */
+/** Returns the offset curve of a smooth `line`; a positive `offsetM` is to the right. */
 export function offsetLine(line: Point[], offsetM: number): Point[] {
   return line.map((point, index) => {
     const previous = line[index - 1] ?? point;
@@ -178,7 +178,7 @@ function findBoundary(
   return inside;
 }
 
-/** The parts of `line` on which `isKept` holds. */
+/** Returns the parts of `line` for which `isKept` is true. */
 export function clipLine(line: Point[], isKept: PointPredicate): Point[][] {
   let part = isKept(line[0]) ? [line[0]] : null;
   const parts = part ? [part] : [];

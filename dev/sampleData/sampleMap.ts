@@ -25,7 +25,7 @@ export interface Area {
   ring: Point[];
 }
 
-/** A town, neighbourhood, address or point of interest. */
+/** An OSM node for a town, neighborhood, address or point of interest. */
 export interface Landmark {
   point: Point;
   tags: Record<string, string>;
@@ -53,7 +53,7 @@ export function isFreeway({ roadClass }: Road): boolean {
   return roadClass === 'motorway' || roadClass === 'motorway_link';
 }
 
-/** Points with one key, which is their position in decimetres, are one OSM node. */
+/** Returns the position in decimeters; points with equal keys become one OSM node. */
 export function getNodeKey([x, y]: Point): string {
   return `${Math.round(x * 10)},${Math.round(y * 10)}`;
 }

@@ -16,7 +16,7 @@ export interface StreetPattern {
   radiusM: number;
   angleDeg: number;
   blockSizeM: readonly [width: number, height: number];
-  /** How far the streets stray from straight lines. */
+  /** The amplitude of the sinusoidal deviation from a straight line. */
   bendAmplitudeM: number;
   /** The probability that a street is interrupted at a block. */
   gapProbability: number;
@@ -24,7 +24,7 @@ export interface StreetPattern {
   createName: () => string;
 }
 
-/** Runs of consecutive blocks, as the indexes of their first and last cross street. */
+/** Returns runs of consecutive blocks as the indexes of their first and last cross street. */
 function listRuns(
   blockCount: number,
   gapProbability: number,
@@ -39,7 +39,7 @@ function listRuns(
     .filter(([start, end]) => start < end);
 }
 
-/** A bent grid of residential streets, with an unbroken collector road through its centre on each axis. */
+/** Creates a warped grid of residential streets, with a continuous collector road through `center` on each axis. */
 export function createStreets(
   pattern: StreetPattern,
   random: SeededRandom,

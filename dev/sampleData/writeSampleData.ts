@@ -30,7 +30,7 @@ const SAMPLE_REGIONS = [
   },
 ];
 
-/** Writes the synthetic OSM and crash files, which are the same on every run. */
+/** Writes deterministic synthetic OSM and crash files to `outputDirectory`. */
 export async function writeSampleData(
   outputDirectory: string,
 ): Promise<DataSet> {

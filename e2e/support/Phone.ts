@@ -12,14 +12,14 @@ const LAUNCH_TIMEOUT_MS = 90_000;
 type TabName = 'Plan' | 'Trips' | 'Insights' | 'Settings';
 
 interface OpenOptions {
-  /** False stops at the permission steps, with nothing granted. */
+  /** When false, the app opens on the permission steps with no permission granted. */
   isOnboarded?: boolean;
-  /** An onboarded phone has every permission but this one. */
+  /** The one permission that is revoked after `isOnboarded` has granted all of them. */
   deniedPermission?: PermissionKind;
   config?: Partial<PreviewConfig>;
 }
 
-/** The app in one browser context, which has its own storage as a phone does. */
+/** Page object for the app in one browser context, which has isolated storage. */
 export class Phone {
   readonly pageErrors: Error[] = [];
 
@@ -46,13 +46,13 @@ export class Phone {
         ...config,
       },
     );
-    // The only WebSocket is Metro's, which would reload the page whenever a file is saved.
+    // Blocks Metro's WebSocket, which reloads the page on every file change.
     await this.page.routeWebSocket(/./, () => undefined);
     await this.page.goto(appUrl);
     await this.waitForLaunch();
   }
 
-  /** Signs in to an existing account, and waits for its trips. */
+  /** Signs in with `credentials` and waits for the first sync. */
   async openAs(
     credentials: Credentials,
     { isOnboarded = true, deniedPermission, config }: OpenOptions = {},
@@ -76,7 +76,7 @@ export class Phone {
       },
     );
     expect(syncResult).toMatchObject({ errorCode: null });
-    // The permission steps opened at sign-in, and stay open while a permission is missing.
+    // Sign-in navigated to the permission steps, which stay open while `deniedPermission` is missing.
     if (isOnboarded && deniedPermission) await this.restartApp();
   }
 
@@ -86,7 +86,7 @@ export class Phone {
     return credentials;
   }
 
-  /** Signs in to a private copy of the driver, which the test may change freely. */
+  /** Signs in to a new account that has a copy of the trips of sample driver `name`. */
   async openAsSampleDriver(
     name: SampleDriverName,
     options?: OpenOptions,
@@ -100,7 +100,7 @@ export class Phone {
     await this.page.getByRole('tab', { name }).click();
   }
 
-  /** Ends the app's process and launches it again; what it stored remains. */
+  /** Reloads the page, which discards in-memory state and keeps persistent storage. */
   async restartApp(): Promise<void> {
     await this.page.reload();
     await this.waitForLaunch();

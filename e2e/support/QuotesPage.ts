@@ -15,7 +15,7 @@ const DEFAULT_FORM = {
 type FieldLabel = keyof typeof DEFAULT_FORM;
 type FormValues = Partial<Record<FieldLabel, string>>;
 
-/** The Quotes screens, operated as a driver does. */
+/** Page object for the Quotes screens. */
 export class QuotesPage {
   readonly quoteCards: Locator;
   readonly agreement: Locator;
@@ -53,7 +53,7 @@ export class QuotesPage {
     await this.grantConsent();
   }
 
-  /** Signs in as the driver with enough trips, and opts in. */
+  /** Signs in as `commuter`, which has at least 5 scored trips, and grants consent. */
   async openAsApplicant(): Promise<Credentials> {
     const credentials = await this.phone.openAsSampleDriver('commuter');
     await this.optIn();

@@ -12,10 +12,10 @@ const OUTPUT_DIRECTORY = path.join(
   process.env.E2E_LAYOUT ?? '',
 );
 const FAILING_IMPACTS = ['serious', 'critical'];
-/** A spinner never comes to rest. */
+/** Bounds the retries, because consecutive screenshots of a spinner always differ. */
 const MAX_SCREENSHOT_COUNT = 5;
 
-/** Repeats the screenshot until two in a row are equal, so that no transition is in it. */
+/** Retries until two consecutive screenshots are equal, so that no transition is captured. */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
   await page.evaluate(() => document.fonts.ready);
   await expect(
@@ -32,7 +32,7 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
 }
 
 async function listAccessibilityViolations(page: Page): Promise<string[]> {
-  // The legacy mode runs in the page itself; the app has no frames.
+  // `setLegacyMode` runs axe in the page itself, which suffices without iframes.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .analyze();

@@ -21,7 +21,7 @@ export async function startPlannedDrive({ page }: Phone): Promise<void> {
   await tapStartDrive(page);
 }
 
-/** Leaves the drive open, `untilM` along the fastest route to the sample park. */
+/** Simulates the first `untilM` of the fastest route to `SAMPLE_PLACES.park`, without ending the drive. */
 export function driveTowardPark(page: Page, untilM: number): Promise<void> {
   return page.evaluate(
     ([park, distanceM]) =>

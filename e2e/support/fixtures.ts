@@ -4,10 +4,10 @@ import { captureState } from './captureState';
 import { Phone } from './Phone';
 
 interface Fixtures {
-  /** The app in `page`. */
+  /** The `Phone` that wraps the `page` fixture. */
   phone: Phone;
   secondPhone: Phone;
-  /** Takes a name of the form `<screen>-<state>`. */
+  /** `stateName` has the form `<screen>-<state>`. */
   captureState: (stateName: string) => Promise<void>;
 }
 

@@ -37,7 +37,7 @@ export async function skipPermissionSteps(phone: Phone): Promise<void> {
   await phone.restartApp();
 }
 
-/** Waits for Plan's sheet to rise; Playwright would otherwise scroll to it while it is off screen. */
+/** Waits until the button is in the viewport; otherwise Playwright scrolls the page during the sheet animation. */
 export async function pressSheetButton(
   page: Page,
   name: string | RegExp,

@@ -16,7 +16,7 @@ export function getStackUrls(): TestStackUrls {
   return JSON.parse(process.env.E2E_STACK_URLS ?? '{}');
 }
 
-/** Credentials that no account has yet. */
+/** Returns credentials with a unique, unregistered email address. */
 export function createCredentials(): Credentials {
   return {
     email: `driver.${randomUUID().slice(0, 8)}@example.com`,
@@ -24,7 +24,7 @@ export function createCredentials(): Credentials {
   };
 }
 
-/** A client of the server's API, signed in as the driver, whose requests throw on an error status. */
+/** Returns an API client authenticated with `credentials`, whose requests throw on an error status. */
 export async function createApiClient(
   credentials: Credentials,
 ): Promise<APIRequestContext> {

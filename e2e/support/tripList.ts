@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-/** `text` matches the row's spoken label: its name, measures, score and tags. */
+/** `text` is matched against the row's accessibility label: name, metrics, score and tags. */
 export function getTripRow(page: Page, text: string | RegExp): Locator {
   return page.getByTestId('trip-list').getByRole('button', { name: text });
 }

@@ -30,24 +30,24 @@ export interface MapMarker {
   id: string;
   position: LatLon;
   content: ReactElement;
-  /** The point of `content`, 0 to 1 on each axis, that lies on `position`. Defaults to the centre. */
+  /** The point of `content`, 0 to 1 on each axis, that is aligned with `position`. Defaults to the center. */
   anchor?: { x: number; y: number };
   accessibilityLabel?: string;
   onPress?: () => void;
 }
 
-/** The map fills its parent. Later lines and markers are drawn on top. */
+/** The map fills its parent view. The array order of `lines` and `markers` is their z-order. */
 export interface MapProps {
-  /** The map moves whenever this object's identity changes. */
+  /** The map moves to `camera` whenever its object identity changes. */
   camera: MapCamera;
-  /** The edges that other views cover; the camera frames the remainder. */
+  /** Insets covered by other views; `camera` is applied to the remaining area. */
   padding?: MapPadding;
   lines?: MapLine[];
   markers?: MapMarker[];
   isInteractive?: boolean;
   accessibilityLabel: string;
   onLongPress?: (position: LatLon) => void;
-  /** Reports the area inside `padding` once the map comes to rest. */
+  /** Called with the bounds inside `padding` after each camera movement ends. */
   onBoundsChange?: (bounds: MapBounds) => void;
 }
 

@@ -1,7 +1,7 @@
 import { joinLines } from './joinLines';
 
 describe('joinLines', () => {
-  it('keeps the direction of lines that follow each other', () => {
+  it('preserves the direction of consecutive lines', () => {
     expect(
       joinLines([
         [1, 2],
@@ -20,7 +20,7 @@ describe('joinLines', () => {
     ).toEqual([[1, 2, 3, 4, 1]]);
   });
 
-  it('leaves lines without a shared end apart', () => {
+  it('does not join lines without a shared endpoint', () => {
     expect(
       joinLines([
         [1, 2],

@@ -1,10 +1,10 @@
-/** Joins lines of node ids that share an end, reversing the later line where necessary. */
+/** Joins `lines` of node ids that share an endpoint, reversing a line where necessary. */
 export function joinLines(lines: number[][]): number[][] {
   const remaining = [...lines];
   const chains: number[][] = [];
 
   for (let chain = remaining.pop(); chain; chain = remaining.pop()) {
-    // Extending, reversing and extending again grows both ends; the second reversal restores the direction.
+    // Each pass extends the tail of `chain` and reverses it, so two passes extend both ends and keep the direction.
     for (let pass = 0; pass < 2; pass++)
       chain = extendChain(chain, remaining).reverse();
     chains.push(chain);

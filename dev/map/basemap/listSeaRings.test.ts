@@ -2,7 +2,7 @@ import { isInsideRing } from '../../sampleData/planeGeometry';
 import type { Vector } from '../mercator';
 import { listSeaRings } from './listSeaRings';
 
-/** From the north-west corner to the south-east corner, since y grows southwards. */
+/** Runs from northwest to southeast, because `y` increases southward. */
 const DIAGONAL_COAST = [
   { x: 0, y: 0 },
   { x: 10, y: 10 },
@@ -16,19 +16,19 @@ function isSea(coastlines: Vector[][], x: number, y: number): boolean {
 }
 
 describe('listSeaRings', () => {
-  it('puts the sea on the right of a coastline', () => {
+  it('encloses the area to the right of a coastline', () => {
     expect(isSea([DIAGONAL_COAST], 2, 8)).toBe(true);
     expect(isSea([DIAGONAL_COAST], 8, 2)).toBe(false);
   });
 
-  it('cuts an island out of the sea', () => {
+  it('returns a closed coastline as a hole', () => {
     const start = { x: 1, y: 7 };
     const island = [start, { x: 1, y: 9 }, { x: 4, y: 9 }, start];
 
     expect(isSea([DIAGONAL_COAST, island], 2, 8.5)).toBe(false);
   });
 
-  it('gives an inland extract no sea', () => {
+  it('returns no rings for no coastlines', () => {
     expect(listSeaRings([])).toEqual([]);
   });
 });

@@ -3,7 +3,7 @@ import { type Box, getBox } from './box';
 
 const SIDE_COUNT = 4;
 
-/** Clockwise from the top left corner, which is 0, to 4; the position is that of the nearest edge point. */
+/** Returns the clockwise perimeter offset, 0 to 4 from the top left corner, of the nearest point on the box edge. */
 function getPerimeterOffset(
   { minX, minY, maxX, maxY }: Box,
   { x, y }: Vector,
@@ -29,33 +29,35 @@ function getPerimeterPoint(
   };
 }
 
-function followShore(
+function buildSeaRing(
   first: Vector[],
   remaining: Set<Vector[]>,
   box: Box,
 ): Vector[] {
   let ring: Vector[] = [];
-  let shore = first;
-  while (remaining.delete(shore)) {
-    const exitOffset = getPerimeterOffset(box, shore[shore.length - 1]);
-    const getGap = (other: Vector[]): number =>
+  let coastline = first;
+  while (remaining.delete(coastline)) {
+    const exitOffset = getPerimeterOffset(box, coastline[coastline.length - 1]);
+    const getPerimeterDistance = (other: Vector[]): number =>
       (getPerimeterOffset(box, other[0]) - exitOffset + SIDE_COUNT) %
       SIDE_COUNT;
-    const [next] = [first, ...remaining].sort((a, b) => getGap(a) - getGap(b));
-    const entryOffset = exitOffset + getGap(next);
+    const [next] = [first, ...remaining].sort(
+      (a, b) => getPerimeterDistance(a) - getPerimeterDistance(b),
+    );
+    const entryOffset = exitOffset + getPerimeterDistance(next);
 
-    ring = ring.concat(shore, getPerimeterPoint(box, exitOffset));
+    ring = ring.concat(coastline, getPerimeterPoint(box, exitOffset));
     for (let corner = Math.ceil(exitOffset); corner < entryOffset; corner++)
       ring.push(getPerimeterPoint(box, corner));
     ring.push(getPerimeterPoint(box, entryOffset));
-    shore = next;
+    coastline = next;
   }
   return ring;
 }
 
 /**
- * OSM maps the sea only as coastlines with the water on their right, and an extract cuts them.
- * Closes the cut ones clockwise along their bounding box; islands become holes.
+ * OSM coastlines have water on their right, and an extract clips them into open lines.
+ * Closes the open `coastlines` clockwise along their bounding box; closed ones become holes.
  */
 export function listSeaRings(coastlines: Vector[][]): Vector[][] {
   const islands = coastlines.filter((line) => line[0] === line.at(-1));
@@ -64,6 +66,7 @@ export function listSeaRings(coastlines: Vector[][]): Vector[][] {
   );
   const box = getBox(coastlines.flat());
   const seas: Vector[][] = [];
-  for (const shore of remaining) seas.push(followShore(shore, remaining, box));
+  for (const coastline of remaining)
+    seas.push(buildSeaRing(coastline, remaining, box));
   return seas.length > 0 ? [...seas, ...islands] : [];
 }

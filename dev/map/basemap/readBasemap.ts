@@ -3,8 +3,8 @@ import type {
   OsmRelation,
   OsmTags,
   OsmWay,
-} from '../../../server/src/road-import/osm/osm-element';
-import { readOsmFile } from '../../../server/src/road-import/osm/read-osm-file';
+} from '@server/road-import/osm/osm-element';
+import { readOsmFile } from '@server/road-import/osm/read-osm-file';
 import { projectPosition, type Vector } from '../mercator';
 import type { Layer, MapLabel } from '../tileFormat';
 import type { Basemap, Feature } from './basemap';
@@ -13,7 +13,7 @@ import { listSeaRings } from './listSeaRings';
 
 type OsmLayer = Exclude<Layer, 'border'>;
 
-/** OSM tags, as `key=value`, by the layer that draws them. */
+/** Matches the `key=value` OSM tags that belong to each layer. */
 const LAYER_TAGS: Record<OsmLayer, RegExp> = {
   motorway: /^highway=motorway$/,
   ramp: /^highway=motorway_link$/,
@@ -28,10 +28,10 @@ const LAYER_KEYS = ['highway', 'natural', 'waterway', 'leisure', 'landuse'];
 const LABEL_KINDS_BY_PLACE: Record<string, MapLabel['kind'] | undefined> = {
   city: 'town',
   town: 'town',
-  village: 'neighbourhood',
-  suburb: 'neighbourhood',
-  quarter: 'neighbourhood',
-  neighbourhood: 'neighbourhood',
+  village: 'neighborhood',
+  suburb: 'neighborhood',
+  quarter: 'neighborhood',
+  neighbourhood: 'neighborhood',
 };
 
 function findLayer(tags: OsmTags = {}): Layer | undefined {
@@ -43,7 +43,7 @@ function findLayer(tags: OsmTags = {}): Layer | undefined {
   );
 }
 
-/** Expects nodes, then ways, then relations, as OSM files are sorted. */
+/** Requires the standard OSM element order: nodes, ways, relations. */
 class BasemapBuilder {
   private readonly features: Feature[] = [];
   private readonly labels: MapLabel[] = [];

@@ -3,7 +3,7 @@ import { type Tile, TILE_EXTENT } from '../tileFormat';
 import type { Feature } from '../basemap/basemap';
 import { createTileRenderer } from './createTileRenderer';
 
-/** Renders one road, given by its x coordinates in the units of the tile at the origin. */
+/** Renders one horizontal road in tile 0/0; `xCoordinates` are in tile units. */
 function renderRoad(
   zoom: number,
   xCoordinates: number[],
@@ -22,7 +22,7 @@ function renderRoad(
 }
 
 describe('createTileRenderer', () => {
-  it('draws a road that crosses the tile with no vertex inside it', () => {
+  it('renders a road that intersects the tile with no vertex inside it', () => {
     expect(renderRoad(14, [-9000, 9000]).paths).toEqual({
       minorRoad: ['M-9000 100l18000 0'],
     });
@@ -32,7 +32,7 @@ describe('createTileRenderer', () => {
     expect(renderRoad(14, [8000, 9000]).paths).toEqual({});
   });
 
-  it('omits minor roads from the view of a region', () => {
+  it('omits minor roads at zoom 9', () => {
     expect(renderRoad(9, [0, 1000]).paths).toEqual({});
   });
 
@@ -42,8 +42,11 @@ describe('createTileRenderer', () => {
     });
   });
 
-  it('names a minor road only at street level', () => {
+  it('omits the label of a minor road at zoom 13', () => {
     expect(renderRoad(13, [0, 1000], { name: 'F Street' }).labels).toEqual([]);
+  });
+
+  it('labels a minor road at zoom 15', () => {
     expect(
       renderRoad(15, [0, 1000], { name: 'F Street' }).labels,
     ).toMatchObject([{ text: 'F Street' }]);

@@ -11,7 +11,7 @@ import type { Basemap, Feature } from '../basemap/basemap';
 import { getBox, isOverlapping } from '../basemap/box';
 
 const UNITS_PER_PX = TILE_EXTENT / TILE_SIZE_PX;
-/** Wide enough for the stroke of a road that passes just outside the tile. */
+/** Includes the stroke of a road whose centerline is just outside the tile. */
 const TILE_MARGIN = 32 * UNITS_PER_PX;
 const MIN_VERTEX_SPACING = 1.2 * UNITS_PER_PX;
 
@@ -27,13 +27,13 @@ const MIN_LAYER_ZOOMS: Record<Layer, number> = {
 const LABEL_ZOOMS: Record<MapLabel['kind'], { min: number; max: number }> = {
   state: { min: 3, max: 6 },
   town: { min: 3, max: 10 },
-  neighbourhood: { min: 11, max: 14 },
+  neighborhood: { min: 11, max: 14 },
   majorRoad: { min: 14, max: Infinity },
   minorRoad: { min: 15, max: Infinity },
 };
 
-/** One bit for each side of the tile beyond which `point` lies. */
-function getOutsideBits({ x, y }: Vector): number {
+/** Returns the Cohen-Sutherland outcode of the point: one bit per tile edge that it lies outside. */
+function getOutcode({ x, y }: Vector): number {
   const max = TILE_EXTENT + TILE_MARGIN;
   return (
     +(x < -TILE_MARGIN) |
@@ -43,7 +43,7 @@ function getOutsideBits({ x, y }: Vector): number {
   );
 }
 
-/** Omits the vertices that make no visible difference inside the tile. */
+/** Formats SVG path data, omitting vertices under `MIN_VERTEX_SPACING` apart or outside the tile. */
 function formatLine(points: Vector[]): string {
   let previous = points[0];
   let path = `M${previous.x} ${previous.y}`;
@@ -53,9 +53,7 @@ function formatLine(points: Vector[]): string {
       next &&
       (Math.abs(point.x - previous.x) + Math.abs(point.y - previous.y) <
         MIN_VERTEX_SPACING ||
-        getOutsideBits(previous) &
-          getOutsideBits(point) &
-          getOutsideBits(next));
+        getOutcode(previous) & getOutcode(point) & getOutcode(next));
     if (isRedundant) continue;
     path += `l${point.x - previous.x} ${point.y - previous.y}`;
     previous = point;
@@ -63,7 +61,7 @@ function formatLine(points: Vector[]): string {
   return path;
 }
 
-/** A label on every segment, from which the map selects one that fits. */
+/** Returns one candidate label per segment; `placeLabels` selects among them. */
 function listRoadLabels({ layer, name, lines: [line] }: Feature): MapLabel[] {
   if (!name || (layer !== 'majorRoad' && layer !== 'minorRoad')) return [];
   return line.slice(1).map((end, index) => {
@@ -101,7 +99,7 @@ export function createTileRenderer({
     const isLabelVisible = ({ kind, point }: MapLabel): boolean =>
       zoom >= LABEL_ZOOMS[kind].min &&
       zoom <= LABEL_ZOOMS[kind].max &&
-      getOutsideBits(toTileUnits(point)) === 0;
+      getOutcode(toTileUnits(point)) === 0;
 
     const visibleFeatures = features.filter(
       ({ layer, maxZoom = Infinity }, index) =>

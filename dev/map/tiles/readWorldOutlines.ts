@@ -16,9 +16,9 @@ import type { MapLabel } from '../tileFormat';
 
 type Atlas = Topology<Record<string, GeometryCollection<{ name: string }>>>;
 
-/** Closer in, these coasts are too coarse to lie beside OSM roads. */
+/** Above this zoom, the atlas coastlines visibly misalign with OSM roads. */
 const MAX_OUTLINE_ZOOM = 8;
-/** Leaves out Antarctica, whose pole Web Mercator cannot show. */
+/** Excludes Antarctica, because Web Mercator is undefined at the pole. */
 const MIN_LAT = -60;
 // prettier-ignore
 const WORLD_RING = [{ x: 0, y: 0 }, { x: 1, y: 0 }, { x: 1, y: 1 }, { x: 0, y: 1 }];
@@ -27,7 +27,7 @@ function readAtlas(moduleName: string): Atlas {
   return JSON.parse(readFileSync(require.resolve(moduleName), 'utf8'));
 }
 
-/** A line that crosses the antimeridian continues beyond the edge of the world. */
+/** Unwraps longitudes, so that a line across the antimeridian stays continuous. */
 function projectLine(positions: Position[]): Vector[] {
   let previousLon = positions[0][0];
   const points = positions.map(([lon, lat]) => {
@@ -66,7 +66,7 @@ function listBorders(atlas: Atlas, objectName: string): Feature[] {
   }));
 }
 
-/** Each name stands at the centre of the state's most detailed ring. */
+/** Positions each label at the center of the state's ring with the most vertices. */
 function listStateNames(atlas: Atlas): MapLabel[] {
   return feature(atlas, atlas.objects.states).features.flatMap(
     ({ geometry, properties }) => {
@@ -90,7 +90,7 @@ function listStateNames(atlas: Atlas): MapLabel[] {
   );
 }
 
-/** The sea, borders and state names of a zoomed-out map, from Natural Earth and the US Census Bureau. */
+/** Reads the low-zoom water, borders and state labels from Natural Earth and US Census Bureau data. */
 export function readWorldOutlines(): Basemap {
   const world = readAtlas('world-atlas/countries-50m.json');
   const unitedStates = readAtlas('us-atlas/states-10m.json');

@@ -7,7 +7,7 @@ import { AREA_RINGS } from './landscape';
 
 const CORNER_RADIUS_M = 350;
 
-/** A straight arterial: its coordinate, and its names south and north, or west and east, of the centre. */
+/** An axis-aligned arterial; `firstName` applies south or west of the origin, and `secondName` north or east. */
 type Arterial = [offsetM: number, firstName: string, secondName: string];
 
 // prettier-ignore
@@ -34,7 +34,7 @@ export const EAST_WEST_ARTERIALS: Arterial[] = [
   [9300, 'Elkhorn Boulevard', 'Ascot Avenue'],
 ];
 
-/** The roads that leave the grid at an angle, or bridge a river. */
+/** Waypoints of the diagonal roads and river bridges, by name. */
 // prettier-ignore
 const RADIAL_ROADS: Record<string, Point[]> = {
   'Capitol Mall': [grid(1.1, getRow('M') + 0.001), grid(-4, getRow('M') - 0.1), [-2300, 300], [-3150, 60]],

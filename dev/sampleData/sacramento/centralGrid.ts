@@ -5,16 +5,16 @@ import { SAMPLE_PLACES } from '../samplePlaces';
 import { getGridPoint as grid, getRow, SACRAMENTO_ORIGIN } from './gridFrame';
 import { AREA_RINGS, FREEWAY_RINGS } from './landscape';
 
-/** The grid is an L: East Sacramento extends its northern rows eastwards. */
+/** The grid is L-shaped: rows up to `NOTCH.row` extend east to `LAST_COLUMN`. */
 const FIRST_ROW = getRow('B');
 const LAST_ROW = 31;
 const LAST_COLUMN = 58;
 const NOTCH = { column: 38, row: getRow('R') };
 const BROADWAY_ROW = 25;
-/** Lets a street cross the one at which it ends, so that rounding cannot separate them. */
+/** Extends a street past its last cross street, so that they intersect despite rounding errors. */
 const OVERSHOOT_BLOCKS = 0.05;
 
-/** A direction of 1 runs east or south only, and -1 west or north only. */
+/** `direction` 1 is one-way east or south, and -1 is one-way west or north. */
 type MainStreets = Record<
   string,
   [roadClass: RoadClass, direction?: 1 | -1] | undefined
@@ -37,7 +37,7 @@ const MAIN_STREETS: MainStreets = {
 };
 
 // prettier-ignore
-const NEIGHBOURHOODS: [name: string, column: number, row: number][] = [
+const NEIGHBORHOODS: [name: string, column: number, row: number][] = [
   ['Downtown', 7.5, 11.5], ['Midtown', 22.5, 13.5], ['Alkali Flat', 9, 4.5], ['Boulevard Park', 22.5, 5.5],
   ['Southside', 9.5, 19.5], ['Poverty Ridge', 22.5, 20.5], ['Land Park', 9, 30], ['Curtis Park', 24, 29],
   ['Oak Park', 35, 26.5], ['East Sacramento', 43, 8.5], ['Fab Forties', 45, 14.5],
@@ -49,7 +49,7 @@ const BUSINESS_TAGS = {
   gym: { leisure: 'fitness_centre' }, college: { amenity: 'college' },
 };
 
-/** Slightly inside the outermost streets, so that suburban streets reach them. */
+/** Inset by `OVERSHOOT_BLOCKS`, so that suburban streets intersect the outermost grid streets. */
 // prettier-ignore
 export const GRID_RING: Point[] = [
   [-1, FIRST_ROW + OVERSHOOT_BLOCKS], [LAST_COLUMN - OVERSHOOT_BLOCKS, FIRST_ROW + OVERSHOOT_BLOCKS],
@@ -104,7 +104,7 @@ export function createGridStreets(): Road[] {
       grid(getLastColumn(row) + OVERSHOOT_BLOCKS, row),
     ]),
   );
-  // Interstate 5 takes the place of 2nd Street.
+  // Column 2 is omitted because Interstate 5 occupies it.
   const numberedStreets = [1, ...listIntegers(3, LAST_COLUMN)].flatMap(
     (column) => {
       const lastRow = column <= NOTCH.column ? LAST_ROW : NOTCH.row;
@@ -147,7 +147,7 @@ export function createGridLandmarks(): Landmark[] {
   });
   return [
     { point: grid(12.5, 13), tags: { place: 'city', name: 'Sacramento' } },
-    ...NEIGHBOURHOODS.map(([name, column, row]) => ({
+    ...NEIGHBORHOODS.map(([name, column, row]) => ({
       point: grid(column, row),
       tags: { place: 'suburb', name },
     })),

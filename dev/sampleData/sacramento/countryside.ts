@@ -1,3 +1,5 @@
+import { METERS_PER_KM } from '@scoring';
+
 import { type Point, rotateClockwise } from '../localFrame';
 import { listIntegers, roundCorners, translate } from '../planeGeometry';
 import type { Area, MapFeatures, Road } from '../sampleMap';
@@ -5,9 +7,8 @@ import type { SeededRandom } from '../SeededRandom';
 
 const CORNER_RADIUS_M = 2500;
 const OUTLINE_VERTEX_COUNT = 14;
-const METRES_PER_KM = 1000;
 
-// Coordinates in this file are in kilometres. Each road starts on a junction at the edge of the suburbs.
+// Coordinates in this file are in kilometers. Each of `HIGHWAYS` starts at an outermost arterial junction.
 // prettier-ignore
 const HIGHWAYS: Record<string, Point[]> = {
   'Foothill Highway': [[12.9, -3.1], [22, 3], [31, 8], [44, 9], [58, 16], [75, 17]],
@@ -36,8 +37,8 @@ const AREAS: [kind: Area['kind'], name: string, center: Point, radiusKm: number]
   ['park', 'Prairie Preserve', [4, 19], 2.8],
 ];
 
-function toMetres([x, y]: Point): Point {
-  return [x * METRES_PER_KM, y * METRES_PER_KM];
+function toMeters([x, y]: Point): Point {
+  return [x * METERS_PER_KM, y * METERS_PER_KM];
 }
 
 function createOutline(
@@ -50,18 +51,18 @@ function createOutline(
       [0, radiusKm * random.getNumber(0.5, 1.25)],
       (step * 360) / OUTLINE_VERTEX_COUNT,
     );
-    return toMetres(translate(center, offset));
+    return toMeters(translate(center, offset));
   });
   return roundCorners(corners, CORNER_RADIUS_M);
 }
 
-/** What a map of the region shows around the city. */
+/** Creates the highways, areas and towns that are visible at regional zoom levels. */
 export function createCountryside(random: SeededRandom): MapFeatures {
   return {
     roads: Object.entries(HIGHWAYS).map(([name, waypoints]): Road => ({
       roadClass: 'primary',
       name,
-      points: roundCorners(waypoints.map(toMetres), CORNER_RADIUS_M),
+      points: roundCorners(waypoints.map(toMeters), CORNER_RADIUS_M),
     })),
     areas: AREAS.map(([kind, name, center, radiusKm]) => ({
       kind,
@@ -69,7 +70,7 @@ export function createCountryside(random: SeededRandom): MapFeatures {
       ring: createOutline(center, radiusKm, random),
     })),
     landmarks: Object.entries(TOWNS).map(([name, point]) => ({
-      point: toMetres(point),
+      point: toMeters(point),
       tags: { place: 'town', name },
     })),
   };

@@ -11,7 +11,7 @@ const ROW_PITCH_M = 128;
 const ORIGIN_COLUMN = 10;
 const ORIGIN_ROW = getRow('J');
 
-/** A St is row 1, and Broadway, in the place of Y St, is row 25. */
+/** Maps `letter` A to row 1; Broadway replaces Y as row 25. */
 export function getRow(letter: string): number {
   return letter.charCodeAt(0) - 'A'.charCodeAt(0) + 1;
 }

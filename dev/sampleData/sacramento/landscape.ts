@@ -51,9 +51,9 @@ function createGridPark(
   columns: [number, number],
   rows: [number, number],
 ): Area {
-  const kerb = 0.08;
-  const [west, east] = [columns[0] + kerb, columns[1] - kerb];
-  const [north, south] = [rows[0] + kerb, rows[1] - kerb];
+  const curbBlocks = 0.08;
+  const [west, east] = [columns[0] + curbBlocks, columns[1] - curbBlocks];
+  const [north, south] = [rows[0] + curbBlocks, rows[1] - curbBlocks];
   return {
     kind: 'park',
     name,
@@ -118,7 +118,7 @@ export const AREAS: Area[] = [
   },
 ];
 
-/** Rings that only bridges and underpasses cross. */
+/** The rings against which streets are clipped. */
 export const AREA_RINGS = AREAS.map(({ ring }) => ring);
 export const FREEWAY_RINGS = FREEWAYS.map(({ centerLine }) =>
   bufferLine(centerLine, FREEWAY_HALF_WIDTH_M),

@@ -21,9 +21,9 @@ import { AREA_RINGS, FREEWAY_RINGS } from './landscape';
 
 const URBAN_CENTER: Point = [2000, -1200];
 const URBAN_RADIUS_M = 11_000;
-/** Older districts, within this distance of the centre, have straight streets. */
+/** Districts within this distance of `URBAN_CENTER` are more likely to have straight streets. */
 const INNER_RADIUS_M = 4500;
-/** Lets a street cross the arterial at which it ends. */
+/** Extends a street past the bounding arterial, so that they intersect. */
 const OVERSHOOT_M = 4;
 const OBSTACLES = [GRID_RING, ...AREA_RINGS, ...FREEWAY_RINGS];
 

@@ -15,7 +15,7 @@ const STATUS_ICONS = {
   arrived: { name: 'checkmark-circle', color: 'low' },
 } as const;
 
-/** The next turn, or why there is none. */
+/** Renders `guidance.nextTurn`, or a status message when `guidance.status` is not `onRoute`. */
 export function GuidanceCard({
   guidance,
 }: {

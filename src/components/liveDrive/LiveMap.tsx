@@ -18,17 +18,14 @@ import {
 import { getScoreTone } from '@/components/risk/scoreLabels';
 import type { PlanGuidance } from '@/hooks/recording/usePlanGuidance';
 import type { MapCamera, MapLine, MapMarker, MapPadding } from '@/platform/map';
-import { slicePlan } from '@/services/recording/planGuide';
 import { useTheme, type Colors } from '@/theme';
 
 const CITY_SPAN_M = 1_000;
 const MOTORWAY_SPAN_M = 2_500;
 const MOTORWAY_SPEED_MPS = 22;
-/** Well past the edge of the map, so that a long plan is not redrawn whole for each fix. */
-const DRAWN_PLAN_LENGTH_M = 10_000;
 const MAX_HOTSPOT_MARKERS = 10;
 const LINE_WIDTH = 7;
-/** Native maps draw a marker once, so each step of the heading is a marker of its own. */
+/** Native maps rasterize a marker once, so each `HEADING_STEP_DEG` needs its own marker id. */
 const HEADING_STEP_DEG = 15;
 const MIN_HEADING_BASELINE_M = 10;
 
@@ -80,12 +77,12 @@ export function LiveMap({
 }
 
 function createPlanLine(
-  { guide, offsetM }: PlanGuidance,
+  { guide, pointsAhead }: PlanGuidance,
   colors: Colors,
 ): MapLine {
   return {
     id: 'planned',
-    points: slicePlan(guide, offsetM, DRAWN_PLAN_LENGTH_M),
+    points: pointsAhead,
     color: colors[getScoreTone(guide.score)].line,
     width: LINE_WIDTH,
   };
@@ -103,7 +100,7 @@ function createPlanMarkers({
   ];
 }
 
-/** A stopped car reports no bearing, so it keeps the direction of its trail. */
+/** Falls back to the bearing of `trail` when `position.bearingDeg` is null. */
 function findHeadingDeg(position: TrackPoint, trail: LatLon[]): number | null {
   const behind = [...trail]
     .reverse()

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '@/hooks/common/useServices';
 import type { MapProps } from '@/platform/map';
 
-/** The map that the entry point supplied. */
+/** Renders the `MapView` that the entry point injected. */
 export function MapCanvas(props: MapProps): ReactElement {
   const { MapView } = useServices();
   return <MapView {...props} />;

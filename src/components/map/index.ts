@@ -1,4 +1,4 @@
-export { createFitCamera } from './createFitCamera';
+export { createFitCamera } from '@/utils/createFitCamera';
 export { MapCanvas } from './MapCanvas';
 export {
   createDestinationMarker,

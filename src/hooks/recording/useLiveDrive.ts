@@ -37,7 +37,7 @@ export function useLiveDrive(): LiveDriveState {
   const { data: status } = useGetRecorderStatusQuery();
   const { data: trail = NO_TRAIL } = useGetDriveTrailQuery();
   const [end] = useEndDriveMutation();
-  // Keeps the last figures on screen while the trip is scored.
+  // `endingDrive` keeps the final metrics rendered while the trip is scored.
   const [endingDrive, setEndingDrive] = useState<LiveDrive | null>(null);
   const drive = endingDrive ?? status?.drive ?? null;
   const guidance = usePlanGuidance(drive?.position ?? null);
@@ -48,7 +48,7 @@ export function useLiveDrive(): LiveDriveState {
   useEffect(() => {
     if (hasDrive) return;
     let isCurrent = true;
-    // The cached status can predate a drive that has just started.
+    // The cached `status` can be older than a drive that has just started.
     void recorder.getStatus().then((current) => {
       if (isCurrent && !current.drive) navigation.dispatch(POP_TO_TRIPS);
     });
@@ -57,7 +57,7 @@ export function useLiveDrive(): LiveDriveState {
     };
   }, [hasDrive, navigation, recorder]);
 
-  /** Back then leads to Trips, and not to the Directions of a finished drive. */
+  /** Pops to Trips first, so that back navigation does not reach the finished drive's Directions. */
   function openTrip(tripId: string): void {
     navigation.dispatch(POP_TO_TRIPS);
     navigation.navigate('Trip', { tripId });
@@ -68,7 +68,7 @@ export function useLiveDrive(): LiveDriveState {
     try {
       const tripId = await end().unwrap();
       haptics.playSuccess();
-      // Before arrival, the driver may have stopped on the way and still need the routes.
+      // The route search is kept before arrival, so that the drive can be resumed.
       if (guidance?.status === 'arrived') dispatch(routeSearchCleared());
       if (tripId) return openTrip(tripId);
       showToast(t('recording.live.tooShort'));

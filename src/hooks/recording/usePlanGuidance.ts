@@ -5,16 +5,21 @@ import type { HotspotPass, LatLon } from '@scoring';
 import {
   locateOnPlan,
   PLAN_START,
+  slicePlan,
   type PlanGuide,
   type PlannedTurn,
   type PlanProgress,
 } from '@/services/recording/planGuide';
 import { useGetPlanGuideQuery } from '@/store/endpoints/recording';
 
+/** Exceeds the visible span, and bounds the polyline that is rebuilt for each fix. */
+const DRAWN_PLAN_LENGTH_M = 10_000;
+
 export interface PlanGuidance extends PlanProgress {
   guide: PlanGuide;
   nextTurn: PlannedTurn | undefined;
   hotspotsAhead: HotspotPass[];
+  pointsAhead: LatLon[];
 }
 
 interface Located {
@@ -22,7 +27,7 @@ interface Located {
   progress: PlanProgress;
 }
 
-/** Null when the drive has no plan. */
+/** Returns null when the drive has no plan. */
 export function usePlanGuidance(position: LatLon | null): PlanGuidance | null {
   const { data: guide } = useGetPlanGuideQuery();
   const [located, setLocated] = useState<Located>({
@@ -42,6 +47,11 @@ export function usePlanGuidance(position: LatLon | null): PlanGuidance | null {
   return {
     ...located.progress,
     guide,
+    pointsAhead: slicePlan(
+      guide,
+      located.progress.offsetM,
+      DRAWN_PLAN_LENGTH_M,
+    ),
     nextTurn: guide.turns.find(isAhead),
     hotspotsAhead: guide.majorHotspots.filter(isAhead),
   };

@@ -24,7 +24,7 @@ async function startDrive(): Promise<void> {
   await screen.findByRole('button', { name: 'End drive' });
 }
 
-it('keeps the screen on only while Live drive is open', async () => {
+it('releases the wake lock when Live drive is minimized', async () => {
   const { platform } = await openTrips();
   await startDrive();
   const wasKeptOn = platform.keepAwake.isScreenKeptOn;
@@ -36,7 +36,7 @@ it('keeps the screen on only while Live drive is open', async () => {
   expect([wasKeptOn, platform.keepAwake.isScreenKeptOn]).toEqual([true, false]);
 });
 
-it('shows hours in the elapsed time of a long drive', async () => {
+it('formats an elapsed time of 4,008 s as 1:06:48', async () => {
   const backend = createTestBackend();
   await openTrips(backend);
   await startDrive();
@@ -49,7 +49,7 @@ it('shows hours in the elapsed time of a long drive', async () => {
   ).toBeOnTheScreen();
 });
 
-it('opens the trip whose notification is tapped', async () => {
+it('navigates to the trip when its notification is tapped', async () => {
   const phone = await openTrips();
   const { notifications } = phone.platform;
   await notifications.showNotification({

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AcquiringView } from '@/components/liveDrive/AcquiringView';
-import { DriveFigures } from '@/components/liveDrive/DriveFigures';
+import { DriveMetrics } from '@/components/liveDrive/DriveMetrics';
 import {
   GuidanceCard,
   HotspotAhead,
@@ -61,8 +61,8 @@ export function LiveDriveScreen(): ReactElement {
             { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
           ]}
         >
-          <ScrollView tabIndex={0} contentContainerStyle={styles.sheetContent}>
-            <DriveFigures drive={drive} />
+          <ScrollView contentContainerStyle={styles.sheetContent}>
+            <DriveMetrics drive={drive} />
             {position && guidance && <HotspotAhead guidance={guidance} />}
           </ScrollView>
           <Button

@@ -37,7 +37,7 @@ function getRoutePoint(route: LatLon[], offsetM: number): LatLon {
 }
 
 describe('buildPlanGuide', () => {
-  it('places each turn at its distance along the route, and leaves out the departure', () => {
+  it('sets offsetM on each turn and omits the depart maneuver', () => {
     const maneuvers = (['depart', 'right', 'arrive'] as const).map(
       (type, shapeIndex) => ({
         type,
@@ -75,7 +75,7 @@ describe('buildPlanGuide', () => {
     ]);
   });
 
-  it('has no score when the hotspots are not on the phone', () => {
+  it('returns a null score when regions is empty', () => {
     expect(buildPlanGuide(createRouteOption(CORNER_ROUTE), [])).toMatchObject({
       score: null,
       majorHotspots: [],
@@ -98,7 +98,7 @@ describe('locateOnPlan', () => {
     expect(progress).toEqual({ status, offsetM: expect.closeTo(600, 0) });
   });
 
-  it('finds the driver who rejoins the route further on', () => {
+  it('returns onRoute at the offset where the position rejoins the route', () => {
     const positions = [
       onRoute,
       getDestinationPoint(onRoute, 90, 300),
@@ -111,14 +111,14 @@ describe('locateOnPlan', () => {
     });
   });
 
-  it('does not say that a driver has left a route that they have not reached', () => {
+  it('returns approaching before the first on-route position', () => {
     expect(
       locateAlong(CORNER_ROUTE, [getDestinationPoint(TEST_ORIGIN, 180, 300)])
         .status,
     ).toBe('approaching');
   });
 
-  it('stays arrived while the driver looks for parking', () => {
+  it('keeps status arrived 200 m from the destination', () => {
     const end = CORNER_ROUTE[2];
 
     expect(
@@ -126,7 +126,7 @@ describe('locateOnPlan', () => {
     ).toBe('arrived');
   });
 
-  it('follows the way back along the same road', () => {
+  it('matches the return leg of a route that retraces itself', () => {
     const route = createRoute([
       [0, 1000],
       [90, 10],

@@ -15,12 +15,12 @@ import type { RouteOption } from '@/services/planning/RoutingService';
 
 const OFF_ROUTE_DISTANCE_M = 60;
 const ARRIVAL_DISTANCE_M = 40;
-/** Searching ahead first keeps the two passes of a U-turn apart. */
+/** Projecting onto this range first prevents a match with the opposite leg of a U-turn. */
 const SEARCH_AHEAD_M = 300;
 
-/** A major hotspot alone gives its kilometre this share of the reference exposure... */
+/** A hotspot is major when its weight is at least this fraction of `eRef`. */
 const MAJOR_HOTSPOT_SHARE = 0.2;
-/** ...or is one of the heaviest, which Plan lists for the route. */
+/** This many of the route's heaviest hotspots are major at any weight. */
 const LISTED_HOTSPOT_COUNT = 3;
 
 export type PlannedTurn = Pick<
@@ -32,7 +32,7 @@ export type PlannedTurn = Pick<
 
 export interface PlanGuide {
   points: LatLon[];
-  /** The distance of each point from the start. */
+  /** The cumulative distance of each of `points`. */
   offsetsM: number[];
   lengthM: number;
   score: number | null;
@@ -47,7 +47,7 @@ export interface PlanProgress {
 
 export const PLAN_START: PlanProgress = { status: 'onRoute', offsetM: 0 };
 
-/** `regions` is empty when the hotspots are not on the phone; the turns still work. */
+/** With empty `regions`, the result has `turns` but no `score` or `majorHotspots`. */
 export function buildPlanGuide(
   route: RouteOption,
   regions: readonly ScoringRegion[],
@@ -87,7 +87,7 @@ function listMajorHotspots({ passes, eRef }: ScoredRoute): HotspotPass[] {
   );
 }
 
-/** Measures only the points near the slice, since this runs for every fix on plans of any length. */
+/** Passes only the vertices around the range to `slicePath`, because this runs for every fix. */
 export function slicePlan(
   { points, offsetsM }: PlanGuide,
   startM: number,
@@ -127,7 +127,7 @@ export function locateOnPlan(
       offsetM,
     };
   }
-  // Looking for a parking space is not leaving the route.
+  // `arrived` persists off the route, so that a search for parking is not `offRoute`.
   if (previous.status === 'arrived') return previous;
   const hasJoined = Math.max(offsetM, previous.offsetM) > 0;
   return hasJoined

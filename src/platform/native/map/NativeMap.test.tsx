@@ -42,7 +42,7 @@ function renderReadyMap() {
   return map;
 }
 
-function raiseBottomPadding() {
+function increaseBottomPadding() {
   screen.rerender(
     <NativeMap
       accessibilityLabel='Map'
@@ -61,7 +61,7 @@ function createMarker(id, overrides = {}) {
   };
 }
 
-it('does not move a map that is ready but has no size yet', () => {
+it('does not call fitToCoordinates before the first layout', () => {
   const map = renderMap();
 
   act(() => map.props.onMapReady());
@@ -69,7 +69,7 @@ it('does not move a map that is ready but has no size yet', () => {
   expect(mockFitToCoordinates).not.toHaveBeenCalled();
 });
 
-it('fits the camera’s bounds once the map is ready and has a size', () => {
+it('fits camera.bounds after onMapReady and the first layout', () => {
   const map = renderMap();
 
   act(() => map.props.onMapReady());
@@ -84,20 +84,20 @@ it('fits the camera’s bounds once the map is ready and has a size', () => {
 it('fits the camera again when the padding changes', () => {
   renderReadyMap();
 
-  raiseBottomPadding();
+  increaseBottomPadding();
 
   expect(mockFitToCoordinates).toHaveBeenCalledTimes(1);
 });
 
-it('stays where the user moved it when the padding changes', () => {
+it('does not refit on a padding change after a user pan', () => {
   renderReadyMap().props.onTouchMove();
 
-  raiseBottomPadding();
+  increaseBottomPadding();
 
   expect(mockFitToCoordinates).not.toHaveBeenCalled();
 });
 
-it('reports the visible region as bounds', () => {
+it('converts the visible region to bounds for onBoundsChange', () => {
   const onBoundsChange = jest.fn();
   const map = renderMap({ onBoundsChange });
 
@@ -111,7 +111,7 @@ it('reports the visible region as bounds', () => {
   expect(onBoundsChange).toHaveBeenCalledWith(CAMERA.bounds);
 });
 
-it('raises a pin by half its height for Apple Maps', () => {
+it('sets centerOffset.y to -17 for a bottom-anchored marker of height 34', () => {
   renderMap({ markers: [createMarker('pin', { anchor: { x: 0.5, y: 1 } })] });
 
   fireEvent(screen.getByTestId('content'), 'layout', {
@@ -124,7 +124,7 @@ it('raises a pin by half its height for Apple Maps', () => {
   });
 });
 
-it('draws at most 60 markers', () => {
+it('renders at most 60 markers', () => {
   renderMap({
     markers: Array.from({ length: 200 }, (_, index) =>
       createMarker(String(index)),

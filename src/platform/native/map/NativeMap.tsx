@@ -9,12 +9,12 @@ import { getCameraExtent, getCameraRegion, toBounds } from './coordinates';
 import { createGoogleMapStyle } from './createGoogleMapStyle';
 import { NativeLine, NativeMarker } from './overlays';
 
-/** Each marker is a native view or bitmap, and hundreds make panning stutter. */
+/** Each marker is a native view or bitmap; hundreds of them drop frames during a pan. */
 const MAX_MARKER_COUNT = 60;
 
-/** Apple Maps on iOS and Google Maps on Android. */
+/** Renders Apple Maps on iOS and Google Maps on Android. */
 export function NativeMap(props: MapProps): ReactElement {
-  // Android reads the colour scheme, and draws the markers, only once.
+  // Android reads the color scheme and rasterizes markers once, so `key` remounts the map on a theme change.
   return <ThemedMap key={String(useTheme().isDark)} {...props} />;
 }
 
@@ -30,22 +30,22 @@ function ThemedMap({
 }: MapProps): ReactElement {
   const { colors, isDark } = useTheme();
   const mapRef = useRef<MapView>(null);
-  /** The camera from which the user has moved away. */
-  const abandonedCameraRef = useRef<MapCamera>(null);
+  /** The `camera` that a user gesture has overridden; it is not applied again. */
+  const overriddenCameraRef = useRef<MapCamera>(null);
   const [isReady, setIsReady] = useState(false);
   const [hasLayout, setHasLayout] = useState(false);
   const mapStyle = useMemo(() => createGoogleMapStyle(colors), [colors]);
-  // Google Maps throws when it is padded or fitted before it is ready and has a size.
+  // Google Maps throws on `mapPadding` or a fit before `onMapReady` and a non-zero layout.
   const canMove = isReady && hasLayout;
 
-  // A change of padding keeps the zoom, and on Android it cancels a fit that is under way.
+  // A `padding` change keeps the zoom and, on Android, cancels a running fit, so the fit is repeated.
   const { top, right, bottom, left } = padding ?? {};
   useEffect(() => {
-    if (canMove && abandonedCameraRef.current !== camera)
+    if (canMove && overriddenCameraRef.current !== camera)
       mapRef.current?.fitToCoordinates(getCameraExtent(camera));
   }, [camera, canMove, top, right, bottom, left]);
 
-  // Apple Maps ignores a line's zIndex and stacks lines as they are added.
+  // Apple Maps ignores `zIndex` and draws lines in insertion order, so `stackKey` remounts them on a reorder.
   const stackKey = lines.map(({ id }) => id).join();
 
   return (
@@ -69,7 +69,7 @@ function ThemedMap({
         if (layout.width > 0 && layout.height > 0) setHasLayout(true);
       }}
       onTouchMove={() => {
-        if (isInteractive) abandonedCameraRef.current = camera;
+        if (isInteractive) overriddenCameraRef.current = camera;
       }}
       onLongPress={({ nativeEvent: { coordinate } }) =>
         onLongPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })

@@ -22,7 +22,7 @@ export function toBounds({
   };
 }
 
-/** Two points that the map must show to realise `camera`. */
+/** Returns two opposite corners of the area that `camera` must show. */
 export function getCameraExtent(camera: MapCamera): [LatLng, LatLng] {
   if (camera.kind === 'fit') {
     const { south, west, north, east } = camera.bounds;

@@ -2,7 +2,7 @@ import type { MapStyleElement } from 'react-native-maps';
 
 import type { Colors } from '@/theme';
 
-/** Android only; Apple Maps takes no custom colours. */
+/** Applies to Google Maps only; Apple Maps ignores `customMapStyle`. */
 export function createGoogleMapStyle({ map }: Colors): MapStyleElement[] {
   const createFill = (featureType: string, color: string): MapStyleElement => ({
     featureType,

@@ -65,7 +65,7 @@ export function NativeMarker({
         collapsable={false}
         onLayout={({ nativeEvent }) => {
           setSize(nativeEvent.layout);
-          // Android may have drawn the marker's bitmap before its content had a size.
+          // Android may rasterize the marker before `marker.content` has a layout.
           markerRef.current?.redraw();
         }}
       >

@@ -8,7 +8,7 @@ import { useElapsedTime } from '@/hooks/recording/useElapsedTime';
 import type { LiveDrive } from '@/services/recording/recorderStatus';
 import { SPACING, useTheme } from '@/theme';
 
-export function DriveFigures({ drive }: { drive: LiveDrive }): ReactElement {
+export function DriveMetrics({ drive }: { drive: LiveDrive }): ReactElement {
   const { t } = useTranslation();
   const { hasLargeText } = useTheme();
   const elapsedTime = useElapsedTime(drive.startedAt);
@@ -30,8 +30,8 @@ export function DriveFigures({ drive }: { drive: LiveDrive }): ReactElement {
         />
       </View>
       <View style={styles.row}>
-        <Figure label={t('recording.live.elapsed')} value={elapsedTime} />
-        <Figure label={t('recording.live.distance')} {...distance} />
+        <Metric label={t('recording.live.elapsed')} value={elapsedTime} />
+        <Metric label={t('recording.live.distance')} {...distance} />
       </View>
       {drive.isSaverForced && (
         <Banner icon='battery-dead' message={t('recording.live.lowBattery')} />
@@ -40,7 +40,7 @@ export function DriveFigures({ drive }: { drive: LiveDrive }): ReactElement {
   );
 }
 
-function Figure({
+function Metric({
   label,
   value,
   unit,

@@ -5,7 +5,7 @@ import type { MapCamera } from '@/platform/map';
 /** Gives the bounds of a single point a nonzero size. */
 const MARGIN_M = 170;
 
-/** Frames `points`, of which there must be at least one. */
+/** Returns a camera that fits `points`, which must not be empty. */
 export function createFitCamera(points: LatLon[]): MapCamera {
   return { kind: 'fit', bounds: expandBounds(getBounds(points), MARGIN_M) };
 }
