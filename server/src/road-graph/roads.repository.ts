@@ -4,7 +4,7 @@ import type { CountryCode } from '@rules/regions';
 import { type Bounds, getBounds, type LatLon } from '@scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
 import { formatBox } from '../geometry/bounds';
-import { decodePolyline, encodePolyline } from './polyline';
+import { decodePolyline, encodePolyline } from '@rules/polyline';
 
 export interface Road {
   name: string | null;

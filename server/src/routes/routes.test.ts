@@ -3,7 +3,7 @@ import { rename } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 
 import { getDistanceM, type LatLon } from '@scoring';
-import { decodePolyline } from '../road-graph/polyline';
+import { decodePolyline } from '@rules/polyline';
 import { setUpMapServer } from '../road-import/testing/map-server';
 import {
   CALIFORNIA_ORIGIN,

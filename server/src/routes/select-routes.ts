@@ -1,7 +1,7 @@
+import { isWithinExtraTimeLimit } from '@rules/extraTime';
 import { getDistanceM, type LatLon, type RouteScore } from '@scoring';
 import { findFastestRoute, type RoadRoute } from '../road-graph/road-route';
 
-const MAX_SAFER_TIME_RATIO = 1.15;
 const MAX_ALTERNATIVE_TIME_RATIO = 1.25;
 const MAX_ONLY_SCORED_TIME_RATIO = 1.5;
 const MAX_MANEUVER_RATIO = 1.75;
@@ -53,7 +53,7 @@ export function findSaferRoute(
   const eligibleRoutes = candidates.filter(
     (route) =>
       route.score.status === 'scored' &&
-      route.durationS <= fastest.durationS * MAX_SAFER_TIME_RATIO,
+      isWithinExtraTimeLimit(route.durationS, fastest.durationS),
   );
   return eligibleRoutes.sort(compareByWeight)[0] ?? fastest;
 }

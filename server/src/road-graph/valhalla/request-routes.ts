@@ -1,5 +1,5 @@
 import type { LatLon } from '@scoring';
-import { decodePolyline } from '../polyline';
+import { decodePolyline } from '@rules/polyline';
 import type { ManeuverType, RoadRoute } from '../road-route';
 import { type ValhallaEngine, ValhallaError } from './valhalla-engine';
 

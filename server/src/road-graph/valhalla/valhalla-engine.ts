@@ -53,7 +53,7 @@ export class ValhallaEngine {
 
   /** Starts the worker on first use, and again after it has crashed. */
   request<Result>(
-    action: 'route' | 'locate' | 'tile',
+    action: 'route' | 'locate' | 'tile' | 'traceAttributes',
     query: object,
   ): Promise<Result> {
     const worker = (this.worker ??= this.startWorker());
