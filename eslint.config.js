@@ -9,20 +9,39 @@ const TESTS = [
   'e2e/**',
 ];
 
-const DEV = ['@dev/*', '**/dev/**'];
-const NATIVE = ['@/platform/native/*'];
-const SCREENS = ['@/screens/*'];
-const VIEWS = [...SCREENS, '@/components/*'];
-const HOOKS = ['@/hooks/*'];
-const STORE = ['@/store/*'];
-const REACT = ['react', 'react-native', 'react-native-*', 'expo', 'expo-*'];
+const DEEP_RELATIVE = { regex: '^(\\.\\./){3}', message: 'Use an alias.' };
+const DEV = { group: ['@dev/*', '**/dev/**'] };
+const SERVER = { group: ['@server/*'] };
+const NATIVE = { group: ['@/platform/native/*'] };
+const SCREENS = { group: ['@/screens/*'] };
+const COMPONENTS = { group: ['@/components/*'] };
+const HOOKS = { group: ['@/hooks/*'] };
+const STORE = { group: ['@/store/*'] };
+const SERVICE_VALUES = {
+  group: ['@/services/*'],
+  allowTypeImports: true,
+  message: 'Screens and components reach the services through hooks.',
+};
+const REACT = {
+  group: ['react', 'react-native', 'react-native-*', 'expo', 'expo-*'],
+};
+const PACKAGES = {
+  regex: '^(?!\\./|\\.\\./scoring)',
+  message: 'scoring/ and rules/ have no dependencies.',
+};
+const OUTSIDE_APP = [DEV, SERVER, NATIVE];
 
-/** Dependencies point one way: screens, hooks, store, services, then platform and scoring. */
-function forbidImports(files, group) {
+/** For a file that matches several `forbidImports` entries, ESLint applies only the last. */
+function forbidImports(files, patterns) {
   return {
     files,
-    ignores: [...TESTS, 'src/platform/native/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [{ group }] }] },
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [DEEP_RELATIVE, ...patterns] },
+      ],
+    },
   };
 }
 
@@ -40,12 +59,13 @@ module.exports = defineConfig([
   },
   expoConfig,
   {
-    // tsc resolves imports; these rules would parse every package a second time.
     rules: {
+      // tsc already resolves imports, and the `import/*` rules would parse every package again.
       'import/namespace': 'off',
       'import/no-unresolved': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'no-restricted-imports': ['error', { patterns: [DEEP_RELATIVE] }],
     },
   },
   {
@@ -60,52 +80,28 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
-  forbidImports(['App.tsx', 'src/**'], [...DEV, ...NATIVE]),
-  forbidImports(['index.ts', 'server/src/**'], DEV),
-  forbidImports(['src/screens/**'], [...DEV, ...NATIVE, ...STORE]),
+  forbidImports(['index.ts', 'server/src/**'], [DEV]),
+  forbidImports(['App.tsx', 'src/**'], OUTSIDE_APP),
+  forbidImports(['src/screens/**'], [...OUTSIDE_APP, STORE, SERVICE_VALUES]),
   forbidImports(
-    ['src/components/**', 'src/hooks/**'],
-    [...DEV, ...NATIVE, ...SCREENS],
+    ['src/components/**'],
+    [...OUTSIDE_APP, SCREENS, STORE, SERVICE_VALUES],
   ),
-  forbidImports(['src/store/**'], [...DEV, ...NATIVE, ...VIEWS, ...HOOKS]),
+  forbidImports(['src/hooks/**'], [...OUTSIDE_APP, SCREENS, COMPONENTS]),
+  forbidImports(['src/store/**'], [...OUTSIDE_APP, SCREENS, COMPONENTS, HOOKS]),
   forbidImports(
     ['src/services/**'],
-    [...DEV, ...NATIVE, ...VIEWS, ...HOOKS, ...STORE, ...REACT],
+    [...OUTSIDE_APP, SCREENS, COMPONENTS, HOOKS, STORE, REACT],
   ),
-  {
-    files: ['src/platform/native/**'],
-    ignores: TESTS,
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        { patterns: [{ group: [...DEV, ...SCREENS, ...STORE] }] },
-      ],
-    },
-  },
-  {
-    files: ['scoring/**', 'rules/**'],
-    ignores: TESTS,
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            {
-              regex: '^(?!\\./|\\.\\./scoring)',
-              message: 'scoring/ and rules/ have no dependencies.',
-            },
-          ],
-        },
-      ],
-    },
-  },
+  forbidImports(['src/platform/native/**'], [DEV, SERVER, SCREENS, STORE]),
+  forbidImports(['scoring/**', 'rules/**'], [PACKAGES]),
   {
     files: ['App.tsx', 'index.ts', 'src/**', 'scoring/**', 'rules/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-globals': [
         'error',
-        { name: '__DEV__', message: 'The dev entry hands stand-ins in.' },
+        { name: '__DEV__', message: 'Inject fakes from dev/index.tsx.' },
       ],
       'no-restricted-properties': [
         'error',
@@ -116,7 +112,10 @@ module.exports = defineConfig([
           { object: 'Array', property: 'fromAsync' },
           { object: 'Intl', property: 'PluralRules' },
           { object: 'Intl', property: 'RelativeTimeFormat' },
-        ].map((member) => ({ ...member, message: 'Hermes lacks it.' })),
+        ].map((member) => ({
+          ...member,
+          message: 'Hermes does not implement this member.',
+        })),
       ],
     },
   },

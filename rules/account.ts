@@ -12,7 +12,7 @@ export type TrackingMode = (typeof TRACKING_MODES)[number];
 export type DistanceUnits = (typeof DISTANCE_UNITS)[number];
 export type Appearance = (typeof APPEARANCES)[number];
 
-// Excludes every character that a mail header reads as a separator, quote or comment.
+// `EMAIL_PATTERN` excludes the separator, quote and comment characters of mail headers.
 const EMAIL_PATTERN =
   /^[a-z0-9!#$%&'*+/=?^_`{|}~-]+(\.[a-z0-9!#$%&'*+/=?^_`{|}~-]+)*@[a-z0-9-]+(\.[a-z0-9-]+)+$/;
 const RESET_CODE_PATTERN = new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`);
@@ -36,7 +36,7 @@ export function isValidPassword(password: string): boolean {
   );
 }
 
-/** Removes the spaces and hyphens that come with a pasted code. */
+/** Removes whitespace and hyphens, which a pasted `code` can contain. */
 export function normalizeResetCode(code: string): string {
   return code.replace(/[\s-]/g, '');
 }

@@ -1,14 +1,11 @@
-/**
- * A calendar date is `YYYY-MM-DD` text. It has no time zone, so a birth date
- * cannot shift by a day, and two dates compare as strings.
- */
+/** `DATE_PATTERN` matches `YYYY-MM-DD`, which has no time zone and sorts lexicographically. */
 const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const MS_PER_MINUTE = 60_000;
 
 export const MIN_UTC_OFFSET_MINUTES = -12 * 60;
 export const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
-/** The date on a wall clock that is `utcOffsetMinutes` ahead of UTC. */
+/** Returns the date of `timeMs` in the time zone that is `utcOffsetMinutes` ahead of UTC. */
 export function getCalendarDate(
   timeMs: number,
   utcOffsetMinutes: number,
@@ -18,7 +15,7 @@ export function getCalendarDate(
     .slice(0, 10);
 }
 
-/** The offset of this device's time zone at `timeMs`, positive east of Greenwich. */
+/** Returns the device's UTC offset at `timeMs`, positive east of Greenwich. */
 export function getLocalUtcOffsetMinutes(timeMs: number): number {
   return -new Date(timeMs).getTimezoneOffset();
 }
@@ -29,7 +26,7 @@ export function getLocalCalendarDate(timeMs: number): string {
 
 export function isCalendarDate(text: string): boolean {
   if (!DATE_PATTERN.test(text)) return false;
-  // Date.parse rolls 30 February over into March; the round trip detects it.
+  // `Date.parse` converts 30 February to a date in March, so the result is formatted and compared with `text`.
   const timeMs = Date.parse(`${text}T00:00:00Z`);
   return !Number.isNaN(timeMs) && getCalendarDate(timeMs, 0) === text;
 }
@@ -38,7 +35,7 @@ export function getCalendarYear(date: string): number {
   return Number(date.slice(0, 4));
 }
 
-/** Completed years on `currentDate`. A 29 February birthday falls on 1 March in common years. */
+/** Returns the completed years on `currentDate`. In a common year, the age for a `birthDate` of 29 February increments on 1 March. */
 export function getAgeYears(birthDate: string, currentDate: string): number {
   const yearCount = getCalendarYear(currentDate) - getCalendarYear(birthDate);
   const isBeforeBirthday = currentDate.slice(5) < birthDate.slice(5);

@@ -15,7 +15,7 @@ describe('parsePostcode', () => {
     ['10001-0001', '10001-0001'],
     ['100010001', '10001-0001'],
     ['10001 0001', '10001-0001'],
-  ])('reads %j as %j', (input, expectedText) => {
+  ])('parses %j as %j', (input, expectedText) => {
     expect(parsePostcode(input)?.text).toBe(expectedText);
   });
 
@@ -46,7 +46,7 @@ describe('parsePostcode', () => {
     ['73301', 'US-TX'],
     ['06390', 'US-NY'],
     ['83414', 'US-WY'],
-  ])('locates %s in %s', (input, expectedRegionCode) => {
+  ])('maps %s to regionCode %s', (input, expectedRegionCode) => {
     expect(parsePostcode(input)?.regionCode).toBe(expectedRegionCode);
   });
 
@@ -62,7 +62,7 @@ describe('parsePostcode', () => {
     expect(parsePostcode(input)).toEqual({ text: input, regionCode: null });
   });
 
-  it('reads its own canonical text unchanged', () => {
+  it('is idempotent on its canonical text', () => {
     const postcodeLikeText = fc.stringMatching(
       /^([a-zA-Z]{1,2}\d[a-z\d]? ?\d[a-z]{2}|\d{5}([- ]?\d{4})?)$/,
     );

@@ -1,9 +1,9 @@
 import { findZipState } from './zipStates';
 
 interface Postcode {
-  /** Canonical spelling: `02134`, `10001-0001` or `W1K 7DA`. */
+  /** `text` is in canonical format, such as `02134`, `10001-0001` or `W1K 7DA`. */
   text: string;
-  /** `GB` or `US-XX`; null outside Great Britain, the 50 states and DC. */
+  /** `regionCode` is `GB` or `US-XX`, or null outside Great Britain, the 50 states and DC. */
   regionCode: string | null;
 }
 
@@ -15,10 +15,10 @@ const UK_OUTWARD_CODE =
   '[A-PR-UWYZ](?:[1-9][0-9A-HJKPSTUW]?|[A-HK-Y]\\d[0-9ABEHMNPRV-Y]?)';
 const UK_INWARD_CODE = '\\d[ABD-HJLNP-UW-Z]{2}';
 const UK_PATTERN = new RegExp(`^(${UK_OUTWARD_CODE})(${UK_INWARD_CODE})$`);
-/** Northern Ireland, Jersey, Guernsey and the Isle of Man. */
+/** Matches the postcode areas of Northern Ireland, Jersey, Guernsey and the Isle of Man. */
 const OUTSIDE_GREAT_BRITAIN_PATTERN = /^(?:BT|JE|GY|IM)\d/;
 
-/** Parses a US ZIP code or UK postcode in any case and spacing; null when it is neither. */
+/** Parses a US ZIP code or UK postcode in any case and spacing. Returns null when `input` is neither. */
 export function parsePostcode(input: string): Postcode | null {
   if (input.length > MAX_POSTCODE_INPUT_LENGTH) return null;
   const compactText = input.replace(/\s/g, '').toUpperCase();

@@ -13,7 +13,7 @@ describe('isValidVehicleYear', () => {
     [2028, false],
     [2019.5, false],
     [NaN, false],
-  ])('in 2026, judges %d as %s', (year, isExpectedValid) => {
+  ])('in 2026, validates year %d as %s', (year, isExpectedValid) => {
     expect(isValidVehicleYear(year, '2026-12-31')).toBe(isExpectedValid);
   });
 });
@@ -58,15 +58,18 @@ describe('isValidBirthDate', () => {
     ['a thirteenth month', '1991-13-01', '2026-06-15', false],
     ['a timestamp', '1991-04-18T00:00:00Z', '2026-06-15', false],
     ['a future date', '2050-01-01', '2026-06-15', false],
-  ])('judges %s', (_title, birthDate, currentDate, isExpectedValid) => {
-    expect(isValidBirthDate(birthDate, currentDate)).toBe(isExpectedValid);
-  });
+  ])(
+    'validates the age for %s',
+    (_title, birthDate, currentDate, isExpectedValid) => {
+      expect(isValidBirthDate(birthDate, currentDate)).toBe(isExpectedValid);
+    },
+  );
 
   it.each([
     ['London', 60, true],
     ['Los Angeles', -420, false],
   ])(
-    'begins the 17th birthday at local midnight in %s',
+    'increments the age to 17 at local midnight in %s',
     (_city, offsetMinutes, isExpectedValid) => {
       const currentDate = getCalendarDate(
         Date.parse('2026-06-14T23:30:00Z'),

@@ -6,10 +6,10 @@ export const MAX_VEHICLE_NAME_LENGTH = 40;
 export const MIN_AGE_YEARS = 17;
 export const MAX_AGE_YEARS = 100;
 
-/** A retry resends the original score, so it is allowed only while that score is recent. */
+/** A retry resends the original `avgScore`, so `QUOTE_RETRY_WINDOW_MS` limits the age of that value. */
 export const QUOTE_RETRY_WINDOW_MS = 24 * 60 * 60 * 1000;
 
-/** Control characters, line separators and unpaired surrogates. */
+/** Matches control characters, line separators and unpaired surrogates. */
 const UNPRINTABLE_PATTERN = /[\p{Cc}\p{Zl}\p{Zp}\p{Cs}]/u;
 const LETTER_OR_DIGIT_PATTERN = /[\p{L}\p{N}]/u;
 
@@ -29,7 +29,7 @@ export function normalizeVehicleName(name: string): string {
   return name.trim().replace(/\s+/g, ' ');
 }
 
-/** Applies to both make and model. */
+/** Validates `vehicleMake` or `vehicleModel`. */
 export function isValidVehicleName(name: string): boolean {
   const normalizedName = normalizeVehicleName(name);
   return (

@@ -17,7 +17,7 @@ function createFixedArbitrary(min: number, max: number, scale: number) {
     .map((units) => units / scale);
 }
 
-it('restores any track that is within its precision', () => {
+it('round-trips any track whose values are multiples of the encoding precision', () => {
   const point = fc.record({
     ts: fc.integer({ min: 0, max: 4e12 }),
     lat: createFixedArbitrary(-90, 90, 1e6),
@@ -35,21 +35,21 @@ it('restores any track that is within its precision', () => {
   );
 });
 
-it('rounds a bearing just short of north to 0', () => {
+it('rounds a bearingDeg of 359.7 to 0', () => {
   const [point] = decodeTrack(encodeTrack([{ ...POINT, bearingDeg: 359.7 }]));
 
   expect(point.bearingDeg).toBe(0);
 });
 
-it('refuses to encode a field that is not finite', () => {
+it('throws a RangeError when encoding a non-finite field', () => {
   expect(() => encodeTrack([{ ...POINT, speedMps: NaN }])).toThrow(RangeError);
 });
 
 it.each([
   ['a truncated point', encodeTrack([POINT]).slice(0, -1)],
   ['a character outside the alphabet', ' '],
-  ['an endless integer', '~'.repeat(100)],
-  ['a position off the globe', encodeTrack([{ ...POINT, lat: 91 }])],
-])('refuses to decode %s', (_description, text) => {
+  ['an unterminated integer', '~'.repeat(100)],
+  ['a latitude of 91', encodeTrack([{ ...POINT, lat: 91 }])],
+])('throws a RangeError when decoding %s', (_description, text) => {
   expect(() => decodeTrack(text)).toThrow(RangeError);
 });

@@ -2,12 +2,11 @@ import type { TrackPoint } from '../scoring/types';
 import { decodeRows, encodeRows } from './deltaCodec';
 import { parsePosition, UNITS_PER_DEGREE } from './polyline';
 
-/** An encoded track is about a tenth the size of its JSON. */
 const FIELD_COUNT = 6;
 const UNITS_PER_METER = 10;
 const UNKNOWN_BEARING = -1;
 
-/** Keeps time to 1 ms, position to 11 cm, speed and accuracy to 0.1, and bearing to 1°. */
+/** Rounds `ts` to 1 ms, `lat` and `lon` to 1e-6°, `speedMps` and `accuracyM` to 0.1, and `bearingDeg` to 1°. */
 export function encodeTrack(points: readonly TrackPoint[]): string {
   return encodeRows(points, quantizePoint);
 }

@@ -1,4 +1,4 @@
-/** Inclusive ranges of three-digit ZIP prefixes. Territories and military mail are absent. */
+/** Lists inclusive ranges of three-digit ZIP prefixes, excluding those of territories and military mail. */
 const STATE_PREFIX_RANGES: [first: number, last: number, state: string][] = [
   [5, 5, 'NY'],
   [10, 27, 'MA'],
@@ -64,7 +64,7 @@ const STATE_PREFIX_RANGES: [first: number, last: number, state: string][] = [
   [995, 999, 'AK'],
 ];
 
-/** ZIP codes that lie outside the state of their prefix; null is a territory. */
+/** Maps ZIP codes whose state differs from their prefix's state. A null value denotes a territory. */
 const STATE_EXCEPTIONS = new Map<string, string | null>([
   ['06390', 'NY'],
   ['20588', 'MD'],

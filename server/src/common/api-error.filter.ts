@@ -19,10 +19,10 @@ import {
 } from './api-error';
 import type { ErrorCode } from './error-codes';
 
-/** Fixed messages, because those of Express and its body parser quote the request. */
+/** `FRAMEWORK_ERRORS` replaces the messages of Express and body-parser, which include request data. */
 const FRAMEWORK_ERRORS: Record<number, [code: ErrorCode, message: string]> = {
   400: ['malformed_request', 'The URL or body could not be parsed'],
-  404: ['not_found', 'No such route'],
+  404: ['not_found', 'The route does not exist'],
   413: ['body_too_large', 'The body exceeds the size limit of this route'],
   415: ['unsupported_encoding', 'The body must be JSON in UTF-8'],
   429: ['rate_limited', 'Too many requests; see the Retry-After header'],
@@ -60,7 +60,7 @@ export class ApiErrorFilter implements ExceptionFilter {
     if (apiError.getStatus() >= HttpStatus.INTERNAL_SERVER_ERROR) {
       this.logger.error({ err: error }, apiError.code);
     }
-    // `pipeline` has already closed the connection of a stream that failed.
+    // `headersSent` is true when a streamed response failed; `pipeline` has closed that connection.
     if (!host.switchToHttp().getResponse<Response>().headersSent) {
       this.sendError(apiError, host);
     }

@@ -10,7 +10,7 @@ function exceedsDepth(value: unknown, remainingDepth: number): boolean {
   );
 }
 
-/** Runs before validation, whose recursion overflows the stack on deeply nested input. */
+/** Must run before `validationPipe`, whose recursion overflows the stack on deeply nested input. */
 export function checkBodyShape(
   request: Request,
   _response: Response,

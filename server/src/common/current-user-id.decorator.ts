@@ -2,7 +2,7 @@ import { createParamDecorator } from '@nestjs/common';
 import type { Request } from 'express';
 
 export interface AuthenticatedRequest extends Request {
-  /** Set by `authenticateRequest` on every route that is not public. */
+  /** `authenticateRequest` sets `userId` on every route without `@Public()`. */
   userId?: string;
 }
 

@@ -1,4 +1,4 @@
-/** Every `code` that an error response or a rejected sync record can carry. */
+/** Lists every `code` that an error response or a rejected sync record can carry. */
 export const ERROR_CODES = [
   'malformed_request',
   'not_found',

@@ -2,8 +2,8 @@ import type { Params } from 'nestjs-pino';
 import type { AppConfig } from '../config/app-config';
 
 /**
- * Logs only the listed fields. Query strings, headers, bodies and the `detail` of a
- * PostgreSQL error can hold coordinates, birth dates, passwords or tokens.
+ * The `serializers` return an allowlist of fields, because query strings, headers, bodies and the `detail` of a
+ * PostgreSQL error can contain coordinates, birth dates, passwords or tokens.
  */
 export function createLoggerOptions(config: AppConfig): Params {
   return {

@@ -3,7 +3,7 @@ import { ApiSecurity } from '@nestjs/swagger';
 
 export const IS_PUBLIC_KEY = 'isPublic';
 
-/** Exempts a route or controller from the bearer token that every other route requires. */
+/** Exempts a route or controller from `AccessTokenGuard`. */
 export function Public(): ClassDecorator & MethodDecorator {
   return applyDecorators(SetMetadata(IS_PUBLIC_KEY, true), ApiSecurity({}));
 }

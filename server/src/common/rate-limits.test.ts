@@ -8,7 +8,7 @@ const server = setUpTestServer(() => ({
   AUTH_RATE_LIMIT_PER_MINUTE: String(LIMIT),
 }));
 
-it('limits sign-in attempts per address, whatever X-Forwarded-For claims', async () => {
+it('limits sign-in attempts per IP address and ignores an untrusted X-Forwarded-For', async () => {
   const signIn = (attempt: number) =>
     server.api
       .post('/auth/signin')
@@ -23,12 +23,12 @@ it('limits sign-in attempts per address, whatever X-Forwarded-For claims', async
   expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
 });
 
-it('counts the requests of two users at one address separately', async () => {
-  const busyUser = await server.createUser();
+it('counts the requests of two users at one IP address separately', async () => {
+  const throttledUser = await server.createUser();
   const otherUser = await server.createUser();
   for (let count = 0; count <= LIMIT; count++)
-    await busyUser.api.get('/profile').expect(200);
+    await throttledUser.api.get('/profile').expect(200);
 
-  await busyUser.api.get('/profile').expect(429);
+  await throttledUser.api.get('/profile').expect(429);
   await otherUser.api.get('/profile').expect(200);
 });

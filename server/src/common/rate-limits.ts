@@ -9,12 +9,12 @@ import type { AuthenticatedRequest } from './current-user-id.decorator';
 
 const AUTH_RATE_LIMIT_KEY = 'hasAuthRateLimit';
 
-/** Applies the lower limit of routes that take a password or a code, or that send mail. */
+/** Applies `AUTH_RATE_LIMIT_PER_MINUTE` instead of `RATE_LIMIT_PER_MINUTE` to a route. */
 export function AuthRateLimit(): MethodDecorator {
   return SetMetadata(AUTH_RATE_LIMIT_KEY, true);
 }
 
-/** Counts per route, and per user where there is one: mobile carriers share addresses. */
+/** `getTracker` prefers `userId` to `ip`, because mobile carriers assign one IP address to many users. */
 export function createThrottlerOptions(
   config: AppConfig,
 ): ThrottlerModuleOptions {

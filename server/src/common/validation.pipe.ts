@@ -15,7 +15,7 @@ function listFieldErrors(
   });
 }
 
-/** Converts input to its DTO class, drops unknown fields and refuses invalid ones with 422. */
+/** Converts input to its DTO class, drops unknown fields and rejects invalid ones with 422. */
 export const validationPipe = new ValidationPipe({
   transform: true,
   whitelist: true,

@@ -1,5 +1,5 @@
 export const MAX_INTEGER_COLUMN = 2_147_483_647;
-/** PostgreSQL's text type cannot hold U+0000. */
+/** `STORABLE_TEXT_PATTERN` excludes U+0000, which PostgreSQL's text type cannot store. */
 export const STORABLE_TEXT_PATTERN = '^[^\\u0000]*$';
 
 const MAX_TIMESTAMP_MS = Date.UTC(3000, 0);
@@ -11,7 +11,7 @@ export function isTimeInRange(timeMs: number): boolean {
   return timeMs >= 0 && timeMs < MAX_TIMESTAMP_MS;
 }
 
-/** Accepts ISO 8601 with a time zone, from 1970 on. */
+/** Accepts ISO 8601 `text` with a UTC offset and a time for which `isTimeInRange` is true. */
 export function isTimestamp(text: string): boolean {
   return TIMESTAMP_PATTERN.test(text) && isTimeInRange(Date.parse(text));
 }

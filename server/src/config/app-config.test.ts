@@ -19,7 +19,7 @@ describe('parseConfig', () => {
     ['SMTP_URL', 'smtp://user:12/ab@mail.example.com'],
     ['SMTP_URL', 'smtp://mail.example.com:port'],
     ['RATE_LIMIT_PER_MINUTE', '0'],
-  ])('names %s when it is %s', (name, value) => {
+  ])('throws an error that names %s for the value %s', (name, value) => {
     expect(() => parseConfig({ [name]: value })).toThrow(name);
   });
 });
@@ -30,7 +30,7 @@ describe('assertStrongSecret', () => {
     'secret',
     'a'.repeat(64),
     'please-change-me-before-going-to-production',
-  ])('refuses "%s"', (secret) => {
+  ])('rejects "%s"', (secret) => {
     expect(() => assertStrongSecret('JWT_SECRET', secret)).toThrow(
       'JWT_SECRET',
     );

@@ -1,6 +1,6 @@
 import { dirname } from 'node:path';
 
-/** The package's root, whether the code runs from src/ or from dist/. */
+/** `SERVER_DIRECTORY` is the package root when the code runs from either src/ or dist/. */
 export const SERVER_DIRECTORY = dirname(
   require.resolve('fairmile-server/package.json'),
 );

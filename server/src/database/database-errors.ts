@@ -1,8 +1,8 @@
 import { DatabaseError } from 'pg';
 
-/** Connection exception, insufficient resources, operator intervention, rollback, idle timeout. */
+/** Matches SQLSTATE classes 08 (connection), 53 (resources), 57 (intervention) and 40 (rollback), and 25P03 (idle timeout). */
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|53|57|40|25P03)/;
-/** A NUL character, which neither text nor jsonb can hold. */
+/** PostgreSQL raises `UNSTORABLE_TEXT_SQLSTATES` for U+0000 in a text or jsonb value. */
 const UNSTORABLE_TEXT_SQLSTATES = ['22021', '22P05'];
 const FOREIGN_KEY_VIOLATION = '23503';
 const SOCKET_ERROR_CODES = ['ECONNRESET', 'EPIPE', 'ETIMEDOUT'];
@@ -19,7 +19,7 @@ export class DatabaseUnavailableError extends Error {
   }
 }
 
-/** Whether the same statement can succeed when it is sent again later. */
+/** Returns true when the statement that raised `error` can succeed on a retry. */
 export function isTransientDatabaseError(error: unknown): boolean {
   if (error instanceof DatabaseUnavailableError) return true;
   if (error instanceof DatabaseError) {
@@ -40,7 +40,7 @@ export function isUnstorableTextError(error: unknown): boolean {
   );
 }
 
-/** Whether a write failed because its user was deleted while the request was in flight. */
+/** Returns true when `error` is a violation of a `user_id` foreign key, caused by a concurrent account deletion. */
 export function isDeletedUserError(error: unknown): boolean {
   return (
     error instanceof DatabaseError &&

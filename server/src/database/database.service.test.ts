@@ -8,7 +8,7 @@ const RECONNECT_TIMEOUT_MS = 20_000;
 
 const server = setUpTestServer();
 
-it('rolls back a transaction whose work fails', async () => {
+it('rolls back a transaction whose callback rejects', async () => {
   const transaction = server.database.runInTransaction(async (client) => {
     await client.query('CREATE TABLE drafts ()');
     throw new Error('work failed');
@@ -20,7 +20,7 @@ it('rolls back a transaction whose work fails', async () => {
   );
 });
 
-it('reads a date as text, so that no time zone shifts it', async () => {
+it('returns a date column as a YYYY-MM-DD string', async () => {
   const { rows } = await server.database.query(
     "SELECT date '2000-02-29' AS day",
   );

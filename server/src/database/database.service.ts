@@ -17,10 +17,10 @@ import {
   isTransientDatabaseError,
 } from './database-errors';
 
-/** Half of the app's request timeout, so that the app receives the 503. */
+/** `CONNECTION_TIMEOUT_MS` is half of the app's request timeout, so that the app receives the 503. */
 const CONNECTION_TIMEOUT_MS = 5_000;
 
-/** The pool, or the client of an open transaction. */
+/** `DatabaseService` and the client of an open transaction both implement `Queryable`. */
 export interface Queryable {
   query<Row extends QueryResultRow>(
     sql: string,
@@ -37,9 +37,9 @@ export class DatabaseService implements Queryable, OnApplicationShutdown {
     const timeoutMs = config.DATABASE_QUERY_TIMEOUT_MS;
     this.pool = this.createPool({
       max: config.DATABASE_POOL_SIZE,
-      // pg stops waiting for a PostgreSQL that is frozen or cut off.
+      // `query_timeout` is enforced by the client, so it also applies when PostgreSQL is unresponsive.
       query_timeout: timeoutMs,
-      // PostgreSQL ends the abandoned work, which would otherwise keep its locks.
+      // `statement_timeout` makes PostgreSQL cancel the statement and release its locks.
       statement_timeout: timeoutMs,
       idle_in_transaction_session_timeout: timeoutMs,
     });
@@ -63,21 +63,21 @@ export class DatabaseService implements Queryable, OnApplicationShutdown {
         await client.query('COMMIT');
         return result;
       } catch (error) {
-        // After a transient error the connection is closed instead, which also rolls back.
+        // After a transient error, `runWithClient` closes the connection, which rolls back the transaction.
         if (!isTransientDatabaseError(error)) await client.query('ROLLBACK');
         throw error;
       }
     });
   }
 
-  /** Instances that start together queue on an advisory lock, so each migration runs once. */
+  /** `advisoryLockMode: 'wait'` serializes concurrent instances, so each migration runs once. */
   async applyMigrations(): Promise<void> {
     if (!/^(postgres(ql)?|socket):/.test(this.config.DATABASE_URL)) {
       throw new Error(
         'DATABASE_URL must be set to postgres://USER:PASSWORD@HOST:PORT/DATABASE',
       );
     }
-    // A pool of its own, because a migration may outlast the query timeout.
+    // Migrations use a separate pool, because one can exceed `DATABASE_QUERY_TIMEOUT_MS`.
     const pool = this.createPool({ max: 1 });
     const migrations = await runWithClient(pool, (dbClient) =>
       runner({
@@ -101,7 +101,7 @@ export class DatabaseService implements Queryable, OnApplicationShutdown {
 
   private createPool(options: PoolConfig): Pool {
     const typeParsers = new TypeOverrides();
-    // By default pg reads a date as local midnight, which shifts the day in some time zones.
+    // pg's default `DATE` parser returns local midnight, which changes the day in some time zones.
     typeParsers.setTypeParser(types.builtins.DATE, (text) => text);
     const pool = new Pool({
       connectionString: this.config.DATABASE_URL,
@@ -111,8 +111,8 @@ export class DatabaseService implements Queryable, OnApplicationShutdown {
       types: typeParsers,
       ...options,
     });
-    // An 'error' event without a listener ends the process. The pool emits one for an idle
-    // client and discards it; a client in use emits its own and rejects its next query.
+    // An 'error' event without a listener terminates the process. `pool` emits the event for an
+    // idle client; a checked-out `client` emits it itself and rejects its next query.
     pool.on('error', () => {});
     pool.on('connect', (client) =>
       client.on('error', (error) =>
@@ -134,7 +134,7 @@ async function runWithClient<Result>(
   try {
     return await work(client);
   } catch (error) {
-    // A query that timed out may still be running, inside an open transaction.
+    // After a timeout, `client` may still have a running query or an open transaction, so it is not reused.
     shouldClose = isTransientDatabaseError(error);
     throw error;
   } finally {

@@ -11,7 +11,7 @@ function runOnNewInstance(
   return new JobRunner(server.database).runOncePer('hour', jobName, job);
 }
 
-it('runs a job once when several instances fire together', async () => {
+it('runs a job once when several instances trigger it concurrently', async () => {
   const job = vi.fn(async () => {});
 
   await Promise.all([1, 2, 3].map(() => runOnNewInstance('concurrent', job)));
@@ -28,7 +28,7 @@ it('skips a job that another instance has just finished', async () => {
   expect(job).toHaveBeenCalledOnce();
 });
 
-it('runs a job again in the next period, even a little early', async () => {
+it('runs an hourly job again 59 minutes after its last start', async () => {
   const job = vi.fn(async () => {});
   await runOnNewInstance('periodic', job);
   await server.database.query(

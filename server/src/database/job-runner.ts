@@ -1,12 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { DatabaseService } from './database.service';
 
-/** Every instance fires every schedule; this lets the first of them do the work. */
+/** Every instance triggers each scheduled job. `JobRunner` runs it on the first instance that updates `job_runs`. */
 @Injectable()
 export class JobRunner {
   constructor(private readonly database: DatabaseService) {}
 
-  /** Skips `job` if it started within half a period, which allows for the instances' clock skew. */
+  /** Skips `job` if it started less than half a `period` ago; the margin tolerates clock skew between instances. */
   async runOncePer(
     period: 'minute' | 'hour',
     jobName: string,

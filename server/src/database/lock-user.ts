@@ -1,8 +1,8 @@
 import type { Queryable } from './database.service';
 
 /**
- * Serialises one user's writes until the transaction ends. Account deletion
- * also locks this row first, so the two cannot deadlock.
+ * Serializes the writes of `userId` until `transaction` ends. Account deletion
+ * also locks the `users` row first, so the two transactions cannot deadlock.
  */
 export async function lockUser(
   transaction: Queryable,

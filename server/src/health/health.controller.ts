@@ -15,7 +15,7 @@ class HealthDto {
 export class HealthController {
   constructor(private readonly database: DatabaseService) {}
 
-  /** Answers 503, like every route, while PostgreSQL is unreachable. */
+  /** Returns 503 through `ApiErrorFilter` while PostgreSQL is unreachable. */
   @Get()
   @ApiOkResponse({ type: HealthDto })
   async getHealth(): Promise<HealthDto> {

@@ -3,7 +3,7 @@ import { setUpTestServer } from '../testing/test-server';
 
 const server = setUpTestServer();
 
-it('reports ok without a token', async () => {
+it('returns status ok without a token', async () => {
   const response = await server.api.get('/health').expect(200);
 
   expect(response.body).toEqual({ status: 'ok' });

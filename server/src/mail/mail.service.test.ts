@@ -69,13 +69,13 @@ it('fails for a wrong password', async () => {
   ).rejects.toMatchObject({ code: 'EAUTH' });
 });
 
-it('refuses an untrusted certificate', async () => {
+it('rejects an untrusted certificate', async () => {
   await expect(
     deliverMail(`smtp://${CREDENTIALS}@HOST?requireTLS=true`),
   ).rejects.toThrow('certificate');
 });
 
-it('refuses a server without STARTTLS when TLS is required', async () => {
+it('rejects a server without STARTTLS when TLS is required', async () => {
   await expect(
     deliverMail(`smtp://${CREDENTIALS}@HOST?requireTLS=true`, {
       disabledCommands: ['STARTTLS'],

@@ -1,12 +1,14 @@
 import {
   afterEach,
   beforeEach,
+  describe,
   expect,
   inject,
   it,
   onTestFinished,
   vi,
 } from 'vitest';
+import type { ApiClient } from '../testing/api-client';
 import {
   createDatabase,
   type TemporaryDatabase,
@@ -26,6 +28,10 @@ let database: TemporaryDatabase;
 let proxy: DatabaseProxy;
 let server: TestServer;
 
+function waitUntilHealthy(api: ApiClient) {
+  return vi.waitFor(() => api.get('/health').expect(200), RECOVERY_TIMEOUT_MS);
+}
+
 beforeEach(async () => {
   database = await createDatabase(inject('templateDatabaseName'));
   proxy = await startDatabaseProxy(database.url);
@@ -40,7 +46,7 @@ afterEach(async () => {
   await database.drop();
 });
 
-it('answers 503, never 401, while PostgreSQL is down', async () => {
+it('returns 503 instead of 401 while PostgreSQL is down', async () => {
   const { api, refreshToken } = await server.createUser();
 
   await proxy.stop();
@@ -51,7 +57,7 @@ it('answers 503, never 401, while PostgreSQL is down', async () => {
   expect(response.body.code).toBe('service_unavailable');
 });
 
-it('recovers by itself, with the acknowledged write and none of the interrupted one', async () => {
+it('keeps an acknowledged write and discards an interrupted one across a PostgreSQL restart', async () => {
   const { api } = await server.createUser();
   const acknowledgedTrip = createTripUpload();
   await pushTrips(api, acknowledgedTrip);
@@ -65,18 +71,29 @@ it('recovers by itself, with the acknowledged write and none of the interrupted 
   expect(await pullAllTrips(api)).toMatchObject([{ id: acknowledgedTrip.id }]);
 });
 
-it('answers 503 when PostgreSQL stops responding, and then reconnects', async () => {
-  const { api, stop } = await startTestServer({
-    DATABASE_URL: proxy.url,
-    DATABASE_QUERY_TIMEOUT_MS: '1000',
+describe('when the connections to PostgreSQL stop responding', () => {
+  async function startServerWithFrozenConnections(): Promise<ApiClient> {
+    const { api, stop } = await startTestServer({
+      DATABASE_URL: proxy.url,
+      DATABASE_QUERY_TIMEOUT_MS: '1000',
+    });
+    onTestFinished(stop);
+    await waitUntilHealthy(api);
+    proxy.freezeConnections();
+    return api;
+  }
+
+  it('returns 503', async () => {
+    const api = await startServerWithFrozenConnections();
+
+    await api.get('/health').expect(503);
   });
-  onTestFinished(stop);
-  const waitUntilHealthy = () =>
-    vi.waitFor(() => api.get('/health').expect(200), RECOVERY_TIMEOUT_MS);
-  await waitUntilHealthy();
 
-  proxy.freezeConnections();
+  it('reconnects', async () => {
+    const api = await startServerWithFrozenConnections();
 
-  await api.get('/health').expect(503);
-  await waitUntilHealthy();
+    const response = await waitUntilHealthy(api);
+
+    expect(response.body).toEqual({ status: 'ok' });
+  });
 });

@@ -79,7 +79,7 @@ function replaceAtPath<Value>(
 it.each([
   ['GET /places', 'places'],
   ['POST /routes', 'routes'],
-])('%s has road data behind its sample request', async (route, key) => {
+])('%s returns results for its sample request', async (route, key) => {
   const user = await createPopulatedUser();
   const request = await SAMPLE_REQUESTS[route](user, user);
 
@@ -95,7 +95,7 @@ describe.each(Object.entries(SAMPLE_REQUESTS))('%s', (route, createRequest) => {
     user = await createPopulatedUser();
   });
 
-  it('answers below 500 whatever value a field has', async () => {
+  it('returns a status below 500 for any field value', async () => {
     const request = {
       query: { unknown: '' },
       ...(await createRequest(user, user)),
@@ -123,7 +123,7 @@ describe.each(Object.entries(SAMPLE_REQUESTS))('%s', (route, createRequest) => {
     );
   });
 
-  it('answers below 500 whatever the body is', async () => {
+  it('returns a status below 500 for a malformed body', async () => {
     for (const body of MALFORMED_BODIES) {
       const response = await sendRequest(user.api, route, {})
         .type('json')
@@ -141,7 +141,7 @@ it.each([
   [415, 'unsupported_encoding', { 'Content-Encoding': 'unknown' }, '{}'],
   [422, 'validation_failed', { 'Content-Type': 'text/plain' }, 'text'],
 ])(
-  'answers an unreadable body with %i %s',
+  'returns %i %s for an unparsable body',
   async (expectedStatus, expectedCode, headers, body) => {
     const response = await server.api
       .post('/auth/signin')
@@ -157,7 +157,7 @@ it.each([
 );
 
 it.each(['/missing', '/%E0%A4%A'])(
-  'answers the path %s in the error format',
+  'returns the error format for the path %s',
   async (path) => {
     const response = await server.api.get(path);
 

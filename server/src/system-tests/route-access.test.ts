@@ -31,7 +31,7 @@ it('has a sample request for every route', () => {
 });
 
 it.each(Object.entries(PROTECTED_REQUESTS))(
-  '%s refuses a request with no token',
+  '%s rejects a request without a token',
   async (route, createRequest) => {
     const response = await sendRequest(
       server.api,
@@ -47,7 +47,7 @@ it.each(Object.entries(PROTECTED_REQUESTS))(
 );
 
 it.each(Object.entries(PUBLIC_REQUESTS))(
-  '%s needs no token',
+  '%s accepts a request without a token',
   async (route, createRequest) => {
     const caller = await server.createUser();
 
@@ -89,7 +89,7 @@ it.each(Object.entries(SAMPLE_REQUESTS))(
   },
 );
 
-it('forbids caching of personal data', async () => {
+it('sends Cache-Control: no-store with personal data', async () => {
   await owner.api.get('/trips').expect('Cache-Control', 'no-store');
 });
 

@@ -33,7 +33,7 @@ async function startInstance(): Promise<ServerProcess> {
   return instance;
 }
 
-it('refuses to start without a real JWT secret', async () => {
+it('exits with code 1 for a weak JWT_SECRET', async () => {
   const start = startServerProcess({
     DATABASE_URL: database.url,
     JWT_SECRET: 'secret',
@@ -53,7 +53,7 @@ it('names DATABASE_URL when it cannot connect', async () => {
   await expect(start).rejects.toThrow(/code 1: .*DATABASE_URL/s);
 });
 
-it('applies each migration once when two instances start together', async () => {
+it('applies each migration once when two instances start concurrently', async () => {
   const instances = await Promise.all([startInstance(), startInstance()]);
 
   const output = instances.map((instance) => instance.getOutput()).join('');
@@ -63,7 +63,7 @@ it('applies each migration once when two instances start together', async () => 
   );
 });
 
-it('stores nothing of an upload during which it is killed, and another instance takes over', async () => {
+it('rolls back an upload interrupted by SIGKILL and releases its locks', async () => {
   const [instance, otherInstance] = await Promise.all([
     startInstance(),
     startInstance(),

@@ -8,7 +8,7 @@ export interface TestUser extends TokenPairDto {
   id: string;
   email: string;
   password: string;
-  /** Sends this user's access token. */
+  /** `api` sends `accessToken` as the bearer token. */
   api: ApiClient;
 }
 

@@ -9,7 +9,7 @@ declare module 'vitest' {
   }
 }
 
-/** Migrates one template for this run; each test file works on its own clone. */
+/** Creates and migrates the template database that `startTestServer` clones. */
 export default async function createTemplateDatabase(
   project: TestProject,
 ): Promise<() => Promise<void>> {

@@ -7,7 +7,7 @@ import { TEST_ENVIRONMENT } from './test-environment';
 export interface ServerProcess {
   url: string;
   child: ChildProcess;
-  /** Everything written to stdout and stderr so far. */
+  /** Returns the accumulated stdout and stderr. */
   getOutput: () => string;
   stop: (signal?: NodeJS.Signals) => Promise<void>;
 }

@@ -7,9 +7,9 @@ const CODE_LINE_PATTERN = new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`, 'm');
 
 interface SmtpInbox {
   url: string;
-  /** The raw messages that no test has taken yet. */
+  /** Returns the raw messages for `recipient` that `takeCode` has not consumed. */
   listMessages: (recipient: string) => string[];
-  /** Waits for the recipient's next message and returns the code in it. */
+  /** Consumes the next message for `recipient` and returns its reset code. */
   takeCode: (recipient: string) => Promise<string>;
 }
 

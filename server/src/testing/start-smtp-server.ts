@@ -8,7 +8,7 @@ import {
 } from 'smtp-server';
 
 interface LoopbackSmtpServer {
-  /** The address and port. */
+  /** `host` has the format `ADDRESS:PORT`. */
   host: string;
   stop: () => Promise<void>;
 }
@@ -26,7 +26,7 @@ export async function startSmtpServer(
     },
     ...options,
   });
-  // A client that refuses the certificate causes an 'error' event, which would end the process.
+  // `server` emits 'error' when a client rejects the certificate; without a listener the process would exit.
   server.on('error', () => {});
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');

@@ -5,10 +5,10 @@ import { Client } from 'pg';
 
 export interface DatabaseProxy {
   url: string;
-  /** Drops every connection and refuses new ones, as a stopped PostgreSQL does. */
+  /** Closes every connection and the listener, which simulates a stopped PostgreSQL. */
   stop: () => Promise<void>;
   start: () => Promise<void>;
-  /** Keeps the open connections but forwards nothing on them, as after a network partition. */
+  /** Stops forwarding data on the open connections, which simulates a network partition. */
   freezeConnections: () => void;
 }
 

@@ -31,13 +31,13 @@ export interface PopulatedUser extends TestUser {
 
 interface FullServer {
   server: TestServer;
-  /** Returns a user with rows in every table that can hold a user's data. */
+  /** Returns a user with rows in every table that stores user data. */
   createPopulatedUser: () => Promise<PopulatedUser>;
-  /** Gives place search and routing the grid town. */
+  /** Imports the roads and places of `writeTownOsmFile`. */
   importTown: () => Promise<void>;
 }
 
-/** Runs every feature, with a mail server and insurers, for the enclosing file. */
+/** Starts `AppModule` with an SMTP server and fake insurers for the enclosing file. */
 export function setUpFullServer(): FullServer {
   let insurers: FakeInsurers;
   afterAll(() => insurers.stop());

@@ -7,12 +7,12 @@ const LOCK_ID = 1;
 const PAUSE_TIMEOUT_MS = 20_000;
 
 interface PausedUpload {
-  /** The HTTP status, or null when the connection closed without a response. */
+  /** `status` resolves to the HTTP status, or to null when the connection closed without a response. */
   status: Promise<number | null>;
   resume: () => Promise<void>;
 }
 
-/** Uploads two trips, and holds the transaction open after it has written both. */
+/** Uploads two trips and blocks their transaction on an advisory lock until `resume` is called. */
 export async function startPausedUpload(
   api: ApiClient,
   databaseUrl: string,

@@ -18,7 +18,7 @@ interface SampleRequest {
   body?: object;
 }
 
-/** Builds a well-formed request from `caller` that names `owner`'s records wherever it can. */
+/** Builds a well-formed request from `caller` that references the record ids of `owner`. */
 type RequestFactory = (
   caller: TestUser,
   owner: PopulatedUser,

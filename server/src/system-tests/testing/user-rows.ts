@@ -1,6 +1,6 @@
 import type { Queryable } from '../../database/database.service';
 
-/** Every other table counts as a user's, so a new one fails the tests until it is classified. */
+/** `readUserRows` requires a `user_id` column in every table that is not in `SHARED_TABLES`. */
 const SHARED_TABLES = [
   'schema_migrations',
   'region_datasets',
@@ -22,7 +22,7 @@ export async function listUserTables(database: Queryable): Promise<string[]> {
   return rows.map(({ name }) => name);
 }
 
-/** Returns the user's rows as text, by table. */
+/** Returns the rows of `userId` as text, keyed by table name. */
 export async function readUserRows(
   database: Queryable,
   userId: string,
