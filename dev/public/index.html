@@ -21,6 +21,20 @@
         overflow: hidden;
       }
 
+      /* `TextField` draws its own focus border. */
+      input {
+        outline: none;
+      }
+      /* A covered screen keeps its layout on a phone; `display: none` would report a height of 0. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+      /* react-native-web ignores `thumbColor` while a `Switch` is on. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
+
       /* A desktop window shows the app at the size of a phone. */
       @media (min-width: 600px) {
         html {
@@ -31,7 +45,7 @@
           max-height: 844px;
           margin: auto;
           box-shadow: 0 12px 48px rgb(0 0 0 / 45%);
-          /* Makes the body, and not the window, the frame of dialogs. */
+          /* A transform makes `body` the containing block of fixed-position dialogs. */
           transform: translateZ(0);
         }
       }

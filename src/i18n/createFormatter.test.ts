@@ -28,7 +28,7 @@ it.each([
   ).toBe(expectedText);
 });
 
-it('calls an hour before midnight yesterday', () => {
+it('formats 23:00 of the previous day as "Yesterday"', () => {
   const time = new Date(2027, 0, 9, 23).getTime();
 
   expect(createFormatter('en-US', 'miles', clock).formatDay(time)).toBe(
@@ -36,7 +36,7 @@ it('calls an hour before midnight yesterday', () => {
   );
 });
 
-it('orders a date by the locale, with the year of an earlier year', () => {
+it('formats an en-GB date of an earlier year as day, month and year', () => {
   const time = new Date(2026, 11, 12).getTime();
 
   expect(createFormatter('en-GB', 'miles', clock).formatDate(time)).toBe(

@@ -6,8 +6,8 @@ import type { Clock } from '@/platform/device';
 
 import { i18n } from '.';
 
-const METRES_PER_MILE = 1609.344;
-const METRES_PER_FOOT = 0.3048;
+const METERS_PER_MILE = 1609.344;
+const METERS_PER_FOOT = 0.3048;
 
 export interface DistanceParts {
   value: string;
@@ -15,7 +15,7 @@ export interface DistanceParts {
 }
 
 export interface Formatter {
-  /** Always in miles or kilometres: `3.9` and `mi`. */
+  /** Never uses the short unit: 6,276 m is `3.9` and `mi`. */
   getDistanceParts(distanceM: number): DistanceParts;
   /** `3.9 mi`, `142 mi`, or `400 ft` for a short distance. */
   formatDistance(distanceM: number): string;
@@ -73,7 +73,7 @@ export function createFormatter(
   }
 
   function getDistanceParts(distanceM: number): DistanceParts {
-    const value = distanceM / (isMetric ? 1000 : METRES_PER_MILE);
+    const value = distanceM / (isMetric ? 1000 : METERS_PER_MILE);
     return {
       value: formatNumber(value, value < 9.95 ? 1 : 0),
       unit: i18n.t(isMetric ? 'units.kilometres' : 'units.miles'),
@@ -83,7 +83,7 @@ export function createFormatter(
   function getShortDistanceParts(distanceM: number): DistanceParts {
     const value = isMetric
       ? roundToStep(distanceM, 10)
-      : roundToStep(distanceM / METRES_PER_FOOT, 50);
+      : roundToStep(distanceM / METERS_PER_FOOT, 50);
     return {
       value: formatNumber(value),
       unit: i18n.t(isMetric ? 'units.metres' : 'units.feet'),
@@ -91,7 +91,7 @@ export function createFormatter(
   }
 
   function formatDistance(distanceM: number): string {
-    const isShort = distanceM < (isMetric ? 950 : METRES_PER_MILE / 10);
+    const isShort = distanceM < (isMetric ? 950 : METERS_PER_MILE / 10);
     const { value, unit } = isShort
       ? getShortDistanceParts(distanceM)
       : getDistanceParts(distanceM);
@@ -116,7 +116,7 @@ export function createFormatter(
   };
 }
 
-/** The whole minutes that the app shows for a duration; never 0 for a positive one. */
+/** Rounds `durationS` to whole minutes; a positive duration is at least 1. */
 export function getDisplayMinutes(durationS: number): number {
   return durationS > 0 ? Math.max(1, Math.round(durationS / 60)) : 0;
 }

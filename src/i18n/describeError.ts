@@ -1,7 +1,7 @@
 import { i18n } from '.';
 import { errors } from './en/common';
 
-/** The driver's words for an `ApiError`, a `ServiceError` or any other failure. */
+/** Maps `error.code` to a translated message; an unknown code maps to `errors.unknown`. */
 export function describeError(error: unknown): string {
   const { code, message } = (error ?? {}) as {
     code?: string;

@@ -4,7 +4,7 @@ import { i18n } from '.';
 import { getDisplayMinutes, type Formatter } from './createFormatter';
 import { formatRoadName } from './describeHotspot';
 
-/** The difference between the minutes shown for each route, so that the figures add up on screen. */
+/** Subtracts the rounded durations, so that the result equals the difference of the displayed values. */
 export function getExtraMinutes(
   route: RouteOption,
   fastest: RouteOption,

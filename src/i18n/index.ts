@@ -8,7 +8,7 @@ declare module 'i18next' {
   }
 }
 
-/** Services use this instance directly; components reach it through `useTranslation`. */
+/** Services use this instance directly; components use `useTranslation`. */
 export const i18n = createInstance();
 
 void i18n.init({

@@ -5,7 +5,6 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/hooks/common/useSession';
 import { PasswordResetScreen } from '@/screens/auth/PasswordResetScreen';
@@ -94,15 +93,13 @@ function useNavigationTheme(): NavigationTheme {
 }
 
 export function AppNavigator(): ReactElement {
-  const { t } = useTranslation();
   const { session, hasFinishedOnboarding } = useSession();
   const isSignedIn = session !== null && !session.isExpired;
   return (
-    // The key drops one user's screens and their state before the next user's appear.
+    // `key` resets the navigation state when the user or the sign-in state changes.
     <NavigationContainer
       key={`${session?.userId}-${isSignedIn}`}
       theme={useNavigationTheme()}
-      documentTitle={{ formatter: () => t('common.appName') }}
     >
       {isSignedIn ? (
         <SignedInStack hasFinishedOnboarding={hasFinishedOnboarding} />

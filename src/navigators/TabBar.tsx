@@ -25,7 +25,7 @@ export function TabBar({
   const { t } = useTranslation();
 
   function openTab({ key, name }: { key: string; name: string }): void {
-    // Lists listen for this event to scroll to their top.
+    // `useScrollToTop` subscribes to `tabPress`.
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
     navigation.navigate(name);
   }

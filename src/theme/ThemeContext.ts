@@ -8,9 +8,9 @@ const LARGE_TEXT_SCALE = 1.35;
 export interface Theme {
   colors: Colors;
   isDark: boolean;
-  /** The phone's text size setting; 1 is the default size. */
+  /** The system font scale; 1 is the default size. */
   fontScale: number;
-  /** True when side-by-side layouts should stack. */
+  /** True from `LARGE_TEXT_SCALE`, where row layouts become columns. */
   hasLargeText: boolean;
 }
 
@@ -29,7 +29,7 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
-/** Builds a style sheet for each colour scheme, and returns the hook that selects one. */
+/** Builds a style sheet for each color scheme, and returns the hook that selects one. */
 export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   defineStyles: (colors: Colors) => Styles,
 ): () => Styles {

@@ -41,7 +41,7 @@ it.each([
   ['light', LIGHT_COLORS],
   ['dark', DARK_COLORS],
 ])(
-  'keeps every text colour of the %s scheme at 4.5:1 or more',
+  'has a contrast ratio of at least 4.5 for every text color of the %s scheme',
   (_scheme, colors) => {
     const failingPairs = listTextPairs(colors).filter(
       ([text, background]) => getContrastRatio(text, background) < 4.5,

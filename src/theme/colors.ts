@@ -1,7 +1,7 @@
 export interface ToneColors {
-  /** Lines and bars. */
+  /** Stroke and fill color of map lines and chart bars. */
   line: string;
-  /** Text and icons, on `tint` or on a surface. */
+  /** Color of text and icons on `tint` or `surface`. */
   text: string;
   tint: string;
 }
@@ -15,7 +15,7 @@ export interface Colors extends Record<Tone, ToneColors> {
   border: string;
   text: string;
   textSecondary: string;
-  /** Text on a solid fill of any tone's `text` colour. */
+  /** Text color on a background of any tone's `text` color. */
   textOnFill: string;
   scrim: string;
   map: {

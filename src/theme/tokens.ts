@@ -35,7 +35,7 @@ export interface TextStyleToken {
   fontSize: number;
   lineHeight: number;
   letterSpacing?: number;
-  /** Large type grows less under the phone's text size setting, as the system's own does. */
+  /** Upper limit of `fontScale`; lower for large styles, as in the system's typography. */
   maxScale: number;
 }
 

@@ -1,7 +1,7 @@
 export class ListenerSet<Value> {
   private readonly listeners = new Set<(value: Value) => void>();
 
-  /** Returns the function that unsubscribes. */
+  /** Returns a function that removes `listener`. */
   subscribe(listener: (value: Value) => void): () => void {
     this.listeners.add(listener);
     return () => {

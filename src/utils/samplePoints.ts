@@ -1,6 +1,6 @@
 import { getPointAtOffset, measurePath, type LatLon } from '@scoring';
 
-/** `pointCount` points at equal distances along the path, both ends included. */
+/** Returns `pointCount` equidistant points along `points`, including both endpoints. */
 export function samplePoints(points: LatLon[], pointCount: number): LatLon[] {
   if (points.length === 0) return [];
   const path = measurePath(points);

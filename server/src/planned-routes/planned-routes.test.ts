@@ -19,7 +19,7 @@ async function pushPlans(
   );
 }
 
-it('gives a new phone everything that reopens the plan offline', async () => {
+it('returns every field of a pushed plan', async () => {
   const { api } = await server.createUser();
   const plan = createPlannedRoute();
   await pushPlans(api, plan);
@@ -38,7 +38,7 @@ it('acknowledges a repeated upload', async () => {
 
 it.each([
   ['a long label', { destLabel: 'x'.repeat(MAX_PLACE_LABEL_LENGTH + 1) }],
-  ['an origin off the globe', { origin: { lat: 91, lon: 0 } }],
+  ['an origin latitude of 91', { origin: { lat: 91, lon: 0 } }],
   [
     'a malformed polyline',
     { route: { ...createPlannedRoute().route, polyline: '~' } },
@@ -56,7 +56,7 @@ it.each([
   expect(outcomes).toEqual(['rejected', 'saved']);
 });
 
-it('does not bring back a deleted plan', async () => {
+it('ignores an upload of a deleted plan', async () => {
   const { api } = await server.createUser();
   const plan = createPlannedRoute();
   await pushPlans(api, plan);

@@ -8,7 +8,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Holds the first screen back until the fonts and the stored session are loaded. */
+/** Defers rendering `children` until the fonts and the stored session are loaded. */
 export function LaunchGate({ onReady, children }: Props): ReactNode {
   const { status, retry } = useLaunch();
   const isLoading = status === 'loading';

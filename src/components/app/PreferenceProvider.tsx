@@ -13,7 +13,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Applies the user's appearance and units to everything below. */
+/** Provides the theme and the formatter for the `appearance` and `units` preferences. */
 export function PreferenceProvider({
   fontScale,
   children,

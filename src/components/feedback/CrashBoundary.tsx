@@ -15,7 +15,7 @@ export function CrashView({ onRetry }: { onRetry: () => void }): ReactElement {
   );
 }
 
-/** Replaces a screen that threw while rendering with a way to start again. */
+/** Renders `CrashView` when a descendant throws during rendering. */
 export class CrashBoundary extends Component<
   { children: ReactNode },
   { hasCrashed: boolean }

@@ -47,7 +47,6 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,
-    // A solid fill separates the toast from the cards that it covers.
     backgroundColor: colors.text,
     ...SHADOWS.floating,
   },

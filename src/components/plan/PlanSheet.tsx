@@ -67,7 +67,6 @@ export function PlanSheet({
       </Touchable>
       <BottomSheetScrollView
         ref={scrollRef}
-        tabIndex={0}
         contentContainerStyle={[
           styles.content,
           { paddingBottom: coveredHeight + SPACING.lg },

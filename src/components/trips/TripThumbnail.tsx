@@ -11,7 +11,7 @@ import {
 } from '@scoring';
 
 import { RADIUS, useTheme, type Tone } from '@/theme';
-import { decodePolyline } from '@/utils/polyline';
+import { decodePolyline } from '@rules/polyline';
 
 const SIZE = 56;
 const DRAWING_SIZE = 38;

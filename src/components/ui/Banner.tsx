@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -11,9 +12,9 @@ interface Props {
   message: string;
   tone?: Tone;
   icon?: IconName;
-  /** Makes the whole banner a button. */
+  /** When set, the banner is a button. */
   onPress?: () => void;
-  /** Names what `onPress` does, when `message` does not. */
+  /** The label of `onPress`, shown after `message`. */
   actionLabel?: string;
 }
 
@@ -25,6 +26,7 @@ export function Banner({
   actionLabel,
 }: Props): ReactElement {
   const { colors, hasLargeText } = useTheme();
+  useAnnouncement(message);
   const style = [styles.banner, { backgroundColor: colors[tone].tint }];
   const content = (
     <>
@@ -44,13 +46,13 @@ export function Banner({
 
   if (!onPress) {
     return (
-      <View role='alert' aria-live='polite' style={style}>
+      <View role='alert' style={style}>
         {content}
       </View>
     );
   }
   return (
-    <Touchable aria-live='polite' onPress={() => onPress()} style={style}>
+    <Touchable onPress={() => onPress()} style={style}>
       {content}
     </Touchable>
   );

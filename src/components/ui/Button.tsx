@@ -22,7 +22,7 @@ interface Props {
   label: string;
   onPress: () => void;
   variant?: 'filled' | 'tinted' | 'plain';
-  /** `pill` suits a header; `link` has no padding and sits among text. */
+  /** `pill` is compact, for headers; `link` has no padding, for inline use. */
   size?: 'regular' | 'pill' | 'link';
   tone?: 'primary' | 'high' | 'neutral';
   icon?: IconName;

@@ -3,13 +3,12 @@ import { View, type ViewProps } from 'react-native';
 
 import { createStyleHook, RADIUS, SHADOWS, SPACING } from '@/theme';
 
-/** A padded surface for free-form content. */
 export function Card({ style, ...viewProps }: ViewProps): ReactElement {
   const styles = useStyles();
   return <View style={[styles.card, styles.padded, style]} {...viewProps} />;
 }
 
-/** A surface of rows, with a divider between its children. */
+/** Renders a `Divider` between consecutive `children`. */
 export function ListCard({
   children,
   style,

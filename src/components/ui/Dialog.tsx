@@ -24,7 +24,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A modal card at the bottom of the screen. Render it only while it is open. */
+/** `Dialog` is visible while mounted; it has no `visible` prop. */
 export function Dialog({
   title,
   message,
@@ -50,7 +50,6 @@ export function Dialog({
       >
         <Pressable
           aria-hidden
-          tabIndex={-1}
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />

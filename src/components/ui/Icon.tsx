@@ -13,7 +13,7 @@ interface Props {
   color?: TextColor;
 }
 
-/** Decorative: the text or control beside it carries the meaning. */
+/** Hidden from screen readers: the adjacent text or control provides the label. */
 export function Icon({
   name,
   size = 20,

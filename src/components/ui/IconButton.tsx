@@ -10,7 +10,7 @@ interface Props {
   icon: IconName;
   accessibilityLabel: string;
   onPress: () => void;
-  /** `floating` is the round button that sits on a map. */
+  /** `floating` adds a background and a shadow, for use over a map. */
   variant?: 'plain' | 'floating';
   color?: TextColor;
 }

@@ -16,12 +16,12 @@ interface Props<Value extends string> {
   title: string;
   options: { value: Value; label: string }[];
   value: Value;
-  /** Explains the selected option. */
+  /** Caption for the selected `value`. */
   note?: string;
   onChange: (value: Value) => void;
 }
 
-/** A titled segmented control, padded as a row of a `ListCard`. */
+/** A segmented control with the padding of a `ListCard` row. */
 export function OptionPicker<Value extends string>({
   title,
   options,

@@ -4,10 +4,9 @@ import { View } from 'react-native';
 import { createStyleHook, RADIUS, SPACING } from '@/theme';
 
 interface Props {
-  /** 0 to 1. */
+  /** A fraction from 0 to 1. */
   progress: number;
   accessibilityLabel: string;
-  /** Splits the bar into steps. */
   segmentCount?: number;
 }
 

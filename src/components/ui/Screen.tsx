@@ -16,20 +16,20 @@ import { Text } from './Text';
 
 interface Props {
   title?: string;
-  /** `tab` has a large title; `stack` has a back button and a centred title. */
+  /** `tab` has a large title; `stack` has a back button and a centered title. */
   variant?: 'tab' | 'stack' | 'headerless';
   headerAction?: ReactNode;
-  /** Pinned below the content. With large text it scrolls with the content instead. */
+  /** Fixed below `children`; scrolls with them when `hasLargeText` is true. */
   footer?: ReactNode;
-  /** Pass false when the child is a list that scrolls by itself. */
+  /** False when `children` contains its own scroll view. */
   isScrollable?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
-  /** Replaces going back. */
+  /** Overrides `navigation.goBack` on the back button. */
   onBack?: () => void;
   children: ReactNode;
 }
 
-/** The frame of a screen: safe areas, header, scrolling, keyboard avoidance and footer. */
+/** Provides safe-area insets, the header, scrolling and keyboard avoidance. */
 export function Screen({
   title,
   variant = 'stack',
@@ -64,7 +64,6 @@ export function Screen({
       )}
       {isScrollable ? (
         <ScrollView
-          tabIndex={0}
           keyboardShouldPersistTaps='handled'
           refreshControl={refreshControl}
           contentContainerStyle={[

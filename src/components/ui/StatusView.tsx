@@ -15,7 +15,7 @@ interface StatusProps {
   message?: string;
   icon?: IconName;
   tone?: Tone;
-  /** Replaces the icon. */
+  /** Replaces the `icon` tile. */
   illustration?: ReactNode;
   action?: {
     label: string;
@@ -25,7 +25,7 @@ interface StatusProps {
   };
 }
 
-/** An empty or error state: what happened, and the next action. */
+/** Renders an empty or error state with an optional `action` button. */
 export function StatusView({
   title,
   message,
@@ -50,7 +50,7 @@ export function StatusView({
   );
 }
 
-/** A loading state: one skeleton for each card that will appear. */
+/** Renders one `Skeleton` for each of `cardHeights`. */
 export function LoadingView({
   cardHeights,
 }: {

@@ -20,9 +20,9 @@ interface Props extends TextProps {
   variant?: TextVariant;
   color?: TextColor;
   isCentered?: boolean;
-  /** Fixed-width digits, for numbers that change while they are shown. */
+  /** Uses fixed-width digits, so that a changing number keeps its width. */
   isTabular?: boolean;
-  /** Limits growth under the phone's text size setting, for text inside a graphic. */
+  /** Overrides the `maxScale` of `variant`, for text in a fixed-size container. */
   maxScale?: number;
 }
 

@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import {
   BUTTON_HEIGHT,
   createStyleHook,
@@ -19,7 +20,7 @@ import { Text, useScaledFont } from './Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
-  /** For a search field, whose purpose the placeholder shows. */
+  /** When true, `label` is exposed to screen readers only. */
   isLabelHidden?: boolean;
   error?: string;
   hint?: string;
@@ -46,6 +47,7 @@ export function TextField({
   const { fontFamily, fontSize } = useScaledFont('body');
   const [isFocused, setIsFocused] = useState(false);
   const note = error ?? hint;
+  useAnnouncement(error);
 
   return (
     <View style={[styles.field, style]}>
@@ -114,7 +116,5 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
     color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 }));

@@ -1,14 +1,7 @@
 import type { ReactElement } from 'react';
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from 'react-native-reanimated';
+import { Switch } from 'react-native';
 
-import { createStyleHook, MIN_TOUCH_SIZE, RADIUS, SHADOWS } from '@/theme';
-
-import { Touchable } from './Touchable';
-
-const THUMB_TRAVEL = 20;
+import { LIGHT_COLORS, useTheme } from '@/theme';
 
 interface Props {
   isOn: boolean;
@@ -21,44 +14,14 @@ export function Toggle({
   accessibilityLabel,
   onChange,
 }: Props): ReactElement {
-  const styles = useStyles();
-  const thumbPosition = useAnimatedStyle(
-    () => ({
-      transform: [
-        { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) },
-      ],
-    }),
-    [isOn],
-  );
+  const { colors } = useTheme();
   return (
-    <Touchable
-      role='switch'
-      aria-checked={isOn}
+    <Switch
       aria-label={accessibilityLabel}
-      onPress={() => onChange(!isOn)}
-      style={styles.target}
-    >
-      <Animated.View style={[styles.track, isOn && styles.activeTrack]}>
-        <Animated.View style={[styles.thumb, thumbPosition]} />
-      </Animated.View>
-    </Touchable>
+      value={isOn}
+      thumbColor={LIGHT_COLORS.surface}
+      trackColor={{ false: colors.neutral.line, true: colors.primary.line }}
+      onValueChange={onChange}
+    />
   );
 }
-
-const useStyles = createStyleHook((colors) => ({
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  track: {
-    width: 50,
-    padding: 3,
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.border,
-  },
-  activeTrack: { backgroundColor: colors.primary.line },
-  thumb: {
-    width: 24,
-    height: 24,
-    borderRadius: RADIUS.full,
-    backgroundColor: '#FFFFFF',
-    ...SHADOWS.card,
-  },
-}));

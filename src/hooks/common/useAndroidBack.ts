@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `onBack` is set and the screen is focused, Android's back button calls it instead of leaving. */
+/** Overrides Android's back button while `onBack` is set and the screen is focused. */
 export function useAndroidBack(onBack: (() => void) | null): void {
   const isActive =
     useIsFocused() && onBack !== null && Platform.OS === 'android';

@@ -17,7 +17,7 @@ export const ConfirmationContext = createContext<RequestConfirmation | null>(
   null,
 );
 
-/** Gives a function that opens the dialog and resolves to the user's answer. */
+/** The returned function opens the dialog and resolves to true on confirmation. */
 export function useConfirmation(): RequestConfirmation {
   const requestConfirmation = use(ConfirmationContext);
   if (!requestConfirmation)

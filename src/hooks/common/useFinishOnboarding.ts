@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { showErrorToast } from './toast';
 import { useServices } from './useServices';
 
-/** Leaves the permission steps: to Plan on the first run, otherwise back. */
+/** The returned function navigates back, or to `Tabs` when the stack has no earlier screen. */
 export function useFinishOnboarding(): () => void {
   const navigation = useNavigation();
   const { account } = useServices();

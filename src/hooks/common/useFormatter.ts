@@ -4,7 +4,6 @@ import type { Formatter } from '@/i18n/createFormatter';
 
 export const FormatterContext = createContext<Formatter | null>(null);
 
-/** Formats in the phone's locale and the user's units. */
 export function useFormatter(): Formatter {
   const formatter = use(FormatterContext);
   if (!formatter)

@@ -29,7 +29,7 @@ interface Launch {
   retry: () => void;
 }
 
-/** Reads only what is on the phone: launch waits for no request. */
+/** `status` depends on local storage only, never on a network request. */
 export function useLaunch(): Launch {
   const services = useServices();
   const store = useStore() as AppStore;

@@ -18,7 +18,7 @@ export interface ServerForm<Values extends FieldValues> {
   getValues: () => Values;
 }
 
-/** A form that keeps its text and shows the reason when `send` is refused. */
+/** When `send` rejects, the field values are kept and `errorMessage` is set. */
 export function useServerForm<Values extends FieldValues>(
   defaultValues: DefaultValues<Values>,
   send: (values: Values) => Promise<unknown>,

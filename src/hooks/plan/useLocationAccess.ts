@@ -1,10 +1,7 @@
 import { showErrorToast } from '@/hooks/common/toast';
 import { useServices } from '@/hooks/common/useServices';
 import type { LocationErrorCode } from '@/services/planning/getDeviceLocation';
-import {
-  useAllowLocationMutation,
-  useGetDeviceLocationQuery,
-} from '@/store/endpoints/plan';
+import { useGetDeviceLocationQuery } from '@/store/endpoints/plan';
 
 interface LocationAccess {
   problem: LocationErrorCode | null;
@@ -13,14 +10,13 @@ interface LocationAccess {
 }
 
 export function useLocationAccess(): LocationAccess {
-  const { links } = useServices();
+  const { links, permissions } = useServices();
   const { data, refetch } = useGetDeviceLocationQuery();
-  const [allowLocation] = useAllowLocationMutation();
   const problem = data?.problem ?? null;
 
   function resolveProblem(): void {
     if (problem === 'undetermined')
-      allowLocation().unwrap().catch(showErrorToast);
+      permissions.requestPermission('foreground').catch(showErrorToast);
     else if (problem === 'denied')
       links.openSystemSettings().catch(showErrorToast);
     else void refetch();

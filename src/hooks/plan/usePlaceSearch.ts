@@ -5,12 +5,15 @@ import { useEffect, useState } from 'react';
 import type { LatLon } from '@scoring';
 
 import { showErrorToast } from '@/hooks/common/toast';
+import { useServices } from '@/hooks/common/useServices';
+import {
+  addRecentPlace,
+  clearRecentPlaces,
+} from '@/services/planning/recentPlaces';
 import { describeError } from '@/i18n/describeError';
 import type { Endpoint, EndpointName } from '@/services/planning/RouteSearch';
 import type { Place } from '@/services/planning/RoutingService';
 import {
-  useAddRecentPlaceMutation,
-  useClearRecentPlacesMutation,
   useListRecentPlacesQuery,
   useGetDeviceLocationQuery,
   useSearchPlacesQuery,
@@ -67,11 +70,10 @@ function useSearchResults(text: string, near: LatLon | null): SearchResults {
 
 export function usePlaceSearch(endName: EndpointName): PlaceSearch {
   const dispatch = useAppDispatch();
+  const services = useServices();
   const navigation = useNavigation();
   const ends = useAppSelector((state) => state.routeSearch.ends);
   const position = useGetDeviceLocationQuery().data?.position ?? null;
-  const [addRecentPlace] = useAddRecentPlaceMutation();
-  const [clearRecentPlaces] = useClearRecentPlacesMutation();
   const [text, setText] = useState('');
   const otherEnd = endName === 'origin' ? ends.destination : ends.origin;
   const near = otherEnd && otherEnd !== 'currentLocation' ? otherEnd : position;
@@ -82,7 +84,7 @@ export function usePlaceSearch(endName: EndpointName): PlaceSearch {
   }
 
   function choosePlace(place: Place): void {
-    void addRecentPlace(place);
+    addRecentPlace(services, place).catch(showErrorToast);
     chooseEnd({ label: place.name, lat: place.lat, lon: place.lon });
   }
 
@@ -97,6 +99,6 @@ export function usePlaceSearch(endName: EndpointName): PlaceSearch {
         ? null
         : () => chooseEnd('currentLocation'),
     clearRecentPlaces: () =>
-      void clearRecentPlaces().unwrap().catch(showErrorToast),
+      void clearRecentPlaces(services).catch(showErrorToast),
   };
 }

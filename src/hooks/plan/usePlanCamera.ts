@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { decodePolyline } from '@rules/polyline';
 import type { LatLon } from '@scoring';
 
-import { createFitCamera } from '@/components/map';
+import { createFitCamera } from '@/utils/createFitCamera';
 import { useServices } from '@/hooks/common/useServices';
 import type { MapCamera } from '@/platform/map';
 import type { RouteSearchResult } from '@/services/planning/RouteSearch';

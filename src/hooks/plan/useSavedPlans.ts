@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '@/hooks/common/toast';
+import { useCommand } from '@/hooks/common/useCommand';
+import { useServices } from '@/hooks/common/useServices';
 import { useConfirmation } from '@/hooks/common/useConfirmation';
 import {
   getScoreValue,
@@ -8,11 +10,7 @@ import {
 } from '@/services/planning/compareRoutes';
 import type { RouteSearchResult } from '@/services/planning/RouteSearch';
 import type { SavedPlan } from '@/services/planning/Plan';
-import {
-  useDeletePlanMutation,
-  useListSavedPlansQuery,
-  useSavePlanMutation,
-} from '@/store/endpoints/plan';
+import { useListSavedPlansQuery } from '@/store/endpoints/plan';
 import { useAppDispatch } from '@/store/hooks';
 import { routeSearchRestored } from '@/store/slices/routeSearchSlice';
 
@@ -29,23 +27,23 @@ export function useSavedPlans(): SavedPlans {
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirmation();
   const { data: savedPlans = [] } = useListSavedPlansQuery();
-  const [save, { isLoading: isSaving }] = useSavePlanMutation();
-  const [remove] = useDeletePlanMutation();
+  const { plans } = useServices();
+  const { runCommand, isRunning: isSaving } = useCommand();
 
   function savePlan(
     { origin, destination }: RouteSearchResult,
     { route, score }: RankedRoute,
   ): void {
-    save({
-      origin,
-      originLabel: origin.label,
-      destination,
-      destLabel: destination.label,
-      route,
-      score: getScoreValue(score),
-    })
-      .unwrap()
-      .catch(showErrorToast);
+    runCommand(() =>
+      plans.savePlan({
+        origin,
+        originLabel: origin.label,
+        destination,
+        destLabel: destination.label,
+        route,
+        score: getScoreValue(score),
+      }),
+    ).catch(showErrorToast);
   }
 
   function openPlan({
@@ -74,7 +72,7 @@ export function useSavedPlans(): SavedPlans {
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) await remove(id).unwrap();
+    if (isConfirmed) await plans.deletePlan(id);
   }
 
   return {

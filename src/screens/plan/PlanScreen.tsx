@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EndsCard } from '@/components/plan/EndsCard';
@@ -43,13 +43,7 @@ function getCollapsedHeight(
   );
 }
 
-interface ScreenLayout {
-  screenHeight: number;
-  /** A covered screen may be laid out with no height, which would collapse the sheet. */
-  isHidden: boolean;
-}
-
-function PlanLayout({ screenHeight, isHidden }: ScreenLayout): ReactElement {
+function PlanLayout({ screenHeight }: { screenHeight: number }): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useTheme();
   const insets = useSafeAreaInsets();
@@ -99,19 +93,18 @@ function PlanLayout({ screenHeight, isHidden }: ScreenLayout): ReactElement {
           />
         </View>
       )}
-      {!isHidden && (
-        <PlanSheet
-          // A mounted sheet misses the second of two quick changes of its height.
-          key={collapsedHeight}
-          collapsedHeight={collapsedHeight}
-          expandedHeight={screenHeight - cardTop}
-          coveredHeight={view.kind === 'routes' ? ROUTE_ACTIONS_HEIGHT : 0}
-          isExpanded={screen.isExpanded}
-          onExpandedChange={screen.setIsExpanded}
-        >
-          <PlanSheetContent screen={screen} />
-        </PlanSheet>
-      )}
+
+      <PlanSheet
+        // A mounted sheet misses the second of two quick changes of its height.
+        key={collapsedHeight}
+        collapsedHeight={collapsedHeight}
+        expandedHeight={screenHeight - cardTop}
+        coveredHeight={view.kind === 'routes' ? ROUTE_ACTIONS_HEIGHT : 0}
+        isExpanded={screen.isExpanded}
+        onExpandedChange={screen.setIsExpanded}
+      >
+        <PlanSheetContent screen={screen} />
+      </PlanSheet>
       {view.kind === 'routes' && comparison.selected && (
         <RouteActions plan={view.plan} selected={comparison.selected} />
       )}
@@ -120,22 +113,13 @@ function PlanLayout({ screenHeight, isHidden }: ScreenLayout): ReactElement {
 }
 
 export function PlanScreen(): ReactElement {
-  const [layout, setLayout] = useState<ScreenLayout>({
-    screenHeight: 0,
-    isHidden: true,
-  });
-
-  function updateLayout({ nativeEvent }: LayoutChangeEvent): void {
-    const { height } = nativeEvent.layout;
-    setLayout({
-      screenHeight: height || layout.screenHeight,
-      isHidden: height === 0,
-    });
-  }
-
+  const [screenHeight, setScreenHeight] = useState(0);
   return (
-    <View style={styles.screen} onLayout={updateLayout}>
-      {layout.screenHeight > 0 && <PlanLayout {...layout} />}
+    <View
+      style={styles.screen}
+      onLayout={({ nativeEvent }) => setScreenHeight(nativeEvent.layout.height)}
+    >
+      {screenHeight > 0 && <PlanLayout screenHeight={screenHeight} />}
     </View>
   );
 }

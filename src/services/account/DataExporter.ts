@@ -2,7 +2,7 @@ import { format } from 'date-fns';
 
 import type { Clock, FileSharingService } from '@/platform/device';
 import type { ApiClient } from '@/services/api/ApiClient';
-import type { PlanRepository } from '@/services/plans/PlanRepository';
+import type { PlanRepository } from '@/services/planning/PlanRepository';
 import type { QuoteService } from '@/services/quotes/QuoteService';
 import type { UserValueStore } from '@/services/session/UserValueStore';
 import type { TripRepository } from '@/services/trips/TripRepository';

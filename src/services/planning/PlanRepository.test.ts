@@ -13,7 +13,7 @@ beforeEach(async () => {
   phone = await TestPhone.create(backend);
 });
 
-it('saves and reopens a whole plan offline', async () => {
+it('stores every field of a plan while offline', async () => {
   const draft = createPlan();
   phone.faults.setFault('offline');
 
@@ -36,7 +36,7 @@ it('lists the newest plan first', async () => {
   ]);
 });
 
-it('brings a plan to a second phone', async () => {
+it('syncs a plan to a second phone', async () => {
   const plan = await phone.services.plans.savePlan(createPlan());
   const secondPhone = await TestPhone.create(backend);
 

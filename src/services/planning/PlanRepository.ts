@@ -21,7 +21,7 @@ export interface PlanRepositoryDependencies {
   session: SessionService;
 }
 
-/** The signed-in user's saved plans. A plan never changes after it is saved. */
+/** Stores the signed-in user's plans. A saved plan is immutable. */
 export class PlanRepository {
   constructor(
     private readonly table: SyncTable,
@@ -68,13 +68,13 @@ export function parsePlan(row: PlanRow): Plan {
   return JSON.parse(row.plan_json) as Plan;
 }
 
-/** Does nothing when the plan is already stored. */
+/** Has no effect when a row with `plan.id` exists. */
 export async function insertPlan(
   executor: SqlExecutor,
   userId: string,
   plan: Omit<SavedPlan, 'syncError'>,
 ): Promise<void> {
-  // Callers may pass richer objects, and the server refuses unknown fields.
+  // `plan` may have additional properties, which the server rejects.
   const draft: Plan = {
     origin: { lat: plan.origin.lat, lon: plan.origin.lon },
     originLabel: plan.originLabel,

@@ -4,7 +4,7 @@ import type { ApiClient } from '@/services/api/ApiClient';
 
 import type { RoutingService } from './RoutingService';
 
-/** Leaves out a caller's other fields, such as a place's label. */
+/** Omits properties such as `label`, which the server rejects. */
 function pickPosition({ lat, lon }: LatLon): LatLon {
   return { lat, lon };
 }
@@ -12,7 +12,7 @@ function pickPosition({ lat, lon }: LatLon): LatLon {
 export function createApiRouting(api: ApiClient): RoutingService {
   return {
     async searchPlaces(text, near) {
-      // A URL may reach a proxy's log, so it carries the position to about 1 km only.
+      // Proxies may log URLs, so `near` is rounded to 0.01° (about 1 km).
       const area = near && {
         lat: Number(near.lat.toFixed(2)),
         lon: Number(near.lon.toFixed(2)),

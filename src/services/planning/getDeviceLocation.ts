@@ -8,7 +8,7 @@ export type DeviceLocation =
   | { position: LatLon; problem: null }
   | { position: null; problem: LocationErrorCode };
 
-/** Never shows the system's prompt. */
+/** Reads the permission status without requesting the permission. */
 export async function getDeviceLocation({
   location,
   permissions,

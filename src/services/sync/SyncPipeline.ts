@@ -3,7 +3,7 @@ import type { ApiClient } from '@/services/api/ApiClient';
 import type { ChangeFeed } from '@/services/ChangeFeed';
 import type { Database } from '@/services/database/Database';
 import type { HotspotCache } from '@/services/hotspots/HotspotCache';
-import { PlanCollection } from '@/services/plans/PlanCollection';
+import { PlanCollection } from '@/services/planning/PlanCollection';
 import type { PreferenceService } from '@/services/preferences/PreferenceService';
 import type { QuoteService } from '@/services/quotes/QuoteService';
 import type { UserValueStore } from '@/services/session/UserValueStore';

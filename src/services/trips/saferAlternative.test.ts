@@ -29,7 +29,7 @@ it.each([
   { score: 40, durationS: 1151, isExpected: false },
   { score: null, durationS: 1000, isExpected: false },
 ])(
-  'against 50 points in 1000 s, $score points in $durationS s is safer: $isExpected',
+  'returns an alternative with score $score and duration $durationS s against 50 and 1000 s: $isExpected',
   ({ score, durationS, isExpected }) => {
     const options = [
       createOption(RISKY_ROUTE, 50, 1000),
@@ -40,7 +40,7 @@ it.each([
   },
 );
 
-it('compares time with the route that the driver followed', () => {
+it('computes extraS from the option that matches the trip', () => {
   const options = [
     createOption(DETOUR_ROUTE, 20, 900),
     createOption(RISKY_ROUTE, 50, 1000),
@@ -49,7 +49,7 @@ it('compares time with the route that the driver followed', () => {
   expect(chooseSaferAlternative(TRIP, options)?.extraS).toBe(-100);
 });
 
-it('compares time with the fastest route when the driver followed none', () => {
+it('computes extraS from the fastest option when none matches the trip', () => {
   const options = [
     createOption(CLEAR_ROUTE, 60, 900),
     createOption(DETOUR_ROUTE, 20, 1000),
@@ -58,7 +58,7 @@ it('compares time with the fastest route when the driver followed none', () => {
   expect(chooseSaferAlternative(TRIP, options)?.extraS).toBe(100);
 });
 
-it('never offers the route that the driver followed', () => {
+it('excludes the option that matches the trip', () => {
   expect(
     chooseSaferAlternative(TRIP, [createOption(RISKY_ROUTE, 30, 1000)]),
   ).toBeNull();

@@ -13,7 +13,7 @@ import { samplePoints } from '@/utils/samplePoints';
 import type { SaferAlternative } from './Trip';
 import { MIN_SCORE_DIFFERENCE } from './tripFeedback';
 
-/** Ends closer than this share of the length mean that the drive went out and came back. */
+/** A path is a round trip when its endpoint distance is below this fraction of its length. */
 const ROUND_TRIP_END_DISTANCE_SHARE = 0.25;
 
 const FOLLOWED_SAMPLE_COUNT = 20;
@@ -32,8 +32,8 @@ export function isRoundTrip(points: LatLon[]): boolean {
 }
 
 /**
- * Time is compared estimate with estimate, so traffic on the day changes nothing. The
- * driven route's estimate is that of the option that it followed, or else of the fastest.
+ * `baselineS` is the estimated duration of the option that the trip followed, or else of the
+ * fastest option. The trip's actual duration is not used, because it includes traffic.
  */
 export function chooseSaferAlternative(
   trip: { points: LatLon[]; score: number },

@@ -5,16 +5,12 @@ import {
   getDeviceLocation,
   type DeviceLocation,
 } from '@/services/planning/getDeviceLocation';
-import {
-  addRecentPlace,
-  clearRecentPlaces,
-  listRecentPlaces,
-} from '@/services/planning/recentPlaces';
+import { listRecentPlaces } from '@/services/planning/recentPlaces';
 import {
   downloadRegionsAlongPolylines,
   scorePolylines,
 } from '@/services/planning/scorePolylines';
-import type { Plan, SavedPlan } from '@/services/planning/Plan';
+import type { SavedPlan } from '@/services/planning/Plan';
 import type { Place } from '@/services/planning/RoutingService';
 
 import { appApi, defineMutation, defineQuery } from '../appApi';
@@ -23,17 +19,12 @@ const VISIBLE_HOTSPOT_COUNT = 20;
 
 export const {
   useGetDeviceLocationQuery,
-  useAllowLocationMutation,
   useSearchPlacesQuery,
   useListRecentPlacesQuery,
-  useAddRecentPlaceMutation,
-  useClearRecentPlacesMutation,
   useScoreRoutesQuery,
   useDownloadRouteRegionsMutation,
   useListVisibleHotspotsQuery,
   useListSavedPlansQuery,
-  useSavePlanMutation,
-  useDeletePlanMutation,
 } = appApi.injectEndpoints({
   endpoints: (build) => ({
     getDeviceLocation: build.query<DeviceLocation, void>(
@@ -44,11 +35,6 @@ export const {
         return phoneLocation;
       }),
     ),
-    allowLocation: build.mutation<void, void>(
-      defineMutation(async ({ permissions }) => {
-        await permissions.requestPermission('foreground');
-      }),
-    ),
     searchPlaces: build.query<Place[], { text: string; near: LatLon | null }>(
       defineQuery([], ({ routing }, { text, near }) =>
         routing.searchPlaces(text, near),
@@ -56,10 +42,6 @@ export const {
     ),
     listRecentPlaces: build.query<Place[], void>(
       defineQuery(['recentPlaces'], listRecentPlaces),
-    ),
-    addRecentPlace: build.mutation<void, Place>(defineMutation(addRecentPlace)),
-    clearRecentPlaces: build.mutation<void, void>(
-      defineMutation(clearRecentPlaces),
     ),
     scoreRoutes: build.query<RouteScore[] | null, string[]>(
       defineQuery(['hotspots'], ({ hotspotCache }, polylines) =>
@@ -70,7 +52,7 @@ export const {
       ...defineMutation(({ hotspotCache }, polylines: string[]) =>
         downloadRegionsAlongPolylines(hotspotCache, polylines),
       ),
-      // The change feed invalidates a tick later, when the download would already look failed.
+      // `ChangeFeed` invalidates one tick after the download ends, which would report a failure for one render.
       invalidatesTags: ['hotspots'],
     }),
     listVisibleHotspots: build.query<Hotspot[], MapBounds>(
@@ -80,12 +62,6 @@ export const {
     ),
     listSavedPlans: build.query<SavedPlan[], void>(
       defineQuery(['plans'], ({ plans }) => plans.listPlans()),
-    ),
-    savePlan: build.mutation<SavedPlan, Plan>(
-      defineMutation(({ plans }, draft) => plans.savePlan(draft)),
-    ),
-    deletePlan: build.mutation<void, string>(
-      defineMutation(({ plans }, id) => plans.deletePlan(id)),
     ),
   }),
 });

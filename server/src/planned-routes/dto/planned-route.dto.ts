@@ -6,7 +6,7 @@ import { RouteEndDto } from '../../routes/dto/route-request.dto';
 import { RouteDto } from '../../routes/dto/route.dto';
 import { SyncPageDto } from '../../sync/dto/sync.dto';
 
-/** Holds all that a phone needs to reopen the plan offline. A saved plan never changes. */
+/** Immutable. Includes the whole `route`, so that a client can open the plan offline. */
 export class PlannedRouteDto {
   @ApiProperty({ format: 'uuid' })
   id!: string;
