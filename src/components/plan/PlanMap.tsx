@@ -16,10 +16,7 @@ import { useFormatter } from '@/hooks/common/useFormatter';
 import type { RouteComparison } from '@/hooks/plan/useRouteComparison';
 import type { VisibleHotspots } from '@/hooks/plan/useVisibleHotspots';
 import type { MapCamera, MapLine, MapMarker, MapPadding } from '@/platform/map';
-import {
-  getScoreValue,
-  type RankedRoute,
-} from '@/services/planning/compareRoutes';
+import type { RankedRoute } from '@/services/planning/compareRoutes';
 import type { RouteSearchResult } from '@/services/planning/RouteSearch';
 import { useTheme } from '@/theme';
 
@@ -93,7 +90,7 @@ export function PlanMap({
   const calloutPlacements = useMemo(() => placeCallouts(paths), [paths]);
 
   function createLines(option: RankedRoute, index: number): MapLine[] {
-    const score = getScoreValue(option.score);
+    const score = option.scoreValue;
     const points = paths[index];
     if (option !== selected) {
       const color = colors[getScoreTone(score)].line + UNSELECTED_ALPHA;
@@ -119,7 +116,7 @@ export function PlanMap({
   }
 
   function createCallout(option: RankedRoute, index: number): MapMarker {
-    const score = getScoreValue(option.score);
+    const score = option.scoreValue;
     const duration = formatDuration(option.route.durationS);
     const isSelected = option === selected;
     return {

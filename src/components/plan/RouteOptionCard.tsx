@@ -20,10 +20,7 @@ import { Button, Pill, Text, Touchable } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import { useMotorwayNote } from '@/hooks/scoreDetails/useMotorwayNote';
 import { describeRoute, getExtraMinutes } from '@/i18n/describeRoute';
-import {
-  getScoreValue,
-  type RankedRoute,
-} from '@/services/planning/compareRoutes';
+import type { RankedRoute } from '@/services/planning/compareRoutes';
 import type { RouteSearchResult } from '@/services/planning/RouteSearch';
 import { createStyleHook, RADIUS, SPACING } from '@/theme';
 
@@ -130,7 +127,7 @@ export function RouteOptionCard({
             <ScoreBadgeSkeleton />
           ) : (
             <ScoreBadge
-              score={score ? getScoreValue(score) : (plan.saved?.score ?? null)}
+              score={score ? option.scoreValue : (plan.saved?.score ?? null)}
             />
           )}
           <View style={styles.texts}>

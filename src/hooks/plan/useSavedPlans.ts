@@ -4,10 +4,7 @@ import { showErrorToast } from '@/hooks/common/toast';
 import { useCommand } from '@/hooks/common/useCommand';
 import { useServices } from '@/hooks/common/useServices';
 import { useConfirmation } from '@/hooks/common/useConfirmation';
-import {
-  getScoreValue,
-  type RankedRoute,
-} from '@/services/planning/compareRoutes';
+import type { RankedRoute } from '@/services/planning/compareRoutes';
 import type { RouteSearchResult } from '@/services/planning/RouteSearch';
 import type { SavedPlan } from '@/services/planning/Plan';
 import { useListSavedPlansQuery } from '@/store/endpoints/plan';
@@ -32,7 +29,7 @@ export function useSavedPlans(): SavedPlans {
 
   function savePlan(
     { origin, destination }: RouteSearchResult,
-    { route, score }: RankedRoute,
+    { route, scoreValue }: RankedRoute,
   ): void {
     runCommand(() =>
       plans.savePlan({
@@ -41,7 +38,7 @@ export function useSavedPlans(): SavedPlans {
         destination,
         destLabel: destination.label,
         route,
-        score: getScoreValue(score),
+        score: scoreValue,
       }),
     ).catch(showErrorToast);
   }

@@ -9,6 +9,8 @@ export interface RankedRoute {
   route: RouteOption;
   /** Null while the hotspots are not on the phone. */
   score: RouteScore | null;
+  /** Null when `score` is null or unscored. */
+  scoreValue: number | null;
   isSaferChoice: boolean;
   isFastest: boolean;
 }
@@ -47,6 +49,7 @@ export function rankRoutes(
     .map((route, index) => ({
       route,
       score: scores?.[index] ?? null,
+      scoreValue: getScoreValue(scores?.[index] ?? null),
       isSaferChoice: index === saferIndex,
       isFastest: index === 0,
     }))
@@ -97,6 +100,6 @@ export function compareRoutes(
   };
 }
 
-export function getScoreValue(score: RouteScore | null): number | null {
+function getScoreValue(score: RouteScore | null): number | null {
   return score?.status === 'scored' ? score.score : null;
 }
