@@ -15,7 +15,7 @@ export interface RouteReport {
   feedbackKinds: ('highRiskStretch' | 'outsideCoverage')[];
 }
 
-/** An unscored route has null measures, because zeros would look like a route without crashes. */
+/** The measures of an unscored route are null, because 0 means a route without crashes. */
 export function buildRouteReport(result: RouteScore): RouteReport {
   const distanceM = Math.round(result.distanceM);
   if (result.status === 'unscored') {

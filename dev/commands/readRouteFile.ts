@@ -1,33 +1,35 @@
-import { getPathLengthM, MAX_PATH_LENGTH_M, type LatLon } from '@scoring';
+import { z } from 'zod';
 
-import { JsonValue } from './JsonValue';
+import { getPathLengthM, MAX_PATH_LENGTH_M, type LatLon } from '@scoring';
+import { POSITION_SCHEMA } from '@server/geometry/geojson-schemas';
+
+import { readJsonFile } from './readJsonFile';
+
+const lineString = z.object({
+  type: z.literal('LineString'),
+  coordinates: z
+    .array(POSITION_SCHEMA)
+    .min(2)
+    .transform((positions) => positions.map(([lon, lat]) => ({ lat, lon })))
+    .refine(
+      (points) => getPathLengthM(points) <= MAX_PATH_LENGTH_M,
+      `must be at most ${MAX_PATH_LENGTH_M} m long`,
+    ),
+});
+const feature = z.object({ type: z.literal('Feature'), geometry: lineString });
+const collection = z.object({
+  type: z.literal('FeatureCollection'),
+  features: z.array(feature).length(1),
+});
+const FILE_SCHEMA = z.discriminatedUnion('type', [
+  lineString,
+  feature,
+  collection,
+]);
 
 /** Reads a GeoJSON LineString: bare, in a Feature, or as a FeatureCollection's only feature. */
 export function readRouteFile(filePath: string): LatLon[] {
-  const coordinates = findLineString(JsonValue.readFile(filePath)).getProperty(
-    'coordinates',
-  );
-  const points = coordinates.getItems(2).map((item) => item.getPosition());
-  if (getPathLengthM(points) > MAX_PATH_LENGTH_M) {
-    throw coordinates.createError(`at most ${MAX_PATH_LENGTH_M} m long`);
-  }
-  return points;
-}
-
-function findLineString(geoJson: JsonValue): JsonValue {
-  const type = geoJson.getProperty('type');
-  switch (type.value) {
-    case 'LineString':
-      return geoJson;
-    case 'Feature':
-      return findLineString(geoJson.getProperty('geometry'));
-    case 'FeatureCollection': {
-      const features = geoJson.getProperty('features');
-      const items = features.getItems();
-      if (items.length !== 1) throw features.createError('exactly one feature');
-      return findLineString(items[0]);
-    }
-    default:
-      throw type.createError('"LineString"');
-  }
+  const json = readJsonFile(filePath, FILE_SCHEMA);
+  const member = json.type === 'FeatureCollection' ? json.features[0] : json;
+  return (member.type === 'Feature' ? member.geometry : member).coordinates;
 }

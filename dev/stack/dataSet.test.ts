@@ -41,15 +41,13 @@ describe('readDataSet', () => {
     const filePath = writeDataSet({ roads: ['missing.osm'] });
 
     expect(() => readDataSet(filePath)).toThrow(
-      '$.roads[0] must be the path of an existing file',
+      'roads.0: must be the path of an existing file',
     );
   });
 
   it('names the invalid field', () => {
     const filePath = writeDataSet({ startPosition: { lat: 95, lon: 0 } });
 
-    expect(() => readDataSet(filePath)).toThrow(
-      '$.startPosition.lat must be a latitude',
-    );
+    expect(() => readDataSet(filePath)).toThrow('startPosition.lat: Too big');
   });
 });

@@ -1,9 +1,11 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import { z } from 'zod';
+
 import type { LatLon } from '@scoring';
 
-import { JsonValue } from '../commands/JsonValue';
+import { readJsonFile } from '../commands/readJsonFile';
 import { SAMPLE_PLACES } from '../sampleData/samplePlaces';
 
 /** The input files of the server's importers. */
@@ -19,36 +21,29 @@ export interface CustomDataSet extends DataSet {
 
 /** The file paths in a data set file are relative to it. */
 export function readDataSet(filePath: string): CustomDataSet {
-  const json = JsonValue.readFile(filePath);
-  const resolvePath = (item: JsonValue): string => {
-    const resolvedPath = path.resolve(path.dirname(filePath), item.getString());
-    if (!existsSync(resolvedPath))
-      throw item.createError('the path of an existing file');
-    return resolvedPath;
-  };
-  const readOptions = (options: JsonValue): Record<string, string> =>
-    Object.fromEntries(
-      Object.keys(options.value ?? {}).map((name) => [
-        name,
-        options.getProperty(name).getString(),
-      ]),
-    );
-  const position = json.getProperty('startPosition');
-
-  return {
-    startPosition: {
-      lat: position.getProperty('lat').getLatitude(),
-      lon: position.getProperty('lon').getLongitude(),
-    },
-    roads: json.getProperty('roads').getItems(1).map(resolvePath),
-    crashes: json
-      .getProperty('crashes')
-      .getItems()
-      .map((item) => ({
-        files: item.getProperty('files').getItems(1).map(resolvePath),
-        options: readOptions(item.getProperty('options')),
-      })),
-  };
+  const filePaths = z
+    .array(
+      z
+        .string()
+        .transform((item) => path.resolve(path.dirname(filePath), item))
+        .refine(existsSync, 'must be the path of an existing file'),
+    )
+    .min(1);
+  const crashImport = z.object({
+    files: filePaths,
+    options: z.record(z.string(), z.string()).default({}),
+  });
+  return readJsonFile(
+    filePath,
+    z.object({
+      startPosition: z.object({
+        lat: z.number().min(-90).max(90),
+        lon: z.number().min(-180).max(180),
+      }),
+      roads: filePaths,
+      crashes: z.array(crashImport),
+    }),
+  );
 }
 
 /** The data set named by `DATA_SET`; null stands for the sample data. */

@@ -6,15 +6,16 @@ import {
   isPointCovered,
   type LatLon,
 } from '@scoring';
+import { AREA_SCHEMA } from '../../geometry/geojson-schemas';
 import { getPolygonBounds } from '../positions';
 import { readJsonFile } from '../reading/input-file';
+import { parseWithSchema } from '../reading/parse-with-schema';
 import { buildCrashHull } from './crash-hull';
 import {
   type ClassifiedRoad,
   type RoadSurvey,
   surveyMotorways,
 } from './survey-motorways';
-import { parseGeoJsonArea } from './parse-geojson-area';
 import { bufferLines, PolygonPlane, simplifyShape } from './polygon-plane';
 import { getRegionBoundary } from './region-boundary';
 import { assertCrashesSpanRegion } from './region-span';
@@ -87,7 +88,11 @@ async function buildOutline(
   const area =
     coverage === 'hull'
       ? buildCrashHull(crashes, plane)
-      : plane.projectPolygon(await readJsonFile(coverage, parseGeoJsonArea));
+      : plane.projectPolygon(
+          await readJsonFile(coverage, (json) =>
+            parseWithSchema(AREA_SCHEMA, json),
+          ),
+        );
   return intersect(limitVertexCount(area), boundary, FillRule.NonZero);
 }
 

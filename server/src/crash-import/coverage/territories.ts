@@ -35,7 +35,7 @@ export function listUsStates(): Territory[] {
   );
 }
 
-export function convertToMultiPolygon(
+function convertToMultiPolygon(
   geometry: Polygon | MultiPolygon,
 ): CoveragePolygon {
   const coordinates =

@@ -2,6 +2,7 @@ import { JSONParser } from '@streamparser/json';
 import { z } from 'zod';
 import { REGION_CODES, type RegionCode } from '@rules/regions';
 import { getHotspotWeight, type Hotspot, isPointCovered } from '@scoring';
+import { HOTSPOT_SCHEMA } from '../../hotspots/hotspot-schema';
 import { getRegionBoundary } from '../coverage/region-boundary';
 import { comparePositions } from '../positions';
 import {
@@ -12,32 +13,12 @@ import {
 import { parseWithSchema } from './parse-with-schema';
 import { RowTally, type SkipReason } from './row-tally';
 
-const MAX_CRASH_COUNT = 1_000_000;
-const MAX_PERIOD_YEARS = 100;
-const MAX_TEXT_LENGTH = 200;
-
 /** Allows for a weight that was rounded to one decimal. */
 const WEIGHT_TOLERANCE = 0.051;
 
-/** PostgreSQL's text holds neither NUL nor an unpaired surrogate. */
-const text = z
-  .string()
-  .min(1)
-  .max(MAX_TEXT_LENGTH)
-  .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'must not contain control characters');
-const crashCount = z.int().min(0).max(MAX_CRASH_COUNT);
-
-const HOTSPOT_SCHEMA = z.object({
-  id: text,
+const ELEMENT_SCHEMA = HOTSPOT_SCHEMA.extend({
   regionCode: z.enum(REGION_CODES),
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
-  fatal: crashCount,
-  serious: crashCount,
-  slight: crashCount,
-  periodYears: z.int().min(1).max(MAX_PERIOD_YEARS),
   weight: z.number().optional(),
-  roadNames: z.array(text).default([]),
 });
 
 export interface HotspotReading {
@@ -77,7 +58,7 @@ export async function readHotspots(
 }
 
 function parseHotspot(json: unknown): Hotspot {
-  const hotspot = parseWithSchema(HOTSPOT_SCHEMA, json);
+  const hotspot = parseWithSchema(ELEMENT_SCHEMA, json);
   const weight = getHotspotWeight(hotspot);
   if (Math.abs((hotspot.weight ?? weight) - weight) > WEIGHT_TOLERANCE) {
     throw new Error(

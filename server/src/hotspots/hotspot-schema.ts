@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+const MAX_CRASH_COUNT = 1_000_000;
+const MAX_PERIOD_YEARS = 100;
+const MAX_TEXT_LENGTH = 200;
+
+/** PostgreSQL's `text` type rejects NUL and unpaired surrogates. */
+const text = z
+  .string()
+  .min(1)
+  .max(MAX_TEXT_LENGTH)
+  .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'must not contain control characters');
+const crashCount = z.int().min(0).max(MAX_CRASH_COUNT);
+
+/** A hotspot in an input file of `import-hotspots`, `score-route` or `replay-track`. */
+export const HOTSPOT_SCHEMA = z.object({
+  id: text,
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+  fatal: crashCount,
+  serious: crashCount,
+  slight: crashCount,
+  periodYears: z.int().min(1).max(MAX_PERIOD_YEARS),
+  roadNames: z.array(text).default([]),
+});
