@@ -5,7 +5,7 @@ import type { CoveragePolygon, LatLon } from './types';
 const EDGES_PER_STRIP = 4;
 const MAX_STRIP_COUNT = 4096;
 
-/** An extra crossing costs one point test, while a missed one misplaces a whole range. */
+/** Accepts near-intersections: a false crossing adds one point test, but a missed crossing misclassifies a range. */
 const CROSSING_TOLERANCE = 1e-9;
 
 interface Edge {
@@ -13,14 +13,14 @@ interface Edge {
   north: LatLon;
   minLon: number;
   maxLon: number;
-  /** What the edge adds to the winding number of the points to its west. */
+  /** The edge's contribution to the winding number of the points west of it. */
   winding: number;
 }
 
 /**
- * A polygon's edges, bucketed into strips of latitude so that a query reads few
- * of them. Shells wind +1 and holes -1 whatever their orientation in the input,
- * which keeps overlapping shells covered and overlapping holes uncovered.
+ * Indexes a polygon's edges by latitude strip. Shells have winding number +1 and
+ * holes -1 regardless of ring orientation, so overlapping shells are inside and
+ * overlapping holes are outside.
  */
 export class PolygonIndex {
   private readonly strips: Edge[][];
@@ -67,7 +67,7 @@ export class PolygonIndex {
     return windingNumber > 0;
   }
 
-  /** The unordered offsets at which the path meets the boundary; some may repeat. */
+  /** The offsets at which the path intersects the boundary, unordered and with duplicates. */
   listCrossingOffsetsM({ vertices }: MeasuredPath): number[] {
     const offsetsM: number[] = [];
     for (let index = 1; index < vertices.length; index++) {
@@ -130,7 +130,7 @@ function isCounterClockwise(points: LatLon[]): boolean {
   return doubleArea > 0;
 }
 
-/** The fraction of the segment at which it meets the edge; null when it does not or is parallel. */
+/** The fraction of the segment at its intersection with the edge; null when they are disjoint or parallel. */
 function findCrossingFraction(
   start: LatLon,
   end: LatLon,

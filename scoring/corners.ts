@@ -6,24 +6,24 @@ import {
 } from './geodesy';
 import type { LatLon, TrackPoint } from './types';
 
-/** Below this length a chord stays within GPS error of the corner that it cuts. */
+/** A shorter chord deviates from the driven path by less than the GPS error. */
 const MIN_CHORD_LENGTH_M = 20;
 
-/** A smaller change of bearing is a bend or noise; a larger one is a U-turn. */
+/** A bearing change below `MIN_TURN_DEG` is a curve or noise; one above `MAX_TURN_DEG` is a U-turn. */
 const MIN_TURN_DEG = 15;
 const MAX_TURN_DEG = 135;
 
-/** A chord within this angle of a bearing continues the same road. */
+/** The largest angle between a chord and a bearing that `isStraight` accepts. */
 const MAX_STRAIGHT_DEVIATION_DEG = 12;
 
-/** A receiver's bearing is arbitrary when it barely moves. */
+/** `bearingDeg` is unreliable below this speed. */
 const MIN_BEARING_SPEED_MPS = 1;
 
-/** The corner must be reachable at this much above the highest speed in evidence. */
+/** `isReachable` adds this to the highest reported or implied speed. */
 const SPEED_ALLOWANCE_MPS = 8;
 
-/** A sideways shift of less than this is a lane change, a bend or noise. */
-const MIN_SIDESTEP_M = 40;
+/** A smaller lateral displacement is a lane change, a curve or noise. */
+const MIN_LATERAL_SHIFT_M = 40;
 
 interface Leg {
   bearingDeg: number;
@@ -36,8 +36,8 @@ interface LegBearings {
 }
 
 /**
- * The corners that the chord from `points[index - 1]` to `points[index]` cuts,
- * as far as the bearings show them and a car can have driven them.
+ * Estimates the turn vertices between `points[index - 1]` and `points[index]` from
+ * their bearings. Empty when the resulting path is too long for the elapsed time.
  */
 export function findCorners(
   points: readonly TrackPoint[],
@@ -57,7 +57,7 @@ export function findCorners(
   if (turnSizeDeg > MAX_TURN_DEG) return [];
   const legs =
     turnSizeDeg < MIN_TURN_DEG
-      ? listSidestepLegs(chord, bearings)
+      ? listLateralShiftLegs(chord, bearings)
       : listTurnLegs(chord, bearings);
   if (!isReachable(from, to, chord, legs)) return [];
 
@@ -83,8 +83,8 @@ function listTurnLegs(chord: Leg, { firstDeg, secondDeg }: LegBearings): Leg[] {
   ];
 }
 
-/** A move to a parallel street. The cross street is unknown, and halfway errs least. */
-function listSidestepLegs(
+/** Three legs to a parallel street. `crossLeg` is at the midpoint, which minimizes the maximum error. */
+function listLateralShiftLegs(
   chord: Leg,
   { firstDeg, secondDeg }: LegBearings,
 ): Leg[] {
@@ -95,7 +95,7 @@ function listSidestepLegs(
     return [];
   const bearingDeg = firstDeg + getTurnDeg(firstDeg, secondDeg) / 2;
   const rightM = chord.lengthM * getSine(chord.bearingDeg - bearingDeg);
-  if (Math.abs(rightM) < MIN_SIDESTEP_M) return [];
+  if (Math.abs(rightM) < MIN_LATERAL_SHIFT_M) return [];
 
   const forwardM = chord.lengthM * getSine(chord.bearingDeg - bearingDeg + 90);
   const halfLeg = { bearingDeg, lengthM: forwardM / 2 };
@@ -125,7 +125,7 @@ function isReachable(
   );
 }
 
-/** With only one bearing, which the chord clearly leaves, the turn is taken as a right angle. */
+/** Assumes a 90° turn when only one bearing is known and it deviates from `chordDeg`. */
 function findLegBearings(
   points: readonly TrackPoint[],
   index: number,
@@ -141,7 +141,7 @@ function findLegBearings(
   return { firstDeg: firstDeg ?? otherDeg, secondDeg: secondDeg ?? otherDeg };
 }
 
-/** A stopped car faces along the road on which it arrived or left without turning. */
+/** For a stationary point, falls back to the bearing of an adjacent straight segment. */
 function findBearingDeg(
   points: readonly TrackPoint[],
   index: number,

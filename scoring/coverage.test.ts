@@ -18,7 +18,7 @@ describe('isPointCovered', () => {
     ['inside a hole', 2.5, false],
     ['inside two overlapping holes', 3.5, false],
     ['outside the shell', 11, false],
-  ])('for a point %s gives %s', (_description, degrees, isExpected) => {
+  ])('for a point %s returns %s', (_description, degrees, isExpected) => {
     const polygon = createPolygon([
       createSquare(0, 10),
       createSquare(2, 4),
@@ -30,7 +30,7 @@ describe('isPointCovered', () => {
     );
   });
 
-  it('covers the overlap of two shells of opposite orientation', () => {
+  it('returns true in the overlap of two shells of opposite orientation', () => {
     const polygon = createPolygon(
       [createSquare(0, 4)],
       [createSquare(2, 6).reverse()],
@@ -39,7 +39,7 @@ describe('isPointCovered', () => {
     expect(isPointCovered({ lat: 3, lon: 3 }, polygon)).toBe(true);
   });
 
-  it('covers an island inside a hole', () => {
+  it('returns true in a shell that is nested in a hole', () => {
     const polygon = createPolygon(
       [createSquare(0, 10), createSquare(2, 8)],
       [createSquare(4, 6)],
@@ -48,13 +48,13 @@ describe('isPointCovered', () => {
     expect(isPointCovered({ lat: 5, lon: 5 }, polygon)).toBe(true);
   });
 
-  it('covers nothing with an empty polygon', () => {
+  it('returns false for an empty polygon', () => {
     expect(isPointCovered({ lat: 0, lon: 0 }, createPolygon())).toBe(false);
   });
 });
 
 describe('getCoveredLengthM', () => {
-  it('leaves out a hole narrower than a segment', () => {
+  it('excludes a hole narrower than a segment', () => {
     const hole = createBoxRing({
       south: 0.5001,
       north: 0.5002,

@@ -11,7 +11,7 @@ interface RegionShare<Region> {
   lengthM: number;
 }
 
-/** Indexed once per polygon object: reuse the object, and never mutate it. */
+/** Keyed by object identity, so a `CoveragePolygon` must not be mutated. */
 const polygonIndexes = new WeakMap<CoveragePolygon, PolygonIndex>();
 
 export function isPointCovered(
@@ -45,7 +45,7 @@ export function measureRegionShares<Region extends CoveredArea>(
     .concat(0, path.lengthM)
     .sort((a, b) => a - b);
 
-  // Coverage is constant between consecutive crossings, so one point decides each range.
+  // Coverage is constant between consecutive crossings, so each range is classified by its midpoint.
   const shares = regions.map((region) => ({ region, lengthM: 0 }));
   for (let index = 1; index < boundariesM.length; index++) {
     const lengthM = boundariesM[index] - boundariesM[index - 1];

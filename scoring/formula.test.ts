@@ -1,13 +1,13 @@
 import { getHotspotWeight, getRiskBand, getScore } from './formula';
 
 describe('getHotspotWeight', () => {
-  it('weighs fatal 10, serious 3 and slight 1, per year', () => {
+  it('returns (10 * fatal + 3 * serious + slight) / periodYears', () => {
     const crashes = { fatal: 1, serious: 2, slight: 4, periodYears: 5 };
 
     expect(getHotspotWeight(crashes)).toBe(4);
   });
 
-  it.each([0, -1, NaN])('refuses a period of %d years', (periodYears) => {
+  it.each([0, -1, NaN])('rejects a period of %d years', (periodYears) => {
     const crashes = { fatal: 1, serious: 0, slight: 0, periodYears };
 
     expect(() => getHotspotWeight(crashes)).toThrow(
@@ -17,7 +17,7 @@ describe('getHotspotWeight', () => {
 });
 
 describe('getScore', () => {
-  it('rounds every half point up', () => {
+  it('rounds every x.5 score up', () => {
     const lowerScores = [...Array(100).keys()];
 
     const scores = lowerScores.map((score) => getScore((score + 0.5) / 100));
@@ -25,7 +25,7 @@ describe('getScore', () => {
     expect(scores).toEqual(lowerScores.map((score) => score + 1));
   });
 
-  it('rounds just under a half point down', () => {
+  it('rounds 28.4999 down', () => {
     expect(getScore(0.284999)).toBe(28);
   });
 
@@ -42,7 +42,7 @@ describe('getRiskBand', () => {
     [66, 'moderate'],
     [67, 'high'],
     [100, 'high'],
-  ])('gives %d the band %s', (score, expectedBand) => {
+  ])('maps score %d to band %s', (score, expectedBand) => {
     expect(getRiskBand(score)).toBe(expectedBand);
   });
 });

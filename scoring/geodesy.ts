@@ -13,12 +13,12 @@ export function getMetersPerLonDegree(lat: number): number {
   return METERS_PER_DEGREE * cos(lat * RADIANS_PER_DEGREE);
 }
 
-/** A point with its earth-centred Cartesian coordinates, in metres. */
+/** A point with its Earth-centered Cartesian coordinates, in meters. */
 export interface Vertex extends LatLon {
   x: number;
   y: number;
   z: number;
-  /** Distance from the start of the path that the vertex belongs to. */
+  /** Distance along the `MeasuredPath` from its first vertex. */
   offsetM: number;
 }
 
@@ -36,7 +36,7 @@ export function createVertex({ lat, lon }: LatLon): Vertex {
   };
 }
 
-/** Over 250 m, a chord is shorter than its arc by 0.00000002 m. */
+/** The straight-line distance. For a 250 m arc it is 2e-8 m shorter than `getDistanceM`. */
 export function getChordLengthM(from: Vertex, to: Vertex): number {
   const dx = to.x - from.x;
   const dy = to.y - from.y;

@@ -97,7 +97,7 @@ describe('findMatchingHotspots', () => {
 });
 
 describe('listHeaviestPasses', () => {
-  it('gives the heaviest first, and the earlier among equals', () => {
+  it('sorts by descending weight, then by offsetM', () => {
     const passes = [1, 5, 3, 5].map((weight, offsetM) => ({
       hotspot: createHotspot({ weight }),
       offsetM,

@@ -11,7 +11,7 @@ import type { Hotspot, HotspotPass, LatLon, PathRange } from './types';
 
 export const MATCH_RADIUS_M = 30;
 
-/** The extra metre absorbs the planar approximation of a grid search. */
+/** Exceeds `MATCH_RADIUS_M` by 1 m to allow for the planar approximation in `listSearchBoxes`. */
 export const SEARCH_MARGIN_M = MATCH_RADIUS_M + 1;
 
 /** Floating-point error of a computed length, so that exact boundaries are inclusive. */
@@ -48,7 +48,7 @@ export function matchHotspots(
   return passes.sort(comparePasses);
 }
 
-/** The `count` heaviest passes, heaviest first; the earlier among equals. */
+/** The `count` passes with the highest `weight`, in descending order. Ties resolve by `offsetM`. */
 export function listHeaviestPasses<Pass extends HotspotPass>(
   passes: readonly Pass[],
   count: number,
@@ -58,7 +58,7 @@ export function listHeaviestPasses<Pass extends HotspotPass>(
     .slice(0, count);
 }
 
-/** The id breaks ties, so that the phone and the server agree whatever their row order. */
+/** Ties resolve by `id`, so the order is independent of the order of the input rows. */
 function comparePasses(a: HotspotPass, b: HotspotPass): number {
   return a.offsetM - b.offsetM || (a.hotspot.id < b.hotspot.id ? -1 : 1);
 }
@@ -98,7 +98,13 @@ function findFirstApproach(
       if (projection.distanceM > MAX_DISTANCE_M) {
         reachableFromM = end.offsetM + projection.distanceM - MAX_DISTANCE_M;
       } else if (!isInGap(vertices, index, gaps)) {
-        return followApproach(target, vertices, gaps, index + 1, projection);
+        return refineClosestApproach(
+          target,
+          vertices,
+          gaps,
+          index + 1,
+          projection,
+        );
       }
     }
   }
@@ -106,7 +112,7 @@ function findFirstApproach(
 }
 
 /** Improves on `first` for as long as the segments from `startIndex` come closer. */
-function followApproach(
+function refineClosestApproach(
   target: Vertex,
   vertices: readonly Vertex[],
   gaps: readonly PathRange[],

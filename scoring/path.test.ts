@@ -22,11 +22,11 @@ describe('measurePath', () => {
     { lat: 91, lon: 0 },
     { lat: 0, lon: -181 },
     { lat: 0, lon: Infinity },
-  ])('refuses the point %j by its index', (point) => {
+  ])('rejects the point %j and names its index', (point) => {
     expect(() => measurePath([TEST_ORIGIN, point])).toThrow('points[1] must');
   });
 
-  it('refuses a path over 10,000 km', () => {
+  it('rejects a path over 10,000 km', () => {
     const points = [TEST_ORIGIN, { lat: -38, lon: 58 }];
 
     expect(() => measurePath(points)).toThrow('at most 10000000 m');
@@ -47,7 +47,7 @@ describe('slicePath', () => {
 });
 
 describe('projectOntoPath', () => {
-  it('gives the offset of the nearest point and the distance to it', () => {
+  it('returns the offset of the nearest point and the distance to it', () => {
     const target = createHotspotNearRoute(CORNER_ROUTE, {
       alongM: 320,
       offsetM: -45,

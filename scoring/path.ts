@@ -8,7 +8,7 @@ import {
 import { subdividePath } from './subdivision';
 import type { LatLon } from './types';
 
-/** Distinct consecutive vertices, close enough to treat each segment as straight. */
+/** Consecutive `vertices` are distinct and at most 250 m apart, so chords approximate arcs. */
 export interface MeasuredPath {
   vertices: Vertex[];
   lengthM: number;
@@ -74,7 +74,7 @@ export function projectOntoSegment(
   };
 }
 
-/** The point of the path nearest to `target`; the earliest among equals. */
+/** The point of the path nearest to `target`. Ties resolve to the smallest offset. */
 export function projectOntoPath(
   target: LatLon,
   points: readonly LatLon[],
@@ -102,7 +102,7 @@ export function projectOntoPath(
   };
 }
 
-/** The part of the path between two offsets, which are clamped to its ends. */
+/** The subpath from `startM` to `endM`, both clamped to the path length. */
 export function slicePath(
   points: readonly LatLon[],
   startM: number,

@@ -35,7 +35,7 @@ const KEY_WEST = { lat: 24.55, lon: -81.8 };
 const SHETLAND = { lat: 60.8, lon: -0.85 };
 const GREENWICH = { lat: 51.48, lon: 0 };
 
-/** Within this distance of the radius, rounding decides. */
+/** Hotspots this close to the match radius are excluded, because rounding determines their result. */
 const BOUNDARY_TOLERANCE_M = 0.001;
 
 const bearings = fc.integer({ min: 0, max: 359 });
@@ -64,7 +64,7 @@ const routes = fc
     return isLoop ? [...route, ...route] : route;
   });
 
-/** Hotspots up to 45 m from a point of the route, many of them within centimetres of 30 m. */
+/** Hotspots up to 45 m from a point of the route, many of them within centimeters of 30 m. */
 const scenarios = routes.chain((route) => {
   const hotspot = fc
     .record({
@@ -116,7 +116,7 @@ function assertForScenarios(
   );
 }
 
-describe('from Key West to Shetland', () => {
+describe('at latitudes from 24.55 to 60.8', () => {
   it('matches exactly the hotspots that the geodesic reference matches', () => {
     assertForScenarios((route, hotspots) => {
       const passes = findMatchingHotspots(route, hotspots);
@@ -129,7 +129,7 @@ describe('from Key West to Shetland', () => {
     });
   });
 
-  it("gives the reference's exposure", () => {
+  it('returns the exposure of the geodesic reference', () => {
     assertForScenarios((route, hotspots) => {
       const expectedWeight = listReferenceMatches(route, hotspots).reduce(
         (sum, { weight }) => sum + weight,
@@ -143,7 +143,7 @@ describe('from Key West to Shetland', () => {
     });
   });
 
-  it('gives the same exposure in both directions', () => {
+  it('returns the same exposure in both directions', () => {
     assertForScenarios((route, hotspots) => {
       const reversed = [...route].reverse();
 
@@ -182,7 +182,7 @@ describe('covered length', () => {
       .map(createStar);
   }
 
-  it('equals the count of covered points sampled every metre', () => {
+  it('equals the count of covered points sampled every meter', () => {
     const property = fc.property(
       createStars(400, 1200),
       createStars(20, 300),
@@ -210,7 +210,7 @@ describe('covered length', () => {
 });
 
 describe('high-risk stretches', () => {
-  it('are as many as the merged windows of a metre-by-metre search', () => {
+  it('equal in count the merged windows of a brute-force search at 1 m steps', () => {
     const lengthM = 10_000;
     const passLists = fc.array(
       fc.record({

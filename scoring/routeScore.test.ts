@@ -67,34 +67,37 @@ describe('scoreRoute', () => {
   it.each([
     [499.99, { status: 'unscored', reason: 'tooShort' }],
     [500, { status: 'scored' }],
-  ])('for a length of %d m gives %j', (lengthM, expected) => {
+  ])('for a length of %d m returns %j', (lengthM, expected) => {
     const route = createStraightRoute({ lengthM });
 
     expect(scoreRoute(route, [createRegion()])).toMatchObject(expected);
   });
 
-  it.each([0, 1, 3])('leaves %d identical points unscored', (pointCount) => {
-    const route = Array(pointCount).fill(TEST_ORIGIN);
+  it.each([0, 1, 3])(
+    'returns tooShort for %d identical points',
+    (pointCount) => {
+      const route = Array(pointCount).fill(TEST_ORIGIN);
 
-    expect(scoreRoute(route, [createRegion()])).toEqual({
-      status: 'unscored',
-      reason: 'tooShort',
-      distanceM: 0,
-      coveredShare: 0,
-    });
-  });
+      expect(scoreRoute(route, [createRegion()])).toEqual({
+        status: 'unscored',
+        reason: 'tooShort',
+        distanceM: 0,
+        coveredShare: 0,
+      });
+    },
+  );
 
   it.each([
     [7999, { status: 'unscored', reason: 'outsideCoverage' }],
     [8000, { status: 'scored' }],
-  ])('with %d m of 10 km covered gives %j', (coveredM, expected) => {
+  ])('with %d m of 10 km covered returns %j', (coveredM, expected) => {
     const result = scoreRoute(TEN_KM_ROUTE, [createRegionUpTo(coveredM)]);
 
     expect(result).toMatchObject(expected);
     expect(result.coveredShare).toBeCloseTo(coveredM / 10_000, 6);
   });
 
-  it('leaves a route with no regions unscored', () => {
+  it('returns outsideCoverage when regions is empty', () => {
     expect(scoreRoute(TEN_KM_ROUTE, [])).toMatchObject({
       reason: 'outsideCoverage',
     });
@@ -109,7 +112,7 @@ describe('scoreRoute', () => {
     expect(scoreRoute(TEN_KM_ROUTE, regions).coveredShare).toBeCloseTo(0.6);
   });
 
-  it('refuses a region whose eRef is not positive', () => {
+  it('rejects a region whose eRef is not positive', () => {
     const region = { ...createRegionWithWeight(1), eRef: 0 };
 
     expect(() => scoreRoute(TEN_KM_ROUTE, [region])).toThrow(
@@ -139,11 +142,11 @@ describe('scoreRoute', () => {
       }),
     ];
 
-    it("divides each hotspot by its own region's reference", () => {
+    it("divides each hotspot by its own region's eRef", () => {
       expect(scoreRoute(TEN_KM_ROUTE, regions)).toMatchObject({ score: 50 });
     });
 
-    it('names the region with the longest share', () => {
+    it('returns the regionCode with the longest share', () => {
       expect(scoreRoute(TEN_KM_ROUTE, regions)).toMatchObject({
         regionCode: 'US-OR',
         eRef: 0.5,
@@ -156,7 +159,7 @@ describe('scorePlannedRoute', () => {
   it.each([
     ['destination', TEN_KM_ROUTE],
     ['origin', [...TEN_KM_ROUTE].reverse()],
-  ])('leaves a route unscored when its %s is uncovered', (_end, route) => {
+  ])('returns outsideCoverage when the %s is uncovered', (_end, route) => {
     expect(scorePlannedRoute(route, [createRegionUpTo(9900)])).toMatchObject({
       status: 'unscored',
       reason: 'outsideCoverage',
@@ -180,7 +183,7 @@ describe('findSaferChoiceIndex', () => {
     return { score, durationS };
   }
 
-  it('picks the lowest score, however slow', () => {
+  it('selects the lowest score regardless of durationS', () => {
     const candidates = [createCandidate(5, 600), createCandidate(2, 900)];
 
     expect(findSaferChoiceIndex(candidates)).toBe(1);
@@ -192,17 +195,17 @@ describe('findSaferChoiceIndex', () => {
     expect(findSaferChoiceIndex(candidates)).toBe(1);
   });
 
-  it('breaks a tie of exposures by time', () => {
+  it('breaks a tie of exposures by durationS', () => {
     const candidates = [createCandidate(2, 900), createCandidate(2, 600)];
 
     expect(findSaferChoiceIndex(candidates)).toBe(1);
   });
 
-  it('never picks an unscored route', () => {
+  it('never selects an unscored route', () => {
     expect(findSaferChoiceIndex([unscored, createCandidate(9, 600)])).toBe(1);
   });
 
-  it('gives null when no route is scored', () => {
+  it('returns null when no route is scored', () => {
     expect(findSaferChoiceIndex([unscored])).toBeNull();
   });
 });

@@ -26,7 +26,7 @@ export const MIN_SCORED_LENGTH_M = 500;
 export const MIN_COVERED_SHARE = 0.8;
 const MAX_GAP_SHARE = 0.5;
 
-/** Boundary crossings are located to about a millimetre. */
+/** Boundary crossings are located to about a millimeter. */
 const COVERAGE_TOLERANCE_M = 0.01;
 
 export interface RouteCandidate {
@@ -41,7 +41,7 @@ export function scoreRoute(
   return scorePath(measurePath(points), [], regions);
 }
 
-/** As `scoreRoute`, and both ends must be covered too. */
+/** Like `scoreRoute`, but also requires the first and last point to be covered. */
 export function scorePlannedRoute(
   points: readonly LatLon[],
   regions: readonly ScoringRegion[],

@@ -1,22 +1,22 @@
 import { expandBounds } from './bounds';
 import type { Bounds, LatLon } from './types';
 
-/** A run ends once its height plus width exceeds this, about 150 m. */
+/** The limit of latitude span plus longitude span of one box; about 150 m. */
 const RUN_SPAN_DEG = 0.0015;
 
-/** No region lies beyond this latitude, where a metre spans unboundedly many degrees. */
+/** The longitude margin diverges toward the poles. No region exceeds this latitude. */
 const MAX_LAT = 85;
 
-/** The surroundings of the run of segments from `firstIndex` to `lastIndex`. */
+/** The expanded bounds of the points from `firstIndex` to `lastIndex`. */
 export interface SearchBox extends Bounds {
   firstIndex: number;
   lastIndex: number;
 }
 
 /**
- * Covers everything within `marginM` of a subdivided path with small boxes, in
- * path order, so that a search costs per distance and not per point. Runs near a
- * pole or across the antimeridian, where no region lies, get no box.
+ * Boxes, in path order, whose union contains every position within `marginM` of
+ * the subdivided `points`. The box count is proportional to the path length.
+ * Segments above `MAX_LAT` or across the antimeridian are skipped.
  */
 export function listSearchBoxes(
   points: readonly LatLon[],

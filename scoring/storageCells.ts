@@ -14,7 +14,7 @@ export function getCellId(point: LatLon): number {
   return STORAGE_GRID.getCellId(point);
 }
 
-/** The distinct cells that can hold a hotspot matching the path. */
+/** The distinct ids of the cells within `SEARCH_MARGIN_M` of `points`. */
 export function listCellIdsAlong(points: readonly LatLon[]): number[] {
   const boxes = listSearchBoxes(subdividePath(points), SEARCH_MARGIN_M);
   return [...new Set(boxes.flatMap(listCellIdsIn))];

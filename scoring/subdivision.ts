@@ -4,20 +4,20 @@ import type { LatLon } from './types';
 /** Bounds the memory and time of subdivision. Seattle to Key West is 5,600 km. */
 export const MAX_PATH_LENGTH_M = 10_000_000;
 
-/** A chord of this length deviates from its arc by about a millimetre. */
+/** A chord of this length deviates from its arc by about a millimeter. */
 const MAX_SEGMENT_LENGTH_M = 250;
 
-/** A segment that spans fewer degrees is short at any latitude, and needs no trigonometry. */
+/** A segment below this span is shorter than `MAX_SEGMENT_LENGTH_M` at any latitude. */
 const SHORT_SEGMENT_SPAN_DEG = 0.002;
 
-/** Validates the points, and adds points along the great circle of each long segment. */
+/** Validates `points`, and splits each segment longer than `MAX_SEGMENT_LENGTH_M` along its great circle. */
 export function subdividePath(points: readonly LatLon[]): LatLon[] {
   const output: LatLon[] = [];
   let subdividedM = 0;
   for (let index = 0; index < points.length; index++) {
     const end = points[index];
     const { lat, lon } = end;
-    // The message omits the values, because errors reach logs and coordinates must not.
+    // The message omits `lat` and `lon`, because coordinates must not be logged.
     if (!(lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180)) {
       throw new RangeError(
         `points[${index}] must have lat from -90 to 90 and lon from -180 to 180`,

@@ -14,8 +14,8 @@ import type { TrackPoint } from './types';
 
 const ROUTE = createStraightRoute({ lengthM: 4000 });
 
-/** Drives `ROUTE` at 10 m/s with a point every 50 m, and none strictly between the offsets. */
-function createTrackWithSilence(startM: number, endM: number): TrackPoint[] {
+/** A track along `ROUTE` at 10 m/s and 50 m spacing, without the points between `startM` and `endM`. */
+function createTrackWithoutFixes(startM: number, endM: number): TrackPoint[] {
   return createTrack(ROUTE).filter(
     (_, index) => index * 50 <= startM || index * 50 >= endM,
   );
@@ -35,8 +35,8 @@ describe('gaps', () => {
     expect(buildTrackPath(track).gaps).toHaveLength(expectedCount);
   });
 
-  it('makes the segment from the parked position a gap', () => {
-    const [first, ...rest] = createTrackWithSilence(0, 150);
+  it('classifies the segment from the parked position as a gap', () => {
+    const [first, ...rest] = createTrackWithoutFixes(0, 150);
     const parked = { ...first, speedMps: 0, accuracyM: 0, bearingDeg: null };
 
     expect(buildTrackPath([parked, ...rest]).gaps).toEqual([
@@ -47,7 +47,7 @@ describe('gaps', () => {
   it('matches no hotspot inside a gap', () => {
     const hotspots = [createHotspotNearRoute(ROUTE, { alongM: 1500 })];
 
-    const result = scoreTrack(createTrackWithSilence(1000, 2000), [
+    const result = scoreTrack(createTrackWithoutFixes(1000, 2000), [
       createRegion({ hotspots }),
     ]);
 
@@ -59,7 +59,7 @@ describe('gaps', () => {
       createHotspotNearRoute(ROUTE, { alongM: 3000, weight: 1.5 }),
     ];
 
-    const result = scoreTrack(createTrackWithSilence(1000, 2000), [
+    const result = scoreTrack(createTrackWithoutFixes(1000, 2000), [
       createRegion({ hotspots }),
     ]);
 
@@ -73,8 +73,8 @@ describe('gaps', () => {
   it.each([
     [3000, { status: 'scored' }],
     [3050, { status: 'unscored', reason: 'mostlyGaps' }],
-  ])('with a gap from 1,000 to %d m of 4 km gives %j', (endM, expected) => {
-    const track = createTrackWithSilence(1000, endM);
+  ])('with a gap from 1,000 to %d m of 4 km returns %j', (endM, expected) => {
+    const track = createTrackWithoutFixes(1000, endM);
 
     expect(scoreTrack(track, [createRegion()])).toMatchObject(expected);
   });
@@ -98,7 +98,7 @@ describe('corner restoration', () => {
     expect(distanceM).toBeCloseTo(750, 0);
   });
 
-  it('matches the hotspot at a corner that the points cut', () => {
+  it('matches the hotspot at a restored corner', () => {
     const { corner, track } = createTurn(90);
     const hotspots = [createHotspot(corner)];
 
@@ -107,7 +107,7 @@ describe('corner restoration', () => {
     expect(requireScored(result).passes).toHaveLength(1);
   });
 
-  it('restores a turn next to a stop from the road that led to the stop', () => {
+  it('restores a turn next to a stop from the bearing of the preceding segment', () => {
     const { corner, track } = createTurn(60);
     track[2] = { ...track[2], speedMps: 0, bearingDeg: null };
 
@@ -116,7 +116,7 @@ describe('corner restoration', () => {
     expect(getDistanceM(points[3], corner)).toBeLessThan(0.1);
   });
 
-  it('takes the turn before the final stop as a right angle', () => {
+  it('assumes 90 degrees for a turn before the final stop', () => {
     const { corner, track } = createTurn(90);
     const stop = { ...track[3], speedMps: 0, bearingDeg: null };
 
@@ -176,7 +176,7 @@ describe('scoreTrack', () => {
     );
   });
 
-  it('leaves an empty track unscored', () => {
+  it('returns tooShort for an empty track', () => {
     expect(scoreTrack([], [createRegion()])).toMatchObject({
       reason: 'tooShort',
     });

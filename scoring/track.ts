@@ -10,7 +10,7 @@ import type {
   TrackScore,
 } from './types';
 
-/** Consecutive points further apart than both of these form a gap. */
+/** A segment that exceeds both `GAP_DURATION_MS` and `GAP_LENGTH_M` is a gap. */
 const GAP_DURATION_MS = 60_000;
 const GAP_LENGTH_M = 300;
 
@@ -23,7 +23,7 @@ export interface TrackPathPoint extends LatLon {
 export interface TrackPath {
   /** The recorded points with the restored corners between them. */
   points: TrackPathPoint[];
-  /** The ranges in which the road taken is unknown, in order. */
+  /** The unobserved ranges, in ascending order. */
   gaps: PathRange[];
   /** Includes the gaps. */
   distanceM: number;
@@ -91,7 +91,7 @@ function isGap(from: TrackPoint, to: TrackPoint, lengthM: number): boolean {
   return to.ts - from.ts > GAP_DURATION_MS && lengthM > GAP_LENGTH_M;
 }
 
-/** A detected trip begins at the parked position. That is not a fix, so it has no accuracy or bearing. */
+/** The recorder stores the parked position with `accuracyM` 0 and `bearingDeg` null. */
 function isParkedPosition(point: TrackPoint): boolean {
   return point.accuracyM === 0 && point.bearingDeg === null;
 }

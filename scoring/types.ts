@@ -12,7 +12,7 @@ export interface Bounds {
 
 export type RiskBand = 'low' | 'moderate' | 'high';
 
-/** Crashes, counted by their worst injury. */
+/** Crash counts by highest injury severity. */
 export interface CrashCounts {
   fatal: number;
   serious: number;
@@ -87,7 +87,7 @@ export interface ScoredRoute extends RouteMeasures {
   /** The reference exposure of `regionCode`. */
   eRef: number;
   totalWeight: number;
-  /** Hotspot weight per kilometre. */
+  /** Hotspot weight per kilometer. */
   exposure: number;
   /** The score before rounding and capping, divided by 100. */
   relativeExposure: number;

@@ -10,7 +10,7 @@ import { listWindowExposures } from './windows';
 
 const ROUTE = createStraightRoute({ lengthM: 8000 });
 
-/** Scores `ROUTE` with a reference of 10. */
+/** Scores `ROUTE` with `eRef` 10. */
 function scoreWithHotspots(
   ...hotspots: [alongM: number, weight: number, roadNames?: string[]][]
 ): ScoredRoute {
@@ -24,13 +24,13 @@ function scoreWithHotspots(
 }
 
 describe('high-risk stretches', () => {
-  it('finds none where a window only equals the reference', () => {
+  it('returns no stretch when the window exposure equals eRef', () => {
     const result = scoreWithHotspots([1000, 1], [1100, 2], [1200, 7]);
 
     expect(result.stretches).toEqual([]);
   });
 
-  it('finds a window that straddles a kilometre mark', () => {
+  it('detects a window that is not aligned to whole kilometers', () => {
     expect(scoreWithHotspots([1550, 6], [2540, 6]).stretches).toEqual([
       {
         startM: expect.closeTo(1450),
@@ -40,7 +40,7 @@ describe('high-risk stretches', () => {
     ]);
   });
 
-  it('finds none when the hotspots are over 1 km apart', () => {
+  it('returns no stretch when the hotspots are over 1 km apart', () => {
     expect(scoreWithHotspots([1500, 6], [2510, 6]).stretches).toEqual([]);
   });
 
@@ -50,19 +50,19 @@ describe('high-risk stretches', () => {
     expect(result.stretches).toHaveLength(1);
   });
 
-  it('keeps distant stretches apart', () => {
+  it('returns two stretches for hotspots 5 km apart', () => {
     const result = scoreWithHotspots([1000, 11], [6000, 11]);
 
     expect(result.stretches).toHaveLength(2);
   });
 
-  it('stays within the route', () => {
+  it('clamps startM and endM to the route', () => {
     const { stretches, distanceM } = scoreWithHotspots([0, 11], [8000, 11]);
 
     expect(stretches).toMatchObject([{ startM: 0 }, { endM: distanceM }]);
   });
 
-  it("takes the most frequent of its hotspots' road names", () => {
+  it("sets roadName to the most frequent of its hotspots' roadNames", () => {
     const result = scoreWithHotspots(
       [1000, 9, ['6th St']],
       [1200, 1, ['7th St', 'Market St']],
@@ -74,7 +74,7 @@ describe('high-risk stretches', () => {
 });
 
 describe('the profile', () => {
-  it('puts each hotspot in the section where it is passed', () => {
+  it('adds each weight to the section that contains its offsetM', () => {
     const { profile } = scoreWithHotspots([100, 5], [8000, 10]);
 
     expect(profile).toEqual([
@@ -96,7 +96,7 @@ describe('listWindowExposures', () => {
     expect(listWindowExposures(route, hotspots)).toEqual([1, 0, 4]);
   });
 
-  it('gives no window for a route under 1 km', () => {
+  it('returns no window for a route under 1 km', () => {
     const route = createStraightRoute({ lengthM: 999 });
 
     expect(listWindowExposures(route, [])).toEqual([]);

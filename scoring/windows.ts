@@ -13,7 +13,7 @@ const WINDOW_LENGTH_M = 1000;
 const CALIBRATION_STEP_M = 100;
 const PROFILE_SECTION_COUNT = 32;
 
-/** How far a stretch extends beyond its first and last hotspot. */
+/** The margin of a `RiskStretch` before its first pass and after its last. */
 const STRETCH_MARGIN_M = 100;
 
 export interface RelativePass extends HotspotPass {
@@ -37,7 +37,7 @@ export function listWindowExposures(
   return exposures;
 }
 
-/** Merges the overlapping 1 km windows whose exposure exceeds the reference. */
+/** Merges the overlapping 1 km windows whose summed `relativeWeight` exceeds 1. */
 export function findRiskStretches(
   passes: readonly RelativePass[],
   lengthM: number,
@@ -69,8 +69,8 @@ export function buildRiskProfile(
 }
 
 /**
- * For each pass, takes the shortest run of passes from it that exceeds the
- * reference, and returns the range swept by the windows that contain that run.
+ * For each pass, finds the shortest sequence from it whose summed `relativeWeight`
+ * exceeds 1, and returns the union of the windows that contain that sequence.
  */
 function listExceedingRanges(passes: readonly RelativePass[]): PathRange[] {
   const threshold = 1 + RATIO_TOLERANCE;
@@ -113,18 +113,24 @@ function filterPasses(
   return passes.filter(({ offsetM }) => offsetM >= startM && offsetM <= endM);
 }
 
-/** Ties go to the name with more weight, then to the one met first. */
+/** Ties resolve by summed `weight`, then by first occurrence. */
 function findMostFrequentRoadName(
   passes: readonly HotspotPass[],
 ): string | null {
-  const tallies = new Map<string, { count: number; weight: number }>();
+  const totalsByName = new Map<string, { count: number; weight: number }>();
   for (const { hotspot } of passes) {
     for (const name of hotspot.roadNames) {
-      const { count, weight } = tallies.get(name) ?? { count: 0, weight: 0 };
-      tallies.set(name, { count: count + 1, weight: weight + hotspot.weight });
+      const { count, weight } = totalsByName.get(name) ?? {
+        count: 0,
+        weight: 0,
+      };
+      totalsByName.set(name, {
+        count: count + 1,
+        weight: weight + hotspot.weight,
+      });
     }
   }
-  const ranking = [...tallies].sort(
+  const ranking = [...totalsByName].sort(
     ([, a], [, b]) => b.count - a.count || b.weight - a.weight,
   );
   return ranking.length > 0 ? ranking[0][0] : null;

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 
 test('coverage', async ({ page, phone, captureState }) => {
   await phone.openAsNewDriver();
@@ -7,10 +7,10 @@ test('coverage', async ({ page, phone, captureState }) => {
   );
   await phone.openTab('Settings');
   await page.getByRole('button', { name: /^Coverage/ }).click();
-  await expect(page.getByText('On this phone')).toBeVisible();
+  await page.getByText('On this phone').waitFor();
   await captureState('coverage-default');
 
-  // The sample town fits in one page: announce a second one, and never answer it.
+  // The sample dataset has one page. This route adds a `nextCursor` and leaves the second request pending.
   await page.route('**/hotspots?*', async (route) => {
     if (route.request().url().includes('cursor=')) return;
     const response = await route.fetch();
@@ -22,6 +22,6 @@ test('coverage', async ({ page, phone, captureState }) => {
     });
   });
   await page.getByRole('button', { name: 'Download Great Britain' }).click();
-  await expect(page.getByText(/Downloading… [45]\d%/)).toBeVisible();
+  await page.getByText(/Downloading… [45]\d%/).waitFor();
   await captureState('coverage-downloading');
 });

@@ -18,7 +18,7 @@ export const TEST_START_TIME = Date.UTC(2026, 0, 15, 8);
 
 let hotspotCount = 0;
 
-/** Heads north by default. */
+/** `bearingDeg` defaults to north. */
 export function createStraightRoute({
   lengthM = 1000,
   origin = TEST_ORIGIN,
@@ -27,7 +27,7 @@ export function createStraightRoute({
   return [origin, getDestinationPoint(origin, bearingDeg, lengthM)];
 }
 
-/** Follows each `[bearingDeg, lengthM]` leg in turn. */
+/** Appends one point for each `[bearingDeg, lengthM]` leg. */
 export function createRoute(
   legs: readonly (readonly [number, number])[],
   origin = TEST_ORIGIN,
@@ -44,7 +44,7 @@ export function createRoute(
   return route;
 }
 
-/** One slight crash in five years by default; `weight` follows the counts unless given. */
+/** One slight crash in five years by default; `weight` is computed from the counts unless overridden. */
 export function createHotspot(overrides: Partial<Hotspot> = {}): Hotspot {
   const hotspot = {
     id: `hotspot-${++hotspotCount}`,
@@ -125,7 +125,7 @@ export function createTrack(
   });
 }
 
-/** Narrows a result, and fails the test when it is unscored. */
+/** Narrows `result`; throws when its status is `unscored`. */
 export function requireScored<Scored extends ScoredRoute>(
   result: Scored | UnscoredRoute,
 ): Scored {

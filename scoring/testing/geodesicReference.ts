@@ -1,8 +1,8 @@
 import type { LatLon } from '../types';
 
 /*
- * Spherical trigonometry that shares no code or method with the implementation:
- * haversines and cross-track angles here, Cartesian chords and grids there.
+ * A test oracle based on haversines and cross-track angles. It is independent of
+ * `geodesy.ts` and `matching.ts`, which use Cartesian chords and a grid.
  */
 
 const RADIUS_M = 6_371_008.8;

@@ -1,12 +1,12 @@
 import { type Bounds, getCellId, hasOverlap, type Hotspot } from '@scoring';
 import type { RegionCoverage, VersionedRegion } from './hotspots.repository';
 
-/** Cells and hotspots together; about 60 MB. */
+/** The limit of cached cells plus cached hotspots; about 60 MB. */
 const MAX_ENTRY_COUNT = 200_000;
 
 /**
- * The coverage of every region and the cells read so far, for one state of the datasets. It only
- * grows, so a request can rely on it across an `await`; a stale or full cache is replaced whole.
+ * Caches all coverage polygons and the loaded cells for one `datasetFingerprint`. Entries are never
+ * evicted, so they remain valid across an `await`; `HotspotsService` replaces a stale or full instance.
  */
 export class DatasetCache {
   private readonly hotspotsByCellId = new Map<number, Hotspot[]>();

@@ -19,7 +19,7 @@ import {
 } from './hotspots.repository';
 import { formatPageCursor, parsePageCursor } from './page-cursor';
 
-/** About 90 kB compressed, which a slow mobile link delivers within the app's timeout. */
+/** A page is about 90 kB compressed, which downloads within the app's 10 s timeout on a slow link. */
 export const HOTSPOT_PAGE_SIZE = 5000;
 
 interface ScoringData {
@@ -72,7 +72,7 @@ export class HotspotsService {
     return (await this.loadScoringData(...paths)).regions;
   }
 
-  /** The regions of `loadRegionsAlong`, and the state of the datasets that they come from. */
+  /** The regions of `loadRegionsAlong`, with the `datasetFingerprint` at which they were read. */
   async loadScoringData(...paths: (readonly LatLon[])[]): Promise<ScoringData> {
     const cache = await this.loadCurrentCache();
     const { datasetFingerprint } = cache;
@@ -83,7 +83,7 @@ export class HotspotsService {
     const missingIds = cache.listMissingCellIds(cellIds);
     if (missingIds.length > 0) {
       const loaded = await this.repository.listHotspotsInCells(missingIds);
-      // An import has committed since the cache was checked.
+      // An import committed after `loadCurrentCache` returned.
       if (loaded.datasetFingerprint !== datasetFingerprint) {
         return this.loadScoringData(...paths);
       }

@@ -84,7 +84,7 @@ describe('GET /hotspots', () => {
     expect(lastPage.nextCursor).toBeNull();
   });
 
-  it('refuses the cursor of a replaced dataset', async () => {
+  it('returns 409 for the cursor of a replaced dataset', async () => {
     await saveDataset({ hotspots: createHotspots(HOTSPOT_PAGE_SIZE + 1) });
     const { nextCursor } = await fetchPage();
     await saveDataset();
@@ -107,7 +107,7 @@ describe('GET /hotspots', () => {
     expect(response.headers['content-encoding']).toBe('gzip');
   });
 
-  it('answers 304 to its ETag until the dataset changes', async () => {
+  it('returns 304 for a matching ETag, and 200 after the dataset changes', async () => {
     await saveDataset();
     const { etag } = (await api.get(FIRST_PAGE_PATH)).headers;
 
@@ -118,7 +118,7 @@ describe('GET /hotspots', () => {
     expect([unchanged.status, changed.status]).toEqual([304, 200]);
   });
 
-  it('answers 404, not an empty list, for a region without data', async () => {
+  it('returns 404 for a region without data', async () => {
     const response = await api.get('/hotspots?region=US-TX').expect(404);
 
     expect(response.body).toMatchObject({ code: 'region_has_no_data' });
@@ -131,11 +131,11 @@ describe('GET /hotspots', () => {
     'region=GB&cursor=a.-1',
     'region=GB&cursor=a.99999999999',
     'region=GB&cursor=%00',
-  ])('answers 422 to the query "%s"', async (query) => {
+  ])('returns 422 for the query "%s"', async (query) => {
     expect((await api.get(`/hotspots?${query}`)).status).toBe(422);
   });
 
-  it('answers 401 without a token', async () => {
+  it('returns 401 without a token', async () => {
     expect((await server.api.get(FIRST_PAGE_PATH)).status).toBe(401);
   });
 });
@@ -173,7 +173,7 @@ describe('loadRegionsAlong', () => {
     ).toEqual([]);
   });
 
-  it('adds the cells of a longer path to those that it has read', async () => {
+  it('loads the uncached cells of a longer path', async () => {
     const hotspots = [100, 5000].map((alongM) =>
       createHotspotNearRoute(ROUTE, { alongM }),
     );

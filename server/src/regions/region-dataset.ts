@@ -19,7 +19,7 @@ export interface CrashSource {
   coversWholeRegion: boolean;
 }
 
-/** Everything that is stored about a region's crash data, except its hotspots. */
+/** A row of `region_datasets`. */
 export interface RegionDataset {
   regionCode: RegionCode;
   datasetVersion: string;

@@ -28,7 +28,7 @@ it('lists Great Britain and 29 states', () => {
   ]);
 });
 
-it('describes a region with data', () => {
+it('returns the dataset fields of a region with data', () => {
   expect(regions).toContainEqual({
     regionCode: 'US-CA',
     name: 'California',
@@ -43,7 +43,7 @@ it('describes a region with data', () => {
   });
 });
 
-it('gives a region without data no coverage', () => {
+it('returns null dataset fields for a region without data', () => {
   expect(regions[0]).toMatchObject({
     regionCode: 'GB',
     datasetVersion: null,
@@ -52,6 +52,6 @@ it('gives a region without data no coverage', () => {
   });
 });
 
-it('answers 401 without a token', async () => {
+it('returns 401 without a token', async () => {
   expect((await server.api.get('/regions')).status).toBe(401);
 });

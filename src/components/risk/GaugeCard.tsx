@@ -16,7 +16,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A gauge with what it measures: beside it, or below it with large text. */
+/** Lays out `title` and `message` beside the gauge, or below it when `hasLargeText` is true. */
 export function GaugeCard({
   score,
   title,

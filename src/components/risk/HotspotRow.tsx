@@ -10,12 +10,12 @@ import { createStyleHook, RADIUS } from '@/theme';
 
 interface Props {
   hotspot: Hotspot;
-  /** Shown in a circle; without it the row has a warning icon. */
+  /** Replaces the leading warning icon. */
   rank?: number;
   trailing?: ReactNode;
 }
 
-/** Opens the hotspot's screen when pressed. */
+/** Navigates to `Hotspot` on press. */
 export function HotspotRow({ hotspot, rank, trailing }: Props): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui';
 import { SPACING, useTheme } from '@/theme';
 
 const MIN_BAR_HEIGHT = 3;
-/** The relative exposure that fills the chart's height. One scale makes routes comparable. */
+/** The relative exposure of a full-height bar. It is constant, so charts of different routes share a scale. */
 const FULL_HEIGHT_EXPOSURE = 2.5;
 
 interface Props {

@@ -15,7 +15,7 @@ import { SPACING } from '@/theme';
 
 interface Props {
   regionCodes: string[];
-  /** The dataset that a trip was scored with, when it may since have been replaced. */
+  /** The version that a trip was scored with; a note is shown when the current version differs. */
   datasetVersion?: string | null;
 }
 

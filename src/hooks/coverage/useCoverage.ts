@@ -1,14 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
-import {
-  useListRegionsQuery,
-  useRefreshRegionListMutation,
-} from '@/store/endpoints/hotspots';
+import { useCommand } from '@/hooks/common/useCommand';
+import { useServices } from '@/hooks/common/useServices';
+import { useListRegionsQuery } from '@/store/endpoints/hotspots';
 
 import { groupRegions, type RegionSection } from './groupRegions';
 
 interface CoverageState {
-  /** Null until the phone has a region list. */
+  /** Null until the region list has been fetched once. */
   sections: RegionSection[] | null;
   error: unknown;
   query: string;
@@ -19,8 +18,13 @@ interface CoverageState {
 export function useCoverage(): CoverageState {
   const [query, setQuery] = useState('');
   const { data: regions, error: readError, refetch } = useListRegionsQuery();
-  const [refreshList, { error: refreshError }] = useRefreshRegionListMutation();
-  useEffect(() => void refreshList(), [refreshList]);
+  const { hotspotCache } = useServices();
+  const { runCommand, error: refreshError } = useCommand();
+  const refreshList = useCallback(() => {
+    // `refreshError` reports the rejection.
+    runCommand(() => hotspotCache.refreshRegionList()).catch(() => {});
+  }, [hotspotCache, runCommand]);
+  useEffect(refreshList, [refreshList]);
 
   return {
     sections: regions ? groupRegions(regions, query) : null,
@@ -29,7 +33,7 @@ export function useCoverage(): CoverageState {
     setQuery,
     refresh: () => {
       void refetch();
-      void refreshList();
+      refreshList();
     },
   };
 }

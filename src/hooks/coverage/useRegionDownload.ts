@@ -2,12 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '@/hooks/common/toast';
 import { useConfirmation } from '@/hooks/common/useConfirmation';
-import {
-  useCancelDownloadMutation,
-  useDownloadRegionMutation,
-  useListDownloadsQuery,
-  useRemoveRegionMutation,
-} from '@/store/endpoints/hotspots';
+import { useServices } from '@/hooks/common/useServices';
+import { useListDownloadsQuery } from '@/store/endpoints/hotspots';
 import { getRegionName, type RegionCode } from '@rules/regions';
 
 interface RegionDownloadState {
@@ -22,9 +18,7 @@ export function useRegionDownload(regionCode: RegionCode): RegionDownloadState {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   const { data: downloads } = useListDownloadsQuery();
-  const [download] = useDownloadRegionMutation();
-  const [cancel] = useCancelDownloadMutation();
-  const [remove] = useRemoveRegionMutation();
+  const { hotspotCache } = useServices();
   const running = downloads?.find((item) => item.regionCode === regionCode);
 
   async function confirmRemoval(): Promise<void> {
@@ -35,7 +29,7 @@ export function useRegionDownload(regionCode: RegionCode): RegionDownloadState {
       icon: 'trash',
       isDestructive: true,
     });
-    if (isConfirmed) await remove(regionCode).unwrap();
+    if (isConfirmed) await hotspotCache.removeRegion(regionCode);
   }
 
   return {
@@ -43,9 +37,9 @@ export function useRegionDownload(regionCode: RegionCode): RegionDownloadState {
       ? running.downloadedCount / Math.max(1, running.hotspotCount)
       : null,
     startDownload: () =>
-      void download(regionCode).unwrap().catch(showErrorToast),
+      void hotspotCache.downloadRegion(regionCode).catch(showErrorToast),
     cancelDownload: () =>
-      void cancel(regionCode).unwrap().catch(showErrorToast),
+      void hotspotCache.cancelDownload(regionCode).catch(showErrorToast),
     removeRegion: () => void confirmRemoval().catch(showErrorToast),
   };
 }

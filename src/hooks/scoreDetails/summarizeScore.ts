@@ -25,7 +25,7 @@ export function summarizeScore(score: ScoredRoute): ScoreSummary {
       slight: countCrashes('slight'),
     },
     periodYears: periods.size === 1 ? hotspots[0].periodYears : null,
-    // Derived from the score, so that it also holds across regions and gaps.
+    // `relativeExposure` already accounts for per-region `eRef` values and for gaps.
     referenceWeight:
       score.relativeExposure > 0
         ? score.totalWeight / score.relativeExposure

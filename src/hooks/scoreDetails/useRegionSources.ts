@@ -6,7 +6,7 @@ export interface RegionSource extends DatasetSummary {
   regionCode: RegionCode;
 }
 
-/** The datasets of those of `regionCodes` that the phone knows, in order; null while loading. */
+/** The stored or listed dataset of each of `regionCodes` that has one; null while loading. */
 export function useRegionSources(regionCodes: string[]): RegionSource[] | null {
   const { data: regions, isLoading } = useListRegionsQuery();
   if (isLoading) return null;

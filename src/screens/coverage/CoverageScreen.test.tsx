@@ -32,7 +32,7 @@ it('loads the regions on a retry after the first attempt failed', async () => {
   expect(await screen.findByText('California')).toBeVisible();
 });
 
-it('offers an update when the server has newer data', async () => {
+it('shows the update button when the listed datasetVersion differs', async () => {
   const backend = createTestBackend();
   const phone = await TestPhone.create(backend);
   await phone.services.hotspotCache.downloadRegion('US-CA');

@@ -18,7 +18,7 @@ async function openScoreDetails(phone: TestPhone): Promise<void> {
   await userEvent.press(await screen.findByText('Why this score?'));
 }
 
-it('sets the route against the reference for its length', async () => {
+it('shows totalWeight and the reference weight for the route length', async () => {
   const { phone } = await setUpScoredTrip();
 
   await openScoreDetails(phone);
@@ -27,7 +27,7 @@ it('sets the route against the reference for its length', async () => {
   expect(screen.getByText('4.0 points a year')).toBeVisible();
 });
 
-it('says when the trip was scored with earlier data', async () => {
+it('shows a note when the trip has an outdated datasetVersion', async () => {
   const { phone, server } = await setUpScoredTrip();
   server.addRegion(createTestRegion({ fatal: 2 }));
   await phone.services.hotspotCache.refreshRegionList();

@@ -24,9 +24,9 @@ export interface Dataset extends DatasetSummary, MapBounds {
 
 export interface RegionStatus {
   regionCode: RegionCode;
-  /** What the server offers; null when it has no data for the region. */
+  /** The server's dataset; null when the server has none for the region. */
   listed: DatasetSummary | null;
-  /** What this phone scores with. */
+  /** The fully downloaded dataset that scoring reads. */
   stored: DatasetSummary | null;
   hasPartialDownload: boolean;
 }

@@ -18,7 +18,7 @@ import {
   setUpPhone,
 } from './testing/setUpPhone';
 
-describe('a refresh', () => {
+describe('dataset refresh', () => {
   async function setUpOutdatedPhone(ageMs: number) {
     const context = await setUpPhone();
     await context.cache.prefetchRegionAt(TEST_ORIGIN);
@@ -32,15 +32,18 @@ describe('a refresh', () => {
   it.each([
     [6, 'v2'],
     [7, 'v3'],
-  ])('after %d days leaves version %s', async (dayCount, expectedVersion) => {
-    const { cache } = await setUpOutdatedPhone(dayCount * millisecondsInDay);
+  ])(
+    'after %d days stores datasetVersion %s',
+    async (dayCount, expectedVersion) => {
+      const { cache } = await setUpOutdatedPhone(dayCount * millisecondsInDay);
 
-    await cache.refreshStaleRegions();
+      await cache.refreshStaleRegions();
 
-    expect((await loadRegion(cache)).datasetVersion).toBe(expectedVersion);
-  });
+      expect((await loadRegion(cache)).datasetVersion).toBe(expectedVersion);
+    },
+  );
 
-  it('keeps the whole old dataset in use until the new one is complete', async () => {
+  it('keeps the previous dataset active when the download is interrupted', async () => {
     const { cache, interceptLaterPages } = await setUpOutdatedPhone(
       7 * millisecondsInDay,
     );
@@ -62,7 +65,7 @@ describe('a refresh', () => {
     expect(await countStoredHotspots()).toBe(3);
   });
 
-  it('downloads nothing when the version is unchanged', async () => {
+  it('requests no page when datasetVersion is unchanged', async () => {
     const { cache, clock, listPageQueries } = await setUpPhone();
     await cache.downloadRegion('US-CA');
     await clock.advanceBy(7 * millisecondsInDay);
@@ -72,7 +75,7 @@ describe('a refresh', () => {
     expect(listPageQueries()).toHaveLength(3);
   });
 
-  it('stops scoring with a region that the server no longer lists', async () => {
+  it('omits a region that the server no longer lists', async () => {
     const { cache, phone } = await setUpOutdatedPhone(0);
 
     await phone.services.database.runTransaction((transaction) =>
@@ -85,7 +88,7 @@ describe('a refresh', () => {
     });
   });
 
-  it('loses no point of a drive that is recorded meanwhile', async () => {
+  it('preserves every track point that is recorded during the download', async () => {
     const parkedFix = createParkedFix(TEST_ORIGIN, TEST_START_TIME);
     const { fixes } = new GpsTrace(TEST_ORIGIN, TEST_START_TIME)
       .moveStraight(1500)
@@ -109,7 +112,7 @@ describe('a refresh', () => {
     );
   });
 
-  it('follows a return to the region from elsewhere', async () => {
+  it('runs when prefetchRegionAt re-enters the region after 2 hours', async () => {
     const { cache, clock } = await setUpOutdatedPhone(0);
     await cache.prefetchRegionAt(NEVADA_POINT);
     await clock.advanceBy(2 * millisecondsInHour);
@@ -119,7 +122,7 @@ describe('a refresh', () => {
     expect((await loadRegion(cache)).datasetVersion).toBe('v3');
   });
 
-  it('does not follow movement within the region', async () => {
+  it('does not run when prefetchRegionAt stays in the same region', async () => {
     const { cache } = await setUpOutdatedPhone(2 * millisecondsInHour);
 
     await cache.prefetchRegionAt(ROUTE[1]);
@@ -141,7 +144,7 @@ describe('removeRegion', () => {
     expect(await countStoredHotspots()).toBe(0);
   });
 
-  it('is not undone by the weekly refresh', async () => {
+  it('excludes the region from the weekly refresh', async () => {
     const { cache, clock } = await setUpPhone();
     await cache.downloadRegion('US-CA');
     await cache.removeRegion('US-CA');

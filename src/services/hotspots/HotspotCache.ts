@@ -19,10 +19,10 @@ import { HotspotReader } from './HotspotReader';
 
 const REFRESH_INTERVAL_MS = millisecondsInWeek;
 
-/** How long the region list is trusted after entering a region, or when a route has no coverage. */
+/** The maximum age of the region list after a region change, or for a path without coverage. */
 const RECENT_LIST_AGE_MS = millisecondsInHour;
 
-/** Crash hotspots on the phone, per region. Methods that use the network reject with an `ApiError`. */
+/** The local hotspot store, partitioned by region. Methods that use the network reject with an `ApiError`. */
 export class HotspotCache {
   private readonly reader: HotspotReader;
   private readonly downloader: HotspotDownloader;
@@ -38,7 +38,7 @@ export class HotspotCache {
     return this.reader.loadRegionsAlong(points);
   }
 
-  /** Downloads whatever `loadRegionsAlong` reports as missing. */
+  /** Downloads the regions that `loadRegionsAlong` reports as missing. */
   async downloadRegionsAlong(points: readonly LatLon[]): Promise<void> {
     let result = await this.loadRegionsAlong(points);
     const regions =
@@ -52,7 +52,7 @@ export class HotspotCache {
     }
   }
 
-  /** Downloads or refreshes the region at `point`. Never rejects: the next call tries again. */
+  /** Downloads or refreshes the region at `point`. Never rejects; the next call retries. */
   async prefetchRegionAt(point: LatLon): Promise<void> {
     try {
       const knownCode = await this.reader.findRegionCodeAt(point);
@@ -64,14 +64,14 @@ export class HotspotCache {
       if (regionCode) await this.downloader.downloadRegion(regionCode);
       this.enteredRegionCode = regionCode;
     } catch {
-      // Scoring reports the region as missing, so a failed prefetch hides nothing.
+      // After a failed prefetch, `loadRegionsAlong` reports the region as `missing`.
     }
   }
 
-  /** Checks for new datasets once a week, and finishes interrupted downloads. */
+  /** Refreshes the region list after `REFRESH_INTERVAL_MS`, and resumes interrupted downloads. */
   async refreshStaleRegions(): Promise<void> {
     await this.downloader.refreshRegionList(REFRESH_INTERVAL_MS);
-    await this.downloader.purgeRetiredDatasets();
+    await this.downloader.purgeObsoleteDatasets();
     const datasets = await selectDatasets(this.dependencies.database);
     await this.downloadRegions(
       datasets
@@ -80,7 +80,7 @@ export class HotspotCache {
     );
   }
 
-  /** Among the downloaded regions; empty when `bounds` spans over half a degree. */
+  /** Reads downloaded regions only. Empty when `bounds` spans more than 0.5°. */
   listHeaviestHotspots(bounds: MapBounds, limit: number): Promise<Hotspot[]> {
     return this.reader.listHeaviestHotspots(bounds, limit);
   }

@@ -9,9 +9,9 @@ import type { DownloadProgress } from './Dataset';
 import {
   deleteDataset,
   replaceRegionList,
-  retireDatasets,
+  markDatasetsObsolete,
   selectListFetchTime,
-  selectRetiredDatasetIds,
+  selectObsoleteDatasetIds,
 } from './datasetTable';
 import { deleteHotspotBatch } from './hotspotTable';
 import { RegionDownload } from './RegionDownload';
@@ -37,7 +37,7 @@ export class HotspotDownloader {
   async refreshRegionList(maxAgeMs: number): Promise<void> {
     const { clock, database } = this.dependencies;
     const fetchedAt = await selectListFetchTime(database);
-    // The absolute value keeps a list fetched under a wrong, later date from staying fresh.
+    // `Math.abs` expires a list whose `fetchedAt` is in the future after a clock change.
     const ageMs = Math.abs(clock.getTime() - (fetchedAt ?? -Infinity));
     if (ageMs < maxAgeMs) return;
 
@@ -71,7 +71,7 @@ export class HotspotDownloader {
     );
   }
 
-  /** Stops the region's download and deletes what it stored, keeping any complete dataset. */
+  /** Cancels the region's download and deletes its rows. An `active` dataset is kept. */
   cancelDownload(regionCode: RegionCode): Promise<void> {
     return this.discardDatasets(regionCode, ['downloading']);
   }
@@ -80,10 +80,10 @@ export class HotspotDownloader {
     return this.discardDatasets(regionCode, ['downloading', 'active']);
   }
 
-  /** Each batch is its own statement, so that other writes run in between. */
-  async purgeRetiredDatasets(): Promise<void> {
+  /** Deletes one batch per statement, so that other queued writes can interleave. */
+  async purgeObsoleteDatasets(): Promise<void> {
     const { database } = this.dependencies;
-    for (const datasetId of await selectRetiredDatasetIds(database)) {
+    for (const datasetId of await selectObsoleteDatasetIds(database)) {
       let deletedCount: number;
       do {
         deletedCount = await deleteHotspotBatch(database, datasetId);
@@ -98,9 +98,9 @@ export class HotspotDownloader {
   ): Promise<void> {
     this.downloads.get(regionCode)?.download.cancel();
     this.downloads.delete(regionCode);
-    await retireDatasets(this.dependencies.database, regionCode, states);
+    await markDatasetsObsolete(this.dependencies.database, regionCode, states);
     this.publishChanges();
-    await this.purgeRetiredDatasets();
+    await this.purgeObsoleteDatasets();
   }
 
   private async fetchRegionList(): Promise<void> {
@@ -130,7 +130,7 @@ export class HotspotDownloader {
     this.downloads.delete(regionCode);
     if (!download.progress) return;
     this.publishChanges();
-    await this.purgeRetiredDatasets();
+    await this.purgeObsoleteDatasets();
   }
 
   private publishChanges(): void {

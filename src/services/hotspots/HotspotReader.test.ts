@@ -22,7 +22,7 @@ const NEVADA = createRegion({
 });
 
 describe('loadRegionsAlong', () => {
-  it('reports missing data before the region list was ever fetched', async () => {
+  it('returns missing before the first fetch of the region list', async () => {
     const { cache } = await setUpPhone();
 
     expect(await cache.loadRegionsAlong(UNCOVERED_ROUTE)).toEqual({
@@ -31,7 +31,7 @@ describe('loadRegionsAlong', () => {
     });
   });
 
-  it('names the regions along the route that are not downloaded', async () => {
+  it('returns the regionCodes along the route that are not downloaded', async () => {
     const { cache, server } = await setUpPhone();
     server.addRegion(NEVADA);
     await cache.downloadRegion('US-CA');
@@ -42,7 +42,7 @@ describe('loadRegionsAlong', () => {
     });
   });
 
-  it('is ready with no region outside all coverage', async () => {
+  it('returns ready with no regions for an uncovered route', async () => {
     const { cache } = await setUpPhone();
     await cache.downloadRegionsAlong(UNCOVERED_ROUTE);
 
@@ -52,7 +52,7 @@ describe('loadRegionsAlong', () => {
     });
   });
 
-  it('gives the hotspots unchanged after a restart with the network off', async () => {
+  it('returns the hotspots unchanged after a restart while offline', async () => {
     const hotspot = createHotspot({
       id: '007',
       fatal: 1,
@@ -80,7 +80,7 @@ describe('loadRegionsAlong', () => {
     expect((await loadRegion(cache)).hotspots).toMatchObject([{ id: near.id }]);
   });
 
-  it('reports a route as missing when only a newer dataset covers it', async () => {
+  it('returns missing when only a newer dataset covers the route', async () => {
     const { cache, server } = await setUpPhone();
     await cache.downloadRegion('US-CA');
     server.addRegion(
@@ -97,7 +97,7 @@ describe('loadRegionsAlong', () => {
 });
 
 describe('listHeaviestHotspots', () => {
-  it('gives the heaviest inside the bounds', async () => {
+  it('returns the hotspots inside bounds by descending weight, up to limit', async () => {
     const { cache } = await setUpPhone([
       createHotspotNearRoute(ROUTE, { alongM: 100, weight: 1 }),
       createHotspotNearRoute(ROUTE, { alongM: 2000, weight: 2 }),

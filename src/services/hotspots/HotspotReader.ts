@@ -27,13 +27,13 @@ import {
 } from './datasetTable';
 import { selectHeaviestHotspots, selectHotspotsInCells } from './hotspotTable';
 
-/** An outdated dataset still scores a path, unless its successor covers this share more of it. */
+/** A region is `missing` when its listed dataset covers this share more of a path than its active one. */
 const MAX_UNSTORED_SHARE = 0.01;
 
-/** Ranking a larger area would hold the database for too long. */
+/** Bounds the duration of the query in `listHeaviestHotspots`, which blocks the database queue. */
 const MAX_RANKED_SPAN_DEG = 0.5;
 
-/** Reads the cache without the network. One transaction per read isolates it from a swap. */
+/** Reads the cache without the network. Each read is one transaction, isolated from `activateDataset`. */
 export class HotspotReader {
   /** Keyed by region and version. `scoring` indexes a polygon once per object. */
   private readonly polygons = new Map<string, CoveragePolygon>();
@@ -66,7 +66,7 @@ export class HotspotReader {
     });
   }
 
-  /** The region whose listed coverage holds the point, whether or not it is downloaded. */
+  /** The region whose listed polygon contains `point`, whether or not it is downloaded. */
   findRegionCodeAt(point: LatLon): Promise<RegionCode | null> {
     return this.database.runTransaction(async (sql) => {
       for (const dataset of await selectDatasetsIn(sql, getBounds([point]))) {

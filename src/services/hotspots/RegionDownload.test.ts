@@ -7,7 +7,7 @@ import {
   setUpPhone,
 } from './testing/setUpPhone';
 
-describe('a download', () => {
+describe('RegionDownload', () => {
   it('publishes its progress after each page', async () => {
     const { cache, phone } = await setUpPhone();
     const counts: (number | undefined)[] = [];
@@ -33,7 +33,7 @@ describe('a download', () => {
     expect(listPageQueries()).toHaveLength(3);
   });
 
-  it('is never used while partial', async () => {
+  it('reports the region as missing after an interrupted download', async () => {
     const { cache, interceptLaterPages } = await setUpPhone();
     interceptLaterPages(async () => 'offline');
 
@@ -61,7 +61,7 @@ describe('a download', () => {
     ).toHaveLength(6);
   });
 
-  it('starts again when the server replaces the dataset between pages', async () => {
+  it('restarts when the server replaces the dataset between pages', async () => {
     const { cache, phone, server, interceptLaterPages } = await setUpPhone();
     interceptLaterPages(async () => {
       phone.faults.setFault('none');
@@ -77,7 +77,7 @@ describe('a download', () => {
     });
   });
 
-  it('is discarded when it has fewer hotspots than announced', async () => {
+  it('deletes its rows when their count is below hotspotCount', async () => {
     const [hotspot] = createHotspots(1);
     const { cache, countStoredHotspots } = await setUpPhone([hotspot, hotspot]);
 
@@ -87,7 +87,7 @@ describe('a download', () => {
     expect(await countStoredHotspots()).toBe(0);
   });
 
-  it('leaves nothing behind when cancelled', async () => {
+  it('deletes its rows when canceled', async () => {
     const { cache, interceptLaterPages, countStoredHotspots } =
       await setUpPhone();
     interceptLaterPages(() => cache.cancelDownload('US-CA').then(() => 'none'));
@@ -100,7 +100,7 @@ describe('a download', () => {
     });
   });
 
-  it('lets other statements run between the batches of a page', async () => {
+  it('interleaves other statements with the batches of a page', async () => {
     const { cache, server, countStoredHotspots } = await setUpPhone(
       createHotspots(3000),
     );

@@ -8,7 +8,7 @@ import { findDataset, type Dataset, type DownloadProgress } from './Dataset';
 import {
   activateDataset,
   insertDownloadingDataset,
-  retireDatasets,
+  markDatasetsObsolete,
   selectDatasets,
   updateDownloadCursor,
 } from './datasetTable';
@@ -27,14 +27,13 @@ interface Dependencies {
 }
 
 /**
- * Downloads one region page by page into a dataset that nothing reads, and
- * activates it once complete. The cursor is stored after each page, so a later
- * download resumes where this one stopped.
+ * Downloads a region's pages into a dataset in state `downloading`, and activates
+ * it when complete. `nextCursor` is persisted after each page for resumption.
  */
 export class RegionDownload {
-  /** Null until the region turns out to need a download. */
+  /** Null until `run` requests the first page. */
   progress: DownloadProgress | null = null;
-  private isCancelled = false;
+  private isCanceled = false;
 
   constructor(
     private readonly regionCode: RegionCode,
@@ -43,7 +42,7 @@ export class RegionDownload {
 
   /** No write is queued after this call. */
   cancel(): void {
-    this.isCancelled = true;
+    this.isCanceled = true;
   }
 
   /** Rejects with `dataset_changed` when the server's version is not the listed one. */
@@ -61,9 +60,9 @@ export class RegionDownload {
     }
   }
 
-  /** Null when there is nothing to download. */
+  /** Null when the region is not listed or its listed version is already active. */
   private async openDataset(): Promise<Dataset | null> {
-    if (this.isCancelled) return null;
+    if (this.isCanceled) return null;
     return this.dependencies.database.runTransaction(async (transaction) => {
       const datasets = await selectDatasets(transaction);
       const listed = findDataset(datasets, this.regionCode, 'listed');
@@ -73,7 +72,9 @@ export class RegionDownload {
         ({ datasetVersion }) => datasetVersion === listed.datasetVersion,
       );
       if (findDataset(versionMatches, this.regionCode, 'active')) {
-        await retireDatasets(transaction, this.regionCode, ['downloading']);
+        await markDatasetsObsolete(transaction, this.regionCode, [
+          'downloading',
+        ]);
         return null;
       }
       return (
@@ -104,7 +105,7 @@ export class RegionDownload {
     hotspots: HotspotPage['hotspots'],
   ): Promise<void> {
     for (let start = 0; start < hotspots.length; start += WRITE_BATCH_SIZE) {
-      if (this.isCancelled) return;
+      if (this.isCanceled) return;
       const batch = hotspots.slice(start, start + WRITE_BATCH_SIZE);
       await insertHotspots(this.dependencies.database, dataset.id, batch);
     }
@@ -114,7 +115,7 @@ export class RegionDownload {
     dataset: Dataset,
     { hotspots, nextCursor }: HotspotPage,
   ): Promise<Dataset | null> {
-    if (this.isCancelled) return null;
+    if (this.isCanceled) return null;
     const downloadedCount = dataset.downloadedCount + hotspots.length;
     const advanced = { ...dataset, nextCursor, downloadedCount };
     await updateDownloadCursor(this.dependencies.database, advanced);
@@ -122,14 +123,16 @@ export class RegionDownload {
   }
 
   private async completeDataset(dataset: Dataset): Promise<void> {
-    if (this.isCancelled) return;
+    if (this.isCanceled) return;
     const storedCount = await this.dependencies.database.runTransaction(
       async (transaction) => {
         const rowCount = await countHotspots(transaction, dataset.id);
         if (rowCount === dataset.hotspotCount) {
           await activateDataset(transaction, dataset);
         } else {
-          await retireDatasets(transaction, this.regionCode, ['downloading']);
+          await markDatasetsObsolete(transaction, this.regionCode, [
+            'downloading',
+          ]);
         }
         return rowCount;
       },

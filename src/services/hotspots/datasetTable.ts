@@ -20,7 +20,7 @@ export async function selectListFetchTime(
   return row?.fetched_at ?? null;
 }
 
-/** Every dataset except the retired ones. */
+/** Excludes obsolete datasets, whose stored `state` is `retired`. */
 export async function selectDatasets(sql: SqlExecutor): Promise<Dataset[]> {
   const rows = await sql.selectRows<
     Omit<Dataset, 'source'> & { sourceJson: string }
@@ -49,7 +49,7 @@ export async function selectCoveragePolygon(
   return JSON.parse(row.polygon_json);
 }
 
-/** Also retires the stored data of a region that the server no longer offers. */
+/** Also marks obsolete the datasets of each region that has no data in `regions`. */
 export async function replaceRegionList(
   transaction: SqlExecutor,
   regions: readonly RegionDto[],
@@ -69,12 +69,12 @@ export async function replaceRegionList(
   );
 }
 
-/** Copies the listed dataset, so that the download keeps its own polygon and reference. */
+/** Copies the polygon and `eRef` of `listed`, because `replaceRegionList` deletes listed rows. */
 export async function insertDownloadingDataset(
   transaction: SqlExecutor,
   listed: Dataset,
 ): Promise<Dataset> {
-  await retireDatasets(transaction, listed.regionCode, ['downloading']);
+  await markDatasetsObsolete(transaction, listed.regionCode, ['downloading']);
   const [{ id }] = await transaction.selectRows<{ id: number }>(
     `INSERT INTO hotspot_datasets (state, ${DESCRIPTION_COLUMNS})
      SELECT 'downloading', ${DESCRIPTION_COLUMNS} FROM hotspot_datasets
@@ -103,14 +103,14 @@ export async function activateDataset(
   transaction: SqlExecutor,
   { id, regionCode }: Dataset,
 ): Promise<void> {
-  await retireDatasets(transaction, regionCode, ['active']);
+  await markDatasetsObsolete(transaction, regionCode, ['active']);
   await transaction.runStatement(
     "UPDATE hotspot_datasets SET state = 'active' WHERE id = ? AND state = 'downloading'",
     [id],
   );
 }
 
-export async function retireDatasets(
+export async function markDatasetsObsolete(
   sql: SqlExecutor,
   regionCode: RegionCode,
   states: Dataset['state'][],
@@ -122,7 +122,7 @@ export async function retireDatasets(
   );
 }
 
-export async function selectRetiredDatasetIds(
+export async function selectObsoleteDatasetIds(
   sql: SqlExecutor,
 ): Promise<number[]> {
   const rows = await sql.selectRows<{ id: number }>(

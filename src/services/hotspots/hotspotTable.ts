@@ -4,7 +4,7 @@ import { getCellId, listCellIdsIn, type Hotspot } from '@scoring';
 
 import type { Dataset } from './Dataset';
 
-/** Bounds the time for which a bulk write holds the queue that recorded points wait in. */
+/** Bounds how long one statement blocks the database queue, which the recorder's writes share. */
 export const WRITE_BATCH_SIZE = 1000;
 
 type HotspotRow = Omit<Hotspot, 'regionCode' | 'roadNames'> & {
@@ -17,7 +17,7 @@ const SELECT_IN_CELLS = `
   FROM hotspots
   WHERE dataset_id = ? AND cell_id IN (SELECT value FROM json_each(?))`;
 
-/** Idempotent, because a download that resumes repeats its last page. */
+/** Idempotent, because a resumed download may repeat a page. */
 export async function insertHotspots(
   sql: SqlExecutor,
   datasetId: number,
@@ -35,7 +35,7 @@ export async function insertHotspots(
     hotspot.weight,
     hotspot.roadNames,
   ]);
-  // One JSON parameter crosses to native code once, instead of once per value.
+  // A single JSON parameter needs one native call, instead of one per bound value.
   await sql.runStatement(
     `INSERT OR IGNORE INTO hotspots
      SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,

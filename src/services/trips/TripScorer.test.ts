@@ -31,8 +31,8 @@ beforeEach(async () => {
   phone = await TestPhone.create(backend);
 });
 
-describe('without the hotspots on the phone', () => {
-  it('leaves the trip processing, with no score', async () => {
+describe('when the region is not downloaded', () => {
+  it('keeps status processing and score null', async () => {
     const id = await phone.recordTrip();
 
     expect(await phone.getTrip(id)).toMatchObject({
@@ -41,7 +41,7 @@ describe('without the hotspots on the phone', () => {
     });
   });
 
-  it('downloads them, scores the trip and uploads the score in one sync', async () => {
+  it('downloads the region, scores the trip and uploads the score in one sync', async () => {
     const id = await phone.recordTrip();
 
     await phone.syncNow();
@@ -53,7 +53,7 @@ describe('without the hotspots on the phone', () => {
     });
   });
 
-  it('scores the trip by itself when they arrive', async () => {
+  it('scores the trip when the download completes', async () => {
     const { changes, hotspotCache, sync } = phone.services;
     phone.platform.network.setOnline(false);
     sync.start();
@@ -69,7 +69,7 @@ describe('without the hotspots on the phone', () => {
   });
 });
 
-describe('with the hotspots on the phone', () => {
+describe('when the region is downloaded', () => {
   beforeEach(() => phone.services.hotspotCache.downloadRegion('US-CA'));
 
   it('scores a trip offline', async () => {
@@ -97,7 +97,7 @@ describe('with the hotspots on the phone', () => {
     });
   });
 
-  it('names a high-risk stretch after its road', async () => {
+  it('sets roadName on highRiskStretch feedback', async () => {
     const id = await phone.recordTrip();
 
     expect(await listFeedback(id)).toMatchObject([
@@ -105,7 +105,7 @@ describe('with the hotspots on the phone', () => {
     ]);
   });
 
-  it('leaves a trip outside coverage unscored, with outsideCoverage', async () => {
+  it('sets status unscored and outsideCoverage feedback for an uncovered trip', async () => {
     const id = await phone.recordTrip(
       createRecordedTrip({ route: UNCOVERED_ROUTE }),
     );
@@ -121,7 +121,7 @@ describe('with the hotspots on the phone', () => {
     { ageDays: 31, expectedFeedback: [] },
     { ageDays: -1, expectedFeedback: [] },
   ])(
-    'gives $expectedFeedback when the only other trip is $ageDays days older',
+    'returns $expectedFeedback when the only other trip is $ageDays days older',
     async ({ ageDays, expectedFeedback }) => {
       await phone.recordTrip(
         createRecordedTrip({
@@ -154,7 +154,7 @@ describe('with the hotspots on the phone', () => {
     });
   });
 
-  describe('the safer route', () => {
+  describe('saferAlternative', () => {
     beforeEach(() => {
       phone.routing.routes = [
         createRouteOption(RISKY_ROUTE, { durationS: 600 }),
@@ -198,7 +198,7 @@ describe('with the hotspots on the phone', () => {
       expect((await phone.getTrip(id))?.saferAltScore).toBe(0);
     });
 
-    it('lets the next sync complete when its request times out', async () => {
+    it('does not fail the sync that follows a routing timeout', async () => {
       await phone.recordTrip();
       phone.routing.error = new ApiError('timeout', 'No response');
       await phone.syncNow();

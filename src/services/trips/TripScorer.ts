@@ -24,7 +24,7 @@ import { ANALYSIS_VERSION, type TripDetail } from './Trip';
 import { createFeedback, MIN_SCORE_DIFFERENCE } from './tripFeedback';
 import type { TripRepository } from './TripRepository';
 
-/** A timeout ends the sync, and the routing of a very long trip may time out on every attempt. */
+/** A routing timeout aborts the sync, so the trip is skipped for this interval before a retry. */
 const ROUTING_RETRY_DELAY_MS = millisecondsInHour;
 
 export interface TripScorerDependencies {
@@ -33,7 +33,7 @@ export interface TripScorerDependencies {
   routing: RoutingService;
 }
 
-/** Scores trips on the phone, and completes the parts that had to wait for the network. */
+/** Scores trips locally, and runs the deferred steps that need the network. */
 export class TripScorer {
   /** Unix milliseconds, by trip id. */
   private readonly routingRetryTimes = new Map<string, number>();
@@ -44,7 +44,7 @@ export class TripScorer {
   ) {}
 
   /**
-   * Needs no network. The trip stays `processing` while its hotspots are not on the phone.
+   * Needs no network. The trip stays `processing` while a region along it is not downloaded.
    * Resolves to null when the trip does not exist.
    */
   async scoreTrip(id: string): Promise<TripDetail | null> {
@@ -54,7 +54,7 @@ export class TripScorer {
     return this.trips.getTrip(id);
   }
 
-  /** Scores each processing trip whose hotspots are on the phone, and gives their count. */
+  /** Scores each processing trip whose regions are downloaded. Returns the number scored. */
   async scoreCachedTrips(): Promise<number> {
     let scoredCount = 0;
     for (const id of await this.trips.listIdsAwaitingScore()) {
@@ -64,7 +64,7 @@ export class TripScorer {
     return scoredCount;
   }
 
-  /** Downloads the hotspots that processing trips wait for, and scores them. */
+  /** Downloads the missing regions of each `processing` trip, and scores the trip. */
   async scorePendingTrips(): Promise<void> {
     const ids = await this.trips.listIdsAwaitingScore();
     await this.processTrips(ids, async (trip) => {
@@ -92,7 +92,7 @@ export class TripScorer {
     });
   }
 
-  /** A trip that fails stays queued and blocks no other; the first error is rethrown at the end. */
+  /** Continues after a trip fails, and rethrows the first error at the end. Connection and overload errors abort at once. */
   private async processTrips(
     ids: string[],
     processTrip: (trip: TripDetail) => Promise<void>,
@@ -168,7 +168,7 @@ export class TripScorer {
     );
   }
 
-  /** Resolves to null when a region was removed from the phone in the meantime. */
+  /** Resolves to null when a region is removed between its download and `loadRegionsAlong`. */
   private async scoreOptions(
     origin: LatLon,
     destination: LatLon,

@@ -80,7 +80,7 @@ function convertDtoToFeedback({
     : { kind, value: value ?? 0 };
 }
 
-/** The stretches, and the covered share of an unscored trip, travel as feedback items. */
+/** `stretches`, and the `coveredShare` of an unscored trip, are serialized as feedback items. */
 function convertDtoToScore(
   dto: AnalysisDto,
   feedback: FeedbackItem[],

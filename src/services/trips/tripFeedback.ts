@@ -2,10 +2,10 @@ import type { TrackScore } from '@scoring';
 
 import type { FeedbackItem } from './Trip';
 
-/** The least difference in score that is worth telling the driver about. */
+/** The minimum score difference for `improved` and `saferRouteExists` feedback. */
 export const MIN_SCORE_DIFFERENCE = 10;
 
-/** The feedback that needs no network. `averageScore` is of the trips before this one. */
+/** Creates every feedback kind except `saferRouteExists`. `averageScore` covers the preceding 30 days. */
 export function createFeedback(
   routeScore: TrackScore,
   averageScore: number | null,

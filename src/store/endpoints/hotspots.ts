@@ -3,18 +3,13 @@ import type {
   RegionStatus,
 } from '@/services/hotspots/Dataset';
 import { decodePolyline } from '@rules/polyline';
-import type { RegionCode } from '@rules/regions';
 
-import { appApi, defineMutation, defineQuery } from '../appApi';
+import { appApi, defineQuery } from '../appApi';
 
 export const {
   useListRegionsQuery,
   useListRegionCodesAlongQuery,
   useListDownloadsQuery,
-  useRefreshRegionListMutation,
-  useDownloadRegionMutation,
-  useCancelDownloadMutation,
-  useRemoveRegionMutation,
 } = appApi.injectEndpoints({
   endpoints: (build) => ({
     listRegions: build.query<RegionStatus[] | null, void>(
@@ -35,24 +30,6 @@ export const {
     listDownloads: build.query<DownloadProgress[], void>(
       defineQuery(['hotspotDownloads'], async ({ hotspotCache }) =>
         hotspotCache.listDownloads(),
-      ),
-    ),
-    refreshRegionList: build.mutation<void, void>(
-      defineMutation(({ hotspotCache }) => hotspotCache.refreshRegionList()),
-    ),
-    downloadRegion: build.mutation<void, RegionCode>(
-      defineMutation(({ hotspotCache }, regionCode) =>
-        hotspotCache.downloadRegion(regionCode),
-      ),
-    ),
-    cancelDownload: build.mutation<void, RegionCode>(
-      defineMutation(({ hotspotCache }, regionCode) =>
-        hotspotCache.cancelDownload(regionCode),
-      ),
-    ),
-    removeRegion: build.mutation<void, RegionCode>(
-      defineMutation(({ hotspotCache }, regionCode) =>
-        hotspotCache.removeRegion(regionCode),
       ),
     ),
   }),

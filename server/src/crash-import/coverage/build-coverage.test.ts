@@ -20,7 +20,7 @@ import {
 import { writeInputFile, writeJsonFile } from '../testing/input-files';
 import { buildCoverage, type Coverage } from './build-coverage';
 
-function buildWith(
+function buildTestCoverage(
   overrides: Partial<Parameters<typeof buildCoverage>[0]>,
 ): Promise<Coverage> {
   return buildCoverage({
@@ -51,7 +51,7 @@ function createWideCrashes(
 
 describe('hull', () => {
   it('covers the streets between the crashes and a margin around them', async () => {
-    const { coveragePolygon } = await buildWith({});
+    const { coveragePolygon } = await buildTestCoverage({});
 
     expect(isPointCovered(getOffsetPoint(150, 150), coveragePolygon)).toBe(
       true,
@@ -64,8 +64,8 @@ describe('hull', () => {
     );
   });
 
-  it('does not stretch to a misplaced crash', async () => {
-    const { coveragePolygon } = await buildWith({
+  it('excludes an outlier crash 50 km away', async () => {
+    const { coveragePolygon } = await buildTestCoverage({
       crashes: [...TOWN_JUNCTIONS, getOffsetPoint(50_000, 1500)],
     });
 
@@ -79,7 +79,7 @@ describe('hull', () => {
       getDestinationPoint(point, 90, 20_000),
     );
 
-    const { coveragePolygon } = await buildWith({
+    const { coveragePolygon } = await buildTestCoverage({
       crashes: [...TOWN_JUNCTIONS, ...secondTown],
     });
 
@@ -91,12 +91,12 @@ describe('hull', () => {
     ).toEqual([true, false, true]);
   });
 
-  it('covers the area between a few busy junctions', async () => {
+  it('covers the area between 4 junctions with 50 crashes each', async () => {
     const crashes = createGridPoints(5000, 5000).flatMap((corner) =>
       createCrashes(50, corner),
     );
 
-    const { coveragePolygon } = await buildWith({ crashes });
+    const { coveragePolygon } = await buildTestCoverage({ crashes });
 
     expect(isPointCovered(getOffsetPoint(2500, 1000), coveragePolygon)).toBe(
       true,
@@ -108,7 +108,7 @@ describe('hull', () => {
       getOffsetPoint(0, 1000 * index),
     );
 
-    const { coveragePolygon } = await buildWith({ crashes });
+    const { coveragePolygon } = await buildTestCoverage({ crashes });
 
     expect(
       crashes.filter((crash) => isPointCovered(crash, coveragePolygon)),
@@ -120,7 +120,7 @@ describe('region', () => {
   it('covers the whole state when the crashes span it', async () => {
     const crashes = createWideCrashes(37.3, -113.7, 41.7, -109.3);
 
-    const { coveragePolygon } = await buildWith({
+    const { coveragePolygon } = await buildTestCoverage({
       coverage: 'region',
       regionCode: 'US-UT',
       crashes,
@@ -131,26 +131,26 @@ describe('region', () => {
     );
   });
 
-  it("refuses a city's crashes, even with a few strays across the state", async () => {
-    const strays = [
+  it("rejects a city's crashes, with 3 outliers across the state", async () => {
+    const outliers = [
       { lat: 32.7, lon: -117.1 },
       { lat: 41.7, lon: -124.1 },
       { lat: 34.8, lon: -114.7 },
     ];
 
     await expect(
-      buildWith({
+      buildTestCoverage({
         coverage: 'region',
-        crashes: [...TOWN_JUNCTIONS, ...strays],
+        crashes: [...TOWN_JUNCTIONS, ...outliers],
       }),
     ).rejects.toThrow(/the crashes span only \d% of California/);
   });
 
-  it('refuses crashes of England and Wales for Great Britain', async () => {
+  it('rejects crashes of England and Wales for Great Britain', async () => {
     const crashes = createWideCrashes(50, -6, 55.5, 1.7);
 
     await expect(
-      buildWith({ coverage: 'region', regionCode: 'GB', crashes }),
+      buildTestCoverage({ coverage: 'region', regionCode: 'GB', crashes }),
     ).rejects.toThrow('of Scotland');
   });
 });
@@ -165,7 +165,7 @@ describe('GeoJSON file', () => {
     feature,
     { type: 'FeatureCollection', features: [feature, feature] },
   ])('reads a $type', async (geoJson) => {
-    const { coveragePolygon } = await buildWith({
+    const { coveragePolygon } = await buildTestCoverage({
       coverage: writeJsonFile(geoJson),
     });
 
@@ -182,7 +182,7 @@ describe('GeoJSON file', () => {
       east: -121.8,
     });
 
-    const { coveragePolygon } = await buildWith({
+    const { coveragePolygon } = await buildTestCoverage({
       coverage: writeJsonFile({
         type: 'Polygon',
         coordinates: [createBoxRing(), hole],
@@ -197,14 +197,14 @@ describe('GeoJSON file', () => {
   it('clips the area to the region', async () => {
     const reno = { lat: 39.53, lon: -119.81 };
 
-    const { coveragePolygon } = await buildWith({
+    const { coveragePolygon } = await buildTestCoverage({
       coverage: writeJsonFile(createBoxPolygon({ east: -118 })),
     });
 
     expect(isPointCovered(reno, coveragePolygon)).toBe(false);
   });
 
-  it('simplifies a detailed outline for the phone', async () => {
+  it('simplifies an outline of 12,000 vertices to at most 3,000', async () => {
     const ring = Array.from({ length: 12_000 }, (_, index) =>
       getDestinationPoint(
         TEST_ORIGIN,
@@ -213,7 +213,7 @@ describe('GeoJSON file', () => {
       ),
     ).map(({ lat, lon }) => [lon, lat]);
 
-    const { coveragePolygon } = await buildWith({
+    const { coveragePolygon } = await buildTestCoverage({
       coverage: writeJsonFile({ type: 'Polygon', coordinates: [ring] }),
     });
 
@@ -234,20 +234,20 @@ describe('GeoJSON file', () => {
       createBoxPolygon({ north: 38 }),
       'contains none of the 121 crashes',
     ],
-  ])('refuses %s', async (_, geoJson, expectedMessage) => {
+  ])('rejects %s', async (_, geoJson, expectedMessage) => {
     await expect(
-      buildWith({ coverage: writeJsonFile(geoJson) }),
+      buildTestCoverage({ coverage: writeJsonFile(geoJson) }),
     ).rejects.toThrow(expectedMessage);
   });
 
-  it('reads any corrupted file into a polygon or an error that names it', async () => {
+  it('returns a finite polygon or an error with the file name for any corrupted file', async () => {
     await fc.assert(
       fc.asyncProperty(
         createCorruptionArbitrary(JSON.stringify(polygon)),
         async (content) => {
           const coverage = writeInputFile(content, 'area.geojson');
 
-          const result = await buildWith({ coverage }).catch(
+          const result = await buildTestCoverage({ coverage }).catch(
             (error: Error) => error,
           );
 
@@ -271,8 +271,8 @@ describe('motorways', () => {
   );
   const motorwayPoint = getOffsetPoint(MOTORWAY_EAST_M, 450);
 
-  it('cuts out a motorway without crashes, and keeps the land beside it', async () => {
-    const { coveragePolygon } = await buildWith({
+  it('excludes a motorway without crashes, and covers a point 30 m from it', async () => {
+    const { coveragePolygon } = await buildTestCoverage({
       crashes: streetCrashes,
       streamRoads,
     });
@@ -286,10 +286,13 @@ describe('motorways', () => {
     ).toBe(true);
   });
 
-  it('keeps a motorway with crashes', async () => {
+  it('covers a motorway with crashes', async () => {
     const crashes = [...streetCrashes, ...createCrashes(10, motorwayPoint)];
 
-    const { coveragePolygon } = await buildWith({ crashes, streamRoads });
+    const { coveragePolygon } = await buildTestCoverage({
+      crashes,
+      streamRoads,
+    });
 
     expect(isPointCovered(motorwayPoint, coveragePolygon)).toBe(true);
   });
@@ -300,13 +303,13 @@ describe('motorways', () => {
       ...createCrashes(50, getOffsetPoint(MOTORWAY_EAST_M, 600)),
     ];
 
-    expect((await buildWith({ crashes, streamRoads })).motorways?.verdict).toBe(
-      'omitted',
-    );
+    expect(
+      (await buildTestCoverage({ crashes, streamRoads })).motorways?.verdict,
+    ).toBe('omitted');
   });
 
-  it('cuts out the motorways of a source known to omit them, however few its crashes', async () => {
-    const { coveragePolygon } = await buildWith({
+  it('excludes motorways when includesMotorways is false, regardless of crash count', async () => {
+    const { coveragePolygon } = await buildTestCoverage({
       crashes: createGridPoints(3000, 1500),
       includesMotorways: false,
       streamRoads,
@@ -315,8 +318,8 @@ describe('motorways', () => {
     expect(isPointCovered(motorwayPoint, coveragePolygon)).toBe(false);
   });
 
-  it('draws no conclusion from few crashes', async () => {
-    const { motorways } = await buildWith({
+  it('returns inconclusive when the expected crash count is below 10', async () => {
+    const { motorways } = await buildTestCoverage({
       crashes: createGridPoints(3000, 1500),
       streamRoads,
     });

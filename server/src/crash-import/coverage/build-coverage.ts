@@ -20,7 +20,7 @@ import { bufferLines, PolygonPlane, simplifyShape } from './polygon-plane';
 import { getRegionBoundary } from './region-boundary';
 import { assertCrashesSpanRegion } from './region-span';
 
-/** Every phone downloads every region's polygon; this many vertices are about 20 kB compressed. */
+/** `GET /regions` returns every polygon; one of this size is about 20 kB compressed. */
 const MAX_OUTLINE_VERTEX_COUNT = 3_000;
 const MIN_TOLERANCE_M = 5;
 
@@ -32,7 +32,7 @@ interface CoverageInput {
   coverage: string;
   regionCode: RegionCode;
   crashes: readonly LatLon[];
-  /** What the source is known to do; absent when that is unknown. */
+  /** Whether the source format records motorway crashes; undefined when unknown. */
   includesMotorways?: boolean;
   streamRoads: (
     bounds: Bounds,

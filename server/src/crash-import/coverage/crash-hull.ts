@@ -4,10 +4,10 @@ import type { LatLon } from '@scoring';
 import { PointIndex } from '../../geometry/point-index';
 import { bufferLines, bufferShape, type PolygonPlane } from './polygon-plane';
 
-/** Keeps the outermost streets, and the GPS error around them, inside the hull. */
+/** The buffer around the hull, which includes the outermost streets and their GPS error. */
 const HULL_MARGIN_M = 250;
 
-/** The crashes in one cell count as one site, so a busy junction does not look like a dense area. */
+/** Crashes in one cell are deduplicated, so that one junction does not inflate the density estimate. */
 const SITE_CELL_M = 100;
 
 const NEIGHBOR_COUNT = 20;
@@ -17,9 +17,8 @@ const RADIUS_GROWTH_FACTOR = 1.1;
 const MAX_EDGE_RADII = 3;
 
 /**
- * A concave hull: the Delaunay triangles between crashes, without those that span a gap that is
- * large for this data. It excludes bays, neighbouring towns and stray misplaced crashes, all of
- * which a convex hull would present as free of crashes.
+ * A concave hull: the union of the Delaunay triangles with no edge longer than `MAX_EDGE_RADII`
+ * neighborhood radii. A convex hull would also cover areas without data, such as bays.
  */
 export function buildCrashHull(
   crashes: readonly LatLon[],
@@ -54,7 +53,7 @@ function listSites(crashes: readonly LatLon[], plane: PolygonPlane): LatLon[] {
   return [...sitesByCell.values()];
 }
 
-/** The radius within which a typical site has `NEIGHBOR_COUNT` sites, or all of them. */
+/** The radius within which `TYPICAL_SITE_SHARE` of the sites have `NEIGHBOR_COUNT` neighbors. */
 function measureNeighborhoodRadiusM(sites: LatLon[]): number {
   const index = new PointIndex(sites);
   const neighborCount = Math.min(NEIGHBOR_COUNT, sites.length);
@@ -72,7 +71,7 @@ function measureNeighborhoodRadiusM(sites: LatLon[]): number {
   return radiusM;
 }
 
-/** Chains into rings the edges that have a short-sided triangle on one side only. */
+/** Joins into rings the boundary edges of the triangles with no edge longer than `maxEdgeM`. */
 function traceOutline(
   points: Path64,
   { triangles, halfedges }: Delaunator<Float64Array>,
@@ -97,7 +96,7 @@ function traceOutline(
     ]);
   }
 
-  // Each point has as many edges in as out, so a walk stops only where it began.
+  // Each vertex's in-degree equals its out-degree, so every traversal ends at `startIndex`.
   return [...endsByStart.keys()].map((startIndex) => {
     const ring: Path64 = [];
     let index = endsByStart.get(startIndex)?.pop();

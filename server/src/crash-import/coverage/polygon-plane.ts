@@ -21,26 +21,26 @@ import {
   type LatLon,
 } from '@scoring';
 
-/** Five decimals resolve a metre, as the plane does. */
+/** Five decimal places match the plane's 1 m resolution. */
 const POSITION_SCALE = 1e5;
 
-/** Corners are cut off at twice the offset, which adds fewer vertices than rounding them. */
+/** Miter joins are limited to twice the offset. They add fewer vertices than round joins. */
 const MITER_LIMIT = 2;
 
 /**
- * An equirectangular plane in whole metres, for Clipper's integer geometry. Lines that are
+ * An equirectangular plane in whole meters, for Clipper's integer geometry. Lines that are
  * straight in GeoJSON stay straight in it. Shapes follow the non-zero fill rule.
  */
 export class PolygonPlane {
-  private readonly metresPerLonDegree: number;
+  private readonly metersPerLonDegree: number;
 
   constructor(referenceLat: number) {
-    this.metresPerLonDegree = getMetersPerLonDegree(referenceLat);
+    this.metersPerLonDegree = getMetersPerLonDegree(referenceLat);
   }
 
   projectPoint({ lat, lon }: LatLon): Point64 {
     return {
-      x: Math.round(lon * this.metresPerLonDegree),
+      x: Math.round(lon * this.metersPerLonDegree),
       y: Math.round(lat * METERS_PER_DEGREE),
     };
   }
@@ -79,7 +79,7 @@ export class PolygonPlane {
 
   private unprojectRing(path: Path64): number[][] {
     return [...path, path[0]].map(({ x, y }) =>
-      [x / this.metresPerLonDegree, y / METERS_PER_DEGREE].map(
+      [x / this.metersPerLonDegree, y / METERS_PER_DEGREE].map(
         (degrees) => Math.round(degrees * POSITION_SCALE) / POSITION_SCALE,
       ),
     );

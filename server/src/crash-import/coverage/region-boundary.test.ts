@@ -37,7 +37,7 @@ it.each([
   ],
   ['the Mackinac Bridge', 'US-MI', [45.786, -84.732, 45.85, -84.722]],
   ['the Prince of Wales Bridge', 'GB', [51.565, -2.66, 51.585, -2.745]],
-] as const)('puts all of %s in %s alone', (_, regionCode, ends) => {
+] as const)('assigns every point of %s to %s only', (_, regionCode, ends) => {
   expect(listPointsBetween(ends).map(listRegionsAt)).toEqual(
     Array(POINT_COUNT).fill([regionCode]),
   );
@@ -46,7 +46,7 @@ it.each([
 it.each([
   ['the George Washington Bridge', [40.853, -73.964, 40.849, -73.94]],
   ['the Potomac crossing of US 301', [38.358, -77.02, 38.365, -76.975]],
-])('leaves no gap between two states on %s', (_, ends) => {
+])('covers every point of %s', (_, ends) => {
   expect(
     listPointsBetween(ends).filter(
       (point) => listRegionsAt(point).length === 0,
@@ -64,7 +64,7 @@ it.each([
   ['San Ysidro', 32.55, -117.04, 'US-CA'],
   ['Lerwick', 60.155, -1.145, 'GB'],
   ['the Isles of Scilly', 49.914, -6.31, 'GB'],
-])('puts %s in one region', (_, lat, lon, expectedRegionCode) => {
+])('assigns %s to one region', (_, lat, lon, expectedRegionCode) => {
   expect(listRegionsAt({ lat, lon })).toEqual([expectedRegionCode]);
 });
 
@@ -79,7 +79,7 @@ it.each([
   ['Belfast', 54.6, -5.93],
   ['the Isle of Man', 54.15, -4.48],
   ['Jersey', 49.19, -2.1],
-])('puts %s in no region', (_, lat, lon) => {
+])('assigns %s to no region', (_, lat, lon) => {
   expect(listRegionsAt({ lat, lon })).toEqual([]);
 });
 

@@ -19,7 +19,7 @@ import {
 /** The states' outlines omit bridges; the longest crossing is 11.5 km from land. */
 const WATER_MARGIN_M = 15_000;
 
-/** Rising distances from the shore at which water is shared out between states. */
+/** The ascending buffer distances with which `extendOverWater` partitions water between states. */
 const WATER_STEPS_M = [
   300,
   500,
@@ -71,8 +71,8 @@ function buildBoundary(regionCode: RegionCode): CoveragePolygon {
 }
 
 /**
- * Adds the water that is about as near to `land` as to `otherLand`, or nearer. Neighbours thus
- * overlap slightly in mid-channel, and leave no gap on a bridge between them.
+ * Adds the water that is at most one `WATER_STEPS_M` step farther from `land` than from
+ * `otherLand`. Adjacent states therefore overlap, and a bridge between them is fully covered.
  */
 function extendOverWater(land: Paths64, otherLand: Paths64): Paths64 {
   const nearbyLand = intersect(

@@ -11,7 +11,7 @@ const MIN_SPANNED_SHARE = 0.5;
 /** The search radius as a share of the territory's diagonal: 50 km in Nevada, 10 km in Connecticut. */
 const RADIUS_SHARE = 0.05;
 
-/** Throws when the crashes clearly span only a part of the state or of a British nation. */
+/** Throws when `crashes` span less than `MIN_SPANNED_SHARE` of the state or of a British nation. */
 export function assertCrashesSpanRegion(
   crashes: readonly LatLon[],
   regionCode: RegionCode,

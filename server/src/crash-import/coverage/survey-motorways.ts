@@ -9,10 +9,10 @@ import {
 } from '@scoring';
 import { PointIndex } from '../../geometry/point-index';
 
-/** The ratio is 0.4 in Bristol's data, which includes motorways, and 0.003 in San Francisco's. */
+/** The motorway-to-street crash density below which motorways are `omitted`. It is 0.4 in Bristol and 0.003 in San Francisco. */
 const MIN_DENSITY_RATIO = 0.1;
 
-/** With fewer expected crashes than this, an empty motorway may be chance. */
+/** Below this `expectedCrashCount`, a low motorway count is not statistically significant. */
 const MIN_EXPECTED_CRASH_COUNT = 10;
 
 export interface ClassifiedRoad {
@@ -40,12 +40,12 @@ interface SurveyInput {
   crashes: readonly LatLon[];
   roads: AsyncIterable<ClassifiedRoad> | Iterable<ClassifiedRoad>;
   area: CoveragePolygon;
-  /** What the source is known to do; absent when that is unknown. */
+  /** Whether the source format records motorway crashes; undefined when unknown. */
   includesMotorways?: boolean;
 }
 
 /** The length of a class of roads inside the area, and the crashes on it. */
-class RoadTally {
+class RoadCrashCounter {
   lengthKm = 0;
   readonly crashes = new Set<LatLon>();
 
@@ -76,7 +76,7 @@ class RoadTally {
 }
 
 /**
- * Compares crashes per kilometre on motorways and on streets. A crash that is near both counts
+ * Compares crashes per kilometer on motorways and on streets. A crash that is near both counts
  * for the street, since streets pass under and beside motorways.
  */
 export async function surveyMotorways({
@@ -86,8 +86,8 @@ export async function surveyMotorways({
   includesMotorways,
 }: SurveyInput): Promise<RoadSurvey> {
   const crashIndex = new PointIndex(crashes);
-  const motorways = new RoadTally(crashIndex, area);
-  const streets = new RoadTally(crashIndex, area);
+  const motorways = new RoadCrashCounter(crashIndex, area);
+  const streets = new RoadCrashCounter(crashIndex, area);
   const lines: LatLon[][] = [];
   for await (const { roadClass, points } of roads) {
     if (roadClass === 'motorway') motorways.addRoad(points);

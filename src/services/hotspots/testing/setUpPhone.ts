@@ -22,7 +22,7 @@ export function createHotspots(count: number, slight = 1): Hotspot[] {
   );
 }
 
-/** The server holds California as version `v2`, in pages of two hotspots. */
+/** Creates a phone whose server has `US-CA` at `datasetVersion` `v2`, with `pageSize` 2. */
 export async function setUpPhone(hotspots = createHotspots(6)) {
   const backend = createTestBackend();
   const { server, clock } = backend;
@@ -38,7 +38,7 @@ export async function setUpPhone(hotspots = createHotspots(6)) {
       server.requests
         .filter(({ route }) => route === 'get /hotspots')
         .map(({ query }) => query),
-    /** Runs `action` before each page after the first, and loses the connection if it says so. */
+    /** Runs `action` before each request with a `cursor`, and injects the fault that it returns. */
     interceptLaterPages: (action: () => Promise<'offline' | 'none'>) =>
       phone.faults.setRule(({ params }) =>
         params?.cursor ? action() : 'none',
