@@ -12,12 +12,12 @@ import {
 
 const MAX_TIMESTAMP_SKEW_S = 300;
 
-/** The insurer's side of docs/insurers.md, with switchable faults. */
+/** Implements the insurer endpoints of docs/insurers.md; `setBehavior` injects faults. */
 export class FakeInsurer {
   readonly signingSecret = randomBytes(32).toString('hex');
-  /** Every correctly signed quote request, in arrival order. */
+  /** The body of each `POST /quotes` with a valid signature, in arrival order. */
   readonly receivedApplications: QuoteApplication[] = [];
-  /** Every acknowledged erasure notice, in arrival order. */
+  /** The `requestId` of each acknowledged `POST /erasures`, in arrival order. */
   readonly erasedRequestIds: string[] = [];
 
   private behavior: InsurerBehavior = 'quote';
@@ -25,7 +25,7 @@ export class FakeInsurer {
 
   constructor(readonly profile: FakeInsurerProfile) {}
 
-  /** `fail` and `stall` also apply to erasure notices. Stalled calls resume on any change. */
+  /** `fail` and `stall` also apply to `POST /erasures`. Each call resumes `stalledResponses`. */
   setBehavior(behavior: InsurerBehavior): void {
     this.behavior = behavior;
     this.stalledResponses.splice(0).forEach((resume) => resume());
@@ -98,7 +98,7 @@ export class FakeInsurer {
     response.writeHead(204).end();
   }
 
-  /** Waits out `stall`, and returns the behavior that then applies. */
+  /** Blocks while `behavior` is `stall`, and resolves to the next behavior. */
   private async resolveStall(
     behavior: InsurerBehavior,
   ): Promise<InsurerBehavior> {

@@ -17,7 +17,7 @@ describe.each(FAKE_INSURER_PROFILES)('$label', (profile) => {
     ['a young driver', { birthDate: `${CURRENT_YEAR - 19}-01-01` }],
     ['a newer vehicle', { vehicleYear: CURRENT_YEAR }],
     ['a premium make', { vehicleMake: 'Porsche' }],
-  ])('charges more for %s', (_title, changes) => {
+  ])('returns a higher monthlyPremium for %s', (_title, changes) => {
     const baseOffer = createOffer(profile, APPLICATION);
 
     const offer = createOffer(profile, { ...APPLICATION, ...changes });

@@ -11,7 +11,7 @@ const OFFER_VALIDITY_MS = 30 * 24 * 60 * 60 * 1000;
 const GBP_PER_USD = 0.6;
 const PREMIUM_MAKE_PATTERN = /^(audi|bmw|jaguar|mercedes|porsche|tesla)/i;
 
-/** The contract's `quoted` response, priced by score, age and vehicle. */
+/** Creates a `quoted` response whose premium depends on `avgScore`, `birthDate` and the vehicle. */
 export function createOffer(
   profile: FakeInsurerProfile,
   application: QuoteApplication,

@@ -12,7 +12,7 @@ export interface FakeInsurerProfile {
   id: string;
   label: string;
   basePremiumCents: number;
-  /** The share of the base premium that a score of 100 adds. */
+  /** The fraction of `basePremiumCents` that an `avgScore` of 100 adds. */
   scoreLoading: number;
   hasOfferPage: boolean;
 }
@@ -41,7 +41,7 @@ export const FAKE_INSURER_PROFILES: FakeInsurerProfile[] = [
   },
 ];
 
-/** ZIP codes that force an outcome for one request, without affecting other users. */
+/** `postcode` values that override `InsurerBehavior` for a single request. */
 export const SCENARIO_ZIP_CODES = {
   allDecline: '43291',
   allFailOnce: '43292',

@@ -14,7 +14,7 @@ export interface FakeInsurers {
   stop(): Promise<void>;
 }
 
-/** Starts each fake insurer on a free loopback port, and their control server. */
+/** Starts each `FakeInsurer` on an ephemeral port, and the control server on `controlPort`. */
 export async function startFakeInsurers(
   controlPort = 0,
 ): Promise<FakeInsurers> {

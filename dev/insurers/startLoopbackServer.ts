@@ -7,7 +7,7 @@ interface LoopbackServer {
   stop(): Promise<void>;
 }
 
-/** Serves `listener` on a loopback port; 0 picks a free one. */
+/** Serves `listener` on 127.0.0.1. A `port` of 0 selects an ephemeral port. */
 export async function startLoopbackServer(
   listener: RequestListener,
   port = 0,

@@ -5,12 +5,12 @@ import { getDestinationPoint, type TrackPoint } from '@scoring';
 import type { SeededRandom } from '../sampleData/SeededRandom';
 import { GpsTrace } from '../simulator/GpsTrace';
 
-/** The time interval of the Balanced tracking mode. */
+/** `FIX_INTERVAL_S` equals the time interval of the `balanced` tracking mode. */
 const FIX_INTERVAL_S = 5;
 const MAX_POSITION_ERROR_M = 2;
 const KMH_PER_MPS = 3.6;
 
-/** The points that a phone would have stored on `route`, in somewhat slower traffic than estimated. */
+/** Simulates the track points along `route`, at 1.05 to 1.4 times `route.durationS`. */
 export function createSeedTrack(
   route: RouteOption,
   startedAt: number,

@@ -9,13 +9,13 @@ export interface Journey {
   time: string;
   from: PlaceName;
   to: PlaceName;
-  /** Among the offered routes, which are sorted fastest first. Defaults to 0. */
+  /** Index into the result of `getRoutes`, which is sorted by `durationS`. Defaults to 0. */
   routeIndex?: number;
   label?: string;
   outcome?: 'excluded' | 'failed';
 }
 
-/** Oldest first. The commuter takes slower, safer routes more often as the weeks pass. */
+/** Sorted by descending `daysAgo`. Recent `commuter` entries have a nonzero `routeIndex` more often, which lowers the average score. */
 // prettier-ignore
 export const ITINERARIES: Record<SampleDriverName, Journey[]> = {
   commuter: [

@@ -5,11 +5,11 @@ export interface Credentials {
 
 export const SAMPLE_PASSWORD = 'sample-driver-password';
 
-/** Accounts that exist in the development database only. */
+/** `seedDrivers` creates these accounts in the development database only. */
 export const SAMPLE_DRIVERS = {
-  /** About 25 trips over six weeks. */
+  /** `commuter` has 25 trips over six weeks. */
   commuter: { email: 'commuter@example.com', password: SAMPLE_PASSWORD },
-  /** Three scored trips: too few for quotes. */
+  /** `newcomer` has 3 scored trips, fewer than `MIN_SCORED_TRIP_COUNT`. */
   newcomer: { email: 'newcomer@example.com', password: SAMPLE_PASSWORD },
 } satisfies Record<string, Credentials>;
 

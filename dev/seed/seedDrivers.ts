@@ -13,11 +13,11 @@ import { ITINERARIES, type Journey } from './itineraries';
 import { SAMPLE_DRIVERS, type SampleDriverName } from './sampleDrivers';
 
 const TRACK_SEED = 3;
-/** How much of its route a failed trip recorded. */
-const FAILED_TRIP_SHARE = 0.6;
+/** The fraction of its track points that a trip with `hasFailed` retains. */
+const FAILED_TRIP_POINT_RATIO = 0.6;
 
-/** The place, moved by as much as `home` is from the sample city's, so that any data set has the journeys. */
-function locatePlace(name: Journey['from'], home: LatLon): LatLon {
+/** Translates `SAMPLE_PLACES[name]` by the offset of `home` from `SAMPLE_PLACES.home`, for custom data sets. */
+function getTranslatedPosition(name: Journey['from'], home: LatLon): LatLon {
   return {
     lat: SAMPLE_PLACES[name].lat + home.lat - SAMPLE_PLACES.home.lat,
     lon: SAMPLE_PLACES[name].lon + home.lon - SAMPLE_PLACES.home.lon,
@@ -31,11 +31,11 @@ async function recordJourney(
   random: SeededRandom,
 ): Promise<void> {
   const routes = await routing.getRoutes(
-    locatePlace(journey.from, home),
-    locatePlace(journey.to, home),
+    getTranslatedPosition(journey.from, home),
+    getTranslatedPosition(journey.to, home),
   );
   const route = routes.at(journey.routeIndex ?? 0) ?? routes.at(-1);
-  // In a custom data set, a moved place may lie off the roads.
+  // `routes` is empty when a translated position is outside the road graph.
   if (!route) return;
 
   const id = createId();
@@ -47,7 +47,7 @@ async function recordJourney(
   const hasFailed = journey.outcome === 'failed';
   const track = createSeedTrack(route, startedAt, random);
   const points = hasFailed
-    ? track.slice(0, track.length * FAILED_TRIP_SHARE)
+    ? track.slice(0, track.length * FAILED_TRIP_POINT_RATIO)
     : track;
   await trips.saveRecordedTrip({
     id,
@@ -86,7 +86,7 @@ async function seedDriver(
   }
 }
 
-/** Each driver signs up on a fake phone, whose app services score and upload the trips. */
+/** Signs up each of `SAMPLE_DRIVERS` and uploads its `ITINERARIES` through `createServices`. */
 export async function seedDrivers(apiUrl: string, home: LatLon): Promise<void> {
   const names = Object.keys(SAMPLE_DRIVERS) as SampleDriverName[];
   await Promise.all(names.map((name) => seedDriver(name, apiUrl, home)));

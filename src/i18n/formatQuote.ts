@@ -4,7 +4,7 @@ import type { Quote, QuoteApplication } from '@/services/quotes/QuoteRequest';
 
 import { i18n } from '.';
 
-/** `$94.20`. A premium has at most seven digits, which a double holds to the cent. */
+/** `monthlyPremium` has at most seven digits, so `Number` preserves its cents. */
 export function formatPremium(quote: Quote, locale: string): string {
   return new Intl.NumberFormat(locale, {
     style: 'currency',
@@ -12,15 +12,14 @@ export function formatPremium(quote: Quote, locale: string): string {
   }).format(Number(quote.monthlyPremium));
 }
 
-/** `April 18, 1991`: the month as a word, so that a swapped day and month is evident. */
+/** Formats `birthDate` with the month name, so that a swapped day and month is visible. */
 export function formatBirthDate(birthDate: string, locale: string): string {
-  // Noon keeps the day intact where engines disagree about a historical UTC offset.
+  // `T12:00` prevents a date shift when `parseISO` and `Intl` use different historical UTC offsets.
   return new Intl.DateTimeFormat(locale, { dateStyle: 'long' }).format(
     parseISO(`${birthDate}T12:00`),
   );
 }
 
-/** `2019 Toyota Corolla`. */
 export function formatVehicle({
   vehicleYear,
   vehicleMake,
@@ -29,7 +28,7 @@ export function formatVehicle({
   return `${vehicleYear} ${vehicleMake} ${vehicleModel}`;
 }
 
-/** `A, B and C`. Hermes has no `Intl.ListFormat`. */
+/** Joins `labels` as `A, B and C`; Hermes lacks `Intl.ListFormat`. */
 export function formatInsurerList(labels: string[]): string {
   if (labels.length < 2) return labels.join('');
   return i18n.t('quotes.listPair', {

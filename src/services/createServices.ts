@@ -13,6 +13,7 @@ import { HotspotCache } from './hotspots/HotspotCache';
 import { InsightService } from './insights/InsightService';
 import { PlanRepository } from './planning/PlanRepository';
 import { PreferenceService } from './preferences/PreferenceService';
+import { QuoteCommands } from './quotes/QuoteCommands';
 import { QuoteRepository } from './quotes/QuoteRepository';
 import { QuoteService } from './quotes/QuoteService';
 import { PermissionService } from './recording/PermissionService';
@@ -48,6 +49,7 @@ export interface AppServices extends PlatformServices {
   permissions: PermissionService;
   plans: PlanRepository;
   preferences: PreferenceService;
+  quoteCommands: QuoteCommands;
   quotes: QuoteService;
   recorder: Recorder;
   routing: RoutingService;
@@ -129,6 +131,8 @@ export function createServices(
     session,
   });
 
+  const quoteCommands = new QuoteCommands({ quotes, sync, trips });
+
   const permissions = new PermissionService(systemPermissions, changes);
   const recorder = new Recorder({
     battery: platform.battery,
@@ -186,6 +190,7 @@ export function createServices(
     permissions,
     plans,
     preferences,
+    quoteCommands,
     quotes,
     recorder,
     routing,

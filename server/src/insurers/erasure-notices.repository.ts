@@ -1,17 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import { DatabaseService } from '../database/database.service';
 
-/** Exceeds the longest insurer timeout, so the backoff is also the claim's lease. */
+/** `FIRST_RETRY_DELAY_S` exceeds the maximum `INSURER_TIMEOUT_MS`, so the backoff also serves as the lease. */
 const FIRST_RETRY_DELAY_S = 30;
-/** 30 s doubled seven times is 64 minutes. */
+/** `MAX_DELAY_DOUBLINGS` caps the retry delay at 64 minutes. */
 const MAX_DELAY_DOUBLINGS = 7;
 
-/** The erasure outbox, which a trigger on `insurer_submissions` fills. */
+/** Accesses the `erasure_notices` outbox. The `queue_erasure_notice` trigger inserts its rows. */
 @Injectable()
 export class ErasureNoticesRepository {
   constructor(private readonly database: DatabaseService) {}
 
-  /** Reschedules due notices before they are sent, which hides them from other instances. */
+  /** Advances `next_attempt_at` of the returned notices, so that no other instance claims them. */
   async claimDueRequestIds(
     insurerId: string,
     limit: number,
@@ -42,7 +42,7 @@ export class ErasureNoticesRepository {
     );
   }
 
-  /** Insurers that have notices waiting and are not among `configuredIds`. */
+  /** Lists each `insurer_id` in `erasure_notices` that `configuredIds` does not contain. */
   async listUnconfiguredInsurerIds(configuredIds: string[]): Promise<string[]> {
     const { rows } = await this.database.query<{ insurer_id: string }>(
       'SELECT DISTINCT insurer_id FROM erasure_notices WHERE insurer_id <> ALL($1)',

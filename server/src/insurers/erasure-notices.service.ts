@@ -10,7 +10,7 @@ import type { Insurer } from './parse-insurers';
 const POLL_INTERVAL_MS = 2_000;
 const BATCH_SIZE = 20;
 
-/** Delivers the erasure outbox. Every instance runs it; each notice is claimed by one. */
+/** Delivers `erasure_notices` on every instance; `claimDueRequestIds` assigns each row to one instance. */
 @Injectable()
 export class ErasureNoticesService implements OnModuleDestroy {
   private readonly logger = new Logger(ErasureNoticesService.name);
@@ -25,7 +25,7 @@ export class ErasureNoticesService implements OnModuleDestroy {
     private readonly jobs: JobRunner,
   ) {}
 
-  /** Insurers are served independently, so a stalled one delays no other. */
+  /** Runs one `sendBatches` loop per insurer, so that one insurer's timeout delays no other insurer. */
   @Interval(POLL_INTERVAL_MS)
   async sendDueNotices(): Promise<void> {
     await Promise.all(
@@ -57,7 +57,7 @@ export class ErasureNoticesService implements OnModuleDestroy {
     );
     for (const insurerId of insurerIds) {
       this.logger.error(
-        `Erasure notices wait for insurer ${insurerId}; restore it in INSURERS with "regions": []`,
+        `erasure_notices has rows for insurer ${insurerId}, which INSURERS lacks; add its entry with "regions": []`,
       );
     }
   }

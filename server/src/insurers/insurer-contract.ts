@@ -1,9 +1,8 @@
-/** The messages of docs/insurers.md. */
 export const CURRENCIES = ['USD', 'GBP'] as const;
 
 export type Currency = (typeof CURRENCIES)[number];
 
-/** Everything that an insurer learns about an applicant. */
+/** The complete body of `POST {url}/quotes`, as specified in docs/insurers.md. */
 export interface QuoteApplication {
   requestId: string;
   postcode: string;
@@ -25,5 +24,5 @@ interface Offer {
 export type InsurerDecision =
   { status: 'quoted'; offer: Offer } | { status: 'declined' };
 
-/** The message names the violated rule and never quotes the response, which may echo personal data. */
+/** `message` must not contain the response body, which may include personal data. */
 export class InsurerResponseError extends Error {}

@@ -98,7 +98,7 @@ describe('InsurerClient.requestQuote', () => {
     expect(redirectedCount).toBe(0);
   });
 
-  it('accepts a body of exactly the size limit', async () => {
+  it('accepts a body of exactly MAX_RESPONSE_BYTES', async () => {
     const url = await startServer((_request, response) =>
       response.end(createOfferJson().padEnd(MAX_RESPONSE_BYTES)),
     );
@@ -106,7 +106,7 @@ describe('InsurerClient.requestQuote', () => {
     expect(await requestQuote(url)).toMatchObject({ status: 'quoted' });
   });
 
-  it('stops reading an unfinished body at the size limit', async () => {
+  it('aborts an unterminated body that exceeds MAX_RESPONSE_BYTES', async () => {
     const url = await startServer((_request, response) =>
       response.write(createOfferJson().padEnd(MAX_RESPONSE_BYTES + 1)),
     );
@@ -114,7 +114,7 @@ describe('InsurerClient.requestQuote', () => {
     expect(await requestQuote(url)).toEqual({ status: 'failed' });
   });
 
-  it('applies the size limit after decompression', async () => {
+  it('applies MAX_RESPONSE_BYTES after decompression', async () => {
     const url = await startServer((_request, response) =>
       response
         .writeHead(200, { 'Content-Encoding': 'gzip' })
@@ -124,7 +124,7 @@ describe('InsurerClient.requestQuote', () => {
     expect(await requestQuote(url)).toEqual({ status: 'failed' });
   });
 
-  it('gives up at the deadline on a body that never ends', async () => {
+  it('returns failed when the signal aborts an unterminated body', async () => {
     const url = await startServer((_request, response) => response.write('{'));
 
     expect(await requestQuote(url, AbortSignal.timeout(200))).toEqual({
@@ -132,7 +132,7 @@ describe('InsurerClient.requestQuote', () => {
     });
   });
 
-  it('fails on an error status even when the body is an offer', async () => {
+  it('returns failed for status 500 with a valid offer body', async () => {
     const url = await startServer((_request, response) =>
       response.writeHead(500).end(createOfferJson()),
     );
@@ -140,7 +140,7 @@ describe('InsurerClient.requestQuote', () => {
     expect(await requestQuote(url)).toEqual({ status: 'failed' });
   });
 
-  it('logs the cause without the response, which may echo the birth date', async () => {
+  it('logs the error without the response body', async () => {
     const url = await startServer((_request, response) =>
       response.end(`bad ${APPLICATION.birthDate}`),
     );

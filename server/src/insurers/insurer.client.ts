@@ -15,7 +15,7 @@ export const MAX_RESPONSE_BYTES = 16 * 1024;
 
 export type InsurerOutcome = InsurerDecision | { status: 'failed' };
 
-/** Speaks the contract of docs/insurers.md. Its methods log a failure and never reject. */
+/** HTTP client for the contract in docs/insurers.md. `requestQuote` and `sendErasureNotice` log errors and never reject. */
 @Injectable()
 export class InsurerClient {
   private readonly logger = new Logger(InsurerClient.name);
@@ -38,7 +38,7 @@ export class InsurerClient {
     }
   }
 
-  /** Resolves to whether the insurer acknowledged the notice. */
+  /** Resolves to true when `insurer` responds with a 2xx status. */
   async sendErasureNotice(
     insurer: Insurer,
     requestId: string,
@@ -64,7 +64,7 @@ export class InsurerClient {
     insurer: Insurer,
     error: unknown,
   ): void {
-    // fetch reports every network error as "fetch failed", with the reason in `cause`.
+    // `fetch` reports every network error as "fetch failed", with the reason in `cause`.
     const reason = error instanceof Error ? (error.cause ?? error) : error;
     this.logger.warn(
       `${operation} to insurer ${insurer.id} failed: ${String(reason)}`,
@@ -94,7 +94,7 @@ async function postSigned(
       'Fairmile-Signature': `v1=${digest}`,
     },
     body,
-    // A redirect would carry the application to a recipient without consent.
+    // Following a redirect would send `body` to a host that the consent does not cover.
     redirect: 'error',
     signal,
   });
@@ -107,7 +107,7 @@ async function postSigned(
   return response;
 }
 
-/** Counts decompressed bytes, and closes the connection at the limit or on `signal`. */
+/** Aborts when the decompressed body exceeds `MAX_RESPONSE_BYTES` or `signal` fires. */
 async function readLimitedText(
   response: Response,
   signal: AbortSignal,

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { type AppConfig, InjectConfig } from '../config/app-config';
 import { parseInsurers, type Insurer } from './parse-insurers';
 
-/** The operator's insurers. An invalid `INSURERS` value stops the server at startup. */
+/** Parses `INSURERS` in the constructor, so an invalid value aborts startup. */
 @Injectable()
 export class InsurerRegistry {
   private readonly insurers: Insurer[];
@@ -11,7 +11,7 @@ export class InsurerRegistry {
     this.insurers = parseInsurers(config.INSURERS);
   }
 
-  /** Includes retired insurers. */
+  /** Includes insurers whose `regions` is empty. */
   listAllInsurers(): Insurer[] {
     return this.insurers;
   }

@@ -5,7 +5,7 @@ import { parseInsurerDecision } from './parse-insurer-decision';
 import { createOfferJson } from './testing/insurer-builders';
 
 describe('parseInsurerDecision', () => {
-  it('reads an offer and drops unknown keys', () => {
+  it('parses an offer and drops unknown keys', () => {
     const bodyText = createOfferJson({
       offerUrl: 'https://quotes.example/1',
       extra: 1,
@@ -22,7 +22,7 @@ describe('parseInsurerDecision', () => {
     });
   });
 
-  it('reads a decline', () => {
+  it('parses the status declined', () => {
     expect(parseInsurerDecision('{"status":"declined"}', 'GBP')).toEqual({
       status: 'declined',
     });
@@ -42,13 +42,13 @@ describe('parseInsurerDecision', () => {
     ['offerUrl', 'http://quotes.example'],
     ['offerUrl', 'javascript:alert(1)'],
     ['offerUrl', 'https://trusted.example@quotes.example'],
-  ])('names %s when its value is %j', (field, value) => {
+  ])('rejects %s with the value %j', (field, value) => {
     expect(() =>
       parseInsurerDecision(createOfferJson({ [field]: value }), 'USD'),
-    ).toThrow(`${field} must be`);
+    ).toThrow(`${field} is invalid`);
   });
 
-  it('refuses arbitrary text and JSON with its own error', () => {
+  it('throws InsurerResponseError for arbitrary text and JSON', () => {
     fc.assert(
       fc.property(fc.oneof(fc.string(), fc.json()), (bodyText) => {
         expect(() => parseInsurerDecision(bodyText, 'USD')).toThrow(

@@ -7,7 +7,7 @@ function parseEntries(...entries: unknown[]): unknown {
 }
 
 describe('parseInsurers', () => {
-  it('configures no insurer by default', () => {
+  it('returns no insurers for an empty array', () => {
     expect(parseInsurers('[]')).toEqual([]);
   });
 
@@ -31,7 +31,7 @@ describe('parseInsurers', () => {
     ['regions', ['US-GA']],
     ['regions', 'GB'],
     ['region', ['GB']],
-  ])('names the entry and %s when its value is %j', (field, value) => {
+  ])('reports the entry index and %s for the value %j', (field, value) => {
     const invalidEntry = { ...createInsurer({ id: 'second' }), [field]: value };
 
     expect(() => parseEntries(createInsurer(), invalidEntry)).toThrow(
@@ -39,13 +39,13 @@ describe('parseInsurers', () => {
     );
   });
 
-  it('refuses a repeated id', () => {
+  it('rejects a duplicate id', () => {
     expect(() => parseEntries(createInsurer(), createInsurer())).toThrow(
       /twice/,
     );
   });
 
-  it('keeps the secret out of the error for invalid JSON', () => {
+  it('omits signingSecret from the error for invalid JSON', () => {
     expect(() => parseInsurers('[{"signingSecret": hunter2}]')).toThrow(
       /^INSURERS must be valid JSON$/,
     );

@@ -25,7 +25,7 @@ async function listConsentEvents(user: TestUser): Promise<unknown[]> {
 }
 
 describe('GET /quote-consent', () => {
-  it('starts without consent, and names the insurers', async () => {
+  it('returns status none and the configured insurers for a new user', async () => {
     const consent = await getConsent(await stack.server.createUser());
 
     expect(consent).toMatchObject({
@@ -39,13 +39,13 @@ describe('GET /quote-consent', () => {
     });
   });
 
-  it("reveals no insurer's URL or secret", async () => {
+  it("omits each insurer's url and signingSecret", async () => {
     const { insurers } = await getConsent(await stack.server.createUser());
 
     expect(Object.keys(insurers[0])).toEqual(['id', 'label', 'regionCodes']);
   });
 
-  it('reports the verified trips so far', async () => {
+  it('returns avgScore and tripCount below MIN_SCORED_TRIP_COUNT', async () => {
     const user = await stack.createApplicant(createScoredTrips(3));
 
     expect((await getConsent(user)).eligibility).toEqual({
@@ -54,7 +54,7 @@ describe('GET /quote-consent', () => {
     });
   });
 
-  it("is unaffected by another user's consent", async () => {
+  it("returns status none after another user's grant", async () => {
     await stack.createApplicant();
 
     expect((await getConsent(await stack.server.createUser())).status).toBe(
@@ -64,7 +64,7 @@ describe('GET /quote-consent', () => {
 });
 
 describe('PUT /quote-consent', () => {
-  it('refuses a version that is not current', async () => {
+  it('returns 409 for an outdated consentVersion', async () => {
     const user = await stack.server.createUser();
 
     const response = await user.api
@@ -77,7 +77,7 @@ describe('PUT /quote-consent', () => {
     });
   });
 
-  it('refuses consent when no insurer is configured', async () => {
+  it('returns 409 when INSURERS is empty', async () => {
     const user = await stack.reconnectUser(await stack.server.createUser(), {
       INSURERS: '[]',
     });
@@ -117,7 +117,7 @@ describe('PUT /quote-consent', () => {
 });
 
 describe('without current consent', () => {
-  it('refuses a request with 403 and calls no insurer', async () => {
+  it('returns 403 for a request and calls no insurer', async () => {
     const user = await stack.server.createUser();
     await pushTrips(user.api, ...createScoredTrips());
     const body = createQuoteBody();
@@ -134,7 +134,7 @@ describe('without current consent', () => {
     expect(stack.countApplications(body.id)).toEqual([0, 0, 0]);
   });
 
-  it('refuses a request after a withdrawal', async () => {
+  it('returns 403 for a request after a withdrawal', async () => {
     const user = await stack.createApplicant();
     await withdrawConsent(user);
 
@@ -142,23 +142,34 @@ describe('without current consent', () => {
   });
 });
 
-describe('when the operator changes the insurers', () => {
+describe('after a change of INSURERS', () => {
   function removeFirstInsurer(user: TestUser): Promise<TestUser> {
     return stack.reconnectUser(user, {
       INSURERS: JSON.stringify(stack.insurerConfigs.slice(1)),
     });
   }
 
-  it('refuses requests until consent is granted again', async () => {
+  it('returns status outdated', async () => {
     const user = await removeFirstInsurer(await stack.createApplicant());
 
     expect((await getConsent(user)).status).toBe('outdated');
+  });
+
+  it('returns 403 for a request', async () => {
+    const user = await removeFirstInsurer(await stack.createApplicant());
+
     await postQuoteRequest(user).expect(403);
+  });
+
+  it('accepts a request after a new grant', async () => {
+    const user = await removeFirstInsurer(await stack.createApplicant());
+
     await grantConsent(user);
+
     await postQuoteRequest(user).expect(200);
   });
 
-  it('keeps earlier requests readable', async () => {
+  it('lists the earlier requests', async () => {
     const user = await stack.createApplicant();
     const request = await requestQuotes(user);
 
@@ -167,7 +178,7 @@ describe('when the operator changes the insurers', () => {
     ]);
   });
 
-  it('keeps consent when only secrets and order change', async () => {
+  it('keeps status granted when only signingSecret and the entry order change', async () => {
     const rotatedConfigs = stack.insurerConfigs
       .map((config) => ({
         ...config,

@@ -20,7 +20,7 @@ const FORM_FIELDS = [
 
 type FormField = (typeof FORM_FIELDS)[number];
 
-/** A validated request body in canonical spelling. */
+/** A `CreateQuoteRequestDto` with normalized `id`, `postcode`, `vehicleMake` and `vehicleModel`. */
 export type QuoteForm = Pick<QuoteRequestDto, 'id' | FormField> & {
   regionCode: RegionCode;
 };
@@ -53,7 +53,7 @@ export function matchesForm(
   return FORM_FIELDS.every((field) => request[field] === form[field]);
 }
 
-/** Lists each key, so that a column added later cannot reach an insurer by accident. */
+/** Copies each key explicitly, so that no other field of `request` is sent to an insurer. */
 export function toQuoteApplication(
   request: Pick<QuoteRequestDto, 'id' | FormField | 'avgScore' | 'tripCount'>,
 ): QuoteApplication {

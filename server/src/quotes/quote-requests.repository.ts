@@ -62,7 +62,7 @@ export class QuoteRequestsRepository {
     return rows[0] ?? null;
   }
 
-  /** Resolves to false when another user's request has the same id. */
+  /** Resolves to false when another user's request has `application.requestId`. */
   async insertRequest(
     transaction: Queryable,
     userId: string,
@@ -88,7 +88,7 @@ export class QuoteRequestsRepository {
     return rowCount === 1;
   }
 
-  /** Marks the request as pending at each insurer, for `leaseMs`. */
+  /** Upserts a `pending` submission for each of `insurers`, with a lease of `leaseMs`. */
   async startAttempts(
     transaction: Queryable,
     userId: string,
@@ -113,7 +113,7 @@ export class QuoteRequestsRepository {
     return attempts;
   }
 
-  /** Writes nothing when the submission was deleted, or a later attempt superseded this one. */
+  /** Writes nothing when the submission is deleted or its `attempt_count` differs from `attemptCount`. */
   async saveResult(
     transaction: Queryable,
     requestId: string,
@@ -144,7 +144,7 @@ export class QuoteRequestsRepository {
     );
   }
 
-  /** Resolves to the user's count for the current UTC day, this call included. */
+  /** Resolves to the incremented `call_count` of the current UTC day. */
   async incrementCallCount(
     transaction: Queryable,
     userId: string,

@@ -28,7 +28,7 @@ import {
   type SubmissionResult,
 } from './quote-requests.repository';
 
-/** Time to store the results after the deadline, before a pending submission counts as failed. */
+/** The lease exceeds `INSURER_TIMEOUT_MS` by `LEASE_MARGIN_MS`, in which `completeRequest` stores the results. */
 const LEASE_MARGIN_MS = 2_000;
 const COUNTRY_CURRENCIES = { GB: 'GBP', US: 'USD' } as const;
 
@@ -54,14 +54,14 @@ export class QuoteRequestsService {
   }
 
   /**
-   * Records the recipients, calls them, then stores their answers. No lock or
-   * connection is held during the calls, so a withdrawal never waits for an insurer.
+   * Holds no lock or connection during `requestQuote`, so that `withdrawConsent` never blocks
+   * on an insurer.
    */
   async submitRequest(
     userId: string,
     body: CreateQuoteRequestDto,
   ): Promise<QuoteRequestDto> {
-    // Started before the lease, so no call is made or kept open after the lease expires.
+    // `deadline` starts before the lease, so every insurer call is aborted before `lease_expires_at`.
     const deadline = AbortSignal.timeout(this.config.INSURER_TIMEOUT_MS);
     const eligibility = await this.tripScores.getScoreSummary(userId);
 
@@ -124,7 +124,7 @@ export class QuoteRequestsService {
     return { application, insurers };
   }
 
-  /** Selects the insurers that failed. They receive the original application again. */
+  /** Returns the stored application of `request` and the insurers whose submission is `failed`. */
   private prepareRetry(request: StoredQuoteRequest, form: QuoteForm): Dispatch {
     if (!matchesForm(request, form)) {
       throw createQuoteError('request_id_conflict');
@@ -183,7 +183,7 @@ export class QuoteRequestsService {
         userId,
         requestId,
       );
-      // Only a withdrawal or an account deletion during the calls removes the request.
+      // `request` is null after a concurrent withdrawal or account deletion.
       if (!request) throw createQuoteError('consent_required');
       return toQuoteRequestDto(request);
     });

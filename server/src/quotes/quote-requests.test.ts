@@ -13,8 +13,8 @@ import { QuoteServer } from './testing/quote-server';
 
 const stack = new QuoteServer();
 
-describe('what an insurer receives', () => {
-  it('is exactly the request id, the form in canonical spelling, avgScore and tripCount', async () => {
+describe('insurer application', () => {
+  it('contains only requestId, the normalized form fields and the verified figures', async () => {
     const body = createQuoteBody({
       postcode: 'w1k7da',
       vehicleMake: ' Land  Rover ',
@@ -40,7 +40,7 @@ describe('what an insurer receives', () => {
     }
   });
 
-  it('ignores a forged score, in the trips and in the request', async () => {
+  it('ignores the client-supplied score in the trips and the request body', async () => {
     const forgedTrips = createScoredTrips(5, {
       analysis: createAnalysis({ score: 1 }),
     });
@@ -76,7 +76,7 @@ describe('what an insurer receives', () => {
     expect(stack.countApplications(body.id)).toEqual([0, 0, 0]);
   });
 
-  it("is nothing when it does not quote in the postcode's region", async () => {
+  it('is not sent to an insurer whose regions exclude the postcode', async () => {
     const [first, ...others] = stack.insurerConfigs;
     const user = await stack.reconnectUser(await stack.createApplicant(), {
       INSURERS: JSON.stringify([{ ...first, regions: ['US-OH'] }, ...others]),
@@ -92,7 +92,7 @@ describe('what an insurer receives', () => {
 });
 
 describe('results', () => {
-  it('lists exact premiums, cheapest first', async () => {
+  it('returns decimal premiums in ascending order', async () => {
     const { status, quotes } = await requestQuotes(
       await stack.createApplicant(),
     );
@@ -110,7 +110,7 @@ describe('results', () => {
   it.each([
     ['43215', 'USD'],
     ['BS1 4DJ', 'GBP'],
-  ])('prices %s in %s', async (postcode, currency) => {
+  ])('returns quotes for postcode %s in %s', async (postcode, currency) => {
     const user = await stack.createApplicant();
 
     const { quotes } = await requestQuotes(user, createQuoteBody({ postcode }));
@@ -118,7 +118,7 @@ describe('results', () => {
     expect(quotes).toMatchObject([{ currency }, { currency }, { currency }]);
   });
 
-  it('shows one quote beside a failing and a malformed insurer', async () => {
+  it('returns one quote when the other insurers return 503 and a malformed body', async () => {
     stack.setBehaviors('fail', 'quote', 'malformed');
 
     expect(await requestQuotes(await stack.createApplicant())).toMatchObject({
@@ -132,7 +132,7 @@ describe('results', () => {
     });
   });
 
-  it("returns the others' quotes at the deadline when the first insurer stalls", async () => {
+  it('returns the remaining quotes when one insurer times out', async () => {
     const user = await stack.reconnectUser(await stack.createApplicant(), {
       INSURER_TIMEOUT_MS: '3000',
     });
@@ -145,14 +145,17 @@ describe('results', () => {
     [['decline', 'decline', 'decline'], 'declined'],
     [['decline', 'fail', 'decline'], 'error'],
     [['fail', 'fail', 'malformed'], 'error'],
-  ] as const)('marks %j as %s', async (behaviors, status) => {
-    stack.setBehaviors(...behaviors);
+  ] as const)(
+    'maps the insurer behaviors %j to status %s',
+    async (behaviors, status) => {
+      stack.setBehaviors(...behaviors);
 
-    expect(await requestQuotes(await stack.createApplicant())).toMatchObject({
-      status,
-      quotes: [],
-    });
-  });
+      expect(await requestQuotes(await stack.createApplicant())).toMatchObject({
+        status,
+        quotes: [],
+      });
+    },
+  );
 
   it('lists requests newest first', async () => {
     const user = await stack.createApplicant();
@@ -166,8 +169,8 @@ describe('results', () => {
   });
 });
 
-describe('refusals', () => {
-  it('needs five scored trips', async () => {
+describe('rejected requests', () => {
+  it('returns too_few_trips for 4 scored trips', async () => {
     const response = await postQuoteRequest(
       await stack.createApplicant(createScoredTrips(4)),
     );
@@ -182,7 +185,7 @@ describe('refusals', () => {
   });
 
   it.each(['BT1 5GS', 'JE2 3AB', '30301', '00901'])(
-    'serves no region at %s',
+    'returns region_not_served for postcode %s',
     async (postcode) => {
       const user = await stack.createApplicant();
 
@@ -211,7 +214,7 @@ describe('refusals', () => {
     ['birthDate', '1900-01-01'],
     ['birthDate', null],
     ['utcOffsetMinutes', 1e300],
-  ])('names %s when its value is %j', async (field, value) => {
+  ])('returns a field error for %s with the value %j', async (field, value) => {
     const user = await stack.server.createUser();
 
     const response = await postQuoteRequest(user, {
@@ -223,31 +226,32 @@ describe('refusals', () => {
     expect(Object.keys(response.body.fieldErrors)).toEqual([field]);
   });
 
-  it("judges age on the applicant's own date", async () => {
-    const user = await stack.createApplicant();
-    const birthDate = '2008-06-15';
-    vi.setSystemTime('2025-06-14T23:30:00Z');
-    onTestFinished(() => void vi.useRealTimers());
+  it.each([
+    [60, 200],
+    [-420, 422],
+  ])(
+    'on the 17th birthday at UTC+1, utcOffsetMinutes %d returns %d',
+    async (utcOffsetMinutes, expectedStatus) => {
+      const user = await stack.createApplicant();
+      vi.setSystemTime('2025-06-14T23:30:00Z');
+      onTestFinished(() => void vi.useRealTimers());
 
-    await postQuoteRequest(
-      user,
-      createQuoteBody({ birthDate, utcOffsetMinutes: 60 }),
-    ).expect(200);
-    await postQuoteRequest(
-      user,
-      createQuoteBody({ birthDate, utcOffsetMinutes: -420 }),
-    ).expect(422);
-  });
+      await postQuoteRequest(
+        user,
+        createQuoteBody({ birthDate: '2008-06-15', utcOffsetMinutes }),
+      ).expect(expectedStatus);
+    },
+  );
 });
 
-describe('access', () => {
+describe('authorization', () => {
   it.each([
     ['get', '/quote-consent'],
     ['put', '/quote-consent'],
     ['get', '/quote-requests'],
     ['post', '/quote-requests'],
     ['delete', '/quote-requests'],
-  ] as const)('refuses %s %s without a token', async (method, path) => {
+  ] as const)('returns 401 for %s %s without a token', async (method, path) => {
     await stack.server.api[method](path).expect(401);
   });
 
@@ -257,7 +261,7 @@ describe('access', () => {
     expect(await listQuoteRequests(await stack.createApplicant())).toEqual([]);
   });
 
-  it("does not return another user's request to whoever repeats its id", async () => {
+  it("returns 409 for the id of another user's request", async () => {
     const body = createQuoteBody();
     await requestQuotes(await stack.createApplicant(), body);
 
@@ -272,7 +276,7 @@ describe('access', () => {
     });
   });
 
-  it("leaves another user's requests at withdrawal", async () => {
+  it("retains another user's requests after a withdrawal", async () => {
     const user = await stack.createApplicant();
     const request = await requestQuotes(user);
 

@@ -27,7 +27,7 @@ describe('a repeated request id', () => {
     expect(stack.countApplications(body.id)).toEqual([1, 1, 1]);
   });
 
-  it('creates one request when it arrives at two instances at once', async () => {
+  it('creates one request when two instances receive it concurrently', async () => {
     const user = await stack.createApplicant();
     const sameUser = await stack.reconnectUser(user);
     const body = createQuoteBody();
@@ -42,7 +42,7 @@ describe('a repeated request id', () => {
     expect(stack.countApplications(body.id)).toEqual([1, 1, 1]);
   });
 
-  it('is refused with different details', async () => {
+  it('returns 409 with a different vehicleYear', async () => {
     const user = await stack.createApplicant();
     const { id } = await requestQuotes(user);
 
@@ -54,7 +54,7 @@ describe('a repeated request id', () => {
 });
 
 describe('a retry', () => {
-  it('asks only the insurers that failed', async () => {
+  it('calls only the insurers whose submission failed', async () => {
     const user = await stack.createApplicant();
     const body = createQuoteBody();
     stack.setBehaviors('quote', 'decline', 'fail');
@@ -67,7 +67,7 @@ describe('a retry', () => {
     expect(quotes).toHaveLength(2);
   });
 
-  it('sends the original body, as its idempotency key promises', async () => {
+  it('sends the original body after tripCount has changed', async () => {
     const trips = createScoredTrips(6);
     const user = await stack.createApplicant(trips.slice(1));
     const body = createQuoteBody();
@@ -81,7 +81,7 @@ describe('a retry', () => {
     expect(JSON.stringify(retry)).toBe(JSON.stringify(original));
   });
 
-  it('is refused after 24 hours', async () => {
+  it('returns retry_window_closed after 24 hours', async () => {
     const user = await stack.createApplicant();
     const body = createQuoteBody();
     stack.setBehaviors('fail');
@@ -99,7 +99,7 @@ describe('a retry', () => {
     });
   });
 
-  it('takes over from an instance whose lease has expired, and keeps its own answer', async () => {
+  it('supersedes an attempt whose lease has expired', async () => {
     const user = await stack.createApplicant();
     const body = createQuoteBody({ postcode: SCENARIO_ZIP_CODES.allStallOnce });
     const abandonedRequest = requestQuotes(user, body);
@@ -118,14 +118,14 @@ describe('a retry', () => {
   });
 });
 
-describe('with a limit of one request a day', () => {
+describe('with QUOTE_RATE_LIMIT_PER_DAY of 1', () => {
   async function createLimitedApplicant(): Promise<TestUser> {
     return stack.reconnectUser(await stack.createApplicant(), {
       QUOTE_RATE_LIMIT_PER_DAY: '1',
     });
   }
 
-  it('refuses the second with 429, stores nothing and calls no insurer', async () => {
+  it('returns 429 for the second request, stores nothing and calls no insurer', async () => {
     const user = await createLimitedApplicant();
     await requestQuotes(user);
     const body = createQuoteBody();
@@ -140,7 +140,7 @@ describe('with a limit of one request a day', () => {
     expect(stack.countApplications(body.id)).toEqual([0, 0, 0]);
   });
 
-  it('does not count a repeat that calls no insurer', async () => {
+  it('does not count a repeated id that calls no insurer', async () => {
     const user = await createLimitedApplicant();
     const body = createQuoteBody();
     await requestQuotes(user, body);
@@ -154,7 +154,7 @@ describe('with a limit of one request a day', () => {
     await postQuoteRequest(await createLimitedApplicant()).expect(200);
   });
 
-  it('is not reset by withdrawing and granting consent', async () => {
+  it('does not reset the counter on withdrawing and granting consent', async () => {
     const user = await createLimitedApplicant();
     await requestQuotes(user);
     await withdrawConsent(user);
@@ -163,7 +163,7 @@ describe('with a limit of one request a day', () => {
     await postQuoteRequest(user).expect(429);
   });
 
-  it('starts again on the next day', async () => {
+  it('resets the counter on the next UTC day', async () => {
     const user = await createLimitedApplicant();
     await requestQuotes(user);
     await stack.server.database.query(

@@ -11,7 +11,6 @@ const BARS = [
   { x: 117, height: 18, band: 'low' },
 ] as const;
 
-/** Trip scores that fall over time. */
 export function EmptyChartIllustration(): ReactElement {
   const { colors } = useTheme();
   return (

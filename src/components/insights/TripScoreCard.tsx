@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { ScoreBadge } from '@/components/risk';
+import { describeScore, ScoreBadge } from '@/components/risk';
 import { IconButton, ListCard, ListRow, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import { useTripSelection } from '@/hooks/insights/useTripSelection';
@@ -22,9 +22,15 @@ export function TripScoreCard({
   const { selectedIndex, selectTrip, openSelectedTrip } =
     useTripSelection(trips);
   const trip = trips[selectedIndex];
-  const selectAdjacentTrip = (step: number) =>
-    selectTrip((selectedIndex + step + trips.length) % trips.length);
   const badge = <ScoreBadge score={trip.score} />;
+
+  function selectAdjacentTrip(step: number): void {
+    const index = (selectedIndex + step + trips.length) % trips.length;
+    selectTrip(index);
+    AccessibilityInfo.announceForAccessibility(
+      `${formatDay(trips[index].startedAt)}, ${describeScore(trips[index].score)}`,
+    );
+  }
 
   return (
     <ListCard>
@@ -66,15 +72,13 @@ export function TripScoreCard({
           onSelect={selectTrip}
         />
       </View>
-      <View aria-live='polite'>
-        <ListRow
-          title={formatTripName(trip)}
-          subtitle={`${formatDay(trip.startedAt)} · ${formatDistance(trip.distanceM)}`}
-          leading={hasLargeText ? undefined : badge}
-          trailing={hasLargeText ? badge : undefined}
-          onPress={openSelectedTrip}
-        />
-      </View>
+      <ListRow
+        title={formatTripName(trip)}
+        subtitle={`${formatDay(trip.startedAt)} · ${formatDistance(trip.distanceM)}`}
+        leading={hasLargeText ? undefined : badge}
+        trailing={hasLargeText ? badge : undefined}
+        onPress={openSelectedTrip}
+      />
     </ListCard>
   );
 }

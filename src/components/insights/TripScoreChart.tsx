@@ -30,13 +30,13 @@ const getY = scaleLinear(
 );
 
 interface Props {
-  /** Oldest first; at least one. */
+  /** Non-empty, in ascending order of `startedAt`. */
   trips: ScoredTripSummary[];
   selectedIndex: number;
   onSelect: (index: number) => void;
 }
 
-/** One bar for each trip. Screen readers get a summary, and select with the buttons beside the chart. */
+/** Screen readers get `summary` in place of the bars, and select a trip with the buttons of `TripScoreCard`. */
 export function TripScoreChart({
   trips,
   selectedIndex,
@@ -74,7 +74,6 @@ export function TripScoreChart({
               key={trip.id}
               testID='trip-score-bar'
               accessible={false}
-              tabIndex={-1}
               style={styles.column}
               onPress={() => onSelect(index)}
             />
@@ -144,7 +143,7 @@ function ScoreAxis(): ReactElement[] {
   ));
 }
 
-/** The first and last date, and the middle one where it fits, without repeats. */
+/** Labels the distinct first, middle and last of `dates`; `hasLargeText` omits the middle one. */
 function DateAxis({ dates }: { dates: string[] }): ReactElement {
   const { hasLargeText } = useTheme();
   const first = dates[0];

@@ -64,7 +64,7 @@ export function ConsentStep({
           />
         </ListCard>
       </Section>
-      {/* Not a pinned footer: on a small phone the box would be reachable before the insurers are seen. */}
+      {/* `Checkbox` is in the scroll content, not in `footer`, so that it follows the insurer list on small screens. */}
       <View style={styles.agreement}>
         <Checkbox
           label={t('quotes.consent.agreement')}

@@ -5,12 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, Section } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import { useServices } from '@/hooks/common/useServices';
+import { useRequestOutcome } from '@/hooks/quotes/useRequestOutcome';
 import { formatPremium, formatVehicle } from '@/i18n/formatQuote';
 import type { QuoteRequest } from '@/services/quotes/QuoteRequest';
-import {
-  getRequestOutcome,
-  listValidQuotes,
-} from '@/services/quotes/requestOutcome';
 
 export function EarlierRequests({
   requests,
@@ -38,10 +35,8 @@ function EarlierRequestRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDay } = useFormatter();
-  const { clock, deviceInfo } = useServices();
-  const currentTime = clock.getTime();
-  const outcome = getRequestOutcome(request, false, currentTime);
-  const [lowestQuote] = listValidQuotes(request, currentTime);
+  const { deviceInfo } = useServices();
+  const { outcome, validQuotes } = useRequestOutcome(request, false);
 
   return (
     <ListRow
@@ -52,7 +47,7 @@ function EarlierRequestRow({
         outcome:
           outcome === 'quoted'
             ? t('quotes.results.fromPrice', {
-                price: formatPremium(lowestQuote, deviceInfo.locale),
+                price: formatPremium(validQuotes[0], deviceInfo.locale),
               })
             : t(`quotes.results.outcome.${outcome}`),
         day: formatDay(Date.parse(request.createdAt)),

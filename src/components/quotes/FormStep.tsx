@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button, Screen } from '@/components/ui';
 import { useQuoteForm } from '@/hooks/quotes/useQuoteForm';
-import { listRecipientLabels } from '@/services/quotes/eligibility';
 
 import { QuoteFormFields } from './QuoteFormFields';
 import { SharedDetailsDialog } from './SharedDetailsDialog';
@@ -60,7 +59,7 @@ export function FormStep({
       {form.preview && (
         <SharedDetailsDialog
           details={{ ...form.preview, ...consent.eligibility }}
-          recipientLabels={listRecipientLabels(consent, form.preview.postcode)}
+          recipientLabels={form.recipientLabels}
           onClose={form.closePreview}
         />
       )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, IconTile, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import type { RequestOutcome } from '@/services/quotes/requestOutcome';
 import { SPACING, useTheme } from '@/theme';
 
@@ -19,13 +20,13 @@ interface Props {
   onRetry: (() => void) | null;
 }
 
-/** Explains a request that has no valid quote. */
 export function OutcomeCard({ outcome, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   const { hasLargeText } = useTheme();
+  useAnnouncement(t(`quotes.results.explanation.${outcome}.title`));
   return (
     <Card>
-      <View role='status' aria-live='polite' style={styles.explanation}>
+      <View role='status' style={styles.explanation}>
         {!hasLargeText && <IconTile {...OUTCOME_ICONS[outcome]} size={44} />}
         <View style={styles.texts}>
           <Text variant='heading'>

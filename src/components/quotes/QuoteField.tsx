@@ -9,7 +9,7 @@ interface Props extends TextFieldProps {
   control: Control<QuoteDraft>;
   name: keyof QuoteDraft;
   mask?: Mask;
-  /** Rewrites the text when the field loses focus, where it cannot move the cursor. */
+  /** Runs in `onBlur`, because changing `value` during input would move the cursor. */
   normalizeText?: (text: string) => string;
 }
 

@@ -56,7 +56,7 @@ export function QuoteFormFields({
             mask={createDateMask(dateOrder)}
             placeholder={formatDatePattern(dateOrder)}
             inputMode='numeric'
-            // Autofill services choose their own date order, which could swap day and month.
+            // Autofill ignores `dateOrder`, and could swap day and month.
             autoComplete='off'
             onSubmitEditing={() => setFocus('vehicleYear')}
             style={halfStyle}

@@ -17,7 +17,6 @@ interface Props {
   onRetry?: (() => void) | null;
 }
 
-/** An insurer that has given no quote. */
 export function SubmissionRow({
   insurerLabel,
   status,

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, StatusView } from '@/components/ui';
-import { isOptedIn } from '@/services/quotes/QuoteRequest';
 
 import { EarlierRequests } from './EarlierRequests';
 import type { StepProps } from './StepProps';
@@ -20,7 +19,7 @@ export function UnavailableStep({
     <Screen
       title={t('quotes.title')}
       footer={
-        isOptedIn(consent) && (
+        consent.status !== 'none' && (
           <WithdrawButton onPress={actions.withdrawConsent} />
         )
       }

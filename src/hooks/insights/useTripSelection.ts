@@ -10,7 +10,7 @@ interface TripSelection {
   openSelectedTrip: () => void;
 }
 
-/** The chart's selected trip: the latest, until the user picks another that still exists. */
+/** `selectedIndex` defaults to the last element of `trips` when `tripId` is unset or no longer listed. */
 export function useTripSelection(trips: ScoredTripSummary[]): TripSelection {
   const navigation = useNavigation();
   const { haptics } = useServices();

@@ -7,7 +7,7 @@ describe('parseDateInput', () => {
     ['en-GB', '4/8/1991', '1991-08-04'],
     ['ja-JP', '1991/04/08', '1991-04-08'],
     ['en-US', '02/29/1992', '1992-02-29'],
-  ])('in %s, reads %s as %s', (locale, text, expectedDate) => {
+  ])('in %s, parses %s as %s', (locale, text, expectedDate) => {
     expect(parseDateInput(text, getDateOrder(locale))).toBe(expectedDate);
   });
 

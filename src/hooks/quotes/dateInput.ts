@@ -5,7 +5,7 @@ export type DatePart = 'day' | 'month' | 'year';
 export const DATE_SEPARATOR = '/';
 export const DATE_PART_LENGTHS = { day: 2, month: 2, year: 4 } as const;
 
-/** The order in which the locale writes a numeric date. */
+/** Returns the order of the parts in the numeric date format of `locale`. */
 export function getDateOrder(locale: string): DatePart[] {
   return new Intl.DateTimeFormat(locale)
     .formatToParts(0)
@@ -13,7 +13,7 @@ export function getDateOrder(locale: string): DatePart[] {
     .filter((type): type is DatePart => type in DATE_PART_LENGTHS);
 }
 
-/** Gives `YYYY-MM-DD`, or null unless `text` is a complete, existing date. */
+/** Returns `YYYY-MM-DD`, or null unless `text` is a complete, existing date. */
 export function parseDateInput(
   text: string,
   dateOrder: DatePart[],

@@ -22,7 +22,7 @@ describe.each([
     ['10001 0001', '10001-0001'],
     ['EC1A 1BB', 'EC1A 1BB'],
     ['w1k7da', 'w1k7da'],
-  ])('turns the postcode %j into %j', (text, expectedText) => {
+  ])('masks the postcode %j as %j', (text, expectedText) => {
     expect(enterText(text, getPostcodeMask)).toBe(expectedText);
   });
 
@@ -32,14 +32,14 @@ describe.each([
     ['4/8/1991', '4/8/1991'],
     ['4.18.1991', '4/18/1991'],
     ['0418199155', '04/18/1991'],
-  ])('turns the date %j into %j', (text, expectedText) => {
+  ])('masks the date %j as %j', (text, expectedText) => {
     expect(enterText(text, createDateMask(['month', 'day', 'year']))).toBe(
       expectedText,
     );
   });
 });
 
-it('keeps the year in place when a digit of the day is deleted', () => {
+it('preserves the year when a digit of the day is deleted', () => {
   expect(pasteText('04/1/1991', createDateMask(['month', 'day', 'year']))).toBe(
     '04/1/1991',
   );

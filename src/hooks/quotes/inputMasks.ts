@@ -18,11 +18,11 @@ const UK_POSTCODE_MASK = Array<RegExp>(MAX_POSTCODE_INPUT_LENGTH).fill(
 
 export function getPostcodeMask(text = ''): MaskArray {
   if (/[a-z]/i.test(text)) return UK_POSTCODE_MASK;
-  // A trailing space from autofill must not start an extension.
+  // `trim` prevents a trailing space from autofill from selecting `ZIP_PLUS_FOUR_MASK`.
   return text.trim().length > ZIP_MASK.length ? ZIP_PLUS_FOUR_MASK : ZIP_MASK;
 }
 
-/** A typed separator ends its part early, so `4/8/1991` and edits in the middle keep their meaning. */
+/** A separator in `text` terminates its date part, so `4/8/1991` keeps its one-digit day and month. */
 export function createDateMask(dateOrder: DatePart[]): Mask {
   return (text = '') => {
     const closedParts = text.trimStart().split(/\D/).slice(0, -1);

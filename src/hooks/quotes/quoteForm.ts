@@ -41,7 +41,7 @@ function ValidateText(
   });
 }
 
-/** `MM/DD/YYYY`. */
+/** Formats `dateOrder` as a placeholder such as `MM/DD/YYYY`. */
 export function formatDatePattern(dateOrder: DatePart[]): string {
   return dateOrder
     .map((part) => i18n.t(`quotes.form.datePart.${part}`))
@@ -103,7 +103,7 @@ export function createQuoteFormResolver(
   return classValidatorResolver(QuoteForm, {}, { mode: 'sync', raw: true });
 }
 
-/** The values in the spelling that insurers receive. A field that cannot be read is empty, or 0. */
+/** Normalizes `draft`. An unparsable field becomes an empty string, or 0 for `vehicleYear`. */
 export function toApplication(
   draft: QuoteDraft,
   dateOrder: DatePart[],
@@ -117,7 +117,7 @@ export function toApplication(
   };
 }
 
-/** Prefills the form from an earlier request, such as one made on another phone. */
+/** Converts `application` to form text; every field is empty when it is undefined. */
 export function toDraft(
   application: QuoteApplication | undefined,
   dateOrder: DatePart[],

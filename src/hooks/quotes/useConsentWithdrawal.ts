@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { showErrorToast, showToast } from '@/hooks/common/toast';
 import { useConfirmation } from '@/hooks/common/useConfirmation';
-import {
-  useGetQuoteOverviewQuery,
-  useWithdrawQuoteConsentMutation,
-} from '@/store/endpoints/quotes';
+import { useCommand } from '@/hooks/common/useCommand';
+import { useServices } from '@/hooks/common/useServices';
+import { useGetQuoteOverviewQuery } from '@/store/endpoints/quotes';
 
 interface ConsentWithdrawal {
   /** Asks for confirmation first. */
@@ -18,7 +17,8 @@ export function useConsentWithdrawal(): ConsentWithdrawal {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   const { data: overview } = useGetQuoteOverviewQuery();
-  const [withdraw, { isLoading }] = useWithdrawQuoteConsentMutation();
+  const { quoteCommands } = useServices();
+  const { runCommand, isRunning } = useCommand();
 
   async function confirmAndWithdraw(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -30,12 +30,12 @@ export function useConsentWithdrawal(): ConsentWithdrawal {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await withdraw().unwrap();
+    await runCommand(() => quoteCommands.withdrawConsent());
     showToast(t('quotes.withdrawal.done'));
   }
 
   return {
     withdrawConsent: () => void confirmAndWithdraw().catch(showErrorToast),
-    isWithdrawalDelayed: Boolean(overview?.isWithdrawalPending) && !isLoading,
+    isWithdrawalDelayed: Boolean(overview?.isWithdrawalPending) && !isRunning,
   };
 }

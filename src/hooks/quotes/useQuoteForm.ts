@@ -4,14 +4,16 @@ import { useForm, type Control, type UseFormSetFocus } from 'react-hook-form';
 import { showErrorToast } from '@/hooks/common/toast';
 import { useServices } from '@/hooks/common/useServices';
 import { describeError } from '@/i18n/describeError';
-import { hasEnoughTrips } from '@/services/quotes/eligibility';
+import {
+  hasEnoughTrips,
+  listRecipientLabels,
+} from '@/services/quotes/eligibility';
 import type {
   QuoteApplication,
   QuoteConsent,
   QuoteDraft,
   QuoteOverview,
 } from '@/services/quotes/QuoteRequest';
-import { useSaveQuoteDraftMutation } from '@/store/endpoints/quotes';
 
 import { getDateOrder, type DatePart } from './dateInput';
 import { createQuoteFormResolver, toApplication, toDraft } from './quoteForm';
@@ -25,6 +27,7 @@ interface QuoteFormState {
   submitForm: () => void;
   /** What would be sent; null while the preview is closed. */
   preview: QuoteApplication | null;
+  recipientLabels: string[];
   openPreview: () => void;
   closePreview: () => void;
 }
@@ -34,8 +37,7 @@ export function useQuoteForm(
   consent: QuoteConsent,
   { submitRequest, isSubmitting, submitError }: QuoteActions,
 ): QuoteFormState {
-  const { clock, deviceInfo } = useServices();
-  const [saveDraft] = useSaveQuoteDraftMutation();
+  const { clock, deviceInfo, quotes } = useServices();
   const [preview, setPreview] = useState<QuoteApplication | null>(null);
   const dateOrder = useMemo(
     () => getDateOrder(deviceInfo.locale),
@@ -57,11 +59,9 @@ export function useQuoteForm(
       subscribe({
         formState: { values: true },
         callback: ({ values }) =>
-          void saveDraft({ ...values })
-            .unwrap()
-            .catch(showErrorToast),
+          void quotes.saveDraft({ ...values }).catch(showErrorToast),
       }),
-    [subscribe, saveDraft],
+    [subscribe, quotes],
   );
 
   function getRefusalMessage(): string | null {
@@ -84,6 +84,7 @@ export function useQuoteForm(
         submitRequest(toApplication(values, dateOrder)),
       )(),
     preview,
+    recipientLabels: listRecipientLabels(consent, preview?.postcode ?? ''),
     openPreview: () => setPreview(toApplication(getValues(), dateOrder)),
     closePreview: () => setPreview(null),
   };

@@ -1,11 +1,9 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 
+import { useCommand } from '@/hooks/common/useCommand';
 import { useServices } from '@/hooks/common/useServices';
 import type { QuoteOverview } from '@/services/quotes/QuoteRequest';
-import {
-  useGetQuoteOverviewQuery,
-  useRefreshQuotesMutation,
-} from '@/store/endpoints/quotes';
+import { useGetQuoteOverviewQuery } from '@/store/endpoints/quotes';
 
 const PENDING_POLL_INTERVAL_MS = 3_000;
 
@@ -17,10 +15,18 @@ interface QuoteOverviewState {
 
 /** Gives the phone's copy at once, and refreshes it on mount and on reconnect. */
 export function useQuoteOverview(): QuoteOverviewState {
-  const { network } = useServices();
+  const { network, quoteCommands } = useServices();
   const { data: overview, error: readError } = useGetQuoteOverviewQuery();
-  const [refresh, { error: refreshError, isLoading: isRefreshing }] =
-    useRefreshQuotesMutation();
+  const {
+    runCommand,
+    error: refreshError,
+    isRunning: isRefreshing,
+  } = useCommand();
+  const refresh = useCallback(
+    () =>
+      runCommand(() => quoteCommands.refreshOverview()).catch(() => undefined),
+    [runCommand, quoteCommands],
+  );
 
   useEffect(() => {
     void refresh();

@@ -1,29 +1,24 @@
 import { showErrorToast } from '@/hooks/common/toast';
+import { useCommand } from '@/hooks/common/useCommand';
 import { useServices } from '@/hooks/common/useServices';
 import { listRecipientLabels } from '@/services/quotes/eligibility';
 import type {
-  Quote,
   QuoteOverview,
   QuoteRequest,
 } from '@/services/quotes/QuoteRequest';
+import { canRetryRequest } from '@/services/quotes/requestOutcome';
+
 import {
-  canRetryRequest,
-  getRequestOutcome,
-  isQuoteExpired,
-  listValidQuotes,
-  type RequestOutcome,
-} from '@/services/quotes/requestOutcome';
-import { useRetryQuoteRequestMutation } from '@/store/endpoints/quotes';
+  useRequestOutcome,
+  type RequestOutcomeState,
+} from './useRequestOutcome';
 
 interface UnquotedInsurer {
   insurerLabel: string;
   status: 'pending' | 'declined' | 'failed';
 }
 
-export interface QuoteRequestState {
-  outcome: RequestOutcome;
-  validQuotes: Quote[];
-  expiredQuotes: Quote[];
+export interface QuoteRequestState extends RequestOutcomeState {
   recipientLabels: string[];
   unquotedInsurers: UnquotedInsurer[];
   isSending: boolean;
@@ -54,8 +49,8 @@ export function useQuoteRequest(
   request: QuoteRequest,
   { consent, sendingRequestId }: QuoteOverview,
 ): QuoteRequestState {
-  const { clock, links } = useServices();
-  const [retry, { isLoading: isRetrying }] = useRetryQuoteRequestMutation();
+  const { clock, links, quoteCommands } = useServices();
+  const { runCommand, isRunning: isRetrying } = useCommand();
   const currentTime = clock.getTime();
   const isSending = isRetrying || sendingRequestId === request.id;
   const canRetry =
@@ -68,16 +63,15 @@ export function useQuoteRequest(
       : request.submissions.map(({ insurerLabel }) => insurerLabel);
 
   return {
-    outcome: getRequestOutcome(request, isSending, currentTime),
-    validQuotes: listValidQuotes(request, currentTime),
-    expiredQuotes: request.quotes.filter((quote) =>
-      isQuoteExpired(quote, currentTime),
-    ),
+    ...useRequestOutcome(request, isSending),
     recipientLabels,
     unquotedInsurers: listUnquotedInsurers(request, recipientLabels, isSending),
     isSending,
     retryRequest: canRetry
-      ? () => void retry(request.id).unwrap().catch(showErrorToast)
+      ? () =>
+          void runCommand(() => quoteCommands.retryRequest(request.id)).catch(
+            showErrorToast,
+          )
       : null,
     openOffer: (offerUrl) => void links.openUrl(offerUrl).catch(showErrorToast),
   };

@@ -2,15 +2,13 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { showErrorToast } from '@/hooks/common/toast';
+import { useCommand } from '@/hooks/common/useCommand';
 import { useServices } from '@/hooks/common/useServices';
 import type {
   QuoteApplication,
   QuoteOverview,
 } from '@/services/quotes/QuoteRequest';
-import {
-  useGrantQuoteConsentMutation,
-  useSubmitQuoteRequestMutation,
-} from '@/store/endpoints/quotes';
+import { toServiceError, type ServiceError } from '@/store/appApi';
 
 import { useConsentWithdrawal } from './useConsentWithdrawal';
 import { useQuoteOverview } from './useQuoteOverview';
@@ -51,11 +49,12 @@ function getStep(
 }
 
 export function useQuotesScreen(): QuotesScreenState {
-  const { haptics } = useServices();
+  const { haptics, quoteCommands, quotes } = useServices();
   const { overview, loadError, refreshOverview } = useQuoteOverview();
   const { withdrawConsent, isWithdrawalDelayed } = useConsentWithdrawal();
-  const [grant, grantState] = useGrantQuoteConsentMutation();
-  const [submit, submitState] = useSubmitQuoteRequestMutation();
+  const grant = useCommand();
+  const submit = useCommand();
+  const [submitError, setSubmitError] = useState<ServiceError>();
   const [isFormRequested, setIsFormRequested] = useState(false);
   const step = getStep(overview, isFormRequested);
 
@@ -65,23 +64,29 @@ export function useQuotesScreen(): QuotesScreenState {
   );
 
   async function grantConsent(consentVersion: string): Promise<void> {
-    submitState.reset();
-    const { error } = await grant(consentVersion);
-    if (!error) return;
-    showErrorToast(error);
-    refreshOverview();
+    setSubmitError(undefined);
+    try {
+      await grant.runCommand(() => quotes.grantConsent(consentVersion));
+    } catch (error) {
+      showErrorToast(error);
+      refreshOverview();
+    }
   }
 
   async function submitRequest(application: QuoteApplication): Promise<void> {
     haptics.playSelection();
-    const { error } = await submit(application);
-    // A refusal can mean that consent or the trips changed on another phone.
-    if (error) refreshOverview();
-    else setIsFormRequested(false);
+    setSubmitError(undefined);
+    try {
+      await submit.runCommand(() => quoteCommands.submitRequest(application));
+      setIsFormRequested(false);
+    } catch (error) {
+      setSubmitError(toServiceError(error));
+      refreshOverview();
+    }
   }
 
   function openForm(): void {
-    submitState.reset();
+    setSubmitError(undefined);
     setIsFormRequested(true);
   }
 
@@ -92,13 +97,13 @@ export function useQuotesScreen(): QuotesScreenState {
     step,
     actions: {
       grantConsent: (consentVersion) => void grantConsent(consentVersion),
-      isGranting: grantState.isLoading,
+      isGranting: grant.isRunning,
       withdrawConsent,
       isWithdrawalDelayed,
       openForm,
       submitRequest: (application) => void submitRequest(application),
-      isSubmitting: submitState.isLoading,
-      submitError: submitState.error,
+      isSubmitting: submit.isRunning,
+      submitError,
     },
   };
 }

@@ -24,13 +24,13 @@ async function renderInsights(
   await renderApp(phone, 'Insights');
 }
 
-it('shows the change from the 30 days before', async () => {
+it('renders the difference from the previous 30-day average', async () => {
   await renderInsights([RISKY_ROUTE, 40], [CLEAR_ROUTE, 1]);
 
   expect(await screen.findByText('50 lower than before')).toBeVisible();
 });
 
-it('says so when no trip is from the last 30 days', async () => {
+it('renders a notice when the last 30 days have no scored trip', async () => {
   await renderInsights([RISKY_ROUTE, 40]);
 
   expect(
@@ -38,7 +38,7 @@ it('says so when no trip is from the last 30 days', async () => {
   ).toBeVisible();
 });
 
-it('summarises the chart for a screen reader', async () => {
+it('sets a summary as the accessibility label of the chart', async () => {
   await renderInsights([RISKY_ROUTE, 2], [CLEAR_ROUTE, 1]);
 
   expect(
@@ -48,7 +48,7 @@ it('summarises the chart for a screen reader', async () => {
   ).toBeVisible();
 });
 
-it('selects the earlier trip without touching the chart', async () => {
+it('selects the previous trip with the step button', async () => {
   await renderInsights([RISKY_ROUTE, 2], [CLEAR_ROUTE, 1]);
 
   await userEvent.press(await screen.findByLabelText('Show the earlier trip'));

@@ -21,7 +21,6 @@ import { useFormatter } from '@/hooks/common/useFormatter';
 import { useInsights } from '@/hooks/insights/useInsights';
 import { describeError } from '@/i18n/describeError';
 import type { Insights } from '@/services/insights/Insights';
-import { MAX_ANALYSED_TRIP_COUNT } from '@/services/insights/InsightService';
 
 const SECONDS_PER_HOUR = 3600;
 
@@ -84,7 +83,7 @@ function InsightsContent(): ReactElement {
 function Totals({ totals, allTimeTotals }: Insights): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatNumber } = useFormatter();
-  // A tile is too narrow for hours and minutes.
+  // `MetricTile` is too narrow for the hours-and-minutes format of `formatDuration`.
   const formatTotalDuration = (durationS: number) =>
     durationS < SECONDS_PER_HOUR
       ? formatDuration(durationS)
@@ -127,11 +126,12 @@ function Totals({ totals, allTimeTotals }: Insights): ReactElement {
 function FrequentHotspots({
   hotspots,
   scoredTripCount,
+  hotspotTripCount,
 }: Insights): ReactElement {
   const { t } = useTranslation();
   const title =
-    scoredTripCount > MAX_ANALYSED_TRIP_COUNT
-      ? t('insights.hotspots.limitedTitle', { count: MAX_ANALYSED_TRIP_COUNT })
+    scoredTripCount > hotspotTripCount
+      ? t('insights.hotspots.limitedTitle', { count: hotspotTripCount })
       : t('insights.hotspots.title', { count: scoredTripCount });
 
   return (

@@ -41,7 +41,7 @@ async function setUpPhone(backend = createTestBackend()) {
   };
 }
 
-it('has no insights until a trip is scored', async () => {
+it('returns null without a scored trip', async () => {
   const { recordTrip, getInsights } = await setUpPhone();
   await recordTrip(UNCOVERED_ROUTE);
   await recordTrip(RISKY_ROUTE, 2, { hasFailed: true });
@@ -62,7 +62,7 @@ it('averages the last 30 days and the 30 before them, unweighted by distance', a
   });
 });
 
-it('leaves an excluded trip out of every figure', async () => {
+it('omits an excluded trip from every field', async () => {
   const { phone, recordTrip, getInsights } = await setUpPhone();
   await recordTrip(CLEAR_ROUTE, 2);
   const expectedInsights = await getInsights();
@@ -87,7 +87,7 @@ it('counts an unscored drive in the totals only', async () => {
   });
 });
 
-it('describes the 30 days up to the last trip when none is recent', async () => {
+it('sets periodEnd to the latest trip when the last 30 days have none', async () => {
   const { recordTrip, getInsights, getTimeAgo } = await setUpPhone();
   await recordTrip(CLEAR_ROUTE, 200);
   await recordTrip(RISKY_ROUTE, 100);
@@ -100,7 +100,7 @@ it('describes the 30 days up to the last trip when none is recent', async () => 
   });
 });
 
-it('charts the latest 30 trips, oldest first', async () => {
+it('returns the latest 30 trips in ascending order of startedAt', async () => {
   const { recordTrip, getInsights } = await setUpPhone();
   const ids: string[] = [];
   for (let halfDays = 32; halfDays > 0; halfDays--) {
@@ -132,7 +132,7 @@ it('ranks hotspots by passes, then by weight', async () => {
   ]);
 });
 
-it('recommends a repeated journey that has a safer route, with its ends named', async () => {
+it('recommends a repeated journey that has a safer route, with the road names of its endpoints', async () => {
   const backend = createTestBackend();
   const hotspots = [
     createHotspotNearRoute(RISKY_ROUTE, {
@@ -162,7 +162,7 @@ it('recommends a repeated journey that has a safer route, with its ends named', 
   });
 });
 
-it("shows nothing of another user's trips", async () => {
+it('returns null after a switch to a user without trips', async () => {
   const { phone, recordTrip, getInsights } = await setUpPhone();
   await recordTrip(RISKY_ROUTE);
 

@@ -8,7 +8,7 @@ import { getDistanceM, type Hotspot, type LatLon } from '@scoring';
 
 import {
   findRiskiestJourney,
-  SAME_PLACE_RADIUS_M,
+  SAME_ENDPOINT_RADIUS_M,
 } from './findRiskiestJourney';
 import {
   selectFrequentHotspots,
@@ -25,11 +25,11 @@ const JOURNEY_PERIOD_DAYS = 90;
 const CHART_TRIP_COUNT = 30;
 const HOTSPOT_COUNT = 5;
 
-/** Hotspots and journeys come from at most this many latest trips, which bounds the query time. */
-export const MAX_ANALYSED_TRIP_COUNT = 200;
+/** Limits the trips that `selectFrequentHotspots` and `selectJourneyTrips` read, which bounds their query time. */
+const MAX_ANALYZED_TRIP_COUNT = 200;
 
-/** Trips dated in the future, by a clock that was corrected since, count as recent. */
-const END_OF_TIME = Number.MAX_SAFE_INTEGER;
+/** As `until`, `MAX_TIMESTAMP` includes trips whose `startedAt` is in the future after a clock correction. */
+const MAX_TIMESTAMP = Number.MAX_SAFE_INTEGER;
 
 export interface InsightDependencies {
   clock: Clock;
@@ -37,11 +37,11 @@ export interface InsightDependencies {
   session: SessionService;
 }
 
-/** Statistics of the signed-in user's trips, read from SQLite alone. */
+/** Computes `Insights` from the signed-in user's `trips` rows, without network access. */
 export class InsightService {
   constructor(private readonly dependencies: InsightDependencies) {}
 
-  /** Null until the user has a scored trip. */
+  /** Resolves to null when the user has no trip with status `scored`. */
   async getInsights(): Promise<Insights | null> {
     const { clock, database, session } = this.dependencies;
     const userId = await session.requireUserId();
@@ -56,7 +56,7 @@ async function selectInsights(
   userId: string,
   now: number,
 ): Promise<Insights | null> {
-  const allTime = { userId, since: -END_OF_TIME, until: END_OF_TIME };
+  const allTime = { userId, since: -MAX_TIMESTAMP, until: MAX_TIMESTAMP };
   const [latestTrip] = await selectLatestScoredTrips(sql, allTime, 1);
   if (!latestTrip) return null;
 
@@ -75,11 +75,12 @@ async function selectInsights(
     previousAverageScore: previousStatistics.averageScore,
     periodEnd: hasRecentTrip ? now : latestTrip.startedAt,
     scoredTripCount: statistics.tripCount,
+    hotspotTripCount: Math.min(statistics.tripCount, MAX_ANALYZED_TRIP_COUNT),
     trips: trips.reverse(),
     totals: await selectTotals(sql, period),
     allTimeTotals: await selectTotals(sql, allTime),
     hotspots: await selectFrequentHotspots(sql, period, {
-      tripCount: MAX_ANALYSED_TRIP_COUNT,
+      tripCount: MAX_ANALYZED_TRIP_COUNT,
       hotspotCount: HOTSPOT_COUNT,
     }),
     recommendation: await selectRecommendation(sql, {
@@ -94,7 +95,7 @@ async function selectRecommendation(
   range: TripRange,
 ): Promise<JourneyRecommendation | null> {
   const journey = findRiskiestJourney(
-    await selectJourneyTrips(sql, range, MAX_ANALYSED_TRIP_COUNT),
+    await selectJourneyTrips(sql, range, MAX_ANALYZED_TRIP_COUNT),
   );
   if (!journey) return null;
 
@@ -110,9 +111,12 @@ async function selectRecommendation(
   };
 }
 
-/** The phone has no geocoder, so the nearest named hotspot names the place. */
+/** Takes `roadNames` from the nearest of `hotspots` within `SAME_ENDPOINT_RADIUS_M` of `point`. */
 function createJourneyEnd(point: LatLon, hotspots: Hotspot[]): JourneyEnd {
-  let nearest = { distanceM: SAME_PLACE_RADIUS_M, roadNames: [] as string[] };
+  let nearest = {
+    distanceM: SAME_ENDPOINT_RADIUS_M,
+    roadNames: [] as string[],
+  };
   for (const hotspot of hotspots) {
     const distanceM = getDistanceM(point, hotspot);
     if (hotspot.roadNames.length > 0 && distanceM < nearest.distanceM) {

@@ -8,7 +8,7 @@ export interface ScoredTripSummary extends Pick<
   score: number;
 }
 
-/** Over every trip that is not excluded, scored or not. */
+/** Sums over all trips except those with status `excluded`. */
 export interface DrivingTotals {
   tripCount: number;
   distanceM: number;
@@ -21,7 +21,7 @@ export interface FrequentHotspot {
 }
 
 export interface JourneyEnd extends LatLon {
-  /** The roads of a hotspot close by; empty when there is none. */
+  /** The `roadNames` of the nearest passed hotspot; empty when none is within `SAME_ENDPOINT_RADIUS_M`. */
   roadNames: string[];
 }
 
@@ -38,16 +38,17 @@ export interface JourneyRecommendation {
 export interface Insights {
   /** Null when no trip was scored in the last 30 days. */
   averageScore: number | null;
-  /** The average of the 30 days before those. */
+  /** The average of the 30 days preceding the period of `averageScore`. */
   previousAverageScore: number | null;
   /**
    * The end of the 30 days that `trips`, `totals` and `hotspots` describe: now,
    * or the latest scored trip when `averageScore` is null.
    */
   periodEnd: number;
-  /** The number of scored trips in the period. */
   scoredTripCount: number;
-  /** The period's latest scored trips, oldest first. */
+  /** The number of trips that `hotspots` is computed from. */
+  hotspotTripCount: number;
+  /** At most `CHART_TRIP_COUNT` trips, in ascending order of `startedAt`. */
   trips: ScoredTripSummary[];
   totals: DrivingTotals;
   allTimeTotals: DrivingTotals;

@@ -2,12 +2,12 @@ import { getDistanceM, METERS_PER_DEGREE, type LatLon } from '@scoring';
 
 import type { ScoredTripSummary } from './Insights';
 
-/** Drivers park in different streets around the same place. */
-export const SAME_PLACE_RADIUS_M = 400;
+/** `SAME_ENDPOINT_RADIUS_M` allows for varying parking positions at one destination. */
+export const SAME_ENDPOINT_RADIUS_M = 400;
 
 const MIN_TRIP_COUNT = 2;
 
-/** With no safer alternative on this many latest trips, the driver has already switched. */
+/** A journey is omitted when none of its latest `RECENT_TRIP_COUNT` trips has a `saferAlternative`. */
 const RECENT_TRIP_COUNT = 3;
 
 export interface JourneyTrip extends ScoredTripSummary {
@@ -52,8 +52,8 @@ function groupByJourney(trips: readonly JourneyTrip[]): JourneyTrip[][] {
   for (const trip of trips) {
     const journey = journeys.find(
       (candidate) =>
-        isSamePlace(candidate[0].origin, trip.origin) &&
-        isSamePlace(candidate[0].destination, trip.destination),
+        isSameEndpoint(candidate[0].origin, trip.origin) &&
+        isSameEndpoint(candidate[0].destination, trip.destination),
     );
     if (journey) journey.push(trip);
     else journeys.push([trip]);
@@ -61,11 +61,11 @@ function groupByJourney(trips: readonly JourneyTrip[]): JourneyTrip[][] {
   return journeys;
 }
 
-/** The latitude test spares most pairs the trigonometry. */
-function isSamePlace(a: LatLon, b: LatLon): boolean {
+/** The latitude comparison avoids `getDistanceM` for most pairs. */
+function isSameEndpoint(a: LatLon, b: LatLon): boolean {
   return (
-    Math.abs(a.lat - b.lat) * METERS_PER_DEGREE <= SAME_PLACE_RADIUS_M &&
-    getDistanceM(a, b) <= SAME_PLACE_RADIUS_M
+    Math.abs(a.lat - b.lat) * METERS_PER_DEGREE <= SAME_ENDPOINT_RADIUS_M &&
+    getDistanceM(a, b) <= SAME_ENDPOINT_RADIUS_M
   );
 }
 

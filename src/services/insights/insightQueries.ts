@@ -48,7 +48,7 @@ export async function selectScoreStatistics(
   return statistics;
 }
 
-/** Newest first. */
+/** Returns at most `limit` trips, in descending order of `startedAt`. */
 export function selectLatestScoredTrips(
   sql: SqlExecutor,
   range: TripRange,
@@ -73,13 +73,13 @@ export async function selectTotals(
   return totals;
 }
 
-/** Among equally frequent hotspots the heaviest comes first. */
+/** Sorts by descending `tripCount`, then by descending `weight`. */
 export async function selectFrequentHotspots(
   sql: SqlExecutor,
   range: TripRange,
   limits: { tripCount: number; hotspotCount: number },
 ): Promise<FrequentHotspot[]> {
-  // The grouping reads only the index; each group then reads one stored copy.
+  // The subquery reads only the `trip_passes_by_trip` index; the join reads one `hotspot_json` per group.
   const rows = await sql.selectRows<{ hotspotJson: string; tripCount: number }>(
     `SELECT hotspot_json AS hotspotJson, tripCount
      FROM (
@@ -96,7 +96,7 @@ export async function selectFrequentHotspots(
   }));
 }
 
-/** Newest first. */
+/** Returns at most `limit` trips, in descending order of `startedAt`. */
 export async function selectJourneyTrips(
   sql: SqlExecutor,
   range: TripRange,

@@ -6,7 +6,7 @@ import { createQuote, createQuoteRequest } from './testing/builders';
 const CURRENT_TIME = new Date(2026, 1, 9, 23, 59).getTime();
 
 describe('getRequestOutcome', () => {
-  it('keeps a quote valid until the end of its last day', () => {
+  it('returns quoted at 23:59 on expiresAt', () => {
     const request = createQuoteRequest({
       quotes: [createQuote({ expiresAt: '2026-02-09' })],
     });
@@ -14,7 +14,7 @@ describe('getRequestOutcome', () => {
     expect(getRequestOutcome(request, false, CURRENT_TIME)).toBe('quoted');
   });
 
-  it('reports expiry from the next day', () => {
+  it('returns expired on the day after expiresAt', () => {
     const request = createQuoteRequest({
       quotes: [createQuote({ expiresAt: '2026-02-08' })],
     });
@@ -22,7 +22,7 @@ describe('getRequestOutcome', () => {
     expect(getRequestOutcome(request, false, CURRENT_TIME)).toBe('expired');
   });
 
-  it('keeps showing quotes during a retry', () => {
+  it('returns quoted during a retry', () => {
     expect(getRequestOutcome(createQuoteRequest(), true, CURRENT_TIME)).toBe(
       'quoted',
     );
@@ -48,15 +48,15 @@ describe('canRetryRequest', () => {
   });
   const createdAt = Date.parse(failedRequest.createdAt);
 
-  it('allows a retry while an insurer has failed', () => {
+  it('returns true with a failed submission', () => {
     expect(canRetryRequest(failedRequest, createdAt)).toBe(true);
   });
 
-  it('offers none once every insurer has answered', () => {
+  it('returns false without a failed submission', () => {
     expect(canRetryRequest(createQuoteRequest(), createdAt)).toBe(false);
   });
 
-  it('offers none after the retry window', () => {
+  it('returns false after QUOTE_RETRY_WINDOW_MS', () => {
     expect(
       canRetryRequest(failedRequest, createdAt + QUOTE_RETRY_WINDOW_MS),
     ).toBe(false);

@@ -6,12 +6,12 @@ import type { Quote, QuoteRequest } from './QuoteRequest';
 export type RequestOutcome =
   'sending' | 'quoted' | 'expired' | 'declined' | 'error' | 'undelivered';
 
-/** A quote is valid through the whole of its `expiresAt` day on the phone's calendar. */
+/** `expiresAt` is inclusive, and is compared with the local date of `currentTime`. */
 export function isQuoteExpired(quote: Quote, currentTime: number): boolean {
   return quote.expiresAt < getLocalCalendarDate(currentTime);
 }
 
-/** Cheapest first. */
+/** Preserves the server's ascending order of `monthlyPremium`. */
 export function listValidQuotes(
   request: QuoteRequest,
   currentTime: number,

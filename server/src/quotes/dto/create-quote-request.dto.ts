@@ -27,7 +27,7 @@ import { SatisfiesRule } from '../../common/satisfies-rule.decorator';
 
 const VEHICLE_NAME_MESSAGE = `$property must be printable text of 1 to ${MAX_VEHICLE_NAME_LENGTH} characters`;
 
-/** Applies a shared rule on the applicant's own calendar date. */
+/** Calls `isValid` with the current date at the body's `utcOffsetMinutes`. */
 function SatisfiesDateRule(
   requirement: string,
   isValid: (value: unknown, currentDate: string) => boolean,
@@ -43,7 +43,7 @@ function SatisfiesDateRule(
 }
 
 function getApplicantDate(body?: { utcOffsetMinutes?: unknown }): string {
-  // An invalid offset fails its own validators; the other fields then use UTC.
+  // An invalid `utcOffsetMinutes` has its own validators; the date rules then use UTC.
   const offset = body?.utcOffsetMinutes;
   const isUsable =
     typeof offset === 'number' && Math.abs(offset) <= MAX_UTC_OFFSET_MINUTES;

@@ -29,7 +29,7 @@ export function createQuoteBody(
   };
 }
 
-/** Separate drives that each score 28 on the seeded dataset. */
+/** Creates `tripCount` non-overlapping trips that score 28 against `seedDataset`. */
 export function createScoredTrips(
   tripCount = MIN_SCORED_TRIP_COUNT,
   overrides: Partial<TripUploadDto> = {},

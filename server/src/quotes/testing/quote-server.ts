@@ -15,7 +15,7 @@ import { prepareApplicant } from './quote-requests';
 
 export const WAIT_TIMEOUT_MS = 30_000;
 
-/** The server with its three fake insurers, for the enclosing test file. */
+/** Starts a `TestServer` and `FakeInsurers` for the enclosing test file. */
 export class QuoteServer {
   server!: TestServer;
   private fakes!: FakeInsurers;
@@ -35,7 +35,6 @@ export class QuoteServer {
     });
   }
 
-  /** Sample Mutual, Example Auto and Demo Direct. */
   get insurers(): FakeInsurer[] {
     return this.fakes.insurers;
   }
@@ -50,7 +49,7 @@ export class QuoteServer {
     );
   }
 
-  /** How often each insurer has received the request. */
+  /** Counts the applications with `requestId` per element of `insurers`. */
   countApplications(requestId: string): number[] {
     return this.insurers.map(
       ({ receivedApplications }) =>
@@ -67,7 +66,7 @@ export class QuoteServer {
     );
   }
 
-  /** How often each insurer has acknowledged the request's erasure. */
+  /** Counts the acknowledged erasure notices for `requestId` per element of `insurers`. */
   countErasures(requestId: string): number[] {
     return this.insurers.map(
       ({ erasedRequestIds }) =>
@@ -79,7 +78,7 @@ export class QuoteServer {
     return prepareApplicant(await this.server.createUser(), trips);
   }
 
-  /** Starts another instance on the same database, until the test ends. */
+  /** Starts a second instance on `server.databaseUrl`; `onTestFinished` stops it. */
   async startInstance(environment: Environment = {}): Promise<TestServer> {
     const instance = await startTestServer({
       DATABASE_URL: this.server.databaseUrl,
@@ -90,7 +89,7 @@ export class QuoteServer {
     return instance;
   }
 
-  /** Gives the same user, connected to another instance with these settings. */
+  /** Returns `user` with an `api` client for a new instance that has `environment`. */
   async reconnectUser(
     user: TestUser,
     environment?: Environment,
