@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import type { ZodType } from 'zod';
 
-import { parseWithSchema } from '@server/crash-import/reading/parse-with-schema';
+import { parseWithSchema } from '@server/file-import/parse-with-schema';
 
 import { InputError } from './runCommand';
 

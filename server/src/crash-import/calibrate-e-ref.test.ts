@@ -8,7 +8,7 @@ import {
 import { calibrateERef } from './calibrate-e-ref';
 import { createGridPoints, getOffsetPoint } from './testing/crash-builders';
 
-/** 10.95 km give 100 windows, and a hotspot `k * 100 + 50` m from the start lies in `k + 1` of them. */
+/** `ROUTE` has 100 windows. A hotspot at offset `k * 100 + 50` m is inside `k + 1` of them, for `k` below 10. */
 const ROUTE = createStraightRoute({ lengthM: 10_950 });
 const DISTANT_HOTSPOTS = [5_000, 8_000].map((eastM) =>
   createHotspot(getOffsetPoint(eastM, 0)),
@@ -18,7 +18,7 @@ function createHotspotOnRoute(northM: number, weight: number): Hotspot {
   return createHotspot({ ...getOffsetPoint(0, northM), weight });
 }
 
-function calibrateOn(
+function calibrateOnRoute(
   route: LatLon[] | null,
   hotspots: Hotspot[],
 ): Promise<number> {
@@ -30,23 +30,23 @@ function calibrateOn(
 
 it('ignores an exposure that only 5% of the windows reach', async () => {
   expect(
-    await calibrateOn(ROUTE, [
+    await calibrateOnRoute(ROUTE, [
       createHotspotOnRoute(450, 50),
       createHotspotOnRoute(5_050, 3),
     ]),
   ).toBe(3);
 });
 
-it('takes an exposure that 6% of the windows reach', async () => {
+it('returns an exposure that 6% of the windows reach', async () => {
   expect(
-    await calibrateOn(ROUTE, [
+    await calibrateOnRoute(ROUTE, [
       createHotspotOnRoute(550, 50),
       createHotspotOnRoute(5_050, 3),
     ]),
   ).toBe(50);
 });
 
-it('gives the same value for any order of the hotspots', async () => {
+it('returns the same value for any order of the hotspots', async () => {
   const hotspots = createGridPoints(4_000, 400).map((point, index) =>
     createHotspot({ ...point, weight: Math.sqrt(index) }),
   );
@@ -68,14 +68,14 @@ it.each([
     'the routes are outside the coverage',
     createStraightRoute({ lengthM: 2_100, origin: { lat: 34, lon: -118 } }),
   ],
-])('asks for --e-ref when %s', async (_, route) => {
-  await expect(calibrateOn(route, [])).rejects.toThrow(
-    /gave 0 of 500 covered routes.*--e-ref/,
+])('throws an error that names --e-ref when %s', async (_, route) => {
+  await expect(calibrateOnRoute(route, [])).rejects.toThrow(
+    /produced 0 of 500 covered routes.*--e-ref/,
   );
 });
 
-it('refuses a reference of zero', async () => {
-  await expect(calibrateOn(ROUTE, [])).rejects.toThrow(
+it('throws when the calibrated eRef is 0', async () => {
+  await expect(calibrateOnRoute(ROUTE, [])).rejects.toThrow(
     'under 5% of the sampled windows pass a hotspot',
   );
 });

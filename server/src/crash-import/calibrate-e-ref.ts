@@ -13,8 +13,8 @@ const REFERENCE_PERCENTILE = 0.95;
 const E_REF_DECIMALS = 3;
 
 /**
- * The 95th percentile of the exposure of 1 km windows along seeded sample routes. Their ends are
- * drawn from the hotspots, so that each crash location counts once, however many crashes it has.
+ * Returns the 95th percentile of exposure over the 1 km windows of `SAMPLE_ROUTE_COUNT` routes.
+ * Endpoints are sampled uniformly from `hotspots`, regardless of their crash counts.
  */
 export async function calibrateERef(
   hotspots: Hotspot[],

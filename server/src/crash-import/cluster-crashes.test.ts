@@ -22,7 +22,7 @@ function buildHotspots(crashes: Crash[]): Hotspot[] {
   return clusterCrashes(crashes, { regionCode: 'US-CA', periodYears: 5 });
 }
 
-/** Takes a `[eastM, crashCount]` pair for each position along one road. */
+/** Each item of `sites` is an `[eastM, crashCount]` pair on one east-west line. */
 function listClusterSizes(...sites: [number, number][]): number[] {
   const crashes = sites.flatMap(([eastM, crashCount]) =>
     createCrashes(crashCount, getOffsetPoint(eastM, 0)),
@@ -30,7 +30,7 @@ function listClusterSizes(...sites: [number, number][]): number[] {
   return buildHotspots(crashes).map(({ slight }) => slight);
 }
 
-it('counts the crashes by severity and weighs them per year', () => {
+it('counts the crashes by severity and divides the weight by periodYears', () => {
   const hotspots = buildHotspots([
     ...createCrashes(1, TEST_ORIGIN, 'fatal'),
     ...createCrashes(2, TEST_ORIGIN, 'serious'),
@@ -61,7 +61,7 @@ it('clusters the densest position first', () => {
   expect(listClusterSizes([0, 1], [25, 1], [50, 9], [75, 2])).toEqual([12, 1]);
 });
 
-it('does not chain along a road', () => {
+it('limits a cluster to 3 of 30 crashes spaced 20 m apart', () => {
   const sites = Array.from({ length: 30 }, (_, index): [number, number] => [
     20 * index,
     1,
@@ -70,7 +70,7 @@ it('does not chain along a road', () => {
   expect(Math.max(...listClusterSizes(...sites))).toBe(3);
 });
 
-it('centres a hotspot on the junction when the densest position is at its edge', () => {
+it('centers a hotspot on the junction when the densest position is at its edge', () => {
   const [junction] = buildHotspots([
     ...createCrashes(40, TEST_ORIGIN),
     ...createCrashes(1, getOffsetPoint(28, 0)),
@@ -98,7 +98,7 @@ it('assigns every crash to exactly one hotspot', () => {
   );
 });
 
-it('puts a hotspot within the radius of every crash', () => {
+it('creates a hotspot within CLUSTER_RADIUS_M of every crash', () => {
   fc.assert(
     fc.property(crashesArbitrary, (crashes) => {
       const hotspots = buildHotspots(crashes);
@@ -112,7 +112,7 @@ it('puts a hotspot within the radius of every crash', () => {
   );
 });
 
-it('gives every hotspot its own id', () => {
+it('assigns a unique id to every hotspot', () => {
   fc.assert(
     fc.property(crashesArbitrary, (crashes) => {
       const ids = buildHotspots(crashes).map(({ id }) => id);
@@ -123,7 +123,7 @@ it('gives every hotspot its own id', () => {
   );
 });
 
-it('gives the same hotspots for any order of the crashes', () => {
+it('returns the same hotspots for any order of the crashes', () => {
   fc.assert(
     fc.property(crashesArbitrary, (crashes) => {
       expect(buildHotspots(crashes.toReversed())).toEqual(

@@ -10,7 +10,7 @@ import {
 
 export const CLUSTER_RADIUS_M = 30;
 
-/** The crashes at one exact position. */
+/** The `crashes` that have identical coordinates. */
 interface Site extends LatLon {
   crashes: Crash[];
   isClustered: boolean;
@@ -22,9 +22,9 @@ interface HotspotContext {
 }
 
 /**
- * Clusters greedily: the site with the most unclustered crashes within the radius seeds the next
- * hotspot. Unlike DBSCAN, this cannot chain along a road. Every crash belongs to exactly one
- * hotspot and lies within the radius of it. The hotspots have no `roadNames` yet.
+ * Greedy clustering: the `Site` with the most unclustered crashes within `CLUSTER_RADIUS_M` seeds
+ * the next hotspot. Unlike DBSCAN, it cannot chain along a road. Each crash is assigned to exactly
+ * one hotspot within that radius. `roadNames` is left empty.
  */
 export function clusterCrashes(
   crashes: readonly Crash[],
@@ -45,7 +45,7 @@ export function clusterCrashes(
       .listWithin(center, CLUSTER_RADIUS_M)
       .filter((site) => !site.isClustered);
 
-  // A bucket queue. Densities only fall, so a stale entry is requeued when its turn comes.
+  // `sitesByDensity` is a bucket queue. Densities only decrease, so a stale entry is requeued when it is dequeued.
   const sitesByDensity: Site[][] = [];
   for (const site of sites) {
     (sitesByDensity[countCrashes(listUnclusteredNear(site))] ??= []).push(site);
@@ -68,7 +68,7 @@ export function clusterCrashes(
         continue;
       }
 
-      // The densest site may lie at the edge of a junction, out of reach of the crossing road.
+      // Uses the centroid, because `seed` can be over `MATCH_RADIUS_M` from the crossing road of its junction.
       const center = getCentroid(neighbors);
       const members = [...new Set([seed, ...listUnclusteredNear(center)])];
       for (const site of members) site.isClustered = true;
@@ -104,7 +104,7 @@ function createHotspot(
   for (const { severity } of crashes) counts[severity]++;
   const { fatal, serious, slight } = counts;
   return {
-    // A position seeds at most one hotspot, and the repeated digits compress well.
+    // `id` is unique because each `seed` creates one hotspot, and its digits compress well next to `lat` and `lon`.
     id: `${regionCode}:${seed.lat}:${seed.lon}`,
     regionCode,
     lat,

@@ -1,28 +1,28 @@
 import type { LatLon } from '@scoring';
 
-/** Worst first. */
+/** Ordered from most to least severe. */
 export const SEVERITIES = ['fatal', 'serious', 'slight'] as const;
 
 export type Severity = (typeof SEVERITIES)[number];
 
-/** `none` is a damage-only crash; `unknown` may or may not have injured anyone. */
+/** `none` is a damage-only crash; `unknown` means that the source does not state whether anyone was injured. */
 export const INJURY_LEVELS = [...SEVERITIES, 'none', 'unknown'] as const;
 
 export type InjuryLevel = (typeof INJURY_LEVELS)[number];
 
-/** A located injury crash. */
+/** An injury crash with valid coordinates. */
 export interface Crash extends LatLon {
   severity: Severity;
 }
 
-/** Inclusive. */
+/** `firstYear` and `lastYear` are inclusive. */
 export interface YearRange {
   firstYear: number;
   lastYear: number;
 }
 
 export interface CrashPeriod extends YearRange {
-  /** Fewer than the range holds when the files lack a year inside it. */
+  /** Excludes the years between `firstYear` and `lastYear` that are absent from the files. */
   periodYears: number;
 }
 

@@ -11,14 +11,14 @@ import { clusterCrashes } from './cluster-crashes';
 import { buildCoverage } from './coverage/build-coverage';
 import type { MotorwaySurvey } from './coverage/survey-motorways';
 import type { CrashPeriod } from './crash';
-import type { ProgressListener } from './reading/input-file';
+import type { ProgressListener } from '../file-import/progress';
 import { type CrashFileOptions, readCrashes } from './reading/read-crashes';
 import { readHotspots } from './reading/read-hotspots';
-import type { RowTally } from './reading/row-tally';
+import type { RowCounter } from '../file-import/row-counter';
 
 const NAMING_BATCH_SIZE = 10_000;
 
-/** Over 99% of a city's crashes lie on its roads; the rest allows for a less exact source. */
+/** Minimum share of crashes near an imported road. Measured city data exceeds 0.99; the margin tolerates less accurate geocoding. */
 const MIN_MAPPED_CRASH_SHARE = 0.8;
 
 export interface DatasetOptions {
@@ -26,9 +26,9 @@ export interface DatasetOptions {
   regionCode: RegionCode;
   /** `region`, `hull` or the path of a GeoJSON file. */
   coverage: string;
-  /** Calibrated on the road graph when absent. */
+  /** When undefined, `calibrateERef` computes it from the road graph. */
   eRef?: number;
-  /** Unless true, the roads of the area must have been imported. */
+  /** Unless true, the import requires roads for the coverage area. */
   includesMotorways?: boolean;
   onProgress?: ProgressListener;
 }
@@ -36,11 +36,11 @@ export interface DatasetOptions {
 export interface BuiltDataset extends ScoringRegion {
   regionCode: RegionCode;
   motorways: MotorwaySurvey | null;
-  rows: RowTally;
+  rows: RowCounter;
   notes: string[];
 }
 
-/** Turns files into a region's dataset. It reads the road graph and writes nothing. */
+/** Builds a `BuiltDataset` from input files and the road graph, without writing to the database. */
 @Injectable()
 export class DatasetBuilderService {
   constructor(private readonly roadGraph: RoadGraphService) {}
@@ -125,7 +125,7 @@ export class DatasetBuilderService {
     return { regionCode, eRef, coveragePolygon, hotspots, motorways, notes };
   }
 
-  /** Keeps the names that a hotspot file supplied. */
+  /** Sets `roadNames` only on the `hotspots` that have none. */
   private async assignRoadNames(
     countryCode: CountryCode,
     hotspots: Hotspot[],
@@ -151,7 +151,7 @@ export class DatasetBuilderService {
   }
 }
 
-/** Without the roads, motorways that the source omits would stay covered and look free of crashes. */
+/** Throws when `mappedCrashShare` is too low to detect omitted motorways, which would otherwise score 0. */
 function assertMotorwaysSurveyed(
   mappedCrashShare: number,
   includesMotorways: boolean | undefined,

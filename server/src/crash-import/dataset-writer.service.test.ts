@@ -39,7 +39,7 @@ it("replaces all of the region's hotspots", async () => {
   expect(await loadHotspots()).toEqual(replacement.hotspots);
 });
 
-it('leaves other regions unchanged', async () => {
+it('does not modify other regions', async () => {
   const hotspots = [createHotspot({ regionCode: 'US-NV' })];
   await saveDataset(createDataset({ regionCode: 'US-NV', hotspots }));
 
@@ -48,7 +48,7 @@ it('leaves other regions unchanged', async () => {
   expect(await loadHotspots('US-NV')).toEqual(hotspots);
 });
 
-it('keeps the earlier data when a later page fails', async () => {
+it('rolls back when inserting the second page fails', async () => {
   const earlier = createDataset();
   await saveDataset(earlier);
   const hotspots = [
@@ -63,7 +63,7 @@ it('keeps the earlier data when a later page fails', async () => {
   expect(await loadHotspots()).toEqual(earlier.hotspots);
 });
 
-it('keeps exactly one of two concurrent imports', async () => {
+it('stores exactly one of two concurrently imported datasets', async () => {
   const datasets = [2, 3].map((hotspotCount) =>
     createDataset({ hotspots: createHotspots(hotspotCount) }),
   );
@@ -85,13 +85,13 @@ it('stores road names with SQL and array syntax as text', async () => {
   expect(await loadHotspots()).toEqual(hotspots);
 });
 
-it('keeps the version when the content is the same', async () => {
+it('returns the same datasetVersion for identical content', async () => {
   const dataset = createDataset();
 
   expect(await saveDataset(dataset)).toBe(await saveDataset(dataset));
 });
 
-it('changes the version when only eRef differs', async () => {
+it('returns a different datasetVersion when only eRef differs', async () => {
   const dataset = createDataset({ eRef: 1 });
 
   expect(await saveDataset(dataset)).not.toBe(

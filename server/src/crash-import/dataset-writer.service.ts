@@ -13,11 +13,11 @@ import type { CrashSource } from '../regions/region-dataset';
 import { RiskGraphService } from '../road-graph/risk-graph.service';
 import { DatasetRepository } from './dataset.repository';
 import { comparePositions } from './positions';
-import type { ProgressListener } from './reading/input-file';
+import type { ProgressListener } from '../file-import/progress';
 
 const VERSION_LENGTH = 16;
 
-/** The download size is estimated by compressing every so many pages. */
+/** `downloadBytes` is estimated by compressing every `SIZE_SAMPLE_STRIDE`th page. */
 const SIZE_SAMPLE_STRIDE = 10;
 
 export interface NewDataset extends Omit<VersionedRegion, 'datasetVersion'> {
@@ -38,7 +38,7 @@ export class DatasetWriterService {
     private readonly riskGraph: RiskGraphService,
   ) {}
 
-  /** Replaces the region's data and the risk-adjusted speeds in one transaction. */
+  /** Replaces the rows of `dataset.regionCode` and rebuilds the risk tiles in one transaction. */
   async replaceDataset(
     dataset: NewDataset,
     onProgress?: ProgressListener,
@@ -68,7 +68,7 @@ export class DatasetWriterService {
   }
 }
 
-/** Neighbours that are stored together are read from fewer disk pages and compress better. */
+/** Sorts `hotspots` by `getCellId`, which reduces disk page reads per route and improves compression. */
 function paginateByCell(hotspots: Hotspot[]): Hotspot[][] {
   const sorted = hotspots
     .map((hotspot) => ({ hotspot, cellId: getCellId(hotspot) }))
@@ -86,7 +86,7 @@ function paginateByCell(hotspots: Hotspot[]): Hotspot[][] {
   );
 }
 
-/** The version is a hash of the content, so importing the same data again downloads nothing. */
+/** `datasetVersion` is a content hash, so reimporting identical data does not invalidate client caches. */
 function getFingerprint(
   { regionCode, eRef, coveragePolygon, source }: NewDataset,
   pages: Hotspot[][],

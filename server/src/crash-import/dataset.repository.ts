@@ -7,7 +7,7 @@ import { getPolygonBounds } from './positions';
 
 @Injectable()
 export class DatasetRepository {
-  /** Removes the region's hotspots. The upsert's row lock queues concurrent imports of a region. */
+  /** Upserts `dataset` and deletes its hotspots. The upsert's row lock serializes concurrent imports of a region. */
   async resetDataset(
     transaction: Queryable,
     dataset: Omit<RegionDataset, 'importedAt'>,
@@ -67,7 +67,7 @@ export class DatasetRepository {
     );
   }
 
-  /** Until autovacuum runs, the planner would otherwise scan a new region for every route. */
+  /** Without `ANALYZE`, the query planner uses a sequential scan for a new region until autovacuum runs. */
   async refreshStatistics(transaction: Queryable): Promise<void> {
     await transaction.query('ANALYZE hotspots');
   }

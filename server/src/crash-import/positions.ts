@@ -5,13 +5,13 @@ import {
   type LatLon,
 } from '@scoring';
 
-/** Six decimals resolve 11 cm; more would only enlarge the phone's download. */
+/** Rounds `degrees` to six decimals (11 cm), which limits the size of the hotspot download. */
 export function roundCoordinate(degrees: number): number {
   return Math.round(degrees * 1e6) / 1e6;
 }
 
 export function comparePositions(a: LatLon, b: LatLon): number {
-  // Returning a fraction would allocate a number for each of millions of comparisons.
+  // Returns -1, 0 or 1, because V8 heap-allocates a fractional result on each comparison.
   if (a.lat !== b.lat) return a.lat < b.lat ? -1 : 1;
   return Math.sign(a.lon - b.lon);
 }

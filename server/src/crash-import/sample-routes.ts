@@ -7,7 +7,7 @@ import {
 } from '@scoring';
 import { PointIndex } from '../geometry/point-index';
 import { comparePositions } from './positions';
-import type { ProgressListener } from './reading/input-file';
+import type { ProgressListener } from '../file-import/progress';
 import { createSeededRandom } from './seeded-random';
 
 const MIN_ROUTE_LENGTH_M = 2_000;
@@ -15,11 +15,11 @@ const MAX_ROUTE_LENGTH_M = 15_000;
 const MAX_ATTEMPTS_PER_ROUTE = 20;
 const CONCURRENT_REQUEST_COUNT = 8;
 
-/** Roads are rarely more than twice as long as the straight line. */
-const MIN_END_DISTANCE_M = MIN_ROUTE_LENGTH_M / 2;
+/** A route is rarely over twice the straight-line distance, so closer endpoints cannot reach `MIN_ROUTE_LENGTH_M`. */
+const MIN_ENDPOINT_DISTANCE_M = MIN_ROUTE_LENGTH_M / 2;
 
 export interface RouteSampleOptions {
-  /** The positions from which the routes' ends are drawn. */
+  /** The positions from which route endpoints are sampled. */
   crashes: readonly LatLon[];
   coveragePolygon: CoveragePolygon;
   findRoute: (origin: LatLon, destination: LatLon) => Promise<LatLon[] | null>;
@@ -28,25 +28,25 @@ export interface RouteSampleOptions {
   onProgress?: ProgressListener;
 }
 
-/** Draws reproducible routes of 2 to 15 km that the app would score. */
+/** Samples `routeCount` scorable routes of 2 to 15 km, deterministically for a given `seed`. */
 export async function sampleRoutes(
   options: RouteSampleOptions,
 ): Promise<LatLon[][]> {
   const { crashes, coveragePolygon, findRoute, routeCount, seed, onProgress } =
     options;
-  const drawEnds = createEndSampler(crashes, seed);
+  const sampleEndpoints = createEndpointSampler(crashes, seed);
   const routes: LatLon[][] = [];
   let attemptCount = 0;
   while (routes.length < routeCount) {
     if (attemptCount >= MAX_ATTEMPTS_PER_ROUTE * routeCount) {
       throw new Error(
-        `${attemptCount} attempts gave ${routes.length} of ${routeCount} covered routes of ${MIN_ROUTE_LENGTH_M} to ${MAX_ROUTE_LENGTH_M} m; import the roads of the whole area or pass --e-ref`,
+        `${attemptCount} attempts produced ${routes.length} of ${routeCount} covered routes of ${MIN_ROUTE_LENGTH_M} to ${MAX_ROUTE_LENGTH_M} m; import the roads of the whole area or pass --e-ref`,
       );
     }
     onProgress?.(`Sampling routes: ${routes.length} of ${routeCount}`);
     const candidates = await Promise.all(
-      Array.from({ length: CONCURRENT_REQUEST_COUNT }, drawEnds).map(
-        async (ends) => ends && findRoute(...ends),
+      Array.from({ length: CONCURRENT_REQUEST_COUNT }, sampleEndpoints).map(
+        async (endpoints) => endpoints && findRoute(...endpoints),
       ),
     );
     attemptCount += CONCURRENT_REQUEST_COUNT;
@@ -57,19 +57,21 @@ export async function sampleRoutes(
   return routes.slice(0, routeCount);
 }
 
-function createEndSampler(
+function createEndpointSampler(
   crashes: readonly LatLon[],
   seed: number,
 ): () => [LatLon, LatLon] | null {
   const positions = crashes.toSorted(comparePositions);
   const index = new PointIndex(positions);
   const getRandom = createSeededRandom(seed);
-  const drawPoint = (points: readonly LatLon[]): LatLon =>
+  const samplePoint = (points: readonly LatLon[]): LatLon =>
     points[Math.floor(getRandom() * points.length)];
   return () => {
-    const origin = drawPoint(positions);
-    const destination = drawPoint(index.listWithin(origin, MAX_ROUTE_LENGTH_M));
-    return getDistanceM(origin, destination) < MIN_END_DISTANCE_M
+    const origin = samplePoint(positions);
+    const destination = samplePoint(
+      index.listWithin(origin, MAX_ROUTE_LENGTH_M),
+    );
+    return getDistanceM(origin, destination) < MIN_ENDPOINT_DISTANCE_M
       ? null
       : [origin, destination];
   };

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-/** Returns a generator of reproducible numbers from 0 up to 1. */
+/** Returns a deterministic generator of uniform numbers in [0, 1) for `seed`. */
 export function createSeededRandom(seed: number): () => number {
   let counter = 0;
   return () =>

@@ -8,7 +8,7 @@ import {
   parseRegionCode,
   parseYearRange,
 } from '../crash-import/commands/parse-options';
-import { createProgressPrinter } from '../crash-import/commands/progress-printer';
+import { createProgressPrinter } from '../file-import/progress';
 import type { YearRange } from '../crash-import/crash';
 import { loadCrashFormat } from '../crash-import/formats/load-crash-format';
 import { formatEvaluation, formatRoutesAsGeoJson } from './format-evaluation';

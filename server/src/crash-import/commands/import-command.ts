@@ -6,11 +6,11 @@ import type { DatasetWriterService } from '../dataset-writer.service';
 import { formatImportReport } from './import-report';
 import {
   parseCoverage,
-  parseCredit,
+  parseNonBlankText,
   parseERef,
   parseRegionCode,
 } from './parse-options';
-import { createProgressPrinter } from './progress-printer';
+import { createProgressPrinter } from '../../file-import/progress';
 
 export interface ImportFlags {
   region: RegionCode;
@@ -25,7 +25,7 @@ export interface SourcedDataset extends BuiltDataset {
   source: Omit<CrashSource, 'omitsMotorways' | 'coversWholeRegion'>;
 }
 
-/** The options and the steps that `import-crashes` and `import-hotspots` share. */
+/** Base class with the options and `run` method of `import-crashes` and `import-hotspots`. */
 export abstract class ImportCommand<
   Flags extends ImportFlags,
 > extends CommandRunner {
@@ -94,7 +94,7 @@ export abstract class ImportCommand<
     description: "the publisher's credit, shown in the app",
   })
   parseAttribution(text: string): string {
-    return parseCredit('--attribution', text);
+    return parseNonBlankText('--attribution', text);
   }
 
   @Option({

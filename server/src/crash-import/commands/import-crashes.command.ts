@@ -1,15 +1,12 @@
 import { Command, Option } from 'nest-commander';
+import { DATE_ORDERS, type DateOrder } from '../../file-import/parse-date';
 import type { YearRange } from '../crash';
 import {
   DatasetBuilderService,
   type DatasetOptions,
 } from '../dataset-builder.service';
 import { DatasetWriterService } from '../dataset-writer.service';
-import {
-  DATE_ORDERS,
-  type DateOrder,
-  getSeverityDetail,
-} from '../formats/crash-format';
+import { getSeverityDetail } from '../formats/crash-format';
 import { CRASH_FORMAT_NAMES } from '../formats/crash-formats';
 import { loadCrashFormat } from '../formats/load-crash-format';
 import {
@@ -17,7 +14,11 @@ import {
   type ImportFlags,
   type SourcedDataset,
 } from './import-command';
-import { parseChoice, parseCredit, parseYearRange } from './parse-options';
+import {
+  parseChoice,
+  parseNonBlankText,
+  parseYearRange,
+} from './parse-options';
 
 interface ImportCrashesFlags extends ImportFlags {
   format: string;
@@ -102,6 +103,6 @@ export class ImportCrashesCommand extends ImportCommand<ImportCrashesFlags> {
     description: "replaces the format's name in the app",
   })
   parseSourceName(text: string): string {
-    return parseCredit('--source-name', text);
+    return parseNonBlankText('--source-name', text);
   }
 }

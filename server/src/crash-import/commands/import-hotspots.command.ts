@@ -14,7 +14,11 @@ import {
   type ImportFlags,
   type SourcedDataset,
 } from './import-command';
-import { parseChoice, parseCredit, parseYearRange } from './parse-options';
+import {
+  parseChoice,
+  parseNonBlankText,
+  parseYearRange,
+} from './parse-options';
 
 interface ImportHotspotsFlags extends ImportFlags {
   sourceName: string;
@@ -56,7 +60,7 @@ export class ImportHotspotsCommand extends ImportCommand<ImportHotspotsFlags> {
     required: true,
   })
   parseSourceName(text: string): string {
-    return parseCredit('--source-name', text);
+    return parseNonBlankText('--source-name', text);
   }
 
   @Option({

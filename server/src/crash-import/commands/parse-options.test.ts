@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import {
   parseCoverage,
-  parseCredit,
+  parseNonBlankText,
   parseERef,
   parseRegionCode,
   parseYearRange,
@@ -10,12 +10,12 @@ import {
 it.each([
   ['2020-2024', 2020, 2024],
   ['2024', 2024, 2024],
-])('reads the years %s', (text, firstYear, lastYear) => {
+])('parses --years %s', (text, firstYear, lastYear) => {
   expect(parseYearRange(text)).toEqual({ firstYear, lastYear });
 });
 
 it.each(['2024-2020', '20-24', '2020-', ''])(
-  'refuses the years "%s"',
+  'rejects the years "%s"',
   (text) => {
     expect(() => parseYearRange(text)).toThrow(
       'an ascending range such as 2020-2024',
@@ -23,24 +23,24 @@ it.each(['2024-2020', '20-24', '2020-', ''])(
   },
 );
 
-it.each(['0', '-1', 'Infinity', '2,5', ''])('refuses the eRef "%s"', (text) => {
+it.each(['0', '-1', 'Infinity', '2,5', ''])('rejects the eRef "%s"', (text) => {
   expect(() => parseERef(text)).toThrow('--e-ref must be a positive number');
 });
 
-it('refuses a state that is not covered', () => {
+it('rejects a state that is not covered', () => {
   expect(() => parseRegionCode('US-GA')).toThrow(
     '--region must be one of GB, US-AZ',
   );
 });
 
-it('refuses a misspelled coverage before reading any file', () => {
+it('rejects an unknown --coverage value', () => {
   expect(() => parseCoverage('hul')).toThrow(
     '--coverage must be region, hull or a .geojson file',
   );
 });
 
-it('refuses a blank credit', () => {
-  expect(() => parseCredit('--attribution', ' ')).toThrow(
+it('rejects a blank --attribution', () => {
+  expect(() => parseNonBlankText('--attribution', ' ')).toThrow(
     '--attribution must not be blank',
   );
 });

@@ -34,7 +34,7 @@ export function parseCoverage(text: string): string {
   );
 }
 
-export function parseCredit(flag: string, text: string): string {
+export function parseNonBlankText(flag: string, text: string): string {
   if (text.trim() !== '') return text.trim();
   throw new Error(`${flag} must not be blank`);
 }

@@ -8,8 +8,8 @@ import {
 } from '@scoring';
 import { AREA_SCHEMA } from '../../geometry/geojson-schemas';
 import { getPolygonBounds } from '../positions';
-import { readJsonFile } from '../reading/input-file';
-import { parseWithSchema } from '../reading/parse-with-schema';
+import { readJsonFile } from '../../file-import/input-file';
+import { parseWithSchema } from '../../file-import/parse-with-schema';
 import { buildCrashHull } from './crash-hull';
 import {
   type ClassifiedRoad,

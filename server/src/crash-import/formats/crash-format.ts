@@ -1,9 +1,7 @@
+import type { DateOrder } from '../../file-import/parse-date';
+import type { ColumnHeaders } from '../../file-import/table-header';
 import type { SeverityDetail } from '../../regions/region-dataset';
 import type { InjuryLevel } from '../crash';
-
-export const DATE_ORDERS = ['DMY', 'MDY', 'YMD'] as const;
-
-export type DateOrder = (typeof DATE_ORDERS)[number];
 
 export const CRASH_COLUMNS = [
   'id',
@@ -22,25 +20,20 @@ export const CRASH_COLUMNS = [
 
 export type CrashColumn = (typeof CRASH_COLUMNS)[number];
 
-/** For each column, the headers under which it may appear, in order of preference. */
-export type ColumnHeaders<Column extends string> = Partial<
-  Record<Column, string[]>
->;
-
-/** How to read one publisher's CSV files. A JSON mapping has the same shape. */
+/** Describes a publisher's CSV files. A `--format` JSON mapping has the same shape. */
 export interface CrashFormat {
   sourceName: string;
   attribution: string;
   columns: ColumnHeaders<CrashColumn>;
-  /** Needed for dates such as 01/02/2024. */
+  /** Required for ambiguous dates such as 01/02/2024. */
   dateOrder?: DateOrder;
   severityCodes?: Partial<Record<InjuryLevel, string[]>>;
-  /** A second file with a row for each person, whose worst code is the crash's severity. */
+  /** Headers of the `--injuries` files, which have one row per person. */
   injuryColumns?: Required<ColumnHeaders<'id' | 'severity'>>;
   idRepeatsAcrossYears?: boolean;
-  /** Whether the publisher records crashes on motorways; absent when that is unknown. */
+  /** Whether the publisher records crashes on motorways; undefined when unknown. */
   includesMotorways?: boolean;
-  /** Cell values that mean "blank" in every column. */
+  /** Cell values treated as blank in every column, in addition to `COMMON_MISSING_VALUES`. */
   missingValues?: string[];
   missingLatitudes?: number[];
   missingLongitudes?: number[];

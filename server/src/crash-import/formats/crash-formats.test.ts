@@ -10,7 +10,7 @@ import { writeInputFile } from '../testing/input-files';
 import { getSeverityDetail } from './crash-format';
 import { CRASH_FORMATS } from './crash-formats';
 
-/** Fills `template` once for each value, with a new id at `#` and the value at `$`. */
+/** Renders `template` once per item of `values`, replacing `#` with a 1-based id and `$` with the item. */
 function formatLines(template: string, values: (string | number)[]): string {
   return values
     .map(
@@ -84,7 +84,7 @@ describe('CCRS', () => {
   const header =
     'Collision Id,Crash Date Time,\tIsDeleted,\tNumberInjured,\tNumberKilled, Latitude,Longitude\n';
 
-  /** Each state holds IsDeleted, NumberInjured and NumberKilled; the ids count from 1. */
+  /** Each item of `states` is the CSV text of `IsDeleted`, `NumberInjured` and `NumberKilled`. Ids start at 1. */
   function readCcrs(
     states: string[],
     injuryLines: string[],
@@ -102,7 +102,7 @@ describe('CCRS', () => {
     );
   }
 
-  it('takes the worst code of the injury file as the severity', async () => {
+  it('uses the worst code in the injury file as the severity', async () => {
     const reading = await readCcrs(
       ['False,3,0', 'False,1,1', 'False,1,0'],
       [
@@ -133,13 +133,13 @@ describe('CCRS', () => {
     expect(rows.skippedCounts).toEqual({ deleted: 1, noInjury: 1 });
   });
 
-  it('uses the casualty counts of a crash that the injury file lacks', async () => {
+  it('uses the casualty counts of a crash that is absent from the injury file', async () => {
     expect(
       listSeverities(await readCcrs(['False,0,1', 'False,2,0'], [])),
     ).toEqual(['fatal', 'slight']);
   });
 
-  it("refuses another year's injury file", async () => {
+  it("rejects another year's injury file", async () => {
     await expect(
       readCcrs(Array<string>(5).fill('False,1,0'), ['900,Fatal']),
     ).rejects.toThrow(
@@ -147,7 +147,7 @@ describe('CCRS', () => {
     );
   });
 
-  it('refuses to read without an injury file', async () => {
+  it('rejects an import without --injuries', async () => {
     await expect(
       readCsv(header, { format: CRASH_FORMATS.ccrs }),
     ).rejects.toThrow('pass it as --injuries');
@@ -321,7 +321,7 @@ it.each([
   ['nyc', 'noSeriousLevel'],
   ['fars', 'fatalOnly'],
 ] as const)(
-  'credits %s with the severity detail %s',
+  'returns for format %s the severity detail %s',
   (name, expectedDetail) => {
     expect(getSeverityDetail(CRASH_FORMATS[name])).toBe(expectedDetail);
   },

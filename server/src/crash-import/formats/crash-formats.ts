@@ -140,7 +140,7 @@ const PENNDOT: CrashFormat = {
   includesMotorways: true,
   columns: {
     id: ['CRN'],
-    // LATITUDE and LONGITUDE hold degrees-minutes text.
+    // The `LATITUDE` and `LONGITUDE` columns are not used, because they contain degrees and minutes.
     latitude: ['DEC_LATITUDE', 'DEC_LAT'],
     longitude: ['DEC_LONGITUDE', 'DEC_LONG'],
     year: ['CRASH_YEAR'],

@@ -35,7 +35,7 @@ it('reads a source through a JSON mapping', async () => {
   expect(listSeverities(await readWithMapping())).toEqual(['fatal', 'slight']);
 });
 
-it('refuses an ambiguous date order, naming the column', async () => {
+it('rejects an ambiguous date order, naming the column', async () => {
   await expect(readWithMapping({ dateOrder: undefined })).rejects.toThrow(
     'row 2: column "When": "01/02/2024" has an ambiguous order',
   );
@@ -73,13 +73,13 @@ it.each([
     'injuryColumns needs an id column',
   ],
   [{ attribution: ' ' }, 'attribution: Too small'],
-])('refuses a mapping with %j', async (overrides, expectedCause) => {
+])('rejects a mapping with %j', async (overrides, expectedCause) => {
   await expect(loadCrashFormat(writeMapping(overrides))).rejects.toThrow(
     `mapping.json: ${expectedCause}`,
   );
 });
 
-it('names a mapping that is not JSON', async () => {
+it('reports the path of a mapping that is not valid JSON', async () => {
   await expect(
     loadCrashFormat(writeInputFile('{', 'mapping.json')),
   ).rejects.toThrow('mapping.json: ');

@@ -1,4 +1,4 @@
-import { readJsonFile } from '../reading/input-file';
+import { readJsonFile } from '../../file-import/input-file';
 import type { CrashFormat } from './crash-format';
 import { CRASH_FORMAT_NAMES, CRASH_FORMATS } from './crash-formats';
 import { parseMapping } from './parse-mapping';

@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { DATE_ORDERS } from '../../file-import/parse-date';
 import { INJURY_LEVELS } from '../crash';
-import { parseWithSchema } from '../reading/parse-with-schema';
-import { CRASH_COLUMNS, type CrashFormat, DATE_ORDERS } from './crash-format';
+import { parseWithSchema } from '../../file-import/parse-with-schema';
+import { CRASH_COLUMNS, type CrashFormat } from './crash-format';
 
 const text = z.string().trim().min(1);
 
-/** A single value stands for a list of one, and a number for its text. */
+/** Converts a scalar to a one-element array, and numbers to strings. */
 const textList = z.preprocess(
   (value) =>
     [value]

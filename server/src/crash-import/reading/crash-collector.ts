@@ -4,9 +4,15 @@ import type { CrashFormat } from '../formats/crash-format';
 import type { CrashRow, CrashRowParser } from './crash-row-parser';
 import type { NamedCrash } from './geocoder-defaults';
 import type { InjuryIndex } from './injury-index';
-import { MonthTally } from './month-tally';
-import { copyText, memoizeParser, parseBoolean, parseId } from './parse-cell';
-import { RowTally, type SkipReason } from './row-tally';
+import { PeriodCounter } from './period-counter';
+import {
+  copyText,
+  memoizeParser,
+  parseBoolean,
+  parseId,
+} from '../../file-import/parse-cell';
+import { RowCounter } from '../../file-import/row-counter';
+import { SKIP_REASON_LABELS, type SkipReason } from './skip-reasons';
 
 interface CollectorOptions {
   format: CrashFormat;
@@ -16,16 +22,16 @@ interface CollectorOptions {
   injuries: InjuryIndex | null;
 }
 
-/** Decides for each row whether it is a located injury crash of the region and years. */
+/** Collects the rows that are injury crashes inside `boundary` and `years`, and counts the skipped rows. */
 export class CrashCollector {
   readonly crashes: NamedCrash[] = [];
-  readonly rows = new RowTally();
-  readonly months: MonthTally;
+  readonly rows = new RowCounter(SKIP_REASON_LABELS);
+  readonly months: PeriodCounter;
   private readonly crashesById = new Map<string, NamedCrash>();
   private readonly internRoadName = memoizeParser(copyText);
 
   constructor(private readonly options: CollectorOptions) {
-    this.months = new MonthTally(options.years);
+    this.months = new PeriodCounter(options.years);
   }
 
   addRow(row: CrashRow): void {
@@ -54,12 +60,12 @@ export class CrashCollector {
     if (!position) return 'missingCoordinates';
     if (!isPointCovered(position, boundary)) return 'outsideRegion';
 
-    // `join` copies the id out of its chunk into a flat string, which a Map compares fastest.
+    // `join` creates a flat string, so that `key` does not retain the file chunk that contains `id`.
     const idScope = format.idRepeatsAcrossYears ? date.year : '';
     const key = id === null ? null : [idScope, id].join(' ');
-    const earlierCrash = key === null ? undefined : this.crashesById.get(key);
-    if (earlierCrash) {
-      earlierCrash.severity = getWorstLevel(earlierCrash.severity, severity);
+    const existingCrash = key === null ? undefined : this.crashesById.get(key);
+    if (existingCrash) {
+      existingCrash.severity = getWorstLevel(existingCrash.severity, severity);
       return 'repeatedId';
     }
 

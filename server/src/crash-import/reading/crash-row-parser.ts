@@ -2,15 +2,15 @@ import type { LatLon } from '@scoring';
 import { getWorstLevel, type InjuryLevel } from '../crash';
 import type { CrashColumn, CrashFormat } from '../formats/crash-format';
 import { roundCoordinate } from '../positions';
-import type { TableLayout } from './find-header';
+import type { TableLayout } from '../../file-import/table-header';
+import { parseCount, parseDegrees } from '../../file-import/parse-cell';
+import { createSeverityParser } from './parse-severity';
 import {
-  createSeverityParser,
-  memoizeParser,
-  parseCount,
-  parseDegrees,
-} from './parse-cell';
-import { parseDate, parseMonth, parseYear } from './parse-date';
-import type { TableRow } from './table-row';
+  createDateParser,
+  parseMonth,
+  parseYear,
+} from '../../file-import/parse-date';
+import type { TableRow } from '../../file-import/table-row';
 
 export type CrashRow = TableRow<CrashColumn>;
 
@@ -25,7 +25,7 @@ const COUNT_COLUMNS = [
   ['injuredCount', 'slight'],
 ] as const;
 
-/** A file must hold each of these that its format names; `date` and `year` replace each other. */
+/** A group is required in the header when `CrashFormat.columns` defines one of its columns. */
 const REQUIRED_GROUPS: CrashColumn[][] = [
   ['id'],
   ['latitude'],
@@ -37,7 +37,7 @@ const REQUIRED_GROUPS: CrashColumn[][] = [
   ['injuredCount'],
 ];
 
-/** Reads the fields of a crash from a row, as its format describes them. */
+/** Parses the cells of a `CrashRow` according to `format`. */
 export class CrashRowParser {
   readonly layout: TableLayout<CrashColumn>;
   private readonly parseSeverity: (text: string) => InjuryLevel;
@@ -45,7 +45,7 @@ export class CrashRowParser {
 
   constructor(private readonly format: CrashFormat) {
     this.parseSeverity = createSeverityParser(format);
-    this.parseDate = memoizeParser((text) => parseDate(text, format.dateOrder));
+    this.parseDate = createDateParser(format.dateOrder);
     this.layout = {
       headers: format.columns,
       requiredGroups: REQUIRED_GROUPS.filter((group) =>
@@ -63,7 +63,7 @@ export class CrashRowParser {
       : { year, month: row.parseCell('month', parseMonth) };
   }
 
-  /** The worst level that the severity code and the casualty counts state. */
+  /** Returns the worst `InjuryLevel` of the `severity` column and the `COUNT_COLUMNS`. */
   getInjuryLevel(row: CrashRow): InjuryLevel {
     let level = row.parseCell('severity', this.parseSeverity) ?? 'unknown';
     for (const [column, severity] of COUNT_COLUMNS) {
@@ -78,7 +78,7 @@ export class CrashRowParser {
     const lat = row.parseCell('latitude', parseDegrees);
     const lon = row.parseCell('longitude', parseDegrees);
     if (lat === null || lon === null) return null;
-    // Longitude 0 alone is the Greenwich meridian.
+    // 0,0 marks a missing position, but `lon` 0 with a nonzero `lat` is valid in London.
     if (lat === 0 && lon === 0) return null;
     const { missingLatitudes, missingLongitudes } = this.format;
     if (missingLatitudes?.includes(lat) || missingLongitudes?.includes(lon))

@@ -4,11 +4,11 @@ import { groupByPosition } from '../positions';
 
 const MIN_NAMED_CRASH_COUNT = 20;
 
-/** Allows for a junction of several roads, each spelled in more than one way. */
+/** Maximum number of distinct road names expected at a real junction, including spelling variants. */
 const JUNCTION_ROAD_NAME_COUNT = 6;
 
 export interface NamedCrash extends Crash {
-  /** The road that the source names; empty when it names none. */
+  /** The `roadName` cell, or an empty string. */
   roadName: string;
 }
 
@@ -18,8 +18,8 @@ interface GeocoderDefault extends LatLon {
 }
 
 /**
- * A geocoder puts the addresses that it cannot find at one point, such as a city's centre. At a
- * real junction a few road names account for most crashes; at a default they do not.
+ * Removes the crashes at a geocoder's fallback position, such as a city center. A position is a
+ * fallback when its `JUNCTION_ROAD_NAME_COUNT` most frequent road names cover under half of its crashes.
  *
  * `sortedCrashes` must be ordered by `comparePositions`.
  */
@@ -31,7 +31,7 @@ export function removeGeocoderDefaults(sortedCrashes: NamedCrash[]): {
   const excludedCrashes = new Set<Crash>();
   for (const group of groupByPosition(sortedCrashes, MIN_NAMED_CRASH_COUNT)) {
     const roadCounts = countByRoad(group);
-    if (!hasScatteredRoads(roadCounts)) continue;
+    if (!hasDispersedRoadNames(roadCounts)) continue;
     const [{ lat, lon }] = group;
     defaults.push({
       lat,
@@ -48,7 +48,7 @@ export function removeGeocoderDefaults(sortedCrashes: NamedCrash[]): {
   return { crashes, defaults };
 }
 
-/** The number of crashes on each distinct road, largest first. */
+/** Returns the crash count of each distinct normalized `roadName`, in descending order. */
 function countByRoad(crashes: NamedCrash[]): number[] {
   const counts = new Map<string, number>();
   for (const { roadName } of crashes) {
@@ -58,7 +58,7 @@ function countByRoad(crashes: NamedCrash[]): number[] {
   return [...counts.values()].sort((a, b) => b - a);
 }
 
-function hasScatteredRoads(roadCounts: number[]): boolean {
+function hasDispersedRoadNames(roadCounts: number[]): boolean {
   const namedCount = sumCounts(roadCounts);
   const junctionCount = sumCounts(
     roadCounts.slice(0, JUNCTION_ROAD_NAME_COUNT),

@@ -1,10 +1,10 @@
 import { getWorstLevel, type InjuryLevel } from '../crash';
-import { copyText } from './parse-cell';
+import { copyText } from '../../file-import/parse-cell';
 
-/** Fewer unmatched crashes than this may be omissions of the publisher. */
+/** Minimum `unmatchedCount` that indicates a missing file rather than gaps in the publisher's data. */
 const MIN_CONCLUSIVE_UNMATCHED_COUNT = 5;
 
-/** The worst injury of each crash, from files that have a row for each person. */
+/** Maps each crash id to the worst `InjuryLevel` in the `--injuries` files, which have one row per person. */
 export class InjuryIndex {
   private readonly levelsById = new Map<string, InjuryLevel>();
   private readonly joinsByYear = new Map<
@@ -20,7 +20,7 @@ export class InjuryIndex {
     this.levelsById.set(copyText(crashId), worstLevel);
   }
 
-  /** The worse of the level in the crash's own row and the level of its people. */
+  /** Returns the worse of `rowLevel` and the indexed level of `crashId`. */
   joinCrash(
     crashId: string | null,
     year: number,
@@ -38,7 +38,7 @@ export class InjuryIndex {
     return getWorstLevel(rowLevel, level ?? rowLevel);
   }
 
-  /** Without its year's injury file, every serious crash would count as slight. */
+  /** Throws when most injury crashes of a year are unmatched, because its serious crashes would be classified as slight. */
   assertNoYearMissing(): void {
     for (const [year, { matchedCount, unmatchedCount }] of this.joinsByYear) {
       if (

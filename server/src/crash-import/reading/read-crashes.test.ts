@@ -66,7 +66,7 @@ describe('skipped rows', () => {
     expect(rows.skippedCounts).toEqual({ [expectedReason]: 1 });
   });
 
-  it('refuses files without a usable row, and gives the reasons', async () => {
+  it('rejects files without a usable row with the count of each skip reason', async () => {
     await expect(readCsv(createRowsOn('01/01/2010', 2))).rejects.toThrow(
       'crashes.csv: no usable row (read: 2; outside the years: 2)',
     );
@@ -113,7 +113,7 @@ describe('ids', () => {
     expect(listSeverities(reading)).toEqual(['fatal']);
   });
 
-  it('uses the located copy of a repeated id', async () => {
+  it('uses the row that has coordinates when an id is repeated', async () => {
     const { crashes } = await readCsv([
       createDataSfRow({ case_id_pkey: 'a', tb_latitude: '' }),
       createDataSfRow({ case_id_pkey: 'a' }),
@@ -130,7 +130,7 @@ describe('ids', () => {
 });
 
 describe('geocoder defaults', () => {
-  it('excludes and reports 200 crashes on dozens of streets at one coordinate', async () => {
+  it('excludes and reports 200 crashes with 24 road names at one coordinate', async () => {
     const streets = Array.from({ length: 24 }, (_, index) => `STREET ${index}`);
 
     const { crashes, rows, notes } = await readCsv([
@@ -163,8 +163,8 @@ describe('geocoder defaults', () => {
   });
 });
 
-describe('the period', () => {
-  it('leaves out the years that large files lack', async () => {
+describe('period', () => {
+  it('excludes years without rows from periodYears at a mean of 24 rows per year', async () => {
     const { period, notes } = await readCsv([
       ...createRowsOn('06/01/2021', 60),
       ...createRowsOn('06/01/2023', 60),
@@ -174,7 +174,7 @@ describe('the period', () => {
     expect(notes).toContain('2022 has no rows and is left out of the period');
   });
 
-  it('counts a year without crashes when the crashes are few', async () => {
+  it('includes years without rows in periodYears when the file has 3 rows', async () => {
     const { period } = await readCsv(createRowsOn('06/01/2021', 3));
 
     expect(period).toEqual({ firstYear: 2020, lastYear: 2024, periodYears: 5 });

@@ -6,10 +6,10 @@ import { comparePositions } from '../positions';
 import { CrashCollector } from './crash-collector';
 import { CrashRowParser } from './crash-row-parser';
 import { removeGeocoderDefaults } from './geocoder-defaults';
-import type { ProgressListener } from './input-file';
+import type { ProgressListener } from '../../file-import/progress';
 import { readInjuries } from './read-injuries';
-import { readTable } from './read-table';
-import type { RowTally } from './row-tally';
+import { readTable } from '../../file-import/read-table';
+import type { RowCounter } from '../../file-import/row-counter';
 
 export interface CrashFileOptions {
   files: string[];
@@ -21,14 +21,14 @@ export interface CrashFileOptions {
 }
 
 export interface CrashReading {
-  /** Ordered by position, so that later steps do not depend on the order of rows or files. */
+  /** Sorted by `comparePositions`, so that the dataset is independent of the order of rows and files. */
   crashes: Crash[];
   period: CrashPeriod;
-  rows: RowTally;
+  rows: RowCounter;
   notes: string[];
 }
 
-/** Streams the files and returns the located injury crashes of the region and years. */
+/** Returns the injury crashes in `options.files` that are inside `regionCode` and `years`. */
 export async function readCrashes(
   options: CrashFileOptions,
 ): Promise<CrashReading> {

@@ -32,7 +32,7 @@ it('reads a hotspot without road names', async () => {
 });
 
 it.each([undefined, 0.33])(
-  'computes the weight when the file gives %s',
+  'computes the weight when the weight in the file is %s',
   async (weight) => {
     const { hotspots } = await readElements({
       ...createHotspot({ slight: 1, periodYears: 3 }),
@@ -78,19 +78,19 @@ it.each([
   ).rejects.toThrow(`hotspots.json, row 2: ${expectedCause}`);
 });
 
-it('refuses a file that is not an array', async () => {
+it('rejects a file that is not an array', async () => {
   await expect(readContent(JSON.stringify(createHotspot()))).rejects.toThrow(
     'must hold a JSON array',
   );
 });
 
-it('refuses a file that ends after a complete hotspot', async () => {
+it('rejects a file that ends after a complete hotspot', async () => {
   await expect(
     readContent(`[${JSON.stringify(createHotspot())}`),
   ).rejects.toThrow('hotspots.json, row 2');
 });
 
-it('reads any corrupted file into valid hotspots or an error that names it', async () => {
+it('returns valid hotspots or an error with the file name for any corrupted file', async () => {
   const content = JSON.stringify([
     createHotspot({ roadNames: ['J St'] }),
     createHotspot(),

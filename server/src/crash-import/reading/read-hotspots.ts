@@ -5,13 +5,11 @@ import { getHotspotWeight, type Hotspot, isPointCovered } from '@scoring';
 import { HOTSPOT_SCHEMA } from '../../hotspots/hotspot-schema';
 import { getRegionBoundary } from '../coverage/region-boundary';
 import { comparePositions } from '../positions';
-import {
-  InputFileError,
-  type ProgressListener,
-  streamText,
-} from './input-file';
-import { parseWithSchema } from './parse-with-schema';
-import { RowTally, type SkipReason } from './row-tally';
+import { InputFileError, streamText } from '../../file-import/input-file';
+import type { ProgressListener } from '../../file-import/progress';
+import { parseWithSchema } from '../../file-import/parse-with-schema';
+import { RowCounter } from '../../file-import/row-counter';
+import { SKIP_REASON_LABELS, type SkipReason } from './skip-reasons';
 
 /** Allows for a weight that was rounded to one decimal. */
 const WEIGHT_TOLERANCE = 0.051;
@@ -22,19 +20,19 @@ const ELEMENT_SCHEMA = HOTSPOT_SCHEMA.extend({
 });
 
 export interface HotspotReading {
-  /** Ordered by position. */
+  /** Sorted by `comparePositions`. */
   hotspots: Hotspot[];
-  rows: RowTally;
+  rows: RowCounter;
 }
 
-/** Streams files that each hold a JSON array of hotspots, and returns those of the region. */
+/** Returns the hotspots of `regionCode` in `files`, each of which contains a JSON array. */
 export async function readHotspots(
   files: string[],
   regionCode: RegionCode,
   onProgress?: ProgressListener,
 ): Promise<HotspotReading> {
   const hotspotsById = new Map<string, Hotspot>();
-  const rows = new RowTally();
+  const rows = new RowCounter(SKIP_REASON_LABELS);
 
   function findSkipReason(hotspot: Hotspot): SkipReason | null {
     if (hotspot.weight === 0) return 'noInjury';
@@ -68,7 +66,7 @@ function parseHotspot(json: unknown): Hotspot {
   return { ...hotspot, weight };
 }
 
-/** Errors name the element as a row, counted from 1. */
+/** The row number in an error is the 1-based index of the array element. */
 async function readJsonArray(
   path: string,
   onElement: (element: unknown) => void,

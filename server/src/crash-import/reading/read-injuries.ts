@@ -1,10 +1,11 @@
 import type { CrashFormat } from '../formats/crash-format';
 import { InjuryIndex } from './injury-index';
-import type { ProgressListener } from './input-file';
-import { createSeverityParser, parseId } from './parse-cell';
-import { readTable } from './read-table';
+import type { ProgressListener } from '../../file-import/progress';
+import { createSeverityParser } from './parse-severity';
+import { parseId } from '../../file-import/parse-cell';
+import { readTable } from '../../file-import/read-table';
 
-/** Null for a format without an injury file. */
+/** Returns null when `format.injuryColumns` is undefined. */
 export async function readInjuries(
   paths: string[],
   format: CrashFormat,

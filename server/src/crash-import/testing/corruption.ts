@@ -21,7 +21,7 @@ const SYNTAX_FRAGMENTS = [
   '\\ud800',
 ];
 
-/** Copies of `content` in which a few ranges are replaced by syntax or by arbitrary bytes. */
+/** Generates copies of `content` with up to four ranges replaced by `SYNTAX_FRAGMENTS` or random bytes. */
 export function createCorruptionArbitrary(
   content: string,
 ): fc.Arbitrary<Buffer> {

@@ -29,7 +29,7 @@ export function createCrashes(
   return Array.from({ length: crashCount }, () => ({ ...position, severity }));
 }
 
-/** The corners of a square grid whose south-west corner is `TEST_ORIGIN`. */
+/** Returns the vertices of a square grid whose southwest corner is `TEST_ORIGIN`. */
 export function createGridPoints(sideM: number, spacingM: number): LatLon[] {
   const offsetsM = Array.from(
     { length: sideM / spacingM + 1 },
@@ -40,7 +40,7 @@ export function createGridPoints(sideM: number, spacingM: number): LatLon[] {
   );
 }
 
-/** A slight crash of 2024 at `TEST_ORIGIN`, with a new id. */
+/** Creates a row for a slight crash in 2024 at `TEST_ORIGIN`, with a unique id. */
 export function createDataSfRow(overrides: CsvRow = {}): CsvRow {
   return {
     case_id_pkey: ++rowCount,
@@ -57,7 +57,7 @@ export function createDataSfRowAt({ lat, lon }: LatLon): CsvRow {
   return createDataSfRow({ tb_latitude: lat, tb_longitude: lon });
 }
 
-/** Writes cells as they are, without quoting. */
+/** Serializes `rows` without quoting or escaping. */
 export function formatCsv(rows: CsvRow[], delimiter = ','): string {
   const lines = [
     Object.keys(rows[0]),
@@ -66,7 +66,7 @@ export function formatCsv(rows: CsvRow[], delimiter = ','): string {
   return lines.map((cells) => `${cells.join(delimiter)}\n`).join('');
 }
 
-/** Reads `content` as DataSF's file for California, 2020 to 2024, unless `overrides` differ. */
+/** Calls `readCrashes` on `content`. Defaults to format `datasf`, region US-CA and years 2020-2024. */
 export function readCsv(
   content: string | CsvRow[],
   overrides: Partial<CrashFileOptions> = {},

@@ -6,7 +6,7 @@ import {
 } from '@scoring/testing/builders';
 import type { NewDataset } from '../dataset-writer.service';
 
-/** California's dataset, with one hotspot and a box around `TEST_ORIGIN`. */
+/** Creates a US-CA dataset with one hotspot and a rectangular `coveragePolygon` around `TEST_ORIGIN`. */
 export function createDataset(overrides: Partial<NewDataset> = {}): NewDataset {
   return {
     regionCode: 'US-CA',
@@ -26,7 +26,7 @@ export function createDataset(overrides: Partial<NewDataset> = {}): NewDataset {
   };
 }
 
-/** In a line northwards from `TEST_ORIGIN`. */
+/** Creates `hotspotCount` hotspots at 0.0001° intervals north of `TEST_ORIGIN`. */
 export function createHotspots(hotspotCount: number): Hotspot[] {
   return Array.from({ length: hotspotCount }, (_, index) =>
     createHotspot({ lat: TEST_ORIGIN.lat + index / 1e4 }),

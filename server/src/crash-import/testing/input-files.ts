@@ -3,10 +3,10 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setUpTemporaryDirectory } from '../../road-import/testing/temporary-directory';
 
-/** Holds the files of the test file that imports this module. */
+/** Temporary directory that is removed after the importing test file finishes. */
 export const TEST_DIRECTORY = setUpTemporaryDirectory();
 
-/** Returns the path, which ends with `fileName`. */
+/** Writes `content` to a unique path that ends with `fileName`, and returns the path. */
 export function writeInputFile(
   content: string | Buffer,
   fileName = 'crashes.csv',

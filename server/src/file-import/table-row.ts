@@ -1,8 +1,8 @@
-import type { TableHeader } from './find-header';
+import type { TableHeader } from './table-header';
 
 const MAX_QUOTED_VALUE_LENGTH = 60;
 
-/** How databases, R, pandas and spreadsheets write a blank cell. */
+/** Null markers written by databases, R, pandas and spreadsheets. */
 export const COMMON_MISSING_VALUES = [
   'NULL',
   'null',
@@ -22,7 +22,7 @@ export class TableRow<Column extends string> {
     private readonly missingValues: readonly string[],
   ) {}
 
-  /** The trimmed cell; empty when it is missing or the file lacks the column. */
+  /** Returns the trimmed cell, or an empty string when it is in `missingValues` or `column` is absent. */
   getText(column: Column): string {
     const index = this.header.columnIndexes[column];
     if (index === undefined) return '';
@@ -30,7 +30,7 @@ export class TableRow<Column extends string> {
     return this.missingValues.includes(text) ? '' : text;
   }
 
-  /** Null for a blank cell. An error of `parse` is rethrown with the header and the value. */
+  /** Returns null for a blank cell. An error from `parse` is rethrown, prefixed with the header and the value. */
   parseCell<Value>(
     column: Column,
     parse: (text: string) => Value,

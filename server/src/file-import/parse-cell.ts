@@ -1,13 +1,9 @@
-import { INJURY_LEVELS, type InjuryLevel } from '../crash';
-import type { CrashFormat } from '../formats/crash-format';
-
 const DECIMAL_PATTERN = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
 const ROUNDED_ID_PATTERN = /^\d[.,]\d+e\+\d+$/i;
-const LABEL_SEPARATOR = / [-–] /;
 const MAX_MEMOIZED_COUNT = 20_000;
 const UNICODE_MINUS = '\u2212';
 
-/** Coordinates have no thousands separator, so a comma is a decimal mark. */
+/** Treats a comma in `text` as the decimal separator, since coordinates have no thousands separator. */
 export function parseDegrees(text: string): number {
   if (DECIMAL_PATTERN.test(text)) return Number.parseFloat(text);
   const normalized = text.replace(',', '.').replace(UNICODE_MINUS, '-');
@@ -28,8 +24,8 @@ export function parseBoolean(text: string): boolean {
 }
 
 /**
- * Drops the ".0" that a data frame appends to a numeric id. Refuses an id that a spreadsheet has
- * rounded, since distinct crashes would count as repeats of one.
+ * Removes the ".0" suffix that pandas adds to a numeric id. Rejects scientific notation, because
+ * distinct ids that a spreadsheet rounded would be treated as duplicates.
  */
 export function parseId(text: string): string {
   if (ROUNDED_ID_PATTERN.test(text)) {
@@ -40,32 +36,14 @@ export function parseId(text: string): string {
   return text.endsWith('.0') ? text.slice(0, -2) : text;
 }
 
-/** The parser accepts a code in any case, alone or before its label, as in "K - FATAL INJURY". */
-export function createSeverityParser({
-  severityCodes = {},
-}: CrashFormat): (text: string) => InjuryLevel {
-  const levels = new Map<string, InjuryLevel>();
-  for (const level of INJURY_LEVELS) {
-    for (const code of severityCodes[level] ?? [])
-      levels.set(normalizeCode(code), level);
-  }
-  return memoizeParser((text) => {
-    const level =
-      levels.get(normalizeCode(text)) ??
-      levels.get(normalizeCode(text.split(LABEL_SEPARATOR)[0]));
-    if (level) return level;
-    const codes = Object.values(severityCodes).flat();
-    throw new Error(`is not a severity code; expected ${codes.join(', ')}`);
-  });
-}
-
-function normalizeCode(code: string): string {
+/** Makes codes comparable regardless of case, leading zeros and a ".0" suffix. */
+export function normalizeCode(code: string): string {
   return /^\d+([.,]0+)?$/.test(code)
     ? String(parseCount(code))
     : code.toLowerCase();
 }
 
-/** For a column with few distinct values. Values beyond `MAX_MEMOIZED_COUNT` are parsed each time. */
+/** Caches the results of `parse` for up to `MAX_MEMOIZED_COUNT` distinct inputs. */
 export function memoizeParser<Value>(
   parse: (text: string) => Value,
 ): (text: string) => Value {
@@ -79,7 +57,7 @@ export function memoizeParser<Value>(
   };
 }
 
-/** A cell is a slice of its chunk of the file, and retaining it would retain the whole chunk. */
+/** Copies `text`, because V8 represents a cell as a sliced string that retains its whole file chunk. */
 export function copyText(text: string): string {
   // Slicing a concatenation makes V8 copy both parts into one new string.
   return ` ${text}`.slice(1);

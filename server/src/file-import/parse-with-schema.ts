@@ -1,6 +1,6 @@
 import type { ZodType } from 'zod';
 
-/** Throws an error that names the first invalid property. */
+/** Parses `json`, or throws an error with the path and message of the first zod issue. */
 export function parseWithSchema<Value>(
   schema: ZodType<Value>,
   json: unknown,

@@ -3,14 +3,14 @@ import type { CrashDate } from './crash-row-parser';
 
 const MONTHS_PER_YEAR = 12;
 
-/** At this mean, a period without rows has a chance of two in a billion. */
+/** At this mean row count, the Poisson probability of an empty month or year is 2e-9. */
 const MIN_CONCLUSIVE_MEAN = 20;
 
 /**
- * Finds the years and months that the files lack. Weights are divided by the number of years,
- * so counting an absent year would lower them.
+ * Detects the years and months that are absent from the files. Hotspot weights are divided by
+ * `periodYears`, so including an absent year would lower them.
  */
-export class MonthTally {
+export class PeriodCounter {
   private rowCount = 0;
   private readonly monthsByYear = new Map<number, Set<number | null>>();
   private readonly requestedYears: number[];

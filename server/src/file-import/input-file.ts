@@ -4,12 +4,11 @@ import { basename } from 'node:path';
 import { pipeline, type Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
+import type { ProgressListener } from './progress';
 
 const CHUNK_BYTES = 64 * 1024;
 
-export type ProgressListener = (message: string) => void;
-
-/** An error whose message names the file and, where known, the row. */
+/** Prefixes the message of `cause` with `path`, and with `rowNumber` unless it is null. */
 export class InputFileError extends Error {
   constructor(path: string, rowNumber: number | null, cause: unknown) {
     const location = rowNumber === null ? path : `${path}, row ${rowNumber}`;
@@ -20,7 +19,7 @@ export class InputFileError extends Error {
   }
 }
 
-/** Streams a UTF-8 file without its byte order mark. A `.gz` file is decompressed. */
+/** Streams `path` as UTF-8 text, decompressing it when it ends in `.gz`. */
 export async function* streamText(
   path: string,
   onProgress?: ProgressListener,
@@ -28,19 +27,16 @@ export async function* streamText(
   try {
     const { size } = await stat(path);
     const file = createReadStream(path, { highWaterMark: CHUNK_BYTES });
-    // pipeline forwards a failure to its last stream, whose iterator then throws it.
+    // `pipeline` destroys the gunzip stream on any error, so the loop below rethrows it.
     const bytes: Readable = /\.gz$/i.test(path)
       ? pipeline(file, createGunzip({ chunkSize: CHUNK_BYTES }), () => {})
       : file;
-    let isFirstChunk = true;
-    for await (const chunk of bytes.setEncoding(
-      'utf8',
-    ) as AsyncIterable<string>) {
+    const decoder = new TextDecoder();
+    for await (const chunk of bytes as AsyncIterable<Buffer>) {
       onProgress?.(
         `Reading ${basename(path)}: ${Math.round((100 * file.bytesRead) / size)}%`,
       );
-      yield isFirstChunk ? chunk.replace(/^\uFEFF/, '') : chunk;
-      isFirstChunk = false;
+      yield decoder.decode(chunk, { stream: true });
     }
   } catch (error) {
     throw new InputFileError(path, null, error);

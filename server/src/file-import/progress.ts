@@ -1,8 +1,11 @@
-import type { ProgressListener } from '../reading/input-file';
-
 const PRINT_INTERVAL_MS = 1_000;
 
-/** Prints to stderr each new step (the text before a colon), and its progress once a second. */
+export type ProgressListener = (message: string) => void;
+
+/**
+ * Returns a listener that writes to stderr. Consecutive messages with the same prefix before `:`
+ * are throttled to one per `PRINT_INTERVAL_MS`.
+ */
 export function createProgressPrinter(): ProgressListener {
   let printedStep = '';
   let printedAtMs = 0;

@@ -13,8 +13,8 @@ const ROWS = [
   }),
   createDataSfRow({ tb_latitude: 38.53 }),
 ];
-const CLEAN_CSV = formatCsv(ROWS);
-const [HEADER, ...LINES] = CLEAN_CSV.trimEnd().split('\n');
+const REFERENCE_CSV = formatCsv(ROWS);
+const [HEADER, ...LINES] = REFERENCE_CSV.trimEnd().split('\n');
 const BODY = LINES.join('\n');
 
 function createLargeCsv(rowCount: number): string {
@@ -25,13 +25,13 @@ function createLargeCsv(rowCount: number): string {
   );
 }
 
-describe('ordinary variations', () => {
+describe('CSV dialects', () => {
   it.each([
-    ['a byte order mark', `\uFEFF${CLEAN_CSV}`],
-    ['CRLF line endings', CLEAN_CSV.replaceAll('\n', '\r\n')],
-    ['CR line endings', CLEAN_CSV.replaceAll('\n', '\r')],
+    ['a byte order mark', `\uFEFF${REFERENCE_CSV}`],
+    ['CRLF line endings', REFERENCE_CSV.replaceAll('\n', '\r\n')],
+    ['CR line endings', REFERENCE_CSV.replaceAll('\n', '\r')],
     ['mixed line endings', `${HEADER}\r\n${BODY}\n`],
-    ['no final line ending', CLEAN_CSV.trimEnd()],
+    ['no final line ending', REFERENCE_CSV.trimEnd()],
     ['semicolons', formatCsv(ROWS, ';')],
     [
       'semicolons and decimal commas',
@@ -46,11 +46,11 @@ describe('ordinary variations', () => {
     ['padded cells', formatCsv(ROWS, ' ,\t')],
     [
       'quoted cells and CRLF',
-      CLEAN_CSV.replace(/[^,\n]+/g, '"$&"').replaceAll('\n', '\r\n'),
+      REFERENCE_CSV.replace(/[^,\n]+/g, '"$&"').replaceAll('\n', '\r\n'),
     ],
     [
       'title rows',
-      `Crashes; all districts\n"Exported on May 1, 2025"\n\n${CLEAN_CSV}`,
+      `Crashes; all districts\n"Exported on May 1, 2025"\n\n${REFERENCE_CSV}`,
     ],
     ['blank rows', `${HEADER}\n\n${LINES.join('\n,,,,,\n \n')}\n\n`],
     ['a trailing delimiter', `${HEADER}\n${LINES.join(',\n')},\n`],
@@ -62,15 +62,18 @@ describe('ordinary variations', () => {
         ROWS.map((row) => Object.fromEntries(Object.entries(row).reverse())),
       ),
     ],
-  ])('reads a file with %s as the clean file', async (_, content) => {
-    expect(await readCsv(content)).toEqual(await readCsv(CLEAN_CSV));
-  });
+  ])(
+    'parses a file with %s to the same result as the reference file',
+    async (_, content) => {
+      expect(await readCsv(content)).toEqual(await readCsv(REFERENCE_CSV));
+    },
+  );
 
-  it('reads a gzipped file as the clean file', async () => {
-    const path = writeInputFile(gzipSync(CLEAN_CSV), 'crashes.csv.gz');
+  it('parses a gzipped file to the same result as the reference file', async () => {
+    const path = writeInputFile(gzipSync(REFERENCE_CSV), 'crashes.csv.gz');
 
     expect(await readCsv('', { files: [path] })).toEqual(
-      await readCsv(CLEAN_CSV),
+      await readCsv(REFERENCE_CSV),
     );
   });
 
@@ -92,44 +95,47 @@ it('reports progress up to 100%', async () => {
   expect(messages.at(-1)).toMatch(/crashes\.csv: 100%$/);
 });
 
-describe('bad files', () => {
+describe('invalid files', () => {
   it.each([
     [
       'a missing column',
-      CLEAN_CSV.replace('tb_latitude', 'y'),
+      REFERENCE_CSV.replace('tb_latitude', 'y'),
       'crashes.csv: the header lacks these columns: tb_latitude.',
     ],
     [
-      'a doubled column',
-      CLEAN_CSV.replace('primary_rd', 'TB_LATITUDE'),
-      'crashes.csv: the header has more than one column "tb_latitude"',
+      'a duplicate column',
+      REFERENCE_CSV.replace('primary_rd', 'TB_LATITUDE'),
+      'crashes.csv, row 1: the header has more than one column "tb_latitude"',
     ],
     ['no content', '', 'crashes.csv: the header lacks these columns'],
     [
       'a truncated row',
-      `${CLEAN_CSV}9,38.5,-12`,
+      `${REFERENCE_CSV}9,38.5,-12`,
       'crashes.csv, row 5: expected 6 cells, found 3',
     ],
     [
       'an unquoted delimiter',
-      CLEAN_CSV.replace('J ST', 'J ST, REAR'),
+      REFERENCE_CSV.replace('J ST', 'J ST, REAR'),
       'crashes.csv, row 2: expected 6 cells, found 7',
     ],
     [
       'an unclosed quote',
-      CLEAN_CSV.replace('J ST', '"J ST'),
+      REFERENCE_CSV.replace('J ST', '"J ST'),
       'crashes.csv, row 2: quoted field unterminated',
     ],
     [
-      'a bad row below title and blank rows',
+      'an invalid row below title and blank rows',
       `Title\n${HEADER}\n\n9,38.5\n`,
       'crashes.csv, row 4: expected',
     ],
-  ])('names the cause for %s', async (_, content, expectedMessage) => {
-    await expect(readCsv(content)).rejects.toThrow(expectedMessage);
-  });
+  ])(
+    'reports the cause for a file with %s',
+    async (_, content, expectedMessage) => {
+      await expect(readCsv(content)).rejects.toThrow(expectedMessage);
+    },
+  );
 
-  it('numbers a bad row correctly in a later chunk', async () => {
+  it('reports the row number of an invalid row in a later chunk', async () => {
     await expect(readCsv(`${createLargeCsv(10_000)}9,38.5\n`)).rejects.toThrow(
       'row 10002: expected',
     );
@@ -143,7 +149,7 @@ describe('bad files', () => {
     );
   });
 
-  it('refuses a truncated gzip file', async () => {
+  it('rejects a truncated gzip file', async () => {
     const path = writeInputFile(
       gzipSync(createLargeCsv(20_000)).subarray(0, -100),
       'crashes.csv.gz',
@@ -154,16 +160,16 @@ describe('bad files', () => {
     );
   });
 
-  it('names a file that does not exist', async () => {
+  it('reports the path of a file that does not exist', async () => {
     await expect(readCsv('', { files: ['absent.csv'] })).rejects.toThrow(
       'absent.csv: ENOENT',
     );
   });
 
-  it('reads any corrupted file into valid crashes or an error that names it', async () => {
+  it('returns valid crashes or an error with the file name for any corrupted file', async () => {
     await fc.assert(
       fc.asyncProperty(
-        createCorruptionArbitrary(CLEAN_CSV),
+        createCorruptionArbitrary(REFERENCE_CSV),
         async (content) => {
           const result = await readCsv('', {
             files: [writeInputFile(content)],
@@ -171,7 +177,7 @@ describe('bad files', () => {
 
           if (result instanceof Error) {
             expect(result.message).toMatch(
-              /crashes\.csv(: the header|: no usable row|, row \d+: (column|expected|quoted|trailing))/,
+              /crashes\.csv(: the header|: no usable row|, row \d+: (the header|column|expected|quoted|trailing))/,
             );
           } else {
             expect(result.crashes).toHaveLength(result.rows.usedCount);
