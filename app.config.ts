@@ -39,7 +39,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
-    // A backup would copy the trips to another phone, beyond the reach of sign-out.
+    // A backup would contain trips that sign-out cannot delete.
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

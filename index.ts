@@ -9,7 +9,9 @@ import { defineLocationTasks } from '@/platform/native/recording/locationTasks';
 import { NativeRoot } from '@/platform/native/NativeRoot';
 import { createServices } from '@/services/createServices';
 
-// The OS runs this module without rendering anything when it wakes the app for a task.
+import { App } from './App';
+
+// For a background task, the OS evaluates this module without mounting the root component.
 const services = createServices(createNativePlatform(), {
   apiUrl: Constants.expoConfig?.extra?.apiUrl,
 });
@@ -17,4 +19,8 @@ defineLocationTasks();
 defineBackgroundSyncTask(() => services.account.runPeriodicWork());
 
 void preventAutoHideAsync();
-registerRootComponent(() => createElement(NativeRoot, { services }));
+registerRootComponent(() =>
+  createElement(NativeRoot, {
+    renderApp: (props) => createElement(App, { ...props, services }),
+  }),
+);

@@ -5,7 +5,7 @@ interface Timer {
   callback: () => void | Promise<void>;
 }
 
-/** A clock that moves only through `advanceBy` and `advanceTo`. */
+/** A `Clock` whose time changes only through `advanceBy` and `advanceTo`. */
 export class FakeClock implements Clock {
   private readonly timers = new Set<Timer>();
 
@@ -27,7 +27,10 @@ export class FakeClock implements Clock {
     return this.advanceTo(this.time + durationMs);
   }
 
-  /** Runs and awaits each timer that falls due, in order. Never moves backwards. */
+  /**
+   * Runs and awaits each timer due by `targetTime`, in order. An earlier `targetTime` leaves
+   * the time unchanged.
+   */
   async advanceTo(targetTime: number): Promise<void> {
     for (
       let timer = this.findDueTimer(targetTime);
@@ -41,7 +44,7 @@ export class FakeClock implements Clock {
     this.time = Math.max(this.time, targetTime);
   }
 
-  /** Drops every timer, as the death of the process does. */
+  /** Cancels every timer, to simulate process termination. */
   cancelTimers(): void {
     this.timers.clear();
   }

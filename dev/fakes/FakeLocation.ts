@@ -32,10 +32,10 @@ interface LocationState {
   bootedAt: number;
 }
 
-/** Android's rate for an app in the background with no foreground service. */
+/** The fix interval on Android for a background app without a foreground service. */
 const THROTTLED_INTERVAL_MS = 20 * 60_000;
 
-/** The OS's location service, with the refusals and delivery rules of `system`. */
+/** A `LocationService` that enforces the permission checks and delivery rules of `system`. */
 export class FakeLocation
   extends StoredValue<LocationState>
   implements LocationService
@@ -91,7 +91,7 @@ export class FakeLocation
   async stopGps(): Promise<void> {
     this.completedGpsMs = this.getGpsOnMs();
     this.gpsStartedAt = null;
-    // Both tasks share Android's one service.
+    // The GPS and standby tasks share one Android foreground service.
     if (this.getValue().gps?.serviceNotification) await this.stopStandby();
     this.updateValue({ gps: null });
   }
@@ -128,13 +128,13 @@ export class FakeLocation
     return system === 'ios' ? null : clock.getTime() - this.getValue().bootedAt;
   }
 
-  /** Total time for which GPS has been on. */
+  /** Returns the cumulative duration of GPS subscriptions. */
   getGpsOnMs(): number {
     const now = this.options.clock.getTime();
     return this.completedGpsMs + now - (this.gpsStartedAt ?? now);
   }
 
-  /** The registered tasks survive a reboot; the foreground service does not. */
+  /** Simulates a reboot, which stops the foreground service and keeps the registered tasks. */
   rebootPhone(): void {
     this.updateValue({
       isStandbyRunning: false,
@@ -143,8 +143,8 @@ export class FakeLocation
   }
 
   /**
-   * Moves the phone, and delivers only what the app has subscribed to.
-   * `simultaneousFixes` are other providers' readings of the same moment.
+   * Sets the position to `fix` and delivers the events of the active subscriptions.
+   * `simultaneousFixes` come from other providers and have the same `ts`.
    */
   async movePhone(
     fix: LocationFix,
@@ -160,7 +160,7 @@ export class FakeLocation
     });
   }
 
-  /** Delivers `event` whatever the app has subscribed to, as a faulty OS would. */
+  /** Delivers `event` regardless of the active subscriptions. */
   async deliverEvent(event: LocationEvent): Promise<void> {
     await this.listener?.(event);
   }

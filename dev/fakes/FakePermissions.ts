@@ -21,7 +21,7 @@ export class FakePermissions
   extends StoredValue<PermissionStatus>
   implements SystemPermissions
 {
-  /** What the user answers to the system's prompts. */
+  /** The state that `requestPermission` assigns to an `undetermined` permission. */
   promptAnswer: 'granted' | 'denied' = 'granted';
 
   constructor(
@@ -52,7 +52,7 @@ export class FakePermissions
     this.updateValue({ [kind]: isOutOfOrder ? 'denied' : this.promptAnswer });
   }
 
-  /** As in the system's settings: no event, and "always" goes with "while using". */
+  /** Emits no event, like the system settings. Revoking `foreground` also revokes `background`. */
   revokePermission(kind: PermissionKind): void {
     this.updateValue({ [kind]: 'denied' });
     if (kind === 'foreground') this.updateValue({ background: 'denied' });

@@ -14,7 +14,7 @@ export function createMemoryStorage(): TextStorage {
 }
 
 export class FakeTokenStorage implements TokenStorage {
-  /** While true, reads throw, as the keychain does before the first unlock. */
+  /** While true, `readTokens` rejects, like the keychain before the first unlock. */
   isLocked = false;
 
   constructor(private readonly storage: TextStorage = createMemoryStorage()) {}

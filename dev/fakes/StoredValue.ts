@@ -1,6 +1,6 @@
 import type { TextStorage } from './FakeTokenStorage';
 
-/** State of the fake phone that survives a reload when `storage` does. */
+/** A value that is persisted as JSON in `storage` under `key`. */
 export class StoredValue<Value extends object> {
   private value: Value;
 

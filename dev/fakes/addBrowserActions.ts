@@ -1,6 +1,6 @@
 import type { PlatformServices } from '@/platform';
 
-/** Makes the share sheet a download, and opens links in a new tab. */
+/** Implements `fileSharing` as a browser download, and `links.openUrl` as a new tab. */
 export function addBrowserActions(
   platform: PlatformServices,
 ): PlatformServices {

@@ -71,14 +71,14 @@ export type FakePlatform<PlatformClock = FakeClock> = PlatformServices &
 interface FakePlatformOptions<PlatformClock> {
   clock: PlatformClock;
   openSqlite: SqliteOpener;
-  /** Pass `localStorage` to keep the phone's state across a reload. */
+  /** Pass `localStorage` to persist the state of the fakes across a page reload. */
   storage?: TextStorage;
   system?: PhoneSystem;
   startPosition?: LatLon;
   locale?: string;
 }
 
-/** A whole phone without a screen. */
+/** Creates in-memory `PlatformServices`. */
 export function createFakePlatform<
   PlatformClock extends PlatformServices['clock'],
 >({

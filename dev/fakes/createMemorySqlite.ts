@@ -28,7 +28,7 @@ async function openConnection(): Promise<SqliteConnection> {
   };
 }
 
-/** Real SQLite in memory. Each call of the opener gives the same data, as a file would. */
+/** Creates an in-memory sql.js database. Every call of the returned opener yields the same connection. */
 export function createMemorySqlite(): SqliteOpener {
   let connection: Promise<SqliteConnection> | undefined;
   return () => (connection ??= openConnection());

@@ -16,7 +16,7 @@ export function createParkedFix({ lat, lon }: LatLon, ts: number): LocationFix {
   return { lat, lon, ts, accuracyM: ACCURACY_M, speedMps: 0, bearingDeg: null };
 }
 
-/** Builds a noise-free trace with one fix a second. Each call continues from the previous one. */
+/** Builds a noise-free 1 Hz trace. Each method continues from the last position and timestamp. */
 export class GpsTrace {
   readonly fixes: LocationFix[] = [];
 
@@ -60,7 +60,7 @@ export class GpsTrace {
     return this;
   }
 
-  /** Time passes with no fix, while the phone moves `distanceM` to the north. */
+  /** Advances by `durationS` and moves `distanceM` north without appending a fix. */
   loseSignal(durationS: number, distanceM = 0): this {
     this.ts += durationS * 1000;
     this.position = getDestinationPoint(this.position, 0, distanceM);

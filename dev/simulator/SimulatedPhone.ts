@@ -22,14 +22,14 @@ import { KillableSqlite } from '../testing/KillableSqlite';
 const MAX_LISTED_TRIPS = 10_000;
 
 export interface PhoneOptions {
-  /** Where and when the phone starts. */
+  /** The initial position and clock time. */
   parkedFix: LocationFix;
   system?: PhoneSystem;
   preferences?: Partial<Preferences>;
   regions?: ScoringRegion[];
 }
 
-/** The app's real services on a fake phone with no screen, and a clock that follows the fixes. */
+/** Runs `AppServices` on a fake platform without React, with a clock that advances to each played fix. */
 export class SimulatedPhone {
   readonly clock: FakeClock;
   readonly server: MemoryServer;
@@ -45,7 +45,7 @@ export class SimulatedPhone {
     [this.platform, this.services] = this.createProcess();
   }
 
-  /** A signed-in driver who has granted every permission, and has put the phone away. */
+  /** Creates a signed-in phone with all permissions granted and the app in the background. */
   static async create(options: PhoneOptions): Promise<SimulatedPhone> {
     const phone = new SimulatedPhone(options);
     const { platform, services, server } = phone;
@@ -66,7 +66,10 @@ export class SimulatedPhone {
     await this.services.recorder.refresh();
   }
 
-  /** Moves the phone along `fixes`, which must be in time order. The recorder gets only those that it asked for. */
+  /**
+   * Plays `fixes`, which must be sorted by `ts`. The recorder receives only those that match
+   * its subscriptions.
+   */
   async playFixes(fixes: readonly LocationFix[]): Promise<void> {
     for (let index = 0; index < fixes.length;) {
       const fix = fixes[index++];
@@ -78,7 +81,7 @@ export class SimulatedPhone {
     }
   }
 
-  /** Drops everything in memory. The next location event starts a new process in the background. */
+  /** Discards all in-memory state and timers, and creates new services in the background state. */
   killProcess(): void {
     this.services.sync.stop();
     this.sqlite.cancelKill();
@@ -87,7 +90,7 @@ export class SimulatedPhone {
     this.platform.lifecycle.setForeground(false);
   }
 
-  /** Oldest first. */
+  /** Returns the trips sorted by `startedAt`, ascending. */
   async listTrips(): Promise<TripDetail[]> {
     const { trips } = this.services;
     const summaries = await trips.listTrips({ limit: MAX_LISTED_TRIPS });

@@ -23,10 +23,10 @@ import {
 import { createParkedFix, GpsTrace } from './GpsTrace';
 import type { SimulatorClock } from './SimulatorClock';
 
-/** Long enough for the end rule in every tracking mode. */
+/** Exceeds `STOP_TIMEOUT_MS` plus the fix interval of every tracking mode. */
 const PARKING_DURATION_S = 320;
 const HEARTBEAT_MS = 1000;
-/** Slow enough to watch. */
+/** The initial `speedUp` when the panel is visible. */
 const PANEL_SPEED_UP = 20;
 
 export const SERVER_FAULTS = FAULTS.filter((fault) => fault !== 'offline');
@@ -35,14 +35,14 @@ export interface SimulatorState {
   isPlaying: boolean;
   isOnline: boolean;
   serverFault: Fault;
-  /** Simulated seconds per real second; `Infinity` runs as fast as the recorder can. */
+  /** Simulated seconds per real second; `Infinity` plays fixes without a delay. */
   speedUp: number;
   hasSignal: boolean;
 }
 
 export interface DriveOptions {
   speedKmh?: number;
-  /** Stops here with the drive still open, instead of parking until it ends. */
+  /** Ends playback at this offset and leaves the drive open. */
   untilM?: number;
 }
 
@@ -53,7 +53,7 @@ interface SimulatorOptions {
   config: PreviewConfig;
 }
 
-/** Moves the fake phone and breaks its surroundings, for the panel and the end-to-end tests. */
+/** Plays GPS traces and injects faults, for `SimulatorPanel` and the end-to-end tests. */
 export class Simulator extends ListenerSet<SimulatorState> {
   private state: SimulatorState = {
     isPlaying: false,
@@ -92,7 +92,7 @@ export class Simulator extends ListenerSet<SimulatorState> {
     this.updateState({ hasSignal });
   }
 
-  /** Puts the phone somewhere without a drive. */
+  /** Sets the position without recording a drive. */
   async parkAt(position: LatLon): Promise<void> {
     const { platform, services } = this.options;
     this.cancelPlayback();
@@ -114,17 +114,17 @@ export class Simulator extends ListenerSet<SimulatorState> {
     );
   }
 
-  /** Takes the fastest route from the phone's position. */
+  /** Plays the fastest route from the current position. */
   async driveTo({ lat, lon }: LatLon, options?: DriveOptions): Promise<void> {
     const [route] = await this.options.services.routing.getRoutes(
       this.getPosition(),
       { lat, lon },
     );
-    if (!route) throw new Error('No road leads to that destination');
+    if (!route) throw new Error(`getRoutes returned no route to ${lat},${lon}`);
     await this.drivePath(decodePolyline(route.polyline), options);
   }
 
-  /** Follows the plan with which the current drive was started. */
+  /** Plays the planned route of the open drive. */
   async drivePlan(options?: DriveOptions): Promise<void> {
     const plan = await this.options.services.recorder.getPlan();
     if (!plan)
@@ -132,7 +132,7 @@ export class Simulator extends ListenerSet<SimulatorState> {
     await this.drivePath(decodePolyline(plan.polyline), options);
   }
 
-  /** Leaves the drive open. */
+  /** Plays a straight trace without a final stop. */
   driveStraight(distanceM: number, bearingDeg = 0): Promise<void> {
     return this.playTrace((trace) =>
       trace.moveStraight(distanceM, undefined, bearingDeg),
@@ -188,13 +188,13 @@ export class Simulator extends ListenerSet<SimulatorState> {
   }
 
   grantPermissions(): Promise<void> {
-    return this.visitSettings((permissions) =>
+    return this.changeSystemPermissions((permissions) =>
       permissions.updateValue(ALL_PERMISSIONS_GRANTED),
     );
   }
 
   revokePermission(kind: PermissionKind): Promise<void> {
-    return this.visitSettings((permissions) =>
+    return this.changeSystemPermissions((permissions) =>
       permissions.revokePermission(kind),
     );
   }
@@ -206,7 +206,7 @@ export class Simulator extends ListenerSet<SimulatorState> {
     await account.finishOnboarding();
   }
 
-  private async visitSettings(
+  private async changeSystemPermissions(
     change: (permissions: FakePlatform['systemPermissions']) => void,
   ): Promise<void> {
     const { platform, services } = this.options;
@@ -220,7 +220,7 @@ export class Simulator extends ListenerSet<SimulatorState> {
     script: (trace: GpsTrace) => GpsTrace,
   ): Promise<void> {
     const { platform, services } = this.options;
-    // The geofence must be in place before the phone leaves it.
+    // `refresh` registers the geofence before the first fix is played.
     await services.recorder.refresh();
     const trace = script(
       new GpsTrace(this.getPosition(), platform.clock.getTime()),
@@ -242,7 +242,7 @@ export class Simulator extends ListenerSet<SimulatorState> {
     }
   }
 
-  /** At unlimited speed-up nobody watches, so fixes that the mode would not store only cost renders. */
+  /** With a `speedUp` of `Infinity`, drops the fixes that sampling would discard, to reduce renders. */
   private async selectFixes(fixes: LocationFix[]): Promise<LocationFix[]> {
     const { trackingMode } =
       await this.options.services.preferences.getPreferences();

@@ -6,7 +6,7 @@ import { StoredValue } from '../fakes/StoredValue';
 
 const TICK_MS = 50;
 
-/** Follows real time, and can skip ahead. The time skipped survives a reload. */
+/** A `Clock` that adds a persisted offset, `skippedMs`, to the system time. */
 export class SimulatorClock implements Clock {
   private readonly offset: StoredValue<{ skippedMs: number }>;
   private readonly timers: FakeClock;
@@ -31,7 +31,7 @@ export class SimulatorClock implements Clock {
     );
   }
 
-  /** Runs and awaits the timers that fall due. Never moves backwards. */
+  /** Increases `skippedMs` to reach `targetTime`, and awaits the timers that are due. */
   advanceTo(targetTime: number): Promise<void> {
     const { skippedMs } = this.offset.getValue();
     this.offset.updateValue({

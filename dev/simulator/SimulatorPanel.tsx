@@ -192,7 +192,8 @@ const styles = {
   dock: {
     position: 'fixed',
     top: '50%',
-    // The phone's frame is the containing block; this reaches the window's edge.
+    // The phone frame is the containing block, so this offset aligns the panel with the viewport
+    // edge.
     right: 'calc(50% - 50vw)',
     transform: 'translateY(-50%)',
     zIndex: 10_000,

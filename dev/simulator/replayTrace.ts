@@ -3,7 +3,7 @@ import type { TripDetail } from '@/services/trips/Trip';
 
 import { SimulatedPhone, type PhoneOptions } from './SimulatedPhone';
 
-const SETTLING_TIME_MS = 30 * 60_000;
+const FINAL_IDLE_DURATION_MS = 30 * 60_000;
 
 export interface ReplayResult {
   trips: TripDetail[];
@@ -22,7 +22,7 @@ export async function replayTrace(
     parkedFix: { ...parkedFix, ts },
   });
   await phone.playFixes(fixes);
-  await phone.clock.advanceBy(SETTLING_TIME_MS);
+  await phone.clock.advanceBy(FINAL_IDLE_DURATION_MS);
   // Scores any trip that left the regions downloaded so far.
   await phone.services.sync.syncNow();
   return {

@@ -38,7 +38,7 @@ after(() => rmSync(outputDirectory, { recursive: true }));
 
 for (const platform of ['ios', 'android']) {
   describe(`the ${platform} bundle`, () => {
-    it('holds the native map', () => {
+    it('includes NativeMap.tsx', () => {
       assert.ok(
         listBundledSources(platform).includes(
           '/src/platform/native/map/NativeMap.tsx',
@@ -46,7 +46,7 @@ for (const platform of ['ios', 'android']) {
       );
     });
 
-    it('holds nothing from dev/', () => {
+    it('includes no module from dev/', () => {
       assert.deepEqual(
         listBundledSources(platform).filter((source) =>
           source.startsWith('/dev/'),

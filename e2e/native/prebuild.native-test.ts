@@ -13,7 +13,7 @@ import { after, before, describe, it } from 'node:test';
 
 import { PROJECT_DIRECTORY, RELEASE_ENVIRONMENT } from './releaseEnvironment';
 
-// Prebuild rewrites package.json, so it runs on a copy.
+// `expo prebuild` rewrites package.json, so it runs in a temporary copy.
 const copyDirectory = mkdtempSync(join(tmpdir(), 'fairmile-prebuild-'));
 
 function runExpo(commandArguments, settings = {}) {
@@ -53,7 +53,7 @@ describe('Info.plist', () => {
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSMotionUsageDescription',
   ]) {
-    it(`gives Fairmile's own purpose in ${key}`, () => {
+    it(`sets a custom usage description in ${key}`, () => {
       assert.match(
         readInfoPlist(),
         new RegExp(`<key>${key}</key>\\s*<string>Fairmile uses`),
@@ -72,7 +72,7 @@ describe('Info.plist', () => {
 });
 
 describe('the iOS entitlements', () => {
-  it('leave out push notifications', () => {
+  it('omit aps-environment', () => {
     assert.doesNotMatch(
       readFileSync(
         join(copyDirectory, 'ios/Fairmile/Fairmile.entitlements'),
@@ -115,7 +115,7 @@ describe('AndroidManifest.xml', () => {
     });
   }
 
-  it('takes the map key from the environment', () => {
+  it('sets the Google Maps key from ANDROID_MAPS_API_KEY', () => {
     assert.match(
       readManifest(),
       /geo\.API_KEY" android:value="example-maps-key"/,
@@ -124,7 +124,7 @@ describe('AndroidManifest.xml', () => {
 });
 
 describe('the release configuration', () => {
-  it('refuses an API address without HTTPS', () => {
+  it('rejects an EXPO_PUBLIC_API_URL without HTTPS', () => {
     assert.throws(
       () =>
         runExpo(['config'], {
@@ -134,7 +134,7 @@ describe('the release configuration', () => {
     );
   });
 
-  it('refuses to build without the map key', () => {
+  it('rejects an empty ANDROID_MAPS_API_KEY', () => {
     assert.throws(
       () => runExpo(['config'], { ANDROID_MAPS_API_KEY: '' }),
       /ANDROID_MAPS_API_KEY is required/,

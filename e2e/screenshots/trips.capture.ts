@@ -4,46 +4,52 @@ import { SAMPLE_PLACES } from '@dev/sampleData/samplePlaces';
 
 import { decodePolyline } from '@rules/polyline';
 
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { getTripRow, swipeLeft } from '../support/tripList';
 
 const PARK = { lat: SAMPLE_PLACES.park.lat, lon: SAMPLE_PLACES.park.lon };
 
 async function openTrip(page: Page, text: string): Promise<void> {
   await getTripRow(page, text).first().click();
-  await expect(
-    page.getByRole('button', { name: 'More actions' }),
-  ).toBeVisible();
+  await page.getByRole('button', { name: 'More actions' }).waitFor();
 }
 
 function closeTrip(page: Page): Promise<void> {
   return page.getByRole('button', { name: 'Back', exact: true }).click();
 }
 
-test('no trips', async ({ page, phone, captureState }) => {
+test('captures the empty trip list', async ({ page, phone, captureState }) => {
   await phone.openAsNewDriver();
   await phone.openTab('Trips');
-  await expect(page.getByText('No drives yet')).toBeVisible();
+  await page.getByText('No drives yet').waitFor();
   await captureState('trips-empty');
 });
 
-test('the trip list', async ({ page, phone, captureState }) => {
+test('captures the trip list, its delete dialog and its detection banner', async ({
+  page,
+  phone,
+  captureState,
+}) => {
   await phone.openAsSampleDriver('commuter');
   await phone.openTab('Trips');
-  await expect(getTripRow(page, 'Drive home')).toBeVisible();
+  await getTripRow(page, 'Drive home').waitFor();
   await captureState('trips-list');
 
   await swipeLeft(getTripRow(page, 'Morning commute'));
-  await expect(page.getByText('Delete this trip?')).toBeVisible();
+  await page.getByText('Delete this trip?').waitFor();
   await captureState('trips-delete');
   await page.getByRole('button', { name: 'Cancel' }).click();
 
   await page.evaluate(() => fairmile.simulator.revokePermission('background'));
-  await expect(page.getByText('Automatic trip detection off')).toBeVisible();
+  await page.getByText('Automatic trip detection off').waitFor();
   await captureState('trips-detection-off');
 });
 
-test('a drive without a connection', async ({ page, phone, captureState }) => {
+test('captures an unsynced trip that is processing', async ({
+  page,
+  phone,
+  captureState,
+}) => {
   await phone.openAsSampleDriver('commuter');
   await phone.openTab('Trips');
   const [route] = await page.evaluate(
@@ -59,25 +65,29 @@ test('a drive without a connection', async ({ page, phone, captureState }) => {
     await fairmile.services.hotspotCache.removeRegion('US-CA');
     await fairmile.simulator.drivePath(points);
   }, decodePolyline(route.polyline));
-  await expect(getTripRow(page, 'Not synced yet')).toBeVisible();
+  await getTripRow(page, 'Not synced yet').waitFor();
   await captureState('trips-offline');
 
   await openTrip(page, 'Waiting for crash data');
   await captureState('trip-processing');
 });
 
-test('a drive in progress', async ({ page, phone, captureState }) => {
+test('captures the trip list during a drive', async ({
+  page,
+  phone,
+  captureState,
+}) => {
   await phone.openAsSampleDriver('commuter');
   await phone.openTab('Trips');
   await page.evaluate(
     (park) => fairmile.simulator.driveTo(park, { untilM: 2000 }),
     PARK,
   );
-  await expect(page.getByText('Drive in progress')).toBeVisible();
+  await page.getByText('Drive in progress').waitFor();
   await captureState('trips-recording');
 });
 
-test('scored trips', async ({ page, phone, captureState }) => {
+test('captures scored trips', async ({ page, phone, captureState }) => {
   await phone.openAsSampleDriver('commuter');
   await phone.openTab('Trips');
   await openTrip(page, 'Groceries');
@@ -90,7 +100,7 @@ test('scored trips', async ({ page, phone, captureState }) => {
     .getByTestId('trip-menu')
     .getByRole('button', { name: 'Rename trip' })
     .click();
-  await expect(page.getByRole('textbox', { name: 'Trip name' })).toBeVisible();
+  await page.getByRole('textbox', { name: 'Trip name' }).waitFor();
   await captureState('trip-rename');
   await page.getByRole('button', { name: 'Cancel' }).click();
   await closeTrip(page);
@@ -102,7 +112,11 @@ test('scored trips', async ({ page, phone, captureState }) => {
   await captureState('trip-stretch');
 });
 
-test('trips without a score', async ({ page, phone, captureState }) => {
+test('captures excluded, failed and unscored trips', async ({
+  page,
+  phone,
+  captureState,
+}) => {
   await phone.openAsSampleDriver('commuter');
   await phone.openTab('Trips');
   const tagByState = {

@@ -4,7 +4,7 @@ import type { Trip } from '@/services/trips/Trip';
 
 import { i18n } from '.';
 
-/** `Morning drive`, by the phone's local time. */
+/** Returns a name such as `Morning drive`, from the local hour of `startedAt`. */
 export function formatDefaultTripName(startedAt: number): string {
   const hour = getHours(startedAt);
   if (hour < 5 || hour >= 22) return i18n.t('trips.defaultName.night');
@@ -19,7 +19,7 @@ export function formatTripName(
   return trip.label ?? formatDefaultTripName(trip.startedAt);
 }
 
-/** `3:10 PM · 2.4 mi`. A line breaks between the parts, never inside one. */
+/** Joins `parts` as `3:10 PM · 2.4 mi`, with non-breaking spaces inside each part. */
 export function joinMeasures(parts: string[]): string {
   return parts.map((part) => part.replaceAll(' ', '\u00A0')).join(' · ');
 }

@@ -33,7 +33,7 @@ export interface TokenStorage {
 }
 
 export interface FileSharingService {
-  /** Writes the chunks to a JSON file and opens the share sheet. */
+  /** Writes `chunks` to the file `fileName` and opens the share sheet. */
   shareJsonFile(fileName: string, chunks: string[]): Promise<void>;
   /** Deletes every file that `shareJsonFile` wrote. */
   deleteSharedFiles(): Promise<void>;
@@ -50,7 +50,7 @@ export interface LinkService {
 }
 
 export interface BackgroundSyncScheduler {
-  /** Asks the OS to run the sync task periodically. */
+  /** Registers the periodic sync task with the OS. */
   register(): Promise<void>;
   unregister(): Promise<void>;
 }

@@ -13,7 +13,7 @@ import type { MapComponent } from './map';
 import type { RecordingPlatform } from './recording';
 import type { SqliteOpener } from './sqlite';
 
-/** Everything that the app needs from the device. Each entry point supplies its own. */
+/** The device services on which the app depends. Each entry point supplies an implementation. */
 export interface PlatformServices extends RecordingPlatform {
   MapView: MapComponent;
   backgroundSync: BackgroundSyncScheduler;

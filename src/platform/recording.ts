@@ -14,7 +14,7 @@ export interface LocationFix extends LatLon {
 export type LocationEvent =
   | { kind: 'fixes'; fixes: LocationFix[] }
   | { kind: 'geofenceExit' }
-  /** The OS ran a task without a result, as it does to report an error. */
+  /** The OS ran a task without data, for example to report an error. */
   | { kind: 'wakeUp' };
 
 export type LocationListener = (event: LocationEvent) => Promise<void>;
@@ -30,29 +30,35 @@ export interface GpsOptions {
   /** Applied by iOS only. */
   distanceM: number;
   /**
-   * Runs the updates in an Android foreground service with this notification.
-   * That needs no background permission, but is refused in the background.
+   * When set, the updates run in an Android foreground service with this notification. The
+   * service requires no background permission, but cannot start in the background.
    */
   serviceNotification: NotificationText | null;
 }
 
-/** Subscriptions outlive the process. Starting one replaces it; stopping is idempotent. */
+/**
+ * Subscriptions persist across process termination. A start replaces the previous
+ * subscription; a stop is idempotent.
+ */
 export interface LocationService {
-  /** Null without permission or signal. */
+  /** Resolves to null without the permission or a signal. */
   getCurrentPosition(): Promise<LocationFix | null>;
-  /** The OS keeps the process awake until the listener's promise settles. */
+  /** The OS task stays active until the promise of `listener` settles. */
   setListener(listener: LocationListener): void;
   startGps(options: GpsOptions): Promise<void>;
   stopGps(): Promise<void>;
   startGeofence(center: LatLon, radiusM: number): Promise<void>;
   stopGeofence(): Promise<void>;
   /**
-   * Starts the low-power Android foreground service without which background
-   * GPS gives a few fixes an hour. Refused in the background; a no-op on iOS.
+   * Starts the Android foreground service that exempts background GPS from throttling. Rejects
+   * in the background; a no-op on iOS.
    */
   startStandby(notification: NotificationText): Promise<void>;
   stopStandby(): Promise<void>;
-  /** Time since boot, since a reboot ends standby. Null on iOS, which has no standby. */
+  /**
+   * Resolves to the time since boot on Android, where a reboot stops the standby service, and
+   * to null on iOS.
+   */
   getUptimeMs(): Promise<number | null>;
 }
 
@@ -66,15 +72,15 @@ export interface PermissionStatus extends Record<
   PermissionKind,
   PermissionState
 > {
-  /** False when the user shares only an approximate location. */
+  /** False when only approximate location is granted. */
   isPrecise: boolean;
-  /** The phone's own location switch. */
+  /** The device-wide location services setting. */
   isLocationEnabled: boolean;
 }
 
 export interface SystemPermissions {
   getStatus(): Promise<PermissionStatus>;
-  /** Shows the system's prompt, if the system still allows one. */
+  /** Shows the system prompt for `kind`; a no-op when its state is not `undetermined`. */
   requestPermission(kind: PermissionKind): Promise<void>;
 }
 
@@ -98,14 +104,14 @@ export interface BatteryService {
 }
 
 export interface LocalNotification extends NotificationText {
-  /** The trip that a tap opens. */
+  /** The id of the trip that opens when the notification is tapped. */
   tripId: string | null;
 }
 
 export interface NotificationService {
-  /** Shows nothing without the permission. */
+  /** A no-op without the `notifications` permission. */
   showNotification(notification: LocalNotification): Promise<void>;
-  /** Also reports the tap that launched the app. */
+  /** `listener` also receives the tap that launched the app. */
   subscribeToTripTaps(listener: (tripId: string) => void): Unsubscribe;
 }
 

@@ -11,6 +11,7 @@ import {
   Text,
   type IconName,
 } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useRecordingBanners } from '@/hooks/recording/useRecordingBanners';
 import type { RecordingNotice } from '@/services/recording/notices';
 import { SPACING, useTheme, type Tone } from '@/theme';
@@ -21,7 +22,7 @@ const NOTICE_ICONS: Record<RecordingNotice, { icon: IconName; tone: Tone }> = {
   notificationsOff: { icon: 'notifications', tone: 'primary' },
 };
 
-/** The recorder's notice and the detection-off banner; nothing when all is well. */
+/** Renders the `RecordingNotice` and the `isDetectionOff` banner, or null without either. */
 export function RecordingBanners(): ReactElement | null {
   const { t } = useTranslation();
   const { hasLargeText } = useTheme();
@@ -32,6 +33,7 @@ export function RecordingBanners(): ReactElement | null {
     resolveNotice,
     dismissNotice,
   } = useRecordingBanners();
+  useAnnouncement(notice && t(`recording.banners.${notice}.title`));
   if (!notice && !isDetectionOff) return null;
 
   return (

@@ -6,16 +6,16 @@ import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import { useElapsedTime } from '@/hooks/recording/useElapsedTime';
+import { useOpenDrive } from '@/hooks/recording/useOpenDrive';
 import { useTripNotificationTaps } from '@/hooks/recording/useTripNotificationTaps';
 import type { LiveDrive } from '@/services/recording/recorderStatus';
-import { useGetRecorderStatusQuery } from '@/store/endpoints/recording';
 import { createStyleHook, SPACING } from '@/theme';
 
-/** Leads to Live drive from every tab while a drive is being recorded. */
+/** A link to Live drive, rendered on every tab while a drive is being recorded. */
 export function RecordingBar(): ReactElement | null {
-  const { data: status } = useGetRecorderStatusQuery();
+  const drive = useOpenDrive();
   useTripNotificationTaps();
-  return status?.drive ? <DriveBar drive={status.drive} /> : null;
+  return drive && <DriveBar drive={drive} />;
 }
 
 function DriveBar({ drive }: { drive: LiveDrive }): ReactElement {

@@ -17,7 +17,7 @@ import { createStyleHook, RADIUS } from '@/theme';
 
 const INITIAL_ITEM_COUNT = 5;
 
-/** Differences under this round to no minutes. */
+/** An `extraS` below this rounds to 0 minutes. */
 const SAME_TIME_S = 30;
 
 interface Props {

@@ -9,7 +9,7 @@ import { Button, ListCard, ListRow, Section } from '@/components/ui';
 const INITIAL_ROW_COUNT = 5;
 const ROW_COUNT_STEP = 20;
 
-/** The hotspots of a trip, heaviest first. */
+/** Lists the hotspots of `passes` by descending weight. */
 export function PassedHotspots({
   passes,
 }: {

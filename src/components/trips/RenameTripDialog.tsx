@@ -23,7 +23,7 @@ export function RenameTripDialog({
   const [label, setLabel] = useState(savedLabel);
   const defaultName = formatDefaultTripName(trip.startedAt);
 
-  // A tap beside the dialog must not discard typed text; Cancel does.
+  // A backdrop press must not discard an edited `label`; only Cancel does.
   function closeIfUnchanged(): void {
     if (label === savedLabel) onClose();
   }

@@ -29,12 +29,15 @@ import { TripMenu } from './TripMenu';
 import { TripNotice } from './TripNotice';
 import { TripSummary } from './TripSummary';
 
-/** The departure from the parked position is a gap on every detected trip, and needs no note. */
+/**
+ * Every detected trip begins with a gap of about `GEOFENCE_RADIUS_M`; only a larger total gets
+ * a caption.
+ */
 const MIN_NOTED_GAP_M = 400;
 
 const MAP_BUTTON_INSET = SPACING.lg + MIN_TOUCH_SIZE + SPACING.lg;
 
-/** The map stays in view above the scrolling sheet, because feedback highlights on it. */
+/** The map is outside the ScrollView, so that it remains visible when a feedback item is selected. */
 export function TripDetailView({ trip }: { trip: TripDetail }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();

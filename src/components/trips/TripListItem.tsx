@@ -20,7 +20,7 @@ interface Props {
   onDelete: (trip: Trip) => Promise<boolean>;
 }
 
-/** One slice of a day's card, so that the list can be virtualised row by row. */
+/** Renders one row of a day's card, so that FlatList can virtualize by row. */
 export const TripListItem = memo(function TripListItem({
   trip,
   isFirstOfDay,

@@ -12,23 +12,23 @@ import {
 
 import {
   createDestinationMarker,
-  createFitCamera,
   createHotspotMarker,
   createOriginMarker,
   MapCanvas,
 } from '@/components/map';
 import { getScoreTone } from '@/components/risk';
 import type { MapLine, MapMarker, MapPadding } from '@/platform/map';
-import {
-  getDisplayScore,
-  type FeedbackItem,
-  type TripDetail,
-} from '@/services/trips/Trip';
+import type { FeedbackItem, TripDetail } from '@/services/trips/Trip';
 import { useTheme } from '@/theme';
+import { createFitCamera } from '@/utils/createFitCamera';
 
+import { getDisplayScore } from './getDisplayScore';
 import { splitAtGaps } from './splitAtGaps';
 
-/** More would hide the line. Selecting a stretch shows the heaviest within it. */
+/**
+ * More markers would obscure the polyline. With a selected stretch, the limit applies within
+ * that stretch.
+ */
 const MAX_HOTSPOT_MARKERS = 12;
 
 interface Props {

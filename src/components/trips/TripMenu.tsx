@@ -10,7 +10,10 @@ interface Props {
   children: ReactNode;
 }
 
-/** Not a modal: its items open dialogs, and iOS cannot present one modal while another is closing. */
+/**
+ * An overlay instead of a `Modal`: its items open dialogs, and iOS cannot present a modal
+ * while another is closing.
+ */
 export function TripMenu({ top, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   return (

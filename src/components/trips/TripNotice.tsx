@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_SCORED_LENGTH_M, type UnscoredRoute } from '@scoring';
 
 import { Button, Card, IconTile, Text, type IconName } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import { useMotorwayNote } from '@/hooks/scoreDetails/useMotorwayNote';
 import type { TripDetail } from '@/services/trips/Trip';
@@ -18,7 +19,7 @@ interface Props {
   onUndoExclusion: () => void;
 }
 
-/** Says why a trip has no score, and what the driver can do. */
+/** Renders the reason and the action for a trip whose `status` is not `scored`. */
 export function TripNotice({
   trip,
   isSyncing,
@@ -123,8 +124,9 @@ function NoticeCard({
   message,
   action,
 }: NoticeCardProps): ReactElement {
+  useAnnouncement(title);
   return (
-    <Card aria-live='polite'>
+    <Card>
       <View style={styles.content}>
         <IconTile icon={icon} tone={tone} />
         <View style={styles.texts}>

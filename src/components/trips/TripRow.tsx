@@ -6,16 +6,17 @@ import { describeScore, getScoreTone, ScoreBadge } from '@/components/risk';
 import { Pill, Text, Touchable } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import { formatTripName, joinMeasures } from '@/i18n/describeTrip';
-import { getDisplayScore, type Trip } from '@/services/trips/Trip';
+import type { Trip } from '@/services/trips/Trip';
 import { SPACING, useTheme } from '@/theme';
 
+import { getDisplayScore } from './getDisplayScore';
 import { listTripTags } from './tripTags';
 import { TripThumbnail } from './TripThumbnail';
 
 interface Props {
   trip: Trip;
   onPress: () => void;
-  /** The alternative to swiping: a long press, or a screen reader's action. */
+  /** Called on a long press and on the `delete` accessibility action. */
   onDelete: () => void;
 }
 

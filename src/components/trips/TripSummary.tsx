@@ -12,7 +12,7 @@ import { formatTripName, joinMeasures } from '@/i18n/describeTrip';
 import type { TripDetail } from '@/services/trips/Trip';
 import { SPACING, useTheme } from '@/theme';
 
-/** A longer name is set smaller, so that all of it shows. */
+/** A longer name uses the `bodyStrong` variant, so that it is not truncated. */
 const MAX_TITLE_LENGTH = 28;
 
 interface Props {
@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
   inlineSummary: { flexDirection: 'row', alignItems: 'center' },
   texts: { flexShrink: 1, alignItems: 'flex-start' },
   title: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
-  // The 44-point target overlaps the neighbouring text instead of spacing it out.
+  // The negative margin keeps the 44-point touch target from increasing the line spacing.
   compactTarget: { marginVertical: -SPACING.sm },
 });

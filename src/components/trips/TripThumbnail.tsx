@@ -24,7 +24,7 @@ interface Props {
   tone: Tone;
 }
 
-/** The outline of a route, north up, with a dot at its end. */
+/** Draws `polyline` north-up, with a marker at its last point. */
 export function TripThumbnail({ polyline, tone }: Props): ReactElement {
   const { colors } = useTheme();
   const positions = projectPoints(decodePolyline(polyline));

@@ -3,7 +3,7 @@ import { createStraightRoute, createTrack } from '@scoring/testing/builders';
 
 import { splitAtGaps } from './splitAtGaps';
 
-it('separates a tunnel from the recorded sections around it', () => {
+it('returns a gap section between two recorded sections', () => {
   const points = createTrack(createStraightRoute({ lengthM: 2000 }));
   const path = buildTrackPath([...points.slice(0, 5), ...points.slice(-3)]);
 

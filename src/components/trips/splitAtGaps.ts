@@ -5,7 +5,7 @@ interface PathSection {
   isGap: boolean;
 }
 
-/** The recorded sections and the gaps between them, in order. Neighbours share an end point. */
+/** Splits a path into alternating recorded and gap sections. Adjacent sections share an endpoint. */
 export function splitAtGaps({ points, gaps }: TrackPath): PathSection[] {
   const gapStartsM = new Set(gaps.map(({ startM }) => startM));
   const sections: PathSection[] = [];

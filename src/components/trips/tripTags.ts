@@ -9,7 +9,7 @@ interface TripTag {
   icon?: IconName;
 }
 
-/** The pills of a trip: its status, then its sync state. */
+/** Returns the tags for `trip.status` and `trip.syncState`, in that order. */
 export function listTripTags(trip: Trip): TripTag[] {
   return [getStatusTag(trip), getSyncTag(trip)].filter((tag) => tag !== null);
 }

@@ -4,7 +4,7 @@ import type { PermissionStatus } from '@/platform/recording';
 
 import { findPermissionStep, type StepHistory } from './permissionSteps';
 
-const NOTHING_ASKED = {
+const ALL_UNDETERMINED = {
   foreground: 'undetermined',
   background: 'undetermined',
   motion: 'undetermined',
@@ -19,35 +19,35 @@ function findStep(
 
 describe('findPermissionStep', () => {
   it.each([
-    ['foreground', NOTHING_ASKED],
+    ['foreground', ALL_UNDETERMINED],
     ['background', { background: 'undetermined', motion: 'undetermined' }],
     ['motion', { motion: 'undetermined' }],
   ] as const)(
-    'explains %s once the earlier permissions are granted',
+    'returns the %s step when the preceding permissions are granted',
     (kind, status) => {
       expect(findStep(status)).toEqual({ kind, denial: null });
     },
   );
 
-  it('has no step when everything is granted', () => {
+  it('returns null when all permissions are granted', () => {
     expect(findStep({})).toBeNull();
   });
 
-  it('asks for nothing more when location is skipped', () => {
-    expect(findStep(NOTHING_ASKED, { foreground: 'skipped' })).toBeNull();
+  it('returns null when the foreground step was skipped', () => {
+    expect(findStep(ALL_UNDETERMINED, { foreground: 'skipped' })).toBeNull();
   });
 
-  it('goes on to motion when "always" is skipped', () => {
+  it('returns the motion step when the background step was skipped', () => {
     const step = findStep(
-      { ...NOTHING_ASKED, foreground: 'granted' },
+      { ...ALL_UNDETERMINED, foreground: 'granted' },
       { background: 'skipped' },
     );
 
     expect(step).toEqual({ kind: 'motion', denial: null });
   });
 
-  it('offers the system settings after a refusal, even when Android would prompt again', () => {
-    expect(findStep(NOTHING_ASKED, { foreground: 'asked' })).toEqual({
+  it('returns a denial after a rejected prompt, although the state is undetermined', () => {
+    expect(findStep(ALL_UNDETERMINED, { foreground: 'asked' })).toEqual({
       kind: 'foreground',
       denial: 'foreground',
     });
@@ -57,13 +57,13 @@ describe('findPermissionStep', () => {
     ['approximate', { isPrecise: false }],
     ['locationOff', { isLocationEnabled: false }],
   ])(
-    'names the blocker %s although the permission is granted',
+    'returns the denial %s when the foreground permission is granted',
     (denial, status) => {
       expect(findStep(status)).toEqual({ kind: 'foreground', denial });
     },
   );
 
-  it('does not bring up a motion permission that was denied on an earlier visit', () => {
+  it('returns null when motion was denied before the screen was mounted', () => {
     expect(findStep({ motion: 'denied' })).toBeNull();
   });
 });

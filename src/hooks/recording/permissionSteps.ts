@@ -8,16 +8,16 @@ export const STEP_KINDS = ['foreground', 'background', 'motion'] as const;
 
 export type StepKind = (typeof STEP_KINDS)[number];
 
-/** What the user did with each step on this visit. */
+/** The outcome of each step since the screen was mounted. */
 export type StepHistory = Partial<Record<StepKind, 'asked' | 'skipped'>>;
 
 export interface PermissionStep {
   kind: StepKind;
-  /** Set when only the system's settings can help; otherwise the step explains its prompt. */
+  /** Non-null when the permission can be granted only in the system settings. */
   denial: LocationBlocker | 'motion' | null;
 }
 
-/** Null when there is nothing left to ask. */
+/** Returns null when no step remains. */
 export function findPermissionStep(
   status: PermissionStatus,
   history: StepHistory,
@@ -27,7 +27,7 @@ export function findPermissionStep(
   const blocker = findLocationBlocker(status);
 
   if (blocker !== null && blocker !== 'background') {
-    // The later permissions are of no use without this one.
+    // The `background` and `motion` permissions have no effect without `foreground`.
     if (history.foreground === 'skipped') return null;
     return {
       kind: 'foreground',

@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { showErrorToast } from '@/hooks/common/toast';
+import { useCommand } from '@/hooks/common/useCommand';
 import { useFinishOnboarding } from '@/hooks/common/useFinishOnboarding';
-import { useRequestPermissionMutation } from '@/store/endpoints/recording';
+import { useServices } from '@/hooks/common/useServices';
 
 import {
   findPermissionStep,
@@ -23,7 +24,8 @@ interface PermissionStepsState {
 
 export function usePermissionSteps(): PermissionStepsState {
   const { status, openSettings } = useRecordingAccess();
-  const [request, { isLoading: isRequesting }] = useRequestPermissionMutation();
+  const { permissions } = useServices();
+  const { runCommand, isRunning } = useCommand();
   const [history, setHistory] = useState<StepHistory>({});
   const step = status ? findPermissionStep(status, history) : null;
 
@@ -33,16 +35,17 @@ export function usePermissionSteps(): PermissionStepsState {
     if (isFinished) finishSteps();
   }, [isFinished]);
 
-  async function askFor(kind: StepKind): Promise<void> {
-    const answer = await request(kind).unwrap();
-    if (answer[kind] !== 'granted')
+  async function requestPermission(kind: StepKind): Promise<void> {
+    const result = await permissions.requestPermission(kind);
+    if (result[kind] !== 'granted')
       setHistory((current) => ({ ...current, [kind]: 'asked' }));
   }
 
   return {
     step,
-    isRequesting,
-    requestPermission: (kind) => void askFor(kind).catch(showErrorToast),
+    isRequesting: isRunning,
+    requestPermission: (kind) =>
+      void runCommand(() => requestPermission(kind)).catch(showErrorToast),
     skipStep: (kind) => setHistory({ ...history, [kind]: 'skipped' }),
     openSettings,
   };

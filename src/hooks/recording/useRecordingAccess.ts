@@ -8,29 +8,25 @@ import {
   findLocationBlocker,
   type LocationBlocker,
 } from '@/services/recording/PermissionService';
-import {
-  useGetPermissionsQuery,
-  useRequestPermissionMutation,
-} from '@/store/endpoints/recording';
+import { useGetPermissionsQuery } from '@/store/endpoints/recording';
 
 interface RecordingAccess {
   status: PermissionStatus | undefined;
   blocker: LocationBlocker | null;
   openPermissions: () => void;
   openSettings: () => void;
-  /** Turns the setting on, and opens the permission steps if it needs them. */
+  /** Sets `autoDetect`, and opens the Permissions screen when `blocker` is not null. */
   enableDetection: () => void;
-  /** Shows the system's prompt, or its settings once it no longer prompts. */
+  /** Requests `kind`, or opens the system settings when its state is `denied`. */
   allowPermission: (kind: 'motion' | 'notifications') => void;
 }
 
-/** The real permission state, and the ways to repair it. */
+/** Provides the `PermissionStatus` and the commands that change it. */
 export function useRecordingAccess(): RecordingAccess {
   const navigation = useNavigation();
-  const { links } = useServices();
+  const { links, permissions } = useServices();
   const { preferences, updatePreferences } = usePreferences();
   const { data: status } = useGetPermissionsQuery();
-  const [requestPermission] = useRequestPermissionMutation();
   const blocker = status ? findLocationBlocker(status) : null;
   const openPermissions = (): void => navigation.navigate('Permissions');
   const openSettings = (): void =>
@@ -47,7 +43,7 @@ export function useRecordingAccess(): RecordingAccess {
     },
     allowPermission(kind) {
       if (status?.[kind] === 'denied') openSettings();
-      else requestPermission(kind).unwrap().catch(showErrorToast);
+      else permissions.requestPermission(kind).catch(showErrorToast);
     },
   };
 }

@@ -1,9 +1,7 @@
 import { showErrorToast } from '@/hooks/common/toast';
+import { useServices } from '@/hooks/common/useServices';
 import type { RecordingNotice } from '@/services/recording/notices';
-import {
-  useDismissNoticeMutation,
-  useGetRecorderStatusQuery,
-} from '@/store/endpoints/recording';
+import { useGetRecorderStatusQuery } from '@/store/endpoints/recording';
 
 import { useRecordingAccess } from './useRecordingAccess';
 
@@ -22,10 +20,10 @@ export function useRecordingBanners(): RecordingBannersState {
       notice: data?.notice ?? null,
     }),
   });
-  const [dismiss] = useDismissNoticeMutation();
+  const { recorder } = useServices();
   const access = useRecordingAccess();
   const dismissNotice = (): void =>
-    void dismiss().unwrap().catch(showErrorToast);
+    void recorder.dismissNotice().catch(showErrorToast);
 
   function resolveNotice(): void {
     if (notice === 'notificationsOff') access.allowPermission('notifications');

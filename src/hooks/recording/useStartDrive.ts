@@ -2,17 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '@/hooks/common/toast';
+import { useCommand } from '@/hooks/common/useCommand';
 import { useConfirmation } from '@/hooks/common/useConfirmation';
 import { useServices } from '@/hooks/common/useServices';
 import { findLocationBlocker } from '@/services/recording/PermissionService';
 import type { RouteOption } from '@/services/planning/RoutingService';
-import {
-  useRequestPermissionMutation,
-  useStartDriveMutation,
-} from '@/store/endpoints/recording';
 
 interface StartDriveState {
-  /** Starts a manual drive and opens Live drive, or explains what prevents it. */
+  /** Starts a manual drive and opens Live drive, or shows a dialog with the `LocationBlocker`. */
   startDrive: (plan?: RouteOption) => void;
   isStarting: boolean;
 }
@@ -22,10 +19,9 @@ export function useStartDrive(): StartDriveState {
   const navigation = useNavigation();
   const { haptics, links, permissions, recorder } = useServices();
   const requestConfirmation = useConfirmation();
-  const [requestPermission] = useRequestPermissionMutation();
-  const [start, { isLoading: isStarting }] = useStartDriveMutation();
+  const { runCommand, isRunning } = useCommand();
 
-  async function explainRefusal(): Promise<void> {
+  async function showBlockerDialog(): Promise<void> {
     const blocker = findLocationBlocker(await permissions.getStatus());
     const reason =
       blocker === null || blocker === 'background' ? 'gpsRefused' : blocker;
@@ -38,19 +34,20 @@ export function useStartDrive(): StartDriveState {
     if (shouldOpenSettings) await links.openSystemSettings();
   }
 
-  async function openDrive(plan: RouteOption | null): Promise<void> {
+  async function startDrive(plan?: RouteOption): Promise<void> {
     if (!plan && (await recorder.getStatus()).drive)
       return navigation.navigate('LiveDrive');
     if ((await permissions.getStatus()).foreground === 'undetermined') {
-      await requestPermission('foreground').unwrap();
+      await permissions.requestPermission('foreground');
     }
-    if (!(await start(plan).unwrap())) return explainRefusal();
+    if (!(await recorder.startManualDrive(plan))) return showBlockerDialog();
     haptics.playSuccess();
     navigation.navigate('LiveDrive');
   }
 
   return {
-    startDrive: (plan) => void openDrive(plan ?? null).catch(showErrorToast),
-    isStarting,
+    startDrive: (plan) =>
+      void runCommand(() => startDrive(plan)).catch(showErrorToast),
+    isStarting: isRunning,
   };
 }

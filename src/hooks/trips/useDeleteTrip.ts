@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { showErrorToast, showToast } from '@/hooks/common/toast';
 import { useConfirmation } from '@/hooks/common/useConfirmation';
+import { useServices } from '@/hooks/common/useServices';
 import { formatTripName } from '@/i18n/describeTrip';
 import type { Trip } from '@/services/trips/Trip';
-import { useDeleteTripMutation } from '@/store/endpoints/trips';
 
-/** Gives a function that asks for confirmation, and resolves to true when the trip was deleted. */
+/** Returns a function that requests confirmation and resolves to true when `trip` was deleted. */
 export function useDeleteTrip(): (trip: Trip) => Promise<boolean> {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
-  const [deleteTrip] = useDeleteTripMutation();
+  const { trips } = useServices();
 
   return useCallback(
     async (trip) => {
@@ -24,11 +24,15 @@ export function useDeleteTrip(): (trip: Trip) => Promise<boolean> {
       });
       if (!isConfirmed) return false;
 
-      const { error } = await deleteTrip(trip.id);
-      if (error) showErrorToast(error);
-      else showToast(t('trips.delete.done'));
-      return !error;
+      try {
+        await trips.deleteTrip(trip.id);
+      } catch (error) {
+        showErrorToast(error);
+        return false;
+      }
+      showToast(t('trips.delete.done'));
+      return true;
     },
-    [deleteTrip, requestConfirmation, t],
+    [requestConfirmation, t, trips],
   );
 }

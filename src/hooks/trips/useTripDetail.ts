@@ -3,12 +3,9 @@ import { useState } from 'react';
 
 import { showErrorToast } from '@/hooks/common/toast';
 import { useAndroidBack } from '@/hooks/common/useAndroidBack';
+import { useCommand } from '@/hooks/common/useCommand';
+import { useServices } from '@/hooks/common/useServices';
 import type { FeedbackItem, TripDetail } from '@/services/trips/Trip';
-import {
-  useRenameTripMutation,
-  useSetTripExcludedMutation,
-  useSyncNowMutation,
-} from '@/store/endpoints/trips';
 
 import { useDeleteTrip } from './useDeleteTrip';
 
@@ -36,9 +33,8 @@ export function useTripDetail(trip: TripDetail): TripDetailState {
   const navigation = useNavigation();
   const [dialog, setDialog] = useState<TripDialog>(null);
   const [selectedItem, setSelectedItem] = useState<FeedbackItem | null>(null);
-  const [renameTrip] = useRenameTripMutation();
-  const [setTripExcluded] = useSetTripExcludedMutation();
-  const [syncNow, { isLoading: isSyncing }] = useSyncNowMutation();
+  const { sync, trips } = useServices();
+  const { runCommand, isRunning: isSyncing } = useCommand();
   const confirmAndDelete = useDeleteTrip();
 
   useAndroidBack(dialog === 'menu' ? () => setDialog(null) : null);
@@ -49,8 +45,8 @@ export function useTripDetail(trip: TripDetail): TripDetailState {
 
   function toggleExcluded(): void {
     setDialog(null);
-    setTripExcluded({ id: trip.id, isExcluded: trip.status !== 'excluded' })
-      .unwrap()
+    trips
+      .setTripExcluded(trip.id, trip.status !== 'excluded')
       .catch(showErrorToast);
   }
 
@@ -60,14 +56,14 @@ export function useTripDetail(trip: TripDetail): TripDetailState {
   }
 
   function saveLabel(label: string): void {
-    renameTrip({ id: trip.id, label })
-      .unwrap()
+    trips
+      .renameTrip(trip.id, label)
       .then(() => setDialog(null), showErrorToast);
   }
 
   async function retrySync(): Promise<void> {
-    const { data } = await syncNow();
-    if (data?.errorCode) showErrorToast({ code: data.errorCode });
+    const { errorCode } = await runCommand(() => sync.syncNow());
+    if (errorCode) showErrorToast({ code: errorCode });
   }
 
   return {

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
+import { useCommand } from '@/hooks/common/useCommand';
+import { useServices } from '@/hooks/common/useServices';
+import { useOpenDrive } from '@/hooks/recording/useOpenDrive';
 import type { LiveDrive } from '@/services/recording/recorderStatus';
 import type { Trip } from '@/services/trips/Trip';
-import { useGetRecorderStatusQuery } from '@/store/endpoints/recording';
 import {
   useGetSyncStatusQuery,
   useListTripsInfiniteQuery,
-  useSyncNowMutation,
 } from '@/store/endpoints/trips';
 
 import { useDeleteTrip } from './useDeleteTrip';
@@ -16,7 +17,7 @@ interface TripListState {
   status: 'loading' | 'failed' | 'ready';
   trips: Trip[];
   drive: LiveDrive | null;
-  syncProblem: 'offline' | 'failed' | null;
+  syncErrorKind: 'offline' | 'failed' | null;
   isRefreshing: boolean;
   refreshTrips: () => void;
   loadNextPage: () => void;
@@ -29,13 +30,14 @@ export function useTripList(): TripListState {
   const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } =
     useListTripsInfiniteQuery();
   const { data: syncStatus } = useGetSyncStatusQuery();
-  const { data: recorderStatus } = useGetRecorderStatusQuery();
-  const [syncNow, { isLoading: isRefreshing }] = useSyncNowMutation();
+  const drive = useOpenDrive();
+  const { sync } = useServices();
+  const { runCommand, isRunning: isRefreshing } = useCommand();
   const deleteTrip = useDeleteTrip();
 
   const trips = useMemo(() => data?.pages.flat() ?? [], [data]);
 
-  // The list reports its end only once, and a page request during a refetch is dropped.
+  // FlatList fires `onEndReached` once, and RTK Query ignores `fetchNextPage` during a refetch.
   const [requiredCount, setRequiredCount] = useState(0);
   const shouldFetchNextPage =
     trips.length < requiredCount && hasNextPage && !isFetching && !isError;
@@ -55,7 +57,7 @@ export function useTripList(): TripListState {
     return mayReceiveHistory ? 'loading' : 'ready';
   }
 
-  function getSyncProblem(): TripListState['syncProblem'] {
+  function getSyncErrorKind(): TripListState['syncErrorKind'] {
     if (syncStatus?.isOnline === false) return 'offline';
     return syncStatus?.errorCode ? 'failed' : null;
   }
@@ -63,12 +65,12 @@ export function useTripList(): TripListState {
   return {
     status: getStatus(),
     trips,
-    drive: recorderStatus?.drive ?? null,
-    syncProblem: getSyncProblem(),
+    drive,
+    syncErrorKind: getSyncErrorKind(),
     isRefreshing,
     refreshTrips: () => {
       void refetch();
-      void syncNow();
+      void runCommand(() => sync.syncNow());
     },
     loadNextPage: () => setRequiredCount(trips.length + 1),
     openTrip,

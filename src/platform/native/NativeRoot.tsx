@@ -6,24 +6,19 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
-import type { AppServices } from '@/services/createServices';
+interface Props {
+  renderApp: (props: {
+    fontScale: number;
+    onReady: () => void;
+  }) => ReactElement;
+}
 
-import { App } from '../../../App';
-
-/** Gives the app the phone's safe areas, text size and splash screen. */
-export function NativeRoot({
-  services,
-}: {
-  services: AppServices;
-}): ReactElement {
+/** Provides the safe-area metrics, `fontScale` and the callback that hides the splash screen. */
+export function NativeRoot({ renderApp }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <App
-        services={services}
-        fontScale={fontScale}
-        onReady={hideSplashScreen}
-      />
+      {renderApp({ fontScale, onReady: hideSplashScreen })}
     </SafeAreaProvider>
   );
 }

@@ -10,7 +10,7 @@ import type { BackgroundSyncScheduler } from '../device';
 const SYNC_TASK_NAME = 'fairmile.sync';
 const SYNC_INTERVAL_MINUTES = 60;
 
-/** Must run at module scope: the OS starts the task without rendering the app. */
+/** Must be called at module scope, because the OS runs the task without mounting the root component. */
 export function defineBackgroundSyncTask(
   runSync: () => Promise<{ isComplete: boolean }>,
 ): void {

@@ -22,13 +22,13 @@ export const systemClock: Clock = {
   },
 };
 
-/** `isConnected` is null until the first reading; a request then decides. */
+/** `state.isConnected` is null before the first reading, which counts as online. */
 function isConnected(state: NetInfoState): boolean {
   return state.isConnected !== false;
 }
 
 export function createNetworkService(): NetworkService {
-  // On iOS the library would otherwise poll a Google address to test reachability.
+  // By default, NetInfo polls a Google URL on iOS to test reachability.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     isOnline: async () => isConnected(await NetInfo.fetch()),
@@ -47,7 +47,7 @@ export const appLifecycle: LifecycleService = {
   },
 };
 
-// A phone without a vibrator rejects these calls.
+// expo-haptics rejects on a device without a vibration motor.
 export const systemHaptics: HapticsService = {
   playSelection: () => void selectionAsync().catch(() => undefined),
   playSuccess: () =>

@@ -8,7 +8,7 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(),
 }));
 
-it('stores the tokens so that a locked phone can read them', async () => {
+it('writes the tokens with AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY', async () => {
   await keychainTokenStorage.writeTokens({
     accessToken: 'access',
     refreshToken: 'refresh',
@@ -23,7 +23,7 @@ it('stores the tokens so that a locked phone can read them', async () => {
   );
 });
 
-it('rejects on a keychain error rather than reporting no tokens', async () => {
+it('rejects readTokens when the keychain throws', async () => {
   SecureStore.getItemAsync.mockRejectedValue(
     new Error('User interaction is not allowed'),
   );

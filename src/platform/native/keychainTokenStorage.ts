@@ -4,12 +4,12 @@ import type { TokenStorage } from '../device';
 
 const TOKENS_KEY = 'auth-tokens';
 
-/** The default accessibility would make background sync fail on a locked phone. */
+/** With the default `keychainAccessible`, background sync cannot read the tokens on a locked device. */
 const KEYCHAIN_OPTIONS = {
   keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 };
 
-/** Both tokens share one item, so that they are replaced together. */
+/** Stores both tokens in one keychain item, so that `writeTokens` is atomic. */
 export const keychainTokenStorage: TokenStorage = {
   async readTokens() {
     const json = await SecureStore.getItemAsync(TOKENS_KEY, KEYCHAIN_OPTIONS);

@@ -8,7 +8,8 @@ function getExportDirectory(): Directory {
 }
 
 export const shareSheetFileSharing: FileSharingService = {
-  // The file outlives the call: Android resolves it before the receiving app has read the file.
+  // The file is not deleted here: on Android, `shareAsync` resolves before the receiving app has
+  // read it.
   async shareJsonFile(fileName, chunks) {
     const file = new File(getExportDirectory(), fileName);
     file.create({ intermediates: true, overwrite: true });

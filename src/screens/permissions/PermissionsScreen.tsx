@@ -12,6 +12,7 @@ import {
   Text,
   type IconName,
 } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import {
   STEP_KINDS,
   type PermissionStep,
@@ -87,17 +88,19 @@ function describeStep(kind: StepKind): string {
 function StepExplanation({ kind, denial }: PermissionStep): ReactElement {
   const { t } = useTranslation();
   const [firstIcon, secondIcon] = POINT_ICONS[kind];
+  const title = denial
+    ? t(`recording.permissions.${denial}.deniedTitle`)
+    : t(`recording.permissions.${kind}.title`);
+  useAnnouncement(title);
   return (
     <View style={styles.explanation}>
       <PermissionIllustration kind={kind} isDenied={denial !== null} />
-      <View aria-live='polite' style={styles.texts}>
+      <View style={styles.texts}>
         <Text variant='overline' color='primary'>
           {describeStep(kind)}
         </Text>
         <Text role='heading' variant='display'>
-          {denial
-            ? t(`recording.permissions.${denial}.deniedTitle`)
-            : t(`recording.permissions.${kind}.title`)}
+          {title}
         </Text>
         <Text color='secondary'>
           {denial

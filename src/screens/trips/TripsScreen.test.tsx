@@ -33,7 +33,7 @@ beforeEach(async () => {
   phone = await TestPhone.create(backend);
 });
 
-it('fetches a trip of another phone on pull to refresh', async () => {
+it('displays a trip from another device after pull-to-refresh', async () => {
   await openTripsTab();
   await screen.findByText(/No drives yet/);
   const otherPhone = await TestPhone.create(backend);
@@ -45,7 +45,7 @@ it('fetches a trip of another phone on pull to refresh', async () => {
   expect(await screen.findByRole('button', TRIP_ROW)).toBeOnTheScreen();
 });
 
-it('loads the next page at the end of the list, even while the list is reloading', async () => {
+it('fetches the next page when endReached fires during a refetch', async () => {
   for (let count = 0; count < 60; count++) {
     await phone.recordTrip(createRecordedTrip({ hasFailed: true }));
   }
@@ -58,7 +58,7 @@ it('loads the next page at the end of the list, even while the list is reloading
   await waitFor(() => expect(getTripList().props.data).toHaveLength(60));
 });
 
-it('deletes a trip through the screen reader action, after confirmation', async () => {
+it('deletes a trip through the accessibility action after confirmation', async () => {
   await phone.recordTrip();
   await openTripsTab();
 
@@ -72,7 +72,7 @@ it('deletes a trip through the screen reader action, after confirmation', async 
   expect(await screen.findByText(/No drives yet/)).toBeOnTheScreen();
 });
 
-it('marks a trip that the server refused', async () => {
+it('displays a sync error tag on a trip that the server rejected', async () => {
   backend.server.trips.refusedIds.add(await phone.recordTrip());
 
   await openTripsTab();

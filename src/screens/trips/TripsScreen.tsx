@@ -103,14 +103,14 @@ export function TripsScreen(): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             <RecordingBanners />
-            {list.syncProblem === 'offline' && (
+            {list.syncErrorKind === 'offline' && (
               <Banner
                 tone='neutral'
                 icon='cloud-offline'
                 message={t('trips.offline')}
               />
             )}
-            {list.syncProblem === 'failed' && (
+            {list.syncErrorKind === 'failed' && (
               <Banner
                 icon='cloud-offline'
                 message={t('trips.syncFailed')}

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '@/platform/device';
 import type { MotionActivity, MotionService } from '@/platform/recording';
 
-/** Switches the motion sensor on and off. Detection works without it, on speed alone. */
+/** Manages the `watchActivity` subscription, which is optional for drive detection. */
 export class ActivityWatcher {
   private subscription: Promise<Unsubscribe | null> | null = null;
 
@@ -13,7 +13,7 @@ export class ActivityWatcher {
   async setWatching(isWatching: boolean): Promise<void> {
     const { subscription } = this;
     if (isWatching) {
-      // Rejects on a phone that has no activity recognition.
+      // `watchActivity` rejects on a device without activity recognition.
       this.subscription ??= this.motion
         .watchActivity(this.listener)
         .catch(() => null);

@@ -9,11 +9,11 @@ import type { ChangeFeed } from '@/services/ChangeFeed';
 export type LocationBlocker =
   'locationOff' | 'foreground' | 'approximate' | 'background';
 
-/** The first thing that the user must change before drives are detected. */
+/** Returns the first condition in `status` that prevents automatic detection, or null. */
 export function findLocationBlocker(
   status: PermissionStatus,
 ): LocationBlocker | null {
-  // iOS reports every permission as denied while the phone's location is off.
+  // iOS reports every permission as denied while `isLocationEnabled` is false.
   if (!status.isLocationEnabled) return 'locationOff';
   if (status.foreground !== 'granted') return 'foreground';
   if (!status.isPrecise) return 'approximate';
@@ -30,7 +30,7 @@ export class PermissionService {
     return this.systemPermissions.getStatus();
   }
 
-  /** Resolves to the status after the user's answer. */
+  /** Resolves to the `PermissionStatus` after the system prompt has closed. */
   async requestPermission(kind: PermissionKind): Promise<PermissionStatus> {
     await this.systemPermissions.requestPermission(kind);
     this.changes.publish('permissions');

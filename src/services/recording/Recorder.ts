@@ -11,7 +11,10 @@ import type { DetectionEvent } from './detection/detectionState';
 import { replayFixes } from './detection/drive';
 import { cleanFixes, hasValidPosition } from './detection/fixFilter';
 import { getNextCheckTime, isPositionNeeded } from './detection/schedule';
-import { EventFollowUp, type FollowUpDependencies } from './EventFollowUp';
+import {
+  RecorderSideEffects,
+  type SideEffectDependencies,
+} from './RecorderSideEffects';
 import { NO_SUBSCRIPTIONS, stopSubscriptions } from './locationSubscriptions';
 import {
   processEvent,
@@ -22,10 +25,10 @@ import { readDetectionContext } from './readDetectionContext';
 import type { RecorderState } from './RecorderRepository';
 import { describeLiveDrive, type RecorderStatus } from './recorderStatus';
 
-const TRAIL_DURATION_MS = 10 * 60_000;
+const RECENT_TRACK_DURATION_MS = 10 * 60_000;
 
 export interface RecorderDependencies
-  extends EventDependencies, FollowUpDependencies {
+  extends EventDependencies, SideEffectDependencies {
   changes: ChangeFeed;
   motion: MotionService;
   session: {
@@ -35,13 +38,13 @@ export interface RecorderDependencies
 }
 
 /**
- * Records drives. It holds no drive in memory, so a background task can create
- * it anew for every event, without `start`.
+ * Records drives. All drive state is in SQLite, so a background task can construct a new
+ * instance for each event without calling `start`.
  */
 export class Recorder {
   private readonly queue = new TaskQueue();
   private readonly activityWatcher: ActivityWatcher;
-  private readonly followUp: EventFollowUp;
+  private readonly sideEffects: RecorderSideEffects;
   private unsubscribers: Unsubscribe[] = [];
   private cancelTimer: Unsubscribe | null = null;
   private isStopped = false;
@@ -50,7 +53,7 @@ export class Recorder {
     dependencies.location.setListener((event) =>
       this.handleLocationEvent(event),
     );
-    this.followUp = new EventFollowUp(dependencies);
+    this.sideEffects = new RecorderSideEffects(dependencies);
     this.activityWatcher = new ActivityWatcher(
       dependencies.motion,
       async (activity) => {
@@ -59,14 +62,17 @@ export class Recorder {
     );
   }
 
-  /** Call at launch and after sign-in. May wait for a position, so do not hold up the launch. */
+  /**
+   * Call at launch and after sign-in. It can wait for `getCurrentPosition`, so the UI must not
+   * await it.
+   */
   async start(): Promise<void> {
     const { changes, lifecycle } = this.dependencies;
     this.isStopped = false;
     this.unsubscribers.forEach((unsubscribe) => unsubscribe());
     this.unsubscribers = [
       lifecycle.subscribe((isForeground) => {
-        // The user may be back from the system's settings.
+        // Permissions can change in the system settings while the app is in the background.
         if (isForeground) changes.publish('permissions');
         else void this.refresh();
       }),
@@ -78,7 +84,7 @@ export class Recorder {
     await this.refresh({ isForced: lifecycle.isForeground() });
   }
 
-  /** Saves the drive under way, and ends all tracking until `start`. */
+  /** Saves the open drive and removes all location subscriptions until the next `start`. */
   async stop(): Promise<void> {
     this.unsubscribers.forEach((unsubscribe) => unsubscribe());
     if ((await this.getStatus()).drive) await this.endDrive();
@@ -93,7 +99,7 @@ export class Recorder {
 
   /** Re-evaluates deadlines, permissions, settings and the battery. */
   async refresh({ isForced = false } = {}): Promise<void> {
-    if (isForced) this.followUp.resetPrefetch();
+    if (isForced) this.sideEffects.resetPrefetch();
     const result = await this.dispatch({ kind: 'wakeUp' }, isForced);
     const { motion } = await this.dependencies.systemPermissions.getStatus();
     const canWatch = Boolean(
@@ -104,7 +110,7 @@ export class Recorder {
     );
   }
 
-  /** Resolves to false when a permission is missing or the OS refuses GPS. */
+  /** Resolves to false when a permission is missing or `startGps` rejects. */
   async startManualDrive(plan: RouteOption | null = null): Promise<boolean> {
     const { repository, session } = this.dependencies;
     const result = await this.enqueueEvent({
@@ -116,7 +122,7 @@ export class Recorder {
     return true;
   }
 
-  /** Resolves to the id of the trip, or to null when the drive was too short to keep. */
+  /** Resolves to the trip id, or to null when the drive is below the minimum distance or duration. */
   async endDrive(): Promise<string | null> {
     const result = await this.enqueueEvent({ kind: 'manualEnd' });
     return result?.savedTrips[0]?.id ?? null;
@@ -142,7 +148,7 @@ export class Recorder {
     };
   }
 
-  /** The route with which the current drive was started. */
+  /** Returns the plan that was passed to `startManualDrive` for the open drive. */
   async getPlan(): Promise<RouteOption | null> {
     const { repository, session } = this.dependencies;
     const userId = await session.requireUserId();
@@ -150,14 +156,17 @@ export class Recorder {
     return drive?.isGuided ? repository.loadPlan(userId) : null;
   }
 
-  /** The last minutes of the current drive's track, up to the present position. */
-  async getTrail(): Promise<LatLon[]> {
+  /** Returns the track points of the last `RECENT_TRACK_DURATION_MS`, followed by the current position. */
+  async getRecentTrack(): Promise<LatLon[]> {
     const { repository, session } = this.dependencies;
     const userId = await session.requireUserId();
     const { drive } = (await repository.loadState(userId)).detection;
     const position = drive?.progress.position;
     if (!drive || !position) return [];
-    const afterTs = Math.max(drive.afterTs, position.ts - TRAIL_DURATION_MS);
+    const afterTs = Math.max(
+      drive.afterTs,
+      position.ts - RECENT_TRACK_DURATION_MS,
+    );
     const fixes = await repository.listFixes(userId, afterTs, position.ts);
     return [...replayFixes(drive, fixes).points, position];
   }
@@ -169,11 +178,11 @@ export class Recorder {
         ? { kind: 'fixes', fixes: cleanFixes(event.fixes, now) }
         : event,
     );
-    // With no screen open, Android destroys the JavaScript runtime 2 s after the task settles.
-    await this.followUp.waitForTransfers();
+    // Android destroys a headless JavaScript runtime 2 s after the task's promise settles.
+    await this.sideEffects.waitForTransfers();
   }
 
-  /** Can wait half a minute for a position, so the user's commands use `enqueueEvent` alone. */
+  /** `requestPosition` can take 30 s, so user commands call `enqueueEvent` instead. */
   private async dispatch(
     event: DetectionEvent,
     isForced = false,
@@ -188,7 +197,7 @@ export class Recorder {
     return result;
   }
 
-  /** Slow work runs outside the queue, so that it never delays the next fix. */
+  /** Side effects run outside `queue`, so that they do not delay the next fix. */
   private async enqueueEvent(
     event: DetectionEvent,
     isForced = false,
@@ -213,7 +222,7 @@ export class Recorder {
     if (!result) return null;
 
     changes.publish('recording');
-    await this.followUp.handleResult(result, event);
+    await this.sideEffects.handleResult(result, event);
     return result;
   }
 

@@ -8,7 +8,7 @@ import { NO_NOTICES, type NoticeState } from './notices';
 
 export interface RecorderState {
   detection: DetectionState;
-  /** What the OS was last asked for. It keeps these across the death of the process. */
+  /** The subscriptions last requested from the OS, which persist across process termination. */
   subscriptions: Subscriptions;
   notices: NoticeState;
   uptimeMs: number | null;
@@ -26,7 +26,7 @@ const INITIAL_STATE: RecorderState = {
 const FIX_COLUMNS =
   'ts, lat, lon, accuracy_m AS accuracyM, speed_mps AS speedMps, bearing_deg AS bearingDeg';
 
-/** The recorder's state, and the log of the open drive's fixes, from which its track is built. */
+/** Stores `RecorderState` and the fixes of the open drive, from which the track is built. */
 export class RecorderRepository {
   constructor(private readonly database: Database) {}
 
@@ -46,7 +46,7 @@ export class RecorderRepository {
     );
   }
 
-  /** Keeps the more accurate of two fixes with the same timestamp. */
+  /** On a duplicate `ts`, keeps the fix with the smaller `accuracyM`. */
   appendFixes(userId: string, fixes: readonly LocationFix[]): Promise<void> {
     return this.database.runTransaction(async (transaction) => {
       for (const fix of fixes) {
@@ -83,7 +83,7 @@ export class RecorderRepository {
     );
   }
 
-  /** Deletes what earlier drives left: their plan, and the fixes up to `lastTs`. */
+  /** Deletes the stored plan and the fixes with `ts <= lastTs`. */
   async clearDrive(userId: string, lastTs: number): Promise<void> {
     await this.database.runStatement(
       'DELETE FROM recorder_fixes WHERE user_id = ? AND ts <= ?',

@@ -21,12 +21,12 @@ import {
   PARKED_FIX,
   playTrace,
   recordTrips,
-  settleTrips,
+  listTripsAfterTimeouts,
 } from './testing/scenarios';
 
-describe('starting', () => {
+describe('drive start', () => {
   it.each(TRACKING_MODES)(
-    'acceptance check 4: 20 km/h for 70 s, then 5 minutes parked, gives one trip in %s mode',
+    'acceptance check 4: saves one trip after 70 s at 20 km/h and a 5-minute stop in %s mode',
     async (trackingMode) => {
       const phone = await createPhone({ preferences: { trackingMode } });
 
@@ -43,7 +43,7 @@ describe('starting', () => {
     },
   );
 
-  it('acceptance check 4: ends on time on iOS, which sends no fix while parked', async () => {
+  it('acceptance check 4: closes the drive by timer on iOS, where a stop yields no fixes', async () => {
     const phone = await createPhone({ system: 'ios' });
 
     await playTrace(phone, scriptAcceptanceCheck4);
@@ -51,7 +51,7 @@ describe('starting', () => {
     expect(await phone.listTrips()).toMatchObject([{ status: 'scored' }]);
   });
 
-  it('acceptance check 5: a drive of 0.3 km saves no trip', async () => {
+  it('acceptance check 5: saves no trip for a drive of 0.3 km', async () => {
     expect(
       await recordTrips(scriptAcceptanceCheck5(createTrace()).fixes),
     ).toEqual([]);
@@ -76,7 +76,7 @@ describe('starting', () => {
     expect(listDistancesKm(await recordTrips(trace.fixes))).toEqual([1]);
   });
 
-  it('keeps confirming, and keeps the buffer, while the phone keeps reaching 15 km/h', async () => {
+  it('retains the buffered fixes while the speed intermittently exceeds 15 km/h', async () => {
     const trace = createTrace();
     for (let block = 0; block < 8; block++)
       trace.moveStraight(200, 20).stayParked(60);
@@ -88,7 +88,7 @@ describe('starting', () => {
     expect(listDistancesKm(trips)).toEqual([2.6]);
   });
 
-  it('records no trip for a walk or a run', async () => {
+  it('saves no trip for movement at 5 km/h and 12 km/h', async () => {
     const { fixes } = createTrace()
       .moveStraight(1500, 5)
       .moveStraight(1500, 12)
@@ -97,7 +97,7 @@ describe('starting', () => {
     expect(await recordTrips(fixes)).toEqual([]);
   });
 
-  it('begins at the parked position, with the unobserved segment as a gap', async () => {
+  it('prepends the parked position and marks the first segment as a gap', async () => {
     const [trip] = await recordTrips(
       createTrace().moveStraight(2000).stayParked(30).fixes,
     );
@@ -108,7 +108,7 @@ describe('starting', () => {
     ]);
   });
 
-  it('begins at the first fix when the parked position is over 1 km away', async () => {
+  it('omits a parked position that is over 1 km from the first fix', async () => {
     const { fixes } = createTrace()
       .loseSignal(120, 1200)
       .moveStraight(2000)
@@ -117,7 +117,7 @@ describe('starting', () => {
     expect(listDistancesKm(await recordTrips(fixes))).toEqual([2]);
   });
 
-  it('counts the live distance from the parked position to the latest fix', async () => {
+  it('measures the live distance from the parked position to the latest fix', async () => {
     const phone = await createPhone({ system: 'ios' });
 
     await playTrace(phone, (trace) => trace.moveStraight(2010, 108));
@@ -127,7 +127,7 @@ describe('starting', () => {
     });
   });
 
-  it('starts at once when the motion sensor reports a vehicle', async () => {
+  it('starts recording on an automotive activity event', async () => {
     const phone = await createPhone();
     await phone.setForeground(true);
 
@@ -136,12 +136,12 @@ describe('starting', () => {
     expect(await getLiveDrive(phone)).toMatchObject({ distanceM: 0 });
   });
 
-  it('neither tracks nor records while automatic detection is off', async () => {
+  it('registers no subscription and saves no trip when autoDetect is false', async () => {
     const phone = await createPhone({ preferences: { autoDetect: false } });
 
     await playTrace(phone, (trace) => trace.moveStraight(2000));
 
-    expect(await settleTrips(phone)).toEqual([]);
+    expect(await listTripsAfterTimeouts(phone)).toEqual([]);
     expect(phone.platform.location.getValue()).toMatchObject({
       gps: null,
       geofence: null,
@@ -150,8 +150,8 @@ describe('starting', () => {
   });
 });
 
-describe('ending', () => {
-  it('continues through a stop of just under 5 minutes', async () => {
+describe('drive end', () => {
+  it('saves one trip across a stop of 285 s', async () => {
     const { fixes } = createTrace()
       .moveStraight(2000)
       .stayParked(285)
@@ -161,7 +161,7 @@ describe('ending', () => {
     expect(listDistancesKm(await recordTrips(fixes))).toEqual([4]);
   });
 
-  it('continues through 10 minutes of traffic at 6 km/h', async () => {
+  it('saves one trip across 10 minutes at 6 km/h', async () => {
     const { fixes } = createTrace()
       .moveStraight(2000)
       .moveStraight(1000, 6)
@@ -171,7 +171,7 @@ describe('ending', () => {
     expect(listDistancesKm(await recordTrips(fixes))).toEqual([5]);
   });
 
-  it('leaves the walk from the car out of the trip', async () => {
+  it('excludes a final 400 m at 5.5 km/h from the trip', async () => {
     const { fixes } = createTrace()
       .moveStraight(2000)
       .stayParked(60)
@@ -186,7 +186,7 @@ describe('ending', () => {
     ]);
   });
 
-  it('ends a brisk walk after 5 minutes without an automotive activity', async () => {
+  it('closes the drive after 5 minutes of non-automotive activity at 6 km/h', async () => {
     const phone = await createPhone();
     await phone.setForeground(true);
     await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(20));
@@ -197,7 +197,7 @@ describe('ending', () => {
     expect(await phone.listTrips()).toHaveLength(1);
   });
 
-  it('continues at driving speed whatever the motion sensor reports', async () => {
+  it('ignores a non-automotive activity above 15 km/h', async () => {
     const phone = await createPhone();
     await phone.setForeground(true);
     await playTrace(phone, (trace) => trace.moveStraight(1000));
@@ -205,10 +205,10 @@ describe('ending', () => {
     await phone.platform.motion.reportActivity('other');
     await playTrace(phone, (trace) => trace.moveStraight(5000).stayParked(30));
 
-    expect(listDistancesKm(await settleTrips(phone))).toEqual([6]);
+    expect(listDistancesKm(await listTripsAfterTimeouts(phone))).toEqual([6]);
   });
 
-  it('has GPS on only from the geofence exit until 5 minutes after the stop', async () => {
+  it('subscribes to GPS only from the geofence exit until 5 minutes after the stop', async () => {
     const phone = await createPhone();
 
     await playTrace(phone, (trace) =>
@@ -222,7 +222,7 @@ describe('ending', () => {
     expect(isGpsOn(phone)).toBe(false);
   });
 
-  it('leaves none of the fixes in its log after the trip is saved', async () => {
+  it('deletes the rows of recorder_fixes after saving the trip', async () => {
     const phone = await createPhone();
 
     await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(310));
@@ -240,7 +240,7 @@ describe('after a drive', () => {
   );
   const regions = [createRegion({ hotspots: [hotspot] })];
 
-  it('scores the trip offline, and notifies the driver of the score', async () => {
+  it('scores the trip offline and sends a notification with the score', async () => {
     const phone = await createPhone({ regions });
     phone.faults.setFault('offline');
 
@@ -253,7 +253,7 @@ describe('after a drive', () => {
     ]);
   });
 
-  it('offers notifications after the first trip that could not be announced', async () => {
+  it('sets the notificationsOff notice after the first trip when the permission is undetermined', async () => {
     const phone = await createPhone();
     phone.platform.systemPermissions.updateValue({
       notifications: 'undetermined',
@@ -267,7 +267,7 @@ describe('after a drive', () => {
     );
   });
 
-  it('does not repeat the offer once it is dismissed', async () => {
+  it('does not set the notificationsOff notice again after dismissNotice', async () => {
     const phone = await createPhone();
     phone.platform.systemPermissions.updateValue({
       notifications: 'undetermined',
@@ -280,7 +280,7 @@ describe('after a drive', () => {
     expect((await phone.services.recorder.getStatus()).notice).toBeNull();
   });
 
-  it('has downloaded the hotspots of a region by the time it is crossed', async () => {
+  it('prefetches the hotspots of the region that contains the position', async () => {
     const phone = await createPhone({ regions: [] });
     phone.server.addRegion(regions[0]);
     await phone.services.hotspotCache.refreshRegionList();

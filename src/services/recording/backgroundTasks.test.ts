@@ -6,10 +6,10 @@ import {
   listNotificationTitles,
   MINUTE_MS,
   playTrace,
-  settleTrips,
+  listTripsAfterTimeouts,
 } from './testing/scenarios';
 
-/** A phone whose process, and so its timer, ended with a drive open, 20 minutes ago. */
+/** Creates a phone with an open drive whose process was terminated 20 minutes earlier. */
 async function createPhoneWithOverdueDrive() {
   const phone = await createPhone();
   await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(10));
@@ -18,8 +18,8 @@ async function createPhoneWithOverdueDrive() {
   return phone;
 }
 
-describe('a location task with no screen open', () => {
-  it('settles only after the trip that it ended is synced', async () => {
+describe('a headless location task', () => {
+  it('resolves after the closed trip is synced', async () => {
     const phone = await createPhoneWithOverdueDrive();
 
     await phone.platform.location.deliverEvent({ kind: 'wakeUp' });
@@ -27,7 +27,7 @@ describe('a location task with no screen open', () => {
     expect(await phone.listTrips()).toMatchObject([{ syncState: 'synced' }]);
   });
 
-  it('settles only after the hotspots at the position are downloaded', async () => {
+  it('resolves after the hotspot download', async () => {
     const phone = await createPhone({ regions: [] });
     phone.server.addRegion(createRegion());
     phone.killProcess();
@@ -41,7 +41,7 @@ describe('a location task with no screen open', () => {
 });
 
 describe('the periodic task', () => {
-  it('ends, scores and syncs a drive whose deadline has passed', async () => {
+  it('closes, scores and syncs a drive whose deadline has passed', async () => {
     const phone = await createPhoneWithOverdueDrive();
 
     await phone.services.account.runPeriodicWork();
@@ -69,7 +69,7 @@ describe('the foreground service', () => {
     },
   );
 
-  it('outlasts a manual drive during which detection was switched on', async () => {
+  it('remains active after a manual drive during which autoDetect was enabled', async () => {
     const phone = await createPhone({ preferences: { autoDetect: false } });
     const { preferences, recorder } = phone.services;
     await phone.setForeground(true);
@@ -80,6 +80,6 @@ describe('the foreground service', () => {
 
     await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(10));
 
-    expect(listDistancesKm(await settleTrips(phone))).toEqual([2]);
+    expect(listDistancesKm(await listTripsAfterTimeouts(phone))).toEqual([2]);
   });
 });

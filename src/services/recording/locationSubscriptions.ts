@@ -11,7 +11,10 @@ import type {
 import { getDriveMode, type Drive } from './detection/drive';
 import { GEOFENCE_RADIUS_M, SAMPLING_BY_MODE } from './detection/thresholds';
 
-/** A registration can report a false exit, so a geofence this close to the target stays. */
+/**
+ * Registration can trigger a false exit, so a geofence within this distance of `parkedFix` is
+ * not replaced.
+ */
 const GEOFENCE_TOLERANCE_M = 50;
 
 export interface Subscriptions {
@@ -30,17 +33,20 @@ export interface SubscriptionRequest {
   detection: DetectionState;
   context: DetectionContext;
   current: Subscriptions;
-  /** Repeats every call, since the OS may have dropped what it was asked for. */
+  /** Repeats every subscription call, since the OS may have dropped a subscription. */
   isForced: boolean;
 }
 
 export interface SubscriptionResult {
   subscriptions: Subscriptions;
-  /** The OS refused something that was not running already. */
+  /** True when the OS rejected a subscription that was not already active. */
   isRefused: boolean;
 }
 
-/** Brings the OS's subscriptions in line with the detection state. A refused start is retried at the next event. */
+/**
+ * Reconciles the OS subscriptions with `request.detection`. A rejected start is retried at the
+ * next event.
+ */
 export async function updateSubscriptions(
   location: LocationService,
   request: SubscriptionRequest,
@@ -59,7 +65,7 @@ export async function updateSubscriptions(
     }
   }
 
-  // iOS may suspend the app once GPS stops, and only a geofence can wake it again.
+  // The geofence is registered first: iOS can suspend the process as soon as GPS stops.
   const geofenceCenter = await keepIfRefused(
     updateGeofence(location, request),
     current.geofenceCenter,
@@ -68,7 +74,7 @@ export async function updateSubscriptions(
     updateGps(location, request),
     current.gpsMode,
   );
-  // Last, since stopping a drive's own service would also stop standby.
+  // Standby is updated last, because `stopGps` also stops the shared foreground service.
   const isStandbyOn = await keepIfRefused(
     updateStandby(location, request),
     current.isStandbyOn,
@@ -84,18 +90,18 @@ export async function stopSubscriptions(
   await location.stopStandby();
 }
 
-/** The rate of the receiver. The drive's own mode still spaces the stored points. */
+/** Returns the mode of the GPS subscription. `getDriveMode` determines the spacing of stored points. */
 export function getGpsMode(
   drive: Drive,
   context: DetectionContext,
 ): TrackingMode {
   if (drive.isSuppressed) return 'saver';
-  // A drive's own service could not be slowed down again from the background.
+  // With `needsOwnService`, Android rejects a change of interval in the background.
   const isShowingTurns =
     drive.isGuided && context.isForeground && !drive.needsOwnService;
   if (isShowingTurns && !context.isBatteryLow) return 'high';
   const mode = getDriveMode(drive);
-  // The start rule cannot be judged on a fix every 15 s or 100 m.
+  // `meetsStartRule` requires a higher fix rate than saver mode provides.
   return drive.phase === 'confirming' && mode === 'saver' ? 'balanced' : mode;
 }
 
@@ -121,7 +127,8 @@ async function updateGeofence(
   location: LocationService,
   { detection, context, current, isForced }: SubscriptionRequest,
 ): Promise<LatLon | null> {
-  // iOS keeps the geofence, which will wake the app. Android drops it, so it must be registered again.
+  // With location services off, iOS retains the geofence and Android drops it; null causes a new
+  // registration.
   if (context.isDetectionPaused) return null;
 
   const currentCenter = current.geofenceCenter;
@@ -147,7 +154,8 @@ async function updateStandby(
   location: LocationService,
   { detection: { drive }, context, current, isForced }: SubscriptionRequest,
 ): Promise<boolean> {
-  // Both tasks share Android's one service, so stopping either would end the other's.
+  // The GPS and standby tasks share one Android foreground service, which stopping either task
+  // ends.
   if (context.isDetectionPaused || drive?.needsOwnService)
     return current.isStandbyOn;
 

@@ -12,12 +12,12 @@ import {
   listDistancesKm,
   listNotificationTitles,
   playTrace,
-  settleTrips,
+  listTripsAfterTimeouts,
 } from './testing/scenarios';
 
 const PLAN = createRouteOption(createStraightRoute({ lengthM: 3000 }));
 
-async function createOpenPhone(
+async function createForegroundPhone(
   options?: Partial<PhoneOptions>,
 ): Promise<SimulatedPhone> {
   const phone = await createPhone(options);
@@ -35,8 +35,8 @@ async function createWhileUsingPhone(
 }
 
 describe('a manual drive', () => {
-  it('is saved and scored when the user ends it', async () => {
-    const phone = await createOpenPhone();
+  it('is saved and scored by endDrive', async () => {
+    const phone = await createForegroundPhone();
     await phone.services.recorder.startManualDrive();
     await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(10));
 
@@ -52,7 +52,7 @@ describe('a manual drive', () => {
     ['0.5 km', 450, 10],
     ['2 minutes', 1000, 40],
   ])('is discarded under %s', async (_name, distanceM, speedKmh) => {
-    const phone = await createOpenPhone();
+    const phone = await createForegroundPhone();
     await phone.services.recorder.startManualDrive();
     await playTrace(phone, (trace) => trace.moveStraight(distanceM, speedKmh));
 
@@ -60,8 +60,8 @@ describe('a manual drive', () => {
     expect(await phone.listTrips()).toEqual([]);
   });
 
-  it('ends by itself only after 30 minutes parked', async () => {
-    const phone = await createOpenPhone();
+  it('closes after a stop of 30 minutes, and not after 29', async () => {
+    const phone = await createForegroundPhone();
     await phone.services.recorder.startManualDrive();
 
     await playTrace(phone, (trace) =>
@@ -75,7 +75,7 @@ describe('a manual drive', () => {
   });
 
   it.each(['android', 'ios'] as const)(
-    'continues in the background with only "while using" on %s',
+    'records in the background with only the foreground permission on %s',
     async (system) => {
       const phone = await createWhileUsingPhone({ system });
       await phone.services.recorder.startManualDrive();
@@ -85,12 +85,12 @@ describe('a manual drive', () => {
         trace.moveStraight(2000).stayParked(10),
       );
 
-      const [trip] = await settleTrips(phone);
+      const [trip] = await listTripsAfterTimeouts(phone);
       expect(trip.points.length).toBeGreaterThan(25);
     },
   );
 
-  it('survives a low battery in the background, where Android refuses to restart its service', async () => {
+  it('stays open when saver mode is forced in the background on Android', async () => {
     const phone = await createWhileUsingPhone();
     await phone.services.recorder.startManualDrive();
     await phone.setForeground(false);
@@ -109,21 +109,21 @@ describe('a manual drive', () => {
     ['with an approximate location', { isPrecise: false }],
     ['while location is switched off', { isLocationEnabled: false }],
   ] as const)('does not start %s', async (_name, status) => {
-    const phone = await createOpenPhone();
+    const phone = await createForegroundPhone();
     phone.platform.systemPermissions.updateValue(status);
 
     expect(await phone.services.recorder.startManualDrive()).toBe(false);
   });
 
-  it('does not start when the OS refuses GPS', async () => {
-    const phone = await createOpenPhone();
+  it('does not start when startGps rejects', async () => {
+    const phone = await createForegroundPhone();
     phone.platform.location.isGpsRefused = true;
 
     expect(await phone.services.recorder.startManualDrive()).toBe(false);
   });
 
-  it('takes over a detected drive without losing its track', async () => {
-    const phone = await createOpenPhone();
+  it('converts a detected drive and retains its track', async () => {
+    const phone = await createForegroundPhone();
     await playTrace(phone, (trace) => trace.moveStraight(2000));
 
     await phone.services.recorder.startManualDrive();
@@ -134,9 +134,9 @@ describe('a manual drive', () => {
   });
 });
 
-describe('"End drive" in a moving vehicle', () => {
+describe('endDrive while moving', () => {
   it('pauses detection until the next stop', async () => {
-    const phone = await createOpenPhone();
+    const phone = await createForegroundPhone();
     await playTrace(phone, (trace) => trace.moveStraight(2000));
 
     await phone.services.recorder.endDrive();
@@ -149,11 +149,13 @@ describe('"End drive" in a moving vehicle', () => {
         .stayParked(30),
     );
 
-    expect(listDistancesKm(await settleTrips(phone))).toEqual([2, 3]);
+    expect(listDistancesKm(await listTripsAfterTimeouts(phone))).toEqual([
+      2, 3,
+    ]);
   });
 
-  it('does not swallow a drive on the next day', async () => {
-    const phone = await createOpenPhone();
+  it('does not suppress a drive 24 h later', async () => {
+    const phone = await createForegroundPhone();
     await playTrace(phone, (trace) => trace.moveStraight(2000));
 
     await phone.services.recorder.endDrive();
@@ -161,13 +163,15 @@ describe('"End drive" in a moving vehicle', () => {
       trace.loseSignal(86_400).moveStraight(3000).stayParked(30),
     );
 
-    expect(listDistancesKm(await settleTrips(phone))).toEqual([2, 3]);
+    expect(listDistancesKm(await listTripsAfterTimeouts(phone))).toEqual([
+      2, 3,
+    ]);
   });
 });
 
 describe('the plan of a drive', () => {
-  it('survives the death of the process', async () => {
-    const phone = await createOpenPhone();
+  it('persists across a process restart', async () => {
+    const phone = await createForegroundPhone();
     await phone.services.recorder.startManualDrive(PLAN);
 
     phone.killProcess();
@@ -175,8 +179,8 @@ describe('the plan of a drive', () => {
     expect(await phone.services.recorder.getPlan()).toEqual(PLAN);
   });
 
-  it('is forgotten when the drive ends', async () => {
-    const phone = await createOpenPhone();
+  it('is deleted when the drive ends', async () => {
+    const phone = await createForegroundPhone();
     await phone.services.recorder.startManualDrive(PLAN);
 
     await phone.services.recorder.endDrive();
@@ -184,8 +188,8 @@ describe('the plan of a drive', () => {
     expect(await phone.services.recorder.getPlan()).toBeNull();
   });
 
-  it('gets a fix every second only while the app is open', async () => {
-    const phone = await createOpenPhone({
+  it('uses a 1 s interval only in the foreground', async () => {
+    const phone = await createForegroundPhone({
       preferences: { trackingMode: 'saver' },
     });
     await phone.services.recorder.startManualDrive(PLAN);
@@ -198,7 +202,7 @@ describe('the plan of a drive', () => {
   });
 });
 
-describe('losing access during a drive', () => {
+describe('permission revocation during a drive', () => {
   it('acceptance check 11: revoking background location fails the trip, keeps its track and shows a notice', async () => {
     const phone = await createPhone();
     await playTrace(phone, (trace) => trace.moveStraight(2000));
@@ -218,7 +222,7 @@ describe('losing access during a drive', () => {
     expect(isGpsOn(phone)).toBe(false);
   });
 
-  it('fails the trip at the next launch, even hours after Android killed the process for it', async () => {
+  it('fails the trip at a launch 2 h after the revocation', async () => {
     const phone = await createPhone();
     await playTrace(phone, (trace) => trace.moveStraight(2000));
 
@@ -230,7 +234,7 @@ describe('losing access during a drive', () => {
     expect(await phone.listTrips()).toMatchObject([{ status: 'failed' }]);
   });
 
-  it('keeps the score of a trip whose car was already parked', async () => {
+  it('scores the trip when the revocation follows the final stop', async () => {
     const phone = await createPhone();
     await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(60));
 
@@ -242,7 +246,7 @@ describe('losing access during a drive', () => {
     expect(await phone.listTrips()).toMatchObject([{ status: 'scored' }]);
   });
 
-  it('keeps a failed manual drive however short', async () => {
+  it('saves a failed manual drive of 200 m', async () => {
     const phone = await createWhileUsingPhone();
     await phone.services.recorder.startManualDrive();
     await playTrace(phone, (trace) => trace.moveStraight(200));
@@ -254,9 +258,9 @@ describe('losing access during a drive', () => {
   });
 });
 
-describe('signing out', () => {
-  it('ends all tracking', async () => {
-    const phone = await createOpenPhone();
+describe('signOut', () => {
+  it('removes all subscriptions and stored fixes', async () => {
+    const phone = await createForegroundPhone();
     await playTrace(phone, (trace) => trace.moveStraight(2000));
 
     await phone.services.account.signOut();

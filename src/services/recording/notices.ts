@@ -1,7 +1,7 @@
 import type { DetectionContext } from './detection/detectionState';
 import type { Drive } from './detection/drive';
 
-/** A message that stays in the app until the user dismisses it. */
+/** A message that the app displays until it is dismissed. */
 export type RecordingNotice =
   'permissionRevoked' | 'gpsRefused' | 'notificationsOff';
 
@@ -21,8 +21,8 @@ export const NO_NOTICES: NoticeState = {
   hasOfferedNotifications: false,
 };
 
-/** What one event did. */
-interface EventFacts {
+/** The results of one event that determine notices and alerts. */
+interface EventOutcome {
   context: DetectionContext;
   drive: Drive | null;
   isRevoked: boolean;
@@ -34,22 +34,22 @@ interface EventFacts {
 
 export function updateNotices(
   previous: NoticeState,
-  facts: EventFacts,
+  outcome: EventOutcome,
 ): { notices: NoticeState; alerts: RecorderAlert[] } {
-  const { context, drive } = facts;
+  const { context, drive } = outcome;
   const isSaverForced =
     context.isBatteryLow &&
     drive?.phase === 'recording' &&
     drive.selectedMode !== 'saver';
   const alerts: RecorderAlert[] = [];
-  if (facts.isRevoked) alerts.push('permissionRevoked');
-  if (facts.isRefused && previous.notice !== 'gpsRefused')
+  if (outcome.isRevoked) alerts.push('permissionRevoked');
+  if (outcome.isRefused && previous.notice !== 'gpsRefused')
     alerts.push('gpsRefused');
   if (isSaverForced && !previous.hasAnnouncedLowBattery)
     alerts.push('lowBattery');
-  if (facts.hasLostStandby) alerts.push('standbyLost');
+  if (outcome.hasLostStandby) alerts.push('standbyLost');
 
-  const notice = selectNotice(previous, facts);
+  const notice = selectNotice(previous, outcome);
   const notices = {
     notice,
     hasAnnouncedLowBattery:
@@ -63,19 +63,19 @@ export function updateNotices(
 
 function selectNotice(
   { notice, hasOfferedNotifications }: NoticeState,
-  facts: EventFacts,
+  outcome: EventOutcome,
 ): RecordingNotice | null {
-  if (facts.isRevoked) return 'permissionRevoked';
-  if (facts.isRefused) return 'gpsRefused';
+  if (outcome.isRevoked) return 'permissionRevoked';
+  if (outcome.isRefused) return 'gpsRefused';
 
-  const { canAskToNotify, isDetectionOn } = facts.context;
-  if (notice === 'gpsRefused' && facts.hasGpsStarted) return null;
-  if (notice === 'notificationsOff' && !canAskToNotify) return null;
-  // Notifications first matter once drives end by themselves and there is a score to announce.
+  const { canRequestNotifications, isDetectionOn } = outcome.context;
+  if (notice === 'gpsRefused' && outcome.hasGpsStarted) return null;
+  if (notice === 'notificationsOff' && !canRequestNotifications) return null;
+  // The notification permission is requested after the first saved trip, when it first has a use.
   const shouldOffer =
-    facts.hasSavedTrip &&
+    outcome.hasSavedTrip &&
     isDetectionOn &&
-    canAskToNotify &&
+    canRequestNotifications &&
     !hasOfferedNotifications;
   return notice ?? (shouldOffer ? 'notificationsOff' : null);
 }

@@ -10,7 +10,7 @@ import type {
   EndedDrive,
   Transition,
 } from './detection/detectionState';
-import { replayFixes, withProgress, type Drive } from './detection/drive';
+import { replayFixes, applyProgress, type Drive } from './detection/drive';
 import { buildRecordedTrip } from './detection/driveTrack';
 import { updateSubscriptions } from './locationSubscriptions';
 import { updateNotices, type RecorderAlert } from './notices';
@@ -42,9 +42,9 @@ interface EventRequest {
 }
 
 /**
- * Loads the state, applies one event and stores the result. The process may die
- * between any two writes: fixes are logged first, and a trip is saved, by id,
- * before the state forgets its drive.
+ * Loads the state, applies `event` and stores the result. The process can terminate between
+ * any two writes, so fixes are stored first, and each trip is saved idempotently before its
+ * drive is removed from the state.
  */
 export async function processEvent(
   dependencies: EventDependencies,
@@ -64,7 +64,7 @@ export async function processEvent(
     event,
     context,
   );
-  // iOS suspends the app soon after GPS stops, so the trips are saved before it does.
+  // `saveTrips` precedes `stopGps`, after which iOS can suspend the process.
   const savedTrips = await saveTrips(
     dependencies,
     userId,
@@ -166,7 +166,7 @@ async function applyAndLogEvent(
     await listDriveFixes(repository, userId, drive),
   );
   return applyEvent(
-    { ...state, drive: withProgress(drive, progress) },
+    { ...state, drive: applyProgress(drive, progress) },
     event,
     context,
   );

@@ -17,7 +17,7 @@ export interface ContextSources {
   systemPermissions: SystemPermissions;
 }
 
-/** Polls every source, since neither a revocation nor a falling battery sends a reliable event. */
+/** Polls `sources`, because the OS sends no reliable event for a revocation or a battery level change. */
 export async function readDetectionContext(
   sources: ContextSources,
 ): Promise<DetectionContext> {
@@ -34,7 +34,7 @@ export async function readDetectionContext(
     isDetectionPaused: preferences.autoDetect && blocker === 'locationOff',
     canLocate: blocker === null || blocker === 'background',
     canLocateInBackground: blocker === null,
-    canAskToNotify: permissions.notifications === 'undetermined',
+    canRequestNotifications: permissions.notifications === 'undetermined',
     isBatteryLow:
       battery.level !== null &&
       battery.level < LOW_BATTERY_LEVEL &&

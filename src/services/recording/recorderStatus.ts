@@ -11,7 +11,7 @@ export interface LiveDrive {
   startedAt: number;
   distanceM: number;
   mode: TrackingMode;
-  /** The battery, not the user's setting, chose `mode`. */
+  /** True when a low battery level overrides the `trackingMode` preference. */
   isSaverForced: boolean;
   /** Null until the first accurate fix. */
   position: TrackPoint | null;
@@ -20,7 +20,7 @@ export interface LiveDrive {
 export interface RecorderStatus {
   /** The drive that is being recorded; null while idle or confirming. */
   drive: LiveDrive | null;
-  /** The setting is off, or a permission that it needs is missing. */
+  /** True when `autoDetect` is off or a required permission is missing. */
   isDetectionOff: boolean;
   notice: RecordingNotice | null;
 }

@@ -9,7 +9,7 @@ import {
   listNotificationTitles,
   playTrace,
   recordTrips,
-  settleTrips,
+  listTripsAfterTimeouts,
 } from './testing/scenarios';
 
 function listIntervalsS({ points }: TripDetail): number[] {
@@ -49,7 +49,7 @@ describe('tracking modes', () => {
     ['balanced', { intervalMs: 5000, distanceM: 25 }],
     ['saver', { intervalMs: 15_000, distanceM: 100 }],
   ] as const)(
-    'asks the OS for the intervals of %s mode',
+    'passes the intervals of %s mode to startGps',
     async (trackingMode, expectedOptions) => {
       const phone = await createPhone({ preferences: { trackingMode } });
 
@@ -79,7 +79,7 @@ describe('tracking modes', () => {
 });
 
 describe('a low battery', () => {
-  it('forces saver mode at once, and leaves the setting unchanged', async () => {
+  it('forces saver mode immediately without changing trackingMode', async () => {
     const phone = await createPhone({ preferences: { trackingMode: 'high' } });
     await playTrace(phone, (trace) => trace.moveStraight(1500));
 
@@ -93,7 +93,7 @@ describe('a low battery', () => {
     expect(await phone.services.preferences.getPreferences()).toMatchObject({
       trackingMode: 'high',
     });
-    const intervalsS = listIntervalsS((await settleTrips(phone))[0]);
+    const intervalsS = listIntervalsS((await listTripsAfterTimeouts(phone))[0]);
     expect([intervalsS[50], intervalsS.at(-3)]).toEqual([1, 15]);
   });
 
@@ -101,7 +101,7 @@ describe('a low battery', () => {
     ['at exactly 15%', { level: 0.15 }],
     ['while charging', { level: 0.05, isCharging: true }],
     ['when the level is unknown', { level: null }],
-  ])('is not assumed %s', async (_name, battery) => {
+  ])('does not force saver mode %s', async (_name, battery) => {
     const phone = await createPhone();
     phone.platform.battery.updateValue(battery);
 
@@ -113,7 +113,7 @@ describe('a low battery', () => {
     });
   });
 
-  it('is announced once for all the drives of one discharge', async () => {
+  it('sends one notification for two drives in one discharge', async () => {
     const phone = await createPhone();
     phone.platform.battery.updateValue({ level: 0.1 });
 
@@ -123,7 +123,7 @@ describe('a low battery', () => {
     expect(countBatteryNotifications(phone)).toBe(1);
   });
 
-  it('is announced again after a charge', async () => {
+  it('sends another notification after a recharge', async () => {
     const phone = await createPhone();
 
     for (const level of [0.1, 0.9, 0.1]) {

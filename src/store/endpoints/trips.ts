@@ -1,28 +1,24 @@
 import type { AppServices } from '@/services/createServices';
-import type { SyncResult, SyncStatus } from '@/services/sync/SyncService';
+import type { SyncStatus } from '@/services/sync/SyncService';
 import type { Trip, TripDetail } from '@/services/trips/Trip';
 import type { TripCursor } from '@/services/trips/TripRepository';
 
-import { appApi, defineMutation, defineQuery } from '../appApi';
+import { appApi, defineQuery } from '../appApi';
 
 const PAGE_SIZE = 50;
 
 export const {
-  useDeleteTripMutation,
   useGetSyncStatusQuery,
   useGetTripQuery,
   useListTripsInfiniteQuery,
-  useRenameTripMutation,
-  useSetTripExcludedMutation,
-  useSyncNowMutation,
 } = appApi.injectEndpoints({
   endpoints: (build) => ({
     listTrips: build.infiniteQuery<Trip[], void, TripCursor | null>({
-      ...defineMutation<Trip[], { pageParam: TripCursor | null }>(
+      ...defineQuery<Trip[], { pageParam: TripCursor | null }>(
+        ['trips'],
         ({ trips }, { pageParam }) =>
           trips.listTrips({ limit: PAGE_SIZE, before: pageParam ?? undefined }),
       ),
-      providesTags: ['trips'],
       infiniteQueryOptions: {
         initialPageParam: null,
         getNextPageParam(page) {
@@ -31,7 +27,7 @@ export const {
           return { id, startedAt };
         },
       },
-      // RTK Query ignores an invalidation while a page loads, and any page may be affected.
+      // RTK Query ignores an invalidation while a page is loading, so it is repeated afterwards.
       async onQueryStarted(_argument, { dispatch, extra, queryFulfilled }) {
         let isStale = false;
         const unsubscribe = (extra as AppServices).changes.subscribe(
@@ -48,22 +44,8 @@ export const {
       ...defineQuery(['trips'], ({ trips }, id: string) => trips.getTrip(id)),
       keepUnusedDataFor: 0,
     }),
-    renameTrip: build.mutation<void, { id: string; label: string }>(
-      defineMutation(({ trips }, { id, label }) => trips.renameTrip(id, label)),
-    ),
-    setTripExcluded: build.mutation<void, { id: string; isExcluded: boolean }>(
-      defineMutation(({ trips }, { id, isExcluded }) =>
-        trips.setTripExcluded(id, isExcluded),
-      ),
-    ),
-    deleteTrip: build.mutation<void, string>(
-      defineMutation(({ trips }, id) => trips.deleteTrip(id)),
-    ),
     getSyncStatus: build.query<SyncStatus, void>(
       defineQuery(['sync'], ({ sync }) => sync.getStatus()),
-    ),
-    syncNow: build.mutation<SyncResult, void>(
-      defineMutation(({ sync }) => sync.syncNow()),
     ),
   }),
 });

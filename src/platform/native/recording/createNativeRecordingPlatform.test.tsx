@@ -54,33 +54,36 @@ describe('permissions', () => {
     [{ granted: true, canAskAgain: true }, 'granted'],
     [{ granted: false, canAskAgain: true }, 'undetermined'],
     [{ granted: false, canAskAgain: false }, 'denied'],
-  ])('reads %j as %s', async (response, expectedState) => {
-    stubPermissions(response);
+  ])(
+    'maps the response %j to the state %s',
+    async (response, expectedState) => {
+      stubPermissions(response);
 
-    expect((await systemPermissions.getStatus()).background).toBe(
-      expectedState,
-    );
-  });
+      expect((await systemPermissions.getStatus()).background).toBe(
+        expectedState,
+      );
+    },
+  );
 
   it.each([
     [{ ios: { scope: 'always', accuracy: 'reduced' } }, false],
     [{ ios: { scope: 'always', accuracy: 'full' } }, true],
     [{ android: { accuracy: 'coarse' } }, false],
     [{ android: { accuracy: 'fine' } }, true],
-  ] as const)('reads the precision of %j as %s', async (details, isPrecise) => {
+  ] as const)('maps %j to isPrecise %s', async (details, isPrecise) => {
     stubPermissions({ granted: true, ...details });
 
     expect(await systemPermissions.getStatus()).toMatchObject({ isPrecise });
   });
 });
 
-describe('the battery', () => {
+describe('battery', () => {
   it.each([
     [-1, Battery.BatteryState.UNKNOWN, { level: null, isCharging: false }],
     [0.1, Battery.BatteryState.UNPLUGGED, { level: 0.1, isCharging: false }],
     [0.1, Battery.BatteryState.CHARGING, { level: 0.1, isCharging: true }],
   ])(
-    'reads level %d in state %i',
+    'maps batteryLevel %d and batteryState %i to %j',
     async (batteryLevel, batteryState, expectedState) => {
       jest
         .mocked(Battery.getPowerStateAsync)
@@ -101,7 +104,7 @@ describe('motion', () => {
     [['walking'], High, 'other'],
     [['unknown'], High, 'unknown'],
   ])(
-    'reports %j with confidence %i as %s',
+    'maps %j with confidence %i to %s',
     async (detectedTypes, confidence, expectedActivity) => {
       const listener = jest.fn();
       await motion.watchActivity(listener);
@@ -124,7 +127,7 @@ describe('motion', () => {
 describe('notifications', () => {
   const notification = { title: 'Title', body: 'Body', tripId: 'trip-1' };
 
-  it('shows one at once on its channel, with the trip to open', async () => {
+  it('schedules an immediate notification with channelId and tripId', async () => {
     stubPermissions({ granted: true });
 
     await notifications.showNotification(notification);
@@ -135,7 +138,7 @@ describe('notifications', () => {
     });
   });
 
-  it('schedules none without the permission', async () => {
+  it('schedules no notification without the permission', async () => {
     stubPermissions({ granted: false });
 
     await notifications.showNotification(notification);
@@ -143,7 +146,7 @@ describe('notifications', () => {
     expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
   });
 
-  it('reports the tap that launched the app, and clears it', () => {
+  it('emits and clears the last notification response on subscription', () => {
     const response = {
       notification: { request: { content: { data: { tripId: 'trip-1' } } } },
     };

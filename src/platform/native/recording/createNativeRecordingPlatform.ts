@@ -37,7 +37,8 @@ function toMotionActivity({
   }: Location.MotionActivityState): boolean =>
     detected && confidence !== Location.MotionActivityConfidence.Low;
   const { automotive, stationary, walking, running, cycling } = activities;
-  // iOS reports a car that is standing as both, and that should neither start nor end a drive.
+  // iOS reports a stopped vehicle as both `automotive` and `stationary`, which must not start or
+  // end a drive.
   if (isReported(automotive))
     return stationary.detected ? 'unknown' : 'automotive';
   return [stationary, walking, running, cycling].some(isReported)
@@ -54,7 +55,8 @@ const motion: MotionService = {
   },
 };
 
-// Android rejects both calls when the activity is gone, and then there is no screen to keep on.
+// Android rejects both calls after the activity is destroyed; the rejection has no effect on the
+// screen.
 const keepAwake: KeepAwakeService = {
   keepScreenOn() {
     activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => undefined);

@@ -7,7 +7,10 @@ import type {
   LocationListener,
 } from '@/platform/recording';
 
-/** The OS stores these names, so renaming one orphans its task on existing phones. */
+/**
+ * The OS persists task names, so a rename leaves the previous task registered on existing
+ * installations.
+ */
 export const LOCATION_TASKS = {
   gps: 'fairmile.gps',
   standby: 'fairmile.standby',
@@ -53,12 +56,12 @@ function toFixesEvent({
 }
 
 /**
- * Call at module scope, in the same tick that creates the services: the OS can
- * start the bundle for a task alone, with no component mounted.
+ * Call at module scope, in the same tick as `createServices`: the OS can load the bundle for a
+ * task without mounting a component.
  */
 export function defineLocationTasks(): void {
   defineTask(LOCATION_TASKS.gps, toFixesEvent);
-  // Android gives each fix to only one of the two tasks, whichever sees it first.
+  // Android deduplicates fixes across tasks, so either task can receive a given fix.
   defineTask(LOCATION_TASKS.standby, toFixesEvent);
   defineTask<{ eventType: GeofencingEventType }>(
     LOCATION_TASKS.geofence,

@@ -67,7 +67,7 @@ afterEach(() => jest.clearAllMocks());
 describe('on Android', () => {
   beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
 
-  it('asks for timed fixes with no distance filter, and no service that the background could not start', async () => {
+  it('requests timeInterval with distanceInterval 0 and no foreground service', async () => {
     await nativeLocation.startGps(GPS_OPTIONS);
 
     expect(getStartedOptions()).toEqual({
@@ -77,7 +77,7 @@ describe('on Android', () => {
     });
   });
 
-  it('runs GPS in a service when given a notification', async () => {
+  it('passes serviceNotification as the foregroundService option', async () => {
     await nativeLocation.startGps({
       ...GPS_OPTIONS,
       serviceNotification: NOTIFICATION,
@@ -89,7 +89,7 @@ describe('on Android', () => {
     });
   });
 
-  it('runs standby as a second task that owns the service and does not use GPS', async () => {
+  it('starts the standby task with Accuracy.Lowest and a foreground service', async () => {
     await nativeLocation.startStandby(NOTIFICATION);
 
     expect(Location.startLocationUpdatesAsync).toHaveBeenCalledWith(
@@ -105,7 +105,7 @@ describe('on Android', () => {
 describe('on iOS', () => {
   beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'ios'));
 
-  it('asks for a distance filter that never pauses', async () => {
+  it('requests distanceInterval with pausesUpdatesAutomatically false', async () => {
     await nativeLocation.startGps(GPS_OPTIONS);
 
     expect(getStartedOptions()).toEqual({
@@ -117,7 +117,7 @@ describe('on iOS', () => {
     });
   });
 
-  it('has no standby', async () => {
+  it('registers no standby task', async () => {
     await nativeLocation.startStandby(NOTIFICATION);
 
     expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
@@ -126,7 +126,7 @@ describe('on iOS', () => {
 });
 
 describe('subscriptions', () => {
-  it('registers one geofence that reports exits', async () => {
+  it('registers one geofence with notifyOnExit', async () => {
     await nativeLocation.startGeofence({ lat: 51.5, lon: -0.1 }, 150);
 
     expect(Location.startGeofencingAsync).toHaveBeenCalledWith(
@@ -160,7 +160,7 @@ describe('subscriptions', () => {
     },
   );
 
-  it('gives no position when the library rejects', async () => {
+  it('resolves getCurrentPosition to null when expo-location rejects', async () => {
     jest
       .mocked(Location.getCurrentPositionAsync)
       .mockRejectedValue(new Error('Current location is unavailable'));
@@ -169,9 +169,9 @@ describe('subscriptions', () => {
   });
 });
 
-describe('the tasks', () => {
+describe('background tasks', () => {
   it.each([LOCATION_TASKS.gps, LOCATION_TASKS.standby])(
-    '%s waits for the listener to take its fixes',
+    '%s awaits the listener with the converted fixes',
     async (taskName) => {
       expect(await runTask(taskName, { locations: [NATIVE_LOCATION] })).toEqual(
         [
@@ -196,13 +196,13 @@ describe('the tasks', () => {
   it.each([
     [Location.GeofencingEventType.Exit, 'geofenceExit'],
     [Location.GeofencingEventType.Enter, 'wakeUp'],
-  ])('report geofence event %i as %s', async (eventType, kind) => {
+  ])('maps geofence event type %i to %s', async (eventType, kind) => {
     expect(await runTask(LOCATION_TASKS.geofence, { eventType })).toEqual([
       { kind },
     ]);
   });
 
-  it('wake the recorder on an error, so that it checks the permissions', async () => {
+  it('maps a task error to a wakeUp event', async () => {
     expect(
       await runTask(LOCATION_TASKS.gps, null, {
         code: 1,

@@ -17,10 +17,13 @@ import {
 
 const STANDBY_INTERVAL_MS = 5 * 60_000;
 
-/** Android may deliver a fix slightly early, and the recorder would then skip to the next. */
+/** Android can deliver a fix before `timeInterval` has elapsed, and sampling would then discard it. */
 const ANDROID_INTERVAL_MARGIN = 1.05;
 
-/** Stopping an unregistered task throws, as does every geofencing call on Android after a revocation. */
+/**
+ * Uses TaskManager, because expo-location's stop functions throw for an unregistered task and,
+ * on Android, after a revocation.
+ */
 async function unregisterTask(taskName: string): Promise<void> {
   if (await TaskManager.isTaskRegisteredAsync(taskName)) {
     await TaskManager.unregisterTaskAsync(taskName);
@@ -41,7 +44,8 @@ function getAndroidOptions({
   return {
     accuracy: Location.Accuracy.High,
     timeInterval: Math.round(intervalMs * ANDROID_INTERVAL_MARGIN),
-    // The default is 50 m. Timers pause in the background, so only fixes can end a parked drive.
+    // The default of 50 m yields no fixes when parked, and Android pauses JavaScript timers in the
+    // background.
     distanceInterval: 0,
     ...(serviceNotification && {
       foregroundService: toServiceOptions(serviceNotification),
@@ -57,7 +61,7 @@ function getIosOptions({
     distanceInterval: distanceM,
     activityType: Location.ActivityType.AutomotiveNavigation,
     pausesUpdatesAutomatically: false,
-    // Without the indicator, iOS may suspend an app that uses a distance filter.
+    // Without the indicator, iOS can suspend an app that sets `distanceInterval`.
     showsBackgroundLocationIndicator: true,
   };
 }
@@ -65,7 +69,7 @@ function getIosOptions({
 export const nativeLocation: LocationService = {
   setListener: setLocationListener,
 
-  // Both systems reject when permission is missing or their own timeout passes.
+  // `getCurrentPositionAsync` rejects without the permission and after the system's timeout.
   getCurrentPosition: () =>
     Location.getCurrentPositionAsync({
       accuracy: Location.Accuracy.High,

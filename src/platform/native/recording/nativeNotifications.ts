@@ -14,7 +14,7 @@ export function createNotificationChannel(): Promise<unknown> {
 }
 
 export function createNativeNotifications(): NotificationService {
-  // Without a handler, nothing is shown while the app is open.
+  // Without a handler, expo-notifications suppresses notifications in the foreground.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -26,7 +26,7 @@ export function createNativeNotifications(): NotificationService {
 
   return {
     async showNotification({ title, body, tripId }) {
-      // iOS rejects a notification from an app that is not authorised.
+      // iOS rejects `scheduleNotificationAsync` without the permission.
       if (!(await Notifications.getPermissionsAsync()).granted) return;
       await createNotificationChannel();
       await Notifications.scheduleNotificationAsync({

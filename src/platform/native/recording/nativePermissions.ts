@@ -9,7 +9,10 @@ import type {
 
 import { createNotificationChannel } from './nativeNotifications';
 
-/** Android reports "denied" for a permission that it will still prompt for. */
+/**
+ * Uses `canAskAgain`, because Android reports the status "denied" for a permission that it can
+ * still prompt for.
+ */
 function toPermissionState({
   granted,
   canAskAgain,
@@ -26,7 +29,7 @@ const REQUEST_BY_KIND: Record<PermissionKind, () => Promise<unknown>> = {
   background: () => Location.requestBackgroundPermissionsAsync(),
   motion: () => Location.requestMotionActivityPermissionsAsync(),
   async notifications() {
-    // Android 13 shows no prompt before the app has a channel.
+    // Android 13 shows the permission prompt only after a notification channel exists.
     await createNotificationChannel();
     await Notifications.requestPermissionsAsync({ ios: { allowAlert: true } });
   },

@@ -40,14 +40,14 @@ function createContext(
     isDetectionPaused: false,
     canLocate: true,
     canLocateInBackground: true,
-    canAskToNotify: false,
+    canRequestNotifications: false,
     isBatteryLow: false,
     isForeground: false,
     createId: () => 'drive',
   };
 }
 
-/** Passes the state through JSON after each event, as the death of the process does. */
+/** Serializes the state to JSON after each event, to simulate a process restart. */
 function detectTrips(
   rawFixes: LocationFix[],
   mode: TrackingMode,
@@ -114,7 +114,7 @@ function addNoise(
   });
 }
 
-/** Walks, drives, stops and silences in any order. */
+/** Generates sequences of movement, stops and signal loss. */
 const dayArbitrary = fc
   .tuple(
     fc.array(
@@ -123,7 +123,7 @@ const dayArbitrary = fc
         durationS: fc.integer({ min: 5, max: 200 }),
         bearingDeg: fc.integer({ min: 0, max: 359 }),
         stopS: fc.constantFrom(0, 30, 320),
-        silenceS: fc.constantFrom(0, 0, 100, 1000),
+        signalLossS: fc.constantFrom(0, 0, 100, 1000),
       }),
       { minLength: 1, maxLength: 5 },
     ),
@@ -131,17 +131,23 @@ const dayArbitrary = fc
   )
   .map(([legs, noises]) => {
     const trace = createTrace();
-    for (const { speedKmh, durationS, bearingDeg, stopS, silenceS } of legs) {
+    for (const {
+      speedKmh,
+      durationS,
+      bearingDeg,
+      stopS,
+      signalLossS,
+    } of legs) {
       trace
         .moveStraight((speedKmh * durationS) / 3.6, speedKmh, bearingDeg)
         .stayParked(stopS)
-        .loseSignal(silenceS);
+        .loseSignal(signalLossS);
     }
     return addNoise(trace.fixes, noises);
   });
 
-describe('the drive detector, on any day', () => {
-  it('stores only accurate, finite points that keep both intervals of the mode', () => {
+describe('applyEvent with arbitrary traces', () => {
+  it('stores only accurate, finite points that satisfy both sampling intervals', () => {
     fc.assert(
       fc.property(dayArbitrary, modeArbitrary, (fixes, mode) => {
         for (const { points } of detectTrips(fixes, mode).trips) {
@@ -163,7 +169,7 @@ describe('the drive detector, on any day', () => {
     );
   });
 
-  it('gives trips that do not overlap in time', () => {
+  it('produces trips that do not overlap in time', () => {
     fc.assert(
       fc.property(dayArbitrary, modeArbitrary, (fixes, mode) => {
         const times = detectTrips(fixes, mode).trips.flatMap((trip) => [
@@ -188,7 +194,7 @@ describe('the drive detector, on any day', () => {
     );
   });
 
-  it('finds the same trips however the fixes are batched', () => {
+  it('produces the same trips for every batch size', () => {
     fc.assert(
       fc.property(
         dayArbitrary,
@@ -205,8 +211,8 @@ describe('the drive detector, on any day', () => {
   });
 });
 
-describe('the drive detector', () => {
-  it('finds no trip in a noisy walk', () => {
+describe('applyEvent', () => {
+  it('produces no trip from a noisy trace at 5 km/h', () => {
     const walk = createTrace().moveStraight(1200, 5).fixes;
     fc.assert(
       fc.property(noiseArbitrary, modeArbitrary, (noises, mode) => {
@@ -216,7 +222,7 @@ describe('the drive detector', () => {
     );
   });
 
-  it('adds no distance and no time while a parked phone scatters within its accuracy', () => {
+  it('adds no distance or duration for stationary noise within accuracyM', () => {
     const drive = createTrace().moveStraight(3000);
     const driveFixCount = drive.fixes.length;
     const { fixes } = drive.stayParked(900);

@@ -22,7 +22,7 @@ import {
   updateState,
 } from './transitions';
 
-/** The drive detector: idle, confirming, recording. Pure, apart from `context.createId`. */
+/** Reduces `state` by one `event`. The function is pure, except for calls to `context.createId`. */
 export function applyEvent(
   state: DetectionState,
   event: DetectionEvent,
@@ -33,7 +33,7 @@ export function applyEvent(
   if (event.kind === 'fixes') {
     for (const fix of event.fixes) step = applyFix(step, fix, context);
   }
-  step = failIfCutOff(step, context);
+  step = failIfRevokedWhileMoving(step, context);
   step = closeIfExpired(step, context.now);
   step = applySignal(step, event, context);
   step = applyPermissions(step, context);
@@ -55,13 +55,14 @@ function applyFix(
       : step;
   }
 
-  // A fix outside the geofence stands in for an exit that the OS reports late or never.
-  const hasLeft =
+  // A fix outside `GEOFENCE_RADIUS_M` opens a drive, because the OS can delay or omit the exit
+  // event.
+  const isOutsideGeofence =
     state.parkedFix !== null &&
     fix.ts > state.closedTs &&
     isAccurate(fix) &&
     getDistanceM(state.parkedFix, fix) > GEOFENCE_RADIUS_M + fix.accuracyM;
-  if (!hasLeft || !context.isDetectionOn) return step;
+  if (!isOutsideGeofence || !context.isDetectionOn) return step;
   const drive = { ...createDrive(state, fix.ts, context), afterTs: fix.ts - 1 };
   return updateState(step, { drive: addFix(drive, fix) });
 }
@@ -114,7 +115,10 @@ function applyActivity(
   return updateState(step, { drive: { ...state.drive, nonAutomotiveSince } });
 }
 
-/** Takes over a drive that is under way, but not a walk to the car. */
+/**
+ * Converts the open drive to `source: 'manual'` if it has reached `DRIVING_SPEED_MPS`;
+ * otherwise opens a new drive.
+ */
 function startManualDrive(
   step: Transition,
   isGuided: boolean,
@@ -122,11 +126,11 @@ function startManualDrive(
 ): Transition {
   if (!context.canLocate) return step;
   const current = step.state.drive;
-  const isUnderWay =
+  const isInProgress =
     current &&
     !current.isSuppressed &&
     (current.phase === 'recording' || current.progress.drivingAt > 0);
-  if (isUnderWay) {
+  if (isInProgress) {
     return updateState(step, {
       drive: { ...current, phase: 'recording', source: 'manual', isGuided },
     });
@@ -152,18 +156,27 @@ function endManually(step: Transition, { now }: DetectionContext): Transition {
   return updateState(closeDrive(step, now), { suppressedUntil });
 }
 
-function isAllowed(drive: Drive, context: DetectionContext): boolean {
+function hasRequiredPermission(
+  drive: Drive,
+  context: DetectionContext,
+): boolean {
   if (drive.phase === 'confirming') return context.isDetectionOn;
   return drive.needsBackground
     ? context.canLocateInBackground
     : context.canLocate;
 }
 
-/** Android kills the process on a revocation, so it can be noticed long after the deadline. */
-function failIfCutOff(step: Transition, context: DetectionContext): Transition {
+/**
+ * Runs before `closeIfExpired`: Android kills the process on a revocation, so the next event
+ * can arrive after the deadline.
+ */
+function failIfRevokedWhileMoving(
+  step: Transition,
+  context: DetectionContext,
+): Transition {
   const { drive } = step.state;
   const wasMoving = drive?.progress.stopFix === null;
-  return wasMoving && !isAllowed(drive, context)
+  return wasMoving && !hasRequiredPermission(drive, context)
     ? closeDrive(step, context.now, true)
     : step;
 }
@@ -174,10 +187,10 @@ function applyPermissions(
 ): Transition {
   const { drive } = previousStep.state;
   const step =
-    drive && !isAllowed(drive, context)
+    drive && !hasRequiredPermission(drive, context)
       ? closeDrive(previousStep, context.now, true)
       : previousStep;
-  // Nothing watches the parked position while detection is off, so it would go stale.
+  // Without `isDetectionOn` no geofence is registered, so `parkedFix` would become stale.
   return context.isDetectionOn ? step : updateState(step, { parkedFix: null });
 }
 

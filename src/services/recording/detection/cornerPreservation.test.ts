@@ -4,7 +4,7 @@ import { TEST_ORIGIN } from '@scoring/testing/builders';
 import { preserveCorners } from './cornerPreservation';
 import { SAMPLING_BY_MODE } from './thresholds';
 
-/** One position every 15 s, each given as `[northM, eastM, bearingDeg]`. */
+/** Creates positions 15 s apart from rows of `[northM, eastM, bearingDeg]`. */
 function createPositions(...rows: [number, number, number][]): TrackPoint[] {
   return rows.map(([northM, eastM, bearingDeg], index) => ({
     ...getDestinationPoint(
@@ -20,7 +20,7 @@ function createPositions(...rows: [number, number, number][]): TrackPoint[] {
 }
 
 describe('preserveCorners', () => {
-  it('gives up a point on a straight road for the one that shows the cross street', () => {
+  it('replaces a collinear point with the position after a corner', () => {
     const positions = createPositions(
       [0, 0, 0],
       [150, 0, 0],

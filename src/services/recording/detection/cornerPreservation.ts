@@ -5,16 +5,16 @@ import {
   type TrackPoint,
 } from '@scoring';
 
-import { areSpacedApart } from './driveProgress';
+import { meetsSamplingIntervals } from './driveProgress';
 import type { Sampling } from './thresholds';
 
-/** Closer positions say the same about the road. */
+/** The minimum distance between candidates, which bounds the size of the search. */
 const MIN_CANDIDATE_SPACING_M = 20;
-/** How many admissible predecessors of each point are compared. */
+/** The number of admissible predecessors that `choosePredecessor` compares. */
 const PREDECESSOR_COUNT = 3;
-/** A deviation within this is GPS noise. */
+/** `getSegmentCost` treats a deviation up to `NOISE_M` as GPS noise. */
 const NOISE_M = 8;
-/** Makes the denser of two equally faithful tracks win. */
+/** Breaks a tie in deviation in favor of the track with more points. */
 const COST_PER_SKIPPED_POSITION = 1;
 
 interface Choice {
@@ -23,10 +23,9 @@ interface Choice {
 }
 
 /**
- * Keeping the first position that meets both intervals skips those near corners,
- * where a car is slow and the hotspots are. This chooses anew between the ends of
- * `track`, by dynamic programming: of all the tracks that meet the intervals, the
- * one whose scored path passes closest to the positions that it leaves out.
+ * Resamples `track` from `positions` by dynamic programming: among the tracks that satisfy
+ * `sampling`, it selects the one with the least squared deviation from the omitted positions.
+ * Greedy sampling omits the positions near corners, where most hotspots are.
  */
 export function preserveCorners(
   track: TrackPoint[],
@@ -50,7 +49,7 @@ export function preserveCorners(
   return points.reverse();
 }
 
-/** Includes every point of `track`, so that one admissible choice always exists. */
+/** The result includes every point of `track`, so at least one sequence satisfies `sampling`. */
 function listCandidates(
   track: TrackPoint[],
   positions: readonly TrackPoint[],
@@ -90,7 +89,11 @@ function choosePredecessor(
   ) {
     const isAdmissible =
       choices[previousIndex].cost < Infinity &&
-      areSpacedApart(candidates[previousIndex], candidates[index], sampling);
+      meetsSamplingIntervals(
+        candidates[previousIndex],
+        candidates[index],
+        sampling,
+      );
     if (!isAdmissible) continue;
     comparedCount++;
     const cost =
@@ -101,12 +104,12 @@ function choosePredecessor(
   return best;
 }
 
-/** The cost of keeping only the first and the last of `points`. */
+/** Returns the cost of omitting all of `points` except the first and the last. */
 function getSegmentCost(points: TrackPoint[]): number {
   const skippedPoints = points.slice(1, -1);
   if (skippedPoints.length === 0) return 0;
   const path = buildTrackPath([points[0], points[points.length - 1]]);
-  // A gap matches no hotspot, so it is as bad as missing the road by the gap's length.
+  // A gap matches no hotspot, so it costs as much as a deviation of `path.distanceM`.
   const gapCost = path.gaps.length > 0 ? path.distanceM ** 2 : 0;
   return skippedPoints.reduce((cost, point) => {
     const deviationM = Math.max(

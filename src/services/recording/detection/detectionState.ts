@@ -7,11 +7,11 @@ import type { Drive } from './drive';
 export interface DetectionState {
   /** Null while idle. */
   drive: Drive | null;
-  /** The centre of the geofence; null until the position is known. */
+  /** The center of the geofence; null until a position is available. */
   parkedFix: LocationFix | null;
-  /** The time of the last fix of the previous drive. */
+  /** The `ts` of the last fix of the previous drive. */
   closedTs: number;
-  /** Movement before this time continues a drive that the user ended. */
+  /** A drive opened before this timestamp has `isSuppressed` set. */
   suppressedUntil: number;
 }
 
@@ -23,29 +23,32 @@ export const IDLE_STATE: DetectionState = {
 };
 
 export type DetectionEvent =
-  /** Cleaned, and in time order. */
+  /** `fixes` must be the output of `cleanFixes`. */
   | { kind: 'fixes'; fixes: LocationFix[] }
   | { kind: 'parkedPosition'; fix: LocationFix }
   | { kind: 'activity'; activity: MotionActivity }
   | { kind: 'manualStart'; isGuided: boolean }
   | { kind: 'geofenceExit' | 'wakeUp' | 'manualEnd' | 'gpsRefused' };
 
-/** The phone and its settings at the time of an event. */
+/** The device state and preferences at the time of an event. */
 export interface DetectionContext {
   now: number;
   selectedMode: TrackingMode;
   isDetectionOn: boolean;
-  /** Only the phone's location switch stands in the way, and it may come back on with the app closed. */
+  /**
+   * True when `autoDetect` is on and only `isLocationEnabled` is false; that can change in the
+   * background.
+   */
   isDetectionPaused: boolean;
   canLocate: boolean;
   canLocateInBackground: boolean;
-  canAskToNotify: boolean;
+  canRequestNotifications: boolean;
   isBatteryLow: boolean;
   isForeground: boolean;
   createId: () => string;
 }
 
-/** A confirmed drive that has ended, and may still be too short to keep. */
+/** A drive that closed in the `recording` phase. `buildRecordedTrip` applies the minimum length. */
 export interface EndedDrive {
   drive: Drive;
   closedAt: number;
@@ -54,6 +57,6 @@ export interface EndedDrive {
 
 export interface Transition {
   state: DetectionState;
-  /** A late batch of fixes can hold several drives. */
+  /** One delayed batch of fixes can close several drives. */
   endedDrives: EndedDrive[];
 }

@@ -21,7 +21,7 @@ import {
   TUNNEL_TIMEOUT_MS,
 } from './thresholds';
 
-/** Leaves room under the server's limit for the origin and the arrival. */
+/** Reserves two of `MAX_TRACK_POINTS` for the origin and the arrival. */
 const MAX_POINT_COUNT = MAX_TRACK_POINTS - 2;
 
 interface ModeChange {
@@ -29,28 +29,28 @@ interface ModeChange {
   mode: TrackingMode;
 }
 
-/** One period with GPS on. */
+/** The state of one continuous GPS subscription. */
 export interface Drive {
   id: string;
   phase: 'confirming' | 'recording';
   source: TripSource;
   openedAt: number;
-  /** Only later fixes belong to this drive. */
+  /** Only fixes with `ts > afterTs` belong to this drive. */
   afterTs: number;
   parkedFix: LocationFix | null;
-  /** The user's setting when the drive opened. */
+  /** The `trackingMode` preference at `openedAt`. */
   selectedMode: TrackingMode;
-  /** When a low battery forced saver mode, or stopped forcing it. */
+  /** The changes to and from saver mode that `isBatteryLow` caused. */
   modeChanges: ModeChange[];
-  /** Started from a plan, whose turns Live drive shows. */
+  /** True when the drive was started with a planned route. */
   isGuided: boolean;
-  /** The remainder of a drive that the user ended: it only waits for the next stop. */
+  /** True for movement that continues after `manualEnd`; such a drive never enters `recording`. */
   isSuppressed: boolean;
-  /** Opened with the "always" permission, and fails without it. */
+  /** True when the drive opened with the background permission; its revocation then fails the trip. */
   needsBackground: boolean;
-  /** Opened with detection off, so no standby service is running. */
+  /** True when the drive opened without `isDetectionOn`, and thus without the standby service. */
   needsOwnService: boolean;
-  /** Since when the motion sensor has reported something other than a vehicle. */
+  /** The timestamp from which the motion activity has been `other`. */
   nonAutomotiveSince: number | null;
   progress: DriveProgress;
 }
@@ -72,16 +72,19 @@ function advanceDriveProgress(
   });
 }
 
-export function withProgress(drive: Drive, progress: DriveProgress): Drive {
+export function applyProgress(drive: Drive, progress: DriveProgress): Drive {
   const isConfirmed = progress.meetsStartRule && !drive.isSuppressed;
   return { ...drive, progress, phase: isConfirmed ? 'recording' : drive.phase };
 }
 
 export function addFix(drive: Drive, fix: LocationFix): Drive {
-  return withProgress(drive, advanceDriveProgress(drive, drive.progress, fix));
+  return applyProgress(drive, advanceDriveProgress(drive, drive.progress, fix));
 }
 
-/** Recomputes the progress from `fixes`, which must be in time order, and collects the accurate positions and the track points among them. */
+/**
+ * Recomputes `progress` from `fixes`, which must be sorted by `ts`. `positions` are the
+ * accurate fixes, and `points` the sampled subset.
+ */
 export function replayFixes(
   drive: Drive,
   fixes: readonly LocationFix[],
@@ -98,8 +101,11 @@ export function replayFixes(
   return { progress, points, positions };
 }
 
-/** When silence from the receiver becomes either a tunnel or a stop; null when it cannot be a tunnel. */
-export function getSilenceCheckTime(drive: Drive): number | null {
+/**
+ * The time at which to request a position if no fix arrives; null when the last speed was
+ * below `DRIVING_SPEED_MPS`.
+ */
+export function getFixTimeoutDeadline(drive: Drive): number | null {
   const { position } = drive.progress;
   const mayBeInTunnel =
     drive.phase === 'recording' &&
@@ -108,7 +114,7 @@ export function getSilenceCheckTime(drive: Drive): number | null {
   return mayBeInTunnel ? position.ts + STOP_TIMEOUT_MS : null;
 }
 
-/** When the drive ends unless a later fix shows movement. */
+/** The timestamp at which the drive closes, unless a later fix shows movement. */
 export function getDeadline(drive: Drive): number {
   const { openedAt, progress, nonAutomotiveSince } = drive;
   if (progress.pointCount >= MAX_POINT_COUNT) return openedAt;
@@ -118,11 +124,11 @@ export function getDeadline(drive: Drive): number {
   if (drive.phase === 'confirming') return drivingAt + CONFIRMING_TIMEOUT_MS;
   if (drive.source === 'manual') return movingAt + MANUAL_STOP_TIMEOUT_MS;
 
-  const silenceCheckTime = getSilenceCheckTime(drive);
+  const fixTimeoutDeadline = getFixTimeoutDeadline(drive);
   const tunnelDeadline =
-    silenceCheckTime === null
+    fixTimeoutDeadline === null
       ? 0
-      : silenceCheckTime - STOP_TIMEOUT_MS + TUNNEL_TIMEOUT_MS;
+      : fixTimeoutDeadline - STOP_TIMEOUT_MS + TUNNEL_TIMEOUT_MS;
   const activityDeadline =
     nonAutomotiveSince === null
       ? Infinity

@@ -16,25 +16,25 @@ import {
   type Sampling,
 } from './thresholds';
 
-/** A stopped phone must move this far, beyond the noise, before its speed is believed again. */
+/** The displacement from `stopFix`, in addition to `getNoiseM`, that ends a stop. */
 const STOP_RADIUS_M = 25;
 
-/** A constant-size summary of a drive's fixes. Times are 0 for "never". */
+/** A constant-size summary of a drive's fixes. A timestamp of 0 means that the event has not occurred. */
 export interface DriveProgress {
   firstFix: LocationFix | null;
   lastFix: LocationFix | null;
   speed: SpeedEstimate | null;
-  /** Where the current stop began; null while moving. */
+  /** The first fix of the current stop; null while moving. */
   stopFix: LocationFix | null;
   movingAt: number;
   drivingAt: number;
-  /** The start of the current unbroken run above the driving speed. */
+  /** The timestamp from which the speed has continuously exceeded `DRIVING_SPEED_MPS`. */
   drivingSince: number | null;
   motorizedFixCount: number;
   meetsStartRule: boolean;
   /** The latest accurate fix. */
   position: TrackPoint | null;
-  /** Where the trip ends if only stops and walking follow. */
+  /** The last point of the trip, unless a later fix reaches `resumeSpeedMps`. */
   arrival: TrackPoint | null;
   hasArrived: boolean;
   firstPoint: TrackPoint | null;
@@ -65,7 +65,7 @@ export const INITIAL_PROGRESS: DriveProgress = {
 
 export interface ProgressOptions {
   sampling: Sampling;
-  /** Slower movement after a stop does not extend the trip. */
+  /** After a stop, only a speed of at least `resumeSpeedMps` advances `arrival`. */
   resumeSpeedMps: number;
 }
 
@@ -86,7 +86,7 @@ export function advanceProgress(
     speed,
   };
   if (isAccurate(fix)) next.position = { ...fix, speedMps: speed.speedMps };
-  // While the speed is only carried forward, the phone may have stopped and the fix be noise.
+  // Without `isMeasured`, `speedMps` is the previous estimate and the displacement may be noise.
   const isConclusive = speed.isMeasured || next.stopFix !== null;
   if (isAccurate(fix) && isConclusive && next.position) {
     Object.assign(
@@ -99,7 +99,7 @@ export function advanceProgress(
   return next;
 }
 
-export function areSpacedApart(
+export function meetsSamplingIntervals(
   earlier: TrackPoint,
   later: TrackPoint,
   sampling: Sampling,
@@ -122,7 +122,7 @@ function isImplausibleJump(
   );
 }
 
-/** After a stop the estimate still averages over it, so the reported speed is the better guide. */
+/** `estimatedMps` lags after a stop, because its baseline includes the stop; `fix.speedMps` does not. */
 function getPeakSpeedMps(fix: LocationFix, estimatedMps: number): number {
   return Math.max(fix.speedMps ?? 0, estimatedMps);
 }
@@ -163,7 +163,7 @@ function getArrival(
   if (hasArrived) return {};
   if (!arrival) return { arrival: position, hasArrived: true };
 
-  // The first fix of a stop can come minutes after the stop began.
+  // With a distance filter, `position.ts` can be minutes later than the start of the stop.
   const approachMs =
     (1000 * getDistanceM(arrival, position)) / MAX_WALKING_SPEED_MPS;
   const ts = Math.min(position.ts, Math.round(arrival.ts + approachMs));
@@ -183,7 +183,8 @@ function getTrackExtension(
     stopFix !== null &&
     position.speedMps < MOVING_SPEED_MPS &&
     stepM < STOP_RADIUS_M + getNoiseM(lastPoint, position, speed?.isScattered);
-  if (isDrift || !areSpacedApart(lastPoint, position, sampling)) return {};
+  if (isDrift || !meetsSamplingIntervals(lastPoint, position, sampling))
+    return {};
   return {
     lastPoint: position,
     pointCount: pointCount + 1,
@@ -195,7 +196,8 @@ function meetsStartRule(progress: DriveProgress, fix: LocationFix): boolean {
   const { drivingSince, motorizedFixCount, distanceM, firstFix } = progress;
   if (drivingSince !== null && fix.ts - drivingSince >= CONFIRMING_DURATION_MS)
     return true;
-  // Inaccurate fixes add nothing to the track, but do show that the phone has travelled.
+  // `distanceM` excludes inaccurate fixes, so the displacement from `firstFix` is a second lower
+  // bound.
   const coveredM = Math.max(
     distanceM,
     getDistanceM(firstFix ?? fix, fix) - fix.accuracyM,

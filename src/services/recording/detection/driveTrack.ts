@@ -6,7 +6,7 @@ import type { RecordedTrip } from '@/services/trips/Trip';
 import { preserveCorners } from './cornerPreservation';
 import type { EndedDrive } from './detectionState';
 import { getDriveMode, replayFixes, type Drive } from './drive';
-import { areSpacedApart } from './driveProgress';
+import { meetsSamplingIntervals } from './driveProgress';
 import { isAccurate } from './fixFilter';
 import {
   DRIVING_SPEED_MPS,
@@ -17,8 +17,8 @@ import {
 } from './thresholds';
 
 /**
- * The parked position as a track point, timed as if the car had come from it.
- * The scorer recognises it by its `accuracyM` of 0 and its missing bearing.
+ * Returns `drive.parkedFix` as a track point, with `ts` extrapolated from the speed of
+ * `first`. `buildTrackPath` identifies it by `accuracyM: 0` and `bearingDeg: null`.
  */
 export function findOrigin(drive: Drive, first: TrackPoint): TrackPoint | null {
   const { parkedFix, progress } = drive;
@@ -38,7 +38,10 @@ export function findOrigin(drive: Drive, first: TrackPoint): TrackPoint | null {
   return { ...parkedFix, ts, accuracyM: 0, speedMps: 0, bearingDeg: null };
 }
 
-/** Drops the final stop and any walk after it, and makes the track reach the arrival. */
+/**
+ * Removes the `points` later than `arrival`, and makes `arrival` the last point if the
+ * sampling intervals allow it.
+ */
 function endAtArrival(
   drive: Drive,
   points: TrackPoint[],
@@ -49,14 +52,15 @@ function endAtArrival(
     (point, index) => index === 0 || point.ts <= arrival.ts,
   );
   const [last, beforeLast] = track.slice(-2).reverse();
-  if (areSpacedApart(last, arrival, sampling)) return [...track, arrival];
-  if (beforeLast && areSpacedApart(beforeLast, arrival, sampling)) {
+  if (meetsSamplingIntervals(last, arrival, sampling))
+    return [...track, arrival];
+  if (beforeLast && meetsSamplingIntervals(beforeLast, arrival, sampling)) {
     return [...track.slice(0, -1), arrival];
   }
   return track;
 }
 
-/** Null when the drive is discarded. A failed drive keeps its track, however short. */
+/** Returns null for a drive below the minimum distance or duration, unless `hasFailed` is true. */
 export function buildRecordedTrip(
   { drive, closedAt, hasFailed }: EndedDrive,
   fixes: readonly LocationFix[],

@@ -10,7 +10,7 @@ import {
 
 const MAX_CLOCK_SKEW_MS = 60_000;
 
-/** False for 0,0 and a negative accuracy, with which receivers report that they have no fix. */
+/** Returns false for the coordinates 0,0 and for a negative `accuracyM`; both mark an invalid fix. */
 export function hasValidPosition({
   lat,
   lon,
@@ -28,7 +28,7 @@ export function isAccurate(fix: LocationFix): boolean {
   return fix.accuracyM <= MAX_POINT_ACCURACY_M;
 }
 
-/** The usable fixes in time order, with the most accurate one for each timestamp. */
+/** Returns the valid `fixes` sorted by `ts`, with only the most accurate fix of each timestamp. */
 export function cleanFixes(
   fixes: readonly LocationFix[],
   now: number,
@@ -48,10 +48,13 @@ export function cleanFixes(
     .map(normalizeFix);
 }
 
-/** iOS reports unknown values as negative. Android reports 0, so a bearing needs a speed. */
+/**
+ * An unknown speed or bearing is negative on iOS and 0 on Android, so `bearingDeg` requires a
+ * positive `speedMps`.
+ */
 function normalizeFix(fix: LocationFix): LocationFix {
-  const speedMps = keepInRange(fix.speedMps, MAX_PLAUSIBLE_SPEED_MPS);
-  const bearingDeg = speedMps ? keepInRange(fix.bearingDeg, 360) : null;
+  const speedMps = getValueInRange(fix.speedMps, MAX_PLAUSIBLE_SPEED_MPS);
+  const bearingDeg = speedMps ? getValueInRange(fix.bearingDeg, 360) : null;
   return {
     ...fix,
     lat: roundCoordinate(fix.lat),
@@ -61,11 +64,11 @@ function normalizeFix(fix: LocationFix): LocationFix {
   };
 }
 
-function keepInRange(value: number | null, limit: number): number | null {
+function getValueInRange(value: number | null, limit: number): number | null {
   return value !== null && value >= 0 && value < limit ? value : null;
 }
 
-/** Rounds as a stored track does, so that storing cannot bring two points under the distance interval. */
+/** Rounds to the precision of `encodeTrack`, so that encoding cannot violate `Sampling.distanceM`. */
 function roundCoordinate(degrees: number): number {
   return Math.round(degrees * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
 }

@@ -3,27 +3,27 @@ import type {
   DetectionEvent,
   DetectionState,
 } from './detectionState';
-import { getDeadline, getSilenceCheckTime } from './drive';
+import { getDeadline, getFixTimeoutDeadline } from './drive';
 
 const POSITION_RETRY_MS = 60_000;
 
-/** When to evaluate the state again if no event comes first; null when nothing is pending. */
+/** Returns the timestamp of the next timer-driven `wakeUp` event, or null when no timer is needed. */
 export function getNextCheckTime(
   { drive, parkedFix }: DetectionState,
   { now, isDetectionOn }: DetectionContext,
 ): number | null {
   if (!drive)
     return isDetectionOn && !parkedFix ? now + POSITION_RETRY_MS : null;
-  const silenceCheckTime = getSilenceCheckTime(drive) ?? 0;
+  const fixTimeoutDeadline = getFixTimeoutDeadline(drive) ?? 0;
   return Math.min(
     getDeadline(drive),
-    silenceCheckTime > now ? silenceCheckTime : Infinity,
+    fixTimeoutDeadline > now ? fixTimeoutDeadline : Infinity,
   );
 }
 
 /**
- * One position is needed to place the geofence, and to tell a tunnel from a
- * stop: the distance filter of iOS is silent in both.
+ * Returns true when a one-off position is required: to center the geofence, or to distinguish
+ * signal loss from a stop, since the iOS distance filter delivers no fix in either case.
  */
 export function isPositionNeeded(
   { drive, parkedFix }: DetectionState,
@@ -32,6 +32,6 @@ export function isPositionNeeded(
 ): boolean {
   if (!drive) return isDetectionOn && !parkedFix;
   return (
-    event.kind === 'wakeUp' && now >= (getSilenceCheckTime(drive) ?? Infinity)
+    event.kind === 'wakeUp' && now >= (getFixTimeoutDeadline(drive) ?? Infinity)
   );
 }

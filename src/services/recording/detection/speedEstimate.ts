@@ -2,16 +2,16 @@ import { getDistanceM } from '@scoring';
 
 import type { LocationFix } from '@/platform/recording';
 
-/** Over a shorter time, position noise dominates a derived speed. */
+/** Over an interval below `MIN_BASELINE_MS`, position noise dominates a derived speed. */
 const MIN_BASELINE_MS = 4_000;
 
-/** One fix in three lies outside its reported accuracy; almost none lies twice as far. */
+/** `accuracyM` is a 68% confidence radius; twice that radius contains almost every fix. */
 const ERROR_FACTOR = 2;
 
-/** Indoors and between tall buildings, fixes jump this far whatever accuracy they claim. */
+/** The diameter of multipath error indoors and in urban canyons, regardless of `accuracyM`. */
 const SCATTER_SPAN_M = 120;
 
-/** How far apart two fixes of a motionless phone can lie. */
+/** Returns the maximum expected distance between two fixes of a stationary device. */
 export function getNoiseM(
   first: LocationFix,
   second: LocationFix,
@@ -25,17 +25,20 @@ export function getNoiseM(
 
 export interface SpeedEstimate {
   speedMps: number;
-  /** False when `speedMps` only carries the previous estimate forward. */
+  /** False when `speedMps` is copied from the previous estimate. */
   isMeasured: boolean;
-  /** The latest fix from which the phone has not clearly moved away. */
+  /** The reference fix for derived speeds; it is replaced when the displacement exceeds `getNoiseM`. */
   baseline: LocationFix;
   previousBaseline: LocationFix;
   wasSpeedReported: boolean;
-  /** The fixes jump to and fro by more than their reported accuracy. */
+  /** True while the positions oscillate by more than their `accuracyM`. */
   isScattered: boolean;
 }
 
-/** Scatter begins with a jump back that no reported speed explains, and lasts until the phone leaves its span. */
+/**
+ * Returns true from a reversal of direction without a reported speed until the displacement
+ * exceeds `SCATTER_SPAN_M`.
+ */
 function detectScatter(
   { baseline, previousBaseline, isScattered }: SpeedEstimate,
   fix: LocationFix,
@@ -51,8 +54,8 @@ function detectScatter(
 }
 
 /**
- * Takes the reported speed, or derives one when there is none, and limits it to
- * what the displacement allows: a parked phone can report any speed.
+ * Uses `fix.speedMps`, or derives the speed from the displacement. The result is capped by the
+ * displacement, because a stationary receiver can report a nonzero speed.
  */
 export function estimateSpeed(
   previous: SpeedEstimate | null,
@@ -78,7 +81,8 @@ export function estimateSpeed(
   const isDisplaced =
     distanceM > noiseM && fix.ts - baseline.ts >= MIN_BASELINE_MS;
 
-  // Android's 0 also means "unknown", so it counts only right after a real reading.
+  // Android reports an unknown speed as 0, so 0 is accepted only directly after a nonzero
+  // `speedMps`.
   const reportedMps =
     wasSpeedReported || previous.wasSpeedReported ? fix.speedMps : null;
   const measuredMps =

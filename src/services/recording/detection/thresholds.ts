@@ -19,9 +19,9 @@ export const LOW_BATTERY_LEVEL = 0.15;
 export const GEOFENCE_RADIUS_M = 150;
 export const MAX_ORIGIN_DISTANCE_M = 1_000;
 
-/** A less accurate fix never becomes a track point. */
+/** A fix with a larger `accuracyM` is not stored as a track point. */
 export const MAX_POINT_ACCURACY_M = 50;
-/** A less accurate fix says nothing even about whether the phone is moving. */
+/** A fix with a larger `accuracyM` is also excluded from movement detection. */
 export const MAX_FIX_ACCURACY_M = 200;
 
 export const MOVING_SPEED_MPS = 5 * MPS_PER_KMH;

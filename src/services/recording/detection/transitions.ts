@@ -10,7 +10,7 @@ import type {
 import { getDeadline, type Drive } from './drive';
 import { INITIAL_PROGRESS, type DriveProgress } from './driveProgress';
 
-/** A fix from before GPS was requested is a cached one; older than this, it is from elsewhere. */
+/** The OS first delivers its cached fix; a drive ignores one older than `MAX_CACHED_FIX_AGE_MS`. */
 const MAX_CACHED_FIX_AGE_MS = 30_000;
 
 export function updateState(
@@ -43,7 +43,7 @@ export function createDrive(
   };
 }
 
-/** The latest accurate fix, unless a later and coarser one contradicts it. */
+/** Returns `position`, or `lastFix` when `position` lies outside the accuracy radius of `lastFix`. */
 function findParkedFix({
   position,
   lastFix,

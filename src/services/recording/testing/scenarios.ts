@@ -30,7 +30,7 @@ export function createTrace(): GpsTrace {
   return new GpsTrace(PARKED_FIX, PARKED_FIX.ts);
 }
 
-/** Plays a trace that starts at the phone's position and time. */
+/** Plays the trace that `script` builds from the current position and time of `phone`. */
 export function playTrace(
   phone: SimulatedPhone,
   script: (trace: GpsTrace) => GpsTrace,
@@ -41,7 +41,7 @@ export function playTrace(
   );
 }
 
-/** Delivers each batch, whatever the recorder asked for, at the time of its latest fix. */
+/** Delivers each batch at the `ts` of its latest fix, regardless of the active subscriptions. */
 export async function deliverBatches(
   phone: SimulatedPhone,
   batches: LocationFix[][],
@@ -62,8 +62,8 @@ export function splitIntoBatches(
   );
 }
 
-/** Lets every deadline pass, and gives the trips. */
-export async function settleTrips(
+/** Advances the clock past the longest drive timeout, then lists the trips. */
+export async function listTripsAfterTimeouts(
   phone: SimulatedPhone,
 ): Promise<TripDetail[]> {
   await phone.clock.advanceBy(31 * MINUTE_MS);
@@ -76,10 +76,10 @@ export async function recordTrips(
 ): Promise<TripDetail[]> {
   const phone = await createPhone(options);
   await phone.playFixes(fixes);
-  return settleTrips(phone);
+  return listTripsAfterTimeouts(phone);
 }
 
-/** Each trip's distance, rounded to 0.1 km. */
+/** Returns the distance of each trip, rounded to 0.1 km. */
 export function listDistancesKm(trips: TripDetail[]): number[] {
   return trips.map((trip) => Math.round(trip.distanceM / 100) / 10);
 }
@@ -107,5 +107,5 @@ export async function recordBatches(
 ): Promise<TripDetail[]> {
   const phone = await createPhone();
   await deliverBatches(phone, batches);
-  return settleTrips(phone);
+  return listTripsAfterTimeouts(phone);
 }

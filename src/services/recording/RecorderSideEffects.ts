@@ -15,27 +15,30 @@ import type { EventResult } from './processEvent';
 
 const PREFETCH_SPACING_M = 5_000;
 
-export interface FollowUpDependencies {
+export interface SideEffectDependencies {
   hotspotCache: { prefetchRegionAt(point: LatLon): Promise<void> };
   notifications: NotificationService;
   sync: { syncNow(): Promise<unknown> };
   tripScorer: { scoreTrip(id: string): Promise<Trip | null> };
 }
 
-/** The slow work after a stored event: hotspot downloads, scoring, notifications and sync. */
-export class EventFollowUp {
+/** Runs hotspot downloads, scoring, notifications and sync after `processEvent` has stored the state. */
+export class RecorderSideEffects {
   private prefetchedPosition: LatLon | null = null;
   private pendingPrefetch: Promise<unknown> | null = null;
   private pendingSync: Promise<unknown> | null = null;
 
-  constructor(private readonly dependencies: FollowUpDependencies) {}
+  constructor(private readonly dependencies: SideEffectDependencies) {}
 
-  /** Makes the next event prefetch again, since the last attempt may have been offline. */
+  /**
+   * Forces a prefetch at the next event, since the previous `prefetchRegionAt` may have failed
+   * offline.
+   */
   resetPrefetch(): void {
     this.prefetchedPosition = null;
   }
 
-  /** Waits for the download and the sync that began since the previous call. */
+  /** Awaits the prefetch and the sync that started since the previous call. */
   async waitForTransfers(): Promise<void> {
     const transfers = [this.pendingPrefetch, this.pendingSync];
     this.pendingPrefetch = null;
@@ -59,7 +62,7 @@ export class EventFollowUp {
       const trip = await tripScorer.scoreTrip(id).finally(() => {
         this.pendingSync = sync.syncNow();
       });
-      // A failure has its own alert, and "End drive" opens the trip.
+      // A failed trip is reported through `alerts`, and after `manualEnd` the UI opens the trip.
       if (!trip || hasFailed || event.kind === 'manualEnd') continue;
       await notifications.showNotification({
         ...describeTrip(trip),

@@ -12,7 +12,7 @@ import {
   PARKED_FIX,
   recordBatches,
   recordTrips,
-  settleTrips,
+  listTripsAfterTimeouts,
   splitIntoBatches,
 } from './testing/scenarios';
 
@@ -20,7 +20,7 @@ function listTracks(trips: TripDetail[]): TripDetail['points'][] {
   return trips.map((trip) => trip.points);
 }
 
-describe('faulty delivery', () => {
+describe('duplicate and out-of-order batches', () => {
   it('records the same trip when every batch is delivered twice', async () => {
     const batches = splitIntoBatches(createFiveKmFixes(), 20);
 
@@ -52,11 +52,11 @@ describe('faulty delivery', () => {
     const phone = await createPhone();
     const fixes = createFiveKmFixes();
     await phone.playFixes(fixes);
-    await settleTrips(phone);
+    await listTripsAfterTimeouts(phone);
 
     await deliverBatches(phone, [fixes]);
 
-    expect(await settleTrips(phone)).toHaveLength(1);
+    expect(await listTripsAfterTimeouts(phone)).toHaveLength(1);
   });
 
   it.each([
@@ -85,7 +85,7 @@ describe('faulty delivery', () => {
     },
   );
 
-  it('drops a fix stamped 90 minutes ahead, and accepts the later fixes', async () => {
+  it('drops a fix with a timestamp 90 minutes ahead and accepts later fixes', async () => {
     const phone = await createPhone();
     const fixes = createFiveKmFixes();
     await phone.playFixes(fixes.slice(0, 200));
@@ -97,13 +97,13 @@ describe('faulty delivery', () => {
     });
     await phone.playFixes(fixes.slice(201));
 
-    const trips = await settleTrips(phone);
+    const trips = await listTripsAfterTimeouts(phone);
     expect(listDistancesKm(trips)).toEqual([5]);
     expect(trips[0].durationS).toBeLessThan(460);
   });
 });
 
-describe('faulty fixes', () => {
+describe('invalid fixes', () => {
   it('drops 16 consecutive fixes at 0,0 inside a 5 km drive', async () => {
     const fixes = createFiveKmFixes().map((fix, index) =>
       index >= 200 && index < 216 ? { ...fix, lat: 0, lon: 0 } : fix,
@@ -116,7 +116,7 @@ describe('faulty fixes', () => {
     expect(listDistancesKm(trips)).toEqual([5]);
   });
 
-  it('drops a fix that claims good accuracy 3 km off the road', async () => {
+  it('drops an outlier 3 km from the track with an accuracyM of 5', async () => {
     const fixes = createFiveKmFixes().map((fix, index) =>
       index === 200 ? { ...fix, ...getDestinationPoint(fix, 90, 3000) } : fix,
     );
@@ -159,10 +159,10 @@ describe('faulty fixes', () => {
       await deliverBatches(phone, [[isFaulty ? { ...fix, ...tower } : fix]]);
     }
 
-    expect(await settleTrips(phone)).toEqual([]);
+    expect(await listTripsAfterTimeouts(phone)).toEqual([]);
   });
 
-  it('invents no segment from first fixes with accuracy 700 m and 1,200 m', async () => {
+  it('adds no segment for initial fixes with an accuracyM of 700 and 1,200', async () => {
     const phone = await createPhone();
     await phone.platform.location.deliverEvent({ kind: 'geofenceExit' });
     const [first, second, ...fixes] = createFiveKmFixes();
@@ -179,10 +179,10 @@ describe('faulty fixes', () => {
     ]);
     await phone.playFixes(fixes);
 
-    expect(listDistancesKm(await settleTrips(phone))).toEqual([5]);
+    expect(listDistancesKm(await listTripsAfterTimeouts(phone))).toEqual([5]);
   });
 
-  it('does not begin a trip at a parked position with accuracy 700 m', async () => {
+  it('omits a parked position with an accuracyM of 700', async () => {
     const parkedFix = {
       ...PARKED_FIX,
       ...getDestinationPoint(PARKED_FIX, 90, 600),
