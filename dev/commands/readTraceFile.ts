@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { parse } from 'csv-parse/sync';
+import Papa from 'papaparse';
 
 import type { LocationFix } from '@/platform/recording';
 
@@ -31,16 +31,16 @@ export function readTraceFile(filePath: string): LocationFix[] {
 
 function parseRows(filePath: string): Row[] {
   try {
-    return parse(readFileSync(filePath), {
-      bom: true,
-      columns: (header: string[]) =>
-        header.map((name) => name.toLowerCase().replace(/[ -]/g, '_')),
-      delimiter: [',', ';', '\t'],
-      record_delimiter: ['\r\n', '\n', '\r'],
-      skip_empty_lines: true,
-      skip_records_with_empty_values: true,
-      trim: true,
+    const text = readFileSync(filePath, 'utf8').replaceAll('\r\n', '\n');
+    const { data, errors } = Papa.parse<Row>(text, {
+      header: true,
+      skipEmptyLines: 'greedy',
+      transformHeader: (name) =>
+        name.trim().toLowerCase().replace(/[ -]/g, '_'),
+      transform: (cell) => cell.trim(),
     });
+    if (errors.length > 0) throw new Error(errors[0].message);
+    return data;
   } catch (error) {
     throw new InputError(
       `Cannot read ${filePath}: ${(error as Error).message}`,

@@ -11,7 +11,7 @@ import { SAMPLE_PLACES } from '../sampleData/samplePlaces';
 /** The input files of the server's importers. */
 export interface DataSet {
   roads: string[];
-  /** One `import-crashes` command each; `options` are its options, without the dashes. */
+  /** Each entry is one `import-crashes` invocation. The keys of `options` are flag names without `--`. */
   crashes: { files: string[]; options: Record<string, string> }[];
 }
 
@@ -19,7 +19,7 @@ export interface CustomDataSet extends DataSet {
   startPosition: LatLon;
 }
 
-/** The file paths in a data set file are relative to it. */
+/** Resolves the input paths relative to the directory of `filePath`. */
 export function readDataSet(filePath: string): CustomDataSet {
   const filePaths = z
     .array(
@@ -46,7 +46,7 @@ export function readDataSet(filePath: string): CustomDataSet {
   );
 }
 
-/** The data set named by `DATA_SET`; null stands for the sample data. */
+/** Reads the file named by `DATA_SET`. Returns null when it is unset, which selects the sample data. */
 export function readConfiguredDataSet(): CustomDataSet | null {
   return process.env.DATA_SET ? readDataSet(process.env.DATA_SET) : null;
 }

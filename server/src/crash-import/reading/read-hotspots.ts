@@ -11,7 +11,7 @@ import { parseWithSchema } from '../../file-import/parse-with-schema';
 import { RowCounter } from '../../file-import/row-counter';
 import { SKIP_REASON_LABELS, type SkipReason } from './skip-reasons';
 
-/** Allows for a weight that was rounded to one decimal. */
+/** Tolerates a `weight` rounded to one decimal place. */
 const WEIGHT_TOLERANCE = 0.051;
 
 const ELEMENT_SCHEMA = HOTSPOT_SCHEMA.extend({
