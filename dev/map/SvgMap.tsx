@@ -5,6 +5,7 @@ import type {
   MapLine,
   MapMarker,
   MapPadding,
+  MapPolygon,
   MapProps,
 } from '@/platform/map';
 import { useTheme } from '@/theme';
@@ -12,7 +13,7 @@ import type { LatLon } from '@scoring';
 
 import { LabelText } from './LabelText';
 import { projectPosition, unprojectPoint, type Vector } from './mercator';
-import { LineOverlay, MarkerOverlay } from './overlays';
+import { LineOverlay, MarkerOverlay, PolygonOverlay } from './overlays';
 import { placeLabels } from './placeLabels';
 import { TileLayer } from './TileLayer';
 import { useMapGestures } from './useMapGestures';
@@ -34,6 +35,7 @@ interface MapContentProps {
   basemapUrl: string;
   viewport: Viewport;
   padding: MapPadding;
+  polygons?: MapPolygon[];
   lines?: MapLine[];
   markers?: MapMarker[];
 }
@@ -42,6 +44,7 @@ function MapContent({
   basemapUrl,
   viewport,
   padding,
+  polygons = [],
   lines = [],
   markers = [],
 }: MapContentProps): ReactElement {
@@ -68,6 +71,13 @@ function MapContent({
         height={viewport.height}
         style={{ position: 'absolute' }}
       >
+        {polygons.map((polygon) => (
+          <PolygonOverlay
+            key={polygon.id}
+            polygon={polygon}
+            pixelRings={polygon.rings.map((ring) => ring.map(getPixel))}
+          />
+        ))}
         {labels.map((label) => (
           <LabelText key={label.text} label={label} />
         ))}
@@ -93,10 +103,16 @@ export function createSvgMap(basemapUrl: string): MapComponent {
     const elementRef = useRef<HTMLDivElement>(null);
     const colors = useTheme().colors.map;
     const [viewport, updateViewport] = useViewport(elementRef, camera, padding);
-    const gestureHandlers = useMapGestures(updateViewport, (pixel) => {
-      if (viewport)
-        props.onLongPress?.(unprojectPoint(fromPixel(viewport, pixel)));
-    });
+    const gestureHandlers = useMapGestures(
+      (update) => {
+        updateViewport(update);
+        props.onGesture?.();
+      },
+      (pixel) => {
+        if (viewport)
+          props.onLongPress?.(unprojectPoint(fromPixel(viewport, pixel)));
+      },
+    );
 
     const reportBounds = useEffectEvent((settled: Viewport) =>
       props.onBoundsChange?.(getBounds(settled, padding)),
@@ -130,6 +146,7 @@ export function createSvgMap(basemapUrl: string): MapComponent {
             basemapUrl={basemapUrl}
             viewport={viewport}
             padding={padding}
+            polygons={props.polygons}
             lines={props.lines}
             markers={props.markers}
           />

@@ -43,8 +43,8 @@ const TileDrawing = memo(function TileDrawing({
   zoom,
 }: TileDrawingProps) {
   const colors = useTheme().colors.map;
-  // `Math.ceil` prevents subpixel gaps between adjacent tiles.
-  const canvasSizePx = Math.ceil(sizePx);
+  // An overlap of 1 px prevents subpixel gaps between adjacent tiles.
+  const canvasSizePx = Math.ceil(sizePx) + 1;
   const unitsPerPx = TILE_EXTENT / sizePx;
 
   return (
@@ -94,7 +94,8 @@ export function TileLayer({ tile, viewport }: TileLayerProps): ReactElement {
       style={{
         position: 'absolute',
         pointerEvents: 'none',
-        transform: `translate(${Math.round(corner.x)}px, ${Math.round(corner.y)}px)`,
+        transform: `translate(${corner.x}px, ${corner.y}px) rotate(${-viewport.headingDeg}deg)`,
+        transformOrigin: '0 0',
         willChange: 'transform',
       }}
     >

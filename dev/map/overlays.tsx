@@ -1,11 +1,35 @@
 import type { ReactElement } from 'react';
 
-import type { MapLine, MapMarker } from '@/platform/map';
+import type { MapLine, MapMarker, MapPolygon } from '@/platform/map';
 
 import type { Vector } from './mercator';
 
 const LINE_PRESS_WIDTH_PX = 22;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+function formatPoints(pixels: Vector[]): string {
+  return pixels.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ');
+}
+
+export function PolygonOverlay({
+  polygon,
+  pixelRings,
+}: {
+  polygon: MapPolygon;
+  pixelRings: Vector[][];
+}): ReactElement {
+  return (
+    <path
+      data-testid={`map-polygon-${polygon.id}`}
+      d={pixelRings.map((ring) => `M${formatPoints(ring)}Z`).join('')}
+      fill={polygon.fillColor}
+      fillRule='evenodd'
+      stroke={polygon.strokeColor}
+      strokeWidth={2}
+      strokeLinejoin='round'
+    />
+  );
+}
 
 export function LineOverlay({
   line,
@@ -14,9 +38,7 @@ export function LineOverlay({
   line: MapLine;
   pixels: Vector[];
 }): ReactElement {
-  const points = pixels
-    .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
-    .join(' ');
+  const points = formatPoints(pixels);
   return (
     <g
       data-testid={`map-line-${line.id}`}

@@ -8,6 +8,7 @@ const VIEWPORT = {
   height: 800,
   origin: { x: 0, y: 0 },
   worldSizePx: 1,
+  headingDeg: 0,
 };
 const PADDING = { top: 100, right: 0, bottom: 0, left: 0 };
 const CENTER = { x: 200, y: 400 };

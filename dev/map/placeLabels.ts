@@ -68,8 +68,14 @@ function listPlacements(label: MapLabel, viewport: Viewport): PlacedLabel[] {
   const { x, y } = toPixel(viewport, label.point);
   const isArea = label.kind === 'neighborhood' || label.kind === 'state';
   const offsets = isArea ? AREA_LABEL_OFFSETS_PX : [[0, 0]];
+  const isRoad = label.kind === 'majorRoad' || label.kind === 'minorRoad';
+  // A road label rotates with the map, within -90° to 90° so that it stays upright.
+  const angleDeg = isRoad
+    ? ((label.angleDeg - viewport.headingDeg + 630) % 180) - 90
+    : 0;
   return offsets.map(([right, down]) => ({
     ...label,
+    angleDeg,
     pixel: { x: x + right, y: y + down },
   }));
 }

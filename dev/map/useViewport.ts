@@ -1,6 +1,7 @@
 import { type RefObject, useLayoutEffect, useMemo, useState } from 'react';
 
-import type { MapCamera, MapPadding } from '@/platform/map';
+import type { FollowCamera, MapCamera, MapPadding } from '@/platform/map';
+import { useFollowAnimation } from '@/platform/native/map/useFollowAnimation';
 
 import { frameCamera, type Size, type Viewport } from './viewport';
 
@@ -38,11 +39,16 @@ export function useViewport(
     viewport: Viewport;
   } | null>(null);
 
+  const [followFrame, setFollowFrame] = useState<FollowCamera | null>(null);
+  useFollowAnimation(camera, setFollowFrame);
+  const framedCamera =
+    camera.kind === 'follow' ? (followFrame ?? camera) : camera;
+
   const viewport = useMemo(() => {
     if (!size) return null;
     if (moved?.camera === camera) return { ...moved.viewport, ...size };
-    return frameCamera(camera, size, { top, right, bottom, left });
-  }, [camera, moved, size, top, right, bottom, left]);
+    return frameCamera(framedCamera, size, { top, right, bottom, left });
+  }, [camera, framedCamera, moved, size, top, right, bottom, left]);
 
   const updateViewport: ViewportUpdater = (update) => {
     if (!viewport) return;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getDistanceM } from '@scoring';
+import { getDestinationPoint, getDistanceM } from '@scoring';
 
 import { projectPosition } from './mercator';
 import {
@@ -52,6 +52,23 @@ describe('frameCamera', () => {
     expect(getY(bounds.south)).toBeCloseTo(500);
   });
 
+  it('maps a point along headingDeg to a pixel directly above the center', () => {
+    const camera = {
+      kind: 'follow',
+      center: CENTER,
+      spanM: 400,
+      headingDeg: 120,
+    } as const;
+
+    const viewport = frameCamera(camera, SIZE, NO_PADDING);
+
+    const pointAhead = projectPosition(getDestinationPoint(CENTER, 120, 100));
+    expect(toPixel(viewport, pointAhead)).toEqual({
+      x: expect.closeTo(200, 0),
+      y: expect.closeTo(300, 0),
+    });
+  });
+
   it('centers zero-area bounds', () => {
     const bounds = {
       south: CENTER.lat,
@@ -98,6 +115,7 @@ describe('listVisibleTiles', () => {
     const viewport = {
       ...SIZE,
       worldSizePx: 1024,
+      headingDeg: 0,
       origin: { x: -0.1, y: 0.6 },
     };
 

@@ -1,7 +1,8 @@
-import { getMetersPerLonDegree } from '@scoring';
+import { getMetersPerLonDegree, RADIANS_PER_DEGREE } from '@scoring';
 
 import type { MapBounds, MapCamera, MapPadding } from '@/platform/map';
 
+import { getBox } from './basemap/box';
 import { projectPosition, unprojectPoint, type Vector } from './mercator';
 import { MAX_TILE_ZOOM, TILE_SIZE_PX, type TileAddress } from './tileFormat';
 
@@ -15,6 +16,8 @@ export interface Viewport extends Size {
   origin: Vector;
   /** The pixel width of the projected unit square. */
   worldSizePx: number;
+  /** The bearing that points to the top of the map. */
+  headingDeg: number;
 }
 
 const MIN_WORLD_SIZE_PX = TILE_SIZE_PX;
@@ -26,19 +29,27 @@ function clampWorldSize(worldSizePx: number): number {
   return Math.min(MAX_WORLD_SIZE_PX, Math.max(MIN_WORLD_SIZE_PX, worldSizePx));
 }
 
+function rotateVector({ x, y }: Vector, angleDeg: number): Vector {
+  const cos = Math.cos(angleDeg * RADIANS_PER_DEGREE);
+  const sin = Math.sin(angleDeg * RADIANS_PER_DEGREE);
+  return { x: x * cos - y * sin, y: x * sin + y * cos };
+}
+
 function alignViewport(
-  size: Size,
+  { width, height, headingDeg = 0 }: Size & { headingDeg?: number },
   worldSizePx: number,
   point: Vector,
   pixel: Vector,
 ): Viewport {
+  const offset = rotateVector(pixel, headingDeg);
   return {
-    width: size.width,
-    height: size.height,
+    width,
+    height,
     worldSizePx,
+    headingDeg,
     origin: {
-      x: point.x - pixel.x / worldSizePx,
-      y: point.y - pixel.y / worldSizePx,
+      x: point.x - offset.x / worldSizePx,
+      y: point.y - offset.y / worldSizePx,
     },
   };
 }
@@ -61,13 +72,13 @@ export function frameCamera(
     y: padding.top + frameHeight / 2,
   };
 
-  if (camera.kind === 'center') {
+  if (camera.kind !== 'fit') {
     const parallelLengthM = 360 * getMetersPerLonDegree(camera.center.lat);
     const worldSizePx = clampWorldSize(
       (size.width * parallelLengthM) / camera.spanM,
     );
     return alignViewport(
-      size,
+      { ...size, headingDeg: camera.kind === 'follow' ? camera.headingDeg : 0 },
       worldSizePx,
       projectPosition(camera.center),
       frameCenter,
@@ -91,22 +102,26 @@ export function frameCamera(
 }
 
 export function toPixel(
-  { origin, worldSizePx }: Viewport,
+  { origin, worldSizePx, headingDeg }: Viewport,
   point: Vector,
 ): Vector {
-  return {
-    x: (point.x - origin.x) * worldSizePx,
-    y: (point.y - origin.y) * worldSizePx,
-  };
+  return rotateVector(
+    {
+      x: (point.x - origin.x) * worldSizePx,
+      y: (point.y - origin.y) * worldSizePx,
+    },
+    -headingDeg,
+  );
 }
 
 export function fromPixel(
-  { origin, worldSizePx }: Viewport,
+  { origin, worldSizePx, headingDeg }: Viewport,
   pixel: Vector,
 ): Vector {
+  const offset = rotateVector(pixel, headingDeg);
   return {
-    x: origin.x + pixel.x / worldSizePx,
-    y: origin.y + pixel.y / worldSizePx,
+    x: origin.x + offset.x / worldSizePx,
+    y: origin.y + offset.y / worldSizePx,
   };
 }
 
@@ -156,15 +171,15 @@ export function listVisibleTiles(viewport: Viewport): TileAddress[] {
   const tileCount = 2 ** zoom;
   const toIndex = (coordinate: number): number =>
     Math.min(tileCount - 1, Math.max(0, Math.floor(coordinate * tileCount)));
-  const end = fromPixel(viewport, { x: viewport.width, y: viewport.height });
+  const { minX, minY, maxX, maxY } = getBox(
+    [0, viewport.width].flatMap((x) =>
+      [0, viewport.height].map((y) => fromPixel(viewport, { x, y })),
+    ),
+  );
 
   const addresses: TileAddress[] = [];
-  for (let row = toIndex(viewport.origin.y); row <= toIndex(end.y); row++) {
-    for (
-      let column = toIndex(viewport.origin.x);
-      column <= toIndex(end.x);
-      column++
-    ) {
+  for (let row = toIndex(minY); row <= toIndex(maxY); row++) {
+    for (let column = toIndex(minX); column <= toIndex(maxX); column++) {
       addresses.push({ zoom, column, row });
     }
   }

@@ -11,7 +11,18 @@ export interface MapPadding {
   left: number;
 }
 
+/** A heading-up camera. The map interpolates from the previous one over `FOLLOW_TRANSITION_MS`. */
+export interface FollowCamera {
+  kind: 'follow';
+  center: LatLon;
+  spanM: number;
+  headingDeg: number;
+}
+
+export const FOLLOW_TRANSITION_MS = 1000;
+
 export type MapCamera =
+  | FollowCamera
   | { kind: 'fit'; bounds: MapBounds }
   /** `spanM` is the distance across the map's width. */
   | { kind: 'center'; center: LatLon; spanM: number };
@@ -23,6 +34,14 @@ export interface MapLine {
   width: number;
   isDotted?: boolean;
   onPress?: () => void;
+}
+
+export interface MapPolygon {
+  id: string;
+  /** The outer ring, followed by its holes. */
+  rings: LatLon[][];
+  fillColor: string;
+  strokeColor: string;
 }
 
 export interface MapMarker {
@@ -42,11 +61,14 @@ export interface MapProps {
   camera: MapCamera;
   /** Insets covered by other views; `camera` is applied to the remaining area. */
   padding?: MapPadding;
+  polygons?: MapPolygon[];
   lines?: MapLine[];
   markers?: MapMarker[];
   isInteractive?: boolean;
   accessibilityLabel: string;
   onLongPress?: (position: LatLon) => void;
+  /** Called for each movement of a pan or zoom gesture. */
+  onGesture?: () => void;
   /** Called with the bounds inside `padding` after each camera movement ends. */
   onBoundsChange?: (bounds: MapBounds) => void;
 }

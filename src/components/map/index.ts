@@ -4,4 +4,5 @@ export {
   createDestinationMarker,
   createHotspotMarker,
   createOriginMarker,
+  createStopMarker,
 } from './markers';

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { Hotspot, LatLon } from '@scoring';
 
+import { Text } from '@/components/ui';
 import { formatHotspotName } from '@/i18n/describeHotspot';
 import type { MapMarker } from '@/platform/map';
-import { useTheme } from '@/theme';
+import { createStyleHook, RADIUS, useTheme } from '@/theme';
 
 export function OriginDot(): ReactElement {
   const { colors } = useTheme();
@@ -64,6 +66,28 @@ export function HotspotDot({ weight }: { weight: number }): ReactElement {
   );
 }
 
+function StopBadge({ stopNumber }: { stopNumber: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.stop}>
+      <Text variant='captionStrong' color='onFill' maxScale={1}>
+        {stopNumber}
+      </Text>
+    </View>
+  );
+}
+
+export function createStopMarker(
+  position: LatLon,
+  stopNumber: number,
+): MapMarker {
+  return {
+    id: `stop-${stopNumber}`,
+    position,
+    content: <StopBadge stopNumber={stopNumber} />,
+  };
+}
+
 export function createOriginMarker(position: LatLon): MapMarker {
   return { id: 'origin', position, content: <OriginDot /> };
 }
@@ -89,3 +113,16 @@ export function createHotspotMarker(
     onPress: onPress && (() => onPress(hotspot)),
   };
 }
+
+const useStyles = createStyleHook((colors) => ({
+  stop: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.text,
+  },
+}));

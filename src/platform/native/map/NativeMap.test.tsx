@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { NativeMap } from './NativeMap';
 
 const mockFitToCoordinates = jest.fn();
+const mockSetCamera = jest.fn();
 
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = jest.requireActual('react');
@@ -11,6 +12,7 @@ jest.mock('react-native-maps', () => {
   function MapView({ ref, ...props }) {
     useImperativeHandle(ref, () => ({
       fitToCoordinates: mockFitToCoordinates,
+      setCamera: mockSetCamera,
     }));
     return <HostView testID='map' {...props} />;
   }
@@ -18,7 +20,13 @@ jest.mock('react-native-maps', () => {
     useImperativeHandle(ref, () => ({ redraw: () => undefined }));
     return <HostView testID='marker' {...props} />;
   }
-  return { __esModule: true, default: MapView, Marker, Polyline: HostView };
+  return {
+    __esModule: true,
+    default: MapView,
+    Marker,
+    Polyline: HostView,
+    Polygon: (props) => <HostView testID='polygon' {...props} />,
+  };
 });
 
 const CAMERA = {
@@ -34,8 +42,8 @@ function renderMap(props = {}) {
   return screen.getByTestId('map');
 }
 
-function renderReadyMap() {
-  const map = renderMap();
+function renderReadyMap(props = {}) {
+  const map = renderMap(props);
   act(() => map.props.onMapReady());
   act(() => map.props.onLayout(LAYOUT_EVENT));
   mockFitToCoordinates.mockClear();
@@ -95,6 +103,81 @@ it('does not refit on a padding change after a user pan', () => {
   increaseBottomPadding();
 
   expect(mockFitToCoordinates).not.toHaveBeenCalled();
+});
+
+it('fits the camera again when Android re-creates the map', () => {
+  const map = renderReadyMap();
+
+  act(() => map.props.onMapReady());
+
+  expect(mockFitToCoordinates).toHaveBeenCalledTimes(1);
+});
+
+it('passes the rings after the first as the holes of a polygon', () => {
+  const rings = [[{ lat: 1, lon: 2 }], [{ lat: 3, lon: 4 }]];
+
+  renderMap({ polygons: [{ id: 'area', rings }] });
+
+  expect(screen.getByTestId('polygon').props).toMatchObject({
+    coordinates: [{ latitude: 1, longitude: 2 }],
+    holes: [[{ latitude: 3, longitude: 4 }]],
+  });
+});
+
+describe('with a follow camera', () => {
+  const camera = {
+    kind: 'follow',
+    center: { lat: 60, lon: 0 },
+    spanM: 390,
+    headingDeg: 350,
+  };
+  const nextCamera = {
+    ...camera,
+    center: { lat: 60.001, lon: 0 },
+    headingDeg: 30,
+  };
+
+  function followNextCamera() {
+    screen.rerender(<NativeMap accessibilityLabel='Map' camera={nextCamera} />);
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('sets the heading, and the zoom and altitude for 1 m per point', () => {
+    renderReadyMap({ camera });
+
+    expect(mockSetCamera).toHaveBeenLastCalledWith({
+      center: { latitude: 60, longitude: 0 },
+      heading: 350,
+      pitch: 0,
+      zoom: expect.closeTo(16.25, 1),
+      altitude: expect.closeTo(1306, 0),
+    });
+  });
+
+  it('interpolates the center, and the heading through north, after 500 ms', () => {
+    renderReadyMap({ camera });
+
+    followNextCamera();
+    act(() => jest.advanceTimersByTime(500));
+
+    expect(mockSetCamera.mock.lastCall[0]).toMatchObject({
+      center: { latitude: expect.closeTo(60.0005, 4) },
+      heading: expect.closeTo(10, -0.7),
+    });
+  });
+
+  it('stops the animation on a user pan', () => {
+    const map = renderReadyMap({ camera });
+    followNextCamera();
+    mockSetCamera.mockClear();
+
+    act(() => map.props.onTouchMove());
+    act(() => jest.advanceTimersByTime(500));
+
+    expect(mockSetCamera).not.toHaveBeenCalled();
+  });
 });
 
 it('converts the visible region to bounds for onBoundsChange', () => {

@@ -1,13 +1,19 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type LayoutRectangle } from 'react-native';
 import MapView from 'react-native-maps';
 
 import { useTheme } from '@/theme';
 
 import type { MapCamera, MapProps } from '../../map';
-import { getCameraExtent, getCameraRegion, toBounds } from './coordinates';
+import {
+  getCameraExtent,
+  getCameraRegion,
+  toBounds,
+  toNativeCamera,
+} from './coordinates';
 import { createGoogleMapStyle } from './createGoogleMapStyle';
-import { NativeLine, NativeMarker } from './overlays';
+import { NativeLine, NativeMarker, NativePolygon } from './overlays';
+import { useFollowAnimation } from './useFollowAnimation';
 
 /** Each marker is a native view or bitmap; hundreds of them drop frames during a pan. */
 const MAX_MARKER_COUNT = 60;
@@ -21,29 +27,41 @@ export function NativeMap(props: MapProps): ReactElement {
 function ThemedMap({
   camera,
   padding,
+  polygons = [],
   lines = [],
   markers = [],
   isInteractive = true,
   accessibilityLabel,
   onLongPress,
+  onGesture,
   onBoundsChange,
 }: MapProps): ReactElement {
   const { colors, isDark } = useTheme();
   const mapRef = useRef<MapView>(null);
   /** The `camera` that a user gesture has overridden; it is not applied again. */
   const overriddenCameraRef = useRef<MapCamera>(null);
-  const [isReady, setIsReady] = useState(false);
-  const [hasLayout, setHasLayout] = useState(false);
+  // Android calls `onMapReady` again when it re-creates a map that was covered.
+  const [readyCount, setReadyCount] = useState(0);
+  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
   const mapStyle = useMemo(() => createGoogleMapStyle(colors), [colors]);
   // Google Maps throws on `mapPadding` or a fit before `onMapReady` and a non-zero layout.
-  const canMove = isReady && hasLayout;
+  const canMove = readyCount > 0 && layout !== null;
 
   // A `padding` change keeps the zoom and, on Android, cancels a running fit, so the fit is repeated.
   const { top, right, bottom, left } = padding ?? {};
   useEffect(() => {
-    if (canMove && overriddenCameraRef.current !== camera)
+    if (
+      canMove &&
+      camera.kind !== 'follow' &&
+      overriddenCameraRef.current !== camera
+    )
       mapRef.current?.fitToCoordinates(getCameraExtent(camera));
-  }, [camera, canMove, top, right, bottom, left]);
+  }, [camera, canMove, readyCount, top, right, bottom, left]);
+
+  useFollowAnimation(canMove ? camera : null, (frame) => {
+    if (layout && overriddenCameraRef.current !== camera)
+      mapRef.current?.setCamera(toNativeCamera(frame, layout));
+  });
 
   // Apple Maps ignores `zIndex` and draws lines in insertion order, so `stackKey` remounts them on a reorder.
   const stackKey = lines.map(({ id }) => id).join();
@@ -59,23 +77,31 @@ function ThemedMap({
       userInterfaceStyle={isDark ? 'dark' : 'light'}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
-      rotateEnabled={false}
+      // Apple Maps ignores the camera's heading unless `rotateEnabled` is set.
+      rotateEnabled={camera.kind === 'follow'}
+      showsCompass={false}
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       showsPointsOfInterests={false}
-      onMapReady={() => setIsReady(true)}
-      onLayout={({ nativeEvent: { layout } }) => {
-        if (layout.width > 0 && layout.height > 0) setHasLayout(true);
+      onMapReady={() => setReadyCount((count) => count + 1)}
+      onLayout={({ nativeEvent }) => {
+        const { width, height } = nativeEvent.layout;
+        if (width > 0 && height > 0) setLayout(nativeEvent.layout);
       }}
       onTouchMove={() => {
-        if (isInteractive) overriddenCameraRef.current = camera;
+        if (!isInteractive) return;
+        overriddenCameraRef.current = camera;
+        onGesture?.();
       }}
       onLongPress={({ nativeEvent: { coordinate } }) =>
         onLongPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })
       }
       onRegionChangeComplete={(region) => onBoundsChange?.(toBounds(region))}
     >
+      {polygons.map((polygon) => (
+        <NativePolygon key={polygon.id} polygon={polygon} />
+      ))}
       {lines.map((line, index) => (
         <NativeLine key={`${stackKey}-${index}`} line={line} zIndex={index} />
       ))}

@@ -1,8 +1,18 @@
-import type { LatLng, Region } from 'react-native-maps';
+import type { LayoutRectangle } from 'react-native';
+import type { Camera, LatLng, Region } from 'react-native-maps';
 
-import { getDestinationPoint, type LatLon } from '@scoring';
+import {
+  getDestinationPoint,
+  getMetersPerLonDegree,
+  RADIANS_PER_DEGREE,
+  type LatLon,
+} from '@scoring';
 
-import type { MapBounds, MapCamera } from '../../map';
+import type { FollowCamera, MapBounds, MapCamera } from '../../map';
+
+/** The width of the world in points at Google Maps' zoom 0. */
+const GOOGLE_WORLD_SIZE = 256;
+const APPLE_VERTICAL_FIELD_OF_VIEW_DEG = 30;
 
 export function toLatLng({ lat, lon }: LatLon): LatLng {
   return { latitude: lat, longitude: lon };
@@ -36,6 +46,24 @@ export function getCameraExtent(camera: MapCamera): [LatLng, LatLng] {
     toLatLng(getDestinationPoint(center, 260, spanM / 2)),
     toLatLng(getDestinationPoint(center, 80, spanM / 2)),
   ];
+}
+
+/** Google Maps reads `zoom`, and Apple Maps reads `altitude`. */
+export function toNativeCamera(
+  { center, spanM, headingDeg }: FollowCamera,
+  { width, height }: LayoutRectangle,
+): Camera {
+  const metersPerPoint = spanM / width;
+  const parallelLengthM = 360 * getMetersPerLonDegree(center.lat);
+  const halfAngleRad =
+    (APPLE_VERTICAL_FIELD_OF_VIEW_DEG / 2) * RADIANS_PER_DEGREE;
+  return {
+    center: toLatLng(center),
+    heading: headingDeg,
+    pitch: 0,
+    zoom: Math.log2(parallelLengthM / metersPerPoint / GOOGLE_WORLD_SIZE),
+    altitude: (height * metersPerPoint) / 2 / Math.tan(halfAngleRad),
+  };
 }
 
 export function getCameraRegion(camera: MapCamera): Region {

@@ -6,12 +6,32 @@ import {
   type ReactElement,
 } from 'react';
 import { View } from 'react-native';
-import { Marker, Polyline } from 'react-native-maps';
+import { Marker, Polygon, Polyline } from 'react-native-maps';
 
-import type { MapLine, MapMarker } from '../../map';
+import type { MapLine, MapMarker, MapPolygon } from '../../map';
 import { toLatLng } from './coordinates';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+export function NativePolygon({
+  polygon,
+}: {
+  polygon: MapPolygon;
+}): ReactElement {
+  const [shell, ...holes] = useMemo(
+    () => polygon.rings.map((ring) => ring.map(toLatLng)),
+    [polygon.rings],
+  );
+  return (
+    <Polygon
+      coordinates={shell}
+      holes={holes}
+      fillColor={polygon.fillColor}
+      strokeColor={polygon.strokeColor}
+      strokeWidth={2}
+    />
+  );
+}
 
 export function NativeLine({
   line,
