@@ -13,15 +13,15 @@ interface Entry<Stored> {
   record: Stored | null;
 }
 
-/** The records of one synced collection, in the order of their latest change. */
+/** Stores the records of one synced collection, ordered by `changeNumber`. */
 export class ChangeLog<Stored extends { id: string }> {
-  /** Uploads of these ids are rejected as invalid. */
+  /** `pushRecords` rejects these ids with `validation_failed`. */
   readonly refusedIds = new Set<string>();
 
   private readonly entries = new Map<string, Entry<Stored>>();
   private changeCount = 0;
 
-  /** `merge` may throw a `RouteError`, which rejects that record alone. */
+  /** A `RouteError` from `merge` rejects only that record. */
   pushRecords<Upload extends { id: string }>(
     userId: string,
     uploads: Upload[],
@@ -76,7 +76,7 @@ export class ChangeLog<Stored extends { id: string }> {
 
   private writeEntry(userId: string, id: string, record: Stored | null): void {
     const key = `${userId}/${id}`;
-    // A Map iterates in insertion order, so this moves the entry to the end.
+    // Deleting `key` first moves it to the end of the Map's insertion order.
     this.entries.delete(key);
     this.entries.set(key, {
       userId,

@@ -19,7 +19,7 @@ export const FAULTS = [
 
 export type Fault = (typeof FAULTS)[number];
 
-/** Chooses the fault of each request. A promise holds the request back until it settles. */
+/** Returns the `Fault` for `request`. A returned promise delays the request until it settles. */
 export type FaultRule = (
   request: InternalAxiosRequestConfig,
 ) => Fault | Promise<Fault>;
@@ -38,11 +38,11 @@ function waitInRealTime(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
-/** Injects faults into any axios adapter: the memory server's, or the real one in the preview. */
+/** Wraps an axios adapter and injects the `Fault` that `rule` returns for each request. */
 export class FaultSwitch {
   private rule: FaultRule = () => 'none';
 
-  /** `waitForTimeout` sits out a delayed request's timeout; tests pass one that returns at once. */
+  /** `waitForTimeout` implements the `delay` fault; tests pass a function that resolves immediately. */
   constructor(private readonly waitForTimeout = waitInRealTime) {}
 
   setFault(fault: Fault): void {

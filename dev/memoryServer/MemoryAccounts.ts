@@ -16,9 +16,9 @@ interface Account {
   profile: ApiSchemas['ProfileDto'];
 }
 
-/** Accounts, tokens and profiles. Tokens are unsigned, and a refresh token does not rotate. */
+/** Implements the account, token and profile routes. Access tokens are unsigned and refresh tokens do not rotate. */
 export class MemoryAccounts {
-  /** The password-reset code that was last "mailed" to each address. */
+  /** The latest password reset code, by email. */
   readonly resetCodes = new Map<string, string>();
 
   private readonly accounts = new Map<string, Account>();
@@ -71,7 +71,7 @@ export class MemoryAccounts {
     },
   };
 
-  /** Returns the id of the user whom the `Authorization` header identifies. */
+  /** Returns the user id for the Authorization `header`, or throws a 401 `RouteError`. */
   authenticate(header: string): string {
     const grant = this.accessTokens.get(header.replace('Bearer ', ''));
     if (!grant || grant.expiresAt <= this.clock.getTime())

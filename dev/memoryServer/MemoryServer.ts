@@ -25,14 +25,14 @@ type UntypedHandler = (request: {
   body: unknown;
 }) => unknown;
 
-/** The app's API in memory, as an axios adapter. Place search and routes are in dev/fakeRouting.ts. */
+/** Implements the API in memory as an axios adapter, except the routes that dev/fakeRouting.ts replaces. */
 export class MemoryServer {
   readonly accounts: MemoryAccounts;
   readonly quotes: MemoryQuotes;
   readonly regions: MemoryRegions;
   readonly trips = new ChangeLog<ApiSchemas['TripDto']>();
   readonly plans = new ChangeLog<ApiSchemas['PlannedRouteDto']>();
-  /** Every request that reached the server, oldest first. */
+  /** The received requests, in arrival order. */
   readonly requests: ReceivedRequest[] = [];
 
   private readonly clock: Clock;

@@ -4,7 +4,7 @@ import { RouteError } from './routeTypes';
 
 type TripDto = ApiSchemas['TripDto'];
 
-/** The real server's merge rules. Its verification of the score is left out. */
+/** Implements the merge of `TripsRepository`, without score verification. */
 export function mergeTrip(
   upload: ApiSchemas['TripUploadDto'],
   stored: TripDto | undefined,

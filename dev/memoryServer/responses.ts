@@ -6,7 +6,7 @@ import {
 
 import type { RouteError } from './routeTypes';
 
-/** The body is JSON text, as from a real adapter, so that no object is shared with the caller. */
+/** Serializes `body` to JSON, so that the caller shares no object references with the server. */
 export function createResponse(
   config: InternalAxiosRequestConfig,
   status: number,

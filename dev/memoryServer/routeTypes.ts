@@ -34,7 +34,7 @@ export type RouteKey = {
   [Method in HttpMethod]: `${Method} ${ApiPath<Method>}`;
 }[HttpMethod];
 
-/** Thrown by a handler to answer with an error. */
+/** `MemoryServer.adapter` converts a thrown `RouteError` to an error response. */
 export class RouteError extends Error {
   constructor(
     readonly status: number,

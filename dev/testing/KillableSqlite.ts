@@ -1,13 +1,13 @@
 import type { SqliteConnection, SqliteOpener } from '@/platform/sqlite';
 
-/** Simulates the death of the process: from a chosen statement on, no statement ever returns. */
+/** Simulates process termination: once `remainingCount` is exhausted, statement promises never settle. */
 export class KillableSqlite {
   private remainingCount = Infinity;
   private onKill = (): void => undefined;
 
   constructor(private readonly openSqlite: SqliteOpener) {}
 
-  /** Resolves when the process dies, which is after `statementCount` more statements. */
+  /** Resolves at the simulated termination, after `statementCount` more statements. */
   scheduleKill(statementCount: number): Promise<void> {
     this.remainingCount = statementCount;
     return new Promise((resolve) => {
@@ -21,7 +21,7 @@ export class KillableSqlite {
 
   async openConnection(): Promise<SqliteConnection> {
     const connection = await this.openSqlite();
-    // SQLite discards the open transaction of a dead process.
+    // `ROLLBACK` emulates SQLite's recovery of a transaction that a terminated process left open.
     await connection.executeScript('ROLLBACK').catch(() => undefined);
     return {
       executeScript: connection.executeScript,

@@ -1,3 +1,5 @@
+import type { AxiosAdapter } from 'axios';
+
 import { createFakeRouting } from '@dev/fakeRouting';
 import {
   createFakePlatform,
@@ -17,7 +19,13 @@ import { KillableSqlite } from './KillableSqlite';
 
 const CREDENTIALS = { email: 'driver@example.com', password: 'correct-horse' };
 
-export interface TestBackend {
+/** Satisfied by `TestBackend` and by the real server process of dev/contract. */
+export interface Backend {
+  clock: Clock;
+  server: { adapter: AxiosAdapter };
+}
+
+export interface TestBackend extends Backend {
   clock: FakeClock;
   server: MemoryServer;
 }
@@ -29,7 +37,7 @@ export function createTestBackend(): TestBackend {
   return { clock, server };
 }
 
-/** The real services on a fake device. It syncs only when told to, until `sync.start()`. */
+/** Runs `createServices` on a `FakePlatform`. Until `sync.start()`, only `syncNow` starts a sync. */
 export class TestPhone {
   readonly faults = new FaultSwitch(async () => undefined);
   readonly routing = createFakeRouting();
@@ -39,7 +47,7 @@ export class TestPhone {
   userId = '';
 
   private constructor(
-    private readonly backend: TestBackend,
+    private readonly backend: Backend,
     clockOffsetMs: number,
   ) {
     this.platform = createFakePlatform<Clock>({
@@ -53,9 +61,9 @@ export class TestPhone {
     this.services = this.launchApp();
   }
 
-  /** Phones of one backend share an account, unless `email` differs. */
+  /** Instances with the same `backend` and `email` share an account. */
   static async create(
-    backend: TestBackend,
+    backend: Backend,
     { clockOffsetMs = 0, email = CREDENTIALS.email } = {},
   ): Promise<TestPhone> {
     const phone = new TestPhone(backend, clockOffsetMs);
@@ -73,12 +81,12 @@ export class TestPhone {
     await session.startSession(this.userId, email);
   }
 
-  /** Starts a new process on the same storage. */
+  /** Recreates `services` on the existing storage. */
   restartApp(): void {
     this.services = this.launchApp();
   }
 
-  /** Saves and scores a trip, as the recorder does at the end of a drive. */
+  /** Calls `saveRecordedTrip` and `scoreTrip`, as `Recorder` does when a drive ends. */
   async recordTrip(trip: RecordedTrip = createRecordedTrip()): Promise<string> {
     await this.services.trips.saveRecordedTrip(trip);
     await this.services.tripScorer.scoreTrip(trip.id);
@@ -98,7 +106,7 @@ export class TestPhone {
     return (await this.services.sync.syncNow()).isComplete;
   }
 
-  /** Runs `action` once, after the app has built its next request to `route` and before the server receives it. */
+  /** Runs `action` once, after the next request to `route` is serialized and before the server receives it. */
   interruptRequest(route: string, action: () => Promise<unknown>): void {
     this.faults.setRule(async ({ method, url }) => {
       if (`${method} ${url}` === route) {

@@ -4,13 +4,14 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import type { TestPhone } from './TestPhone';
 
-/** Renders the whole app on `phone`, past onboarding, and opens a tab. */
+/** Renders `App` with the services of `phone`, skips onboarding, and selects `tabName`. */
 export async function renderApp(
   phone: TestPhone,
   tabName: 'Plan' | 'Trips' | 'Insights' | 'Settings',
 ): Promise<void> {
   await phone.services.account.finishOnboarding();
-  // Waits then count virtual time, whatever the load, and the store's cache timers keep no test alive.
+  // Fake timers make `findBy` timeouts independent of CPU load, and stop RTK Query's cache timers from
+  // outliving the test.
   jest.useFakeTimers();
   render(
     <SafeAreaProvider>

@@ -15,10 +15,10 @@ import type { Plan } from '@/services/planning/Plan';
 
 import type { RecordedTrip } from '@/services/trips/Trip';
 
-/** Scores 50 in the test region, with a high-risk stretch on Elm Street. */
+/** Scores 50 in `createTestRegion()`, with a `highRiskStretch` on Elm Street. */
 export const RISKY_ROUTE = createStraightRoute({ lengthM: 4000 });
 
-/** Passes no hotspot. */
+/** Matches no hotspot of `createTestRegion()`. */
 export const CLEAR_ROUTE = createStraightRoute({
   lengthM: 2000,
   bearingDeg: 90,
@@ -28,7 +28,7 @@ export const UNCOVERED_ROUTE = createStraightRoute({
   origin: { lat: 41.3, lon: -110.9 },
 });
 
-/** Joins the ends of `RISKY_ROUTE`, and passes no hotspot. */
+/** Has the endpoints of `RISKY_ROUTE`, and matches no hotspot. */
 export const DETOUR_ROUTE = [
   RISKY_ROUTE[0],
   getDestinationPoint(TEST_ORIGIN, 10, 2000),

@@ -7,17 +7,17 @@ const FORMS = [
     screen: 'sign-in',
     link: 'I already have an account',
     submit: 'Sign in',
-    refusal: 'don’t match',
+    errorText: 'don’t match',
   },
   {
     screen: 'sign-up',
     link: 'Create account',
     submit: 'Create account',
-    refusal: 'already has an account',
+    errorText: 'already has an account',
   },
 ];
 
-for (const { screen, link, submit, refusal } of FORMS) {
+for (const { screen, link, submit, errorText } of FORMS) {
   test(screen, async ({ phone, page, captureState }) => {
     const { email } = await createAccount();
     await phone.openSignedOut();
@@ -32,7 +32,7 @@ for (const { screen, link, submit, refusal } of FORMS) {
     await page.getByRole('textbox', { name: 'Email' }).fill(email);
     await page.getByLabel('Password', { exact: true }).fill('not the password');
     await findButton(page, submit).click();
-    await expect(page.getByText(refusal)).toBeVisible();
+    await expect(page.getByText(errorText)).toBeVisible();
     await captureState(`${screen}-error`);
   });
 }

@@ -16,5 +16,5 @@ export const CHANGE_TOPICS = [
 
 export type ChangeTopic = (typeof CHANGE_TOPICS)[number];
 
-/** Services publish a topic after a write; the store refetches the queries that provide it. */
+/** Services publish a `ChangeTopic` after a write; the store refetches the queries tagged with it. */
 export class ChangeFeed extends ListenerSet<ChangeTopic> {}

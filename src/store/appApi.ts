@@ -8,7 +8,7 @@ import { ApiError } from '@/services/api/ApiError';
 import { CHANGE_TOPICS, type ChangeTopic } from '@/services/ChangeFeed';
 import type { AppServices } from '@/services/createServices';
 
-/** The serialisable form of whatever a service threw. */
+/** The serializable form of an error that a service threw. */
 export interface ServiceError {
   code: ApiError['code'] | 'unknown';
   message: string;
@@ -26,11 +26,11 @@ type QueryFunction<Result, Argument> = (
   api: BaseQueryApi,
 ) => Promise<{ data: Result } | { error: ServiceError }>;
 
-/** The one RTK Query API. Each feature injects its endpoints from `endpoints/`. */
+/** The only RTK Query API; the modules in `endpoints/` call `injectEndpoints` on it. */
 export const appApi = createApi({
   baseQuery: fakeBaseQuery<ServiceError>(),
   tagTypes: CHANGE_TOPICS,
-  // The default would hold every refetch back until the slowest request ends.
+  // The default, `delayed`, postpones invalidation until every pending query settles.
   invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
@@ -50,7 +50,7 @@ export function defineMutation<Result, Argument = void>(
     async queryFn(argument, { extra }) {
       try {
         const result = await callService(extra as AppServices, argument);
-        // RTK Query rejects `undefined`, which a void call gives.
+        // RTK Query rejects `data: undefined`, which a void `callService` returns.
         return { data: (result ?? null) as Result };
       } catch (error) {
         return { error: toServiceError(error) };
@@ -59,13 +59,13 @@ export function defineMutation<Result, Argument = void>(
   };
 }
 
-/** A query that runs again whenever one of `topics` is published. It must not publish them itself. */
+/** Defines a query that refetches when one of `topics` is published. `callService` must not publish them. */
 export function defineQuery<Result, Argument = void>(
   topics: ChangeTopic[],
   callService: ServiceCall<Result, Argument>,
 ): { queryFn: QueryFunction<Result, Argument>; providesTags: ChangeTopic[] } {
   // RTK Query ignores an invalidation that arrives while the query is running.
-  async function readUntilCurrent(
+  async function readUntilFresh(
     services: AppServices,
     argument: Argument,
   ): Promise<Result> {
@@ -74,7 +74,7 @@ export function defineQuery<Result, Argument = void>(
       isStale ||= topics.includes(topic);
     });
     const result = await callService(services, argument).finally(unsubscribe);
-    return isStale ? readUntilCurrent(services, argument) : result;
+    return isStale ? readUntilFresh(services, argument) : result;
   }
-  return { ...defineMutation(readUntilCurrent), providesTags: topics };
+  return { ...defineMutation(readUntilFresh), providesTags: topics };
 }

@@ -30,7 +30,7 @@ export function createAppStore(services: AppServices): AppStore {
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
-        // Both checks walk the whole state on each action, and it holds long tracks.
+        // Both checks traverse the entire state on every action, which is slow with cached tracks.
         immutableCheck: false,
         serializableCheck: false,
       }).concat(appApi.middleware),
@@ -55,7 +55,7 @@ export async function loadSession(
   }
 }
 
-/** Keeps the store current with the services' writes, refetching once per burst of changes. */
+/** Invalidates the tag of each published `ChangeTopic`, batched into one dispatch per macrotask. */
 export function subscribeToChanges(
   store: AppStore,
   services: AppServices,

@@ -23,7 +23,7 @@ export class AccountController {
     private readonly dataExport: ExportService,
   ) {}
 
-  /** A failure in mid-stream closes the connection, so a partial file never looks complete. */
+  /** `pipeline` destroys `response` on an error, so that the client can detect a truncated body. */
   @Get('export')
   @ApiOkResponse({ type: ExportDto })
   async exportData(

@@ -10,7 +10,7 @@ export class AccountService {
   async deleteAccount(userId: string, password: string): Promise<void> {
     const user = await this.users.findById(userId);
     if (!(await verifyPassword(password, user?.passwordHash))) {
-      // A 401 would make the app refresh its token and then sign the user out.
+      // Uses 403, because the client treats 401 as an expired session.
       throw new ApiError(
         HttpStatus.FORBIDDEN,
         'wrong_password',

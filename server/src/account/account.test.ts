@@ -26,7 +26,7 @@ async function listTablesWithRows(userId: string): Promise<string[]> {
   );
 }
 
-it('is tested on a user with rows in every table of the schema', async () => {
+it('populates every user-scoped table in createPopulatedUser', async () => {
   const user = await createPopulatedUser();
 
   expect(await listTablesWithRows(user.id)).toEqual(
@@ -35,7 +35,7 @@ it('is tested on a user with rows in every table of the schema', async () => {
 });
 
 describe('deletion', () => {
-  it('leaves no row of the user in any table', async () => {
+  it('deletes the rows of the user from every table', async () => {
     const user = await createPopulatedUser();
 
     await deleteAccount(user).expect(204);
@@ -43,7 +43,7 @@ describe('deletion', () => {
     expect(await listTablesWithRows(user.id)).toEqual([]);
   });
 
-  it("leaves another user's rows unchanged", async () => {
+  it('does not modify the rows of another user', async () => {
     const otherUser = await createPopulatedUser();
     const expectedRows = await readUserRows(server.database, otherUser.id);
 
@@ -54,7 +54,7 @@ describe('deletion', () => {
     );
   });
 
-  it('stops the tokens of other phones at once', async () => {
+  it('revokes the tokens of other sessions immediately', async () => {
     const user = await server.createUser();
     const { email, password } = user;
     const { body: tokens } = await server.api
@@ -69,7 +69,7 @@ describe('deletion', () => {
     await server.api.post('/auth/refresh').send(tokens).expect(401);
   });
 
-  it('refuses a wrong password with 403, which keeps the user signed in', async () => {
+  it('returns 403 for an incorrect password without revoking the session', async () => {
     const user = await server.createUser();
 
     const response = await deleteAccount({ ...user, password: 'wrong' });
@@ -81,19 +81,19 @@ describe('deletion', () => {
     await user.api.get('/profile').expect(200);
   });
 
-  it('leaves nothing of uploads that are in flight', async () => {
+  it('stores no rows from concurrent uploads', async () => {
     const user = await server.createUser();
-    const uploadUntilRefused = async (): Promise<number> => {
+    const uploadUntilRejected = async (): Promise<number> => {
       const { status } = await user.api
         .put('/trips')
         .send({ trips: [createTripUpload()] });
-      return status === 200 ? uploadUntilRefused() : status;
+      return status === 200 ? uploadUntilRejected() : status;
     };
 
     const [, ...statuses] = await Promise.all([
       deleteAccount(user).expect(204),
-      uploadUntilRefused(),
-      uploadUntilRefused(),
+      uploadUntilRejected(),
+      uploadUntilRejected(),
     ]);
 
     expect(statuses).toEqual([401, 401]);
@@ -102,7 +102,7 @@ describe('deletion', () => {
 });
 
 describe('export', () => {
-  it('holds every row of the user in every table', async () => {
+  it('contains every row of every user-scoped table', async () => {
     const user = await createPopulatedUser();
     const rowsByTable = await readUserRows(server.database, user.id);
 
@@ -114,7 +114,7 @@ describe('export', () => {
     }
   });
 
-  it('holds no hash of a password, token or code', async () => {
+  it('contains no password, token or code hash', async () => {
     const user = await createPopulatedUser();
 
     const response = await user.api.get('/export');
@@ -122,7 +122,7 @@ describe('export', () => {
     expect(response.text).not.toMatch(/hash|argon2|Buffer/i);
   });
 
-  it('gives the points, passes and feedback of a trip in readable form', async () => {
+  it('contains decoded track points and the analysis of each trip', async () => {
     const { api } = await server.createUser();
     const points = createDrivePoints();
     const analysis = createAnalysis();
@@ -139,7 +139,7 @@ describe('export', () => {
     });
   });
 
-  it('streams a long history as one JSON file', async () => {
+  it('streams 25 trips as one chunked JSON document', async () => {
     const { api } = await server.createUser();
     const trips = Array.from({ length: 25 }, () => createTripUpload());
     await pushTrips(api, ...trips);

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { DatabaseService } from '../database/database.service';
 import type { SyncedTable } from '../sync/change-feed.repository';
 
-/** The user's tables that are exported row for row; `ExportService` formats the others. */
+/** The user-scoped tables that `listRows` exports unchanged; `ExportService` formats the others. */
 export const EXPORTED_TABLES = [
   'quote_consents',
   'quote_consent_events',
@@ -16,7 +16,7 @@ export const EXPORTED_TABLES = [
   'password_reset_codes',
 ] as const;
 
-const WITHHELD_COLUMN_PATTERN = /^user_id$|_hash$/;
+const EXCLUDED_COLUMN_PATTERN = /^user_id$|_hash$/;
 
 export function toCamelCase(name: string): string {
   return name.replace(/_(\w)/g, (_match, letter: string) =>
@@ -39,7 +39,7 @@ export class ExportRepository {
     return rows.map((row) =>
       Object.fromEntries(
         Object.entries(row)
-          .filter(([column]) => !WITHHELD_COLUMN_PATTERN.test(column))
+          .filter(([column]) => !EXCLUDED_COLUMN_PATTERN.test(column))
           .map(([column, value]) => [toCamelCase(column), value]),
       ),
     );

@@ -47,7 +47,7 @@ export class ExportService {
     private readonly plans: PlannedRoutesRepository,
   ) {}
 
-  /** Yields one JSON document in pieces. A slow reader holds no database connection. */
+  /** Yields the chunks of one JSON document. No database connection is held across a `yield`. */
   async *streamExport(userId: string): AsyncGenerator<string> {
     const profile = await this.profiles.getProfile(userId);
     yield `{"exportedAt":${JSON.stringify(new Date())},"profile":${JSON.stringify(profile)}`;

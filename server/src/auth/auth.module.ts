@@ -12,7 +12,7 @@ import { UsersRepository } from './users.repository';
 function createJwtOptions(config: AppConfig): JwtModuleOptions {
   assertStrongSecret('JWT_SECRET', config.JWT_SECRET);
   return {
-    // Given a string, jsonwebtoken first tries to parse it as a public key on every call.
+    // With a string `secret`, jsonwebtoken attempts to parse it as a public key on every call.
     secret: createSecretKey(config.JWT_SECRET, 'utf8'),
     signOptions: {
       algorithm: 'HS256',

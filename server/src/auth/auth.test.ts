@@ -57,7 +57,7 @@ describe('sign-up', () => {
     ]);
   });
 
-  it('refuses an address that differs from a registered one only in case', async () => {
+  it('returns 409 for an email that differs from a registered one only in case', async () => {
     const { email } = await server.createUser();
 
     const response = await server.api
@@ -84,7 +84,7 @@ describe('sign-up', () => {
 });
 
 describe('sign-in', () => {
-  it('matches the address regardless of case and surrounding spaces', async () => {
+  it('normalizes the case and surrounding whitespace of the email', async () => {
     const { email, password } = await server.createUser();
 
     await server.api
@@ -93,7 +93,7 @@ describe('sign-in', () => {
       .expect(200);
   });
 
-  it('matches a password however its accents are composed', async () => {
+  it('accepts a password in a different Unicode normalization form', async () => {
     const credentials = createCredentials({ password: 'caf\u00e9 au lait' });
     await server.api.post('/auth/signup').send(credentials);
 
@@ -103,7 +103,7 @@ describe('sign-in', () => {
       .expect(200);
   });
 
-  it('answers a wrong password and an unknown address alike', async () => {
+  it('returns the same 401 body for an incorrect password and an unknown email', async () => {
     const { email } = await server.createUser();
 
     const wrongPassword = await server.api
@@ -123,7 +123,7 @@ describe('access token', () => {
   it.each([
     ['is signed with another secret', { secret: randomUUID() }],
     ['has expired', { expiresIn: -1 }],
-  ])('is refused when it %s', async (_title, options) => {
+  ])('is rejected with 401 when it %s', async (_title, options) => {
     const user = await server.createUser();
     const jwt = server.app.get(JwtService);
     const { sub, sid } = jwt.decode<{ sub: string; sid: string }>(
@@ -135,7 +135,7 @@ describe('access token', () => {
 });
 
 describe('refresh', () => {
-  it('returns a new pair that works', async () => {
+  it('returns a rotated refresh token and a valid access token', async () => {
     const user = await server.createUser();
 
     const { body: tokens } = await postRefresh(user).expect(200);
@@ -144,7 +144,7 @@ describe('refresh', () => {
     await getProfile(tokens.accessToken).expect(200);
   });
 
-  it('can be repeated after a lost response', async () => {
+  it('accepts a retry after a lost response', async () => {
     const user = await server.createUser();
     await postRefresh(user).expect(200);
 
@@ -154,7 +154,7 @@ describe('refresh', () => {
     await postRefresh(tokens).expect(200);
   });
 
-  it('leaves the result of either of two concurrent requests valid', async () => {
+  it('returns valid tokens for both of two concurrent requests', async () => {
     const user = await server.createUser();
 
     const responses = await Promise.all([postRefresh(user), postRefresh(user)]);
@@ -163,7 +163,7 @@ describe('refresh', () => {
     for (const { body } of responses) await postRefresh(body).expect(200);
   });
 
-  it('ends the session when a token is replayed after the grace period', async () => {
+  it('revokes the session when a token is replayed after the grace period', async () => {
     const user = await server.createUser();
     const { body: tokens } = await postRefresh(user);
     await endGracePeriod(user);
@@ -173,7 +173,7 @@ describe('refresh', () => {
     await postRefresh(tokens).expect(401);
   });
 
-  it('refuses the token of an expired session', async () => {
+  it('returns 401 for an expired session', async () => {
     const user = await server.createUser();
     await server.database.query(
       'UPDATE sessions SET expires_at = now() WHERE user_id = $1',
@@ -183,7 +183,7 @@ describe('refresh', () => {
     await postRefresh(user).expect(401);
   });
 
-  it('still works after the clean-up job', async () => {
+  it('accepts an active token after deleteExpiredSessions runs', async () => {
     const user = await server.createUser();
 
     await server.app.get(SessionsService).deleteExpiredSessions();
@@ -193,7 +193,7 @@ describe('refresh', () => {
 });
 
 describe('sign-out', () => {
-  it('revokes both tokens at once', async () => {
+  it('revokes the access token and the refresh token immediately', async () => {
     const user = await server.createUser();
 
     await server.api
@@ -205,7 +205,7 @@ describe('sign-out', () => {
     await postRefresh(user).expect(401);
   });
 
-  it('leaves the other phones signed in', async () => {
+  it('does not revoke other sessions of the user', async () => {
     const { email, password, refreshToken } = await server.createUser();
     const otherPhone = await server.api
       .post('/auth/signin')

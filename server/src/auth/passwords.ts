@@ -3,7 +3,7 @@ import { hash, verify } from '@node-rs/argon2';
 /** Argon2id with OWASP's minimum cost. */
 const ARGON2_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
-/** Keyboards differ in how they compose accented characters. */
+/** NFKC makes precomposed and decomposed input produce the same hash. */
 function normalizePassword(password: string): string {
   return password.normalize('NFKC');
 }
@@ -12,7 +12,10 @@ export function hashPassword(password: string): Promise<string> {
   return hash(normalizePassword(password), ARGON2_OPTIONS);
 }
 
-/** Takes as long without a hash as with one, so timing does not reveal an account. */
+/**
+ * Hashes `password` even when `passwordHash` is undefined, so that response time does not reveal
+ * whether an account exists.
+ */
 export async function verifyPassword(
   password: string,
   passwordHash: string | undefined,

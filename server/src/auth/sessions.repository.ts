@@ -2,9 +2,9 @@ import { Injectable } from '@nestjs/common';
 import { DatabaseService, type Queryable } from '../database/database.service';
 
 const SESSION_IDLE_LIFETIME = '90 days';
-/** A client whose refresh response was lost can repeat the request for this long. */
+/** A rotated token remains valid for this period, so that a refresh can be retried after a lost response. */
 const ROTATION_GRACE_PERIOD = '2 minutes';
-/** A rotated token is kept this long so that its replay is recognised. */
+/** Replay detection requires the rotated token's row, which is retained for this period. */
 const ROTATED_TOKEN_RETENTION = '7 days';
 
 export interface Session {
@@ -16,7 +16,7 @@ export interface Session {
 export class SessionsRepository {
   constructor(private readonly database: DatabaseService) {}
 
-  /** Returns null when the password changed, or the user was deleted, since it was verified. */
+  /** Returns null when the user no longer exists or `verifiedPasswordHash` is no longer current. */
   async createSession(
     userId: string,
     verifiedPasswordHash: string,
@@ -45,7 +45,7 @@ export class SessionsRepository {
     return rowCount === 1;
   }
 
-  /** A token replayed after its grace period may have been stolen, so it ends its session. */
+  /** Deletes the session when `tokenHash` is replayed after `ROTATION_GRACE_PERIOD`, which indicates token theft. */
   rotateToken(tokenHash: Buffer, nextHash: Buffer): Promise<Session | null> {
     return this.database.runInTransaction(async (client) => {
       const session = await this.extendSession(client, tokenHash);
@@ -61,7 +61,7 @@ export class SessionsRepository {
         return null;
       }
 
-      // A repeat within the grace period rotates nothing: the client may hold either successor.
+      // A retry does not rotate earlier successors, because the client can hold any of them.
       await client.query(
         `UPDATE refresh_tokens SET rotated_at = now()
          WHERE session_id = $1 AND rotated_at IS NULL AND EXISTS (
@@ -100,7 +100,7 @@ export class SessionsRepository {
     );
   }
 
-  /** Also locks the session, which serialises concurrent refreshes. */
+  /** The `UPDATE` locks the session row, which serializes concurrent refreshes. */
   private async extendSession(
     client: Queryable,
     tokenHash: Buffer,

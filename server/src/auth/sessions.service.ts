@@ -54,7 +54,7 @@ export class SessionsService {
     return this.sessions.deleteSessionByToken(hashRefreshToken(refreshToken));
   }
 
-  /** Reads the session on every request, so that a revoked token stops working at once. */
+  /** Queries the session on every call, so that revocation invalidates `accessToken` immediately. */
   async getAuthenticatedUserId(accessToken: string): Promise<string> {
     const { sub: userId, sid: sessionId } = await this.jwt
       .verifyAsync<AccessTokenClaims>(accessToken)

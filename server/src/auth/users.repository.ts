@@ -12,7 +12,7 @@ const USER_COLUMNS = 'id, password_hash AS "passwordHash"';
 export class UsersRepository {
   constructor(private readonly database: DatabaseService) {}
 
-  /** Returns null when the address already has an account. */
+  /** Returns null when `email` is already registered. */
   async createUser(email: string, passwordHash: string): Promise<User | null> {
     const { rows } = await this.database.query<User>(
       `INSERT INTO users (email, password_hash) VALUES ($1, $2)
@@ -45,7 +45,7 @@ export class UsersRepository {
     ]);
   }
 
-  /** Cascades to every row of the user; a trigger queues the insurers' erasure notices. */
+  /** Cascades to every user-scoped table; a trigger enqueues the erasure notices for insurers. */
   async deleteUser(userId: string): Promise<void> {
     await this.database.query('DELETE FROM users WHERE id = $1', [userId]);
   }

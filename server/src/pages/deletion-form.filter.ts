@@ -16,7 +16,7 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
     "We can't send email at the moment. Use your password, or try later.",
 };
 
-/** Shows the form again with its error, where the API would answer with JSON. */
+/** Renders `error` in the HTML form instead of as JSON. */
 @Catch()
 export class DeletionFormFilter extends ApiErrorFilter {
   protected override sendError(error: ApiError, host: ArgumentsHost): void {

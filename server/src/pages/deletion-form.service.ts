@@ -16,7 +16,7 @@ export class DeletionFormService {
     private readonly users: UsersRepository,
   ) {}
 
-  /** Returns the next page. */
+  /** Returns the HTML of the response page. */
   async submitForm({
     email,
     password,

@@ -4,7 +4,7 @@ import { renderPage } from './render-page';
 
 interface DeletionFormState {
   email?: string;
-  /** Asks for the emailed code in place of the password. */
+  /** Renders `CODE_FIELD` instead of `PASSWORD_FIELD`. */
   usesCode?: boolean;
   errorText?: string;
 }

@@ -1,4 +1,4 @@
-/** Markup that is safe to embed as it is. */
+/** Wraps `markup` that is already escaped. */
 export class Html {
   constructor(readonly markup: string) {}
 }

@@ -1,6 +1,6 @@
 import { Html } from './html';
 
-/** The colours are those of the app's theme. */
+/** The color values match src/theme/colors.ts. */
 export const PAGE_STYLES = new Html(`
 :root {
   color-scheme: light dark;

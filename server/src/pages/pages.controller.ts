@@ -17,7 +17,7 @@ import { renderDeletionForm } from './deletion-pages';
 import { DeletionFormDto } from './dto/deletion-form.dto';
 import { renderPrivacyPage } from './privacy-page';
 
-/** The two pages that the app stores require. They need no script and no cookie. */
+/** Serves the privacy and account deletion pages that the app stores require, without scripts or cookies. */
 @Public()
 @Controller()
 @ApiOkResponse({ content: { 'text/html': { schema: { type: 'string' } } } })

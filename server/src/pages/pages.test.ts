@@ -17,7 +17,7 @@ function submitForm(fields: Record<string, string>) {
 }
 
 describe('privacy notice', () => {
-  it('names the operator', async () => {
+  it('contains the escaped OPERATOR_NAME', async () => {
     const response = await server.api
       .get('/privacy')
       .expect('Content-Type', /html/);
@@ -27,7 +27,7 @@ describe('privacy notice', () => {
 });
 
 describe('deletion page', () => {
-  it('deletes the account whose password is given', async () => {
+  it('deletes the account with a valid password', async () => {
     const { email, password, api } = await server.createUser();
 
     const response = await submitForm({ email, password });
@@ -36,7 +36,7 @@ describe('deletion page', () => {
     await api.get('/profile').expect(401);
   });
 
-  it('deletes the account whose emailed code is given', async () => {
+  it('deletes the account with a valid deletion code', async () => {
     const { email, api } = await server.createUser();
     await submitForm({ email, password: '', intent: 'sendCode' }).expect(200);
 
@@ -45,7 +45,7 @@ describe('deletion page', () => {
     await api.get('/profile').expect(401);
   });
 
-  it('does not take a password-reset code', async () => {
+  it('rejects a password reset code', async () => {
     const { email } = await server.createUser();
     await server.api.post('/auth/password-reset').send({ email });
 
@@ -58,7 +58,7 @@ describe('deletion page', () => {
     { code: '' },
     { code: '12345678' },
   ] as Record<string, string>[])(
-    'keeps the account and the typed address after %o',
+    'renders an error, preserves the email and does not delete for %o',
     async (fields) => {
       const { email, api } = await server.createUser();
 
@@ -70,7 +70,7 @@ describe('deletion page', () => {
     },
   );
 
-  it('shows typed markup as text', async () => {
+  it('escapes HTML in the submitted email', async () => {
     const response = await submitForm({
       email: '"><b>bold</b>',
       password: 'x',

@@ -24,7 +24,7 @@ export class PasswordResetService {
     return this.codes.requestCode(email, 'passwordReset');
   }
 
-  /** Signs the caller in and every other phone out. */
+  /** Revokes every session of the user and starts a new one. */
   async confirmReset({
     email,
     code,

@@ -51,7 +51,7 @@ it('replaces the password', async () => {
     .expect(200);
 });
 
-it('signs out the other phones', async () => {
+it('revokes existing sessions', async () => {
   const user = await server.createUser();
 
   await postConfirmation(user.email, await requestCode(user));
@@ -63,7 +63,7 @@ it('signs out the other phones', async () => {
     .expect(401);
 });
 
-it('accepts the address in any case and the code with spaces', async () => {
+it('normalizes the case of the email and whitespace in the code', async () => {
   const { email } = await server.createUser();
   await postReset(` ${email.toUpperCase()}`);
   const code = await inbox.takeCode(email);
@@ -74,14 +74,14 @@ it('accepts the address in any case and the code with spaces', async () => {
   ).expect(200);
 });
 
-it('answers for an unknown address as for an account, and sends nothing', async () => {
+it('returns 204 and sends no mail for an unknown email', async () => {
   await postReset('nobody@example.com').expect(204);
   await waitForDeliveries();
 
   expect(inbox.listMessages('nobody@example.com')).toEqual([]);
 });
 
-it('refuses a wrong code and an unknown address alike', async () => {
+it('returns the same 422 body for an incorrect code and an unknown email', async () => {
   const user = await server.createUser();
   const wrongCode = getWrongCode(await requestCode(user));
 
@@ -96,7 +96,7 @@ it('refuses a wrong code and an unknown address alike', async () => {
   expect(knownAddress.body).toEqual(unknownAddress.body);
 });
 
-it('accepts a code once, even from concurrent requests', async () => {
+it('accepts a code for only one of three concurrent requests', async () => {
   const user = await server.createUser();
   const code = await requestCode(user);
 
@@ -107,7 +107,7 @@ it('accepts a code once, even from concurrent requests', async () => {
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 422, 422]);
 });
 
-it('refuses an expired code', async () => {
+it('rejects an expired code', async () => {
   const user = await server.createUser();
   const code = await requestCode(user);
   await server.database.query(
@@ -118,7 +118,7 @@ it('refuses an expired code', async () => {
   await postConfirmation(user.email, code).expect(422);
 });
 
-it('refuses a code that a newer one replaced', async () => {
+it('rejects a superseded code', async () => {
   const user = await server.createUser();
   const firstCode = await requestCode(user);
   await requestCode(user);
@@ -126,7 +126,7 @@ it('refuses a code that a newer one replaced', async () => {
   await postConfirmation(user.email, firstCode).expect(422);
 });
 
-it("refuses another user's code", async () => {
+it('rejects a code issued to another user', async () => {
   const [user, otherUser] = [
     await server.createUser(),
     await server.createUser(),
@@ -140,7 +140,7 @@ it.each([
   [200, MAX_ATTEMPTS_PER_CODE - 1],
   [422, MAX_ATTEMPTS_PER_CODE],
 ])(
-  'answers the right code with %i after %i wrong attempts',
+  'returns %i for the correct code after %i failed attempts',
   async (expectedStatus, attemptCount) => {
     const user = await server.createUser();
     const code = await requestCode(user);
@@ -152,7 +152,7 @@ it.each([
   },
 );
 
-it('limits the messages that one address receives in an hour', async () => {
+it('sends at most MAX_CODES_PER_HOUR messages per email', async () => {
   const { email } = await server.createUser();
 
   await Promise.all(
@@ -165,12 +165,12 @@ it('limits the messages that one address receives in an hour', async () => {
   expect(inbox.listMessages(email)).toHaveLength(MAX_CODES_PER_HOUR);
 });
 
-describe('when TLS is required and the mail server offers none', () => {
+describe('when requireTLS is set and the SMTP server lacks STARTTLS', () => {
   const strictServer = setUpTestServer(() => ({
     SMTP_URL: `${inbox.url}?requireTLS=true`,
   }));
 
-  it('sends nothing, and the response does not show the failure', async () => {
+  it('returns 204 and delivers no mail', async () => {
     const { email } = await strictServer.createUser();
 
     await strictServer.api
@@ -186,7 +186,7 @@ describe('when TLS is required and the mail server offers none', () => {
 describe('without SMTP_URL', () => {
   const serverWithoutMail = setUpTestServer();
 
-  it('says that mail is unavailable', async () => {
+  it('returns 503 mail_unavailable', async () => {
     const response = await serverWithoutMail.api
       .post('/auth/password-reset')
       .send({ email: 'nobody@example.com' });

@@ -10,10 +10,10 @@ export const MAX_CODES_PER_HOUR = 5;
 export class ResetCodesRepository {
   constructor(private readonly database: DatabaseService) {}
 
-  /** Replaces the user's current code, or returns false when the hourly limit is reached. */
+  /** Expires the user's earlier codes and inserts `codeHash`. Returns false at `MAX_CODES_PER_HOUR`. */
   saveCode(userId: string, codeHash: Buffer): Promise<boolean> {
     return this.database.runInTransaction(async (client) => {
-      // The lock keeps concurrent requests from each seeing a count below the limit.
+      // `lockUser` makes the count and the insert atomic across concurrent requests.
       await lockUser(client, userId);
       const { rowCount } = await client.query(
         `SELECT FROM password_reset_codes
@@ -34,7 +34,7 @@ export class ResetCodesRepository {
     });
   }
 
-  /** One statement counts the attempt and spends a matching code, so neither can be raced. */
+  /** Increments `attempt_count` and expires a matching code in one atomic statement. */
   async redeemCode(email: string, codeHash: Buffer): Promise<string | null> {
     const { rows } = await this.database.query<{
       userId: string;
@@ -51,7 +51,7 @@ export class ResetCodesRepository {
     return rows.find(({ isMatch }) => isMatch)?.userId ?? null;
   }
 
-  async deleteUncountedCodes(): Promise<void> {
+  async deleteCodesOutsideRateWindow(): Promise<void> {
     await this.database.query(
       "DELETE FROM password_reset_codes WHERE created_at < now() - interval '1 hour'",
     );

@@ -26,7 +26,7 @@ function generateCode(): string {
   );
 }
 
-/** Emailed codes, which stand in for a forgotten password. */
+/** Issues and redeems the one-time codes of each `CodePurpose`. */
 @Injectable()
 export class ResetCodesService implements BeforeApplicationShutdown {
   private readonly logger = new Logger(ResetCodesService.name);
@@ -40,7 +40,7 @@ export class ResetCodesService implements BeforeApplicationShutdown {
     private readonly jobs: JobRunner,
   ) {}
 
-  /** Resolves before delivery, so neither its duration nor its failure reveals an account. */
+  /** Does not await `deliverCode`, so that its latency and errors do not reveal whether an account exists. */
   async requestCode(enteredEmail: string, purpose: CodePurpose): Promise<void> {
     if (!this.mail.isConfigured()) {
       throw new ApiError(
@@ -61,7 +61,7 @@ export class ResetCodesService implements BeforeApplicationShutdown {
     this.pendingDeliveries.add(delivery);
   }
 
-  /** Spends the code and returns its user's id. */
+  /** Invalidates `code` and returns the user id, or throws a 422. */
   async redeemCode(
     email: string,
     code: string,
@@ -80,9 +80,9 @@ export class ResetCodesService implements BeforeApplicationShutdown {
   }
 
   @Cron(CronExpression.EVERY_HOUR)
-  deleteOldCodes(): Promise<void> {
+  deleteExpiredCodes(): Promise<void> {
     return this.jobs.runOncePer('hour', 'delete-old-codes', () =>
-      this.codes.deleteUncountedCodes(),
+      this.codes.deleteCodesOutsideRateWindow(),
     );
   }
 
@@ -101,7 +101,7 @@ export class ResetCodesService implements BeforeApplicationShutdown {
     }
   }
 
-  /** Keyed, because an unkeyed hash of a few digits is reversed by trying them all. */
+  /** Uses HMAC, because an unkeyed hash of `RESET_CODE_LENGTH` digits can be brute-forced. */
   private hashCode(code: string, purpose: CodePurpose): Buffer {
     return createHmac('sha256', this.config.JWT_SECRET)
       .update(`${purpose}:${code}`)

@@ -31,7 +31,7 @@ export class ProfileRepository {
     };
   }
 
-  /** Changes nothing when the stored settings are newer than `update`. */
+  /** No-op when `profile_updated_at` is later than `update.updatedAt`. */
   async updateProfile(userId: string, update: UpdateProfileDto): Promise<void> {
     await this.database.query(
       `UPDATE users SET

@@ -13,7 +13,7 @@ export class ProfileService {
     return profile;
   }
 
-  /** Returns the settings that won, which the phone then adopts. */
+  /** Returns the merged profile. */
   async updateProfile(
     userId: string,
     update: UpdateProfileDto,

@@ -19,7 +19,7 @@ async function patchProfile(
   return response.body;
 }
 
-it('starts in balanced mode, with detection on and no consent', async () => {
+it('defaults to balanced mode, autoDetect true and quotesOptIn false', async () => {
   const user = await server.createUser();
 
   const response = await user.api.get('/profile');
@@ -46,7 +46,7 @@ it('stores every setting', async () => {
   );
 });
 
-it('keeps the settings that an update omits', async () => {
+it('preserves fields that an update omits', async () => {
   const user = await server.createUser();
   await patchProfile(user, {
     updatedAt: EARLIER,
@@ -60,7 +60,7 @@ it('keeps the settings that an update omits', async () => {
   });
 });
 
-it('answers an outdated update with the newer settings', async () => {
+it('returns the stored settings for an update with an earlier updatedAt', async () => {
   const user = await server.createUser();
   await patchProfile(user, { trackingMode: 'high' });
 
@@ -72,7 +72,7 @@ it('answers an outdated update with the newer settings', async () => {
   expect(profile).toMatchObject({ trackingMode: 'high', updatedAt: LATER });
 });
 
-it('clamps an update from a fast clock, so that a later one still wins', async () => {
+it('clamps a future updatedAt to server time', async () => {
   const user = await server.createUser();
   await patchProfile(user, {
     updatedAt: '2999-01-01T00:00:00Z',
@@ -87,7 +87,7 @@ it('clamps an update from a fast clock, so that a later one still wins', async (
   expect(profile.trackingMode).toBe('saver');
 });
 
-it('does not grant consent', async () => {
+it('ignores quotesOptIn in an update', async () => {
   const profile = await patchProfile(await server.createUser(), {
     quotesOptIn: true,
   });
@@ -100,7 +100,7 @@ it.each([
   { homeRegion: 'US-GA' },
   { autoDetect: 'yes' },
   { updatedAt: 'today' },
-])('refuses %o', async (update) => {
+])('returns 422 for %o', async (update) => {
   const user = await server.createUser();
 
   await user.api

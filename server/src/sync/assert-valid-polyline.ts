@@ -1,7 +1,7 @@
 import { decodePolyline } from '@rules/polyline';
 import { createValidationError } from '../common/api-error';
 
-/** Rejects a `polyline` that the user's other devices could not decode after a sync. */
+/** Throws a 422 that names `fieldPath` when `polyline` is empty or `decodePolyline` rejects it. */
 export function assertValidPolyline(fieldPath: string, polyline: string): void {
   try {
     if (decodePolyline(polyline).length > 0) return;

@@ -22,9 +22,9 @@ export class ChangeFeedRepository {
   constructor(private readonly database: DatabaseService) {}
 
   /**
-   * Runs `write` in a transaction that owns `changeCount` consecutive change numbers and
-   * excludes the user's other writes. Numbers never fall behind the clock in microseconds,
-   * so a phone's cursor stays valid after a restore from backup.
+   * Runs `write` in a transaction that locks the user row and reserves `changeCount` consecutive
+   * change numbers. Numbers are at least the current time in microseconds, so that cursors remain
+   * valid after a database restore.
    */
   writeChanges<Result>(
     userId: string,
@@ -43,7 +43,7 @@ export class ChangeFeedRepository {
     });
   }
 
-  /** Those of `ids` that have a tombstone, spelled as in `ids`. */
+  /** Returns the elements of `ids` that have a tombstone, preserving their letter case. */
   async listDeletedIds(
     client: Queryable,
     { userId, table }: UserCollection,
@@ -57,7 +57,7 @@ export class ChangeFeedRepository {
     return rows.map(({ candidate }) => candidate);
   }
 
-  /** An unknown id gets a tombstone too, since its upload may still be in flight. */
+  /** Also creates tombstones for unknown `ids`, because their uploads can still be in flight. */
   async deleteRecords(
     { userId, table }: UserCollection,
     ids: string[],

@@ -4,8 +4,8 @@ import { MAX_SYNC_BATCH_SIZE } from '@rules/limits';
 import { createValidationError } from '../common/api-error';
 
 /**
- * Injects the array at `body[key]` with its elements unchecked. `@Body()` would refuse
- * the whole batch over one invalid record.
+ * Injects the array at `body[key]` without validating its elements. `@Body()` would reject the entire
+ * batch for one invalid record.
  */
 export const SyncBatch = createParamDecorator(
   (key: string, context): unknown[] => {

@@ -12,9 +12,9 @@ import type { PushResultDto, SyncPageDto } from './dto/sync.dto';
 
 const INITIAL_CURSOR = '0';
 
-/** Either step rejects its record alone by throwing an `ApiError`. */
+/** An `ApiError` from `prepare` or `save` rejects only that record. */
 interface PushSteps<Prepared> {
-  /** Validates and does the slow work, before the user's write lock is taken. */
+  /** Runs before `writeChanges` locks the user row, so validation and decoding belong here. */
   prepare(record: unknown): Prepared | Promise<Prepared>;
   save(
     client: Queryable,
@@ -47,12 +47,12 @@ function takePage(changes: Change[]): Change[] {
   return page;
 }
 
-/** The sync protocol that trips and planned routes share. */
+/** Implements push, pull and delete for every `SyncedTable`. */
 @Injectable()
 export class SyncService {
   constructor(private readonly changeFeed: ChangeFeedRepository) {}
 
-  /** Saves every valid record in one transaction, and reports on each. */
+  /** Saves the valid `records` in one transaction, and returns one result per record. */
   async pushRecords<Prepared>(
     collection: UserCollection,
     records: unknown[],
@@ -70,7 +70,7 @@ export class SyncService {
     return this.savePreparations(collection, preparations, steps);
   }
 
-  /** A record that changes before the caller loads it appears again on a later page. */
+  /** A record that is updated after this query gets a new change number, and appears on a later page. */
   async getChangePage(
     collection: UserCollection,
     cursor = INITIAL_CURSOR,

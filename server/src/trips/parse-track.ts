@@ -13,7 +13,7 @@ function decodePoints(track: string): TrackPoint[] {
   }
 }
 
-/** Decodes an uploaded track, and throws a 422 for one that cannot be scored or stored. */
+/** Decodes `track`, and throws a 422 when it is malformed, unordered or above a limit. */
 export function parseTrack(track: string): TrackPoint[] {
   const points = decodePoints(track);
   if (points.length > MAX_TRACK_POINTS) {

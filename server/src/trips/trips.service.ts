@@ -85,7 +85,7 @@ export class TripsService {
     throw new ApiError(
       HttpStatus.UNPROCESSABLE_ENTITY,
       'track_required',
-      'track is required, because the server does not hold this trip',
+      'track is required, because no trip with this id is stored',
     );
   }
 }

@@ -14,7 +14,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The actions follow the fields, so that both fit above the keyboard. */
+/** Renders `actions` directly below `children`, so that both remain visible above the keyboard. */
 export function AuthFrame({
   title,
   message,

@@ -35,7 +35,7 @@ const HOTSPOTS = [
   [180, 154, 8],
 ];
 
-/** A drawn town in which a slower route avoids a string of hotspots. */
+/** An SVG illustration of a street map with hotspots and two routes. */
 export function WelcomeMap(): ReactElement {
   const { colors } = useTheme();
   const { formatDuration } = useFormatter();

@@ -21,7 +21,7 @@ import { IconButton, TextField, type TextFieldProps } from '@/components/ui';
 interface FieldProps<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPath<Values>;
-  /** Runs on the keyboard's return key. */
+  /** Called by `onSubmitEditing`. */
   onSubmit: () => void;
   isLast?: boolean;
 }

@@ -6,7 +6,7 @@ import { useServerForm, type ServerForm } from '@/hooks/common/useServerForm';
 import { useServices } from '@/hooks/common/useServices';
 
 interface PasswordReset {
-  /** The address that a code was requested for; null on the first step. */
+  /** The email of the latest code request; null before the first request. */
   sentEmail: string | null;
   emailForm: ServerForm<{ email: string }>;
   codeForm: ServerForm<{ code: string; password: string }>;

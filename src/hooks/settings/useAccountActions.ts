@@ -39,17 +39,17 @@ export function useAccountActions(): AccountActions {
     const warnings = listSignOutWarnings(
       await signOutCommand.runCommand(() => account.prepareSignOut()),
     );
-    const losesData = warnings.length > 0;
+    const hasDataLoss = warnings.length > 0;
     const isConfirmed = await requestConfirmation({
       icon: 'log-out',
       title: i18n.t('settings.signOut.title'),
-      message: losesData
+      message: hasDataLoss
         ? warnings.join(' ')
         : i18n.t('settings.signOut.synced'),
       confirmLabel: i18n.t(
-        losesData ? 'settings.signOut.anyway' : 'settings.signOut.action',
+        hasDataLoss ? 'settings.signOut.anyway' : 'settings.signOut.action',
       ),
-      isDestructive: losesData,
+      isDestructive: hasDataLoss,
     });
     if (isConfirmed) await account.signOut();
   }

@@ -14,7 +14,7 @@ function listStoredTrips() {
 }
 
 describe('sign-out', () => {
-  it('syncs first, so that nothing is reported as lost', async () => {
+  it('reports no unsynced changes after a successful sync', async () => {
     await phone.recordTrip();
 
     expect(await phone.services.account.prepareSignOut()).toMatchObject({
@@ -23,7 +23,7 @@ describe('sign-out', () => {
     });
   });
 
-  it('counts the trips that could not sync', async () => {
+  it('reports the unsynced trip count when offline', async () => {
     await phone.recordTrip();
     phone.faults.setFault('offline');
 
@@ -32,7 +32,7 @@ describe('sign-out', () => {
     });
   });
 
-  it('erases the trips, also while offline', async () => {
+  it('deletes local trips when offline', async () => {
     await phone.recordTrip();
     phone.faults.setFault('offline');
 
@@ -68,7 +68,7 @@ describe('account deletion', () => {
     expect(location.getValue()).toMatchObject({ gps: null, geofence: null });
   });
 
-  it('erases nothing when the password is wrong', async () => {
+  it('retains local trips when the server returns wrong_password', async () => {
     await phone.recordTrip();
 
     await expect(
@@ -79,8 +79,8 @@ describe('account deletion', () => {
   });
 });
 
-describe('after a sign-in has expired', () => {
-  it('gives the same user their unsynced trip back', async () => {
+describe('after session expiry', () => {
+  it('retains an unsynced trip when the same user signs in', async () => {
     const tripId = await phone.recordTrip();
     await phone.services.tokens.expireSession();
 
@@ -89,7 +89,7 @@ describe('after a sign-in has expired', () => {
     expect(await phone.listTripIds()).toEqual([tripId]);
   });
 
-  it('shows another user none of the trips', async () => {
+  it('lists no trips after a different user signs up', async () => {
     await phone.recordTrip();
     await phone.services.tokens.expireSession();
 

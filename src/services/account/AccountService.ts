@@ -28,7 +28,7 @@ export interface EmailCredentials {
   password: string;
 }
 
-/** What exists only on this phone, and would be lost by signing out. */
+/** Local state that the server does not have and that `signOut` deletes. */
 export interface UnsyncedChanges {
   tripCount: number;
   hasOtherChanges: boolean;
@@ -50,7 +50,7 @@ interface Dependencies {
   userValues: UserValueStore;
 }
 
-/** Starts and ends a user's use of this phone, along with everything that runs for them. */
+/** Implements sign-in, sign-out and account deletion, and starts and stops the user's background services. */
 export class AccountService {
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -99,7 +99,7 @@ export class AccountService {
     this.dependencies.changes.publish('session');
   }
 
-  /** Runs at launch and after sign-in. No screen waits for it. */
+  /** Called at launch and after sign-in. Rendering does not await it. */
   async startBackgroundWork(): Promise<void> {
     const { backgroundSync, recorder, session, sync } = this.dependencies;
     if ((await session.getUserId()) === null) return;
@@ -107,14 +107,14 @@ export class AccountService {
     await Promise.all([recorder.start(), backgroundSync.register()]);
   }
 
-  /** The OS's periodic task. It also ends a drive whose deadline passed with no fix or timer. */
+  /** The handler of the periodic background task. `recorder.refresh` ends a drive whose deadline has passed. */
   async runPeriodicWork(): Promise<SyncResult> {
     const { recorder, sync } = this.dependencies;
     await recorder.refresh();
     return sync.syncNow();
   }
 
-  /** Tries to sync, then reports what is still only on this phone. */
+  /** Runs a sync, then returns the changes that remain unsynced. */
   async prepareSignOut(): Promise<UnsyncedChanges> {
     const { quotes, recorder, sync, trips } = this.dependencies;
     const { isComplete } = await sync.syncNow();
@@ -129,9 +129,9 @@ export class AccountService {
   async signOut(): Promise<void> {
     const { api, tokens } = this.dependencies;
     const credentials = await tokens.loadCredentials().catch(() => null);
-    await this.erasePhone();
+    await this.clearLocalUserData();
     if (!credentials) return;
-    // Offline, the deleted token stays unused until it expires.
+    // When this request fails, the server session remains until its idle timeout.
     api
       .postPublic('/auth/signout', { refreshToken: credentials.refreshToken })
       .catch(() => undefined);
@@ -141,7 +141,7 @@ export class AccountService {
     await this.dependencies.api.request('delete', '/account', {
       body: { password },
     });
-    await this.erasePhone();
+    await this.clearLocalUserData();
   }
 
   private async startSession(
@@ -157,7 +157,7 @@ export class AccountService {
     void this.startBackgroundWork();
   }
 
-  private async erasePhone(): Promise<void> {
+  private async clearLocalUserData(): Promise<void> {
     const { backgroundSync, fileSharing, recorder, session, sync, tokens } =
       this.dependencies;
     sync.stop();

@@ -7,7 +7,7 @@ import type { QuoteService } from '@/services/quotes/QuoteService';
 import type { UserValueStore } from '@/services/session/UserValueStore';
 import type { TripRepository } from '@/services/trips/TripRepository';
 
-/** Years of tracks take longer than the usual timeout to download. */
+/** `GET /export` returns every track, which can exceed the default request timeout. */
 const EXPORT_TIMEOUT_MS = 5 * 60_000;
 
 interface Dependencies {

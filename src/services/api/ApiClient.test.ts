@@ -22,10 +22,10 @@ async function isSessionExpired() {
   return (await phone.services.session.getSession()).isExpired;
 }
 
-it('shares one refresh among requests that are refused together', async () => {
-  let refusalCount = 0;
+it('sends one refresh request for three concurrent 401 responses', async () => {
+  let rejectionCount = 0;
   phone.faults.setRule(({ url }) =>
-    url === '/profile' && refusalCount++ < 3 ? 'unauthorized' : 'none',
+    url === '/profile' && rejectionCount++ < 3 ? 'unauthorized' : 'none',
   );
 
   await Promise.all([requestProfile(), requestProfile(), requestProfile()]);
@@ -44,7 +44,7 @@ it('refreshes an expired access token before sending it', async () => {
   ]);
 });
 
-it('does not refresh on a phone whose clock is a day ahead', async () => {
+it('does not refresh when the device clock is 24 hours ahead', async () => {
   phone = await TestPhone.create(backend, { clockOffsetMs: 86_400_000 });
 
   await requestProfile();
@@ -52,7 +52,7 @@ it('does not refresh on a phone whose clock is a day ahead', async () => {
   expect(countRefreshes()).toBe(0);
 });
 
-it('expires the session when the refresh is refused', async () => {
+it('expires the session when the refresh returns 401', async () => {
   phone.faults.setFault('unauthorized');
 
   await expect(requestProfile()).rejects.toMatchObject({ code: 'signed_out' });
@@ -61,7 +61,7 @@ it('expires the session when the refresh is refused', async () => {
 });
 
 it.each(['delay', 'offline', 'unavailable'])(
-  'keeps the session when the refresh fails with %s',
+  'does not expire the session when the refresh fails with the %s fault',
   async (fault) => {
     phone.faults.setRule(({ url }) =>
       url === '/auth/refresh' ? fault : 'unauthorized',
@@ -75,7 +75,7 @@ it.each(['delay', 'offline', 'unavailable'])(
   },
 );
 
-it('keeps the session when the keychain is unreadable', async () => {
+it('does not expire the session when the keychain is locked', async () => {
   phone.restartApp();
   phone.platform.tokenStorage.isLocked = true;
 
@@ -86,7 +86,7 @@ it('keeps the session when the keychain is unreadable', async () => {
   expect(await isSessionExpired()).toBe(false);
 });
 
-it('gives every request a timeout of 10 s', async () => {
+it('applies a default timeout of 10 s', async () => {
   const rule = jest.fn(() => 'none');
   phone.faults.setRule(rule);
 
@@ -97,7 +97,7 @@ it('gives every request a timeout of 10 s', async () => {
   );
 });
 
-it('refuses to send one user’s request with another user’s token', async () => {
+it('rejects with signed_out when userId differs from the token subject', async () => {
   const firstUserId = phone.userId;
   await phone.signIn('other@example.com');
 
@@ -106,7 +106,7 @@ it('refuses to send one user’s request with another user’s token', async () 
   });
 });
 
-it('stores no tokens from a refresh that ends after sign-out', async () => {
+it('discards tokens from a refresh that completes after sign-out', async () => {
   await backend.clock.advanceBy(16 * 60_000);
   phone.interruptRequest('post /auth/refresh', () =>
     phone.services.tokens.deleteTokens(),

@@ -1,6 +1,6 @@
 import type { AxiosRequestConfig } from 'axios';
 
-import { ApiError, isTokenRefusal } from './ApiError';
+import { ApiError, isUnauthorizedError } from './ApiError';
 import type {
   ApiBody,
   ApiPath,
@@ -17,9 +17,9 @@ interface RequestOptions<
 > {
   query?: ApiQuery<Method, Path>;
   body?: ApiBody<Method, Path>;
-  /** Refuses to send under another user's token. Pass it with a user's local data. */
+  /** Rejects with `signed_out` unless the tokens belong to `userId`. Required when the request carries local data. */
   userId?: string;
-  /** For a response that can be large. */
+  /** Overrides the default timeout, for a large response. */
   timeoutMs?: number;
 }
 
@@ -41,7 +41,7 @@ export class ApiClient {
     );
   }
 
-  /** For the routes under `/auth`, which take no token. */
+  /** Sends no Authorization header; for the routes under `/auth`. */
   postPublic<Path extends ApiPath<'post'>>(
     url: Path,
     body: ApiBody<'post', Path>,
@@ -49,7 +49,7 @@ export class ApiClient {
     return this.sendRequest({ method: 'post', url, data: body });
   }
 
-  /** Gives a large response unparsed. */
+  /** Returns the body of a 200 response as text, without parsing it. */
   downloadText(url: ApiPath<'get'>, timeoutMs: number): Promise<string> {
     return this.sendAuthorized({
       url,
@@ -66,20 +66,22 @@ export class ApiClient {
     const credentials = await this.tokens.getCredentials();
     const userId = requiredUserId ?? credentials.userId;
     try {
-      return await this.sendAs(userId, credentials, config);
+      return await this.sendWithCredentials(userId, credentials, config);
     } catch (error) {
-      if (!isTokenRefusal(error)) throw error;
+      if (!isUnauthorizedError(error)) throw error;
     }
 
     const refreshed = await this.tokens.refreshCredentials(credentials);
     try {
-      return await this.sendAs(userId, refreshed, config);
+      return await this.sendWithCredentials(userId, refreshed, config);
     } catch (error) {
-      throw isTokenRefusal(error) ? await this.tokens.expireSession() : error;
+      throw isUnauthorizedError(error)
+        ? await this.tokens.expireSession()
+        : error;
     }
   }
 
-  private async sendAs<Body>(
+  private async sendWithCredentials<Body>(
     userId: string,
     credentials: Credentials,
     config: AxiosRequestConfig,

@@ -4,7 +4,7 @@ import type { ApiSchemas } from './apiTypes';
 
 type ErrorBody = ApiSchemas['ErrorDto'];
 
-/** Failures that the phone detects by itself; `status` is null for these. */
+/** Error codes that originate in the client. */
 type LocalErrorCode =
   | 'network_unreachable'
   | 'timeout'
@@ -26,7 +26,7 @@ export class ApiError extends Error {
   }
 }
 
-/** Drops the axios error, whose config holds the request's tokens and body. */
+/** Does not retain `error` as a cause, because its `config` contains the tokens and the request body. */
 export function toApiError(error: unknown, isPastDeadline: boolean): unknown {
   if (!isAxiosError<Partial<ErrorBody> | undefined>(error)) return error;
   if (!error.response) {
@@ -43,14 +43,14 @@ export function toApiError(error: unknown, isPastDeadline: boolean): unknown {
   const { status, data } = error.response;
   return new ApiError(
     data?.code ?? 'unexpected_response',
-    data?.message ?? `The server answered with status ${status}`,
+    data?.message ?? `The response has status ${status}`,
     status,
     data?.fieldErrors,
   );
 }
 
-/** A proxy's or captive portal's 401 has no error code, and is not a refusal. */
-export function isTokenRefusal(error: unknown): boolean {
+/** False for a 401 without an API error `code`, such as one from a proxy or captive portal. */
+export function isUnauthorizedError(error: unknown): boolean {
   return (
     error instanceof ApiError &&
     error.status === 401 &&

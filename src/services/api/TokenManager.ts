@@ -3,7 +3,7 @@ import { jwtDecode } from 'jwt-decode';
 import type { AuthTokens, Clock, TokenStorage } from '@/platform/device';
 import type { SessionService } from '@/services/session/SessionService';
 
-import { ApiError, isTokenRefusal } from './ApiError';
+import { ApiError, isUnauthorizedError } from './ApiError';
 import type { HttpSender } from './createHttpSender';
 
 const EXPIRY_MARGIN_MS = 30_000;
@@ -16,7 +16,7 @@ interface AccessClaims {
 
 export interface Credentials extends AuthTokens {
   userId: string;
-  /** On the phone's clock, in Unix milliseconds. */
+  /** Unix milliseconds on the device clock. */
   expiresAt: number;
 }
 
@@ -27,7 +27,7 @@ interface Dependencies {
   clock: Clock;
 }
 
-/** Holds the tokens, and shares one refresh among all requests that need it. */
+/** Caches `Credentials`, and deduplicates concurrent refreshes through `pendingRefresh`. */
 export class TokenManager {
   private credentials: Credentials | null = null;
   private pendingRefresh: Promise<Credentials> | null = null;
@@ -51,13 +51,13 @@ export class TokenManager {
     return this.pendingRefresh;
   }
 
-  /** Returns the credentials of tokens that the server has just issued. */
+  /** Requires newly issued tokens, because `expiresAt` is computed from the current time. */
   async storeTokens({
     accessToken,
     refreshToken,
   }: AuthTokens): Promise<Credentials> {
     const { sub, iat, exp } = jwtDecode<AccessClaims>(accessToken);
-    // The lifetime, unlike `exp`, is right on a phone whose clock is wrong.
+    // Uses `exp - iat` instead of `exp`, so that `expiresAt` is independent of clock skew.
     const expiresAt = this.dependencies.clock.getTime() + (exp - iat) * 1000;
     const credentials = { accessToken, refreshToken, userId: sub, expiresAt };
     this.credentials = credentials;
@@ -73,11 +73,11 @@ export class TokenManager {
     await this.dependencies.tokenStorage.deleteTokens();
   }
 
-  /** Returns the app to Sign-in and gives the error for the request that was refused. */
+  /** Marks the session expired, deletes the tokens, and returns the `signed_out` error for the caller to throw. */
   async expireSession(): Promise<ApiError> {
     await this.dependencies.session.expireSession();
     await this.deleteTokens();
-    return new ApiError('signed_out', 'The server refused the stored tokens');
+    return new ApiError('signed_out', 'The server rejected the stored tokens');
   }
 
   async loadCredentials(): Promise<Credentials> {
@@ -108,7 +108,7 @@ export class TokenManager {
         data: { refreshToken: stale.refreshToken },
       })
       .catch((error: unknown) => {
-        if (isTokenRefusal(error)) return null;
+        if (isUnauthorizedError(error)) return null;
         throw error;
       });
     if (this.credentials !== stale) {

@@ -4,7 +4,7 @@ import { FakeClock } from '@dev/fakes/FakeClock';
 
 import { createHttpSender } from './createHttpSender';
 
-/** Behaves as Android does: the timeout covers the whole request, and is reported as a network error. */
+/** Emulates Android: `config.timeout` covers the whole request, and its expiry is reported as `ERR_NETWORK`. */
 function createAndroidSender(requestDurationMs: number) {
   const clock = new FakeClock(0);
   return createHttpSender('https://api.example.com', clock, async (config) => {
@@ -30,7 +30,7 @@ it('reports a network error at the 10 s deadline as a timeout', async () => {
   });
 });
 
-it('gives a 500 kB upload the 30 s that it takes on a slow connection', async () => {
+it('extends the timeout of a 500 kB upload beyond 30 s', async () => {
   const sendRequest = createAndroidSender(30_000);
   const data = { track: 'x'.repeat(500_000) };
 

@@ -11,7 +11,7 @@ const MIN_UPLOAD_BYTES_PER_MS = 16;
 /** Resolves to the response body, or rejects with an `ApiError`. */
 export type HttpSender = <Body>(config: AxiosRequestConfig) => Promise<Body>;
 
-/** Android's timeout covers the whole request, so a long trip needs more on a slow connection. */
+/** Scales with the size of `body`, because the timeout on Android includes the upload time. */
 function getTimeoutMs(body: unknown): number {
   const byteCount = JSON.stringify(body ?? null).length;
   return Math.max(

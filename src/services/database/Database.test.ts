@@ -11,7 +11,7 @@ async function listUserIds(database) {
   );
 }
 
-it('keeps a write made during a transaction that is rolled back', async () => {
+it('commits a write that is concurrent with a rolled-back transaction', async () => {
   const database = new Database(createMemorySqlite());
 
   await Promise.allSettled([
@@ -25,14 +25,14 @@ it('keeps a write made during a transaction that is rolled back', async () => {
   expect(await listUserIds(database)).toEqual(['concurrent']);
 });
 
-it('keeps its rows when it is opened again', async () => {
+it('persists rows across connections', async () => {
   const openSqlite = createMemorySqlite();
   await new Database(openSqlite).runStatement(INSERT_USER_SQL, ['stored']);
 
   expect(await listUserIds(new Database(openSqlite))).toEqual(['stored']);
 });
 
-it('cascades every table but the shared crash data from local_users', async () => {
+it('cascades deletes from local_users to every table except the crash data tables', async () => {
   const database = new Database(createMemorySqlite());
 
   const unownedTables = await database.selectRows(

@@ -15,8 +15,8 @@ export interface SqlExecutor {
 }
 
 /**
- * The phone's database. Every operation waits in one queue on one connection,
- * because overlapping expo-sqlite transactions corrupt each other.
+ * Serializes every SQLite operation through `queue` on one connection, because overlapping expo-sqlite
+ * transactions are not isolated.
  */
 export class Database implements SqlExecutor {
   private readonly queue = new TaskQueue();
@@ -47,7 +47,7 @@ export class Database implements SqlExecutor {
         await executor.runStatement('COMMIT');
         return result;
       } catch (error) {
-        // SQLite rolls back by itself on a full disk, and ROLLBACK then fails.
+        // `ROLLBACK` fails when SQLite has already rolled back, for example after `SQLITE_FULL`.
         await executor.runStatement('ROLLBACK').catch(() => undefined);
         throw error;
       }

@@ -8,7 +8,7 @@ beforeEach(async () => {
   phone = await TestPhone.create(backend);
 });
 
-it('keeps the other settings of the account when a new phone edits one before its first sync', async () => {
+it('does not overwrite server values with defaults on the first sync of a device', async () => {
   await phone.services.preferences.updatePreferences({ units: 'kilometres' });
   await phone.services.preferences.syncProfile();
   await backend.clock.advanceBy(1000);
@@ -23,7 +23,7 @@ it('keeps the other settings of the account when a new phone edits one before it
   });
 });
 
-it('keeps an edit made while a sync is in flight', async () => {
+it('retains an edit made during an in-flight profile request', async () => {
   const { preferences } = phone.services;
   phone.interruptRequest('get /profile', () =>
     preferences.updatePreferences({ trackingMode: 'saver' }),
@@ -34,7 +34,7 @@ it('keeps an edit made while a sync is in flight', async () => {
   expect((await preferences.getPreferences()).trackingMode).toBe('saver');
 });
 
-it('adopts the later of two phones’ edits', async () => {
+it('resolves conflicting edits of one field to the later edit', async () => {
   const { preferences } = phone.services;
   const otherPreferences = (await TestPhone.create(backend)).services
     .preferences;

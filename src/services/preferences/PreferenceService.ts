@@ -12,7 +12,7 @@ import { DEFAULT_PREFERENCES, type Preferences } from './Preferences';
 
 interface StoredPreferences {
   synced: Preferences;
-  /** Only the edited fields are sent, so that a new phone's defaults overwrite nothing. */
+  /** Contains only edited fields, so that `DEFAULT_PREFERENCES` never overwrites a server value. */
   pendingEdit: (Partial<Preferences> & { updatedAt: string }) | null;
 }
 
@@ -72,7 +72,7 @@ export class PreferenceService {
     this.localChanges.publish();
   }
 
-  /** Sends the pending edit, if any, and adopts the server's profile. */
+  /** Sends `pendingEdit`, if set, and stores the returned profile. */
   async syncProfile(): Promise<void> {
     const { api, changes, session, userValues } = this.dependencies;
     const userId = await session.requireUserId();

@@ -4,7 +4,7 @@ import type { Database } from '@/services/database/Database';
 export interface Session {
   userId: string;
   email: string;
-  /** The server refused the tokens. Local data stays, and recording continues. */
+  /** True after the server rejected the tokens. Local data is retained and recording continues. */
   isExpired: boolean;
 }
 
@@ -14,7 +14,7 @@ interface SessionRow {
   is_expired: number;
 }
 
-/** Who uses this phone. Stored in SQLite, so that it is known while the keychain is locked. */
+/** Stores the active `Session` in SQLite, so that it is readable while the keychain is locked. */
 export class SessionService {
   constructor(
     private readonly database: Database,
@@ -66,12 +66,12 @@ export class SessionService {
     if (changedCount > 0) this.changes.publish('session');
   }
 
-  /** Ends the session and deletes every local row of its user. */
+  /** Deletes the active `local_users` row, which cascades to the session and to all of the user's rows. */
   async eraseActiveUser(): Promise<void> {
     await this.database.runStatement(
       'DELETE FROM local_users WHERE id = (SELECT user_id FROM active_session)',
     );
-    // The write-ahead log still holds copies of the deleted rows.
+    // `TRUNCATE` removes the copies of the deleted rows from the write-ahead log.
     await this.database.selectRows('PRAGMA wal_checkpoint(TRUNCATE)');
     this.changes.publish('session');
   }

@@ -21,14 +21,14 @@ function parseValue<Value>(
   return row ? (JSON.parse(row.value_json) as Value) : key.defaultValue;
 }
 
-/** Small JSON values that belong to the signed-in user. */
+/** A key-value store of JSON values, scoped to the active user. */
 export class UserValueStore {
   constructor(
     private readonly database: Database,
     private readonly session: SessionService,
   ) {}
 
-  /** Gives the default when nobody is signed in. */
+  /** Returns `key.defaultValue` when no value is stored or no session is active. */
   async getValue<Value>(key: UserValueKey<Value>): Promise<Value> {
     const userId = await this.session.getUserId();
     const row = await this.database.selectRow<ValueRow>(SELECT_VALUE_SQL, [
@@ -43,8 +43,8 @@ export class UserValueStore {
   }
 
   /**
-   * Reads and writes in one transaction. Pass `ownerId` after a network call,
-   * during which another user may have signed in.
+   * Applies `computeValue` in one transaction. Pass `ownerId` after a network call, because the active
+   * user can change during it.
    */
   async updateValue<Value>(
     key: UserValueKey<Value>,

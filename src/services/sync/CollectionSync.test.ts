@@ -42,7 +42,7 @@ beforeEach(async () => {
 });
 
 describe('uploading', () => {
-  it('splits a long backlog into batches within the limit', async () => {
+  it('splits uploads into batches of at most MAX_SYNC_BATCH_SIZE', async () => {
     for (let count = 0; count <= MAX_SYNC_BATCH_SIZE; count++) {
       await phone.recordTrip(createRecordedTrip({ route: CLEAR_ROUTE }));
     }
@@ -55,7 +55,7 @@ describe('uploading', () => {
     ]);
   });
 
-  it('sends a 12-hour drive in a request of its own', async () => {
+  it('sends a 43,200-point trip in a separate request', async () => {
     await recordTripWithPoints(100);
     await recordTripWithPoints(43_200);
     await recordTripWithPoints(100);
@@ -67,7 +67,7 @@ describe('uploading', () => {
     ]);
   });
 
-  it('sends neither the track nor the analysis again with a rename', async () => {
+  it('omits track and analysis from the upload of a rename', async () => {
     const id = await phone.recordTrip();
     await phone.syncNow();
 
@@ -79,7 +79,7 @@ describe('uploading', () => {
     ]);
   });
 
-  it('keeps a trip local when it changes while its upload is in flight', async () => {
+  it('retains syncState local when the trip is edited during its upload', async () => {
     const id = await phone.recordTrip(
       createRecordedTrip({ route: CLEAR_ROUTE }),
     );
@@ -96,21 +96,28 @@ describe('uploading', () => {
     });
   });
 
-  it.each([
+  describe.each([
     'delay',
     'validation',
     'unavailable',
     'lostResponse',
     'offline',
-  ] as const)(
-    'leaves a trip local on the fault %s, and stores it once afterwards',
-    async (fault) => {
-      const id = await phone.recordTrip();
+  ] as const)('after the %s fault', (fault) => {
+    let id: string;
+
+    beforeEach(async () => {
+      id = await phone.recordTrip();
       phone.faults.setRule(({ url }) => (url === '/trips' ? fault : 'none'));
       await phone.syncNow();
-      expect((await phone.getTrip(id))?.syncState).toBe('local');
+    });
 
+    it('retains syncState local', async () => {
+      expect((await phone.getTrip(id))?.syncState).toBe('local');
+    });
+
+    it('stores the trip once on the next run', async () => {
       phone.faults.setFault('none');
+
       await phone.syncNow();
 
       expect(listServerTrips()).toMatchObject([{ id }]);
@@ -118,27 +125,30 @@ describe('uploading', () => {
         syncState: 'synced',
         syncError: null,
       });
-    },
-  );
+    });
+  });
 
   it.each([
-    ['its result', (id: string) => backend.server.trips.refusedIds.add(id)],
     [
-      'the whole request',
+      'a per-record result',
+      (id: string) => backend.server.trips.refusedIds.add(id),
+    ],
+    [
+      'a 422 response',
       (id: string) =>
         phone.faults.setRule(({ data }) =>
           data?.includes(id) ? 'validation' : 'none',
         ),
     ],
   ])(
-    'syncs a 10,800-point trip and a small one around a trip refused in %s',
-    async (_where, refuseTrip) => {
+    'syncs the other trips when one is rejected by %s',
+    async (_scope, rejectTrip) => {
       const ids = [
         await recordTripWithPoints(10_800),
         await phone.recordTrip(),
         await recordTripWithPoints(100),
       ];
-      refuseTrip(ids[1]);
+      rejectTrip(ids[1]);
 
       await phone.syncNow();
 
@@ -155,7 +165,7 @@ describe('uploading', () => {
     },
   );
 
-  it('sends the track again when the server turns out to lack it', async () => {
+  it('includes the track in the next upload after track_required', async () => {
     const id = await phone.recordTrip(
       createRecordedTrip({ route: CLEAR_ROUTE }),
     );
@@ -169,7 +179,7 @@ describe('uploading', () => {
     expect(listServerTrips()).toMatchObject([{ id, analysis: { score: 0 } }]);
   });
 
-  it('syncs the other trips when a very long one times out', async () => {
+  it('syncs the other trips when an oversized upload times out', async () => {
     const longId = await recordTripWithPoints(43_200);
     const shortId = await recordTripWithPoints(100);
     phone.faults.setRule(({ data }) =>
@@ -184,19 +194,27 @@ describe('uploading', () => {
 });
 
 describe('deleting', () => {
-  it('erases an offline delete at once, and on the server after the next sync', async () => {
-    const id = await phone.recordTrip();
-    await phone.syncNow();
-    phone.platform.network.setOnline(false);
+  describe('while offline', () => {
+    let id: string;
 
-    await phone.services.trips.deleteTrip(id);
-    await phone.syncNow();
-    expect(await phone.getTrip(id)).toBeNull();
-    expect(listServerTrips()).toHaveLength(1);
+    beforeEach(async () => {
+      id = await phone.recordTrip();
+      await phone.syncNow();
+      phone.platform.network.setOnline(false);
+      await phone.services.trips.deleteTrip(id);
+    });
 
-    phone.platform.network.setOnline(true);
-    await phone.syncNow();
-    expect(listServerTrips()).toEqual([]);
+    it('deletes the local trip immediately', async () => {
+      expect(await phone.getTrip(id)).toBeNull();
+    });
+
+    it('deletes the server trip on the next online run', async () => {
+      phone.platform.network.setOnline(true);
+
+      await phone.syncNow();
+
+      expect(listServerTrips()).toEqual([]);
+    });
   });
 
   it('does not restore a trip that is deleted while its download is in flight', async () => {
@@ -211,7 +229,7 @@ describe('deleting', () => {
   });
 });
 
-it('stores nothing of a user who signs out while their history is in flight', async () => {
+it('stores no pulled trips when the user signs out during the pull', async () => {
   await phone.recordTrip();
   await phone.syncNow();
   const newPhone = await TestPhone.create(backend);
@@ -226,7 +244,7 @@ it('stores nothing of a user who signs out while their history is in flight', as
   ).toEqual([]);
 });
 
-it('downloads the whole history of a user who signs out and in while a page is in flight', async () => {
+it('restarts the pull when the user signs out and in during a page request', async () => {
   const olderId = await phone.recordTrip();
   await phone.syncNow();
   await phone.recordTrip();
@@ -241,7 +259,7 @@ it('downloads the whole history of a user who signs out and in while a page is i
   expect(await phone.listTripIds()).toContain(olderId);
 });
 
-it('carries a 12-hour drive to another phone at 128 kbit/s', async () => {
+it('syncs a 43,200-point trip between devices at 128 kbit/s', async () => {
   const bytesPerMs = 16;
   const id = await recordTripWithPoints(43_200);
   const newPhone = await TestPhone.create(backend);

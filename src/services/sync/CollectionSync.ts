@@ -13,9 +13,9 @@ import type {
   Upload,
   UploadResult,
 } from './SyncCollection';
-import { isContentRefusal } from './syncErrors';
+import { isPayloadError } from './syncErrors';
 
-/** Bounds what a failed request must repeat. A larger record is sent alone. */
+/** Limits the bytes that a retry retransmits. A record above `MAX_BATCH_BYTES` is sent in its own request. */
 const MAX_BATCH_BYTES = 256 * 1024;
 
 interface Dependencies {
@@ -28,7 +28,7 @@ interface Batch<Body> {
   byteCount: number;
 }
 
-/** Exchanges one collection with the server. Every step can be repeated safely. */
+/** Pushes and pulls the changes of one `SyncCollection`. Every step is idempotent. */
 export class CollectionSync<Body, Remote extends { id: string }> {
   private readonly cursorKey: UserValueKey<string | null>;
 
@@ -45,22 +45,22 @@ export class CollectionSync<Body, Remote extends { id: string }> {
   async exchangeChanges(userId: string): Promise<void> {
     const { table } = this.collection;
     await this.pushDeletes(userId);
-    // Records that failed before go last, so that they delay no other record.
+    // `failedIds` are pushed last, so that a repeated failure does not delay other records.
     const failedIds = await table.listFailedIds(userId);
-    await this.pushRecords(userId, await table.listUntriedIds(userId));
+    await this.pushRecords(userId, await table.listUnattemptedIds(userId));
     await this.pushRecords(userId, failedIds);
     await this.pullChanges(userId);
   }
 
-  /** Sends no request unless a record has changed since its last upload was tried. */
+  /** Sends no request when `listUnattemptedIds` is empty. */
   async exchangeNewChanges(userId: string): Promise<void> {
-    const ids = await this.collection.table.listUntriedIds(userId);
+    const ids = await this.collection.table.listUnattemptedIds(userId);
     if (ids.length === 0) return;
     await this.pushRecords(userId, ids);
     await this.pullChanges(userId);
   }
 
-  /** Whether this phone has received a page for the signed-in user. */
+  /** True when a pull cursor is stored for the current user. */
   async hasPulled(): Promise<boolean> {
     const cursor = await this.dependencies.userValues.getValue(this.cursorKey);
     return cursor !== null;
@@ -108,7 +108,7 @@ export class CollectionSync<Body, Remote extends { id: string }> {
       const results = await this.collection.sendUploads(userId, bodies);
       await this.storeResults(userId, uploads, results);
     } catch (error) {
-      if (!isCausedByRecords(error, bodies)) throw error;
+      if (!isRecordSpecificError(error, bodies)) throw error;
       if (uploads.length === 1) {
         await this.storeResults(userId, uploads, [
           {
@@ -120,7 +120,7 @@ export class CollectionSync<Body, Remote extends { id: string }> {
         ]);
         return;
       }
-      // The refusal does not name the record, so each one is sent alone.
+      // `error` does not identify the invalid record, so each upload is retried in its own request.
       for (const upload of uploads) await this.pushBatch(userId, [upload]);
     }
   }
@@ -160,7 +160,8 @@ export class CollectionSync<Body, Remote extends { id: string }> {
       await this.mergePage(userId, page);
       const { nextCursor } = page;
       if (nextCursor === cursor) return;
-      // A sign-out in the meantime erased the earlier pages, so the pull must restart.
+      // A concurrent sign-out resets `storedCursor` and deletes the merged pages, which restarts the
+      // pull.
       cursor = await userValues.updateValue(
         this.cursorKey,
         (storedCursor) => (storedCursor === cursor ? nextCursor : storedCursor),
@@ -176,7 +177,7 @@ export class CollectionSync<Body, Remote extends { id: string }> {
     if (records.length === 0 && deletedIds.length === 0) return;
     const { table } = this.collection;
     await this.dependencies.database.runTransaction(async (transaction) => {
-      // A record that was deleted here while the page was in flight stays deleted.
+      // Skips records that were deleted locally while `records` was being fetched.
       const pendingDeleteIds = new Set(
         await table.listPendingDeleteIds(userId, transaction),
       );
@@ -190,13 +191,13 @@ export class CollectionSync<Body, Remote extends { id: string }> {
   }
 }
 
-/** True when other records could still be uploaded: a refusal, or the timeout of an oversized record. */
-function isCausedByRecords(
+/** True for a payload error, and for the timeout of a single record above `MAX_BATCH_BYTES`. */
+function isRecordSpecificError(
   error: unknown,
   bodies: unknown[],
 ): error is ApiError {
   return (
-    isContentRefusal(error) ||
+    isPayloadError(error) ||
     (error instanceof ApiError &&
       error.code === 'timeout' &&
       bodies.length === 1 &&

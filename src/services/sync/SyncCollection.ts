@@ -3,8 +3,8 @@ import type { SqlExecutor } from '@/services/database/Database';
 import type { RecordVersion, SyncTable } from './SyncTable';
 
 /**
- * Fits a page of `SYNC_PAGE_BYTES` at 128 kbit/s. An unresponsive server still
- * ends a run after the usual timeout, because the profile is requested first.
+ * Allows for `SYNC_PAGE_BYTES` at 128 kbit/s. An unresponsive server still ends a run after the
+ * default timeout, because `GET /profile` precedes every pull.
  */
 export const PULL_TIMEOUT_MS = 70_000;
 
@@ -26,14 +26,14 @@ export interface ChangePage<Remote> {
   hasMore: boolean;
 }
 
-/** What differs between trips and plans. `Body` is sent to the server, and `Remote` is received. */
+/** The table-specific operations of `CollectionSync`. `Body` is the upload type and `Remote` the pulled type. */
 export interface SyncCollection<Body, Remote extends { id: string }> {
   readonly table: SyncTable;
 
-  /** Resolves to null when the record was deleted in the meantime. */
+  /** Returns null when no row has `id`. */
   readUpload(executor: SqlExecutor, id: string): Promise<Upload<Body> | null>;
   sendUploads(userId: string, bodies: Body[]): Promise<UploadResult[]>;
-  /** Runs in the transaction that stores the upload's outcome. */
+  /** Called in the transaction that stores the `UploadResult`. */
   finishUpload?(
     executor: SqlExecutor,
     upload: Upload<Body>,

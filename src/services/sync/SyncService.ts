@@ -18,16 +18,16 @@ const MAX_RETRY_DELAY_MS = 15 * 60_000;
 export type SyncErrorCode = ApiErrorCode | 'storage_failed';
 
 export interface SyncResult {
-  /** True when every step ran. A record that the server refused keeps its own error. */
+  /** True when no step threw. A rejected record has its own `syncError` and does not affect this flag. */
   isComplete: boolean;
   errorCode: SyncErrorCode | null;
 }
 
 export interface SyncStatus {
   isOnline: boolean;
-  /** The user's first sync on this phone is running, and may bring their history. */
+  /** True while a run is in progress and no trip page has been pulled for the current user. */
   isFirstSyncRunning: boolean;
-  /** Why the latest sync failed. */
+  /** The error code of the latest run; null after a successful run. */
   errorCode: SyncErrorCode | null;
 }
 
@@ -39,11 +39,11 @@ interface Dependencies {
   session: SessionService;
 }
 
-/** Decides when to sync: one run at a time, on every trigger, and with backoff after a failure. */
+/** Schedules runs of `SyncPipeline.steps`: serialized, on each trigger, with exponential backoff after a failure. */
 export class SyncService {
   private readonly queue = new TaskQueue();
-  private waitingRun: Promise<SyncResult> | null = null;
-  /** From `start` until a run ends. */
+  private queuedRun: Promise<SyncResult> | null = null;
+  /** True from `start` until the next run ends. */
   private isStarting = false;
   private errorCode: SyncErrorCode | null = null;
   private failureCount = 0;
@@ -55,7 +55,7 @@ export class SyncService {
     private readonly dependencies: Dependencies,
   ) {}
 
-  /** Syncs now, and from now on after each trigger, reconnect and return to the foreground. */
+  /** Requests a run, and subscribes to the pipeline's triggers and to network and foreground events. */
   start(): void {
     this.stop();
     const { changes, lifecycle, network } = this.dependencies;
@@ -86,13 +86,13 @@ export class SyncService {
     void this.syncNow();
   }
 
-  /** Resolves after a run that began after this call; calls during a run share the next one. Never rejects. */
+  /** Resolves after a run that starts after this call. Calls during a run share `queuedRun`. Never rejects. */
   syncNow(): Promise<SyncResult> {
-    this.waitingRun ??= this.queue.runTask(() => {
-      this.waitingRun = null;
+    this.queuedRun ??= this.queue.runTask(() => {
+      this.queuedRun = null;
       return this.runSync();
     });
-    return this.waitingRun;
+    return this.queuedRun;
   }
 
   async getStatus(): Promise<SyncStatus> {
@@ -114,7 +114,7 @@ export class SyncService {
     return { isComplete: errorCode === null, errorCode };
   }
 
-  /** Resolves to the code of the first failure. A step that the server refuses blocks no other step. */
+  /** Returns the code of the first failed step. An HTTP error response does not skip the remaining steps. */
   private async runSteps(): Promise<SyncErrorCode | null> {
     const { network, session } = this.dependencies;
     const activeSession = await session.getSession();
@@ -143,7 +143,7 @@ export class SyncService {
       FIRST_RETRY_DELAY_MS * 2 ** (this.failureCount - 1),
       MAX_RETRY_DELAY_MS,
     );
-    // Jitter keeps phones from returning together after an outage.
+    // Jitter in `delayMs` prevents synchronized retries after an outage.
     const delayMs = maxDelayMs * (0.75 + Math.random() / 4);
     this.cancelRetry = this.dependencies.clock.startTimer(async () => {
       await this.syncNow();

@@ -6,17 +6,17 @@ import { ListenerSet } from '@/utils/ListenerSet';
 /** Each name is both a SQLite table and a change topic. */
 export type SyncTableName = 'trips' | 'plans';
 
-/** The assignments that queue a row for upload. */
+/** SQL `SET` assignments that mark a row for upload. */
 export const MARK_LOCAL_SQL = `
   sync_state = 'local', revision = revision + 1, sync_error_json = NULL`;
 
-/** A row as it was when its upload was read. */
+/** The `revision` of a row at the time `readUpload` read it. */
 export interface RecordVersion {
   id: string;
   revision: number;
 }
 
-/** Why the latest upload of a record failed. */
+/** The error of a record's latest failed upload. */
 export interface SyncError {
   code: string;
   message?: string;
@@ -26,9 +26,9 @@ export function parseSyncError(json: string | null): SyncError | null {
   return json === null ? null : (JSON.parse(json) as SyncError);
 }
 
-/** The sync bookkeeping that trips and plans share: upload state and pending deletes. */
+/** Maintains the upload state and the `pending_deletes` rows of one synced table. */
 export class SyncTable {
-  /** Fires after a change that was made on this phone and awaits upload. */
+  /** Publishes after each local write that requires an upload. */
   readonly localChanges = new ListenerSet<void>();
 
   constructor(
@@ -46,7 +46,7 @@ export class SyncTable {
     this.localChanges.publish();
   }
 
-  /** Erases the row and its children at once, and keeps only the id for the server. */
+  /** Deletes the row and its child rows, and inserts `id` into `pending_deletes`. */
   async deleteRecord(userId: string, id: string): Promise<void> {
     await this.database.runTransaction(async (transaction) => {
       if ((await this.eraseRows(transaction, userId, [id])) === 0) return;
@@ -55,7 +55,7 @@ export class SyncTable {
         [userId, this.name, id],
       );
     });
-    // The write-ahead log still holds copies of the erased rows.
+    // `TRUNCATE` removes the copies of the deleted rows from the write-ahead log.
     await this.database.selectRows('PRAGMA wal_checkpoint(TRUNCATE)');
     this.publishLocalChange();
   }
@@ -91,7 +91,7 @@ export class SyncTable {
     );
   }
 
-  listUntriedIds(userId: string): Promise<string[]> {
+  listUnattemptedIds(userId: string): Promise<string[]> {
     return this.listLocalIds(userId, 'sync_error_json IS NULL');
   }
 

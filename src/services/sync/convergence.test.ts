@@ -19,7 +19,7 @@ const editArbitrary = fc.record({
   targetIndex: fc.nat(1),
 });
 
-/** One entry for each request of a sync; later requests succeed. */
+/** One `Fault` per request of a sync run; requests beyond the array succeed. */
 const faultsArbitrary = fc.array(
   fc.oneof(fc.constant<Fault>('none'), fc.constantFrom(...FAULTS)),
   { maxLength: 8 },
@@ -64,7 +64,7 @@ type ValueOf<Arbitrary> =
 type Edit = ValueOf<typeof editArbitrary>;
 type Operation = ValueOf<typeof operationArbitrary>;
 
-/** Two phones of one user, beside a model of what both must hold in the end. */
+/** Applies operations to two devices of one user, and tracks the expected final state. */
 class Scenario {
   readonly backend = createTestBackend();
   readonly expectedTrips = new Map<
@@ -186,7 +186,7 @@ async function expectConvergence(
   expect(await second.services.plans.listPlans()).toEqual(plans);
 }
 
-it('converges two phones on the latest edits and loses nothing, under random operations and faults', async () => {
+it('converges two devices to the latest edits under random operations and faults', async () => {
   const stepsArbitrary = fc.array(fc.tuple(fc.nat(1), operationArbitrary), {
     minLength: 20,
     maxLength: 40,

@@ -1,22 +1,21 @@
 import { ApiError } from '@/services/api/ApiError';
 
-const CONTENT_REFUSAL_STATUSES = [400, 413, 422];
+const PAYLOAD_ERROR_STATUSES = [400, 413, 422];
 
-/** The server refused what this request holds; other requests may succeed. */
-export function isContentRefusal(error: unknown): boolean {
+/** True when the status of `error` rejects the request body, so other requests can succeed. */
+export function isPayloadError(error: unknown): boolean {
   return (
     error instanceof ApiError &&
     error.status !== null &&
-    CONTENT_REFUSAL_STATUSES.includes(error.status)
+    PAYLOAD_ERROR_STATUSES.includes(error.status)
   );
 }
 
-/** No response arrived, or no credentials are available; other requests would fail too. */
+/** True when `error` has no HTTP status (network, timeout or credentials), so other requests would also fail. */
 export function isConnectionFailure(error: unknown): boolean {
   return error instanceof ApiError && error.status === null;
 }
 
-/** The server asks for fewer requests. */
 export function isOverload(error: unknown): boolean {
   return (
     error instanceof ApiError && (error.status === 429 || error.status === 503)

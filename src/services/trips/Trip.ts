@@ -4,18 +4,18 @@ import type { SyncError } from '@/services/sync/SyncTable';
 
 export type TripSource = 'auto' | 'manual';
 
-/** A drive that is still recording belongs to the recorder, and is not a trip yet. */
+/** Has no `recording` member: `Recorder` stores a drive in progress, and saves a trip when it ends. */
 export type TripStatus =
   'processing' | 'scored' | 'unscored' | 'excluded' | 'failed';
 
-/** An analysis only advances, so in a sync conflict the higher version wins. */
+/** Versions increase monotonically; the higher one wins a sync conflict. */
 export const ANALYSIS_VERSION = {
   none: 0,
   awaitingSaferRoute: 1,
   complete: 2,
 } as const;
 
-/** What the recorder hands over. Times are Unix milliseconds. */
+/** The input of `saveRecordedTrip`. Times are Unix milliseconds. */
 export interface RecordedTrip {
   id: string;
   source: TripSource;
@@ -35,30 +35,30 @@ export interface Trip {
   durationS: number;
   label: string | null;
   regionCode: string | null;
-  /** An excluded trip keeps its score for the undo: test `status` before counting it. */
+  /** Retained when `status` is `excluded`, so check `status` before aggregating. */
   score: number | null;
   band: RiskBand | null;
   saferAltScore: number | null;
   saferAltExtraS: number | null;
-  /** A few dozen points that outline the route, encoded with precision 6. */
+  /** Up to `THUMBNAIL_POINT_COUNT` track points, encoded with precision 6. */
   thumbnailPolyline: string;
   syncState: 'local' | 'synced';
   syncError: SyncError | null;
 }
 
-/** The text of each kind is composed on screen, in the driver's language and units. */
+/** Stores no text; the screen formats each `kind` for the locale and distance units. */
 export type FeedbackItem =
   | ({ kind: 'highRiskStretch' } & RiskStretch)
   /** `value` is the number of points by which the alternative scores lower. */
   | { kind: 'saferRouteExists'; value: number }
   /** `value` is the number of points below the 30-day average. */
   | { kind: 'improved'; value: number }
-  /** `value` is the covered share of the length, 0 to 1. */
+  /** `value` is the covered fraction of the length, 0 to 1. */
   | { kind: 'outsideCoverage'; value: number };
 
 export interface SaferAlternative {
   score: number;
-  /** Against the estimate for the driven route; negative when the alternative is faster. */
+  /** Estimated duration minus that of the driven route; negative when the alternative is faster. */
   extraS: number;
   /** Encoded with precision 6. */
   polyline: string;
@@ -74,11 +74,11 @@ export interface TripAnalysis {
 
 export interface TripDetail extends Trip {
   points: TrackPoint[];
-  /** Null while the trip is processing, and for a failed trip. */
+  /** Null when `status` is `processing` or `failed`. */
   analysis: TripAnalysis | null;
 }
 
-/** The score that the app shows: none for an excluded trip. */
+/** Returns null unless `status` is `scored`. */
 export function getDisplayScore({ status, score }: Trip): number | null {
   return status === 'scored' ? score : null;
 }

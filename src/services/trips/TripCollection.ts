@@ -24,17 +24,14 @@ import {
 type TripUpload = ApiSchemas['TripUploadDto'];
 type TripDto = ApiSchemas['TripDto'];
 
-/**
- * A trip has three parts that merge independently: the recording never changes,
- * the latest edit wins, and the highest analysis version wins.
- */
+/** The recording is immutable, edits merge by latest edit time, and the analysis by highest `analysisVersion`. */
 export class TripCollection implements SyncCollection<TripUpload, TripDto> {
   constructor(
     readonly table: SyncTable,
     private readonly api: ApiClient,
   ) {}
 
-  /** Leaves out each part that the server already holds. */
+  /** Sets `track` and `analysis` to null when the server already stores them. */
   async readUpload(
     executor: SqlExecutor,
     id: string,
@@ -82,7 +79,7 @@ export class TripCollection implements SyncCollection<TripUpload, TripDto> {
     isSaved: boolean,
   ): Promise<void> {
     if (!isSaved) {
-      // The server may have lost the trip, so the next upload holds every part.
+      // A null `server_analysis_version` makes the next upload include `track` and `analysis`.
       await executor.runStatement(
         'UPDATE trips SET server_analysis_version = NULL WHERE id = ?',
         [id],
@@ -140,7 +137,8 @@ export class TripCollection implements SyncCollection<TripUpload, TripDto> {
       'UPDATE trips SET server_analysis_version = ? WHERE id = ?',
       [analysisVersion, id],
     );
-    // Two phones may reach the same version on different data; both take the server's.
+    // At an equal `analysisVersion` the remote analysis wins, because two devices can compute it from
+    // different datasets.
     if (analysis && analysisVersion >= (row?.analysis_version ?? 0)) {
       await replaceAnalysis(
         executor,

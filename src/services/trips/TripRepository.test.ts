@@ -34,7 +34,7 @@ describe('saving', () => {
     expect(decodePolyline(trip.thumbnailPolyline)).toHaveLength(32);
   });
 
-  it('keeps the edits when the same trip is handed over twice', async () => {
+  it('preserves the label when the same trip is saved twice', async () => {
     const trip = createRecordedTrip();
     await trips.saveRecordedTrip(trip);
     await trips.renameTrip(trip.id, 'School run');
@@ -46,7 +46,7 @@ describe('saving', () => {
     ]);
   });
 
-  it('does not restore a deleted trip that is handed over again', async () => {
+  it('does not recreate a deleted trip that is saved again', async () => {
     const trip = createRecordedTrip();
     await trips.saveRecordedTrip(trip);
     await trips.deleteTrip(trip.id);
@@ -58,7 +58,7 @@ describe('saving', () => {
 });
 
 describe('listing', () => {
-  it('pages newest first, without skipping trips that share a start time', async () => {
+  it('paginates by descending startedAt without skipping equal values', async () => {
     for (const [id, minute] of Object.entries({
       a: 0,
       b: 1,
@@ -89,7 +89,7 @@ describe('listing', () => {
     ]);
   });
 
-  it('shows the next user of the phone nothing of the previous one', async () => {
+  it('returns no trips of the previous user after a user switch', async () => {
     const id = await phone.recordTrip();
 
     await phone.signIn('other@example.com');
@@ -115,7 +115,7 @@ describe('editing', () => {
     expect((await trips.getTrip(id))?.label).toBe(expectedLabel);
   });
 
-  it('refuses a label over the limit', async () => {
+  it('rejects a label longer than MAX_TRIP_LABEL_LENGTH', async () => {
     const id = await phone.recordTrip();
 
     await expect(
@@ -123,7 +123,7 @@ describe('editing', () => {
     ).rejects.toThrow(RangeError);
   });
 
-  it('leaves an excluded trip out of the average', async () => {
+  it('omits an excluded trip from the average score', async () => {
     await trips.setTripExcluded(await phone.recordTrip(), true);
 
     expect(await trips.getAverageScore(0, Number.MAX_SAFE_INTEGER)).toBeNull();
@@ -143,20 +143,20 @@ describe('editing', () => {
 });
 
 it.each(['trips', 'trip_tracks', 'trip_passes', 'trip_analyses'])(
-  'erases the rows of %s with a deleted trip',
+  'deletes the %s rows of only the deleted trip',
   async (table) => {
     const id = await phone.recordTrip();
-    const selectRows = () =>
-      phone.services.database.selectRows(`SELECT * FROM ${table}`);
-    expect(await selectRows()).toHaveLength(1);
+    await phone.recordTrip();
 
     await trips.deleteTrip(id);
 
-    expect(await selectRows()).toEqual([]);
+    expect(
+      await phone.services.database.selectRows(`SELECT * FROM ${table}`),
+    ).toHaveLength(1);
   },
 );
 
-it('counts only the trips that the server lacks as unsynced', async () => {
+it('excludes synced trips from countUnsyncedTrips', async () => {
   await phone.recordTrip();
   await phone.syncNow();
 

@@ -33,7 +33,7 @@ interface Dependencies {
   session: SessionService;
 }
 
-/** Control characters, and half an emoji that a length limit cut; the server refuses both. */
+/** Matches control characters and unpaired surrogates, which the server rejects in `label`. */
 const UNSTORABLE_CHARACTERS = /[\p{Cc}\p{Cs}]+/gu;
 
 const NEWEST_CURSOR: TripCursor = {
@@ -41,25 +41,26 @@ const NEWEST_CURSOR: TripCursor = {
   id: '',
 };
 
-/** The signed-in user's trips. */
+/** Reads and writes the trips of the active user. */
 export class TripRepository {
   constructor(
     private readonly table: SyncTable,
     private readonly dependencies: Dependencies,
   ) {}
 
-  /** Does nothing when the trip is already stored, or was deleted. */
+  /** No-op when `trip.id` is already stored or has been deleted. */
   async saveRecordedTrip(trip: RecordedTrip): Promise<void> {
     const { database, session } = this.dependencies;
     const userId = await session.requireUserId();
     const encodedPoints = encodeTrack(trip.points);
-    // The server and other phones see only the rounded points, and must get the same results.
+    // Derived values use the quantized `points`, so that the server and other devices compute the same
+    // results.
     const points = decodeTrack(encodedPoints);
     const recording = {
       ...trip,
       points,
       encodedPoints,
-      // iOS reports fractions of a millisecond, which the API's times cannot hold.
+      // iOS timestamps have fractional milliseconds, which the API's timestamps cannot represent.
       startedAt: Math.round(trip.startedAt),
       endedAt: Math.round(trip.endedAt),
       distanceM: Math.round(buildTrackPath(points).distanceM),
@@ -77,7 +78,7 @@ export class TripRepository {
     this.table.publishChange();
   }
 
-  /** Newest first. Pass the last trip of a page as `before` to get the next page. */
+  /** Ordered by `startedAt` descending. Pass the last trip of a page as `before` for the next page. */
   async listTrips({
     limit,
     before = NEWEST_CURSOR,
@@ -110,7 +111,7 @@ export class TripRepository {
     });
   }
 
-  /** A blank `label` restores the default name. */
+  /** A blank `label` is stored as null. */
   async renameTrip(id: string, label: string): Promise<void> {
     const trimmedLabel = label.replace(UNSTORABLE_CHARACTERS, ' ').trim();
     if (trimmedLabel.length > MAX_TRIP_LABEL_LENGTH) {
@@ -125,13 +126,12 @@ export class TripRepository {
     return this.editTrip(id, 'is_excluded', Number(isExcluded));
   }
 
-  /** Erases the trip with its points, passes and feedback. */
   async deleteTrip(id: string): Promise<void> {
     const userId = await this.dependencies.session.requireUserId();
     await this.table.deleteRecord(userId, id);
   }
 
-  /** Does nothing when the trip was deleted, or a sync has brought this version already. */
+  /** No-op when the trip is deleted or its `analysis_version` is at least `version`. */
   async saveAnalysis(
     id: string,
     analysis: TripAnalysis,
@@ -148,7 +148,7 @@ export class TripRepository {
     this.table.publishChange();
   }
 
-  /** Oldest first, because `improved` compares a trip with the trips before it. */
+  /** Ordered by `started_at`, because the `improved` feedback depends on the scores of earlier trips. */
   listIdsAwaitingScore(): Promise<string[]> {
     return this.listIds(
       `analysis_version = ${ANALYSIS_VERSION.none} AND NOT has_failed
@@ -163,7 +163,7 @@ export class TripRepository {
     );
   }
 
-  /** The mean of the scored trips that began in `[from, to)`; null when there is none. */
+  /** The mean `score` of the scored trips with `started_at` in `[from, to)`; null when there are none. */
   async getAverageScore(from: number, to: number): Promise<number | null> {
     const [row] = await this.selectUserRows<{ average: number | null }>(
       `SELECT avg(score) AS average FROM trips
@@ -173,12 +173,11 @@ export class TripRepository {
     return row.average;
   }
 
-  /** The trips with changes that the server lacks; signing out would lose them. */
   async countUnsyncedTrips(): Promise<number> {
     return (await this.listIds("sync_state = 'local'")).length;
   }
 
-  /** One JSON text for each trip, so that a long history is never one object graph in memory. */
+  /** Returns one JSON string per trip, so that only one decoded track is in memory at a time. */
   async exportTrips(): Promise<string[]> {
     const texts: string[] = [];
     for (const id of await this.listIds('TRUE ORDER BY started_at')) {
@@ -194,7 +193,7 @@ export class TripRepository {
     value: SqlValue,
   ): Promise<void> {
     const { clock, database, session } = this.dependencies;
-    // An edit is later than the version that it replaces, even on a phone whose clock is slow.
+    // `updated_at + 1` keeps edit times monotonic when the device clock is behind.
     const changedCount = await database.runStatement(
       `UPDATE trips SET ${column} = ?1, updated_at = max(?2, updated_at + 1),
          has_pending_edit = 1, ${MARK_LOCAL_SQL}

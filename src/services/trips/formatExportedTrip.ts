@@ -1,7 +1,7 @@
 import { convertAnalysisToDto } from './analysisDto';
 import type { TripDetail } from './Trip';
 
-/** Uses the server's field names and ISO 8601 times, so that both halves of an export read alike. */
+/** Uses the field names and ISO 8601 times of `GET /export`. */
 export function formatExportedTrip({
   analysis,
   points,

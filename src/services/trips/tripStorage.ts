@@ -9,7 +9,7 @@ import type { TripRow } from './tripRows';
 
 const THUMBNAIL_POINT_COUNT = 32;
 
-/** The part of a trip that never changes. */
+/** The immutable fields of a trip. */
 export interface TripRecording extends Omit<RecordedTrip, 'points'> {
   distanceM: number;
   durationS: number;
@@ -112,7 +112,8 @@ export async function replaceAnalysis(
   await executor.runStatement('DELETE FROM trip_passes WHERE trip_id = ?', [
     id,
   ]);
-  // One statement for all passes: each statement is a round trip to the native side.
+  // `json_each` inserts all passes in one statement, because each statement is an asynchronous native
+  // call.
   await executor.runStatement(
     `INSERT INTO trip_passes (trip_id, hotspot_id, offset_m, passed_at, hotspot_json)
      SELECT ?, value ->> '$.hotspot.id', value ->> '$.offsetM', value ->> '$.passedAt',

@@ -5,7 +5,7 @@ import type { Session } from '@/services/session/SessionService';
 interface SessionState {
   status: 'loading' | 'ready' | 'failed';
   session: Session | null;
-  /** Whether the user has been through the permission steps on this phone. */
+  /** True after the user has completed the Permissions screen on this device. */
   hasFinishedOnboarding: boolean;
 }
 

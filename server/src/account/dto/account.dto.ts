@@ -5,7 +5,7 @@ import { ProfileDto } from '../../profile/dto/profile.dto';
 
 export class DeleteAccountDto extends PickType(SignInDto, ['password']) {}
 
-/** Also holds one array for each entry of `EXPORTED_TABLES`. */
+/** The response also contains one array for each entry of `EXPORTED_TABLES`. */
 export class ExportDto {
   @ApiProperty({ format: 'date-time' })
   exportedAt!: string;

@@ -12,8 +12,8 @@ import { REGION_CODES } from '@rules/regions';
 import { SatisfiesRule } from '../../common/satisfies-rule.decorator';
 import { isTimestamp } from '../../common/wire-formats';
 
-/** Unlike `IsOptional`, this refuses null. */
-function MayBeOmitted(): PropertyDecorator {
+/** Unlike `IsOptional`, does not skip validation for null. */
+function IsOptionalNonNull(): PropertyDecorator {
   return ValidateIf((_dto, value) => value !== undefined);
 }
 
@@ -65,22 +65,22 @@ export class UpdateProfileDto {
   updatedAt!: string;
 
   @ApiPropertyOptional({ enum: TRACKING_MODES })
-  @MayBeOmitted()
+  @IsOptionalNonNull()
   @IsIn(TRACKING_MODES)
   trackingMode?: TrackingMode;
 
   @ApiPropertyOptional()
-  @MayBeOmitted()
+  @IsOptionalNonNull()
   @IsBoolean()
   autoDetect?: boolean;
 
   @ApiPropertyOptional({ enum: DISTANCE_UNITS })
-  @MayBeOmitted()
+  @IsOptionalNonNull()
   @IsIn(DISTANCE_UNITS)
   units?: DistanceUnits;
 
   @ApiPropertyOptional({ enum: APPEARANCES })
-  @MayBeOmitted()
+  @IsOptionalNonNull()
   @IsIn(APPEARANCES)
   appearance?: Appearance;
 

@@ -100,7 +100,7 @@ export class SaferAlternativeDto {
   via!: string | null;
 }
 
-/** The phone's own result. It is stored for the user's other phones, and never trusted. */
+/** Computed by the client. Stored for sync only; quotes never use it. */
 export class TripAnalysisDto {
   @ApiProperty({
     type: 'integer',
