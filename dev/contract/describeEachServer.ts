@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { afterAll, beforeAll, describe } from '@jest/globals';
 import { getAdapter } from 'axios';
@@ -11,7 +12,25 @@ import { type Backend, createTestBackend } from '@dev/testing/TestPhone';
 
 const STARTUP_TIMEOUT_MS = 120_000;
 
-async function startRealBackend(supervisor: Supervisor): Promise<Backend> {
+export interface ContractBackend extends Backend {
+  /** Resolves when `clock` has advanced by `durationMs`. */
+  advanceTime(durationMs: number): Promise<void>;
+  /** The number of runs for a property test. */
+  propertyRunCount: number;
+}
+
+async function startMemoryBackend(): Promise<ContractBackend> {
+  const backend = createTestBackend();
+  return {
+    ...backend,
+    advanceTime: (durationMs) => backend.clock.advanceBy(durationMs),
+    propertyRunCount: 60,
+  };
+}
+
+async function startRealBackend(
+  supervisor: Supervisor,
+): Promise<ContractBackend> {
   const cluster = supervisor.add(await PostgresCluster.connect());
   const databaseName = `fairmile_contract_${randomUUID().slice(0, 8)}`;
   await cluster.createDatabase(databaseName);
@@ -24,19 +43,21 @@ async function startRealBackend(supervisor: Supervisor): Promise<Backend> {
   return {
     clock: { getTime: Date.now, startTimer: () => () => undefined },
     server: { adapter: (config) => sendRequest({ ...config, baseURL: url }) },
+    advanceTime: sleep,
+    propertyRunCount: 10,
   };
 }
 
 /** Defines the tests of `defineTests` twice: against `MemoryServer`, and against a server process on PostgreSQL. */
 export function describeEachServer(
-  defineTests: (getBackend: () => Backend) => void,
+  defineTests: (getBackend: () => ContractBackend) => void,
 ): void {
   describe.each([
-    ['memory server', async () => createTestBackend()],
+    ['memory server', startMemoryBackend],
     ['real server', startRealBackend],
   ])('%s', (_name, startBackend) => {
     const supervisor = new Supervisor();
-    let backend: Backend;
+    let backend: ContractBackend;
     beforeAll(async () => {
       backend = await startBackend(supervisor);
     }, STARTUP_TIMEOUT_MS);

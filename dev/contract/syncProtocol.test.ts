@@ -96,6 +96,28 @@ describeEachServer((getBackend) => {
       expect(trip).toMatchObject({ ...edit, analysisVersion: 1 });
     });
 
+    it('applies an earlier edit of another field', async () => {
+      const trip = await applyChanges(
+        { label: 'Gym', editTimes: { label: LATER } },
+        { isExcluded: true, editTimes: { isExcluded: EARLIER } },
+      );
+
+      expect(trip).toMatchObject({
+        label: 'Gym',
+        isExcluded: true,
+        editTimes: { label: LATER, isExcluded: EARLIER },
+        updatedAt: LATER,
+      });
+    });
+
+    it('stores the values of a first upload that contains no edit', async () => {
+      await pushTrips(createTripUpload({ isExcluded: true }));
+
+      expect((await pullPage()).trips).toMatchObject([
+        { isExcluded: true, editTimes: {} },
+      ]);
+    });
+
     it('clamps a future edit time to server time', async () => {
       const trip = await applyChanges(
         { label: 'First', updatedAt: '2999-01-01T00:00:00Z' },
@@ -138,6 +160,55 @@ describeEachServer((getBackend) => {
         }),
         { seed: 1, numRuns: 12 },
       );
+    });
+  });
+
+  describe('profile merge', () => {
+    const patchProfile = (body) => api.request('patch', '/profile', { body });
+
+    it('applies an earlier edit of another field', async () => {
+      await patchProfile({ units: 'kilometres', updatedAt: LATER });
+
+      const profile = await patchProfile({
+        autoDetect: false,
+        updatedAt: EARLIER,
+      });
+
+      expect(profile).toMatchObject({ units: 'kilometres', autoDetect: false });
+    });
+
+    it('compares each field by its entry in editTimes', async () => {
+      await patchProfile({ trackingMode: 'high', updatedAt: LATER });
+
+      const profile = await patchProfile({
+        trackingMode: 'saver',
+        appearance: 'dark',
+        updatedAt: LATER,
+        editTimes: { trackingMode: EARLIER },
+      });
+
+      expect(profile).toMatchObject({
+        trackingMode: 'high',
+        appearance: 'dark',
+      });
+    });
+
+    it('clears a nullable field', async () => {
+      const homePlace = {
+        name: '12 Elm Street',
+        area: 'Davis',
+        lat: 38.5,
+        lon: -121.7,
+      };
+      await patchProfile({
+        homePlace,
+        workPlace: homePlace,
+        updatedAt: EARLIER,
+      });
+
+      const profile = await patchProfile({ workPlace: null, updatedAt: LATER });
+
+      expect([profile.homePlace, profile.workPlace]).toEqual([homePlace, null]);
     });
   });
 

@@ -1,19 +1,19 @@
 import { v4 as createUuid } from 'uuid';
 
 import { normalizeEmail } from '@rules/account';
+import { getUpdatedAt, mergeEdits, pickFields } from '@rules/fieldEdits';
+import { DEFAULT_PREFERENCES } from '@rules/preferences';
 
 import type { AuthTokens, Clock } from '@/platform/device';
 import type { ApiSchemas } from '@/services/api/apiTypes';
-import { DEFAULT_PREFERENCES } from '@/services/preferences/Preferences';
 
 import { RouteError, type Routes } from './routeTypes';
 
 const ACCESS_TOKEN_LIFETIME_S = 15 * 60;
-const EPOCH = new Date(0).toISOString();
 
 interface Account {
   password: string;
-  profile: ApiSchemas['ProfileDto'];
+  profile: Omit<ApiSchemas['ProfileDto'], 'updatedAt' | 'serverTime'>;
 }
 
 /** Implements the account, token and profile routes. Access tokens are unsigned and refresh tokens do not rotate. */
@@ -53,15 +53,17 @@ export class MemoryAccounts {
     'post /auth/password-reset/confirm': ({ body }) => this.resetPassword(body),
     'get /profile': ({ userId }) => this.getProfile(userId),
     'patch /profile': ({ userId, body }) => {
-      const profile = this.getProfile(userId);
-      const editedAt = Math.min(
-        Date.parse(body.updatedAt),
+      const { profile } = this.getAccount(userId);
+      const { values, editTimes } = mergeEdits(
+        {
+          values: pickFields(DEFAULT_PREFERENCES, profile),
+          editTimes: profile.editTimes,
+        },
+        body,
         this.clock.getTime(),
       );
-      if (editedAt < Date.parse(profile.updatedAt)) return profile;
-      return Object.assign(profile, body, {
-        updatedAt: new Date(editedAt).toISOString(),
-      });
+      Object.assign(profile, values, { editTimes });
+      return this.getProfile(userId);
     },
     'delete /account': ({ userId, body }) => {
       if (this.getAccount(userId).password !== body.password)
@@ -80,7 +82,12 @@ export class MemoryAccounts {
   }
 
   getProfile(userId: string): ApiSchemas['ProfileDto'] {
-    return this.getAccount(userId).profile;
+    const { profile } = this.getAccount(userId);
+    return {
+      ...profile,
+      updatedAt: getUpdatedAt(profile.editTimes),
+      serverTime: new Date(this.clock.getTime()).toISOString(),
+    };
   }
 
   revokeTokens(userId: string): void {
@@ -102,8 +109,7 @@ export class MemoryAccounts {
         id,
         email: normalizeEmail(email),
         createdAt: new Date(this.clock.getTime()).toISOString(),
-        updatedAt: EPOCH,
-        homeRegion: null,
+        editTimes: {},
         quotesOptIn: false,
         optInAt: null,
       },

@@ -1,3 +1,6 @@
+import { getUpdatedAt, mergeEdits, pickFields } from '@rules/fieldEdits';
+import { DEFAULT_TRIP_EDITS } from '@rules/tripEdits';
+
 import type { ApiSchemas } from '@/services/api/apiTypes';
 
 import { RouteError } from './routeTypes';
@@ -10,14 +13,21 @@ export function mergeTrip(
   stored: TripDto | undefined,
   serverTime: number,
 ): TripDto {
-  const trip = { ...(stored ?? createTrip(upload)) };
-  const editedAt =
-    upload.updatedAt === null ? null : Date.parse(upload.updatedAt);
-  if (editedAt !== null && editedAt >= Date.parse(trip.updatedAt)) {
-    trip.label = upload.label;
-    trip.isExcluded = upload.isExcluded;
-    trip.updatedAt = new Date(Math.min(editedAt, serverTime)).toISOString();
-  }
+  const previous = stored ?? createTrip(upload);
+  const { values, editTimes } = mergeEdits(
+    {
+      values: pickFields(DEFAULT_TRIP_EDITS, previous),
+      editTimes: previous.editTimes,
+    },
+    upload,
+    serverTime,
+  );
+  const trip = {
+    ...previous,
+    ...values,
+    editTimes,
+    updatedAt: getUpdatedAt(editTimes),
+  };
   if (upload.analysis && upload.analysisVersion > trip.analysisVersion) {
     trip.analysis = upload.analysis;
     trip.analysisVersion = upload.analysisVersion;
@@ -29,7 +39,9 @@ export function mergeTrip(
 function createTrip(upload: ApiSchemas['TripUploadDto']): TripDto {
   if (upload.track === null) throw new RouteError(422, 'track_required');
   return {
+    ...DEFAULT_TRIP_EDITS,
     ...upload,
+    editTimes: {},
     track: upload.track,
     updatedAt: new Date(0).toISOString(),
     analysis: null,

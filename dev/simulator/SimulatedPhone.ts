@@ -2,7 +2,7 @@ import type { ScoringRegion } from '@scoring';
 
 import type { LocationFix } from '@/platform/recording';
 import { createServices, type AppServices } from '@/services/createServices';
-import type { Preferences } from '@/services/preferences/Preferences';
+import type { Preferences } from '@rules/preferences';
 import type { TripDetail } from '@/services/trips/Trip';
 
 import { createFakeRouting } from '../fakeRouting';

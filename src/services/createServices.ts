@@ -23,6 +23,7 @@ import { createApiRouting } from './planning/createApiRouting';
 import type { RoutingService } from './planning/RoutingService';
 import { SessionService } from './session/SessionService';
 import { UserValueStore } from './session/UserValueStore';
+import { ServerClock } from './sync/ServerClock';
 import { SyncPipeline } from './sync/SyncPipeline';
 import { SyncService } from './sync/SyncService';
 import { SyncTable } from './sync/SyncTable';
@@ -53,6 +54,7 @@ export interface AppServices extends PlatformServices {
   quotes: QuoteService;
   recorder: Recorder;
   routing: RoutingService;
+  serverClock: ServerClock;
   session: SessionService;
   sync: SyncService;
   tokens: TokenManager;
@@ -85,11 +87,11 @@ export function createServices(
   const api = new ApiClient(sendRequest, tokens);
   const routing = options.routing ?? createApiRouting(api);
 
+  const serverClock = new ServerClock(clock, userValues);
   const preferences = new PreferenceService({
     api,
     changes,
-    clock,
-    session,
+    serverClock,
     userValues,
   });
   const hotspotCache = new HotspotCache({ api, changes, clock, database });
@@ -108,7 +110,11 @@ export function createServices(
   });
 
   const tripTable = new SyncTable('trips', database, changes);
-  const trips = new TripRepository(tripTable, { clock, database, session });
+  const trips = new TripRepository(tripTable, {
+    database,
+    serverClock,
+    session,
+  });
   const tripScorer = new TripScorer(trips, { clock, hotspotCache, routing });
 
   const syncPipeline = new SyncPipeline({
@@ -194,6 +200,7 @@ export function createServices(
     quotes,
     recorder,
     routing,
+    serverClock,
     session,
     sync,
     tokens,

@@ -1,8 +1,11 @@
 import { Body, Controller, Get, Patch } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiBody, ApiOkResponse } from '@nestjs/swagger';
 import { CurrentUserId } from '../common/current-user-id.decorator';
+import { createRecordParser } from '../sync/create-record-parser';
 import { ProfileDto, UpdateProfileDto } from './dto/profile.dto';
 import { ProfileService } from './profile.service';
+
+const parseUpdate = createRecordParser(UpdateProfileDto);
 
 @Controller('profile')
 export class ProfileController {
@@ -15,11 +18,12 @@ export class ProfileController {
   }
 
   @Patch()
+  @ApiBody({ type: UpdateProfileDto })
   @ApiOkResponse({ type: ProfileDto })
   updateProfile(
     @CurrentUserId() userId: string,
-    @Body() update: UpdateProfileDto,
+    @Body() body: unknown,
   ): Promise<ProfileDto> {
-    return this.profiles.updateProfile(userId, update);
+    return this.profiles.updateProfile(userId, parseUpdate(body));
   }
 }

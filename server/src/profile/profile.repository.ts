@@ -1,12 +1,24 @@
 import { Injectable } from '@nestjs/common';
+import {
+  type EditTimes,
+  getUpdatedAt,
+  mergeEdits,
+  pickFields,
+} from '@rules/fieldEdits';
+import { DEFAULT_PREFERENCES, type Preferences } from '@rules/preferences';
 import { DatabaseService } from '../database/database.service';
 import type { ProfileDto, UpdateProfileDto } from './dto/profile.dto';
 
-type ProfileRow = Omit<ProfileDto, 'createdAt' | 'updatedAt' | 'optInAt'> & {
+interface PreferenceRow {
+  preferences: Partial<Preferences>;
+  editTimes: EditTimes<Preferences>;
+}
+
+interface ProfileRow extends PreferenceRow {
+  email: string;
   createdAt: Date;
-  updatedAt: Date;
   optInAt: Date | null;
-};
+}
 
 @Injectable()
 export class ProfileRepository {
@@ -14,44 +26,46 @@ export class ProfileRepository {
 
   async findProfile(userId: string): Promise<ProfileDto | null> {
     const { rows } = await this.database.query<ProfileRow>(
-      `SELECT id, email, created_at AS "createdAt", tracking_mode AS "trackingMode",
-         auto_detect AS "autoDetect", units, appearance, home_region AS "homeRegion",
-         profile_updated_at AS "updatedAt",
-         granted_at IS NOT NULL AS "quotesOptIn", granted_at AS "optInAt"
+      `SELECT email, created_at AS "createdAt", preferences, edit_times AS "editTimes",
+         granted_at AS "optInAt"
        FROM users LEFT JOIN quote_consents ON user_id = id WHERE id = $1`,
       [userId],
     );
     const [row] = rows;
     if (!row) return null;
     return {
-      ...row,
+      id: userId,
+      email: row.email,
       createdAt: row.createdAt.toISOString(),
-      updatedAt: row.updatedAt.toISOString(),
+      ...pickFields(DEFAULT_PREFERENCES, row.preferences),
+      updatedAt: getUpdatedAt(row.editTimes),
+      editTimes: row.editTimes,
+      serverTime: new Date().toISOString(),
+      quotesOptIn: row.optInAt !== null,
       optInAt: row.optInAt?.toISOString() ?? null,
     };
   }
 
-  /** No-op when `profile_updated_at` is later than `update.updatedAt`. */
-  async updateProfile(userId: string, update: UpdateProfileDto): Promise<void> {
-    await this.database.query(
-      `UPDATE users SET
-         profile_updated_at = least($2, date_trunc('ms', clock_timestamp())),
-         tracking_mode = coalesce($3, tracking_mode),
-         auto_detect = coalesce($4, auto_detect),
-         units = coalesce($5, units),
-         appearance = coalesce($6, appearance),
-         home_region = CASE WHEN $7 THEN $8 ELSE home_region END
-       WHERE id = $1 AND profile_updated_at <= $2`,
-      [
-        userId,
-        new Date(update.updatedAt),
-        update.trackingMode,
-        update.autoDetect,
-        update.units,
-        update.appearance,
-        update.homeRegion !== undefined,
-        update.homeRegion,
-      ],
-    );
+  updateProfile(userId: string, update: UpdateProfileDto): Promise<void> {
+    return this.database.runInTransaction(async (client) => {
+      const { rows } = await client.query<PreferenceRow>(
+        `SELECT preferences, edit_times AS "editTimes" FROM users WHERE id = $1 FOR NO KEY UPDATE`,
+        [userId],
+      );
+      const [row] = rows;
+      if (!row) return;
+      const { values, editTimes } = mergeEdits(
+        {
+          values: pickFields(DEFAULT_PREFERENCES, row.preferences),
+          editTimes: row.editTimes,
+        },
+        update,
+        Date.now(),
+      );
+      await client.query(
+        'UPDATE users SET preferences = $2, edit_times = $3 WHERE id = $1',
+        [userId, values, editTimes],
+      );
+    });
   }
 }

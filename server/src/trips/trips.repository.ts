@@ -1,4 +1,11 @@
 import { Injectable } from '@nestjs/common';
+import {
+  type EditedFields,
+  getUpdatedAt,
+  mergeEdits,
+  pickFields,
+} from '@rules/fieldEdits';
+import { DEFAULT_TRIP_EDITS, type TripEdits } from '@rules/tripEdits';
 import { DatabaseService, type Queryable } from '../database/database.service';
 import type { TripDto, TripUploadDto } from './dto/trip.dto';
 import type { Verification } from './trip-scores.repository';
@@ -16,21 +23,24 @@ export interface TripWrite {
 }
 
 type TripRow = Omit<TripDto, 'startedAt' | 'endedAt' | 'updatedAt'> &
-  Record<'startedAt' | 'endedAt' | 'updatedAt', Date>;
+  Record<'startedAt' | 'endedAt', Date>;
 
-/** Parameters $1 to $8 of both the insert and the merge. */
-function listMutableValues({
-  userId,
-  changeNumber,
-  trip,
-}: TripWrite): unknown[] {
+const EDIT_COLUMNS = `label, is_excluded AS "isExcluded", is_reviewed AS "isReviewed", edit_times AS "editTimes"`;
+
+/** Returns the parameters $1 to $9 of `insertTrip` and `mergeTrip`, with the edits of `trip` merged into `stored`. */
+function listMutableValues(
+  { userId, changeNumber, trip }: TripWrite,
+  stored: EditedFields<TripEdits>,
+): unknown[] {
+  const { values, editTimes } = mergeEdits(stored, trip, Date.now());
   return [
     userId,
     trip.id,
     changeNumber,
-    trip.label,
-    trip.isExcluded,
-    trip.updatedAt && new Date(trip.updatedAt),
+    values.label,
+    values.isExcluded,
+    values.isReviewed,
+    editTimes,
     trip.analysis ? trip.analysisVersion : 0,
     trip.analysis && JSON.stringify(trip.analysis),
   ];
@@ -49,16 +59,19 @@ export class TripsRepository {
     const { trip } = write;
     const { rowCount } = await client.query(
       `INSERT INTO trips (
-         user_id, id, change_number, label, is_excluded, updated_at, analysis_version, analysis,
+         user_id, id, change_number, label, is_excluded, is_reviewed, edit_times, analysis_version, analysis,
          source, started_at, ended_at, distance_m, duration_s, has_failed, track,
          track_period, verified_score, dataset_fingerprint
        ) VALUES (
-         $1, $2, $3, $4, $5, least(coalesce($6::timestamptz, 'epoch'), date_trunc('ms', clock_timestamp())), $7, $8,
-         $9, $10, $11, $12, $13, $14, $15,
-         tstzrange($16, $17), $18, $19
+         $1, $2, $3, $4, $5, $6, $7, $8, $9,
+         $10, $11, $12, $13, $14, $15, $16,
+         tstzrange($17, $18), $19, $20
        ) ON CONFLICT DO NOTHING`,
       [
-        ...listMutableValues(write),
+        ...listMutableValues(write, {
+          values: pickFields(DEFAULT_TRIP_EDITS, trip),
+          editTimes: {},
+        }),
         trip.source,
         new Date(trip.startedAt),
         new Date(trip.endedAt),
@@ -76,30 +89,32 @@ export class TripsRepository {
   }
 
   /**
-   * Merges the edits and the analysis independently, and returns false when the trip does
-   * not exist. An upload that loses also advances `change_number`, so that its phone pulls
-   * the version that won.
+   * Returns false when the trip does not exist. The caller must hold the user's row lock. An outdated
+   * upload also advances `change_number`, so that its client pulls the stored version.
    */
   async mergeTrip(client: Queryable, write: TripWrite): Promise<boolean> {
-    const { rowCount } = await client.query(
-      `UPDATE trips SET
-         change_number = $3,
-         label = CASE WHEN $6 >= updated_at THEN $4 ELSE label END,
-         is_excluded = CASE WHEN $6 >= updated_at THEN $5 ELSE is_excluded END,
-         updated_at = CASE WHEN $6 >= updated_at THEN least($6, date_trunc('ms', clock_timestamp())) ELSE updated_at END,
-         analysis = CASE WHEN $7 > analysis_version THEN $8 ELSE analysis END,
-         analysis_version = greatest($7, analysis_version)
-       WHERE user_id = $1 AND id = $2`,
-      listMutableValues(write),
+    const { rows } = await client.query<TripEdits & Pick<TripDto, 'editTimes'>>(
+      `SELECT ${EDIT_COLUMNS} FROM trips WHERE user_id = $1 AND id = $2`,
+      [write.userId, write.trip.id],
     );
-    return rowCount === 1;
+    if (rows.length === 0) return false;
+    const { editTimes, ...values } = rows[0];
+    await client.query(
+      `UPDATE trips SET
+         change_number = $3, label = $4, is_excluded = $5, is_reviewed = $6, edit_times = $7,
+         analysis = CASE WHEN $8 > analysis_version THEN $9 ELSE analysis END,
+         analysis_version = greatest($8, analysis_version)
+       WHERE user_id = $1 AND id = $2`,
+      listMutableValues(write, { values, editTimes }),
+    );
+    return true;
   }
 
   async listTrips(userId: string, ids: string[]): Promise<TripDto[]> {
     const { rows } = await this.database.query<TripRow>(
       `SELECT id, source, started_at AS "startedAt", ended_at AS "endedAt",
          distance_m AS "distanceM", duration_s AS "durationS", has_failed AS "hasFailed", track,
-         label, is_excluded AS "isExcluded", updated_at AS "updatedAt",
+         ${EDIT_COLUMNS},
          analysis_version AS "analysisVersion", analysis, verified_score AS "verifiedScore"
        FROM trips WHERE user_id = $1 AND id = ANY($2) ORDER BY change_number`,
       [userId, ids],
@@ -108,7 +123,7 @@ export class TripsRepository {
       ...row,
       startedAt: row.startedAt.toISOString(),
       endedAt: row.endedAt.toISOString(),
-      updatedAt: row.updatedAt.toISOString(),
+      updatedAt: getUpdatedAt(row.editTimes),
     }));
   }
 }

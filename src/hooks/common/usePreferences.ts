@@ -1,7 +1,4 @@
-import {
-  DEFAULT_PREFERENCES,
-  type Preferences,
-} from '@/services/preferences/Preferences';
+import { DEFAULT_PREFERENCES, type Preferences } from '@rules/preferences';
 import { useGetPreferencesQuery } from '@/store/endpoints/preferences';
 
 import { showErrorToast } from './toast';

@@ -5,6 +5,7 @@ import { HOTSPOT_SCHEMA } from './migrations/002-hotspots';
 import { TRIP_SCHEMA } from './migrations/003-trips';
 import { RECORDING_SCHEMA } from './migrations/004-recording';
 import { QUOTE_SCHEMA } from './migrations/005-quotes';
+import { FIELD_EDIT_SCHEMA } from './migrations/006-field-edits';
 
 /** Append only: `user_version` is the number of entries applied. */
 const MIGRATIONS = [
@@ -13,6 +14,7 @@ const MIGRATIONS = [
   TRIP_SCHEMA,
   RECORDING_SCHEMA,
   QUOTE_SCHEMA,
+  FIELD_EDIT_SCHEMA,
 ];
 
 export async function applyMigrations(

@@ -1,45 +1,50 @@
-import type { Clock } from '@/platform/device';
+import { getUpdatedAt, pickFields } from '@rules/fieldEdits';
+import { DEFAULT_PREFERENCES, type Preferences } from '@rules/preferences';
+
 import type { ApiClient } from '@/services/api/ApiClient';
+import type { ApiSchemas } from '@/services/api/apiTypes';
 import type { ChangeFeed } from '@/services/ChangeFeed';
-import type { SessionService } from '@/services/session/SessionService';
 import type {
   UserValueKey,
   UserValueStore,
 } from '@/services/session/UserValueStore';
+import {
+  applyEdit,
+  confirmEdits,
+  getPendingEditTimes,
+  type LocalEdits,
+  mergeRemoteEdits,
+} from '@/services/sync/localEdits';
+import type { ServerClock } from '@/services/sync/ServerClock';
 import { ListenerSet } from '@/utils/ListenerSet';
 
-import { DEFAULT_PREFERENCES, type Preferences } from './Preferences';
-
-interface StoredPreferences {
-  synced: Preferences;
-  /** Contains only edited fields, so that `DEFAULT_PREFERENCES` never overwrites a server value. */
-  pendingEdit: (Partial<Preferences> & { updatedAt: string }) | null;
-}
-
-const PREFERENCES_KEY: UserValueKey<StoredPreferences> = {
+const PREFERENCES_KEY: UserValueKey<LocalEdits<Preferences>> = {
   name: 'preferences',
-  defaultValue: { synced: DEFAULT_PREFERENCES, pendingEdit: null },
+  defaultValue: {
+    values: DEFAULT_PREFERENCES,
+    editTimes: {},
+    pendingFields: [],
+  },
 };
 
 interface Dependencies {
   api: ApiClient;
   changes: ChangeFeed;
-  clock: Clock;
-  session: SessionService;
+  serverClock: ServerClock;
   userValues: UserValueStore;
 }
 
-function pickPreferences({
-  trackingMode,
-  autoDetect,
-  units,
-  appearance,
-}: Preferences): Preferences {
-  return { trackingMode, autoDetect, units, appearance };
-}
-
-function isSameJson(first: unknown, second: unknown): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
+function createProfileUpdate(
+  local: LocalEdits<Preferences>,
+): ApiSchemas['UpdateProfileDto'] {
+  const editTimes = getPendingEditTimes(local);
+  return {
+    ...Object.fromEntries(
+      local.pendingFields.map((field) => [field, local.values[field]]),
+    ),
+    updatedAt: getUpdatedAt(editTimes),
+    editTimes,
+  };
 }
 
 export class PreferenceService {
@@ -49,51 +54,45 @@ export class PreferenceService {
   constructor(private readonly dependencies: Dependencies) {}
 
   async getPreferences(): Promise<Preferences> {
-    const { synced, pendingEdit } =
+    const { values } =
       await this.dependencies.userValues.getValue(PREFERENCES_KEY);
-    return pickPreferences({
-      ...DEFAULT_PREFERENCES,
-      ...synced,
-      ...pendingEdit,
-    });
+    // `values` lacks the fields that were added to `Preferences` after it was stored.
+    return pickFields(DEFAULT_PREFERENCES, values);
   }
 
   async updatePreferences(edit: Partial<Preferences>): Promise<void> {
-    const { changes, clock, userValues } = this.dependencies;
-    const updatedAt = new Date(clock.getTime()).toISOString();
-    await userValues.updateValue(
-      PREFERENCES_KEY,
-      ({ synced, pendingEdit }) => ({
-        synced,
-        pendingEdit: { ...pendingEdit, ...edit, updatedAt },
-      }),
+    const { changes, serverClock, userValues } = this.dependencies;
+    const serverTime = await serverClock.getTime();
+    await userValues.updateValue(PREFERENCES_KEY, (local) =>
+      applyEdit(local, edit, serverTime),
     );
     changes.publish('preferences');
     this.localChanges.publish();
   }
 
-  /** Sends `pendingEdit`, if set, and stores the returned profile. */
-  async syncProfile(): Promise<void> {
-    const { api, changes, session, userValues } = this.dependencies;
-    const userId = await session.requireUserId();
-    const before = await userValues.getValue(PREFERENCES_KEY);
-    const profile = before.pendingEdit
-      ? await api.request('patch', '/profile', {
-          body: before.pendingEdit,
-          userId,
-        })
-      : await api.request('get', '/profile', { userId });
+  /** Uploads the pending edits, merges the returned profile, and calibrates `serverClock`. */
+  async syncProfile(userId: string): Promise<void> {
+    const { api, changes, serverClock, userValues } = this.dependencies;
+    const uploaded = await userValues.getValue(PREFERENCES_KEY);
+    const profile =
+      uploaded.pendingFields.length > 0
+        ? await api.request('patch', '/profile', {
+            body: createProfileUpdate(uploaded),
+            userId,
+          })
+        : await api.request('get', '/profile', { userId });
+    await serverClock.calibrate(userId, profile.serverTime);
 
-    const after = await userValues.updateValue(
+    const merged = await userValues.updateValue(
       PREFERENCES_KEY,
-      ({ pendingEdit }) => ({
-        synced: pickPreferences(profile),
-        pendingEdit: isSameJson(pendingEdit, before.pendingEdit)
-          ? null
-          : pendingEdit,
-      }),
+      (local) =>
+        mergeRemoteEdits(confirmEdits(local, getPendingEditTimes(uploaded)), {
+          values: pickFields(DEFAULT_PREFERENCES, profile),
+          editTimes: profile.editTimes,
+        }),
       userId,
     );
-    if (!isSameJson(before, after)) changes.publish('preferences');
+    if (JSON.stringify(merged) !== JSON.stringify(uploaded))
+      changes.publish('preferences');
   }
 }

@@ -1,6 +1,6 @@
 import type { Clock, LifecycleService } from '@/platform/device';
 import type { BatteryService, SystemPermissions } from '@/platform/recording';
-import type { Preferences } from '@/services/preferences/Preferences';
+import type { Preferences } from '@rules/preferences';
 
 import type { DetectionContext } from './detection/detectionState';
 import { LOW_BATTERY_LEVEL } from './detection/thresholds';

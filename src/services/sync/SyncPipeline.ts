@@ -57,7 +57,7 @@ export class SyncPipeline {
     this.steps = [
       // `syncConsent` runs first, so that a pending withdrawal precedes every upload.
       () => quotes.syncConsent(),
-      () => preferences.syncProfile(),
+      (userId) => preferences.syncProfile(userId),
       (userId) => this.tripSync.exchangeChanges(userId),
       (userId) => planSync.exchangeChanges(userId),
       () => tripScorer.scorePendingTrips(),

@@ -34,6 +34,7 @@ export interface Trip {
   distanceM: number;
   durationS: number;
   label: string | null;
+  isReviewed: boolean;
   regionCode: string | null;
   /** Retained when `status` is `excluded`, so check `status` before aggregating. */
   score: number | null;
@@ -76,9 +77,4 @@ export interface TripDetail extends Trip {
   points: TrackPoint[];
   /** Null when `status` is `processing` or `failed`. */
   analysis: TripAnalysis | null;
-}
-
-/** Returns null unless `status` is `scored`. */
-export function getDisplayScore({ status, score }: Trip): number | null {
-  return status === 'scored' ? score : null;
 }

@@ -115,3 +115,19 @@ it('overwrites a pulled edit from a device whose clock is 24 hours behind', asyn
 
   expect((await phone.getTrip(id))?.label).toBe('Later');
 });
+
+it('merges an exclusion on one device with a later rename on another', async () => {
+  const otherPhone = await TestPhone.create(backend);
+  const id = await phone.recordTrip();
+  await syncInOrder(phone, otherPhone);
+  await phone.services.trips.setTripExcluded(id, true);
+  await backend.clock.advanceBy(millisecondsInMinute);
+  await otherPhone.services.trips.renameTrip(id, 'Bus');
+
+  await syncInOrder(otherPhone, phone, otherPhone);
+
+  expect(await otherPhone.getTrip(id)).toMatchObject({
+    label: 'Bus',
+    status: 'excluded',
+  });
+});

@@ -1,8 +1,15 @@
+import { pickFields } from '@rules/fieldEdits';
 import { decodeTrack } from '@rules/trackCodec';
+import { DEFAULT_TRIP_EDITS } from '@rules/tripEdits';
 
 import type { ApiClient } from '@/services/api/ApiClient';
 import type { ApiSchemas } from '@/services/api/apiTypes';
 import type { SqlExecutor } from '@/services/database/Database';
+import {
+  confirmEdits,
+  getPendingEditTimes,
+  mergeRemoteEdits,
+} from '@/services/sync/localEdits';
 import {
   PULL_TIMEOUT_MS,
   type ChangePage,
@@ -13,18 +20,20 @@ import {
 import type { SyncTable } from '@/services/sync/SyncTable';
 
 import { convertAnalysisToDto, convertDtoToAnalysis } from './analysisDto';
+import { convertRowToEdits, type TripRow } from './tripRows';
 import {
   insertRecording,
   replaceAnalysis,
   selectAnalysis,
   selectEncodedPoints,
   selectTripRow,
+  updateEdits,
 } from './tripStorage';
 
 type TripUpload = ApiSchemas['TripUploadDto'];
 type TripDto = ApiSchemas['TripDto'];
 
-/** The recording is immutable, edits merge by latest edit time, and the analysis by highest `analysisVersion`. */
+/** The recording is immutable, each editable field merges by latest edit time, and the analysis by highest `analysisVersion`. */
 export class TripCollection implements SyncCollection<TripUpload, TripDto> {
   constructor(
     readonly table: SyncTable,
@@ -42,6 +51,7 @@ export class TripCollection implements SyncCollection<TripUpload, TripDto> {
     const hasNewAnalysis =
       row.analysis_version > (row.server_analysis_version ?? 0);
     const analysis = hasNewAnalysis ? await selectAnalysis(executor, id) : null;
+    const edits = convertRowToEdits(row);
     const body: TripUpload = {
       id,
       source: row.source,
@@ -51,11 +61,9 @@ export class TripCollection implements SyncCollection<TripUpload, TripDto> {
       durationS: row.duration_s,
       hasFailed: row.has_failed === 1,
       track: isOnServer ? null : await selectEncodedPoints(executor, id),
-      label: row.label,
-      isExcluded: row.is_excluded === 1,
-      updatedAt: row.has_pending_edit
-        ? new Date(row.updated_at).toISOString()
-        : null,
+      ...edits.values,
+      updatedAt: null,
+      editTimes: getPendingEditTimes(edits),
       analysisVersion: row.analysis_version,
       analysis: analysis && convertAnalysisToDto(analysis),
     };
@@ -86,15 +94,15 @@ export class TripCollection implements SyncCollection<TripUpload, TripDto> {
       );
       return;
     }
-    await executor.runStatement(
-      `UPDATE trips SET server_analysis_version = ?,
-         has_pending_edit = has_pending_edit AND updated_at IS NOT ?
-       WHERE id = ?`,
-      [
-        body.analysisVersion,
-        body.updatedAt === null ? null : Date.parse(body.updatedAt),
-        id,
-      ],
+    const row = await executor.selectRow<TripRow>(
+      'UPDATE trips SET server_analysis_version = ? WHERE id = ? RETURNING *',
+      [body.analysisVersion, id],
+    );
+    if (!row) return;
+    await updateEdits(
+      executor,
+      id,
+      confirmEdits(convertRowToEdits(row), body.editTimes ?? {}),
     );
   }
 
@@ -123,15 +131,16 @@ export class TripCollection implements SyncCollection<TripUpload, TripDto> {
     const row = await selectTripRow(executor, id);
     if (!row) await insertRemoteRecording(executor, userId, remote);
 
-    await executor.runStatement(
-      `UPDATE trips SET label = ?1, is_excluded = ?2, updated_at = ?3, has_pending_edit = 0
-       WHERE id = ?4 AND (NOT has_pending_edit OR updated_at < ?3)`,
-      [
-        remote.label,
-        Number(remote.isExcluded),
-        Date.parse(remote.updatedAt),
-        id,
-      ],
+    const remoteEdits = {
+      values: pickFields(DEFAULT_TRIP_EDITS, remote),
+      editTimes: remote.editTimes,
+    };
+    await updateEdits(
+      executor,
+      id,
+      row
+        ? mergeRemoteEdits(convertRowToEdits(row), remoteEdits)
+        : { ...remoteEdits, pendingFields: [] },
     );
     await executor.runStatement(
       'UPDATE trips SET server_analysis_version = ? WHERE id = ?',

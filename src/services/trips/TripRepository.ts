@@ -1,11 +1,13 @@
 import { MAX_TRIP_LABEL_LENGTH } from '@rules/limits';
 import { decodeTrack, encodeTrack } from '@rules/trackCodec';
+import type { TripEdits } from '@rules/tripEdits';
 import { buildTrackPath } from '@scoring';
 
-import type { Clock } from '@/platform/device';
 import type { SqlValue } from '@/platform/sqlite';
 import type { Database } from '@/services/database/Database';
 import type { SessionService } from '@/services/session/SessionService';
+import { applyEdit } from '@/services/sync/localEdits';
+import type { ServerClock } from '@/services/sync/ServerClock';
 import { MARK_LOCAL_SQL, type SyncTable } from '@/services/sync/SyncTable';
 
 import { formatExportedTrip } from './formatExportedTrip';
@@ -16,20 +18,21 @@ import {
   type TripAnalysis,
   type TripDetail,
 } from './Trip';
-import { convertRowToTrip, type TripRow } from './tripRows';
+import { convertRowToEdits, convertRowToTrip, type TripRow } from './tripRows';
 import {
   insertRecording,
   replaceAnalysis,
   selectAnalysis,
   selectEncodedPoints,
   selectTripRow,
+  updateEdits,
 } from './tripStorage';
 
 export type TripCursor = Pick<Trip, 'startedAt' | 'id'>;
 
 interface Dependencies {
-  clock: Clock;
   database: Database;
+  serverClock: ServerClock;
   session: SessionService;
 }
 
@@ -119,11 +122,31 @@ export class TripRepository {
         `label must have at most ${MAX_TRIP_LABEL_LENGTH} characters, received ${trimmedLabel.length}`,
       );
     }
-    await this.editTrip(id, 'label', trimmedLabel || null);
+    await this.editTrip(id, { label: trimmedLabel || null });
   }
 
   setTripExcluded(id: string, isExcluded: boolean): Promise<void> {
-    return this.editTrip(id, 'is_excluded', Number(isExcluded));
+    return this.editTrip(id, { isExcluded });
+  }
+
+  /** Records the fields of `edit` as user edits. No-op when the trip does not exist. */
+  async editTrip(id: string, edit: Partial<TripEdits>): Promise<void> {
+    const { database, serverClock, session } = this.dependencies;
+    const userId = await session.requireUserId();
+    const serverTime = await serverClock.getTime();
+    await database.runTransaction(async (transaction) => {
+      const row = await transaction.selectRow<TripRow>(
+        `UPDATE trips SET ${MARK_LOCAL_SQL} WHERE id = ? AND user_id = ? RETURNING *`,
+        [id, userId],
+      );
+      if (!row) return;
+      await updateEdits(
+        transaction,
+        id,
+        applyEdit(convertRowToEdits(row), edit, serverTime),
+      );
+    });
+    this.table.publishLocalChange();
   }
 
   async deleteTrip(id: string): Promise<void> {
@@ -185,22 +208,6 @@ export class TripRepository {
       if (trip) texts.push(formatExportedTrip(trip));
     }
     return texts;
-  }
-
-  private async editTrip(
-    id: string,
-    column: 'label' | 'is_excluded',
-    value: SqlValue,
-  ): Promise<void> {
-    const { clock, database, session } = this.dependencies;
-    // `updated_at + 1` keeps edit times monotonic when the device clock is behind.
-    const changedCount = await database.runStatement(
-      `UPDATE trips SET ${column} = ?1, updated_at = max(?2, updated_at + 1),
-         has_pending_edit = 1, ${MARK_LOCAL_SQL}
-       WHERE id = ?3 AND user_id = ?4 AND ${column} IS NOT ?1`,
-      [value, Math.round(clock.getTime()), id, await session.requireUserId()],
-    );
-    if (changedCount > 0) this.table.publishLocalChange();
   }
 
   private async listIds(conditionSql: string): Promise<string[]> {

@@ -1,5 +1,7 @@
+import type { TripEdits } from '@rules/tripEdits';
 import type { RiskBand } from '@scoring';
 
+import type { LocalEdits } from '@/services/sync/localEdits';
 import { parseSyncError } from '@/services/sync/SyncTable';
 
 import type { Trip, TripSource, TripStatus } from './Trip';
@@ -16,8 +18,9 @@ export interface TripRow {
   thumbnail_polyline: string;
   label: string | null;
   is_excluded: number;
-  updated_at: number;
-  has_pending_edit: number;
+  is_reviewed: number;
+  edit_times_json: string;
+  pending_fields_json: string;
   analysis_version: number;
   region_code: string | null;
   score: number | null;
@@ -40,6 +43,7 @@ export function convertRowToTrip(row: TripRow): Trip {
     distanceM: row.distance_m,
     durationS: row.duration_s,
     label: row.label,
+    isReviewed: row.is_reviewed === 1,
     regionCode: row.region_code,
     score: row.score,
     band: row.band,
@@ -48,5 +52,17 @@ export function convertRowToTrip(row: TripRow): Trip {
     thumbnailPolyline: row.thumbnail_polyline,
     syncState: row.sync_state,
     syncError: parseSyncError(row.sync_error_json),
+  };
+}
+
+export function convertRowToEdits(row: TripRow): LocalEdits<TripEdits> {
+  return {
+    values: {
+      label: row.label,
+      isExcluded: row.is_excluded === 1,
+      isReviewed: row.is_reviewed === 1,
+    },
+    editTimes: JSON.parse(row.edit_times_json),
+    pendingFields: JSON.parse(row.pending_fields_json),
   };
 }

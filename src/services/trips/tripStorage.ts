@@ -1,7 +1,9 @@
 import { encodePolyline } from '@rules/polyline';
+import type { TripEdits } from '@rules/tripEdits';
 import type { LatLon, TrackScore } from '@scoring';
 
 import type { SqlExecutor } from '@/services/database/Database';
+import type { LocalEdits } from '@/services/sync/localEdits';
 import { samplePoints } from '@/utils/samplePoints';
 
 import type { RecordedTrip, TripAnalysis } from './Trip';
@@ -41,8 +43,8 @@ export async function insertRecording(
   await executor.runStatement(
     `INSERT INTO trips (
        id, user_id, source, started_at, ended_at, distance_m, duration_s, has_failed,
-       start_lat, start_lon, end_lat, end_lon, thumbnail_polyline, updated_at, sync_state
-     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, 0, ?)`,
+       start_lat, start_lon, end_lat, end_lon, thumbnail_polyline, sync_state
+     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       recording.id,
       userId,
@@ -64,6 +66,26 @@ export async function insertRecording(
     recording.id,
     recording.encodedPoints,
   ]);
+}
+
+export async function updateEdits(
+  executor: SqlExecutor,
+  id: string,
+  { values, editTimes, pendingFields }: LocalEdits<TripEdits>,
+): Promise<void> {
+  await executor.runStatement(
+    `UPDATE trips SET label = ?, is_excluded = ?, is_reviewed = ?,
+       edit_times_json = ?, pending_fields_json = ?
+     WHERE id = ?`,
+    [
+      values.label,
+      Number(values.isExcluded),
+      Number(values.isReviewed),
+      JSON.stringify(editTimes),
+      JSON.stringify(pendingFields),
+      id,
+    ],
+  );
 }
 
 export async function selectEncodedPoints(

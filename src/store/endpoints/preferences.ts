@@ -1,4 +1,4 @@
-import type { Preferences } from '@/services/preferences/Preferences';
+import type { Preferences } from '@rules/preferences';
 
 import { appApi, defineQuery } from '../appApi';
 

@@ -1,5 +1,4 @@
-import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
-import { IsBoolean, IsIn, IsOptional, ValidateIf } from 'class-validator';
+import { ApiProperty, ApiPropertyOptional, PartialType } from '@nestjs/swagger';
 import {
   type Appearance,
   APPEARANCES,
@@ -8,25 +7,32 @@ import {
   TRACKING_MODES,
   type TrackingMode,
 } from '@rules/account';
+import type { EditTimes } from '@rules/fieldEdits';
+import { MAX_PLACE_LABEL_LENGTH } from '@rules/limits';
+import {
+  DEFAULT_PREFERENCES,
+  type Preferences,
+  type SavedPlace,
+} from '@rules/preferences';
 import { REGION_CODES } from '@rules/regions';
-import { SatisfiesRule } from '../../common/satisfies-rule.decorator';
-import { isTimestamp } from '../../common/wire-formats';
+import { ApiEditTimes } from '../../sync/dto/api-edit-times.decorator';
 
-/** Unlike `IsOptional`, does not skip validation for null. */
-function IsOptionalNonNull(): PropertyDecorator {
-  return ValidateIf((_dto, value) => value !== undefined);
+export class SavedPlaceDto implements SavedPlace {
+  @ApiProperty({ maxLength: MAX_PLACE_LABEL_LENGTH })
+  name!: string;
+
+  @ApiProperty({ maxLength: MAX_PLACE_LABEL_LENGTH })
+  area!: string;
+
+  @ApiProperty({ minimum: -90, maximum: 90 })
+  lat!: number;
+
+  @ApiProperty({ minimum: -180, maximum: 180 })
+  lon!: number;
 }
 
-export class ProfileDto {
-  @ApiProperty({ description: 'The `sub` of the access token.' })
-  id!: string;
-
-  @ApiProperty()
-  email!: string;
-
-  @ApiProperty({ format: 'date-time' })
-  createdAt!: string;
-
+/** `createRecordParser` validates an update against these `ApiProperty` schemas. */
+class PreferenceFields implements Preferences {
   @ApiProperty({ enum: TRACKING_MODES })
   trackingMode!: TrackingMode;
 
@@ -39,14 +45,45 @@ export class ProfileDto {
   @ApiProperty({ enum: APPEARANCES })
   appearance!: Appearance;
 
-  @ApiProperty({ type: String, nullable: true })
+  @ApiProperty({
+    type: String,
+    nullable: true,
+    pattern: `^(${REGION_CODES.join('|')})$`,
+  })
   homeRegion!: string | null;
+
+  @ApiProperty({ type: SavedPlaceDto, nullable: true })
+  homePlace!: SavedPlaceDto | null;
+
+  @ApiProperty({ type: SavedPlaceDto, nullable: true })
+  workPlace!: SavedPlaceDto | null;
+}
+
+export class ProfileDto extends PreferenceFields {
+  @ApiProperty({ description: 'The `sub` of the access token.' })
+  id!: string;
+
+  @ApiProperty()
+  email!: string;
+
+  @ApiProperty({ format: 'date-time' })
+  createdAt!: string;
 
   @ApiProperty({
     format: 'date-time',
-    description: 'The Unix epoch until the user changes a setting.',
+    description: 'The latest of `editTimes`, or the Unix epoch.',
   })
   updatedAt!: string;
+
+  @ApiEditTimes(DEFAULT_PREFERENCES, { isRequired: true })
+  editTimes!: EditTimes<Preferences>;
+
+  @ApiProperty({
+    format: 'date-time',
+    description:
+      'The time of this response. Clients derive the clock offset of their edit times from it.',
+  })
+  serverTime!: string;
 
   @ApiProperty({ description: 'Changes only through the quote routes.' })
   quotesOptIn!: boolean;
@@ -55,37 +92,14 @@ export class ProfileDto {
   optInAt!: string | null;
 }
 
-export class UpdateProfileDto {
+export class UpdateProfileDto extends PartialType(PreferenceFields) {
   @ApiProperty({
     format: 'date-time',
     description:
-      'When the user made the change. The latest wins, clamped to server time.',
+      'The edit time of each field in the body that `editTimes` omits.',
   })
-  @SatisfiesRule(isTimestamp, 'updatedAt must be an ISO 8601 timestamp')
   updatedAt!: string;
 
-  @ApiPropertyOptional({ enum: TRACKING_MODES })
-  @IsOptionalNonNull()
-  @IsIn(TRACKING_MODES)
-  trackingMode?: TrackingMode;
-
-  @ApiPropertyOptional()
-  @IsOptionalNonNull()
-  @IsBoolean()
-  autoDetect?: boolean;
-
-  @ApiPropertyOptional({ enum: DISTANCE_UNITS })
-  @IsOptionalNonNull()
-  @IsIn(DISTANCE_UNITS)
-  units?: DistanceUnits;
-
-  @ApiPropertyOptional({ enum: APPEARANCES })
-  @IsOptionalNonNull()
-  @IsIn(APPEARANCES)
-  appearance?: Appearance;
-
-  @ApiPropertyOptional({ type: String, nullable: true, example: 'US-CA' })
-  @IsOptional()
-  @IsIn(REGION_CODES)
-  homeRegion?: string | null;
+  @ApiEditTimes(DEFAULT_PREFERENCES, { isRequired: false })
+  editTimes?: EditTimes<Preferences>;
 }

@@ -1,9 +1,12 @@
-import { ApiProperty } from '@nestjs/swagger';
+import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
+import type { EditTimes } from '@rules/fieldEdits';
 import { MAX_SYNC_BATCH_SIZE, MAX_TRIP_LABEL_LENGTH } from '@rules/limits';
+import { DEFAULT_TRIP_EDITS, type TripEdits } from '@rules/tripEdits';
 import {
   MAX_INTEGER_COLUMN,
   STORABLE_TEXT_PATTERN,
 } from '../../common/wire-formats';
+import { ApiEditTimes } from '../../sync/dto/api-edit-times.decorator';
 import { SyncPageDto } from '../../sync/dto/sync.dto';
 import { TripAnalysisDto } from './trip-analysis.dto';
 
@@ -64,9 +67,15 @@ export class TripUploadDto extends TripFields {
     format: 'date-time',
     nullable: true,
     description:
-      'When the user last edited `label` or `isExcluded`; null when the upload carries no edit. The latest wins, clamped to server time.',
+      'The edit time of each editable field that `editTimes` omits; null when those fields are not edits.',
   })
   updatedAt!: string | null;
+
+  @ApiEditTimes(DEFAULT_TRIP_EDITS, { isRequired: false })
+  editTimes?: EditTimes<TripEdits>;
+
+  @ApiPropertyOptional()
+  isReviewed?: boolean;
 
   @ApiProperty({
     type: String,
@@ -80,9 +89,18 @@ export class TripUploadDto extends TripFields {
 export class TripDto extends TripFields {
   @ApiProperty({
     format: 'date-time',
-    description: 'The Unix epoch for a trip that the user has never edited.',
+    description: 'The latest of `editTimes`, or the Unix epoch.',
   })
   updatedAt!: string;
+
+  @ApiEditTimes(DEFAULT_TRIP_EDITS, { isRequired: true })
+  editTimes!: EditTimes<TripEdits>;
+
+  @ApiProperty({
+    description:
+      'True once the user has answered whether the trip was a drive.',
+  })
+  isReviewed!: boolean;
 
   @ApiProperty({ description: 'The points, encoded by rules/trackCodec.ts.' })
   track!: string;

@@ -1,0 +1,13 @@
+/** The trip fields that the user edits. Each merges independently; see `mergeEdits`. */
+export interface TripEdits {
+  label: string | null;
+  isExcluded: boolean;
+  /** True once the user has answered whether the trip was a drive. */
+  isReviewed: boolean;
+}
+
+export const DEFAULT_TRIP_EDITS: TripEdits = {
+  label: null,
+  isExcluded: false,
+  isReviewed: false,
+};

@@ -1,0 +1,30 @@
+import type { Clock } from '@/platform/device';
+import type {
+  UserValueKey,
+  UserValueStore,
+} from '@/services/session/UserValueStore';
+
+const OFFSET_KEY: UserValueKey<number> = {
+  name: 'serverClockOffsetMs',
+  defaultValue: 0,
+};
+
+/** Estimates the server's time from the device clock, so that edit times are comparable across devices. */
+export class ServerClock {
+  constructor(
+    private readonly clock: Clock,
+    private readonly userValues: UserValueStore,
+  ) {}
+
+  /** Returns Unix milliseconds. */
+  async getTime(): Promise<number> {
+    const offsetMs = await this.userValues.getValue(OFFSET_KEY);
+    return Math.round(this.clock.getTime() + offsetMs);
+  }
+
+  /** `serverTime` must come from a response that has just arrived. Its latency makes `getTime` lag, never lead. */
+  async calibrate(userId: string, serverTime: string): Promise<void> {
+    const offsetMs = Date.parse(serverTime) - this.clock.getTime();
+    await this.userValues.updateValue(OFFSET_KEY, () => offsetMs, userId);
+  }
+}
