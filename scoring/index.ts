@@ -33,6 +33,7 @@ export {
   slicePath,
   type MeasuredPath,
 } from './path';
+export { PATTERN_KINDS, type PatternKind } from './patternKinds';
 export {
   findSaferChoiceIndex,
   MIN_COVERED_SHARE,

@@ -1,3 +1,5 @@
+import type { PatternKind } from './patternKinds';
+
 export interface LatLon {
   lat: number;
   lon: number;
@@ -19,12 +21,23 @@ export interface CrashCounts {
   slight: number;
 }
 
+/** A kind of crash that is over-represented at a hotspot. */
+export interface HotspotPattern {
+  kind: PatternKind;
+  /** Number of the hotspot's crashes that are of this `kind`. */
+  crashCount: number;
+  /** Share of this `kind` at the hotspot divided by its share in the whole dataset. */
+  shareRatio: number;
+}
+
 export interface Hotspot extends LatLon, CrashCounts {
   id: string;
   regionCode: string;
   periodYears: number;
   weight: number;
   roadNames: string[];
+  /** Ordered by descending `crashCount`; undefined when the hotspot has none. */
+  patterns?: HotspotPattern[];
 }
 
 /** GeoJSON MultiPolygon; positions are `[lon, lat]`. */

@@ -59,10 +59,11 @@ export class DatasetRepository {
     await transaction.query(
       `INSERT INTO hotspots (
          region_code, row_index, id, cell_id, lat, lon, fatal, serious, slight, period_years,
-         weight, road_names)
+         weight, road_names, patterns)
        SELECT * FROM json_to_recordset($1) AS hotspot (
          "regionCode" text, "rowIndex" int, id text, "cellId" int, lat float8, lon float8,
-         fatal int, serious int, slight int, "periodYears" int, weight float8, "roadNames" text[])`,
+         fatal int, serious int, slight int, "periodYears" int, weight float8, "roadNames" text[],
+         patterns json)`,
       [JSON.stringify(rows)],
     );
   }

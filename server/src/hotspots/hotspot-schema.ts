@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { PATTERN_KINDS } from '@scoring';
 
 const MAX_CRASH_COUNT = 1_000_000;
 const MAX_PERIOD_YEARS = 100;
@@ -22,4 +23,14 @@ export const HOTSPOT_SCHEMA = z.object({
   slight: crashCount,
   periodYears: z.int().min(1).max(MAX_PERIOD_YEARS),
   roadNames: z.array(text).default([]),
+  patterns: z
+    .array(
+      z.object({
+        kind: z.enum(PATTERN_KINDS),
+        crashCount: crashCount.min(1),
+        shareRatio: z.number().min(1),
+      }),
+    )
+    .max(PATTERN_KINDS.length)
+    .optional(),
 });

@@ -28,8 +28,9 @@ const FINGERPRINT_COLUMN = `(
 
 const DATASET_COLUMNS = `region_code AS "regionCode", dataset_version AS "datasetVersion", e_ref AS "eRef"`;
 
+/** `patterns` is NULL for most rows; `json_strip_nulls` omits the key from the results. */
 const HOTSPOT_COLUMNS = `id, region_code AS "regionCode", lat, lon, fatal, serious, slight,
-  period_years AS "periodYears", weight, road_names AS "roadNames"`;
+  period_years AS "periodYears", weight, road_names AS "roadNames", patterns`;
 
 /**
  * Selects each dataset with those of its hotspots that meet `condition`. One statement reads
@@ -37,7 +38,7 @@ const HOTSPOT_COLUMNS = `id, region_code AS "regionCode", lat, lon, fatal, serio
  */
 function selectDatasetColumns(condition: string): string {
   return `${DATASET_COLUMNS},
-    (SELECT coalesce(json_agg(hotspot), '[]') FROM (
+    (SELECT coalesce(json_strip_nulls(json_agg(hotspot)), '[]') FROM (
        SELECT ${HOTSPOT_COLUMNS}
        FROM hotspots
        WHERE hotspots.region_code = region_datasets.region_code AND ${condition}
@@ -106,7 +107,7 @@ export class HotspotsRepository {
     values?: unknown[],
   ): Promise<DatasetRows<Row>> {
     const { rows } = await this.database.query<DatasetRows<Row>>(
-      `SELECT ${FINGERPRINT_COLUMN}, coalesce(json_agg(selected), '[]') AS rows
+      `SELECT ${FINGERPRINT_COLUMN}, coalesce(json_strip_nulls(json_agg(selected)), '[]') AS rows
        FROM (${sql}) AS selected`,
       values,
     );

@@ -1,6 +1,26 @@
-import { ApiProperty } from '@nestjs/swagger';
+import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
 
-import type { Hotspot } from '@scoring';
+import {
+  type Hotspot,
+  type HotspotPattern,
+  PATTERN_KINDS,
+  type PatternKind,
+} from '@scoring';
+
+export class HotspotPatternDto implements HotspotPattern {
+  @ApiProperty({ type: String, enum: PATTERN_KINDS })
+  kind!: PatternKind;
+
+  @ApiProperty({ type: 'integer' })
+  crashCount!: number;
+
+  @ApiProperty({
+    type: Number,
+    description:
+      "This kind's share of the hotspot's crashes, divided by its share in the dataset.",
+  })
+  shareRatio!: number;
+}
 
 export class HotspotDto implements Hotspot {
   @ApiProperty({ type: String })
@@ -32,4 +52,12 @@ export class HotspotDto implements Hotspot {
 
   @ApiProperty({ type: [String], example: ['Market St', '6th St'] })
   roadNames!: string[];
+
+  @ApiPropertyOptional({
+    type: [HotspotPatternDto],
+    maxItems: PATTERN_KINDS.length,
+    description:
+      'The kinds of crash that are over-represented here, most frequent first.',
+  })
+  patterns?: HotspotPatternDto[];
 }
