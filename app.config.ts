@@ -35,6 +35,8 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    // Spoken guidance requires this mode while the screen is locked.
+    infoPlist: { UIBackgroundModes: ['audio'] },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -54,6 +56,15 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    [
+      'expo-audio',
+      // `enableBackgroundPlayback` would add an Android media service, which guidance does not use.
+      {
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: false,
+      },
+    ],
     [
       'expo-location',
       {

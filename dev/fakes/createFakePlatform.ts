@@ -19,6 +19,7 @@ import type { FakeClock } from './FakeClock';
 import { FakeLifecycle } from './FakeLifecycle';
 import type { PhoneSystem } from './FakeLocation';
 import { FakeNetwork } from './FakeNetwork';
+import { FakeSpeech } from './FakeSpeech';
 import { FakeTokenStorage, type TextStorage } from './FakeTokenStorage';
 
 class FakeBackgroundSync implements BackgroundSyncScheduler {
@@ -65,6 +66,7 @@ export type FakePlatform<PlatformClock = FakeClock> = PlatformServices &
     lifecycle: FakeLifecycle;
     links: FakeLinks;
     network: FakeNetwork;
+    speech: FakeSpeech;
     tokenStorage: FakeTokenStorage;
   };
 
@@ -109,6 +111,7 @@ export function createFakePlatform<
     links: new FakeLinks(),
     network: new FakeNetwork(),
     openSqlite,
+    speech: new FakeSpeech(),
     tokenStorage: new FakeTokenStorage(storage),
   };
 }

@@ -61,7 +61,11 @@ describe('Info.plist', () => {
     });
   }
 
-  for (const mode of ['location', 'processing']) {
+  it('omits NSMicrophoneUsageDescription', () => {
+    assert.doesNotMatch(readInfoPlist(), /NSMicrophoneUsageDescription/);
+  });
+
+  for (const mode of ['audio', 'location', 'processing']) {
     it(`declares the background mode ${mode}`, () => {
       const [, modes] = readInfoPlist().match(
         /<key>UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/s,
@@ -90,6 +94,7 @@ describe('AndroidManifest.xml', () => {
     'ACTIVITY_RECOGNITION',
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
+    'MODIFY_AUDIO_SETTINGS',
     'RECEIVE_BOOT_COMPLETED',
   ]) {
     it(`requests ${permission}`, () => {
@@ -114,6 +119,13 @@ describe('AndroidManifest.xml', () => {
       );
     });
   }
+
+  it('omits the microphone permission and the media playback service', () => {
+    assert.doesNotMatch(
+      readManifest(),
+      /RECORD_AUDIO|MEDIA_PLAYBACK|AudioControlsService/,
+    );
+  });
 
   it('sets the Google Maps key from ANDROID_MAPS_API_KEY', () => {
     assert.match(

@@ -11,6 +11,7 @@ import type {
 } from './device';
 import type { MapComponent } from './map';
 import type { RecordingPlatform } from './recording';
+import type { SpeechService } from './speech';
 import type { SqliteOpener } from './sqlite';
 
 /** The device services on which the app depends. Each entry point supplies an implementation. */
@@ -26,5 +27,6 @@ export interface PlatformServices extends RecordingPlatform {
   links: LinkService;
   network: NetworkService;
   openSqlite: SqliteOpener;
+  speech: SpeechService;
   tokenStorage: TokenStorage;
 }

@@ -17,6 +17,7 @@ import { keychainTokenStorage } from './keychainTokenStorage';
 import { NativeMap } from './map/NativeMap';
 import { openExpoSqlite } from './openExpoSqlite';
 import { shareSheetFileSharing } from './shareSheetFileSharing';
+import { NativeSpeech } from './speech/NativeSpeech';
 
 export function createNativePlatform(): PlatformServices {
   return {
@@ -36,6 +37,7 @@ export function createNativePlatform(): PlatformServices {
     links: systemLinks,
     network: createNetworkService(),
     openSqlite: openExpoSqlite,
+    speech: new NativeSpeech(),
     tokenStorage: keychainTokenStorage,
   };
 }

@@ -1,0 +1,104 @@
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  type AudioPlayer,
+} from 'expo-audio';
+import * as Speech from 'expo-speech';
+
+import type { SpeechService } from '../../speech';
+import chimeSound from './chime.wav';
+import silenceSound from './silence.wav';
+
+/** After Android destroys the activity, expo-speech neither speaks nor reports an error. */
+const START_TIMEOUT_MS = 2500;
+/** Releases audio focus when `onDone` is never called. */
+const UTTERANCE_TIMEOUT_MS = 20_000;
+const CHIME_DURATION_MS = 1000;
+
+interface Utterance {
+  isAudible: boolean;
+  deadline: number;
+}
+
+/**
+ * expo-speech neither activates an iOS audio session nor requests Android audio focus. A looping
+ * silent `focusPlayer` does both while it plays, which ducks other audio, and undoes both on `pause`.
+ */
+export class NativeSpeech implements SpeechService {
+  private focusPlayer: AudioPlayer | null = null;
+  private chimePlayer: AudioPlayer | null = null;
+  private utterance: Utterance | null = null;
+
+  speak(text: string, language: string): void {
+    const utterance = {
+      isAudible: false,
+      deadline: Date.now() + START_TIMEOUT_MS,
+    };
+    this.utterance = utterance;
+    // iOS rejects the activation of the audio session during a phone call.
+    this.startUtterance(utterance, text, language).catch(() =>
+      this.endUtterance(utterance),
+    );
+  }
+
+  stop(): void {
+    if (!this.utterance) return;
+    void Speech.stop();
+    this.endUtterance(this.utterance);
+  }
+
+  private async startUtterance(
+    utterance: Utterance,
+    text: string,
+    language: string,
+  ): Promise<void> {
+    await Speech.stop();
+    await setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      interruptionMode: 'duckOthers',
+    });
+    if (this.utterance !== utterance) return;
+
+    this.focusPlayer ??= this.createFocusPlayer();
+    this.focusPlayer.play();
+    Speech.speak(text, {
+      language,
+      onStart: () => {
+        utterance.isAudible = true;
+        utterance.deadline = Date.now() + UTTERANCE_TIMEOUT_MS;
+      },
+      onDone: () => this.endUtterance(utterance),
+      onStopped: () => this.endUtterance(utterance),
+      onError: () => void this.playChime(utterance),
+    });
+  }
+
+  private createFocusPlayer(): AudioPlayer {
+    const player = createAudioPlayer(silenceSound, { updateInterval: 250 });
+    player.loop = true;
+    // Android pauses JavaScript timers in the background, but still delivers these events.
+    player.addListener('playbackStatusUpdate', () => {
+      const { utterance } = this;
+      if (!utterance || Date.now() < utterance.deadline) return;
+      if (utterance.isAudible) this.endUtterance(utterance);
+      else void this.playChime(utterance);
+    });
+    return player;
+  }
+
+  private async playChime(utterance: Utterance): Promise<void> {
+    if (this.utterance !== utterance) return;
+    utterance.isAudible = true;
+    utterance.deadline = Date.now() + CHIME_DURATION_MS;
+    this.chimePlayer ??= createAudioPlayer(chimeSound);
+    await this.chimePlayer.seekTo(0);
+    this.chimePlayer.play();
+  }
+
+  private endUtterance(utterance: Utterance): void {
+    if (this.utterance !== utterance) return;
+    this.utterance = null;
+    this.focusPlayer?.pause();
+  }
+}
