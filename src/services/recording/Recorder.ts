@@ -23,7 +23,11 @@ import {
 } from './processEvent';
 import { readDetectionContext } from './readDetectionContext';
 import type { RecorderState } from './RecorderRepository';
-import { describeLiveDrive, type RecorderStatus } from './recorderStatus';
+import {
+  describeLiveDrive,
+  type DriveListener,
+  type RecorderStatus,
+} from './recorderStatus';
 
 const RECENT_TRACK_DURATION_MS = 10 * 60_000;
 
@@ -45,6 +49,7 @@ export class Recorder {
   private readonly queue = new TaskQueue();
   private readonly activityWatcher: ActivityWatcher;
   private readonly sideEffects: RecorderSideEffects;
+  private readonly driveListeners = new Set<DriveListener>();
   private unsubscribers: Unsubscribe[] = [];
   private cancelTimer: Unsubscribe | null = null;
   private isStopped = false;
@@ -112,14 +117,37 @@ export class Recorder {
 
   /** Resolves to false when a permission is missing or `startGps` rejects. */
   async startManualDrive(plan: RouteOption | null = null): Promise<boolean> {
-    const { repository, session } = this.dependencies;
-    const result = await this.enqueueEvent({
-      kind: 'manualStart',
-      isGuided: plan !== null,
+    const result = await this.enqueueEvent(
+      { kind: 'manualStart', isGuided: plan !== null },
+      { plan },
+    );
+    return result?.state.detection.drive?.phase === 'recording';
+  }
+
+  /**
+   * Replaces the plan of a guided drive; null ends `isGuided`, and the next event restores the
+   * mode's fix interval. It does not call the drive listeners, so a listener can await it.
+   */
+  async replacePlan(plan: RouteOption | null): Promise<void> {
+    const { repository } = this.dependencies;
+    await this.updateState(async (state, userId) => {
+      const { drive } = state.detection;
+      if (!drive?.isGuided) return state;
+      await repository.savePlan(userId, plan);
+      return {
+        ...state,
+        detection: {
+          ...state.detection,
+          drive: { ...drive, isGuided: plan !== null },
+        },
+      };
     });
-    if (result?.state.detection.drive?.phase !== 'recording') return false;
-    await repository.savePlan(await session.requireUserId(), plan);
-    return true;
+  }
+
+  /** Calls `listener` after every event, also in a headless task, which awaits it. */
+  subscribeToDrive(listener: DriveListener): Unsubscribe {
+    this.driveListeners.add(listener);
+    return () => void this.driveListeners.delete(listener);
   }
 
   /** Resolves to the trip id, or to null when the drive is below the minimum distance or duration. */
@@ -187,7 +215,7 @@ export class Recorder {
     event: DetectionEvent,
     isForced = false,
   ): Promise<EventResult | null> {
-    const result = await this.enqueueEvent(event, isForced);
+    const result = await this.enqueueEvent(event, { isForced });
     if (
       result &&
       isPositionNeeded(result.state.detection, event, result.context)
@@ -200,9 +228,12 @@ export class Recorder {
   /** Side effects run outside `queue`, so that they do not delay the next fix. */
   private async enqueueEvent(
     event: DetectionEvent,
-    isForced = false,
+    {
+      isForced = false,
+      plan,
+    }: { isForced?: boolean; plan?: RouteOption | null } = {},
   ): Promise<EventResult | null> {
-    const { changes, location, session } = this.dependencies;
+    const { changes, location, repository, session } = this.dependencies;
     const result = await this.queue.runTask(async () => {
       const userId = await session.getUserId();
       if (userId === null || this.isStopped) {
@@ -216,14 +247,33 @@ export class Recorder {
         event,
         isForced,
       });
+      if (plan && processed.state.detection.drive)
+        await repository.savePlan(userId, plan);
       this.scheduleCheck(processed);
       return processed;
     });
     if (!result) return null;
 
     changes.publish('recording');
+    await this.notifyDriveListeners(result, event);
     await this.sideEffects.handleResult(result, event);
     return result;
+  }
+
+  private async notifyDriveListeners(
+    { state }: EventResult,
+    event: DetectionEvent,
+  ): Promise<void> {
+    const { drive } = state.detection;
+    const update = {
+      drive: drive?.phase === 'recording' ? describeLiveDrive(drive) : null,
+      isGuided: drive?.isGuided ?? false,
+      fixes: event.kind === 'fixes' ? event.fixes : [],
+    };
+    // `allSettled` keeps a listener's rejection from interrupting the recording.
+    await Promise.allSettled(
+      [...this.driveListeners].map((listener) => listener(update)),
+    );
   }
 
   private scheduleCheck({ state, context }: EventResult): void {
@@ -248,7 +298,10 @@ export class Recorder {
   }
 
   private updateState(
-    computeState: (state: RecorderState) => RecorderState,
+    computeState: (
+      state: RecorderState,
+      userId: string,
+    ) => RecorderState | Promise<RecorderState>,
   ): Promise<void> {
     const { changes, repository, session } = this.dependencies;
     return this.queue.runTask(async () => {
@@ -256,7 +309,7 @@ export class Recorder {
       if (userId === null) return;
       await repository.saveState(
         userId,
-        computeState(await repository.loadState(userId)),
+        await computeState(await repository.loadState(userId), userId),
       );
       changes.publish('recording');
     });

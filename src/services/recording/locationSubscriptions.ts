@@ -96,10 +96,7 @@ export function getGpsMode(
   context: DetectionContext,
 ): TrackingMode {
   if (drive.isSuppressed) return 'saver';
-  // With `needsOwnService`, Android rejects a change of interval in the background.
-  const isShowingTurns =
-    drive.isGuided && context.isForeground && !drive.needsOwnService;
-  if (isShowingTurns && !context.isBatteryLow) return 'high';
+  if (drive.isGuided && !context.isBatteryLow) return 'high';
   const mode = getDriveMode(drive);
   // `meetsStartRule` requires a higher fix rate than saver mode provides.
   return drive.phase === 'confirming' && mode === 'saver' ? 'balanced' : mode;

@@ -1,6 +1,8 @@
 import type { TrackingMode } from '@rules/account';
 import { getDistanceM, type TrackPoint } from '@scoring';
 
+import type { LocationFix } from '@/platform/recording';
+
 import { getDriveMode, type Drive } from './detection/drive';
 import { findOrigin } from './detection/driveTrack';
 import type { RecordingNotice } from './notices';
@@ -24,6 +26,17 @@ export interface RecorderStatus {
   isDetectionOff: boolean;
   notice: RecordingNotice | null;
 }
+
+/** The result of one recorder event. */
+export interface DriveUpdate {
+  /** Null unless the drive is in the `recording` phase. */
+  drive: LiveDrive | null;
+  isGuided: boolean;
+  /** The valid fixes of the event, sorted by `ts` and not sampled. */
+  fixes: LocationFix[];
+}
+
+export type DriveListener = (update: DriveUpdate) => Promise<void>;
 
 export function describeLiveDrive(drive: Drive): LiveDrive {
   const { firstPoint, lastPoint, distanceM, position, stopFix } =
