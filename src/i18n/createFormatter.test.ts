@@ -1,8 +1,11 @@
 import { FakeClock } from '@dev/fakes/FakeClock';
 
+import { selectDialect } from '.';
 import { createFormatter } from './createFormatter';
 
 const clock = new FakeClock(new Date(2027, 0, 10, 0, 30).getTime());
+
+afterEach(() => selectDialect('en-US'));
 
 it.each([
   [120, 'miles', '400\u00A0ft'],
@@ -15,6 +18,18 @@ it.each([
   expect(createFormatter('en-US', units, clock).formatDistance(distanceM)).toBe(
     expectedText,
   );
+});
+
+it.each([
+  [120, '130\u00A0yd'],
+  [400, '440\u00A0yd'],
+  [480, '0.3\u00A0mi'],
+])('formats %d m in en-GB as %s', (distanceM, expectedText) => {
+  selectDialect('en-GB');
+
+  expect(
+    createFormatter('en-GB', 'miles', clock).formatDistance(distanceM),
+  ).toBe(expectedText);
 });
 
 it.each([

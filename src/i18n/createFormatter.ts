@@ -4,10 +4,23 @@ import type { DistanceUnits } from '@rules/account';
 
 import type { Clock } from '@/platform/device';
 
-import { i18n } from '.';
+import { getDialect, i18n } from '.';
 
-const METERS_PER_MILE = 1609.344;
-const METERS_PER_FOOT = 0.3048;
+export const METERS_PER_MILE = 1609.344;
+
+/** A distance below `limitM` is shown in this unit, rounded to a multiple of `step`. */
+export const SHORT_UNITS = {
+  feet: { lengthM: 0.3048, step: 50, limitM: METERS_PER_MILE / 10 },
+  yards: { lengthM: 0.9144, step: 10, limitM: METERS_PER_MILE / 4 },
+  meters: { lengthM: 1, step: 10, limitM: 950 },
+};
+
+export type ShortUnit = keyof typeof SHORT_UNITS;
+
+export function getShortUnit(units: DistanceUnits): ShortUnit {
+  if (units === 'kilometres') return 'meters';
+  return getDialect() === 'en-GB' ? 'yards' : 'feet';
+}
 
 export interface DistanceParts {
   value: string;
@@ -17,7 +30,7 @@ export interface DistanceParts {
 export interface Formatter {
   /** Never uses the short unit: 6,276 m is `3.9` and `mi`. */
   getDistanceParts(distanceM: number): DistanceParts;
-  /** `3.9 mi`, `142 mi`, or `400 ft` for a short distance. */
+  /** `3.9 mi`, `142 mi`, or `400 ft` or `130 yd` for a short distance. */
   formatDistance(distanceM: number): string;
   /** `13 min`, `6 h 40 min`. */
   formatDuration(durationS: number): string;
@@ -36,6 +49,7 @@ export function createFormatter(
   clock: Clock,
 ): Formatter {
   const isMetric = units === 'kilometres';
+  const shortUnit = getShortUnit(units);
   // Constructing an Intl format is slow on Hermes, so each is built once.
   const numberFormats = new Map<number, Intl.NumberFormat>();
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
@@ -76,22 +90,20 @@ export function createFormatter(
     const value = distanceM / (isMetric ? 1000 : METERS_PER_MILE);
     return {
       value: formatNumber(value, value < 9.95 ? 1 : 0),
-      unit: i18n.t(isMetric ? 'units.kilometres' : 'units.miles'),
+      unit: i18n.t(isMetric ? 'units.kilometers' : 'units.miles'),
     };
   }
 
   function getShortDistanceParts(distanceM: number): DistanceParts {
-    const value = isMetric
-      ? roundToStep(distanceM, 10)
-      : roundToStep(distanceM / METERS_PER_FOOT, 50);
+    const { lengthM, step } = SHORT_UNITS[shortUnit];
     return {
-      value: formatNumber(value),
-      unit: i18n.t(isMetric ? 'units.metres' : 'units.feet'),
+      value: formatNumber(roundToStep(distanceM / lengthM, step)),
+      unit: i18n.t(`units.${shortUnit}`),
     };
   }
 
   function formatDistance(distanceM: number): string {
-    const isShort = distanceM < (isMetric ? 950 : METERS_PER_MILE / 10);
+    const isShort = distanceM < SHORT_UNITS[shortUnit].limitM;
     const { value, unit } = isShort
       ? getShortDistanceParts(distanceM)
       : getDistanceParts(distanceM);

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 
+import { selectDialect } from '@/i18n';
 import type { PlatformServices } from '@/platform';
 
 import { AccountService } from './account/AccountService';
@@ -71,6 +72,8 @@ export function createServices(
   const { apiUrl } = options;
   const { clock, createId, fileSharing, lifecycle, systemPermissions } =
     platform;
+
+  selectDialect(platform.deviceInfo.locale);
 
   const changes = new ChangeFeed();
   const database = new Database(platform.openSqlite);

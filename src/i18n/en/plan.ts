@@ -41,12 +41,12 @@ export const plan = {
   search: {
     origin: 'Starting point',
     destination: 'Destination',
-    placeholder: 'Address, place or junction',
+    placeholder: 'Address, place or intersection',
     clear: 'Clear search',
     recent: 'Recent',
     clearRecent: 'Clear recent places',
     hintTitle: 'Find a place',
-    hint: 'Try a name, an address, a postcode, or two streets like “24th & Folsom”.',
+    hint: 'Try a name, an address, a ZIP code, or two streets like “24th & Folsom”.',
     noResultsTitle: 'No places match “{{text}}”',
     noResults:
       'Check the spelling, or go back and press and hold the map to drop a pin.',

@@ -1,0 +1,23 @@
+import type { en } from '../en';
+import { auth } from './auth';
+import { coverage } from './coverage';
+import { insights } from './insights';
+import type { Overrides } from './Overrides';
+import { plan } from './plan';
+import { quotes } from './quotes';
+import { recording } from './recording';
+import { scoreDetails } from './scoreDetails';
+import { settings } from './settings';
+import { trips } from './trips';
+
+export const enGB: Overrides<typeof en> = {
+  auth,
+  coverage,
+  insights,
+  plan,
+  quotes,
+  recording,
+  scoreDetails,
+  settings,
+  trips,
+};

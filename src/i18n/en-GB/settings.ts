@@ -1,0 +1,4 @@
+import type { en } from '../en';
+import type { Overrides } from './Overrides';
+
+export const settings: Overrides<typeof en.settings> = {};
