@@ -13,6 +13,7 @@ export const common = {
   yesterday: 'Yesterday',
   openSettings: 'Open phone settings',
   startDrive: 'Start drive',
+  favorites: { home: 'Home', work: 'Work' },
   tabs: {
     Plan: 'Plan',
     Trips: 'Trips',
