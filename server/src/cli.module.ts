@@ -7,6 +7,7 @@ import { DatabaseModule } from './database/database.module';
 import { DatabaseService } from './database/database.service';
 import { RoadImportModule } from './road-import/road-import.module';
 import { RouteEvaluationModule } from './route-evaluation/route-evaluation.module';
+import { TrafficImportModule } from './traffic-import/traffic-import.module';
 
 @Module({
   imports: [
@@ -15,6 +16,7 @@ import { RouteEvaluationModule } from './route-evaluation/route-evaluation.modul
     DatabaseModule,
     RoadImportModule,
     RouteEvaluationModule,
+    TrafficImportModule,
   ],
 })
 export class CliModule {

@@ -2,6 +2,7 @@ import type { RegionCode } from '@rules/regions';
 import { getHotspotWeight, type Hotspot, type LatLon } from '@scoring';
 import type { Crash } from './crash';
 import { PointIndex } from '../geometry/point-index';
+import { createPatternFinder } from './patterns/find-patterns';
 import {
   comparePositions,
   groupByPosition,
@@ -48,21 +49,30 @@ export function clusterCrashes(
   // `sitesByDensity` is a bucket queue. Densities only decrease, so a stale entry is requeued when it is dequeued.
   const sitesByDensity: Site[][] = [];
   for (const site of sites) {
-    (sitesByDensity[countCrashes(listUnclusteredNear(site))] ??= []).push(site);
+    (sitesByDensity[countSiteCrashes(listUnclusteredNear(site))] ??= []).push(
+      site,
+    );
   }
 
+  const findPatterns = createPatternFinder(crashes);
   const hotspots: Hotspot[] = [];
+  const addHotspot = (seed: Site, center: LatLon, members: Site[]): void => {
+    for (const site of members) site.isClustered = true;
+    const memberCrashes = members.flatMap((site) => site.crashes);
+    const hotspot = createHotspot(seed, center, memberCrashes, context);
+    const patterns = findPatterns(memberCrashes);
+    hotspots.push(patterns.length > 0 ? { ...hotspot, patterns } : hotspot);
+  };
   for (let density = sitesByDensity.length - 1; density > 0; density--) {
     for (const seed of sitesByDensity[density] ?? []) {
       if (seed.isClustered) continue;
       if (seed.crashes.length === density) {
-        seed.isClustered = true;
-        hotspots.push(createHotspot(seed, seed, seed.crashes, context));
+        addHotspot(seed, seed, [seed]);
         continue;
       }
 
       const neighbors = listUnclusteredNear(seed);
-      const currentDensity = countCrashes(neighbors);
+      const currentDensity = countSiteCrashes(neighbors);
       if (currentDensity < density) {
         (sitesByDensity[currentDensity] ??= []).push(seed);
         continue;
@@ -70,21 +80,20 @@ export function clusterCrashes(
 
       // Uses the centroid, because `seed` can be over `MATCH_RADIUS_M` from the crossing road of its junction.
       const center = getCentroid(neighbors);
-      const members = [...new Set([seed, ...listUnclusteredNear(center)])];
-      for (const site of members) site.isClustered = true;
-      const memberCrashes = members.flatMap((site) => site.crashes);
-      hotspots.push(createHotspot(seed, center, memberCrashes, context));
+      addHotspot(seed, center, [
+        ...new Set([seed, ...listUnclusteredNear(center)]),
+      ]);
     }
   }
   return hotspots;
 }
 
-function countCrashes(sites: Site[]): number {
+function countSiteCrashes(sites: Site[]): number {
   return sites.reduce((count, site) => count + site.crashes.length, 0);
 }
 
 function getCentroid(sites: Site[]): LatLon {
-  const crashCount = countCrashes(sites);
+  const crashCount = countSiteCrashes(sites);
   const getMean = (axis: keyof LatLon): number =>
     sites.reduce((sum, site) => sum + site[axis] * site.crashes.length, 0) /
     crashCount;

@@ -1,4 +1,5 @@
-import type { LatLon } from '@scoring';
+import type { CrashCounts, LatLon, PatternKind } from '@scoring';
+import type { YearRange } from '../file-import/parse-date';
 
 /** Ordered from most to least severe. */
 export const SEVERITIES = ['fatal', 'serious', 'slight'] as const;
@@ -10,15 +11,13 @@ export const INJURY_LEVELS = [...SEVERITIES, 'none', 'unknown'] as const;
 
 export type InjuryLevel = (typeof INJURY_LEVELS)[number];
 
+/** Whether a crash is of each `PatternKind`. A kind is undefined when the files do not record it for that crash. */
+export type PatternFlags = Partial<Record<PatternKind, boolean>>;
+
 /** An injury crash with valid coordinates. */
 export interface Crash extends LatLon {
   severity: Severity;
-}
-
-/** `firstYear` and `lastYear` are inclusive. */
-export interface YearRange {
-  firstYear: number;
-  lastYear: number;
+  patternFlags?: PatternFlags;
 }
 
 export interface CrashPeriod extends YearRange {
@@ -31,4 +30,11 @@ export function getWorstLevel<Level extends InjuryLevel>(
   b: Level,
 ): Level {
   return INJURY_LEVELS.indexOf(a) <= INJURY_LEVELS.indexOf(b) ? a : b;
+}
+
+export function countCrashes(hotspots: readonly CrashCounts[]): number {
+  return hotspots.reduce(
+    (count, { fatal, serious, slight }) => count + fatal + serious + slight,
+    0,
+  );
 }

@@ -6,12 +6,14 @@ import {
 } from '@rules/regions';
 import type { Hotspot, LatLon, ScoringRegion } from '@scoring';
 import { RoadGraphService } from '../road-graph/road-graph.service';
+import { type CheckName, enforceChecks } from '../file-import/import-check';
 import { calibrateERef } from './calibrate-e-ref';
 import { clusterCrashes } from './cluster-crashes';
 import { buildCoverage } from './coverage/build-coverage';
 import type { MotorwaySurvey } from './coverage/survey-motorways';
 import type { CrashPeriod } from './crash';
 import type { ProgressListener } from '../file-import/progress';
+import { describePatternRecords } from './patterns/describe-pattern-records';
 import { type CrashFileOptions, readCrashes } from './reading/read-crashes';
 import { readHotspots } from './reading/read-hotspots';
 import type { RowCounter } from '../file-import/row-counter';
@@ -30,6 +32,8 @@ export interface DatasetOptions {
   eRef?: number;
   /** Unless true, the import requires roads for the coverage area. */
   includesMotorways?: boolean;
+  /** The values of `--allow`. */
+  allowedChecks?: CheckName[];
   onProgress?: ProgressListener;
 }
 
@@ -49,7 +53,9 @@ export class DatasetBuilderService {
     options: DatasetOptions & CrashFileOptions,
   ): Promise<BuiltDataset & { period: CrashPeriod }> {
     const { regionCode, onProgress } = options;
-    const { crashes, period, rows, notes } = await readCrashes(options);
+    const { crashes, period, rows, notes, failedChecks } =
+      await readCrashes(options);
+    const checkNotes = enforceChecks(failedChecks, options.allowedChecks);
     onProgress?.(`Clustering ${crashes.length} crashes`);
     const hotspots = clusterCrashes(crashes, {
       regionCode,
@@ -60,20 +66,28 @@ export class DatasetBuilderService {
       ...dataset,
       period,
       rows,
-      notes: [...notes, ...dataset.notes],
+      notes: [
+        ...notes,
+        ...checkNotes,
+        ...describePatternRecords(crashes, options.format),
+        ...dataset.notes,
+      ],
     };
   }
 
   async buildFromHotspots(options: DatasetOptions): Promise<BuiltDataset> {
-    const { hotspots, rows } = await readHotspots(
+    const { hotspots, rows, eRef, failedChecks } = await readHotspots(
       options.files,
       options.regionCode,
       options.onProgress,
     );
-    return {
-      ...(await this.completeDataset(options, hotspots, hotspots)),
-      rows,
-    };
+    const checkNotes = enforceChecks(failedChecks, options.allowedChecks);
+    const dataset = await this.completeDataset(
+      { ...options, eRef: options.eRef ?? eRef },
+      hotspots,
+      hotspots,
+    );
+    return { ...dataset, rows, notes: [...checkNotes, ...dataset.notes] };
   }
 
   private async completeDataset(

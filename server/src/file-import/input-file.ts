@@ -36,6 +36,11 @@ export async function* streamText(
       onProgress?.(
         `Reading ${basename(path)}: ${Math.round((100 * file.bytesRead) / size)}%`,
       );
+      // ASCII text in UTF-16 or UTF-32 contains zero bytes, which UTF-8 text does not.
+      if (chunk.includes(0))
+        throw new Error(
+          'the file is UTF-16 or binary; save it as UTF-8, and name it .gz if it is gzipped',
+        );
       yield decoder.decode(chunk, { stream: true });
     }
   } catch (error) {

@@ -25,6 +25,12 @@ const TIME_SUFFIX = /[T, ]+\d\d?:\d\d.*$/;
 /** The `yyyy` token also matches fewer than four digits, which gives a year below this value. */
 const MIN_YEAR = 1900;
 
+/** `firstYear` and `lastYear` are inclusive. */
+export interface YearRange {
+  firstYear: number;
+  lastYear: number;
+}
+
 interface YearMonth {
   year: number;
   /** From 1 to 12. */

@@ -36,22 +36,29 @@ export async function readTable<Column extends string>(
     new InputFileError(path, null, headerFinder.describeMissingColumns());
   let header = null as TableHeader<Column> | null;
 
-  await parseCsv(path, options.onProgress, (cells, rowNumber, syntaxError) => {
-    if (!header) {
-      header = headerFinder.matchRow(cells);
-      if (!header && rowNumber > MAX_TITLE_ROW_COUNT) throw createHeaderError();
-    } else if (syntaxError) {
-      throw new Error(syntaxError.message.toLowerCase());
-    } else if (isDataRow(cells, header.cells)) {
-      assertCellCount(cells, header.cells);
-      options.onRow(new TableRow(header, cells, missingValues));
-    }
-  });
+  await parseCsv(
+    path,
+    headerFinder,
+    options.onProgress,
+    (cells, rowNumber, syntaxError) => {
+      if (!header) {
+        header = headerFinder.matchRow(cells);
+        if (!header && rowNumber > MAX_TITLE_ROW_COUNT)
+          throw createHeaderError();
+      } else if (syntaxError) {
+        throw new Error(syntaxError.message.toLowerCase());
+      } else if (isDataRow(cells, header.cells)) {
+        assertCellCount(cells, header.cells);
+        options.onRow(new TableRow(header, cells, missingValues));
+      }
+    },
+  );
   if (!header) throw createHeaderError();
 }
 
-function parseCsv(
+function parseCsv<Column extends string>(
   path: string,
+  headerFinder: HeaderFinder<Column>,
   onProgress: ProgressListener | undefined,
   onCells: (
     cells: string[],
@@ -86,9 +93,10 @@ function parseCsv(
 
   return new Promise((resolve, reject) => {
     Papa.parse<string[]>(input, {
-      // `skipEmptyLines` applies to the delimiter guess only, so that `rowNumber` counts blank rows.
+      // Title rows and decimal commas mislead Papa Parse's delimiter guess, so it gets the header line only.
       delimiter: (sample) =>
-        Papa.parse(sample, { preview: 1, skipEmptyLines: true }).meta.delimiter,
+        Papa.parse(headerFinder.findHeaderLine(sample) ?? sample).meta
+          .delimiter,
       chunk: visitRows,
       complete: () => resolve(),
       error: (error) => {

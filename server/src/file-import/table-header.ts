@@ -11,10 +11,11 @@ export interface TableLayout<Column extends string> {
 
 export interface TableHeader<Column extends string> {
   cells: string[];
-  columnIndexes: Partial<Record<Column, number>>;
+  /** A column has several indexes when its header repeats, as in an export of joined tables. */
+  columnIndexes: Partial<Record<Column, number[]>>;
 }
 
-/** Finds the header among the leading rows of a file, which can include title rows. */
+/** Finds the header among the leading rows of a file. Ignores case, spaces and punctuation. */
 export class HeaderFinder<Column extends string> {
   private fewestMissingGroups: Column[][];
 
@@ -22,7 +23,20 @@ export class HeaderFinder<Column extends string> {
     this.fewestMissingGroups = layout.requiredGroups;
   }
 
-  /** Returns null unless `cells` satisfies `requiredGroups`. Ignores case, spaces and punctuation. */
+  /** Returns the first line of `text` that contains a header name of each of `requiredGroups`. */
+  findHeaderLine(text: string): string | undefined {
+    return text
+      .split(/[\r\n]/)
+      .find((line) =>
+        this.layout.requiredGroups.every((group) =>
+          this.listNames(group).some((name) =>
+            normalizeHeader(line).includes(normalizeHeader(name)),
+          ),
+        ),
+      );
+  }
+
+  /** Returns null unless `cells` satisfies `requiredGroups`. */
   matchRow(cells: string[]): TableHeader<Column> | null {
     const columnIndexes = indexColumns(cells, this.layout.headers);
     const missingGroups = this.layout.requiredGroups.filter((group) =>
@@ -30,46 +44,38 @@ export class HeaderFinder<Column extends string> {
     );
     if (missingGroups.length < this.fewestMissingGroups.length)
       this.fewestMissingGroups = missingGroups;
-    if (missingGroups.length > 0) return null;
-    assertDistinctHeaders(cells, columnIndexes);
-    return { cells, columnIndexes };
+    return missingGroups.length === 0 ? { cells, columnIndexes } : null;
   }
 
   /** Names the columns missing from the row that matched the most `requiredGroups`. */
   describeMissingColumns(): string {
     const descriptions = this.fewestMissingGroups.map((group) =>
-      group.flatMap((column) => this.layout.headers[column] ?? []).join(' or '),
+      this.listNames(group).join(' or '),
     );
     return `the header lacks these columns: ${descriptions.join('; ')}. Check --format, and that the file is CSV in UTF-8 (named .gz if gzipped)`;
+  }
+
+  private listNames(columns: Column[]): string[] {
+    return columns.flatMap((column) => this.layout.headers[column] ?? []);
   }
 }
 
 function indexColumns<Column extends string>(
   cells: string[],
   headers: ColumnHeaders<Column>,
-): Partial<Record<Column, number>> {
+): TableHeader<Column>['columnIndexes'] {
   const names = cells.map(normalizeHeader);
-  const columnIndexes: Partial<Record<Column, number>> = {};
+  const listIndexes = (header: string): number[] =>
+    names.flatMap((name, index) =>
+      name === normalizeHeader(header) ? index : [],
+    );
+  const columnIndexes: TableHeader<Column>['columnIndexes'] = {};
   for (const column of Object.keys(headers) as Column[]) {
     columnIndexes[column] = headers[column]
-      ?.map((header) => names.indexOf(normalizeHeader(header)))
-      .find((index) => index >= 0);
+      ?.map(listIndexes)
+      .find((indexes) => indexes.length > 0);
   }
   return columnIndexes;
-}
-
-function assertDistinctHeaders(
-  cells: string[],
-  columnIndexes: Partial<Record<string, number>>,
-): void {
-  const names = cells.map(normalizeHeader);
-  for (const index of Object.values(columnIndexes)) {
-    if (index !== undefined && names.lastIndexOf(names[index]) !== index) {
-      throw new Error(
-        `the header has more than one column "${cells[index].trim()}"`,
-      );
-    }
-  }
 }
 
 function normalizeHeader(header: string): string {

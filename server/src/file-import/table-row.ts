@@ -22,12 +22,26 @@ export class TableRow<Column extends string> {
     private readonly missingValues: readonly string[],
   ) {}
 
-  /** Returns the trimmed cell, or an empty string when it is in `missingValues` or `column` is absent. */
+  hasColumn(column: Column): boolean {
+    return this.header.columnIndexes[column] !== undefined;
+  }
+
+  /**
+   * Returns the trimmed cell, or an empty string when it is in `missingValues` or `column` is absent.
+   * Throws when the header of `column` repeats and its non-blank cells differ.
+   */
   getText(column: Column): string {
-    const index = this.header.columnIndexes[column];
-    if (index === undefined) return '';
-    const text = this.cells[index].trim();
-    return this.missingValues.includes(text) ? '' : text;
+    let text = '';
+    for (const index of this.header.columnIndexes[column] ?? []) {
+      const cell = this.cells[index].trim();
+      if (cell === '' || this.missingValues.includes(cell)) continue;
+      if (text !== '' && cell !== text)
+        throw new Error(
+          `${this.describeCell(column, text)} differs from ${quoteValue(cell)} in another column of that name`,
+        );
+      text = cell;
+    }
+    return text;
   }
 
   /** Returns null for a blank cell. An error from `parse` is rethrown, prefixed with the header and the value. */
@@ -40,15 +54,19 @@ export class TableRow<Column extends string> {
     try {
       return parse(text);
     } catch (error) {
-      const header =
-        this.header.cells[this.header.columnIndexes[column]!].trim();
-      const value = JSON.stringify(text.slice(0, MAX_QUOTED_VALUE_LENGTH));
       throw new Error(
-        `column "${header}": ${value} ${(error as Error).message}`,
-        {
-          cause: error,
-        },
+        `${this.describeCell(column, text)} ${(error as Error).message}`,
+        { cause: error },
       );
     }
   }
+
+  private describeCell(column: Column, text: string): string {
+    const [index] = this.header.columnIndexes[column]!;
+    return `column "${this.header.cells[index].trim()}": ${quoteValue(text)}`;
+  }
+}
+
+function quoteValue(text: string): string {
+  return JSON.stringify(text.slice(0, MAX_QUOTED_VALUE_LENGTH));
 }

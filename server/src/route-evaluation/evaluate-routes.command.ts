@@ -4,12 +4,9 @@ import { Command, CommandRunner, Option } from 'nest-commander';
 
 import type { RegionCode } from '@rules/regions';
 import type { Bounds } from '@scoring';
-import {
-  parseRegionCode,
-  parseYearRange,
-} from '../crash-import/commands/parse-options';
+import { parseRegionCode, parseYearRange } from '../file-import/parse-options';
 import { createProgressPrinter } from '../file-import/progress';
-import type { YearRange } from '../crash-import/crash';
+import type { YearRange } from '../file-import/parse-date';
 import { loadCrashFormat } from '../crash-import/formats/load-crash-format';
 import { formatEvaluation, formatRoutesAsGeoJson } from './format-evaluation';
 import { RouteEvaluationService } from './route-evaluation.service';

@@ -15,7 +15,8 @@ import {
 import { calibrateERef } from '../crash-import/calibrate-e-ref';
 import { clusterCrashes } from '../crash-import/cluster-crashes';
 import { buildCoverage } from '../crash-import/coverage/build-coverage';
-import type { Crash, YearRange } from '../crash-import/crash';
+import type { Crash } from '../crash-import/crash';
+import type { YearRange } from '../file-import/parse-date';
 import {
   type CrashFileOptions,
   type CrashReading,

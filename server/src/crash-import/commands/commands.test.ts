@@ -169,7 +169,7 @@ describe('import-crashes', () => {
   it('keeps the dataset with --dry-run', async () => {
     const expectedRegion = await loadCalifornia();
 
-    await importRows([JUNCTION_ROW], '--e-ref 1 --dry-run');
+    await importRows([JUNCTION_ROW], '--e-ref 1 --allow shrink --dry-run');
 
     expect(await loadCalifornia()).toEqual(expectedRegion);
   });
@@ -180,7 +180,7 @@ describe('import-crashes', () => {
     // `replaceDataset` acquires the country's advisory lock last, so holding it blocks the import before its commit.
     await server.database.runInTransaction(async (transaction) => {
       await server.app.get(RiskGraphService).beginChange(transaction, 'US');
-      const importing = importRows([JUNCTION_ROW], '--e-ref 1');
+      const importing = importRows([JUNCTION_ROW], '--e-ref 1 --allow shrink');
       await waitUntilBlockedOnLock();
       importing.child.kill('SIGKILL');
       await Promise.allSettled([importing]);

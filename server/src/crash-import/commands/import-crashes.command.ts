@@ -1,29 +1,35 @@
 import { Command, Option } from 'nest-commander';
-import { DATE_ORDERS, type DateOrder } from '../../file-import/parse-date';
-import type { YearRange } from '../crash';
+import {
+  DATE_ORDERS,
+  type DateOrder,
+  type YearRange,
+} from '../../file-import/parse-date';
+import { HotspotsService } from '../../hotspots/hotspots.service';
 import {
   DatasetBuilderService,
   type DatasetOptions,
 } from '../dataset-builder.service';
 import { DatasetWriterService } from '../dataset-writer.service';
 import { getSeverityDetail } from '../formats/crash-format';
-import { CRASH_FORMAT_NAMES } from '../formats/crash-formats';
+import { CRASH_FORMATS } from '../formats/crash-formats';
 import { loadCrashFormat } from '../formats/load-crash-format';
 import {
-  ImportCommand,
-  type ImportFlags,
+  DatasetImportCommand,
+  type DatasetImportFlags,
   type SourcedDataset,
-} from './import-command';
+} from './dataset-import.command';
 import {
   parseChoice,
   parseNonBlankText,
   parseYearRange,
-} from './parse-options';
+} from '../../file-import/parse-options';
 
-interface ImportCrashesFlags extends ImportFlags {
+interface ImportCrashesFlags extends DatasetImportFlags {
   format: string;
   years: YearRange;
   injuries?: string[];
+  casualties?: string[];
+  vehicles?: string[];
   dateOrder?: DateOrder;
   sourceName?: string;
 }
@@ -34,12 +40,13 @@ interface ImportCrashesFlags extends ImportFlags {
   description:
     "Replace a region's hotspots with those of crash files (.csv or .csv.gz)",
 })
-export class ImportCrashesCommand extends ImportCommand<ImportCrashesFlags> {
+export class ImportCrashesCommand extends DatasetImportCommand<ImportCrashesFlags> {
   constructor(
     private readonly builder: DatasetBuilderService,
     writer: DatasetWriterService,
+    hotspots: HotspotsService,
   ) {
-    super(writer);
+    super(writer, hotspots);
   }
 
   protected async buildDataset(
@@ -53,6 +60,7 @@ export class ImportCrashesCommand extends ImportCommand<ImportCrashesFlags> {
       includesMotorways: format.includesMotorways ?? options.includesMotorways,
       years: flags.years,
       injuryFiles: flags.injuries,
+      detailFiles: { casualties: flags.casualties, vehicles: flags.vehicles },
     });
     const source = {
       name: flags.sourceName ?? format.sourceName,
@@ -66,7 +74,7 @@ export class ImportCrashesCommand extends ImportCommand<ImportCrashesFlags> {
 
   @Option({
     flags: '--format <format>',
-    description: `${CRASH_FORMAT_NAMES.join(', ')} or a .json column mapping`,
+    description: `${Object.keys(CRASH_FORMATS).join(', ')} or a .json column mapping`,
     required: true,
   })
   parseFormat(text: string): string {
@@ -87,6 +95,24 @@ export class ImportCrashesCommand extends ImportCommand<ImportCrashesFlags> {
     description: 'an injury file of ccrs; repeat for each file',
   })
   parseInjuries(path: string, earlierPaths: string[] = []): string[] {
+    return [...earlierPaths, path];
+  }
+
+  @Option({
+    flags: '--casualties <file>',
+    description:
+      'a casualty file of stats19, for patterns; repeat for each file',
+  })
+  parseCasualties(path: string, earlierPaths: string[] = []): string[] {
+    return [...earlierPaths, path];
+  }
+
+  @Option({
+    flags: '--vehicles <file>',
+    description:
+      'a vehicle file of stats19, for patterns; repeat for each file',
+  })
+  parseVehicles(path: string, earlierPaths: string[] = []): string[] {
     return [...earlierPaths, path];
   }
 

@@ -3,24 +3,25 @@ import {
   SEVERITY_DETAILS,
   type SeverityDetail,
 } from '../../regions/region-dataset';
-import type { YearRange } from '../crash';
+import type { YearRange } from '../../file-import/parse-date';
+import { HotspotsService } from '../../hotspots/hotspots.service';
 import {
   DatasetBuilderService,
   type DatasetOptions,
 } from '../dataset-builder.service';
 import { DatasetWriterService } from '../dataset-writer.service';
 import {
-  ImportCommand,
-  type ImportFlags,
+  DatasetImportCommand,
+  type DatasetImportFlags,
   type SourcedDataset,
-} from './import-command';
+} from './dataset-import.command';
 import {
   parseChoice,
   parseNonBlankText,
   parseYearRange,
-} from './parse-options';
+} from '../../file-import/parse-options';
 
-interface ImportHotspotsFlags extends ImportFlags {
+interface ImportHotspotsFlags extends DatasetImportFlags {
   sourceName: string;
   years?: YearRange;
   severityDetail?: SeverityDetail;
@@ -30,14 +31,15 @@ interface ImportHotspotsFlags extends ImportFlags {
   name: 'import-hotspots',
   arguments: '<files...>',
   description:
-    "Replace a region's hotspots with those of JSON arrays (.json or .json.gz)",
+    "Replace a region's hotspots with those of JSON arrays or export-hotspots files (.json or .json.gz)",
 })
-export class ImportHotspotsCommand extends ImportCommand<ImportHotspotsFlags> {
+export class ImportHotspotsCommand extends DatasetImportCommand<ImportHotspotsFlags> {
   constructor(
     private readonly builder: DatasetBuilderService,
     writer: DatasetWriterService,
+    hotspots: HotspotsService,
   ) {
-    super(writer);
+    super(writer, hotspots);
   }
 
   protected async buildDataset(

@@ -1,7 +1,13 @@
-import { SEVERITIES } from '../crash';
+import { type Hotspot, PATTERN_KINDS, type ScoringRegion } from '@scoring';
+import {
+  formatCount,
+  formatNote,
+  formatRowCounts,
+} from '../../file-import/format-report';
+import { getCrashesPerYear } from '../check-shrinkage';
 import type { MotorwaySurvey } from '../coverage/survey-motorways';
+import { countCrashes, SEVERITIES } from '../crash';
 import type { BuiltDataset } from '../dataset-builder.service';
-import type { DatasetFingerprint } from '../dataset-writer.service';
 
 const VERDICT_LABELS: Record<MotorwaySurvey['verdict'], string> = {
   included: 'included',
@@ -10,20 +16,11 @@ const VERDICT_LABELS: Record<MotorwaySurvey['verdict'], string> = {
     'kept, with too few crashes to tell whether the source omits them',
 };
 
-/** `fingerprint` is null after a dry run. */
 export function formatImportReport(
   dataset: BuiltDataset,
-  fingerprint: DatasetFingerprint | null,
-): string {
-  const {
-    regionCode,
-    rows,
-    hotspots,
-    eRef,
-    coveragePolygon,
-    motorways,
-    notes,
-  } = dataset;
+  currentDataset: ScoringRegion | undefined,
+): string[] {
+  const { rows, hotspots, eRef, coveragePolygon, motorways, notes } = dataset;
   const severityCounts = SEVERITIES.map((severity) => {
     const crashCount = hotspots.reduce(
       (count, hotspot) => count + hotspot[severity],
@@ -34,30 +31,34 @@ export function formatImportReport(
   const namedCount = hotspots.filter(
     ({ roadNames }) => roadNames.length > 0,
   ).length;
-  const lines = [
-    `Rows read: ${formatCount(rows.readCount)}`,
-    `Rows used: ${formatCount(rows.usedCount)}`,
-    ...rows
-      .listSkipped()
-      .map(
-        ({ label, rowCount }) =>
-          `Rows skipped, ${label}: ${formatCount(rowCount)}`,
-      ),
+  return [
+    ...formatRowCounts(rows),
     `Crashes: ${severityCounts.join(', ')}`,
     `Hotspots: ${formatCount(hotspots.length)} (${formatCount(namedCount)} named)`,
+    `Hotspots with a pattern: ${describePatterns(hotspots)}`,
     `Coverage polygon: ${formatCount(coveragePolygon.coordinates.flat(2).length)} vertices`,
     `Motorways: ${describeMotorways(motorways)}`,
     `eRef: ${eRef}`,
-    ...notes.map((note) => `Note: ${note}`),
-    fingerprint
-      ? `${regionCode} now serves dataset ${fingerprint.datasetVersion}, a download of about ${formatCount(Math.ceil(fingerprint.downloadBytes / 1000))} kB`
-      : `Dry run: ${regionCode} is unchanged`,
+    ...notes.map(formatNote),
+    `In service: ${currentDataset ? summarizeDataset(currentDataset) : 'none'}`,
+    `This import: ${summarizeDataset(dataset)}`,
   ];
-  return `${lines.join('\n')}\n`;
 }
 
-export function formatCount(count: number): string {
-  return count.toLocaleString('en-US');
+function summarizeDataset({ hotspots, eRef }: ScoringRegion): string {
+  const crashesPerYear = Math.round(getCrashesPerYear(hotspots));
+  return `${formatCount(hotspots.length)} hotspots, ${formatCount(countCrashes(hotspots))} crashes (${formatCount(crashesPerYear)} a year), eRef ${eRef}`;
+}
+
+function describePatterns(hotspots: Hotspot[]): string {
+  const kinds = hotspots.flatMap(({ patterns = [] }) =>
+    patterns.map(({ kind }) => kind),
+  );
+  if (kinds.length === 0) return 'none';
+  return PATTERN_KINDS.map(
+    (kind) =>
+      `${formatCount(kinds.filter((candidate) => candidate === kind).length)} ${kind}`,
+  ).join(', ');
 }
 
 function describeMotorways(survey: MotorwaySurvey | null): string {

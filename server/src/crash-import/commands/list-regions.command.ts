@@ -2,7 +2,7 @@ import { Command, CommandRunner } from 'nest-commander';
 import type { RegionDto } from '../../regions/dto/region.dto';
 import type { CrashSource, SeverityDetail } from '../../regions/region-dataset';
 import { RegionsService } from '../../regions/regions.service';
-import { formatCount } from './import-report';
+import { formatCount } from '../../file-import/format-report';
 
 const MS_PER_DAY = 86_400_000;
 const HEADINGS = [

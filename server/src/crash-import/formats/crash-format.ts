@@ -1,3 +1,4 @@
+import type { PatternKind } from '@scoring';
 import type { DateOrder } from '../../file-import/parse-date';
 import type { ColumnHeaders } from '../../file-import/table-header';
 import type { SeverityDetail } from '../../regions/region-dataset';
@@ -20,6 +21,22 @@ export const CRASH_COLUMNS = [
 
 export type CrashColumn = (typeof CRASH_COLUMNS)[number];
 
+/** The code that matches any number above zero in a `PatternCondition`. */
+export const POSITIVE_COUNT_CODE = '>0';
+
+/** Maps header names to codes. A row matches when each of these columns has one of its codes. */
+export type PatternCondition = Record<string, string[]>;
+
+/** A crash is of a kind when one of its rows matches any of that kind's conditions. */
+export type PatternRules = Partial<Record<PatternKind, PatternCondition[]>>;
+
+/** Describes an optional file with one row per casualty or vehicle. */
+export interface DetailFormat {
+  /** Header names of the crash id. */
+  id: string[];
+  patterns: PatternRules;
+}
+
 /** Describes a publisher's CSV files. A `--format` JSON mapping has the same shape. */
 export interface CrashFormat {
   sourceName: string;
@@ -30,6 +47,11 @@ export interface CrashFormat {
   severityCodes?: Partial<Record<InjuryLevel, string[]>>;
   /** Headers of the `--injuries` files, which have one row per person. */
   injuryColumns?: Required<ColumnHeaders<'id' | 'severity'>>;
+  patterns?: PatternRules;
+  /** Describes the `--casualties` files. */
+  casualties?: DetailFormat;
+  /** Describes the `--vehicles` files. */
+  vehicles?: DetailFormat;
   idRepeatsAcrossYears?: boolean;
   /** Whether the publisher records crashes on motorways; undefined when unknown. */
   includesMotorways?: boolean;

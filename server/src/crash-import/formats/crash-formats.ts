@@ -1,4 +1,11 @@
-import type { CrashFormat } from './crash-format';
+import { type CrashFormat, POSITIVE_COUNT_CODE } from './crash-format';
+
+const STATS19_ID = ['collision_index', 'accident_index'];
+
+/** The `vehicle_manoeuvre` codes other than reversing (1), parked (2), parking (20) and unknown. */
+const STATS19_IN_TRAFFIC = Array.from({ length: 17 }, (_, index) =>
+  String(index + 3),
+);
 
 const STATS19: CrashFormat = {
   sourceName: 'Department for Transport (STATS19)',
@@ -6,7 +13,7 @@ const STATS19: CrashFormat = {
     'Contains public sector information licensed under the Open Government Licence v3.0',
   includesMotorways: true,
   columns: {
-    id: ['collision_index', 'accident_index'],
+    id: STATS19_ID,
     latitude: ['latitude'],
     longitude: ['longitude'],
     date: ['date'],
@@ -18,6 +25,27 @@ const STATS19: CrashFormat = {
     fatal: ['1', 'Fatal'],
     serious: ['2', 'Serious'],
     slight: ['3', 'Slight'],
+  },
+  casualties: {
+    id: STATS19_ID,
+    patterns: {
+      pedestrian: [{ casualty_type: ['0', 'Pedestrian'] }],
+      cyclist: [{ casualty_type: ['1', 'Cyclist'] }],
+    },
+  },
+  vehicles: {
+    id: STATS19_ID,
+    patterns: {
+      cyclist: [{ vehicle_type: ['1', 'Pedal cycle'] }],
+      turnAcrossTraffic: [{ vehicle_manoeuvre: ['9', 'Turning right'] }],
+      // STATS19 has no collision type, so a rear-end crash is inferred from an impact on the back (2).
+      rearEnd: ['first_point_of_impact', '1st_point_of_impact'].map(
+        (header) => ({
+          [header]: ['2'],
+          vehicle_manoeuvre: STATS19_IN_TRAFFIC,
+        }),
+      ),
+    },
   },
 };
 
@@ -40,6 +68,35 @@ const DATASF: CrashFormat = {
     serious: ['Injury (Severe)'],
     slight: ['Injury (Other Visible)', 'Injury (Complaint of Pain)'],
     unknown: ['Medical'],
+  },
+  patterns: {
+    pedestrian: [
+      {
+        dph_col_grp_description: [
+          'Vehicle-Pedestrian',
+          'Vehicle-Bicycle-Pedestrian',
+          'Bicycle-Pedestrian',
+          'Pedestrian Only or Pedestrian-Parked Car',
+        ],
+      },
+    ],
+    cyclist: [
+      {
+        dph_col_grp_description: [
+          'Vehicle-Bicycle',
+          'Vehicle-Bicycle-Pedestrian',
+          'Bicycle-Pedestrian',
+          'Bicycle Only',
+          'Bicycle-Parked Car',
+          'Bicycle-Unknown/Not Stated',
+        ],
+      },
+    ],
+    turnAcrossTraffic: [
+      { party1_move_pre_acc: ['Making Left Turn'] },
+      { party2_move_pre_acc: ['Making Left Turn'] },
+    ],
+    rearEnd: [{ type_of_collision: ['Rear End'] }],
   },
 };
 
@@ -68,6 +125,11 @@ const CCRS: CrashFormat = {
       'OtherVisibleInactive',
       'ComplaintOfPainInactive',
     ],
+  },
+  patterns: {
+    pedestrian: [{ MotorVehicleInvolvedWithDesc: ['PEDESTRIAN'] }],
+    cyclist: [{ MotorVehicleInvolvedWithDesc: ['BICYCLE'] }],
+    rearEnd: [{ 'Collision Type Description': ['REAR END'] }],
   },
 };
 
@@ -105,6 +167,16 @@ const NYC: CrashFormat = {
     roadName: ['ON STREET NAME'],
   },
   dateOrder: 'MDY',
+  patterns: {
+    pedestrian: [
+      { 'NUMBER OF PEDESTRIANS INJURED': [POSITIVE_COUNT_CODE] },
+      { 'NUMBER OF PEDESTRIANS KILLED': [POSITIVE_COUNT_CODE] },
+    ],
+    cyclist: [
+      { 'NUMBER OF CYCLIST INJURED': [POSITIVE_COUNT_CODE] },
+      { 'NUMBER OF CYCLIST KILLED': [POSITIVE_COUNT_CODE] },
+    ],
+  },
 };
 
 const TXDOT: CrashFormat = {
@@ -154,6 +226,10 @@ const PENNDOT: CrashFormat = {
     none: ['0'],
     unknown: ['9'],
   },
+  patterns: {
+    pedestrian: [{ PED_COUNT: [POSITIVE_COUNT_CODE] }],
+    cyclist: [{ BICYCLE_COUNT: [POSITIVE_COUNT_CODE] }],
+  },
 };
 
 export const CRASH_FORMATS = {
@@ -165,9 +241,3 @@ export const CRASH_FORMATS = {
   txdot: TXDOT,
   penndot: PENNDOT,
 } as const;
-
-type CrashFormatName = keyof typeof CRASH_FORMATS;
-
-export const CRASH_FORMAT_NAMES = Object.keys(
-  CRASH_FORMATS,
-) as CrashFormatName[];

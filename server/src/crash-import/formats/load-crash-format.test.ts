@@ -70,7 +70,7 @@ it.each([
   ],
   [
     { injuryColumns: { id: 'Id', severity: 'Level' } },
-    'injuryColumns needs an id column',
+    'injuryColumns, casualties and vehicles need an id column',
   ],
   [{ attribution: ' ' }, 'attribution: Too small'],
 ])('rejects a mapping with %j', async (overrides, expectedCause) => {

@@ -1,6 +1,9 @@
 import { type CoveragePolygon, isPointCovered } from '@scoring';
-import { getWorstLevel, type YearRange } from '../crash';
+import type { YearRange } from '../../file-import/parse-date';
+import { PrecisionCounter } from '../../file-import/precision-counter';
+import { getWorstLevel, type PatternFlags } from '../crash';
 import type { CrashFormat } from '../formats/crash-format';
+import { AreaPeriodCounter } from './area-period-counter';
 import type { CrashRow, CrashRowParser } from './crash-row-parser';
 import type { NamedCrash } from './geocoder-defaults';
 import type { InjuryIndex } from './injury-index';
@@ -20,6 +23,8 @@ interface CollectorOptions {
   years: YearRange;
   boundary: CoveragePolygon;
   injuries: InjuryIndex | null;
+  /** The result of `readDetailFiles`. */
+  patternFlagsById: Map<string, PatternFlags>;
 }
 
 /** Collects the rows that are injury crashes inside `boundary` and `years`, and counts the skipped rows. */
@@ -27,6 +32,8 @@ export class CrashCollector {
   readonly crashes: NamedCrash[] = [];
   readonly rows = new RowCounter(SKIP_REASON_LABELS);
   readonly months: PeriodCounter;
+  readonly areaPeriods = new AreaPeriodCounter();
+  readonly precision = new PrecisionCounter();
   private readonly crashesById = new Map<string, NamedCrash>();
   private readonly internRoadName = memoizeParser(copyText);
 
@@ -34,14 +41,15 @@ export class CrashCollector {
     this.months = new PeriodCounter(options.years);
   }
 
-  addRow(row: CrashRow): void {
+  addRow(path: string, row: CrashRow): void {
     this.rows.readCount++;
-    const skipReason = this.collectCrash(row);
+    const skipReason = this.collectCrash(path, row);
     if (skipReason) this.rows.addSkipped(skipReason);
   }
 
-  private collectCrash(row: CrashRow): SkipReason | null {
-    const { format, parser, years, boundary, injuries } = this.options;
+  private collectCrash(path: string, row: CrashRow): SkipReason | null {
+    const { format, parser, years, boundary, injuries, patternFlagsById } =
+      this.options;
     if (row.parseCell('isDeleted', parseBoolean)) return 'deleted';
 
     const date = parser.getDate(row);
@@ -66,11 +74,22 @@ export class CrashCollector {
     const existingCrash = key === null ? undefined : this.crashesById.get(key);
     if (existingCrash) {
       existingCrash.severity = getWorstLevel(existingCrash.severity, severity);
+      parser.patternMatcher.updateFlags(existingCrash.patternFlags, row);
       return 'repeatedId';
     }
 
     const roadName = this.internRoadName(row.getText('roadName'));
-    const crash = { lat: position.lat, lon: position.lon, severity, roadName };
+    const patternFlags = (id !== null && patternFlagsById.get(id)) || {};
+    parser.patternMatcher.updateFlags(patternFlags, row);
+    const crash = {
+      lat: position.lat,
+      lon: position.lon,
+      severity,
+      roadName,
+      patternFlags,
+    };
+    this.areaPeriods.addCrash(path, date, position);
+    this.precision.addPosition(path, date.year, position);
     this.crashes.push(crash);
     if (key !== null) this.crashesById.set(key, crash);
     return null;

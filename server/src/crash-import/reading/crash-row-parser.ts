@@ -1,9 +1,14 @@
 import type { LatLon } from '@scoring';
 import { getWorstLevel, type InjuryLevel } from '../crash';
 import type { CrashColumn, CrashFormat } from '../formats/crash-format';
+import { parsePosition } from '../../file-import/parse-position';
+import {
+  type PatternColumn,
+  PatternMatcher,
+} from '../patterns/pattern-matcher';
 import { roundCoordinate } from '../positions';
 import type { TableLayout } from '../../file-import/table-header';
-import { parseCount, parseDegrees } from '../../file-import/parse-cell';
+import { parseCount } from '../../file-import/parse-cell';
 import { createSeverityParser } from './parse-severity';
 import {
   createDateParser,
@@ -12,7 +17,7 @@ import {
 } from '../../file-import/parse-date';
 import type { TableRow } from '../../file-import/table-row';
 
-export type CrashRow = TableRow<CrashColumn>;
+export type CrashRow = TableRow<CrashColumn | PatternColumn>;
 
 export interface CrashDate {
   year: number;
@@ -39,15 +44,17 @@ const REQUIRED_GROUPS: CrashColumn[][] = [
 
 /** Parses the cells of a `CrashRow` according to `format`. */
 export class CrashRowParser {
-  readonly layout: TableLayout<CrashColumn>;
+  readonly layout: TableLayout<CrashColumn | PatternColumn>;
+  readonly patternMatcher: PatternMatcher;
   private readonly parseSeverity: (text: string) => InjuryLevel;
   private readonly parseDate: (text: string) => CrashDate;
 
   constructor(private readonly format: CrashFormat) {
     this.parseSeverity = createSeverityParser(format);
     this.parseDate = createDateParser(format.dateOrder);
+    this.patternMatcher = new PatternMatcher(format.patterns);
     this.layout = {
-      headers: format.columns,
+      headers: { ...format.columns, ...this.patternMatcher.headers },
       requiredGroups: REQUIRED_GROUPS.filter((group) =>
         group.some((column) => format.columns[column]),
       ),
@@ -75,11 +82,9 @@ export class CrashRowParser {
   }
 
   getPosition(row: CrashRow): LatLon | null {
-    const lat = row.parseCell('latitude', parseDegrees);
-    const lon = row.parseCell('longitude', parseDegrees);
-    if (lat === null || lon === null) return null;
-    // 0,0 marks a missing position, but `lon` 0 with a nonzero `lat` is valid in London.
-    if (lat === 0 && lon === 0) return null;
+    const position = parsePosition(row);
+    if (!position) return null;
+    const { lat, lon } = position;
     const { missingLatitudes, missingLongitudes } = this.format;
     if (missingLatitudes?.includes(lat) || missingLongitudes?.includes(lon))
       return null;

@@ -7,7 +7,7 @@ const MIN_NAMED_CRASH_COUNT = 20;
 /** Maximum number of distinct road names expected at a real junction, including spelling variants. */
 const JUNCTION_ROAD_NAME_COUNT = 6;
 
-export interface NamedCrash extends Crash {
+export interface NamedCrash extends Required<Crash> {
   /** The `roadName` cell, or an empty string. */
   roadName: string;
 }

@@ -1,4 +1,5 @@
-import type { CrashPeriod, YearRange } from '../crash';
+import type { YearRange } from '../../file-import/parse-date';
+import type { CrashPeriod } from '../crash';
 import type { CrashDate } from './crash-row-parser';
 
 const MONTHS_PER_YEAR = 12;

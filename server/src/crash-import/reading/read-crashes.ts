@@ -1,6 +1,12 @@
 import type { RegionCode } from '@rules/regions';
 import { getRegionBoundary } from '../coverage/region-boundary';
-import type { Crash, CrashPeriod, YearRange } from '../crash';
+import type { FailedCheck } from '../../file-import/import-check';
+import type { YearRange } from '../../file-import/parse-date';
+import type { Crash, CrashPeriod } from '../crash';
+import {
+  type DetailFiles,
+  readDetailFiles,
+} from '../patterns/read-detail-files';
 import type { CrashFormat } from '../formats/crash-format';
 import { comparePositions } from '../positions';
 import { CrashCollector } from './crash-collector';
@@ -14,6 +20,7 @@ import type { RowCounter } from '../../file-import/row-counter';
 export interface CrashFileOptions {
   files: string[];
   injuryFiles?: string[];
+  detailFiles?: DetailFiles;
   format: CrashFormat;
   regionCode: RegionCode;
   years: YearRange;
@@ -26,6 +33,7 @@ export interface CrashReading {
   period: CrashPeriod;
   rows: RowCounter;
   notes: string[];
+  failedChecks: FailedCheck[];
 }
 
 /** Returns the injury crashes in `options.files` that are inside `regionCode` and `years`. */
@@ -35,6 +43,7 @@ export async function readCrashes(
   const {
     files,
     injuryFiles = [],
+    detailFiles = {},
     format,
     regionCode,
     years,
@@ -49,17 +58,18 @@ export async function readCrashes(
     years,
     boundary,
     injuries,
+    patternFlagsById: await readDetailFiles(detailFiles, format, onProgress),
   });
   for (const path of files) {
     await readTable(path, {
       ...parser.layout,
       missingValues: format.missingValues,
       onProgress,
-      onRow: (row) => collector.addRow(row),
+      onRow: (row) => collector.addRow(path, row),
     });
   }
 
-  const { rows, months } = collector;
+  const { rows, months, areaPeriods, precision } = collector;
   const { crashes, defaults } = removeGeocoderDefaults(
     collector.crashes.sort(comparePositions),
   );
@@ -72,5 +82,9 @@ export async function readCrashes(
   }
   rows.assertAnyUsed(files);
   injuries?.assertNoYearMissing();
-  return { crashes, period: months.getPeriod(), rows, notes };
+  const failedChecks = [
+    ...precision.listFailedChecks(),
+    ...areaPeriods.listFailedChecks(),
+  ];
+  return { crashes, period: months.getPeriod(), rows, notes, failedChecks };
 }

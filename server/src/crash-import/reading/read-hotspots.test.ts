@@ -80,7 +80,7 @@ it.each([
 
 it('rejects a file that is not an array', async () => {
   await expect(readContent(JSON.stringify(createHotspot()))).rejects.toThrow(
-    'must hold a JSON array',
+    'must be a JSON array',
   );
 });
 

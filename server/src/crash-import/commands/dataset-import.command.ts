@@ -1,49 +1,67 @@
-import { CommandRunner, Option } from 'nest-commander';
-import type { RegionCode } from '@rules/regions';
+import { Option } from 'nest-commander';
+import { formatCount } from '../../file-import/format-report';
+import {
+  parseCoverage,
+  parseERef,
+  parseNonBlankText,
+} from '../../file-import/parse-options';
+import type { ProgressListener } from '../../file-import/progress';
+import {
+  type PreparedImport,
+  RegionImportCommand,
+  type RegionImportFlags,
+} from '../../file-import/region-import.command';
+import type { HotspotsService } from '../../hotspots/hotspots.service';
 import type { CrashSource } from '../../regions/region-dataset';
+import { checkShrinkage } from '../check-shrinkage';
 import type { BuiltDataset, DatasetOptions } from '../dataset-builder.service';
 import type { DatasetWriterService } from '../dataset-writer.service';
 import { formatImportReport } from './import-report';
-import {
-  parseCoverage,
-  parseNonBlankText,
-  parseERef,
-  parseRegionCode,
-} from './parse-options';
-import { createProgressPrinter } from '../../file-import/progress';
 
-export interface ImportFlags {
-  region: RegionCode;
+export interface DatasetImportFlags extends RegionImportFlags {
   coverage: string;
   eRef?: number;
   attribution?: string;
   includesMotorways?: boolean;
-  dryRun?: boolean;
 }
 
 export interface SourcedDataset extends BuiltDataset {
   source: Omit<CrashSource, 'omitsMotorways' | 'coversWholeRegion'>;
 }
 
-/** Base class with the options and `run` method of `import-crashes` and `import-hotspots`. */
-export abstract class ImportCommand<
-  Flags extends ImportFlags,
-> extends CommandRunner {
-  constructor(private readonly writer: DatasetWriterService) {
+/** Base class of `import-crashes` and `import-hotspots`. */
+export abstract class DatasetImportCommand<
+  Flags extends DatasetImportFlags,
+> extends RegionImportCommand<Flags> {
+  constructor(
+    private readonly writer: DatasetWriterService,
+    private readonly hotspots: HotspotsService,
+  ) {
     super();
   }
 
-  async run(files: string[], flags: Flags): Promise<void> {
+  protected async prepareImport(
+    files: string[],
+    flags: Flags,
+    onProgress: ProgressListener,
+  ): Promise<PreparedImport> {
     const {
       region: regionCode,
+      allow: allowedChecks,
       coverage,
       eRef,
       includesMotorways,
-      dryRun,
     } = flags;
-    const onProgress = createProgressPrinter();
     const dataset = await this.buildDataset(
-      { files, regionCode, coverage, eRef, includesMotorways, onProgress },
+      {
+        files,
+        regionCode,
+        coverage,
+        eRef,
+        includesMotorways,
+        allowedChecks,
+        onProgress,
+      },
       flags,
     );
     const source = {
@@ -51,25 +69,24 @@ export abstract class ImportCommand<
       omitsMotorways: dataset.motorways?.verdict === 'omitted',
       coversWholeRegion: coverage === 'region',
     };
-    const fingerprint = dryRun
-      ? null
-      : await this.writer.replaceDataset({ ...dataset, source }, onProgress);
-    process.stdout.write(formatImportReport(dataset, fingerprint));
+    const currentDataset = await this.hotspots.loadRegion(regionCode);
+    return {
+      reportLines: formatImportReport(dataset, currentDataset),
+      failedChecks: currentDataset
+        ? checkShrinkage(currentDataset, dataset)
+        : [],
+      save: async () => {
+        const { datasetVersion, downloadBytes } =
+          await this.writer.replaceDataset({ ...dataset, source }, onProgress);
+        return `${regionCode} now serves dataset ${datasetVersion}, a download of about ${formatCount(Math.ceil(downloadBytes / 1000))} kB`;
+      },
+    };
   }
 
   protected abstract buildDataset(
     options: DatasetOptions,
     flags: Flags,
   ): Promise<SourcedDataset>;
-
-  @Option({
-    flags: '--region <code>',
-    description: 'GB or a state, such as US-CA',
-    required: true,
-  })
-  parseRegion(text: string): RegionCode {
-    return parseRegionCode(text);
-  }
 
   @Option({
     flags: '--coverage <area>',
@@ -103,14 +120,6 @@ export abstract class ImportCommand<
       'the source records motorway crashes, so the import needs no roads',
   })
   parseIncludesMotorways(): boolean {
-    return true;
-  }
-
-  @Option({
-    flags: '--dry-run',
-    description: 'print the report and change nothing',
-  })
-  parseDryRun(): boolean {
     return true;
   }
 }

@@ -1,5 +1,5 @@
 import { REGION_CODES, type RegionCode } from '@rules/regions';
-import type { YearRange } from '../crash';
+import type { YearRange } from './parse-date';
 
 export function parseRegionCode(text: string): RegionCode {
   return parseChoice('--region', REGION_CODES, text);

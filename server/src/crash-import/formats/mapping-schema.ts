@@ -1,21 +1,26 @@
 import { z } from 'zod';
+import { PATTERN_KINDS } from '@scoring';
+import {
+  MAPPING_LIST_SCHEMA as textList,
+  MAPPING_TEXT_SCHEMA as text,
+} from '../../file-import/load-format';
 import { DATE_ORDERS } from '../../file-import/parse-date';
 import { INJURY_LEVELS } from '../crash';
-import { parseWithSchema } from '../../file-import/parse-with-schema';
-import { CRASH_COLUMNS, type CrashFormat } from './crash-format';
+import { CRASH_COLUMNS } from './crash-format';
 
-const text = z.string().trim().min(1);
-
-/** Converts a scalar to a one-element array, and numbers to strings. */
-const textList = z.preprocess(
-  (value) =>
-    [value]
-      .flat()
-      .map((item) => (typeof item === 'number' ? String(item) : item)),
-  z.array(text).min(1),
+const patternCondition = z
+  .record(text, textList)
+  .refine(
+    (condition) => Object.keys(condition).length > 0,
+    'must name a column',
+  );
+const patternRules = z.partialRecord(
+  z.enum(PATTERN_KINDS),
+  z.preprocess((value) => [value].flat(), z.array(patternCondition).min(1)),
 );
+const detailFormat = z.strictObject({ id: textList, patterns: patternRules });
 
-const MAPPING_SCHEMA = z
+export const MAPPING_SCHEMA = z
   .strictObject({
     sourceName: text,
     attribution: text,
@@ -25,6 +30,9 @@ const MAPPING_SCHEMA = z
     injuryColumns: z
       .strictObject({ id: textList, severity: textList })
       .optional(),
+    patterns: patternRules.optional(),
+    casualties: detailFormat.optional(),
+    vehicles: detailFormat.optional(),
     idRepeatsAcrossYears: z.boolean().optional(),
     includesMotorways: z.boolean().optional(),
     missingValues: z.array(text).optional(),
@@ -50,9 +58,10 @@ const MAPPING_SCHEMA = z
     'severityCodes must be set exactly when a severity column is named',
   )
   .refine(
-    ({ columns, injuryColumns, idRepeatsAcrossYears }) =>
-      !injuryColumns || (columns.id && !idRepeatsAcrossYears),
-    'injuryColumns needs an id column that is unique across years',
+    ({ columns, injuryColumns, casualties, vehicles, idRepeatsAcrossYears }) =>
+      !(injuryColumns ?? casualties ?? vehicles) ||
+      (columns.id && !idRepeatsAcrossYears),
+    'injuryColumns, casualties and vehicles need an id column that is unique across years',
   )
   .refine(({ severityCodes = {} }) => {
     const codes = Object.values(severityCodes)
@@ -60,7 +69,3 @@ const MAPPING_SCHEMA = z
       .map((code) => code.toLowerCase());
     return new Set(codes).size === codes.length;
   }, 'severityCodes must list each code once');
-
-export function parseMapping(json: unknown): CrashFormat {
-  return parseWithSchema(MAPPING_SCHEMA, json);
-}

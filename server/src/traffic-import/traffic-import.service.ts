@@ -1,0 +1,39 @@
+import { Injectable } from '@nestjs/common';
+import { getRegionCountry, type RegionCode } from '@rules/regions';
+import { DatabaseService } from '../database/database.service';
+import type { ProgressListener } from '../file-import/progress';
+import { HotspotsService } from '../hotspots/hotspots.service';
+import { RiskGraphService } from '../road-graph/risk-graph.service';
+import type { TrafficCount } from './read-counts';
+import { TrafficCountsRepository } from './traffic-counts.repository';
+
+@Injectable()
+export class TrafficImportService {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly repository: TrafficCountsRepository,
+    private readonly hotspots: HotspotsService,
+    private readonly riskGraph: RiskGraphService,
+  ) {}
+
+  listCounts(regionCode: RegionCode): Promise<TrafficCount[]> {
+    return this.repository.listCounts(regionCode);
+  }
+
+  /** Replaces the counts of `regionCode` and rebuilds the risk tiles in one transaction. */
+  async replaceCounts(
+    regionCode: RegionCode,
+    counts: TrafficCount[],
+    onProgress?: ProgressListener,
+  ): Promise<void> {
+    const countryCode = getRegionCountry(regionCode);
+    await this.database.runInTransaction(async (transaction) => {
+      onProgress?.('Saving traffic counts');
+      await this.repository.replaceCounts(transaction, regionCode, counts);
+      await this.riskGraph.rebuildRiskTiles(transaction, countryCode, () => {
+        onProgress?.('Rebuilding risk-adjusted speeds');
+        return this.hotspots.loadCountryRegions(countryCode, transaction);
+      });
+    });
+  }
+}
