@@ -1,15 +1,7 @@
 import { getPointAtOffset, type MeasuredPath } from './path';
 import { PolygonIndex } from './PolygonIndex';
-import type { CoveragePolygon, LatLon } from './types';
-
-interface CoveredArea {
-  coveragePolygon: CoveragePolygon;
-}
-
-interface RegionShare<Region> {
-  region: Region;
-  lengthM: number;
-}
+import { getRangesLengthM } from './ranges';
+import type { CoveragePolygon, LatLon, PathRange, RegionArea } from './types';
 
 /** Keyed by object identity, so a `CoveragePolygon` must not be mutated. */
 const polygonIndexes = new WeakMap<CoveragePolygon, PolygonIndex>();
@@ -21,44 +13,43 @@ export function isPointCovered(
   return getPolygonIndex(polygon).containsPoint(point);
 }
 
+/** The area of the region's data, including the corridors of `omittedMotorways`. */
+export function getRegionOutline(region: RegionArea): CoveragePolygon {
+  return region.omittedMotorways?.outline ?? region.coveragePolygon;
+}
+
 export function getCoveredLengthM(
   path: MeasuredPath,
-  coveragePolygon: CoveragePolygon,
+  polygon: CoveragePolygon,
 ): number {
-  const shares = measureRegionShares(path, [{ coveragePolygon }]);
-  return shares.length > 0 ? shares[0].lengthM : 0;
+  return getRangesLengthM(listRangesByPolygon(path, [polygon])[0]);
 }
 
 /**
- * The path's length inside each region that it enters, longest first. Where
- * polygons overlap, the length counts once, for the earlier region.
+ * For each of `polygons`, the ascending ranges of `path` inside it. A range in
+ * overlapping polygons is assigned to the first of them.
  */
-export function measureRegionShares<Region extends CoveredArea>(
+export function listRangesByPolygon(
   path: MeasuredPath,
-  regions: readonly Region[],
-): RegionShare<Region>[] {
-  const indexes = regions.map((region) =>
-    getPolygonIndex(region.coveragePolygon),
-  );
+  polygons: readonly CoveragePolygon[],
+): PathRange[][] {
+  const indexes = polygons.map(getPolygonIndex);
   const boundariesM = indexes
     .flatMap((index) => index.listCrossingOffsetsM(path))
     .concat(0, path.lengthM)
     .sort((a, b) => a - b);
 
   // Coverage is constant between consecutive crossings, so each range is classified by its midpoint.
-  const shares = regions.map((region) => ({ region, lengthM: 0 }));
+  const rangesByPolygon = polygons.map((): PathRange[] => []);
   for (let index = 1; index < boundariesM.length; index++) {
-    const lengthM = boundariesM[index] - boundariesM[index - 1];
-    if (lengthM === 0) continue;
-    const midpoint = getPointAtOffset(path, boundariesM[index] - lengthM / 2);
-    const regionIndex = indexes.findIndex((polygonIndex) =>
-      polygonIndex.containsPoint(midpoint),
-    );
-    if (regionIndex >= 0) shares[regionIndex].lengthM += lengthM;
+    const startM = boundariesM[index - 1];
+    const endM = boundariesM[index];
+    if (startM === endM) continue;
+    const midpoint = getPointAtOffset(path, (startM + endM) / 2);
+    const polygonIndex = indexes.findIndex((item) => item.containsPoint(midpoint));
+    if (polygonIndex >= 0) rangesByPolygon[polygonIndex].push({ startM, endM });
   }
-  return shares
-    .filter(({ lengthM }) => lengthM > 0)
-    .sort((a, b) => b.lengthM - a.lengthM);
+  return rangesByPolygon;
 }
 
 function getPolygonIndex(polygon: CoveragePolygon): PolygonIndex {

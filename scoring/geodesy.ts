@@ -67,6 +67,11 @@ export function getTurnDeg(fromDeg: number, toDeg: number): number {
   return ((((toDeg - fromDeg) % 360) + 540) % 360) - 180;
 }
 
+/** The angle between two undirected lines with these bearings, from 0 to 90. */
+export function getAxisAngleDeg(firstDeg: number, secondDeg: number): number {
+  return 90 - Math.abs(90 - Math.abs(getTurnDeg(firstDeg, secondDeg)));
+}
+
 export function getDestinationPoint(
   origin: LatLon,
   bearingDeg: number,

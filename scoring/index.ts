@@ -1,5 +1,5 @@
 export { expandBounds, getBounds, getBoundsCenter, hasOverlap } from './bounds';
-export { getCoveredLengthM, isPointCovered } from './coverage';
+export { getCoveredLengthM, getRegionOutline, isPointCovered } from './coverage';
 export {
   getHotspotWeight,
   getRiskBand,
@@ -10,6 +10,7 @@ export {
   SEVERITY_WEIGHTS,
 } from './formula';
 export {
+  getAxisAngleDeg,
   getBearingDeg,
   getDestinationPoint,
   getDistanceM,
@@ -22,8 +23,10 @@ export {
 } from './geodesy';
 export {
   findMatchingHotspots,
+  listDistinctPasses,
   listHeaviestPasses,
   MATCH_RADIUS_M,
+  MAX_AXIS_ANGLE_DEG,
 } from './matching';
 export {
   getPathLengthM,
@@ -36,10 +39,12 @@ export {
 export { PATTERN_KINDS, type PatternKind } from './patternKinds';
 export {
   findSaferChoiceIndex,
+  isCoverageInsufficient,
   MIN_COVERED_SHARE,
   MIN_SCORED_LENGTH_M,
   scorePlannedRoute,
   scoreRoute,
+  SCORING_VERSION,
 } from './routeScore';
 export { getCellId, listCellIdsAlong, listCellIdsIn } from './storageCells';
 export { MAX_PATH_LENGTH_M } from './subdivision';

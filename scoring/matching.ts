@@ -1,4 +1,10 @@
-import { createVertex, type Vertex } from './geodesy';
+import {
+  createVertex,
+  getAxisAngleDeg,
+  getBearingDeg,
+  getChordLengthM,
+  type Vertex,
+} from './geodesy';
 import { Grid } from './grid';
 import {
   measurePath,
@@ -6,6 +12,7 @@ import {
   type MeasuredPath,
   type SegmentProjection,
 } from './path';
+import { isInRanges } from './ranges';
 import { listSearchBoxes, type SearchBox } from './searchBoxes';
 import type { Hotspot, HotspotPass, LatLon, PathRange } from './types';
 
@@ -19,10 +26,24 @@ export const LENGTH_TOLERANCE_M = 1e-5;
 
 const MAX_DISTANCE_M = MATCH_RADIUS_M + LENGTH_TOLERANCE_M;
 
+/** A pass ends when the path is farther than this from the hotspot. */
+const PASS_RADIUS_M = 100;
+
+/** The shortest path from inside `MATCH_RADIUS_M` to beyond `PASS_RADIUS_M` and back. */
+const MIN_PASS_SPACING_M = 2 * (PASS_RADIUS_M - MAX_DISTANCE_M);
+
+/** A segment within this angle of a hotspot's `motorwayAxisDeg` is on the motorway. */
+export const MAX_AXIS_ANGLE_DEG = 20;
+
 /** Cells of about 440 m by 440 to 800 m. */
 const BOX_GRID = new Grid(250, 125);
 
-/** The hotspots within 30 m of the route's segments, each at its first pass, in route order. */
+interface MatchContext {
+  vertices: readonly Vertex[];
+  excludedRanges: readonly PathRange[];
+}
+
+/** Every pass within `MATCH_RADIUS_M` of one of `hotspots`, ordered by `offsetM`. */
 export function findMatchingHotspots(
   points: readonly LatLon[],
   hotspots: readonly Hotspot[],
@@ -30,30 +51,42 @@ export function findMatchingHotspots(
   return matchHotspots(measurePath(points), [], hotspots);
 }
 
-/** The segments inside `gaps` match nothing. */
+/** Segments in `excludedRanges`, which must be disjoint and ascending, match nothing. */
 export function matchHotspots(
-  path: MeasuredPath,
-  gaps: readonly PathRange[],
+  { vertices }: MeasuredPath,
+  excludedRanges: readonly PathRange[],
   hotspots: readonly Hotspot[],
 ): HotspotPass[] {
-  const boxIndex = buildBoxIndex(path);
+  if (hotspots.length === 0) return [];
+  const boxIndex = buildBoxIndex(vertices);
+  const context = { vertices, excludedRanges };
   const passes: HotspotPass[] = [];
   for (let index = 0; index < hotspots.length; index++) {
     const hotspot = hotspots[index];
     const boxes = boxIndex.get(BOX_GRID.getCellId(hotspot));
-    const approach =
-      boxes && findFirstApproach(hotspot, path.vertices, gaps, boxes);
-    if (approach) passes.push({ hotspot, offsetM: approach.offsetM });
+    if (boxes) collectPasses(context, hotspot, boxes, passes);
   }
   return passes.sort(comparePasses);
 }
 
-/** The `count` passes with the highest `weight`, in descending order. Ties resolve by `offsetM`. */
+/** The first pass of each hotspot, in the order of `passes`. */
+export function listDistinctPasses<Pass extends HotspotPass>(
+  passes: readonly Pass[],
+): Pass[] {
+  const firstPasses = new Map<string, Pass>();
+  for (const pass of passes) {
+    const key = `${pass.hotspot.regionCode} ${pass.hotspot.id}`;
+    if (!firstPasses.has(key)) firstPasses.set(key, pass);
+  }
+  return [...firstPasses.values()];
+}
+
+/** The `count` distinct hotspots with the highest `weight`, in descending order. Ties resolve by `offsetM`. */
 export function listHeaviestPasses<Pass extends HotspotPass>(
   passes: readonly Pass[],
   count: number,
 ): Pass[] {
-  return [...passes]
+  return listDistinctPasses(passes)
     .sort((a, b) => b.hotspot.weight - a.hotspot.weight || comparePasses(a, b))
     .slice(0, count);
 }
@@ -63,7 +96,7 @@ function comparePasses(a: HotspotPass, b: HotspotPass): number {
   return a.offsetM - b.offsetM || (a.hotspot.id < b.hotspot.id ? -1 : 1);
 }
 
-function buildBoxIndex({ vertices }: MeasuredPath): Map<number, SearchBox[]> {
+function buildBoxIndex(vertices: readonly Vertex[]): Map<number, SearchBox[]> {
   const boxIndex = new Map<number, SearchBox[]>();
   for (const box of listSearchBoxes(vertices, SEARCH_MARGIN_M)) {
     for (const cellId of BOX_GRID.listCellIds(box)) {
@@ -75,66 +108,98 @@ function buildBoxIndex({ vertices }: MeasuredPath): Map<number, SearchBox[]> {
   return boxIndex;
 }
 
-/** The path's first approach to within the match radius, at its closest point. */
-function findFirstApproach(
+/** Appends the passes of `hotspot` to `passes`. `boxes` must be in path order. */
+function collectPasses(
+  context: MatchContext,
   hotspot: Hotspot,
-  vertices: readonly Vertex[],
-  gaps: readonly PathRange[],
   boxes: readonly SearchBox[],
-): SegmentProjection | null {
+  passes: HotspotPass[],
+): void {
+  const { vertices } = context;
   const { lat, lon } = hotspot;
+  let target: Vertex | null = null;
+  let previousMatchIndex = -1;
+  // A lower bound on the offset of the next pass, by the triangle inequality.
+  let minOffsetM = 0;
   for (let boxIndex = 0; boxIndex < boxes.length; boxIndex++) {
     const box = boxes[boxIndex];
     if (lat < box.south || lat > box.north) continue;
     if (lon < box.west || lon > box.east) continue;
+    if (vertices[box.lastIndex].offsetM < minOffsetM) continue;
 
-    const target = createVertex(hotspot);
-    // The path cannot come within the radius in less than its distance from it.
-    let reachableFromM = 0;
+    target ??= createVertex(hotspot);
     for (let index = box.firstIndex; index < box.lastIndex; index++) {
       const end = vertices[index + 1];
-      if (end.offsetM < reachableFromM) continue;
-      const projection = projectOntoSegment(target, vertices[index], end);
-      if (projection.distanceM > MAX_DISTANCE_M) {
-        reachableFromM = end.offsetM + projection.distanceM - MAX_DISTANCE_M;
-      } else if (!isInGap(vertices, index, gaps)) {
-        return refineClosestApproach(
-          target,
-          vertices,
-          gaps,
-          index + 1,
-          projection,
-        );
+      if (end.offsetM < minOffsetM) continue;
+      let approach = projectOntoSegment(target, vertices[index], end);
+      if (approach.distanceM > MAX_DISTANCE_M) {
+        minOffsetM = end.offsetM + approach.distanceM - MAX_DISTANCE_M;
+        continue;
       }
+      if (!canSegmentMatch(context, index, hotspot)) continue;
+
+      if (
+        previousMatchIndex < 0 ||
+        hasDistantVertex(vertices, previousMatchIndex + 1, index, target)
+      ) {
+        approach = refineApproach(context, target, index + 1, approach);
+        passes.push({ hotspot, offsetM: approach.offsetM });
+      }
+      previousMatchIndex = index;
+      minOffsetM = approach.offsetM + MIN_PASS_SPACING_M;
     }
   }
-  return null;
 }
 
-/** Improves on `first` for as long as the segments from `startIndex` come closer. */
-function refineClosestApproach(
+/** Advances `first` through the segments from `startIndex` while the distance to `target` decreases. */
+function refineApproach(
+  context: MatchContext,
   target: Vertex,
-  vertices: readonly Vertex[],
-  gaps: readonly PathRange[],
   startIndex: number,
   first: SegmentProjection,
 ): SegmentProjection {
+  const { vertices } = context;
   let closest = first;
   for (let index = startIndex; index < vertices.length - 1; index++) {
     const start = vertices[index];
     const hasPassed = closest.offsetM < start.offsetM - LENGTH_TOLERANCE_M;
-    if (hasPassed || isInGap(vertices, index, gaps)) break;
+    if (hasPassed || isSegmentExcluded(context, index)) break;
     closest = projectOntoSegment(target, start, vertices[index + 1]);
   }
   return closest;
 }
 
-function isInGap(
+/** The distance to `target` is convex along a segment, so its maximum is at a vertex. */
+function hasDistantVertex(
   vertices: readonly Vertex[],
-  index: number,
-  gaps: readonly PathRange[],
+  firstIndex: number,
+  lastIndex: number,
+  target: Vertex,
 ): boolean {
-  if (gaps.length === 0) return false;
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    const distanceM = getChordLengthM(vertices[index], target);
+    if (distanceM > PASS_RADIUS_M + LENGTH_TOLERANCE_M) return true;
+  }
+  return false;
+}
+
+function canSegmentMatch(
+  context: MatchContext,
+  index: number,
+  { motorwayAxisDeg }: Hotspot,
+): boolean {
+  if (isSegmentExcluded(context, index)) return false;
+  if (motorwayAxisDeg === undefined) return true;
+  const { vertices } = context;
+  const bearingDeg = getBearingDeg(vertices[index], vertices[index + 1]);
+  return getAxisAngleDeg(bearingDeg, motorwayAxisDeg) > MAX_AXIS_ANGLE_DEG;
+}
+
+function isSegmentExcluded(
+  { vertices, excludedRanges }: MatchContext,
+  index: number,
+): boolean {
+  if (excludedRanges.length === 0) return false;
   const middleM = (vertices[index].offsetM + vertices[index + 1].offsetM) / 2;
-  return gaps.some(({ startM, endM }) => startM < middleM && middleM < endM);
+  return isInRanges(middleM, excludedRanges);
 }

@@ -33,6 +33,15 @@ export function getPathLengthM(points: readonly LatLon[]): number {
   return lengthM;
 }
 
+/** The distance along the path to each of `points`. */
+export function listPointOffsetsM(points: readonly LatLon[]): number[] {
+  let offsetM = 0;
+  return points.map((point, index) => {
+    if (index > 0) offsetM += getDistanceM(points[index - 1], point);
+    return offsetM;
+  });
+}
+
 /** Throws a RangeError for an invalid coordinate or a path over `MAX_PATH_LENGTH_M`. */
 export function measurePath(points: readonly LatLon[]): MeasuredPath {
   if (points.length === 0) return { vertices: [], lengthM: 0 };

@@ -25,6 +25,7 @@ import {
   TEST_ORIGIN,
 } from './testing/builders';
 import {
+  countReferencePasses,
   getReferenceDistanceM,
   getReferenceLengthM,
 } from './testing/geodesicReference';
@@ -85,15 +86,16 @@ const scenarios = routes.chain((route) => {
     .map((hotspots) => ({
       route,
       hotspots: hotspots.filter(
-        (item) =>
-          Math.abs(getReferenceDistanceM(item, route) - 30) >
-          BOUNDARY_TOLERANCE_M,
+        (item) => route.slice(1).every((end, index) =>
+          Math.abs(getReferenceDistanceM(item, [route[index], end]) - 30) >
+          BOUNDARY_TOLERANCE_M),
       ),
     }));
 });
 
+/** Repeats each hotspot once per pass. */
 function listReferenceMatches(route: LatLon[], hotspots: Hotspot[]): Hotspot[] {
-  return hotspots.filter((item) => getReferenceDistanceM(item, route) <= 30);
+  return hotspots.flatMap((item) => Array(countReferencePasses(item, route)).fill(item));
 }
 
 function scoreWorldwide(route: LatLon[], hotspots: Hotspot[]) {
@@ -117,7 +119,7 @@ function assertForScenarios(
 }
 
 describe('at latitudes from 24.55 to 60.8', () => {
-  it('matches exactly the hotspots that the geodesic reference matches', () => {
+  it('returns exactly the passes of the geodesic reference', () => {
     assertForScenarios((route, hotspots) => {
       const passes = findMatchingHotspots(route, hotspots);
 

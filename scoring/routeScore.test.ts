@@ -83,6 +83,9 @@ describe('scoreRoute', () => {
         reason: 'tooShort',
         distanceM: 0,
         coveredShare: 0,
+      motorwayShare: 0,
+      passes: [],
+      stretches: [],
       });
     },
   );
@@ -100,6 +103,16 @@ describe('scoreRoute', () => {
   it('returns outsideCoverage when regions is empty', () => {
     expect(scoreRoute(TEN_KM_ROUTE, [])).toMatchObject({
       reason: 'outsideCoverage',
+    });
+  });
+
+  it('returns the passes of the covered part of an unscored route', () => {
+    const hotspot = createHotspotNearRoute(TEN_KM_ROUTE, { alongM: 1000 });
+    const region = { ...createRegionUpTo(3000), hotspots: [hotspot] };
+
+    expect(scoreRoute(TEN_KM_ROUTE, [region])).toMatchObject({
+      reason: 'outsideCoverage',
+      passes: [{ hotspot }],
     });
   });
 

@@ -1,26 +1,23 @@
-import { isPointCovered, measureRegionShares } from './coverage';
-import {
-  getRiskBand,
-  getScore,
-  getTotalWeight,
-  RATIO_TOLERANCE,
-} from './formula';
+import { getRegionOutline, isPointCovered, listRangesByPolygon } from './coverage';
+import { getRiskBand, getScore, getTotalWeight, RATIO_TOLERANCE } from './formula';
 import { METERS_PER_KM } from './geodesy';
 import { LENGTH_TOLERANCE_M, matchHotspots } from './matching';
-import { measurePath, type MeasuredPath } from './path';
+import { inferMotorwayRanges, type TrackEvidence } from './motorwayInference';
+import { listPointOffsetsM, measurePath, type MeasuredPath } from './path';
+import { getRangesLengthM, intersectRanges, mergeRanges } from './ranges';
 import type {
   HotspotPass,
+  IndexRange,
   LatLon,
   PathRange,
   RouteScore,
   ScoringRegion,
   UnscoredReason,
 } from './types';
-import {
-  buildRiskProfile,
-  findRiskStretches,
-  type RelativePass,
-} from './windows';
+import { buildRiskProfile, findRiskStretches, type RelativePass } from './windows';
+
+/** Increases with each change of the formula, which makes stored trip scores stale. */
+export const SCORING_VERSION = 2;
 
 export const MIN_SCORED_LENGTH_M = 500;
 export const MIN_COVERED_SHARE = 0.8;
@@ -34,32 +31,54 @@ export interface RouteCandidate {
   durationS: number;
 }
 
+interface PathContext extends Partial<TrackEvidence> {
+  /** The ranges known to be on a motorway; inferred when absent. */
+  motorwayRanges?: PathRange[];
+  hasUncoveredEnd?: boolean;
+}
+
+interface PathLengths {
+  distanceM: number;
+  coveredM: number;
+  motorwayM: number;
+  gapM: number;
+}
+
 export function scoreRoute(
   points: readonly LatLon[],
   regions: readonly ScoringRegion[],
 ): RouteScore {
-  return scorePath(measurePath(points), [], regions);
+  return scorePath(measurePath(points), regions, {});
 }
 
-/** Like `scoreRoute`, but also requires the first and last point to be covered. */
+/**
+ * Like `scoreRoute`, but also requires the first and last point to be covered.
+ * `motorwayRanges` come from the router; they are inferred when absent.
+ */
 export function scorePlannedRoute(
   points: readonly LatLon[],
   regions: readonly ScoringRegion[],
+  motorwayRanges?: readonly IndexRange[],
 ): RouteScore {
-  const result = scoreRoute(points, regions);
-  if (result.status === 'unscored') return result;
+  const path = measurePath(points);
+  const ends = [...points.slice(0, 1), ...points.slice(-1)];
+  return scorePath(path, regions, {
+    motorwayRanges:
+      motorwayRanges && regions.some((region) => region.omittedMotorways)
+        ? convertIndexRanges(points, motorwayRanges)
+        : undefined,
+    hasUncoveredEnd: !ends.every((end) =>
+      regions.some((region) => isPointCovered(end, getRegionOutline(region))),
+    ),
+  });
+}
 
-  const areEndsCovered = [points[0], points[points.length - 1]].every((end) =>
-    regions.some(({ coveragePolygon }) => isPointCovered(end, coveragePolygon)),
+/** True when the route is unscored because under `MIN_COVERED_SHARE` of it, or an end, has crash data. */
+export function isCoverageInsufficient(result: RouteScore): boolean {
+  return (
+    result.status === 'unscored' &&
+    (result.reason === 'outsideCoverage' || result.reason === 'omittedMotorway')
   );
-  if (areEndsCovered) return result;
-  const { distanceM, coveredShare } = result;
-  return {
-    status: 'unscored',
-    reason: 'outsideCoverage',
-    distanceM,
-    coveredShare,
-  };
 }
 
 /** The lowest unrounded score, then the shortest time; null when no route is scored. */
@@ -82,26 +101,39 @@ export function findSaferChoiceIndex(
 
 export function scorePath(
   path: MeasuredPath,
-  gaps: readonly PathRange[],
   regions: readonly ScoringRegion[],
+  context: PathContext,
 ): RouteScore {
+  const { gaps = [], hasUncoveredEnd = false } = context;
+  const shares = measureRegionShares(path, regions, context);
+  const motorwayRanges = shares.flatMap((share) => share.motorwayRanges);
   const distanceM = path.lengthM;
-  const shares = measureRegionShares(path, regions);
-  const coveredM = shares.reduce((sum, { lengthM }) => sum + lengthM, 0);
-  const coveredShare = distanceM > 0 ? Math.min(1, coveredM / distanceM) : 0;
-  const gapM = gaps.reduce((sum, gap) => sum + gap.endM - gap.startM, 0);
+  const motorwayM = getRangesLengthM(motorwayRanges);
+  const coveredM = shares.reduce((sum, share) => sum + share.coveredM, 0);
+  const gapM = getRangesLengthM(gaps);
+  const reason = findUnscoredReason({ distanceM, coveredM, motorwayM, gapM }, hasUncoveredEnd);
 
-  const reason = findUnscoredReason(distanceM, coveredM, gapM);
-  if (reason) return { status: 'unscored', reason, distanceM, coveredShare };
-
-  const hotspots = regions.flatMap((region) => region.hotspots);
-  const passes = matchHotspots(path, gaps, hotspots);
+  const passes = matchHotspots(
+    path,
+    mergeRanges([...gaps, ...motorwayRanges]),
+    reason === 'tooShort' ? [] : regions.flatMap((region) => region.hotspots),
+  );
   const relativePasses = addRelativeWeights(passes, regions);
+  const getShare = (lengthM: number): number =>
+    distanceM > 0 ? Math.max(0, Math.min(1, lengthM / distanceM)) : 0;
+  const measures = {
+    distanceM,
+    coveredShare: getShare(coveredM),
+    motorwayShare: getShare(motorwayM),
+    passes,
+    stretches: findRiskStretches(relativePasses, distanceM),
+  };
+  if (reason) return { status: 'unscored', reason, ...measures };
+
   const observedKm = (distanceM - gapM) / METERS_PER_KM;
   const totalWeight = getTotalWeight(passes);
   const relativeExposure =
-    relativePasses.reduce((sum, pass) => sum + pass.relativeWeight, 0) /
-    observedKm;
+    relativePasses.reduce((sum, pass) => sum + pass.relativeWeight, 0) / observedKm;
   const score = getScore(relativeExposure);
   return {
     status: 'scored',
@@ -109,25 +141,60 @@ export function scorePath(
     band: getRiskBand(score),
     regionCode: shares[0].region.regionCode,
     eRef: shares[0].region.eRef,
-    distanceM,
-    coveredShare,
     totalWeight,
     exposure: totalWeight / observedKm,
     relativeExposure,
-    passes,
-    stretches: findRiskStretches(relativePasses, distanceM),
     profile: buildRiskProfile(relativePasses, distanceM),
+    ...measures,
   };
 }
 
+function convertIndexRanges(
+  points: readonly LatLon[],
+  ranges: readonly IndexRange[],
+): PathRange[] {
+  const offsetsM = ranges.length > 0 ? listPointOffsetsM(points) : [];
+  return mergeRanges(
+    ranges.map(({ startIndex, endIndex }) => ({
+      startM: offsetsM[startIndex],
+      endM: offsetsM[endIndex],
+    })),
+  );
+}
+
+/** Ordered by descending `coveredM`, which excludes the region's `motorwayRanges`. */
+function measureRegionShares(
+  path: MeasuredPath,
+  regions: readonly ScoringRegion[],
+  { gaps = [], fastRanges = [], motorwayRanges: knownRanges }: PathContext,
+): { region: ScoringRegion; coveredM: number; motorwayRanges: PathRange[] }[] {
+  const listMotorwayRanges = (
+    { omittedMotorways }: ScoringRegion,
+    ranges: PathRange[],
+  ): PathRange[] => {
+    if (!omittedMotorways || ranges.length === 0) return [];
+    return knownRanges
+      ? intersectRanges(ranges, knownRanges)
+      : inferMotorwayRanges(path, ranges, omittedMotorways, { gaps, fastRanges });
+  };
+  return listRangesByPolygon(path, regions.map(getRegionOutline))
+    .map((ranges, index) => {
+      const motorwayRanges = listMotorwayRanges(regions[index], ranges);
+      const coveredM = getRangesLengthM(ranges) - getRangesLengthM(motorwayRanges);
+      return { region: regions[index], coveredM, motorwayRanges };
+    })
+    .sort((a, b) => b.coveredM - a.coveredM);
+}
+
 function findUnscoredReason(
-  distanceM: number,
-  coveredM: number,
-  gapM: number,
+  { distanceM, coveredM, motorwayM, gapM }: PathLengths,
+  hasUncoveredEnd: boolean,
 ): UnscoredReason | null {
   if (distanceM + LENGTH_TOLERANCE_M < MIN_SCORED_LENGTH_M) return 'tooShort';
+  if (hasUncoveredEnd) return 'outsideCoverage';
   if (coveredM + COVERAGE_TOLERANCE_M < MIN_COVERED_SHARE * distanceM) {
-    return 'outsideCoverage';
+    const outsideM = distanceM - coveredM - motorwayM;
+    return motorwayM > outsideM ? 'omittedMotorway' : 'outsideCoverage';
   }
   if (gapM - LENGTH_TOLERANCE_M > MAX_GAP_SHARE * distanceM) {
     return 'mostlyGaps';

@@ -176,6 +176,22 @@ describe('scoreTrack', () => {
     );
   });
 
+  it('returns the one-way score for a there-and-back drive with a 2-minute stop', () => {
+    const hotspots = [500, 1700, 3200].map((alongM) =>
+      createHotspotNearRoute(ROUTE, { alongM, weight: 1 }),
+    );
+    const outbound = createTrack(ROUTE);
+    const inbound = createTrack([...ROUTE].reverse(), {
+      startTime: outbound[outbound.length - 1].ts + 120_000,
+    });
+
+    const scores = [outbound, [...outbound, ...inbound]].map(
+      (track) => requireScored(scoreTrack(track, [createRegion({ hotspots })])).score,
+    );
+
+    expect(scores).toEqual([75, 75]);
+  });
+
   it('returns tooShort for an empty track', () => {
     expect(scoreTrack([], [createRegion()])).toMatchObject({
       reason: 'tooShort',

@@ -1,5 +1,6 @@
 import { findCorners } from './corners';
 import { getDistanceM } from './geodesy';
+import { MOTORWAY_SPEED_MPS } from './motorwayInference';
 import { findLastIndexAtOffset, getPathLengthM, measurePath } from './path';
 import { scorePath } from './routeScore';
 import type {
@@ -64,15 +65,31 @@ export function scoreTrack(
   regions: readonly ScoringRegion[],
 ): TrackScore {
   const { points, gaps } = buildTrackPath(trackPoints);
-  const result = scorePath(measurePath(points), gaps, regions);
-  if (result.status === 'unscored') return result;
-
+  const result = scorePath(measurePath(points), regions, {
+    gaps,
+    fastRanges: listFastRanges(points),
+  });
   const passes = result.passes.map(({ hotspot, offsetM }) => ({
     hotspot,
     offsetM,
     passedAt: getTimeAtOffset(points, offsetM),
   }));
-  return { ...result, passes };
+  // A trip stores `stretches` as feedback, which only a scored trip receives.
+  const stretches = result.status === 'scored' ? result.stretches : [];
+  return { ...result, passes, stretches };
+}
+
+function listFastRanges(points: readonly TrackPathPoint[]): PathRange[] {
+  const ranges: PathRange[] = [];
+  for (let index = 1; index < points.length; index++) {
+    const start = points[index - 1];
+    const end = points[index];
+    const elapsedS = (end.ts - start.ts) / 1000;
+    if (end.offsetM - start.offsetM >= MOTORWAY_SPEED_MPS * elapsedS) {
+      ranges.push({ startM: start.offsetM, endM: end.offsetM });
+    }
+  }
+  return ranges;
 }
 
 function locateCorners(

@@ -38,6 +38,11 @@ export interface Hotspot extends LatLon, CrashCounts {
   roadNames: string[];
   /** Ordered by descending `crashCount`; undefined when the hotspot has none. */
   patterns?: HotspotPattern[];
+  /**
+   * Present when the hotspot is on a street that crosses a motorway at another
+   * level: the motorway's bearing, 0 to 179. A segment along it does not match.
+   */
+  motorwayAxisDeg?: number;
 }
 
 /** GeoJSON MultiPolygon; positions are `[lon, lat]`. */
@@ -46,10 +51,27 @@ export interface CoveragePolygon {
   coordinates: number[][][][];
 }
 
-export interface ScoringRegion {
+/** The motorways of a dataset that has no motorway crashes. Positions are `[lon, lat]`. */
+export interface OmittedMotorways {
+  /** `coveragePolygon` before the motorway corridors were subtracted. */
+  outline: CoveragePolygon;
+  /** The carriageways and slip roads, each in its direction of travel. */
+  lines: number[][][];
+  /** The positions at which a vehicle can enter `lines`. */
+  entrances: number[][];
+  /** The positions at which a vehicle can leave `lines`. */
+  exits: number[][];
+}
+
+export interface RegionArea {
+  coveragePolygon: CoveragePolygon;
+  /** Without it, a street inside a motorway corridor of `coveragePolygon` is uncovered. */
+  omittedMotorways?: OmittedMotorways | null;
+}
+
+export interface ScoringRegion extends RegionArea {
   regionCode: string;
   eRef: number;
-  coveragePolygon: CoveragePolygon;
   /** Any superset of the region's hotspots that lie along the route. */
   hotspots: Hotspot[];
 }
@@ -64,7 +86,7 @@ export interface TrackPoint extends LatLon {
 
 export interface HotspotPass {
   hotspot: Hotspot;
-  /** Distance from the start of the route to the first pass. */
+  /** Distance from the start of the route to the closest approach of this pass. */
   offsetM: number;
 }
 
@@ -79,16 +101,27 @@ export interface PathRange {
   endM: number;
 }
 
+/** A part of a path, as indexes of its points. */
+export interface IndexRange {
+  startIndex: number;
+  endIndex: number;
+}
+
 export interface RiskStretch extends PathRange {
   roadName: string | null;
 }
 
-export type UnscoredReason = 'tooShort' | 'outsideCoverage' | 'mostlyGaps';
+export type UnscoredReason = 'tooShort' | 'outsideCoverage' | 'omittedMotorway' | 'mostlyGaps';
 
 interface RouteMeasures {
   distanceM: number;
-  /** Share of the length, 0 to 1, that lies inside a coverage polygon. */
+  /** The share of the length, 0 to 1, for which crash data exists. */
   coveredShare: number;
+  /** The share of the length, 0 to 1, on motorways that the crash data omits. */
+  motorwayShare: number;
+  /** One entry per pass, ordered by `offsetM`; a hotspot can repeat. */
+  passes: HotspotPass[];
+  stretches: RiskStretch[];
 }
 
 export interface ScoredRoute extends RouteMeasures {
@@ -104,9 +137,6 @@ export interface ScoredRoute extends RouteMeasures {
   exposure: number;
   /** The score before rounding and capping, divided by 100. */
   relativeExposure: number;
-  /** Ordered by `offsetM`. */
-  passes: HotspotPass[];
-  stretches: RiskStretch[];
   /** Relative exposure of each equal-length section, from start to end. */
   profile: number[];
 }
@@ -122,4 +152,8 @@ export interface ScoredTrack extends ScoredRoute {
   passes: TimedHotspotPass[];
 }
 
-export type TrackScore = ScoredTrack | UnscoredRoute;
+export interface UnscoredTrack extends UnscoredRoute {
+  passes: TimedHotspotPass[];
+}
+
+export type TrackScore = ScoredTrack | UnscoredTrack;

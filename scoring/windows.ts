@@ -1,6 +1,7 @@
 import { getTotalWeight, RATIO_TOLERANCE } from './formula';
 import { LENGTH_TOLERANCE_M, matchHotspots } from './matching';
-import { measurePath } from './path';
+import { findLastIndexAtOffset, measurePath } from './path';
+import { mergeRanges } from './ranges';
 import type {
   Hotspot,
   HotspotPass,
@@ -32,7 +33,7 @@ export function listWindowExposures(
   const exposures: number[] = [];
   for (let startM = 0; startM <= lastStartM; startM += CALIBRATION_STEP_M) {
     const window = { startM, endM: startM + WINDOW_LENGTH_M };
-    exposures.push(getTotalWeight(filterPasses(passes, window)));
+    exposures.push(getTotalWeight(slicePasses(passes, window)));
   }
   return exposures;
 }
@@ -43,7 +44,7 @@ export function findRiskStretches(
   lengthM: number,
 ): RiskStretch[] {
   return mergeRanges(listExceedingRanges(passes)).map((range) => {
-    const stretchPasses = filterPasses(passes, range);
+    const stretchPasses = slicePasses(passes, range);
     const firstM = stretchPasses[0].offsetM;
     const lastM = stretchPasses[stretchPasses.length - 1].offsetM;
     return {
@@ -95,22 +96,17 @@ function listExceedingRanges(passes: readonly RelativePass[]): PathRange[] {
   return ranges;
 }
 
-/** The starts and the ends of `ranges` must both be ascending. */
-function mergeRanges(ranges: readonly PathRange[]): PathRange[] {
-  const merged: PathRange[] = [];
-  for (const range of ranges) {
-    const previous: PathRange | undefined = merged[merged.length - 1];
-    if (previous && range.startM <= previous.endM) previous.endM = range.endM;
-    else merged.push({ ...range });
-  }
-  return merged;
-}
-
-function filterPasses(
+/** `passes` must be ordered by `offsetM`. */
+function slicePasses(
   passes: readonly HotspotPass[],
   { startM, endM }: PathRange,
 ): HotspotPass[] {
-  return passes.filter(({ offsetM }) => offsetM >= startM && offsetM <= endM);
+  return passes
+    .slice(
+      findLastIndexAtOffset(passes, startM - LENGTH_TOLERANCE_M),
+      findLastIndexAtOffset(passes, endM) + 1,
+    )
+    .filter(({ offsetM }) => offsetM >= startM && offsetM <= endM);
 }
 
 /** Ties resolve by summed `weight`, then by first occurrence. */

@@ -1,4 +1,4 @@
-import type { RiskBand, RouteScore, UnscoredReason } from '@scoring';
+import { isCoverageInsufficient, listDistinctPasses, type RiskBand, type RouteScore, type UnscoredReason } from '@scoring';
 
 const SIGNIFICANT_DIGITS = 10;
 
@@ -18,6 +18,7 @@ export interface RouteReport {
 /** The measures of an unscored route are null, because 0 means a route without crashes. */
 export function buildRouteReport(result: RouteScore): RouteReport {
   const distanceM = Math.round(result.distanceM);
+  const hotspotIds = listDistinctPasses(result.passes).map(({ hotspot }) => hotspot.id);
   if (result.status === 'unscored') {
     return {
       status: result.status,
@@ -27,9 +28,9 @@ export function buildRouteReport(result: RouteScore): RouteReport {
       distanceM,
       totalWeight: null,
       exposure: null,
-      hotspotIds: [],
+      hotspotIds,
       feedbackKinds:
-        result.reason === 'outsideCoverage' ? ['outsideCoverage'] : [],
+        isCoverageInsufficient(result) ? ['outsideCoverage'] : [],
     };
   }
   return {
@@ -39,7 +40,7 @@ export function buildRouteReport(result: RouteScore): RouteReport {
     distanceM,
     totalWeight: roundMeasure(result.totalWeight),
     exposure: roundMeasure(result.exposure),
-    hotspotIds: result.passes.map(({ hotspot }) => hotspot.id),
+    hotspotIds,
     feedbackKinds: result.stretches.map(() => 'highRiskStretch'),
   };
 }

@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { TRACKING_MODES } from '@rules/account';
 
+import { listDistinctPasses } from '@scoring';
 import type { TripDetail } from '@/services/trips/Trip';
 
 import { replayTrace } from '../simulator/replayTrace';
@@ -38,10 +39,7 @@ function buildTripReport(trip: TripDetail): object {
     endedAt: new Date(trip.endedAt).toISOString(),
     distanceM: trip.distanceM,
     durationS: trip.durationS,
-    hotspotIds:
-      routeScore?.status === 'scored'
-        ? routeScore.passes.map(({ hotspot }) => hotspot.id)
-        : [],
+    hotspotIds: listDistinctPasses(routeScore?.passes ?? []).map(({ hotspot }) => hotspot.id),
     trackPoints: trip.points.map((point) => ({
       ...point,
       ts: new Date(point.ts).toISOString(),

@@ -7,10 +7,11 @@ import {
   type CoveragePolygon,
   type Hotspot,
   type LatLon,
+  type OmittedMotorways,
+  type RouteScore,
   type ScoredRoute,
   type ScoringRegion,
   type TrackPoint,
-  type UnscoredRoute,
 } from '..';
 
 export const TEST_ORIGIN: LatLon = { lat: 38.58, lon: -121.49 };
@@ -108,6 +109,17 @@ export function createRegion(
   };
 }
 
+/** A motorway along `line`, with an entrance at its start and an exit at its end, in the default box. */
+export function createOmittedMotorways(line: readonly LatLon[]): OmittedMotorways {
+  const positions = line.map(({ lat, lon }) => [lon, lat]);
+  return {
+    outline: createBoxPolygon(),
+    lines: [positions],
+    entrances: positions.slice(0, 1),
+    exits: positions.slice(-1),
+  };
+}
+
 /** Noise-free points of a drive along `route` at constant speed, both ends included. */
 export function createTrack(
   route: readonly LatLon[],
@@ -126,10 +138,10 @@ export function createTrack(
 }
 
 /** Narrows `result`; throws when its status is `unscored`. */
-export function requireScored<Scored extends ScoredRoute>(
-  result: Scored | UnscoredRoute,
-): Scored {
-  if (result.status === 'scored') return result;
+export function requireScored<Result extends RouteScore>(
+  result: Result,
+): Extract<Result, ScoredRoute> {
+  if (result.status === 'scored') return result as Extract<Result, ScoredRoute>;
   throw new Error(`Expected a scored route, received reason ${result.reason}`);
 }
 

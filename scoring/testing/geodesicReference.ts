@@ -52,6 +52,20 @@ export function getReferenceDistanceM(
   return RADIUS_M * Math.min(...angles);
 }
 
+/** Counts the passes of `point` with a state machine over every segment of `route`. */
+export function countReferencePasses(point: LatLon, route: readonly LatLon[]): number {
+  let passCount = 0;
+  let isInPass = false;
+  route.slice(1).forEach((end, index) => {
+    if (!isInPass && RADIUS_M * getSegmentAngle(point, route[index], end) <= 30) {
+      passCount++;
+      isInPass = true;
+    }
+    if (RADIUS_M * getCentralAngle(point, end) > 100) isInPass = false;
+  });
+  return passCount;
+}
+
 export function getReferenceLengthM(route: readonly LatLon[]): number {
   return route
     .slice(1)

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listHeaviestPasses, type HotspotPass } from '@scoring';
+import { listDistinctPasses, listHeaviestPasses, type HotspotPass } from '@scoring';
 
 import { HotspotRow } from '@/components/risk';
 import { Button, ListCard, ListRow, Section } from '@/components/ui';
@@ -17,10 +17,11 @@ export function PassedHotspots({
 }): ReactElement {
   const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const hotspotCount = listDistinctPasses(passes).length;
   return (
-    <Section title={t('trips.detail.hotspots', { total: passes.length })}>
+    <Section title={t('trips.detail.hotspots', { total: hotspotCount })}>
       <ListCard>
-        {passes.length === 0 && (
+        {hotspotCount === 0 && (
           <ListRow
             icon='checkmark-circle'
             tone='low'
@@ -34,7 +35,7 @@ export function PassedHotspots({
             rank={index + 1}
           />
         ))}
-        {passes.length > rowCount && (
+        {hotspotCount > rowCount && (
           <Button
             variant='plain'
             label={t('trips.detail.showMoreHotspots')}

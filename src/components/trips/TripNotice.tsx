@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_SCORED_LENGTH_M, type UnscoredRoute } from '@scoring';
+import type { UnscoredRoute } from '@scoring';
 
 import { Button, Card, IconTile, Text, type IconName } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
-import { useFormatter } from '@/hooks/common/useFormatter';
-import { useMotorwayNote } from '@/hooks/scoreDetails/useMotorwayNote';
+import { useUnscoredExplanation } from '@/hooks/scoreDetails/useUnscoredExplanation';
 import type { TripDetail } from '@/services/trips/Trip';
 import { SPACING, type Tone } from '@/theme';
 
@@ -88,23 +87,16 @@ function UnscoredNotice({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDistance } = useFormatter();
-  const isOutsideCoverage = route.reason === 'outsideCoverage';
-  const motorwayNote = useMotorwayNote(isOutsideCoverage ? polyline : null);
-  const reason = t(`trips.notice.${route.reason}.message`, {
-    percent: Math.floor(route.coveredShare * 100),
-    distance: formatDistance(MIN_SCORED_LENGTH_M),
-  });
+  const explanation = useUnscoredExplanation(route, 'trip', polyline);
   const coverageAction = {
-    label: t('trips.notice.outsideCoverage.action'),
+    label: t('trips.notice.seeCoverage'),
     onPress: () => navigation.navigate('Coverage'),
   };
   return (
     <NoticeCard
       icon='map'
-      title={t(`trips.notice.${route.reason}.title`)}
-      message={motorwayNote ? `${reason} ${motorwayNote}` : reason}
-      action={isOutsideCoverage ? coverageAction : undefined}
+      {...explanation}
+      action={route.reason === 'outsideCoverage' ? coverageAction : undefined}
     />
   );
 }

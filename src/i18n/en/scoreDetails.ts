@@ -9,6 +9,29 @@ export const scoreDetails = {
   summary_other: '{{total}} crash hotspots in {{distance}}',
   partlyCovered:
     'We have no crash data for {{percent}}% of this route, so its score could be higher.',
+  unscored: {
+    subjects: { route: 'route', trip: 'trip' },
+    outsideCoverage: {
+      title: 'Risk scoring not available in this area',
+      message:
+        'We have crash data for {{coveredPercent}}% of this {{subject}}, and a score needs at least 80%.',
+    },
+    uncoveredEnd: 'It starts or ends where we have no crash data.',
+    omittedMotorway: {
+      title: 'No crash records for the freeway',
+      message:
+        '{{motorwayPercent}}% of this {{subject}} is on freeways, which the crash records here leave out, so it has no score.',
+    },
+    tooShort: {
+      title: 'Too short to score',
+      message: 'A score needs at least {{distance}} of driving.',
+    },
+    mostlyGaps: {
+      title: 'Too little GPS signal to score',
+      message:
+        'More than half of this trip wasn’t recorded, so we can’t tell which roads you took.',
+    },
+  },
   crashes: {
     title: 'Crashes on this route',
     titleWithYears_one: 'Crashes on this route · 1 year',

@@ -72,21 +72,7 @@ export const trips = {
         'Location access was turned off during the drive. The part recorded until then is kept, without a score.',
       action: 'Check location access',
     },
-    outsideCoverage: {
-      title: 'Risk scoring not available in this area',
-      message:
-        'We have crash data for {{percent}}% of this trip, and a score needs at least 80%.',
-      action: 'See covered areas',
-    },
-    tooShort: {
-      title: 'Too short to score',
-      message: 'A score needs at least {{distance}} of recorded driving.',
-    },
-    mostlyGaps: {
-      title: 'Too little GPS signal to score',
-      message:
-        'More than half of this trip wasn’t recorded, so we can’t tell which roads you took.',
-    },
+    seeCoverage: 'See covered areas',
   },
   feedback: {
     saferRoute: 'A safer route was {{points}} points lower',

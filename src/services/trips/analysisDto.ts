@@ -20,7 +20,16 @@ export function convertAnalysisToDto(analysis: TripAnalysis): AnalysisDto {
     ...EMPTY_FEEDBACK,
     ...item,
   }));
-  const common = { datasetVersion, feedback, saferAlternative };
+  const common = {
+    motorwayShare: routeScore.motorwayShare,
+    datasetVersion,
+    passes: routeScore.passes.map((pass) => ({
+      ...pass,
+      passedAt: new Date(pass.passedAt).toISOString(),
+    })),
+    feedback,
+    saferAlternative,
+  };
   if (routeScore.status === 'unscored') {
     return {
       ...common,
@@ -29,7 +38,6 @@ export function convertAnalysisToDto(analysis: TripAnalysis): AnalysisDto {
       regionCode: null,
       unscoredReason: routeScore.reason,
       measures: null,
-      passes: [],
     };
   }
 
@@ -48,10 +56,6 @@ export function convertAnalysisToDto(analysis: TripAnalysis): AnalysisDto {
       relativeExposure: routeScore.relativeExposure,
       profile: routeScore.profile,
     },
-    passes: routeScore.passes.map((pass) => ({
-      ...pass,
-      passedAt: new Date(pass.passedAt).toISOString(),
-    })),
   };
 }
 
@@ -86,25 +90,9 @@ function convertDtoToScore(
   feedback: FeedbackItem[],
   distanceM: number,
 ): TrackScore {
-  const { score, band, regionCode, measures } = dto;
-  if (score === null || !band || !regionCode || !measures) {
-    const coverage = dto.feedback.find(
-      ({ kind }) => kind === 'outsideCoverage',
-    );
-    return {
-      status: 'unscored',
-      reason: dto.unscoredReason ?? 'outsideCoverage',
-      distanceM,
-      coveredShare: coverage?.value ?? 0,
-    };
-  }
-
-  return {
-    ...measures,
-    status: 'scored',
-    score,
-    band,
-    regionCode,
+  const { score, band, regionCode, measures, motorwayShare = 0 } = dto;
+  const common = {
+    motorwayShare,
     passes: dto.passes.map((pass) => ({
       ...pass,
       passedAt: Date.parse(pass.passedAt),
@@ -112,5 +100,17 @@ function convertDtoToScore(
     stretches: feedback
       .filter((item) => item.kind === 'highRiskStretch')
       .map(({ startM, endM, roadName }) => ({ startM, endM, roadName })),
+  };
+  if (score !== null && band && regionCode && measures) {
+    return { ...measures, ...common, status: 'scored', score, band, regionCode };
+  }
+
+  const coverage = dto.feedback.find(({ kind }) => kind === 'outsideCoverage');
+  return {
+    ...common,
+    status: 'unscored',
+    reason: dto.unscoredReason ?? 'outsideCoverage',
+    distanceM,
+    coveredShare: coverage?.value ?? 0,
   };
 }

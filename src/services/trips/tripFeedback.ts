@@ -1,4 +1,4 @@
-import type { TrackScore } from '@scoring';
+import { isCoverageInsufficient, type TrackScore } from '@scoring';
 
 import type { FeedbackItem } from './Trip';
 
@@ -11,7 +11,7 @@ export function createFeedback(
   averageScore: number | null,
 ): FeedbackItem[] {
   if (routeScore.status === 'unscored') {
-    return routeScore.reason === 'outsideCoverage'
+    return isCoverageInsufficient(routeScore)
       ? [{ kind: 'outsideCoverage', value: routeScore.coveredShare }]
       : [];
   }

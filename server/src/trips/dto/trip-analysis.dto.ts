@@ -1,4 +1,4 @@
-import { ApiProperty } from '@nestjs/swagger';
+import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
 import { MAX_SCORE, type RiskBand, type UnscoredReason } from '@scoring';
 import { HotspotDto } from '../../hotspots/dto/hotspot.dto';
 
@@ -6,6 +6,7 @@ const RISK_BANDS: RiskBand[] = ['low', 'moderate', 'high'];
 const UNSCORED_REASONS: UnscoredReason[] = [
   'tooShort',
   'outsideCoverage',
+  'omittedMotorway',
   'mostlyGaps',
 ];
 const FEEDBACK_KINDS = [
@@ -102,6 +103,21 @@ export class SaferAlternativeDto {
 
 /** Computed by the client. Stored for sync only; quotes never use it. */
 export class TripAnalysisDto {
+  @ApiPropertyOptional({
+    type: 'integer',
+    minimum: 1,
+    description: 'The version of the score formula; 1 when absent.',
+  })
+  scoringVersion?: number;
+
+  @ApiPropertyOptional({
+    type: Number,
+    minimum: 0,
+    maximum: 1,
+    description: 'The share of the length on motorways that the crash data omits; 0 when absent.',
+  })
+  motorwayShare?: number;
+
   @ApiProperty({
     type: 'integer',
     nullable: true,

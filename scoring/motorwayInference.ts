@@ -1,0 +1,142 @@
+import { MOTORWAY_SEARCH_RADIUS_M, MotorwayIndex, type MotorwayDistances } from './MotorwayIndex';
+import { findLastIndexAtOffset, type MeasuredPath } from './path';
+import { isInRanges, mergeRanges } from './ranges';
+import type { OmittedMotorways, PathRange } from './types';
+
+/*
+ * A street directly under a motorway has the same geometry as the motorway, so
+ * position alone cannot separate them. A vehicle changes between the two only at
+ * a ramp, and a two-state Viterbi search applies that constraint. All costs are
+ * in meters of path that lie exactly on a motorway line.
+ */
+
+const SAMPLE_SPACING_M = 20;
+
+/** At this distance from a line, both states have the same cost. */
+const NEUTRAL_DISTANCE_M = 16;
+
+/** A sample within this distance of an entrance or exit is at that ramp. */
+const RAMP_RADIUS_M = 25;
+
+const RAMP_TRANSITION_COST = 60;
+
+/** Finite, so that a long range along a motorway is detected even if its ramp is not. */
+const OFF_RAMP_TRANSITION_COST = 900;
+
+/** The cost of starting or ending on a motorway. */
+const ENDPOINT_COST = 300;
+
+/** At this speed, 72 km/h, a sample within `MOTORWAY_SEARCH_RADIUS_M` of a line counts as on it. */
+export const MOTORWAY_SPEED_MPS = 20;
+
+/** Ascending, disjoint ranges of a recorded track; both are empty for a planned route. */
+export interface TrackEvidence {
+  gaps: readonly PathRange[];
+  /** The ranges driven at `MOTORWAY_SPEED_MPS` or more. */
+  fastRanges: readonly PathRange[];
+}
+
+/** The costs of one sample. The street state has a cost of 0. */
+interface SampleCosts {
+  motorway: number;
+  entry: number;
+  exit: number;
+}
+
+/** Keyed by object identity, so an `OmittedMotorways` must not be mutated. */
+const motorwayIndexes = new WeakMap<OmittedMotorways, MotorwayIndex>();
+
+/** The parts of `ranges` in which `path` follows one of `motorways`, in ascending order. */
+export function inferMotorwayRanges(
+  path: MeasuredPath,
+  ranges: readonly PathRange[],
+  motorways: OmittedMotorways,
+  evidence: TrackEvidence,
+): PathRange[] {
+  const index = motorwayIndexes.get(motorways) ?? new MotorwayIndex(motorways);
+  motorwayIndexes.set(motorways, index);
+
+  return mergeRanges(ranges).flatMap(({ startM, endM }) => {
+    const sampleCount = Math.ceil((endM - startM) / SAMPLE_SPACING_M);
+    const spacingM = (endM - startM) / sampleCount;
+    const runs = findMotorwayRuns(sampleCount, (sampleIndex) => {
+      const offsetM = startM + (sampleIndex + 0.5) * spacingM;
+      if (isInRanges(offsetM, evidence.gaps)) {
+        return { motorway: 0, entry: ENDPOINT_COST, exit: ENDPOINT_COST };
+      }
+      const isFast = isInRanges(offsetM, evidence.fastRanges);
+      return getSampleCosts(locateOffset(path, offsetM, index), isFast, spacingM);
+    });
+    return runs.map(([firstIndex, endIndex]) => ({
+      startM: startM + firstIndex * spacingM,
+      endM: startM + endIndex * spacingM,
+    }));
+  });
+}
+
+function locateOffset(
+  { vertices }: MeasuredPath,
+  offsetM: number,
+  index: MotorwayIndex,
+): MotorwayDistances | null {
+  const vertexIndex = findLastIndexAtOffset(vertices, offsetM);
+  const from = vertices[vertexIndex];
+  const to = vertices[Math.min(vertexIndex + 1, vertices.length - 1)];
+  const fraction = (offsetM - from.offsetM) / (to.offsetM - from.offsetM);
+  const point = {
+    lat: from.lat + fraction * (to.lat - from.lat),
+    lon: from.lon + fraction * (to.lon - from.lon),
+  };
+  return index.locateSample(point, from, to);
+}
+
+function getSampleCosts(
+  distances: MotorwayDistances | null,
+  isFast: boolean,
+  spacingM: number,
+): SampleCosts {
+  const { lineM = Infinity, entranceM = Infinity, exitM = Infinity } = distances ?? {};
+  const distanceM = isFast && lineM <= MOTORWAY_SEARCH_RADIUS_M ? 0 : lineM;
+  return {
+    // The cap limits the influence of a GPS outlier.
+    motorway: spacingM * Math.min(1, (distanceM / NEUTRAL_DISTANCE_M) ** 2 - 1),
+    entry: getTransitionCost(entranceM),
+    exit: getTransitionCost(exitM),
+  };
+}
+
+function getTransitionCost(rampDistanceM: number): number {
+  return rampDistanceM <= RAMP_RADIUS_M ? RAMP_TRANSITION_COST : OFF_RAMP_TRANSITION_COST;
+}
+
+/** The `[firstIndex, endIndex)` runs of motorway samples in the state sequence of least cost. */
+function findMotorwayRuns(
+  sampleCount: number,
+  getCosts: (sampleIndex: number) => SampleCosts,
+): [number, number][] {
+  const isEntry = new Uint8Array(sampleCount);
+  const isExit = new Uint8Array(sampleCount);
+  let streetCost = 0;
+  let motorwayCost = ENDPOINT_COST;
+  for (let index = 0; index < sampleCount; index++) {
+    const costs = getCosts(index);
+    const entryCost = streetCost + costs.entry;
+    const exitCost = motorwayCost + costs.exit;
+    isEntry[index] = Number(entryCost < motorwayCost);
+    isExit[index] = Number(exitCost < streetCost);
+    motorwayCost = Math.min(motorwayCost, entryCost) + costs.motorway;
+    streetCost = Math.min(streetCost, exitCost);
+  }
+
+  const runs: [number, number][] = [];
+  let endIndex = motorwayCost + ENDPOINT_COST < streetCost ? sampleCount : null;
+  for (let index = sampleCount - 1; index >= 0; index--) {
+    if (endIndex === null) {
+      if (isExit[index]) endIndex = index;
+    } else if (isEntry[index] || index === 0) {
+      runs.push([index, endIndex]);
+      endIndex = null;
+    }
+  }
+  return runs.reverse();
+}
