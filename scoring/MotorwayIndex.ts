@@ -1,5 +1,10 @@
 import { expandBounds, getBounds } from './bounds';
-import { getMetersPerLonDegree, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from './geodesy';
+import {
+  convertPosition,
+  getMetersPerLonDegree,
+  METERS_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+} from './geodesy';
 import { Grid } from './grid';
 import { subdividePath } from './subdivision';
 import type { LatLon, OmittedMotorways } from './types';
@@ -42,7 +47,8 @@ export class MotorwayIndex {
       }
     }
     for (const point of entrances.map(convertPosition)) {
-      for (const cell of this.listCellsNear([point])) cell.entrances.push(point);
+      for (const cell of this.listCellsNear([point]))
+        cell.entrances.push(point);
     }
     for (const point of exits.map(convertPosition)) {
       for (const cell of this.listCellsNear([point])) cell.exits.push(point);
@@ -50,7 +56,11 @@ export class MotorwayIndex {
   }
 
   /** The distances from `point`, which moves in the direction from `from` to `to`; null far from every line. */
-  locateSample(point: LatLon, from: LatLon, to: LatLon): MotorwayDistances | null {
+  locateSample(
+    point: LatLon,
+    from: LatLon,
+    to: LatLon,
+  ): MotorwayDistances | null {
     const cell = this.cells.get(GRID.getCellId(point));
     if (!cell) return null;
 
@@ -63,36 +73,50 @@ export class MotorwayIndex {
       const segmentX = (end.lon - start.lon) * lonScale;
       const segmentY = (end.lat - start.lat) * METERS_PER_DEGREE;
       const lengthM = getNorm(segmentX, segmentY);
-      if (segmentX * headingX + segmentY * headingY <= minProjection * lengthM) continue;
+      if (segmentX * headingX + segmentY * headingY <= minProjection * lengthM)
+        continue;
 
       const x = (point.lon - start.lon) * lonScale;
       const y = (point.lat - start.lat) * METERS_PER_DEGREE;
       const lineFraction = (x * segmentX + y * segmentY) / (lengthM * lengthM);
       const fraction = Math.max(0, Math.min(1, lineFraction));
-      lineM = Math.min(lineM, getNorm(x - fraction * segmentX, y - fraction * segmentY));
+      lineM = Math.min(
+        lineM,
+        getNorm(x - fraction * segmentX, y - fraction * segmentY),
+      );
     }
 
     const getNearestM = (targets: LatLon[]): number =>
       targets.reduce(
         (nearestM, { lat, lon }) =>
-          Math.min(nearestM, getNorm((lon - point.lon) * lonScale, (lat - point.lat) * METERS_PER_DEGREE)),
+          Math.min(
+            nearestM,
+            getNorm(
+              (lon - point.lon) * lonScale,
+              (lat - point.lat) * METERS_PER_DEGREE,
+            ),
+          ),
         Infinity,
       );
-    return { lineM, entranceM: getNearestM(cell.entrances), exitM: getNearestM(cell.exits) };
+    return {
+      lineM,
+      entranceM: getNearestM(cell.entrances),
+      exitM: getNearestM(cell.exits),
+    };
   }
 
   private listCellsNear(points: LatLon[]): Cell[] {
     const bounds = expandBounds(getBounds(points), MOTORWAY_SEARCH_RADIUS_M);
     return GRID.listCellIds(bounds).map((cellId) => {
-      const cell = this.cells.get(cellId) ?? { segments: [], entrances: [], exits: [] };
+      const cell = this.cells.get(cellId) ?? {
+        segments: [],
+        entrances: [],
+        exits: [],
+      };
       this.cells.set(cellId, cell);
       return cell;
     });
   }
-}
-
-function convertPosition([lon, lat]: number[]): LatLon {
-  return { lat, lon };
 }
 
 function getNorm(x: number, y: number): number {

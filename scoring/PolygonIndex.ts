@@ -1,4 +1,4 @@
-import type { Vertex } from './geodesy';
+import { convertPosition, type Vertex } from './geodesy';
 import type { MeasuredPath } from './path';
 import type { CoveragePolygon, LatLon } from './types';
 
@@ -107,7 +107,7 @@ export class PolygonIndex {
 }
 
 function listRingEdges(ring: number[][], isHole: boolean): Edge[] {
-  const points = ring.map(([lon, lat]) => ({ lat, lon }));
+  const points = ring.map(convertPosition);
   const northwardWinding = isCounterClockwise(points) === isHole ? -1 : 1;
   return points.map((start, index) => {
     const end = points[(index + 1) % points.length];

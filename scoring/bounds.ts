@@ -1,5 +1,9 @@
-import { getMetersPerLonDegree, METERS_PER_DEGREE } from './geodesy';
-import type { Bounds, LatLon } from './types';
+import {
+  convertPosition,
+  getMetersPerLonDegree,
+  METERS_PER_DEGREE,
+} from './geodesy';
+import type { Bounds, CoveragePolygon, LatLon } from './types';
 
 export function getBounds(points: readonly LatLon[]): Bounds {
   const bounds = { south: 90, west: 180, north: -90, east: -180 };
@@ -10,6 +14,12 @@ export function getBounds(points: readonly LatLon[]): Bounds {
     bounds.east = Math.max(bounds.east, lon);
   }
   return bounds;
+}
+
+export function getPolygonBounds({ coordinates }: CoveragePolygon): Bounds {
+  return getBounds(
+    coordinates.flatMap(([shell]) => shell.map(convertPosition)),
+  );
 }
 
 export function getBoundsCenter(points: readonly LatLon[]): LatLon {

@@ -46,7 +46,9 @@ export function listRangesByPolygon(
     const endM = boundariesM[index];
     if (startM === endM) continue;
     const midpoint = getPointAtOffset(path, (startM + endM) / 2);
-    const polygonIndex = indexes.findIndex((item) => item.containsPoint(midpoint));
+    const polygonIndex = indexes.findIndex((item) =>
+      item.containsPoint(midpoint),
+    );
     if (polygonIndex >= 0) rangesByPolygon[polygonIndex].push({ startM, endM });
   }
   return rangesByPolygon;

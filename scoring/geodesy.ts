@@ -22,6 +22,11 @@ export interface Vertex extends LatLon {
   offsetM: number;
 }
 
+/** Converts a GeoJSON position, `[lon, lat]`. */
+export function convertPosition([lon, lat]: number[]): LatLon {
+  return { lat, lon };
+}
+
 export function createVertex({ lat, lon }: LatLon): Vertex {
   const latRad = lat * RADIANS_PER_DEGREE;
   const lonRad = lon * RADIANS_PER_DEGREE;

@@ -1,5 +1,15 @@
-export { expandBounds, getBounds, getBoundsCenter, hasOverlap } from './bounds';
-export { getCoveredLengthM, getRegionOutline, isPointCovered } from './coverage';
+export {
+  expandBounds,
+  getBounds,
+  getBoundsCenter,
+  getPolygonBounds,
+  hasOverlap,
+} from './bounds';
+export {
+  getCoveredLengthM,
+  getRegionOutline,
+  isPointCovered,
+} from './coverage';
 export {
   getHotspotWeight,
   getRiskBand,
@@ -10,6 +20,7 @@ export {
   SEVERITY_WEIGHTS,
 } from './formula';
 export {
+  convertPosition,
   getAxisAngleDeg,
   getBearingDeg,
   getDestinationPoint,
@@ -37,6 +48,7 @@ export {
   type MeasuredPath,
 } from './path';
 export { PATTERN_KINDS, type PatternKind } from './patternKinds';
+export { rescoreTrack } from './rescoreTrack';
 export {
   findSaferChoiceIndex,
   isCoverageInsufficient,

@@ -45,7 +45,11 @@ describe('findMatchingHotspots', () => {
   });
 
   it('returns both passes of a there-and-back route', () => {
-    const route = createRoute([[0, 1000], [90, 20], [180, 1000]]);
+    const route = createRoute([
+      [0, 1000],
+      [90, 20],
+      [180, 1000],
+    ]);
     const hotspot = createHotspotNearRoute(route, { alongM: 300, offsetM: 20 });
 
     expect(findMatchingHotspots(route, [hotspot])).toEqual([
@@ -57,15 +61,28 @@ describe('findMatchingHotspots', () => {
   it.each([
     [100, 1],
     [100.1, 2],
-  ])('for a U-turn %d m beyond the hotspot returns %d passes', (distanceM, expectedCount) => {
-    const route = createRoute([[0, 500 + distanceM], [180, 500 + distanceM]]);
-    const hotspot = createHotspotNearRoute(route, { alongM: 500 });
+  ])(
+    'for a U-turn %d m beyond the hotspot returns %d passes',
+    (distanceM, expectedCount) => {
+      const route = createRoute([
+        [0, 500 + distanceM],
+        [180, 500 + distanceM],
+      ]);
+      const hotspot = createHotspotNearRoute(route, { alongM: 500 });
 
-    expect(findMatchingHotspots(route, [hotspot])).toHaveLength(expectedCount);
-  });
+      expect(findMatchingHotspots(route, [hotspot])).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
 
   it('returns one pass for 50 laps that stay within 100 m', () => {
-    const lap = [[0, 60], [90, 60], [180, 60], [270, 60]] as const;
+    const lap = [
+      [0, 60],
+      [90, 60],
+      [180, 60],
+      [270, 60],
+    ] as const;
     const route = createRoute(Array(50).fill(lap).flat());
 
     expect(findMatchingHotspots(route, [createHotspot()])).toHaveLength(1);
@@ -77,12 +94,17 @@ describe('findMatchingHotspots', () => {
     [60, 0],
     [70, 1],
     [135, 1],
-  ])('with motorwayAxisDeg 45 and a bearing of %d returns %d passes', (bearingDeg, expectedCount) => {
-    const route = createStraightRoute({ bearingDeg });
-    const hotspot = createHotspotNearRoute(route, { motorwayAxisDeg: 45 });
+  ])(
+    'with motorwayAxisDeg 45 and a bearing of %d returns %d passes',
+    (bearingDeg, expectedCount) => {
+      const route = createStraightRoute({ bearingDeg });
+      const hotspot = createHotspotNearRoute(route, { motorwayAxisDeg: 45 });
 
-    expect(findMatchingHotspots(route, [hotspot])).toHaveLength(expectedCount);
-  });
+      expect(findMatchingHotspots(route, [hotspot])).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
 
   it('locates a pass at the closest approach among short segments', () => {
     const route = createRoute(Array(100).fill([0, 5]));

@@ -38,7 +38,11 @@ const REGION = createRegion({
 function createRouteAlong(startM: number, endM: number, approachM = 300) {
   const [start] = slicePath(MOTORWAY, startM, endM);
   return createRoute(
-    [[90, approachM], [0, endM - startM], [90, approachM]],
+    [
+      [90, approachM],
+      [0, endM - startM],
+      [90, approachM],
+    ],
     getDestinationPoint(start, 270, approachM),
   );
 }
@@ -78,16 +82,23 @@ describe('scoreTrack in a region with omittedMotorways', () => {
   it.each([
     [12, 'scored'],
     [28, 'unscored'],
-  ])('at 35 m from the motorway and %d m/s returns status %s', (speedMps, expectedStatus) => {
-    const route = MOTORWAY.map((point) => getDestinationPoint(point, 90, 35));
+  ])(
+    'at 35 m from the motorway and %d m/s returns status %s',
+    (speedMps, expectedStatus) => {
+      const route = MOTORWAY.map((point) => getDestinationPoint(point, 90, 35));
 
-    expect(scoreTrack(createTrack(route, { speedMps }), [REGION]).status).toBe(expectedStatus);
-  });
+      expect(
+        scoreTrack(createTrack(route, { speedMps }), [REGION]).status,
+      ).toBe(expectedStatus);
+    },
+  );
 
   it('returns omittedMotorway for a track that starts and ends between the ramps', () => {
     const track = createTrack(slicePath(MOTORWAY, 1000, 2200));
 
-    expect(scoreTrack(track, [REGION])).toMatchObject({ reason: 'omittedMotorway' });
+    expect(scoreTrack(track, [REGION])).toMatchObject({
+      reason: 'omittedMotorway',
+    });
   });
 
   it('includes a gap and a 60 m outlier in the motorway range', () => {
@@ -101,14 +112,18 @@ describe('scoreTrack in a region with omittedMotorways', () => {
 
 describe('scorePlannedRoute in a region with omittedMotorways', () => {
   it('scores a route along the motorway line when motorwayRanges is empty', () => {
-    expect(scorePlannedRoute(createRouteAlong(0, 4000), [REGION], [])).toMatchObject({
+    expect(
+      scorePlannedRoute(createRouteAlong(0, 4000), [REGION], []),
+    ).toMatchObject({
       status: 'scored',
       passes: [{ hotspot: CROSSING_HOTSPOT }],
     });
   });
 
   it('infers the ranges when motorwayRanges is absent', () => {
-    expect(scorePlannedRoute(createRouteAlong(0, 4000), [REGION])).toMatchObject({
+    expect(
+      scorePlannedRoute(createRouteAlong(0, 4000), [REGION]),
+    ).toMatchObject({
       reason: 'omittedMotorway',
     });
   });
@@ -122,16 +137,26 @@ describe('scorePlannedRoute in a region with omittedMotorways', () => {
   it.each([
     [2000, { status: 'scored', coveredShare: expect.closeTo(0.8) }],
     [1990, { status: 'unscored', reason: 'omittedMotorway' }],
-  ])('with 1 km on the motorway between two streets of %d m returns %j', (approachM, expected) => {
-    const route = createRouteAlong(0, 1000, approachM);
+  ])(
+    'with 1 km on the motorway between two streets of %d m returns %j',
+    (approachM, expected) => {
+      const route = createRouteAlong(0, 1000, approachM);
 
-    expect(scorePlannedRoute(route, [REGION], [{ startIndex: 1, endIndex: 2 }])).toMatchObject(expected);
-  });
+      expect(
+        scorePlannedRoute(route, [REGION], [{ startIndex: 1, endIndex: 2 }]),
+      ).toMatchObject(expected);
+    },
+  );
 
   it('returns outsideCoverage when a motorway route ends outside the outline', () => {
-    const route = [...MOTORWAY, { ...TEST_ORIGIN, lat: TEST_ORIGIN.lat + 1.01 }];
+    const route = [
+      ...MOTORWAY,
+      { ...TEST_ORIGIN, lat: TEST_ORIGIN.lat + 1.01 },
+    ];
 
-    expect(scorePlannedRoute(route, [REGION], [{ startIndex: 0, endIndex: 2 }])).toMatchObject({
+    expect(
+      scorePlannedRoute(route, [REGION], [{ startIndex: 0, endIndex: 2 }]),
+    ).toMatchObject({
       reason: 'outsideCoverage',
     });
   });
@@ -140,5 +165,8 @@ describe('scorePlannedRoute in a region with omittedMotorways', () => {
 it('keeps the corridor uncovered in a region without omittedMotorways', () => {
   const region = createRegion({ coveragePolygon: COVERAGE_POLYGON });
 
-  expect(scoreRoute(MOTORWAY, [region])).toMatchObject({ status: 'unscored', coveredShare: expect.closeTo(0) });
+  expect(scoreRoute(MOTORWAY, [region])).toMatchObject({
+    status: 'unscored',
+    coveredShare: expect.closeTo(0),
+  });
 });

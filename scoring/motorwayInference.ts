@@ -1,7 +1,11 @@
-import { MOTORWAY_SEARCH_RADIUS_M, MotorwayIndex, type MotorwayDistances } from './MotorwayIndex';
+import {
+  MOTORWAY_SEARCH_RADIUS_M,
+  MotorwayIndex,
+  type MotorwayDistances,
+} from './MotorwayIndex';
 import { findLastIndexAtOffset, type MeasuredPath } from './path';
 import { isInRanges, mergeRanges } from './ranges';
-import type { OmittedMotorways, PathRange } from './types';
+import type { LatLon, OmittedMotorways, PathRange } from './types';
 
 /*
  * A street directly under a motorway has the same geometry as the motorway, so
@@ -14,6 +18,9 @@ const SAMPLE_SPACING_M = 20;
 
 /** At this distance from a line, both states have the same cost. */
 const NEUTRAL_DISTANCE_M = 16;
+
+/** The cost of the motorway state beyond `MOTORWAY_SEARCH_RADIUS_M` of every line. */
+const DISTANT_COST_PER_METER = 4;
 
 /** A sample within this distance of an entrance or exit is at that ramp. */
 const RAMP_RADIUS_M = 25;
@@ -43,6 +50,12 @@ interface SampleCosts {
   exit: number;
 }
 
+const GAP_COSTS: SampleCosts = {
+  motorway: 0,
+  entry: ENDPOINT_COST,
+  exit: ENDPOINT_COST,
+};
+
 /** Keyed by object identity, so an `OmittedMotorways` must not be mutated. */
 const motorwayIndexes = new WeakMap<OmittedMotorways, MotorwayIndex>();
 
@@ -59,13 +72,23 @@ export function inferMotorwayRanges(
   return mergeRanges(ranges).flatMap(({ startM, endM }) => {
     const sampleCount = Math.ceil((endM - startM) / SAMPLE_SPACING_M);
     const spacingM = (endM - startM) / sampleCount;
+    const getOffsetM = (sampleIndex: number): number =>
+      startM + (sampleIndex + 0.5) * spacingM;
+    let [previous, current] = [-1, 0].map((sampleIndex) =>
+      interpolateLinearly(path, getOffsetM(sampleIndex)),
+    );
     const runs = findMotorwayRuns(sampleCount, (sampleIndex) => {
-      const offsetM = startM + (sampleIndex + 0.5) * spacingM;
-      if (isInRanges(offsetM, evidence.gaps)) {
-        return { motorway: 0, entry: ENDPOINT_COST, exit: ENDPOINT_COST };
-      }
-      const isFast = isInRanges(offsetM, evidence.fastRanges);
-      return getSampleCosts(locateOffset(path, offsetM, index), isFast, spacingM);
+      const next = interpolateLinearly(path, getOffsetM(sampleIndex + 1));
+      const distances = index.locateSample(current, previous, next);
+      [previous, current] = [current, next];
+      const offsetM = getOffsetM(sampleIndex);
+      return isInRanges(offsetM, evidence.gaps)
+        ? GAP_COSTS
+        : getSampleCosts(
+            distances,
+            isInRanges(offsetM, evidence.fastRanges),
+            spacingM,
+          );
     });
     return runs.map(([firstIndex, endIndex]) => ({
       startM: startM + firstIndex * spacingM,
@@ -74,20 +97,22 @@ export function inferMotorwayRanges(
   });
 }
 
-function locateOffset(
+/** Faster than `getPointAtOffset`, and within centimeters of it. Extrapolates beyond the ends. */
+function interpolateLinearly(
   { vertices }: MeasuredPath,
   offsetM: number,
-  index: MotorwayIndex,
-): MotorwayDistances | null {
-  const vertexIndex = findLastIndexAtOffset(vertices, offsetM);
-  const from = vertices[vertexIndex];
-  const to = vertices[Math.min(vertexIndex + 1, vertices.length - 1)];
+): LatLon {
+  const index = Math.min(
+    findLastIndexAtOffset(vertices, offsetM),
+    vertices.length - 2,
+  );
+  const from = vertices[index];
+  const to = vertices[index + 1];
   const fraction = (offsetM - from.offsetM) / (to.offsetM - from.offsetM);
-  const point = {
+  return {
     lat: from.lat + fraction * (to.lat - from.lat),
     lon: from.lon + fraction * (to.lon - from.lon),
   };
-  return index.locateSample(point, from, to);
 }
 
 function getSampleCosts(
@@ -95,21 +120,32 @@ function getSampleCosts(
   isFast: boolean,
   spacingM: number,
 ): SampleCosts {
-  const { lineM = Infinity, entranceM = Infinity, exitM = Infinity } = distances ?? {};
+  const {
+    lineM = Infinity,
+    entranceM = Infinity,
+    exitM = Infinity,
+  } = distances ?? {};
   const distanceM = isFast && lineM <= MOTORWAY_SEARCH_RADIUS_M ? 0 : lineM;
   return {
-    // The cap limits the influence of a GPS outlier.
-    motorway: spacingM * Math.min(1, (distanceM / NEUTRAL_DISTANCE_M) ** 2 - 1),
+    motorway: spacingM * getCostPerMeter(distanceM),
     entry: getTransitionCost(entranceM),
     exit: getTransitionCost(exitM),
   };
 }
 
-function getTransitionCost(rampDistanceM: number): number {
-  return rampDistanceM <= RAMP_RADIUS_M ? RAMP_TRANSITION_COST : OFF_RAMP_TRANSITION_COST;
+function getCostPerMeter(distanceM: number): number {
+  if (distanceM > MOTORWAY_SEARCH_RADIUS_M) return DISTANT_COST_PER_METER;
+  // The cap of 1 limits the influence of GPS outliers.
+  return Math.min(1, (distanceM / NEUTRAL_DISTANCE_M) ** 2 - 1);
 }
 
-/** The `[firstIndex, endIndex)` runs of motorway samples in the state sequence of least cost. */
+function getTransitionCost(rampDistanceM: number): number {
+  return rampDistanceM <= RAMP_RADIUS_M
+    ? RAMP_TRANSITION_COST
+    : OFF_RAMP_TRANSITION_COST;
+}
+
+/** The `[firstIndex, endIndex)` runs of motorway samples in the state sequence of least cost. Calls `getCosts` in index order. */
 function findMotorwayRuns(
   sampleCount: number,
   getCosts: (sampleIndex: number) => SampleCosts,

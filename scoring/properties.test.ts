@@ -85,17 +85,23 @@ const scenarios = routes.chain((route) => {
     .array(hotspot, { minLength: 20, maxLength: 40 })
     .map((hotspots) => ({
       route,
-      hotspots: hotspots.filter(
-        (item) => route.slice(1).every((end, index) =>
-          Math.abs(getReferenceDistanceM(item, [route[index], end]) - 30) >
-          BOUNDARY_TOLERANCE_M),
+      hotspots: hotspots.filter((item) =>
+        route
+          .slice(1)
+          .every(
+            (end, index) =>
+              Math.abs(getReferenceDistanceM(item, [route[index], end]) - 30) >
+              BOUNDARY_TOLERANCE_M,
+          ),
       ),
     }));
 });
 
 /** Repeats each hotspot once per pass. */
 function listReferenceMatches(route: LatLon[], hotspots: Hotspot[]): Hotspot[] {
-  return hotspots.flatMap((item) => Array(countReferencePasses(item, route)).fill(item));
+  return hotspots.flatMap((item) =>
+    Array(countReferencePasses(item, route)).fill(item),
+  );
 }
 
 function scoreWorldwide(route: LatLon[], hotspots: Hotspot[]) {

@@ -7,7 +7,9 @@ export function getRangesLengthM(ranges: readonly PathRange[]): number {
 /** The union of `ranges`, as disjoint ranges in ascending order. */
 export function mergeRanges(ranges: readonly PathRange[]): PathRange[] {
   const merged: PathRange[] = [];
-  for (const { startM, endM } of [...ranges].sort((a, b) => a.startM - b.startM)) {
+  for (const { startM, endM } of [...ranges].sort(
+    (a, b) => a.startM - b.startM,
+  )) {
     const previous: PathRange | undefined = merged[merged.length - 1];
     if (previous && startM <= previous.endM) {
       previous.endM = Math.max(previous.endM, endM);
@@ -37,7 +39,10 @@ export function intersectRanges(
 }
 
 /** A binary search; `ranges` must be disjoint and ascending. Their ends are exclusive. */
-export function isInRanges(offsetM: number, ranges: readonly PathRange[]): boolean {
+export function isInRanges(
+  offsetM: number,
+  ranges: readonly PathRange[],
+): boolean {
   let low = 0;
   let high = ranges.length - 1;
   while (low <= high) {

@@ -83,9 +83,9 @@ describe('scoreRoute', () => {
         reason: 'tooShort',
         distanceM: 0,
         coveredShare: 0,
-      motorwayShare: 0,
-      passes: [],
-      stretches: [],
+        motorwayShare: 0,
+        passes: [],
+        stretches: [],
       });
     },
   );

@@ -1,5 +1,14 @@
-import { getRegionOutline, isPointCovered, listRangesByPolygon } from './coverage';
-import { getRiskBand, getScore, getTotalWeight, RATIO_TOLERANCE } from './formula';
+import {
+  getRegionOutline,
+  isPointCovered,
+  listRangesByPolygon,
+} from './coverage';
+import {
+  getRiskBand,
+  getScore,
+  getTotalWeight,
+  RATIO_TOLERANCE,
+} from './formula';
 import { METERS_PER_KM } from './geodesy';
 import { LENGTH_TOLERANCE_M, matchHotspots } from './matching';
 import { inferMotorwayRanges, type TrackEvidence } from './motorwayInference';
@@ -14,7 +23,11 @@ import type {
   ScoringRegion,
   UnscoredReason,
 } from './types';
-import { buildRiskProfile, findRiskStretches, type RelativePass } from './windows';
+import {
+  buildRiskProfile,
+  findRiskStretches,
+  type RelativePass,
+} from './windows';
 
 /** Increases with each change of the formula, which makes stored trip scores stale. */
 export const SCORING_VERSION = 2;
@@ -111,7 +124,10 @@ export function scorePath(
   const motorwayM = getRangesLengthM(motorwayRanges);
   const coveredM = shares.reduce((sum, share) => sum + share.coveredM, 0);
   const gapM = getRangesLengthM(gaps);
-  const reason = findUnscoredReason({ distanceM, coveredM, motorwayM, gapM }, hasUncoveredEnd);
+  const reason = findUnscoredReason(
+    { distanceM, coveredM, motorwayM, gapM },
+    hasUncoveredEnd,
+  );
 
   const passes = matchHotspots(
     path,
@@ -133,7 +149,8 @@ export function scorePath(
   const observedKm = (distanceM - gapM) / METERS_PER_KM;
   const totalWeight = getTotalWeight(passes);
   const relativeExposure =
-    relativePasses.reduce((sum, pass) => sum + pass.relativeWeight, 0) / observedKm;
+    relativePasses.reduce((sum, pass) => sum + pass.relativeWeight, 0) /
+    observedKm;
   const score = getScore(relativeExposure);
   return {
     status: 'scored',
@@ -175,12 +192,16 @@ function measureRegionShares(
     if (!omittedMotorways || ranges.length === 0) return [];
     return knownRanges
       ? intersectRanges(ranges, knownRanges)
-      : inferMotorwayRanges(path, ranges, omittedMotorways, { gaps, fastRanges });
+      : inferMotorwayRanges(path, ranges, omittedMotorways, {
+          gaps,
+          fastRanges,
+        });
   };
   return listRangesByPolygon(path, regions.map(getRegionOutline))
     .map((ranges, index) => {
       const motorwayRanges = listMotorwayRanges(regions[index], ranges);
-      const coveredM = getRangesLengthM(ranges) - getRangesLengthM(motorwayRanges);
+      const coveredM =
+        getRangesLengthM(ranges) - getRangesLengthM(motorwayRanges);
       return { region: regions[index], coveredM, motorwayRanges };
     })
     .sort((a, b) => b.coveredM - a.coveredM);

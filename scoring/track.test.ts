@@ -186,7 +186,8 @@ describe('scoreTrack', () => {
     });
 
     const scores = [outbound, [...outbound, ...inbound]].map(
-      (track) => requireScored(scoreTrack(track, [createRegion({ hotspots })])).score,
+      (track) =>
+        requireScored(scoreTrack(track, [createRegion({ hotspots })])).score,
     );
 
     expect(scores).toEqual([75, 75]);

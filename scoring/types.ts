@@ -111,7 +111,8 @@ export interface RiskStretch extends PathRange {
   roadName: string | null;
 }
 
-export type UnscoredReason = 'tooShort' | 'outsideCoverage' | 'omittedMotorway' | 'mostlyGaps';
+export type UnscoredReason =
+  'tooShort' | 'outsideCoverage' | 'omittedMotorway' | 'mostlyGaps';
 
 interface RouteMeasures {
   distanceM: number;

@@ -1,4 +1,10 @@
-import { isCoverageInsufficient, listDistinctPasses, type RiskBand, type RouteScore, type UnscoredReason } from '@scoring';
+import {
+  isCoverageInsufficient,
+  listDistinctPasses,
+  type RiskBand,
+  type RouteScore,
+  type UnscoredReason,
+} from '@scoring';
 
 const SIGNIFICANT_DIGITS = 10;
 
@@ -18,7 +24,9 @@ export interface RouteReport {
 /** The measures of an unscored route are null, because 0 means a route without crashes. */
 export function buildRouteReport(result: RouteScore): RouteReport {
   const distanceM = Math.round(result.distanceM);
-  const hotspotIds = listDistinctPasses(result.passes).map(({ hotspot }) => hotspot.id);
+  const hotspotIds = listDistinctPasses(result.passes).map(
+    ({ hotspot }) => hotspot.id,
+  );
   if (result.status === 'unscored') {
     return {
       status: result.status,
@@ -29,8 +37,7 @@ export function buildRouteReport(result: RouteScore): RouteReport {
       totalWeight: null,
       exposure: null,
       hotspotIds,
-      feedbackKinds:
-        isCoverageInsufficient(result) ? ['outsideCoverage'] : [],
+      feedbackKinds: isCoverageInsufficient(result) ? ['outsideCoverage'] : [],
     };
   }
   return {

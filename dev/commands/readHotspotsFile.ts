@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { REGION_CODES, type RegionCode } from '@rules/regions';
 import { getHotspotWeight, type ScoringRegion } from '@scoring';
-import { AREA_SCHEMA } from '@server/geometry/geojson-schemas';
+import { AREA_SCHEMA, POSITION_SCHEMA } from '@server/geometry/geojson-schemas';
 import { HOTSPOT_SCHEMA } from '@server/hotspots/hotspot-schema';
 
 import { readJsonFile } from './readJsonFile';
@@ -14,6 +14,14 @@ const REGION_SCHEMA = z
     regionCode: z.enum(REGION_CODES),
     eRef: z.number().positive(),
     coveragePolygon: AREA_SCHEMA,
+    omittedMotorways: z
+      .object({
+        outline: AREA_SCHEMA,
+        lines: z.array(z.array(POSITION_SCHEMA)),
+        entrances: z.array(POSITION_SCHEMA),
+        exits: z.array(POSITION_SCHEMA),
+      })
+      .nullish(),
     hotspots: createUniqueArraySchema(
       HOTSPOT_SCHEMA.extend({ regionCode: z.string().optional() }),
       'id',

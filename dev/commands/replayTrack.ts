@@ -39,7 +39,9 @@ function buildTripReport(trip: TripDetail): object {
     endedAt: new Date(trip.endedAt).toISOString(),
     distanceM: trip.distanceM,
     durationS: trip.durationS,
-    hotspotIds: listDistinctPasses(routeScore?.passes ?? []).map(({ hotspot }) => hotspot.id),
+    hotspotIds: listDistinctPasses(routeScore?.passes ?? []).map(
+      ({ hotspot }) => hotspot.id,
+    ),
     trackPoints: trip.points.map((point) => ({
       ...point,
       ts: new Date(point.ts).toISOString(),

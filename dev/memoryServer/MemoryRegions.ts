@@ -21,7 +21,13 @@ const SAMPLE_SOURCE: ApiSchemas['CrashSourceDto'] = {
   coversWholeRegion: true,
 };
 
-interface Dataset extends ScoringRegion {
+export interface MemoryRegion extends ScoringRegion {
+  source?: Partial<ApiSchemas['CrashSourceDto']>;
+  areaNames?: string[];
+  cityNames?: string[];
+}
+
+interface Dataset extends MemoryRegion {
   datasetVersion: string;
   importedAt: string;
 }
@@ -44,7 +50,7 @@ export class MemoryRegions {
   };
 
   /** Replaces the region's data under a new dataset version, as an import does. */
-  addRegion(region: ScoringRegion): void {
+  addRegion(region: MemoryRegion): void {
     this.datasets.set(region.regionCode, {
       ...region,
       datasetVersion: `v${++this.importCount}`,
@@ -60,10 +66,13 @@ export class MemoryRegions {
       country: getRegionCountry(regionCode),
       datasetVersion: dataset?.datasetVersion ?? null,
       coveragePolygon: dataset?.coveragePolygon ?? null,
+      omittedMotorways: dataset?.omittedMotorways ?? null,
+      areaNames: dataset?.areaNames ?? [],
+      cityNames: dataset?.cityNames ?? [],
       eRef: dataset?.eRef ?? null,
       hotspotCount: dataset?.hotspots.length ?? 0,
       downloadBytes: dataset ? JSON.stringify(dataset.hotspots).length : 0,
-      source: dataset ? SAMPLE_SOURCE : null,
+      source: dataset ? { ...SAMPLE_SOURCE, ...dataset.source } : null,
       importedAt: dataset?.importedAt ?? null,
     };
   }

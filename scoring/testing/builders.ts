@@ -110,7 +110,9 @@ export function createRegion(
 }
 
 /** A motorway along `line`, with an entrance at its start and an exit at its end, in the default box. */
-export function createOmittedMotorways(line: readonly LatLon[]): OmittedMotorways {
+export function createOmittedMotorways(
+  line: readonly LatLon[],
+): OmittedMotorways {
   const positions = line.map(({ lat, lon }) => [lon, lat]);
   return {
     outline: createBoxPolygon(),

@@ -53,11 +53,17 @@ export function getReferenceDistanceM(
 }
 
 /** Counts the passes of `point` with a state machine over every segment of `route`. */
-export function countReferencePasses(point: LatLon, route: readonly LatLon[]): number {
+export function countReferencePasses(
+  point: LatLon,
+  route: readonly LatLon[],
+): number {
   let passCount = 0;
   let isInPass = false;
   route.slice(1).forEach((end, index) => {
-    if (!isInPass && RADIUS_M * getSegmentAngle(point, route[index], end) <= 30) {
+    if (
+      !isInPass &&
+      RADIUS_M * getSegmentAngle(point, route[index], end) <= 30
+    ) {
       passCount++;
       isInPass = true;
     }

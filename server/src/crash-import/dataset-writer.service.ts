@@ -88,11 +88,17 @@ function paginateByCell(hotspots: Hotspot[]): Hotspot[][] {
 
 /** `datasetVersion` is a content hash, so reimporting identical data does not invalidate client caches. */
 function getFingerprint(
-  { regionCode, eRef, coveragePolygon, source }: NewDataset,
+  { regionCode, eRef, coveragePolygon, omittedMotorways, source }: NewDataset,
   pages: Hotspot[][],
 ): DatasetFingerprint {
   const hash = createHash('sha256').update(
-    JSON.stringify([regionCode, eRef, coveragePolygon, source]),
+    JSON.stringify([
+      regionCode,
+      eRef,
+      coveragePolygon,
+      omittedMotorways,
+      source,
+    ]),
   );
   let downloadBytes = 0;
   let compressionRatio = 1;

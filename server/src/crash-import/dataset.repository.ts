@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { getCellId, type Hotspot } from '@scoring';
+import { getCellId, getRegionOutline, type Hotspot } from '@scoring';
 import type { Queryable } from '../database/database.service';
 import type { RegionDataset } from '../regions/region-dataset';
 import { formatBox } from '../geometry/bounds';
@@ -12,24 +12,24 @@ export class DatasetRepository {
     transaction: Queryable,
     dataset: Omit<RegionDataset, 'importedAt'>,
   ): Promise<void> {
-    const { regionCode, coveragePolygon, source } = dataset;
+    const { regionCode, coveragePolygon, omittedMotorways, source } = dataset;
     await transaction.query(
       `INSERT INTO region_datasets (
          region_code, dataset_version, e_ref, coverage_polygon, coverage_bounds, hotspot_count,
          download_bytes, source_name, attribution, first_year, last_year, severity_detail,
-         omits_motorways, covers_whole_region)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
+         omits_motorways, covers_whole_region, omitted_motorways)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
        ON CONFLICT (region_code) DO UPDATE SET
          dataset_version = $2, e_ref = $3, coverage_polygon = $4, coverage_bounds = $5,
          hotspot_count = $6, download_bytes = $7, source_name = $8, attribution = $9,
          first_year = $10, last_year = $11, severity_detail = $12, omits_motorways = $13,
-         covers_whole_region = $14, imported_at = now()`,
+         covers_whole_region = $14, omitted_motorways = $15, imported_at = now()`,
       [
         regionCode,
         dataset.datasetVersion,
         dataset.eRef,
         JSON.stringify(coveragePolygon),
-        formatBox(getPolygonBounds(coveragePolygon)),
+        formatBox(getPolygonBounds(getRegionOutline(dataset))),
         dataset.hotspotCount,
         dataset.downloadBytes,
         source.name,
@@ -39,6 +39,7 @@ export class DatasetRepository {
         source.severityDetail,
         source.omitsMotorways,
         source.coversWholeRegion,
+        omittedMotorways ? JSON.stringify(omittedMotorways) : null,
       ],
     );
     await transaction.query('DELETE FROM hotspots WHERE region_code = $1', [
@@ -59,11 +60,11 @@ export class DatasetRepository {
     await transaction.query(
       `INSERT INTO hotspots (
          region_code, row_index, id, cell_id, lat, lon, fatal, serious, slight, period_years,
-         weight, road_names, patterns)
+         weight, road_names, patterns, motorway_axis_deg)
        SELECT * FROM json_to_recordset($1) AS hotspot (
          "regionCode" text, "rowIndex" int, id text, "cellId" int, lat float8, lon float8,
          fatal int, serious int, slight int, "periodYears" int, weight float8, "roadNames" text[],
-         patterns json)`,
+         patterns json, "motorwayAxisDeg" int)`,
       [JSON.stringify(rows)],
     );
   }

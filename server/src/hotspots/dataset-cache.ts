@@ -39,14 +39,23 @@ export class DatasetCache {
     const hotspots = cellIds.flatMap((id) => this.hotspotsByCellId.get(id)!);
     return this.coverages
       .filter((coverage) => hasOverlap(coverage.bounds, bounds))
-      .map(({ regionCode, datasetVersion, eRef, coveragePolygon }) => ({
-        regionCode,
-        datasetVersion,
-        eRef,
-        coveragePolygon,
-        hotspots: hotspots.filter(
-          (hotspot) => hotspot.regionCode === regionCode,
-        ),
-      }));
+      .map(
+        ({
+          regionCode,
+          datasetVersion,
+          eRef,
+          coveragePolygon,
+          omittedMotorways,
+        }) => ({
+          regionCode,
+          datasetVersion,
+          eRef,
+          coveragePolygon,
+          omittedMotorways,
+          hotspots: hotspots.filter(
+            (hotspot) => hotspot.regionCode === regionCode,
+          ),
+        }),
+      );
   }
 }

@@ -33,4 +33,5 @@ export const HOTSPOT_SCHEMA = z.object({
     )
     .max(PATTERN_KINDS.length)
     .optional(),
+  motorwayAxisDeg: z.int().min(0).max(179).optional(),
 });

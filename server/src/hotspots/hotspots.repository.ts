@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { RegionCode } from '@rules/regions';
-import type { Bounds, Hotspot, ScoringRegion } from '@scoring';
+import type { Bounds, Hotspot, RegionArea, ScoringRegion } from '@scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
 
 export interface VersionedRegion extends ScoringRegion {
@@ -8,7 +8,7 @@ export interface VersionedRegion extends ScoringRegion {
   datasetVersion: string;
 }
 
-interface HotspotRange extends Omit<VersionedRegion, 'coveragePolygon'> {
+interface HotspotRange extends Omit<VersionedRegion, keyof RegionArea> {
   hotspotCount: number;
 }
 
@@ -28,9 +28,12 @@ const FINGERPRINT_COLUMN = `(
 
 const DATASET_COLUMNS = `region_code AS "regionCode", dataset_version AS "datasetVersion", e_ref AS "eRef"`;
 
-/** `patterns` is NULL for most rows; `json_strip_nulls` omits the key from the results. */
+const AREA_COLUMNS = `coverage_polygon AS "coveragePolygon", omitted_motorways AS "omittedMotorways"`;
+
+/** `patterns` and `motorway_axis_deg` are NULL for most rows; `json_strip_nulls` omits their keys. */
 const HOTSPOT_COLUMNS = `id, region_code AS "regionCode", lat, lon, fatal, serious, slight,
-  period_years AS "periodYears", weight, road_names AS "roadNames", patterns`;
+  period_years AS "periodYears", weight, road_names AS "roadNames", patterns,
+  motorway_axis_deg AS "motorwayAxisDeg"`;
 
 /**
  * Selects each dataset with those of its hotspots that meet `condition`. One statement reads
@@ -73,7 +76,7 @@ export class HotspotsRepository {
 
   listCoverages(): Promise<DatasetRows<RegionCoverage>> {
     return this.selectWithFingerprint(
-      `SELECT ${DATASET_COLUMNS}, coverage_polygon AS "coveragePolygon", json_build_object(
+      `SELECT ${DATASET_COLUMNS}, ${AREA_COLUMNS}, json_build_object(
          'west', (coverage_bounds[1])[0], 'south', (coverage_bounds[1])[1],
          'east', (coverage_bounds[0])[0], 'north', (coverage_bounds[0])[1]
        ) AS bounds
@@ -93,7 +96,7 @@ export class HotspotsRepository {
     client: Queryable = this.database,
   ): Promise<VersionedRegion[]> {
     const { rows } = await client.query<VersionedRegion>(
-      `SELECT coverage_polygon AS "coveragePolygon",
+      `SELECT ${AREA_COLUMNS},
               ${selectDatasetColumns('true ORDER BY row_index')}
        FROM region_datasets WHERE region_code = ANY ($1)
        ORDER BY region_code`,

@@ -1,5 +1,5 @@
 import type { RegionCode } from '@rules/regions';
-import type { CoveragePolygon } from '@scoring';
+import type { RegionArea } from '@scoring';
 
 export const SEVERITY_DETAILS = [
   'full',
@@ -20,11 +20,10 @@ export interface CrashSource {
 }
 
 /** A row of `region_datasets`. */
-export interface RegionDataset {
+export interface RegionDataset extends RegionArea {
   regionCode: RegionCode;
   datasetVersion: string;
   eRef: number;
-  coveragePolygon: CoveragePolygon;
   hotspotCount: number;
   downloadBytes: number;
   source: CrashSource;

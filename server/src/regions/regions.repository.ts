@@ -10,7 +10,8 @@ export class RegionsRepository {
   async listDatasets(): Promise<RegionDataset[]> {
     const { rows } = await this.database.query<RegionDataset>(
       `SELECT region_code AS "regionCode", dataset_version AS "datasetVersion", e_ref AS "eRef",
-              coverage_polygon AS "coveragePolygon", hotspot_count AS "hotspotCount",
+              coverage_polygon AS "coveragePolygon", omitted_motorways AS "omittedMotorways",
+              hotspot_count AS "hotspotCount",
               download_bytes AS "downloadBytes", imported_at AS "importedAt",
               json_build_object(
                 'name', source_name, 'attribution', attribution,

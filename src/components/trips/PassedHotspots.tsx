@@ -1,7 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listDistinctPasses, listHeaviestPasses, type HotspotPass } from '@scoring';
+import {
+  listDistinctPasses,
+  listHeaviestPasses,
+  type HotspotPass,
+} from '@scoring';
 
 import { HotspotRow } from '@/components/risk';
 import { Button, ListCard, ListRow, Section } from '@/components/ui';

@@ -59,6 +59,8 @@ export function TripDetailView({ trip }: { trip: TripDetail }): ReactElement {
   const analysis = trip.status === 'scored' ? trip.analysis : null;
   const score =
     analysis?.routeScore.status === 'scored' ? analysis.routeScore : null;
+  const coveredPasses =
+    (trip.status === 'unscored' && trip.analysis?.routeScore.passes) || [];
   const gapLengthM = getGapLengthM(path);
   const buttonTop = insets.top + SPACING.sm;
   const closeDialog = (): void => state.setDialog(null);
@@ -150,6 +152,9 @@ export function TripDetailView({ trip }: { trip: TripDetail }): ReactElement {
               />
               <PassedHotspots passes={score.passes} />
             </>
+          )}
+          {coveredPasses.length > 0 && (
+            <PassedHotspots passes={coveredPasses} />
           )}
           {actions}
         </ScrollView>

@@ -111,7 +111,7 @@ export function TripMap({
   ]);
 
   const markers = useMemo((): MapMarker[] => {
-    const passes = routeScore?.status === 'scored' ? routeScore.passes : [];
+    const passes = routeScore?.passes ?? [];
     const visiblePasses = stretch
       ? passes.filter(
           ({ offsetM }) => offsetM >= stretch.startM && offsetM <= stretch.endM,

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { MIN_COVERED_SHARE, MIN_SCORED_LENGTH_M, type UnscoredRoute } from '@scoring';
+import {
+  MIN_COVERED_SHARE,
+  MIN_SCORED_LENGTH_M,
+  type UnscoredRoute,
+} from '@scoring';
 
 import { useFormatter } from '@/hooks/common/useFormatter';
 
@@ -20,7 +24,8 @@ export function useUnscoredExplanation(
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   const { reason, coveredShare, motorwayShare } = score;
-  const isCoveredShareLow = reason === 'outsideCoverage' && coveredShare < MIN_COVERED_SHARE;
+  const isCoveredShareLow =
+    reason === 'outsideCoverage' && coveredShare < MIN_COVERED_SHARE;
   const motorwayNote = useMotorwayNote(isCoveredShareLow ? polyline : null);
 
   const values = {

@@ -6,6 +6,7 @@ import { TRIP_SCHEMA } from './migrations/003-trips';
 import { RECORDING_SCHEMA } from './migrations/004-recording';
 import { QUOTE_SCHEMA } from './migrations/005-quotes';
 import { FIELD_EDIT_SCHEMA } from './migrations/006-field-edits';
+import { SCORING_SCHEMA } from './migrations/007-scoring';
 
 /** Append only: `user_version` is the number of entries applied. */
 const MIGRATIONS = [
@@ -15,6 +16,7 @@ const MIGRATIONS = [
   RECORDING_SCHEMA,
   QUOTE_SCHEMA,
   FIELD_EDIT_SCHEMA,
+  SCORING_SCHEMA,
 ];
 
 export async function applyMigrations(

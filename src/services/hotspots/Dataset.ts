@@ -10,6 +10,10 @@ export interface DatasetSummary {
   hotspotCount: number;
   downloadBytes: number;
   source: CrashSource;
+  /** The main city of each part of the area, largest part first; empty when unknown. */
+  areaNames: string[];
+  /** The cities and towns inside the area. */
+  cityNames: string[];
 }
 
 /** One version of a region's crash data. */
@@ -18,6 +22,7 @@ export interface Dataset extends DatasetSummary, MapBounds {
   regionCode: RegionCode;
   state: 'listed' | 'downloading' | 'active';
   eRef: number;
+  formatVersion: number;
   downloadedCount: number;
   nextCursor: string | null;
 }
@@ -45,6 +50,16 @@ export type RegionsAlongPath =
   | { status: 'ready'; regions: VersionedRegion[] }
   /** `regionCodes` is empty when the region list itself was never fetched. */
   | { status: 'missing'; regionCodes: RegionCode[] };
+
+/** False when either is null, or when one must be downloaded to replace the other. */
+export function isSameDataset(a: Dataset | null, b: Dataset | null): boolean {
+  return (
+    a !== null &&
+    b !== null &&
+    a.datasetVersion === b.datasetVersion &&
+    a.formatVersion === b.formatVersion
+  );
+}
 
 export function findDataset(
   datasets: readonly Dataset[],

@@ -2,7 +2,7 @@ import { millisecondsInHour, millisecondsInWeek } from 'date-fns/constants';
 
 import type { MapBounds } from '@/platform/map';
 import { REGION_CODES, type RegionCode } from '@rules/regions';
-import type { Hotspot, LatLon } from '@scoring';
+import type { CoveragePolygon, Hotspot, LatLon } from '@scoring';
 
 import {
   findDataset,
@@ -83,6 +83,16 @@ export class HotspotCache {
   /** Reads downloaded regions only. Empty when `bounds` spans more than 0.5°. */
   listHeaviestHotspots(bounds: MapBounds, limit: number): Promise<Hotspot[]> {
     return this.reader.listHeaviestHotspots(bounds, limit);
+  }
+
+  /** Like `listHeaviestHotspots`, for the hotspots among the heaviest 5% of their region. */
+  listMajorHotspots(bounds: MapBounds): Promise<Hotspot[]> {
+    return this.reader.listMajorHotspots(bounds);
+  }
+
+  /** The area of the region's data; null when it has none. */
+  findOutline(regionCode: RegionCode): Promise<CoveragePolygon | null> {
+    return this.reader.findOutline(regionCode);
   }
 
   /** All regions; null until the region list has been fetched once. */

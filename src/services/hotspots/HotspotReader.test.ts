@@ -4,6 +4,7 @@ import {
   createBoxPolygon,
   createHotspot,
   createHotspotNearRoute,
+  createOmittedMotorways,
   createRegion,
   createStraightRoute,
   TEST_ORIGIN,
@@ -59,6 +60,8 @@ describe('loadRegionsAlong', () => {
       serious: 2,
       slight: 3,
       roadNames: ['O\'Farrell "St"', 'Heol y Frenhines ŵ'],
+      patterns: [{ kind: 'cyclist', crashCount: 4, shareRatio: 2.5 }],
+      motorwayAxisDeg: 0,
     });
     const { cache, phone } = await setUpPhone([hotspot]);
     await cache.downloadRegionsAlong(ROUTE);
@@ -68,6 +71,20 @@ describe('loadRegionsAlong', () => {
     expect(await loadRegion(phone.services.hotspotCache)).toEqual({
       ...createRegion({ hotspots: [hotspot] }),
       datasetVersion: 'v2',
+    });
+  });
+
+  it('returns omittedMotorways for a route that lies only in a motorway corridor', async () => {
+    const { cache, server } = await setUpPhone();
+    const omittedMotorways = createOmittedMotorways(ROUTE);
+    const coveragePolygon = createBoxPolygon({ east: TEST_ORIGIN.lon - 0.001 });
+    server.addRegion(createRegion({ coveragePolygon, omittedMotorways }));
+
+    await cache.downloadRegionsAlong(ROUTE);
+
+    expect(await loadRegion(cache)).toMatchObject({
+      coveragePolygon,
+      omittedMotorways,
     });
   });
 
@@ -112,5 +129,40 @@ describe('listHeaviestHotspots', () => {
     );
 
     expect(hotspots).toMatchObject([{ weight: 3 }, { weight: 2 }]);
+  });
+});
+
+describe('listMajorHotspots', () => {
+  it.each([
+    ['100 distinct weights', [...Array(100).keys()], [99, 98, 97, 96, 95]],
+    ['98 equal weights', [9, 8, ...Array(98).fill(1)], [9, 8]],
+    ['2 hotspots', [1, 4], [4]],
+  ])(
+    'returns the share nearest to 5%% for %s',
+    async (_description, weights, expectedWeights) => {
+      const { cache, server } = await setUpPhone(
+        weights.map((weight) => createHotspotNearRoute(ROUTE, { weight })),
+      );
+      server.regions.pageSize = 100;
+      await cache.downloadRegion('US-CA');
+
+      const hotspots = await cache.listMajorHotspots(
+        expandBounds(getBounds(ROUTE), 100),
+      );
+
+      expect(hotspots.map(({ weight }) => weight)).toEqual(expectedWeights);
+    },
+  );
+
+  it("compares with the whole region's hotspots, not those inside bounds", async () => {
+    const { cache } = await setUpPhone([
+      createHotspotNearRoute(ROUTE, { weight: 2 }),
+      createHotspotNearRoute(ROUTE, { weight: 9, offsetM: 5000 }),
+    ]);
+    await cache.downloadRegion('US-CA');
+
+    expect(
+      await cache.listMajorHotspots(expandBounds(getBounds(ROUTE), 100)),
+    ).toEqual([]);
   });
 });

@@ -4,6 +4,7 @@ import type { RegionCode } from '@rules/regions';
 import {
   getBounds,
   getCoveredLengthM,
+  getRegionOutline,
   hasOverlap,
   isPointCovered,
   listCellIdsAlong,
@@ -12,31 +13,37 @@ import {
   type Hotspot,
   type LatLon,
   type MeasuredPath,
+  type RegionArea,
 } from '@scoring';
 
 import {
   findDataset,
+  isSameDataset,
   type Dataset,
   type RegionsAlongPath,
   type VersionedRegion,
 } from './Dataset';
 import {
-  selectCoveragePolygon,
+  selectRegionArea,
   selectDatasets,
   selectListFetchTime,
 } from './datasetTable';
-import { selectHeaviestHotspots, selectHotspotsInCells } from './hotspotTable';
+import {
+  loadMajorWeight,
+  selectHeaviestHotspots,
+  selectHotspotsInCells,
+} from './hotspotTable';
 
 /** A region is `missing` when its listed dataset covers this share more of a path than its active one. */
 const MAX_UNSTORED_SHARE = 0.01;
 
-/** Bounds the duration of the query in `listHeaviestHotspots`, which blocks the database queue. */
+/** Bounds the duration of the query in `listHotspotsIn`, which blocks the database queue. */
 const MAX_RANKED_SPAN_DEG = 0.5;
 
 /** Reads the cache without the network. Each read is one transaction, isolated from `activateDataset`. */
 export class HotspotReader {
-  /** Keyed by region and version. `scoring` indexes a polygon once per object. */
-  private readonly polygons = new Map<string, CoveragePolygon>();
+  /** Reuses each `RegionArea` object, because `scoring` caches its indexes by identity. */
+  private readonly areas = new Map<string, RegionArea>();
 
   constructor(private readonly database: Database) {}
 
@@ -58,7 +65,7 @@ export class HotspotReader {
           regionCode: dataset.regionCode,
           datasetVersion: dataset.datasetVersion,
           eRef: dataset.eRef,
-          coveragePolygon: await this.loadPolygon(sql, dataset),
+          ...(await this.loadArea(sql, dataset)),
           hotspots: await selectHotspotsInCells(sql, dataset, cellIds),
         });
       }
@@ -71,7 +78,7 @@ export class HotspotReader {
     return this.database.runTransaction(async (sql) => {
       for (const dataset of await selectDatasetsIn(sql, getBounds([point]))) {
         if (dataset.state !== 'listed') continue;
-        const polygon = await this.loadPolygon(sql, dataset);
+        const polygon = await this.loadOutline(sql, dataset);
         if (isPointCovered(point, polygon)) return dataset.regionCode;
       }
       return null;
@@ -82,17 +89,45 @@ export class HotspotReader {
     bounds: MapBounds,
     limit: number,
   ): Promise<Hotspot[]> {
+    const hotspots = await this.listHotspotsIn(bounds, (sql, dataset) =>
+      selectHeaviestHotspots(sql, dataset, bounds, { limit }),
+    );
+    return hotspots.slice(0, limit);
+  }
+
+  listMajorHotspots(bounds: MapBounds): Promise<Hotspot[]> {
+    return this.listHotspotsIn(bounds, async (sql, dataset) =>
+      selectHeaviestHotspots(sql, dataset, bounds, {
+        minWeight: await loadMajorWeight(sql, dataset),
+      }),
+    );
+  }
+
+  /** The area of the region's `active` dataset, else of its `listed` one. */
+  findOutline(regionCode: RegionCode): Promise<CoveragePolygon | null> {
+    return this.database.runTransaction(async (sql) => {
+      const datasets = await selectDatasets(sql);
+      const dataset =
+        findDataset(datasets, regionCode, 'active') ??
+        findDataset(datasets, regionCode, 'listed');
+      return dataset && this.loadOutline(sql, dataset);
+    });
+  }
+
+  /** Runs `selectHotspots` on each `active` dataset in `bounds`. Ordered by descending `weight`. */
+  private async listHotspotsIn(
+    bounds: MapBounds,
+    selectHotspots: (sql: SqlExecutor, dataset: Dataset) => Promise<Hotspot[]>,
+  ): Promise<Hotspot[]> {
     const { south, west, north, east } = bounds;
     if (Math.max(north - south, east - west) > MAX_RANKED_SPAN_DEG) return [];
     return this.database.runTransaction(async (sql) => {
-      const hotspots: Hotspot[] = [];
+      const results: Hotspot[][] = [];
       for (const dataset of await selectDatasetsIn(sql, bounds)) {
-        if (dataset.state !== 'active') continue;
-        hotspots.push(
-          ...(await selectHeaviestHotspots(sql, dataset, bounds, limit)),
-        );
+        if (dataset.state === 'active')
+          results.push(await selectHotspots(sql, dataset));
       }
-      return hotspots.sort((a, b) => b.weight - a.weight).slice(0, limit);
+      return results.flat().sort((a, b) => b.weight - a.weight);
     });
   }
 
@@ -106,15 +141,16 @@ export class HotspotReader {
 
     const measureLengthM = async (dataset: Dataset | null) =>
       dataset
-        ? getCoveredLengthM(path, await this.loadPolygon(sql, dataset))
+        ? getCoveredLengthM(path, await this.loadOutline(sql, dataset))
         : 0;
     const datasets = await selectDatasetsIn(sql, getBounds(path.vertices));
     for (const regionCode of new Set(datasets.map((d) => d.regionCode))) {
       const active = findDataset(datasets, regionCode, 'active');
       const listed = findDataset(datasets, regionCode, 'listed');
       const storedM = await measureLengthM(active);
-      const isCurrent = active?.datasetVersion === listed?.datasetVersion;
-      const listedM = isCurrent ? storedM : await measureLengthM(listed);
+      const listedM = isSameDataset(active, listed)
+        ? storedM
+        : await measureLengthM(listed);
       const toleranceM = active ? MAX_UNSTORED_SHARE * path.lengthM : 0;
 
       if (listedM - storedM > toleranceM) missingCodes.push(regionCode);
@@ -123,15 +159,22 @@ export class HotspotReader {
     return { stored, missingCodes };
   }
 
-  private async loadPolygon(
+  private async loadOutline(
     sql: SqlExecutor,
     dataset: Dataset,
   ): Promise<CoveragePolygon> {
-    const key = `${dataset.regionCode} ${dataset.datasetVersion}`;
-    const polygon =
-      this.polygons.get(key) ?? (await selectCoveragePolygon(sql, dataset.id));
-    this.polygons.set(key, polygon);
-    return polygon;
+    return getRegionOutline(await this.loadArea(sql, dataset));
+  }
+
+  private async loadArea(
+    sql: SqlExecutor,
+    dataset: Dataset,
+  ): Promise<RegionArea> {
+    const key = `${dataset.regionCode} ${dataset.datasetVersion} ${dataset.formatVersion}`;
+    const area =
+      this.areas.get(key) ?? (await selectRegionArea(sql, dataset.id));
+    this.areas.set(key, area);
+    return area;
   }
 }
 

@@ -4,7 +4,12 @@ import type { ApiSchemas } from '@/services/api/apiTypes';
 import type { Database } from '@/services/database/Database';
 import type { RegionCode } from '@rules/regions';
 
-import { findDataset, type Dataset, type DownloadProgress } from './Dataset';
+import {
+  findDataset,
+  isSameDataset,
+  type Dataset,
+  type DownloadProgress,
+} from './Dataset';
 import {
   activateDataset,
   insertDownloadingDataset,
@@ -68,8 +73,8 @@ export class RegionDownload {
       const listed = findDataset(datasets, this.regionCode, 'listed');
       if (!listed) return null;
 
-      const versionMatches = datasets.filter(
-        ({ datasetVersion }) => datasetVersion === listed.datasetVersion,
+      const versionMatches = datasets.filter((dataset) =>
+        isSameDataset(dataset, listed),
       );
       if (findDataset(versionMatches, this.regionCode, 'active')) {
         await markDatasetsObsolete(transaction, this.regionCode, [

@@ -1,14 +1,17 @@
 import type { ApiSchemas } from '@/services/api/apiTypes';
 import type { SqlExecutor } from '@/services/database/Database';
 import type { RegionCode } from '@rules/regions';
-import { getBounds, type CoveragePolygon } from '@scoring';
+import { getPolygonBounds, getRegionOutline, type RegionArea } from '@scoring';
 
 import type { Dataset } from './Dataset';
 
 type RegionDto = ApiSchemas['RegionDto'];
 
 const DESCRIPTION_COLUMNS = `region_code, dataset_version, e_ref, hotspot_count,
-  download_bytes, source_json, south, west, north, east`;
+  download_bytes, source_json, names_json, format_version, south, west, north, east`;
+
+/** Increases when the app stores more of a dataset, so that older downloads are repeated. */
+const FORMAT_VERSION = 2;
 
 /** Null until the region list has been fetched once. */
 export async function selectListFetchTime(
@@ -23,30 +26,42 @@ export async function selectListFetchTime(
 /** Excludes obsolete datasets, whose stored `state` is `retired`. */
 export async function selectDatasets(sql: SqlExecutor): Promise<Dataset[]> {
   const rows = await sql.selectRows<
-    Omit<Dataset, 'source'> & { sourceJson: string }
+    Omit<Dataset, 'source' | 'areaNames' | 'cityNames'> & {
+      sourceJson: string;
+      namesJson: string;
+    }
   >(
     `SELECT id, region_code AS regionCode, state,
        dataset_version AS datasetVersion, e_ref AS eRef,
        hotspot_count AS hotspotCount, download_bytes AS downloadBytes,
-       source_json AS sourceJson, south, west, north, east,
+       source_json AS sourceJson, names_json AS namesJson,
+       format_version AS formatVersion, south, west, north, east,
        downloaded_count AS downloadedCount, next_cursor AS nextCursor
      FROM hotspot_datasets WHERE state <> 'retired' ORDER BY region_code`,
   );
-  return rows.map(({ sourceJson, ...row }) => ({
+  return rows.map(({ sourceJson, namesJson, ...row }) => ({
     ...row,
+    ...JSON.parse(namesJson),
     source: JSON.parse(sourceJson),
   }));
 }
 
-export async function selectCoveragePolygon(
+export async function selectRegionArea(
   sql: SqlExecutor,
   datasetId: number,
-): Promise<CoveragePolygon> {
-  const [row] = await sql.selectRows<{ polygon_json: string }>(
-    'SELECT polygon_json FROM coverage_polygons WHERE dataset_id = ?',
+): Promise<RegionArea> {
+  const [row] = await sql.selectRows<{
+    polygon_json: string;
+    omitted_motorways_json: string | null;
+  }>(
+    'SELECT polygon_json, omitted_motorways_json FROM coverage_polygons WHERE dataset_id = ?',
     [datasetId],
   );
-  return JSON.parse(row.polygon_json);
+  return {
+    coveragePolygon: JSON.parse(row.polygon_json),
+    omittedMotorways:
+      JSON.parse(row.omitted_motorways_json ?? 'null') ?? undefined,
+  };
 }
 
 /** Also marks obsolete the datasets of each region that has no data in `regions`. */
@@ -83,7 +98,7 @@ export async function insertDownloadingDataset(
   );
   await transaction.runStatement(
     `INSERT INTO coverage_polygons
-     SELECT ?, polygon_json FROM coverage_polygons WHERE dataset_id = ?`,
+     SELECT ?, polygon_json, omitted_motorways_json FROM coverage_polygons WHERE dataset_id = ?`,
     [id, listed.id],
   );
   return { ...listed, id, state: 'downloading' };
@@ -144,15 +159,14 @@ async function insertListedDataset(
   transaction: SqlExecutor,
   region: RegionDto,
 ): Promise<void> {
-  if (!region.coveragePolygon) return;
-  const { south, west, north, east } = getBounds(
-    region.coveragePolygon.coordinates.flatMap(([shell]) =>
-      shell.map(([lon, lat]) => ({ lat, lon })),
-    ),
+  const { coveragePolygon, omittedMotorways, areaNames, cityNames } = region;
+  if (!coveragePolygon) return;
+  const { south, west, north, east } = getPolygonBounds(
+    getRegionOutline({ coveragePolygon, omittedMotorways }),
   );
   await transaction.runStatement(
     `INSERT INTO hotspot_datasets (state, ${DESCRIPTION_COLUMNS})
-     VALUES ('listed', ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+     VALUES ('listed', ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       region.regionCode,
       region.datasetVersion,
@@ -160,6 +174,8 @@ async function insertListedDataset(
       region.hotspotCount,
       region.downloadBytes,
       JSON.stringify(region.source),
+      JSON.stringify({ areaNames, cityNames }),
+      FORMAT_VERSION,
       south,
       west,
       north,
@@ -167,7 +183,7 @@ async function insertListedDataset(
     ],
   );
   await transaction.runStatement(
-    'INSERT INTO coverage_polygons VALUES (last_insert_rowid(), ?)',
-    [JSON.stringify(region.coveragePolygon)],
+    'INSERT INTO coverage_polygons VALUES (last_insert_rowid(), ?, ?)',
+    [JSON.stringify(coveragePolygon), JSON.stringify(omittedMotorways)],
   );
 }

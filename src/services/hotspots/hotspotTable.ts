@@ -7,13 +7,22 @@ import type { Dataset } from './Dataset';
 /** Bounds how long one statement blocks the database queue, which the recorder's writes share. */
 export const WRITE_BATCH_SIZE = 1000;
 
-type HotspotRow = Omit<Hotspot, 'regionCode' | 'roadNames'> & {
+/** The share of a dataset's hotspots, by descending `weight`, that are major. */
+const MAJOR_HOTSPOT_SHARE = 0.05;
+
+type HotspotRow = Omit<
+  Hotspot,
+  'regionCode' | 'roadNames' | 'patterns' | 'motorwayAxisDeg'
+> & {
   roadNamesJson: string;
+  patternsJson: string | null;
+  motorwayAxisDeg: number | null;
 };
 
 const SELECT_IN_CELLS = `
   SELECT id, lat, lon, fatal, serious, slight, weight,
-    period_years AS periodYears, road_names_json AS roadNamesJson
+    period_years AS periodYears, road_names_json AS roadNamesJson,
+    patterns_json AS patternsJson, motorway_axis_deg AS motorwayAxisDeg
   FROM hotspots
   WHERE dataset_id = ? AND cell_id IN (SELECT value FROM json_each(?))`;
 
@@ -34,12 +43,15 @@ export async function insertHotspots(
     hotspot.periodYears,
     hotspot.weight,
     hotspot.roadNames,
+    hotspot.patterns,
+    hotspot.motorwayAxisDeg,
   ]);
   // A single JSON parameter needs one native call, instead of one per bound value.
   await sql.runStatement(
     `INSERT OR IGNORE INTO hotspots
      SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
-       value ->> 5, value ->> 6, value ->> 7, value ->> 8, value -> 9
+       value ->> 5, value ->> 6, value ->> 7, value ->> 8, value -> 9,
+       value ->> 10, value ->> 11
      FROM json_each(?)`,
     [datasetId, JSON.stringify(rows)],
   );
@@ -85,20 +97,43 @@ export async function selectHeaviestHotspots(
   sql: SqlExecutor,
   dataset: Dataset,
   bounds: MapBounds,
-  limit: number,
+  { limit = -1, minWeight = 0 }: { limit?: number; minWeight?: number },
 ): Promise<Hotspot[]> {
   const { south, west, north, east } = bounds;
   const cellIdsJson = JSON.stringify(listCellIdsIn(bounds));
   const rows = await sql.selectRows<HotspotRow>(
     `${SELECT_IN_CELLS} AND lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?
-     ORDER BY weight DESC, id LIMIT ?`,
-    [dataset.id, cellIdsJson, south, north, west, east, limit],
+     AND weight >= ? ORDER BY weight DESC, id LIMIT ?`,
+    [dataset.id, cellIdsJson, south, north, west, east, minWeight, limit],
   );
   return rows.map((row) => mapHotspotRow(row, dataset));
 }
 
+/**
+ * The `weight` from which a hotspot is major. Many hotspots have equal weights, so it is the one
+ * whose cumulative count is nearest to `MAJOR_HOTSPOT_SHARE`. The first call stores the result.
+ */
+export async function loadMajorWeight(
+  sql: SqlExecutor,
+  { id, hotspotCount }: Dataset,
+): Promise<number> {
+  const stored = await sql.selectRow<{ weight: number }>(
+    'SELECT major_weight AS weight FROM hotspot_datasets WHERE id = ? AND major_weight IS NOT NULL',
+    [id],
+  );
+  if (stored) return stored.weight;
+  const [{ weight }] = await sql.selectRows<{ weight: number }>(
+    `UPDATE hotspot_datasets SET major_weight = coalesce((
+       SELECT weight FROM hotspots WHERE dataset_id = ?1 GROUP BY weight
+       ORDER BY abs(sum(count(*)) OVER (ORDER BY weight DESC) - ?2) LIMIT 1), 0)
+     WHERE id = ?1 RETURNING major_weight AS weight`,
+    [id, MAJOR_HOTSPOT_SHARE * hotspotCount],
+  );
+  return weight;
+}
+
 function mapHotspotRow(row: HotspotRow, { regionCode }: Dataset): Hotspot {
-  return {
+  const hotspot: Hotspot = {
     id: row.id,
     regionCode,
     lat: row.lat,
@@ -110,4 +145,9 @@ function mapHotspotRow(row: HotspotRow, { regionCode }: Dataset): Hotspot {
     weight: row.weight,
     roadNames: JSON.parse(row.roadNamesJson),
   };
+  if (row.patternsJson !== null)
+    hotspot.patterns = JSON.parse(row.patternsJson);
+  if (row.motorwayAxisDeg !== null)
+    hotspot.motorwayAxisDeg = row.motorwayAxisDeg;
+  return hotspot;
 }

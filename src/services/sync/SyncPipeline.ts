@@ -63,7 +63,11 @@ export class SyncPipeline {
       () => tripScorer.scorePendingTrips(),
       () => tripScorer.findPendingSaferRoutes(),
       (userId) => this.tripSync.exchangeNewChanges(userId),
-      () => hotspotCache.refreshStaleRegions(),
+      async (userId) => {
+        await hotspotCache.refreshStaleRegions();
+        await tripScorer.rescoreStaleTrips();
+        await this.tripSync.exchangeNewChanges(userId);
+      },
     ];
   }
 

@@ -1,4 +1,10 @@
-import type { RiskBand, RiskStretch, TrackPoint, TrackScore } from '@scoring';
+import {
+  SCORING_VERSION,
+  type RiskBand,
+  type RiskStretch,
+  type TrackPoint,
+  type TrackScore,
+} from '@scoring';
 
 import type { SyncError } from '@/services/sync/SyncTable';
 
@@ -8,11 +14,14 @@ export type TripSource = 'auto' | 'manual';
 export type TripStatus =
   'processing' | 'scored' | 'unscored' | 'excluded' | 'failed';
 
-/** Versions increase monotonically; the higher one wins a sync conflict. */
+/**
+ * The higher version wins a sync conflict. Each `SCORING_VERSION` has its own two
+ * values, so a rescored analysis replaces every analysis of an earlier formula.
+ */
 export const ANALYSIS_VERSION = {
   none: 0,
-  awaitingSaferRoute: 1,
-  complete: 2,
+  awaitingSaferRoute: 2 * SCORING_VERSION - 1,
+  complete: 2 * SCORING_VERSION,
 } as const;
 
 /** The input of `saveRecordedTrip`. Times are Unix milliseconds. */
@@ -67,6 +76,8 @@ export interface SaferAlternative {
 }
 
 export interface TripAnalysis {
+  /** The `SCORING_VERSION` that produced `routeScore`. */
+  scoringVersion: number;
   routeScore: TrackScore;
   datasetVersion: string | null;
   feedback: FeedbackItem[];

@@ -179,6 +179,14 @@ export class TripRepository {
     );
   }
 
+  /** The trips analyzed with an earlier `SCORING_VERSION`, ordered as in `listIdsAwaitingScore`. */
+  listIdsAwaitingRescore(status: 'scored' | 'unscored'): Promise<string[]> {
+    return this.listIds(
+      `analysis_version > ${ANALYSIS_VERSION.none} AND analysis_version < ${ANALYSIS_VERSION.awaitingSaferRoute}
+       AND score IS ${status === 'scored' ? 'NOT NULL' : 'NULL'} ORDER BY +started_at`,
+    );
+  }
+
   listIdsAwaitingSaferRoute(): Promise<string[]> {
     return this.listIds(
       `analysis_version = ${ANALYSIS_VERSION.awaitingSaferRoute} AND NOT is_excluded

@@ -3,9 +3,12 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { decodePolyline } from '@rules/polyline';
 import {
   buildTrackPath,
+  rescoreTrack,
   scorePlannedRoute,
   scoreTrack,
+  SCORING_VERSION,
   type LatLon,
+  type TrackScore,
 } from '@scoring';
 
 import type { Clock } from '@/platform/device';
@@ -21,7 +24,11 @@ import {
   type ScoredOption,
 } from './saferAlternative';
 import { ANALYSIS_VERSION, type TripDetail } from './Trip';
-import { createFeedback, MIN_SCORE_DIFFERENCE } from './tripFeedback';
+import {
+  createFeedback,
+  createSaferRouteFeedback,
+  MIN_SCORE_DIFFERENCE,
+} from './tripFeedback';
 import type { TripRepository } from './TripRepository';
 
 /** A routing timeout aborts the sync, so the trip is skipped for this interval before a retry. */
@@ -54,25 +61,36 @@ export class TripScorer {
     return this.trips.getTrip(id);
   }
 
-  /** Scores each processing trip whose regions are downloaded. Returns the number scored. */
+  /**
+   * Needs no network. Rescores the scored trips of an earlier `SCORING_VERSION`, then scores
+   * each `processing` trip whose regions are downloaded. Returns the number of updated trips.
+   */
   async scoreCachedTrips(): Promise<number> {
-    let scoredCount = 0;
+    const staleIds = await this.trips.listIdsAwaitingRescore('scored');
+    await this.processTrips(staleIds, (trip) => this.rescoreFromCopies(trip));
+
+    let updatedCount = staleIds.length;
     for (const id of await this.trips.listIdsAwaitingScore()) {
       const trip = await this.scoreTrip(id);
-      if (trip?.analysis) scoredCount++;
+      if (trip?.analysis) updatedCount++;
     }
-    return scoredCount;
+    return updatedCount;
+  }
+
+  /**
+   * Rescores every trip of an earlier `SCORING_VERSION`. An unscored one has no hotspot
+   * copies and is analyzed on the current datasets, so refresh those first.
+   */
+  async rescoreStaleTrips(): Promise<void> {
+    await this.scoreCachedTrips();
+    await this.downloadAndAnalyze(
+      await this.trips.listIdsAwaitingRescore('unscored'),
+    );
   }
 
   /** Downloads the missing regions of each `processing` trip, and scores the trip. */
   async scorePendingTrips(): Promise<void> {
-    const ids = await this.trips.listIdsAwaitingScore();
-    await this.processTrips(ids, async (trip) => {
-      await this.dependencies.hotspotCache.downloadRegionsAlong(
-        buildTrackPath(trip.points).points,
-      );
-      await this.analyzeTrip(trip);
-    });
+    await this.downloadAndAnalyze(await this.trips.listIdsAwaitingScore());
   }
 
   async findPendingSaferRoutes(): Promise<void> {
@@ -110,6 +128,15 @@ export class TripScorer {
     if (errors.length > 0) throw errors[0];
   }
 
+  private downloadAndAnalyze(ids: string[]): Promise<void> {
+    return this.processTrips(ids, async (trip) => {
+      await this.dependencies.hotspotCache.downloadRegionsAlong(
+        buildTrackPath(trip.points).points,
+      );
+      await this.analyzeTrip(trip);
+    });
+  }
+
   private async analyzeTrip(trip: TripDetail): Promise<void> {
     const loaded = await this.dependencies.hotspotCache.loadRegionsAlong(
       buildTrackPath(trip.points).points,
@@ -117,28 +144,52 @@ export class TripScorer {
     if (loaded.status === 'missing') return;
 
     const routeScore = scoreTrack(trip.points, loaded.regions);
-    const scored = routeScore.status === 'scored' ? routeScore : null;
     const region = loaded.regions.find(
-      ({ regionCode }) => regionCode === scored?.regionCode,
+      ({ regionCode }) =>
+        routeScore.status === 'scored' && regionCode === routeScore.regionCode,
     );
+    await this.saveScore(trip, routeScore, region?.datasetVersion ?? null);
+  }
+
+  private async rescoreFromCopies(trip: TripDetail): Promise<void> {
+    const { analysis, points } = trip;
+    if (analysis?.routeScore.status !== 'scored') return;
+    await this.saveScore(
+      trip,
+      rescoreTrack(points, analysis.routeScore),
+      analysis.datasetVersion,
+    );
+  }
+
+  private async saveScore(
+    trip: TripDetail,
+    routeScore: TrackScore,
+    datasetVersion: string | null,
+  ): Promise<void> {
     const averageScore = await this.trips.getAverageScore(
       getAveragePeriodStart(trip.startedAt),
       trip.startedAt,
     );
-    const canHaveSaferRoute =
-      scored !== null &&
-      scored.score >= MIN_SCORE_DIFFERENCE &&
+    const saferAlternative = trip.analysis?.saferAlternative ?? null;
+    const needsSaferRoute =
+      !saferAlternative &&
+      routeScore.status === 'scored' &&
+      routeScore.score >= MIN_SCORE_DIFFERENCE &&
       !isRoundTrip(trip.points);
 
     await this.trips.saveAnalysis(
       trip.id,
       {
+        scoringVersion: SCORING_VERSION,
         routeScore,
-        datasetVersion: region?.datasetVersion ?? null,
-        feedback: createFeedback(routeScore, averageScore),
-        saferAlternative: null,
+        datasetVersion,
+        feedback: [
+          ...createSaferRouteFeedback(routeScore, saferAlternative),
+          ...createFeedback(routeScore, averageScore),
+        ],
+        saferAlternative,
       },
-      canHaveSaferRoute
+      needsSaferRoute
         ? ANALYSIS_VERSION.awaitingSaferRoute
         : ANALYSIS_VERSION.complete,
     );
@@ -154,13 +205,10 @@ export class TripScorer {
     if (!options) return;
 
     const saferAlternative = chooseSaferAlternative({ points, score }, options);
-    const feedback = [...analysis.feedback];
-    if (saferAlternative) {
-      feedback.unshift({
-        kind: 'saferRouteExists',
-        value: score - saferAlternative.score,
-      });
-    }
+    const feedback = [
+      ...createSaferRouteFeedback(analysis.routeScore, saferAlternative),
+      ...analysis.feedback,
+    ];
     await this.trips.saveAnalysis(
       trip.id,
       { ...analysis, feedback, saferAlternative },

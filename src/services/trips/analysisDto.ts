@@ -15,12 +15,14 @@ const EMPTY_FEEDBACK = {
 };
 
 export function convertAnalysisToDto(analysis: TripAnalysis): AnalysisDto {
-  const { routeScore, datasetVersion, saferAlternative } = analysis;
+  const { scoringVersion, routeScore, datasetVersion, saferAlternative } =
+    analysis;
   const feedback = analysis.feedback.map((item) => ({
     ...EMPTY_FEEDBACK,
     ...item,
   }));
   const common = {
+    scoringVersion,
     motorwayShare: routeScore.motorwayShare,
     datasetVersion,
     passes: routeScore.passes.map((pass) => ({
@@ -65,6 +67,7 @@ export function convertDtoToAnalysis(
 ): TripAnalysis {
   const feedback = dto.feedback.map(convertDtoToFeedback);
   return {
+    scoringVersion: dto.scoringVersion ?? 1,
     routeScore: convertDtoToScore(dto, feedback, distanceM),
     datasetVersion: dto.datasetVersion,
     feedback,
@@ -102,7 +105,14 @@ function convertDtoToScore(
       .map(({ startM, endM, roadName }) => ({ startM, endM, roadName })),
   };
   if (score !== null && band && regionCode && measures) {
-    return { ...measures, ...common, status: 'scored', score, band, regionCode };
+    return {
+      ...measures,
+      ...common,
+      status: 'scored',
+      score,
+      band,
+      regionCode,
+    };
   }
 
   const coverage = dto.feedback.find(({ kind }) => kind === 'outsideCoverage');

@@ -1,9 +1,23 @@
 import { isCoverageInsufficient, type TrackScore } from '@scoring';
 
-import type { FeedbackItem } from './Trip';
+import type { FeedbackItem, SaferAlternative } from './Trip';
 
 /** The minimum score difference for `improved` and `saferRouteExists` feedback. */
 export const MIN_SCORE_DIFFERENCE = 10;
+
+export function createSaferRouteFeedback(
+  routeScore: TrackScore,
+  alternative: SaferAlternative | null,
+): FeedbackItem[] {
+  return alternative && routeScore.status === 'scored'
+    ? [
+        {
+          kind: 'saferRouteExists',
+          value: routeScore.score - alternative.score,
+        },
+      ]
+    : [];
+}
 
 /** Creates every feedback kind except `saferRouteExists`. `averageScore` covers the preceding 30 days. */
 export function createFeedback(

@@ -141,7 +141,7 @@ export async function replaceAnalysis(
      SELECT ?, value ->> '$.hotspot.id', value ->> '$.offsetM', value ->> '$.passedAt',
        value -> '$.hotspot'
      FROM json_each(?)`,
-    [id, JSON.stringify(scored?.passes ?? [])],
+    [id, JSON.stringify(routeScore.passes)],
   );
 }
 
@@ -155,8 +155,6 @@ export async function selectAnalysis(
   );
   if (!row) return null;
   const analysis = JSON.parse(row.analysis_json) as TripAnalysis;
-  if (analysis.routeScore.status === 'unscored') return analysis;
-
   const passRows = await executor.selectRows<PassRow>(
     `SELECT offset_m, passed_at, hotspot_json FROM trip_passes
      WHERE trip_id = ? ORDER BY offset_m, rowid`,

@@ -60,4 +60,13 @@ export class HotspotDto implements Hotspot {
       'The kinds of crash that are over-represented here, most frequent first.',
   })
   patterns?: HotspotPatternDto[];
+
+  @ApiPropertyOptional({
+    type: 'integer',
+    minimum: 0,
+    maximum: 179,
+    description:
+      'The bearing of a motorway that crosses this street at another level. A route along it does not pass the hotspot.',
+  })
+  motorwayAxisDeg?: number;
 }

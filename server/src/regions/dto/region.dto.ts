@@ -6,12 +6,15 @@ import {
   REGION_CODES,
   type RegionCode,
 } from '@rules/regions';
-import type { CoveragePolygon } from '@scoring';
+import type { CoveragePolygon, OmittedMotorways } from '@scoring';
 import {
   type CrashSource,
   SEVERITY_DETAILS,
   type SeverityDetail,
 } from '../region-dataset';
+
+const POSITION_SCHEMA = { type: 'array', items: { type: 'number' } } as const;
+const LINE_SCHEMA = { type: 'array', items: POSITION_SCHEMA } as const;
 
 export class CoveragePolygonDto implements CoveragePolygon {
   @ApiProperty({ enum: ['MultiPolygon'] })
@@ -21,15 +24,30 @@ export class CoveragePolygonDto implements CoveragePolygon {
     description:
       'Polygons, their rings, and `[lon, lat]` positions, as in GeoJSON.',
     type: 'array',
-    items: {
-      type: 'array',
-      items: {
-        type: 'array',
-        items: { type: 'array', items: { type: 'number' } },
-      },
-    },
+    items: { type: 'array', items: LINE_SCHEMA },
   })
   coordinates!: number[][][][];
+}
+
+export class OmittedMotorwaysDto implements OmittedMotorways {
+  @ApiProperty({
+    type: CoveragePolygonDto,
+    description: '`coveragePolygon` with its motorway corridors included.',
+  })
+  outline!: CoveragePolygonDto;
+
+  @ApiProperty({
+    type: 'array',
+    items: LINE_SCHEMA,
+    description: 'Carriageways and slip roads, in their direction of travel.',
+  })
+  lines!: number[][][];
+
+  @ApiProperty(LINE_SCHEMA)
+  entrances!: number[][];
+
+  @ApiProperty(LINE_SCHEMA)
+  exits!: number[][];
 }
 
 export class CrashSourceDto implements CrashSource {
@@ -69,7 +87,7 @@ export class CrashSourceDto implements CrashSource {
   coversWholeRegion!: boolean;
 }
 
-/** Every nullable property is null exactly when the region has no crash data. */
+/** Every nullable property is null when the region has no crash data. */
 export class RegionDto {
   @ApiProperty({ enum: REGION_CODES })
   regionCode!: RegionCode;
@@ -85,6 +103,27 @@ export class RegionDto {
 
   @ApiProperty({ type: CoveragePolygonDto, nullable: true })
   coveragePolygon!: CoveragePolygonDto | null;
+
+  @ApiProperty({
+    type: OmittedMotorwaysDto,
+    nullable: true,
+    description: 'Null unless the source omits motorways.',
+  })
+  omittedMotorways!: OmittedMotorwaysDto | null;
+
+  @ApiProperty({
+    type: [String],
+    description:
+      'The main city of each part of the covered area; empty without imported roads.',
+  })
+  areaNames!: string[];
+
+  @ApiProperty({
+    type: [String],
+    description:
+      'The cities and towns in the covered area, most important first.',
+  })
+  cityNames!: string[];
 
   @ApiProperty({ type: Number, nullable: true })
   eRef!: number | null;

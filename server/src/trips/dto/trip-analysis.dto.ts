@@ -114,7 +114,8 @@ export class TripAnalysisDto {
     type: Number,
     minimum: 0,
     maximum: 1,
-    description: 'The share of the length on motorways that the crash data omits; 0 when absent.',
+    description:
+      'The share of the length on motorways that the crash data omits; 0 when absent.',
   })
   motorwayShare?: number;
 
