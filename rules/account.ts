@@ -1,8 +1,13 @@
 export const MAX_EMAIL_LENGTH = 254;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
+/** Applies to a refresh token, and to a code before `normalizeResetCode`. */
+export const MAX_TOKEN_LENGTH = 64;
 export const RESET_CODE_LENGTH = 8;
 export const RESET_CODE_LIFETIME_MINUTES = 15;
+export const MAX_CODES_PER_HOUR = 5;
+export const MAX_PASSWORD_ATTEMPTS = 10;
+export const PASSWORD_ATTEMPT_WINDOW_MINUTES = 15;
 
 export const TRACKING_MODES = ['high', 'balanced', 'saver'] as const;
 export const DISTANCE_UNITS = ['miles', 'kilometres'] as const;
@@ -22,10 +27,9 @@ export function normalizeEmail(email: string): string {
 }
 
 export function isValidEmail(email: string): boolean {
-  const normalizedEmail = normalizeEmail(email);
   return (
-    normalizedEmail.length <= MAX_EMAIL_LENGTH &&
-    EMAIL_PATTERN.test(normalizedEmail)
+    email.length <= MAX_EMAIL_LENGTH &&
+    EMAIL_PATTERN.test(normalizeEmail(email))
   );
 }
 

@@ -4,12 +4,14 @@ import { normalizeEmail } from '@rules/account';
 import { getUpdatedAt, mergeEdits, pickFields } from '@rules/fieldEdits';
 import { DEFAULT_PREFERENCES } from '@rules/preferences';
 
-import type { AuthTokens, Clock } from '@/platform/device';
+import type { Clock } from '@/platform/device';
 import type { ApiSchemas } from '@/services/api/apiTypes';
 
 import { RouteError, type Routes } from './routeTypes';
 
 const ACCESS_TOKEN_LIFETIME_S = 15 * 60;
+
+type TokenPair = ApiSchemas['TokenPairDto'];
 
 interface Account {
   password: string;
@@ -27,6 +29,7 @@ export class MemoryAccounts {
     { userId: string; expiresAt: number }
   >();
   private readonly refreshTokens = new Map<string, string>();
+  private readonly revokedTokens = new Set<string>();
 
   constructor(private readonly clock: Clock) {}
 
@@ -40,7 +43,10 @@ export class MemoryAccounts {
     },
     'post /auth/refresh': ({ body: { refreshToken } }) => {
       const userId = this.refreshTokens.get(refreshToken);
-      if (!userId) throw new RouteError(401, 'unauthorized');
+      if (userId && !this.accounts.has(userId))
+        throw new RouteError(401, 'account_deleted');
+      if (!userId || this.revokedTokens.has(refreshToken))
+        throw new RouteError(401, 'unauthorized');
       return this.issueTokens(userId, refreshToken);
     },
     'post /auth/signout': ({ body }) =>
@@ -95,11 +101,11 @@ export class MemoryAccounts {
       if (grant.userId === userId) this.accessTokens.delete(token);
     }
     for (const [token, ownerId] of this.refreshTokens) {
-      if (ownerId === userId) this.refreshTokens.delete(token);
+      if (ownerId === userId) this.revokedTokens.add(token);
     }
   }
 
-  private signUp({ email, password }: ApiSchemas['SignUpDto']): AuthTokens {
+  private signUp({ email, password }: ApiSchemas['SignUpDto']): TokenPair {
     if (this.findAccount(email)) throw new RouteError(409, 'email_taken');
     const id = createUuid();
     this.accounts.set(id, {
@@ -121,7 +127,7 @@ export class MemoryAccounts {
     email,
     code,
     password,
-  }: ApiSchemas['ConfirmPasswordResetDto']): AuthTokens {
+  }: ApiSchemas['ConfirmPasswordResetDto']): TokenPair {
     const account = this.findAccount(email);
     if (!account || this.resetCodes.get(account.profile.email) !== code) {
       throw new RouteError(422, 'invalid_reset_code');
@@ -132,14 +138,14 @@ export class MemoryAccounts {
     return this.issueTokens(account.profile.id);
   }
 
-  private issueTokens(userId: string, refreshToken = createUuid()): AuthTokens {
+  private issueTokens(userId: string, refreshToken = createUuid()): TokenPair {
     const iat = Math.floor(this.clock.getTime() / 1000);
     const exp = iat + ACCESS_TOKEN_LIFETIME_S;
     const claims = btoa(JSON.stringify({ sub: userId, iat, exp }));
     const accessToken = `unsigned.${claims}.${createUuid()}`;
     this.accessTokens.set(accessToken, { userId, expiresAt: exp * 1000 });
     this.refreshTokens.set(refreshToken, userId);
-    return { accessToken, refreshToken };
+    return { accessToken, refreshToken, restoredAt: null };
   }
 
   private findAccount(email: string): Account | undefined {

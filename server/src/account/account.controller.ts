@@ -10,6 +10,7 @@ import {
 } from '@nestjs/common';
 import { ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
 import type { Response } from 'express';
+import { ClientAddress } from '../auth/client-address.decorator';
 import { CurrentUserId } from '../common/current-user-id.decorator';
 import { AuthRateLimit } from '../common/rate-limits';
 import { AccountService } from './account.service';
@@ -41,7 +42,8 @@ export class AccountController {
   deleteAccount(
     @CurrentUserId() userId: string,
     @Body() { password }: DeleteAccountDto,
+    @ClientAddress() clientAddress: string,
   ): Promise<void> {
-    return this.account.deleteAccount(userId, password);
+    return this.account.deleteAccount(userId, password, clientAddress);
   }
 }

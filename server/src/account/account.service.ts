@@ -1,15 +1,28 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
-import { verifyPassword } from '../auth/passwords';
+import { AuthService } from '../auth/auth.service';
 import { UsersRepository } from '../auth/users.repository';
-import { ApiError } from '../common/api-error';
+import { ApiError, createUnauthorizedError } from '../common/api-error';
 
 @Injectable()
 export class AccountService {
-  constructor(private readonly users: UsersRepository) {}
+  constructor(
+    private readonly auth: AuthService,
+    private readonly users: UsersRepository,
+  ) {}
 
-  async deleteAccount(userId: string, password: string): Promise<void> {
+  async deleteAccount(
+    userId: string,
+    password: string,
+    clientAddress: string,
+  ): Promise<void> {
     const user = await this.users.findById(userId);
-    if (!(await verifyPassword(password, user?.passwordHash))) {
+    if (!user) throw createUnauthorizedError();
+    if (
+      !(await this.auth.verifyCredentials(
+        { email: user.email, password },
+        clientAddress,
+      ))
+    ) {
       // Uses 403, because the client treats 401 as an expired session.
       throw new ApiError(
         HttpStatus.FORBIDDEN,

@@ -69,6 +69,30 @@ describe('deletion', () => {
     await server.api.post('/auth/refresh').send(tokens).expect(401);
   });
 
+  it.each([
+    ['an active', 'SELECT $1::uuid'],
+    ['a revoked', 'UPDATE sessions SET is_revoked = true WHERE user_id = $1'],
+  ])(
+    'returns account_deleted for the refresh token of %s session',
+    async (_title, setupSql) => {
+      const { id, email, password, refreshToken } = await server.createUser();
+      await server.database.query(setupSql, [id]);
+      await server.api
+        .post('/delete-account')
+        .type('form')
+        .send({ email, password });
+
+      const response = await server.api
+        .post('/auth/refresh')
+        .send({ refreshToken });
+
+      expect([response.status, response.body.code]).toEqual([
+        401,
+        'account_deleted',
+      ]);
+    },
+  );
+
   it('returns 403 for an incorrect password without revoking the session', async () => {
     const user = await server.createUser();
 

@@ -13,6 +13,7 @@ export const EXPORTED_TABLES = [
   'tombstones',
   'sessions',
   'refresh_tokens',
+  'known_addresses',
   'password_reset_codes',
 ] as const;
 

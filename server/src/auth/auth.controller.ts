@@ -7,6 +7,7 @@ import {
 import { Public } from '../common/public.decorator';
 import { AuthRateLimit } from '../common/rate-limits';
 import { AuthService } from './auth.service';
+import { ClientAddress } from './client-address.decorator';
 import {
   RefreshTokenDto,
   SignInDto,
@@ -26,23 +27,32 @@ export class AuthController {
   @Post('signup')
   @AuthRateLimit()
   @ApiCreatedResponse({ type: TokenPairDto })
-  signUp(@Body() credentials: SignUpDto): Promise<TokenPairDto> {
-    return this.auth.signUp(credentials);
+  signUp(
+    @Body() credentials: SignUpDto,
+    @ClientAddress() clientAddress: string,
+  ): Promise<TokenPairDto> {
+    return this.auth.signUp(credentials, clientAddress);
   }
 
   @Post('signin')
   @AuthRateLimit()
   @HttpCode(HttpStatus.OK)
   @ApiOkResponse({ type: TokenPairDto })
-  signIn(@Body() credentials: SignInDto): Promise<TokenPairDto> {
-    return this.auth.signIn(credentials);
+  signIn(
+    @Body() credentials: SignInDto,
+    @ClientAddress() clientAddress: string,
+  ): Promise<TokenPairDto> {
+    return this.auth.signIn(credentials, clientAddress);
   }
 
   @Post('refresh')
   @HttpCode(HttpStatus.OK)
   @ApiOkResponse({ type: TokenPairDto })
-  refreshSession(@Body() body: RefreshTokenDto): Promise<TokenPairDto> {
-    return this.sessions.refreshSession(body.refreshToken);
+  refreshSession(
+    @Body() body: RefreshTokenDto,
+    @ClientAddress() clientAddress: string,
+  ): Promise<TokenPairDto> {
+    return this.sessions.refreshSession(body.refreshToken, clientAddress);
   }
 
   @Post('signout')

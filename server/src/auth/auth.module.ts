@@ -3,8 +3,11 @@ import { Module } from '@nestjs/common';
 import { JwtModule, type JwtModuleOptions } from '@nestjs/jwt';
 import { type AppConfig, appConfig } from '../config/app-config';
 import { assertStrongSecret } from '../config/assert-strong-secret';
+import { AttemptLimiter } from './attempt-limiter';
+import { AttemptsRepository } from './attempts.repository';
 import { AuthController } from './auth.controller';
 import { AuthService } from './auth.service';
+import { KeyedHasher } from './keyed-hasher';
 import { SessionsRepository } from './sessions.repository';
 import { SessionsService } from './sessions.service';
 import { UsersRepository } from './users.repository';
@@ -31,11 +34,21 @@ function createJwtOptions(config: AppConfig): JwtModuleOptions {
   ],
   controllers: [AuthController],
   providers: [
+    AttemptLimiter,
+    AttemptsRepository,
+    KeyedHasher,
     AuthService,
     SessionsService,
     SessionsRepository,
     UsersRepository,
   ],
-  exports: [AuthService, SessionsService, SessionsRepository, UsersRepository],
+  exports: [
+    AttemptLimiter,
+    KeyedHasher,
+    AuthService,
+    SessionsService,
+    SessionsRepository,
+    UsersRepository,
+  ],
 })
 export class AuthModule {}

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { JwtService } from '@nestjs/jwt';
 import { describe, expect, it } from 'vitest';
-import { createApiClient, type TestUser } from '../testing/api-client';
+import { createApiClient } from '../testing/api-client';
 import { setUpTestServer } from '../testing/test-server';
 import type { TokenPairDto } from './dto/auth.dto';
+import { SessionsRepository } from './sessions.repository';
 import { SessionsService } from './sessions.service';
 
 const server = setUpTestServer();
@@ -16,19 +17,12 @@ function createCredentials(overrides: object = {}): object {
   };
 }
 
-function postRefresh({ refreshToken }: TokenPairDto) {
+function postRefresh({ refreshToken }: Pick<TokenPairDto, 'refreshToken'>) {
   return server.api.post('/auth/refresh').send({ refreshToken });
 }
 
 function getProfile(accessToken: string) {
   return createApiClient(server.url, accessToken).get('/profile');
-}
-
-async function endGracePeriod(user: TestUser): Promise<void> {
-  await server.database.query(
-    "UPDATE refresh_tokens SET rotated_at = rotated_at - interval '1 hour' WHERE user_id = $1",
-    [user.id],
-  );
 }
 
 describe('sign-up', () => {
@@ -144,12 +138,16 @@ describe('refresh', () => {
     await getProfile(tokens.accessToken).expect(200);
   });
 
-  it('accepts a retry after a lost response', async () => {
+  it('accepts a retry 30 days after a lost response', async () => {
     const user = await server.createUser();
-    await postRefresh(user).expect(200);
+    await postRefresh(user);
+    await server.database.query(
+      "UPDATE refresh_tokens SET created_at = created_at - interval '30 days' WHERE user_id = $1",
+      [user.id],
+    );
+    await server.app.get(SessionsRepository).deleteExpired();
 
     const { body: tokens } = await postRefresh(user).expect(200);
-    await endGracePeriod(user);
 
     await postRefresh(tokens).expect(200);
   });
@@ -158,19 +156,28 @@ describe('refresh', () => {
     const user = await server.createUser();
 
     const responses = await Promise.all([postRefresh(user), postRefresh(user)]);
-    await endGracePeriod(user);
 
     for (const { body } of responses) await postRefresh(body).expect(200);
   });
 
-  it('revokes the session when a token is replayed after the grace period', async () => {
+  it('revokes the session when a token is replayed after its successor was used', async () => {
     const user = await server.createUser();
-    const { body: tokens } = await postRefresh(user);
-    await endGracePeriod(user);
+    const { body: successor } = await postRefresh(user);
+    const { body: tokens } = await postRefresh(successor);
 
     await postRefresh(user).expect(401);
 
     await postRefresh(tokens).expect(401);
+    await getProfile(tokens.accessToken).expect(401);
+  });
+
+  it('returns unauthorized, not account_deleted, for an unknown token', async () => {
+    const response = await postRefresh({ refreshToken: randomUUID() });
+
+    expect([response.status, response.body.code]).toEqual([
+      401,
+      'unauthorized',
+    ]);
   });
 
   it('returns 401 for an expired session', async () => {

@@ -2,10 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { DatabaseService, type Queryable } from '../database/database.service';
 
 const SESSION_IDLE_LIFETIME = '90 days';
-/** A rotated token remains valid for this period, so that a refresh can be retried after a lost response. */
-const ROTATION_GRACE_PERIOD = '2 minutes';
-/** Replay detection requires the rotated token's row, which is retained for this period. */
-const ROTATED_TOKEN_RETENTION = '7 days';
+/** Limits the rows of a session. Only a retained token can be detected as a replay. */
+const MAX_RETAINED_TOKENS = 500;
 
 export interface Session {
   sessionId: string;
@@ -39,76 +37,87 @@ export class SessionsRepository {
 
   async isSessionActive({ sessionId, userId }: Session): Promise<boolean> {
     const { rowCount } = await this.database.query(
-      'SELECT FROM sessions WHERE id = $1 AND user_id = $2',
+      'SELECT FROM sessions WHERE id = $1 AND user_id = $2 AND NOT is_revoked',
       [sessionId, userId],
     );
     return rowCount === 1;
   }
 
-  /** Deletes the session when `tokenHash` is replayed after `ROTATION_GRACE_PERIOD`, which indicates token theft. */
+  /**
+   * Returns null for an invalid `tokenHash`. A token remains valid until a token of the next
+   * generation is used; a later use indicates theft, and revokes the session.
+   */
   rotateToken(tokenHash: Buffer, nextHash: Buffer): Promise<Session | null> {
     return this.database.runInTransaction(async (client) => {
       const session = await this.extendSession(client, tokenHash);
       if (!session) return null;
 
-      const { rows } = await client.query<{ isReplay: boolean | null }>(
-        `SELECT rotated_at < now() - $2::interval AS "isReplay"
-         FROM refresh_tokens WHERE token_hash = $1`,
-        [tokenHash, ROTATION_GRACE_PERIOD],
+      const { rowCount } = await client.query(
+        `INSERT INTO refresh_tokens (token_hash, session_id, user_id, generation)
+         SELECT $2, session_id, user_id, generation + 1 FROM refresh_tokens
+         WHERE token_hash = $1
+           AND generation + 1 >= (SELECT max(generation) FROM refresh_tokens WHERE session_id = $3)`,
+        [tokenHash, nextHash, session.sessionId],
       );
-      if (rows[0]?.isReplay) {
-        await this.deleteSessionByToken(tokenHash, client);
+      if (rowCount === 0) {
+        await client.query(
+          'UPDATE sessions SET is_revoked = true WHERE id = $1',
+          [session.sessionId],
+        );
         return null;
       }
-
-      // A retry does not rotate earlier successors, because the client can hold any of them.
       await client.query(
-        `UPDATE refresh_tokens SET rotated_at = now()
-         WHERE session_id = $1 AND rotated_at IS NULL AND EXISTS (
-           SELECT FROM refresh_tokens WHERE token_hash = $2 AND rotated_at IS NULL
+        `DELETE FROM refresh_tokens WHERE token_hash IN (
+           SELECT token_hash FROM refresh_tokens WHERE session_id = $1 AND token_hash <> $2
+           ORDER BY created_at DESC OFFSET $3
          )`,
-        [session.sessionId, tokenHash],
-      );
-      await client.query(
-        'INSERT INTO refresh_tokens (token_hash, session_id, user_id) VALUES ($1, $2, $3)',
-        [nextHash, session.sessionId, session.userId],
+        [session.sessionId, tokenHash, MAX_RETAINED_TOKENS - 1],
       );
       return session;
     });
   }
 
-  async deleteSessionByToken(
-    tokenHash: Buffer,
-    client: Queryable = this.database,
-  ): Promise<void> {
-    await client.query(
+  async deleteSessionByToken(tokenHash: Buffer): Promise<void> {
+    await this.database.query(
       `DELETE FROM sessions
        WHERE id = (SELECT session_id FROM refresh_tokens WHERE token_hash = $1)`,
       [tokenHash],
     );
   }
 
-  async deleteUserSessions(client: Queryable, userId: string): Promise<void> {
-    await client.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
+  async revokeUserSessions(client: Queryable, userId: string): Promise<void> {
+    await client.query(
+      'UPDATE sessions SET is_revoked = true WHERE user_id = $1',
+      [userId],
+    );
+  }
+
+  /** Returns null when `finish-restore` has never run on this database. */
+  async findLatestRestoreTime(): Promise<Date | null> {
+    const { rows } = await this.database.query<{ restoredAt: Date | null }>(
+      'SELECT max(restored_at) AS "restoredAt" FROM database_restores',
+    );
+    return rows[0].restoredAt;
   }
 
   async deleteExpired(): Promise<void> {
     await this.database.query('DELETE FROM sessions WHERE expires_at < now()');
     await this.database.query(
-      'DELETE FROM refresh_tokens WHERE rotated_at < now() - $1::interval',
-      [ROTATED_TOKEN_RETENTION],
+      'DELETE FROM deleted_credentials WHERE expires_at < now()',
     );
   }
 
-  /** The `UPDATE` locks the session row, which serializes concurrent refreshes. */
+  /** Locks the user row against a concurrent deletion, and the session row against a concurrent refresh. */
   private async extendSession(
     client: Queryable,
     tokenHash: Buffer,
   ): Promise<Session | undefined> {
     const { rows } = await client.query<Session>(
       `UPDATE sessions SET expires_at = now() + $2::interval
-       WHERE id = (SELECT session_id FROM refresh_tokens WHERE token_hash = $1)
-         AND expires_at > now()
+       WHERE expires_at > now() AND NOT is_revoked AND id = (
+         SELECT session_id FROM refresh_tokens JOIN users ON users.id = user_id
+         WHERE token_hash = $1 FOR KEY SHARE OF users
+       )
        RETURNING id AS "sessionId", user_id AS "userId"`,
       [tokenHash, SESSION_IDLE_LIFETIME],
     );

@@ -1,12 +1,13 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { Injectable } from '@nestjs/common';
+import { HttpStatus, Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { Cron, CronExpression } from '@nestjs/schedule';
-import { createUnauthorizedError } from '../common/api-error';
+import { ApiError, createUnauthorizedError } from '../common/api-error';
 import { JobRunner } from '../database/job-runner';
+import { AttemptLimiter } from './attempt-limiter';
 import type { TokenPairDto } from './dto/auth.dto';
 import { type Session, SessionsRepository } from './sessions.repository';
-import type { User } from './users.repository';
+import { type User, UsersRepository } from './users.repository';
 
 const REFRESH_TOKEN_BYTES = 32;
 
@@ -27,27 +28,43 @@ function hashRefreshToken(refreshToken: string): Buffer {
 export class SessionsService {
   constructor(
     private readonly sessions: SessionsRepository,
+    private readonly users: UsersRepository,
+    private readonly attempts: AttemptLimiter,
     private readonly jwt: JwtService,
     private readonly jobs: JobRunner,
   ) {}
 
-  async startSession(user: User): Promise<TokenPairDto> {
+  async startSession(
+    user: Omit<User, 'email'>,
+    clientAddress: string,
+  ): Promise<TokenPairDto> {
     const refreshToken = generateRefreshToken();
     const session = await this.sessions.createSession(
       user.id,
       user.passwordHash,
       hashRefreshToken(refreshToken),
     );
-    return this.createTokenPair(session, refreshToken);
+    return this.createTokenPair(session, refreshToken, clientAddress);
   }
 
-  async refreshSession(refreshToken: string): Promise<TokenPairDto> {
+  async refreshSession(
+    refreshToken: string,
+    clientAddress: string,
+  ): Promise<TokenPairDto> {
+    const tokenHash = hashRefreshToken(refreshToken);
     const nextToken = generateRefreshToken();
     const session = await this.sessions.rotateToken(
-      hashRefreshToken(refreshToken),
+      tokenHash,
       hashRefreshToken(nextToken),
     );
-    return this.createTokenPair(session, nextToken);
+    if (!session && (await this.users.isDeletedCredential(tokenHash))) {
+      throw new ApiError(
+        HttpStatus.UNAUTHORIZED,
+        'account_deleted',
+        'refreshToken belongs to a deleted account',
+      );
+    }
+    return this.createTokenPair(session, nextToken, clientAddress);
   }
 
   endSession(refreshToken: string): Promise<void> {
@@ -74,15 +91,22 @@ export class SessionsService {
     );
   }
 
-  private createTokenPair(
+  private async createTokenPair(
     session: Session | null,
     refreshToken: string,
-  ): TokenPairDto {
+    clientAddress: string,
+  ): Promise<TokenPairDto> {
     if (!session) throw createUnauthorizedError();
+    await this.attempts.addKnownAddress(session.userId, clientAddress);
+    const restoredAt = await this.sessions.findLatestRestoreTime();
     const claims: AccessTokenClaims = {
       sub: session.userId,
       sid: session.sessionId,
     };
-    return { accessToken: this.jwt.sign(claims), refreshToken };
+    return {
+      accessToken: this.jwt.sign(claims),
+      refreshToken,
+      restoredAt: restoredAt?.toISOString() ?? null,
+    };
   }
 }

@@ -15,8 +15,12 @@ export const ERROR_CODES = [
   'wrong_password',
   'invalid_reset_code',
   'mail_unavailable',
+  'too_many_password_attempts',
+  'too_many_codes',
+  'account_deleted',
 
   'track_required',
+  'storage_quota_exceeded',
 
   'dataset_changed',
   'region_has_no_data',

@@ -21,8 +21,8 @@ const CONSEQUENCES = html`<section>
     </li>
   </ul>
   <p>
-    Your phones are signed out. Uninstall the app to remove the copy of your
-    trips that a phone still holds.
+    Each of your phones stops recording and erases its copy the next time it
+    connects.
   </p>
 </section>`;
 
@@ -94,8 +94,8 @@ export function renderDeletionConfirmation(): string {
   return renderPage(
     'Your account is deleted',
     html`<section class="success" role="status">
-      Your trips, plans and quotes have been erased from our server. You can now
-      uninstall the app.
+      Your trips, plans and quotes have been erased from our server. Your phones
+      erase their copies the next time they connect.
     </section>`,
   );
 }

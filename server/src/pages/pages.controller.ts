@@ -8,6 +8,7 @@ import {
   UseFilters,
 } from '@nestjs/common';
 import { ApiConsumes, ApiOkResponse } from '@nestjs/swagger';
+import { ClientAddress } from '../auth/client-address.decorator';
 import { Public } from '../common/public.decorator';
 import { AuthRateLimit } from '../common/rate-limits';
 import { type AppConfig, InjectConfig } from '../config/app-config';
@@ -42,7 +43,10 @@ export class PagesController {
   @HttpCode(HttpStatus.OK)
   @UseFilters(DeletionFormFilter)
   @ApiConsumes('application/x-www-form-urlencoded')
-  submitDeletionForm(@Body() form: DeletionFormDto): Promise<string> {
-    return this.deletionForm.submitForm(form);
+  submitDeletionForm(
+    @Body() form: DeletionFormDto,
+    @ClientAddress() clientAddress: string,
+  ): Promise<string> {
+    return this.deletionForm.submitForm(form, clientAddress);
   }
 }

@@ -45,6 +45,38 @@ describe('deletion page', () => {
     await api.get('/profile').expect(401);
   });
 
+  it('confirms a resubmission with the same password', async () => {
+    const { email, password } = await server.createUser();
+    await submitForm({ email, password });
+
+    const response = await submitForm({ email, password });
+
+    expect(response.text).toContain('Your account is deleted');
+  });
+
+  it('confirms both of two concurrent submissions of one code', async () => {
+    const { email } = await server.createUser();
+    await submitForm({ email, intent: 'sendCode' });
+    const code = await inbox.takeCode(email);
+
+    const responses = await Promise.all([
+      submitForm({ email, code }),
+      submitForm({ email, code }),
+    ]);
+
+    expect(responses.map(({ status }) => status)).toEqual([200, 200]);
+  });
+
+  it('rejects the previous password of an email that was registered again', async () => {
+    const { email, password } = await server.createUser();
+    await submitForm({ email, password });
+    await server.api
+      .post('/auth/signup')
+      .send({ email, password: 'a different password' });
+
+    await submitForm({ email, password }).expect(401);
+  });
+
   it('rejects a password reset code', async () => {
     const { email } = await server.createUser();
     await server.api.post('/auth/password-reset').send({ email });

@@ -19,8 +19,10 @@ const STORED_DATA = html`<section>
   <dl>
     <dt>Your account</dt>
     <dd>
-      Your email address, a one-way hash of your password, your settings and
-      when you signed in. We email you only the codes that you ask for.
+      Your email address, a one-way hash of your password, your settings (with
+      Home and Work, if you set them) and when you signed in. To slow down
+      password guessing, we keep one-way hashes of the network addresses that
+      you recently used. We email you only the codes that you ask for.
     </dd>
     <dt>Your trips</dt>
     <dd>
@@ -98,7 +100,11 @@ const USER_CONTROLS = html`<section>
     <li><strong>Export your data</strong> from Settings, as one file.</li>
     <li>
       <strong>Delete your account</strong> in Settings or
-      <a href="/delete-account">on this site</a>, to erase all of the above.
+      <a href="/delete-account">on this site</a>, to erase all of the above. For
+      up to 90 days we keep one-way hashes of your sign-in tokens, without your
+      name or email, so that your phones learn of the deletion and erase their
+      copies. Our log keeps the account's random id, so that we can delete it
+      again if we restore a backup.
     </li>
   </ul>
 </section>`;

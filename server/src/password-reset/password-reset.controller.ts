@@ -1,5 +1,6 @@
 import { Body, Controller, HttpCode, HttpStatus, Post } from '@nestjs/common';
 import { ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
+import { ClientAddress } from '../auth/client-address.decorator';
 import {
   ConfirmPasswordResetDto,
   EmailDto,
@@ -18,15 +19,21 @@ export class PasswordResetController {
   @AuthRateLimit()
   @HttpCode(HttpStatus.NO_CONTENT)
   @ApiNoContentResponse({ description: 'Whether or not the account exists.' })
-  requestReset(@Body() { email }: EmailDto): Promise<void> {
-    return this.passwordReset.requestReset(email);
+  requestReset(
+    @Body() { email }: EmailDto,
+    @ClientAddress() clientAddress: string,
+  ): Promise<void> {
+    return this.passwordReset.requestReset(email, clientAddress);
   }
 
   @Post('confirm')
   @AuthRateLimit()
   @HttpCode(HttpStatus.OK)
   @ApiOkResponse({ type: TokenPairDto })
-  confirmReset(@Body() body: ConfirmPasswordResetDto): Promise<TokenPairDto> {
-    return this.passwordReset.confirmReset(body);
+  confirmReset(
+    @Body() body: ConfirmPasswordResetDto,
+    @ClientAddress() clientAddress: string,
+  ): Promise<TokenPairDto> {
+    return this.passwordReset.confirmReset(body, clientAddress);
   }
 }

@@ -8,7 +8,10 @@ import { SessionsRepository } from '../auth/sessions.repository';
 import { SessionsService } from '../auth/sessions.service';
 import { UsersRepository } from '../auth/users.repository';
 import { DatabaseService } from '../database/database.service';
-import { ResetCodesService } from './reset-codes.service';
+import {
+  createInvalidCodeError,
+  ResetCodesService,
+} from './reset-codes.service';
 
 @Injectable()
 export class PasswordResetService {
@@ -20,24 +23,26 @@ export class PasswordResetService {
     private readonly database: DatabaseService,
   ) {}
 
-  requestReset(email: string): Promise<void> {
-    return this.codes.requestCode(email, 'passwordReset');
+  requestReset(email: string, clientAddress: string): Promise<void> {
+    return this.codes.requestCode(email, 'passwordReset', clientAddress);
   }
 
   /** Revokes every session of the user and starts a new one. */
-  async confirmReset({
-    email,
-    code,
-    password,
-  }: ConfirmPasswordResetDto): Promise<TokenPairDto> {
-    const user = {
-      id: await this.codes.redeemCode(email, code, 'passwordReset'),
-      passwordHash: await hashPassword(password),
-    };
+  async confirmReset(
+    reset: ConfirmPasswordResetDto,
+    clientAddress: string,
+  ): Promise<TokenPairDto> {
+    const id = await this.codes.redeemCode(
+      this.database,
+      reset,
+      'passwordReset',
+    );
+    if (!id) throw createInvalidCodeError();
+    const user = { id, passwordHash: await hashPassword(reset.password) };
     await this.database.runInTransaction(async (client) => {
       await this.users.updatePassword(client, user);
-      await this.sessionsRepository.deleteUserSessions(client, user.id);
+      await this.sessionsRepository.revokeUserSessions(client, user.id);
     });
-    return this.sessions.startSession(user);
+    return this.sessions.startSession(user, clientAddress);
   }
 }

@@ -1,4 +1,4 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import {
   type BeforeApplicationShutdown,
   HttpStatus,
@@ -11,9 +11,11 @@ import {
   normalizeResetCode,
   RESET_CODE_LENGTH,
 } from '@rules/account';
+import { AttemptLimiter } from '../auth/attempt-limiter';
+import { KeyedHasher } from '../auth/keyed-hasher';
 import { UsersRepository } from '../auth/users.repository';
 import { ApiError } from '../common/api-error';
-import { type AppConfig, InjectConfig } from '../config/app-config';
+import type { Queryable } from '../database/database.service';
 import { JobRunner } from '../database/job-runner';
 import { MailService } from '../mail/mail.service';
 import { ResetCodesRepository } from './reset-codes.repository';
@@ -23,6 +25,14 @@ function generateCode(): string {
   return String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(
     RESET_CODE_LENGTH,
     '0',
+  );
+}
+
+export function createInvalidCodeError(): ApiError {
+  return new ApiError(
+    HttpStatus.UNPROCESSABLE_ENTITY,
+    'invalid_reset_code',
+    'code is incorrect, expired or already used',
   );
 }
 
@@ -36,12 +46,17 @@ export class ResetCodesService implements BeforeApplicationShutdown {
     private readonly codes: ResetCodesRepository,
     private readonly users: UsersRepository,
     private readonly mail: MailService,
-    @InjectConfig() private readonly config: AppConfig,
+    private readonly attempts: AttemptLimiter,
+    private readonly hasher: KeyedHasher,
     private readonly jobs: JobRunner,
   ) {}
 
   /** Does not await `deliverCode`, so that its latency and errors do not reveal whether an account exists. */
-  async requestCode(enteredEmail: string, purpose: CodePurpose): Promise<void> {
+  async requestCode(
+    enteredEmail: string,
+    purpose: CodePurpose,
+    clientAddress: string,
+  ): Promise<void> {
     if (!this.mail.isConfigured()) {
       throw new ApiError(
         HttpStatus.SERVICE_UNAVAILABLE,
@@ -51,6 +66,12 @@ export class ResetCodesService implements BeforeApplicationShutdown {
     }
     const email = normalizeEmail(enteredEmail);
     const user = await this.users.findByEmail(email);
+    await this.attempts.countAttempt({
+      kind: 'code',
+      email,
+      userId: user?.id ?? null,
+      clientAddress,
+    });
     if (!user) return;
 
     const delivery = this.deliverCode(user.id, email, purpose)
@@ -61,28 +82,23 @@ export class ResetCodesService implements BeforeApplicationShutdown {
     this.pendingDeliveries.add(delivery);
   }
 
-  /** Invalidates `code` and returns the user id, or throws a 422. */
-  async redeemCode(
-    email: string,
-    code: string,
+  /** Invalidates `code` and returns the user id. Returns null for an invalid `code`; commit `client` to count the attempt. */
+  redeemCode(
+    client: Queryable,
+    { email, code }: { email: string; code: string },
     purpose: CodePurpose,
-  ): Promise<string> {
-    const userId = await this.codes.redeemCode(
+  ): Promise<string | null> {
+    return this.codes.redeemCode(
+      client,
       normalizeEmail(email),
-      this.hashCode(normalizeResetCode(code), purpose),
-    );
-    if (userId) return userId;
-    throw new ApiError(
-      HttpStatus.UNPROCESSABLE_ENTITY,
-      'invalid_reset_code',
-      'code is incorrect, expired or already used',
+      this.hasher.hashValues(purpose, normalizeResetCode(code)),
     );
   }
 
   @Cron(CronExpression.EVERY_HOUR)
   deleteExpiredCodes(): Promise<void> {
     return this.jobs.runOncePer('hour', 'delete-old-codes', () =>
-      this.codes.deleteCodesOutsideRateWindow(),
+      this.codes.deleteExpiredCodes(),
     );
   }
 
@@ -96,15 +112,7 @@ export class ResetCodesService implements BeforeApplicationShutdown {
     purpose: CodePurpose,
   ): Promise<void> {
     const code = generateCode();
-    if (await this.codes.saveCode(userId, this.hashCode(code, purpose))) {
-      await this.mail.sendMail(createCodeMail(email, code, purpose));
-    }
-  }
-
-  /** Uses HMAC, because an unkeyed hash of `RESET_CODE_LENGTH` digits can be brute-forced. */
-  private hashCode(code: string, purpose: CodePurpose): Buffer {
-    return createHmac('sha256', this.config.JWT_SECRET)
-      .update(`${purpose}:${code}`)
-      .digest();
+    await this.codes.saveCode(userId, this.hasher.hashValues(purpose, code));
+    await this.mail.sendMail(createCodeMail(email, code, purpose));
   }
 }

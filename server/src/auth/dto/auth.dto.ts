@@ -1,11 +1,12 @@
 import { ApiProperty } from '@nestjs/swagger';
-import { IsString, Length } from 'class-validator';
+import { Length, MaxLength } from 'class-validator';
 import {
   isValidEmail,
   isValidPassword,
   isValidResetCode,
   MAX_EMAIL_LENGTH,
   MAX_PASSWORD_LENGTH,
+  MAX_TOKEN_LENGTH,
   MIN_PASSWORD_LENGTH,
   RESET_CODE_LENGTH,
 } from '@rules/account';
@@ -36,14 +37,15 @@ export class SignUpDto extends EmailDto {
 }
 
 export class ConfirmPasswordResetDto extends SignUpDto {
-  @ApiProperty()
+  @ApiProperty({ maxLength: MAX_TOKEN_LENGTH })
   @SatisfiesRule(isValidResetCode, `code must have ${RESET_CODE_LENGTH} digits`)
+  @MaxLength(MAX_TOKEN_LENGTH)
   code!: string;
 }
 
 export class RefreshTokenDto {
-  @ApiProperty()
-  @IsString()
+  @ApiProperty({ maxLength: MAX_TOKEN_LENGTH })
+  @MaxLength(MAX_TOKEN_LENGTH)
   refreshToken!: string;
 }
 
@@ -53,4 +55,13 @@ export class TokenPairDto {
 
   @ApiProperty()
   refreshToken!: string;
+
+  @ApiProperty({
+    type: String,
+    format: 'date-time',
+    nullable: true,
+    description:
+      'The latest restore from a backup. When it changes, a client uploads its data again.',
+  })
+  restoredAt!: string | null;
 }

@@ -5,12 +5,16 @@ const SHARED_TABLES = [
   'schema_migrations',
   'region_datasets',
   'hotspots',
+  'traffic_counts',
   'road_graphs',
   'roads',
   'places',
   'place_words',
   'erasure_notices',
   'job_runs',
+  'attempt_counts',
+  'database_restores',
+  'deleted_credentials',
 ];
 
 export async function listUserTables(database: Queryable): Promise<string[]> {
