@@ -39,6 +39,7 @@ export {
   MATCH_RADIUS_M,
   MAX_AXIS_ANGLE_DEG,
 } from './matching';
+export { MOTORWAY_SPEED_MPS } from './motorwayInference';
 export {
   getPathLengthM,
   getPointAtOffset,

@@ -32,15 +32,22 @@ const PASS_RADIUS_M = 100;
 /** The shortest path from inside `MATCH_RADIUS_M` to beyond `PASS_RADIUS_M` and back. */
 const MIN_PASS_SPACING_M = 2 * (PASS_RADIUS_M - MAX_DISTANCE_M);
 
-/** A segment within this angle of a hotspot's `motorwayAxisDeg` is on the motorway. */
+/** A segment within this angle of a hotspot's `motorwayAxisDeg` runs along it. */
 export const MAX_AXIS_ANGLE_DEG = 20;
 
 /** Cells of about 440 m by 440 to 800 m. */
 const BOX_GRID = new Grid(250, 125);
 
-interface MatchContext {
+/** Each list must be disjoint and ascending. */
+interface MatchOptions {
+  /** Segments in these ranges match nothing. */
+  excludedRanges?: readonly PathRange[];
+  /** Segments in these ranges match no hotspot along whose `motorwayAxisDeg` they run. */
+  motorwayRanges?: readonly PathRange[];
+}
+
+interface MatchContext extends Required<MatchOptions> {
   vertices: readonly Vertex[];
-  excludedRanges: readonly PathRange[];
 }
 
 /** Every pass within `MATCH_RADIUS_M` of one of `hotspots`, ordered by `offsetM`. */
@@ -48,18 +55,17 @@ export function findMatchingHotspots(
   points: readonly LatLon[],
   hotspots: readonly Hotspot[],
 ): HotspotPass[] {
-  return matchHotspots(measurePath(points), [], hotspots);
+  return matchHotspots(measurePath(points), hotspots);
 }
 
-/** Segments in `excludedRanges`, which must be disjoint and ascending, match nothing. */
 export function matchHotspots(
   { vertices }: MeasuredPath,
-  excludedRanges: readonly PathRange[],
   hotspots: readonly Hotspot[],
+  { excludedRanges = [], motorwayRanges = [] }: MatchOptions = {},
 ): HotspotPass[] {
   if (hotspots.length === 0) return [];
   const boxIndex = buildBoxIndex(vertices);
-  const context = { vertices, excludedRanges };
+  const context = { vertices, excludedRanges, motorwayRanges };
   const passes: HotspotPass[] = [];
   for (let index = 0; index < hotspots.length; index++) {
     const hotspot = hotspots[index];
@@ -158,12 +164,12 @@ function refineApproach(
   startIndex: number,
   first: SegmentProjection,
 ): SegmentProjection {
-  const { vertices } = context;
+  const { vertices, excludedRanges } = context;
   let closest = first;
   for (let index = startIndex; index < vertices.length - 1; index++) {
     const start = vertices[index];
     const hasPassed = closest.offsetM < start.offsetM - LENGTH_TOLERANCE_M;
-    if (hasPassed || isSegmentExcluded(context, index)) break;
+    if (hasPassed || isSegmentIn(vertices, index, excludedRanges)) break;
     closest = projectOntoSegment(target, start, vertices[index + 1]);
   }
   return closest;
@@ -184,22 +190,26 @@ function hasDistantVertex(
 }
 
 function canSegmentMatch(
-  context: MatchContext,
+  { vertices, excludedRanges, motorwayRanges }: MatchContext,
   index: number,
   { motorwayAxisDeg }: Hotspot,
 ): boolean {
-  if (isSegmentExcluded(context, index)) return false;
-  if (motorwayAxisDeg === undefined) return true;
-  const { vertices } = context;
+  if (isSegmentIn(vertices, index, excludedRanges)) return false;
+  if (
+    motorwayAxisDeg === undefined ||
+    !isSegmentIn(vertices, index, motorwayRanges)
+  )
+    return true;
   const bearingDeg = getBearingDeg(vertices[index], vertices[index + 1]);
   return getAxisAngleDeg(bearingDeg, motorwayAxisDeg) > MAX_AXIS_ANGLE_DEG;
 }
 
-function isSegmentExcluded(
-  { vertices, excludedRanges }: MatchContext,
+function isSegmentIn(
+  vertices: readonly Vertex[],
   index: number,
+  ranges: readonly PathRange[],
 ): boolean {
-  if (excludedRanges.length === 0) return false;
+  if (ranges.length === 0) return false;
   const middleM = (vertices[index].offsetM + vertices[index + 1].offsetM) / 2;
-  return isInRanges(middleM, excludedRanges);
+  return isInRanges(middleM, ranges);
 }

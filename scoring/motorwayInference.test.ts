@@ -170,3 +170,39 @@ it('keeps the corridor uncovered in a region without omittedMotorways', () => {
     coveredShare: expect.closeTo(0),
   });
 });
+
+describe('a hotspot with motorwayAxisDeg 0', () => {
+  const region = createRegion({
+    hotspots: [{ ...CROSSING_HOTSPOT, motorwayAxisDeg: 0 }],
+  });
+  const crossingRoute = createStraightRoute({
+    origin: getDestinationPoint(CROSSING_HOTSPOT, 270, 500),
+    bearingDeg: 90,
+  });
+
+  it.each([
+    ['along the axis at 28 m/s', MOTORWAY, 28, 0],
+    ['against the axis at 28 m/s', [...MOTORWAY].reverse(), 28, 0],
+    ['along the axis at 12 m/s', MOTORWAY, 12, 1],
+    ['across the axis at 28 m/s', crossingRoute, 28, 1],
+  ])(
+    'for a track %s has the expected pass count',
+    (_description, route, speedMps, expectedCount) => {
+      expect(
+        scoreTrack(createTrack(route, { speedMps }), [region]).passes,
+      ).toHaveLength(expectedCount);
+    },
+  );
+
+  it.each([
+    [[{ startIndex: 0, endIndex: 1 }], 0],
+    [[], 1],
+  ])(
+    'for a plan with motorwayRanges %j has %d passes',
+    (ranges, expectedCount) => {
+      expect(scorePlannedRoute(MOTORWAY, [region], ranges).passes).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+});

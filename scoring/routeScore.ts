@@ -77,9 +77,7 @@ export function scorePlannedRoute(
   const ends = [...points.slice(0, 1), ...points.slice(-1)];
   return scorePath(path, regions, {
     motorwayRanges:
-      motorwayRanges && regions.some((region) => region.omittedMotorways)
-        ? convertIndexRanges(points, motorwayRanges)
-        : undefined,
+      motorwayRanges && convertIndexRanges(points, motorwayRanges),
     hasUncoveredEnd: !ends.every((end) =>
       regions.some((region) => isPointCovered(end, getRegionOutline(region))),
     ),
@@ -119,9 +117,9 @@ export function scorePath(
 ): RouteScore {
   const { gaps = [], hasUncoveredEnd = false } = context;
   const shares = measureRegionShares(path, regions, context);
-  const motorwayRanges = shares.flatMap((share) => share.motorwayRanges);
+  const omittedRanges = shares.flatMap((share) => share.omittedRanges);
   const distanceM = path.lengthM;
-  const motorwayM = getRangesLengthM(motorwayRanges);
+  const motorwayM = getRangesLengthM(omittedRanges);
   const coveredM = shares.reduce((sum, share) => sum + share.coveredM, 0);
   const gapM = getRangesLengthM(gaps);
   const reason = findUnscoredReason(
@@ -129,11 +127,12 @@ export function scorePath(
     hasUncoveredEnd,
   );
 
-  const passes = matchHotspots(
-    path,
-    mergeRanges([...gaps, ...motorwayRanges]),
-    reason === 'tooShort' ? [] : regions.flatMap((region) => region.hotspots),
-  );
+  const hotspots =
+    reason === 'tooShort' ? [] : regions.flatMap((region) => region.hotspots);
+  const passes = matchHotspots(path, hotspots, {
+    excludedRanges: mergeRanges([...gaps, ...omittedRanges]),
+    motorwayRanges: context.motorwayRanges ?? context.fastRanges,
+  });
   const relativePasses = addRelativeWeights(passes, regions);
   const getShare = (lengthM: number): number =>
     distanceM > 0 ? Math.max(0, Math.min(1, lengthM / distanceM)) : 0;
@@ -179,19 +178,19 @@ function convertIndexRanges(
   );
 }
 
-/** Ordered by descending `coveredM`, which excludes the region's `motorwayRanges`. */
+/** Ordered by descending `coveredM`, which excludes the region's `omittedRanges`. */
 function measureRegionShares(
   path: MeasuredPath,
   regions: readonly ScoringRegion[],
-  { gaps = [], fastRanges = [], motorwayRanges: knownRanges }: PathContext,
-): { region: ScoringRegion; coveredM: number; motorwayRanges: PathRange[] }[] {
-  const listMotorwayRanges = (
+  { gaps = [], fastRanges = [], motorwayRanges }: PathContext,
+): { region: ScoringRegion; coveredM: number; omittedRanges: PathRange[] }[] {
+  const listOmittedRanges = (
     { omittedMotorways }: ScoringRegion,
     ranges: PathRange[],
   ): PathRange[] => {
     if (!omittedMotorways || ranges.length === 0) return [];
-    return knownRanges
-      ? intersectRanges(ranges, knownRanges)
+    return motorwayRanges
+      ? intersectRanges(ranges, motorwayRanges)
       : inferMotorwayRanges(path, ranges, omittedMotorways, {
           gaps,
           fastRanges,
@@ -199,10 +198,10 @@ function measureRegionShares(
   };
   return listRangesByPolygon(path, regions.map(getRegionOutline))
     .map((ranges, index) => {
-      const motorwayRanges = listMotorwayRanges(regions[index], ranges);
+      const omittedRanges = listOmittedRanges(regions[index], ranges);
       const coveredM =
-        getRangesLengthM(ranges) - getRangesLengthM(motorwayRanges);
-      return { region: regions[index], coveredM, motorwayRanges };
+        getRangesLengthM(ranges) - getRangesLengthM(omittedRanges);
+      return { region: regions[index], coveredM, omittedRanges };
     })
     .sort((a, b) => b.coveredM - a.coveredM);
 }

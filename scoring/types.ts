@@ -39,8 +39,8 @@ export interface Hotspot extends LatLon, CrashCounts {
   /** Ordered by descending `crashCount`; undefined when the hotspot has none. */
   patterns?: HotspotPattern[];
   /**
-   * Present when the hotspot is on a street that crosses a motorway at another
-   * level: the motorway's bearing, 0 to 179. A segment along it does not match.
+   * Present when the hotspot is on a street under, over or beside a motorway: the
+   * motorway's bearing, 0 to 179. A drive along that motorway does not pass it.
    */
   motorwayAxisDeg?: number;
 }

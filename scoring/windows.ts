@@ -28,7 +28,7 @@ export function listWindowExposures(
   hotspots: readonly Hotspot[],
 ): number[] {
   const path = measurePath(points);
-  const passes = matchHotspots(path, [], hotspots);
+  const passes = matchHotspots(path, hotspots);
   const lastStartM = path.lengthM - WINDOW_LENGTH_M + LENGTH_TOLERANCE_M;
   const exposures: number[] = [];
   for (let startM = 0; startM <= lastStartM; startM += CALIBRATION_STEP_M) {

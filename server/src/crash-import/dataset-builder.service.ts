@@ -4,13 +4,23 @@ import {
   getRegionCountry,
   type RegionCode,
 } from '@rules/regions';
-import type { Hotspot, LatLon, ScoringRegion } from '@scoring';
+import {
+  getPolygonBounds,
+  type Bounds,
+  type Hotspot,
+  type LatLon,
+  type ScoringRegion,
+} from '@scoring';
 import { RoadGraphService } from '../road-graph/road-graph.service';
 import { type CheckName, enforceChecks } from '../file-import/import-check';
 import { calibrateERef } from './calibrate-e-ref';
 import { clusterCrashes } from './cluster-crashes';
+import { assignMotorwayAxes } from './coverage/assign-motorway-axes';
 import { buildCoverage } from './coverage/build-coverage';
-import type { MotorwaySurvey } from './coverage/survey-motorways';
+import type {
+  ClassifiedRoad,
+  MotorwaySurvey,
+} from './coverage/survey-motorways';
 import type { CrashPeriod } from './crash';
 import type { ProgressListener } from '../file-import/progress';
 import { describePatternRecords } from './patterns/describe-pattern-records';
@@ -110,16 +120,24 @@ export class DatasetBuilderService {
     }
 
     onProgress?.('Building the coverage polygon');
-    const { coveragePolygon, motorways, mappedCrashShare } =
+    const streamRoads = (bounds: Bounds): AsyncIterable<ClassifiedRoad> =>
+      this.roadGraph.streamRoads(countryCode, bounds);
+    const { coveragePolygon, omittedMotorways, motorways, mappedCrashShare } =
       await buildCoverage({
         coverage,
         regionCode,
         crashes,
         includesMotorways,
-        streamRoads: (bounds) =>
-          this.roadGraph.streamRoads(countryCode, bounds),
+        streamRoads,
       });
     assertMotorwaysSurveyed(mappedCrashShare, includesMotorways);
+    if (motorways && !omittedMotorways) {
+      await assignMotorwayAxes(
+        hotspots,
+        motorways.roads,
+        streamRoads(getPolygonBounds(coveragePolygon)),
+      );
+    }
     const eRef =
       suppliedERef ??
       (await calibrateERef(hotspots, {
@@ -136,7 +154,15 @@ export class DatasetBuilderService {
       : [
           'no imported road passes these hotspots, so they are unnamed; run import-roads and import again',
         ];
-    return { regionCode, eRef, coveragePolygon, hotspots, motorways, notes };
+    return {
+      regionCode,
+      eRef,
+      coveragePolygon,
+      omittedMotorways,
+      hotspots,
+      motorways,
+      notes,
+    };
   }
 
   /** Sets `roadNames` only on the `hotspots` that have none. */

@@ -1,9 +1,13 @@
 import { Injectable } from '@nestjs/common';
-import { getCellId, getRegionOutline, type Hotspot } from '@scoring';
+import {
+  getCellId,
+  getPolygonBounds,
+  getRegionOutline,
+  type Hotspot,
+} from '@scoring';
 import type { Queryable } from '../database/database.service';
 import type { RegionDataset } from '../regions/region-dataset';
 import { formatBox } from '../geometry/bounds';
-import { getPolygonBounds } from './positions';
 
 @Injectable()
 export class DatasetRepository {

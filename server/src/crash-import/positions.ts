@@ -1,9 +1,4 @@
-import {
-  type Bounds,
-  type CoveragePolygon,
-  getBounds,
-  type LatLon,
-} from '@scoring';
+import type { LatLon } from '@scoring';
 
 /** Rounds `degrees` to six decimals (11 cm), which limits the size of the hotspot download. */
 export function roundCoordinate(degrees: number): number {
@@ -33,8 +28,4 @@ export function* groupByPosition<Point extends LatLon>(
     }
     startIndex = endIndex;
   }
-}
-
-export function getPolygonBounds({ coordinates }: CoveragePolygon): Bounds {
-  return getBounds(coordinates.flat(2).map(([lon, lat]) => ({ lat, lon })));
 }

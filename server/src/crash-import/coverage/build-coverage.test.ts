@@ -286,6 +286,27 @@ describe('motorways', () => {
     ).toBe(true);
   });
 
+  it('returns the outline, line, entrance and exit of an omitted motorway', async () => {
+    const [start, end] = [0, 3000]
+      .map((northM) => getOffsetPoint(MOTORWAY_EAST_M, northM))
+      .map(({ lat, lon }) => [
+        expect.closeTo(lon, 4) as number,
+        expect.closeTo(lat, 4) as number,
+      ]);
+
+    const { omittedMotorways } = await buildTestCoverage({
+      crashes: streetCrashes,
+      streamRoads,
+    });
+
+    expect(omittedMotorways).toMatchObject({
+      lines: [[start, end]],
+      entrances: [start],
+      exits: [end],
+    });
+    expect(isPointCovered(motorwayPoint, omittedMotorways!.outline)).toBe(true);
+  });
+
   it('covers a motorway with crashes', async () => {
     const crashes = [...streetCrashes, ...createCrashes(10, motorwayPoint)];
 

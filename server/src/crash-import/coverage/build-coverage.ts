@@ -1,13 +1,13 @@
 import { difference, FillRule, intersect, type Paths64 } from 'clipper2-ts';
 import type { RegionCode } from '@rules/regions';
 import {
-  type Bounds,
-  type CoveragePolygon,
+  getPolygonBounds,
   isPointCovered,
+  type Bounds,
   type LatLon,
+  type RegionArea,
 } from '@scoring';
 import { AREA_SCHEMA } from '../../geometry/geojson-schemas';
-import { getPolygonBounds } from '../positions';
 import { readJsonFile } from '../../file-import/input-file';
 import { parseWithSchema } from '../../file-import/parse-with-schema';
 import { buildCrashHull } from './crash-hull';
@@ -16,6 +16,7 @@ import {
   type RoadSurvey,
   surveyMotorways,
 } from './survey-motorways';
+import { buildOmittedMotorways } from './omitted-motorways';
 import { bufferLines, PolygonPlane, simplifyShape } from './polygon-plane';
 import { getRegionBoundary } from './region-boundary';
 import { assertCrashesSpanRegion } from './region-span';
@@ -39,9 +40,7 @@ interface CoverageInput {
   ) => AsyncIterable<ClassifiedRoad> | Iterable<ClassifiedRoad>;
 }
 
-export interface Coverage extends RoadSurvey {
-  coveragePolygon: CoveragePolygon;
-}
+export type Coverage = RoadSurvey & RegionArea;
 
 /** The area that the crashes describe: within the region, and without omitted motorways. */
 export async function buildCoverage(input: CoverageInput): Promise<Coverage> {
@@ -65,7 +64,7 @@ export async function buildCoverage(input: CoverageInput): Promise<Coverage> {
   if (motorways?.verdict !== 'omitted')
     return { ...survey, coveragePolygon: outline };
 
-  const lines = motorways.lines.map((points) => plane.projectLine(points));
+  const lines = motorways.roads.map(({ points }) => plane.projectLine(points));
   const corridors = simplifyShape(
     bufferLines(lines, CORRIDOR_HALF_WIDTH_M),
     MIN_TOLERANCE_M,
@@ -73,7 +72,8 @@ export async function buildCoverage(input: CoverageInput): Promise<Coverage> {
   const coveragePolygon = plane.unprojectShape(
     difference(shape, corridors, FillRule.NonZero),
   );
-  return { ...survey, coveragePolygon };
+  const omittedMotorways = buildOmittedMotorways(outline, lines, plane);
+  return { ...survey, coveragePolygon, omittedMotorways };
 }
 
 async function buildOutline(

@@ -60,6 +60,15 @@ export class PolygonPlane {
     return union(rings, FillRule.Positive);
   }
 
+  /** Returns GeoJSON positions. */
+  unprojectLine(path: Path64): number[][] {
+    return path.map(({ x, y }) =>
+      [x / this.metersPerLonDegree, y / METERS_PER_DEGREE].map(
+        (degrees) => Math.round(degrees * POSITION_SCALE) / POSITION_SCALE,
+      ),
+    );
+  }
+
   unprojectShape(shape: Paths64): CoveragePolygon {
     const tree = new PolyTree64();
     booleanOpWithPolyTree(ClipType.Union, shape, null, tree, FillRule.NonZero);
@@ -78,11 +87,7 @@ export class PolygonPlane {
   }
 
   private unprojectRing(path: Path64): number[][] {
-    return [...path, path[0]].map(({ x, y }) =>
-      [x / this.metersPerLonDegree, y / METERS_PER_DEGREE].map(
-        (degrees) => Math.round(degrees * POSITION_SCALE) / POSITION_SCALE,
-      ),
-    );
+    return this.unprojectLine([...path, path[0]]);
   }
 }
 

@@ -6,8 +6,7 @@ import {
   union,
 } from 'clipper2-ts';
 import { getRegionName, type RegionCode } from '@rules/regions';
-import type { CoveragePolygon } from '@scoring';
-import { getPolygonBounds } from '../positions';
+import { getPolygonBounds, type CoveragePolygon } from '@scoring';
 import { bufferShape, PolygonPlane, simplifyShape } from './polygon-plane';
 import {
   listBritishNations,

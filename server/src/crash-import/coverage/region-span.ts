@@ -1,6 +1,10 @@
 import type { RegionCode } from '@rules/regions';
-import { getDistanceM, isPointCovered, type LatLon } from '@scoring';
-import { getPolygonBounds } from '../positions';
+import {
+  getDistanceM,
+  getPolygonBounds,
+  isPointCovered,
+  type LatLon,
+} from '@scoring';
 import { PointIndex } from '../../geometry/point-index';
 import { listRegionTerritories } from './region-boundary';
 import type { Territory } from './territories';

@@ -1,11 +1,12 @@
 import {
-  type CoveragePolygon,
   getBounds,
   getPathLengthM,
   isPointCovered,
-  type LatLon,
   MATCH_RADIUS_M,
+  METERS_PER_KM,
   projectOntoPath,
+  type CoveragePolygon,
+  type LatLon,
 } from '@scoring';
 import { PointIndex } from '../../geometry/point-index';
 
@@ -26,7 +27,7 @@ export interface MotorwaySurvey {
   streetCrashesPerKm: number;
   verdict: 'included' | 'omitted' | 'inconclusive';
   /** The carriageways and their slip roads. */
-  lines: LatLon[][];
+  roads: ClassifiedRoad[];
 }
 
 export interface RoadSurvey {
@@ -63,7 +64,7 @@ class RoadCrashCounter {
   }
 
   private addSegment(segment: LatLon[]): void {
-    this.lengthKm += getPathLengthM(segment) / 1000;
+    this.lengthKm += getPathLengthM(segment) / METERS_PER_KM;
     for (const crash of this.crashIndex.listNearBounds(
       getBounds(segment),
       MATCH_RADIUS_M,
@@ -88,10 +89,11 @@ export async function surveyMotorways({
   const crashIndex = new PointIndex(crashes);
   const motorways = new RoadCrashCounter(crashIndex, area);
   const streets = new RoadCrashCounter(crashIndex, area);
-  const lines: LatLon[][] = [];
+  const motorwayRoads: ClassifiedRoad[] = [];
   for await (const { roadClass, points } of roads) {
     if (roadClass === 'motorway') motorways.addRoad(points);
-    if (roadClass.startsWith('motorway')) lines.push(points);
+    if (roadClass.startsWith('motorway'))
+      motorwayRoads.push({ roadClass, points });
     else streets.addRoad(points);
   }
   const coveredCrashes = crashes.filter((crash) => isPointCovered(crash, area));
@@ -115,7 +117,12 @@ export async function surveyMotorways({
   );
   return {
     mappedCrashShare,
-    motorways: { motorwayCrashesPerKm, streetCrashesPerKm, verdict, lines },
+    motorways: {
+      motorwayCrashesPerKm,
+      streetCrashesPerKm,
+      verdict,
+      roads: motorwayRoads,
+    },
   };
 }
 

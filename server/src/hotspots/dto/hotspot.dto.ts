@@ -66,7 +66,7 @@ export class HotspotDto implements Hotspot {
     minimum: 0,
     maximum: 179,
     description:
-      'The bearing of a motorway that crosses this street at another level. A route along it does not pass the hotspot.',
+      'Present for a street hotspot near a motorway: the motorway’s bearing. A drive along that motorway does not pass the hotspot.',
   })
   motorwayAxisDeg?: number;
 }
