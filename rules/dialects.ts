@@ -1,0 +1,3 @@
+export const DIALECTS = ['en-US', 'en-GB'] as const;
+
+export type Dialect = (typeof DIALECTS)[number];
