@@ -18,3 +18,8 @@ export const MAX_TRACK_POINTS = 100_000;
 
 export const MAX_TRIP_LABEL_LENGTH = 100;
 export const MAX_PLACE_LABEL_LENGTH = 500;
+
+export const MAX_ROUTE_STOP_COUNT = 3;
+export const MAX_ROUTE_MANEUVER_COUNT = 5000;
+/** `MAX_ROUTE_TEXT_LENGTH` applies to each instruction and road name of a route. */
+export const MAX_ROUTE_TEXT_LENGTH = 1000;

@@ -6,8 +6,9 @@ import type { CountryCode } from '@rules/regions';
 import type { ScoringRegion } from '@scoring';
 import type { Queryable } from '../database/database.service';
 import { GraphStorage } from './graph-storage';
+import { writeRiskTiles } from './risk/write-risk-tiles';
 import { type RoadGraph, RoadGraphRepository } from './road-graph.repository';
-import { writeRiskTiles } from './write-risk-tiles';
+import { TrafficFlowService } from './traffic-flow.service';
 
 /** Updates `road_graphs` inside an import's transaction, so that the graph and the imported rows commit atomically. */
 @Injectable()
@@ -15,6 +16,7 @@ export class RiskGraphService {
   constructor(
     private readonly graphs: RoadGraphRepository,
     private readonly storage: GraphStorage,
+    private readonly traffic: TrafficFlowService,
   ) {}
 
   /** `loadRegions` runs under the country's lock, so it reads the hotspots of every committed import. */
@@ -46,10 +48,14 @@ export class RiskGraphService {
     let servedTilesId = graph.baseTilesId;
     if (regions.length > 0) {
       servedTilesId = randomUUID();
+      const { flows } = await this.traffic.loadFlows(
+        graph.countryCode,
+        transaction,
+      );
       await writeRiskTiles(
         this.storage.getPath(graph.countryCode, graph.baseTilesId),
         this.storage.getPath(graph.countryCode, servedTilesId),
-        regions,
+        { regions, flows },
       );
     }
     await this.graphs.saveGraph(transaction, { ...graph, servedTilesId });

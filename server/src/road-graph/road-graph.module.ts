@@ -5,6 +5,8 @@ import { RiskGraphService } from './risk-graph.service';
 import { RoadGraphRepository } from './road-graph.repository';
 import { RoadGraphService } from './road-graph.service';
 import { RoadsRepository } from './roads.repository';
+import { TrafficCountsRepository } from './traffic-counts.repository';
+import { TrafficFlowService } from './traffic-flow.service';
 
 const PROVIDERS = [
   GraphStorage,
@@ -12,6 +14,8 @@ const PROVIDERS = [
   RoadGraphRepository,
   RoadGraphService,
   RoadsRepository,
+  TrafficCountsRepository,
+  TrafficFlowService,
 ];
 
 @Module({ providers: PROVIDERS, exports: PROVIDERS })

@@ -13,10 +13,12 @@ import {
 } from '@scoring';
 import { findCountryAt } from './country';
 import { GraphStorage } from './graph-storage';
-import { RoadGraphRepository } from './road-graph.repository';
-import { findFastestRoute, type RoadRoute } from './road-route';
+import { EdgeRiskTable } from './risk/edge-risk-table';
+import { type RoadGraph, RoadGraphRepository } from './road-graph.repository';
+import { findFastestRoute, type NarratedRoute } from './road-route';
 import { type Road, RoadsRepository } from './roads.repository';
-import { PLAIN_SPEED_TYPE, requestRoutes } from './valhalla/request-routes';
+import { requestRoutes } from './valhalla/request-routes';
+import { PLAIN_SPEED_TYPE } from './valhalla/route-query';
 import {
   EngineUnavailableError,
   ValhallaEngine,
@@ -25,9 +27,14 @@ import {
 const MAX_ROAD_NAME_COUNT = 2;
 const NAMING_BATCH_SIZE = 2_000;
 
+export interface ServedGraph extends RoadGraph {
+  engine: ValhallaEngine;
+  riskTable: EdgeRiskTable;
+}
+
 @Injectable()
 export class RoadGraphService implements OnApplicationShutdown {
-  private readonly engines = new Map<CountryCode, ValhallaEngine>();
+  private readonly servedGraphs = new Map<CountryCode, ServedGraph>();
 
   constructor(
     private readonly graphs: RoadGraphRepository,
@@ -40,7 +47,7 @@ export class RoadGraphService implements OnApplicationShutdown {
   }
 
   /** Reads `servedTilesId` on each call, so that the first request after an import uses the new tiles. */
-  async findEngineAt(point: LatLon): Promise<ValhallaEngine | null> {
+  async findGraphAt(point: LatLon): Promise<ServedGraph | null> {
     const countryCode = findCountryAt(point);
     const graph = countryCode && (await this.graphs.findGraph(countryCode));
     if (!graph) return null;
@@ -49,8 +56,9 @@ export class RoadGraphService implements OnApplicationShutdown {
       graph.countryCode,
       graph.servedTilesId,
     );
-    const currentEngine = this.engines.get(graph.countryCode);
-    if (currentEngine?.tileDirectory === tileDirectory) return currentEngine;
+    const currentGraph = this.servedGraphs.get(graph.countryCode);
+    if (currentGraph?.servedTilesId === graph.servedTilesId)
+      return currentGraph;
 
     // Valhalla reports a missing `tileDirectory` as an empty graph instead of an error.
     if (!existsSync(tileDirectory)) {
@@ -58,20 +66,28 @@ export class RoadGraphService implements OnApplicationShutdown {
         `${tileDirectory} does not exist; ROUTING_DATA_DIR must be the directory that the imports wrote to`,
       );
     }
-    currentEngine?.close();
-    const engine = new ValhallaEngine(tileDirectory);
-    this.engines.set(graph.countryCode, engine);
-    return engine;
+    currentGraph?.engine.close();
+    const servedGraph = {
+      ...graph,
+      engine: new ValhallaEngine(tileDirectory),
+      riskTable: new EdgeRiskTable(tileDirectory),
+    };
+    this.servedGraphs.set(graph.countryCode, servedGraph);
+    return servedGraph;
+  }
+
+  async findEngineAt(point: LatLon): Promise<ValhallaEngine | null> {
+    return (await this.findGraphAt(point))?.engine ?? null;
   }
 
   /** Searches with `PLAIN_SPEED_TYPE`, which has no risk penalty. */
   async findFastestRoute(
     origin: LatLon,
     destination: LatLon,
-  ): Promise<RoadRoute | null> {
+  ): Promise<NarratedRoute | null> {
     const engine = await this.findEngineAt(origin);
     const routes = engine
-      ? await requestRoutes(engine, origin, destination, PLAIN_SPEED_TYPE)
+      ? await requestRoutes(engine, { origin, destination }, PLAIN_SPEED_TYPE)
       : [];
     return routes.length > 0 ? findFastestRoute(routes) : null;
   }
@@ -103,7 +119,7 @@ export class RoadGraphService implements OnApplicationShutdown {
   }
 
   onApplicationShutdown(): void {
-    for (const engine of this.engines.values()) engine.close();
+    for (const { engine } of this.servedGraphs.values()) engine.close();
   }
 }
 

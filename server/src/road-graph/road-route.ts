@@ -1,5 +1,19 @@
 import type { LatLon } from '@scoring';
 
+/** Ordered as Valhalla's `RoadClass` enum. */
+export const ROAD_CLASSES = [
+  'motorway',
+  'trunk',
+  'primary',
+  'secondary',
+  'tertiary',
+  'unclassified',
+  'residential',
+  'service',
+] as const;
+
+export type RoadClass = (typeof ROAD_CLASSES)[number];
+
 export const MANEUVER_TYPES = [
   'depart',
   'straight',
@@ -9,38 +23,135 @@ export const MANEUVER_TYPES = [
   'slightRight',
   'right',
   'sharpRight',
+  'keepLeft',
+  'keepRight',
+  'exitLeft',
+  'exitRight',
   'uTurn',
   'merge',
   'roundabout',
+  'roundaboutExit',
   'ferry',
+  'stop',
   'arrive',
 ] as const;
 
 export type ManeuverType = (typeof MANEUVER_TYPES)[number];
 
+export const AVOIDABLE_FEATURES = ['tolls', 'ferries', 'freeways'] as const;
+export const NARRATION_LANGUAGES = ['en-US', 'en-GB'] as const;
+export const NARRATION_UNITS = ['miles', 'kilometers'] as const;
+
+export type AvoidableFeature = (typeof AVOIDABLE_FEATURES)[number];
+export type NarrationLanguage = (typeof NARRATION_LANGUAGES)[number];
+export type NarrationUnits = (typeof NARRATION_UNITS)[number];
+
+export interface RouteQuery {
+  origin: LatLon;
+  stops?: LatLon[];
+  destination: LatLon;
+  avoid?: AvoidableFeature[];
+  /** The vehicle's direction of travel at `origin`, clockwise from north. */
+  headingDeg?: number;
+  /** The vehicle's speed at `origin`. */
+  speedMps?: number;
+  language?: NarrationLanguage;
+  units?: NarrationUnits;
+}
+
 export interface Maneuver {
   type: ManeuverType;
   instruction: string;
-  /** The name of the road that follows the maneuver. */
-  roadName: string | null;
+  verbalAlert: string | null;
+  verbalInstruction: string;
+  verbalPost: string | null;
+  /** The name of the road that follows the maneuver, or the sign text of an unnamed ramp. */
+  streetName: string | null;
+  roundaboutExit: number | null;
   distanceM: number;
+  durationS: number;
   shapeIndex: number;
 }
 
-export interface RoadRoute {
-  polyline: string;
+export interface RouteLeg {
+  endShapeIndex: number;
+  distanceM: number;
+  durationS: number;
+  /** The distance from the leg's last point to the requested waypoint. */
+  gapM: number;
+}
+
+export interface RouteEdge {
+  /** A Valhalla graph id. */
+  id: number;
+  roadClass: RoadClass;
+  name: string | null;
+  isRamp: boolean;
+  isFerry: boolean;
+  hasToll: boolean;
+  /** The length that the route traverses. */
+  lengthM: number;
+  /** `lengthM` divided by the edge's full length; below 1 only at a waypoint. */
+  traversedShare: number;
+  startIndex: number;
+  endIndex: number;
+}
+
+export interface NarratedRoute {
   points: LatLon[];
   distanceM: number;
   /** The duration at the edges' base speeds, without a risk penalty. */
   durationS: number;
+  legs: RouteLeg[];
   maneuvers: Maneuver[];
 }
 
+export interface RoadRoute extends NarratedRoute {
+  edges: RouteEdge[];
+}
+
+/** An inclusive range of indexes into `RoadRoute.points`. */
+export interface ShapeRange {
+  startIndex: number;
+  endIndex: number;
+}
+
+export function listWaypoints({
+  origin,
+  stops,
+  destination,
+}: RouteQuery): LatLon[] {
+  return [origin, ...(stops ?? []), destination];
+}
+
+export function isMinorClass(roadClass: RoadClass): boolean {
+  return ROAD_CLASSES.indexOf(roadClass) > ROAD_CLASSES.indexOf('tertiary');
+}
+
 /** `routes` must not be empty. For equal `durationS`, the lowest index is returned. */
-export function findFastestRoute<Route extends RoadRoute>(
+export function findFastestRoute<Route extends NarratedRoute>(
   routes: Route[],
 ): Route {
   return routes.reduce((fastest, route) =>
     route.durationS < fastest.durationS ? route : fastest,
   );
+}
+
+/** Valhalla gives a ramp the class of the lesser road that it joins, so a ramp counts when it leads to or from a motorway edge. */
+export function listMotorwayRanges({ edges }: RoadRoute): ShapeRange[] {
+  const ranges: (ShapeRange & { hasMotorway: boolean })[] = [];
+  for (const { roadClass, isRamp, startIndex, endIndex } of edges) {
+    const hasMotorway = roadClass === 'motorway';
+    if (!hasMotorway && !isRamp) continue;
+    const previousRange = ranges.at(-1);
+    if (previousRange?.endIndex === startIndex) {
+      previousRange.endIndex = endIndex;
+      previousRange.hasMotorway ||= hasMotorway;
+    } else {
+      ranges.push({ startIndex, endIndex, hasMotorway });
+    }
+  }
+  return ranges
+    .filter(({ hasMotorway }) => hasMotorway)
+    .map(({ startIndex, endIndex }) => ({ startIndex, endIndex }));
 }

@@ -7,7 +7,11 @@ import { formatBox } from '../geometry/bounds';
 import { decodePolyline, encodePolyline } from '@rules/polyline';
 
 export interface Road {
+  /** The OSM way id; null in a row that was imported before the column existed. */
+  wayId: number | null;
   name: string | null;
+  /** The OSM `ref` value, such as `A406`. */
+  ref: string | null;
   /** The OSM `highway` value. */
   roadClass: string;
   points: LatLon[];
@@ -36,13 +40,15 @@ export class RoadsRepository {
     roads: Road[],
   ): Promise<void> {
     await transaction.query(
-      `INSERT INTO roads (country_code, name, road_class, polyline, bounds)
-       SELECT $1, name, road_class, polyline, bounds::box
-       FROM unnest($2::text[], $3::text[], $4::text[], $5::text[])
-         AS road (name, road_class, polyline, bounds)`,
+      `INSERT INTO roads (country_code, way_id, name, ref, road_class, polyline, bounds)
+       SELECT $1, way_id, name, ref, road_class, polyline, bounds::box
+       FROM unnest($2::bigint[], $3::text[], $4::text[], $5::text[], $6::text[], $7::text[])
+         AS road (way_id, name, ref, road_class, polyline, bounds)`,
       [
         countryCode,
+        roads.map(({ wayId }) => wayId),
         roads.map(({ name }) => name),
+        roads.map(({ ref }) => ref),
         roads.map(({ roadClass }) => roadClass),
         roads.map(({ points }) => encodePolyline(points)),
         roads.map(({ points }) => formatBox(getBounds(points))),
@@ -54,9 +60,10 @@ export class RoadsRepository {
   async *streamRoads(
     countryCode: CountryCode,
     bounds: Bounds,
+    client: Queryable = this.database,
   ): AsyncGenerator<Road> {
-    const { rows } = await this.database.query<RoadRow>(
-      `SELECT name, road_class AS "roadClass", polyline
+    const { rows } = await client.query<RoadRow>(
+      `SELECT way_id::float8 AS "wayId", name, ref, road_class AS "roadClass", polyline
        FROM roads WHERE country_code = $1 AND bounds && $2::box`,
       [countryCode, formatBox(bounds)],
     );

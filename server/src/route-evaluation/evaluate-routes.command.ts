@@ -13,6 +13,9 @@ import { RouteEvaluationService } from './route-evaluation.service';
 
 const DEFAULT_PAIR_COUNT = 200;
 
+/** Differs from the seed of `calibrateERef`, so that the two share no routes. */
+const DEFAULT_SEED = 2;
+
 interface EvaluateRoutesFlags {
   region: RegionCode;
   format: string;
@@ -21,6 +24,7 @@ interface EvaluateRoutesFlags {
   injuries?: string[];
   bounds?: Bounds;
   pairs?: number;
+  seed?: number;
   geojson?: string;
 }
 
@@ -45,6 +49,7 @@ export class EvaluateRoutesCommand extends CommandRunner {
       testYears: flags.testYears,
       bounds: flags.bounds,
       pairCount: flags.pairs ?? DEFAULT_PAIR_COUNT,
+      seed: flags.seed ?? DEFAULT_SEED,
       onProgress: createProgressPrinter(),
     });
     process.stdout.write(formatEvaluation(evaluation));
@@ -118,10 +123,15 @@ export class EvaluateRoutesCommand extends CommandRunner {
     description: `the number of trips; ${DEFAULT_PAIR_COUNT} by default`,
   })
   parsePairs(text: string): number {
-    if (/^[1-9]\d{0,3}$/.test(text)) return Number(text);
-    throw new Error(
-      `--pairs must be an integer from 1 to 9999, received "${text}"`,
-    );
+    return parsePositiveInteger('--pairs', text);
+  }
+
+  @Option({
+    flags: '--seed <integer>',
+    description: `selects the sample of trips; ${DEFAULT_SEED} by default`,
+  })
+  parseSeed(text: string): number {
+    return parsePositiveInteger('--seed', text);
   }
 
   @Option({
@@ -131,4 +141,11 @@ export class EvaluateRoutesCommand extends CommandRunner {
   parseGeoJson(path: string): string {
     return path;
   }
+}
+
+function parsePositiveInteger(flag: string, text: string): number {
+  if (/^[1-9]\d{0,3}$/.test(text)) return Number(text);
+  throw new Error(
+    `${flag} must be an integer from 1 to 9999, received "${text}"`,
+  );
 }

@@ -9,6 +9,7 @@ import {
   type Bounds,
   getBounds,
   hasOverlap,
+  isPointCovered,
   type LatLon,
   type ScoringRegion,
 } from '@scoring';
@@ -24,14 +25,15 @@ import {
 } from '../crash-import/reading/read-crashes';
 import { sampleRoutes } from '../crash-import/sample-routes';
 import { GraphStorage } from '../road-graph/graph-storage';
+import { EdgeRiskTable } from '../road-graph/risk/edge-risk-table';
+import type { MatchedCount } from '../road-graph/risk/traffic-flows';
+import { writeRiskTiles } from '../road-graph/risk/write-risk-tiles';
 import { RoadGraphRepository } from '../road-graph/road-graph.repository';
 import { RoadGraphService } from '../road-graph/road-graph.service';
+import { TrafficFlowService } from '../road-graph/traffic-flow.service';
 import { ValhallaEngine } from '../road-graph/valhalla/valhalla-engine';
-import { writeRiskTiles } from '../road-graph/write-risk-tiles';
 import { compareRoutes, type RouteComparison } from './compare-routes';
-
-/** Differs from the seed of the calibration, so that the two share no routes. */
-const PAIR_SEED = 2;
+import { createRouteMeter, type RouteMeter } from './route-meter';
 
 /** Oversamples, because `compareRoutes` returns null for a pair with an uncovered endpoint. */
 const SAMPLED_ROUTES_PER_PAIR = 1.5;
@@ -41,12 +43,16 @@ export interface EvaluationOptions extends CrashFileOptions {
   /** Restricts a national file to one city. */
   bounds?: Bounds;
   pairCount: number;
+  seed: number;
 }
 
 export interface Evaluation {
   region: ScoringRegion;
   testPeriodCrashes: Crash[];
   comparisons: RouteComparison[];
+  measureRoute: RouteMeter;
+  /** The imported traffic counts inside the coverage of `region`. */
+  counts: MatchedCount[];
 }
 
 /** Evaluates on a temporary copy of the base tiles; the served tiles and the database are not modified. */
@@ -56,6 +62,7 @@ export class RouteEvaluationService {
     private readonly graphs: RoadGraphRepository,
     private readonly roadGraph: RoadGraphService,
     private readonly storage: GraphStorage,
+    private readonly traffic: TrafficFlowService,
   ) {}
 
   async evaluateRoutes(options: EvaluationOptions): Promise<Evaluation> {
@@ -83,8 +90,10 @@ export class RouteEvaluationService {
       coveragePolygon: region.coveragePolygon,
       findRoute: this.findRoute,
       routeCount: Math.ceil(pairCount * SAMPLED_ROUTES_PER_PAIR),
-      seed: PAIR_SEED,
+      seed: options.seed,
     });
+
+    const { counts, flows } = await this.traffic.loadFlows(countryCode);
 
     const tileDirectory = await mkdtemp(join(tmpdir(), 'fairmile-evaluation-'));
     const engine = new ValhallaEngine(tileDirectory);
@@ -93,21 +102,37 @@ export class RouteEvaluationService {
       await writeRiskTiles(
         this.storage.getPath(countryCode, graph.baseTilesId),
         tileDirectory,
-        [region],
+        { regions: [region], flows },
       );
+      const riskTable = new EdgeRiskTable(tileDirectory);
       const comparisons: RouteComparison[] = [];
       for (const points of sample) {
         if (comparisons.length === pairCount) break;
         onProgress?.(`Routing: ${comparisons.length} of ${pairCount} pairs`);
         const comparison = await compareRoutes(
-          engine,
-          points[0],
-          points[points.length - 1],
+          { engine, riskTable },
+          { origin: points[0], destination: points[points.length - 1] },
           region,
         );
         if (comparison) comparisons.push(comparison);
       }
-      return { region, testPeriodCrashes, comparisons };
+      onProgress?.('Locating the crashes of the test years');
+      const measureRoute = await engine.runSession((client) =>
+        createRouteMeter(
+          { client, region, flows },
+          testPeriodCrashes,
+          countryCode,
+        ),
+      );
+      return {
+        region,
+        testPeriodCrashes,
+        comparisons,
+        measureRoute,
+        counts: counts.filter((count) =>
+          isPointCovered(count, region.coveragePolygon),
+        ),
+      };
     } finally {
       engine.close();
       await rm(tileDirectory, { recursive: true });

@@ -1,11 +1,25 @@
-import { type LatLon, scorePlannedRoute, type ScoringRegion } from '@scoring';
+import { encodePolyline } from '@rules/polyline';
+import {
+  type RouteScore,
+  scorePlannedRoute,
+  type ScoringRegion,
+} from '@scoring';
+import type {
+  EdgeRiskTable,
+  RouteRisk,
+} from '../road-graph/risk/edge-risk-table';
+import {
+  listMotorwayRanges,
+  type RoadRoute,
+  type RouteQuery,
+} from '../road-graph/road-route';
+import { requestRoutes } from '../road-graph/valhalla/request-routes';
 import {
   PLAIN_SPEED_TYPE,
-  requestRoutes,
   type SpeedType,
-} from '../road-graph/valhalla/request-routes';
-import type { ValhallaEngine } from '../road-graph/valhalla/valhalla-engine';
-import type { ScoredCandidate } from './select-routes';
+} from '../road-graph/valhalla/route-query';
+import { traceEdges } from '../road-graph/valhalla/trace-edges';
+import type { ValhallaClient } from '../road-graph/valhalla/valhalla-process';
 
 export const ALL_SPEED_TYPES: SpeedType[] = [
   PLAIN_SPEED_TYPE,
@@ -13,29 +27,43 @@ export const ALL_SPEED_TYPES: SpeedType[] = [
   'constrained',
 ];
 
-interface CandidateQuery {
-  origin: LatLon;
-  destination: LatLon;
-  speedTypes: SpeedType[];
+export interface Candidate extends RoadRoute {
+  score: RouteScore;
+  risk: RouteRisk | null;
 }
 
-/** Runs one search for each of `speedTypes` concurrently, and applies `scorePlannedRoute` to each distinct route. */
-export async function findCandidates(
-  engine: ValhallaEngine,
-  { origin, destination, speedTypes }: CandidateQuery,
-  loadRegionsAlong: (paths: LatLon[][]) => Promise<ScoringRegion[]>,
-): Promise<ScoredCandidate[]> {
+/** Runs one search for each of `speedTypes` concurrently, and returns the distinct routes. */
+export async function searchCandidates(
+  client: ValhallaClient,
+  query: RouteQuery,
+  speedTypes: SpeedType[],
+): Promise<RoadRoute[]> {
   const results = await Promise.all(
-    speedTypes.map((speedType) =>
-      requestRoutes(engine, origin, destination, speedType),
-    ),
+    speedTypes.map((speedType) => requestRoutes(client, query, speedType)),
   );
-  const routes = [
-    ...new Map(results.flat().map((route) => [route.polyline, route])).values(),
-  ];
-  const regions = await loadRegionsAlong(routes.map(({ points }) => points));
-  return routes.map((route) => ({
-    ...route,
-    score: scorePlannedRoute(route.points, regions),
-  }));
+  const routesByPolyline = new Map(
+    results.flat().map((route) => [encodePolyline(route.points), route]),
+  );
+  return Promise.all(
+    [...routesByPolyline.values()].map((route) => traceEdges(client, route)),
+  );
+}
+
+/** Adds the score that the app will compute, and the risk per vehicle. */
+export function scoreCandidates(
+  routes: RoadRoute[],
+  regions: ScoringRegion[],
+  riskTable: EdgeRiskTable,
+): Promise<Candidate[]> {
+  return Promise.all(
+    routes.map(async (route) => ({
+      ...route,
+      score: scorePlannedRoute(
+        route.points,
+        regions,
+        listMotorwayRanges(route),
+      ),
+      risk: await riskTable.getRouteRisk(route),
+    })),
+  );
 }

@@ -1,6 +1,8 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
+import { MAX_PROCESS_COUNT } from '../road-graph/valhalla/valhalla-engine';
 import {
+  DEADLINE_MS,
   MAX_PENDING_REQUEST_COUNT,
   MAX_WAIT_MS,
   RouteQueue,
@@ -8,7 +10,7 @@ import {
 
 function runTasks(
   taskCount: number,
-  task: () => Promise<unknown>,
+  task: (signal: AbortSignal) => Promise<unknown>,
 ): Promise<PromiseSettledResult<unknown>[]> {
   const queue = new RouteQueue();
   return Promise.allSettled(
@@ -41,12 +43,30 @@ describe('RouteQueue', () => {
       vi.useFakeTimers();
 
       const results = runTasks(
-        3,
+        MAX_PROCESS_COUNT + 1,
         () => new Promise((resolve) => setTimeout(resolve, taskDurationMs)),
       );
       await vi.runAllTimersAsync();
 
       expect((await results).at(-1)).toMatchObject(expectedResult);
+    },
+  );
+
+  it.each([
+    [DEADLINE_MS - 1, false],
+    [DEADLINE_MS, true],
+  ])(
+    'after %i ms, sets signal.aborted to %s',
+    async (elapsedMs, expectedValue) => {
+      vi.useFakeTimers();
+
+      const results = runTasks(1, async (signal) => {
+        await new Promise((resolve) => setTimeout(resolve, elapsedMs));
+        return signal.aborted;
+      });
+      await vi.runAllTimersAsync();
+
+      expect(await results).toMatchObject([{ value: expectedValue }]);
     },
   );
 });

@@ -1,37 +1,45 @@
 import { Injectable, ServiceUnavailableException } from '@nestjs/common';
 import pLimit from 'p-limit';
 
-/** Scoring runs on the event loop, so a higher concurrency would delay every other API route. */
-const MAX_RUNNING_REQUEST_COUNT = 2;
+import { MAX_PROCESS_COUNT } from '../road-graph/valhalla/valhalla-engine';
 
-/** A queue of this many urban route requests drains in about 1 s. */
-export const MAX_PENDING_REQUEST_COUNT = 24;
+/** A queue of this many urban route requests drains in under 1 s. */
+export const MAX_PENDING_REQUEST_COUNT = 8 * MAX_PROCESS_COUNT;
 
-/** Half of the app's request timeout, so that no search runs for a client that has timed out. */
+/** Half of the app's request timeout, so that a search that starts has time to finish. */
 export const MAX_WAIT_MS = 5_000;
 
-/** Bounds the concurrency, the number and the waiting time of route requests. */
+/** Measured from a request's arrival, and 1 s below the app's request timeout. */
+export const DEADLINE_MS = 9_000;
+
+/** Bounds the concurrency, the number, the waiting time and the total time of route requests. */
 @Injectable()
 export class RouteQueue {
-  private readonly limit = pLimit(MAX_RUNNING_REQUEST_COUNT);
+  private readonly limit = pLimit(MAX_PROCESS_COUNT);
 
   isFull(): boolean {
     const { activeCount, pendingCount } = this.limit;
     return activeCount + pendingCount >= MAX_PENDING_REQUEST_COUNT;
   }
 
-  async runTask<Result>(task: () => Promise<Result>): Promise<Result> {
+  /** The `signal` of `task` aborts at `DEADLINE_MS`. */
+  async runTask<Result>(
+    task: (signal: AbortSignal) => Promise<Result>,
+  ): Promise<Result> {
     if (this.isFull()) {
       throw new ServiceUnavailableException(
         `${MAX_PENDING_REQUEST_COUNT} route requests are pending`,
       );
     }
-    const deadline = performance.now() + MAX_WAIT_MS;
+    const arrivedAt = performance.now();
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), DEADLINE_MS);
     return this.limit(() => {
-      if (performance.now() <= deadline) return task();
+      if (performance.now() - arrivedAt <= MAX_WAIT_MS)
+        return task(controller.signal);
       throw new ServiceUnavailableException(
         `The route request waited over ${MAX_WAIT_MS} ms`,
       );
-    });
+    }).finally(() => clearTimeout(timer));
   }
 }

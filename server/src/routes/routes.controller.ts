@@ -2,7 +2,7 @@ import { Body, Controller, HttpCode, HttpStatus, Post } from '@nestjs/common';
 import { ApiBearerAuth, ApiOkResponse, ApiTags } from '@nestjs/swagger';
 
 import { RouteRequestDto } from './dto/route-request.dto';
-import { RouteListDto } from './dto/route.dto';
+import { RouteListDto } from './dto/route-list.dto';
 import { RoutesService } from './routes.service';
 
 @ApiTags('routes')
@@ -14,9 +14,7 @@ export class RoutesController {
   @Post()
   @HttpCode(HttpStatus.OK)
   @ApiOkResponse({ type: RouteListDto })
-  async findRoutes(
-    @Body() { origin, destination }: RouteRequestDto,
-  ): Promise<RouteListDto> {
-    return { routes: await this.routes.findRoutes(origin, destination) };
+  findRoutes(@Body() request: RouteRequestDto): Promise<RouteListDto> {
+    return this.routes.findRoutes(request);
   }
 }

@@ -6,74 +6,57 @@ import {
   createHotspotNearRoute,
   createRegion,
   createStraightRoute,
-  requireScored,
 } from '@scoring/testing/builders';
-import type { Maneuver } from '../road-graph/road-route';
-import { type ScoredCandidate, selectRoutes } from './select-routes';
-
-const TURN: Maneuver = {
-  type: 'left',
-  instruction: '',
-  roadName: null,
-  distanceM: 0,
-  shapeIndex: 0,
-};
+import type { Candidate } from './find-candidates';
+import { findTaggedRoute, selectRoutes } from './select-routes';
+import { createRouteEdge } from './testing/route-builders';
 
 interface CandidateOptions {
   durationS: number;
   /** Null for an unscored route. */
   weight: number | null;
+  /** Null for tiles without a risk table. */
+  risk: number | null;
   lengthM?: number;
-  maneuverCount?: number;
-
-  /** Candidates with equal `bearingDeg` have the same geometry. */
-  bearingDeg?: number;
+  /** Candidates with equal `edgeId` overlap completely. */
+  edgeId?: number;
 }
 
-function createCandidates(optionsList: CandidateOptions[]): ScoredCandidate[] {
-  return optionsList.map(
-    (
-      { durationS, weight, lengthM = 5000, maneuverCount = 0, bearingDeg },
-      index,
-    ) => {
-      const points = createStraightRoute({
-        lengthM,
-        bearingDeg: bearingDeg ?? 10 * index,
-      });
-      const regions =
-        weight === null
-          ? []
-          : [
-              createRegion({
-                eRef: 10,
-                hotspots: [createHotspotNearRoute(points, { weight })],
-              }),
-            ];
-      return {
-        polyline: '',
-        points,
-        distanceM: lengthM,
-        durationS,
-        maneuvers: Array.from({ length: maneuverCount }, () => TURN),
-        score: scorePlannedRoute(points, regions),
-      };
-    },
-  );
+function createCandidate(
+  { durationS, weight, risk, lengthM = 5000, edgeId }: CandidateOptions,
+  index: number,
+): Candidate {
+  const points = createStraightRoute({ lengthM });
+  const hotspots = [createHotspotNearRoute(points, { weight: weight ?? 0 })];
+  const regions = weight === null ? [] : [createRegion({ eRef: 10, hotspots })];
+  return {
+    points,
+    distanceM: lengthM,
+    durationS,
+    legs: [],
+    edges: [createRouteEdge({ id: edgeId ?? 100 + index, lengthM })],
+    maneuvers: [],
+    score: scorePlannedRoute(points, regions),
+    risk:
+      risk === null
+        ? null
+        : { weightPerMillionVehicles: risk, countedShare: 0 },
+  };
 }
 
 function selectDurations(optionsList: CandidateOptions[]): number[] {
-  return selectRoutes(createCandidates(optionsList)).map(
+  return selectRoutes(optionsList.map(createCandidate)).map(
     ({ durationS }) => durationS,
   );
 }
 
 describe('selectRoutes', () => {
-  it('returns the fastest route and the two lowest-weight alternatives, ordered by durationS', () => {
+  it('returns the fastest route and the two lowest-risk alternatives, ordered by durationS', () => {
     const durations = selectDurations([
-      { durationS: 1100, weight: 10 },
-      { durationS: 1010, weight: 35 },
-      { durationS: 1000, weight: 40 },
-      { durationS: 1050, weight: 20 },
+      { durationS: 1100, weight: 10, risk: 1 },
+      { durationS: 1010, weight: 35, risk: 3.5 },
+      { durationS: 1000, weight: 40, risk: 4 },
+      { durationS: 1050, weight: 20, risk: 2 },
     ]);
 
     expect(durations).toEqual([1000, 1050, 1100]);
@@ -83,110 +66,151 @@ describe('selectRoutes', () => {
     [1150, [1000, 1150]],
     [1151, [1000]],
   ])(
-    'allows the safer route 15%% extra time even on the same road: %i s',
+    'for a lower-score route of %i s, returns %j',
     (durationS, expectedDurations) => {
       const durations = selectDurations([
-        { durationS: 1000, weight: 40, bearingDeg: 0 },
-        { durationS, weight: 10, bearingDeg: 0 },
+        { durationS: 1000, weight: 40, risk: 4 },
+        { durationS, weight: 10, risk: 1 },
       ]);
 
       expect(durations).toEqual(expectedDurations);
     },
   );
 
-  it('omits a third route that overlaps the second', () => {
+  it('returns the lowest-risk route although it overlaps the fastest', () => {
     const durations = selectDurations([
-      { durationS: 1000, weight: 40 },
-      { durationS: 1050, weight: 10, bearingDeg: 90 },
-      { durationS: 1060, weight: 20, bearingDeg: 90 },
+      { durationS: 1000, weight: 40, risk: 4, edgeId: 1 },
+      { durationS: 1050, weight: 10, risk: 1, edgeId: 1 },
     ]);
 
     expect(durations).toEqual([1000, 1050]);
   });
 
-  it('omits a route with a lower score and a higher totalWeight', () => {
+  it('omits a third route that overlaps the second', () => {
     const durations = selectDurations([
-      { durationS: 1000, weight: 20, lengthM: 5000 },
-      { durationS: 1050, weight: 22, lengthM: 8000 },
+      { durationS: 1000, weight: 40, risk: 4 },
+      { durationS: 1050, weight: 10, risk: 1, edgeId: 1 },
+      { durationS: 1060, weight: 20, risk: 2, edgeId: 1 },
+    ]);
+
+    expect(durations).toEqual([1000, 1050]);
+  });
+
+  it.each<[string, CandidateOptions]>([
+    [
+      'a higher totalWeight',
+      { durationS: 1050, weight: 22, risk: 1, lengthM: 8000 },
+    ],
+    ['a higher risk', { durationS: 1050, weight: 10, risk: 3 }],
+    ['a risk that is 1% lower', { durationS: 1050, weight: 10, risk: 1.98 }],
+  ])('omits a route with the lowest score and %s', (_description, options) => {
+    const durations = selectDurations([
+      { durationS: 1000, weight: 20, risk: 2 },
+      options,
     ]);
 
     expect(durations).toEqual([1000]);
   });
 
-  it('omits a route with over 1.75 times the maneuvers of the fastest', () => {
+  it('returns a lower-risk alternative when the fastest route has the lowest score', () => {
     const durations = selectDurations([
-      { durationS: 1000, weight: 40, maneuverCount: 12 },
-      { durationS: 1050, weight: 10, maneuverCount: 22 },
-      { durationS: 1100, weight: 20, maneuverCount: 21 },
+      { durationS: 1000, weight: 20, risk: 2, edgeId: 1 },
+      { durationS: 1050, weight: 30, risk: 1, edgeId: 1 },
     ]);
 
-    expect(durations).toEqual([1000, 1100]);
-  });
-
-  it('prefers scored alternatives to unscored ones', () => {
-    const durations = selectDurations([
-      { durationS: 1000, weight: null },
-      { durationS: 1010, weight: null },
-      { durationS: 1100, weight: 40 },
-      { durationS: 1200, weight: 50 },
-    ]);
-
-    expect(durations).toEqual([1000, 1100, 1200]);
+    expect(durations).toEqual([1000, 1050]);
   });
 
   it.each([
-    [1500, [1000, 1500]],
-    [1501, [1000]],
+    [5, [1000]],
+    [0.5, [1000, 1100]],
   ])(
-    'allows the only scored route 50%% extra time: %i s',
-    (durationS, expectedDurations) => {
+    'for a scored route of risk %d against an unscored route of risk 1, returns %j',
+    (risk, expectedDurations) => {
       const durations = selectDurations([
-        { durationS: 1000, weight: null },
-        { durationS, weight: 10 },
+        { durationS: 1000, weight: null, risk: 1 },
+        { durationS: 1100, weight: 40, risk },
       ]);
 
       expect(durations).toEqual(expectedDurations);
     },
   );
 
-  it('returns the fastest distinct routes outside coverage', () => {
-    expect(
-      selectDurations(
-        [1200, 1000, 1100, 1050].map((durationS) => ({
-          durationS,
-          weight: null,
-        })),
-      ),
-    ).toEqual([1000, 1050, 1100]);
+  it('ranks by totalWeight when the candidates have no risk', () => {
+    const durations = selectDurations([
+      { durationS: 1000, weight: 40, risk: null, edgeId: 1 },
+      { durationS: 1020, weight: 30, risk: null, edgeId: 1 },
+      { durationS: 1100, weight: 10, risk: null, edgeId: 1 },
+    ]);
+
+    expect(durations).toEqual([1000, 1100]);
   });
 
-  it('always includes the fastest time and the lowest weight within 15% extra time', () => {
-    const options = fc.record({
-      durationS: fc.integer({ min: 1000, max: 1400 }),
-      weight: fc.integer({ min: 1, max: 50 }),
-    });
+  it('returns the fastest distinct routes outside coverage', () => {
+    const durations = selectDurations(
+      [1200, 1000, 1100, 1050].map((durationS) => ({
+        durationS,
+        weight: null,
+        risk: null,
+      })),
+    );
+
+    expect(durations).toEqual([1000, 1050, 1100]);
+  });
+});
+
+describe('selectRoutes properties', () => {
+  const candidateLists = fc
+    .array(
+      fc.record({
+        durationS: fc.integer({ min: 1000, max: 1300 }),
+        weight: fc.option(fc.integer({ min: 1, max: 50 })),
+        risk: fc.integer({ min: 1, max: 50 }),
+        lengthM: fc.constantFrom(4000, 5000, 7000),
+        edgeId: fc.nat(6),
+      }),
+      { minLength: 1, maxLength: 9 },
+    )
+    .map((optionsList) => optionsList.map(createCandidate));
+  const runOptions = { seed: 1, numRuns: 500 };
+
+  it('returns at most 3 distinct routes, with the minimum durationS first', () => {
+    fc.assert(
+      fc.property(candidateLists, (candidates) => {
+        const routes = selectRoutes(candidates);
+
+        expect(new Set(routes).size).toBe(routes.length);
+        expect(routes.length).toBeLessThanOrEqual(3);
+        expect(routes[0].durationS).toBe(
+          Math.min(...candidates.map(({ durationS }) => durationS)),
+        );
+      }),
+      runOptions,
+    );
+  });
+
+  it('tags an alternative only with the lowest risk, within 15% extra time, and with no more weight than a quicker route', () => {
+    const getRisk = ({ risk }: Candidate): number =>
+      risk?.weightPerMillionVehicles ?? NaN;
+    const getWeight = ({ score }: Candidate): number =>
+      score.status === 'scored' ? score.totalWeight : Infinity;
 
     fc.assert(
-      fc.property(
-        fc.array(options, { minLength: 1, maxLength: 9 }),
-        (optionsList) => {
-          const fastestS = Math.min(
-            ...optionsList.map(({ durationS }) => durationS),
-          );
-          const eligibleWeights = optionsList
-            .filter(({ durationS }) => durationS <= 1.15 * fastestS)
-            .map(({ weight }) => weight);
+      fc.property(candidateLists, (candidates) => {
+        const routes = selectRoutes(candidates);
+        const tagged = findTaggedRoute(routes);
 
-          const routes = selectRoutes(createCandidates(optionsList));
-
-          expect(routes.length).toBeLessThanOrEqual(3);
-          expect(routes[0].durationS).toBe(fastestS);
-          expect(
-            routes.map(({ score }) => requireScored(score).totalWeight),
-          ).toContain(Math.min(...eligibleWeights));
-        },
-      ),
-      { seed: 1 },
+        if (!tagged || tagged === routes[0]) return fc.pre(false);
+        const quickerRoutes = routes.slice(0, routes.indexOf(tagged));
+        expect(getRisk(tagged)).toBe(Math.min(...routes.map(getRisk)));
+        expect(tagged.durationS).toBeLessThanOrEqual(
+          1.15 * routes[0].durationS,
+        );
+        expect(getWeight(tagged)).toBeLessThanOrEqual(
+          Math.min(...quickerRoutes.map(getWeight)),
+        );
+      }),
+      runOptions,
     );
   });
 });

@@ -1,19 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
 import type { RoadRoute } from '../road-graph/road-route';
+import { createRouteEdge } from './testing/route-builders';
 import { findViaRoad } from './via-road';
 
 function createRoute(
-  legs: [roadName: string | null, distanceM: number][],
-): RoadRoute {
-  const maneuvers = legs.map(([roadName, distanceM]) => ({
-    type: 'left' as const,
-    instruction: '',
-    shapeIndex: 0,
-    roadName,
-    distanceM,
-  }));
-  return { polyline: '', points: [], distanceM: 0, durationS: 0, maneuvers };
+  roads: [name: string | null, lengthM: number][],
+): Pick<RoadRoute, 'edges'> {
+  return {
+    edges: roads.map(([name, lengthM]) => createRouteEdge({ name, lengthM })),
+  };
 }
 
 describe('findViaRoad', () => {

@@ -1,29 +1,33 @@
 import type { RoadRoute } from '../road-graph/road-route';
 
+type RouteEdges = Pick<RoadRoute, 'edges'>;
+
 /** Returns the road name whose length in `route` most exceeds its length in every other of `routes`. */
 export function findViaRoad(
-  route: RoadRoute,
-  routes: RoadRoute[],
+  route: RouteEdges,
+  routes: RouteEdges[],
 ): string | null {
-  const otherRoutes = routes.filter((other) => other !== route);
-  const roads = route.maneuvers.flatMap(({ roadName }) => {
-    if (roadName === null) return [];
-    const lengthM = getLengthOnRoadM(route, roadName);
+  const otherLengths = routes
+    .filter((other) => other !== route)
+    .map(sumLengthsByName);
+  const roads = [...sumLengthsByName(route)].map(([name, lengthM]) => {
     const sharedM = Math.max(
       0,
-      ...otherRoutes.map((other) => getLengthOnRoadM(other, roadName)),
+      ...otherLengths.map((lengths) => lengths.get(name) ?? 0),
     );
-    return [{ roadName, lengthM, exclusiveM: Math.max(0, lengthM - sharedM) }];
+    return { name, lengthM, exclusiveM: Math.max(0, lengthM - sharedM) };
   });
   roads.sort(
     (left, right) =>
       right.exclusiveM - left.exclusiveM || right.lengthM - left.lengthM,
   );
-  return roads[0]?.roadName ?? null;
+  return roads[0]?.name ?? null;
 }
 
-function getLengthOnRoadM({ maneuvers }: RoadRoute, roadName: string): number {
-  return maneuvers
-    .filter((maneuver) => maneuver.roadName === roadName)
-    .reduce((sum, { distanceM }) => sum + distanceM, 0);
+function sumLengthsByName({ edges }: RouteEdges): Map<string, number> {
+  const lengthsM = new Map<string, number>();
+  for (const { name, lengthM } of edges) {
+    if (name) lengthsM.set(name, (lengthsM.get(name) ?? 0) + lengthM);
+  }
+  return lengthsM;
 }

@@ -8,7 +8,7 @@ type ManeuverType = RouteOption['maneuvers'][number]['type'];
 
 const STRAIGHT_PATH = 'M12 21V4M7 9l5-5 5 5';
 
-const PATHS: Record<ManeuverType, string> = {
+const BASE_PATHS = {
   depart: STRAIGHT_PATH,
   straight: STRAIGHT_PATH,
   slightLeft: 'M16 21v-6a5 5 0 0 0-1.5-3.5L7 4M7 10V4h6',
@@ -24,6 +24,16 @@ const PATHS: Record<ManeuverType, string> = {
   ferry:
     'M6 17l-2-6h16l-2 6M8 11V6h8v5M3 20c2 0 2-1 4.5-1s2 1 4.5 1 2-1 4.5-1 2.5 1 4.5 1',
   arrive: 'M6 21V4h13l-3 4.5 3 4.5H6',
+};
+
+const PATHS: Record<ManeuverType, string> = {
+  ...BASE_PATHS,
+  keepLeft: BASE_PATHS.slightLeft,
+  keepRight: BASE_PATHS.slightRight,
+  exitLeft: BASE_PATHS.slightLeft,
+  exitRight: BASE_PATHS.slightRight,
+  roundaboutExit: BASE_PATHS.roundabout,
+  stop: BASE_PATHS.arrive,
 };
 
 export function ManeuverIcon({

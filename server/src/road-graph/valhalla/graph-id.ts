@@ -23,7 +23,21 @@ export function getGraphTilePath(graphId: number): string {
   return `${level}${digits.replace(/\d{3}/g, '/$&')}`;
 }
 
-function unpackGraphId(
+/** Groups `records` by the id of their graph tile, which is the graph id with index 0. */
+export function groupByGraphTile<Item extends { edgeId: number }>(
+  records: Item[],
+): Map<number, Item[]> {
+  const groups = new Map<number, Item[]>();
+  for (const record of records) {
+    const tileId = replaceIndex(record.edgeId, 0);
+    const group = groups.get(tileId) ?? [];
+    group.push(record);
+    groups.set(tileId, group);
+  }
+  return groups;
+}
+
+export function unpackGraphId(
   graphId: number,
 ): Record<'level' | 'tileId' | 'index', number> {
   return {

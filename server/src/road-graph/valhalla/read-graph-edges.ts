@@ -2,17 +2,28 @@ import { VectorTile, type VectorTileFeature } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 
 import { interpolatePoint, type LatLon, RADIANS_PER_DEGREE } from '@scoring';
+import { ROAD_CLASSES, type RoadClass } from '../road-route';
 import { replaceIndex } from './graph-id';
-import type { ValhallaEngine } from './valhalla-engine';
+import type { ValhallaClient } from './valhalla-process';
 
 /** The lowest zoom level at which Valhalla's vector tiles contain every road class. */
 const ZOOM = 14;
 const TILES_PER_AXIS = 2 ** ZOOM;
 const LOCATE_RADIUS_M = 10;
+const AUTO_ACCESS_MASK = 1;
+
+/** Values of Valhalla's `Use` enum. */
+const RAMP_USE = 1;
+const FERRY_USES = [41, 42];
+
 const EDGE_ATTRIBUTES = [
   'edge.id',
+  'edge.way_id',
+  'edge.use',
   'edge.leaves_tile',
   'edge.length',
+  'edge.access_forward',
+  'edge.access_backward',
   'edge.speed_forward',
   'edge.speed_backward',
 ];
@@ -24,8 +35,11 @@ export interface MapTile {
 }
 
 export interface GraphEdge {
-  /** One entry for each direction of travel; `id` is a Valhalla graph id. */
+  /** One entry for each direction that a car may drive; `id` is a Valhalla graph id. */
   directions: { id: number; speedKph: number }[];
+  wayId: number;
+  roadClass: RoadClass;
+  isRamp: boolean;
   lengthM: number;
   /** The geometry, clipped to the map tile plus a margin of at least 37 m. */
   points: LatLon[];
@@ -43,12 +57,12 @@ export function getMapTileAt({ lat, lon }: LatLon): MapTile {
   };
 }
 
-/** Uses the `tile` action, which is Valhalla's only bulk query for edges and their ids. */
+/** Returns the drivable road edges. The `tile` action is Valhalla's only bulk query for edges and their ids. */
 export async function readGraphEdges(
-  engine: ValhallaEngine,
+  client: ValhallaClient,
   mapTile: MapTile,
 ): Promise<GraphEdge[]> {
-  const bytes = await engine.request<Buffer>('tile', {
+  const bytes = await client.request<Buffer>('tile', {
     tile: { z: ZOOM, ...mapTile },
     generalize: 0,
     filters: { action: 'include', attributes: EDGE_ATTRIBUTES },
@@ -56,16 +70,17 @@ export async function readGraphEdges(
   });
   const layer = new VectorTile(new PbfReader(bytes)).layers.edges;
   if (!layer) return [];
-  const features = Array.from({ length: layer.length }, (_, index) =>
+  const roadFeatures = Array.from({ length: layer.length }, (_, index) =>
     layer.feature(index),
+  ).filter(({ properties }) => !FERRY_USES.includes(Number(properties.use)));
+  const edges = await Promise.all(
+    roadFeatures.map((feature) => convertFeature(client, feature, mapTile)),
   );
-  return Promise.all(
-    features.map((feature) => convertFeature(engine, feature, mapTile)),
-  );
+  return edges.filter(({ directions }) => directions.length > 0);
 }
 
 async function convertFeature(
-  engine: ValhallaEngine,
+  client: ValhallaClient,
   feature: VectorTileFeature,
   { x, y }: MapTile,
 ): Promise<GraphEdge> {
@@ -77,27 +92,37 @@ async function convertFeature(
 
   // `feature.id` is the graph id of the forward edge; `edge_id:bwd` is only an index in a graph tile.
   const forwardId = Number(feature.id);
-  const backwardIndex = properties['edge_id:bwd'];
-  const backwardId = properties.leaves_tile
-    ? await locateEdgeId(
-        engine,
-        interpolatePoint(points[0], points[1], 0.5),
-        backwardIndex,
-      )
-    : replaceIndex(forwardId, backwardIndex);
-  const directions = [{ id: forwardId, speedKph: properties['speed:fwd'] }];
-  if (backwardId)
-    directions.push({ id: backwardId, speedKph: properties['speed:bwd'] });
-  return { directions, lengthM: properties.length, points };
+  const directions: GraphEdge['directions'] = [];
+  if (properties['access:fwd'] & AUTO_ACCESS_MASK)
+    directions.push({ id: forwardId, speedKph: properties['speed:fwd'] });
+  if (properties['access:bwd'] & AUTO_ACCESS_MASK) {
+    const backwardIndex = properties['edge_id:bwd'];
+    const id = properties.leaves_tile
+      ? await locateEdgeId(
+          client,
+          interpolatePoint(points[0], points[1], 0.5),
+          backwardIndex,
+        )
+      : replaceIndex(forwardId, backwardIndex);
+    if (id) directions.push({ id, speedKph: properties['speed:bwd'] });
+  }
+  return {
+    directions,
+    wayId: properties.osm_id,
+    roadClass: ROAD_CLASSES[properties.road_class],
+    isRamp: properties.use === RAMP_USE,
+    lengthM: properties.length,
+    points,
+  };
 }
 
-/** The drivable edge at `point` that has `index` in its graph tile. */
+/** Returns the graph id of the drivable edge at `point` that has `index` in its graph tile. */
 async function locateEdgeId(
-  engine: ValhallaEngine,
+  client: ValhallaClient,
   point: LatLon,
   index: number,
 ): Promise<number | undefined> {
-  const [{ edges }] = await engine.request<LocateResponse>('locate', {
+  const [{ edges }] = await client.request<LocateResponse>('locate', {
     locations: [{ ...point, radius: LOCATE_RADIUS_M, minimum_reachability: 0 }],
     costing: 'auto',
     verbose: true,

@@ -1,84 +1,117 @@
-import type { LatLon } from '@scoring';
-import { decodePolyline } from '@rules/polyline';
-import type { ManeuverType, RoadRoute } from '../road-route';
-import { type ValhallaEngine, ValhallaError } from './valhalla-engine';
-
-/** `current` selects live traffic speeds. The tiles contain none, so Valhalla uses the edges' base speeds. */
-export type SpeedType = 'current' | 'freeflow' | 'constrained';
-
-export const PLAIN_SPEED_TYPE: SpeedType = 'current';
-
-/** Equals `service_limits.max_alternates`. */
-const ALTERNATE_COUNT = 2;
-
-/** Penalties in seconds that restrict alleys and service roads to the ends of a route. */
-const COSTING_OPTIONS = { alley_penalty: 300, service_penalty: 300 };
+import { getBearingDeg, interpolatePoint } from '@scoring';
+import type { ManeuverType, NarratedRoute, RouteQuery } from '../road-route';
+import { convertTrip, type ValhallaTrip } from './convert-trip';
+import {
+  createLocations,
+  createRouteRequest,
+  type DirectedPoint,
+  type SearchOptions,
+  type SpeedType,
+} from './route-query';
+import { type ValhallaClient, ValhallaError } from './valhalla-process';
 
 /** Valhalla's codes for: distance limit exceeded, unconnected regions, no edge near a location, no path. */
 const NO_ROUTE_ERROR_CODES = [154, 170, 171, 442];
 
-/** Maps each `ManeuverType` to Valhalla's type numbers. An unlisted number maps to `straight`. */
-const MANEUVER_TYPE_NUMBERS: [ManeuverType, number[]][] = [
-  ['depart', [1, 2, 3]],
-  ['arrive', [4, 5, 6]],
-  ['slightRight', [9, 18, 20, 23]],
-  ['right', [10]],
-  ['sharpRight', [11]],
-  ['uTurn', [12, 13]],
-  ['sharpLeft', [14]],
-  ['left', [15]],
-  ['slightLeft', [16, 19, 21, 24]],
-  ['merge', [25, 37, 38]],
-  ['roundabout', [26, 27]],
-  ['ferry', [28]],
+/** The time that a driver needs to receive a new route, hear its first turn and make it. */
+const MIN_FIRST_TURN_DELAY_S = 6;
+const MAX_EXCLUDED_TURN_COUNT = 4;
+
+const NON_TURN_TYPES: ManeuverType[] = [
+  'depart',
+  'straight',
+  'merge',
+  'stop',
+  'arrive',
 ];
 
-interface ValhallaManeuver {
-  type: number;
-  instruction: string;
-  street_names?: string[];
-  length: number;
-  begin_shape_index: number;
-}
-
-interface ValhallaTrip {
-  legs: [{ shape: string; maneuvers: ValhallaManeuver[] }];
-  summary: { length: number; time: number; time_plain: number | null };
-}
-
-interface ValhallaRouteResponse {
+interface RouteResponse {
   trip: ValhallaTrip;
   alternates?: { trip: ValhallaTrip }[];
 }
 
-/** The routes in Valhalla's order, which is by cost; empty when no road connects the points. */
+/** Returns the routes by ascending cost, or an empty array when no road connects the waypoints. */
 export async function requestRoutes(
-  engine: ValhallaEngine,
-  origin: LatLon,
-  destination: LatLon,
+  client: ValhallaClient,
+  query: RouteQuery,
   speedType: SpeedType,
-): Promise<RoadRoute[]> {
-  const query = {
-    locations: [origin, destination].map(({ lat, lon }) => ({ lat, lon })),
-    costing: 'auto',
-    costing_options: {
-      auto: {
-        ...COSTING_OPTIONS,
-        speed_types: [speedType],
-      },
-    },
-    alternates: ALTERNATE_COUNT,
-    recostings: [
-      { name: 'plain', costing: 'auto', speed_types: [PLAIN_SPEED_TYPE] },
-    ],
-  };
+): Promise<NarratedRoute[]> {
+  const options = { speedType, isAvoidanceStrict: true, excludedPoints: [] };
+  const routes = await searchWithoutEarlyTurn(client, query, options);
+  if (routes.length > 0 || !query.avoid?.length) return routes;
+  return searchWithoutEarlyTurn(client, query, {
+    ...options,
+    isAvoidanceStrict: false,
+  });
+}
+
+/** Returns the index in `listWaypoints(query)` of the first waypoint that snaps to no road, or -1. */
+export async function findOffRoadWaypointIndex(
+  client: ValhallaClient,
+  query: RouteQuery,
+): Promise<number> {
+  const results = await client.request<{ edges: unknown[] | null }[]>(
+    'locate',
+    { locations: createLocations(query), costing: 'auto' },
+  );
+  return results.findIndex(({ edges }) => !edges?.length);
+}
+
+/**
+ * Prohibits each first turn within `MIN_FIRST_TURN_DELAY_S` and searches again. Returns the
+ * unrestricted routes when every continuation has such a turn, as before a T-junction.
+ */
+async function searchWithoutEarlyTurn(
+  client: ValhallaClient,
+  query: RouteQuery,
+  options: SearchOptions,
+): Promise<NarratedRoute[]> {
+  const minDistanceM = (query.speedMps ?? 0) * MIN_FIRST_TURN_DELAY_S;
+  const unrestrictedRoutes = await searchRoutes(client, query, options);
+  const excludedPoints: DirectedPoint[] = [];
+  let routes = unrestrictedRoutes;
+  while (routes.length > 0) {
+    const turnPoint = findEarlyTurnPoint(routes[0], minDistanceM);
+    if (!turnPoint)
+      return routes.filter((route) => !findEarlyTurnPoint(route, minDistanceM));
+    if (excludedPoints.push(turnPoint) > MAX_EXCLUDED_TURN_COUNT) break;
+    routes = await searchRoutes(client, query, { ...options, excludedPoints });
+  }
+  return unrestrictedRoutes;
+}
+
+/** Returns a point on the edge that the first turn enters, when that turn is within `minDistanceM`. */
+function findEarlyTurnPoint(
+  { maneuvers, points }: NarratedRoute,
+  minDistanceM: number,
+): DirectedPoint | null {
+  let offsetM = 0;
+  for (const { type, distanceM, shapeIndex } of maneuvers) {
+    if (offsetM >= minDistanceM) break;
+    if (!NON_TURN_TYPES.includes(type)) {
+      const [start, end] = points.slice(shapeIndex, shapeIndex + 2);
+      return {
+        ...interpolatePoint(start, end, 0.5),
+        heading: Math.round(getBearingDeg(start, end)),
+      };
+    }
+    offsetM += distanceM;
+  }
+  return null;
+}
+
+async function searchRoutes(
+  client: ValhallaClient,
+  query: RouteQuery,
+  options: SearchOptions,
+): Promise<NarratedRoute[]> {
   try {
-    const response = await engine.request<ValhallaRouteResponse>(
+    const response = await client.request<RouteResponse>(
       'route',
-      query,
+      createRouteRequest(query, options),
     );
     return [response, ...(response.alternates ?? [])].map(({ trip }) =>
-      convertTrip(trip),
+      convertTrip(trip, query),
     );
   } catch (error) {
     if (isNoRouteError(error)) return [];
@@ -91,33 +124,4 @@ function isNoRouteError(error: unknown): boolean {
     error instanceof ValhallaError &&
     NO_ROUTE_ERROR_CODES.includes(error.code ?? 0)
   );
-}
-
-function convertTrip({ legs: [leg], summary }: ValhallaTrip): RoadRoute {
-  // `time_plain` is null when recosting fails. `time` includes the risk penalty, so it is an upper bound.
-  const durationS = summary.time_plain ?? summary.time;
-  return {
-    polyline: leg.shape,
-    points: decodePolyline(leg.shape),
-    distanceM: convertKmToM(summary.length),
-    durationS: Math.round(durationS),
-    maneuvers: leg.maneuvers.map((maneuver) => ({
-      type: getManeuverType(maneuver.type),
-      instruction: maneuver.instruction,
-      roadName: maneuver.street_names?.[0] ?? null,
-      distanceM: convertKmToM(maneuver.length),
-      shapeIndex: maneuver.begin_shape_index,
-    })),
-  };
-}
-
-function getManeuverType(typeNumber: number): ManeuverType {
-  const entry = MANEUVER_TYPE_NUMBERS.find(([, numbers]) =>
-    numbers.includes(typeNumber),
-  );
-  return entry?.[0] ?? 'straight';
-}
-
-function convertKmToM(lengthKm: number): number {
-  return Math.round(lengthKm * 1000);
 }

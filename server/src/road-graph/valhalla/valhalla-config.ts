@@ -6,7 +6,10 @@ import defaults from './valhalla-defaults.json';
 const TILE_CACHE_BYTES = 512 * 1024 * 1024;
 
 /** Valhalla's default `search_cutoff` of 35 km would snap a location outside the extract to a distant road. */
-const MAX_SNAP_DISTANCE_M = 2_000;
+export const MAX_SNAP_DISTANCE_M = 1_000;
+
+/** `traceEdges` walks a whole leg, so the trace limits must admit the longest route. */
+const ROUTE_TRACE_LIMITS = { max_distance: 10_000_000, max_shape: 1_000_000 };
 
 export function createEngineConfig(tileDirectory: string): object {
   return {
@@ -14,6 +17,11 @@ export function createEngineConfig(tileDirectory: string): object {
     // Valhalla's log lines contain coordinates.
     logging: { type: '' },
     mjolnir: { tile_dir: tileDirectory, max_cache_size: TILE_CACHE_BYTES },
+    service_limits: {
+      ...defaults.service_limits,
+      allow_hard_exclusions: true,
+      trace: { ...defaults.service_limits.trace, ...ROUTE_TRACE_LIMITS },
+    },
     loki: {
       ...defaults.loki,
       service_defaults: {

@@ -1,108 +1,74 @@
-import { type ChildProcess, fork } from 'node:child_process';
 import { availableParallelism } from 'node:os';
-import { join } from 'node:path';
 
-import { createEngineConfig } from './valhalla-config';
+import pLimit from 'p-limit';
 
-const WORKER_PATH = join(__dirname, 'valhalla-worker.js');
+import {
+  EngineUnavailableError,
+  type ValhallaAction,
+  type ValhallaClient,
+  ValhallaProcess,
+} from './valhalla-process';
 
-/** Allows two route requests of three searches each. Each thread allocates a tile cache. */
-const MAX_THREAD_COUNT = 6;
+export { EngineUnavailableError, ValhallaError } from './valhalla-process';
 
-/** Reserves one core for the event loop, which must reject requests while routing is saturated. */
-const THREAD_COUNT = Math.min(
-  MAX_THREAD_COUNT,
-  Math.max(2, availableParallelism() - 1),
-);
+/** Reserves one core for the event loop. The minimum of 2 keeps one long search from blocking all others. */
+export const MAX_PROCESS_COUNT = Math.max(2, availableParallelism() - 1);
 
-/** Valhalla rejected the request; `code` is its internal error code. */
-export class ValhallaError extends Error {
-  constructor(
-    readonly code: number | undefined,
-    message: string,
-  ) {
-    super(`Valhalla error ${code}: ${message}`);
-  }
-}
-
-export class EngineUnavailableError extends Error {}
-
-interface WorkerReply {
-  id: number;
-  result?: unknown;
-  error?: { code?: number; message: string };
-}
-
-interface PendingRequest {
-  resolve: (result: unknown) => void;
-  reject: (error: Error) => void;
-}
-
-/**
- * Valhalla on one tile directory, in a child process. In the server's own process the bindings
- * would occupy the libuv thread pool that password hashing and compression need, and would
- * never release a replaced graph: they cache it per thread, by memory address.
- */
-export class ValhallaEngine {
-  private worker: ChildProcess | null = null;
-  private readonly pendingRequests = new Map<number, PendingRequest>();
-  private nextRequestId = 0;
+/** A pool of up to `MAX_PROCESS_COUNT` Valhalla processes on one tile directory, started on demand. */
+export class ValhallaEngine implements ValhallaClient {
+  private readonly limit = pLimit(MAX_PROCESS_COUNT);
+  private idleProcesses: ValhallaProcess[] = [];
   private isClosed = false;
 
   constructor(readonly tileDirectory: string) {}
 
-  /** Starts the worker on first use, and again after it has crashed. */
+  /** Runs one request in a session of its own. */
   request<Result>(
-    action: 'route' | 'locate' | 'tile' | 'traceAttributes',
+    action: ValhallaAction,
     query: object,
+    signal?: AbortSignal,
   ): Promise<Result> {
-    const worker = (this.worker ??= this.startWorker());
-    const id = this.nextRequestId++;
-    return new Promise<unknown>((resolve, reject) => {
-      this.pendingRequests.set(id, { resolve, reject });
-      worker.send({ id, action, query });
-    }) as Promise<Result>;
+    return this.runSession((client) => client.request(action, query), signal);
   }
 
-  /** Terminates the worker when `pendingRequests` is empty. */
+  /** Gives `task` exclusive use of one process. Aborting `signal` kills that process only. */
+  runSession<Result>(
+    task: (client: ValhallaClient) => Promise<Result>,
+    signal?: AbortSignal,
+  ): Promise<Result> {
+    return this.limit(async () => {
+      if (signal?.aborted)
+        throw new EngineUnavailableError('The deadline passed in the queue');
+      const valhalla = this.acquireProcess();
+      const terminateProcess = (): void =>
+        valhalla.terminate('the deadline passed');
+      signal?.addEventListener('abort', terminateProcess);
+      try {
+        return await task(valhalla);
+      } finally {
+        signal?.removeEventListener('abort', terminateProcess);
+        this.releaseProcess(valhalla);
+      }
+    });
+  }
+
+  /** Terminates the idle processes now, and each other process when its session ends. */
   close(): void {
     this.isClosed = true;
-    if (this.pendingRequests.size > 0) return;
-    this.worker?.kill('SIGKILL');
-    this.worker = null;
+    for (const valhalla of this.idleProcesses.splice(0))
+      valhalla.terminate('the engine was closed');
   }
 
-  private startWorker(): ChildProcess {
-    const config = JSON.stringify(createEngineConfig(this.tileDirectory));
-    const worker = fork(WORKER_PATH, [config], {
-      execArgv: [],
-      env: { UV_THREADPOOL_SIZE: String(THREAD_COUNT) },
-      serialization: 'advanced',
-    });
-    worker.on('message', (reply: WorkerReply) => this.handleReply(reply));
-    worker.on('error', ({ message }) => this.handleWorkerExit(worker, message));
-    worker.on('exit', (code, signal) =>
-      this.handleWorkerExit(worker, signal ?? `exit code ${code}`),
+  /** Prefers the most recently used process, whose tile cache is warm. */
+  private acquireProcess(): ValhallaProcess {
+    this.idleProcesses = this.idleProcesses.filter((valhalla) =>
+      valhalla.isIdle(),
     );
-    return worker;
+    return this.idleProcesses.pop() ?? new ValhallaProcess(this.tileDirectory);
   }
 
-  private handleReply({ id, result, error }: WorkerReply): void {
-    const request = this.pendingRequests.get(id);
-    this.pendingRequests.delete(id);
-    if (error) request?.reject(new ValhallaError(error.code, error.message));
-    else request?.resolve(result);
-    if (this.isClosed) this.close();
-  }
-
-  private handleWorkerExit(worker: ChildProcess, reason: string): void {
-    if (worker !== this.worker) return;
-    this.worker = null;
-    for (const { reject } of this.pendingRequests.values()) {
-      reject(
-        new EngineUnavailableError(`The Valhalla worker exited: ${reason}`),
-      );
-    }
-    this.pendingRequests.clear();
+  private releaseProcess(valhalla: ValhallaProcess): void {
+    if (valhalla.isIdle() && !this.isClosed) this.idleProcesses.push(valhalla);
+    else valhalla.terminate('the session ended');
   }
 }

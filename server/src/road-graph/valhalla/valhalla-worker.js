@@ -1,4 +1,4 @@
-// The child process of ValhallaEngine. It is JavaScript so that Node runs it without a loader.
+// The child process of ValhallaProcess. It is JavaScript so that Node runs it without a loader.
 const { Actor } = require('@valhallajs/valhallajs');
 
 const actor = new Actor(process.argv[2]);

@@ -1,7 +1,7 @@
 import { appendFile, cp, mkdir, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
-import { formatGraphId, getGraphTilePath } from './graph-id';
+import { formatGraphId, getGraphTilePath, groupByGraphTile } from './graph-id';
 import { runValhallaTool } from './run-valhalla-tool';
 
 export interface EdgeSpeeds {
@@ -37,15 +37,13 @@ async function appendSpeeds(
   csvDirectory: string,
   batch: EdgeSpeeds[],
 ): Promise<void> {
-  const rowsByPath = new Map<string, string>();
-  for (const { edgeId, freeflowKph, constrainedKph } of batch) {
-    const path = getGraphTilePath(edgeId);
-    const row = `${formatGraphId(edgeId)},${freeflowKph},${constrainedKph}\n`;
-    rowsByPath.set(path, (rowsByPath.get(path) ?? '') + row);
-  }
-  for (const [tilePath, rows] of rowsByPath) {
-    const path = join(csvDirectory, `${tilePath}.csv`);
+  for (const [tileId, speeds] of groupByGraphTile(batch)) {
+    const path = join(csvDirectory, `${getGraphTilePath(tileId)}.csv`);
+    const rows = speeds.map(
+      ({ edgeId, freeflowKph, constrainedKph }) =>
+        `${formatGraphId(edgeId)},${freeflowKph},${constrainedKph}\n`,
+    );
     await mkdir(dirname(path), { recursive: true });
-    await appendFile(path, rows);
+    await appendFile(path, rows.join(''));
   }
 }

@@ -112,7 +112,9 @@ export class OsmExtractor {
 
     const name = getRoadName(tags);
     output.roads.push({
+      wayId: way.id,
       name,
+      ref: tags.ref ?? null,
       roadClass: tags.highway ?? '',
       points: roadNodes.listPositions(refs),
     });

@@ -1,6 +1,27 @@
-import { ApiProperty } from '@nestjs/swagger';
+import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
 import { Type } from 'class-transformer';
-import { IsObject, Max, Min, ValidateNested } from 'class-validator';
+import {
+  ArrayMaxSize,
+  IsArray,
+  IsIn,
+  IsObject,
+  IsOptional,
+  Max,
+  Min,
+  ValidateNested,
+} from 'class-validator';
+
+import { MAX_ROUTE_STOP_COUNT } from '@rules/limits';
+import {
+  AVOIDABLE_FEATURES,
+  type AvoidableFeature,
+  NARRATION_LANGUAGES,
+  NARRATION_UNITS,
+  type NarrationLanguage,
+  type NarrationUnits,
+} from '../../road-graph/road-route';
+
+const MAX_SPEED_MPS = 100;
 
 export class RouteEndDto {
   @ApiProperty({ minimum: -90, maximum: 90 })
@@ -26,4 +47,69 @@ export class RouteRequestDto {
   @ValidateNested()
   @Type(() => RouteEndDto)
   destination!: RouteEndDto;
+
+  @ApiPropertyOptional({
+    type: [RouteEndDto],
+    maxItems: MAX_ROUTE_STOP_COUNT,
+    description: 'Visited in order.',
+  })
+  @IsOptional()
+  @IsObject({ each: true })
+  @ArrayMaxSize(MAX_ROUTE_STOP_COUNT)
+  @IsArray()
+  @ValidateNested()
+  @Type(() => RouteEndDto)
+  stops?: RouteEndDto[];
+
+  @ApiPropertyOptional({
+    enum: AVOIDABLE_FEATURES,
+    enumName: 'AvoidableFeature',
+    isArray: true,
+    maxItems: AVOIDABLE_FEATURES.length,
+    description:
+      'A route uses one of these only when no route exists without it.',
+  })
+  @IsOptional()
+  @IsIn(AVOIDABLE_FEATURES, { each: true })
+  @ArrayMaxSize(AVOIDABLE_FEATURES.length)
+  @IsArray()
+  avoid?: AvoidableFeature[];
+
+  @ApiPropertyOptional({
+    minimum: 0,
+    maximum: 360,
+    description:
+      'The direction of travel at `origin`, clockwise from north. The routes start in this direction.',
+  })
+  @IsOptional()
+  @Min(0)
+  @Max(360)
+  headingDeg?: number;
+
+  @ApiPropertyOptional({
+    minimum: 0,
+    maximum: MAX_SPEED_MPS,
+    description:
+      'The speed at `origin`. The routes have no turn in their first 6 s at this speed, unless the road requires one.',
+  })
+  @IsOptional()
+  @Min(0)
+  @Max(MAX_SPEED_MPS)
+  speedMps?: number;
+
+  @ApiPropertyOptional({
+    enum: NARRATION_LANGUAGES,
+    description: 'The language of the narration; `en-US` when absent.',
+  })
+  @IsOptional()
+  @IsIn(NARRATION_LANGUAGES)
+  language?: NarrationLanguage;
+
+  @ApiPropertyOptional({
+    enum: NARRATION_UNITS,
+    description: 'The units of the narration; `miles` when absent.',
+  })
+  @IsOptional()
+  @IsIn(NARRATION_UNITS)
+  units?: NarrationUnits;
 }
