@@ -5,6 +5,8 @@ export const MIN_VEHICLE_YEAR = 1980;
 export const MAX_VEHICLE_NAME_LENGTH = 40;
 export const MIN_AGE_YEARS = 17;
 export const MAX_AGE_YEARS = 100;
+export const MAX_INSURER_COUNT = 50;
+export const MAX_INSURER_ID_LENGTH = 40;
 
 /** A retry resends the original `avgScore`, so `QUOTE_RETRY_WINDOW_MS` limits the age of that value. */
 export const QUOTE_RETRY_WINDOW_MS = 24 * 60 * 60 * 1000;

@@ -33,6 +33,8 @@ export default defineConfig({
   test: {
     include: ['src/**/*.test.ts'],
     globalSetup: 'src/testing/global-setup.ts',
+    // Worker threads inherit `execArgv`, and load their TypeScript without Vite.
+    execArgv: ['--require', '@swc-node/register'],
     setupFiles: 'reflect-metadata',
     testTimeout: 60_000,
     hookTimeout: 120_000,

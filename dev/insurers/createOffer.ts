@@ -8,6 +8,7 @@ import type { QuoteApplication } from '../../server/src/insurers/insurer-contrac
 import type { FakeInsurerProfile } from './insurerCatalog';
 
 const OFFER_VALIDITY_MS = 30 * 24 * 60 * 60 * 1000;
+const ANNUAL_PREMIUM_MONTHS = 11;
 const GBP_PER_USD = 0.6;
 const PREMIUM_MAKE_PATTERN = /^(audi|bmw|jaguar|mercedes|porsche|tesla)/i;
 
@@ -30,9 +31,17 @@ export function createOffer(
     monthlyPremium: (premiumCents / 100).toFixed(2),
     currency: isBritish ? 'GBP' : 'USD',
     expiresAt: getCalendarDate(Date.now() + OFFER_VALIDITY_MS, 0),
-    offerUrl: profile.hasOfferPage
-      ? `https://${profile.id}.example/offers/${application.requestId}`
-      : null,
+    ...(profile.policy && {
+      ...profile.policy,
+      annualPremium: ((ANNUAL_PREMIUM_MONTHS * premiumCents) / 100).toFixed(2),
+    }),
+    ...(profile.contactMethod === 'offerUrl' && {
+      offerUrl: `https://${profile.id}.example/offers/${application.requestId}`,
+    }),
+    ...(profile.contactMethod === 'phoneNumber' && {
+      phoneNumber: isBritish ? '+441174960142' : '+16145550142',
+      reference: `EA-${application.requestId.slice(0, 6).toUpperCase()}`,
+    }),
   };
 }
 

@@ -14,7 +14,10 @@ export interface FakeInsurerProfile {
   basePremiumCents: number;
   /** The fraction of `basePremiumCents` that an `avgScore` of 100 adds. */
   scoreLoading: number;
-  hasOfferPage: boolean;
+  /** `offerUrl` and `phoneNumber` name the response field that the insurer fills. */
+  contactMethod: 'offerUrl' | 'phoneNumber' | 'none';
+  /** Null when the response omits `coverLevel`, `excess` and `annualPremium`. */
+  policy: { coverLevel: string; excess: string } | null;
 }
 
 export const FAKE_INSURER_PROFILES: FakeInsurerProfile[] = [
@@ -23,21 +26,24 @@ export const FAKE_INSURER_PROFILES: FakeInsurerProfile[] = [
     label: 'Sample Mutual',
     basePremiumCents: 6400,
     scoreLoading: 0.9,
-    hasOfferPage: true,
+    contactMethod: 'offerUrl',
+    policy: { coverLevel: 'comprehensive', excess: '500' },
   },
   {
     id: 'example-auto',
     label: 'Example Auto',
     basePremiumCents: 8600,
     scoreLoading: 0.35,
-    hasOfferPage: false,
+    contactMethod: 'phoneNumber',
+    policy: { coverLevel: 'thirdPartyFireTheft', excess: '250' },
   },
   {
     id: 'demo-direct',
     label: 'Demo Direct',
     basePremiumCents: 8100,
     scoreLoading: 0.7,
-    hasOfferPage: true,
+    contactMethod: 'none',
+    policy: null,
   },
 ];
 

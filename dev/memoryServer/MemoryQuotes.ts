@@ -1,8 +1,18 @@
 import { addDays } from 'date-fns';
 
 import type { Clock } from '@/platform/device';
-import type { ApiSchemas } from '@/services/api/apiTypes';
+import type { ApiQuery, ApiSchemas } from '@/services/api/apiTypes';
 import { getLocalCalendarDate } from '@rules/calendarDates';
+import {
+  CONSENT_TEXT_REVISION,
+  getWithdrawalEffect,
+} from '@rules/quoteConsent';
+import {
+  findRepeatedRequest,
+  hasSameFigures,
+  pickFigures,
+  pickForm,
+} from '@rules/quoteRequests';
 import { MIN_SCORED_TRIP_COUNT } from '@rules/quotes';
 import { REGION_CODES } from '@rules/regions';
 
@@ -10,45 +20,66 @@ import { FAKE_INSURER_PROFILES } from '../insurers/insurerCatalog';
 import { RouteError, type Routes } from './routeTypes';
 
 type StoredRequest = ApiSchemas['QuoteRequestDto'];
+type WithdrawalQuery = NonNullable<ApiQuery<'delete', '/quote-requests'>>;
 
 const OFFER_VALIDITY_DAYS = 30;
 
-/** Every insurer quotes its base premium. */
+interface StoredConsent {
+  consentVersion: string;
+  optedInAt: number;
+  grantedAt: number;
+  isSuspended: boolean;
+  /** In descending order of `createdAt`. */
+  requests: StoredRequest[];
+}
+
+/** Implements the quote routes. Each of `FAKE_INSURER_PROFILES` quotes its `basePremiumCents`. */
 export class MemoryQuotes {
   consentVersion = 'version-1';
-  /** Applies to every user. */
-  eligibility: ApiSchemas['QuoteEligibilityDto'] = {
+  textRevision = CONSENT_TEXT_REVISION;
+  /** Every request that was sent to the insurers, including the deleted ones. */
+  readonly sentRequests: StoredRequest[] = [];
+
+  private readonly consents = new Map<string, StoredConsent>();
+  private eligibility: ApiSchemas['QuoteEligibilityDto'] = {
     avgScore: null,
     tripCount: 0,
+    totalDistanceKm: 0,
+    removedTripCount: 0,
+    pendingTripCount: 0,
   };
-
-  private readonly grants = new Map<
-    string,
-    { consentVersion: string; grantedAt: string; requests: StoredRequest[] }
-  >();
 
   constructor(private readonly clock: Clock) {}
 
   readonly routes: Routes = {
     'get /quote-consent': ({ userId }) => this.getConsent(userId),
-    'put /quote-consent': ({ userId, body }) =>
-      this.grantConsent(userId, body.consentVersion),
+    'put /quote-consent': ({ userId, body }) => this.grantConsent(userId, body),
     'get /quote-requests': ({ userId }) => ({
       requests: this.listRequests(userId),
     }),
     'post /quote-requests': ({ userId, body }) =>
       this.submitRequest(userId, body),
-    'delete /quote-requests': ({ userId }) => this.withdrawConsent(userId),
+    'delete /quote-requests': ({ userId, query }) =>
+      this.withdrawConsent(userId, query),
   };
 
+  /** `changes` applies to every user. */
+  updateEligibility(changes: Partial<ApiSchemas['QuoteEligibilityDto']>): void {
+    this.eligibility = { ...this.eligibility, ...changes };
+  }
+
+  suspendConsents(): void {
+    for (const consent of this.consents.values()) consent.isSuspended = true;
+  }
+
   getConsent(userId: string): ApiSchemas['QuoteConsentDto'] {
-    const grant = this.grants.get(userId);
-    const grantStatus =
-      grant?.consentVersion === this.consentVersion ? 'granted' : 'outdated';
+    const consent = this.consents.get(userId);
     return {
       consentVersion: this.consentVersion,
-      status: grant ? grantStatus : 'none',
-      grantedAt: grant?.grantedAt ?? null,
+      textRevision: this.textRevision,
+      status: this.getConsentStatus(consent),
+      optedInAt: consent ? new Date(consent.optedInAt).toISOString() : null,
+      grantedAt: consent ? new Date(consent.grantedAt).toISOString() : null,
       insurers: FAKE_INSURER_PROFILES.map(({ id, label }) => ({
         id,
         label,
@@ -59,22 +90,52 @@ export class MemoryQuotes {
   }
 
   listRequests(userId: string): StoredRequest[] {
-    return this.grants.get(userId)?.requests ?? [];
+    return this.consents.get(userId)?.requests ?? [];
   }
 
-  withdrawConsent(userId: string): void {
-    this.grants.delete(userId);
+  withdrawConsent(
+    userId: string,
+    { elapsedMs = 0, knownGrantedAt }: WithdrawalQuery = {},
+  ): void {
+    const consent = this.consents.get(userId);
+    if (!consent) return;
+    const effect = getWithdrawalEffect(consent, {
+      withdrawnAt: this.clock.getTime() - elapsedMs,
+      knownGrantedAt: knownGrantedAt ? Date.parse(knownGrantedAt) : null,
+    });
+    if (effect === 'deleteConsent') this.consents.delete(userId);
+    if (effect === 'deleteEarlierData') {
+      consent.optedInAt = consent.grantedAt;
+      consent.requests = consent.requests.filter(
+        ({ createdAt }) => Date.parse(createdAt) >= consent.grantedAt,
+      );
+    }
+  }
+
+  private getConsentStatus(
+    consent: StoredConsent | undefined,
+  ): ApiSchemas['QuoteConsentDto']['status'] {
+    if (!consent) return 'none';
+    if (consent.isSuspended) return 'suspended';
+    return consent.consentVersion === this.consentVersion
+      ? 'granted'
+      : 'outdated';
   }
 
   private grantConsent(
     userId: string,
-    consentVersion: string,
+    { consentVersion, textRevision }: ApiSchemas['GrantQuoteConsentDto'],
   ): ApiSchemas['QuoteConsentDto'] {
+    if (textRevision !== this.textRevision)
+      throw new RouteError(409, 'consent_text_outdated');
     if (consentVersion !== this.consentVersion)
       throw new RouteError(409, 'consent_outdated');
-    this.grants.set(userId, {
+    const grantedAt = this.clock.getTime();
+    this.consents.set(userId, {
       consentVersion,
-      grantedAt: new Date(this.clock.getTime()).toISOString(),
+      optedInAt: this.consents.get(userId)?.optedInAt ?? grantedAt,
+      grantedAt,
+      isSuspended: false,
       requests: this.listRequests(userId),
     });
     return this.getConsent(userId);
@@ -82,51 +143,69 @@ export class MemoryQuotes {
 
   private submitRequest(
     userId: string,
-    {
-      utcOffsetMinutes: _utcOffsetMinutes,
-      ...form
-    }: ApiSchemas['CreateQuoteRequestDto'],
+    body: ApiSchemas['CreateQuoteRequestDto'],
   ): StoredRequest {
-    if (this.getConsent(userId).status !== 'granted')
+    const { preview } = body;
+    const { status, optedInAt, insurers } = this.getConsent(userId);
+    if (status !== 'granted' || (preview && preview.optedInAt !== optedInAt))
       throw new RouteError(403, 'consent_required');
-    const requests = this.listRequests(userId);
-    const existing = requests.find(({ id }) => id === form.id);
-    if (existing) return existing;
 
     const { avgScore, tripCount } = this.eligibility;
-    if (avgScore === null || tripCount < MIN_SCORED_TRIP_COUNT) {
+    const figures = pickFigures({
+      ...this.eligibility,
+      avgScore: avgScore ?? 0,
+    });
+    const requests = this.listRequests(userId);
+    const existing =
+      requests.find(({ id }) => id === body.id) ??
+      findRepeatedRequest(
+        requests,
+        { ...body, ...(preview ?? figures) },
+        insurers.map(({ id }) => id),
+        this.clock.getTime(),
+      );
+    if (existing) return existing;
+    if (tripCount < MIN_SCORED_TRIP_COUNT)
       throw new RouteError(422, 'too_few_trips');
-    }
-    const time = this.clock.getTime();
-    const quotes = FAKE_INSURER_PROFILES.map(
-      ({ id, label, basePremiumCents }) => ({
-        insurerId: id,
-        insurerLabel: label,
-        monthlyPremium: (basePremiumCents / 100).toFixed(2),
-        currency: 'USD' as const,
-        expiresAt: getLocalCalendarDate(
-          addDays(time, OFFER_VALIDITY_DAYS).getTime(),
-        ),
-        offerUrl: null,
-      }),
-    ).sort(
-      (first, second) =>
-        Number(first.monthlyPremium) - Number(second.monthlyPremium),
-    );
+    if (preview && !hasSameFigures(preview, figures))
+      throw new RouteError(409, 'preview_outdated');
 
-    requests.unshift({
-      ...form,
-      avgScore,
-      tripCount,
+    const quotes = createQuotes(this.clock.getTime());
+    const request: StoredRequest = {
+      id: body.id,
+      ...pickForm(body),
+      ...figures,
       status: 'quoted',
-      createdAt: new Date(time).toISOString(),
+      createdAt: new Date(this.clock.getTime()).toISOString(),
       quotes,
       submissions: quotes.map(({ insurerId, insurerLabel }) => ({
         insurerId,
         insurerLabel,
         status: 'quoted',
       })),
-    });
-    return requests[0];
+    };
+    requests.unshift(request);
+    this.sentRequests.push(request);
+    return request;
   }
+}
+
+function createQuotes(currentTime: number): ApiSchemas['QuoteDto'][] {
+  return [...FAKE_INSURER_PROFILES]
+    .sort((first, second) => first.basePremiumCents - second.basePremiumCents)
+    .map(({ id, label, basePremiumCents }) => ({
+      insurerId: id,
+      insurerLabel: label,
+      monthlyPremium: (basePremiumCents / 100).toFixed(2),
+      currency: 'USD',
+      expiresAt: getLocalCalendarDate(
+        addDays(currentTime, OFFER_VALIDITY_DAYS).getTime(),
+      ),
+      offerUrl: null,
+      coverLevel: null,
+      excess: null,
+      annualPremium: null,
+      reference: null,
+      phoneNumber: null,
+    }));
 }

@@ -32,6 +32,8 @@ export function mergeTrip(
     trip.analysis = upload.analysis;
     trip.analysisVersion = upload.analysisVersion;
     trip.verifiedScore = upload.analysis.score;
+    trip.verificationStatus =
+      trip.verifiedScore === null ? 'unscored' : 'verified';
   }
   return trip;
 }
@@ -47,5 +49,6 @@ function createTrip(upload: ApiSchemas['TripUploadDto']): TripDto {
     analysis: null,
     analysisVersion: 0,
     verifiedScore: null,
+    verificationStatus: 'pending',
   };
 }

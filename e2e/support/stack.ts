@@ -39,10 +39,22 @@ export async function createApiClient(
   });
 }
 
+const VERIFICATION_TIMEOUT_MS = 60_000;
+
+async function waitForVerification(api: APIRequestContext): Promise<void> {
+  await expect
+    .poll(async () => (await api.get('/quote-consent')).json(), {
+      timeout: VERIFICATION_TIMEOUT_MS,
+    })
+    .toMatchObject({ eligibility: { pendingTripCount: 0 } });
+}
+
+/** Waits until no trip has the `verificationStatus` `pending`. */
 export async function listServerTrips(
   credentials: Credentials,
 ): Promise<ApiSchemas['TripDto'][]> {
   const api = await createApiClient(credentials);
+  await waitForVerification(api);
   const trips: ApiSchemas['TripDto'][] = [];
   let page: ApiSchemas['TripPageDto'] | undefined;
   do {
@@ -71,6 +83,7 @@ export async function copySampleTrips(
     await api.put('/trips', { data: { trips } })
   ).json();
   expect(results).toMatchObject(trips.map(() => ({ outcome: 'saved' })));
+  await waitForVerification(api);
 }
 
 /** Creates an account on the server, with its own copy of the trips of `sampleDriver`, if given. */

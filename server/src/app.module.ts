@@ -23,6 +23,7 @@ import { ProfileModule } from './profile/profile.module';
 import { QuotesModule } from './quotes/quotes.module';
 import { RegionsModule } from './regions/regions.module';
 import { RoutesModule } from './routes/routes.module';
+import { TripVerificationModule } from './trip-verification/trip-verification.module';
 import { TripsModule } from './trips/trips.module';
 
 @Module({
@@ -52,6 +53,7 @@ import { TripsModule } from './trips/trips.module';
     RegionsModule,
     RoutesModule,
     TripsModule,
+    TripVerificationModule,
   ],
   providers: [
     { provide: APP_FILTER, useClass: ApiErrorFilter },

@@ -27,6 +27,8 @@ export const ERROR_CODES = [
 
   'consent_required',
   'consent_outdated',
+  'consent_text_outdated',
+  'preview_outdated',
   'quotes_unavailable',
   'region_not_served',
   'too_few_trips',

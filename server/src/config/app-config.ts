@@ -7,6 +7,7 @@ import { SERVER_DIRECTORY } from './server-directory';
 export type Environment = Record<string, string | undefined>;
 
 const MAX_PORT = 65_535;
+const MAX_POLL_INTERVAL_MS = 3_600_000;
 const MAX_QUERY_TIMEOUT_MS = 3_600_000;
 /** `INSURER_TIMEOUT_MS` must leave 2 s of the app's 10 s request timeout for PostgreSQL and the network. */
 const MAX_INSURER_TIMEOUT_MS = 8_000;
@@ -54,6 +55,11 @@ const configSchema = z.object({
   INSURER_TIMEOUT_MS: positiveIntegerSchema
     .max(MAX_INSURER_TIMEOUT_MS)
     .default(7_000),
+  /** A `TRIP_VERIFICATION_INTERVAL_MS` of 0 leaves the verification queue to other instances. */
+  TRIP_VERIFICATION_INTERVAL_MS: integerSchema
+    .min(0)
+    .max(MAX_POLL_INTERVAL_MS)
+    .default(500),
   ACCESS_TOKEN_LIFETIME_S: positiveIntegerSchema.default(900),
   RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(600),
   AUTH_RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(20),

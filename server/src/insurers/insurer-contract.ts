@@ -1,6 +1,13 @@
 export const CURRENCIES = ['USD', 'GBP'] as const;
 
+export const COVER_LEVELS = [
+  'thirdParty',
+  'thirdPartyFireTheft',
+  'comprehensive',
+] as const;
+
 export type Currency = (typeof CURRENCIES)[number];
+export type CoverLevel = (typeof COVER_LEVELS)[number];
 
 /** The complete body of `POST {url}/quotes`, as specified in docs/insurers.md. */
 export interface QuoteApplication {
@@ -12,6 +19,9 @@ export interface QuoteApplication {
   birthDate: string;
   avgScore: number;
   tripCount: number;
+  /** `totalDistanceKm` and `removedTripCount` are absent only in the retry of a request made under text revision 1. */
+  totalDistanceKm?: number;
+  removedTripCount?: number;
 }
 
 interface Offer {
@@ -19,6 +29,11 @@ interface Offer {
   currency: Currency;
   expiresAt: string;
   offerUrl: string | null;
+  coverLevel: CoverLevel | null;
+  excess: string | null;
+  annualPremium: string | null;
+  reference: string | null;
+  phoneNumber: string | null;
 }
 
 export type InsurerDecision =

@@ -18,6 +18,11 @@ describe('parseInsurerDecision', () => {
         currency: 'USD',
         expiresAt: '2999-01-01',
         offerUrl: 'https://quotes.example/1',
+        coverLevel: null,
+        excess: null,
+        annualPremium: null,
+        reference: null,
+        phoneNumber: null,
       },
     });
   });
@@ -36,6 +41,11 @@ describe('parseInsurerDecision', () => {
     ['monthlyPremium', '-5'],
     ['monthlyPremium', '1e3'],
     ['monthlyPremium', '100000'],
+    ['coverLevel', 'gold'],
+    ['excess', 250],
+    ['annualPremium', '0'],
+    ['reference', '<b>'],
+    ['phoneNumber', '614-555-0142'],
     ['currency', 'GBP'],
     ['expiresAt', '2020-01-01'],
     ['expiresAt', '2999-02-30'],

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { getCalendarDate, MIN_UTC_OFFSET_MINUTES } from '@rules/calendarDates';
 import {
+  COVER_LEVELS,
   CURRENCIES,
   InsurerResponseError,
   type Currency,
@@ -10,10 +11,15 @@ import {
 const MAX_OFFER_URL_LENGTH = 2000;
 
 /** A JSON number is rejected, because binary floating point cannot represent every amount. */
-const premiumSchema = z
-  .string()
-  .regex(/^\d{1,5}(?:\.\d{1,2})?$/)
-  .refine((amount) => Number(amount) > 0, 'must be positive');
+function createAmountSchema(minimum: number, maximum: number): z.ZodString {
+  return z
+    .string()
+    .regex(/^\d{1,6}(?:\.\d{1,2})?$/)
+    .refine(
+      (amount) => Number(amount) >= minimum && Number(amount) <= maximum,
+      `must be from ${minimum} to ${maximum}`,
+    );
+}
 
 const expiryDateSchema = z.iso
   .date()
@@ -33,10 +39,21 @@ const decisionSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('declined') }),
   z.object({
     status: z.literal('quoted'),
-    monthlyPremium: premiumSchema,
+    monthlyPremium: createAmountSchema(0.01, 99_999.99),
     currency: z.enum(CURRENCIES),
     expiresAt: expiryDateSchema,
     offerUrl: offerUrlSchema.nullable().default(null),
+    coverLevel: z.enum(COVER_LEVELS).nullable().default(null),
+    excess: createAmountSchema(0, 99_999.99).nullable().default(null),
+    annualPremium: createAmountSchema(0.01, 999_999.99)
+      .nullable()
+      .default(null),
+    reference: z
+      .string()
+      .regex(/^[A-Za-z0-9-]{1,40}$/)
+      .nullable()
+      .default(null),
+    phoneNumber: z.e164().nullable().default(null),
   }),
 ]);
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_INSURER_COUNT, MAX_INSURER_ID_LENGTH } from '@rules/quotes';
 import { REGION_CODES } from '@rules/regions';
 import { isLoopbackUrl } from '../common/is-loopback-url';
 
@@ -14,7 +15,10 @@ function isPermittedBaseUrl(text: string): boolean {
 }
 
 const insurerSchema = z.strictObject({
-  id: z.string().regex(/^[a-z0-9-]{1,40}$/),
+  id: z
+    .string()
+    .max(MAX_INSURER_ID_LENGTH)
+    .regex(/^[a-z0-9-]+$/),
   label: z.string().min(1).max(MAX_LABEL_LENGTH),
   url: z
     .string()
@@ -51,7 +55,11 @@ function parseJsonArray(insurersJson: string): unknown[] {
     // The `SyntaxError` message includes part of `insurersJson`, which contains secrets.
     throw new Error('INSURERS must be valid JSON');
   }
-  if (!Array.isArray(entries)) throw new Error('INSURERS must be a JSON array');
+  if (!Array.isArray(entries) || entries.length > MAX_INSURER_COUNT) {
+    throw new Error(
+      `INSURERS must be a JSON array of at most ${MAX_INSURER_COUNT} entries`,
+    );
+  }
   return entries;
 }
 

@@ -1,11 +1,10 @@
 import { createHash } from 'node:crypto';
+import { CONSENT_TEXT_REVISION } from '@rules/quoteConsent';
 import type { Insurer } from '../insurers/parse-insurers';
 
-/** Increment when the app's consent text or the shared fields change. */
-const CONSENT_TEXT_REVISION = 1;
 const DIGEST_LENGTH = 16;
 
-/** Depends on who the insurers are, and not on their order, URLs, secrets or regions. */
+/** Depends on `CONSENT_TEXT_REVISION` and each `id` and `label`, but not on the order of `insurers`. */
 export function computeConsentVersion(
   insurers: Pick<Insurer, 'id' | 'label'>[],
 ): string {

@@ -18,8 +18,8 @@ export class QuoteConsentController {
   @ApiOkResponse({ type: QuoteConsentDto })
   grantConsent(
     @CurrentUserId() userId: string,
-    @Body() { consentVersion }: GrantQuoteConsentDto,
+    @Body() grant: GrantQuoteConsentDto,
   ): Promise<QuoteConsentDto> {
-    return this.consent.grantConsent(userId, consentVersion);
+    return this.consent.grantConsent(userId, grant);
   }
 }

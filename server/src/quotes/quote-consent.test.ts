@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { CONSENT_TEXT_REVISION } from '@rules/quoteConsent';
 import type { TestUser } from '../testing/api-client';
 import { pushTrips } from '../trips/testing/trip-requests';
+import { suspendQuoteConsents } from './suspend-quote-consents';
 import {
   createQuoteBody,
   createScoredTrips,
@@ -51,6 +53,9 @@ describe('GET /quote-consent', () => {
     expect((await getConsent(user)).eligibility).toEqual({
       avgScore: 28,
       tripCount: 3,
+      totalDistanceKm: 30,
+      removedTripCount: 0,
+      pendingTripCount: 0,
     });
   });
 
@@ -69,12 +74,27 @@ describe('PUT /quote-consent', () => {
 
     const response = await user.api
       .put('/quote-consent')
-      .send({ consentVersion: '0-stale' });
+      .send({ consentVersion: '0-stale', textRevision: CONSENT_TEXT_REVISION });
 
     expect(response).toMatchObject({
       status: 409,
       body: { code: 'consent_outdated' },
     });
+  });
+
+  it.each([
+    [CONSENT_TEXT_REVISION - 1, 'consent_text_outdated'],
+    [CONSENT_TEXT_REVISION + 1, 'consent_text_outdated'],
+    [undefined, 'validation_failed'],
+  ])('rejects textRevision %s with %s', async (textRevision, expectedCode) => {
+    const user = await stack.server.createUser();
+    const { consentVersion } = await getConsent(user);
+
+    const response = await user.api
+      .put('/quote-consent')
+      .send({ consentVersion, textRevision });
+
+    expect(response.body.code).toBe(expectedCode);
   });
 
   it('returns 409 when INSURERS is empty', async () => {
@@ -85,7 +105,7 @@ describe('PUT /quote-consent', () => {
 
     const response = await user.api
       .put('/quote-consent')
-      .send({ consentVersion });
+      .send({ consentVersion, textRevision: CONSENT_TEXT_REVISION });
 
     expect(response).toMatchObject({
       status: 409,
@@ -93,11 +113,10 @@ describe('PUT /quote-consent', () => {
     });
   });
 
-  it('records each grant and withdrawal once, with its version and time', async () => {
+  it('records a grant and a repeated withdrawal as two events', async () => {
     const user = await stack.server.createUser();
 
     const { consentVersion } = await grantConsent(user);
-    await grantConsent(user);
     await withdrawConsent(user);
     await withdrawConsent(user);
 
@@ -139,6 +158,34 @@ describe('without current consent', () => {
     await withdrawConsent(user);
 
     await postQuoteRequest(user).expect(403);
+  });
+});
+
+describe('after suspendQuoteConsents', () => {
+  async function createSuspendedApplicant(): Promise<TestUser> {
+    const user = await stack.createApplicant();
+    await suspendQuoteConsents(stack.server.database);
+    return user;
+  }
+
+  it('returns 403 for a request', async () => {
+    await postQuoteRequest(await createSuspendedApplicant()).expect(403);
+  });
+
+  it('accepts a request after a new grant', async () => {
+    const user = await createSuspendedApplicant();
+
+    await grantConsent(user);
+
+    await postQuoteRequest(user).expect(200);
+  });
+
+  it('accepts a withdrawal', async () => {
+    const user = await createSuspendedApplicant();
+
+    await withdrawConsent(user);
+
+    expect((await getConsent(user)).status).toBe('none');
   });
 });
 

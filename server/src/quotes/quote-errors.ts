@@ -1,4 +1,5 @@
 import { HttpStatus } from '@nestjs/common';
+import { CONSENT_TEXT_REVISION } from '@rules/quoteConsent';
 import { MIN_SCORED_TRIP_COUNT } from '@rules/quotes';
 import { ApiError } from '../common/api-error';
 
@@ -10,6 +11,10 @@ const QUOTE_ERRORS = {
   consent_outdated: [
     HttpStatus.CONFLICT,
     'consentVersion is not the current version',
+  ],
+  consent_text_outdated: [
+    HttpStatus.CONFLICT,
+    `textRevision must be ${CONSENT_TEXT_REVISION}`,
   ],
   quotes_unavailable: [HttpStatus.CONFLICT, 'No insurer is configured'],
   region_not_served: [
@@ -32,9 +37,9 @@ const QUOTE_ERRORS = {
     HttpStatus.TOO_MANY_REQUESTS,
     'The daily limit of quote requests is reached; it resets at 00:00 UTC',
   ],
-  service_unavailable: [
-    HttpStatus.SERVICE_UNAVAILABLE,
-    'The trips are being verified against new crash data; retry shortly',
+  preview_outdated: [
+    HttpStatus.CONFLICT,
+    'preview differs from the current figures or insurers',
   ],
 } as const;
 

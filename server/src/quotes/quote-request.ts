@@ -1,8 +1,10 @@
 import { parsePostcode } from '@rules/postcodes';
+import type { QuoteFigures, QuoteForm } from '@rules/quoteRequests';
 import { normalizeVehicleName } from '@rules/quotes';
 import { isRegionCode, type RegionCode } from '@rules/regions';
 import type { QuoteApplication } from '../insurers/insurer-contract';
 import type { CreateQuoteRequestDto } from './dto/create-quote-request.dto';
+import type { QuotePreviewDto } from './dto/quote-preview.dto';
 import type {
   QuoteRequestDto,
   QuoteRequestStatus,
@@ -10,27 +12,20 @@ import type {
 } from './dto/quote-request.dto';
 import { createQuoteError } from './quote-errors';
 
-const FORM_FIELDS = [
-  'postcode',
-  'vehicleYear',
-  'vehicleMake',
-  'vehicleModel',
-  'birthDate',
-] as const;
-
-type FormField = (typeof FORM_FIELDS)[number];
-
 /** A `CreateQuoteRequestDto` with normalized `id`, `postcode`, `vehicleMake` and `vehicleModel`. */
-export type QuoteForm = Pick<QuoteRequestDto, 'id' | FormField> & {
+export interface NormalizedRequest extends QuoteForm {
+  id: string;
   regionCode: RegionCode;
+  preview: QuotePreviewDto | undefined;
+}
+
+export type QuoteRequestRow = Omit<QuoteRequestDto, 'status' | 'createdAt'> & {
+  createdAt: Date;
 };
 
-export type StoredQuoteRequest = Omit<
-  QuoteRequestDto,
-  'status' | 'createdAt'
-> & { createdAt: Date };
-
-export function toQuoteForm(body: CreateQuoteRequestDto): QuoteForm {
+export function normalizeRequest(
+  body: CreateQuoteRequestDto,
+): NormalizedRequest {
   const postcode = parsePostcode(body.postcode);
   if (!postcode || !isRegionCode(postcode.regionCode)) {
     throw createQuoteError('region_not_served');
@@ -43,19 +38,13 @@ export function toQuoteForm(body: CreateQuoteRequestDto): QuoteForm {
     vehicleMake: normalizeVehicleName(body.vehicleMake),
     vehicleModel: normalizeVehicleName(body.vehicleModel),
     birthDate: body.birthDate,
+    preview: body.preview ?? undefined,
   };
-}
-
-export function matchesForm(
-  request: StoredQuoteRequest,
-  form: QuoteForm,
-): boolean {
-  return FORM_FIELDS.every((field) => request[field] === form[field]);
 }
 
 /** Copies each key explicitly, so that no other field of `request` is sent to an insurer. */
 export function toQuoteApplication(
-  request: Pick<QuoteRequestDto, 'id' | FormField | 'avgScore' | 'tripCount'>,
+  request: QuoteForm & QuoteFigures & { id: string },
 ): QuoteApplication {
   return {
     requestId: request.id,
@@ -66,16 +55,16 @@ export function toQuoteApplication(
     birthDate: request.birthDate,
     avgScore: request.avgScore,
     tripCount: request.tripCount,
+    totalDistanceKm: request.totalDistanceKm ?? undefined,
+    removedTripCount: request.removedTripCount ?? undefined,
   };
 }
 
-export function toQuoteRequestDto(
-  request: StoredQuoteRequest,
-): QuoteRequestDto {
+export function toQuoteRequestDto(row: QuoteRequestRow): QuoteRequestDto {
   return {
-    ...request,
-    status: getRequestStatus(request.submissions.map(({ status }) => status)),
-    createdAt: request.createdAt.toISOString(),
+    ...row,
+    status: getRequestStatus(row.submissions.map(({ status }) => status)),
+    createdAt: row.createdAt.toISOString(),
   };
 }
 

@@ -6,10 +6,12 @@ import {
   HttpCode,
   HttpStatus,
   Post,
+  Query,
 } from '@nestjs/common';
 import { ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
 import { CurrentUserId } from '../common/current-user-id.decorator';
 import { CreateQuoteRequestDto } from './dto/create-quote-request.dto';
+import { WithdrawalQueryDto } from './dto/quote-consent.dto';
 import { QuoteRequestDto, QuoteRequestListDto } from './dto/quote-request.dto';
 import { QuoteConsentService } from './quote-consent.service';
 import { QuoteRequestsService } from './quote-requests.service';
@@ -44,7 +46,10 @@ export class QuoteRequestsController {
   @ApiNoContentResponse({
     description: 'Consent is withdrawn, and every request and quote deleted.',
   })
-  withdrawConsent(@CurrentUserId() userId: string): Promise<void> {
-    return this.consent.withdrawConsent(userId);
+  withdrawConsent(
+    @CurrentUserId() userId: string,
+    @Query() query: WithdrawalQueryDto,
+  ): Promise<void> {
+    return this.consent.withdrawConsent(userId, query);
   }
 }

@@ -3,21 +3,28 @@ import { DatabaseService, type Queryable } from '../database/database.service';
 import type { InsurerOutcome } from '../insurers/insurer.client';
 import type { QuoteApplication } from '../insurers/insurer-contract';
 import type { Insurer } from '../insurers/parse-insurers';
-import type { StoredQuoteRequest } from './quote-request';
+import type { QuoteRequestDto } from './dto/quote-request.dto';
+import { type QuoteRequestRow, toQuoteRequestDto } from './quote-request';
 
 const MAX_LISTED_REQUESTS = 100;
 
 const SELECT_REQUESTS_SQL = `
   SELECT id, postcode, vehicle_year AS "vehicleYear", vehicle_make AS "vehicleMake",
     vehicle_model AS "vehicleModel", birth_date AS "birthDate",
-    avg_score AS "avgScore", trip_count AS "tripCount", created_at AS "createdAt",
+    avg_score AS "avgScore", trip_count AS "tripCount", total_distance_km AS "totalDistanceKm",
+    removed_trip_count AS "removedTripCount", created_at AS "createdAt",
     (SELECT coalesce(json_agg(json_build_object(
         'insurerId', insurer_id,
         'insurerLabel', insurer_label,
         'monthlyPremium', monthly_premium::text,
         'currency', currency,
         'expiresAt', expires_at,
-        'offerUrl', offer_url
+        'offerUrl', offer_url,
+        'coverLevel', cover_level,
+        'excess', excess::text,
+        'annualPremium', annual_premium::text,
+        'reference', reference,
+        'phoneNumber', phone_number
       ) ORDER BY monthly_premium, insurer_label), '[]')
      FROM quotes JOIN insurer_submissions USING (request_id, insurer_id)
      WHERE request_id = request.id) AS quotes,
@@ -42,24 +49,27 @@ export type SubmissionResult = SubmissionAttempt & { outcome: InsurerOutcome };
 export class QuoteRequestsRepository {
   constructor(private readonly database: DatabaseService) {}
 
-  async listRequests(userId: string): Promise<StoredQuoteRequest[]> {
-    const { rows } = await this.database.query<StoredQuoteRequest>(
+  async listRequests(
+    userId: string,
+    client: Queryable = this.database,
+  ): Promise<QuoteRequestDto[]> {
+    const { rows } = await client.query<QuoteRequestRow>(
       `${SELECT_REQUESTS_SQL} ORDER BY created_at DESC LIMIT $2`,
       [userId, MAX_LISTED_REQUESTS],
     );
-    return rows;
+    return rows.map(toQuoteRequestDto);
   }
 
   async findRequest(
     transaction: Queryable,
     userId: string,
     requestId: string,
-  ): Promise<StoredQuoteRequest | null> {
-    const { rows } = await transaction.query<StoredQuoteRequest>(
+  ): Promise<QuoteRequestDto | null> {
+    const { rows } = await transaction.query<QuoteRequestRow>(
       `${SELECT_REQUESTS_SQL} AND id = $2`,
       [userId, requestId],
     );
-    return rows[0] ?? null;
+    return rows.length > 0 ? toQuoteRequestDto(rows[0]) : null;
   }
 
   /** Resolves to false when another user's request has `application.requestId`. */
@@ -70,8 +80,8 @@ export class QuoteRequestsRepository {
   ): Promise<boolean> {
     const { rowCount } = await transaction.query(
       `INSERT INTO quote_requests (id, user_id, postcode, vehicle_year, vehicle_make,
-         vehicle_model, birth_date, avg_score, trip_count)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+         vehicle_model, birth_date, avg_score, trip_count, total_distance_km, removed_trip_count)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
        ON CONFLICT (id) DO NOTHING`,
       [
         application.requestId,
@@ -83,6 +93,8 @@ export class QuoteRequestsRepository {
         application.birthDate,
         application.avgScore,
         application.tripCount,
+        application.totalDistanceKm,
+        application.removedTripCount,
       ],
     );
     return rowCount === 1;
@@ -128,8 +140,9 @@ export class QuoteRequestsRepository {
          RETURNING request_id, insurer_id, user_id, status
        )
        INSERT INTO quotes
-         (request_id, insurer_id, user_id, monthly_premium, currency, expires_at, offer_url)
-       SELECT request_id, insurer_id, user_id, $5, $6, $7, $8
+         (request_id, insurer_id, user_id, monthly_premium, currency, expires_at, offer_url,
+          cover_level, excess, annual_premium, reference, phone_number)
+       SELECT request_id, insurer_id, user_id, $5, $6, $7, $8, $9, $10, $11, $12, $13
        FROM answered WHERE status = 'quoted'`,
       [
         requestId,
@@ -140,6 +153,11 @@ export class QuoteRequestsRepository {
         offer?.currency,
         offer?.expiresAt,
         offer?.offerUrl,
+        offer?.coverLevel,
+        offer?.excess,
+        offer?.annualPremium,
+        offer?.reference,
+        offer?.phoneNumber,
       ],
     );
   }

@@ -1,4 +1,10 @@
 import { Injectable } from '@nestjs/common';
+import {
+  findRepeatedRequest,
+  hasSameFigures,
+  hasSameForm,
+  pickFigures,
+} from '@rules/quoteRequests';
 import { isWithinRetryWindow, MIN_SCORED_TRIP_COUNT } from '@rules/quotes';
 import { getRegionCountry } from '@rules/regions';
 import { type AppConfig, InjectConfig } from '../config/app-config';
@@ -8,19 +14,15 @@ import { InsurerClient } from '../insurers/insurer.client';
 import type { QuoteApplication } from '../insurers/insurer-contract';
 import { InsurerRegistry } from '../insurers/insurer.registry';
 import type { Insurer } from '../insurers/parse-insurers';
-import type { ScoreSummary } from '../trips/trip-scores.repository';
-import { TripScoresService } from '../trips/trip-scores.service';
 import type { CreateQuoteRequestDto } from './dto/create-quote-request.dto';
 import type { QuoteRequestDto } from './dto/quote-request.dto';
 import { QuoteConsentService } from './quote-consent.service';
 import { createQuoteError } from './quote-errors';
+import { QuoteFiguresRepository } from './quote-figures.repository';
 import {
-  matchesForm,
+  type NormalizedRequest,
+  normalizeRequest,
   toQuoteApplication,
-  toQuoteForm,
-  toQuoteRequestDto,
-  type QuoteForm,
-  type StoredQuoteRequest,
 } from './quote-request';
 import {
   QuoteRequestsRepository,
@@ -44,49 +46,44 @@ export class QuoteRequestsService {
     private readonly database: DatabaseService,
     private readonly requests: QuoteRequestsRepository,
     private readonly consent: QuoteConsentService,
-    private readonly tripScores: TripScoresService,
+    private readonly figures: QuoteFiguresRepository,
     private readonly registry: InsurerRegistry,
     private readonly client: InsurerClient,
   ) {}
 
-  async listRequests(userId: string): Promise<QuoteRequestDto[]> {
-    return (await this.requests.listRequests(userId)).map(toQuoteRequestDto);
+  listRequests(userId: string): Promise<QuoteRequestDto[]> {
+    return this.requests.listRequests(userId);
   }
 
-  /**
-   * Holds no lock or connection during `requestQuote`, so that `withdrawConsent` never blocks
-   * on an insurer.
-   */
+  /** Holds no lock or connection during `requestQuote`, so that `withdrawConsent` never blocks on an insurer. */
   async submitRequest(
     userId: string,
     body: CreateQuoteRequestDto,
   ): Promise<QuoteRequestDto> {
     // `deadline` starts before the lease, so every insurer call is aborted before `lease_expires_at`.
     const deadline = AbortSignal.timeout(this.config.INSURER_TIMEOUT_MS);
-    const eligibility = await this.tripScores.getScoreSummary(userId);
-
-    const { form, application, attempts } =
+    const { regionCode, application, attempts } =
       await this.database.runInTransaction(async (transaction) => {
         await lockUser(transaction, userId);
-        await this.consent.assertCurrentConsent(transaction, userId);
-        const form = toQuoteForm(body);
-        const existing = await this.requests.findRequest(
+        await this.consent.assertCurrentConsent(
           transaction,
           userId,
-          form.id,
+          body.preview?.optedInAt,
         );
-        const dispatch = existing
-          ? this.prepareRetry(existing, form)
-          : await this.createRequest(transaction, userId, form, eligibility);
-        const attempts = await this.startAttempts(
+        const request = normalizeRequest(body);
+        const dispatch = await this.prepareDispatch(
           transaction,
           userId,
-          dispatch,
+          request,
         );
-        return { form, application: dispatch.application, attempts };
+        return {
+          regionCode: request.regionCode,
+          application: dispatch.application,
+          attempts: await this.startAttempts(transaction, userId, dispatch),
+        };
       });
 
-    const currency = COUNTRY_CURRENCIES[getRegionCountry(form.regionCode)];
+    const currency = COUNTRY_CURRENCIES[getRegionCountry(regionCode)];
     const results = await Promise.all(
       attempts.map(async (attempt) => ({
         ...attempt,
@@ -98,50 +95,53 @@ export class QuoteRequestsService {
         ),
       })),
     );
-    return this.completeRequest(userId, form.id, results);
+    return this.completeRequest(userId, application.requestId, results);
   }
 
-  private async createRequest(
+  private async prepareDispatch(
     transaction: Queryable,
     userId: string,
-    form: QuoteForm,
-    { avgScore, tripCount, isStale }: ScoreSummary,
+    request: NormalizedRequest,
   ): Promise<Dispatch> {
-    if (isStale) throw createQuoteError('service_unavailable');
-    if (avgScore === null || tripCount < MIN_SCORED_TRIP_COUNT) {
+    const { id, preview, regionCode } = request;
+    const insurers = this.registry.listRegionInsurers(regionCode);
+    const existing = await this.requests.findRequest(transaction, userId, id);
+    if (existing) return prepareRetry(existing, request, insurers);
+
+    const eligibility = await this.figures.getEligibility(userId, transaction);
+    const { avgScore, tripCount } = eligibility;
+    const figures = pickFigures({ ...eligibility, avgScore: avgScore ?? 0 });
+    const insurerIds = insurers.map((insurer) => insurer.id);
+    const repeated = findRepeatedRequest(
+      await this.requests.listRequests(userId, transaction),
+      { ...request, ...(preview ?? figures) },
+      insurerIds,
+      Date.now(),
+    );
+    if (repeated) {
+      return { application: toQuoteApplication(repeated), insurers: [] };
+    }
+
+    if (tripCount < MIN_SCORED_TRIP_COUNT) {
       throw createQuoteError('too_few_trips');
     }
-    const insurers = this.registry.listRegionInsurers(form.regionCode);
     if (insurers.length === 0) throw createQuoteError('region_not_served');
+    if (
+      preview &&
+      !(
+        hasSameFigures(preview, figures) &&
+        String(preview.insurerIds.toSorted()) === String(insurerIds.toSorted())
+      )
+    ) {
+      throw createQuoteError('preview_outdated');
+    }
 
-    const application = toQuoteApplication({ ...form, avgScore, tripCount });
-    const isInserted = await this.requests.insertRequest(
-      transaction,
-      userId,
-      application,
-    );
-    if (!isInserted) throw createQuoteError('request_id_conflict');
-    return { application, insurers };
-  }
-
-  /** Returns the stored application of `request` and the insurers whose submission is `failed`. */
-  private prepareRetry(request: StoredQuoteRequest, form: QuoteForm): Dispatch {
-    if (!matchesForm(request, form)) {
+    const application = toQuoteApplication({ ...request, ...figures });
+    if (
+      !(await this.requests.insertRequest(transaction, userId, application))
+    ) {
       throw createQuoteError('request_id_conflict');
     }
-    const application = toQuoteApplication(request);
-    const failedIds = request.submissions
-      .filter(({ status }) => status === 'failed')
-      .map(({ insurerId }) => insurerId);
-    if (failedIds.length === 0) return { application, insurers: [] };
-
-    if (!isWithinRetryWindow(request.createdAt.getTime(), Date.now())) {
-      throw createQuoteError('retry_window_closed');
-    }
-    const insurers = this.registry
-      .listRegionInsurers(form.regionCode)
-      .filter(({ id }) => failedIds.includes(id));
-    if (insurers.length === 0) throw createQuoteError('region_not_served');
     return { application, insurers };
   }
 
@@ -185,7 +185,38 @@ export class QuoteRequestsService {
       );
       // `request` is null after a concurrent withdrawal or account deletion.
       if (!request) throw createQuoteError('consent_required');
-      return toQuoteRequestDto(request);
+      return request;
     });
   }
+}
+
+/**
+ * Selects the `regionInsurers` whose submission is `failed`. A retry must repeat the stored body,
+ * so none is selected when `preview` shows other figures.
+ */
+function prepareRetry(
+  existing: QuoteRequestDto,
+  request: NormalizedRequest,
+  regionInsurers: Insurer[],
+): Dispatch {
+  if (!hasSameForm(existing, request)) {
+    throw createQuoteError('request_id_conflict');
+  }
+  const application = toQuoteApplication(existing);
+  const failedIds = existing.submissions
+    .filter(({ status }) => status === 'failed')
+    .map(({ insurerId }) => insurerId);
+  if (
+    failedIds.length === 0 ||
+    !hasSameFigures(existing, request.preview ?? existing)
+  ) {
+    return { application, insurers: [] };
+  }
+
+  if (!isWithinRetryWindow(Date.parse(existing.createdAt), Date.now())) {
+    throw createQuoteError('retry_window_closed');
+  }
+  const insurers = regionInsurers.filter(({ id }) => failedIds.includes(id));
+  if (insurers.length === 0) throw createQuoteError('region_not_served');
+  return { application, insurers };
 }

@@ -36,6 +36,8 @@ describe('insurer application', () => {
         birthDate: '1991-04-18',
         avgScore: 28,
         tripCount: 5,
+        totalDistanceKm: 50,
+        removedTripCount: 0,
       });
     }
   });
@@ -58,22 +60,12 @@ describe('insurer application', () => {
     });
   });
 
-  it('is nothing while some scores come from a replaced dataset', async () => {
-    const { database } = stack.server;
+  it('has the previous avgScore while the trips await verification against a new dataset', async () => {
     const user = await stack.createApplicant();
-    const body = createQuoteBody();
-    // Discarding the new scores stands in for a history too long to verify within one request.
-    await database.query(
-      'CREATE RULE keep_scores AS ON UPDATE TO trips DO INSTEAD NOTHING',
-    );
-    onTestFinished(async () => {
-      await database.query('DROP RULE keep_scores ON trips');
-    });
-    await seedDataset(database);
+    await seedDataset(stack.server.database, { eRef: 2 });
+    onTestFinished(() => seedDataset(stack.server.database));
 
-    await postQuoteRequest(user, body).expect(503);
-
-    expect(stack.countApplications(body.id)).toEqual([0, 0, 0]);
+    expect((await requestQuotes(user)).avgScore).toBe(28);
   });
 
   it('is not sent to an insurer whose regions exclude the postcode', async () => {
@@ -116,6 +108,20 @@ describe('results', () => {
     const { quotes } = await requestQuotes(user, createQuoteBody({ postcode }));
 
     expect(quotes).toMatchObject([{ currency }, { currency }, { currency }]);
+  });
+
+  it('returns the optional offer fields of each insurer', async () => {
+    const { quotes } = await requestQuotes(await stack.createApplicant());
+
+    expect(quotes).toMatchObject([
+      {
+        coverLevel: 'comprehensive',
+        excess: '500.00',
+        annualPremium: expect.any(String),
+      },
+      { coverLevel: 'thirdPartyFireTheft', phoneNumber: '+16145550142' },
+      { coverLevel: null, excess: null, annualPremium: null, reference: null },
+    ]);
   });
 
   it('returns one quote when the other insurers return 503 and a malformed body', async () => {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { SCENARIO_ZIP_CODES } from '@dev/insurers/insurerCatalog';
 import type { TestUser } from '../testing/api-client';
-import { pushTrips } from '../trips/testing/trip-requests';
+import { pushVerifiedTrips } from '../trip-verification/testing/verified-trips';
 import {
   createQuoteBody,
   createScoredTrips,
@@ -73,7 +73,7 @@ describe('a retry', () => {
     const body = createQuoteBody();
     stack.setBehaviors('fail');
     await requestQuotes(user, body);
-    await pushTrips(user.api, trips[0]);
+    await pushVerifiedTrips(stack.server, user, [trips[0]]);
 
     await requestQuotes(user, body);
 
@@ -128,7 +128,7 @@ describe('with QUOTE_RATE_LIMIT_PER_DAY of 1', () => {
   it('returns 429 for the second request, stores nothing and calls no insurer', async () => {
     const user = await createLimitedApplicant();
     await requestQuotes(user);
-    const body = createQuoteBody();
+    const body = createQuoteBody({ vehicleYear: 2020 });
 
     const response = await postQuoteRequest(user, body);
 
@@ -171,6 +171,8 @@ describe('with QUOTE_RATE_LIMIT_PER_DAY of 1', () => {
       [user.id],
     );
 
-    await postQuoteRequest(user).expect(200);
+    await postQuoteRequest(user, createQuoteBody({ vehicleYear: 2020 })).expect(
+      200,
+    );
   });
 });

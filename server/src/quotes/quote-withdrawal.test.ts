@@ -4,7 +4,9 @@ import type { TestUser } from '../testing/api-client';
 import type { TestServer } from '../testing/test-server';
 import {
   createQuoteBody,
+  getConsent,
   grantConsent,
+  listQuoteRequests,
   postQuoteRequest,
   requestQuotes,
   withdrawConsent,
@@ -74,7 +76,9 @@ describe('withdrawal', () => {
 
   it('sends one erasure notice per application under concurrent requests', async () => {
     const user = await stack.createApplicant();
-    const bodies = Array.from({ length: 12 }, () => createQuoteBody());
+    const bodies = Array.from({ length: 12 }, (_, index) =>
+      createQuoteBody({ vehicleYear: 2000 + index }),
+    );
 
     const responses = bodies.map((body) => postQuoteRequest(user, body).then());
     await Promise.race(responses);
@@ -90,6 +94,61 @@ describe('withdrawal', () => {
     expect(bodies.map(({ id }) => stack.countErasures(id))).toEqual(
       bodies.map(({ id }) => stack.countApplications(id)),
     );
+  });
+});
+
+describe('a withdrawal with an elapsedMs of one hour', () => {
+  const elapsedMs = 3_600_000;
+
+  async function createEarlierApplicant(): Promise<TestUser> {
+    const user = await stack.createApplicant();
+    await stack.server.database.query(
+      `UPDATE quote_consents
+       SET opted_in_at = now() - interval '2 hours', granted_at = now() - interval '2 hours'
+       WHERE user_id = $1`,
+      [user.id],
+    );
+    return user;
+  }
+
+  it('deletes a consent granted two hours ago', async () => {
+    const user = await createEarlierApplicant();
+
+    await withdrawConsent(user, { elapsedMs });
+
+    expect((await getConsent(user)).status).toBe('none');
+  });
+
+  it('retains a later consent and its requests', async () => {
+    const user = await stack.createApplicant();
+    const request = await requestQuotes(user);
+
+    await withdrawConsent(user, { elapsedMs });
+
+    expect(await listQuoteRequests(user)).toEqual([request]);
+  });
+
+  it('deletes only the requests that precede a later repeated grant', async () => {
+    const user = await createEarlierApplicant();
+    await requestQuotes(user);
+    await grantConsent(user);
+    const laterRequest = await requestQuotes(
+      user,
+      createQuoteBody({ vehicleYear: 2020 }),
+    );
+
+    await withdrawConsent(user, { elapsedMs });
+
+    expect(await listQuoteRequests(user)).toEqual([laterRequest]);
+  });
+
+  it('deletes a later consent that knownGrantedAt names', async () => {
+    const user = await stack.createApplicant();
+    const { grantedAt } = await getConsent(user);
+
+    await withdrawConsent(user, { elapsedMs, knownGrantedAt: grantedAt! });
+
+    expect((await getConsent(user)).status).toBe('none');
   });
 });
 
@@ -173,7 +232,9 @@ describe('erasure notices', () => {
     const user = await stack.createApplicant();
     const secondInstance = await stack.startInstance();
     const requests = await Promise.all(
-      Array.from({ length: 10 }, () => requestQuotes(user)),
+      Array.from({ length: 10 }, (_, index) =>
+        requestQuotes(user, createQuoteBody({ vehicleYear: 2000 + index })),
+      ),
     );
 
     await withdrawConsent(user);

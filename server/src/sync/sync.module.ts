@@ -4,6 +4,6 @@ import { SyncService } from './sync.service';
 
 @Module({
   providers: [SyncService, ChangeFeedRepository],
-  exports: [SyncService],
+  exports: [SyncService, ChangeFeedRepository],
 })
 export class SyncModule {}

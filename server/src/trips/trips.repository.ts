@@ -8,13 +8,6 @@ import {
 import { DEFAULT_TRIP_EDITS, type TripEdits } from '@rules/tripEdits';
 import { DatabaseService, type Queryable } from '../database/database.service';
 import type { TripDto, TripUploadDto } from './dto/trip.dto';
-import type { Verification } from './trip-scores.repository';
-
-/** What the server derives from the track of a new trip. */
-export interface VerifiedTrack extends Verification {
-  firstPointMs: number;
-  lastPointMs: number;
-}
 
 export interface TripWrite {
   userId: string;
@@ -51,21 +44,15 @@ export class TripsRepository {
   constructor(private readonly database: DatabaseService) {}
 
   /** Returns false when the trip exists already. */
-  async insertTrip(
-    client: Queryable,
-    write: TripWrite,
-    verifiedTrack: VerifiedTrack,
-  ): Promise<boolean> {
+  async insertTrip(client: Queryable, write: TripWrite): Promise<boolean> {
     const { trip } = write;
     const { rowCount } = await client.query(
       `INSERT INTO trips (
          user_id, id, change_number, label, is_excluded, is_reviewed, edit_times, analysis_version, analysis,
-         source, started_at, ended_at, distance_m, duration_s, has_failed, track,
-         track_period, verified_score, dataset_fingerprint
+         source, started_at, ended_at, distance_m, duration_s, has_failed, track
        ) VALUES (
          $1, $2, $3, $4, $5, $6, $7, $8, $9,
-         $10, $11, $12, $13, $14, $15, $16,
-         tstzrange($17, $18), $19, $20
+         $10, $11, $12, $13, $14, $15, $16
        ) ON CONFLICT DO NOTHING`,
       [
         ...listMutableValues(write, {
@@ -79,10 +66,6 @@ export class TripsRepository {
         trip.durationS,
         trip.hasFailed,
         trip.track,
-        new Date(verifiedTrack.firstPointMs),
-        new Date(verifiedTrack.lastPointMs),
-        verifiedTrack.verifiedScore,
-        verifiedTrack.datasetFingerprint,
       ],
     );
     return rowCount === 1;
@@ -115,8 +98,12 @@ export class TripsRepository {
       `SELECT id, source, started_at AS "startedAt", ended_at AS "endedAt",
          distance_m AS "distanceM", duration_s AS "durationS", has_failed AS "hasFailed", track,
          ${EDIT_COLUMNS},
-         analysis_version AS "analysisVersion", analysis, verified_score AS "verifiedScore"
-       FROM trips WHERE user_id = $1 AND id = ANY($2) ORDER BY change_number`,
+         analysis_version AS "analysisVersion", analysis, verification.*
+       FROM trips, LATERAL (
+         SELECT score AS "verifiedScore", status AS "verificationStatus" FROM trip_verifications
+         WHERE (user_id, trip_id) = (trips.user_id, trips.id)
+       ) AS verification
+       WHERE user_id = $1 AND id = ANY($2) ORDER BY change_number`,
       [userId, ids],
     );
     return rows.map((row) => ({

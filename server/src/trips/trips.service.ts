@@ -7,26 +7,15 @@ import type { PushResultDto } from '../sync/dto/sync.dto';
 import { SyncService } from '../sync/sync.service';
 import { type TripPageDto, TripUploadDto } from './dto/trip.dto';
 import { parseTrack } from './parse-track';
-import { TripScoresService } from './trip-scores.service';
-import {
-  TripsRepository,
-  type TripWrite,
-  type VerifiedTrack,
-} from './trips.repository';
+import { TripsRepository, type TripWrite } from './trips.repository';
 
 const table = 'trips';
 const parseTrip = createRecordParser(TripUploadDto);
-
-interface PreparedTrip {
-  trip: TripUploadDto;
-  verifiedTrack: VerifiedTrack | null;
-}
 
 @Injectable()
 export class TripsService {
   constructor(
     private readonly trips: TripsRepository,
-    private readonly tripScores: TripScoresService,
     private readonly sync: SyncService,
   ) {}
 
@@ -39,10 +28,10 @@ export class TripsService {
   }
 
   pushTrips(userId: string, records: unknown[]): Promise<PushResultDto[]> {
-    return this.sync.pushRecords<PreparedTrip>({ userId, table }, records, {
+    return this.sync.pushRecords<TripUploadDto>({ userId, table }, records, {
       prepare: (record) => this.prepareTrip(record),
-      save: (client, { trip, verifiedTrack }, changeNumber) =>
-        this.saveTrip(client, { userId, changeNumber, trip }, verifiedTrack),
+      save: (client, trip, changeNumber) =>
+        this.saveTrip(client, { userId, changeNumber, trip }),
     });
   }
 
@@ -50,7 +39,7 @@ export class TripsService {
     return this.sync.deleteRecords({ userId, table }, ids);
   }
 
-  private async prepareTrip(record: unknown): Promise<PreparedTrip> {
+  private prepareTrip(record: unknown): TripUploadDto {
     const trip = parseTrip(record);
     if (Date.parse(trip.endedAt) < Date.parse(trip.startedAt)) {
       throw createValidationError('endedAt must not precede startedAt');
@@ -62,25 +51,13 @@ export class TripsService {
         alternative.polyline,
       );
     }
-    if (trip.track === null) return { trip, verifiedTrack: null };
-
-    const points = parseTrack(trip.track);
-    const verifiedTrack = {
-      ...(await this.tripScores.verifyTrack(points)),
-      firstPointMs: points.at(0)?.ts ?? 0,
-      lastPointMs: points.at(-1)?.ts ?? 0,
-    };
-    return { trip, verifiedTrack };
+    if (trip.track !== null) parseTrack(trip.track);
+    return trip;
   }
 
-  private async saveTrip(
-    client: Queryable,
-    write: TripWrite,
-    verifiedTrack: VerifiedTrack | null,
-  ): Promise<void> {
+  private async saveTrip(client: Queryable, write: TripWrite): Promise<void> {
     const isInserted =
-      verifiedTrack &&
-      (await this.trips.insertTrip(client, write, verifiedTrack));
+      write.trip.track !== null && (await this.trips.insertTrip(client, write));
     if (isInserted || (await this.trips.mergeTrip(client, write))) return;
     throw new ApiError(
       HttpStatus.UNPROCESSABLE_ENTITY,

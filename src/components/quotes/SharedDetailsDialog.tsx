@@ -16,7 +16,8 @@ import type {
 import { createStyleHook, SPACING, useTheme } from '@/theme';
 
 interface Props {
-  details: QuoteApplication & QuoteConsent['eligibility'];
+  details: QuoteApplication &
+    Pick<QuoteConsent['eligibility'], 'avgScore' | 'tripCount'>;
   recipientLabels: string[];
   /** Present once the request has been sent. */
   receipt?: { requestId: string; message: string };

@@ -10,6 +10,7 @@ export const quotes = {
     none: 'Off. Nothing is shared.',
     granted: 'On. Tap to get or see quotes.',
     outdated: 'Paused. Tap to review the insurers.',
+    suspended: 'Paused. Tap to confirm your consent.',
     withdrawalPending: 'Off. Finishing when you’re online.',
     toggle: 'Share my score for insurance quotes',
   },

@@ -12,7 +12,7 @@ let phone: TestPhone;
 
 beforeEach(async () => {
   backend = createTestBackend();
-  backend.server.quotes.eligibility = { avgScore: 31, tripCount: 18 };
+  backend.server.quotes.updateEligibility({ avgScore: 31, tripCount: 18 });
   phone = await TestPhone.create(backend);
 });
 

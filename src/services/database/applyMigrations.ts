@@ -7,6 +7,7 @@ import { RECORDING_SCHEMA } from './migrations/004-recording';
 import { QUOTE_SCHEMA } from './migrations/005-quotes';
 import { FIELD_EDIT_SCHEMA } from './migrations/006-field-edits';
 import { SCORING_SCHEMA } from './migrations/007-scoring';
+import { QUOTE_FIGURE_SCHEMA } from './migrations/008-quote-figures';
 
 /** Append only: `user_version` is the number of entries applied. */
 const MIGRATIONS = [
@@ -17,6 +18,7 @@ const MIGRATIONS = [
   QUOTE_SCHEMA,
   FIELD_EDIT_SCHEMA,
   SCORING_SCHEMA,
+  QUOTE_FIGURE_SCHEMA,
 ];
 
 export async function applyMigrations(

@@ -23,7 +23,7 @@ let phone: TestPhone;
 
 beforeEach(async () => {
   backend = createTestBackend();
-  backend.server.quotes.eligibility = { avgScore: 31, tripCount: 18 };
+  backend.server.quotes.updateEligibility({ avgScore: 31, tripCount: 18 });
   phone = await TestPhone.create(backend);
 });
 
@@ -69,7 +69,7 @@ describe('a request stays on the phone', () => {
   });
 
   it('with too few trips', async () => {
-    backend.server.quotes.eligibility.tripCount = 4;
+    backend.server.quotes.updateEligibility({ tripCount: 4 });
     await grantConsent();
 
     await expect(submitRequest()).rejects.toMatchObject({
@@ -108,9 +108,9 @@ describe('submitRequest', () => {
   });
 
   it('counts a fifth trip that the server verified since the last refresh', async () => {
-    backend.server.quotes.eligibility.tripCount = 4;
+    backend.server.quotes.updateEligibility({ tripCount: 4 });
     await phone.services.quotes.refreshOverview();
-    backend.server.quotes.eligibility.tripCount = 5;
+    backend.server.quotes.updateEligibility({ tripCount: 5 });
 
     await submitRequest();
 

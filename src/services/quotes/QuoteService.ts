@@ -6,6 +6,8 @@ import type { SessionService } from '@/services/session/SessionService';
 import { TaskQueue } from '@/utils/TaskQueue';
 import { getLocalUtcOffsetMinutes } from '@rules/calendarDates';
 
+import { CONSENT_TEXT_REVISION } from '@rules/quoteConsent';
+
 import {
   assertCanRequestQuotes,
   assertConsentGranted,
@@ -86,7 +88,10 @@ export class QuoteService {
       const consent = await this.dependencies.api.request(
         'put',
         '/quote-consent',
-        { body: { consentVersion }, userId },
+        {
+          body: { consentVersion, textRevision: CONSENT_TEXT_REVISION },
+          userId,
+        },
       );
       await this.repository.saveServerState(
         userId,
@@ -190,6 +195,8 @@ export class QuoteService {
       id: isRepeat ? latest.id : this.dependencies.createId(),
       avgScore: consent.eligibility.avgScore,
       tripCount: consent.eligibility.tripCount,
+      totalDistanceKm: consent.eligibility.totalDistanceKm,
+      removedTripCount: consent.eligibility.removedTripCount,
       status: 'error',
       createdAt: new Date(this.dependencies.clock.getTime()).toISOString(),
       quotes: [],

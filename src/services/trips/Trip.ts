@@ -6,6 +6,8 @@ import {
   type TrackScore,
 } from '@scoring';
 
+import type { VerificationStatus } from '@rules/tripVerification';
+
 import type { SyncError } from '@/services/sync/SyncTable';
 
 export type TripSource = 'auto' | 'manual';
@@ -52,6 +54,8 @@ export interface Trip {
   saferAltExtraS: number | null;
   /** Up to `THUMBNAIL_POINT_COUNT` track points, encoded with precision 6. */
   thumbnailPolyline: string;
+  /** The server's result; `pending` until a pull delivers it. */
+  verificationStatus: VerificationStatus;
   syncState: 'local' | 'synced';
   syncError: SyncError | null;
 }

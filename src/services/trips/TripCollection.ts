@@ -143,8 +143,8 @@ export class TripCollection implements SyncCollection<TripUpload, TripDto> {
         : { ...remoteEdits, pendingFields: [] },
     );
     await executor.runStatement(
-      'UPDATE trips SET server_analysis_version = ? WHERE id = ?',
-      [analysisVersion, id],
+      'UPDATE trips SET server_analysis_version = ?, verification_status = ? WHERE id = ?',
+      [analysisVersion, remote.verificationStatus, id],
     );
     // At an equal `analysisVersion` the remote analysis wins, because two devices can compute it from
     // different datasets.

@@ -28,6 +28,7 @@ export interface TripRow {
   safer_alt_score: number | null;
   safer_alt_extra_s: number | null;
   server_analysis_version: number | null;
+  verification_status: Trip['verificationStatus'];
   sync_state: Trip['syncState'];
   revision: number;
   sync_error_json: string | null;
@@ -50,6 +51,7 @@ export function convertRowToTrip(row: TripRow): Trip {
     saferAltScore: row.safer_alt_score,
     saferAltExtraS: row.safer_alt_extra_s,
     thumbnailPolyline: row.thumbnail_polyline,
+    verificationStatus: row.verification_status,
     syncState: row.sync_state,
     syncError: parseSyncError(row.sync_error_json),
   };

@@ -1,11 +1,14 @@
 import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
+import { Type } from 'class-transformer';
 import {
   IsInt,
+  IsObject,
   IsOptional,
   IsUUID,
   Max,
   Min,
   ValidateBy,
+  ValidateNested,
 } from 'class-validator';
 
 import {
@@ -24,6 +27,7 @@ import {
   MIN_VEHICLE_YEAR,
 } from '@rules/quotes';
 import { SatisfiesRule } from '../../common/satisfies-rule.decorator';
+import { QuotePreviewDto } from './quote-preview.dto';
 
 const VEHICLE_NAME_MESSAGE = `$property must be printable text of 1 to ${MAX_VEHICLE_NAME_LENGTH} characters`;
 
@@ -53,7 +57,8 @@ function getApplicantDate(body?: { utcOffsetMinutes?: unknown }): string {
 export class CreateQuoteRequestDto {
   @ApiProperty({
     format: 'uuid',
-    description: 'Repeating an id retries the insurers that failed.',
+    description:
+      'Repeating an id retries the insurers that failed. A new id with the content of a current request returns that request.',
   })
   @IsUUID()
   id!: string;
@@ -101,4 +106,14 @@ export class CreateQuoteRequestDto {
   @Min(MIN_UTC_OFFSET_MINUTES)
   @Max(MAX_UTC_OFFSET_MINUTES)
   utcOffsetMinutes?: number;
+
+  @ApiPropertyOptional({
+    description:
+      'What the user was shown. The request is rejected unless exactly this would be sent.',
+  })
+  @IsOptional()
+  @IsObject()
+  @ValidateNested()
+  @Type(() => QuotePreviewDto)
+  preview?: QuotePreviewDto;
 }

@@ -1,6 +1,11 @@
 import { ApiProperty } from '@nestjs/swagger';
 
-import { CURRENCIES, type Currency } from '../../insurers/insurer-contract';
+import {
+  COVER_LEVELS,
+  type CoverLevel,
+  CURRENCIES,
+  type Currency,
+} from '../../insurers/insurer-contract';
 
 const REQUEST_STATUSES = ['sent', 'quoted', 'declined', 'error'] as const;
 const SUBMISSION_STATUSES = [
@@ -31,6 +36,26 @@ export class QuoteDto {
 
   @ApiProperty({ type: String, format: 'uri', nullable: true })
   offerUrl!: string | null;
+
+  @ApiProperty({ type: String, enum: COVER_LEVELS, nullable: true })
+  coverLevel!: CoverLevel | null;
+
+  @ApiProperty({ type: String, nullable: true, example: '500.00' })
+  excess!: string | null;
+
+  @ApiProperty({ type: String, nullable: true, example: '1050.00' })
+  annualPremium!: string | null;
+
+  @ApiProperty({
+    type: String,
+    nullable: true,
+    description:
+      "The insurer's own reference; when null, the request id applies.",
+  })
+  reference!: string | null;
+
+  @ApiProperty({ type: String, nullable: true, example: '+16145550142' })
+  phoneNumber!: string | null;
 }
 
 export class InsurerSubmissionDto {
@@ -68,6 +93,12 @@ export class QuoteRequestDto {
 
   @ApiProperty({ type: 'integer' })
   tripCount!: number;
+
+  @ApiProperty({ type: 'integer', nullable: true })
+  totalDistanceKm!: number | null;
+
+  @ApiProperty({ type: 'integer', nullable: true })
+  removedTripCount!: number | null;
 
   @ApiProperty({ enum: REQUEST_STATUSES })
   status!: QuoteRequestStatus;

@@ -3,13 +3,12 @@ import type { Test } from 'supertest';
 import { MIN_SCORED_TRIP_COUNT } from '@rules/quotes';
 import type { TestUser } from '../../testing/api-client';
 import type { TripUploadDto } from '../../trips/dto/trip.dto';
-import {
-  createDrivePoints,
-  createTripUpload,
-} from '../../trips/testing/trip-builders';
-import { pushTrips } from '../../trips/testing/trip-requests';
+import { createRecentTrip } from '../../trip-verification/testing/verified-trips';
 import type { CreateQuoteRequestDto } from '../dto/create-quote-request.dto';
-import type { QuoteConsentDto } from '../dto/quote-consent.dto';
+import type {
+  QuoteConsentDto,
+  WithdrawalQueryDto,
+} from '../dto/quote-consent.dto';
 import type {
   QuoteRequestDto,
   QuoteRequestListDto,
@@ -35,10 +34,7 @@ export function createScoredTrips(
   overrides: Partial<TripUploadDto> = {},
 ): TripUploadDto[] {
   return Array.from({ length: tripCount }, (_, index) =>
-    createTripUpload({
-      points: createDrivePoints({ startMinute: index * 60 }),
-      ...overrides,
-    }),
+    createRecentTrip({ hoursAgo: index + 1, ...overrides }),
   );
 }
 
@@ -47,20 +43,13 @@ export async function getConsent(user: TestUser): Promise<QuoteConsentDto> {
 }
 
 export async function grantConsent(user: TestUser): Promise<QuoteConsentDto> {
-  const { consentVersion } = await getConsent(user);
+  const { consentVersion, textRevision } = await getConsent(user);
   return (
-    await user.api.put('/quote-consent').send({ consentVersion }).expect(200)
+    await user.api
+      .put('/quote-consent')
+      .send({ consentVersion, textRevision })
+      .expect(200)
   ).body;
-}
-
-/** Uploads `trips` and grants consent. */
-export async function prepareApplicant(
-  user: TestUser,
-  trips = createScoredTrips(),
-): Promise<TestUser> {
-  await pushTrips(user.api, ...trips);
-  await grantConsent(user);
-  return user;
 }
 
 export function postQuoteRequest(
@@ -84,6 +73,9 @@ export async function listQuoteRequests(
   return (response.body as QuoteRequestListDto).requests;
 }
 
-export async function withdrawConsent(user: TestUser): Promise<void> {
-  await user.api.delete('/quote-requests').expect(204);
+export async function withdrawConsent(
+  user: TestUser,
+  query: WithdrawalQueryDto = {},
+): Promise<void> {
+  await user.api.delete('/quote-requests').query(query).expect(204);
 }

@@ -9,9 +9,9 @@ import type { Environment } from '../../config/app-config';
 import type { Insurer } from '../../insurers/parse-insurers';
 import { createApiClient, type TestUser } from '../../testing/api-client';
 import { startTestServer, type TestServer } from '../../testing/test-server';
-import type { TripUploadDto } from '../../trips/dto/trip.dto';
+import { pushVerifiedTrips } from '../../trip-verification/testing/verified-trips';
 import { seedDataset } from '../../trips/testing/seed-dataset';
-import { prepareApplicant } from './quote-requests';
+import { createScoredTrips, grantConsent } from './quote-requests';
 
 export const WAIT_TIMEOUT_MS = 30_000;
 
@@ -74,8 +74,11 @@ export class QuoteServer {
     );
   }
 
-  async createApplicant(trips?: TripUploadDto[]): Promise<TestUser> {
-    return prepareApplicant(await this.server.createUser(), trips);
+  async createApplicant(trips = createScoredTrips()): Promise<TestUser> {
+    const user = await this.server.createUser();
+    await pushVerifiedTrips(this.server, user, trips);
+    await grantConsent(user);
+    return user;
   }
 
   /** Starts a second instance on `server.databaseUrl`; `onTestFinished` stops it. */

@@ -8,7 +8,7 @@ import { writeTownOsmFile } from '../../crash-import/testing/grid-town';
 import { createPlannedRoute } from '../../planned-routes/testing/planned-route-builders';
 import {
   createScoredTrips,
-  prepareApplicant,
+  grantConsent,
   requestQuotes,
 } from '../../quotes/testing/quote-requests';
 import { RoadImportModule } from '../../road-import/road-import.module';
@@ -17,11 +17,10 @@ import { setUpTemporaryDirectory } from '../../road-import/testing/temporary-dir
 import type { TestUser } from '../../testing/api-client';
 import { setUpSmtpInbox } from '../../testing/smtp-inbox';
 import { setUpTestServer, type TestServer } from '../../testing/test-server';
+import { pushVerifiedTrips } from '../../trip-verification/testing/verified-trips';
 import { seedDataset } from '../../trips/testing/seed-dataset';
-import {
-  createAnalysis,
-  createTripUpload,
-} from '../../trips/testing/trip-builders';
+import { createAnalysis } from '../../trips/testing/trip-builders';
+import { pushTrips } from '../../trips/testing/trip-requests';
 
 export interface PopulatedUser extends TestUser {
   tripId: string;
@@ -53,13 +52,20 @@ export function setUpFullServer(): FullServer {
   }, [RoadImportModule]);
 
   async function createPopulatedUser(): Promise<PopulatedUser> {
-    const trips = createScoredTrips().map((trip) => ({
+    const trips = createScoredTrips(7).map((trip) => ({
       ...trip,
       analysisVersion: 1,
       analysis: createAnalysis(),
     }));
     const plan = createPlannedRoute();
-    const user = await prepareApplicant(await server.createUser(), trips);
+    const user = await server.createUser();
+    await pushVerifiedTrips(server, user, trips);
+    await grantConsent(user);
+    await pushTrips(user.api, {
+      ...trips[5],
+      isExcluded: true,
+      updatedAt: new Date().toISOString(),
+    });
     const quoteRequest = await requestQuotes(user);
     await user.api
       .put('/planned-routes')
@@ -67,7 +73,7 @@ export function setUpFullServer(): FullServer {
       .expect(200);
     await user.api
       .delete('/trips')
-      .send({ ids: [createTripUpload().id] })
+      .send({ ids: [trips[6].id] })
       .expect(204);
     await user.api
       .post('/auth/password-reset')

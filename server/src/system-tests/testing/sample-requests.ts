@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Test } from 'supertest';
+import { CONSENT_TEXT_REVISION } from '@rules/quoteConsent';
 import { TOWN_JUNCTIONS } from '../../crash-import/testing/grid-town';
 import { createPlannedRoute } from '../../planned-routes/testing/planned-route-builders';
 import {
@@ -99,7 +100,10 @@ export const PROTECTED_REQUESTS: Record<string, RequestFactory> = {
   }),
   'GET /quote-consent': createEmptyRequest,
   'PUT /quote-consent': async (caller) => ({
-    body: { consentVersion: (await getConsent(caller)).consentVersion },
+    body: {
+      consentVersion: (await getConsent(caller)).consentVersion,
+      textRevision: CONSENT_TEXT_REVISION,
+    },
   }),
   'GET /quote-requests': createEmptyRequest,
   'POST /quote-requests': (_caller, { quoteRequestId }) => ({

@@ -7,6 +7,10 @@ import {
   STORABLE_TEXT_PATTERN,
 } from '../../common/wire-formats';
 import { ApiEditTimes } from '../../sync/dto/api-edit-times.decorator';
+import {
+  VERIFICATION_STATUSES,
+  type VerificationStatus,
+} from '@rules/tripVerification';
 import { SyncPageDto } from '../../sync/dto/sync.dto';
 import { TripAnalysisDto } from './trip-analysis.dto';
 
@@ -111,6 +115,13 @@ export class TripDto extends TripFields {
     description: 'The score that the server computed from `track`.',
   })
   verifiedScore!: number | null;
+
+  @ApiProperty({
+    enum: VERIFICATION_STATUSES,
+    description:
+      'Only a `verified` trip counts toward quotes. Set in the background after the upload.',
+  })
+  verificationStatus!: VerificationStatus;
 }
 
 export class TripBatchDto {

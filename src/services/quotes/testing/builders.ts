@@ -16,6 +16,11 @@ export function createQuote(overrides: Partial<Quote> = {}): Quote {
     currency: 'USD',
     expiresAt: '2026-02-09',
     offerUrl: null,
+    coverLevel: null,
+    excess: null,
+    annualPremium: null,
+    reference: null,
+    phoneNumber: null,
     ...overrides,
   };
 }
@@ -28,6 +33,8 @@ export function createQuoteRequest(
     id: 'request-1',
     avgScore: 31,
     tripCount: 18,
+    totalDistanceKm: 140,
+    removedTripCount: 0,
     status: 'quoted',
     createdAt: '2026-01-10T12:00:00.000Z',
     quotes: [createQuote()],
