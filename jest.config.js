@@ -21,6 +21,7 @@ const shared = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@dev/(.*)$': '<rootDir>/dev/$1',
+    '^@openapi$': '<rootDir>/server/openapi.json',
     '^@rules/(.*)$': '<rootDir>/rules/$1',
     '^@scoring(/.*)?$': '<rootDir>/scoring$1',
     '^@server/(.*)$': '<rootDir>/server/src/$1',

@@ -27,7 +27,7 @@ export class DataExporter {
   async shareExport(): Promise<void> {
     const { api, clock, fileSharing, plans, quotes, trips, userValues } =
       this.dependencies;
-    const serverJson = await api.downloadText('/export', EXPORT_TIMEOUT_MS);
+    const serverJson = await api.downloadExport(EXPORT_TIMEOUT_MS);
     const tripJsons = await trips.exportTrips();
     await fileSharing.shareJsonFile(
       `fairmile-export-${format(clock.getTime(), 'yyyy-MM-dd')}.json`,

@@ -49,14 +49,21 @@ export class ApiClient {
     return this.sendRequest({ method: 'post', url, data: body });
   }
 
-  /** Returns the body of a 200 response as text, without parsing it. */
-  downloadText(url: ApiPath<'get'>, timeoutMs: number): Promise<string> {
-    return this.sendAuthorized({
-      url,
+  /** Returns the JSON text of `GET /export`. Only its first key is checked, because parsing it would need several times its size. */
+  async downloadExport(timeoutMs: number): Promise<string> {
+    const text = await this.sendAuthorized<string>({
+      url: '/export',
       timeout: timeoutMs,
-      transformResponse: (text: string, _headers, status) =>
-        status === 200 ? text : JSON.parse(text),
+      responseType: 'text',
+      // `toApiError` requires the parsed body of a 401.
+      transformResponse: (body: string, _headers, status) =>
+        status === 401 && body.startsWith('{') ? JSON.parse(body) : body,
     });
+    if (text.startsWith('{"exportedAt":') && text.endsWith('}')) return text;
+    throw new ApiError(
+      'unexpected_response',
+      'get /export: response is not an export',
+    );
   }
 
   private async sendAuthorized<Body>(

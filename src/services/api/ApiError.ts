@@ -41,12 +41,14 @@ export function toApiError(error: unknown, isPastDeadline: boolean): unknown {
     );
   }
   const { status, data } = error.response;
-  return new ApiError(
-    data?.code ?? 'unexpected_response',
-    data?.message ?? `The response has status ${status}`,
-    status,
-    data?.fieldErrors,
-  );
+  if (typeof data?.code !== 'string' || typeof data.message !== 'string') {
+    return new ApiError(
+      'unexpected_response',
+      `The response has status ${status} and no ErrorDto body`,
+      status,
+    );
+  }
+  return new ApiError(data.code, data.message, status, data.fieldErrors);
 }
 
 /** False for a 401 without an API error `code`, such as one from a proxy or captive portal. */

@@ -2,13 +2,14 @@ import { create, type AxiosAdapter, type AxiosRequestConfig } from 'axios';
 
 import type { Clock } from '@/platform/device';
 
-import { toApiError } from './ApiError';
+import { ApiError, toApiError } from './ApiError';
+import { getResponseSchema } from './responseSchemas';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 /** 128 kbit/s. */
 const MIN_UPLOAD_BYTES_PER_MS = 16;
 
-/** Resolves to the response body, or rejects with an `ApiError`. */
+/** Resolves to the response body, or rejects with an `ApiError`. The body is validated unless `responseType` is `text`. */
 export type HttpSender = <Body>(config: AxiosRequestConfig) => Promise<Body>;
 
 /** Scales with the size of `body`, because the timeout on Android includes the upload time. */
@@ -17,6 +18,20 @@ function getTimeoutMs(body: unknown): number {
   return Math.max(
     REQUEST_TIMEOUT_MS,
     Math.ceil(byteCount / MIN_UPLOAD_BYTES_PER_MS),
+  );
+}
+
+/** Rejects a 2xx response that did not come from the API, such as the HTML page of a captive portal. */
+function assertResponseShape(
+  { method = 'get', url = '' }: AxiosRequestConfig,
+  body: unknown,
+): void {
+  const { error } = getResponseSchema(method, url).safeParse(body);
+  if (!error) return;
+  const [{ path, message }] = error.issues;
+  throw new ApiError(
+    'unexpected_response',
+    `${method} ${url}: ${['response', ...path].join('.')}: ${message}`,
   );
 }
 
@@ -29,10 +44,12 @@ export function createHttpSender(
   return async <Body>(config: AxiosRequestConfig) => {
     const timeout = config.timeout ?? getTimeoutMs(config.data);
     const deadline = clock.getTime() + timeout;
-    try {
-      return (await client.request<Body>({ ...config, timeout })).data;
-    } catch (error) {
-      throw toApiError(error, clock.getTime() >= deadline);
-    }
+    const { data } = await client
+      .request<Body>({ ...config, timeout })
+      .catch((error: unknown) => {
+        throw toApiError(error, clock.getTime() >= deadline);
+      });
+    if (config.responseType !== 'text') assertResponseShape(config, data);
+    return data;
   };
 }
