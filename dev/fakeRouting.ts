@@ -8,7 +8,9 @@ import {
 
 import type {
   Place,
+  RouteFailure,
   RouteOption,
+  RoutingOptions,
   RoutingService,
 } from '@/services/planning/RoutingService';
 
@@ -18,14 +20,17 @@ const SPEED_MPS = 10;
 
 export interface FakeRouting extends RoutingService {
   places: Place[];
-  /** Replaces the generated routes. */
+  /** When set, `getRoutes` resolves to these instead of generated routes. */
   routes: RouteOption[] | null;
-  /** While set, every call rejects with it. */
+  /** When set, `getRoutes` resolves to no routes and this failure. */
+  failure: RouteFailure | null;
+  /** When set, every method rejects with it. */
   error: Error | null;
   routeRequestCount: number;
+  lastOptions: RoutingOptions | undefined;
 }
 
-/** A route along `points` at 36 km/h. */
+/** Creates a route along `points`, with a duration computed from `SPEED_MPS`. */
 export function createRouteOption(
   points: LatLon[],
   overrides: Partial<RouteOption> = {},
@@ -54,7 +59,7 @@ export function createRouteOption(
   };
 }
 
-/** The straight line between the ends, and a slight detour on each side of it. */
+/** Creates the straight route between the endpoints and one detour on each side. */
 function createRoutes(origin: LatLon, destination: LatLon): RouteOption[] {
   const middle = interpolatePoint(origin, destination, 0.5);
   const createDetour = (offsetShare: number): LatLon => ({
@@ -72,6 +77,29 @@ function createRoutes(origin: LatLon, destination: LatLon): RouteOption[] {
   ];
 }
 
+/** Creates a route with one straight leg between each pair of consecutive `waypoints`. */
+export function createRouteWithStops(waypoints: LatLon[]): RouteOption {
+  const legRoutes = waypoints
+    .slice(1)
+    .map((end, index) => createRouteOption([waypoints[index], end]));
+  return createRouteOption(waypoints, {
+    legs: legRoutes.map(({ distanceM, durationS }, index) => ({
+      endShapeIndex: index + 1,
+      distanceM,
+      durationS,
+      gapM: 0,
+    })),
+    maneuvers: legRoutes.flatMap(({ maneuvers: [depart, arrive] }, index) => [
+      { ...depart, shapeIndex: index },
+      {
+        ...arrive,
+        type: index < legRoutes.length - 1 ? 'stop' : 'arrive',
+        shapeIndex: index + 1,
+      },
+    ]),
+  });
+}
+
 export function createFakeRouting(): FakeRouting {
   const routing: FakeRouting = {
     places: Object.entries(SAMPLE_PLACES).map(([id, { name, lat, lon }]) => ({
@@ -83,8 +111,10 @@ export function createFakeRouting(): FakeRouting {
       kind: 'poi',
     })),
     routes: null,
+    failure: null,
     error: null,
     routeRequestCount: 0,
+    lastOptions: undefined,
 
     async searchPlaces(text, near) {
       if (routing.error) throw routing.error;
@@ -98,10 +128,15 @@ export function createFakeRouting(): FakeRouting {
       );
     },
 
-    async getRoutes(origin, destination) {
+    async getRoutes(origin, destination, options) {
       routing.routeRequestCount++;
+      routing.lastOptions = options;
       if (routing.error) throw routing.error;
-      return routing.routes ?? createRoutes(origin, destination);
+      if (routing.failure) return { routes: [], failure: routing.failure };
+      const routes = options?.stops?.length
+        ? [createRouteWithStops([origin, ...options.stops, destination])]
+        : createRoutes(origin, destination);
+      return { routes: routing.routes ?? routes, failure: null };
     },
   };
   return routing;

@@ -19,6 +19,8 @@ export const MAX_TRACK_POINTS = 100_000;
 export const MAX_TRIP_LABEL_LENGTH = 100;
 export const MAX_PLACE_LABEL_LENGTH = 500;
 
+/** `MAX_POLYLINE_LENGTH` characters encode about 180,000 points of a road route. */
+export const MAX_POLYLINE_LENGTH = 1_000_000;
 export const MAX_ROUTE_STOP_COUNT = 3;
 export const MAX_ROUTE_MANEUVER_COUNT = 5000;
 /** `MAX_ROUTE_TEXT_LENGTH` applies to each instruction and road name of a route. */

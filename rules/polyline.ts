@@ -18,6 +18,13 @@ export function decodePolyline(polyline: string): LatLon[] {
   );
 }
 
+/** Validates `polyline` as `decodePolyline` does, without retaining its points. */
+export function countPolylinePoints(polyline: string): number {
+  return decodeRows(polyline, 2, (row, pointIndex) => {
+    parsePosition(row[0], row[1], pointIndex);
+  }).length;
+}
+
 export function parsePosition(
   latUnits: number,
   lonUnits: number,

@@ -1,4 +1,5 @@
 import type { Appearance, DistanceUnits, TrackingMode } from './account';
+import type { AvoidableFeature } from './avoidances';
 
 export interface SavedPlace {
   name: string;
@@ -16,6 +17,7 @@ export interface Preferences {
   homeRegion: string | null;
   homePlace: SavedPlace | null;
   workPlace: SavedPlace | null;
+  routeAvoidances: AvoidableFeature[];
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -26,4 +28,5 @@ export const DEFAULT_PREFERENCES: Preferences = {
   homeRegion: null,
   homePlace: null,
   workPlace: null,
+  routeAvoidances: [],
 };

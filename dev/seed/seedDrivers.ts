@@ -30,7 +30,7 @@ async function recordJourney(
   home: LatLon,
   random: SeededRandom,
 ): Promise<void> {
-  const routes = await routing.getRoutes(
+  const { routes } = await routing.getRoutes(
     getTranslatedPosition(journey.from, home),
     getTranslatedPosition(journey.to, home),
   );

@@ -116,10 +116,12 @@ export class Simulator extends ListenerSet<SimulatorState> {
 
   /** Plays the fastest route from the current position. */
   async driveTo({ lat, lon }: LatLon, options?: DriveOptions): Promise<void> {
-    const [route] = await this.options.services.routing.getRoutes(
-      this.getPosition(),
-      { lat, lon },
-    );
+    const {
+      routes: [route],
+    } = await this.options.services.routing.getRoutes(this.getPosition(), {
+      lat,
+      lon,
+    });
     if (!route) throw new Error(`getRoutes returned no route to ${lat},${lon}`);
     await this.drivePath(decodePolyline(route.polyline), options);
   }

@@ -52,7 +52,9 @@ test('captures an unsynced trip that is processing', async ({
 }) => {
   await phone.openAsSampleDriver('commuter');
   await phone.openTab('Trips');
-  const [route] = await page.evaluate(
+  const {
+    routes: [route],
+  } = await page.evaluate(
     (park) =>
       fairmile.services.routing.getRoutes(
         fairmile.simulator.getPosition(),

@@ -88,7 +88,6 @@ export function createServices(
     tokenStorage: platform.tokenStorage,
   });
   const api = new ApiClient(sendRequest, tokens);
-  const routing = options.routing ?? createApiRouting(api);
 
   const serverClock = new ServerClock(clock, userValues);
   const preferences = new PreferenceService({
@@ -97,6 +96,7 @@ export function createServices(
     serverClock,
     userValues,
   });
+  const routing = options.routing ?? createApiRouting(api, preferences);
   const hotspotCache = new HotspotCache({ api, changes, clock, database });
   const insights = new InsightService({ clock, database, session });
   const quotes = new QuoteService(

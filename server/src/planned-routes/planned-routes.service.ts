@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { assertValidPolyline } from '../sync/assert-valid-polyline';
 import { createRecordParser } from '../sync/create-record-parser';
 import type { PushResultDto } from '../sync/dto/sync.dto';
 import { SyncService } from '../sync/sync.service';
+import { assertValidRoute } from './assert-valid-route';
 import {
   PlannedRouteDto,
   type PlannedRoutePageDto,
@@ -41,7 +41,7 @@ export class PlannedRoutesService {
     return this.sync.pushRecords({ userId, table }, records, {
       prepare: (record) => {
         const plan = parsePlannedRoute(record);
-        assertValidPolyline('route.polyline', plan.route.polyline);
+        assertValidRoute(plan);
         return plan;
       },
       save: (client, plan, changeNumber) =>

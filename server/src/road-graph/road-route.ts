@@ -1,3 +1,4 @@
+import type { AvoidableFeature } from '@rules/avoidances';
 import type { LatLon } from '@scoring';
 
 /** Ordered as Valhalla's `RoadClass` enum. */
@@ -38,11 +39,9 @@ export const MANEUVER_TYPES = [
 
 export type ManeuverType = (typeof MANEUVER_TYPES)[number];
 
-export const AVOIDABLE_FEATURES = ['tolls', 'ferries', 'freeways'] as const;
 export const NARRATION_LANGUAGES = ['en-US', 'en-GB'] as const;
 export const NARRATION_UNITS = ['miles', 'kilometers'] as const;
 
-export type AvoidableFeature = (typeof AVOIDABLE_FEATURES)[number];
 export type NarrationLanguage = (typeof NARRATION_LANGUAGES)[number];
 export type NarrationUnits = (typeof NARRATION_UNITS)[number];
 

@@ -1,10 +1,14 @@
-import { decodePolyline } from '@rules/polyline';
+import { countPolylinePoints } from '@rules/polyline';
 import { createValidationError } from '../common/api-error';
 
-/** Throws a 422 that names `fieldPath` when `polyline` is empty or `decodePolyline` rejects it. */
-export function assertValidPolyline(fieldPath: string, polyline: string): void {
+/** Returns the point count. Throws a 422 that names `fieldPath` when `polyline` is empty or `countPolylinePoints` rejects it. */
+export function assertValidPolyline(
+  fieldPath: string,
+  polyline: string,
+): number {
   try {
-    if (decodePolyline(polyline).length > 0) return;
+    const pointCount = countPolylinePoints(polyline);
+    if (pointCount > 0) return pointCount;
   } catch (error) {
     if (!(error instanceof RangeError)) throw error;
   }

@@ -4,10 +4,21 @@ import type { ApiSchemas } from '@/services/api/apiTypes';
 
 export type Place = ApiSchemas['PlaceDto'];
 export type RouteOption = ApiSchemas['RouteDto'];
+export type RouteFailure = ApiSchemas['RouteFailureDto'];
+export type RouteList = ApiSchemas['RouteListDto'];
+
+export type RoutingOptions = Pick<
+  ApiSchemas['RouteRequestDto'],
+  'stops' | 'avoid' | 'headingDeg' | 'speedMps'
+>;
 
 export interface RoutingService {
-  /** Among equal matches, the places nearest to `near` come first. */
+  /** Equal matches are ordered by their distance from `near`. */
   searchPlaces(text: string, near: LatLon | null): Promise<Place[]>;
-  /** Up to three driving routes, fastest first; empty when no road connects the points. */
-  getRoutes(origin: LatLon, destination: LatLon): Promise<RouteOption[]>;
+  /** Resolves to up to three `routes`, sorted by `durationS`, or to none and a `failure`. */
+  getRoutes(
+    origin: LatLon,
+    destination: LatLon,
+    options?: RoutingOptions,
+  ): Promise<RouteList>;
 }

@@ -1,15 +1,20 @@
 import type { LatLon } from '@scoring';
 
+import { getDialect } from '@/i18n';
 import type { ApiClient } from '@/services/api/ApiClient';
+import type { PreferenceService } from '@/services/preferences/PreferenceService';
 
 import type { RoutingService } from './RoutingService';
 
 /** Omits properties such as `label`, which the server rejects. */
-function pickPosition({ lat, lon }: LatLon): LatLon {
+export function pickPosition({ lat, lon }: LatLon): LatLon {
   return { lat, lon };
 }
 
-export function createApiRouting(api: ApiClient): RoutingService {
+export function createApiRouting(
+  api: ApiClient,
+  preferences: PreferenceService,
+): RoutingService {
   return {
     async searchPlaces(text, near) {
       // Proxies may log URLs, so `near` is rounded to 0.01° (about 1 km).
@@ -22,14 +27,18 @@ export function createApiRouting(api: ApiClient): RoutingService {
       });
       return places;
     },
-    async getRoutes(origin, destination) {
-      const { routes } = await api.request('post', '/routes', {
+    async getRoutes(origin, destination, options = {}) {
+      const { units } = await preferences.getPreferences();
+      return api.request('post', '/routes', {
         body: {
+          ...options,
           origin: pickPosition(origin),
+          stops: options.stops?.map(pickPosition),
           destination: pickPosition(destination),
+          language: getDialect(),
+          units: units === 'miles' ? 'miles' : 'kilometers',
         },
       });
-      return routes;
     },
   };
 }

@@ -222,7 +222,7 @@ export class TripScorer {
     destination: LatLon,
   ): Promise<ScoredOption[] | null> {
     const { hotspotCache, routing } = this.dependencies;
-    const routes = await routing.getRoutes(origin, destination);
+    const { routes } = await routing.getRoutes(origin, destination);
     const options: ScoredOption[] = [];
     for (const route of routes) {
       const points = decodePolyline(route.polyline);

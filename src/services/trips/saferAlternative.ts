@@ -2,23 +2,18 @@ import { isWithinExtraTimeLimit } from '@rules/extraTime';
 import {
   getDistanceM,
   getPathLengthM,
-  projectOntoPath,
   type LatLon,
   type RouteScore,
 } from '@scoring';
 
+import { findFollowedRouteIndex } from '@/services/planning/findFollowedRouteIndex';
 import type { RouteOption } from '@/services/planning/RoutingService';
-import { samplePoints } from '@/utils/samplePoints';
 
 import type { SaferAlternative } from './Trip';
 import { MIN_SCORE_DIFFERENCE } from './tripFeedback';
 
 /** A path is a round trip when its endpoint distance is below this fraction of its length. */
 const ROUND_TRIP_END_DISTANCE_SHARE = 0.25;
-
-const FOLLOWED_SAMPLE_COUNT = 20;
-const FOLLOWED_DISTANCE_M = 60;
-const MIN_FOLLOWED_SHARE = 0.9;
 
 export interface ScoredOption {
   route: RouteOption;
@@ -39,8 +34,13 @@ export function chooseSaferAlternative(
   trip: { points: LatLon[]; score: number },
   options: ScoredOption[],
 ): SaferAlternative | null {
-  const samples = samplePoints(trip.points, FOLLOWED_SAMPLE_COUNT);
-  const followed = options.find(({ points }) => isFollowed(points, samples));
+  const followed: ScoredOption | undefined =
+    options[
+      findFollowedRouteIndex(
+        trip.points,
+        options.map(({ points }) => points),
+      )
+    ];
   const baselineS =
     followed?.route.durationS ??
     Math.min(...options.map(({ route }) => route.durationS));
@@ -65,12 +65,4 @@ export function chooseSaferAlternative(
       first.score - second.score || first.extraS - second.extraS,
   );
   return alternatives[0] ?? null;
-}
-
-function isFollowed(routePoints: LatLon[], samples: LatLon[]): boolean {
-  const nearCount = samples.filter(
-    (sample) =>
-      projectOntoPath(sample, routePoints).distanceM <= FOLLOWED_DISTANCE_M,
-  ).length;
-  return nearCount >= MIN_FOLLOWED_SHARE * samples.length;
 }

@@ -14,7 +14,8 @@ async function createStoreWithSlowRouting() {
   const phone = await TestPhone.create(createTestBackend());
   let answerFirstRequest;
   const firstAnswer = new Promise(
-    (resolve) => (answerFirstRequest = () => resolve([])),
+    (resolve) =>
+      (answerFirstRequest = () => resolve({ routes: [], failure: null })),
   );
   jest.spyOn(phone.routing, 'getRoutes').mockReturnValueOnce(firstAnswer);
   return { store: createAppStore(phone.services), answerFirstRequest };

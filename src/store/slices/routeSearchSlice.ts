@@ -72,7 +72,7 @@ export const searchRoutes = createAsyncThunk<
       return {
         origin,
         destination,
-        routes: await services.routing.getRoutes(origin, destination),
+        routes: (await services.routing.getRoutes(origin, destination)).routes,
       };
     } catch (error) {
       return rejectWithValue({ kind: 'request', error: toServiceError(error) });

@@ -1,10 +1,25 @@
-import { ApiProperty } from '@nestjs/swagger';
-import { MAX_PLACE_LABEL_LENGTH, MAX_SYNC_BATCH_SIZE } from '@rules/limits';
+import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
+import { AVOIDABLE_FEATURES, type AvoidableFeature } from '@rules/avoidances';
+import {
+  MAX_PLACE_LABEL_LENGTH,
+  MAX_ROUTE_STOP_COUNT,
+  MAX_SYNC_BATCH_SIZE,
+} from '@rules/limits';
 import { MAX_SCORE } from '@scoring';
 import { STORABLE_TEXT_PATTERN } from '../../common/wire-formats';
 import { RouteEndDto } from '../../routes/dto/route-request.dto';
 import { RouteDto } from '../../routes/dto/route.dto';
 import { SyncPageDto } from '../../sync/dto/sync.dto';
+
+const LABEL_SCHEMA = {
+  maxLength: MAX_PLACE_LABEL_LENGTH,
+  pattern: STORABLE_TEXT_PATTERN,
+};
+
+class PlannedStopDto extends RouteEndDto {
+  @ApiProperty(LABEL_SCHEMA)
+  label!: string;
+}
 
 /** Immutable. Includes the whole `route`, so that a client can open the plan offline. */
 export class PlannedRouteDto {
@@ -14,16 +29,10 @@ export class PlannedRouteDto {
   @ApiProperty({ format: 'date-time' })
   createdAt!: string;
 
-  @ApiProperty({
-    maxLength: MAX_PLACE_LABEL_LENGTH,
-    pattern: STORABLE_TEXT_PATTERN,
-  })
+  @ApiProperty(LABEL_SCHEMA)
   originLabel!: string;
 
-  @ApiProperty({
-    maxLength: MAX_PLACE_LABEL_LENGTH,
-    pattern: STORABLE_TEXT_PATTERN,
-  })
+  @ApiProperty(LABEL_SCHEMA)
   destLabel!: string;
 
   @ApiProperty({ type: RouteEndDto })
@@ -31,6 +40,23 @@ export class PlannedRouteDto {
 
   @ApiProperty({ type: RouteEndDto })
   destination!: RouteEndDto;
+
+  @ApiPropertyOptional({
+    type: [PlannedStopDto],
+    maxItems: MAX_ROUTE_STOP_COUNT,
+    description: 'In driving order; empty when absent.',
+  })
+  stops?: PlannedStopDto[];
+
+  @ApiPropertyOptional({
+    enum: AVOIDABLE_FEATURES,
+    enumName: 'AvoidableFeature',
+    isArray: true,
+    maxItems: AVOIDABLE_FEATURES.length,
+    description:
+      'The `avoid` of the request that returned `route`; empty when absent.',
+  })
+  avoid?: AvoidableFeature[];
 
   @ApiProperty({ type: RouteDto })
   route!: RouteDto;

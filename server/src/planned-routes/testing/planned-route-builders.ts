@@ -11,6 +11,8 @@ export function createPlannedRoute(
     destLabel: 'McKinley Park',
     origin: { lat: 38.58, lon: -121.49 },
     destination: { lat: 38.57, lon: -121.46 },
+    stops: [],
+    avoid: [],
     route: {
       polyline: '_ywqhA~cdvfF~oR_ry@',
       distanceM: 2800,

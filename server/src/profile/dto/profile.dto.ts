@@ -7,6 +7,7 @@ import {
   TRACKING_MODES,
   type TrackingMode,
 } from '@rules/account';
+import { AVOIDABLE_FEATURES, type AvoidableFeature } from '@rules/avoidances';
 import type { EditTimes } from '@rules/fieldEdits';
 import { MAX_PLACE_LABEL_LENGTH } from '@rules/limits';
 import {
@@ -57,6 +58,14 @@ class PreferenceFields implements Preferences {
 
   @ApiProperty({ type: SavedPlaceDto, nullable: true })
   workPlace!: SavedPlaceDto | null;
+
+  @ApiProperty({
+    enum: AVOIDABLE_FEATURES,
+    enumName: 'AvoidableFeature',
+    isArray: true,
+    maxItems: AVOIDABLE_FEATURES.length,
+  })
+  routeAvoidances!: AvoidableFeature[];
 }
 
 export class ProfileDto extends PreferenceFields {

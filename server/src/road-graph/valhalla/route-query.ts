@@ -1,9 +1,6 @@
+import type { AvoidableFeature } from '@rules/avoidances';
 import type { LatLon } from '@scoring';
-import {
-  type AvoidableFeature,
-  listWaypoints,
-  type RouteQuery,
-} from '../road-route';
+import { listWaypoints, type RouteQuery } from '../road-route';
 
 /** `current` selects live traffic speeds. The tiles contain none, so Valhalla uses the edges' base speeds. */
 export type SpeedType = 'current' | 'freeflow' | 'constrained';

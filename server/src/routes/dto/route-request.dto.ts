@@ -11,10 +11,9 @@ import {
   ValidateNested,
 } from 'class-validator';
 
+import { AVOIDABLE_FEATURES, type AvoidableFeature } from '@rules/avoidances';
 import { MAX_ROUTE_STOP_COUNT } from '@rules/limits';
 import {
-  AVOIDABLE_FEATURES,
-  type AvoidableFeature,
   NARRATION_LANGUAGES,
   NARRATION_UNITS,
   type NarrationLanguage,

@@ -1,6 +1,7 @@
 import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
 
 import {
+  MAX_POLYLINE_LENGTH,
   MAX_ROUTE_MANEUVER_COUNT,
   MAX_ROUTE_STOP_COUNT,
   MAX_ROUTE_TEXT_LENGTH,
@@ -120,7 +121,10 @@ class RouteRiskDto {
 
 /** `POST /routes` sets every field of a route and its maneuvers. A plan saved by an earlier version lacks the optional ones. */
 export class RouteDto {
-  @ApiProperty({ description: 'Encoded polyline, precision 6.' })
+  @ApiProperty({
+    description: 'Encoded polyline, precision 6.',
+    maxLength: MAX_POLYLINE_LENGTH,
+  })
   polyline!: string;
 
   @ApiProperty(NON_NEGATIVE_INTEGER)

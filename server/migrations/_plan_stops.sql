@@ -1,0 +1,5 @@
+-- Up Migration
+
+ALTER TABLE planned_routes
+  ADD COLUMN stops json NOT NULL DEFAULT '[]',
+  ADD COLUMN avoid text[] NOT NULL DEFAULT '{}';
