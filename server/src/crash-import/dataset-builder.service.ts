@@ -100,7 +100,8 @@ export class DatasetBuilderService {
     return { ...dataset, rows, notes: [...checkNotes, ...dataset.notes] };
   }
 
-  private async completeDataset(
+  /** Adds the coverage, `eRef` and road names to `hotspots`, which were clustered from `crashes`. */
+  async completeDataset(
     {
       regionCode,
       coverage,
@@ -147,7 +148,12 @@ export class DatasetBuilderService {
           (await this.roadGraph.findFastestRoute(origin, destination))
             ?.points ?? null,
       }));
-    if (hasGraph) await this.assignRoadNames(countryCode, hotspots, onProgress);
+    if (hasGraph)
+      await this.assignRoadNames(
+        countryCode,
+        { hotspots, omittedMotorways },
+        onProgress,
+      );
 
     const notes = hotspots.some(({ roadNames }) => roadNames.length > 0)
       ? []
@@ -168,7 +174,10 @@ export class DatasetBuilderService {
   /** Sets `roadNames` only on the `hotspots` that have none. */
   private async assignRoadNames(
     countryCode: CountryCode,
-    hotspots: Hotspot[],
+    {
+      hotspots,
+      omittedMotorways,
+    }: Pick<ScoringRegion, 'hotspots' | 'omittedMotorways'>,
     onProgress?: ProgressListener,
   ): Promise<void> {
     const unnamedHotspots = hotspots.filter(
@@ -183,7 +192,12 @@ export class DatasetBuilderService {
       const batch = unnamedHotspots.slice(start, start + NAMING_BATCH_SIZE);
       const roadNames = await this.roadGraph.listRoadNamesAt(
         countryCode,
-        batch,
+        batch.map(({ lat, lon, motorwayAxisDeg }) => ({
+          lat,
+          lon,
+          isOnStreet:
+            Boolean(omittedMotorways) || motorwayAxisDeg !== undefined,
+        })),
       );
       for (const [index, hotspot] of batch.entries())
         hotspot.roadNames = roadNames[index];

@@ -7,7 +7,6 @@ import {
   expandBounds,
   getBounds,
   MATCH_RADIUS_M,
-  projectOntoPath,
   type Bounds,
   type LatLon,
 } from '@scoring';
@@ -15,6 +14,7 @@ import { findCountryAt } from './country';
 import { GraphStorage } from './graph-storage';
 import { EdgeRiskTable } from './risk/edge-risk-table';
 import { type RoadGraph, RoadGraphRepository } from './road-graph.repository';
+import { listNearestNames, type NamingPoint } from './road-names';
 import { findFastestRoute, type NarratedRoute } from './road-route';
 import { type Road, RoadsRepository } from './roads.repository';
 import { requestRoutes } from './valhalla/request-routes';
@@ -24,7 +24,6 @@ import {
   ValhallaEngine,
 } from './valhalla/valhalla-engine';
 
-const MAX_ROAD_NAME_COUNT = 2;
 const NAMING_BATCH_SIZE = 2_000;
 
 export interface ServedGraph extends RoadGraph {
@@ -97,10 +96,10 @@ export class RoadGraphService implements OnApplicationShutdown {
     return this.roads.streamRoads(countryCode, bounds);
   }
 
-  /** Returns, for each of `points`, up to `MAX_ROAD_NAME_COUNT` road names within `MATCH_RADIUS_M`, by ascending distance. */
+  /** Returns, for each of `points`, the result of `listNearestNames` on the imported roads. */
   async listRoadNamesAt(
     countryCode: CountryCode,
-    points: LatLon[],
+    points: NamingPoint[],
   ): Promise<string[][]> {
     const roadNames: string[][] = [];
     for (let start = 0; start < points.length; start += NAMING_BATCH_SIZE) {
@@ -121,22 +120,4 @@ export class RoadGraphService implements OnApplicationShutdown {
   onApplicationShutdown(): void {
     for (const { engine } of this.servedGraphs.values()) engine.close();
   }
-}
-
-function listNearestNames(
-  point: LatLon,
-  roads: { name: string; points: LatLon[] }[],
-): string[] {
-  const names = roads
-    .map(({ name, points }) => ({
-      name,
-      distanceM: projectOntoPath(point, points).distanceM,
-    }))
-    .filter(({ distanceM }) => distanceM <= MATCH_RADIUS_M)
-    .sort(
-      (left, right) =>
-        left.distanceM - right.distanceM || left.name.localeCompare(right.name),
-    )
-    .map(({ name }) => name);
-  return [...new Set(names)].slice(0, MAX_ROAD_NAME_COUNT);
 }

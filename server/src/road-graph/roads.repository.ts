@@ -17,6 +17,10 @@ export interface Road {
   points: LatLon[];
 }
 
+export interface NamedRoad extends Pick<Road, 'roadClass' | 'points'> {
+  name: string;
+}
+
 interface RoadRow extends Omit<Road, 'points'> {
   polyline: string;
 }
@@ -75,23 +79,25 @@ export class RoadsRepository {
   async listNamedRoads(
     countryCode: CountryCode,
     areas: Bounds[],
-  ): Promise<{ name: string; points: LatLon[] }[][]> {
+  ): Promise<NamedRoad[][]> {
     const { rows } = await this.database.query<{
       areaIndex: number;
       name: string;
+      roadClass: string;
       polyline: string;
     }>(
-      `SELECT area.number::int - 1 AS "areaIndex", name, polyline
+      `SELECT area.number::int - 1 AS "areaIndex", name, road_class AS "roadClass", polyline
        FROM unnest($2::text[]) WITH ORDINALITY AS area (bounds, number)
        JOIN roads ON roads.bounds && area.bounds::box
        WHERE country_code = $1 AND name IS NOT NULL`,
       [countryCode, areas.map(formatBox)],
     );
-    const roadsByArea = areas.map(
-      (): { name: string; points: LatLon[] }[] => [],
-    );
-    for (const { areaIndex, name, polyline } of rows) {
-      roadsByArea[areaIndex].push({ name, points: decodePolyline(polyline) });
+    const roadsByArea = areas.map((): NamedRoad[] => []);
+    for (const { areaIndex, polyline, ...road } of rows) {
+      roadsByArea[areaIndex].push({
+        ...road,
+        points: decodePolyline(polyline),
+      });
     }
     return roadsByArea;
   }

@@ -10,12 +10,10 @@ import {
   getBounds,
   hasOverlap,
   isPointCovered,
-  type LatLon,
   type ScoringRegion,
 } from '@scoring';
-import { calibrateERef } from '../crash-import/calibrate-e-ref';
 import { clusterCrashes } from '../crash-import/cluster-crashes';
-import { buildCoverage } from '../crash-import/coverage/build-coverage';
+import { DatasetBuilderService } from '../crash-import/dataset-builder.service';
 import type { Crash } from '../crash-import/crash';
 import type { YearRange } from '../file-import/parse-date';
 import {
@@ -59,6 +57,7 @@ export interface Evaluation {
 @Injectable()
 export class RouteEvaluationService {
   constructor(
+    private readonly datasetBuilder: DatasetBuilderService,
     private readonly graphs: RoadGraphRepository,
     private readonly roadGraph: RoadGraphService,
     private readonly storage: GraphStorage,
@@ -88,7 +87,9 @@ export class RouteEvaluationService {
     const sample = await sampleRoutes({
       crashes: region.hotspots,
       coveragePolygon: region.coveragePolygon,
-      findRoute: this.findRoute,
+      findRoute: async (origin, destination) =>
+        (await this.roadGraph.findFastestRoute(origin, destination))?.points ??
+        null,
       routeCount: Math.ceil(pairCount * SAMPLED_ROUTES_PER_PAIR),
       seed: options.seed,
     });
@@ -142,33 +143,18 @@ export class RouteEvaluationService {
   /** Applies the steps of `import-crashes --coverage hull`. */
   private async buildRegion(
     { crashes, period }: CrashReading,
-    { regionCode, onProgress }: EvaluationOptions,
+    options: EvaluationOptions,
   ): Promise<ScoringRegion> {
     const hotspots = clusterCrashes(crashes, {
-      regionCode,
+      regionCode: options.regionCode,
       periodYears: period.periodYears,
     });
-    const { coveragePolygon } = await buildCoverage({
-      coverage: 'hull',
-      regionCode,
+    return this.datasetBuilder.completeDataset(
+      { ...options, coverage: 'hull' },
+      hotspots,
       crashes,
-      streamRoads: (bounds) =>
-        this.roadGraph.streamRoads(getRegionCountry(regionCode), bounds),
-    });
-    const eRef = await calibrateERef(hotspots, {
-      coveragePolygon,
-      findRoute: this.findRoute,
-      onProgress,
-    });
-    return { regionCode, eRef, coveragePolygon, hotspots };
+    );
   }
-
-  private readonly findRoute = async (
-    origin: LatLon,
-    destination: LatLon,
-  ): Promise<LatLon[] | null> =>
-    (await this.roadGraph.findFastestRoute(origin, destination))?.points ??
-    null;
 }
 
 async function readCrashesInBounds(
