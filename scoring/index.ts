@@ -21,8 +21,10 @@ export {
 } from './formula';
 export {
   convertPosition,
+  createVertex,
   getAxisAngleDeg,
   getBearingDeg,
+  getChordLengthM,
   getDestinationPoint,
   getDistanceM,
   getMetersPerLonDegree,
@@ -41,10 +43,12 @@ export {
 } from './matching';
 export { MOTORWAY_SPEED_MPS } from './motorwayInference';
 export {
+  findLastIndexAtOffset,
   getPathLengthM,
   getPointAtOffset,
   measurePath,
   projectOntoPath,
+  projectOntoSegment,
   slicePath,
   type MeasuredPath,
 } from './path';

@@ -13,7 +13,7 @@ export class FakeSpeech
 {
   transcript: readonly SpokenText[] = [];
 
-  speak(text: string, language: string): void {
+  async speak(text: string, language: string): Promise<void> {
     this.transcript = [...this.transcript, { text, language }];
     this.publish({ text, language });
   }

@@ -145,7 +145,10 @@ export function createSvgMap(basemapUrl: string): MapComponent {
           <MapContent
             basemapUrl={basemapUrl}
             viewport={viewport}
-            padding={padding}
+            // The top padding of a follow camera only lowers its center, and covers no labels.
+            padding={
+              camera.kind === 'follow' ? { ...padding, top: 0 } : padding
+            }
             polygons={props.polygons}
             lines={props.lines}
             markers={props.markers}

@@ -1,6 +1,9 @@
 /** Other audio is ducked for the duration of each utterance. */
 export interface SpeechService {
-  /** Interrupts the current utterance. Plays a chime instead when text-to-speech is unavailable. */
-  speak(text: string, language: string): void;
+  /**
+   * Interrupts the current utterance, and resolves when the new one has ended. Plays a chime
+   * instead when text-to-speech is unavailable. Never rejects.
+   */
+  speak(text: string, language: string): Promise<void>;
   stop(): void;
 }

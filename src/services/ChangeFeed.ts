@@ -12,6 +12,7 @@ export const CHANGE_TOPICS = [
   'recentPlaces',
   'quotes',
   'sync',
+  'voiceSettings',
 ] as const;
 
 export type ChangeTopic = (typeof CHANGE_TOPICS)[number];

@@ -1,4 +1,4 @@
-import { DARK_COLORS, LIGHT_COLORS } from './colors';
+import { BANNER_COLORS, DARK_COLORS, LIGHT_COLORS } from './colors';
 
 const TONES = ['primary', 'low', 'moderate', 'high', 'neutral'];
 const SURFACES = ['background', 'surface', 'surfaceMuted'];
@@ -34,6 +34,12 @@ function listTextPairs(colors) {
       [colors.textOnFill, colors[tone].text],
     ]),
     [colors.map.label, colors.map.land],
+    ...['turn', 'detour', 'arrival'].flatMap((tone) =>
+      Object.values(BANNER_COLORS[tone]).map((fill) => [
+        BANNER_COLORS.text,
+        fill,
+      ]),
+    ),
   ];
 }
 

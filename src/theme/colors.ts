@@ -26,6 +26,7 @@ export interface Colors extends Record<Tone, ToneColors> {
     park: string;
     water: string;
     label: string;
+    drivenRoute: string;
   };
 }
 
@@ -51,6 +52,7 @@ export const LIGHT_COLORS: Colors = {
     park: '#D5EBD7',
     water: '#C9DDF3',
     label: '#5F6680',
+    drivenRoute: '#B4BBD2',
   },
 };
 
@@ -76,5 +78,14 @@ export const DARK_COLORS: Colors = {
     park: '#15302B',
     water: '#0F2140',
     label: '#8F97B6',
+    drivenRoute: '#666D8C',
   },
+};
+
+/** The guidance banner has the same colors in both schemes, as a road sign does. */
+export const BANNER_COLORS = {
+  text: '#FFFFFF',
+  turn: { fill: '#2F4BDB', footerFill: '#1F339E' },
+  detour: { fill: '#3C456E', footerFill: '#232842' },
+  arrival: { fill: '#09714F', footerFill: '#064D36' },
 };

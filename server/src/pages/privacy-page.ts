@@ -51,9 +51,12 @@ const LOCATION_USE = html`<section>
   </p>
   <p>
     When you search for a place or plan a route, your search and the positions
-    involved go to our server, which answers without storing them. The two ends
-    of a trip are sent in the same way, to look for a safer route. Our logs hold
-    no positions, searches, dates of birth or passwords.
+    involved go to our server, which answers without storing them. If you leave
+    a planned route, your position, heading, speed and remaining stops go to it
+    for a new route, and none of that is stored. Turns and hotspot warnings are
+    worked out on your phone. The two ends of a trip are sent in the same way,
+    to look for a safer route. Our logs hold no positions, searches, dates of
+    birth or passwords.
   </p>
 </section>`;
 

@@ -1,6 +1,7 @@
 import type { en } from '../en';
 import { auth } from './auth';
 import { coverage } from './coverage';
+import { guidance } from './guidance';
 import { insights } from './insights';
 import type { Overrides } from './Overrides';
 import { plan } from './plan';
@@ -13,6 +14,7 @@ import { trips } from './trips';
 export const enGB: Overrides<typeof en> = {
   auth,
   coverage,
+  guidance,
   insights,
   plan,
   quotes,

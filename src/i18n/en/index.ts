@@ -1,6 +1,7 @@
 import { auth } from './auth';
 import { common, errors, risk, units } from './common';
 import { coverage } from './coverage';
+import { guidance } from './guidance';
 import { insights } from './insights';
 import { plan } from './plan';
 import { quotes } from './quotes';
@@ -14,6 +15,7 @@ export const en = {
   common,
   coverage,
   errors,
+  guidance,
   insights,
   plan,
   quotes,

@@ -86,6 +86,14 @@ it('keeps audio focus when an interrupted utterance calls onStopped', async () =
   expect(hasAudioFocus()).toBe(true);
 });
 
+it('resolves speak when the utterance is interrupted', async () => {
+  const interrupted = speech.speak('Crash hotspot ahead.', 'en-US');
+
+  await speak('Turn left.');
+
+  await expect(interrupted).resolves.toBeUndefined();
+});
+
 it('plays the chime on onError', async () => {
   (await speak()).onError();
   await jest.advanceTimersByTimeAsync(0);

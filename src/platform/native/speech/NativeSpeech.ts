@@ -18,6 +18,7 @@ const CHIME_DURATION_MS = 1000;
 interface Utterance {
   isAudible: boolean;
   deadline: number;
+  resolve: () => void;
 }
 
 /**
@@ -29,16 +30,20 @@ export class NativeSpeech implements SpeechService {
   private chimePlayer: AudioPlayer | null = null;
   private utterance: Utterance | null = null;
 
-  speak(text: string, language: string): void {
-    const utterance = {
-      isAudible: false,
-      deadline: Date.now() + START_TIMEOUT_MS,
-    };
-    this.utterance = utterance;
-    // iOS rejects the activation of the audio session during a phone call.
-    this.startUtterance(utterance, text, language).catch(() =>
-      this.endUtterance(utterance),
-    );
+  speak(text: string, language: string): Promise<void> {
+    this.utterance?.resolve();
+    return new Promise((resolve) => {
+      const utterance = {
+        isAudible: false,
+        deadline: Date.now() + START_TIMEOUT_MS,
+        resolve,
+      };
+      this.utterance = utterance;
+      // iOS rejects the activation of the audio session during a phone call.
+      this.startUtterance(utterance, text, language).catch(() =>
+        this.endUtterance(utterance),
+      );
+    });
   }
 
   stop(): void {
@@ -100,5 +105,6 @@ export class NativeSpeech implements SpeechService {
     if (this.utterance !== utterance) return;
     this.utterance = null;
     this.focusPlayer?.pause();
+    utterance.resolve();
   }
 }
