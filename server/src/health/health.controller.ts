@@ -1,8 +1,11 @@
-import { Controller, Get } from '@nestjs/common';
+import { Controller, Get, HttpStatus } from '@nestjs/common';
 import { ApiOkResponse, ApiProperty } from '@nestjs/swagger';
 import { SkipThrottle } from '@nestjs/throttler';
+import { COUNTRY_CODES } from '@rules/regions';
+import { ApiError } from '../common/api-error';
 import { Public } from '../common/public.decorator';
-import { DatabaseService } from '../database/database.service';
+import { GraphStorage } from '../road-graph/graph-storage';
+import { RoadGraphRepository } from '../road-graph/road-graph.repository';
 
 class HealthDto {
   @ApiProperty({ enum: ['ok'] })
@@ -13,13 +16,21 @@ class HealthDto {
 @SkipThrottle()
 @Controller('health')
 export class HealthController {
-  constructor(private readonly database: DatabaseService) {}
+  constructor(private readonly graphs: RoadGraphRepository, private readonly storage: GraphStorage) {}
 
-  /** Returns 503 through `ApiErrorFilter` while PostgreSQL is unreachable. */
+  /** Returns 503 while PostgreSQL is unreachable or `ROUTING_DATA_DIR` lacks the tiles that `road_graphs` references. */
   @Get()
   @ApiOkResponse({ type: HealthDto })
   async getHealth(): Promise<HealthDto> {
-    await this.database.query('SELECT 1');
+    for (const countryCode of COUNTRY_CODES) {
+      const graph = await this.graphs.findGraph(countryCode);
+      if (graph && !(await this.storage.hasEntry(countryCode, graph.servedTilesId)))
+        throw new ApiError(
+          HttpStatus.SERVICE_UNAVAILABLE,
+          'service_unavailable',
+          `The routing tiles of ${countryCode} are missing from ROUTING_DATA_DIR`,
+        );
+    }
     return { status: 'ok' };
   }
 }

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
+import { RoadGraphModule } from '../road-graph/road-graph.module';
 import { HealthController } from './health.controller';
 
-@Module({ controllers: [HealthController] })
+@Module({ imports: [RoadGraphModule], controllers: [HealthController] })
 export class HealthModule {}

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { Injectable } from '@nestjs/common';
 
 import type { CountryCode } from '@rules/regions';
@@ -26,7 +24,9 @@ export class RiskGraphService {
     loadRegions: () => Promise<ScoringRegion[]>,
   ): Promise<void> {
     const graph = await this.beginChange(transaction, countryCode);
-    if (graph) await this.serveGraph(transaction, graph, await loadRegions());
+    if (!graph) return;
+    await this.storage.assertEntriesExist(countryCode, [graph.baseTilesId]);
+    await this.serveGraph(transaction, graph, await loadRegions());
   }
 
   /** Locks the country until the transaction ends, and returns its current graph. */
@@ -47,7 +47,7 @@ export class RiskGraphService {
   ): Promise<void> {
     let servedTilesId = graph.baseTilesId;
     if (regions.length > 0) {
-      servedTilesId = randomUUID();
+      servedTilesId = await this.storage.createEntryId();
       const { flows } = await this.traffic.loadFlows(
         graph.countryCode,
         transaction,

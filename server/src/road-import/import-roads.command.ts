@@ -1,5 +1,6 @@
 import { Command, CommandRunner, Option } from 'nest-commander';
 
+import { formatCount, formatNote } from '../file-import/format-report';
 import {
   type RoadImportReport,
   RoadImportService,
@@ -35,6 +36,7 @@ export class ImportRoadsCommand extends CommandRunner {
 }
 
 function formatReport(report: RoadImportReport): string {
+  const { countryCode, fileNames, replacedFileNames, foreignPaths } = report;
   const counts: [string, number][] = [
     ['Elements read', report.elementCount],
     ['Roads', report.roadCount],
@@ -43,8 +45,12 @@ function formatReport(report: RoadImportReport): string {
       ([kind, count]): [string, number] => [`Places (${kind})`, count],
     ),
   ];
-  const lines = counts.map(
-    ([label, count]) => `  ${label}: ${count.toLocaleString('en')}\n`,
-  );
-  return `${report.countryCode} road graph built from ${report.fileNames.join(', ')}\n${lines.join('')}`;
+  const lines = [
+    ...counts.map(([label, count]) => `${label}: ${formatCount(count)}`),
+    ...replacedFileNames.map((fileName) => `Replaced: the earlier ${fileName}`),
+    ...foreignPaths.map((path) =>
+      formatNote(`${path} is not this database's; delete it if no other database uses it`),
+    ),
+  ];
+  return `${countryCode} road graph built from ${fileNames.join(', ')}\n${lines.map((line) => `  ${line}\n`).join('')}`;
 }

@@ -1,18 +1,18 @@
 import type { CountryCode } from '@rules/regions';
-import { type Bounds, getBounds, type LatLon } from '@scoring';
 import { findCountryAt } from '../road-graph/country';
+import { ExtractFootprint } from './extract-footprint';
 import { isPublicRoad } from './extraction/road-tags';
 import { mergeOsmFiles } from './osm/merge-osm-files';
 
 export interface LocatedExtract {
   path: string;
   countryCode: CountryCode;
-  bounds: Bounds;
+  footprint: ExtractFootprint;
 }
 
 /** Parses all of `path`, so that an invalid file is rejected before the import writes anything. */
 export async function locateExtract(path: string): Promise<LocatedExtract> {
-  let corners: LatLon[] = [];
+  const footprint = new ExtractFootprint();
   const nodeCounts = new Map<CountryCode | undefined, number>();
   let hasRoad = false;
   for await (const batch of mergeOsmFiles([path])) {
@@ -21,18 +21,14 @@ export async function locateExtract(path: string): Promise<LocatedExtract> {
     );
     const nodes = batch.filter((element) => element.type === 'node');
     if (nodes.length === 0) continue;
-    const { west, south, east, north } = getBounds([...corners, ...nodes]);
-    corners = [
-      { lat: south, lon: west },
-      { lat: north, lon: east },
-    ];
+    footprint.addNodes(nodes);
     const countryCode = findCountryAt(nodes[0]);
     nodeCounts.set(
       countryCode,
       (nodeCounts.get(countryCode) ?? 0) + nodes.length,
     );
   }
-  if (!hasRoad || corners.length === 0)
+  if (!hasRoad || nodeCounts.size === 0)
     throw new Error(`${path} contains no drivable road`);
 
   // `countryCode` is chosen by node count, because ferry ways extend into other countries.
@@ -41,5 +37,5 @@ export async function locateExtract(path: string): Promise<LocatedExtract> {
   );
   if (!countryCode)
     throw new Error(`${path} is outside Great Britain and the United States`);
-  return { path, countryCode, bounds: getBounds(corners) };
+  return { path, countryCode, footprint };
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { copyFile, rm } from 'node:fs/promises';
 import { basename } from 'node:path';
 
@@ -11,7 +10,7 @@ import { HotspotsService } from '../hotspots/hotspots.service';
 import { PlacesRepository } from '../places/places.repository';
 import { GraphStorage } from '../road-graph/graph-storage';
 import { RiskGraphService } from '../road-graph/risk-graph.service';
-import type { StoredExtract } from '../road-graph/road-graph.repository';
+import type { RoadGraph, StoredExtract } from '../road-graph/road-graph.repository';
 import { runValhallaTool } from '../road-graph/valhalla/run-valhalla-tool';
 import { createBuildConfig } from '../road-graph/valhalla/valhalla-config';
 import { type LocatedExtract, locateExtract } from './locate-extract';
@@ -27,6 +26,10 @@ export interface RoadImportReport extends MapCounts {
   countryCode: CountryCode;
   /** File names of all extracts in the resulting graph, from newest to oldest. */
   fileNames: string[];
+  /** File names of the earlier extracts that this import discarded. */
+  replacedFileNames: string[];
+  /** Paths under `ROUTING_DATA_DIR` that this database neither references nor may delete. */
+  foreignPaths: string[];
 }
 
 @Injectable()
@@ -86,16 +89,12 @@ export class RoadImportService {
       this.storage.getPath(countryCode, entryName);
 
     const graph = await this.riskGraph.beginChange(transaction, countryCode);
-    const added = await Promise.all(
-      newExtracts.map((extract) => this.storeExtract(extract)),
-    );
-    const earlier = graph && !options.shouldReplace ? graph.extracts : [];
-    const extracts = [
-      ...added,
-      ...earlier.filter((extract) => !isSuperseded(extract, added)),
-    ];
+    const foreignNames = await this.storage.listUnusedEntries(countryCode, graph);
+    const retained = graph && !options.shouldReplace ? await this.listRetainedExtracts(graph, newExtracts) : [];
+    const added = await Promise.all(newExtracts.map((extract) => this.storeExtract(extract)));
+    const extracts = [...added, ...retained];
 
-    const baseTilesId = randomUUID();
+    const baseTilesId = await this.storage.createEntryId();
     const routingFilePath = getPath(`${baseTilesId}.osm`);
     const extractPaths = extracts.map(({ storedName }) => getPath(storedName));
     const counts = await this.mapLoader.loadMap(transaction, {
@@ -123,6 +122,8 @@ export class RoadImportService {
     return {
       countryCode,
       fileNames: extracts.map(({ fileName }) => fileName),
+      replacedFileNames: (graph?.extracts ?? []).filter((extract) => !retained.includes(extract)).map(({ fileName }) => fileName),
+      foreignPaths: foreignNames.map(getPath),
       ...counts,
     };
   }
@@ -131,22 +132,31 @@ export class RoadImportService {
   private async storeExtract({
     path,
     countryCode,
-    bounds,
+    footprint,
   }: LocatedExtract): Promise<StoredExtract> {
     const storedName =
-      randomUUID() + (path.endsWith('.pbf') ? '.osm.pbf' : '.osm');
+      (await this.storage.createEntryId()) + (path.endsWith('.pbf') ? '.osm.pbf' : '.osm');
     await copyFile(path, this.storage.getPath(countryCode, storedName));
-    return { fileName: basename(path), storedName, bounds };
+    return { fileName: basename(path), storedName, bounds: footprint.getBounds() };
   }
-}
 
-/** Compares `bounds` as well as `fileName`, because every openstreetmap.org download is named `map.osm`. */
-function isSuperseded(
-  { fileName, bounds }: StoredExtract,
-  added: StoredExtract[],
-): boolean {
-  return added.some(
-    (extract) =>
-      extract.fileName === fileName && hasOverlap(extract.bounds, bounds),
-  );
+  /** Omits each extract that a new file of the same name contains. Every openstreetmap.org download is named `map.osm`. */
+  private async listRetainedExtracts(
+    { countryCode, extracts }: RoadGraph,
+    newExtracts: LocatedExtract[],
+  ): Promise<StoredExtract[]> {
+    await this.storage.assertEntriesExist(countryCode, extracts.map(({ storedName }) => storedName));
+    const retained = new Set(extracts);
+    for (const extract of extracts) {
+      const storedPath = this.storage.getPath(countryCode, extract.storedName);
+      for (const { path, footprint } of newExtracts) {
+        const isSuperseded =
+          basename(path) === extract.fileName &&
+          hasOverlap(footprint.getBounds(), extract.bounds) &&
+          (await footprint.containsExtract(storedPath));
+        if (isSuperseded) retained.delete(extract);
+      }
+    }
+    return [...retained];
+  }
 }
