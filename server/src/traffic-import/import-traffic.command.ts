@@ -13,7 +13,8 @@ import {
   RegionImportCommand,
   type RegionImportFlags,
 } from '../file-import/region-import.command';
-import { readCounts, type TrafficCount } from './read-counts';
+import type { DatedTrafficCount } from '../road-graph/traffic-counts.repository';
+import { readCounts } from './read-counts';
 import { loadTrafficFormat } from './traffic-format';
 import { TrafficImportService } from './traffic-import.service';
 
@@ -49,13 +50,18 @@ export class ImportTrafficCommand extends RegionImportCommand<ImportTrafficFlags
       onProgress,
     });
     const notes = enforceChecks(failedChecks, allow);
+    onProgress('Matching count points to roads');
+    const matchedCount = await this.traffic.countMatches(regionCode, counts);
+    if (matchedCount === 0)
+      notes.push('the counts take effect once import-roads has been run for their area');
     const currentCounts = await this.traffic.listCounts(regionCode);
     return {
       reportLines: [
         ...formatRowCounts(rows),
-        `Count points: ${describeCounts(counts)}`,
-        `In service: ${describeCounts(currentCounts)}`,
+        `Count points on an imported road: ${formatCount(matchedCount)}`,
         ...notes.map(formatNote),
+        `In service: ${describeCounts(currentCounts)}`,
+        `This import: ${describeCounts(counts)}`,
       ],
       failedChecks: checkShrinkage(currentCounts.length, counts.length),
       save: async () => {
@@ -95,7 +101,7 @@ function checkShrinkage(currentCount: number, newCount: number): FailedCheck[] {
   ];
 }
 
-function describeCounts(counts: TrafficCount[]): string {
+function describeCounts(counts: DatedTrafficCount[]): string {
   if (counts.length === 0) return 'none';
   const flows = counts
     .map(({ vehiclesPerDay }) => vehiclesPerDay)
@@ -104,5 +110,5 @@ function describeCounts(counts: TrafficCount[]): string {
   const years = [...new Set(counts.flatMap(({ year }) => year ?? []))];
   const period =
     years.length > 0 ? ` of ${Math.min(...years)}-${Math.max(...years)}` : '';
-  return `${formatCount(counts.length)}${period}, with a median of ${formatCount(medianFlow)} vehicles a day`;
+  return `${formatCount(counts.length)} count points${period}, with a median of ${formatCount(medianFlow)} vehicles a day`;
 }

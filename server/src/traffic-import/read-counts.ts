@@ -1,5 +1,5 @@
 import type { RegionCode } from '@rules/regions';
-import { isPointCovered, type LatLon } from '@scoring';
+import { isPointCovered } from '@scoring';
 import { getRegionBoundary } from '../crash-import/coverage/region-boundary';
 import type { FailedCheck } from '../file-import/import-check';
 import { copyText, parseId } from '../file-import/parse-cell';
@@ -10,6 +10,7 @@ import type { ProgressListener } from '../file-import/progress';
 import { readTable } from '../file-import/read-table';
 import { RowCounter } from '../file-import/row-counter';
 import type { TableRow } from '../file-import/table-row';
+import type { DatedTrafficCount } from '../road-graph/traffic-counts.repository';
 import { parseDailyFlow } from './parse-daily-flow';
 import type { TrafficColumn, TrafficFormat } from './traffic-format';
 
@@ -34,13 +35,6 @@ const REQUIRED_COLUMNS = [
 
 type SkipReason = keyof typeof SKIP_REASON_LABELS;
 
-export interface TrafficCount extends LatLon {
-  roadName: string | null;
-  /** Annual average, summed over both directions. */
-  vehiclesPerDay: number;
-  year: number | null;
-}
-
 export interface CountFileOptions {
   files: string[];
   format: TrafficFormat;
@@ -50,12 +44,12 @@ export interface CountFileOptions {
 }
 
 export interface CountReading {
-  counts: TrafficCount[];
+  counts: DatedTrafficCount[];
   rows: RowCounter;
   failedChecks: FailedCheck[];
 }
 
-interface CountPoint extends Omit<TrafficCount, 'vehiclesPerDay'> {
+interface CountPoint extends Omit<DatedTrafficCount, 'vehiclesPerDay'> {
   /** The key is an empty string for a row that counts both directions. */
   flowsByDirection: Map<string, number>;
 }
@@ -100,7 +94,7 @@ class CountCollector {
     if (skipReason) this.rows.addSkipped(skipReason);
   }
 
-  listCounts(): TrafficCount[] {
+  listCounts(): DatedTrafficCount[] {
     return Array.from(
       this.pointsById.values(),
       ({ flowsByDirection, ...point }) => ({

@@ -2,14 +2,13 @@ import { Module } from '@nestjs/common';
 import { HotspotsModule } from '../hotspots/hotspots.module';
 import { RoadGraphModule } from '../road-graph/road-graph.module';
 import { ImportTrafficCommand } from './import-traffic.command';
-import { TrafficCountsRepository } from './traffic-counts.repository';
 import { TrafficImportService } from './traffic-import.service';
 
 @Module({
   imports: [HotspotsModule, RoadGraphModule],
   providers: [
     ImportTrafficCommand,
-    TrafficCountsRepository,
+    
     TrafficImportService,
   ],
 })

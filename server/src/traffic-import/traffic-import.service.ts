@@ -4,8 +4,8 @@ import { DatabaseService } from '../database/database.service';
 import type { ProgressListener } from '../file-import/progress';
 import { HotspotsService } from '../hotspots/hotspots.service';
 import { RiskGraphService } from '../road-graph/risk-graph.service';
-import type { TrafficCount } from './read-counts';
-import { TrafficCountsRepository } from './traffic-counts.repository';
+import { type DatedTrafficCount, TrafficCountsRepository } from '../road-graph/traffic-counts.repository';
+import { TrafficFlowService } from '../road-graph/traffic-flow.service';
 
 @Injectable()
 export class TrafficImportService {
@@ -14,16 +14,22 @@ export class TrafficImportService {
     private readonly repository: TrafficCountsRepository,
     private readonly hotspots: HotspotsService,
     private readonly riskGraph: RiskGraphService,
+    private readonly flows: TrafficFlowService,
   ) {}
 
-  listCounts(regionCode: RegionCode): Promise<TrafficCount[]> {
-    return this.repository.listCounts(regionCode);
+  listCounts(regionCode: RegionCode): Promise<DatedTrafficCount[]> {
+    return this.repository.listRegionCounts(regionCode);
+  }
+
+  /** Returns the number of `counts` that are on an imported road. */
+  async countMatches(regionCode: RegionCode, counts: DatedTrafficCount[]): Promise<number> {
+    return (await this.flows.matchCounts(getRegionCountry(regionCode), counts)).length;
   }
 
   /** Replaces the counts of `regionCode` and rebuilds the risk tiles in one transaction. */
   async replaceCounts(
     regionCode: RegionCode,
-    counts: TrafficCount[],
+    counts: DatedTrafficCount[],
     onProgress?: ProgressListener,
   ): Promise<void> {
     const countryCode = getRegionCountry(regionCode);
