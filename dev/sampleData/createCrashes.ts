@@ -1,10 +1,10 @@
-import type { LatLon } from '@scoring';
+import { type LatLon, PATTERN_KINDS, type PatternKind } from '@scoring';
 
 import { indexNodes, type RoadNode } from './connectRoads';
 import { toPosition } from './localFrame';
 import { getDistance, translate } from './planeGeometry';
-import type { RoadClass, SampleMap } from './sampleMap';
-import type { SeededRandom } from './SeededRandom';
+import { isFreeway, type RoadClass, type SampleMap } from './sampleMap';
+import { SeededRandom } from './SeededRandom';
 
 export const CRASH_YEARS = { first: 2020, last: 2024 };
 
@@ -18,6 +18,12 @@ const LOG_RATE_STANDARD_DEVIATION = 0.85;
 const POSITION_ERROR_M = 6;
 const FATAL_SHARE = 0.012;
 const SERIOUS_SHARE = 0.11;
+
+/** The probability that a crash is of its junction's dominant kind. */
+const DOMINANT_KIND_SHARE = 0.4;
+/** The probability that another crash is of a uniformly chosen kind. */
+const RANDOM_KIND_SHARE = 0.5;
+const KIND_SEED = 3;
 
 const RELATIVE_TRAFFIC: Record<RoadClass, number> = {
   motorway: 14,
@@ -50,6 +56,7 @@ const CORRIDOR_FACTORS: Record<string, number | undefined> = {
 export interface SampleCrash extends LatLon {
   severity: 'fatal' | 'serious' | 'slight';
   date: Date;
+  kind: PatternKind | null;
 }
 
 function getExpectedCrashCount({ point, roads }: RoadNode): number {
@@ -71,11 +78,23 @@ function getSeverity(randomValue: number): SampleCrash['severity'] {
   return randomValue < FATAL_SHARE + SERIOUS_SHARE ? 'serious' : 'slight';
 }
 
+function createKindSampler({ roads }: RoadNode, random: SeededRandom): () => PatternKind | null {
+  const kinds: readonly PatternKind[] = roads.every(isFreeway) ? ['rearEnd'] : PATTERN_KINDS;
+  const dominantKind = random.getItem(kinds);
+  return () => {
+    if (random.getBoolean(DOMINANT_KIND_SHARE)) return dominantKind;
+    return random.getBoolean(RANDOM_KIND_SHARE) ? random.getItem(kinds) : null;
+  };
+}
+
 export function createCrashes(
   { origin, roads }: SampleMap,
   random: SeededRandom,
 ): SampleCrash[] {
+  // A separate generator keeps positions, severities and dates independent of the kind parameters.
+  const kindRandom = new SeededRandom(KIND_SEED);
   return [...indexNodes(roads).values()].flatMap((node) => {
+    const sampleKind = createKindSampler(node, kindRandom);
     const rate =
       getExpectedCrashCount(node) *
       Math.exp(random.getGaussian(LOG_RATE_STANDARD_DEVIATION));
@@ -90,6 +109,7 @@ export function createCrashes(
           ]),
         ),
         severity: getSeverity(random.getNumber()),
+        kind: sampleKind(),
         date: new Date(
           random.getNumber(
             Date.UTC(CRASH_YEARS.first),

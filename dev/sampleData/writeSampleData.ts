@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { DataSet } from '../stack/dataSet';
 import { createBritishTown } from './createBritishTown';
 import { CRASH_YEARS, createCrashes } from './createCrashes';
-import { formatDataSfCsv, formatStats19Csv } from './formatCrashCsv';
+import { formatDataSfFiles, formatStats19Files } from './formatCrashCsv';
 import { formatSampleOsm } from './formatSampleOsm';
 import { createSacramento } from './sacramento/createSacramento';
 import { SeededRandom } from './SeededRandom';
@@ -19,14 +19,14 @@ const SAMPLE_REGIONS = [
     region: 'US-CA',
     format: 'datasf',
     createMap: createSacramento,
-    formatCsv: formatDataSfCsv,
+    formatFiles: formatDataSfFiles,
   },
   {
     name: 'wexcombe',
     region: 'GB',
     format: 'stats19',
     createMap: createBritishTown,
-    formatCsv: formatStats19Csv,
+    formatFiles: formatStats19Files,
   },
 ];
 
@@ -37,20 +37,23 @@ export async function writeSampleData(
   await mkdir(outputDirectory, { recursive: true });
   const dataSet: DataSet = { roads: [], crashes: [] };
 
-  for (const { name, region, format, createMap, formatCsv } of SAMPLE_REGIONS) {
+  for (const { name, region, format, createMap, formatFiles } of SAMPLE_REGIONS) {
     const map = createMap(new SeededRandom(MAP_SEED));
     const osmPath = path.join(outputDirectory, `${name}.osm`);
-    const csvPath = path.join(outputDirectory, `${name}-crashes.csv`);
     await writeFile(osmPath, formatSampleOsm(map));
-    await writeFile(
-      csvPath,
-      formatCsv(createCrashes(map, new SeededRandom(CRASH_SEED))),
-    );
+    const csvFiles = formatFiles(createCrashes(map, new SeededRandom(CRASH_SEED)));
+    const csvPaths: Record<string, string> = {};
+    for (const [fileType, text] of Object.entries(csvFiles)) {
+      csvPaths[fileType] = path.join(outputDirectory, `${name}-${fileType}.csv`);
+      await writeFile(csvPaths[fileType], text);
+    }
+    const { crashes: crashPath, ...detailPaths } = csvPaths;
 
     dataSet.roads.push(osmPath);
     dataSet.crashes.push({
-      files: [csvPath],
+      files: [crashPath],
       options: {
+        ...detailPaths,
         region,
         format,
         years: `${CRASH_YEARS.first}-${CRASH_YEARS.last}`,

@@ -37,6 +37,14 @@ describe('readDataSet', () => {
     expect(dataSet.crashes[0].options).toEqual(options);
   });
 
+  it('resolves the path in a --vehicles option', () => {
+    const crashes = [{ files: ['crashes.csv'], options: { vehicles: 'crashes.csv' } }];
+
+    const dataSet = readDataSet(writeDataSet({ crashes }));
+
+    expect(dataSet.crashes[0].options.vehicles).toBe(path.join(directory, 'crashes.csv'));
+  });
+
   it('rejects a roads path that does not exist', () => {
     const filePath = writeDataSet({ roads: ['missing.osm'] });
 

@@ -8,11 +8,17 @@ import type { LatLon } from '@scoring';
 import { readJsonFile } from '../commands/readJsonFile';
 import { SAMPLE_PLACES } from '../sampleData/samplePlaces';
 
+/** One invocation of an import command. The keys of `options` are flag names without `--`. */
+export interface ImportInvocation {
+  files: string[];
+  options: Record<string, string>;
+}
+
 /** The input files of the server's importers. */
 export interface DataSet {
   roads: string[];
-  /** Each entry is one `import-crashes` invocation. The keys of `options` are flag names without `--`. */
-  crashes: { files: string[]; options: Record<string, string> }[];
+  crashes: ImportInvocation[];
+  traffic?: ImportInvocation[];
 }
 
 export interface CustomDataSet extends DataSet {
@@ -21,17 +27,18 @@ export interface CustomDataSet extends DataSet {
 
 /** Resolves the input paths relative to the directory of `filePath`. */
 export function readDataSet(filePath: string): CustomDataSet {
-  const filePaths = z
-    .array(
-      z
-        .string()
-        .transform((item) => path.resolve(path.dirname(filePath), item))
-        .refine(existsSync, 'must be the path of an existing file'),
-    )
-    .min(1);
-  const crashImport = z.object({
+  const inputPath = z
+    .string()
+    .transform((item) => path.resolve(path.dirname(filePath), item))
+    .refine(existsSync, 'must be the path of an existing file');
+  const filePaths = z.array(inputPath).min(1);
+  const invocation = z.object({
     files: filePaths,
-    options: z.record(z.string(), z.string()).default({}),
+    options: z
+      .object({ injuries: inputPath, casualties: inputPath, vehicles: inputPath })
+      .partial()
+      .catchall(z.string())
+      .default({}),
   });
   return readJsonFile(
     filePath,
@@ -41,7 +48,8 @@ export function readDataSet(filePath: string): CustomDataSet {
         lon: z.number().min(-180).max(180),
       }),
       roads: filePaths,
-      crashes: z.array(crashImport),
+      crashes: z.array(invocation),
+      traffic: z.array(invocation).optional(),
     }),
   );
 }

@@ -21,8 +21,8 @@ function listSourcePaths(directoryName: string): string[] {
     .map((fileName) => path.join(directory, fileName));
 }
 
-function listInputPaths({ roads, crashes }: DataSet): string[] {
-  return [...roads, ...crashes.flatMap(({ files }) => files)];
+function listInputPaths({ roads, crashes, traffic = [] }: DataSet): string[] {
+  return [...roads, ...[...crashes, ...traffic].flatMap(({ files }) => files)];
 }
 
 /** Hashes the files in `SOURCE_DIRECTORIES` and the modification times of the files in `dataSet`. */

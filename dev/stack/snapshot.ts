@@ -14,7 +14,7 @@ import { deserialize, serialize } from 'node:v8';
 import type { Basemap } from '../map/basemap/basemap';
 import { readBasemap } from '../map/basemap/readBasemap';
 import { writeSampleData } from '../sampleData/writeSampleData';
-import type { DataSet } from './dataSet';
+import type { DataSet, ImportInvocation } from './dataSet';
 import { CACHE_DIRECTORY } from './directories';
 import { getSnapshotId } from './getSnapshotId';
 import type { PostgresCluster } from './PostgresCluster';
@@ -66,6 +66,10 @@ async function removeUnusedSnapshots(cluster: PostgresCluster): Promise<void> {
   }
 }
 
+function listArguments({ files, options }: ImportInvocation): string[] {
+  return [...Object.entries(options).map(([name, value]) => `--${name}=${value}`), ...files];
+}
+
 async function buildSnapshot(
   supervisor: Supervisor,
   cluster: PostgresCluster,
@@ -79,23 +83,17 @@ async function buildSnapshot(
   await mkdir(snapshot.directory, { recursive: true });
   await cluster.createDatabase(snapshot.templateName);
 
-  const { roads, crashes } =
+  const { roads, crashes, traffic = [] } =
     dataSet ?? (await writeSampleData(path.join(snapshot.directory, 'input')));
   const environment = {
     DATABASE_URL: cluster.getUrl(snapshot.templateName),
     ROUTING_DATA_DIR: snapshot.routingDirectory,
   };
   await runServerCli(supervisor, ['import-roads', ...roads], environment);
-  for (const { files, options } of crashes) {
-    const optionArgs = Object.entries(options).map(
-      ([name, value]) => `--${name}=${value}`,
-    );
-    await runServerCli(
-      supervisor,
-      ['import-crashes', ...optionArgs, ...files],
-      environment,
-    );
-  }
+  for (const invocation of traffic)
+    await runServerCli(supervisor, ['import-traffic', ...listArguments(invocation)], environment);
+  for (const invocation of crashes)
+    await runServerCli(supervisor, ['import-crashes', ...listArguments(invocation)], environment);
   await writeFile(snapshot.basemapPath, serialize(await readBasemap(roads)));
 }
 
