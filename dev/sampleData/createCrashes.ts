@@ -78,8 +78,13 @@ function getSeverity(randomValue: number): SampleCrash['severity'] {
   return randomValue < FATAL_SHARE + SERIOUS_SHARE ? 'serious' : 'slight';
 }
 
-function createKindSampler({ roads }: RoadNode, random: SeededRandom): () => PatternKind | null {
-  const kinds: readonly PatternKind[] = roads.every(isFreeway) ? ['rearEnd'] : PATTERN_KINDS;
+function createKindSampler(
+  { roads }: RoadNode,
+  random: SeededRandom,
+): () => PatternKind | null {
+  const kinds: readonly PatternKind[] = roads.every(isFreeway)
+    ? ['rearEnd']
+    : PATTERN_KINDS;
   const dominantKind = random.getItem(kinds);
   return () => {
     if (random.getBoolean(DOMINANT_KIND_SHARE)) return dominantKind;

@@ -13,14 +13,22 @@ const DATASF_PARTIES: Record<string, string | undefined> = {
   cyclist: 'Vehicle-Bicycle',
 };
 const STATS19_SEVERITIES = { fatal: 1, serious: 2, slight: 3 };
-const STATS19_CASUALTY_TYPES: Record<string, number | undefined> = { pedestrian: 0, cyclist: 1 };
+const STATS19_CASUALTY_TYPES: Record<string, number | undefined> = {
+  pedestrian: 0,
+  cyclist: 1,
+};
 
 function formatCsv(
   crashes: SampleCrash[],
-  createRow: (crash: SampleCrash, id: number) => Record<string, string | number>,
+  createRow: (
+    crash: SampleCrash,
+    id: number,
+  ) => Record<string, string | number>,
 ): string {
   const rows = crashes.map((crash, index) => createRow(crash, index + 1));
-  return [Object.keys(rows[0]), ...rows.map(Object.values)].map((cells) => `${cells.join(',')}\n`).join('');
+  return [Object.keys(rows[0]), ...rows.map(Object.values)]
+    .map((cells) => `${cells.join(',')}\n`)
+    .join('');
 }
 
 export function formatDataSfFiles(crashes: SampleCrash[]): CrashFiles {
@@ -31,8 +39,12 @@ export function formatDataSfFiles(crashes: SampleCrash[]): CrashFiles {
       tb_longitude: lon.toFixed(6),
       collision_datetime: date.toISOString(),
       collision_severity: DATASF_SEVERITIES[severity],
-      dph_col_grp_description: DATASF_PARTIES[kind ?? ''] ?? 'Vehicle(s) Only Involved',
-      party1_move_pre_acc: kind === 'turnAcrossTraffic' ? 'Making Left Turn' : 'Proceeding Straight',
+      dph_col_grp_description:
+        DATASF_PARTIES[kind ?? ''] ?? 'Vehicle(s) Only Involved',
+      party1_move_pre_acc:
+        kind === 'turnAcrossTraffic'
+          ? 'Making Left Turn'
+          : 'Proceeding Straight',
       type_of_collision: kind === 'rearEnd' ? 'Rear End' : 'Other',
     })),
   };

@@ -37,14 +37,25 @@ export async function writeSampleData(
   await mkdir(outputDirectory, { recursive: true });
   const dataSet: DataSet = { roads: [], crashes: [] };
 
-  for (const { name, region, format, createMap, formatFiles } of SAMPLE_REGIONS) {
+  for (const {
+    name,
+    region,
+    format,
+    createMap,
+    formatFiles,
+  } of SAMPLE_REGIONS) {
     const map = createMap(new SeededRandom(MAP_SEED));
     const osmPath = path.join(outputDirectory, `${name}.osm`);
     await writeFile(osmPath, formatSampleOsm(map));
-    const csvFiles = formatFiles(createCrashes(map, new SeededRandom(CRASH_SEED)));
+    const csvFiles = formatFiles(
+      createCrashes(map, new SeededRandom(CRASH_SEED)),
+    );
     const csvPaths: Record<string, string> = {};
     for (const [fileType, text] of Object.entries(csvFiles)) {
-      csvPaths[fileType] = path.join(outputDirectory, `${name}-${fileType}.csv`);
+      csvPaths[fileType] = path.join(
+        outputDirectory,
+        `${name}-${fileType}.csv`,
+      );
       await writeFile(csvPaths[fileType], text);
     }
     const { crashes: crashPath, ...detailPaths } = csvPaths;

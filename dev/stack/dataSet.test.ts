@@ -38,11 +38,15 @@ describe('readDataSet', () => {
   });
 
   it('resolves the path in a --vehicles option', () => {
-    const crashes = [{ files: ['crashes.csv'], options: { vehicles: 'crashes.csv' } }];
+    const crashes = [
+      { files: ['crashes.csv'], options: { vehicles: 'crashes.csv' } },
+    ];
 
     const dataSet = readDataSet(writeDataSet({ crashes }));
 
-    expect(dataSet.crashes[0].options.vehicles).toBe(path.join(directory, 'crashes.csv'));
+    expect(dataSet.crashes[0].options.vehicles).toBe(
+      path.join(directory, 'crashes.csv'),
+    );
   });
 
   it('rejects a roads path that does not exist', () => {

@@ -35,7 +35,11 @@ export function readDataSet(filePath: string): CustomDataSet {
   const invocation = z.object({
     files: filePaths,
     options: z
-      .object({ injuries: inputPath, casualties: inputPath, vehicles: inputPath })
+      .object({
+        injuries: inputPath,
+        casualties: inputPath,
+        vehicles: inputPath,
+      })
       .partial()
       .catchall(z.string())
       .default({}),

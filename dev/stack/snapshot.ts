@@ -67,7 +67,10 @@ async function removeUnusedSnapshots(cluster: PostgresCluster): Promise<void> {
 }
 
 function listArguments({ files, options }: ImportInvocation): string[] {
-  return [...Object.entries(options).map(([name, value]) => `--${name}=${value}`), ...files];
+  return [
+    ...Object.entries(options).map(([name, value]) => `--${name}=${value}`),
+    ...files,
+  ];
 }
 
 async function buildSnapshot(
@@ -83,17 +86,29 @@ async function buildSnapshot(
   await mkdir(snapshot.directory, { recursive: true });
   await cluster.createDatabase(snapshot.templateName);
 
-  const { roads, crashes, traffic = [] } =
-    dataSet ?? (await writeSampleData(path.join(snapshot.directory, 'input')));
+  const {
+    roads,
+    crashes,
+    traffic = [],
+  } = dataSet ??
+  (await writeSampleData(path.join(snapshot.directory, 'input')));
   const environment = {
     DATABASE_URL: cluster.getUrl(snapshot.templateName),
     ROUTING_DATA_DIR: snapshot.routingDirectory,
   };
   await runServerCli(supervisor, ['import-roads', ...roads], environment);
   for (const invocation of traffic)
-    await runServerCli(supervisor, ['import-traffic', ...listArguments(invocation)], environment);
+    await runServerCli(
+      supervisor,
+      ['import-traffic', ...listArguments(invocation)],
+      environment,
+    );
   for (const invocation of crashes)
-    await runServerCli(supervisor, ['import-crashes', ...listArguments(invocation)], environment);
+    await runServerCli(
+      supervisor,
+      ['import-crashes', ...listArguments(invocation)],
+      environment,
+    );
   await writeFile(snapshot.basemapPath, serialize(await readBasemap(roads)));
 }
 

@@ -7,22 +7,45 @@ const WEST_LON = -122;
 const EAST_LON = -120;
 
 function createRegion(hotspots: Hotspot[]): ScoringRegion {
-  const coordinates: CoveragePolygon['coordinates'] = [...new Set(hotspots.map(({ lon }) => lon))].map((lon) => [
-    [[lon - 0.1, 38], [lon + 0.1, 38], [lon + 0.1, 39], [lon - 0.1, 39], [lon - 0.1, 38]],
+  const coordinates: CoveragePolygon['coordinates'] = [
+    ...new Set(hotspots.map(({ lon }) => lon)),
+  ].map((lon) => [
+    [
+      [lon - 0.1, 38],
+      [lon + 0.1, 38],
+      [lon + 0.1, 39],
+      [lon - 0.1, 39],
+      [lon - 0.1, 38],
+    ],
   ]);
-  return { regionCode: 'US-CA', eRef: 1, hotspots, coveragePolygon: { type: 'MultiPolygon', coordinates } };
+  return {
+    regionCode: 'US-CA',
+    eRef: 1,
+    hotspots,
+    coveragePolygon: { type: 'MultiPolygon', coordinates },
+  };
 }
 
-function createCity(lon: number, hotspotCount: number, periodYears = 5): Hotspot[] {
-  return Array.from({ length: hotspotCount }, () => createHotspot({ lat: 38.5, lon, slight: 5, periodYears }));
+function createCity(
+  lon: number,
+  hotspotCount: number,
+  periodYears = 5,
+): Hotspot[] {
+  return Array.from({ length: hotspotCount }, () =>
+    createHotspot({ lat: 38.5, lon, slight: 5, periodYears }),
+  );
 }
 
 function listCauses(current: Hotspot[], next: Hotspot[]): string[] {
-  return checkShrinkage(createRegion(current), createRegion(next)).map(({ cause }) => cause);
+  return checkShrinkage(createRegion(current), createRegion(next)).map(
+    ({ cause }) => cause,
+  );
 }
 
 it('passes when the crashes fall by a quarter', () => {
-  expect(listCauses(createCity(WEST_LON, 100), createCity(WEST_LON, 75))).toEqual([]);
+  expect(
+    listCauses(createCity(WEST_LON, 100), createCity(WEST_LON, 75)),
+  ).toEqual([]);
 });
 
 it('passes when a city is added', () => {
@@ -32,14 +55,20 @@ it('passes when a city is added', () => {
 });
 
 it('fails for a sample of the crashes in service', () => {
-  expect(listCauses(createCity(WEST_LON, 100), createCity(WEST_LON, 4))).toEqual([
+  expect(
+    listCauses(createCity(WEST_LON, 100), createCity(WEST_LON, 4)),
+  ).toEqual([
     expect.stringContaining('20 crashes would replace the 500 in service'),
   ]);
 });
 
 it('fails when a larger city replaces the one in service', () => {
-  expect(listCauses(createCity(WEST_LON, 100), createCity(EAST_LON, 500))).toEqual([
-    expect.stringContaining('100 of the 100 hotspots in service are outside the new coverage'),
+  expect(
+    listCauses(createCity(WEST_LON, 100), createCity(EAST_LON, 500)),
+  ).toEqual([
+    expect.stringContaining(
+      '100 of the 100 hotspots in service are outside the new coverage',
+    ),
   ]);
 });
 
@@ -54,11 +83,13 @@ it('fails when the smaller of two cities is dropped', () => {
 it('fails when a source with a larger area has far fewer crashes in the area in service', () => {
   const next = [...createCity(WEST_LON, 10), ...createCity(EAST_LON, 500)];
 
-  expect(listCauses(createCity(WEST_LON, 100), next)).toEqual([expect.stringContaining('would fall from 100 to 10')]);
+  expect(listCauses(createCity(WEST_LON, 100), next)).toEqual([
+    expect.stringContaining('would fall from 100 to 10'),
+  ]);
 });
 
 it('fails when the same number of crashes spans four times the years', () => {
-  expect(listCauses(createCity(WEST_LON, 100), createCity(WEST_LON, 100, 20))).toEqual([
-    expect.stringContaining('would fall from 100 to 25'),
-  ]);
+  expect(
+    listCauses(createCity(WEST_LON, 100), createCity(WEST_LON, 100, 20)),
+  ).toEqual([expect.stringContaining('would fall from 100 to 25')]);
 });

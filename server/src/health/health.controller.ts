@@ -16,7 +16,10 @@ class HealthDto {
 @SkipThrottle()
 @Controller('health')
 export class HealthController {
-  constructor(private readonly graphs: RoadGraphRepository, private readonly storage: GraphStorage) {}
+  constructor(
+    private readonly graphs: RoadGraphRepository,
+    private readonly storage: GraphStorage,
+  ) {}
 
   /** Returns 503 while PostgreSQL is unreachable or `ROUTING_DATA_DIR` lacks the tiles that `road_graphs` references. */
   @Get()
@@ -24,7 +27,10 @@ export class HealthController {
   async getHealth(): Promise<HealthDto> {
     for (const countryCode of COUNTRY_CODES) {
       const graph = await this.graphs.findGraph(countryCode);
-      if (graph && !(await this.storage.hasEntry(countryCode, graph.servedTilesId)))
+      if (
+        graph &&
+        !(await this.storage.hasEntry(countryCode, graph.servedTilesId))
+      )
         throw new ApiError(
           HttpStatus.SERVICE_UNAVAILABLE,
           'service_unavailable',

@@ -33,13 +33,21 @@ export class GraphStorage {
   }
 
   /** Returns false for a missing entry and for an empty directory, which Valhalla treats as a map without roads. */
-  async hasEntry(countryCode: CountryCode, entryName: string): Promise<boolean> {
+  async hasEntry(
+    countryCode: CountryCode,
+    entryName: string,
+  ): Promise<boolean> {
     const path = this.getPath(countryCode, entryName);
     const stats = await stat(path).catch(() => null);
-    return stats !== null && (stats.isFile() || (await readdir(path)).length > 0);
+    return (
+      stats !== null && (stats.isFile() || (await readdir(path)).length > 0)
+    );
   }
 
-  async assertEntriesExist(countryCode: CountryCode, entryNames: string[]): Promise<void> {
+  async assertEntriesExist(
+    countryCode: CountryCode,
+    entryNames: string[],
+  ): Promise<void> {
     for (const entryName of entryNames) {
       if (await this.hasEntry(countryCode, entryName)) continue;
       throw new Error(
@@ -52,7 +60,10 @@ export class GraphStorage {
    * Deletes this database's entries that `graph` does not reference. It runs before an import,
    * because servers still read the replaced tiles for their pending requests after one.
    */
-  async removeUnusedEntries(countryCode: CountryCode, graph: RoadGraph | null): Promise<void> {
+  async removeUnusedEntries(
+    countryCode: CountryCode,
+    graph: RoadGraph | null,
+  ): Promise<void> {
     const ownerPrefix = await this.getOwnerPrefix();
     for (const name of await this.listUnusedEntries(countryCode, graph)) {
       if (name.startsWith(ownerPrefix))
@@ -61,13 +72,22 @@ export class GraphStorage {
   }
 
   /** Returns the names of the entries, of any database, that `graph` does not reference. */
-  async listUnusedEntries(countryCode: CountryCode, graph: RoadGraph | null): Promise<string[]> {
+  async listUnusedEntries(
+    countryCode: CountryCode,
+    graph: RoadGraph | null,
+  ): Promise<string[]> {
     const usedNames = graph
-      ? [graph.baseTilesId, graph.servedTilesId, ...graph.extracts.map(({ storedName }) => storedName)]
+      ? [
+          graph.baseTilesId,
+          graph.servedTilesId,
+          ...graph.extracts.map(({ storedName }) => storedName),
+        ]
       : [];
     await mkdir(this.getPath(countryCode), { recursive: true });
     const names = await readdir(this.getPath(countryCode));
-    return names.filter((name) => UUID_PREFIX.test(name) && !usedNames.includes(name));
+    return names.filter(
+      (name) => UUID_PREFIX.test(name) && !usedNames.includes(name),
+    );
   }
 
   /**
@@ -80,7 +100,9 @@ export class GraphStorage {
        WHERE datname = current_database()`,
     );
     const { host } = new URL(this.config.DATABASE_URL);
-    const hash = createHash('sha256').update(JSON.stringify([host, rows])).digest('hex');
+    const hash = createHash('sha256')
+      .update(JSON.stringify([host, rows]))
+      .digest('hex');
     return `${hash.slice(0, 8)}-${hash.slice(8, 12)}`;
   }
 }

@@ -1,6 +1,10 @@
 import { Injectable } from '@nestjs/common';
 
-import { type CountryCode, getRegionCountry, type RegionCode } from '@rules/regions';
+import {
+  type CountryCode,
+  getRegionCountry,
+  type RegionCode,
+} from '@rules/regions';
 import { DatabaseService, type Queryable } from '../database/database.service';
 import type { TrafficCount } from './risk/traffic-flows';
 
@@ -40,7 +44,10 @@ export class TrafficCountsRepository {
     counts: DatedTrafficCount[],
   ): Promise<void> {
     await transaction.query('LOCK TABLE traffic_counts IN EXCLUSIVE MODE');
-    await transaction.query('DELETE FROM traffic_counts WHERE region_code = $1', [regionCode]);
+    await transaction.query(
+      'DELETE FROM traffic_counts WHERE region_code = $1',
+      [regionCode],
+    );
     await transaction.query(
       `INSERT INTO traffic_counts (country_code, region_code, road_name, lat, lon, vehicles_per_day, year)
        SELECT $1, $2, * FROM json_to_recordset($3) AS count_point (

@@ -31,13 +31,17 @@ export class ExtractFootprint {
 
   /** Returns true when at most `MAX_OUTSIDE_SHARE` of the nodes in `path` are outside this footprint. */
   async containsExtract(path: string): Promise<boolean> {
-    const { west, south, east, north } = expandBounds(this.getBounds(), BOUNDS_MARGIN_M);
+    const { west, south, east, north } = expandBounds(
+      this.getBounds(),
+      BOUNDS_MARGIN_M,
+    );
     let nodeCount = 0;
     let outsideCount = 0;
     for await (const batch of readOsmFile(path)) {
       for (const node of batch.filter((element) => element.type === 'node')) {
         const { lat, lon } = node;
-        const isInBounds = lat >= south && lat <= north && lon >= west && lon <= east;
+        const isInBounds =
+          lat >= south && lat <= north && lon >= west && lon <= east;
         nodeCount++;
         if (!isInBounds || !this.cellKeys.has(getCellKey(node))) outsideCount++;
       }
@@ -48,5 +52,8 @@ export class ExtractFootprint {
 }
 
 function getCellKey({ lat, lon }: LatLon): number {
-  return Math.floor(lat / CELL_SIZE_DEG) * COLUMN_COUNT + Math.floor(lon / CELL_SIZE_DEG);
+  return (
+    Math.floor(lat / CELL_SIZE_DEG) * COLUMN_COUNT +
+    Math.floor(lon / CELL_SIZE_DEG)
+  );
 }

@@ -49,7 +49,9 @@ function formatReport(report: RoadImportReport): string {
     ...counts.map(([label, count]) => `${label}: ${formatCount(count)}`),
     ...replacedFileNames.map((fileName) => `Replaced: the earlier ${fileName}`),
     ...foreignPaths.map((path) =>
-      formatNote(`${path} is not this database's; delete it if no other database uses it`),
+      formatNote(
+        `${path} is not this database's; delete it if no other database uses it`,
+      ),
     ),
   ];
   return `${countryCode} road graph built from ${fileNames.join(', ')}\n${lines.map((line) => `  ${line}\n`).join('')}`;

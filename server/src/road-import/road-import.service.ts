@@ -10,7 +10,10 @@ import { HotspotsService } from '../hotspots/hotspots.service';
 import { PlacesRepository } from '../places/places.repository';
 import { GraphStorage } from '../road-graph/graph-storage';
 import { RiskGraphService } from '../road-graph/risk-graph.service';
-import type { RoadGraph, StoredExtract } from '../road-graph/road-graph.repository';
+import type {
+  RoadGraph,
+  StoredExtract,
+} from '../road-graph/road-graph.repository';
 import { runValhallaTool } from '../road-graph/valhalla/run-valhalla-tool';
 import { createBuildConfig } from '../road-graph/valhalla/valhalla-config';
 import { type LocatedExtract, locateExtract } from './locate-extract';
@@ -89,9 +92,17 @@ export class RoadImportService {
       this.storage.getPath(countryCode, entryName);
 
     const graph = await this.riskGraph.beginChange(transaction, countryCode);
-    const foreignNames = await this.storage.listUnusedEntries(countryCode, graph);
-    const retained = graph && !options.shouldReplace ? await this.listRetainedExtracts(graph, newExtracts) : [];
-    const added = await Promise.all(newExtracts.map((extract) => this.storeExtract(extract)));
+    const foreignNames = await this.storage.listUnusedEntries(
+      countryCode,
+      graph,
+    );
+    const retained =
+      graph && !options.shouldReplace
+        ? await this.listRetainedExtracts(graph, newExtracts)
+        : [];
+    const added = await Promise.all(
+      newExtracts.map((extract) => this.storeExtract(extract)),
+    );
     const extracts = [...added, ...retained];
 
     const baseTilesId = await this.storage.createEntryId();
@@ -122,7 +133,9 @@ export class RoadImportService {
     return {
       countryCode,
       fileNames: extracts.map(({ fileName }) => fileName),
-      replacedFileNames: (graph?.extracts ?? []).filter((extract) => !retained.includes(extract)).map(({ fileName }) => fileName),
+      replacedFileNames: (graph?.extracts ?? [])
+        .filter((extract) => !retained.includes(extract))
+        .map(({ fileName }) => fileName),
       foreignPaths: foreignNames.map(getPath),
       ...counts,
     };
@@ -135,9 +148,14 @@ export class RoadImportService {
     footprint,
   }: LocatedExtract): Promise<StoredExtract> {
     const storedName =
-      (await this.storage.createEntryId()) + (path.endsWith('.pbf') ? '.osm.pbf' : '.osm');
+      (await this.storage.createEntryId()) +
+      (path.endsWith('.pbf') ? '.osm.pbf' : '.osm');
     await copyFile(path, this.storage.getPath(countryCode, storedName));
-    return { fileName: basename(path), storedName, bounds: footprint.getBounds() };
+    return {
+      fileName: basename(path),
+      storedName,
+      bounds: footprint.getBounds(),
+    };
   }
 
   /** Omits each extract that a new file of the same name contains. Every openstreetmap.org download is named `map.osm`. */
@@ -145,7 +163,10 @@ export class RoadImportService {
     { countryCode, extracts }: RoadGraph,
     newExtracts: LocatedExtract[],
   ): Promise<StoredExtract[]> {
-    await this.storage.assertEntriesExist(countryCode, extracts.map(({ storedName }) => storedName));
+    await this.storage.assertEntriesExist(
+      countryCode,
+      extracts.map(({ storedName }) => storedName),
+    );
     const retained = new Set(extracts);
     for (const extract of extracts) {
       const storedPath = this.storage.getPath(countryCode, extract.storedName);

@@ -13,7 +13,8 @@ import { RoadImportService } from './road-import.service';
 import { setUpMapServer } from './testing/map-server';
 import { CALIFORNIA_ORIGIN, type Offset, OsmMap } from './testing/osm-map';
 
-const { server, directory, routingDirectory, importMap, findRoutes } = setUpMapServer();
+const { server, directory, routingDirectory, importMap, findRoutes } =
+  setUpMapServer();
 const countryDirectory = join(routingDirectory, 'US');
 
 /** Creates an eastbound road with a node every 50 m. */
@@ -21,13 +22,17 @@ function createRoadMap(startM: number, endM: number, firstId = 1): OsmMap {
   const map = new OsmMap(CALIFORNIA_ORIGIN, firstId);
   map.addRoad(
     `Road ${firstId}`,
-    Array.from({ length: (endM - startM) / 50 + 1 }, (_, index): Offset => [startM + 50 * index, 0]),
+    Array.from({ length: (endM - startM) / 50 + 1 }, (_, index): Offset => [
+      startM + 50 * index,
+      0,
+    ]),
   );
   return map;
 }
 
 async function countRoutes(map: OsmMap): Promise<number> {
-  return (await findRoutes(map.getPoint([0, 0]), map.getPoint([300, 0]))).length;
+  return (await findRoutes(map.getPoint([0, 0]), map.getPoint([300, 0])))
+    .length;
 }
 
 describe('an extract with the file name of an earlier one', () => {
@@ -38,7 +43,9 @@ describe('an extract with the file name of an earlier one', () => {
   ])('is added when it %s', async (_, startM, endM) => {
     await importMap(createRoadMap(0, 300));
 
-    const [report] = await importMap(createRoadMap(startM, endM, 100), { shouldReplace: false });
+    const [report] = await importMap(createRoadMap(startM, endM, 100), {
+      shouldReplace: false,
+    });
 
     expect(report).toMatchObject({ roadCount: 2, replacedFileNames: [] });
   });
@@ -46,7 +53,14 @@ describe('an extract with the file name of an earlier one', () => {
   it('is added when only its ferry route surrounds the earlier one', async () => {
     await importMap(createRoadMap(0, 300));
     const map = createRoadMap(5000, 5300, 100);
-    map.addWay([[5000, 0], [0, 5000], [-5000, -5000]], { route: 'ferry' });
+    map.addWay(
+      [
+        [5000, 0],
+        [0, 5000],
+        [-5000, -5000],
+      ],
+      { route: 'ferry' },
+    );
 
     const [report] = await importMap(map, { shouldReplace: false });
 
@@ -56,25 +70,35 @@ describe('an extract with the file name of an earlier one', () => {
   it('replaces the earlier one when it contains its area', async () => {
     await importMap(createRoadMap(0, 300));
 
-    const [report] = await importMap(createRoadMap(0, 600, 100), { shouldReplace: false });
+    const [report] = await importMap(createRoadMap(0, 600, 100), {
+      shouldReplace: false,
+    });
 
-    expect(report).toMatchObject({ roadCount: 1, replacedFileNames: ['map.osm'] });
+    expect(report).toMatchObject({
+      roadCount: 1,
+      replacedFileNames: ['map.osm'],
+    });
   });
 });
 
 describe('a second database with the same ROUTING_DATA_DIR', () => {
   async function startSecondServer(): Promise<TestServer> {
-    const secondServer = await startTestServer({ ROUTING_DATA_DIR: routingDirectory }, [RoadImportModule]);
+    const secondServer = await startTestServer(
+      { ROUTING_DATA_DIR: routingDirectory },
+      [RoadImportModule],
+    );
     onTestFinished(() => secondServer.stop());
     return secondServer;
   }
 
   async function importTwice({ app }: TestServer): Promise<void> {
     for (let run = 0; run < 2; run++) {
-      await app.get(RoadImportService).importRoads([join(directory, 'map.osm')], {
-        shouldReplace: true,
-        reportProgress: () => {},
-      });
+      await app
+        .get(RoadImportService)
+        .importRoads([join(directory, 'map.osm')], {
+          shouldReplace: true,
+          reportProgress: () => {},
+        });
     }
   }
 
@@ -84,7 +108,9 @@ describe('a second database with the same ROUTING_DATA_DIR', () => {
 
     await importTwice(await startSecondServer());
 
-    expect(await readdir(countryDirectory)).toEqual(expect.arrayContaining(expectedNames));
+    expect(await readdir(countryDirectory)).toEqual(
+      expect.arrayContaining(expectedNames),
+    );
   });
 
   it('does not delete the entries that it references as a copy of the first', async () => {
@@ -92,7 +118,10 @@ describe('a second database with the same ROUTING_DATA_DIR', () => {
     await importMap(map);
     const secondServer = await startSecondServer();
     const graphs = server.app.get(RoadGraphRepository);
-    await graphs.saveGraph(secondServer.database, (await graphs.findGraph('US'))!);
+    await graphs.saveGraph(
+      secondServer.database,
+      (await graphs.findGraph('US'))!,
+    );
 
     await importTwice(secondServer);
 
@@ -105,8 +134,15 @@ describe('entries without an owner prefix, as release 1.0 named them', () => {
     const graphs = server.app.get(RoadGraphRepository);
     const graph = (await graphs.findGraph('US'))!;
     const tilesId = randomUUID();
-    await rename(join(countryDirectory, graph.baseTilesId), join(countryDirectory, tilesId));
-    await graphs.saveGraph(server.database, { ...graph, baseTilesId: tilesId, servedTilesId: tilesId });
+    await rename(
+      join(countryDirectory, graph.baseTilesId),
+      join(countryDirectory, tilesId),
+    );
+    await graphs.saveGraph(server.database, {
+      ...graph,
+      baseTilesId: tilesId,
+      servedTilesId: tilesId,
+    });
     return join(countryDirectory, tilesId);
   }
 
@@ -139,7 +175,9 @@ describe('GET /health', () => {
 
   it('returns 503 when the served tile directory is empty', async () => {
     await importMap(createRoadMap(0, 300));
-    const { servedTilesId } = (await server.app.get(RoadGraphRepository).findGraph('US'))!;
+    const { servedTilesId } = (await server.app
+      .get(RoadGraphRepository)
+      .findGraph('US'))!;
     await rm(routingDirectory, { recursive: true });
     await mkdir(join(countryDirectory, servedTilesId), { recursive: true });
 
@@ -164,17 +202,17 @@ describe('a deleted ROUTING_DATA_DIR', () => {
   it('makes import-roads require --replace', async () => {
     await importAndDelete();
 
-    await expect(importMap(createRoadMap(500, 800), { shouldReplace: false })).rejects.toThrow(
-      /is missing.*import-roads --replace/,
-    );
+    await expect(
+      importMap(createRoadMap(500, 800), { shouldReplace: false }),
+    ).rejects.toThrow(/is missing.*import-roads --replace/);
   });
 
   it('makes a crash import fail with the missing path', async () => {
     await importAndDelete();
 
-    await expect(server.app.get(DatasetWriterService).replaceDataset(createDataset())).rejects.toThrow(
-      /routing\/US\/.* is missing/,
-    );
+    await expect(
+      server.app.get(DatasetWriterService).replaceDataset(createDataset()),
+    ).rejects.toThrow(/routing\/US\/.* is missing/);
   });
 
   it('is rebuilt by import-roads --replace', async () => {

@@ -53,7 +53,9 @@ export class ImportTrafficCommand extends RegionImportCommand<ImportTrafficFlags
     onProgress('Matching count points to roads');
     const matchedCount = await this.traffic.countMatches(regionCode, counts);
     if (matchedCount === 0)
-      notes.push('the counts take effect once import-roads has been run for their area');
+      notes.push(
+        'the counts take effect once import-roads has been run for their area',
+      );
     const currentCounts = await this.traffic.listCounts(regionCode);
     return {
       reportLines: [

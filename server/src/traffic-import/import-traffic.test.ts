@@ -18,14 +18,29 @@ map.addRoad('Oak Street', [
 
 function createRow(northM: number, vehiclesPerDay: number): CsvRow {
   const { lat, lon } = map.getPoint([500, northM]);
-  return createAadfRow({ road_name: 'Oak Street', latitude: lat, longitude: lon, all_motor_vehicles: vehiclesPerDay });
+  return createAadfRow({
+    road_name: 'Oak Street',
+    latitude: lat,
+    longitude: lon,
+    all_motor_vehicles: vehiclesPerDay,
+  });
 }
 
-function importRows(rows: CsvRow[], flags: string[] = [], routingDataDirectory = routingDirectory): ReturnType<typeof runCli> {
-  return runCli({ DATABASE_URL: server.databaseUrl, ROUTING_DATA_DIR: routingDataDirectory }, [
-    ...['import-traffic', '--region', 'US-CA', ...flags],
-    writeInputFile(formatCsv(rows), 'counts.csv'),
-  ]);
+function importRows(
+  rows: CsvRow[],
+  flags: string[] = [],
+  routingDataDirectory = routingDirectory,
+): ReturnType<typeof runCli> {
+  return runCli(
+    {
+      DATABASE_URL: server.databaseUrl,
+      ROUTING_DATA_DIR: routingDataDirectory,
+    },
+    [
+      ...['import-traffic', '--region', 'US-CA', ...flags],
+      writeInputFile(formatCsv(rows), 'counts.csv'),
+    ],
+  );
 }
 
 async function listStoredFlows(): Promise<number[]> {
@@ -36,7 +51,8 @@ async function listStoredFlows(): Promise<number[]> {
 }
 
 async function getServedTilesId(): Promise<string | undefined> {
-  return (await server.app.get(RoadGraphRepository).findGraph('US'))?.servedTilesId;
+  return (await server.app.get(RoadGraphRepository).findGraph('US'))
+    ?.servedTilesId;
 }
 
 let earlierTilesId: string | undefined;
@@ -46,12 +62,18 @@ beforeAll(async () => {
   await importMap(map);
   await server.app.get(DatasetWriterService).replaceDataset(createDataset());
   earlierTilesId = await getServedTilesId();
-  ({ stdout: report } = await importRows([createRow(0, 1000), createRow(2000, 2000), createRow(4000, 3000)]));
+  ({ stdout: report } = await importRows([
+    createRow(0, 1000),
+    createRow(2000, 2000),
+    createRow(4000, 3000),
+  ]));
 });
 
 describe('import-traffic', () => {
   it('reports the number, years and median of the counts', () => {
-    expect(report).toContain('This import: 3 count points of 2023-2023, with a median of 2,000 vehicles a day');
+    expect(report).toContain(
+      'This import: 3 count points of 2023-2023, with a median of 2,000 vehicles a day',
+    );
   });
 
   it('reports the number of count points on an imported road', () => {
@@ -69,7 +91,11 @@ describe('import-traffic', () => {
   });
 
   it('rolls back the counts when the speeds cannot be rebuilt', async () => {
-    const importing = importRows([createRow(0, 5), createRow(50, 6)], [], `${routingDirectory}-other`);
+    const importing = importRows(
+      [createRow(0, 5), createRow(50, 6)],
+      [],
+      `${routingDirectory}-other`,
+    );
 
     await expect(importing).rejects.toThrow('is missing');
     expect(await listStoredFlows()).toEqual([1000, 2000, 3000]);

@@ -1,7 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { formatCsv } from '../crash-import/testing/crash-builders';
-import { writeInputFile, writeJsonFile } from '../crash-import/testing/input-files';
-import { type CountFileOptions, type CountReading, readCounts } from './read-counts';
+import {
+  writeInputFile,
+  writeJsonFile,
+} from '../crash-import/testing/input-files';
+import {
+  type CountFileOptions,
+  type CountReading,
+  readCounts,
+} from './read-counts';
 import { createAadfRow } from './testing/count-builders';
 import { loadTrafficFormat, TRAFFIC_FORMATS } from './traffic-format';
 
@@ -26,21 +33,37 @@ describe('DfT files', () => {
     const { counts, rows } = await readRows(YEARLY_ROWS);
 
     expect(counts).toEqual([
-      { roadName: 'A38', lat: 51.45123, lon: -2.58123, year: 2023, vehiclesPerDay: 20_230 },
+      {
+        roadName: 'A38',
+        lat: 51.45123,
+        lon: -2.58123,
+        year: 2023,
+        vehiclesPerDay: 20_230,
+      },
     ]);
     expect(rows.skippedCounts).toEqual({ earlierYear: 2 });
   });
 
   it('returns the latest year within --years', async () => {
-    const { counts } = await readRows(YEARLY_ROWS, { years: { firstYear: 2015, lastYear: 2019 } });
+    const { counts } = await readRows(YEARLY_ROWS, {
+      years: { firstYear: 2015, lastYear: 2019 },
+    });
 
     expect(counts).toMatchObject([{ year: 2019 }]);
   });
 
   it('sums the directions of the by-direction file', async () => {
     const { counts } = await readRows([
-      createAadfRow({ count_point_id: 7, direction_of_travel: 'N', all_motor_vehicles: 4000 }),
-      createAadfRow({ count_point_id: 7, direction_of_travel: 'S', all_motor_vehicles: 4500 }),
+      createAadfRow({
+        count_point_id: 7,
+        direction_of_travel: 'N',
+        all_motor_vehicles: 4000,
+      }),
+      createAadfRow({
+        count_point_id: 7,
+        direction_of_travel: 'S',
+        all_motor_vehicles: 4500,
+      }),
     ]);
 
     expect(counts).toMatchObject([{ vehiclesPerDay: 8500 }]);
@@ -49,12 +72,19 @@ describe('DfT files', () => {
   it('counts an identical row once', async () => {
     const row = createAadfRow({ all_motor_vehicles: 4000 });
 
-    expect((await readRows([row, row])).counts).toMatchObject([{ vehiclesPerDay: 4000 }]);
+    expect((await readRows([row, row])).counts).toMatchObject([
+      { vehiclesPerDay: 4000 },
+    ]);
   });
 
   it('rejects the file of raw hourly counts', async () => {
     const rows = [7, 8].map((hour) =>
-      createAadfRow({ count_point_id: 7, direction_of_travel: 'N', hour, all_motor_vehicles: 100 * hour }),
+      createAadfRow({
+        count_point_id: 7,
+        direction_of_travel: 'N',
+        hour,
+        all_motor_vehicles: 100 * hour,
+      }),
     );
 
     await expect(readRows(rows)).rejects.toThrow(
@@ -63,7 +93,9 @@ describe('DfT files', () => {
   });
 
   it('returns a null roadName for the class letter of an unnumbered road', async () => {
-    expect((await readRows([createAadfRow({ road_name: 'U' })])).counts).toMatchObject([{ roadName: null }]);
+    expect(
+      (await readRows([createAadfRow({ road_name: 'U' })])).counts,
+    ).toMatchObject([{ roadName: null }]);
   });
 
   it.each([
@@ -79,9 +111,13 @@ describe('DfT files', () => {
   });
 
   it('fails rounded-coordinates for 20 positions with two decimals', async () => {
-    const rows = Array.from({ length: 20 }, () => createAadfRow({ latitude: 51.45 }));
+    const rows = Array.from({ length: 20 }, () =>
+      createAadfRow({ latitude: 51.45 }),
+    );
 
-    expect((await readRows(rows)).failedChecks).toMatchObject([{ name: 'rounded-coordinates' }]);
+    expect((await readRows(rows)).failedChecks).toMatchObject([
+      { name: 'rounded-coordinates' },
+    ]);
   });
 });
 
@@ -93,7 +129,9 @@ describe('vehiclesPerDay', () => {
     ['12,345.5', 12_345.5],
     ['12345,5', 12_345.5],
   ])('parses %s as %d', async (text, expectedFlow) => {
-    const { counts } = await readRows([createAadfRow({ all_motor_vehicles: text })]);
+    const { counts } = await readRows([
+      createAadfRow({ all_motor_vehicles: text }),
+    ]);
 
     expect(counts[0].vehiclesPerDay).toBe(expectedFlow);
   });
@@ -103,7 +141,9 @@ describe('vehiclesPerDay', () => {
     ['-5', 'is not a number of vehicles per day'],
     ['4500000', 'is not a number of vehicles per day'],
   ])('rejects %s', async (text, expectedCause) => {
-    await expect(readRows([createAadfRow({ all_motor_vehicles: text })])).rejects.toThrow(
+    await expect(
+      readRows([createAadfRow({ all_motor_vehicles: text })]),
+    ).rejects.toThrow(
       `row 2: column "all_motor_vehicles": "${text}" ${expectedCause}`,
     );
   });
@@ -130,14 +170,18 @@ describe('column mappings', () => {
   it('rejects --years without a year column', async () => {
     const format = await loadTrafficFormat(writeJsonFile({ columns }));
 
-    await expect(readRows(ROWS, { format, years: { firstYear: 2020, lastYear: 2024 } })).rejects.toThrow(
-      '--years requires columns.year',
-    );
+    await expect(
+      readRows(ROWS, { format, years: { firstYear: 2020, lastYear: 2024 } }),
+    ).rejects.toThrow('--years requires columns.year');
   });
 
   it('rejects a mapping without vehiclesPerDay', async () => {
-    const path = writeJsonFile({ columns: { ...columns, vehiclesPerDay: undefined } });
+    const path = writeJsonFile({
+      columns: { ...columns, vehiclesPerDay: undefined },
+    });
 
-    await expect(loadTrafficFormat(path)).rejects.toThrow('columns.vehiclesPerDay');
+    await expect(loadTrafficFormat(path)).rejects.toThrow(
+      'columns.vehiclesPerDay',
+    );
   });
 });

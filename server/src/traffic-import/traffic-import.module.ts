@@ -6,10 +6,6 @@ import { TrafficImportService } from './traffic-import.service';
 
 @Module({
   imports: [HotspotsModule, RoadGraphModule],
-  providers: [
-    ImportTrafficCommand,
-    
-    TrafficImportService,
-  ],
+  providers: [ImportTrafficCommand, TrafficImportService],
 })
 export class TrafficImportModule {}

@@ -4,7 +4,10 @@ import { DatabaseService } from '../database/database.service';
 import type { ProgressListener } from '../file-import/progress';
 import { HotspotsService } from '../hotspots/hotspots.service';
 import { RiskGraphService } from '../road-graph/risk-graph.service';
-import { type DatedTrafficCount, TrafficCountsRepository } from '../road-graph/traffic-counts.repository';
+import {
+  type DatedTrafficCount,
+  TrafficCountsRepository,
+} from '../road-graph/traffic-counts.repository';
 import { TrafficFlowService } from '../road-graph/traffic-flow.service';
 
 @Injectable()
@@ -22,8 +25,12 @@ export class TrafficImportService {
   }
 
   /** Returns the number of `counts` that are on an imported road. */
-  async countMatches(regionCode: RegionCode, counts: DatedTrafficCount[]): Promise<number> {
-    return (await this.flows.matchCounts(getRegionCountry(regionCode), counts)).length;
+  async countMatches(
+    regionCode: RegionCode,
+    counts: DatedTrafficCount[],
+  ): Promise<number> {
+    return (await this.flows.matchCounts(getRegionCountry(regionCode), counts))
+      .length;
   }
 
   /** Replaces the counts of `regionCode` and rebuilds the risk tiles in one transaction. */

@@ -3,7 +3,11 @@ import type { Hotspot } from '@scoring';
 import type { HotspotPageDto } from '../../hotspots/dto/hotspot-page.dto';
 import { runCli } from '../../testing/cli-process';
 import { setUpTestServer } from '../../testing/test-server';
-import { createGridPoints, type CsvRow, formatCsv } from '../testing/crash-builders';
+import {
+  createGridPoints,
+  type CsvRow,
+  formatCsv,
+} from '../testing/crash-builders';
 import { TEST_DIRECTORY, writeInputFile } from '../testing/input-files';
 
 const server = setUpTestServer();
@@ -11,7 +15,10 @@ const JUNCTIONS = createGridPoints(1500, 300).slice(1);
 
 let rowCount = 0;
 
-function createNycRow({ lat, lon }: (typeof JUNCTIONS)[number], cyclistCount = 0): CsvRow {
+function createNycRow(
+  { lat, lon }: (typeof JUNCTIONS)[number],
+  cyclistCount = 0,
+): CsvRow {
   return {
     COLLISION_ID: ++rowCount,
     'CRASH DATE': '03/14/2024',
@@ -28,13 +35,19 @@ const ROWS = [
   ...JUNCTIONS.map((junction) => createNycRow(junction)),
   ...Array.from({ length: 5 }, () => createNycRow(JUNCTIONS[0], 1)),
 ];
-const ROUNDED_ROWS = ROWS.map((row) => ({ ...row, LONGITUDE: Number(row.LONGITUDE).toFixed(2) }));
+const ROUNDED_ROWS = ROWS.map((row) => ({
+  ...row,
+  LONGITUDE: Number(row.LONGITUDE).toFixed(2),
+}));
 
-function runCommand(commandLine: string, ...paths: string[]): ReturnType<typeof runCli> {
-  return runCli({ DATABASE_URL: server.databaseUrl, ROUTING_DATA_DIR: TEST_DIRECTORY }, [
-    ...`${commandLine} --region US-CA`.split(/ +/),
-    ...paths,
-  ]);
+function runCommand(
+  commandLine: string,
+  ...paths: string[]
+): ReturnType<typeof runCli> {
+  return runCli(
+    { DATABASE_URL: server.databaseUrl, ROUTING_DATA_DIR: TEST_DIRECTORY },
+    [...`${commandLine} --region US-CA`.split(/ +/), ...paths],
+  );
 }
 
 function importRows(rows: CsvRow[], flags = ''): ReturnType<typeof runCli> {
@@ -46,7 +59,10 @@ function importRows(rows: CsvRow[], flags = ''): ReturnType<typeof runCli> {
 
 async function downloadHotspots(): Promise<Hotspot[]> {
   const { api } = await server.createUser();
-  const response = await api.get('/hotspots').query({ region: 'US-CA' }).expect(200);
+  const response = await api
+    .get('/hotspots')
+    .query({ region: 'US-CA' })
+    .expect(200);
   return (response.body as HotspotPageDto).hotspots;
 }
 
@@ -56,7 +72,10 @@ it('GET /hotspots returns patterns only for the hotspot that has one', async () 
   const hotspots = await downloadHotspots();
 
   expect(hotspots.filter((hotspot) => 'patterns' in hotspot)).toMatchObject([
-    { slight: 6, patterns: [{ kind: 'cyclist', crashCount: 5, shareRatio: 6.7 }] },
+    {
+      slight: 6,
+      patterns: [{ kind: 'cyclist', crashCount: 5, shareRatio: 6.7 }],
+    },
   ]);
 });
 
@@ -92,7 +111,10 @@ describe('import-crashes over a dataset in service', () => {
   });
 
   it('notes each allowed check in the report', async () => {
-    const { stdout } = await importRows(ROUNDED_ROWS, '--allow shrink --allow rounded-coordinates --dry-run');
+    const { stdout } = await importRows(
+      ROUNDED_ROWS,
+      '--allow shrink --allow rounded-coordinates --dry-run',
+    );
 
     expect(stdout).toContain('Note: --allow rounded-coordinates: ');
   });

@@ -4,11 +4,21 @@ import { TEST_ORIGIN } from '@scoring/testing/builders';
 import type { Crash, PatternFlags } from '../crash';
 import { createPatternFinder } from './find-patterns';
 
-function createFlaggedCrashes(crashCount: number, patternFlags?: PatternFlags): Crash[] {
-  return Array.from({ length: crashCount }, () => ({ ...TEST_ORIGIN, severity: 'slight', patternFlags }));
+function createFlaggedCrashes(
+  crashCount: number,
+  patternFlags?: PatternFlags,
+): Crash[] {
+  return Array.from({ length: crashCount }, () => ({
+    ...TEST_ORIGIN,
+    severity: 'slight',
+    patternFlags,
+  }));
 }
 
-function createCyclistCrashes(cyclistCount: number, totalCount: number): Crash[] {
+function createCyclistCrashes(
+  cyclistCount: number,
+  totalCount: number,
+): Crash[] {
   return [
     ...createFlaggedCrashes(cyclistCount, { cyclist: true }),
     ...createFlaggedCrashes(totalCount - cyclistCount, { cyclist: false }),
@@ -17,11 +27,15 @@ function createCyclistCrashes(cyclistCount: number, totalCount: number): Crash[]
 
 /** Evaluates `crashes` against a dataset in which `datasetPercent` of the crashes involve a cyclist. */
 function findPatterns(crashes: Crash[], datasetPercent = 20): HotspotPattern[] {
-  return createPatternFinder(createCyclistCrashes(datasetPercent, 100))(crashes);
+  return createPatternFinder(createCyclistCrashes(datasetPercent, 100))(
+    crashes,
+  );
 }
 
 it('returns the count and share ratio for 5 of 10 crashes against 20% (p = 0.033)', () => {
-  expect(findPatterns(createCyclistCrashes(5, 10))).toEqual([{ kind: 'cyclist', crashCount: 5, shareRatio: 2.5 }]);
+  expect(findPatterns(createCyclistCrashes(5, 10))).toEqual([
+    { kind: 'cyclist', crashCount: 5, shareRatio: 2.5 },
+  ]);
 });
 
 it('returns no pattern for 5 of 11 crashes against 20% (p = 0.0504)', () => {
@@ -38,9 +52,14 @@ it('returns no pattern for a significant share ratio of 1.4', () => {
 
 it('excludes the crashes whose kind is not recorded from both shares', () => {
   const unrecorded = createFlaggedCrashes(900);
-  const findInDataset = createPatternFinder([...createCyclistCrashes(20, 100), ...unrecorded]);
+  const findInDataset = createPatternFinder([
+    ...createCyclistCrashes(20, 100),
+    ...unrecorded,
+  ]);
 
-  expect(findInDataset([...createCyclistCrashes(5, 10), ...unrecorded])).toMatchObject([{ shareRatio: 2.5 }]);
+  expect(
+    findInDataset([...createCyclistCrashes(5, 10), ...unrecorded]),
+  ).toMatchObject([{ shareRatio: 2.5 }]);
 });
 
 it('orders patterns by descending crashCount', () => {
@@ -48,7 +67,10 @@ it('orders patterns by descending crashCount', () => {
     ...createFlaggedCrashes(5, { pedestrian: true, rearEnd: false }),
     ...createFlaggedCrashes(8, { pedestrian: false, rearEnd: true }),
   ];
-  const others = createFlaggedCrashes(200, { pedestrian: false, rearEnd: false });
+  const others = createFlaggedCrashes(200, {
+    pedestrian: false,
+    rearEnd: false,
+  });
 
   const patterns = createPatternFinder([...crashes, ...others])(crashes);
 

@@ -8,7 +8,8 @@ import { writeInputFile, writeJsonFile } from '../testing/input-files';
 import { describePatternRecords } from './describe-pattern-records';
 
 const CASUALTY_HEADER = 'collision_index,casualty_type\n';
-const VEHICLE_HEADER = 'collision_index,vehicle_type,vehicle_manoeuvre,first_point_of_impact\n';
+const VEHICLE_HEADER =
+  'collision_index,vehicle_type,vehicle_manoeuvre,first_point_of_impact\n';
 
 function listKinds({ crashes }: CrashReading): string[] {
   const flags = crashes[0].patternFlags ?? {};
@@ -16,8 +17,20 @@ function listKinds({ crashes }: CrashReading): string[] {
 }
 
 /** Reads one collision with id `a`. */
-function readStats19({ casualties, vehicles }: { casualties?: string; vehicles?: string }): Promise<CrashReading> {
-  const row = { collision_index: 'a', longitude: -0.2, latitude: 51.5, collision_severity: 3, date: '25/01/2024' };
+function readStats19({
+  casualties,
+  vehicles,
+}: {
+  casualties?: string;
+  vehicles?: string;
+}): Promise<CrashReading> {
+  const row = {
+    collision_index: 'a',
+    longitude: -0.2,
+    latitude: 51.5,
+    collision_severity: 3,
+    date: '25/01/2024',
+  };
   return readCsv([row], {
     format: CRASH_FORMATS.stats19,
     regionCode: 'GB',
@@ -30,28 +43,39 @@ function readStats19({ casualties, vehicles }: { casualties?: string; vehicles?:
 
 describe('DataSF', () => {
   it.each([
-    [{ dph_col_grp_description: 'Vehicle-Bicycle-Pedestrian' }, ['pedestrian', 'cyclist']],
+    [
+      { dph_col_grp_description: 'Vehicle-Bicycle-Pedestrian' },
+      ['pedestrian', 'cyclist'],
+    ],
     [{ party2_move_pre_acc: 'Making Left Turn' }, ['turnAcrossTraffic']],
     [{ party1_move_pre_acc: 'Making Right Turn' }, []],
     [{ type_of_collision: 'REAR END' }, ['rearEnd']],
   ])('flags a row with %j as %j', async (cells, expectedKinds) => {
-    expect(listKinds(await readCsv([createDataSfRow(cells)]))).toEqual(expectedKinds);
+    expect(listKinds(await readCsv([createDataSfRow(cells)]))).toEqual(
+      expectedKinds,
+    );
   });
 
   it('records no kind for a file without the pattern columns', async () => {
-    expect((await readCsv([createDataSfRow()])).crashes[0].patternFlags).toEqual({});
+    expect(
+      (await readCsv([createDataSfRow()])).crashes[0].patternFlags,
+    ).toEqual({});
   });
 
   it('rejects --vehicles', async () => {
-    await expect(readCsv([createDataSfRow()], { detailFiles: { vehicles: ['v.csv'] } })).rejects.toThrow(
-      'DataSF has no vehicles file; remove --vehicles',
-    );
+    await expect(
+      readCsv([createDataSfRow()], { detailFiles: { vehicles: ['v.csv'] } }),
+    ).rejects.toThrow('DataSF has no vehicles file; remove --vehicles');
   });
 });
 
 describe('STATS19', () => {
   it('flags a crash when any of its casualties is a pedestrian', async () => {
-    expect(listKinds(await readStats19({ casualties: `${CASUALTY_HEADER}a,0\na,9\nb,1` }))).toEqual(['pedestrian']);
+    expect(
+      listKinds(
+        await readStats19({ casualties: `${CASUALTY_HEADER}a,0\na,9\nb,1` }),
+      ),
+    ).toEqual(['pedestrian']);
   });
 
   it.each([
@@ -61,17 +85,21 @@ describe('STATS19', () => {
     ['a slowing car hit from behind', 'a,9,4,2', ['rearEnd']],
     ['a reversing car and a slowing one', 'a,9,1,2\na,9,4,1', []],
   ])('reads a vehicle file with %s', async (_, lines, expectedKinds) => {
-    expect(listKinds(await readStats19({ vehicles: VEHICLE_HEADER + lines }))).toEqual(expectedKinds);
+    expect(
+      listKinds(await readStats19({ vehicles: VEHICLE_HEADER + lines })),
+    ).toEqual(expectedKinds);
   });
 
   it('rejects a vehicle file passed as --casualties', async () => {
-    await expect(readStats19({ casualties: `${VEHICLE_HEADER}a,9,9,1` })).rejects.toThrow(
-      'the header lacks these columns: casualty_type',
-    );
+    await expect(
+      readStats19({ casualties: `${VEHICLE_HEADER}a,9,9,1` }),
+    ).rejects.toThrow('the header lacks these columns: casualty_type');
   });
 
   it("reports a kind as unrecorded for another year's vehicle file", async () => {
-    const { crashes } = await readStats19({ vehicles: `${VEHICLE_HEADER}z,9,9,1` });
+    const { crashes } = await readStats19({
+      vehicles: `${VEHICLE_HEADER}z,9,9,1`,
+    });
 
     expect(describePatternRecords(crashes, CRASH_FORMATS.stats19)).toContain(
       'the rearEnd pattern is recorded for 0 of 1 crashes; it comes from --vehicles',
@@ -83,11 +111,18 @@ it('reads counts and codes through the patterns of a mapping', async () => {
   const format = await loadCrashFormat(
     writeJsonFile({
       ...CRASH_FORMATS.datasf,
-      patterns: { pedestrian: { Peds: '>0' }, cyclist: { Bikes: '>0' }, rearEnd: { Manner: [1, 2] } },
+      patterns: {
+        pedestrian: { Peds: '>0' },
+        cyclist: { Bikes: '>0' },
+        rearEnd: { Manner: [1, 2] },
+      },
     }),
   );
 
-  const reading = await readCsv([createDataSfRow({ Peds: 2, Bikes: 0, Manner: '02' })], { format });
+  const reading = await readCsv(
+    [createDataSfRow({ Peds: 2, Bikes: 0, Manner: '02' })],
+    { format },
+  );
 
   expect(listKinds(reading)).toEqual(['pedestrian', 'rearEnd']);
 });

@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import type { FailedCheck } from '../../file-import/import-check';
 import { createSeededRandom } from '../seeded-random';
-import { createDataSfRow, type CsvRow, formatCsv, readCsv } from '../testing/crash-builders';
+import {
+  createDataSfRow,
+  type CsvRow,
+  formatCsv,
+  readCsv,
+} from '../testing/crash-builders';
 import { writeInputFile } from '../testing/input-files';
 
 const ALL_YEARS = [2020, 2021, 2022, 2023, 2024];
@@ -17,7 +22,13 @@ interface CityOptions {
 
 /** Creates crashes on random dates, within 0.05° north and east of `lat`, -121.49. */
 function createCityRows(options: CityOptions = {}): CsvRow[] {
-  const { lat = 38.51, years = ALL_YEARS, monthCount = 12, rowsPerYear = 100, decimals = [6, 6] } = options;
+  const {
+    lat = 38.51,
+    years = ALL_YEARS,
+    monthCount = 12,
+    rowsPerYear = 100,
+    decimals = [6, 6],
+  } = options;
   return years.flatMap((year) =>
     Array.from({ length: rowsPerYear }, () =>
       createDataSfRow({
@@ -29,8 +40,12 @@ function createCityRows(options: CityOptions = {}): CsvRow[] {
   );
 }
 
-async function listFailedChecks(rowsByFileName: Record<string, CsvRow[]>): Promise<FailedCheck[]> {
-  const files = Object.entries(rowsByFileName).map(([fileName, rows]) => writeInputFile(formatCsv(rows), fileName));
+async function listFailedChecks(
+  rowsByFileName: Record<string, CsvRow[]>,
+): Promise<FailedCheck[]> {
+  const files = Object.entries(rowsByFileName).map(([fileName, rows]) =>
+    writeInputFile(formatCsv(rows), fileName),
+  );
   return (await readCsv('', { files })).failedChecks;
 }
 
@@ -44,15 +59,22 @@ describe('uneven-years', () => {
     expect(failedChecks).toEqual([
       {
         name: 'uneven-years',
-        cause: expect.stringMatching(/^[^,]*north\.csv: the 100 crashes .* only 1 of the import's 5 years \(2024\)/),
+        cause: expect.stringMatching(
+          /^[^,]*north\.csv: the 100 crashes .* only 1 of the import's 5 years \(2024\)/,
+        ),
       },
     ]);
   });
 
   it('fails when a city lacks one year in a concatenated file', async () => {
-    const rows = [...createCityRows(), ...createCityRows({ lat: 39.51, years: ALL_YEARS.slice(1) })];
+    const rows = [
+      ...createCityRows(),
+      ...createCityRows({ lat: 39.51, years: ALL_YEARS.slice(1) }),
+    ];
 
-    expect(await listFailedChecks({ 'all.csv': rows })).toMatchObject([{ name: 'uneven-years' }]);
+    expect(await listFailedChecks({ 'all.csv': rows })).toMatchObject([
+      { name: 'uneven-years' },
+    ]);
   });
 
   it('fails when a city has three months of the only year', async () => {
@@ -61,17 +83,24 @@ describe('uneven-years', () => {
       'north.csv': createCityRows({ lat: 39.51, years: [2024], monthCount: 3 }),
     });
 
-    expect(failedChecks[0].cause).toContain("3 of the import's 12 months (2024-01 to 2024-03)");
+    expect(failedChecks[0].cause).toContain(
+      "3 of the import's 12 months (2024-01 to 2024-03)",
+    );
   });
 
   it('passes for one file per year', async () => {
-    const files = ALL_YEARS.map((year) => [`${year}.csv`, createCityRows({ years: [year] })] as const);
+    const files = ALL_YEARS.map(
+      (year) => [`${year}.csv`, createCityRows({ years: [year] })] as const,
+    );
 
     expect(await listFailedChecks(Object.fromEntries(files))).toEqual([]);
   });
 
   it('passes for a village with four crashes in one year', async () => {
-    const rows = [...createCityRows(), ...createCityRows({ lat: 39.51, years: [2024], rowsPerYear: 4 })];
+    const rows = [
+      ...createCityRows(),
+      ...createCityRows({ lat: 39.51, years: [2024], rowsPerYear: 4 }),
+    ];
 
     expect(await listFailedChecks({ 'all.csv': rows })).toEqual([]);
   });
@@ -89,7 +118,12 @@ describe('rounded-coordinates', () => {
     });
 
     expect(failedChecks).toEqual([
-      { name: 'rounded-coordinates', cause: expect.stringContaining('saved.csv: 500 of 500 positions are rounded') },
+      {
+        name: 'rounded-coordinates',
+        cause: expect.stringContaining(
+          'saved.csv: 500 of 500 positions are rounded',
+        ),
+      },
     ]);
   });
 
@@ -99,10 +133,16 @@ describe('rounded-coordinates', () => {
       ...createCityRows({ years: [2020], decimals: [2, 2] }),
     ];
 
-    expect(await listFailedChecks({ 'all.csv': rows })).toMatchObject([{ name: 'rounded-coordinates' }]);
+    expect(await listFailedChecks({ 'all.csv': rows })).toMatchObject([
+      { name: 'rounded-coordinates' },
+    ]);
   });
 
   it('passes for four decimals', async () => {
-    expect(await listFailedChecks({ 'all.csv': createCityRows({ decimals: [4, 4] }) })).toEqual([]);
+    expect(
+      await listFailedChecks({
+        'all.csv': createCityRows({ decimals: [4, 4] }),
+      }),
+    ).toEqual([]);
   });
 });

@@ -71,7 +71,10 @@ it.each([
   [{ periodYears: 0 }, 'periodYears: Too small'],
   [{ regionCode: 'US-GA' }, 'regionCode: Invalid option'],
   [{ id: 'a\0' }, 'id: must not contain control characters'],
-  [{ patterns: [{ kind: 'cyclist', crashCount: 3, shareRatio: 2 }] }, "patterns: cyclist needs a crashCount from 3 to the hotspot's total of 1"],
+  [
+    { patterns: [{ kind: 'cyclist', crashCount: 3, shareRatio: 2 }] },
+    "patterns: cyclist needs a crashCount from 3 to the hotspot's total of 1",
+  ],
   [{ weight: 9 }, 'weight: 9 contradicts the crash counts, which give 0.2'],
 ])('names the file, row and cause for %j', async (overrides, expectedCause) => {
   await expect(
@@ -80,23 +83,39 @@ it.each([
 });
 
 it('reads the hotspots and eRef of one region from the output of export-hotspots', async () => {
-  const hotspot = createHotspot({ slight: 5, patterns: [{ kind: 'cyclist', crashCount: 4, shareRatio: 2.5 }] });
+  const hotspot = createHotspot({
+    slight: 5,
+    patterns: [{ kind: 'cyclist', crashCount: 4, shareRatio: 2.5 }],
+  });
   const regions = [
     { regionCode: 'US-CA', eRef: 7, hotspots: [hotspot] },
-    { regionCode: 'US-NV', eRef: 9, hotspots: [createHotspot({ regionCode: 'US-NV' })] },
+    {
+      regionCode: 'US-NV',
+      eRef: 9,
+      hotspots: [createHotspot({ regionCode: 'US-NV' })],
+    },
   ];
 
-  expect(await readContent(JSON.stringify({ regions }))).toMatchObject({ hotspots: [hotspot], eRef: 7 });
+  expect(await readContent(JSON.stringify({ regions }))).toMatchObject({
+    hotspots: [hotspot],
+    eRef: 7,
+  });
 });
 
 it('names the encoding of a UTF-16 file', async () => {
-  await expect(readContent(Buffer.from('\uFEFF[]', 'utf16le'))).rejects.toThrow('the file is UTF-16');
+  await expect(readContent(Buffer.from('\uFEFF[]', 'utf16le'))).rejects.toThrow(
+    'the file is UTF-16',
+  );
 });
 
 it('fails rounded-coordinates for 20 hotspots with two decimals', async () => {
-  const hotspots = Array.from({ length: 20 }, () => createHotspot({ lat: 38.58 }));
+  const hotspots = Array.from({ length: 20 }, () =>
+    createHotspot({ lat: 38.58 }),
+  );
 
-  expect((await readElements(...hotspots)).failedChecks).toMatchObject([{ name: 'rounded-coordinates' }]);
+  expect((await readElements(...hotspots)).failedChecks).toMatchObject([
+    { name: 'rounded-coordinates' },
+  ]);
 });
 
 it('rejects a file that is not an array', async () => {
