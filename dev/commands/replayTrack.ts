@@ -7,15 +7,18 @@ import type { TripDetail } from '@/services/trips/Trip';
 
 import { replayTrace } from '../simulator/replayTrace';
 import { readHotspotsFile } from './readHotspotsFile';
+import { readPlanFile } from './readPlanFile';
 import { readTraceFile } from './readTraceFile';
 import { InputError, runCommand } from './runCommand';
 
-const USAGE = `Usage: npm run -s replay-track -- --track FILE [--hotspots FILE] [--mode MODE] [--system SYSTEM]
+const USAGE = `Usage: npm run -s replay-track -- --track FILE [--hotspots FILE] [--mode MODE] [--system SYSTEM] [--route FILE] [--warnings]
 
   --track     CSV: ts (Unix seconds), latitude, longitude, accuracy, sensed_speed, bearing
   --hotspots  { regions: [{ regionCode, eRef, coveragePolygon, hotspots }] }
   --mode      high, balanced (default) or saver
-  --system    android (default) or ios: whose delivery rules to simulate`;
+  --system    android (default) or ios: whose delivery rules to simulate
+  --route     one route of POST /routes as JSON: starts that plan offline, and prints announcements
+  --warnings  enables hotspot warnings without --route, and prints announcements`;
 
 function parseChoice<Choice extends string>(
   name: string,
@@ -49,27 +52,44 @@ function buildTripReport(trip: TripDetail): object {
   };
 }
 
-async function printTrips(): Promise<void> {
+async function printReport(): Promise<void> {
   const { values } = parseArgs({
     options: {
       track: { type: 'string' },
       hotspots: { type: 'string' },
       mode: { type: 'string', default: 'balanced' },
       system: { type: 'string', default: 'android' },
+      route: { type: 'string' },
+      warnings: { type: 'boolean' },
       help: { type: 'boolean' },
     },
   });
   if (values.help) return console.log(USAGE);
   if (!values.track) throw new InputError(`--track is required\n${USAGE}`);
 
-  const { trips } = await replayTrace(readTraceFile(values.track), {
-    preferences: {
-      trackingMode: parseChoice('mode', values.mode, TRACKING_MODES),
+  const { trips, announcements } = await replayTrace(
+    readTraceFile(values.track),
+    {
+      preferences: {
+        trackingMode: parseChoice('mode', values.mode, TRACKING_MODES),
+      },
+      system: parseChoice('system', values.system, ['android', 'ios'] as const),
+      regions: values.hotspots ? readHotspotsFile(values.hotspots) : [],
+      plan: values.route ? readPlanFile(values.route) : undefined,
+      warnsOnEveryDrive: values.warnings,
     },
-    system: parseChoice('system', values.system, ['android', 'ios'] as const),
-    regions: values.hotspots ? readHotspotsFile(values.hotspots) : [],
-  });
-  console.log(JSON.stringify({ trips: trips.map(buildTripReport) }, null, 2));
+  );
+  const report = {
+    trips: trips.map(buildTripReport),
+    ...((values.route || values.warnings) && {
+      announcements: announcements.map(({ ts, kind, text }) => ({
+        ts: new Date(ts).toISOString(),
+        kind,
+        text,
+      })),
+    }),
+  };
+  console.log(JSON.stringify(report, null, 2));
 }
 
-void runCommand(printTrips);
+void runCommand(printReport);

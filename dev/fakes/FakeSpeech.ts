@@ -6,11 +6,12 @@ export interface SpokenText {
   language: string;
 }
 
-/** Records each utterance, and publishes it; `stop` publishes null. */
+/** Records and publishes each utterance. */
 export class FakeSpeech
-  extends ListenerSet<SpokenText | null>
+  extends ListenerSet<SpokenText>
   implements SpeechService
 {
+  stopCount = 0;
   transcript: readonly SpokenText[] = [];
 
   async speak(text: string, language: string): Promise<void> {
@@ -19,6 +20,6 @@ export class FakeSpeech
   }
 
   stop(): void {
-    this.publish(null);
+    this.stopCount++;
   }
 }

@@ -1,13 +1,19 @@
 import { decodePolyline } from '@rules/polyline';
-import { slicePath, type LatLon } from '@scoring';
+import { getDestinationPoint, slicePath, type LatLon } from '@scoring';
 
 import type { LocationFix, PermissionKind } from '@/platform/recording';
 import type { AppServices } from '@/services/createServices';
+import type { RouteView } from '@/services/guidance/guidanceView';
+import {
+  getRouteBearingDeg,
+  sliceRoute,
+} from '@/services/guidance/GuidedRoute';
 import { SAMPLING_BY_MODE } from '@/services/recording/detection/thresholds';
 import { ListenerSet } from '@/utils/ListenerSet';
 
 import type { FakePlatform } from '../fakes/createFakePlatform';
 import { ALL_PERMISSIONS_GRANTED } from '../fakes/FakePermissions';
+import type { FakeSpeech } from '../fakes/FakeSpeech';
 import type { InsurerBehavior } from '../insurers/insurerCatalog';
 import {
   FAULTS,
@@ -25,6 +31,7 @@ import type { SimulatorClock } from './SimulatorClock';
 
 /** Exceeds `STOP_TIMEOUT_MS` plus the fix interval of every tracking mode. */
 const PARKING_DURATION_S = 320;
+const MISSED_TURN_OVERSHOOT_M = 90;
 const HEARTBEAT_MS = 1000;
 /** The initial `speedUp` when the panel is visible. */
 const PANEL_SPEED_UP = 20;
@@ -73,6 +80,10 @@ export class Simulator extends ListenerSet<SimulatorState> {
         void options.platform.location.movePhone(this.createCurrentFix());
       }
     }, HEARTBEAT_MS);
+  }
+
+  get speech(): FakeSpeech {
+    return this.options.platform.speech;
   }
 
   getState(): SimulatorState {
@@ -126,12 +137,23 @@ export class Simulator extends ListenerSet<SimulatorState> {
     await this.drivePath(decodePolyline(route.polyline), options);
   }
 
-  /** Plays the planned route of the open drive. */
+  /** Follows the guided route from the car's offset on it, so that a call can resume after `untilM`. */
   async drivePlan(options?: DriveOptions): Promise<void> {
-    const plan = await this.options.services.recorder.getPlan();
-    if (!plan)
-      throw new Error('Choose a route on Plan and tap "Start drive" first');
-    await this.drivePath(decodePolyline(plan.polyline), options);
+    const { route, offsetM } = await this.getNavigation();
+    await this.drivePath(sliceRoute(route, offsetM, Infinity), options);
+  }
+
+  /** Follows the guided route to its next turn, and continues straight for `MISSED_TURN_OVERSHOOT_M`. */
+  async missNextTurn(): Promise<void> {
+    const { route, offsetM, maneuver } = await this.getNavigation();
+    const points = sliceRoute(route, offsetM, maneuver.offsetM);
+    const bearingDeg = getRouteBearingDeg(route, maneuver.offsetM - 10, 5);
+    const end = getDestinationPoint(
+      points[points.length - 1],
+      bearingDeg,
+      MISSED_TURN_OVERSHOOT_M,
+    );
+    await this.drivePath([...points, end], { untilM: Infinity });
   }
 
   /** Plays a straight trace without a final stop. */
@@ -218,6 +240,19 @@ export class Simulator extends ListenerSet<SimulatorState> {
     await services.recorder.refresh();
   }
 
+  /** Delivers a stationary fix first, which ends the extrapolation of the previous playback. */
+  private async getNavigation(): Promise<RouteView> {
+    const { platform, services } = this.options;
+    await platform.clock.advanceTo(platform.clock.getTime() + HEARTBEAT_MS);
+    await platform.location.movePhone(this.createCurrentFix());
+    const navigation = services.guidance.getView()?.navigation;
+    if (!navigation)
+      throw new Error(
+        'No guided drive is open; tap "Start drive" on Plan first',
+      );
+    return navigation;
+  }
+
   private async playTrace(
     script: (trace: GpsTrace) => GpsTrace,
   ): Promise<void> {
@@ -248,7 +283,11 @@ export class Simulator extends ListenerSet<SimulatorState> {
   private async selectFixes(fixes: LocationFix[]): Promise<LocationFix[]> {
     const { trackingMode } =
       await this.options.services.preferences.getPreferences();
-    if (this.state.speedUp < Infinity || trackingMode === 'high') return fixes;
+    const isGuided = Boolean(
+      this.options.services.guidance.getView()?.navigation,
+    );
+    if (this.state.speedUp < Infinity || trackingMode === 'high' || isGuided)
+      return fixes;
     const stride = SAMPLING_BY_MODE.balanced.intervalMs / 1000;
     return fixes.filter(
       (_fix, index) => (fixes.length - 1 - index) % stride === 0,

@@ -13,6 +13,7 @@ import {
 import { SAMPLE_PLACES } from '../sampleData/samplePlaces';
 import { SAMPLE_DRIVERS, type SampleDriverName } from '../seed/sampleDrivers';
 import { SERVER_FAULTS, type Simulator } from './Simulator';
+import { SpeechTranscript } from './SpeechTranscript';
 
 const SPEED_UPS = [1, 5, 20, 100, Infinity];
 const DESTINATIONS = ['park', 'office', 'market', 'gym', 'home'] as const;
@@ -73,6 +74,7 @@ export function SimulatorPanel({
           />
           {renderButtons(
             ['Follow plan', () => simulator.drivePlan()],
+            ['Miss next turn', () => simulator.missNextTurn()],
             ...DESTINATIONS.map((name): Action => [
               `To ${name}`,
               () => simulator.driveTo(SAMPLE_PLACES[name]),
@@ -84,6 +86,9 @@ export function SimulatorPanel({
             ['Jump home', () => simulator.parkAt(SAMPLE_PLACES.home)],
             ['Cancel', () => simulator.cancelPlayback()],
           )}
+        </Group>
+        <Group title='Spoken'>
+          <SpeechTranscript speech={simulator.speech} />
         </Group>
         <Group title='Phone'>
           {renderButtons(

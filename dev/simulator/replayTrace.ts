@@ -1,11 +1,23 @@
 import type { LocationFix } from '@/platform/recording';
+import type { Announcement } from '@/services/guidance/advanceGuidance';
+import type { DrivePlan } from '@/services/guidance/DrivePlan';
+import { downloadRouteRegions } from '@/services/planning/scoreRouteOptions';
 import type { TripDetail } from '@/services/trips/Trip';
 
 import { SimulatedPhone, type PhoneOptions } from './SimulatedPhone';
 
 const FINAL_IDLE_DURATION_MS = 30 * 60_000;
 
+interface ReplayOptions extends Omit<PhoneOptions, 'parkedFix'> {
+  /** Starts a guided drive at the first fix. It runs offline, because a reroute needs the server. */
+  plan?: DrivePlan;
+  warnsOnEveryDrive?: boolean;
+  /** 0 to 1. */
+  batteryLevel?: number;
+}
+
 export interface ReplayResult {
+  announcements: Announcement[];
   trips: TripDetail[];
   gpsOnMs: number;
 }
@@ -13,7 +25,12 @@ export interface ReplayResult {
 /** Parks the phone at the first fix, plays the rest in time order, then waits 30 minutes. */
 export async function replayTrace(
   [parkedFix, ...fixes]: readonly LocationFix[],
-  options: Omit<PhoneOptions, 'parkedFix'> = {},
+  {
+    plan,
+    warnsOnEveryDrive = false,
+    batteryLevel,
+    ...options
+  }: ReplayOptions = {},
 ): Promise<ReplayResult> {
   fixes.sort((first, second) => first.ts - second.ts);
   const ts = Math.min(parkedFix.ts, fixes[0]?.ts ?? Infinity);
@@ -21,12 +38,34 @@ export async function replayTrace(
     ...options,
     parkedFix: { ...parkedFix, ts },
   });
+  const announcements: Announcement[] = [];
+  phone.services.guidance.announcements.subscribe((announcement) =>
+    announcements.push(announcement),
+  );
+  await phone.services.guidanceSettings.setWarnsOnEveryDrive(warnsOnEveryDrive);
+  if (batteryLevel !== undefined)
+    phone.platform.battery.updateValue({ level: batteryLevel });
+  if (plan) await startOfflineDrive(phone, plan);
+
   await phone.playFixes(fixes);
+  phone.platform.network.setOnline(true);
   await phone.clock.advanceBy(FINAL_IDLE_DURATION_MS);
   // Scores any trip that left the regions downloaded so far.
   await phone.services.sync.syncNow();
   return {
+    announcements,
     trips: await phone.listTrips(),
     gpsOnMs: phone.platform.location.getGpsOnMs(),
   };
+}
+
+async function startOfflineDrive(
+  phone: SimulatedPhone,
+  plan: DrivePlan,
+): Promise<void> {
+  await downloadRouteRegions(phone.services.hotspotCache, [plan.route]);
+  phone.platform.network.setOnline(false);
+  await phone.setForeground(true);
+  await phone.services.recorder.startManualDrive(plan);
+  await phone.setForeground(false);
 }

@@ -10,6 +10,8 @@ import { createHttpSender } from './api/createHttpSender';
 import { TokenManager } from './api/TokenManager';
 import { ChangeFeed } from './ChangeFeed';
 import { Database } from './database/Database';
+import { GuidanceService } from './guidance/GuidanceService';
+import { GuidanceSettings } from './guidance/GuidanceSettings';
 import { HotspotCache } from './hotspots/HotspotCache';
 import { InsightService } from './insights/InsightService';
 import { PlanRepository } from './planning/PlanRepository';
@@ -46,6 +48,8 @@ export interface AppServices extends PlatformServices {
   changes: ChangeFeed;
   database: Database;
   dataExporter: DataExporter;
+  guidance: GuidanceService;
+  guidanceSettings: GuidanceSettings;
   hotspotCache: HotspotCache;
   insights: InsightService;
   permissions: PermissionService;
@@ -163,6 +167,21 @@ export function createServices(
     tripScorer,
   });
 
+  const guidanceSettings = new GuidanceSettings(userValues, changes);
+  const guidance = new GuidanceService({
+    changes,
+    clock,
+    hotspotCache,
+    lifecycle,
+    network: platform.network,
+    preferences,
+    recorder,
+    routing,
+    settings: guidanceSettings,
+    speech: platform.speech,
+    userValues,
+  });
+
   const dataExporter = new DataExporter({
     api,
     clock,
@@ -194,6 +213,8 @@ export function createServices(
     changes,
     database,
     dataExporter,
+    guidance,
+    guidanceSettings,
     hotspotCache,
     insights,
     permissions,

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { createStyleHook, RADIUS, SPACING, useTheme } from '@/theme';
 
 export function AcquiringView(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors, hasLargeText } = useTheme();
+  useAnnouncement(t('guidance.acquiring'));
   return (
     <View role='status' style={styles.view}>
       <View style={styles.halo}>
@@ -19,11 +21,11 @@ export function AcquiringView(): ReactElement {
         />
       </View>
       <Text variant='title' isCentered>
-        {t('recording.live.acquiring')}
+        {t('guidance.acquiring')}
       </Text>
       {!hasLargeText && (
         <Text color='secondary' isCentered>
-          {t('recording.live.acquiringHint')}
+          {t('guidance.acquiringHint')}
         </Text>
       )}
     </View>

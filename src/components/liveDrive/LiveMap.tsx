@@ -1,146 +1,149 @@
-import { useMemo, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import Svg, { Circle, Path } from 'react-native-svg';
-
-import {
-  getBearingDeg,
-  getDistanceM,
-  type LatLon,
-  type TrackPoint,
-} from '@scoring';
+import { StyleSheet, View } from 'react-native';
 
 import {
   createDestinationMarker,
   createHotspotMarker,
-  createOriginMarker,
+  createStopMarker,
   MapCanvas,
 } from '@/components/map';
 import { getScoreTone } from '@/components/risk/scoreLabels';
-import type { PlanGuidance } from '@/hooks/recording/usePlanGuidance';
+import { useDriveLines } from '@/hooks/liveDrive/useDriveLines';
 import type { MapCamera, MapLine, MapMarker, MapPadding } from '@/platform/map';
-import { useTheme, type Colors } from '@/theme';
+import type { GuidanceView, RouteView } from '@/services/guidance/guidanceView';
+import { RADIUS, SPACING, useTheme } from '@/theme';
 
-const CITY_SPAN_M = 1_000;
-const MOTORWAY_SPAN_M = 2_500;
-const MOTORWAY_SPEED_MPS = 22;
-const MAX_HOTSPOT_MARKERS = 10;
-const LINE_WIDTH = 7;
+import { CarPuck, PUCK_SIZE } from './CarPuck';
+
+const LINE_WIDTHS = { follow: 10, overview: 6, wayBack: 5 };
+/** The car's distance from the sheet, which leaves room for `HotspotCard`. */
+const CAR_INSET = 128;
+/** The insets of an overview, which keep the route clear of the map buttons. */
+const OVERVIEW_INSETS = { right: 72, bottom: 72 };
 /** Native maps rasterize a marker once, so each `HEADING_STEP_DEG` needs its own marker id. */
 const HEADING_STEP_DEG = 15;
-const MIN_HEADING_BASELINE_M = 10;
+const MARKER_PUCK_SIZE = 40;
 
 interface Props {
-  position: TrackPoint;
-  trail: LatLon[];
-  guidance: PlanGuidance | null;
-  padding: MapPadding;
+  view: GuidanceView;
+  camera: MapCamera;
+  isFollowing: boolean;
+  /** The height of the banner, which covers the top of the map. */
+  topInset: number;
+  onGesture: () => void;
 }
 
 export function LiveMap({
-  position,
-  trail,
-  guidance,
-  padding,
+  view,
+  camera,
+  isFollowing,
+  topInset,
+  onGesture,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { lat, lon } = position;
-  const spanM =
-    position.speedMps > MOTORWAY_SPEED_MPS ? MOTORWAY_SPAN_M : CITY_SPAN_M;
-  const camera = useMemo<MapCamera>(
-    () => ({ kind: 'center', center: { lat, lon }, spanM }),
-    [lat, lon, spanM],
-  );
+  const { driven, ahead, farAhead, score } = useDriveLines(view);
+  const [height, setHeight] = useState(0);
+  const { navigation, position } = view;
 
-  const trailLine = {
-    id: 'driven',
-    points: trail,
-    color: colors.primary.line,
-    width: LINE_WIDTH,
-  };
-  const lines = guidance
-    ? [createPlanLine(guidance, colors), trailLine]
-    : [trailLine];
+  // A follow camera centers the car in the padded area, so `top` moves that center down to `carY`.
+  const bottom = RADIUS.sheet;
+  const carY = Math.max(
+    height - bottom - CAR_INSET,
+    (topInset + height - bottom) / 2,
+  );
+  const padding: MapPadding =
+    camera.kind === 'follow'
+      ? { top: 2 * carY - (height - bottom), right: 0, bottom, left: 0 }
+      : {
+          top: topInset + SPACING.xxl,
+          left: SPACING.lg,
+          right: OVERVIEW_INSETS.right,
+          bottom: bottom + OVERVIEW_INSETS.bottom,
+        };
+
+  const width = LINE_WIDTHS[camera.kind === 'follow' ? 'follow' : 'overview'];
+  const color = colors[score === null ? 'primary' : getScoreTone(score)].line;
+  const wayBack =
+    navigation?.status === 'approaching' || navigation?.rerouteFailure
+      ? navigation.wayBack
+      : null;
+  const lines: MapLine[] = [
+    {
+      id: 'driven',
+      points: driven,
+      color: navigation ? colors.map.drivenRoute : colors.primary.line,
+      width,
+    },
+    { id: 'far-ahead', points: farAhead, color, width },
+    { id: 'ahead', points: ahead, color, width },
+    {
+      id: 'way-back',
+      points: wayBack ? [position, wayBack.point] : [],
+      color: colors.primary.line,
+      width: LINE_WIDTHS.wayBack,
+      isDotted: true,
+    },
+  ];
+
   return (
-    <MapCanvas
-      accessibilityLabel={t('recording.live.map')}
-      isInteractive={false}
-      camera={camera}
-      padding={padding}
-      lines={lines.filter((line) => line.points.length > 1)}
-      markers={[
-        ...(guidance ? createPlanMarkers(guidance) : []),
-        createCarMarker(position, trail),
-      ]}
-    />
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
+      <MapCanvas
+        accessibilityLabel={t('guidance.map')}
+        camera={camera}
+        padding={padding}
+        lines={lines.filter(({ points }) => points.length > 1)}
+        markers={[
+          ...view.hotspotsAhead.map(({ hotspot }) =>
+            createHotspotMarker(hotspot),
+          ),
+          ...(navigation ? createTargetMarkers(navigation) : []),
+          ...(isFollowing ? [] : [createCarMarker(view, camera)]),
+        ]}
+        onGesture={onGesture}
+      />
+      {isFollowing && (
+        <View style={[styles.puck, { top: carY - PUCK_SIZE / 2 }]}>
+          <CarPuck rotationDeg={view.headingDeg === null ? null : 0} />
+        </View>
+      )}
+    </View>
   );
 }
 
-function createPlanLine(
-  { guide, pointsAhead }: PlanGuidance,
-  colors: Colors,
-): MapLine {
-  return {
-    id: 'planned',
-    points: pointsAhead,
-    color: colors[getScoreTone(guide.score)].line,
-    width: LINE_WIDTH,
-  };
-}
-
-function createPlanMarkers({
-  guide,
-  hotspotsAhead,
-}: PlanGuidance): MapMarker[] {
+function createTargetMarkers({
+  route: { plan },
+  targetIndex,
+}: RouteView): MapMarker[] {
   return [
-    ...hotspotsAhead
-      .slice(0, MAX_HOTSPOT_MARKERS)
-      .map(({ hotspot }) => createHotspotMarker(hotspot)),
-    createDestinationMarker(guide.points[guide.points.length - 1]),
+    ...plan.stops
+      .map((stop, index) => createStopMarker(stop, index + 1))
+      .slice(targetIndex),
+    createDestinationMarker(plan.destination),
   ];
 }
 
-/** Falls back to the bearing of `trail` when `position.bearingDeg` is null. */
-function findHeadingDeg(position: TrackPoint, trail: LatLon[]): number | null {
-  const behind = [...trail]
-    .reverse()
-    .find((point) => getDistanceM(point, position) > MIN_HEADING_BASELINE_M);
-  return (
-    position.bearingDeg ?? (behind ? getBearingDeg(behind, position) : null)
-  );
-}
-
-function createCarMarker(position: TrackPoint, trail: LatLon[]): MapMarker {
-  const headingDeg = findHeadingDeg(position, trail);
-  if (headingDeg === null) return createOriginMarker(position);
+function createCarMarker(
+  { position, headingDeg }: GuidanceView,
+  camera: MapCamera,
+): MapMarker {
+  const mapHeadingDeg = camera.kind === 'follow' ? camera.headingDeg : 0;
   const rotationDeg =
-    Math.round(headingDeg / HEADING_STEP_DEG) * HEADING_STEP_DEG;
+    headingDeg === null
+      ? null
+      : Math.round((headingDeg - mapHeadingDeg) / HEADING_STEP_DEG) *
+        HEADING_STEP_DEG;
   return {
     id: `car-${rotationDeg}`,
     position,
-    content: <CarArrow rotationDeg={rotationDeg} />,
+    content: <CarPuck rotationDeg={rotationDeg} size={MARKER_PUCK_SIZE} />,
   };
 }
 
-function CarArrow({ rotationDeg }: { rotationDeg: number }): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <Svg width={52} height={52} viewBox='0 0 52 52'>
-      <Circle
-        cx={26}
-        cy={26}
-        r={26}
-        fill={colors.primary.line}
-        opacity={0.22}
-      />
-      <Path
-        d='M26 11 37 38 26 32 15 38Z'
-        transform={`rotate(${rotationDeg} 26 26)`}
-        fill={colors.primary.line}
-        stroke='#FFFFFF'
-        strokeWidth={3}
-        strokeLinejoin='round'
-      />
-    </Svg>
-  );
-}
+const styles = StyleSheet.create({
+  puck: { position: 'absolute', alignSelf: 'center', pointerEvents: 'none' },
+});

@@ -43,7 +43,18 @@ export function RouteActions({
       <Button
         icon={hasLargeText ? undefined : 'navigate'}
         label={t('common.startDrive')}
-        onPress={() => startDrive(selected.route)}
+        onPress={() =>
+          startDrive({
+            route: selected.route,
+            stops: [],
+            destination: plan.destination,
+            avoid: [],
+            preference:
+              selected.isFastest && !selected.isSaferChoice
+                ? 'fastest'
+                : 'safer',
+          })
+        }
         style={styles.action}
       />
     </View>

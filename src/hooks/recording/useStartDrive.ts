@@ -6,11 +6,11 @@ import { useCommand } from '@/hooks/common/useCommand';
 import { useConfirmation } from '@/hooks/common/useConfirmation';
 import { useServices } from '@/hooks/common/useServices';
 import { findLocationBlocker } from '@/services/recording/PermissionService';
-import type { RouteOption } from '@/services/planning/RoutingService';
+import type { DrivePlan } from '@/services/guidance/DrivePlan';
 
 interface StartDriveState {
   /** Starts a manual drive and opens Live drive, or shows a dialog with the `LocationBlocker`. */
-  startDrive: (plan?: RouteOption) => void;
+  startDrive: (plan?: DrivePlan) => void;
   isStarting: boolean;
 }
 
@@ -34,7 +34,7 @@ export function useStartDrive(): StartDriveState {
     if (shouldOpenSettings) await links.openSystemSettings();
   }
 
-  async function startDrive(plan?: RouteOption): Promise<void> {
+  async function startDrive(plan?: DrivePlan): Promise<void> {
     if (!plan && (await recorder.getStatus()).drive)
       return navigation.navigate('LiveDrive');
     if ((await permissions.getStatus()).foreground === 'undetermined') {

@@ -36,37 +36,6 @@ export const recording = {
     gpsRefused:
       'Your phone would not start GPS. Check that location is on and try again.',
   },
-  live: {
-    map: 'Map of your drive',
-    minimize: 'Minimise, and keep recording',
-    recording: 'Recording',
-    acquiring: 'Finding your position',
-    acquiringHint:
-      'This can take a moment in a garage or between tall buildings.',
-    modes: {
-      high: 'High tracking',
-      balanced: 'Balanced tracking',
-      saver: 'Battery saver',
-    },
-    elapsed: 'Elapsed',
-    distance: 'Distance',
-    end: 'End drive',
-    tooShort: 'That drive was too short to save',
-    lowBattery: 'Battery below 15%: tracking less often',
-    approaching: {
-      title: 'Head to the planned route',
-      message: 'Turns appear once you reach it.',
-    },
-    offRoute: {
-      title: 'You’ve left the planned route',
-      message: 'Your drive is still being recorded.',
-    },
-    arrived: {
-      title: 'You’ve arrived',
-      message: 'Once parked, end the drive to see your score.',
-    },
-    hotspotAhead: 'Crash hotspot in {{distance}}',
-  },
   permissions: {
     step: 'Step {{number}} of {{total}}',
     skip: 'Not now',

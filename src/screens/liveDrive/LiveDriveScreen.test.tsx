@@ -30,7 +30,7 @@ it('releases the wake lock when Live drive is minimized', async () => {
   const wasKeptOn = platform.keepAwake.isScreenKeptOn;
 
   await userEvent.press(
-    screen.getByRole('button', { name: 'Minimise, and keep recording' }),
+    screen.getByRole('button', { name: 'Minimize, and keep recording' }),
   );
 
   expect([wasKeptOn, platform.keepAwake.isScreenKeptOn]).toEqual([true, false]);

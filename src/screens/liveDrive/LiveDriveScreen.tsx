@@ -1,78 +1,103 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AcquiringView } from '@/components/liveDrive/AcquiringView';
-import { DriveMetrics } from '@/components/liveDrive/DriveMetrics';
-import {
-  GuidanceCard,
-  HotspotAhead,
-} from '@/components/liveDrive/GuidanceCard';
+import { DriveSheet } from '@/components/liveDrive/DriveSheet';
+import { GuidanceBanner } from '@/components/liveDrive/GuidanceBanner';
+import { HotspotCard } from '@/components/liveDrive/HotspotCard';
 import { LiveMap } from '@/components/liveDrive/LiveMap';
-import { Button, IconButton } from '@/components/ui';
-import { useLiveDrive } from '@/hooks/recording/useLiveDrive';
-import { createStyleHook, RADIUS, SHADOWS, SPACING } from '@/theme';
+import { MapButton, MuteButton } from '@/components/liveDrive/MapButtons';
+import { useLiveCamera } from '@/hooks/liveDrive/useLiveCamera';
+import { useLiveDrive } from '@/hooks/liveDrive/useLiveDrive';
+import { createStyleHook, RADIUS, SPACING } from '@/theme';
 
 export function LiveDriveScreen(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { drive, trail, guidance, isEnding, endDrive, minimize } =
+  const { drive, view, isEnding, endDrive, skipStop, minimize } =
     useLiveDrive();
-  const [headerHeight, setHeaderHeight] = useState(0);
-  const position = drive?.position;
+  const { mode, camera, showOverview, recenter, handleGesture } =
+    useLiveCamera(view);
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const navigation = view?.navigation;
+  const topInset = navigation ? bannerHeight : insets.top;
+  const [hotspotAhead] = view?.hotspotsAhead ?? [];
+  const isFollowing = mode === 'follow';
+  const hasStopAhead =
+    navigation && navigation.targetIndex < navigation.route.plan.stops.length;
 
   return (
     <View style={styles.screen}>
       <View style={styles.map}>
-        {position ? (
+        {view && camera ? (
           <LiveMap
-            position={position}
-            trail={trail}
-            guidance={guidance}
-            padding={{
-              top: headerHeight,
-              right: 0,
-              bottom: RADIUS.sheet,
-              left: 0,
-            }}
+            view={view}
+            camera={camera}
+            isFollowing={isFollowing}
+            topInset={topInset}
+            onGesture={handleGesture}
           />
         ) : (
           <AcquiringView />
         )}
-        <View
-          style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}
-          onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
-        >
-          <IconButton
+        {navigation && (
+          <View style={styles.banner}>
+            <GuidanceBanner
+              navigation={navigation}
+              onHeightChange={setBannerHeight}
+            />
+          </View>
+        )}
+        <View style={[styles.buttons, { top: topInset + SPACING.md }]}>
+          <MapButton
             icon='chevron-down'
-            variant='floating'
-            accessibilityLabel={t('recording.live.minimize')}
+            label={t('guidance.minimize')}
             onPress={minimize}
           />
-          {position && guidance && <GuidanceCard guidance={guidance} />}
+          <MuteButton hasPlan={Boolean(navigation)} />
+          {navigation && mode !== 'overview' && (
+            <MapButton
+              icon='map-outline'
+              label={t('guidance.overview')}
+              onPress={showOverview}
+            />
+          )}
+        </View>
+        <View style={styles.footer}>
+          {!isFollowing && (
+            <View style={styles.actions}>
+              <MapButton
+                icon='navigate'
+                color='primary'
+                showsLabel
+                label={t('guidance.recenter')}
+                onPress={recenter}
+              />
+              {mode === 'overview' && hasStopAhead && (
+                <MapButton
+                  icon='play-skip-forward'
+                  showsLabel
+                  label={t('guidance.skipStop')}
+                  onPress={skipStop}
+                />
+              )}
+            </View>
+          )}
+          {hotspotAhead && mode !== 'overview' && (
+            <HotspotCard {...hotspotAhead} />
+          )}
         </View>
       </View>
       {drive && (
-        <View
-          style={[
-            styles.sheet,
-            { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
-          ]}
-        >
-          <ScrollView contentContainerStyle={styles.sheetContent}>
-            <DriveMetrics drive={drive} />
-            {position && guidance && <HotspotAhead guidance={guidance} />}
-          </ScrollView>
-          <Button
-            icon='stop'
-            label={t('recording.live.end')}
-            isLoading={isEnding}
-            onPress={endDrive}
-            style={styles.endButton}
-          />
-        </View>
+        <DriveSheet
+          drive={drive}
+          view={view}
+          isEnding={isEnding}
+          onEnd={endDrive}
+        />
       )}
     </View>
   );
@@ -81,27 +106,31 @@ export function LiveDriveScreen(): ReactElement {
 const useStyles = createStyleHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.map.land },
   map: { flex: 1, marginBottom: -RADIUS.sheet },
-  header: {
+  banner: {
     position: 'absolute',
     top: 0,
     left: 0,
     right: 0,
-    flexDirection: 'row',
-    alignItems: 'flex-start',
+    pointerEvents: 'none',
+  },
+  buttons: {
+    position: 'absolute',
+    right: SPACING.md,
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
     pointerEvents: 'box-none',
   },
-  sheet: {
-    maxHeight: '56%',
-    gap: SPACING.lg,
-    paddingTop: 20,
-    paddingHorizontal: 20,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.surface,
-    ...SHADOWS.floating,
+  footer: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    bottom: RADIUS.sheet + SPACING.lg,
+    gap: SPACING.md,
+    pointerEvents: 'box-none',
   },
-  sheetContent: { gap: SPACING.md },
-  endButton: { minHeight: 60 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
 }));

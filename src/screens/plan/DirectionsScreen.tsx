@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { decodePolyline } from '@rules/polyline';
+
 import { ManeuverIcon } from '@/components/recording/ManeuverIcon';
 import { Button, ListCard, ListRow, Screen, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
@@ -23,7 +25,18 @@ export function DirectionsScreen({
         <Button
           icon='navigate'
           label={t('common.startDrive')}
-          onPress={() => startDrive(route)}
+          onPress={() =>
+            startDrive({
+              route,
+              stops: [],
+              destination: {
+                ...decodePolyline(route.polyline).slice(-1)[0],
+                label: destinationLabel,
+              },
+              avoid: [],
+              preference: 'safer',
+            })
+          }
         />
       }
     >

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { APPEARANCES, DISTANCE_UNITS } from '@rules/account';
 import { REGION_CODES } from '@rules/regions';
 
+import { VoiceSettingsSection } from '@/components/liveDrive/VoiceSettingsSection';
 import { QuotesSettingsRow } from '@/components/quotes/QuotesSettingsRow';
 import { RecordingSettingsSection } from '@/components/recording/RecordingSettingsSection';
 import {
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen variant='tab' title={t('settings.title')}>
       <RecordingSettingsSection />
+      <VoiceSettingsSection />
       <Section title={t('settings.insurance')}>
         <ListCard>
           <QuotesSettingsRow />

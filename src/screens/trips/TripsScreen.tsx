@@ -9,6 +9,7 @@ import {
   type ListRenderItemInfo,
 } from 'react-native';
 
+import { WarningOfferCard } from '@/components/liveDrive/WarningOfferCard';
 import { RecordingBanners } from '@/components/recording/RecordingBanners';
 import { EmptyTripsIllustration } from '@/components/trips/EmptyTripsIllustration';
 import { RecordingCard } from '@/components/trips/RecordingCard';
@@ -103,6 +104,7 @@ export function TripsScreen(): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             <RecordingBanners />
+            <WarningOfferCard />
             {list.syncErrorKind === 'offline' && (
               <Banner
                 tone='neutral'

@@ -3,7 +3,7 @@ import type { LatLon } from '@scoring';
 import type { Unsubscribe } from '@/platform/device';
 import type { LocationEvent, MotionService } from '@/platform/recording';
 import type { ChangeFeed } from '@/services/ChangeFeed';
-import type { RouteOption } from '@/services/planning/RoutingService';
+import type { DrivePlan } from '@/services/guidance/DrivePlan';
 import { TaskQueue } from '@/utils/TaskQueue';
 
 import { ActivityWatcher } from './ActivityWatcher';
@@ -116,7 +116,7 @@ export class Recorder {
   }
 
   /** Resolves to false when a permission is missing or `startGps` rejects. */
-  async startManualDrive(plan: RouteOption | null = null): Promise<boolean> {
+  async startManualDrive(plan: DrivePlan | null = null): Promise<boolean> {
     const result = await this.enqueueEvent(
       { kind: 'manualStart', isGuided: plan !== null },
       { plan },
@@ -128,7 +128,7 @@ export class Recorder {
    * Replaces the plan of a guided drive; null ends `isGuided`, and the next event restores the
    * mode's fix interval. It does not call the drive listeners, so a listener can await it.
    */
-  async replacePlan(plan: RouteOption | null): Promise<void> {
+  async replacePlan(plan: DrivePlan | null): Promise<void> {
     const { repository } = this.dependencies;
     await this.updateState(async (state, userId) => {
       const { drive } = state.detection;
@@ -177,7 +177,7 @@ export class Recorder {
   }
 
   /** Returns the plan that was passed to `startManualDrive` for the open drive. */
-  async getPlan(): Promise<RouteOption | null> {
+  async getPlan(): Promise<DrivePlan | null> {
     const { repository, session } = this.dependencies;
     const userId = await session.requireUserId();
     const { drive } = (await repository.loadState(userId)).detection;
@@ -231,7 +231,7 @@ export class Recorder {
     {
       isForced = false,
       plan,
-    }: { isForced?: boolean; plan?: RouteOption | null } = {},
+    }: { isForced?: boolean; plan?: DrivePlan | null } = {},
   ): Promise<EventResult | null> {
     const { changes, location, repository, session } = this.dependencies;
     const result = await this.queue.runTask(async () => {

@@ -1,6 +1,6 @@
 import type { LocationFix } from '@/platform/recording';
 import type { Database } from '@/services/database/Database';
-import type { RouteOption } from '@/services/planning/RoutingService';
+import { parseDrivePlan, type DrivePlan } from '@/services/guidance/DrivePlan';
 
 import { IDLE_STATE, type DetectionState } from './detection/detectionState';
 import { NO_SUBSCRIPTIONS, type Subscriptions } from './locationSubscriptions';
@@ -92,18 +92,18 @@ export class RecorderRepository {
     await this.savePlan(userId, null);
   }
 
-  async savePlan(userId: string, plan: RouteOption | null): Promise<void> {
+  async savePlan(userId: string, plan: DrivePlan | null): Promise<void> {
     await this.database.runStatement(
       'UPDATE recorder_states SET plan_json = ? WHERE user_id = ?',
       [plan && JSON.stringify(plan), userId],
     );
   }
 
-  async loadPlan(userId: string): Promise<RouteOption | null> {
+  async loadPlan(userId: string): Promise<DrivePlan | null> {
     const row = await this.database.selectRow<{ plan_json: string | null }>(
       'SELECT plan_json FROM recorder_states WHERE user_id = ?',
       [userId],
     );
-    return JSON.parse(row?.plan_json ?? 'null');
+    return row?.plan_json ? parseDrivePlan(row.plan_json) : null;
   }
 }

@@ -5,6 +5,8 @@ import type {
 } from '@dev/simulator/SimulatedPhone';
 import { createStraightRoute } from '@scoring/testing/builders';
 
+import { createPlanFromRoute } from '@/services/guidance/DrivePlan';
+
 import {
   createPhone,
   getLiveDrive,
@@ -15,7 +17,9 @@ import {
   listTripsAfterTimeouts,
 } from './testing/scenarios';
 
-const PLAN = createRouteOption(createStraightRoute({ lengthM: 3000 }));
+const PLAN = createPlanFromRoute(
+  createRouteOption(createStraightRoute({ lengthM: 3000 })),
+);
 
 async function createForegroundPhone(
   options?: Partial<PhoneOptions>,

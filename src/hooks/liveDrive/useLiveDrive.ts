@@ -1,54 +1,60 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import type { LatLon } from '@scoring';
 
 import { showErrorToast, showToast } from '@/hooks/common/toast';
 import { useServices } from '@/hooks/common/useServices';
+import type { GuidanceView } from '@/services/guidance/guidanceView';
 import type { LiveDrive } from '@/services/recording/recorderStatus';
-import {
-  useEndDriveMutation,
-  useGetDriveTrailQuery,
-  useGetRecorderStatusQuery,
-} from '@/store/endpoints/recording';
+import { useGetRecorderStatusQuery } from '@/store/endpoints/recording';
 import { useAppDispatch } from '@/store/hooks';
 import { routeSearchCleared } from '@/store/slices/routeSearchSlice';
 
-import { usePlanGuidance, type PlanGuidance } from './usePlanGuidance';
-
-const NO_TRAIL: LatLon[] = [];
 const POP_TO_TRIPS = StackActions.popTo('Tabs', { screen: 'Trips' });
 
-interface LiveDriveState {
+interface DriveSnapshot {
   drive: LiveDrive | null;
-  trail: LatLon[];
-  guidance: PlanGuidance | null;
+  /** Null until the first usable fix. */
+  view: GuidanceView | null;
+}
+
+interface LiveDriveState extends DriveSnapshot {
   isEnding: boolean;
   endDrive: () => void;
+  skipStop: () => void;
   minimize: () => void;
+}
+
+function useDriveSnapshot(): DriveSnapshot {
+  const { guidance } = useServices();
+  const drive = useGetRecorderStatusQuery().data?.drive ?? null;
+  const subscribe = useCallback(
+    (listener: () => void) => guidance.views.subscribe(listener),
+    [guidance],
+  );
+  const view = useSyncExternalStore(subscribe, () => guidance.getView());
+  return { drive, view: view?.driveId === drive?.id ? view : null };
 }
 
 export function useLiveDrive(): LiveDriveState {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { haptics, keepAwake, recorder } = useServices();
-  const { data: status } = useGetRecorderStatusQuery();
-  const { data: trail = NO_TRAIL } = useGetDriveTrailQuery();
-  const [end] = useEndDriveMutation();
-  // `endingDrive` keeps the final metrics rendered while the trip is scored.
-  const [endingDrive, setEndingDrive] = useState<LiveDrive | null>(null);
-  const drive = endingDrive ?? status?.drive ?? null;
-  const guidance = usePlanGuidance(drive?.position ?? null);
+  const { guidance, haptics, keepAwake, recorder } = useServices();
+  const currentSnapshot = useDriveSnapshot();
+  // `finalSnapshot` stays rendered while the trip is scored.
+  const [finalSnapshot, setFinalSnapshot] = useState<DriveSnapshot | null>(
+    null,
+  );
+  const snapshot = finalSnapshot ?? currentSnapshot;
 
   useEffect(() => keepAwake.keepScreenOn(), [keepAwake]);
 
-  const hasDrive = drive !== null;
+  const hasDrive = snapshot.drive !== null;
   useEffect(() => {
     if (hasDrive) return;
     let isCurrent = true;
-    // The cached `status` can be older than a drive that has just started.
+    // The cached status can be older than a drive that has just started.
     void recorder.getStatus().then((current) => {
       if (isCurrent && !current.drive) navigation.dispatch(POP_TO_TRIPS);
     });
@@ -64,27 +70,27 @@ export function useLiveDrive(): LiveDriveState {
   }
 
   async function endDrive(): Promise<void> {
-    setEndingDrive(drive);
+    setFinalSnapshot(snapshot);
     try {
-      const tripId = await end().unwrap();
+      const tripId = await recorder.endDrive();
       haptics.playSuccess();
       // The route search is kept before arrival, so that the drive can be resumed.
-      if (guidance?.status === 'arrived') dispatch(routeSearchCleared());
+      if (snapshot.view?.navigation?.status === 'arrived')
+        dispatch(routeSearchCleared());
       if (tripId) return openTrip(tripId);
-      showToast(t('recording.live.tooShort'));
+      showToast(t('guidance.tooShort'));
       navigation.goBack();
     } catch (error) {
-      setEndingDrive(null);
+      setFinalSnapshot(null);
       showErrorToast(error);
     }
   }
 
   return {
-    drive,
-    trail,
-    guidance,
-    isEnding: endingDrive !== null,
+    ...snapshot,
+    isEnding: finalSnapshot !== null,
     endDrive: () => void endDrive(),
+    skipStop: () => void guidance.skipStop().catch(showErrorToast),
     minimize: () => navigation.goBack(),
   };
 }

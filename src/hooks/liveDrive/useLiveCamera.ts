@@ -1,0 +1,75 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import type { MapCamera } from '@/platform/map';
+import { MIN_DRIVING_SPEED_MPS } from '@/services/guidance/carMotion';
+import type { GuidanceView } from '@/services/guidance/guidanceView';
+import { sliceRoute } from '@/services/guidance/GuidedRoute';
+import { createFitCamera } from '@/utils/createFitCamera';
+
+/** The map's width covers `SPAN_DURATION_S` of travel, within these limits. */
+const SPAN_M = { min: 380, max: 1200 };
+const SPAN_DURATION_S = 34;
+/** A moving car returns a panned map to `follow` after this long without a gesture. */
+const RECENTER_DELAY_MS = 12_000;
+
+export interface LiveCamera {
+  mode: 'follow' | 'overview' | 'panned';
+  /** Null until `view` has a position. */
+  camera: MapCamera | null;
+  showOverview: () => void;
+  recenter: () => void;
+  handleGesture: () => void;
+}
+
+export function useLiveCamera(view: GuidanceView | null): LiveCamera {
+  const [override, setOverride] = useState<{
+    mode: 'overview' | 'panned';
+    camera: MapCamera;
+  } | null>(null);
+  const { position, headingDeg, speedMps = 0 } = view ?? {};
+  const { lat, lon } = position ?? {};
+  const spanM = Math.min(
+    SPAN_M.max,
+    Math.max(SPAN_M.min, speedMps * SPAN_DURATION_S),
+  );
+  const followCamera = useMemo<MapCamera | null>(
+    () =>
+      lat === undefined || lon === undefined
+        ? null
+        : {
+            kind: 'follow',
+            center: { lat, lon },
+            spanM,
+            headingDeg: headingDeg ?? 0,
+          },
+    [lat, lon, spanM, headingDeg],
+  );
+  const camera = override?.camera ?? followCamera;
+
+  const isDriving = speedMps >= MIN_DRIVING_SPEED_MPS;
+  useEffect(() => {
+    if (override?.mode !== 'panned' || !isDriving) return;
+    const timer = setTimeout(() => setOverride(null), RECENTER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [override, isDriving]);
+
+  function showOverview(): void {
+    if (!view?.navigation) return;
+    const { route, offsetM } = view.navigation;
+    const points = [
+      view.position,
+      ...sliceRoute(route, offsetM, route.path.lengthM),
+    ];
+    setOverride({ mode: 'overview', camera: createFitCamera(points) });
+  }
+
+  return {
+    mode: override?.mode ?? 'follow',
+    camera,
+    showOverview,
+    recenter: () => setOverride(null),
+    handleGesture: () => {
+      if (camera) setOverride({ mode: override?.mode ?? 'panned', camera });
+    },
+  };
+}

@@ -1,0 +1,136 @@
+import {
+  getBearingDeg,
+  getDestinationPoint,
+  getDistanceM,
+  getTurnDeg,
+} from '@scoring';
+
+import type { LocationFix } from '@/platform/recording';
+
+/** Below this speed, the car is stopped or the driver is on foot. */
+export const MIN_DRIVING_SPEED_MPS = 2.5;
+
+const MIN_BEARING_SPEED_MPS = 1.5;
+const MIN_BASELINE_M = 15;
+const MAX_ACCELERATION_MPS2 = 4;
+const MIN_JUMP_M = 20;
+/** The interval of saver mode; a longer gap is a loss of signal. */
+const MAX_FIX_INTERVAL_S = 15;
+
+const MAX_ACCURACY_M = 100;
+const GOOD_ACCURACY_M = 50;
+/** For this long after a fix within `GOOD_ACCURACY_M`, extrapolation is better than a worse fix. */
+const GOOD_FIX_LIFETIME_MS = 15_000;
+
+export interface CarMotion {
+  fix: LocationFix;
+  speedMps: number;
+  /** Keeps its last value while the car is stopped; null until the car has moved. */
+  headingDeg: number | null;
+  accelerationMps2: number;
+  turnRateDegPerS: number;
+  /** The time since the previous fix, up to `MAX_FIX_INTERVAL_S`; null for the first fix. */
+  gapS: number | null;
+  /** The expected time to the next fix: the shorter of the last two gaps. */
+  fixIntervalS: number;
+  /** True when `fix` is too far from the position that the previous motion predicts. */
+  isJump: boolean;
+  /** The fix from which displacement is measured when the receiver reports no speed. */
+  baseline: LocationFix;
+  /** Android reports an unknown speed as 0, so 0 is trusted only after a positive speed. */
+  hasReportedSpeed: boolean;
+}
+
+export function isUsableFix(
+  previous: CarMotion | null,
+  fix: LocationFix,
+): boolean {
+  if (fix.accuracyM > MAX_ACCURACY_M) return false;
+  if (!previous) return true;
+  const elapsedMs = fix.ts - previous.fix.ts;
+  const hasBetterFix =
+    previous.fix.accuracyM <= GOOD_ACCURACY_M &&
+    elapsedMs < GOOD_FIX_LIFETIME_MS;
+  // A negative `elapsedMs` follows a change of the system clock.
+  return elapsedMs !== 0 && (fix.accuracyM <= GOOD_ACCURACY_M || !hasBetterFix);
+}
+
+export function estimateMotion(
+  previous: CarMotion | null,
+  fix: LocationFix,
+): CarMotion {
+  const reportedSpeedMps = fix.speedMps ?? 0;
+  const reportedHeadingDeg =
+    reportedSpeedMps >= MIN_BEARING_SPEED_MPS ? fix.bearingDeg : null;
+  if (!previous || fix.ts < previous.fix.ts) {
+    return {
+      fix,
+      speedMps: reportedSpeedMps,
+      headingDeg: reportedHeadingDeg,
+      accelerationMps2: 0,
+      turnRateDegPerS: 0,
+      gapS: null,
+      fixIntervalS: 1,
+      isJump: false,
+      baseline: fix,
+      hasReportedSpeed: reportedSpeedMps > 0,
+    };
+  }
+
+  const elapsedS = (fix.ts - previous.fix.ts) / 1000;
+  const hasReportedSpeed = previous.hasReportedSpeed || reportedSpeedMps > 0;
+  const displacement = measureDisplacement(previous, fix);
+  const speedMps =
+    hasReportedSpeed && fix.speedMps !== null
+      ? fix.speedMps
+      : Math.min(
+          displacement.speedMps,
+          previous.speedMps + MAX_ACCELERATION_MPS2 * elapsedS,
+        );
+  const derivedHeadingDeg =
+    speedMps >= MIN_BEARING_SPEED_MPS ? displacement.bearingDeg : null;
+  const headingDeg =
+    reportedHeadingDeg ?? derivedHeadingDeg ?? previous.headingDeg;
+  const gapS = Math.min(elapsedS, MAX_FIX_INTERVAL_S);
+  const travelM = previous.speedMps * elapsedS;
+  const predicted = getDestinationPoint(
+    previous.fix,
+    previous.headingDeg ?? 0,
+    travelM,
+  );
+  return {
+    fix,
+    speedMps,
+    headingDeg,
+    accelerationMps2: (speedMps - previous.speedMps) / elapsedS,
+    turnRateDegPerS:
+      getTurnDeg(previous.headingDeg ?? headingDeg ?? 0, headingDeg ?? 0) /
+      elapsedS,
+    gapS,
+    fixIntervalS: Math.max(1, Math.min(gapS, previous.gapS ?? gapS)),
+    isJump:
+      getDistanceM(predicted, fix) >
+      MIN_JUMP_M + (travelM * (elapsedS - 1)) / 2,
+    baseline: displacement.bearingDeg === null ? previous.baseline : fix,
+    hasReportedSpeed,
+  };
+}
+
+/** `bearingDeg` is null while the distance from `baseline` is within the position error. */
+function measureDisplacement(
+  { baseline, speedMps }: CarMotion,
+  fix: LocationFix,
+): { speedMps: number; bearingDeg: number | null } {
+  const distanceM = getDistanceM(baseline, fix);
+  const elapsedS = (fix.ts - baseline.ts) / 1000;
+  const minDistanceM = Math.max(MIN_BASELINE_M, fix.accuracyM);
+  return distanceM >= minDistanceM
+    ? {
+        speedMps: distanceM / elapsedS,
+        bearingDeg: getBearingDeg(baseline, fix),
+      }
+    : {
+        speedMps: Math.min(speedMps, minDistanceM / elapsedS),
+        bearingDeg: null,
+      };
+}

@@ -1,0 +1,56 @@
+import type { Hotspot } from '@scoring';
+
+import type { CarMotion } from './carMotion';
+import type { HotspotAhead } from './hotspotsAhead';
+
+const MIN_WARNING_INTERVAL_MS = 120_000;
+const MIN_REPEAT_INTERVAL_MS = 600_000;
+const MIN_WARNING_SPEED_MPS = 4;
+/** A warning is spoken between these times before the hotspot. */
+const LEAD_TIME_S = { min: 4, max: 11 };
+/** Without a route, braking this hard often precedes a turn, so the hotspot may not be passed. */
+const MAX_BRAKING_MPS2 = 0.8;
+
+export interface LastWarning {
+  hotspotId: string;
+  ts: number;
+}
+
+interface WarningContext {
+  hotspotsAhead: HotspotAhead[];
+  motion: CarMotion;
+  isOnRoute: boolean;
+  now: number;
+}
+
+/** Returns the heaviest hotspot for which a warning is due, subject to the rate limits. */
+export function selectHotspotWarning(
+  lastWarning: LastWarning | null,
+  { hotspotsAhead, motion, isOnRoute, now }: WarningContext,
+): Hotspot | null {
+  const elapsedMs = lastWarning ? Math.abs(now - lastWarning.ts) : Infinity;
+  if (
+    elapsedMs < MIN_WARNING_INTERVAL_MS ||
+    motion.speedMps < MIN_WARNING_SPEED_MPS
+  )
+    return null;
+  if (!isOnRoute && motion.accelerationMps2 < -MAX_BRAKING_MPS2) return null;
+
+  // The window must be at least `fixIntervalS` long, or consecutive fixes could skip it.
+  const maxLeadTimeS = Math.max(
+    LEAD_TIME_S.max,
+    LEAD_TIME_S.min + motion.fixIntervalS,
+  );
+  const [heaviest] = hotspotsAhead
+    .filter(({ hotspot, distanceM }) => {
+      const leadTimeS = distanceM / motion.speedMps;
+      const isRepeat =
+        hotspot.id === lastWarning?.hotspotId &&
+        elapsedMs < MIN_REPEAT_INTERVAL_MS;
+      return (
+        !isRepeat && leadTimeS >= LEAD_TIME_S.min && leadTimeS <= maxLeadTimeS
+      );
+    })
+    .sort((first, second) => second.hotspot.weight - first.hotspot.weight);
+  return heaviest?.hotspot ?? null;
+}

@@ -1,0 +1,114 @@
+import { getBearingDeg, getDistanceM, getTurnDeg, type LatLon } from '@scoring';
+
+import { i18n } from '@/i18n';
+import { describeRouteDirection } from '@/i18n/describeGuidance';
+import type { HotspotCache } from '@/services/hotspots/HotspotCache';
+import { rankRoutes } from '@/services/planning/rankRoutes';
+import type { RoutingService } from '@/services/planning/RoutingService';
+import { scoreRouteOptions } from '@/services/planning/scoreRouteOptions';
+
+import { MIN_DRIVING_SPEED_MPS, type CarMotion } from './carMotion';
+import type { DrivePlan } from './DrivePlan';
+import type { GuidedRoute } from './GuidedRoute';
+import { findRejoinPoint, type RouteProgress } from './routeProgress';
+
+const MIN_REROUTE_INTERVAL_MS = 15_000;
+
+export type RerouteFailure = 'offline' | 'unavailable';
+
+export interface RerouteState {
+  lastRequestTs: number | null;
+  /** The cause of the latest failure; null after a successful reroute. */
+  failure: RerouteFailure | null;
+  /** What has been spoken since the car left the route. */
+  announced: 'nothing' | 'rerouting' | 'wayBack';
+  /** The cause is spoken only with the first failure, until a reroute succeeds. */
+  hasAnnouncedFailure: boolean;
+}
+
+export const INITIAL_REROUTE_STATE: RerouteState = {
+  lastRequestTs: null,
+  failure: null,
+  announced: 'nothing',
+  hasAnnouncedFailure: false,
+};
+
+/** The nearest point of the remaining route, relative to the car. */
+export interface WayBack {
+  point: LatLon;
+  distanceM: number;
+  /** Clockwise from the car's heading, from -180 to 180. */
+  turnDeg: number;
+}
+
+export function findWayBack(
+  route: GuidedRoute,
+  progress: RouteProgress,
+  { fix, headingDeg }: CarMotion,
+): WayBack {
+  const point = findRejoinPoint(route, progress, fix);
+  return {
+    point,
+    distanceM: getDistanceM(fix, point),
+    turnDeg: getTurnDeg(headingDeg ?? 0, getBearingDeg(fix, point)),
+  };
+}
+
+export function isRerouteDue(
+  { lastRequestTs }: RerouteState,
+  now: number,
+): boolean {
+  return (
+    lastRequestTs === null ||
+    Math.abs(now - lastRequestTs) >= MIN_REROUTE_INTERVAL_MS
+  );
+}
+
+/** Returns at most one "rerouting" and one way-back text for each departure from the route. */
+export function selectOffRouteText(
+  state: RerouteState,
+  getWayBack: () => WayBack,
+): { state: RerouteState; text: string } | null {
+  const { failure, announced, hasAnnouncedFailure } = state;
+  if (failure === null) {
+    if (announced !== 'nothing') return null;
+    return {
+      state: { ...state, announced: 'rerouting' },
+      text: i18n.t('guidance.speech.rerouting'),
+    };
+  }
+  if (announced === 'wayBack') return null;
+  const cause = i18n.t(
+    `guidance.speech.${hasAnnouncedFailure ? 'offRoute' : failure}`,
+  );
+  return {
+    state: { ...state, announced: 'wayBack', hasAnnouncedFailure: true },
+    text: `${cause} ${describeRouteDirection(getWayBack().turnDeg)}`,
+  };
+}
+
+/** Routes from the car through the stops from `targetIndex` on. Resolves to null when no route exists. */
+export async function requestReroute(
+  {
+    routing,
+    hotspotCache,
+  }: { routing: RoutingService; hotspotCache: HotspotCache },
+  plan: DrivePlan,
+  targetIndex: number,
+  { fix, headingDeg, speedMps }: CarMotion,
+): Promise<DrivePlan | null> {
+  const stops = plan.stops.slice(targetIndex);
+  const isDriving = headingDeg !== null && speedMps >= MIN_DRIVING_SPEED_MPS;
+  const { routes } = await routing.getRoutes(fix, plan.destination, {
+    stops,
+    avoid: plan.avoid,
+    ...(isDriving && { headingDeg, speedMps }),
+  });
+  if (routes.length === 0) return null;
+  const route =
+    plan.preference === 'fastest'
+      ? routes[0]
+      : rankRoutes(routes, await scoreRouteOptions(hotspotCache, routes))[0]
+          .route;
+  return { ...plan, route, stops };
+}

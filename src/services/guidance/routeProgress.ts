@@ -1,0 +1,326 @@
+import { getDistanceM, getPointAtOffset, type LatLon } from '@scoring';
+
+import { MIN_DRIVING_SPEED_MPS, type CarMotion } from './carMotion';
+import { findManeuverIndex, type GuidedRoute } from './GuidedRoute';
+import { getHeadingErrorDeg, matchRoute, type RouteMatch } from './matchRoute';
+
+/** A fix deviates beyond `baseM + accuracyFactor * accuracyM`, or at half of that when it heads away. */
+const TOLERANCE = { baseM: 20, accuracyFactor: 1.2 };
+const DIVERGING_DEG = 60;
+const WRONG_WAY_DEG = 120;
+const JOINING_DEG = 40;
+
+/** A deviation is confirmed after this duration and `MIN_DEVIATION_M` of travel. */
+const CONFIRMATION_MS = 2000;
+/** A deviation that begins with a position jump is usually multipath, which lasts a few seconds. */
+const JUMP_CONFIRMATION_MS = 7000;
+const MIN_DEVIATION_M = 15;
+
+const SEARCH_BEHIND_M = 25;
+const SEARCH_AHEAD_M = 25;
+const MAX_ACCELERATION_MPS2 = 2;
+const MAX_SPEED_MPS = 45;
+/** A match less than this far behind `offsetM` is noise, and does not move `offsetM` back. */
+const BACKWARD_NOISE_M = 15;
+
+/** A target is reached this far before its offset. */
+const ARRIVAL_M = 30;
+/** Leaving the route within this distance of a target reaches it, as when entering its car park. */
+const TARGET_RADIUS_M = 60;
+/** No deviation counts within this distance of the start position or a reached stop. */
+const DEPARTURE_RADIUS_M = 80;
+/** The search for parking is assumed to stay within this distance of the destination. */
+const PARKING_RADIUS_M = 500;
+
+const TUNNEL_SPEED_MPS = 8;
+export const MAX_TUNNEL_DURATION_S = 180;
+
+export type ProgressStatus =
+  'approaching' | 'onRoute' | 'offRoute' | 'atStop' | 'arrived' | 'finished';
+
+export interface RouteProgress {
+  status: ProgressStatus;
+  /** The offset, time and speed of the last fix that matched the route. */
+  offsetM: number;
+  ts: number;
+  speedMps: number;
+  /** The index in `GuidedRoute.targets` of the next stop or the destination. */
+  targetIndex: number;
+  /** The center of `DEPARTURE_RADIUS_M` while `status` is `approaching` or `atStop`. */
+  departurePoint: LatLon | null;
+  /** The first of the consecutive fixes that have not matched the route. */
+  deviation: { position: LatLon; confirmAt: number } | null;
+}
+
+export const INITIAL_PROGRESS: RouteProgress = {
+  status: 'approaching',
+  offsetM: 0,
+  ts: 0,
+  speedMps: 0,
+  targetIndex: 0,
+  departurePoint: null,
+  deviation: null,
+};
+
+export function trackProgress(
+  route: GuidedRoute,
+  progress: RouteProgress,
+  motion: CarMotion,
+): RouteProgress {
+  switch (progress.status) {
+    case 'approaching':
+    case 'offRoute':
+      return joinRoute(route, progress, motion);
+    case 'onRoute':
+    case 'atStop':
+      return followRoute(route, progress, motion);
+    default:
+      return getTargetDistanceM(route, progress, motion.fix) > PARKING_RADIUS_M
+        ? { ...progress, status: 'finished' }
+        : progress;
+  }
+}
+
+/** Extrapolates `progress` to `time`, up to the end of the current maneuver. */
+export function predictOffsetM(
+  route: GuidedRoute,
+  { offsetM, ts, speedMps, targetIndex, deviation }: RouteProgress,
+  time: number,
+  fixIntervalS: number,
+): number {
+  if (speedMps < MIN_DRIVING_SPEED_MPS || deviation) return offsetM;
+  // Fixes that stop at a high speed indicate a tunnel; at a low speed, a stopped car.
+  const maxElapsedS =
+    speedMps >= TUNNEL_SPEED_MPS ? MAX_TUNNEL_DURATION_S : fixIntervalS;
+  const elapsedS = Math.min(maxElapsedS, Math.max(0, (time - ts) / 1000));
+  const { endOffsetM } =
+    route.maneuvers[findManeuverIndex(route, offsetM, targetIndex)];
+  return Math.max(
+    offsetM,
+    Math.min(offsetM + speedMps * elapsedS, endOffsetM - 1, route.path.lengthM),
+  );
+}
+
+/** Returns the point nearest to `position` on the part of the current leg that is still to be driven. */
+export function findRejoinPoint(
+  route: GuidedRoute,
+  { offsetM, targetIndex }: RouteProgress,
+  position: LatLon,
+): LatLon {
+  const match = matchRoute(route.path, {
+    position,
+    headingDeg: null,
+    startM: offsetM,
+    endM: route.targets[targetIndex].offsetM,
+    maxDistanceM: getDistanceM(position, getPointAtOffset(route.path, offsetM)),
+  });
+  return getPointAtOffset(route.path, match?.offsetM ?? offsetM);
+}
+
+/** Searches only the range that the car can have reached, so that progress never jumps to another pass. */
+function followRoute(
+  route: GuidedRoute,
+  progress: RouteProgress,
+  motion: CarMotion,
+): RouteProgress {
+  const { fix, headingDeg, speedMps } = motion;
+  const elapsedS = Math.abs(fix.ts - progress.ts) / 1000;
+  const maxSpeedMps = Math.max(
+    speedMps,
+    Math.min(
+      MAX_SPEED_MPS,
+      progress.speedMps + MAX_ACCELERATION_MPS2 * elapsedS,
+    ),
+  );
+  const match = matchRoute(route.path, {
+    position: fix,
+    headingDeg,
+    startM: progress.offsetM - SEARCH_BEHIND_M,
+    // A deviating car is not on the route, so its range grows only at the speed that it reports.
+    endM:
+      progress.offsetM +
+      (progress.deviation ? speedMps : maxSpeedMps) * elapsedS +
+      SEARCH_AHEAD_M +
+      fix.accuracyM,
+    maxDistanceM: getToleranceM(motion),
+    expected: {
+      offsetM:
+        progress.offsetM + ((progress.speedMps + speedMps) / 2) * elapsedS,
+      costPerM: 0.2 / Math.max(1, elapsedS),
+    },
+  });
+  if (!match && hasSkippedTarget(route, progress, motion))
+    return reachTarget(route, progress);
+  if (!match || isHeadingAway(route, match, motion))
+    return trackDeviation(route, progress, motion);
+
+  const isNoise =
+    match.offsetM < progress.offsetM &&
+    match.offsetM > progress.offsetM - BACKWARD_NOISE_M;
+  const offsetM = isNoise ? progress.offsetM : match.offsetM;
+  const isAtStop =
+    progress.status === 'atStop' &&
+    (speedMps < MIN_DRIVING_SPEED_MPS ||
+      offsetM < route.targets[progress.targetIndex - 1].offsetM + ARRIVAL_M);
+  return moveProgress(
+    route,
+    { ...progress, offsetM, status: isAtStop ? 'atStop' : 'onRoute' },
+    motion,
+  );
+}
+
+/** At a long fix interval, the car can pass a target, with no turn before it, between two fixes. */
+function hasSkippedTarget(
+  route: GuidedRoute,
+  progress: RouteProgress,
+  { fix, fixIntervalS }: CarMotion,
+): boolean {
+  const { offsetM, speedMps, targetIndex, deviation } = progress;
+  const target = route.targets[targetIndex];
+  const travelM = speedMps * fixIntervalS;
+  return (
+    !deviation &&
+    offsetM + travelM >= target.offsetM &&
+    findManeuverIndex(route, offsetM, targetIndex) === target.maneuverIndex &&
+    getTargetDistanceM(route, progress, fix) <= travelM
+  );
+}
+
+/** Searches the whole current leg, so that rejoining cannot skip a stop. */
+function joinRoute(
+  route: GuidedRoute,
+  progress: RouteProgress,
+  motion: CarMotion,
+): RouteProgress {
+  const { fix, headingDeg, speedMps } = motion;
+  const { status, targetIndex } = progress;
+  const isDriving = headingDeg !== null && speedMps >= MIN_DRIVING_SPEED_MPS;
+  const isApproaching = status === 'approaching';
+  const match = matchRoute(route.path, {
+    position: fix,
+    headingDeg: isDriving ? headingDeg : null,
+    startM: route.targets[targetIndex - 1]?.offsetM ?? 0,
+    endM: route.targets[targetIndex].offsetM,
+    maxDistanceM: getToleranceM(motion) * (isApproaching ? 1 : 0.6),
+    expected: { offsetM: progress.offsetM, costPerM: 0.01 },
+  });
+  const isAligned = isDriving
+    ? match &&
+      getHeadingErrorDeg(route.path, match.offsetM, headingDeg) < JOINING_DEG
+    : isApproaching;
+  if (match && isAligned) {
+    return moveProgress(
+      route,
+      { ...progress, status: 'onRoute', offsetM: match.offsetM },
+      motion,
+    );
+  }
+  if (!isApproaching) return leaveRoute(route, progress, fix);
+  const departurePoint = progress.departurePoint ?? {
+    lat: fix.lat,
+    lon: fix.lon,
+  };
+  return trackDeviation(route, { ...progress, departurePoint }, motion);
+}
+
+function moveProgress(
+  route: GuidedRoute,
+  progress: RouteProgress,
+  { fix, speedMps }: CarMotion,
+): RouteProgress {
+  const moved = { ...progress, ts: fix.ts, speedMps, deviation: null };
+  const remainingM =
+    route.targets[progress.targetIndex].offsetM - progress.offsetM;
+  return remainingM <= ARRIVAL_M ? reachTarget(route, moved) : moved;
+}
+
+function trackDeviation(
+  route: GuidedRoute,
+  progress: RouteProgress,
+  { fix, speedMps, isJump }: CarMotion,
+): RouteProgress {
+  const { status, departurePoint } = progress;
+  const deviation = progress.deviation ?? {
+    position: { lat: fix.lat, lon: fix.lon },
+    confirmAt: fix.ts + (isJump ? JUMP_CONFIRMATION_MS : CONFIRMATION_MS),
+  };
+  const isDeparting =
+    status !== 'onRoute' &&
+    departurePoint !== null &&
+    getDistanceM(departurePoint, fix) < DEPARTURE_RADIUS_M;
+  const isConfirmed =
+    fix.ts >= deviation.confirmAt &&
+    getDistanceM(deviation.position, fix) >= MIN_DEVIATION_M;
+  if (isConfirmed && !isDeparting && speedMps >= MIN_DRIVING_SPEED_MPS) {
+    return leaveRoute(route, progress, deviation.position);
+  }
+  const isParkedAtTarget =
+    speedMps < MIN_DRIVING_SPEED_MPS &&
+    !isJump &&
+    getTargetDistanceM(route, progress, fix) <= TARGET_RADIUS_M;
+  return isConfirmed && isParkedAtTarget
+    ? reachTarget(route, progress)
+    : { ...progress, deviation };
+}
+
+function leaveRoute(
+  route: GuidedRoute,
+  progress: RouteProgress,
+  position: LatLon,
+): RouteProgress {
+  return getTargetDistanceM(route, progress, position) <= TARGET_RADIUS_M
+    ? reachTarget(route, progress)
+    : { ...progress, status: 'offRoute', deviation: null };
+}
+
+function reachTarget(
+  route: GuidedRoute,
+  progress: RouteProgress,
+): RouteProgress {
+  const { targetIndex } = progress;
+  const { offsetM } = route.targets[targetIndex];
+  const reached = {
+    ...progress,
+    offsetM: Math.max(progress.offsetM, offsetM - ARRIVAL_M),
+    deviation: null,
+  };
+  if (targetIndex === route.targets.length - 1)
+    return { ...reached, status: 'arrived' };
+  return {
+    ...reached,
+    status: 'atStop',
+    targetIndex: targetIndex + 1,
+    departurePoint: getPointAtOffset(route.path, offsetM),
+  };
+}
+
+/** The distance to the requested waypoint or to the end of its leg, whichever is nearer. */
+function getTargetDistanceM(
+  route: GuidedRoute,
+  { targetIndex }: RouteProgress,
+  position: LatLon,
+): number {
+  const target = route.targets[targetIndex];
+  return Math.min(
+    getDistanceM(position, target),
+    getDistanceM(position, getPointAtOffset(route.path, target.offsetM)),
+  );
+}
+
+function getToleranceM({ fix }: CarMotion): number {
+  return TOLERANCE.baseM + TOLERANCE.accuracyFactor * fix.accuracyM;
+}
+
+function isHeadingAway(
+  route: GuidedRoute,
+  { offsetM, distanceM }: RouteMatch,
+  motion: CarMotion,
+): boolean {
+  if (motion.headingDeg === null || motion.speedMps < MIN_DRIVING_SPEED_MPS)
+    return false;
+  const errorDeg = getHeadingErrorDeg(route.path, offsetM, motion.headingDeg);
+  return (
+    errorDeg > WRONG_WAY_DEG ||
+    (errorDeg > DIVERGING_DEG && distanceM > getToleranceM(motion) / 2)
+  );
+}
