@@ -1,58 +1,62 @@
 import type { LatLon } from '@scoring';
-import type { PlaceQueries, TermQuery } from './search-terms';
+import type { PlaceKind } from './dto/place.dto';
+import type { PlaceQueries, TermQuery } from './query/term-queries';
 
 const CANDIDATES_PER_QUERY = 40;
 const NEARBY_PLACE_COUNT = 2_500;
 const SUFFICIENT_NEARBY_MATCH_COUNT = 10;
 
-const COLUMNS =
-  'id, kind, name, detail, importance, position[1] AS lat, position[0] AS lon';
+export const PLACE_COLUMNS =
+  'id, kind, name, aliases, category, area, detail, importance, position[1] AS lat, position[0] AS lon';
 
 /**
- * One statement for the best candidates of each query. The plan is fixed here, since the planner
- * cannot know where a word is common: a frequent name is looked up among the nearest places, and
- * only a name that is rare among those goes through the term index, where it has few rows.
+ * Builds one statement for the candidates of `queries`. `queries.common` first filters the
+ * `NEARBY_PLACE_COUNT` nearest rows and uses the term index only when few of them match,
+ * because the planner has no statistics on where a term is frequent.
  */
 export function buildCandidateSql(
   queries: PlaceQueries,
   near: LatLon | null,
+  kind?: PlaceKind,
 ): { sql: string; values: string[] } {
   const values: string[] = [];
   const addValue = (value: string): string => `$${values.push(value)}`;
-  // ts_match_vq is the function behind @@. Calling it by name keeps a condition off the index.
+  const kindFilter = kind ? `kind = ${addValue(kind)}` : 'true';
+  // `ts_match_vq` implements `@@`; the planner does not use the term index for a function call.
   const formatFilter = ({ complete }: TermQuery): string =>
-    `ts_match_vq(terms, ${addValue(complete)}::tsquery)`;
+    `${kindFilter} AND ts_match_vq(terms, ${addValue(complete)}::tsquery)`;
   const formatLookup = (
     query: TermQuery,
-    order: string | null,
+    order: string,
     condition = 'true',
   ): string =>
-    `(SELECT ${COLUMNS} FROM places
+    `(SELECT ${PLACE_COLUMNS} FROM places
       WHERE ${condition} AND terms @@ ${addValue(query.indexed)}::tsquery AND ${formatFilter(query)}
-      ${order ? `ORDER BY ${order}` : ''} LIMIT ${CANDIDATES_PER_QUERY})`;
+      ${order && `ORDER BY ${order}`} LIMIT ${CANDIDATES_PER_QUERY})`;
 
-  const distance =
-    near && `position <-> ${addValue(`(${near.lon},${near.lat})`)}::point`;
-  const lookups = [
-    formatLookup(
-      queries.name,
-      distance,
-      `(SELECT count(*) FROM nearby_matches) < ${SUFFICIENT_NEARBY_MATCH_COUNT}`,
-    ),
-    formatLookup(queries.prominent, `importance DESC, ${distance ?? 'id'}`),
-    formatLookup(queries.fullName, distance ?? 'importance DESC'),
-    ...[queries.junction, queries.address].flatMap((query) =>
-      query ? formatLookup(query, distance) : [],
-    ),
-  ];
+  const distance = near
+    ? `position <-> ${addValue(`(${near.lon},${near.lat})`)}::point`
+    : '';
+  const { common, prominent, selective } = queries;
+  const lookups = selective.map((query) =>
+    formatLookup(query, distance || 'importance DESC'),
+  );
+  if (prominent)
+    lookups.push(
+      formatLookup(prominent, `importance DESC, ${distance || 'id'}`),
+    );
+  if (!common) return { sql: lookups.join(' UNION ALL '), values };
+
+  const isSparse = `(SELECT count(*) FROM nearby_matches) < ${SUFFICIENT_NEARBY_MATCH_COUNT}`;
+  lookups.push(formatLookup(common, distance, isSparse));
   const nearbyPlaces = distance
     ? `ORDER BY ${distance} LIMIT ${NEARBY_PLACE_COUNT}`
     : 'LIMIT 0';
   const sql = `
     WITH nearby_matches AS (
-      SELECT ${COLUMNS}
+      SELECT ${PLACE_COLUMNS}
       FROM (SELECT * FROM places WHERE kind NOT IN ('address', 'junction') ${nearbyPlaces}) AS nearby
-      WHERE ${formatFilter(queries.name)} LIMIT ${CANDIDATES_PER_QUERY}
+      WHERE ${formatFilter(common)} LIMIT ${CANDIDATES_PER_QUERY}
     )
     SELECT * FROM nearby_matches UNION ALL ${lookups.join(' UNION ALL ')}`;
   return { sql, values };

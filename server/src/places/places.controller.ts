@@ -1,8 +1,17 @@
-import { Controller, Get, Query } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Get,
+  HttpCode,
+  HttpStatus,
+  Post,
+  Query,
+} from '@nestjs/common';
 import { ApiBearerAuth, ApiOkResponse, ApiTags } from '@nestjs/swagger';
 
 import { PlaceQueryDto } from './dto/place-query.dto';
-import { PlaceListDto } from './dto/place.dto';
+import { NearestPlaceDto, PlaceListDto } from './dto/place.dto';
+import { PositionDto } from './dto/position.dto';
 import { PlacesService } from './places.service';
 
 @ApiTags('places')
@@ -14,9 +23,19 @@ export class PlacesController {
   @Get()
   @ApiOkResponse({ type: PlaceListDto })
   async searchPlaces(
-    @Query() { query, lat, lon }: PlaceQueryDto,
+    @Query() { query, lat, lon, language }: PlaceQueryDto,
   ): Promise<PlaceListDto> {
     const near = lat === undefined || lon === undefined ? null : { lat, lon };
-    return { places: await this.places.searchPlaces(query, near) };
+    return { places: await this.places.searchPlaces(query, near, language) };
+  }
+
+  /** Uses POST because proxies log URLs, and the position is often the user's home. */
+  @Post('nearest')
+  @HttpCode(HttpStatus.OK)
+  @ApiOkResponse({ type: NearestPlaceDto })
+  async findNearestPlace(
+    @Body() position: PositionDto,
+  ): Promise<NearestPlaceDto> {
+    return { place: await this.places.findNearestAddress(position) };
   }
 }

@@ -3,25 +3,36 @@ import { Injectable } from '@nestjs/common';
 import type { CountryCode } from '@rules/regions';
 import type { LatLon } from '@scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
-import { buildCandidateSql } from './candidate-sql';
+import { buildCandidateSql, PLACE_COLUMNS } from './candidate-sql';
+import type { PlaceKind } from './dto/place.dto';
 import type { ImportedPlace, Place } from './place';
-import {
-  formatPlaceTerms,
-  listIndexedWords,
-  type PlaceQueries,
-} from './search-terms';
+import { formatPlaceTerms, listIndexedWords } from './place-terms';
+import type { PlaceQueries } from './query/term-queries';
+
+/** `<->` measures degrees, so the nearest row in meters is selected from `NEAREST_ADDRESS_COUNT` rows. */
+const NEAREST_ADDRESS_COUNT = 10;
 
 @Injectable()
 export class PlacesRepository {
   constructor(private readonly database: DatabaseService) {}
 
-  /** The nearest matches of each query, unranked and possibly repeated. */
+  /** Returns the nearest matches of each of `queries`, unranked and possibly with duplicates. */
   async findCandidates(
     queries: PlaceQueries,
     near: LatLon | null,
+    kind?: PlaceKind,
   ): Promise<Place[]> {
-    const { sql, values } = buildCandidateSql(queries, near);
+    const { sql, values } = buildCandidateSql(queries, near, kind);
     const { rows } = await this.database.query<Place>(sql, values);
+    return rows;
+  }
+
+  async listNearestAddresses({ lat, lon }: LatLon): Promise<Place[]> {
+    const { rows } = await this.database.query<Place>(
+      `SELECT ${PLACE_COLUMNS} FROM places WHERE kind IN ('address', 'junction')
+       ORDER BY position <-> point($1, $2) LIMIT $3`,
+      [lon, lat, NEAREST_ADDRESS_COUNT],
+    );
     return rows;
   }
 
@@ -50,27 +61,29 @@ export class PlacesRepository {
     countryCode: CountryCode,
     places: ImportedPlace[],
   ): Promise<void> {
+    const rows = places.map((place) => ({
+      ...place,
+      context: undefined,
+      terms: formatPlaceTerms(place),
+    }));
     await transaction.query(
-      `INSERT INTO places (country_code, id, kind, name, detail, importance, position, terms)
-       SELECT $1, id, kind, name, detail, importance, point(lon, lat), terms::tsvector
-       FROM unnest($2::text[], $3::text[], $4::text[], $5::text[], $6::real[], $7::float8[], $8::float8[], $9::text[])
-         AS place (id, kind, name, detail, importance, lat, lon, terms)`,
-      [
-        countryCode,
-        ...(
-          ['id', 'kind', 'name', 'detail', 'importance', 'lat', 'lon'] as const
-        ).map((field) => places.map((place) => place[field])),
-        places.map(formatPlaceTerms),
-      ],
+      `INSERT INTO places (country_code, id, kind, name, aliases, category, area, detail, importance, position, terms)
+       SELECT $1, id, kind, name, aliases, category, area, detail, importance, point(lon, lat), terms
+       FROM json_to_recordset($2) AS place (
+         id text, kind text, name text, aliases text[], category text, area text, detail text,
+         importance real, lat float8, lon float8, terms tsvector)`,
+      [countryCode, JSON.stringify(rows)],
     );
-    const names = new Set(places.map(({ name }) => name));
+    const names = new Set(
+      places.flatMap(({ name, aliases }) => [name, ...aliases]),
+    );
     await transaction.query(
       `INSERT INTO place_words (country_code, word) SELECT $1, unnest($2::text[]) ON CONFLICT DO NOTHING`,
       [countryCode, [...new Set(listIndexedWords([...names]))]],
     );
   }
 
-  /** Also merges the term index's pending entries, which every search would otherwise scan. */
+  /** `VACUUM` also flushes the pending list of `places_terms_index`, which every search would otherwise scan. */
   async updateStatistics(): Promise<void> {
     await this.database.query('VACUUM (ANALYZE) places, place_words, roads');
   }

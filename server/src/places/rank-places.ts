@@ -1,107 +1,102 @@
-import { getDistanceM, type LatLon } from '@scoring';
-import type { PlaceDto } from './dto/place.dto';
-import type { Place } from './place';
-import type { QueryWord } from './search-terms';
+import { getDistanceM, type LatLon, METERS_PER_KM } from '@scoring';
 import {
-  abbreviateWord,
-  isRoadType,
-  isStopWord,
-  splitWords,
-} from './search-words';
+  HERITAGE_STOP_TAG,
+  TRAM_STOP_TAG,
+} from './categories/common-categories';
+import { matchPlace, type PlaceMatch } from './match-place';
+import type { Place } from './place';
+import type { QueryWord } from './query/query-words';
 
 const MAX_RESULT_COUNT = 10;
-
-/** Namesakes nearer to each other than this are one place that the map holds twice. */
+/** Two places with the same name within `DUPLICATE_DISTANCE_M` are one place that OSM maps twice. */
 const DUPLICATE_DISTANCE_M = 150;
+/** Beyond `LOCAL_RADIUS_M`, only a match for which `isUnambiguous` is true is returned. */
+export const LOCAL_RADIUS_M = 150_000;
+const MIN_LANDMARK_IMPORTANCE = 0.4;
+const MIN_TOWN_IMPORTANCE = 0.8;
 
-/** Each weight is relative to a name that matches the query exactly. */
+/** These weights are relative to a `similarity` of 1. */
 const IMPORTANCE_WEIGHT = 0.5;
+/** `MINOR_STOP_PENALTY` ranks a stop below the landmark or street after which it is named. */
+const MINOR_STOP_PENALTY = 0.5;
+const MINOR_STOP_TAGS = [
+  TRAM_STOP_TAG,
+  HERITAGE_STOP_TAG,
+  'amenity/ferry_terminal',
+];
 const WEIGHT_PER_TENFOLD_DISTANCE = 0.2;
-const PREFIX_MATCH_WEIGHT = 0.7;
-const CONTEXT_MATCH_WEIGHT = 0.4;
-/** People often leave out "Street" and "The", so their absence from a query costs little. */
-const OPTIONAL_WORD_WEIGHT = 0.1;
-/** People search for cities from far away, and for shops nearby. */
+/** Reduces the distance penalty in proportion to `importance`, since cities are searched from farther away than shops. */
 const DISTANCE_DISCOUNT_AT_FULL_IMPORTANCE = 0.6;
 
+export interface RankedPlace {
+  place: Place;
+  match: PlaceMatch;
+  distanceM: number;
+}
+
+/** Sorts `candidates` by descending relevance. */
 export function rankPlaces(
   candidates: Place[],
   words: QueryWord[],
   near: LatLon | null,
-): PlaceDto[] {
-  const ranking = candidates
-    .map((place) => ({ place, relevance: getRelevance(place, words, near) }))
+): RankedPlace[] {
+  return candidates
+    .map((place) => {
+      const rankedPlace = {
+        place,
+        match: matchPlace(place, words),
+        distanceM: near ? getDistanceM(place, near) : 0,
+      };
+      return { ...rankedPlace, relevance: getRelevance(rankedPlace) };
+    })
     .sort(
       (left, right) =>
         right.relevance - left.relevance ||
         left.place.id.localeCompare(right.place.id),
     );
-
-  const results: PlaceDto[] = [];
-  for (const { place } of ranking) {
-    if (results.length === MAX_RESULT_COUNT) break;
-    if (results.some((result) => isDuplicate(result, place))) continue;
-    const { id, name, detail, kind, lat, lon } = place;
-    results.push({ id, name, detail, kind, lat, lon });
-  }
-  return results;
 }
 
-function getRelevance(
-  place: Place,
-  words: QueryWord[],
-  near: LatLon | null,
-): number {
-  const distanceKm = near ? getDistanceM(place, near) / 1000 : 0;
+function getRelevance({ place, match, distanceM }: RankedPlace): number {
   const distanceWeight =
     WEIGHT_PER_TENFOLD_DISTANCE *
     (1 - DISTANCE_DISCOUNT_AT_FULL_IMPORTANCE * place.importance);
   return (
-    getNameSimilarity(place.name, words) +
+    match.similarity +
     IMPORTANCE_WEIGHT * place.importance -
-    distanceWeight * Math.log10(1 + distanceKm)
+    (MINOR_STOP_TAGS.includes(place.category ?? '') ? MINOR_STOP_PENALTY : 0) -
+    distanceWeight * Math.log10(1 + distanceM / METERS_PER_KM)
   );
 }
 
-/** From 0 to 1; 1 when the query and the name have the same words. */
-function getNameSimilarity(name: string, words: QueryWord[]): number {
-  const unmatchedWords = splitWords(name);
-  let matchedWeight = 0;
-  for (const word of words) {
-    const exactIndex = unmatchedWords.findIndex((nameWord) =>
-      isSameWord(nameWord, word),
-    );
-    const index =
-      exactIndex >= 0
-        ? exactIndex
-        : unmatchedWords.findIndex((nameWord) =>
-            nameWord.startsWith(word.spellings[0]),
-          );
-    if (index < 0) {
-      matchedWeight += CONTEXT_MATCH_WEIGHT;
-      continue;
-    }
-    matchedWeight += exactIndex >= 0 ? 1 : PREFIX_MATCH_WEIGHT;
-    unmatchedWords.splice(index, 1);
-  }
-  const unmatchedWeight = unmatchedWords.reduce(
-    (sum, word) =>
-      sum + (isRoadType(word) || isStopWord(word) ? OPTIONAL_WORD_WEIGHT : 1),
-    0,
-  );
-  return matchedWeight / (words.length + unmatchedWeight);
-}
-
-function isSameWord(nameWord: string, { spellings }: QueryWord): boolean {
-  return spellings.some(
-    (spelling) => abbreviateWord(spelling) === abbreviateWord(nameWord),
-  );
-}
-
-function isDuplicate(left: PlaceDto, right: PlaceDto): boolean {
+/** Returns true when the query identifies `place` well enough to return it at any distance. */
+export function isUnambiguous({ place, match }: RankedPlace): boolean {
+  if (place.kind === 'postcode' || place.importance >= MIN_TOWN_IMPORTANCE)
+    return true;
   return (
-    left.name === right.name &&
-    (left.detail === right.detail ||
-      getDistanceM(left, right) < DUPLICATE_DISTANCE_M)
+    match.isExact &&
+    (match.isComplete ||
+      match.hasLocality ||
+      place.importance >= MIN_LANDMARK_IMPORTANCE)
+  );
+}
+
+/** Returns the first `MAX_RESULT_COUNT` of `places` that are not duplicates. */
+export function selectResults(places: Place[]): Place[] {
+  const results: Place[] = [];
+  for (const place of places) {
+    if (results.length === MAX_RESULT_COUNT) break;
+    if (!results.some((result) => isDuplicate(result, place)))
+      results.push(place);
+  }
+  return results;
+}
+
+function isDuplicate(left: Place, right: Place): boolean {
+  if (left.name !== right.name || left.kind !== right.kind) return false;
+  const hasSameDetail =
+    left.category === right.category && left.detail === right.detail;
+  return (
+    (hasSameDetail && left.name !== '') ||
+    getDistanceM(left, right) < DUPLICATE_DISTANCE_M
   );
 }

@@ -1,35 +1,41 @@
-const ROAD_TYPE_ABBREVIATIONS = {
-  alley: 'aly',
-  av: 'ave',
-  avenue: 'ave',
-  boulevard: 'blvd',
-  circle: 'cir',
-  close: 'cl',
-  court: 'ct',
-  crescent: 'cres',
-  drive: 'dr',
-  expressway: 'expy',
-  freeway: 'fwy',
-  highway: 'hwy',
-  lane: 'ln',
-  parkway: 'pkwy',
-  place: 'pl',
-  road: 'rd',
-  street: 'st',
-  terrace: 'ter',
-};
+import { toOrdinal, toWords, toWordsOrdinal } from 'number-to-words';
+import uspsSuffixes from 'street-types';
 
-/** The abbreviation that stands for each word in the index and in queries. */
-const ABBREVIATIONS = new Map(
-  Object.entries({
-    ...ROAD_TYPE_ABBREVIATIONS,
-    center: 'ctr',
-    centre: 'ctr',
-    fort: 'ft',
-    gardens: 'gdns',
-    mount: 'mt',
+/** New York's numbered streets, the highest in the covered states, end at 271. */
+const MAX_NUMBER_IN_WORDS = 300;
+
+/** Maps "nineteenth" to "19th" and "thirty nine" to "39". */
+const DIGITS_BY_NUMBER_WORDS = new Map(
+  Array.from({ length: MAX_NUMBER_IN_WORDS }, (_, index) => index + 1).flatMap(
+    (number) => [
+      [toWords(number).replace('-', ' '), String(number)] as const,
+      [toWordsOrdinal(number).replace('-', ' '), toOrdinal(number)] as const,
+    ],
+  ),
+);
+
+const MULTIWORD_NUMBER_PATTERN = new RegExp(
+  `\\b(${[...DIGITS_BY_NUMBER_WORDS.keys()]
+    .filter((text) => text.includes(' '))
+    .reverse()
+    .join('|')})\\b`,
+  'g',
+);
+
+/** Maps each spelling of a word to the form by which the index and queries compare it. */
+const ABBREVIATIONS = new Map([
+  ...uspsSuffixes.flatMap(({ suffix, abbrs, standardAbbr }) =>
+    [suffix, ...abbrs].map(
+      (word) =>
+        [word.trim().toLowerCase(), standardAbbr.toLowerCase()] as const,
+    ),
+  ),
+  ...DIGITS_BY_NUMBER_WORDS,
+  ...Object.entries({
+    close: 'cl',
+    doctor: 'dr',
     saint: 'st',
-    square: 'sq',
+    theatre: 'theater',
     north: 'n',
     east: 'e',
     south: 's',
@@ -38,35 +44,32 @@ const ABBREVIATIONS = new Map(
     northwest: 'nw',
     southeast: 'se',
     southwest: 'sw',
-    first: '1st',
-    second: '2nd',
-    third: '3rd',
-    fourth: '4th',
-    fifth: '5th',
-    sixth: '6th',
-    seventh: '7th',
-    eighth: '8th',
-    ninth: '9th',
-    tenth: '10th',
   }),
-);
+]);
 
-const ROAD_TYPES = new Set(Object.values(ROAD_TYPE_ABBREVIATIONS));
+const ROAD_TYPES = new Set(
+  'aly ave blvd cir cl cres ct dr expy fwy hwy ln pkwy pl rd st ter'.split(' '),
+);
 const STOP_WORDS = new Set(['and', 'at', 'the', 'of']);
 
-/** Lower case, without accents or punctuation: "St. Mary's Café" gives st, marys, cafe. */
+/** Lowercases `text` and removes accents and punctuation: "St. Mary's Café" yields st, marys, cafe. */
 export function splitWords(text: string): string[] {
-  return (
-    text
-      .normalize('NFKD')
-      .toLowerCase()
-      .replace(/[\p{M}'’]/gu, '')
-      .match(/[\p{L}\p{N}]+/gu) ?? []
-  );
+  const normalizedText = text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{M}'’]/gu, '')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .replace(MULTIWORD_NUMBER_PATTERN, abbreviateWord);
+  return normalizedText.split(' ').filter(Boolean);
 }
 
 export function abbreviateWord(word: string): string {
   return ABBREVIATIONS.get(word) ?? word;
+}
+
+/** Two names are equal when `listKeyWords` returns the same array for their `words`. */
+export function listKeyWords(words: string[]): string[] {
+  return words.filter((word) => !isStopWord(word)).map(abbreviateWord);
 }
 
 export function isRoadType(word: string): boolean {
@@ -77,7 +80,37 @@ export function isStopWord(word: string): boolean {
   return STOP_WORDS.has(word);
 }
 
-/** Every string that differs by one missing, extra, wrong or swapped letter. */
+/** Returns true for "12" and "221b", and false for "24th". */
+export function isHouseNumber(word: string): boolean {
+  return /^\d{1,9}[a-z]?$/.test(word);
+}
+
+export interface WordSpan {
+  text: string;
+  startIndex: number;
+  /** `endIndex` is exclusive. */
+  endIndex: number;
+}
+
+const MAX_SPAN_WORD_COUNT = 3;
+
+/** Returns each run of up to `MAX_SPAN_WORD_COUNT` adjacent `words`, concatenated, so that "traderjoes" matches "Trader Joe's". */
+export function listWordSpans(words: string[]): WordSpan[] {
+  const spans: WordSpan[] = [];
+  for (let startIndex = 0; startIndex < words.length; startIndex++) {
+    const maxEndIndex = Math.min(
+      startIndex + MAX_SPAN_WORD_COUNT,
+      words.length,
+    );
+    for (let endIndex = startIndex + 1; endIndex <= maxEndIndex; endIndex++) {
+      const text = words.slice(startIndex, endIndex).join('');
+      spans.push({ text, startIndex, endIndex });
+    }
+  }
+  return spans;
+}
+
+/** Returns every string at Damerau-Levenshtein distance 1 from `word`. */
 export function listSingleEdits(word: string): string[] {
   const edits = new Set<string>();
   for (let index = 0; index <= word.length; index++) {

@@ -4,7 +4,6 @@ import { Injectable } from '@nestjs/common';
 
 import type { CountryCode } from '@rules/regions';
 import type { Queryable } from '../database/database.service';
-import type { PlaceKind } from '../places/dto/place.dto';
 import type { ImportedPlace } from '../places/place';
 import { PlacesRepository } from '../places/places.repository';
 import { RoadsRepository } from '../road-graph/roads.repository';
@@ -26,7 +25,7 @@ export interface MapCounts {
   elementCount: number;
   roadCount: number;
   incompleteRoadCount: number;
-  placeCounts: Record<PlaceKind, number>;
+  placeCounts: Record<ImportedPlace['kind'], number>;
 }
 
 interface MapLoad {

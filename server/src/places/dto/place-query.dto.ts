@@ -1,10 +1,18 @@
 import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
 import { Transform } from 'class-transformer';
-import { IsString, Max, MaxLength, Min, ValidateIf } from 'class-validator';
+import {
+  IsIn,
+  IsString,
+  Max,
+  MaxLength,
+  Min,
+  ValidateIf,
+} from 'class-validator';
 
+import { type Dialect, DIALECTS } from '@rules/dialects';
 import { MAX_PLACE_QUERY_LENGTH } from '@rules/places';
 
-/** `Number('')` is 0, which would turn a blank coordinate into a valid one. */
+/** Leaves a blank `value` as a string, because `Number('')` is the valid coordinate 0. */
 function parseCoordinate({ value }: { value: unknown }): unknown {
   return typeof value === 'string' && value.trim() !== ''
     ? Number(value)
@@ -34,4 +42,12 @@ export class PlaceQueryDto {
   @Min(-180)
   @Max(180)
   lon?: number;
+
+  @ApiPropertyOptional({
+    enum: DIALECTS,
+    default: 'en-US',
+    description: 'The dialect of category labels.',
+  })
+  @IsIn(DIALECTS)
+  language: Dialect = 'en-US';
 }

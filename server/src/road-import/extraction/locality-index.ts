@@ -2,10 +2,10 @@ import KDBush from 'kdbush';
 
 import { expandBounds, getBounds, getDistanceM, type LatLon } from '@scoring';
 import type { OsmNode } from '../osm/osm-element';
+import { listInitials, listTagAliases } from './place-aliases';
 
 interface LocalityType {
-  label: string;
-  /** Typical radius of this locality type around its node. */
+  /** `radiusM` is the typical extent of this locality type around its node. */
   radiusM: number;
   importance: number;
   isDistrict: boolean;
@@ -13,38 +13,21 @@ interface LocalityType {
 
 /** Keyed by the value of the OSM `place` tag. */
 const LOCALITY_TYPES = new Map<string, LocalityType>([
-  [
-    'city',
-    { label: 'City', radiusM: 25_000, importance: 1, isDistrict: false },
-  ],
-  [
-    'town',
-    { label: 'Town', radiusM: 6_000, importance: 0.8, isDistrict: false },
-  ],
-  [
-    'village',
-    { label: 'Village', radiusM: 2_500, importance: 0.6, isDistrict: false },
-  ],
-  [
-    'suburb',
-    { label: 'District', radiusM: 2_000, importance: 0.6, isDistrict: true },
-  ],
-  [
-    'quarter',
-    { label: 'District', radiusM: 1_500, importance: 0.5, isDistrict: true },
-  ],
-  [
-    'neighbourhood',
-    { label: 'District', radiusM: 1_000, importance: 0.45, isDistrict: true },
-  ],
-  [
-    'hamlet',
-    { label: 'Hamlet', radiusM: 700, importance: 0.4, isDistrict: true },
-  ],
+  ['city', { radiusM: 25_000, importance: 1, isDistrict: false }],
+  ['town', { radiusM: 6_000, importance: 0.8, isDistrict: false }],
+  ['village', { radiusM: 2_500, importance: 0.6, isDistrict: false }],
+  ['suburb', { radiusM: 2_000, importance: 0.6, isDistrict: true }],
+  ['quarter', { radiusM: 1_500, importance: 0.5, isDistrict: true }],
+  ['neighbourhood', { radiusM: 1_000, importance: 0.45, isDistrict: true }],
+  ['hamlet', { radiusM: 700, importance: 0.4, isDistrict: true }],
 ]);
+
+export const CITY_CATEGORY = 'place/city';
 
 export interface Locality extends LocalityType, LatLon {
   name: string;
+  aliases: string[];
+  category: string;
 }
 
 export function findLocality({
@@ -52,8 +35,19 @@ export function findLocality({
   lon,
   tags = {},
 }: OsmNode): Locality | null {
-  const type = LOCALITY_TYPES.get(tags.place ?? '');
-  return type && tags.name ? { ...type, name: tags.name, lat, lon } : null;
+  const { place = '', name } = tags;
+  const type = LOCALITY_TYPES.get(place);
+  if (!type || !name) return null;
+  const category = `place/${place}`;
+  const initials = category === CITY_CATEGORY ? listInitials(name, 2) : [];
+  return {
+    ...type,
+    name,
+    aliases: [...listTagAliases(tags), ...initials],
+    category,
+    lat,
+    lon,
+  };
 }
 
 /** Indexes OSM `place` nodes, because extracts rarely contain complete boundary relations. */
@@ -71,22 +65,23 @@ export class LocalityIndex {
     );
   }
 
-  /** Returns the name of the locality with the lowest ratio of distance to `radiusM`, if that ratio is below 1. */
-  findNameAt(point: LatLon): string | undefined {
+  /** Returns the localities whose `radiusM` contains `point`, by ascending ratio of distance to `radiusM`. */
+  listLocalitiesAt(point: LatLon): Locality[] {
     const { west, south, east, north } = expandBounds(
       getBounds([point]),
       this.maxRadiusM,
     );
-    let name: string | undefined;
-    let lowestRatio = 1;
-    for (const localityIndex of this.index.range(west, south, east, north)) {
-      const locality = this.localities[localityIndex];
-      const ratio = getDistanceM(point, locality) / locality.radiusM;
-      if (ratio < lowestRatio) {
-        name = locality.name;
-        lowestRatio = ratio;
-      }
-    }
-    return name;
+    return this.index
+      .range(west, south, east, north)
+      .map((index) => {
+        const locality = this.localities[index];
+        return {
+          locality,
+          ratio: getDistanceM(point, locality) / locality.radiusM,
+        };
+      })
+      .filter(({ ratio }) => ratio < 1)
+      .sort((left, right) => left.ratio - right.ratio)
+      .map(({ locality }) => locality);
   }
 }

@@ -1,20 +1,40 @@
 import type { LatLon } from '@scoring';
 import type { ImportedPlace } from '../../places/place';
-import type { OsmElement } from '../osm/osm-element';
+import type { OsmElement, OsmTags } from '../osm/osm-element';
 import type { Junction } from './junction-finder';
-import { type Locality, LocalityIndex } from './locality-index';
+import { CITY_CATEGORY, type Locality, LocalityIndex } from './locality-index';
 import {
-  findPoiCategory,
+  listInitials,
+  listTagAliases,
+  listTownVariants,
+} from './place-aliases';
+import {
+  findPoi,
   findPostcode,
   findStreetAddress,
-  listAliases,
+  type Poi,
 } from './place-tags';
 import type { Street } from './street-collector';
 
 const ADDRESS_IMPORTANCE = 0.2;
 const POSTCODE_IMPORTANCE = 0.4;
+const MIN_IMPORTANCE_FOR_INITIALS = 0.3;
+/** A query can name any of the `MAX_CONTEXT_DISTRICT_COUNT` nearest districts, because their boundaries are unknown. */
+const MAX_CONTEXT_DISTRICT_COUNT = 3;
 
-/** Creates an `ImportedPlace` for a map feature, with its district and town as `context`. */
+interface PlaceLocation {
+  district?: string;
+  town?: string;
+  /** `towns` holds the localities that a query can name as the town of the place. */
+  towns: Locality[];
+  townNames: string[];
+  districtNames: string[];
+}
+
+type PlaceFields = Pick<ImportedPlace, 'id' | 'kind' | 'name'> &
+  Partial<ImportedPlace>;
+
+/** Creates an `ImportedPlace` for each kind of OSM feature, with the district and town at its position. */
 export class PlaceFactory {
   private readonly towns: LocalityIndex;
   private readonly districts: LocalityIndex;
@@ -29,37 +49,30 @@ export class PlaceFactory {
   }
 
   createTown(nodeId: number, locality: Locality): ImportedPlace {
-    const { name, label, importance, isDistrict } = locality;
-    const context = listDistinct([
-      isDistrict ? this.towns.findNameAt(locality) : undefined,
-    ]);
-    return createPlace(
-      {
-        id: `node/${nodeId}`,
-        kind: 'town',
-        name,
-        detail: [label, ...context].join(' · '),
-        importance,
-        context,
-      },
-      locality,
-    );
+    const { name, aliases, category, importance, isDistrict } = locality;
+    const location = this.findLocation(locality);
+    return createPlace(locality, location, {
+      id: `node/${nodeId}`,
+      kind: 'town',
+      name,
+      aliases,
+      category,
+      importance,
+      area: name,
+      detail: (isDistrict && location.town) || '',
+      context: location.townNames,
+    });
   }
 
   createStreet(street: Street): ImportedPlace {
-    const { wayId, name, importance, ref } = street;
-    const aliases = ref?.split(';') ?? [];
-    return createPlace(
-      {
-        id: `street/${wayId}`,
-        kind: 'street',
-        name,
-        importance,
-        aliases,
-        context: this.listAreaNames(street),
-      },
-      street,
-    );
+    const { wayId, name, importance, refs } = street;
+    return createPlace(street, this.findLocation(street), {
+      id: `street/${wayId}`,
+      kind: 'street',
+      name,
+      importance,
+      aliases: refs,
+    });
   }
 
   createJunction(
@@ -67,94 +80,123 @@ export class PlaceFactory {
     point: LatLon,
   ): ImportedPlace {
     const name = roadNames.join(' & ');
-    const detail = this.listAreaNames(point).join(', ');
-    // `context` omits the district, or the query "24th & Mission" would match every 24th Street junction in the Mission district.
-    const context = listDistinct([this.towns.findNameAt(point)]);
-    return createPlace(
-      {
-        id: `junction/${nodeId}/${name}`,
-        kind: 'junction',
-        name,
-        detail,
-        context,
-      },
-      point,
-    );
+    const location = this.findLocation(point);
+    return createPlace(point, location, {
+      id: `junction/${nodeId}/${name}`,
+      kind: 'junction',
+      name,
+      // With `districtNames`, "24th & Mission" would match every junction of 24th Street in the Mission district.
+      context: location.townNames,
+    });
   }
 
   createPostcode(name: string, point: LatLon): ImportedPlace {
-    const aliases = [name.replace(' ', '')];
-    return createPlace(
-      {
-        id: `postcode/${name}`,
-        kind: 'postcode',
-        name,
-        importance: POSTCODE_IMPORTANCE,
-        aliases,
-        context: this.listAreaNames(point),
-      },
-      point,
-    );
+    return createPlace(point, this.findLocation(point), {
+      id: `postcode/${name}`,
+      kind: 'postcode',
+      name,
+      importance: POSTCODE_IMPORTANCE,
+    });
   }
 
-  /** Returns two places when `tags` describe both a POI and a street address. */
+  /** Returns two places for a POI that has an address. */
   createPoiAndAddress(
     { type, id, tags = {} }: OsmElement,
     point: LatLon,
   ): ImportedPlace[] {
     const address = findStreetAddress(tags);
-    const category = findPoiCategory(tags);
+    const poi = findPoi(tags);
     const postcode = findPostcode(tags);
-    const district = this.districts.findNameAt(point);
-    const town = tags['addr:city'] ?? this.towns.findNameAt(point);
-    const places: ImportedPlace[] = [];
+    const location = this.findLocation(point, tags['addr:city']);
+    const { district, town, districtNames, townNames } = location;
+    const context = listDistinct([...districtNames, ...townNames, postcode]);
+    const places: PlaceFields[] = [];
     if (address) {
-      const context = listDistinct([district, town, postcode]);
-      places.push(
-        createPlace(
-          {
-            id: `address/${type}/${id}`,
-            kind: 'address',
-            name: address,
-            importance: ADDRESS_IMPORTANCE,
-            context,
-          },
-          point,
-        ),
-      );
+      places.push({
+        id: `address/${type}/${id}`,
+        kind: 'address',
+        name: address,
+        importance: ADDRESS_IMPORTANCE,
+        detail: listDistinct([district, town, postcode]).join(', '),
+        context,
+      });
     }
-    if (category && tags.name) {
-      const location = listDistinct([address ?? district, town]).join(', ');
-      const poi = {
+    if (poi) {
+      places.push({
+        ...poi,
         id: `${type}/${id}`,
-        kind: 'poi' as const,
-        name: tags.name,
-        detail: listDistinct([category.label, location]).join(' · '),
-        importance: category.importance,
-        aliases: [...listAliases(tags), category.label],
-        context: listDistinct([address, district, town, postcode]),
-      };
-      places.push(createPlace(poi, point));
+        kind: 'poi',
+        aliases: listPoiAliases(poi, tags, location.towns),
+        detail: listDistinct([address ?? district, town]).join(', '),
+        context: listDistinct([
+          ...context,
+          address ?? tags['addr:street'],
+          tags.network,
+        ]),
+      });
     }
-    return places;
+    return places.map((fields) => createPlace(point, location, fields));
   }
 
-  private listAreaNames(point: LatLon): string[] {
-    return listDistinct([
-      this.districts.findNameAt(point),
-      this.towns.findNameAt(point),
-    ]);
+  /** `postalTown` is the value of `addr:city`. It excludes a nearby city of another name. */
+  private findLocation(point: LatLon, postalTown?: string): PlaceLocation {
+    const nearbyTowns = this.towns.listLocalitiesAt(point);
+    const nearestCity = nearbyTowns.find(
+      ({ category }) => category === CITY_CATEGORY,
+    );
+    const towns = nearbyTowns.filter((town, index) =>
+      postalTown
+        ? town.name === postalTown || (index === 0 && town !== nearestCity)
+        : index === 0 || town === nearestCity,
+    );
+    const districts = this.districts
+      .listLocalitiesAt(point)
+      .slice(0, MAX_CONTEXT_DISTRICT_COUNT);
+    return {
+      district: districts[0]?.name,
+      town: postalTown ?? towns[0]?.name,
+      towns,
+      townNames: listDistinct([
+        postalTown,
+        ...towns.flatMap(({ name, aliases }) => [name, ...aliases]),
+      ]),
+      districtNames: districts.map(({ name }) => name),
+    };
   }
 }
 
-type PlaceFields = Pick<ImportedPlace, 'id' | 'kind' | 'name' | 'context'> &
-  Partial<ImportedPlace>;
+function listPoiAliases(
+  { name, importance }: Poi,
+  tags: OsmTags,
+  towns: Locality[],
+): string[] {
+  const names = [name, ...listTagAliases(tags)];
+  const hasInitials =
+    importance >= MIN_IMPORTANCE_FOR_INITIALS || Boolean(tags.brand);
+  return listDistinct([
+    ...names,
+    ...towns.flatMap((town) =>
+      names.flatMap((text) => listTownVariants(text, town)),
+    ),
+    // Two initials are too ambiguous, except in the form of "M&S".
+    ...(hasInitials ? listInitials(name, / (&|and) /.test(name) ? 2 : 3) : []),
+  ]).filter((alias) => alias !== name);
+}
 
-function createPlace(fields: PlaceFields, { lat, lon }: LatLon): ImportedPlace {
+function createPlace(
+  { lat, lon }: LatLon,
+  location: PlaceLocation,
+  fields: PlaceFields,
+): ImportedPlace {
+  const { district, town, districtNames, townNames } = location;
   return {
-    detail: fields.context.join(', '),
-    importance: 0,
     aliases: [],
+    category: null,
+    categoryTags: [],
+    area: district ?? town ?? null,
+    detail: listDistinct([district, town]).join(', '),
+    context: [...districtNames, ...townNames],
+    importance: 0,
     ...fields,
     lat,
     lon,

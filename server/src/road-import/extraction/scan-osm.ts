@@ -1,4 +1,5 @@
 import type { OsmElement, OsmRelation, OsmWay } from '../osm/osm-element';
+import { listOutlineWayIds } from './entrance-finder';
 import { findLocality, type Locality } from './locality-index';
 import { NodeTable } from './node-table';
 import { findSortedIndex, NumberList } from './number-list';
@@ -11,6 +12,8 @@ export interface OsmScan {
   /** The nodes selected by `listAnchorIds`, which determine the position of a street, POI or address. */
   anchorNodes: NodeTable;
   anchorIdsByRelation: Map<number, number[]>;
+  /** `outlineWayIds` holds the outer ways of the relations in `anchorIdsByRelation`. */
+  outlineWayIds: Set<number>;
   localities: Locality[];
 }
 
@@ -27,6 +30,7 @@ export async function scanOsmElements(
   const anchorIds = new NumberList();
   const wayAnchors = new WayAnchorList();
   const anchorIdsByRelation = new Map<number, number[]>();
+  const outlineWayIds = new Set<number>();
   const localities: Locality[] = [];
 
   const scanWay = (way: OsmWay): void => {
@@ -41,6 +45,7 @@ export async function scanOsmElements(
     const ids = wayAnchors.listAnchorIds(relation);
     ids.forEach((id) => anchorIds.add(id));
     anchorIdsByRelation.set(relation.id, ids);
+    listOutlineWayIds(relation).forEach((id) => outlineWayIds.add(id));
   };
 
   for await (const batch of batches) {
@@ -57,6 +62,7 @@ export async function scanOsmElements(
     roadNodes: new NodeTable(roadNodeIds.getSortedDistinctValues()),
     anchorNodes: new NodeTable(anchorIds.getSortedDistinctValues()),
     anchorIdsByRelation,
+    outlineWayIds,
     localities,
   };
 }
@@ -72,10 +78,9 @@ class WayAnchorList {
     listAnchorIds(way).forEach((id) => this.anchorIdPairs.add(id));
   }
 
-  listAnchorIds({ members }: OsmRelation): number[] {
-    return members
-      .filter(({ type, role }) => type === 'way' && role !== 'inner')
-      .map(({ ref }) => findSortedIndex(this.wayIds.getValues(), ref))
+  listAnchorIds(relation: OsmRelation): number[] {
+    return listOutlineWayIds(relation)
+      .map((id) => findSortedIndex(this.wayIds.getValues(), id))
       .filter((index) => index >= 0)
       .flatMap((index) => [
         ...this.anchorIdPairs.getValues().subarray(2 * index, 2 * index + 2),

@@ -1,4 +1,5 @@
-import { getBoundsCenter, getDistanceM, type LatLon } from '@scoring';
+import { getBoundsCenter, type LatLon } from '@scoring';
+import { findNearest } from '../../geometry/find-nearest';
 
 /** About 1 km. Ways with the same name in adjacent cells form one `Street`. */
 const CELL_SIZE_DEG = 0.01;
@@ -13,6 +14,8 @@ export interface StreetWay extends LatLon {
 
 export interface Street extends StreetWay {
   name: string;
+  /** `refs` holds the distinct road numbers of all the street's ways. */
+  refs: string[];
 }
 
 /** Groups ways by name and adjacency, so that distant streets with the same name stay separate. */
@@ -25,21 +28,21 @@ export class StreetCollector {
     else this.waysByName.set(name, [way]);
   }
 
+  listWays(name: string): StreetWay[] {
+    return this.waysByName.get(name) ?? [];
+  }
+
   /** A `Street` has the position of the way nearest to the center of its group's bounds. */
   *listStreets(): Generator<Street> {
     for (const [name, allWays] of this.waysByName) {
       for (const ways of groupAdjacentWays(allWays)) {
-        const center = getBoundsCenter(ways);
-        const centralWay = ways.reduce((nearest, way) =>
-          getDistanceM(way, center) < getDistanceM(nearest, center)
-            ? way
-            : nearest,
-        );
+        const centralWay = findNearest(ways, getBoundsCenter(ways));
         const importance = ways.reduce(
           (max, way) => Math.max(max, way.importance),
           0,
         );
-        yield { ...centralWay, name, importance };
+        const refs = new Set(ways.flatMap(({ ref }) => ref?.split(';') ?? []));
+        yield { ...centralWay, name, importance, refs: [...refs] };
       }
     }
   }

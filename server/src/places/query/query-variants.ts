@@ -1,0 +1,110 @@
+import { parsePostcode } from '@rules/postcodes';
+import type { PlaceKind } from '../dto/place.dto';
+import { isHouseNumber, splitWords } from '../search-words';
+import { listQueryForms, type QueryForm } from './address-suffix';
+import {
+  addNeighboringNumbers,
+  parseWords,
+  type QueryWord,
+} from './query-words';
+
+/** A leading town or district has at most `MAX_AREA_WORD_COUNT` words, as in "San Francisco city hall". */
+const MAX_AREA_WORD_COUNT = 2;
+
+export interface QueryVariant extends Omit<QueryForm, 'text'> {
+  words: QueryWord[];
+  /** When `kind` is set, only places of that kind match. */
+  kind?: PlaceKind;
+}
+
+type WordVariant = Pick<QueryVariant, 'words' | 'kind'>;
+
+/** Returns the interpretations of `text`, strictest first. No variant omits the last locality typed. */
+export function listQueryVariants(text: string): QueryVariant[] {
+  const postcode = parsePostcode(text.trim());
+  if (postcode) return listPostcodeVariants(postcode.text);
+
+  const forms = listQueryForms(text);
+  const parsedForms = forms.map((form, index) => ({
+    ...form,
+    // A word that precedes a removed suffix is complete.
+    words: parseWords(form.text, index > 0),
+  }));
+  const relaxedVariants = [...parsedForms]
+    .reverse()
+    .flatMap((form) =>
+      listRelaxedVariants(form.text, form.words).map((variant) => ({
+        ...form,
+        ...variant,
+      })),
+    );
+  return [...parsedForms, ...relaxedVariants].filter(
+    ({ words }) => words.length > 0,
+  );
+}
+
+/** Returns variants for `postcode`, then for the other UK postcodes of its sector and its district. */
+export function listPostcodeVariants(postcode: string): QueryVariant[] {
+  const [outwardCode, inwardCode] = postcode.split(' ');
+  const wordLists = [parseWords(postcode, true)];
+  if (inwardCode) {
+    wordLists.push(
+      parseWords(`${outwardCode} ${inwardCode.slice(0, 2)}`),
+      parseWords(`${outwardCode} ${inwardCode.slice(0, 1)}`),
+      parseWords(outwardCode, true),
+    );
+  }
+  return wordLists.map((words) => ({ words, kind: 'postcode' }));
+}
+
+function listRelaxedVariants(text: string, words: QueryWord[]): WordVariant[] {
+  const shortenedWordLists = listShortenedAddresses(text).map((address) =>
+    parseWords(address, true),
+  );
+  const addresses = [words, ...shortenedWordLists].filter(
+    (addressWords) =>
+      addressWords.length > 1 && isHouseNumber(addressWords[0].text),
+  );
+  return [
+    ...shortenedWordLists.map((shortenedWords) => ({ words: shortenedWords })),
+    ...addresses.map(([houseNumber, ...street]): WordVariant => ({
+      words: [addNeighboringNumbers(houseNumber), ...street],
+      kind: 'address',
+    })),
+    ...addresses.map(([, ...street]): WordVariant => ({
+      words: street,
+      kind: 'street',
+    })),
+    ...(addresses.length === 0 ? listRotations(words) : []).map(
+      (rotatedWords) => ({ words: rotatedWords }),
+    ),
+  ];
+}
+
+/** Omits a building name before the house number, and a district between the street and the town. */
+function listShortenedAddresses(text: string): string[] {
+  const parts = text.split(',').filter((part) => splitWords(part).length > 0);
+  const streetIndex = Math.max(
+    0,
+    parts.findIndex((part) => isHouseNumber(splitWords(part)[0])),
+  );
+  const addressParts = parts.slice(streetIndex);
+  return [
+    ...(streetIndex > 0 ? [addressParts.join()] : []),
+    ...(addressParts.length > 2
+      ? [`${addressParts[0]},${addressParts.at(-1)}`]
+      : []),
+  ];
+}
+
+/** Moves a leading area name to the end, because `buildNameQueries` matches the first word against names only. */
+function listRotations(words: QueryWord[]): QueryWord[][] {
+  const rotationCount = Math.max(
+    0,
+    Math.min(MAX_AREA_WORD_COUNT, words.length - 1),
+  );
+  return Array.from({ length: rotationCount }, (_, index) => [
+    ...words.slice(index + 1),
+    ...words.slice(0, index + 1),
+  ]);
+}

@@ -1,0 +1,96 @@
+import {
+  CONTEXT_FIELD,
+  formatCategoryTerm,
+  formatTerm,
+  FULL_NAME_FIELD,
+  JUNCTION_FIELD,
+  NAME_FIELD,
+  PROMINENT_FIELD,
+} from '../place-terms';
+import { abbreviateWord, isHouseNumber, listKeyWords } from '../search-words';
+import { addOrdinal, type QueryWord } from './query-words';
+
+/** A query of more than `MAX_COMMON_WORD_COUNT` words matches few rows. */
+const MAX_COMMON_WORD_COUNT = 2;
+
+/** `indexed` is the `tsquery` for the index scan, and `complete` is the `tsquery` that filters its rows. */
+export interface TermQuery {
+  indexed: string;
+  complete: string;
+}
+
+export interface PlaceQueries {
+  /** `common` can match a large share of the table; see `buildCandidateSql`. */
+  common?: TermQuery;
+  prominent?: TermQuery;
+  /** Each of `selective` matches few enough rows to sort them all by distance. */
+  selective: TermQuery[];
+}
+
+export function buildCategoryQueries(tags: string[]): PlaceQueries {
+  const query = tags.map(formatCategoryTerm).join(' | ');
+  return { common: { indexed: query, complete: query }, selective: [] };
+}
+
+/** `words` must not be empty. `words[0]` must match a name; later words can match the context. */
+export function buildNameQueries(words: QueryWord[]): PlaceQueries {
+  const [firstWord, ...laterWords] = words;
+  const laterFields = [NAME_FIELD, CONTEXT_FIELD];
+  const fullName = formatTerm(
+    FULL_NAME_FIELD,
+    listKeyWords(words.map(({ text }) => text)).join('_'),
+  );
+  const selective = [{ indexed: fullName, complete: fullName }];
+  if (laterWords.length > 0) {
+    selective.push(
+      buildQuery(
+        words.map(addOrdinal),
+        [JUNCTION_FIELD],
+        [JUNCTION_FIELD, CONTEXT_FIELD],
+      ),
+    );
+  }
+  if (laterWords.length > 0 && isHouseNumber(firstWord.text)) {
+    const houseNumbers = firstWord.spellings
+      .map(({ text }) => text)
+      .filter(isHouseNumber);
+    selective.push(buildQuery(laterWords, houseNumbers, houseNumbers));
+  }
+  const name = buildQuery(words, [NAME_FIELD], laterFields);
+  const prominent = buildQuery(words, [PROMINENT_FIELD], laterFields);
+  return words.length > MAX_COMMON_WORD_COUNT
+    ? { prominent, selective: [...selective, name] }
+    : { prominent, selective, common: name };
+}
+
+function buildQuery(
+  words: QueryWord[],
+  firstFields: string[],
+  laterFields: string[],
+): TermQuery {
+  const clauses = words.map((word, index) =>
+    formatClause(word, index === 0 ? firstFields : laterFields),
+  );
+  // GIN reads every posting list under a prefix, so a later prefix word only filters the rows.
+  const indexedClauses = clauses.filter(
+    (_, index) => index === 0 || !isPrefix(words[index]),
+  );
+  return { indexed: indexedClauses.join(' & '), complete: clauses.join(' & ') };
+}
+
+function isPrefix({ text, spellings }: QueryWord): boolean {
+  return spellings.some(
+    (spelling) => spelling.matchType === 'prefix' && spelling.text === text,
+  );
+}
+
+function formatClause({ spellings }: QueryWord, fields: string[]): string {
+  const terms = fields.flatMap((field) =>
+    spellings.flatMap(({ text, matchType }) =>
+      matchType === 'prefix'
+        ? `${formatTerm(field, text)}:*`
+        : [formatTerm(field, text), formatTerm(field, abbreviateWord(text))],
+    ),
+  );
+  return `(${[...new Set(terms)].join(' | ')})`;
+}
