@@ -17,6 +17,7 @@ import type {
 import { SAMPLE_PLACES } from './sampleData/samplePlaces';
 
 const SPEED_MPS = 10;
+const MAX_NEAREST_PLACE_DISTANCE_M = 250;
 
 export interface FakeRouting extends RoutingService {
   places: Place[];
@@ -108,7 +109,9 @@ export function createFakeRouting(): FakeRouting {
       lat,
       lon,
       detail: '',
+      area: null,
       kind: 'poi',
+      category: null,
     })),
     routes: null,
     failure: null,
@@ -126,6 +129,14 @@ export function createFakeRouting(): FakeRouting {
         (first, second) =>
           getDistanceM(near, first) - getDistanceM(near, second),
       );
+    },
+
+    async findNearestPlace(position) {
+      const [nearest] = await routing.searchPlaces('', position);
+      return nearest &&
+        getDistanceM(position, nearest) <= MAX_NEAREST_PLACE_DISTANCE_M
+        ? nearest
+        : null;
     },
 
     async getRoutes(origin, destination, options) {

@@ -11,7 +11,7 @@ import {
   TEST_START_TIME,
 } from '@scoring/testing/builders';
 
-import type { Plan } from '@/services/planning/Plan';
+import { PLAN_DEFAULTS, type Plan } from '@/services/planning/Plan';
 
 import type { RecordedTrip } from '@/services/trips/Trip';
 
@@ -71,6 +71,7 @@ export function createPlan(overrides: Partial<Plan> = {}): Plan {
     originLabel: 'Home',
     destination: RISKY_ROUTE[1],
     destLabel: 'Office',
+    ...PLAN_DEFAULTS,
     route: createRouteOption(RISKY_ROUTE),
     score: 50,
     ...overrides,

@@ -2,16 +2,21 @@ import { SAMPLE_PLACES } from '@dev/sampleData/samplePlaces';
 
 import { expect, test } from '../support/fixtures';
 import {
+  addStop,
   chooseDestination,
   findButton,
+  markFreewaysOmitted,
   pressSheetButton,
   searchDestination,
+  setFavorite,
   skipPermissionSteps,
+  waitForScores,
 } from '../support/planSteps';
 
-const { park, uncoveredTown, britishTown } = SAMPLE_PLACES;
+const { home, office, market, gym, park, college, uncoveredTown, britishTown } =
+  SAMPLE_PLACES;
 
-/** Leaves the matching requests unanswered. */
+/** Keeps every request to `pathname` pending. */
 function stallRequests(page, pathname) {
   return page.route(
     (url) => url.pathname === pathname,
@@ -19,90 +24,213 @@ function stallRequests(page, pathname) {
   );
 }
 
-test('plan with routes', async ({ phone, page, captureState }) => {
+async function planToPark(phone) {
   await phone.openAsNewDriver();
-  await expect(page.getByText('Dots mark the heaviest')).toBeVisible();
-  await captureState('plan-idle');
+  await chooseDestination(phone.page, park.name);
+  await waitForScores(phone.page);
+}
 
-  await chooseDestination(page, park.name);
-  await expect(page.getByText('Safer choice', { exact: true })).toBeVisible();
+async function planCommute(phone) {
+  const { page } = phone;
+  await phone.openAsNewDriver();
+  await setFavorite(page, 'Home', home.name);
+  await setFavorite(page, 'Work', office.name);
+  await pressSheetButton(page, /^Work (?!Add)/);
+  await addStop(page, market.name);
+  await waitForScores(page);
+}
+
+async function saveCommute(phone) {
+  const { page } = phone;
+  await planCommute(phone);
+  await findButton(page, 'Save plan').click();
+  await page.getByText('Plan saved').waitFor();
+  await page.evaluate(() => fairmile.services.sync.syncNow());
+  await phone.restartApp();
+}
+
+test('plan-idle', async ({ phone, page, captureState }) => {
+  await phone.openAsNewDriver();
+
+  await expect(page.getByText('Dots mark')).toBeVisible();
+  await captureState('plan-idle');
+});
+
+test('plan-routes', async ({ phone, page, captureState }) => {
+  await planToPark(phone);
+
+  await expect(
+    page.getByRole('img', { name: /^Risk score/ }).first(),
+  ).toBeInViewport({ ratio: 1 });
   await captureState('plan-routes');
+});
+
+test('plan-stretches', async ({ phone, page, captureState }) => {
+  await planToPark(phone);
+
+  await page.getByRole('radio', { name: /Fastest/ }).click();
+
+  await captureState('plan-stretches');
+});
+
+test('plan-expanded', async ({ phone, page, captureState }) => {
+  await planToPark(phone);
 
   await pressSheetButton(page, 'Show more');
+
   await expect(findButton(page, 'Directions')).toBeVisible();
   await captureState('plan-expanded');
+});
 
+test('plan-options', async ({ phone, page, captureState }) => {
+  await planToPark(phone);
+
+  await findButton(page, 'Route options').click();
+  await page.getByRole('switch', { name: 'Avoid tolls' }).click();
+
+  await expect(page.getByText('Avoiding tolls')).toBeVisible();
+  await captureState('plan-options');
+});
+
+test('plan-stops', async ({ phone, page, captureState }) => {
+  await planCommute(phone);
+
+  await addStop(page, gym.name);
+  await waitForScores(page);
+
+  await captureState('plan-stops');
+});
+
+test('plan-directions', async ({ phone, page, captureState }) => {
+  await planCommute(phone);
+
+  await pressSheetButton(page, 'Show more');
   await findButton(page, 'Directions').click();
+
   await captureState('plan-directions');
-  await findButton(page, 'Back').click();
-  await pressSheetButton(page, 'Show less');
+});
 
+test('plan-error', async ({ phone, page, captureState }) => {
+  await planToPark(phone);
   await page.route('**/routes', (route) => route.abort());
-  await findButton(page, 'Swap start and destination').click();
-  await expect(page.getByText('These are your last routes')).toBeVisible();
-  await captureState('plan-error');
 
-  await findButton(page, 'Save plan').click();
-  await expect(findButton(page, 'Saved')).toBeVisible();
-  await findButton(page, 'Clear route').click();
+  await findButton(page, 'Swap start and destination').click();
+
+  await expect(findButton(page, 'Try again')).toBeInViewport({ ratio: 1 });
+  await captureState('plan-error');
+});
+
+test('plan-saved', async ({ phone, page, captureState }) => {
+  await saveCommute(phone);
+
   await expect(page.getByText('Saved plans')).toBeVisible();
   await captureState('plan-saved');
 });
 
-test('plan search', async ({ phone, page, captureState }) => {
+test('plan-search-empty', async ({ phone, page, captureState }) => {
+  await saveCommute(phone);
+  for (const { name } of [gym, park]) await chooseDestination(page, name);
+
+  await searchDestination(page, '');
+
+  await expect(page.getByText('Recent', { exact: true })).toBeVisible();
+  await captureState('plan-search-empty');
+});
+
+test('plan-search', async ({ phone, page, captureState }) => {
   await phone.openAsNewDriver();
+
   await searchDestination(page, 'mck');
+
   await expect(
     findButton(page, new RegExp(`^${park.name}`)).first(),
   ).toBeVisible();
   await captureState('plan-search');
+});
 
-  await page.getByRole('textbox', { name: 'Destination' }).fill('Xyzzy Quay');
+test('plan-category', async ({ phone, page, captureState }) => {
+  await phone.openAsNewDriver();
+  await searchDestination(page, '');
+
+  await findButton(page, 'Coffee').click();
+
+  await expect(findButton(page, /\smi$/).first()).toBeVisible();
+  await captureState('plan-category');
+});
+
+test('plan-no-results', async ({ phone, page, captureState }) => {
+  await phone.openAsNewDriver();
+
+  await searchDestination(page, 'Xyzzy Quay');
+
   await expect(page.getByText('No places match')).toBeVisible();
   await captureState('plan-no-results');
 });
 
-test('plan without scores', async ({ phone, page, captureState }) => {
+test('plan-uncovered', async ({ phone, page, captureState }) => {
   await phone.openAsNewDriver();
+
   await chooseDestination(page, uncoveredTown.name);
+
   await expect(
     page.getByText('Risk scoring not available in this area'),
   ).toBeVisible();
   await captureState('plan-uncovered');
+});
+
+test('plan-freeway', async ({ phone, page, captureState }) => {
+  await markFreewaysOmitted(page);
+  await phone.openAsNewDriver();
+
+  await chooseDestination(page, college.name);
+
+  await expect(page.getByText('leaves out freeways')).toBeVisible();
+  await captureState('plan-freeway');
+});
+
+test('plan-no-route', async ({ phone, page, captureState }) => {
+  await phone.openAsNewDriver();
 
   await chooseDestination(page, britishTown.name);
+
   await expect(page.getByText('No driving route found')).toBeVisible();
   await captureState('plan-no-route');
+});
 
-  await findButton(page, 'Clear route').click();
+test('plan-loading', async ({ phone, page, captureState }) => {
+  await phone.openAsNewDriver();
   await stallRequests(page, '/routes');
+
   await chooseDestination(page, park.name);
+
   await expect(page.getByText('Finding routes')).toBeVisible();
   await captureState('plan-loading');
 });
 
-test('plan while downloading', async ({ phone, page, captureState }) => {
-  await phone.openAsNewDriver();
-  await expect(page.getByText('Dots mark the heaviest')).toBeVisible();
+test('plan-downloading', async ({ phone, page, captureState }) => {
   await stallRequests(page, '/hotspots');
-  await page.evaluate(() =>
-    fairmile.services.hotspotCache.removeRegion('US-CA'),
-  );
+  await phone.openAsNewDriver();
+
   await chooseDestination(page, park.name);
+
   await expect(
     page.getByText('Getting crash data for California'),
   ).toBeVisible();
   await captureState('plan-downloading');
 });
 
-test('plan without location', async ({ phone, page, captureState }) => {
+test('plan-permission', async ({ phone, page, captureState }) => {
   await phone.openAsNewDriver({ isOnboarded: false });
+
   await skipPermissionSteps(phone);
+
   await expect(page.getByText('Start from where you are')).toBeVisible();
   await captureState('plan-permission');
+});
 
-  await page.evaluate(() => fairmile.simulator.setPromptAnswer('denied'));
-  await pressSheetButton(page, 'Allow location');
+test('plan-denied', async ({ phone, page, captureState }) => {
+  await phone.openAsNewDriver({ deniedPermission: 'foreground' });
+
   await expect(page.getByText('Location is off for Fairmile')).toBeVisible();
   await captureState('plan-denied');
 });

@@ -14,22 +14,66 @@ export async function searchDestination(
   await page.getByRole('textbox', { name: 'Destination' }).fill(text);
 }
 
-export async function chooseDestination(
-  page: Page,
-  name: string,
-): Promise<void> {
-  await searchDestination(page, name);
+/** Searches for `name` on the open place search screen, and chooses the first result that starts with it. */
+async function choosePlace(page: Page, name: string): Promise<void> {
+  await page.getByRole('textbox').fill(name);
   await findButton(page, new RegExp(`^${name}`))
     .first()
     .click();
 }
 
+export async function chooseDestination(
+  page: Page,
+  name: string,
+): Promise<void> {
+  await findButton(page, /^(Where to\?|To: )/).click();
+  await choosePlace(page, name);
+}
+
 export async function chooseOrigin(page: Page, name: string): Promise<void> {
   await findButton(page, /^From: /).click();
-  await page.getByRole('textbox', { name: 'Starting point' }).fill(name);
-  await findButton(page, new RegExp(`^${name}`))
-    .first()
-    .click();
+  await choosePlace(page, name);
+}
+
+export async function addStop(page: Page, name: string): Promise<void> {
+  await findButton(page, 'Add a stop').click();
+  await choosePlace(page, name);
+}
+
+/** Sets an unset favorite from its tile on Plan's idle sheet. */
+export async function setFavorite(
+  page: Page,
+  favorite: 'Home' | 'Work',
+  name: string,
+): Promise<void> {
+  await pressSheetButton(page, `${favorite} Add`);
+  await choosePlace(page, name);
+}
+
+export async function waitForScores(page: Page): Promise<void> {
+  await expect(page.getByText('Safer choice', { exact: true })).toBeVisible();
+}
+
+/** Rewrites `GET /regions` so that every dataset omits motorways; the sample data includes them. */
+export async function markFreewaysOmitted(page: Page): Promise<void> {
+  await page.route('**/regions', async (route) => {
+    const response = await route.fetch();
+    const json = JSON.parse(await response.text(), (_key, value) =>
+      value?.coveragePolygon
+        ? {
+            ...value,
+            omitsMotorways: true,
+            omittedMotorways: {
+              outline: value.coveragePolygon,
+              lines: [],
+              entrances: [],
+              exits: [],
+            },
+          }
+        : value,
+    );
+    await route.fulfill({ response, json });
+  });
 }
 
 export async function skipPermissionSteps(phone: Phone): Promise<void> {

@@ -5,11 +5,18 @@ import type {
 
 import type { Hotspot, ScoredRoute } from '@scoring';
 
-import type { EndpointName, Waypoint } from '@/services/planning/RouteSearch';
+import type { RankedRoute } from '@/services/planning/rankRoutes';
+import type {
+  RouteSearchResult,
+  WaypointSlot,
+} from '@/services/planning/RouteSearch';
 import type { RouteOption } from '@/services/planning/RoutingService';
 
+export type PlaceSearchTarget =
+  WaypointSlot | { kind: 'home' } | { kind: 'work' };
+
 export type TabParams = {
-  Plan: { origin: Waypoint; destination: Waypoint } | undefined;
+  Plan: undefined;
   Trips: undefined;
   Insights: undefined;
   Settings: undefined;
@@ -22,9 +29,14 @@ export type StackParams = {
   PasswordReset: { email: string };
   Permissions: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  PlaceSearch: { end: EndpointName };
-  Directions: { route: RouteOption; destinationLabel: string };
-  ScoreDetails: { score: ScoredRoute; datasetVersion?: string | null };
+  PlaceSearch: PlaceSearchTarget;
+  Directions: { result: RouteSearchResult; selected: RankedRoute };
+  ScoreDetails: {
+    score: ScoredRoute;
+    datasetVersion?: string | null;
+    route?: RouteOption;
+    routes?: RouteOption[];
+  };
   Hotspot: { hotspot: Hotspot };
   Trip: { tripId: string };
   LiveDrive: undefined;

@@ -92,6 +92,12 @@ export const TEXT_STYLES = {
     lineHeight: 18,
     maxScale: 2,
   },
+  footnote: {
+    fontFamily: FONTS.medium,
+    fontSize: 11.5,
+    lineHeight: 15,
+    maxScale: 2,
+  },
   label: {
     fontFamily: FONTS.bold,
     fontSize: 11.5,

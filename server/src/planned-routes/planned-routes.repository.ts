@@ -17,8 +17,8 @@ export class PlannedRoutesRepository {
     await client.query(
       `INSERT INTO planned_routes (
          user_id, id, change_number, created_at, origin_label, dest_label, origin, destination,
-         route, score, stops, avoid
-       ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
+         route, score, stops, avoid, preference
+       ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
        ON CONFLICT DO NOTHING`,
       [
         userId,
@@ -33,6 +33,7 @@ export class PlannedRoutesRepository {
         plan.score,
         JSON.stringify(plan.stops ?? []),
         plan.avoid ?? [],
+        plan.preference ?? 'safer',
       ],
     );
   }
@@ -43,7 +44,8 @@ export class PlannedRoutesRepository {
   ): Promise<PlannedRouteDto[]> {
     const { rows } = await this.database.query<PlannedRouteRow>(
       `SELECT id, created_at AS "createdAt", origin_label AS "originLabel",
-         dest_label AS "destLabel", origin, stops, destination, avoid, route, score
+         dest_label AS "destLabel", origin, stops, destination, avoid, preference,
+         route, score
        FROM planned_routes WHERE user_id = $1 AND id = ANY($2) ORDER BY change_number`,
       [userId, ids],
     );

@@ -32,6 +32,7 @@ it('returns every field of a pushed plan', async () => {
   const plan = createPlannedRoute({
     stops: [STOP],
     avoid: ['tolls'],
+    preference: 'fastest',
     route: { ...ROUTE, legs: [LEG, LEG] },
   });
   await pushPlans(api, plan);
@@ -41,16 +42,22 @@ it('returns every field of a pushed plan', async () => {
   expect(response.body.plannedRoutes).toEqual([plan]);
 });
 
-it('returns empty stops and avoid for a plan pushed without them', async () => {
+it('returns the default stops, avoid and preference for a plan pushed without them', async () => {
   const { api } = await server.createUser();
   await pushPlans(
     api,
-    createPlannedRoute({ stops: undefined, avoid: undefined }),
+    createPlannedRoute({
+      stops: undefined,
+      avoid: undefined,
+      preference: undefined,
+    }),
   );
 
   const response = await api.get('/planned-routes');
 
-  expect(response.body.plannedRoutes).toMatchObject([{ stops: [], avoid: [] }]);
+  expect(response.body.plannedRoutes).toMatchObject([
+    { stops: [], avoid: [], preference: 'safer' },
+  ]);
 });
 
 it('acknowledges a repeated upload', async () => {

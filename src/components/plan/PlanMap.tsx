@@ -2,172 +2,122 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { decodePolyline } from '@rules/polyline';
 import { listHeaviestPasses, type Hotspot, type LatLon } from '@scoring';
 
 import {
   createDestinationMarker,
   createHotspotMarker,
   createOriginMarker,
+  createStopMarker,
   MapCanvas,
 } from '@/components/map';
-import { describeScore, getScoreTone } from '@/components/risk';
-import { useFormatter } from '@/hooks/common/useFormatter';
+import type { PlanScreenState } from '@/hooks/plan/usePlanScreen';
 import type { RouteComparison } from '@/hooks/plan/useRouteComparison';
-import type { VisibleHotspots } from '@/hooks/plan/useVisibleHotspots';
 import type { MapCamera, MapLine, MapMarker, MapPadding } from '@/platform/map';
-import type { RankedRoute } from '@/services/planning/compareRoutes';
-import type { RouteSearchResult } from '@/services/planning/RouteSearch';
-import { useTheme } from '@/theme';
+import type { Itinerary } from '@/services/planning/RouteSearch';
+import { useTheme, type Colors } from '@/theme';
 
-import { placeCallouts } from './placeCallouts';
-import { RouteCallout } from './RouteCallout';
-
-const ROUTE_HOTSPOT_COUNT = 10;
-/** Appended to a hex colour: about 65% opacity. */
-const UNSELECTED_ALPHA = 'A6';
+import { createSelectedLines, createUnselectedLines } from './createRouteLines';
+import { TOP_HOTSPOT_COUNT } from './RouteDetails';
 
 interface Props {
-  plan: RouteSearchResult | null;
-  comparison: RouteComparison;
-  visibleHotspots: VisibleHotspots;
+  screen: PlanScreenState;
   position: LatLon | null;
   camera: MapCamera;
   padding: MapPadding;
-  hasCallouts: boolean;
-  onLongPress: (position: LatLon) => void;
 }
 
-/** The heaviest on any of the routes, which shows what a safer one avoids. */
-function listRouteHotspots(ranking: RankedRoute[]): Hotspot[] {
-  const passes = ranking.flatMap(({ score }) =>
-    score?.status === 'scored' ? score.passes : [],
-  );
-  const uniquePasses = [
-    ...new Map(passes.map((pass) => [pass.hotspot.id, pass])).values(),
-  ];
-  return listHeaviestPasses(uniquePasses, ROUTE_HOTSPOT_COUNT).map(
+/** The top hotspots of `selected` and of all routes together, which include those that `selected` avoids. */
+function listRouteHotspots({ ranking, selected }: RouteComparison): Hotspot[] {
+  const passes = [
+    selected?.score?.passes ?? [],
+    ranking.flatMap(({ score }) => score?.passes ?? []),
+  ].flatMap((candidates) => listHeaviestPasses(candidates, TOP_HOTSPOT_COUNT));
+  return listHeaviestPasses(passes, passes.length).map(
     ({ hotspot }) => hotspot,
   );
 }
 
-/** Joins each end, such as the middle of a park, to the road where the route stops. */
-function createAccessLines(
-  { origin, destination }: RouteSearchResult,
-  path: LatLon[],
-  color: string,
-): MapLine[] {
-  const style = { color, width: 3, isDotted: true };
+function createWaypointMarkers({
+  origin,
+  stops,
+  destination,
+}: Itinerary): MapMarker[] {
   return [
-    { id: 'from-origin', points: [origin, path[0]], ...style },
-    {
-      id: 'to-destination',
-      points: [path[path.length - 1], destination],
-      ...style,
-    },
+    createOriginMarker(origin),
+    ...stops.map((stop, index) => createStopMarker(stop, index + 1)),
+    createDestinationMarker(destination),
+  ];
+}
+
+function prefixLineIds(prefix: string, lines: MapLine[]): MapLine[] {
+  return lines.map((line) => ({ ...line, id: `${prefix}-${line.id}` }));
+}
+
+function createLines(
+  itinerary: Itinerary,
+  {
+    ranking,
+    selected,
+    selectRoute,
+  }: Pick<RouteComparison, 'ranking' | 'selected' | 'selectRoute'>,
+  colors: Colors,
+): MapLine[] {
+  if (!selected) return [];
+  const unselectedLines = ranking
+    .filter((option) => option !== selected)
+    .reverse()
+    .flatMap((option, index) =>
+      prefixLineIds(
+        `unselected-${index}`,
+        createUnselectedLines(option, colors, () => selectRoute(option.route)),
+      ),
+    );
+  return [
+    ...unselectedLines,
+    ...createSelectedLines(itinerary, selected, colors),
   ];
 }
 
 export function PlanMap({
-  plan,
-  comparison,
-  visibleHotspots,
+  screen,
   position,
   camera,
   padding,
-  hasCallouts,
-  onLongPress,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDuration } = useFormatter();
   const navigation = useNavigation();
+  const { view, comparison, visibleHotspots, dropDestinationPin } = screen;
   const { ranking, selected, selectRoute } = comparison;
-  const paths = useMemo(
-    () => ranking.map(({ route }) => decodePolyline(route.polyline)),
-    [ranking],
+  const result = 'result' in view ? view.result : null;
+  const lines = useMemo(
+    () =>
+      result
+        ? createLines(result, { ranking, selected, selectRoute }, colors)
+        : [],
+    [colors, ranking, result, selected, selectRoute],
   );
-  const calloutPlacements = useMemo(() => placeCallouts(paths), [paths]);
 
-  function createLines(option: RankedRoute, index: number): MapLine[] {
-    const score = option.scoreValue;
-    const points = paths[index];
-    if (option !== selected) {
-      const color = colors[getScoreTone(score)].line + UNSELECTED_ALPHA;
-      return [
-        {
-          id: `route-${index}`,
-          points,
-          color,
-          width: 4.5,
-          onPress: () => selectRoute(option.route),
-        },
-      ];
-    }
-    return [
-      { id: 'selected-outline', points, color: colors.surface, width: 10 },
-      {
-        id: `route-${index}`,
-        points,
-        color: colors[score === null ? 'primary' : getScoreTone(score)].line,
-        width: 6.5,
-      },
-    ];
-  }
-
-  function createCallout(option: RankedRoute, index: number): MapMarker {
-    const score = option.scoreValue;
-    const duration = formatDuration(option.route.durationS);
-    const isSelected = option === selected;
-    return {
-      id: `callout-${index}-${score}-${duration}-${isSelected}`,
-      ...calloutPlacements[index],
-      content: (
-        <RouteCallout
-          score={score}
-          duration={duration}
-          isSelected={isSelected}
-        />
-      ),
-      accessibilityLabel: `${describeScore(score)}, ${duration}`,
-      onPress: () => selectRoute(option.route),
-    };
-  }
-
-  const drawOrder = [...ranking.entries()].sort(
-    ([, first], [, second]) =>
-      Number(first === selected) - Number(second === selected),
-  );
-  const accessLines =
-    plan && paths.length > 0
-      ? createAccessLines(plan, paths[0], colors.neutral.line)
-      : [];
-  const origin = plan?.origin ?? position;
-  const markers = [
-    ...[...visibleHotspots.hotspots, ...listRouteHotspots(ranking)].map(
-      (hotspot) =>
-        createHotspotMarker(hotspot, () =>
-          navigation.navigate('Hotspot', { hotspot }),
-        ),
+  const hotspots = result
+    ? listRouteHotspots(comparison)
+    : visibleHotspots.hotspots;
+  const markers = hotspots.map((hotspot) =>
+    createHotspotMarker(hotspot, () =>
+      navigation.navigate('Hotspot', { hotspot }),
     ),
-    ...(origin ? [createOriginMarker(origin)] : []),
-    ...(plan ? [createDestinationMarker(plan.destination)] : []),
-    ...(hasCallouts
-      ? drawOrder.map(([index, option]) => createCallout(option, index))
-      : []),
-  ];
+  );
+  if (result) markers.push(...createWaypointMarkers(result));
+  else if (position) markers.push(createOriginMarker(position));
 
   return (
     <MapCanvas
       accessibilityLabel={t('plan.map')}
       camera={camera}
       padding={padding}
-      lines={[
-        ...accessLines,
-        ...drawOrder.flatMap(([index, option]) => createLines(option, index)),
-      ]}
+      lines={lines}
       markers={markers}
-      onLongPress={onLongPress}
+      onLongPress={dropDestinationPin}
       onBoundsChange={visibleHotspots.setBounds}
     />
   );

@@ -3,21 +3,56 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Touchable } from '@/components/ui';
+import { useDebouncedValue } from '@/hooks/common/useDebouncedValue';
 import { createStyleHook, RADIUS, SHADOWS, SPACING } from '@/theme';
+
+const HANDLE_HEIGHT = 24;
+const MAX_COLLAPSED_SHARE = 0.5;
+/** `BottomSheet` ignores a change of `snapPoints` that reverts another before the sheet has moved. */
+const HEIGHT_DEBOUNCE_MS = 80;
+
+interface PlanSheetHeight {
+  collapsedHeight: number;
+  setSummaryHeight: (height: number) => void;
+}
+
+/** Fits `collapsedHeight` to the measured summary, up to `MAX_COLLAPSED_SHARE` of `screenHeight`. */
+export function usePlanSheetHeight(
+  screenHeight: number,
+  coveredHeight: number,
+): PlanSheetHeight {
+  const [summaryHeight, setSummaryHeight] = useState(0);
+  const contentHeight =
+    HANDLE_HEIGHT + summaryHeight + (coveredHeight || SPACING.lg);
+  const height = Math.min(contentHeight, screenHeight * MAX_COLLAPSED_SHARE);
+  return {
+    collapsedHeight: useDebouncedValue(Math.round(height), HEIGHT_DEBOUNCE_MS),
+    setSummaryHeight,
+  };
+}
 
 interface Props {
   collapsedHeight: number;
   expandedHeight: number;
-  /** The height of whatever lies over the sheet's bottom edge. */
+  /** The height of the view that overlays the sheet's bottom edge. */
   coveredHeight: number;
   isExpanded: boolean;
+  summary: ReactNode;
+  /** Rendered below `summary`, outside the collapsed height. */
+  details: ReactNode;
   onExpandedChange: (isExpanded: boolean) => void;
-  children: ReactNode;
+  onSummaryHeightChange: (height: number) => void;
 }
 
 export function PlanSheet({
@@ -25,8 +60,10 @@ export function PlanSheet({
   expandedHeight,
   coveredHeight,
   isExpanded,
+  summary,
+  details,
   onExpandedChange,
-  children,
+  onSummaryHeightChange,
 }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -48,7 +85,7 @@ export function PlanSheet({
       index={isExpanded ? 1 : 0}
       snapPoints={snapPoints}
       enableDynamicSizing={false}
-      // The default makes the sheet one element for screen readers, which hides its content.
+      // With the default of `accessible`, screen readers treat the sheet as one element and skip its children.
       accessible={false}
       accessibilityRole='none'
       accessibilityLabel={null}
@@ -72,7 +109,17 @@ export function PlanSheet({
           { paddingBottom: coveredHeight + SPACING.lg },
         ]}
       >
-        {children}
+        <View
+          style={styles.summary}
+          onLayout={({ nativeEvent }) =>
+            onSummaryHeightChange(nativeEvent.layout.height)
+          }
+        >
+          {summary}
+        </View>
+        <View aria-hidden={!isExpanded} style={styles.details}>
+          {details}
+        </View>
       </BottomSheetScrollView>
     </BottomSheet>
   );
@@ -85,15 +132,18 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
     ...SHADOWS.floating,
   },
-  handle: { height: 24, alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    height: HANDLE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   grip: {
     width: 40,
     height: 4,
     borderRadius: RADIUS.full,
     backgroundColor: colors.border,
   },
-  content: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-  },
+  content: { paddingHorizontal: SPACING.lg },
+  summary: { gap: 10 },
+  details: { gap: SPACING.md, marginTop: SPACING.lg },
 }));

@@ -2,61 +2,51 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui';
+import { Icon, Touchable } from '@/components/ui';
 import { useSavedPlans } from '@/hooks/plan/useSavedPlans';
-import { useStartDrive } from '@/hooks/recording/useStartDrive';
-import type { RankedRoute } from '@/services/planning/compareRoutes';
+import type { RankedRoute } from '@/services/planning/rankRoutes';
 import type { RouteSearchResult } from '@/services/planning/RouteSearch';
-import { createStyleHook, SPACING, useTheme } from '@/theme';
+import { BUTTON_HEIGHT, createStyleHook, RADIUS, SPACING } from '@/theme';
 
-export const ROUTE_ACTIONS_HEIGHT = 72;
+import { StartDriveButton } from './StartDriveButton';
 
-/** Lies over the sheet, which loses its position when its container and snap points change together. */
-export function RouteActions({
-  plan,
-  selected,
-}: {
-  plan: RouteSearchResult;
+const VERTICAL_PADDING = 10;
+export const ROUTE_ACTIONS_HEIGHT = BUTTON_HEIGHT + 2 * VERTICAL_PADDING;
+
+interface Props {
+  result: RouteSearchResult;
   selected: RankedRoute;
-}): ReactElement {
+}
+
+/** Overlays the sheet: `BottomSheet` keeps a stale position when its container and `snapPoints` change together. */
+export function RouteActions({ result, selected }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { hasLargeText } = useTheme();
-  const { startDrive } = useStartDrive();
   const { savedPlans, isSaving, savePlan, deletePlan } = useSavedPlans();
   const savedPlan = savedPlans.find(
-    ({ route }) => route.polyline === selected.route.polyline,
+    ({ route, stops }) =>
+      route.polyline === selected.route.polyline &&
+      stops.length === result.stops.length,
   );
-  const saveIcon = savedPlan ? 'bookmark' : 'bookmark-outline';
   return (
     <View style={styles.actions}>
-      <Button
-        variant='tinted'
-        icon={hasLargeText ? undefined : saveIcon}
-        label={t(savedPlan ? 'plan.save.saved' : 'plan.save.action')}
-        isLoading={isSaving}
+      <Touchable
+        aria-label={t(savedPlan ? 'plan.save.saved' : 'plan.save.action')}
+        disabled={isSaving}
         onPress={() =>
-          savedPlan ? deletePlan(savedPlan) : savePlan(plan, selected)
+          savedPlan ? deletePlan(savedPlan) : savePlan(result, selected)
         }
-        style={styles.action}
-      />
-      <Button
-        icon={hasLargeText ? undefined : 'navigate'}
-        label={t('common.startDrive')}
-        onPress={() =>
-          startDrive({
-            route: selected.route,
-            stops: [],
-            destination: plan.destination,
-            avoid: [],
-            preference:
-              selected.isFastest && !selected.isSaferChoice
-                ? 'fastest'
-                : 'safer',
-          })
-        }
-        style={styles.action}
-      />
+        style={styles.saveButton}
+      >
+        <Icon
+          name={savedPlan ? 'bookmark' : 'bookmark-outline'}
+          size={22}
+          color='primary'
+        />
+      </Touchable>
+      <View style={styles.startButton}>
+        <StartDriveButton result={result} selected={selected} />
+      </View>
     </View>
   );
 }
@@ -68,10 +58,17 @@ const useStyles = createStyleHook((colors) => ({
     right: 0,
     bottom: 0,
     flexDirection: 'row',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: 10,
+    paddingVertical: VERTICAL_PADDING,
     backgroundColor: colors.surface,
   },
-  action: { flex: 1, paddingHorizontal: SPACING.sm },
+  saveButton: {
+    width: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.primary.tint,
+  },
+  startButton: { flex: 1 },
 }));

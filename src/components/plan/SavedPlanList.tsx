@@ -2,70 +2,102 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ScoreBadge } from '@/components/risk';
-import { IconButton, Pill, Section, Text, Touchable } from '@/components/ui';
+import {
+  IconButton,
+  IconTile,
+  ListCard,
+  Section,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
-import { useSavedPlans } from '@/hooks/plan/useSavedPlans';
-import { describeRoute } from '@/i18n/describeRoute';
-import { createStyleHook, RADIUS, SPACING } from '@/theme';
+import { useSavedPlans, type TitledPlan } from '@/hooks/plan/useSavedPlans';
+import { describePlan } from '@/i18n/describeRoute';
+import { createStyleHook, SPACING, useTheme } from '@/theme';
 
-export function SavedPlanList(): ReactElement | null {
+import { ScorePill } from './ScorePill';
+
+interface Props {
+  /** True on a `surface` background, where the card needs a border. */
+  isOutlined?: boolean;
+  /** Called after a plan is opened. When set, the rows have no delete button. */
+  onOpened?: () => void;
+}
+
+function PlanRowContent({ plan }: { plan: TitledPlan }): ReactElement {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const { hasLargeText } = useTheme();
+  const scorePill = <ScorePill score={plan.score} />;
+  return (
+    <>
+      {!hasLargeText && <IconTile icon='bookmark' />}
+      <View style={styles.texts}>
+        <Text variant='bodyStrong' numberOfLines={3}>
+          {plan.title}
+        </Text>
+        <Text variant='caption' color='secondary'>
+          {describePlan(formatter, plan)}
+        </Text>
+        {hasLargeText && scorePill}
+      </View>
+      {!hasLargeText && scorePill}
+    </>
+  );
+}
+
+export function SavedPlanList({
+  isOutlined,
+  onOpened,
+}: Props): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const { savedPlans, openPlan, deletePlan } = useSavedPlans();
   if (savedPlans.length === 0) return null;
   return (
-    <Section title={t('plan.idle.savedPlans')}>
-      {savedPlans.map((plan) => (
-        <View key={plan.id} style={styles.card}>
-          <Touchable onPress={() => openPlan(plan)} style={styles.summary}>
-            <ScoreBadge score={plan.score} />
-            <View style={styles.texts}>
-              <Text variant='bodyStrong' numberOfLines={2}>
-                {plan.destLabel}
-              </Text>
-              <Text variant='caption' color='secondary'>
-                {`${formatter.formatDuration(plan.route.durationS)} · ${describeRoute(formatter, plan.route)}`}
-              </Text>
-              {plan.syncState === 'local' && (
-                <Pill
-                  icon='cloud-offline-outline'
-                  label={t('plan.save.notSynced')}
+    <Section title={t('plan.save.listTitle')}>
+      <ListCard style={isOutlined && styles.outlined}>
+        {savedPlans.map((plan) => (
+          <View key={plan.id} style={styles.row}>
+            <Touchable
+              onPress={() => {
+                openPlan(plan);
+                onOpened?.();
+              }}
+              style={styles.summary}
+            >
+              <PlanRowContent plan={plan} />
+            </Touchable>
+            {!onOpened && (
+              <View style={styles.deleteButton}>
+                <IconButton
+                  icon='trash-outline'
+                  color='secondary'
+                  accessibilityLabel={t('plan.save.deleteLabel', {
+                    title: plan.title,
+                  })}
+                  onPress={() => deletePlan(plan)}
                 />
-              )}
-            </View>
-          </Touchable>
-          <IconButton
-            icon='trash-outline'
-            color='secondary'
-            accessibilityLabel={t('plan.save.deleteLabel', {
-              destination: plan.destLabel,
-            })}
-            onPress={() => deletePlan(plan)}
-          />
-        </View>
-      ))}
+              </View>
+            )}
+          </View>
+        ))}
+      </ListCard>
     </Section>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: SPACING.xs,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS.card,
-  },
+  outlined: { borderWidth: 1, borderColor: colors.border },
+  row: { flexDirection: 'row', alignItems: 'center' },
   summary: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    padding: SPACING.md,
-    paddingRight: 0,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
   },
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1, alignItems: 'flex-start' },
+  deleteButton: { marginLeft: -SPACING.md },
 }));

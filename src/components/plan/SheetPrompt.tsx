@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconTile, Text, type IconName } from '@/components/ui';
-import { SPACING, type Tone } from '@/theme';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { SPACING, useTheme, type Tone } from '@/theme';
 
 interface Props {
   icon: IconName;
@@ -13,7 +14,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Says why there are no routes, compactly enough for the collapsed sheet of a small phone. */
+/** When `hasLargeText` is true, `children` precede `message`, so that they fit in the collapsed sheet. */
 export function SheetPrompt({
   icon,
   tone,
@@ -21,29 +22,32 @@ export function SheetPrompt({
   message,
   children,
 }: Props): ReactElement {
+  const { hasLargeText } = useTheme();
+  useAnnouncement(`${title}. ${message}`);
+  const messageText = (
+    <Text variant='caption' color='secondary'>
+      {message}
+    </Text>
+  );
   return (
-    <View>
+    <View style={styles.prompt}>
       <View style={styles.explanation}>
-        <IconTile icon={icon} tone={tone} size={44} />
+        {!hasLargeText && <IconTile icon={icon} tone={tone} size={44} />}
         <View style={styles.texts}>
-          <Text role='heading' variant='heading'>
+          <Text role='heading' variant='heading' maxScale={1.3}>
             {title}
           </Text>
-          <Text variant='caption' color='secondary'>
-            {message}
-          </Text>
+          {!hasLargeText && messageText}
         </View>
       </View>
-      {children}
+      <View>{children}</View>
+      {hasLargeText && messageText}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  explanation: {
-    flexDirection: 'row',
-    gap: SPACING.md,
-    marginBottom: SPACING.lg,
-  },
+  prompt: { gap: SPACING.md },
+  explanation: { flexDirection: 'row', gap: SPACING.md },
   texts: { flex: 1 },
 });

@@ -1,6 +1,7 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
+import { useOpenPlan } from '@/hooks/plan/useOpenPlan';
 import { i18n } from '@/i18n';
 import { formatHotspotName } from '@/i18n/describeHotspot';
 import type { Insights, JourneyEnd } from '@/services/insights/Insights';
@@ -24,7 +25,7 @@ interface InsightsState {
 }
 
 export function useInsights(): InsightsState {
-  const navigation = useNavigation();
+  const openPlan = useOpenPlan();
   const { data: insights, error, refetch } = useGetInsightsQuery();
   const refresh = useCallback(() => void refetch(), [refetch]);
   // The 30-day window moves with the clock, which publishes no change.
@@ -40,8 +41,7 @@ export function useInsights(): InsightsState {
     error,
     journey,
     refresh,
-    openPlan: () =>
-      navigation.navigate('Tabs', { screen: 'Plan', params: journey }),
+    openPlan: () => openPlan(journey),
   };
 }
 

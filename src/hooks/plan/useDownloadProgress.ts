@@ -2,7 +2,7 @@ import { getRegionName } from '@rules/regions';
 
 import { useListDownloadsQuery } from '@/store/endpoints/hotspots';
 
-/** The first running hotspot download; `regionName` is null before it has begun. */
+/** Reports the first active hotspot download; `regionName` is null while there is none. */
 export function useDownloadProgress(): {
   regionName: string | null;
   progress: number;

@@ -4,23 +4,27 @@ import type { LocationErrorCode } from '@/services/planning/getDeviceLocation';
 import { useGetDeviceLocationQuery } from '@/store/endpoints/plan';
 
 interface LocationAccess {
-  problem: LocationErrorCode | null;
-  /** Shows the prompt, opens the phone's settings, or looks for the position again. */
-  resolveProblem: () => void;
+  hasPosition: boolean;
+  errorCode: LocationErrorCode | null;
+  /** Requests the permission, opens the system settings or requests the position again, depending on `code`. */
+  resolveError: (code: LocationErrorCode) => void;
 }
 
 export function useLocationAccess(): LocationAccess {
   const { links, permissions } = useServices();
   const { data, refetch } = useGetDeviceLocationQuery();
-  const problem = data?.problem ?? null;
 
-  function resolveProblem(): void {
-    if (problem === 'undetermined')
+  function resolveError(code: LocationErrorCode): void {
+    if (code === 'undetermined')
       permissions.requestPermission('foreground').catch(showErrorToast);
-    else if (problem === 'denied')
+    else if (code === 'denied')
       links.openSystemSettings().catch(showErrorToast);
     else void refetch();
   }
 
-  return { problem, resolveProblem };
+  return {
+    hasPosition: Boolean(data?.position),
+    errorCode: data?.errorCode ?? null,
+    resolveError,
+  };
 }

@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { LatLon } from '@scoring';
-import { i18n } from '@/i18n';
+import type { RequestedWaypoint } from '@/services/planning/RouteSearch';
 import { useAppDispatch } from '@/store/hooks';
-import { searchRoutes } from '@/store/slices/routeSearchSlice';
-
-type RequestedWaypoint = LatLon & { label: string | null };
+import { requestRoutes } from '@/store/slices/routeSearchSlice';
 
 export interface Journey {
   origin: RequestedWaypoint;
@@ -19,19 +16,7 @@ export function useOpenPlan(): (journey?: Journey) => void {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   return (journey) => {
-    if (journey)
-      void dispatch(
-        searchRoutes({
-          origin: {
-            ...journey.origin,
-            label: journey.origin.label ?? i18n.t('plan.startingPoint'),
-          },
-          destination: {
-            ...journey.destination,
-            label: journey.destination.label ?? i18n.t('plan.droppedPin'),
-          },
-        }),
-      );
+    if (journey) void dispatch(requestRoutes({ ...journey, stops: [] }));
     navigation.navigate('Tabs', { screen: 'Plan' }, { pop: true });
   };
 }

@@ -1,103 +1,119 @@
 import { useNavigation } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
+import type { SavedPlace } from '@rules/preferences';
 import type { LatLon } from '@scoring';
 
 import { showErrorToast } from '@/hooks/common/toast';
+import { useCommand } from '@/hooks/common/useCommand';
+import { usePreferences } from '@/hooks/common/usePreferences';
 import { useServices } from '@/hooks/common/useServices';
+import type { PlaceSearchTarget } from '@/navigators/routes';
 import {
   addRecentPlace,
   clearRecentPlaces,
 } from '@/services/planning/recentPlaces';
-import { describeError } from '@/i18n/describeError';
-import type { Endpoint, EndpointName } from '@/services/planning/RouteSearch';
+import type { Endpoint, RouteRequest } from '@/services/planning/RouteSearch';
 import type { Place } from '@/services/planning/RoutingService';
+import { getCurrentPlace } from '@/services/planning/searchRoutes';
 import {
-  useListRecentPlacesQuery,
   useGetDeviceLocationQuery,
-  useSearchPlacesQuery,
+  useListRecentPlacesQuery,
 } from '@/store/endpoints/plan';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { searchRoutes } from '@/store/slices/routeSearchSlice';
 
-const DEBOUNCE_MS = 200;
-const MIN_QUERY_LENGTH = 2;
-
-type SearchResults =
-  | { status: 'recent' | 'found'; places: Place[] }
-  | { status: 'loading' | 'empty' }
-  | { status: 'failed'; message: string; retry: () => void };
+import { usePlaceResults, type PlaceResults } from './usePlaceResults';
+import { useRouteRequest } from './useRouteRequest';
 
 export interface PlaceSearch {
   text: string;
-  results: SearchResults;
-  /** The point that distances are measured from. */
+  results: PlaceResults;
+  recentPlaces: Place[];
+  /** The reference position of the ranking and of the displayed distances. */
   near: LatLon | null;
+  isLocating: boolean;
   setText: (text: string) => void;
   choosePlace: (place: Place) => void;
-  /** Null when the other end is already the current location. */
+  chooseFavorite: (place: SavedPlace) => void;
+  /** Null when the current location is not a valid value of `target`. */
   chooseCurrentLocation: (() => void) | null;
+  /** Null unless `target` is a favorite that is set. */
+  removeFavorite: (() => void) | null;
   clearRecentPlaces: () => void;
 }
 
-function useSearchResults(text: string, near: LatLon | null): SearchResults {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  const { data: recentPlaces = [] } = useListRecentPlacesQuery();
-  const search = useSearchPlacesQuery(
-    debouncedText.length >= MIN_QUERY_LENGTH
-      ? { text: debouncedText, near }
-      : skipToken,
-  );
-
-  if (text.length < MIN_QUERY_LENGTH)
-    return { status: 'recent', places: recentPlaces };
-  const isSettled = debouncedText === text && !search.isFetching;
-  if (isSettled && search.error)
-    return {
-      status: 'failed',
-      message: describeError(search.error),
-      retry: search.refetch,
-    };
-  // The previous results stay while the next ones load.
-  if (search.data?.length) return { status: 'found', places: search.data };
-  return { status: isSettled ? 'empty' : 'loading' };
+/** Returns the waypoint before `target`, or the destination when `target` is the origin. */
+function getAdjacentEndpoint(
+  { origin, stops, destination }: RouteRequest,
+  target: PlaceSearchTarget,
+): Endpoint | null {
+  if (target.kind === 'origin') return destination;
+  if (target.kind === 'stop') return stops[target.index - 1] ?? origin;
+  return target.kind === 'destination' ? origin : null;
 }
 
-export function usePlaceSearch(endName: EndpointName): PlaceSearch {
-  const dispatch = useAppDispatch();
+export function usePlaceSearch(target: PlaceSearchTarget): PlaceSearch {
   const services = useServices();
   const navigation = useNavigation();
-  const ends = useAppSelector((state) => state.routeSearch.ends);
+  const { request, setWaypoint, selectCurrentLocation } = useRouteRequest();
+  const { preferences, updatePreferences } = usePreferences();
+  const { runCommand, isRunning: isLocating } = useCommand();
   const position = useGetDeviceLocationQuery().data?.position ?? null;
+  const { data: recentPlaces = [] } = useListRecentPlacesQuery();
   const [text, setText] = useState('');
-  const otherEnd = endName === 'origin' ? ends.destination : ends.origin;
-  const near = otherEnd && otherEnd !== 'currentLocation' ? otherEnd : position;
+  const adjacent = getAdjacentEndpoint(request, target);
+  const near = adjacent && adjacent !== 'currentLocation' ? adjacent : position;
+  const { kind } = target;
+  const favoriteKey =
+    kind === 'home' || kind === 'work' ? (`${kind}Place` as const) : null;
 
-  function chooseEnd(end: Endpoint): void {
-    void dispatch(searchRoutes({ ...ends, [endName]: end }));
+  function submitPlace({ name, area, lat, lon }: SavedPlace): void {
+    if (target.kind === 'home' || target.kind === 'work')
+      updatePreferences({ [`${target.kind}Place`]: { name, area, lat, lon } });
+    else setWaypoint(target, { label: name, lat, lon });
     navigation.goBack();
   }
 
   function choosePlace(place: Place): void {
-    addRecentPlace(services, place).catch(showErrorToast);
-    chooseEnd({ label: place.name, lat: place.lat, lon: place.lon });
+    if (!favoriteKey) addRecentPlace(services, place).catch(showErrorToast);
+    submitPlace({ ...place, area: place.area ?? '' });
   }
 
+  function chooseCurrentLocation(): void {
+    if (kind === 'origin' || kind === 'destination') {
+      selectCurrentLocation(kind);
+      navigation.goBack();
+      return;
+    }
+    runCommand(() => getCurrentPlace(services)).then(
+      submitPlace,
+      showErrorToast,
+    );
+  }
+
+  function removeFavorite(): void {
+    updatePreferences({ [`${kind}Place`]: null });
+    navigation.goBack();
+  }
+
+  // With stops, a route may start and end at the current location.
+  const isCurrentLocationValid = favoriteKey
+    ? position !== null
+    : kind !== 'stop' &&
+      (adjacent !== 'currentLocation' || request.stops.length > 0);
   return {
     text,
-    results: useSearchResults(text.trim(), near),
+    results: usePlaceResults(text.trim(), near),
+    recentPlaces,
     near,
+    isLocating,
     setText,
     choosePlace,
-    chooseCurrentLocation:
-      otherEnd === 'currentLocation'
-        ? null
-        : () => chooseEnd('currentLocation'),
+    chooseFavorite: submitPlace,
+    chooseCurrentLocation: isCurrentLocationValid
+      ? chooseCurrentLocation
+      : null,
+    removeFavorite:
+      favoriteKey && preferences[favoriteKey] ? removeFavorite : null,
     clearRecentPlaces: () =>
       void clearRecentPlaces(services).catch(showErrorToast),
   };

@@ -3,14 +3,18 @@ import { useEffect, useMemo, useState } from 'react';
 import { decodePolyline } from '@rules/polyline';
 import type { LatLon } from '@scoring';
 
+import { useAppSelector } from '@/store/hooks';
 import { createFitCamera } from '@/utils/createFitCamera';
-import { useServices } from '@/hooks/common/useServices';
+import { getDialect } from '@/i18n';
 import type { MapCamera } from '@/platform/map';
-import type { RouteSearchResult } from '@/services/planning/RouteSearch';
+import {
+  listWaypoints,
+  type RouteSearchResult,
+} from '@/services/planning/RouteSearch';
 import { useGetDeviceLocationQuery } from '@/store/endpoints/plan';
 import { useGetRecorderStatusQuery } from '@/store/endpoints/recording';
 
-const NEIGHBOURHOOD_SPAN_M = 3500;
+const NEIGHBORHOOD_SPAN_M = 3500;
 const GREAT_BRITAIN: MapCamera = {
   kind: 'fit',
   bounds: { south: 50, west: -6.5, north: 58.7, east: 1.8 },
@@ -21,38 +25,36 @@ const UNITED_STATES: MapCamera = {
 };
 
 function createCamera(
-  plan: RouteSearchResult | null,
+  result: RouteSearchResult | null,
   position: LatLon | null,
-  locale: string,
 ): MapCamera {
-  if (plan)
+  if (result)
     return createFitCamera([
-      plan.origin,
-      plan.destination,
-      ...plan.routes.flatMap(({ polyline }) => decodePolyline(polyline)),
+      ...listWaypoints(result),
+      ...result.routes.flatMap(({ polyline }) => decodePolyline(polyline)),
     ]);
   if (position)
-    return { kind: 'center', center: position, spanM: NEIGHBOURHOOD_SPAN_M };
-  return locale.endsWith('-GB') ? GREAT_BRITAIN : UNITED_STATES;
+    return { kind: 'center', center: position, spanM: NEIGHBORHOOD_SPAN_M };
+  return getDialect() === 'en-GB' ? GREAT_BRITAIN : UNITED_STATES;
 }
 
 interface PlanCamera {
   camera: MapCamera;
   position: LatLon | null;
-  /** Returns the map to the routes or, without any, to the phone's position. */
+  /** Fits the map to the routes, or centers it on `position` when there are none. */
   resetCamera: () => void;
 }
 
-export function usePlanCamera(plan: RouteSearchResult | null): PlanCamera {
-  const { locale } = useServices().deviceInfo;
+export function usePlanCamera(): PlanCamera {
+  const result = useAppSelector((state) => state.routeSearch.result);
   const { data, refetch } = useGetDeviceLocationQuery();
   const position = data?.position ?? null;
-  const followedPosition = plan ? null : position;
+  const followedPosition = result ? null : position;
   const [resetCount, setResetCount] = useState(0);
-  // The map moves when the camera's identity changes, which `resetCount` forces.
+  // The map moves when `camera` changes identity; `resetCount` forces a new object.
   const camera = useMemo(
-    () => ({ ...createCamera(plan, followedPosition, locale), resetCount }),
-    [plan, followedPosition, locale, resetCount],
+    () => ({ ...createCamera(result, followedPosition), resetCount }),
+    [result, followedPosition, resetCount],
   );
 
   const { isRecording } = useGetRecorderStatusQuery(undefined, {
@@ -60,14 +62,14 @@ export function usePlanCamera(plan: RouteSearchResult | null): PlanCamera {
       isRecording: Boolean(result.data?.drive),
     }),
   });
-  // A drive ends away from the position that the map last showed.
+  // `position` is outdated after a drive, so it is requested again when recording ends.
   useEffect(() => {
     if (!isRecording) void refetch();
   }, [isRecording, refetch]);
 
   function resetCamera(): void {
     setResetCount(resetCount + 1);
-    if (!plan) void refetch();
+    if (!result) void refetch();
   }
 
   return { camera, position, resetCamera };

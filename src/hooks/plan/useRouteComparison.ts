@@ -1,80 +1,75 @@
-import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+
+import { decodePolyline } from '@rules/polyline';
 
 import { useServices } from '@/hooks/common/useServices';
 import {
   compareRoutes,
-  rankRoutes,
-  type RankedRoute,
   type RouteComparisonResult,
 } from '@/services/planning/compareRoutes';
+import { findFollowedRouteIndex } from '@/services/planning/findFollowedRouteIndex';
+import { rankRoutes, type RankedRoute } from '@/services/planning/rankRoutes';
 import type { RouteSearchResult } from '@/services/planning/RouteSearch';
 import type { RouteOption } from '@/services/planning/RoutingService';
-import {
-  useDownloadRouteRegionsMutation,
-  useScoreRoutesQuery,
-} from '@/store/endpoints/plan';
 
-export interface RouteComparison {
+import { useRouteScores, type RouteScores } from './useRouteScores';
+
+export interface RouteComparison extends Omit<RouteScores, 'scores'> {
   ranking: RankedRoute[];
   selected: RankedRoute | null;
-  verdict: RouteComparisonResult | null;
-  scoringStatus: 'scoring' | 'downloading' | 'failed' | 'done';
+  outcome: RouteComparisonResult | null;
   selectRoute: (route: RouteOption) => void;
-  retryScoring: () => void;
 }
 
-/** Scores the plan's routes on the phone, first downloading any region that it lacks. */
+function findPreferredRoute(
+  routes: RouteOption[],
+  preferredPolyline: string,
+): RouteOption | undefined {
+  const index = findFollowedRouteIndex(
+    decodePolyline(preferredPolyline),
+    routes.map(({ polyline }) => decodePolyline(polyline)),
+  );
+  return routes[index];
+}
+
 export function useRouteComparison(
-  plan: RouteSearchResult | null,
+  result: RouteSearchResult | null,
+  preferredPolyline: string | undefined,
 ): RouteComparison {
   const { haptics } = useServices();
-  const polylines = useMemo(
-    () => plan?.routes.map(({ polyline }) => polyline),
-    [plan],
-  );
-  const {
-    currentData: scores,
-    isError,
-    isFetching,
-  } = useScoreRoutesQuery(polylines ?? skipToken);
-  const [downloadRegions, download] = useDownloadRouteRegionsMutation();
+  const routes = result?.routes ?? null;
+  const { scores, ...scoring } = useRouteScores(routes);
   const [chosenRoute, setChosenRoute] = useState<RouteOption | null>(null);
-  const ranking = useMemo(
-    () => rankRoutes(plan?.routes ?? [], scores ?? null),
-    [plan, scores],
+  const preferredRoute = useMemo(
+    () =>
+      routes &&
+      preferredPolyline &&
+      findPreferredRoute(routes, preferredPolyline),
+    [preferredPolyline, routes],
   );
+  const ranking = useMemo(
+    () => rankRoutes(routes ?? [], scores),
+    [routes, scores],
+  );
+  const selected =
+    ranking.find(({ route }) => route === chosenRoute) ??
+    ranking.find(({ route }) => route === preferredRoute) ??
+    ranking.at(0) ??
+    null;
 
-  // The download reads the same hotspots to find what is missing, which would delay the scores.
-  const hasScoringEnded = scores !== undefined;
-  useEffect(() => {
-    if (polylines && hasScoringEnded) void downloadRegions(polylines);
-  }, [downloadRegions, hasScoringEnded, polylines]);
-
-  function getScoringStatus(): RouteComparison['scoringStatus'] {
-    if (scores) return 'done';
-    if (isError) return 'failed';
-    if (scores === undefined) return 'scoring';
-    // Data is also missing after a successful download once the driver removes the region.
-    const hasDownloadEnded =
-      download.originalArgs === polylines && !download.isLoading;
-    return hasDownloadEnded && !isFetching ? 'failed' : 'downloading';
-  }
-
-  function selectRoute(route: RouteOption): void {
-    haptics.playSelection();
-    setChosenRoute(route);
-  }
+  const selectRoute = useCallback(
+    (route: RouteOption) => {
+      haptics.playSelection();
+      setChosenRoute(route);
+    },
+    [haptics],
+  );
 
   return {
+    ...scoring,
     ranking,
-    selected:
-      ranking.find(({ route }) => route === chosenRoute) ??
-      ranking.at(0) ??
-      null,
-    verdict: compareRoutes(ranking),
-    scoringStatus: getScoringStatus(),
+    selected,
+    outcome: selected && compareRoutes(ranking, selected),
     selectRoute,
-    retryScoring: () => void downloadRegions(polylines ?? []),
   };
 }

@@ -1,71 +1,57 @@
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast } from '@/hooks/common/toast';
+import { showErrorToast, showToast } from '@/hooks/common/toast';
 import { useCommand } from '@/hooks/common/useCommand';
-import { useServices } from '@/hooks/common/useServices';
 import { useConfirmation } from '@/hooks/common/useConfirmation';
-import type { RankedRoute } from '@/services/planning/compareRoutes';
+import { useServices } from '@/hooks/common/useServices';
+import { formatItinerary } from '@/i18n/describeRoute';
+import {
+  createPlanFromResult,
+  createResultFromPlan,
+  type SavedPlan,
+} from '@/services/planning/Plan';
+import type { RankedRoute } from '@/services/planning/rankRoutes';
 import type { RouteSearchResult } from '@/services/planning/RouteSearch';
-import type { SavedPlan } from '@/services/planning/Plan';
 import { useListSavedPlansQuery } from '@/store/endpoints/plan';
 import { useAppDispatch } from '@/store/hooks';
 import { routeSearchRestored } from '@/store/slices/routeSearchSlice';
 
+import { useFavorites } from './useFavorites';
+
+export interface TitledPlan extends SavedPlan {
+  title: string;
+}
+
 interface SavedPlans {
-  savedPlans: SavedPlan[];
+  savedPlans: TitledPlan[];
   isSaving: boolean;
-  savePlan: (plan: RouteSearchResult, choice: RankedRoute) => void;
-  openPlan: (savedPlan: SavedPlan) => void;
-  deletePlan: (savedPlan: SavedPlan) => void;
+  savePlan: (result: RouteSearchResult, selected: RankedRoute) => void;
+  openPlan: (plan: SavedPlan) => void;
+  deletePlan: (plan: TitledPlan) => void;
 }
 
 export function useSavedPlans(): SavedPlans {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const requestConfirmation = useConfirmation();
-  const { data: savedPlans = [] } = useListSavedPlansQuery();
   const { plans } = useServices();
+  const requestConfirmation = useConfirmation();
+  const { labelItinerary } = useFavorites();
   const { runCommand, isRunning: isSaving } = useCommand();
+  const { data: savedPlans = [] } = useListSavedPlansQuery();
 
-  function savePlan(
-    { origin, destination }: RouteSearchResult,
-    { route, scoreValue }: RankedRoute,
-  ): void {
-    runCommand(() =>
-      plans.savePlan({
-        origin,
-        originLabel: origin.label,
-        destination,
-        destLabel: destination.label,
-        route,
-        score: scoreValue,
-      }),
-    ).catch(showErrorToast);
-  }
-
-  function openPlan({
-    origin,
-    originLabel,
-    destination,
-    destLabel,
-    route,
-    score,
-  }: SavedPlan): void {
-    dispatch(
-      routeSearchRestored({
-        origin: { ...origin, label: originLabel },
-        destination: { ...destination, label: destLabel },
-        routes: [route],
-        saved: { score },
-      }),
+  function savePlan(result: RouteSearchResult, selected: RankedRoute): void {
+    const plan = createPlanFromResult(result, selected);
+    runCommand(() => plans.savePlan(plan)).then(
+      () => showToast(t('plan.save.confirmation')),
+      showErrorToast,
     );
   }
 
-  async function confirmAndDelete({ id, destLabel }: SavedPlan): Promise<void> {
+  async function confirmAndDelete({ id, title }: TitledPlan): Promise<void> {
     const isConfirmed = await requestConfirmation({
       icon: 'trash',
       title: t('plan.save.deleteTitle'),
-      message: t('plan.save.deleteMessage', { destination: destLabel }),
+      message: t('plan.save.deleteMessage', { title }),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
@@ -73,11 +59,14 @@ export function useSavedPlans(): SavedPlans {
   }
 
   return {
-    savedPlans,
+    savedPlans: savedPlans.map((plan) => ({
+      ...plan,
+      title: formatItinerary(labelItinerary(createResultFromPlan(plan))),
+    })),
     isSaving,
     savePlan,
-    openPlan,
-    deletePlan: (savedPlan) =>
-      void confirmAndDelete(savedPlan).catch(showErrorToast),
+    openPlan: (plan) =>
+      dispatch(routeSearchRestored(createResultFromPlan(plan))),
+    deletePlan: (plan) => void confirmAndDelete(plan).catch(showErrorToast),
   };
 }

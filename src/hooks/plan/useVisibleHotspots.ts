@@ -11,7 +11,7 @@ export interface VisibleHotspots {
   setBounds: (bounds: MapBounds) => void;
 }
 
-/** The heaviest hotspots within the map's bounds. */
+/** Returns the hotspots with the highest `weight` inside the bounds last passed to `setBounds`. */
 export function useVisibleHotspots(isEnabled: boolean): VisibleHotspots {
   const [bounds, setBounds] = useState<MapBounds | null>(null);
   const { data = [] } = useListVisibleHotspotsQuery(

@@ -1,9 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
 import { MAX_PLACE_QUERY_LENGTH } from '@rules/places';
 
+import { CategoryChips } from '@/components/plan/CategoryChips';
+import { FavoriteTiles } from '@/components/plan/FavoriteTiles';
 import { PlaceList } from '@/components/plan/PlaceList';
+import { SavedPlanList } from '@/components/plan/SavedPlanList';
 import {
   Button,
   Icon,
@@ -14,15 +19,84 @@ import {
   Screen,
   Section,
   StatusView,
+  Text,
   TextField,
 } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { usePlaceSearch, type PlaceSearch } from '@/hooks/plan/usePlaceSearch';
-import type { ScreenProps } from '@/navigators/routes';
+import type { PlaceSearchTarget, ScreenProps } from '@/navigators/routes';
 
-function SearchResults({ search }: { search: PlaceSearch }): ReactElement {
+interface Props {
+  search: PlaceSearch;
+  target: PlaceSearchTarget;
+}
+
+function RecentPlaces({ search }: Pick<Props, 'search'>): ReactElement {
   const { t } = useTranslation();
-  const { text, results, near, choosePlace, clearRecentPlaces } = search;
+  const { recentPlaces, near, choosePlace, clearRecentPlaces } = search;
+  if (recentPlaces.length === 0)
+    return (
+      <Text variant='caption' color='secondary' isCentered>
+        {t('plan.search.hint')}
+      </Text>
+    );
+  return (
+    <Section title={t('plan.search.recent')}>
+      <PlaceList places={recentPlaces} near={near} onChoose={choosePlace} />
+      <Button
+        variant='plain'
+        size='pill'
+        label={t('plan.search.clearRecent')}
+        onPress={clearRecentPlaces}
+      />
+    </Section>
+  );
+}
+
+function Suggestions({ search, target: { kind } }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { chooseCurrentLocation, removeFavorite } = search;
+  const isFavorite = kind === 'home' || kind === 'work';
+  return (
+    <>
+      {!isFavorite && <FavoriteTiles onChoose={search.chooseFavorite} />}
+      {!isFavorite && <CategoryChips onChoose={search.setText} />}
+      {(chooseCurrentLocation ?? removeFavorite) && (
+        <ListCard>
+          {chooseCurrentLocation && (
+            <ListRow
+              icon='navigate'
+              title={t('plan.currentLocation')}
+              isBusy={search.isLocating}
+              onPress={chooseCurrentLocation}
+            />
+          )}
+          {isFavorite && removeFavorite && (
+            <ListRow
+              isDestructive
+              icon='trash'
+              title={t(`plan.favorites.remove.${kind}`)}
+              onPress={removeFavorite}
+            />
+          )}
+        </ListCard>
+      )}
+      {kind === 'destination' && <SavedPlanList onOpened={navigation.goBack} />}
+      <RecentPlaces search={search} />
+    </>
+  );
+}
+
+function SearchResults({ search, target }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { text, results, near, choosePlace } = search;
+  const noResultsTitle = t('plan.search.noResultsTitle', { text: text.trim() });
+  useAnnouncement(results.status === 'empty' ? noResultsTitle : null);
+  useAnnouncement(results.status === 'failed' ? results.message : null);
   switch (results.status) {
+    case 'idle':
+      return <Suggestions search={search} target={target} />;
     case 'loading':
       return <LoadingView cardHeights={[60, 60, 60]} />;
     case 'found':
@@ -33,8 +107,12 @@ function SearchResults({ search }: { search: PlaceSearch }): ReactElement {
       return (
         <StatusView
           icon='search'
-          title={t('plan.search.noResultsTitle', { text: text.trim() })}
-          message={t('plan.search.noResults')}
+          title={noResultsTitle}
+          message={t(
+            target.kind === 'destination'
+              ? 'plan.search.noResultsWithPin'
+              : 'plan.search.noResults',
+          )}
         />
       );
     case 'failed':
@@ -47,41 +125,19 @@ function SearchResults({ search }: { search: PlaceSearch }): ReactElement {
           action={{ label: t('common.retry'), onPress: results.retry }}
         />
       );
-    case 'recent':
-      if (results.places.length === 0)
-        return (
-          <StatusView
-            icon='search'
-            title={t('plan.search.hintTitle')}
-            message={t('plan.search.hint')}
-          />
-        );
-      return (
-        <Section title={t('plan.search.recent')}>
-          <PlaceList
-            isRecent
-            places={results.places}
-            near={near}
-            onChoose={choosePlace}
-          />
-          <Button
-            variant='plain'
-            size='pill'
-            label={t('plan.search.clearRecent')}
-            onPress={clearRecentPlaces}
-          />
-        </Section>
-      );
   }
 }
 
 export function PlaceSearchScreen({
-  route,
+  route: { params: target },
 }: ScreenProps<'PlaceSearch'>): ReactElement {
   const { t } = useTranslation();
-  const search = usePlaceSearch(route.params.end);
-  const { text, setText, chooseCurrentLocation } = search;
-  const title = t(`plan.search.${route.params.end}`);
+  const search = usePlaceSearch(target);
+  const { text, results, setText } = search;
+  const title = t(`plan.search.titles.${target.kind}`);
+  const isLoading =
+    results.status === 'loading' ||
+    (results.status === 'found' && results.isStale);
   return (
     <Screen title={title}>
       <TextField
@@ -93,7 +149,13 @@ export function PlaceSearchScreen({
         maxLength={MAX_PLACE_QUERY_LENGTH}
         autoCorrect={false}
         returnKeyType='search'
-        leading={<Icon name='search' size={18} color='secondary' />}
+        leading={
+          isLoading ? (
+            <ActivityIndicator aria-hidden />
+          ) : (
+            <Icon name='search' color='secondary' />
+          )
+        }
         trailing={
           text !== '' && (
             <IconButton
@@ -106,16 +168,7 @@ export function PlaceSearchScreen({
         }
         onChangeText={setText}
       />
-      {chooseCurrentLocation && text === '' && (
-        <ListCard>
-          <ListRow
-            icon='navigate'
-            title={t('plan.currentLocation')}
-            onPress={chooseCurrentLocation}
-          />
-        </ListCard>
-      )}
-      <SearchResults search={search} />
+      <SearchResults search={search} target={target} />
     </Screen>
   );
 }

@@ -3,111 +3,86 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EndsCard } from '@/components/plan/EndsCard';
+import { AvoidancesButton } from '@/components/plan/AvoidancesButton';
 import { PlanMap } from '@/components/plan/PlanMap';
-import { PlanSheet } from '@/components/plan/PlanSheet';
-import { PlanSheetContent } from '@/components/plan/PlanSheetContent';
+import { PlanSheet, usePlanSheetHeight } from '@/components/plan/PlanSheet';
+import { PlanSummary } from '@/components/plan/PlanSummary';
 import {
   ROUTE_ACTIONS_HEIGHT,
   RouteActions,
 } from '@/components/plan/RouteActions';
+import { RouteDetails } from '@/components/plan/RouteDetails';
+import { WaypointCard } from '@/components/plan/WaypointCard';
 import { IconButton } from '@/components/ui';
 import { usePlanCamera } from '@/hooks/plan/usePlanCamera';
-import { usePlanScreen, type PlanView } from '@/hooks/plan/usePlanScreen';
-import { SPACING, useTheme } from '@/theme';
-
-const ENDS_CARD_HEIGHT = 91;
-const MAX_COLLAPSED_SHARE = 0.5;
-/** On a shorter strip of map the routes' callouts would cover each other. */
-const MIN_CALLOUT_MAP_HEIGHT = 200;
-const COLLAPSED_HEIGHTS = {
-  idle: 124,
-  needsLocation: 220,
-  loading: 324,
-  routes: 324,
-  noRoute: 188,
-  failed: 170,
-};
-const SAVED_PLANS_HEIGHT = 130;
-
-function getCollapsedHeight(
-  view: PlanView,
-  screenHeight: number,
-  fontScale: number,
-): number {
-  const height =
-    COLLAPSED_HEIGHTS[view.kind] +
-    (view.kind === 'idle' && view.hasSavedPlans ? SAVED_PLANS_HEIGHT : 0);
-  return Math.round(
-    Math.min(height * fontScale, screenHeight * MAX_COLLAPSED_SHARE),
-  );
-}
+import { usePlanScreen } from '@/hooks/plan/usePlanScreen';
+import { SPACING } from '@/theme';
 
 function PlanLayout({ screenHeight }: { screenHeight: number }): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useTheme();
   const insets = useSafeAreaInsets();
   const screen = usePlanScreen();
-  const { view, request, comparison } = screen;
-  const { camera, position, resetCamera } = usePlanCamera(request.plan);
+  const { camera, position, resetCamera } = usePlanCamera();
+  const { view, comparison } = screen;
+  const selection =
+    view.kind === 'routes' && comparison.selected
+      ? { result: view.result, selected: comparison.selected }
+      : null;
+  const coveredHeight = selection ? ROUTE_ACTIONS_HEIGHT : 0;
+  const [cardHeight, setCardHeight] = useState(0);
+  const { collapsedHeight, setSummaryHeight } = usePlanSheetHeight(
+    screenHeight,
+    coveredHeight,
+  );
   const cardTop = insets.top + SPACING.sm;
-  const collapsedHeight = getCollapsedHeight(view, screenHeight, fontScale);
-  const mapPadding = {
-    top: cardTop + ENDS_CARD_HEIGHT + SPACING.xxl,
-    right: SPACING.xxl,
-    bottom: collapsedHeight + SPACING.sm,
-    left: SPACING.xxl,
-  };
 
   return (
     <>
       <PlanMap
-        plan={request.plan}
-        comparison={comparison}
-        visibleHotspots={screen.visibleHotspots}
+        screen={screen}
         position={position}
         camera={camera}
-        padding={mapPadding}
-        hasCallouts={
-          screenHeight - mapPadding.top - mapPadding.bottom >=
-          MIN_CALLOUT_MAP_HEIGHT
-        }
-        onLongPress={request.dropDestination}
+        padding={{
+          top: cardTop + cardHeight + SPACING.xxl,
+          right: SPACING.xxl,
+          bottom: collapsedHeight + SPACING.sm,
+          left: SPACING.xxl,
+        }}
       />
       {!screen.isExpanded && (
-        <View style={[styles.endsCard, { top: cardTop }]}>
-          <EndsCard request={request} />
-        </View>
+        <WaypointCard
+          style={[styles.waypointCard, { top: cardTop }]}
+          onLayout={({ nativeEvent }) =>
+            setCardHeight(nativeEvent.layout.height)
+          }
+        />
       )}
-      {(request.plan ?? position) && (
-        <View
-          style={[styles.mapButton, { bottom: collapsedHeight + SPACING.md }]}
-        >
+      <View
+        style={[styles.mapButtons, { bottom: collapsedHeight + SPACING.md }]}
+      >
+        <AvoidancesButton />
+        {(selection ?? position) && (
           <IconButton
             variant='floating'
-            icon={request.plan ? 'scan' : 'locate'}
+            icon={selection ? 'scan' : 'locate'}
             accessibilityLabel={t(
-              request.plan ? 'plan.showRoutes' : 'plan.locate',
+              selection ? 'plan.showRoutes' : 'plan.locate',
             )}
             onPress={resetCamera}
           />
-        </View>
-      )}
-
+        )}
+      </View>
       <PlanSheet
-        // A mounted sheet misses the second of two quick changes of its height.
-        key={collapsedHeight}
         collapsedHeight={collapsedHeight}
         expandedHeight={screenHeight - cardTop}
-        coveredHeight={view.kind === 'routes' ? ROUTE_ACTIONS_HEIGHT : 0}
+        coveredHeight={coveredHeight}
         isExpanded={screen.isExpanded}
+        summary={<PlanSummary screen={screen} />}
+        details={selection && <RouteDetails {...selection} />}
         onExpandedChange={screen.setIsExpanded}
-      >
-        <PlanSheetContent screen={screen} />
-      </PlanSheet>
-      {view.kind === 'routes' && comparison.selected && (
-        <RouteActions plan={view.plan} selected={comparison.selected} />
-      )}
+        onSummaryHeightChange={setSummaryHeight}
+      />
+      {selection && <RouteActions {...selection} />}
     </>
   );
 }
@@ -126,6 +101,11 @@ export function PlanScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  endsCard: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
-  mapButton: { position: 'absolute', right: SPACING.lg },
+  waypointCard: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
+  mapButtons: {
+    position: 'absolute',
+    right: SPACING.lg,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+  },
 });

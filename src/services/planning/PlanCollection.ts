@@ -10,6 +10,7 @@ import {
 } from '@/services/sync/SyncCollection';
 import type { SyncTable } from '@/services/sync/SyncTable';
 
+import { PLAN_DEFAULTS } from './Plan';
 import { insertPlan, parsePlan, type PlanRow } from './PlanRepository';
 
 type PlanDto = ApiSchemas['PlannedRouteDto'];
@@ -73,6 +74,7 @@ export class PlanCollection implements SyncCollection<PlanDto, PlanDto> {
     remote: PlanDto,
   ): Promise<void> {
     return insertPlan(executor, userId, {
+      ...PLAN_DEFAULTS,
       ...remote,
       createdAt: Date.parse(remote.createdAt),
       syncState: 'synced',

@@ -1,4 +1,5 @@
-import { createPlan } from '@dev/testing/tripBuilders';
+import { createRouteWithStops } from '@dev/fakeRouting';
+import { createPlan, DETOUR_ROUTE } from '@dev/testing/tripBuilders';
 import {
   createTestBackend,
   TestPhone,
@@ -14,13 +15,13 @@ beforeEach(async () => {
 });
 
 it('stores every field of a plan while offline', async () => {
-  const draft = createPlan();
+  const plan = createPlan();
   phone.faults.setFault('offline');
 
-  await phone.services.plans.savePlan(draft);
+  await phone.services.plans.savePlan(plan);
 
   expect(await phone.services.plans.listPlans()).toMatchObject([
-    { ...draft, syncState: 'local' },
+    { ...plan, syncState: 'local' },
   ]);
 });
 
@@ -36,8 +37,27 @@ it('lists the newest plan first', async () => {
   ]);
 });
 
-it('syncs a plan to a second phone', async () => {
-  const plan = await phone.services.plans.savePlan(createPlan());
+it('reads a plan_json from version 1.0 with PLAN_DEFAULTS', async () => {
+  const { stops, avoid, preference, ...storedFields } = createPlan();
+  await phone.services.database.runStatement(
+    `INSERT INTO plans (id, user_id, created_at, plan_json, sync_state) VALUES ('id', ?, 0, ?, 'local')`,
+    [phone.userId, JSON.stringify(storedFields)],
+  );
+
+  expect(await phone.services.plans.listPlans()).toMatchObject([
+    { ...storedFields, stops: [], avoid: [], preference: 'safer' },
+  ]);
+});
+
+it('syncs a plan with its stops and avoidances to a second phone', async () => {
+  const plan = await phone.services.plans.savePlan(
+    createPlan({
+      stops: [{ ...DETOUR_ROUTE[1], label: 'School' }],
+      avoid: ['tolls'],
+      preference: 'fastest',
+      route: createRouteWithStops(DETOUR_ROUTE),
+    }),
+  );
   const secondPhone = await TestPhone.create(backend);
 
   await phone.syncNow();

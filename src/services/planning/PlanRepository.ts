@@ -3,7 +3,8 @@ import type { Database, SqlExecutor } from '@/services/database/Database';
 import type { SessionService } from '@/services/session/SessionService';
 import { parseSyncError, type SyncTable } from '@/services/sync/SyncTable';
 
-import type { Plan, SavedPlan } from './Plan';
+import { pickPosition } from './createApiRouting';
+import { PLAN_DEFAULTS, type Plan, type SavedPlan } from './Plan';
 
 export interface PlanRow {
   id: string;
@@ -28,18 +29,18 @@ export class PlanRepository {
     private readonly dependencies: PlanRepositoryDependencies,
   ) {}
 
-  async savePlan(draft: Plan): Promise<SavedPlan> {
+  async savePlan(plan: Plan): Promise<SavedPlan> {
     const { clock, createId, database, session } = this.dependencies;
-    const plan: SavedPlan = {
-      ...draft,
+    const savedPlan: SavedPlan = {
+      ...plan,
       id: createId(),
       createdAt: Math.round(clock.getTime()),
       syncState: 'local',
       syncError: null,
     };
-    await insertPlan(database, await session.requireUserId(), plan);
+    await insertPlan(database, await session.requireUserId(), savedPlan);
     this.table.publishLocalChange();
-    return plan;
+    return savedPlan;
   }
 
   /** Newest first. */
@@ -65,7 +66,7 @@ export class PlanRepository {
 }
 
 export function parsePlan(row: PlanRow): Plan {
-  return JSON.parse(row.plan_json) as Plan;
+  return { ...PLAN_DEFAULTS, ...JSON.parse(row.plan_json) } as Plan;
 }
 
 /** Has no effect when a row with `plan.id` exists. */
@@ -75,17 +76,26 @@ export async function insertPlan(
   plan: Omit<SavedPlan, 'syncError'>,
 ): Promise<void> {
   // `plan` may have additional properties, which the server rejects.
-  const draft: Plan = {
-    origin: { lat: plan.origin.lat, lon: plan.origin.lon },
+  const storedFields: Plan = {
+    origin: pickPosition(plan.origin),
     originLabel: plan.originLabel,
-    destination: { lat: plan.destination.lat, lon: plan.destination.lon },
+    stops: plan.stops,
+    destination: pickPosition(plan.destination),
     destLabel: plan.destLabel,
+    avoid: plan.avoid,
+    preference: plan.preference,
     route: plan.route,
     score: plan.score,
   };
   await executor.runStatement(
     `INSERT INTO plans (id, user_id, created_at, plan_json, sync_state)
      VALUES (?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`,
-    [plan.id, userId, plan.createdAt, JSON.stringify(draft), plan.syncState],
+    [
+      plan.id,
+      userId,
+      plan.createdAt,
+      JSON.stringify(storedFields),
+      plan.syncState,
+    ],
   );
 }

@@ -1,19 +1,64 @@
+import type { AvoidableFeature } from '@rules/avoidances';
 import type { LatLon } from '@scoring';
 
-import type { RouteOption } from './RoutingService';
+import type {
+  RouteFailure,
+  RouteOption,
+  RoutePreference,
+} from './RoutingService';
 
 export interface Waypoint extends LatLon {
   label: string;
 }
 
-export type EndpointName = 'origin' | 'destination';
-export type Endpoint = Waypoint | 'currentLocation';
+/** A null `label` is replaced by the nearest address during the search. */
+export interface RequestedWaypoint extends LatLon {
+  label: string | null;
+}
 
-export interface RouteSearchResult {
+export type Endpoint = RequestedWaypoint | 'currentLocation';
+
+export interface RouteRequest {
+  origin: Endpoint;
+  stops: RequestedWaypoint[];
+  destination: Endpoint | null;
+  /** The route that follows this polyline is selected initially. */
+  preferredPolyline?: string;
+}
+
+/** Identifies one waypoint of a `RouteRequest`. An `index` of `stops.length` appends a stop. */
+export type WaypointSlot =
+  { kind: 'origin' | 'destination' } | { kind: 'stop'; index: number };
+
+export interface Itinerary {
   origin: Waypoint;
+  stops: Waypoint[];
   destination: Waypoint;
-  /** Fastest first. */
+}
+
+export interface RouteSearchResult extends Itinerary {
+  avoid: AvoidableFeature[];
+  /** Sorted by `durationS`; empty when `failure` is set. */
   routes: RouteOption[];
-  /** Set for a reopened plan. `score` stands in while its region is not on the phone. */
-  saved?: { score: number | null };
+  failure: RouteFailure | null;
+  /** Set for a saved plan. `score` is displayed while the route's region is not cached. */
+  saved?: { score: number | null; preference: RoutePreference };
+}
+
+export function listWaypoints({
+  origin,
+  stops,
+  destination,
+}: Itinerary): Waypoint[] {
+  return [origin, ...stops, destination];
+}
+
+/** `waypointIndex` is an index into the result of `listWaypoints`. */
+export function getWaypointSlot(
+  { stops }: Itinerary,
+  waypointIndex: number,
+): WaypointSlot {
+  if (waypointIndex === 0) return { kind: 'origin' };
+  if (waypointIndex > stops.length) return { kind: 'destination' };
+  return { kind: 'stop', index: waypointIndex - 1 };
 }

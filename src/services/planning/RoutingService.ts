@@ -5,6 +5,7 @@ import type { ApiSchemas } from '@/services/api/apiTypes';
 export type Place = ApiSchemas['PlaceDto'];
 export type RouteOption = ApiSchemas['RouteDto'];
 export type RouteFailure = ApiSchemas['RouteFailureDto'];
+export type RoutePreference = ApiSchemas['RoutePreference'];
 export type RouteList = ApiSchemas['RouteListDto'];
 
 export type RoutingOptions = Pick<
@@ -15,6 +16,8 @@ export type RoutingOptions = Pick<
 export interface RoutingService {
   /** Equal matches are ordered by their distance from `near`. */
   searchPlaces(text: string, near: LatLon | null): Promise<Place[]>;
+  /** Resolves to null when no address or junction is near `position`. */
+  findNearestPlace(position: LatLon): Promise<Place | null>;
   /** Resolves to up to three `routes`, sorted by `durationS`, or to none and a `failure`. */
   getRoutes(
     origin: LatLon,

@@ -1,105 +1,108 @@
-import { findSaferChoiceIndex, type RouteScore } from '@scoring';
+import type { ScoredRoute, UnscoredRoute } from '@scoring';
 
+import type { RankedRoute } from './rankRoutes';
 import type { RouteOption } from './RoutingService';
 
-/** Below this share of crash weight, the difference is within the data's noise. */
-const MIN_NOTABLE_REDUCTION = 0.1;
+/** A smaller relative difference in crash count or weight is reported as `similar`. */
+const MIN_NOTABLE_DIFFERENCE = 0.1;
+/** Crash counts are not compared when the route with fewer has this much less `coveredShare`. */
+const MAX_COVERAGE_DIFFERENCE = 0.05;
 
-export interface RankedRoute {
-  route: RouteOption;
-  /** Null while the hotspots are not on the phone. */
-  score: RouteScore | null;
-  /** Null when `score` is null or unscored. */
-  scoreValue: number | null;
-  isSaferChoice: boolean;
-  isFastest: boolean;
-}
-
-export type RouteComparisonResult =
-  | { kind: 'avoidsExposure'; avoidedPercent: number }
+export type CrashComparison =
+  /** `ratio` is the crash count divided by the baseline's; it is `Infinity` when that is 0. */
+  | { kind: 'fewer' | 'more'; ratio: number }
   | {
       kind:
-        | 'fastestIsSafer'
-        | 'hardlyDiffer'
-        | 'fastestUnscored'
-        | 'onlyRoute'
-        | 'outsideCoverage'
-        | 'tooShort';
+        | 'similar'
+        | 'lessSevere'
+        | 'moreSevere'
+        | 'unevenCoverage'
+        | 'baselineUnscored'
+        | 'lowerRiskPerVehicle';
     };
 
-function getSortKey({ score, isSaferChoice }: RankedRoute): number {
-  if (isSaferChoice) return -1;
-  return score?.status === 'scored' ? score.relativeExposure : Number.MAX_VALUE;
+export type RouteComparisonResult =
+  | { kind: 'unscored'; score: UnscoredRoute }
+  | { kind: 'onlyRoute' | 'fastestIsSafer' | 'allSimilar' }
+  | { kind: 'tradeOff'; baseline: RouteOption; crashes: CrashComparison };
+
+/** Counts each hotspot once, and divides by `periodYears` because regions have different periods. */
+function getCrashesPerYear({ passes }: ScoredRoute): number {
+  const hotspots = new Map(
+    passes.map(({ hotspot }) => [
+      `${hotspot.regionCode}/${hotspot.id}`,
+      hotspot,
+    ]),
+  );
+  return [...hotspots.values()].reduce(
+    (sum, { fatal, serious, slight, periodYears }) =>
+      sum + (fatal + serious + slight) / periodYears,
+    0,
+  );
 }
 
-/** The safer choice first, then by score, then the unscored routes. `routes` is fastest first. */
-export function rankRoutes(
-  routes: RouteOption[],
-  scores: RouteScore[] | null,
-): RankedRoute[] {
-  const saferIndex =
-    scores &&
-    findSaferChoiceIndex(
-      scores.map((score, index) => ({
-        score,
-        durationS: routes[index].durationS,
-      })),
-    );
-  return routes
-    .map((route, index) => ({
-      route,
-      score: scores?.[index] ?? null,
-      scoreValue: getScoreValue(scores?.[index] ?? null),
-      isSaferChoice: index === saferIndex,
-      isFastest: index === 0,
-    }))
-    .sort((first, second) => getSortKey(first) - getSortKey(second));
+function isNotablyLower(value: number, baseline: number): boolean {
+  return value < baseline * (1 - MIN_NOTABLE_DIFFERENCE);
 }
 
-/** The share of `baseline`'s crash weight that `candidate` avoids; 0 when either is unscored. */
-function getReduction(
-  candidate: RouteScore | null,
-  baseline: RouteScore | null,
-): number {
-  if (
-    candidate?.status !== 'scored' ||
-    baseline?.status !== 'scored' ||
-    baseline.totalWeight === 0
-  )
-    return 0;
-  return 1 - candidate.totalWeight / baseline.totalWeight;
+function compareCrashes(
+  score: ScoredRoute,
+  baseline: ScoredRoute,
+): CrashComparison {
+  const count = getCrashesPerYear(score);
+  const baselineCount = getCrashesPerYear(baseline);
+  const [lower, higher] =
+    count < baselineCount ? [score, baseline] : [baseline, score];
+  if (higher.coveredShare - lower.coveredShare > MAX_COVERAGE_DIFFERENCE)
+    return { kind: 'unevenCoverage' };
+
+  const ratio = count / baselineCount;
+  const hasLessWeight = isNotablyLower(score.totalWeight, baseline.totalWeight);
+  const hasMoreWeight = isNotablyLower(baseline.totalWeight, score.totalWeight);
+  // A count is reported only when `totalWeight` does not contradict it.
+  if (isNotablyLower(count, baselineCount) && !hasMoreWeight)
+    return { kind: 'fewer', ratio };
+  if (isNotablyLower(baselineCount, count) && !hasLessWeight)
+    return { kind: 'more', ratio };
+  if (hasLessWeight) return { kind: 'lessSevere' };
+  return { kind: hasMoreWeight ? 'moreSevere' : 'similar' };
 }
 
-/** What choosing the safer route buys. Null while there are no scores. */
+function compareWithBaseline(
+  selected: RankedRoute,
+  score: ScoredRoute,
+  baseline: RankedRoute,
+): CrashComparison {
+  if (selected.hasLowerRiskPerVehicle) return { kind: 'lowerRiskPerVehicle' };
+  if (baseline.score?.status !== 'scored') return { kind: 'baselineUnscored' };
+  return compareCrashes(score, baseline.score);
+}
+
+/**
+ * Compares `selected` with the fastest route or, when it is the fastest, with the safer choice.
+ * Returns null while `selected.score` is null.
+ */
 export function compareRoutes(
   ranking: RankedRoute[],
+  selected: RankedRoute,
 ): RouteComparisonResult | null {
-  const [safer] = ranking;
-  const fastest = ranking.find(({ isFastest }) => isFastest);
-  if (!safer?.score || !fastest) return null;
-  if (safer.score.status === 'unscored')
+  const { score } = selected;
+  if (!score) return null;
+  if (score.status === 'unscored') return { kind: 'unscored', score };
+
+  const others = ranking.filter((option) => option !== selected);
+  if (others.length === 0) return { kind: 'onlyRoute' };
+  const baseline = others.find((option) =>
+    selected.isFastest ? option.isSaferChoice : option.isFastest,
+  );
+  if (baseline)
     return {
-      kind: safer.score.reason === 'tooShort' ? 'tooShort' : 'outsideCoverage',
+      kind: 'tradeOff',
+      baseline: baseline.route,
+      crashes: compareWithBaseline(selected, score, baseline),
     };
-  if (ranking.length === 1) return { kind: 'onlyRoute' };
-  if (fastest.score?.status !== 'scored') return { kind: 'fastestUnscored' };
-
-  if (safer === fastest) {
-    const isEveryRouteClose = ranking.every(
-      ({ score }) =>
-        score?.status === 'scored' &&
-        getReduction(safer.score, score) < MIN_NOTABLE_REDUCTION,
-    );
-    return { kind: isEveryRouteClose ? 'hardlyDiffer' : 'fastestIsSafer' };
-  }
-  const reduction = getReduction(safer.score, fastest.score);
-  if (reduction < MIN_NOTABLE_REDUCTION) return { kind: 'hardlyDiffer' };
-  return {
-    kind: 'avoidsExposure',
-    avoidedPercent: Math.round(reduction * 100),
-  };
-}
-
-function getScoreValue(score: RouteScore | null): number | null {
-  return score?.status === 'scored' ? score.score : null;
+  const areAllSimilar = others.every(
+    (other) => compareWithBaseline(selected, score, other).kind === 'similar',
+  );
+  return { kind: areAllSimilar ? 'allSimilar' : 'fastestIsSafer' };
 }

@@ -23,9 +23,15 @@ export function createApiRouting(
         lon: Number(near.lon.toFixed(2)),
       };
       const { places } = await api.request('get', '/places', {
-        query: { query: text, ...area },
+        query: { query: text, ...area, language: getDialect() },
       });
       return places;
+    },
+    async findNearestPlace(position) {
+      const { place } = await api.request('post', '/places/nearest', {
+        body: pickPosition(position),
+      });
+      return place;
     },
     async getRoutes(origin, destination, options = {}) {
       const { units } = await preferences.getPreferences();

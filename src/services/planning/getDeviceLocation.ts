@@ -5,8 +5,8 @@ import type { AppServices } from '@/services/createServices';
 export type LocationErrorCode = 'undetermined' | 'denied' | 'noSignal';
 
 export type DeviceLocation =
-  | { position: LatLon; problem: null }
-  | { position: null; problem: LocationErrorCode };
+  | { position: LatLon; errorCode: null }
+  | { position: null; errorCode: LocationErrorCode };
 
 /** Reads the permission status without requesting the permission. */
 export async function getDeviceLocation({
@@ -14,10 +14,11 @@ export async function getDeviceLocation({
   permissions,
 }: Pick<AppServices, 'location' | 'permissions'>): Promise<DeviceLocation> {
   const { foreground, isLocationEnabled } = await permissions.getStatus();
-  if (!isLocationEnabled) return { position: null, problem: 'denied' };
-  if (foreground !== 'granted') return { position: null, problem: foreground };
+  if (!isLocationEnabled) return { position: null, errorCode: 'denied' };
+  if (foreground !== 'granted')
+    return { position: null, errorCode: foreground };
   const fix = await location.getCurrentPosition();
   return fix
-    ? { position: { lat: fix.lat, lon: fix.lon }, problem: null }
-    : { position: null, problem: 'noSignal' };
+    ? { position: { lat: fix.lat, lon: fix.lon }, errorCode: null }
+    : { position: null, errorCode: 'noSignal' };
 }

@@ -11,18 +11,23 @@ const RECENT_PLACES_KEY: UserValueKey<Place[]> = {
 
 type Dependencies = Pick<AppServices, 'changes' | 'userValues'>;
 
-/** Newest first. */
-export function listRecentPlaces({
+/** Newest first. A place stored by version 1.0 has no `category` or `area`. */
+export async function listRecentPlaces({
   userValues,
 }: Dependencies): Promise<Place[]> {
-  return userValues.getValue(RECENT_PLACES_KEY);
+  const places = await userValues.getValue(RECENT_PLACES_KEY);
+  return places.map((place) => ({
+    ...place,
+    category: place.category ?? null,
+    area: place.area ?? null,
+  }));
 }
 
 export async function addRecentPlace(
   { changes, userValues }: Dependencies,
   place: Place,
 ): Promise<void> {
-  // A place's id changes when the roads are imported again.
+  // `place.id` can change when the roads are imported again, so `name` and `detail` identify a place.
   const isOtherPlace = ({ name, detail }: Place): boolean =>
     name !== place.name || detail !== place.detail;
   await userValues.updateValue(RECENT_PLACES_KEY, (places) =>

@@ -5,15 +5,15 @@ import {
   getDeviceLocation,
   type DeviceLocation,
 } from '@/services/planning/getDeviceLocation';
-import { listRecentPlaces } from '@/services/planning/recentPlaces';
-import {
-  downloadRegionsAlongPolylines,
-  scorePolylines,
-} from '@/services/planning/scorePolylines';
 import type { SavedPlan } from '@/services/planning/Plan';
-import type { Place } from '@/services/planning/RoutingService';
+import { listRecentPlaces } from '@/services/planning/recentPlaces';
+import type { Place, RouteOption } from '@/services/planning/RoutingService';
+import {
+  downloadRouteRegions,
+  scoreRouteOptions,
+} from '@/services/planning/scoreRouteOptions';
 
-import { appApi, defineMutation, defineQuery } from '../appApi';
+import { appApi, defineQuery } from '../appApi';
 
 const VISIBLE_HOTSPOT_COUNT = 20;
 
@@ -22,17 +22,17 @@ export const {
   useSearchPlacesQuery,
   useListRecentPlacesQuery,
   useScoreRoutesQuery,
-  useDownloadRouteRegionsMutation,
+  useDownloadRouteRegionsQuery,
   useListVisibleHotspotsQuery,
   useListSavedPlansQuery,
 } = appApi.injectEndpoints({
   endpoints: (build) => ({
     getDeviceLocation: build.query<DeviceLocation, void>(
       defineQuery(['permissions'], async (services) => {
-        const phoneLocation = await getDeviceLocation(services);
-        if (phoneLocation.position)
-          void services.hotspotCache.prefetchRegionAt(phoneLocation.position);
-        return phoneLocation;
+        const location = await getDeviceLocation(services);
+        if (location.position)
+          void services.hotspotCache.prefetchRegionAt(location.position);
+        return location;
       }),
     ),
     searchPlaces: build.query<Place[], { text: string; near: LatLon | null }>(
@@ -43,18 +43,16 @@ export const {
     listRecentPlaces: build.query<Place[], void>(
       defineQuery(['recentPlaces'], listRecentPlaces),
     ),
-    scoreRoutes: build.query<RouteScore[] | null, string[]>(
-      defineQuery(['hotspots'], ({ hotspotCache }, polylines) =>
-        scorePolylines(hotspotCache, polylines),
+    scoreRoutes: build.query<RouteScore[] | null, RouteOption[]>(
+      defineQuery(['hotspots'], ({ hotspotCache }, routes) =>
+        scoreRouteOptions(hotspotCache, routes),
       ),
     ),
-    downloadRouteRegions: build.mutation<void, string[]>({
-      ...defineMutation(({ hotspotCache }, polylines: string[]) =>
-        downloadRegionsAlongPolylines(hotspotCache, polylines),
+    downloadRouteRegions: build.query<void, RouteOption[]>(
+      defineQuery([], ({ hotspotCache }, routes) =>
+        downloadRouteRegions(hotspotCache, routes),
       ),
-      // `ChangeFeed` invalidates one tick after the download ends, which would report a failure for one render.
-      invalidatesTags: ['hotspots'],
-    }),
+    ),
     listVisibleHotspots: build.query<Hotspot[], MapBounds>(
       defineQuery(['hotspots'], ({ hotspotCache }, bounds) =>
         hotspotCache.listHeaviestHotspots(bounds, VISIBLE_HOTSPOT_COUNT),

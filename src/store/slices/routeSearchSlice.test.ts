@@ -1,44 +1,113 @@
+import { SAMPLE_PLACES } from '@dev/sampleData/samplePlaces';
 import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
 
 import { createAppStore } from '../createAppStore';
-import { routeSearchCleared, searchRoutes } from './routeSearchSlice';
+import { requestRoutes, routeSearchCleared } from './routeSearchSlice';
 
-const ORIGIN = { label: 'Home', lat: 38.55, lon: -121.49 };
+const ORIGIN = { label: 'Start', lat: 38.55, lon: -121.49 };
+const { park } = SAMPLE_PLACES;
 
-function createEnds(label) {
-  return { origin: ORIGIN, destination: { label, lat: 38.58, lon: -121.46 } };
-}
+let phone;
+let store;
 
-/** The first request for routes is answered only when `answerFirstRequest` is called. */
-async function createStoreWithSlowRouting() {
-  const phone = await TestPhone.create(createTestBackend());
-  let answerFirstRequest;
-  const firstAnswer = new Promise(
-    (resolve) =>
-      (answerFirstRequest = () => resolve({ routes: [], failure: null })),
-  );
-  jest.spyOn(phone.routing, 'getRoutes').mockReturnValueOnce(firstAnswer);
-  return { store: createAppStore(phone.services), answerFirstRequest };
-}
-
-it('ignores the answer to a request that a later one has replaced', async () => {
-  const { store, answerFirstRequest } = await createStoreWithSlowRouting();
-  const firstRequest = store.dispatch(searchRoutes(createEnds('First')));
-  await store.dispatch(searchRoutes(createEnds('Second')));
-
-  answerFirstRequest();
-  await firstRequest;
-
-  expect(store.getState().routeSearch.plan.destination.label).toBe('Second');
+beforeEach(async () => {
+  phone = await TestPhone.create(createTestBackend());
+  store = createAppStore(phone.services);
 });
 
-it('ignores an answer that arrives after the plan was cleared', async () => {
-  const { store, answerFirstRequest } = await createStoreWithSlowRouting();
-  const request = store.dispatch(searchRoutes(createEnds('First')));
+function createRequest(label, overrides = {}) {
+  const destination = { label, lat: park.lat, lon: park.lon };
+  return { origin: ORIGIN, stops: [], destination, ...overrides };
+}
+
+function getState() {
+  return store.getState().routeSearch;
+}
+
+/** The next `getRoutes` call stays pending until the returned function is called. */
+function deferNextResponse() {
+  let resolveResponse;
+  const response = new Promise((resolve) => {
+    resolveResponse = () => resolve({ routes: [], failure: null });
+  });
+  jest.spyOn(phone.routing, 'getRoutes').mockReturnValueOnce(response);
+  return resolveResponse;
+}
+
+it('ignores the response of a superseded request', async () => {
+  const resolveResponse = deferNextResponse();
+  const firstRequest = store.dispatch(requestRoutes(createRequest('First')));
+  await store.dispatch(requestRoutes(createRequest('Second')));
+
+  resolveResponse();
+  await firstRequest;
+
+  expect(getState().result.destination.label).toBe('Second');
+});
+
+it('ignores a response that arrives after routeSearchCleared', async () => {
+  const resolveResponse = deferNextResponse();
+  const request = store.dispatch(requestRoutes(createRequest('First')));
   store.dispatch(routeSearchCleared());
 
-  answerFirstRequest();
+  resolveResponse();
   await request;
 
-  expect(store.getState().routeSearch.plan).toBeNull();
+  expect(getState().result).toBeNull();
+});
+
+it('keeps the previous result when getRoutes rejects', async () => {
+  await store.dispatch(requestRoutes(createRequest('First')));
+  phone.routing.error = new Error('unavailable');
+
+  await store.dispatch(requestRoutes(createRequest('Second')));
+
+  expect(getState()).toMatchObject({
+    error: { kind: 'request' },
+    result: { destination: { label: 'First' } },
+  });
+});
+
+it('clears the previous result when the location permission is denied', async () => {
+  await store.dispatch(requestRoutes(createRequest('First')));
+  phone.platform.systemPermissions.revokePermission('foreground');
+
+  await store.dispatch(
+    requestRoutes(createRequest('Second', { origin: 'currentLocation' })),
+  );
+
+  expect(getState()).toMatchObject({
+    error: { kind: 'location', code: 'denied' },
+    result: null,
+  });
+});
+
+it('replaces a null label with the name of the nearest place', async () => {
+  await store.dispatch(requestRoutes(createRequest(null)));
+
+  expect(getState().request.destination.label).toBe(park.name);
+});
+
+it('returns routes with a default label when findNearestPlace rejects', async () => {
+  jest
+    .spyOn(phone.routing, 'findNearestPlace')
+    .mockRejectedValue(new Error('timeout'));
+
+  await store.dispatch(requestRoutes(createRequest(null)));
+
+  expect(getState().result).toMatchObject({
+    destination: { label: 'Dropped pin' },
+    routes: { length: 3 },
+  });
+});
+
+it('passes the stops and the routeAvoidances preference to getRoutes', async () => {
+  const stops = [{ label: 'School', lat: 38.56, lon: -121.47 }];
+  await phone.services.preferences.updatePreferences({
+    routeAvoidances: ['tolls'],
+  });
+
+  await store.dispatch(requestRoutes(createRequest('Park', { stops })));
+
+  expect(phone.routing.lastOptions).toEqual({ stops, avoid: ['tolls'] });
 });

@@ -4,114 +4,98 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
-import { i18n } from '@/i18n';
 import type { AppServices } from '@/services/createServices';
-import {
-  getDeviceLocation,
-  type LocationErrorCode,
-} from '@/services/planning/getDeviceLocation';
+import type { LocationErrorCode } from '@/services/planning/getDeviceLocation';
 import type {
-  Endpoint,
+  RouteRequest,
   RouteSearchResult,
-  Waypoint,
 } from '@/services/planning/RouteSearch';
+import { LocationError, searchRoutes } from '@/services/planning/searchRoutes';
 
 import { appApi, toServiceError, type ServiceError } from '../appApi';
 
-export interface RouteEndpoints {
-  origin: Endpoint;
-  destination: Endpoint | null;
-}
-
-export type RouteSearchFailure =
-  | { kind: 'location'; problem: LocationErrorCode }
-  | { kind: 'request'; error: ServiceError };
+export type RouteSearchError =
+  | { kind: 'location'; code: LocationErrorCode }
+  | { kind: 'request'; cause: ServiceError };
 
 interface RouteSearchState {
-  ends: RouteEndpoints;
-  /** The last result, which outlives a failed request. */
-  plan: RouteSearchResult | null;
+  request: RouteRequest;
+  /** The latest result. A `request` error keeps it, and a `location` error clears it. */
+  result: RouteSearchResult | null;
   pendingRequestId: string | null;
-  failure: RouteSearchFailure | null;
+  error: RouteSearchError | null;
 }
 
 const initialState: RouteSearchState = {
-  ends: { origin: 'currentLocation', destination: null },
-  plan: null,
+  request: { origin: 'currentLocation', stops: [], destination: null },
+  result: null,
   pendingRequestId: null,
-  failure: null,
+  error: null,
 };
 
-async function resolveEnd(
-  services: AppServices,
-  end: Endpoint,
-): Promise<Waypoint | LocationErrorCode> {
-  if (end !== 'currentLocation') return end;
-  const { position, problem } = await getDeviceLocation(services);
-  return position
-    ? { ...position, label: i18n.t('plan.startingPoint') }
-    : problem;
-}
-
-/** Sets both ends and, once there is a destination, requests the routes. */
-export const searchRoutes = createAsyncThunk<
+/** Stores `request`, and searches for routes when it has a `destination`. */
+export const requestRoutes = createAsyncThunk<
   RouteSearchResult | null,
-  RouteEndpoints,
-  { extra: AppServices; rejectValue: RouteSearchFailure }
->(
-  'routeSearch/searchRoutes',
-  async (ends, { extra: services, rejectWithValue }) => {
-    if (ends.destination === null) return null;
-    try {
-      const origin = await resolveEnd(services, ends.origin);
-      if (typeof origin === 'string')
-        return rejectWithValue({ kind: 'location', problem: origin });
-      const destination = await resolveEnd(services, ends.destination);
-      if (typeof destination === 'string')
-        return rejectWithValue({ kind: 'location', problem: destination });
-      return {
-        origin,
-        destination,
-        routes: (await services.routing.getRoutes(origin, destination)).routes,
-      };
-    } catch (error) {
-      return rejectWithValue({ kind: 'request', error: toServiceError(error) });
-    }
-  },
-);
+  RouteRequest,
+  { extra: AppServices; rejectValue: RouteSearchError }
+>('routeSearch/requestRoutes', async (request, { extra, rejectWithValue }) => {
+  const { destination } = request;
+  if (destination === null) return null;
+  try {
+    return await searchRoutes(extra, { ...request, destination });
+  } catch (error) {
+    return rejectWithValue(
+      error instanceof LocationError
+        ? { kind: 'location', code: error.code }
+        : { kind: 'request', cause: toServiceError(error) },
+    );
+  }
+});
+
+/** Copies the addresses that `searchRoutes` resolved into `request`. */
+function applyResolvedLabels(
+  request: RouteRequest,
+  { origin, stops, destination }: RouteSearchResult,
+): void {
+  if (request.origin !== 'currentLocation') request.origin = origin;
+  request.stops = stops;
+  if (request.destination !== 'currentLocation')
+    request.destination = destination;
+}
 
 export const routeSearchSlice = createSlice({
   name: 'routeSearch',
   initialState,
   reducers: {
     routeSearchCleared: () => initialState,
-    routeSearchRestored: (
-      _state,
-      { payload: plan }: PayloadAction<RouteSearchResult>,
-    ) => ({
-      ...initialState,
-      ends: { origin: plan.origin, destination: plan.destination },
-      plan,
-    }),
+    routeSearchRestored(_state, action: PayloadAction<RouteSearchResult>) {
+      const { origin, stops, destination } = action.payload;
+      return {
+        ...initialState,
+        request: { origin, stops, destination },
+        result: action.payload,
+      };
+    },
   },
   extraReducers: (builder) =>
     builder
-      .addCase(searchRoutes.pending, (state, { meta }) => ({
-        ...state,
-        ends: meta.arg,
-        pendingRequestId: meta.requestId,
-        failure: null,
-      }))
-      .addCase(searchRoutes.fulfilled, (state, { meta, payload }) =>
-        meta.requestId === state.pendingRequestId
-          ? { ...state, plan: payload, pendingRequestId: null }
-          : state,
-      )
-      .addCase(searchRoutes.rejected, (state, { meta, payload }) =>
-        meta.requestId === state.pendingRequestId
-          ? { ...state, failure: payload ?? null, pendingRequestId: null }
-          : state,
-      )
+      .addCase(requestRoutes.pending, (state, { meta }) => {
+        state.request = meta.arg;
+        state.pendingRequestId = meta.requestId;
+        state.error = null;
+      })
+      .addCase(requestRoutes.fulfilled, (state, { meta, payload }) => {
+        if (meta.requestId !== state.pendingRequestId) return;
+        state.pendingRequestId = null;
+        state.result = payload;
+        if (payload) applyResolvedLabels(state.request, payload);
+      })
+      .addCase(requestRoutes.rejected, (state, { meta, payload }) => {
+        if (meta.requestId !== state.pendingRequestId) return;
+        state.pendingRequestId = null;
+        state.error = payload ?? null;
+        if (payload?.kind === 'location') state.result = null;
+      })
       .addMatcher(appApi.util.resetApiState.match, () => initialState),
 });
 

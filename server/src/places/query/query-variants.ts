@@ -30,14 +30,12 @@ export function listQueryVariants(text: string): QueryVariant[] {
     // A word that precedes a removed suffix is complete.
     words: parseWords(form.text, index > 0),
   }));
-  const relaxedVariants = [...parsedForms]
-    .reverse()
-    .flatMap((form) =>
-      listRelaxedVariants(form.text, form.words).map((variant) => ({
-        ...form,
-        ...variant,
-      })),
-    );
+  const relaxedVariants = [...parsedForms].reverse().flatMap((form) =>
+    listRelaxedVariants(form.text, form.words).map((variant) => ({
+      ...form,
+      ...variant,
+    })),
+  );
   return [...parsedForms, ...relaxedVariants].filter(
     ({ words }) => words.length > 0,
   );

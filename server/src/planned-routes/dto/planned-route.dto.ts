@@ -16,6 +16,8 @@ const LABEL_SCHEMA = {
   pattern: STORABLE_TEXT_PATTERN,
 };
 
+const ROUTE_PREFERENCES = ['safer', 'fastest'] as const;
+
 class PlannedStopDto extends RouteEndDto {
   @ApiProperty(LABEL_SCHEMA)
   label!: string;
@@ -57,6 +59,13 @@ export class PlannedRouteDto {
       'The `avoid` of the request that returned `route`; empty when absent.',
   })
   avoid?: AvoidableFeature[];
+
+  @ApiPropertyOptional({
+    enum: ROUTE_PREFERENCES,
+    enumName: 'RoutePreference',
+    description: 'Selects among the routes of a reroute; `safer` when absent.',
+  })
+  preference?: (typeof ROUTE_PREFERENCES)[number];
 
   @ApiProperty({ type: RouteDto })
   route!: RouteDto;

@@ -13,6 +13,7 @@ export function createPlannedRoute(
     destination: { lat: 38.57, lon: -121.46 },
     stops: [],
     avoid: [],
+    preference: 'safer',
     route: {
       polyline: '_ywqhA~cdvfF~oR_ry@',
       distanceM: 2800,

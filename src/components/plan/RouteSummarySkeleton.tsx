@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Skeleton, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+import { BUTTON_HEIGHT, RADIUS, SPACING } from '@/theme';
+
+const TILE_KEYS = [0, 1, 2];
+
+/** Has the height of `RouteSummary` and `RouteActions`, so the sheet does not move when routes arrive. */
+export function RouteSummarySkeleton(): ReactElement {
+  const { t } = useTranslation();
+  useAnnouncement(t('plan.loading'));
+  return (
+    <>
+      <View style={styles.header}>
+        <Text variant='heading' maxScale={1.3}>
+          {t('plan.loading')}
+        </Text>
+        <Skeleton width='70%' height={12} />
+      </View>
+      <View style={styles.tiles}>
+        {TILE_KEYS.map((key) => (
+          <View key={key} style={styles.tile}>
+            <Skeleton height={86} radius={RADIUS.control + 2} />
+          </View>
+        ))}
+      </View>
+      <Skeleton height={BUTTON_HEIGHT - 4} radius={RADIUS.control} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 3, paddingBottom: 3 },
+  tiles: { flexDirection: 'row', gap: SPACING.sm },
+  tile: { flex: 1 },
+});

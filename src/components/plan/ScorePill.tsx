@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { describeScore, getBandLabel, getScoreTone } from '@/components/risk';
+import { Icon, Text } from '@/components/ui';
+import { SPACING, useTheme } from '@/theme';
+
+interface Props {
+  score: number | null;
+  icon?: 'shield' | 'shield-checkmark';
+}
+
+export function ScorePill({ score, icon }: Props): ReactElement {
+  const { colors } = useTheme();
+  const tone = getScoreTone(score);
+  const band = getBandLabel(score);
+  return (
+    <View
+      accessible
+      role='img'
+      aria-label={describeScore(score)}
+      style={[styles.pill, { backgroundColor: colors[tone].tint }]}
+    >
+      {icon && score !== null && <Icon name={icon} size={11} color={tone} />}
+      <Text variant='label' color={tone} numberOfLines={1}>
+        {score === null ? band : `${score} ${band}`}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    maxWidth: '100%',
+    paddingHorizontal: 6,
+    paddingVertical: SPACING.xs,
+    borderRadius: 9,
+  },
+});
