@@ -6,6 +6,7 @@ export const MAX_BODY_BYTES = 64 * KIBIBYTE;
 /** `MAX_SYNC_BODY_BYTES` applies to `PUT /trips` and `PUT /planned-routes`. */
 export const MAX_SYNC_BODY_BYTES = 8 * MEBIBYTE;
 export const MAX_JSON_DEPTH = 12;
+export const MAX_JSON_VALUE_COUNT = 600_000;
 
 /** `MAX_SYNC_BATCH_SIZE` limits the records in one push and in one page of a pull. */
 export const MAX_SYNC_BATCH_SIZE = 50;

@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
+import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
 import { ThrottlerGuard, ThrottlerModule } from '@nestjs/throttler';
 import { LoggerModule } from 'nestjs-pino';
@@ -7,6 +7,7 @@ import { AccountModule } from './account/account.module';
 import { AccessTokenGuard } from './auth/access-token.guard';
 import { AuthModule } from './auth/auth.module';
 import { ApiErrorFilter } from './common/api-error.filter';
+import { JsonBodyInterceptor } from './common/json-body.interceptor';
 import { createLoggerOptions } from './common/logger-options';
 import { createThrottlerOptions } from './common/rate-limits';
 import { validationPipe } from './common/validation.pipe';
@@ -57,6 +58,7 @@ import { TripsModule } from './trips/trips.module';
   ],
   providers: [
     { provide: APP_FILTER, useClass: ApiErrorFilter },
+    { provide: APP_INTERCEPTOR, useClass: JsonBodyInterceptor },
     { provide: APP_PIPE, useValue: validationPipe },
     // `ThrottlerGuard` counts by `request.userId`, so `AccessTokenGuard` must precede it.
     { provide: APP_GUARD, useClass: AccessTokenGuard },

@@ -1,24 +1,12 @@
 import type { Server } from 'node:http';
-import { finished } from 'node:stream/promises';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
-import {
-  json,
-  type NextFunction,
-  type Request,
-  type Response,
-  Router,
-  urlencoded,
-} from 'express';
+import { type NextFunction, type Request, type Response, urlencoded } from 'express';
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
-import { MAX_BODY_BYTES, MAX_SYNC_BODY_BYTES } from '@rules/limits';
-import { authenticateRequest } from './auth/authenticate-request';
-import { SessionsService } from './auth/sessions.service';
-import { checkBodyShape } from './common/check-body-shape';
+import { MAX_BODY_BYTES } from '@rules/limits';
 import { type AppConfig, appConfig } from './config/app-config';
 
-const SYNC_PATHS = ['/trips', '/planned-routes'];
 const FORM_PATH = '/delete-account';
 /** `KEEP_ALIVE_TIMEOUT_MS` exceeds a load balancer's usual 60 s, so that the balancer closes idle connections first. */
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
@@ -31,24 +19,6 @@ function disableCaching(
 ): void {
   response.setHeader('Cache-Control', 'no-store');
   next();
-}
-
-/** Authenticates before `json` parses up to `MAX_SYNC_BODY_BYTES`, because Nest runs guards after middleware. */
-function createSyncBodyParser(sessions: SessionsService): Router {
-  return Router().put(
-    SYNC_PATHS,
-    async (request, _response, next) => {
-      try {
-        await authenticateRequest(request, sessions);
-      } catch (error) {
-        // Drains `request`, because a client that is still sending would receive EPIPE instead of the 401.
-        await finished(request.resume());
-        throw error;
-      }
-      next();
-    },
-    json({ limit: MAX_SYNC_BODY_BYTES }),
-  );
 }
 
 function configureKeepAlive(server: Server): void {
@@ -71,8 +41,6 @@ export function configureApp(app: NestExpressApplication): void {
     exposedHeaders: ['ETag', 'Retry-After'],
   });
   app.use(helmet(), compression(), disableCaching);
-  app.use(createSyncBodyParser(app.get(SessionsService)));
   app.use(FORM_PATH, urlencoded({ limit: MAX_BODY_BYTES }));
-  app.use(json({ limit: MAX_BODY_BYTES }), checkBodyShape);
   configureKeepAlive(app.getHttpServer());
 }

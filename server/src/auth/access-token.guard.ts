@@ -4,10 +4,12 @@ import {
   Injectable,
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
+import { createUnauthorizedError } from '../common/api-error';
 import type { AuthenticatedRequest } from '../common/current-user-id.decorator';
 import { IS_PUBLIC_KEY } from '../common/public.decorator';
-import { authenticateRequest } from './authenticate-request';
 import { SessionsService } from './sessions.service';
+
+const BEARER_PATTERN = /^Bearer (\S+)$/i;
 
 @Injectable()
 export class AccessTokenGuard implements CanActivate {
@@ -24,7 +26,9 @@ export class AccessTokenGuard implements CanActivate {
     if (isPublic) return true;
 
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
-    await authenticateRequest(request, this.sessions);
+    const accessToken = request.headers.authorization?.match(BEARER_PATTERN)?.[1];
+    if (!accessToken) throw createUnauthorizedError();
+    request.userId = await this.sessions.getAuthenticatedUserId(accessToken);
     return true;
   }
 }

@@ -1,3 +1,4 @@
+import { finished } from 'node:stream';
 import {
   type ArgumentsHost,
   Catch,
@@ -6,7 +7,7 @@ import {
   HttpStatus,
   Logger,
 } from '@nestjs/common';
-import type { Response } from 'express';
+import type { Request, Response } from 'express';
 import {
   isDeletedUserError,
   isTransientDatabaseError,
@@ -61,9 +62,10 @@ export class ApiErrorFilter implements ExceptionFilter {
       this.logger.error({ err: error }, apiError.code);
     }
     // `headersSent` is true when a streamed response failed; `pipeline` has closed that connection.
-    if (!host.switchToHttp().getResponse<Response>().headersSent) {
-      this.sendError(apiError, host);
-    }
+    if (host.switchToHttp().getResponse<Response>().headersSent) return;
+    // Discards the unread body first, because a client that is still sending would receive EPIPE instead of the status.
+    const request = host.switchToHttp().getRequest<Request>();
+    finished(request.resume(), () => this.sendError(apiError, host));
   }
 
   protected sendError(error: ApiError, host: ArgumentsHost): void {

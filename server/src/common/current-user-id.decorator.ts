@@ -2,7 +2,7 @@ import { createParamDecorator } from '@nestjs/common';
 import type { Request } from 'express';
 
 export interface AuthenticatedRequest extends Request {
-  /** `authenticateRequest` sets `userId` on every route without `@Public()`. */
+  /** `AccessTokenGuard` sets `userId` on every route without `@Public()`. */
   userId?: string;
 }
 

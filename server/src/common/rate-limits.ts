@@ -8,6 +8,8 @@ import type { AppConfig } from '../config/app-config';
 import type { AuthenticatedRequest } from './current-user-id.decorator';
 
 const AUTH_RATE_LIMIT_KEY = 'hasAuthRateLimit';
+/** Some proxies write `address:port` in X-Forwarded-For, and the port differs for each connection. */
+const ADDRESS_WITH_PORT_PATTERN = /^(?:\[(.+)\]|([\d.]+))(?::\d+)?$/;
 
 /** Applies `AUTH_RATE_LIMIT_PER_MINUTE` instead of `RATE_LIMIT_PER_MINUTE` to a route. */
 export function AuthRateLimit(): MethodDecorator {
@@ -26,7 +28,7 @@ export function createThrottlerOptions(
     throttlers: [{ ttl: minutes(1), limit: getLimit }],
     getTracker: (request) => {
       const { userId, ip = '' } = request as AuthenticatedRequest;
-      return userId ?? normalizeIp(ip);
+      return userId ?? normalizeIp(ip.replace(ADDRESS_WITH_PORT_PATTERN, '$1$2'));
     },
   };
 }

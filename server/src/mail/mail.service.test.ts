@@ -1,3 +1,4 @@
+import { inspect } from 'node:util';
 import type { SMTPServerOptions } from 'smtp-server';
 import { expect, it, onTestFinished } from 'vitest';
 import { parseConfig } from '../config/app-config';
@@ -93,4 +94,15 @@ it('delivers to a local relay that offers a self-signed certificate', async () =
   expect(await deliverMail('smtp://HOST', { authOptional: true })).toHaveLength(
     1,
   );
+});
+
+it("omits the recipient's address from the error for a 550 response", async () => {
+  const error = await deliverMail('smtp://HOST', {
+    authOptional: true,
+    onRcptTo: ({ address }, _session, respond) =>
+      respond(Object.assign(new Error(`<${address}>: unknown user`), { responseCode: 550 })),
+  }).catch((reason: unknown) => reason);
+
+  expect(inspect(error)).toContain('returned 550 for RCPT TO');
+  expect(inspect(error)).not.toContain('driver@example.com');
 });

@@ -9,6 +9,19 @@ export interface Mail {
   text: string;
 }
 
+interface SmtpError extends NodeJS.ErrnoException {
+  command?: string;
+  response?: string;
+  responseCode?: number;
+}
+
+/** Replaces an `error` that quotes the SMTP server's `response`, which usually contains the recipient's address. */
+function redactSmtpResponse(error: SmtpError): Error {
+  if (error.response === undefined) return error;
+  const message = `The SMTP server returned ${error.responseCode} for ${error.command}`;
+  return Object.assign(new Error(message), { code: error.code });
+}
+
 @Injectable()
 export class MailService {
   private readonly transport: Transporter | null;
@@ -25,6 +38,8 @@ export class MailService {
 
   async sendMail(mail: Mail): Promise<void> {
     if (!this.transport) throw new Error('SMTP_URL is not set');
-    await this.transport.sendMail(mail);
+    await this.transport.sendMail(mail).catch((error: SmtpError) => {
+      throw redactSmtpResponse(error);
+    });
   }
 }
