@@ -1,7 +1,12 @@
 import type { Server } from 'node:http';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
-import { type NextFunction, type Request, type Response, urlencoded } from 'express';
+import {
+  type NextFunction,
+  type Request,
+  type Response,
+  urlencoded,
+} from 'express';
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
 import { MAX_BODY_BYTES } from '@rules/limits';

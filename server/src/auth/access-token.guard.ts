@@ -26,7 +26,8 @@ export class AccessTokenGuard implements CanActivate {
     if (isPublic) return true;
 
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
-    const accessToken = request.headers.authorization?.match(BEARER_PATTERN)?.[1];
+    const accessToken =
+      request.headers.authorization?.match(BEARER_PATTERN)?.[1];
     if (!accessToken) throw createUnauthorizedError();
     request.userId = await this.sessions.getAuthenticatedUserId(accessToken);
     return true;

@@ -14,24 +14,42 @@ import { assertJsonWithinLimits } from './json-limits';
 
 const SYNC_ROUTES = ['PUT /trips', 'PUT /planned-routes'];
 
-function verifyBody(_request: unknown, _response: unknown, body: Buffer, encoding: string): void {
+function verifyBody(
+  _request: unknown,
+  _response: unknown,
+  body: Buffer,
+  encoding: string,
+): void {
   // `json` also accepts UTF-16, which `assertJsonWithinLimits` cannot scan.
   if (encoding !== 'utf-8') throw new UnsupportedMediaTypeException();
   assertJsonWithinLimits(body);
 }
 
-const parseBody = promisify(json({ limit: MAX_BODY_BYTES, verify: verifyBody }));
-const parseSyncBody = promisify(json({ limit: MAX_SYNC_BODY_BYTES, verify: verifyBody }));
+const parseBody = promisify(
+  json({ limit: MAX_BODY_BYTES, verify: verifyBody }),
+);
+const parseSyncBody = promisify(
+  json({ limit: MAX_SYNC_BODY_BYTES, verify: verifyBody }),
+);
 
 /** Parses `request.body` after the guards, unlike middleware, so that a 401 or 429 response costs no parsing. */
 @Injectable()
 export class JsonBodyInterceptor implements NestInterceptor {
-  async intercept(context: ExecutionContext, next: CallHandler): Promise<Observable<unknown>> {
+  async intercept(
+    context: ExecutionContext,
+    next: CallHandler,
+  ): Promise<Observable<unknown>> {
     const http = context.switchToHttp();
     const request = http.getRequest<Request>();
-    const isSyncRoute = SYNC_ROUTES.includes(`${request.method} ${request.route.path}`);
-    await (isSyncRoute ? parseSyncBody : parseBody)(request, http.getResponse());
-    if (Array.isArray(request.body)) throw createValidationError('The body must be a JSON object');
+    const isSyncRoute = SYNC_ROUTES.includes(
+      `${request.method} ${request.route.path}`,
+    );
+    await (isSyncRoute ? parseSyncBody : parseBody)(
+      request,
+      http.getResponse(),
+    );
+    if (Array.isArray(request.body))
+      throw createValidationError('The body must be a JSON object');
     return next.handle();
   }
 }

@@ -8,19 +8,26 @@ function createNestedArrays(depth: number, innerJson = ''): Buffer {
 }
 
 it('rejects nesting deeper than MAX_JSON_DEPTH', () => {
-  expect(() => assertJsonWithinLimits(createNestedArrays(MAX_JSON_DEPTH + 1))).toThrow('levels deep');
+  expect(() =>
+    assertJsonWithinLimits(createNestedArrays(MAX_JSON_DEPTH + 1)),
+  ).toThrow('levels deep');
 });
 
 it('rejects more than MAX_JSON_VALUE_COUNT values', () => {
   const body = Buffer.from(JSON.stringify(Array(MAX_JSON_VALUE_COUNT).fill(0)));
 
-  expect(() => assertJsonWithinLimits(body)).toThrow(`received ${MAX_JSON_VALUE_COUNT + 1}`);
+  expect(() => assertJsonWithinLimits(body)).toThrow(
+    `received ${MAX_JSON_VALUE_COUNT + 1}`,
+  );
 });
 
 it('ignores brackets and escaped quotes inside strings', () => {
   fc.assert(
     fc.property(fc.array(fc.stringMatching(/^[[{"\\,é]*$/)), (texts) => {
-      const body = createNestedArrays(MAX_JSON_DEPTH - 1, JSON.stringify(texts));
+      const body = createNestedArrays(
+        MAX_JSON_DEPTH - 1,
+        JSON.stringify(texts),
+      );
 
       expect(() => assertJsonWithinLimits(body)).not.toThrow();
     }),

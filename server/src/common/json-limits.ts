@@ -1,7 +1,15 @@
 import { MAX_JSON_DEPTH, MAX_JSON_VALUE_COUNT } from '@rules/limits';
 import { createValidationError } from './api-error';
 
-const [QUOTE, BACKSLASH, COMMA, OPEN_BRACE, CLOSE_BRACE, OPEN_BRACKET, CLOSE_BRACKET] = Buffer.from('"\\,{}[]');
+const [
+  QUOTE,
+  BACKSLASH,
+  COMMA,
+  OPEN_BRACE,
+  CLOSE_BRACE,
+  OPEN_BRACKET,
+  CLOSE_BRACKET,
+] = Buffer.from('"\\,{}[]');
 
 /**
  * Scans `body` before `JSON.parse`, whose time and memory depend on the number of values rather than
@@ -20,11 +28,15 @@ export function assertJsonWithinLimits(body: Buffer): void {
     else if (byte === OPEN_BRACE || byte === OPEN_BRACKET) {
       valueCount++;
       if (++depth > MAX_JSON_DEPTH) {
-        throw createValidationError(`The body must be nested at most ${MAX_JSON_DEPTH} levels deep`);
+        throw createValidationError(
+          `The body must be nested at most ${MAX_JSON_DEPTH} levels deep`,
+        );
       }
     }
   }
   if (valueCount > MAX_JSON_VALUE_COUNT) {
-    throw createValidationError(`The body must contain at most ${MAX_JSON_VALUE_COUNT} values, received ${valueCount}`);
+    throw createValidationError(
+      `The body must contain at most ${MAX_JSON_VALUE_COUNT} values, received ${valueCount}`,
+    );
   }
 }

@@ -36,9 +36,13 @@ it('counts the requests of two users at one IP address separately', async () => 
 
 it('returns 429 before it parses the body', async () => {
   const { api } = await server.createUser();
-  for (let count = 0; count <= LIMIT; count++) await api.put('/trips').send({ trips: [] });
+  for (let count = 0; count <= LIMIT; count++)
+    await api.put('/trips').send({ trips: [] });
 
-  const response = await api.put('/trips').type('json').send('{'.repeat(MAX_SYNC_BODY_BYTES));
+  const response = await api
+    .put('/trips')
+    .type('json')
+    .send('{'.repeat(MAX_SYNC_BODY_BYTES));
 
   expect(response.status).toBe(429);
 });
@@ -49,13 +53,19 @@ describe('behind a trusted proxy', () => {
     AUTH_RATE_LIMIT_PER_MINUTE: String(LIMIT),
   }));
 
-  it.each(['192.0.2.1', '[2001:db8::1]'])('ignores the port after %s in X-Forwarded-For', async (address) => {
-    const signIn = (port: number) =>
-      proxiedServer.api.post('/auth/signin').set('X-Forwarded-For', `${address}:${port}`).send({});
-    for (let port = 1; port <= LIMIT; port++) await signIn(port);
+  it.each(['192.0.2.1', '[2001:db8::1]'])(
+    'ignores the port after %s in X-Forwarded-For',
+    async (address) => {
+      const signIn = (port: number) =>
+        proxiedServer.api
+          .post('/auth/signin')
+          .set('X-Forwarded-For', `${address}:${port}`)
+          .send({});
+      for (let port = 1; port <= LIMIT; port++) await signIn(port);
 
-    const response = await signIn(LIMIT + 1);
+      const response = await signIn(LIMIT + 1);
 
-    expect(response.body.code).toBe('rate_limited');
-  });
+      expect(response.body.code).toBe('rate_limited');
+    },
+  );
 });

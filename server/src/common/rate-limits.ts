@@ -28,7 +28,9 @@ export function createThrottlerOptions(
     throttlers: [{ ttl: minutes(1), limit: getLimit }],
     getTracker: (request) => {
       const { userId, ip = '' } = request as AuthenticatedRequest;
-      return userId ?? normalizeIp(ip.replace(ADDRESS_WITH_PORT_PATTERN, '$1$2'));
+      return (
+        userId ?? normalizeIp(ip.replace(ADDRESS_WITH_PORT_PATTERN, '$1$2'))
+      );
     },
   };
 }

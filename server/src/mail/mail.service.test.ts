@@ -100,7 +100,11 @@ it("omits the recipient's address from the error for a 550 response", async () =
   const error = await deliverMail('smtp://HOST', {
     authOptional: true,
     onRcptTo: ({ address }, _session, respond) =>
-      respond(Object.assign(new Error(`<${address}>: unknown user`), { responseCode: 550 })),
+      respond(
+        Object.assign(new Error(`<${address}>: unknown user`), {
+          responseCode: 550,
+        }),
+      ),
   }).catch((reason: unknown) => reason);
 
   expect(inspect(error)).toContain('returned 550 for RCPT TO');

@@ -1,6 +1,8 @@
-import type { LatLon } from '@scoring';
+import { expandBounds, getBounds, type LatLon } from '@scoring';
+import { formatBox } from '../geometry/bounds';
 import type { PlaceKind } from './dto/place.dto';
 import type { PlaceQueries, TermQuery } from './query/term-queries';
+import { LOCAL_RADIUS_M } from './rank-places';
 
 const CANDIDATES_PER_QUERY = 40;
 const NEARBY_PLACE_COUNT = 2_500;
@@ -37,7 +39,7 @@ export function buildCandidateSql(
   const distance = near
     ? `position <-> ${addValue(`(${near.lon},${near.lat})`)}::point`
     : '';
-  const { common, prominent, selective } = queries;
+  const { common, prominent, selective, isLocal } = queries;
   const lookups = selective.map((query) =>
     formatLookup(query, distance || 'importance DESC'),
   );
@@ -48,7 +50,11 @@ export function buildCandidateSql(
   if (!common) return { sql: lookups.join(' UNION ALL '), values };
 
   const isSparse = `(SELECT count(*) FROM nearby_matches) < ${SUFFICIENT_NEARBY_MATCH_COUNT}`;
-  lookups.push(formatLookup(common, distance, isSparse));
+  const areaFilter =
+    isLocal && near
+      ? `position <@ ${addValue(formatBox(expandBounds(getBounds([near]), LOCAL_RADIUS_M)))}::box`
+      : 'true';
+  lookups.push(formatLookup(common, distance, `${isSparse} AND ${areaFilter}`));
   const nearbyPlaces = distance
     ? `ORDER BY ${distance} LIMIT ${NEARBY_PLACE_COUNT}`
     : 'LIMIT 0';

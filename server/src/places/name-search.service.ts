@@ -98,7 +98,7 @@ export class NameSearchService {
   private async listCorrectedVariants(
     variants: QueryVariant[],
   ): Promise<QueryVariant[]> {
-    const nameVariants = variants.filter(({ kind }) => kind !== 'postcode');
+    const nameVariants = variants.filter(({ isExactOnly }) => !isExactOnly);
     const editsByWord = new Map(
       nameVariants
         .flatMap(({ words }) => words.map(({ text }) => text))

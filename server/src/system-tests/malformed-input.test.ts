@@ -139,7 +139,12 @@ it.each([
   [400, 'malformed_request', { 'Content-Encoding': 'gzip' }, '{}'],
   [413, 'body_too_large', {}, `{"email":"${'x'.repeat(MAX_BODY_BYTES)}"}`],
   [415, 'unsupported_encoding', { 'Content-Encoding': 'unknown' }, '{}'],
-  [415, 'unsupported_encoding', { 'Content-Type': 'application/json; charset=utf-16' }, '{}'],
+  [
+    415,
+    'unsupported_encoding',
+    { 'Content-Type': 'application/json; charset=utf-16' },
+    '{}',
+  ],
   [422, 'validation_failed', { 'Content-Type': 'text/plain' }, 'text'],
 ])(
   'returns %i %s for an unparsable body',

@@ -1,6 +1,6 @@
 import { parsePostcode } from '@rules/postcodes';
 import type { PlaceKind } from '../dto/place.dto';
-import { isHouseNumber, splitWords } from '../search-words';
+import { isHouseNumber, isRoadType, splitWords } from '../search-words';
 import { listQueryForms, type QueryForm } from './address-suffix';
 import {
   addNeighboringNumbers,
@@ -15,9 +15,11 @@ export interface QueryVariant extends Omit<QueryForm, 'text'> {
   words: QueryWord[];
   /** When `kind` is set, only places of that kind match. */
   kind?: PlaceKind;
+  /** When `isExactOnly` is true, no spelling correction is applied to `words`. */
+  isExactOnly?: boolean;
 }
 
-type WordVariant = Pick<QueryVariant, 'words' | 'kind'>;
+type WordVariant = Pick<QueryVariant, 'words' | 'kind' | 'isExactOnly'>;
 
 /** Returns the interpretations of `text`, strictest first. No variant omits the last locality typed. */
 export function listQueryVariants(text: string): QueryVariant[] {
@@ -52,7 +54,11 @@ export function listPostcodeVariants(postcode: string): QueryVariant[] {
       parseWords(outwardCode, true),
     );
   }
-  return wordLists.map((words) => ({ words, kind: 'postcode' }));
+  return wordLists.map((words) => ({
+    words,
+    kind: 'postcode',
+    isExactOnly: true,
+  }));
 }
 
 function listRelaxedVariants(text: string, words: QueryWord[]): WordVariant[] {
@@ -73,8 +79,8 @@ function listRelaxedVariants(text: string, words: QueryWord[]): WordVariant[] {
       words: street,
       kind: 'street',
     })),
-    ...(addresses.length === 0 ? listRotations(words) : []).map(
-      (rotatedWords) => ({ words: rotatedWords }),
+    ...(addresses.length === 0 ? listRotations(text) : []).map(
+      (rotatedWords) => ({ words: rotatedWords, isExactOnly: true }),
     ),
   ];
 }
@@ -96,13 +102,16 @@ function listShortenedAddresses(text: string): string[] {
 }
 
 /** Moves a leading area name to the end, because `buildNameQueries` matches the first word against names only. */
-function listRotations(words: QueryWord[]): QueryWord[][] {
-  const rotationCount = Math.max(
-    0,
-    Math.min(MAX_AREA_WORD_COUNT, words.length - 1),
-  );
-  return Array.from({ length: rotationCount }, (_, index) => [
-    ...words.slice(index + 1),
-    ...words.slice(0, index + 1),
-  ]);
+function listRotations(text: string): QueryWord[][] {
+  const words = parseWords(text, true);
+  const rotations: QueryWord[][] = [];
+  for (
+    let count = 1;
+    count <= MAX_AREA_WORD_COUNT && count < words.length;
+    count++
+  ) {
+    if (!isRoadType(words[count].text))
+      rotations.push([...words.slice(count), ...words.slice(0, count)]);
+  }
+  return rotations;
 }

@@ -7,11 +7,17 @@ import {
   NAME_FIELD,
   PROMINENT_FIELD,
 } from '../place-terms';
-import { abbreviateWord, isHouseNumber, listKeyWords } from '../search-words';
+import {
+  abbreviateWord,
+  isHouseNumber,
+  isRoadType,
+  listKeyWords,
+} from '../search-words';
 import { addOrdinal, type QueryWord } from './query-words';
 
 /** A query of more than `MAX_COMMON_WORD_COUNT` words matches few rows. */
 const MAX_COMMON_WORD_COUNT = 2;
+const MIN_SELECTIVE_WORD_LENGTH = 4;
 
 /** `indexed` is the `tsquery` for the index scan, and `complete` is the `tsquery` that filters its rows. */
 export interface TermQuery {
@@ -22,6 +28,8 @@ export interface TermQuery {
 export interface PlaceQueries {
   /** `common` can match a large share of the table; see `buildCandidateSql`. */
   common?: TermQuery;
+  /** When `isLocal` is true, `common` matches only within `LOCAL_RADIUS_M`. */
+  isLocal?: boolean;
   prominent?: TermQuery;
   /** Each of `selective` matches few enough rows to sort them all by distance. */
   selective: TermQuery[];
@@ -29,7 +37,11 @@ export interface PlaceQueries {
 
 export function buildCategoryQueries(tags: string[]): PlaceQueries {
   const query = tags.map(formatCategoryTerm).join(' | ');
-  return { common: { indexed: query, complete: query }, selective: [] };
+  return {
+    common: { indexed: query, complete: query },
+    isLocal: true,
+    selective: [],
+  };
 }
 
 /** `words` must not be empty. `words[0]` must match a name; later words can match the context. */
@@ -60,7 +72,7 @@ export function buildNameQueries(words: QueryWord[]): PlaceQueries {
   const prominent = buildQuery(words, [PROMINENT_FIELD], laterFields);
   return words.length > MAX_COMMON_WORD_COUNT
     ? { prominent, selective: [...selective, name] }
-    : { prominent, selective, common: name };
+    : { prominent, selective, common: name, isLocal: words.length === 1 };
 }
 
 function buildQuery(
@@ -68,14 +80,40 @@ function buildQuery(
   firstFields: string[],
   laterFields: string[],
 ): TermQuery {
-  const clauses = words.map((word, index) =>
-    formatClause(word, index === 0 ? firstFields : laterFields),
+  const [firstWord, ...laterWords] = words;
+  const formatQuery = (includedWords: QueryWord[]): string =>
+    [
+      formatClause(firstWord, firstFields),
+      ...includedWords.map((word) => formatClause(word, laterFields)),
+    ].join(' & ');
+  return {
+    indexed: formatQuery(selectIndexedWords(firstWord, laterWords)),
+    complete: formatQuery(laterWords),
+  };
+}
+
+/**
+ * Returns at most one of `laterWords`, the longest, because intersecting a long posting list costs more
+ * than filtering the rows. GIN reads every list under a prefix, so a prefix is used only after a frequent `firstWord`.
+ */
+function selectIndexedWords(
+  firstWord: QueryWord,
+  laterWords: QueryWord[],
+): QueryWord[] {
+  const isFirstWordFrequent = firstWord.spellings.some(
+    ({ text }) => !isSelective(text),
   );
-  // GIN reads every posting list under a prefix, so a later prefix word only filters the rows.
-  const indexedClauses = clauses.filter(
-    (_, index) => index === 0 || !isPrefix(words[index]),
-  );
-  return { indexed: indexedClauses.join(' & '), complete: clauses.join(' & ') };
+  return laterWords
+    .filter(
+      (word) =>
+        isSelective(word.text) && (isFirstWordFrequent || !isPrefix(word)),
+    )
+    .sort((left, right) => right.text.length - left.text.length)
+    .slice(0, 1);
+}
+
+function isSelective(word: string): boolean {
+  return word.length >= MIN_SELECTIVE_WORD_LENGTH && !isRoadType(word);
 }
 
 function isPrefix({ text, spellings }: QueryWord): boolean {
