@@ -8,6 +8,9 @@ import type { ProgressListener } from './progress';
 
 const CHUNK_BYTES = 64 * 1024;
 
+/** UTF-16 text, gzip and ZIP files have a zero byte among this many leading bytes, and UTF-8 text has none. */
+const SIGNATURE_BYTES = 8;
+
 /** Prefixes the message of `cause` with `path`, and with `rowNumber` unless it is null. */
 export class InputFileError extends Error {
   constructor(path: string, rowNumber: number | null, cause: unknown) {
@@ -31,16 +34,17 @@ export async function* streamText(
     const bytes: Readable = /\.gz$/i.test(path)
       ? pipeline(file, createGunzip({ chunkSize: CHUNK_BYTES }), () => {})
       : file;
+    let isFirstChunk = true;
     const decoder = new TextDecoder();
     for await (const chunk of bytes as AsyncIterable<Buffer>) {
       onProgress?.(
         `Reading ${basename(path)}: ${Math.round((100 * file.bytesRead) / size)}%`,
       );
-      // ASCII text in UTF-16 or UTF-32 contains zero bytes, which UTF-8 text does not.
-      if (chunk.includes(0))
+      if (isFirstChunk && chunk.subarray(0, SIGNATURE_BYTES).includes(0))
         throw new Error(
           'the file is UTF-16 or binary; save it as UTF-8, and name it .gz if it is gzipped',
         );
+      isFirstChunk = false;
       yield decoder.decode(chunk, { stream: true });
     }
   } catch (error) {

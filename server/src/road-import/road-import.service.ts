@@ -1,5 +1,5 @@
 import { copyFile, rm } from 'node:fs/promises';
-import { basename } from 'node:path';
+import { basename, extname } from 'node:path';
 
 import { Injectable } from '@nestjs/common';
 
@@ -147,9 +147,7 @@ export class RoadImportService {
     countryCode,
     footprint,
   }: LocatedExtract): Promise<StoredExtract> {
-    const storedName =
-      (await this.storage.createEntryId()) +
-      (path.endsWith('.pbf') ? '.osm.pbf' : '.osm');
+    const storedName = (await this.storage.createEntryId()) + extname(path);
     await copyFile(path, this.storage.getPath(countryCode, storedName));
     return {
       fileName: basename(path),

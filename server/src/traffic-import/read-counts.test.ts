@@ -98,6 +98,14 @@ describe('DfT files', () => {
     ).toMatchObject([{ roadName: null }]);
   });
 
+  it('replaces a NUL in roadName with a space', async () => {
+    const { counts } = await readRows([
+      createAadfRow({ road_name: 'Park\0Row' }),
+    ]);
+
+    expect(counts).toMatchObject([{ roadName: 'Park Row' }]);
+  });
+
   it.each([
     [{ all_motor_vehicles: 0 }, 'missingCount'],
     [{ all_motor_vehicles: 'NULL' }, 'missingCount'],

@@ -130,13 +130,18 @@ class CountCollector {
     if (!point || (point.year ?? 0) < (year ?? 0)) {
       if (point)
         this.rows.addSkipped('earlierYear', point.flowsByDirection.size);
-      const roadName = row.parseCell('roadName', copyText);
+      const roadName = row.parseCell('roadName', parseRoadName);
       point = { ...position, roadName, year, flowsByDirection: new Map() };
       this.pointsById.set(copyText(id), point);
     }
     if (point.year !== year) return 'earlierYear';
     return addFlow(id, point, row.getText('direction').toLowerCase(), flow);
   }
+}
+
+/** PostgreSQL's `text` type rejects NUL, so control characters become spaces. */
+function parseRoadName(text: string): string {
+  return copyText(text.replace(/\p{Cc}/gu, ' '));
 }
 
 function addFlow(

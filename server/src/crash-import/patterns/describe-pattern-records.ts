@@ -4,19 +4,29 @@ import type { Crash } from '../crash';
 import type { CrashFormat } from '../formats/crash-format';
 import { countKind } from './find-patterns';
 
-/** Returns a report note for each kind that `format` defines but the files do not record for all `crashes`. */
+/** Returns a report note for the kinds that `format` defines but the files do not record for all `crashes`. */
 export function describePatternRecords(
   crashes: Crash[],
   { patterns, casualties, vehicles }: CrashFormat,
 ): string[] {
-  return PATTERN_KINDS.flatMap((kind) => {
-    const sources = [
-      patterns?.[kind] && "the crash files' columns",
-      casualties?.patterns[kind] && '--casualties',
-      vehicles?.patterns[kind] && '--vehicles',
-    ].filter(Boolean);
-    const { recordedCount } = countKind(crashes, kind);
-    if (sources.length === 0 || recordedCount === crashes.length) return [];
-    return `the ${kind} pattern is recorded for ${formatCount(recordedCount)} of ${formatCount(crashes.length)} crashes; it comes from ${sources.join(' or ')}`;
+  const sources = [
+    { sourceName: "the crash files' pattern columns", rules: patterns },
+    { sourceName: '--casualties', rules: casualties?.patterns },
+    { sourceName: '--vehicles', rules: vehicles?.patterns },
+  ];
+  return sources.flatMap(({ sourceName, rules = {} }) => {
+    const gaps = PATTERN_KINDS.filter((kind) => rules[kind])
+      .map((kind) => ({
+        kind,
+        recordedCount: countKind(crashes, kind).recordedCount,
+      }))
+      .filter(({ recordedCount }) => recordedCount < crashes.length)
+      .map(
+        ({ kind, recordedCount }) =>
+          `${kind} for ${formatCount(recordedCount)}`,
+      );
+    return gaps.length === 0
+      ? []
+      : `patterns from ${sourceName} are incomplete: the files record ${gaps.join(', ')} of ${formatCount(crashes.length)} crashes`;
   });
 }

@@ -102,7 +102,7 @@ describe('STATS19', () => {
     });
 
     expect(describePatternRecords(crashes, CRASH_FORMATS.stats19)).toContain(
-      'the rearEnd pattern is recorded for 0 of 1 crashes; it comes from --vehicles',
+      'patterns from --vehicles are incomplete: the files record cyclist for 0, turnAcrossTraffic for 0, rearEnd for 0 of 1 crashes',
     );
   });
 });

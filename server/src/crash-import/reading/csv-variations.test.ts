@@ -63,6 +63,10 @@ describe('CSV dialects', () => {
       'an id column that occurs three times with equal values',
       REFERENCE_CSV.replace(/^[^,\n]+/gm, '$&,$&,$&'),
     ],
+    [
+      'a NUL in an unused cell',
+      formatCsv(ROWS.map((row) => ({ ...row, remarks: 'a\0b' }))),
+    ],
     ['reordered rows', formatCsv(ROWS.toReversed())],
     [
       'reordered columns',

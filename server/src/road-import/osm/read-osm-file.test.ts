@@ -126,6 +126,10 @@ describe('readOsmFile', () => {
     },
   );
 
+  it('accepts an uppercase file extension', async () => {
+    expect(await readContent('NODE.OSM.PBF', encodePbfFile())).toHaveLength(1);
+  });
+
   it('rejects a missing PBF file', async () => {
     await expect(
       collectElements(readOsmFile(join(directory, 'missing.osm.pbf'))),

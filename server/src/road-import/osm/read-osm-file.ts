@@ -17,7 +17,7 @@ export async function* readOsmFile(path: string): AsyncGenerator<OsmElement[]> {
 }
 
 function selectReader(path: string): typeof readOsmPbf {
-  if (path.endsWith('.pbf')) return readOsmPbf;
-  if (path.endsWith('.osm')) return readOsmXml;
+  if (/\.pbf$/i.test(path)) return readOsmPbf;
+  if (/\.osm$/i.test(path)) return readOsmXml;
   throw new Error('the file name must end in .osm.pbf or .osm');
 }
