@@ -32,6 +32,10 @@ export function getHotspotWeight({
   );
 }
 
+export function getCrashCount({ fatal, serious, slight }: CrashCounts): number {
+  return fatal + serious + slight;
+}
+
 export function getTotalWeight(passes: readonly HotspotPass[]): number {
   return passes.reduce((sum, { hotspot }) => sum + hotspot.weight, 0);
 }

@@ -11,6 +11,7 @@ export {
   isPointCovered,
 } from './coverage';
 export {
+  getCrashCount,
   getHotspotWeight,
   getRiskBand,
   getTotalWeight,

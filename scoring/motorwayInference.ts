@@ -23,12 +23,12 @@ const NEUTRAL_DISTANCE_M = 16;
 const DISTANT_COST_PER_METER = 4;
 
 /** A sample within this distance of an entrance or exit is at that ramp. */
-const RAMP_RADIUS_M = 25;
+const RAMP_RADIUS_M = 40;
 
 const RAMP_TRANSITION_COST = 60;
 
 /** Finite, so that a long range along a motorway is detected even if its ramp is not. */
-const OFF_RAMP_TRANSITION_COST = 900;
+const NON_RAMP_TRANSITION_COST = 700;
 
 /** The cost of starting or ending on a motorway. */
 const ENDPOINT_COST = 300;
@@ -142,7 +142,7 @@ function getCostPerMeter(distanceM: number): number {
 function getTransitionCost(rampDistanceM: number): number {
   return rampDistanceM <= RAMP_RADIUS_M
     ? RAMP_TRANSITION_COST
-    : OFF_RAMP_TRANSITION_COST;
+    : NON_RAMP_TRANSITION_COST;
 }
 
 /** The `[firstIndex, endIndex)` runs of motorway samples in the state sequence of least cost. Calls `getCosts` in index order. */
