@@ -6,10 +6,10 @@ test('removes a downloaded region after a restart', async ({ page, phone }) => {
     await page.getByRole('button', { name: /^Coverage/ }).click();
   };
   const downloadButton = page.getByRole('button', {
-    name: 'Download Great Britain',
+    name: 'Download Wexcombe',
   });
   const removeButton = page.getByRole('button', {
-    name: 'Remove Great Britain',
+    name: 'Remove Wexcombe',
   });
   await phone.openAsNewDriver();
   await openCoverage();
@@ -22,4 +22,15 @@ test('removes a downloaded region after a restart', async ({ page, phone }) => {
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
 
   await expect(downloadButton).toBeVisible();
+});
+
+test('names an area after its main city, and finds it by that name', async ({ page, phone }) => {
+  await phone.openAsNewDriver();
+  await phone.openTab('Settings');
+  await page.getByRole('button', { name: /^Coverage/ }).click();
+
+  await page.getByLabel('City, state or country').fill('wexc');
+
+  await expect(page.getByLabel('Map of the crash data for Wexcombe')).toBeVisible();
+  await expect(page.getByText('Part of California')).toBeHidden();
 });

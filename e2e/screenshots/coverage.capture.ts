@@ -1,15 +1,20 @@
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
-test('coverage', async ({ page, phone, captureState }) => {
+test.beforeEach(async ({ page, phone }) => {
   await phone.openAsNewDriver();
   await page.evaluate(() =>
     fairmile.services.hotspotCache.downloadRegion('US-CA'),
   );
   await phone.openTab('Settings');
   await page.getByRole('button', { name: /^Coverage/ }).click();
-  await page.getByText('On this phone').waitFor();
-  await captureState('coverage-default');
+});
 
+test('coverage-default', async ({ page, captureState }) => {
+  await expect(page.getByLabel('Map of the crash data for Sacramento')).toBeVisible();
+  await captureState('coverage-default');
+});
+
+test('coverage-downloading', async ({ page, captureState }) => {
   // The sample dataset has one page. This route adds a `nextCursor` and leaves the second request pending.
   await page.route('**/hotspots?*', async (route) => {
     if (route.request().url().includes('cursor=')) return;
@@ -21,7 +26,10 @@ test('coverage', async ({ page, phone, captureState }) => {
       json: { ...rest, hotspots: firstHalf, nextCursor: 'next' },
     });
   });
-  await page.getByRole('button', { name: 'Download Great Britain' }).click();
-  await page.getByText(/Downloading… [45]\d%/).waitFor();
+
+  await page.getByRole('button', { name: /^Wexcombe/ }).click();
+  await page.getByRole('button', { name: 'Download Wexcombe' }).click();
+
+  await expect(page.getByText(/Downloading… [45]\d%/)).toBeVisible();
   await captureState('coverage-downloading');
 });

@@ -1,6 +1,7 @@
 import type { CrashSource } from '@/services/hotspots/Dataset';
 
 import {
+  formatAreaName,
   formatCrashSource,
   listSourceLimitations,
 } from './describeCrashSource';
@@ -24,7 +25,7 @@ it.each([
 });
 
 it('lists no limitation of a complete source', () => {
-  expect(listSourceLimitations('US-CA', SOURCE)).toEqual([]);
+  expect(listSourceLimitations('US-CA', { source: SOURCE, areaNames: [] })).toEqual([]);
 });
 
 it.each<[Partial<CrashSource>, string]>([
@@ -33,7 +34,16 @@ it.each<[Partial<CrashSource>, string]>([
   [{ severityDetail: 'fatalOnly' }, 'only fatal crashes'],
   [{ severityDetail: 'noSeriousLevel' }, 'both count as slight'],
 ])('explains %j', (overrides, expectedText) => {
-  expect(listSourceLimitations('US-CA', { ...SOURCE, ...overrides })).toEqual([
+  expect(listSourceLimitations('US-CA', { source: { ...SOURCE, ...overrides }, areaNames: [] })).toEqual([
     expect.stringContaining(expectedText),
   ]);
+});
+
+it.each([
+  [true, ['London'], 'Great Britain'],
+  [false, [], 'Great Britain'],
+  [false, ['Bristol'], 'Bristol'],
+  [false, ['Leeds', 'Bristol', 'York'], 'Leeds, Bristol and York'],
+])('formats coversWholeRegion %s and areaNames %j as "%s"', (coversWholeRegion, areaNames, expectedName) => {
+  expect(formatAreaName('GB', { source: { ...SOURCE, coversWholeRegion }, areaNames })).toBe(expectedName);
 });

@@ -1,4 +1,4 @@
-import type { CrashSource } from '@/services/hotspots/Dataset';
+import type { CrashSource, DatasetSummary } from '@/services/hotspots/Dataset';
 import {
   getRegionCountry,
   getRegionName,
@@ -6,6 +6,17 @@ import {
 } from '@rules/regions';
 
 import { i18n } from '.';
+
+/** `San Francisco` or `Bristol and Leeds` for part of a region; otherwise the region's name. */
+export function formatAreaName(
+  regionCode: RegionCode,
+  { source, areaNames }: Pick<DatasetSummary, 'source' | 'areaNames'>,
+): string {
+  if (source.coversWholeRegion || areaNames.length === 0) return getRegionName(regionCode);
+  const last = areaNames[areaNames.length - 1];
+  const first = areaNames.slice(0, -1).join(', ');
+  return first ? i18n.t('coverage.areaPair', { first, last }) : last;
+}
 
 /** `DataSF, 2020–2024`. */
 export function formatCrashSource({
@@ -24,12 +35,15 @@ export function formatCrashSource({
 /** One sentence for each thing that the source leaves out. */
 export function listSourceLimitations(
   regionCode: RegionCode,
-  { coversWholeRegion, omitsMotorways, severityDetail }: CrashSource,
+  dataset: Pick<DatasetSummary, 'source' | 'areaNames'>,
 ): string[] {
+  const { coversWholeRegion, omitsMotorways, severityDetail } = dataset.source;
   const limitations: string[] = [];
   if (!coversWholeRegion) {
     const region = getRegionName(regionCode);
-    limitations.push(i18n.t('scoreDetails.source.partOfRegion', { region }));
+    const area = formatAreaName(regionCode, dataset);
+    const key = area === region ? 'partOfRegion' : 'area';
+    limitations.push(i18n.t(`scoreDetails.source.${key}`, { area, region }));
   }
   if (omitsMotorways) {
     const country = getRegionCountry(regionCode);

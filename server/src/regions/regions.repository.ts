@@ -1,6 +1,9 @@
 import { Injectable } from '@nestjs/common';
 
+import type { Bounds } from '@scoring';
 import { DatabaseService } from '../database/database.service';
+import { formatBox } from '../geometry/bounds';
+import type { City } from './name-area';
 import type { RegionDataset } from './region-dataset';
 
 @Injectable()
@@ -21,6 +24,27 @@ export class RegionsRepository {
               ) AS source
        FROM region_datasets
        ORDER BY region_code`,
+    );
+    return rows;
+  }
+
+  /** Changes with each `import-roads`, which replaces the `places` rows. */
+  async getPlacesVersion(): Promise<string> {
+    const { rows } = await this.database.query<{ version: string }>(
+      `SELECT coalesce(string_agg(base_tiles_id::text, ',' ORDER BY country_code), '') AS version
+       FROM road_graphs`,
+    );
+    return rows[0].version;
+  }
+
+  /** The cities and towns in `bounds`, by descending `importance`. */
+  async listCities(bounds: Bounds): Promise<City[]> {
+    const { rows } = await this.database.query<City>(
+      `SELECT name, importance, position[1] AS lat, position[0] AS lon
+       FROM places
+       WHERE kind = 'town' AND category IN ('place/city', 'place/town') AND position <@ $1::box
+       ORDER BY importance DESC, name`,
+      [formatBox(bounds)],
     );
     return rows;
   }

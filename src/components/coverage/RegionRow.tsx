@@ -2,30 +2,34 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, IconTile, Pill, ProgressBar, Text } from '@/components/ui';
+import { IconButton, IconTile, Pill, ProgressBar, Text, Touchable } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
+import type { RegionMatch } from '@/hooks/coverage/groupRegions';
 import { useRegionDownload } from '@/hooks/coverage/useRegionDownload';
-import { formatCrashSource } from '@/i18n/describeCrashSource';
-import type { DatasetSummary, RegionStatus } from '@/services/hotspots/Dataset';
+import { formatAreaName, formatCrashSource } from '@/i18n/describeCrashSource';
+import type { DatasetSummary } from '@/services/hotspots/Dataset';
 import { SPACING, useTheme } from '@/theme';
 import { getRegionName } from '@rules/regions';
+
+import { AreaMap } from './AreaMap';
 
 const BYTES_PER_KILOBYTE = 1e3;
 const BYTES_PER_MEGABYTE = 1e6;
 
 interface Props {
-  region: RegionStatus;
+  region: RegionMatch;
   dataset: DatasetSummary;
+  isExpanded: boolean;
+  onExpand: () => void;
 }
 
-/** A region that has crash data, with the controls of its download. */
-export function RegionRow({ region, dataset }: Props): ReactElement {
-  const { regionCode, listed, stored, hasPartialDownload } = region;
+/** A region that has crash data, with its download controls, and its map when `isExpanded`. */
+export function RegionRow({ region, dataset, isExpanded, onExpand }: Props): ReactElement {
+  const { regionCode, listed, stored, hasPartialDownload, matchingCity } = region;
   const { t } = useTranslation();
   const { hasLargeText } = useTheme();
-  const { progress, startDownload, cancelDownload, removeRegion } =
-    useRegionDownload(regionCode);
-  const name = getRegionName(regionCode);
+  const name = formatAreaName(regionCode, dataset);
+  const { progress, startDownload, cancelDownload, removeRegion } = useRegionDownload(regionCode, name);
   const isIdle = progress === null;
   const isCurrent = stored?.datasetVersion === listed?.datasetVersion;
   const startAction = stored ? 'update' : 'download';
@@ -33,27 +37,25 @@ export function RegionRow({ region, dataset }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.header}>
-        {!hasLargeText && (
-          <IconTile
-            icon={stored ? 'checkmark-circle' : 'map'}
-            tone={stored ? 'low' : 'primary'}
-          />
-        )}
-        <View style={styles.texts}>
-          <Text variant='bodyStrong'>{name}</Text>
-          <DatasetDescription {...dataset} />
-          <View style={styles.pills}>
+        <Touchable aria-expanded={isExpanded} onPress={onExpand} style={styles.summary}>
+          {!hasLargeText && (
+            <IconTile icon={stored ? 'checkmark-circle' : 'map'} tone={stored ? 'low' : 'primary'} />
+          )}
+          <View style={styles.texts}>
+            <Text variant='bodyStrong'>{name}</Text>
             {!dataset.source.coversWholeRegion && (
-              <Pill label={t('coverage.partOfRegion')} />
+              <Text variant='caption' color='secondary'>
+                {t('coverage.partOf', { region: getRegionName(regionCode) })}
+              </Text>
             )}
-            {isIdle && stored && !isCurrent && (
-              <Pill label={t('coverage.updateAvailable')} tone='primary' />
-            )}
-            {isIdle && hasPartialDownload && (
-              <Pill label={t('coverage.interrupted')} tone='moderate' />
-            )}
+            <DatasetDescription {...dataset} />
+            <View style={styles.pills}>
+              {matchingCity && <Pill label={t('coverage.includes', { city: matchingCity })} tone='low' />}
+              {isIdle && stored && !isCurrent && <Pill label={t('coverage.updateAvailable')} tone='primary' />}
+              {isIdle && hasPartialDownload && <Pill label={t('coverage.interrupted')} tone='moderate' />}
+            </View>
           </View>
-        </View>
+        </Touchable>
         <View style={!hasLargeText && styles.inlineActions}>
           {isIdle && !isCurrent && (
             <IconButton
@@ -99,6 +101,7 @@ export function RegionRow({ region, dataset }: Props): ReactElement {
           </Text>
         </View>
       )}
+      {isExpanded && <AreaMap regionCode={regionCode} areaName={name} />}
     </View>
   );
 }
@@ -132,8 +135,9 @@ function DatasetDescription({
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.sm, padding: 14, paddingRight: SPACING.xs },
-  header: { flexDirection: 'row', gap: SPACING.md },
+  row: { gap: SPACING.sm, padding: 14 },
+  header: { flexDirection: 'row', marginRight: -10 },
+  summary: { flex: 1, flexDirection: 'row', gap: SPACING.md },
   texts: { flex: 1 },
   pills: {
     flexDirection: 'row',
@@ -142,5 +146,5 @@ const styles = StyleSheet.create({
     marginTop: SPACING.xs,
   },
   inlineActions: { flexDirection: 'row' },
-  progress: { gap: SPACING.xs, marginRight: 10 },
+  progress: { gap: SPACING.xs },
 });

@@ -1,22 +1,25 @@
 import { i18n } from '@/i18n';
 import type { RegionStatus } from '@/services/hotspots/Dataset';
-import { getRegionName, type RegionCode } from '@rules/regions';
+import { getRegionName } from '@rules/regions';
 
 const SECTION_KINDS = ['stored', 'available', 'unavailable'] as const;
 
-export interface RegionSection {
-  kind: (typeof SECTION_KINDS)[number];
-  regions: RegionStatus[];
+export interface RegionMatch extends RegionStatus {
+  /** The city through which the region matches the query; null when its own name matches. */
+  matchingCity: string | null;
 }
 
-/** The non-empty sections of the regions that match `query`. */
+export interface RegionSection {
+  kind: (typeof SECTION_KINDS)[number];
+  regions: RegionMatch[];
+}
+
+/** The non-empty sections of the regions whose name, or one of whose cities, matches `query`. */
 export function groupRegions(
   regions: readonly RegionStatus[],
   query: string,
 ): RegionSection[] {
-  const matches = regions.filter(({ regionCode }) =>
-    isQueryMatch(regionCode, query),
-  );
+  const matches = regions.flatMap((region) => matchRegion(region, normalizeText(query)) ?? []);
   return SECTION_KINDS.map((kind) => ({
     kind,
     regions: matches.filter((region) => getSectionKind(region) === kind),
@@ -31,16 +34,27 @@ function getSectionKind({
   return listed ? 'available' : 'unavailable';
 }
 
-/** Matches from the start of any word of the region's names or code. */
-function isQueryMatch(regionCode: RegionCode, query: string): boolean {
-  const otherNames = regionCode === 'GB' ? i18n.t('coverage.britishNames') : '';
-  const names = `${getRegionName(regionCode)} ${regionCode} ${otherNames}`;
-  return ` ${normalizeText(names)}`.includes(` ${normalizeText(query)}`);
+/** Matches `query`, which must be normalized, from the start of any word. */
+function matchRegion(region: RegionStatus, query: string): RegionMatch | null {
+  const { regionCode, stored, listed } = region;
+  const isMatch = (text: string): boolean => ` ${normalizeText(text)}`.includes(` ${query}`);
+  const { areaNames = [], cityNames = [], source } = stored ?? listed ?? {};
+  const otherNames = regionCode === 'GB' ? [i18n.t('coverage.britishNames')] : [];
+  const regionNames = [getRegionName(regionCode), regionCode, ...otherNames];
+  if ([...regionNames, ...(source?.coversWholeRegion ? [] : areaNames)].some(isMatch)) {
+    return { ...region, matchingCity: null };
+  }
+
+  const matchingCity = cityNames.find((name) => normalizeText(name) === query) ?? cityNames.find(isMatch);
+  return matchingCity ? { ...region, matchingCity } : null;
 }
 
+/** Lowercases `text`, and removes its diacritics and punctuation. */
 function normalizeText(text: string): string {
   return text
+    .normalize('NFD')
     .toLowerCase()
+    .replace(/[\u0300-\u036f.'’]/g, '')
     .replace(/[\s,-]+/g, ' ')
     .trim();
 }

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useCommand } from '@/hooks/common/useCommand';
 import { useServices } from '@/hooks/common/useServices';
 import { useListRegionsQuery } from '@/store/endpoints/hotspots';
+import type { RegionCode } from '@rules/regions';
 
 import { groupRegions, type RegionSection } from './groupRegions';
 
@@ -12,11 +13,15 @@ interface CoverageState {
   error: unknown;
   query: string;
   setQuery: (query: string) => void;
+  /** The region whose map is shown: the last one selected, else the first that has data. */
+  expandedCode: RegionCode | null;
+  expandRegion: (regionCode: RegionCode) => void;
   refresh: () => void;
 }
 
 export function useCoverage(): CoverageState {
   const [query, setQuery] = useState('');
+  const [selectedCode, setSelectedCode] = useState<RegionCode | null>(null);
   const { data: regions, error: readError, refetch } = useListRegionsQuery();
   const { hotspotCache } = useServices();
   const { runCommand, error: refreshError } = useCommand();
@@ -26,8 +31,15 @@ export function useCoverage(): CoverageState {
   }, [hotspotCache, runCommand]);
   useEffect(refreshList, [refreshList]);
 
+  const sections = regions ? groupRegions(regions, query) : null;
+  const mappedCodes = (sections ?? [])
+    .filter(({ kind }) => kind !== 'unavailable')
+    .flatMap((section) => section.regions.map(({ regionCode }) => regionCode));
+
   return {
-    sections: regions ? groupRegions(regions, query) : null,
+    sections,
+    expandedCode: mappedCodes.find((code) => code === selectedCode) ?? mappedCodes.at(0) ?? null,
+    expandRegion: setSelectedCode,
     error: readError ?? refreshError,
     query,
     setQuery,

@@ -4,7 +4,7 @@ import { showErrorToast } from '@/hooks/common/toast';
 import { useConfirmation } from '@/hooks/common/useConfirmation';
 import { useServices } from '@/hooks/common/useServices';
 import { useListDownloadsQuery } from '@/store/endpoints/hotspots';
-import { getRegionName, type RegionCode } from '@rules/regions';
+import type { RegionCode } from '@rules/regions';
 
 interface RegionDownloadState {
   /** 0 to 1; null when the region is not downloading. */
@@ -14,7 +14,7 @@ interface RegionDownloadState {
   removeRegion: () => void;
 }
 
-export function useRegionDownload(regionCode: RegionCode): RegionDownloadState {
+export function useRegionDownload(regionCode: RegionCode, areaName: string): RegionDownloadState {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   const { data: downloads } = useListDownloadsQuery();
@@ -23,7 +23,7 @@ export function useRegionDownload(regionCode: RegionCode): RegionDownloadState {
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: t('coverage.removal.title', { region: getRegionName(regionCode) }),
+      title: t('coverage.removal.title', { region: areaName }),
       message: t('coverage.removal.message'),
       confirmLabel: t('coverage.removal.confirm'),
       icon: 'trash',

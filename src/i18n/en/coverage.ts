@@ -1,8 +1,8 @@
 export const coverage = {
   title: 'Coverage',
   introduction:
-    'Crash data downloads by itself where you drive or plan. Download a region now to score drives there with no signal.',
-  search: 'Search regions',
+    'Crash data downloads by itself where you drive or plan. Download an area now to score drives there with no signal.',
+  search: 'City, state or country',
   clearSearch: 'Clear search',
   sections: {
     stored: 'On this phone',
@@ -15,7 +15,10 @@ export const coverage = {
   },
   hotspots_one: '1 hotspot · {{size}}',
   hotspots_other: '{{total}} hotspots · {{size}}',
-  partOfRegion: 'Part of the region',
+  partOf: 'Part of {{region}}',
+  areaPair: '{{first}} and {{last}}',
+  includes: 'Includes {{city}}',
+  mapLabel: 'Map of the crash data for {{area}}',
   updateAvailable: 'Newer data available',
   interrupted: 'Download paused',
   progress: 'Downloading… {{percent}}%',
@@ -30,15 +33,15 @@ export const coverage = {
   removal: {
     title: 'Remove {{region}} from this phone?',
     message:
-      'Your trips keep their scores. The data downloads again if you’re in the region or plan a route there.',
+      'Your trips keep their scores. The data downloads again if you’re in the area or plan a route there.',
     confirm: 'Remove',
   },
   outdated: 'Couldn’t check for new data.',
-  errorTitle: 'Couldn’t load the regions',
+  errorTitle: 'Couldn’t load the areas',
   noResults: {
-    title: 'No region matches “{{query}}”',
-    message: 'Fairmile covers Great Britain and 29 US states.',
-    action: 'Show all regions',
+    title: 'No area matches “{{query}}”',
+    message: 'Try a nearby city, or its state or country. Fairmile covers Great Britain and 29 US states.',
+    action: 'Show all areas',
   },
   /** Other names by which drivers search for Great Britain. */
   britishNames: 'UK, United Kingdom, England, Scotland, Wales',

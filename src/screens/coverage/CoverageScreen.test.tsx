@@ -24,7 +24,7 @@ it('loads the regions on a retry after the first attempt failed', async () => {
   const phone = await TestPhone.create(createTestBackend());
   phone.faults.setFault('unavailable');
   await openCoverage(phone);
-  await screen.findByText('Couldn’t load the regions');
+  await screen.findByText('Couldn’t load the areas');
   phone.faults.setFault('none');
 
   await userEvent.press(screen.getByText('Try again'));
@@ -42,4 +42,20 @@ it('shows the update button when the listed datasetVersion differs', async () =>
   await openCoverage(phone);
 
   expect(await screen.findByLabelText('Update California')).toBeVisible();
+});
+
+it('finds an area by one of its cities', async () => {
+  const backend = createTestBackend();
+  backend.server.addRegion({
+    ...createTestRegion(),
+    source: { coversWholeRegion: false },
+    areaNames: ['Sacramento'],
+    cityNames: ['Sacramento', 'Davis'],
+  });
+  await openCoverage(await TestPhone.create(backend));
+
+  await userEvent.type(await screen.findByLabelText('City, state or country'), 'davis');
+
+  expect(await screen.findByText('Includes Davis')).toBeVisible();
+  expect(screen.getByText('Part of California')).toBeVisible();
 });

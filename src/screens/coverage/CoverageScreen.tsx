@@ -18,13 +18,13 @@ import {
 import type { RegionSection } from '@/hooks/coverage/groupRegions';
 import { useCoverage } from '@/hooks/coverage/useCoverage';
 import { describeError } from '@/i18n/describeError';
-import { getRegionName } from '@rules/regions';
+import { getRegionName, type RegionCode } from '@rules/regions';
 
 const MAX_QUERY_LENGTH = 40;
 
 export function CoverageScreen(): ReactElement {
   const { t } = useTranslation();
-  const { sections, error, query, setQuery, refresh } = useCoverage();
+  const { sections, error, query, setQuery, expandedCode, expandRegion, refresh } = useCoverage();
   const clearQuery = () => setQuery('');
 
   if (!sections) {
@@ -79,7 +79,7 @@ export function CoverageScreen(): ReactElement {
         />
       ) : null}
       {sections.map((section) => (
-        <RegionList key={section.kind} {...section} />
+        <RegionList key={section.kind} {...section} expandedCode={expandedCode} onExpand={expandRegion} />
       ))}
       {sections.length === 0 && (
         <StatusView
@@ -96,7 +96,12 @@ export function CoverageScreen(): ReactElement {
   );
 }
 
-function RegionList({ kind, regions }: RegionSection): ReactElement {
+interface RegionListProps extends RegionSection {
+  expandedCode: RegionCode | null;
+  onExpand: (regionCode: RegionCode) => void;
+}
+
+function RegionList({ kind, regions, expandedCode, onExpand }: RegionListProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Section title={t(`coverage.sections.${kind}`)}>
@@ -105,7 +110,7 @@ function RegionList({ kind, regions }: RegionSection): ReactElement {
           const { regionCode, stored, listed } = region;
           const dataset = stored ?? listed;
           return dataset ? (
-            <RegionRow key={regionCode} region={region} dataset={dataset} />
+            <RegionRow key={regionCode} region={region} dataset={dataset} isExpanded={regionCode === expandedCode} onExpand={() => onExpand(regionCode)} />
           ) : (
             <ListRow key={regionCode} title={getRegionName(regionCode)} />
           );
