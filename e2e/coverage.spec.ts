@@ -24,13 +24,18 @@ test('removes a downloaded region after a restart', async ({ page, phone }) => {
   await expect(downloadButton).toBeVisible();
 });
 
-test('names an area after its main city, and finds it by that name', async ({ page, phone }) => {
+test('names an area after its main city, and finds it by that name', async ({
+  page,
+  phone,
+}) => {
   await phone.openAsNewDriver();
   await phone.openTab('Settings');
   await page.getByRole('button', { name: /^Coverage/ }).click();
 
   await page.getByLabel('City, state or country').fill('wexc');
 
-  await expect(page.getByLabel('Map of the crash data for Wexcombe')).toBeVisible();
+  await expect(
+    page.getByLabel('Map of the crash data for Wexcombe'),
+  ).toBeVisible();
   await expect(page.getByText('Part of California')).toBeHidden();
 });

@@ -10,7 +10,9 @@ test.beforeEach(async ({ page, phone }) => {
 });
 
 test('coverage-default', async ({ page, captureState }) => {
-  await expect(page.getByLabel('Map of the crash data for Sacramento')).toBeVisible();
+  await expect(
+    page.getByLabel('Map of the crash data for Sacramento'),
+  ).toBeVisible();
   await captureState('coverage-default');
 });
 

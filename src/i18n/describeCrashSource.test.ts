@@ -25,7 +25,9 @@ it.each([
 });
 
 it('lists no limitation of a complete source', () => {
-  expect(listSourceLimitations('US-CA', { source: SOURCE, areaNames: [] })).toEqual([]);
+  expect(
+    listSourceLimitations('US-CA', { source: SOURCE, areaNames: [] }),
+  ).toEqual([]);
 });
 
 it.each<[Partial<CrashSource>, string]>([
@@ -34,9 +36,12 @@ it.each<[Partial<CrashSource>, string]>([
   [{ severityDetail: 'fatalOnly' }, 'only fatal crashes'],
   [{ severityDetail: 'noSeriousLevel' }, 'both count as slight'],
 ])('explains %j', (overrides, expectedText) => {
-  expect(listSourceLimitations('US-CA', { source: { ...SOURCE, ...overrides }, areaNames: [] })).toEqual([
-    expect.stringContaining(expectedText),
-  ]);
+  expect(
+    listSourceLimitations('US-CA', {
+      source: { ...SOURCE, ...overrides },
+      areaNames: [],
+    }),
+  ).toEqual([expect.stringContaining(expectedText)]);
 });
 
 it.each([
@@ -44,6 +49,14 @@ it.each([
   [false, [], 'Great Britain'],
   [false, ['Bristol'], 'Bristol'],
   [false, ['Leeds', 'Bristol', 'York'], 'Leeds, Bristol and York'],
-])('formats coversWholeRegion %s and areaNames %j as "%s"', (coversWholeRegion, areaNames, expectedName) => {
-  expect(formatAreaName('GB', { source: { ...SOURCE, coversWholeRegion }, areaNames })).toBe(expectedName);
-});
+])(
+  'formats coversWholeRegion %s and areaNames %j as "%s"',
+  (coversWholeRegion, areaNames, expectedName) => {
+    expect(
+      formatAreaName('GB', {
+        source: { ...SOURCE, coversWholeRegion },
+        areaNames,
+      }),
+    ).toBe(expectedName);
+  },
+);

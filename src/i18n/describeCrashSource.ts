@@ -12,7 +12,8 @@ export function formatAreaName(
   regionCode: RegionCode,
   { source, areaNames }: Pick<DatasetSummary, 'source' | 'areaNames'>,
 ): string {
-  if (source.coversWholeRegion || areaNames.length === 0) return getRegionName(regionCode);
+  if (source.coversWholeRegion || areaNames.length === 0)
+    return getRegionName(regionCode);
   const last = areaNames[areaNames.length - 1];
   const first = areaNames.slice(0, -1).join(', ');
   return first ? i18n.t('coverage.areaPair', { first, last }) : last;

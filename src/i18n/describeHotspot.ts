@@ -1,4 +1,4 @@
-import type { Hotspot } from '@scoring';
+import { getCrashCount, type Hotspot, type HotspotPattern } from '@scoring';
 
 import { i18n } from '.';
 
@@ -61,4 +61,25 @@ export function formatCrashCounts(
   return SEVERITIES.filter((severity) => counts[severity] > 0)
     .map((severity) => i18n.t(`risk.${severity}`, { count: counts[severity] }))
     .join(' · ');
+}
+
+/** A turn across traffic is a right turn in Great Britain and a left turn in the US. */
+export function describePattern(
+  hotspot: Hotspot,
+  { kind, crashCount, shareRatio }: HotspotPattern,
+): { title: string; detail: string } {
+  const country = hotspot.regionCode === 'GB' ? 'GB' : 'US';
+  const key =
+    kind === 'turnAcrossTraffic' ? (`${kind}.${country}` as const) : kind;
+  const description = i18n.t(`scoreDetails.hotspot.patterns.${key}.count`, {
+    count: crashCount,
+    total: getCrashCount(hotspot),
+  });
+  return {
+    title: i18n.t(`scoreDetails.hotspot.patterns.${key}.title`),
+    detail: i18n.t('scoreDetails.hotspot.patterns.detail', {
+      description,
+      ratio: shareRatio,
+    }),
+  };
 }

@@ -19,9 +19,17 @@ const CITIES = [
 ];
 
 it('names each part after its most important, most central city, largest part first', () => {
-  expect(getAreaNames(OUTLINE, CITIES).areaNames).toEqual(['Central City', 'Island Town']);
+  expect(getAreaNames(OUTLINE, CITIES).areaNames).toEqual([
+    'Central City',
+    'Island Town',
+  ]);
 });
 
 it('lists only the cities inside the outline', () => {
-  expect(getAreaNames(OUTLINE, CITIES).cityNames).toEqual(['Edge City', 'Central City', 'Central Town', 'Island Town']);
+  expect(getAreaNames(OUTLINE, CITIES).cityNames).toEqual([
+    'Edge City',
+    'Central City',
+    'Central Town',
+    'Island Town',
+  ]);
 });

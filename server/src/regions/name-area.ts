@@ -24,10 +24,16 @@ export interface AreaNames {
 }
 
 /** `cities` must be ordered by descending `importance`, and may lie outside `outline`. */
-export function getAreaNames(outline: CoveragePolygon, cities: City[]): AreaNames {
+export function getAreaNames(
+  outline: CoveragePolygon,
+  cities: City[],
+): AreaNames {
   const coveredCities = cities.filter((city) => isPointCovered(city, outline));
   const areaNames = outline.coordinates
-    .map(([shell]): CoveragePolygon => ({ type: 'MultiPolygon', coordinates: [[shell]] }))
+    .map(([shell]): CoveragePolygon => ({
+      type: 'MultiPolygon',
+      coordinates: [[shell]],
+    }))
     .sort((a, b) => getBoundsArea(b) - getBoundsArea(a))
     .flatMap((part) => findMainCity(part, cities)?.name ?? []);
   const cityNames = new Set(coveredCities.map(({ name }) => name));
@@ -42,7 +48,11 @@ function findMainCity(part: CoveragePolygon, cities: City[]): City | undefined {
   const center = getBoundsCenter(part.coordinates[0][0].map(convertPosition));
   return cities
     .filter((city) => isPointCovered(city, part))
-    .sort((a, b) => b.importance - a.importance || getDistanceM(a, center) - getDistanceM(b, center))
+    .sort(
+      (a, b) =>
+        b.importance - a.importance ||
+        getDistanceM(a, center) - getDistanceM(b, center),
+    )
     .at(0);
 }
 

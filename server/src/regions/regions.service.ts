@@ -1,6 +1,11 @@
 import { Injectable } from '@nestjs/common';
 
-import { getRegionCountry, getRegionName, REGION_CODES, type RegionCode } from '@rules/regions';
+import {
+  getRegionCountry,
+  getRegionName,
+  REGION_CODES,
+  type RegionCode,
+} from '@rules/regions';
 import { getPolygonBounds, getRegionOutline } from '@scoring';
 import type { RegionDto } from './dto/region.dto';
 import { type AreaNames, getAreaNames } from './name-area';
@@ -11,7 +16,10 @@ const NO_NAMES: AreaNames = { areaNames: [], cityNames: [] };
 
 @Injectable()
 export class RegionsService {
-  private readonly namesByRegion = new Map<RegionCode, { version: string; names: AreaNames }>();
+  private readonly namesByRegion = new Map<
+    RegionCode,
+    { version: string; names: AreaNames }
+  >();
 
   constructor(private readonly repository: RegionsRepository) {}
 
@@ -29,7 +37,9 @@ export class RegionsService {
         datasetVersion: dataset?.datasetVersion ?? null,
         coveragePolygon: dataset?.coveragePolygon ?? null,
         omittedMotorways: dataset?.omittedMotorways ?? null,
-        ...(dataset ? await this.loadAreaNames(dataset, placesVersion) : NO_NAMES),
+        ...(dataset
+          ? await this.loadAreaNames(dataset, placesVersion)
+          : NO_NAMES),
         eRef: dataset?.eRef ?? null,
         hotspotCount: dataset?.hotspotCount ?? 0,
         downloadBytes: dataset?.downloadBytes ?? 0,
@@ -40,7 +50,10 @@ export class RegionsService {
     return Promise.all(regions);
   }
 
-  private async loadAreaNames(dataset: RegionDataset, placesVersion: string): Promise<AreaNames> {
+  private async loadAreaNames(
+    dataset: RegionDataset,
+    placesVersion: string,
+  ): Promise<AreaNames> {
     const version = `${dataset.datasetVersion} ${placesVersion}`;
     const cached = this.namesByRegion.get(dataset.regionCode);
     if (cached?.version === version) return cached.names;

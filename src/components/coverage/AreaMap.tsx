@@ -9,7 +9,12 @@ import { useAreaMap } from '@/hooks/coverage/useAreaMap';
 import { createStyleHook, RADIUS, SPACING } from '@/theme';
 
 const MAP_HEIGHT = 220;
-const MAP_PADDING = { top: SPACING.md, right: SPACING.md, bottom: SPACING.md, left: SPACING.md };
+const MAP_PADDING = {
+  top: SPACING.md,
+  right: SPACING.md,
+  bottom: SPACING.md,
+  left: SPACING.md,
+};
 
 interface Props {
   regionCode: RegionCode;

@@ -2,7 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, IconTile, Pill, ProgressBar, Text, Touchable } from '@/components/ui';
+import {
+  IconButton,
+  IconTile,
+  Pill,
+  ProgressBar,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import type { RegionMatch } from '@/hooks/coverage/groupRegions';
 import { useRegionDownload } from '@/hooks/coverage/useRegionDownload';
@@ -24,12 +31,19 @@ interface Props {
 }
 
 /** A region that has crash data, with its download controls, and its map when `isExpanded`. */
-export function RegionRow({ region, dataset, isExpanded, onExpand }: Props): ReactElement {
-  const { regionCode, listed, stored, hasPartialDownload, matchingCity } = region;
+export function RegionRow({
+  region,
+  dataset,
+  isExpanded,
+  onExpand,
+}: Props): ReactElement {
+  const { regionCode, listed, stored, hasPartialDownload, matchingCity } =
+    region;
   const { t } = useTranslation();
   const { hasLargeText } = useTheme();
   const name = formatAreaName(regionCode, dataset);
-  const { progress, startDownload, cancelDownload, removeRegion } = useRegionDownload(regionCode, name);
+  const { progress, startDownload, cancelDownload, removeRegion } =
+    useRegionDownload(regionCode, name);
   const isIdle = progress === null;
   const isCurrent = stored?.datasetVersion === listed?.datasetVersion;
   const startAction = stored ? 'update' : 'download';
@@ -37,9 +51,16 @@ export function RegionRow({ region, dataset, isExpanded, onExpand }: Props): Rea
   return (
     <View style={styles.row}>
       <View style={styles.header}>
-        <Touchable aria-expanded={isExpanded} onPress={onExpand} style={styles.summary}>
+        <Touchable
+          aria-expanded={isExpanded}
+          onPress={onExpand}
+          style={styles.summary}
+        >
           {!hasLargeText && (
-            <IconTile icon={stored ? 'checkmark-circle' : 'map'} tone={stored ? 'low' : 'primary'} />
+            <IconTile
+              icon={stored ? 'checkmark-circle' : 'map'}
+              tone={stored ? 'low' : 'primary'}
+            />
           )}
           <View style={styles.texts}>
             <Text variant='bodyStrong'>{name}</Text>
@@ -50,9 +71,18 @@ export function RegionRow({ region, dataset, isExpanded, onExpand }: Props): Rea
             )}
             <DatasetDescription {...dataset} />
             <View style={styles.pills}>
-              {matchingCity && <Pill label={t('coverage.includes', { city: matchingCity })} tone='low' />}
-              {isIdle && stored && !isCurrent && <Pill label={t('coverage.updateAvailable')} tone='primary' />}
-              {isIdle && hasPartialDownload && <Pill label={t('coverage.interrupted')} tone='moderate' />}
+              {matchingCity && (
+                <Pill
+                  label={t('coverage.includes', { city: matchingCity })}
+                  tone='low'
+                />
+              )}
+              {isIdle && stored && !isCurrent && (
+                <Pill label={t('coverage.updateAvailable')} tone='primary' />
+              )}
+              {isIdle && hasPartialDownload && (
+                <Pill label={t('coverage.interrupted')} tone='moderate' />
+              )}
             </View>
           </View>
         </Touchable>

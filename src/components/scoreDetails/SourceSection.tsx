@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Card, Icon, Section, Skeleton, Text } from '@/components/ui';
+import { Card, Section, Skeleton, Text } from '@/components/ui';
 import {
   useRegionSources,
   type RegionSource,
@@ -11,7 +11,8 @@ import {
   formatCrashSource,
   listSourceLimitations,
 } from '@/i18n/describeCrashSource';
-import { SPACING } from '@/theme';
+
+import { Note } from './Note';
 
 interface Props {
   regionCodes: string[];
@@ -35,7 +36,7 @@ export function SourceSection({
       {sources ? (
         <Card>
           {sources.map((source) => (
-            <SourceDescription key={source.regionCode} {...source} />
+            <SourceDescription key={source.regionCode} dataset={source} />
           ))}
           {sources.length === 0 && (
             <Text color='secondary'>{t('scoreDetails.source.unknown')}</Text>
@@ -51,7 +52,12 @@ export function SourceSection({
   );
 }
 
-function SourceDescription({ regionCode, source }: RegionSource): ReactElement {
+function SourceDescription({
+  dataset,
+}: {
+  dataset: RegionSource;
+}): ReactElement {
+  const { regionCode, source } = dataset;
   return (
     <>
       <View>
@@ -62,22 +68,9 @@ function SourceDescription({ regionCode, source }: RegionSource): ReactElement {
           </Text>
         )}
       </View>
-      {listSourceLimitations(regionCode, source).map((limitation) => (
+      {listSourceLimitations(regionCode, dataset).map((limitation) => (
         <Note key={limitation} text={limitation} />
       ))}
     </>
   );
 }
-
-function Note({ text }: { text: string }): ReactElement {
-  return (
-    <View style={styles.note}>
-      <Icon name='information-circle' size={18} color='secondary' />
-      <Text variant='caption'>{text}</Text>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  note: { flexDirection: 'row', gap: SPACING.sm },
-});

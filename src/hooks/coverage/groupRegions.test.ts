@@ -36,15 +36,29 @@ it.each([
   ['jose', 'San José'],
   ['st helena', 'St. Helena'],
   ['richmond', 'Richmond'],
-])('for "%s" returns California with matchingCity %j', (query, expectedCity) => {
-  const listed = {
-    source: { coversWholeRegion: false },
-    areaNames: ['San Francisco'],
-    cityNames: ['San Francisco', 'San José', 'North Richmond', 'Richmond', 'St. Helena'],
-  };
-  const regions = REGIONS.map((region) => (region.regionCode === 'US-CA' ? { ...region, listed } : region));
+])(
+  'for "%s" returns California with matchingCity %j',
+  (query, expectedCity) => {
+    const listed = {
+      source: { coversWholeRegion: false },
+      areaNames: ['San Francisco'],
+      cityNames: [
+        'San Francisco',
+        'San José',
+        'North Richmond',
+        'Richmond',
+        'St. Helena',
+      ],
+    };
+    const regions = REGIONS.map((region) =>
+      region.regionCode === 'US-CA' ? { ...region, listed } : region,
+    );
 
-  expect(groupRegions(regions, query)).toMatchObject([
-    { kind: 'available', regions: [{ regionCode: 'US-CA', matchingCity: expectedCity }] },
-  ]);
-});
+    expect(groupRegions(regions, query)).toMatchObject([
+      {
+        kind: 'available',
+        regions: [{ regionCode: 'US-CA', matchingCity: expectedCity }],
+      },
+    ]);
+  },
+);

@@ -19,7 +19,9 @@ export function groupRegions(
   regions: readonly RegionStatus[],
   query: string,
 ): RegionSection[] {
-  const matches = regions.flatMap((region) => matchRegion(region, normalizeText(query)) ?? []);
+  const matches = regions.flatMap(
+    (region) => matchRegion(region, normalizeText(query)) ?? [],
+  );
   return SECTION_KINDS.map((kind) => ({
     kind,
     regions: matches.filter((region) => getSectionKind(region) === kind),
@@ -37,15 +39,23 @@ function getSectionKind({
 /** Matches `query`, which must be normalized, from the start of any word. */
 function matchRegion(region: RegionStatus, query: string): RegionMatch | null {
   const { regionCode, stored, listed } = region;
-  const isMatch = (text: string): boolean => ` ${normalizeText(text)}`.includes(` ${query}`);
+  const isMatch = (text: string): boolean =>
+    ` ${normalizeText(text)}`.includes(` ${query}`);
   const { areaNames = [], cityNames = [], source } = stored ?? listed ?? {};
-  const otherNames = regionCode === 'GB' ? [i18n.t('coverage.britishNames')] : [];
+  const otherNames =
+    regionCode === 'GB' ? [i18n.t('coverage.britishNames')] : [];
   const regionNames = [getRegionName(regionCode), regionCode, ...otherNames];
-  if ([...regionNames, ...(source?.coversWholeRegion ? [] : areaNames)].some(isMatch)) {
+  if (
+    [...regionNames, ...(source?.coversWholeRegion ? [] : areaNames)].some(
+      isMatch,
+    )
+  ) {
     return { ...region, matchingCity: null };
   }
 
-  const matchingCity = cityNames.find((name) => normalizeText(name) === query) ?? cityNames.find(isMatch);
+  const matchingCity =
+    cityNames.find((name) => normalizeText(name) === query) ??
+    cityNames.find(isMatch);
   return matchingCity ? { ...region, matchingCity } : null;
 }
 

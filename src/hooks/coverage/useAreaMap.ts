@@ -11,7 +11,9 @@ import { useTheme } from '@/theme';
 const FILL_ALPHA = '2E';
 
 /** The map props that show the region's covered area; null while loading. */
-export function useAreaMap(regionCode: RegionCode): { camera: MapCamera; polygons: MapPolygon[] } | null {
+export function useAreaMap(
+  regionCode: RegionCode,
+): { camera: MapCamera; polygons: MapPolygon[] } | null {
   const { currentData: outline } = useFindOutlineQuery(regionCode);
   const color = useTheme().colors.primary.line;
   return useMemo(() => {

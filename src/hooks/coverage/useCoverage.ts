@@ -38,7 +38,10 @@ export function useCoverage(): CoverageState {
 
   return {
     sections,
-    expandedCode: mappedCodes.find((code) => code === selectedCode) ?? mappedCodes.at(0) ?? null,
+    expandedCode:
+      mappedCodes.find((code) => code === selectedCode) ??
+      mappedCodes.at(0) ??
+      null,
     expandRegion: setSelectedCode,
     error: readError ?? refreshError,
     query,

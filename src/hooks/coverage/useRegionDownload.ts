@@ -14,7 +14,10 @@ interface RegionDownloadState {
   removeRegion: () => void;
 }
 
-export function useRegionDownload(regionCode: RegionCode, areaName: string): RegionDownloadState {
+export function useRegionDownload(
+  regionCode: RegionCode,
+  areaName: string,
+): RegionDownloadState {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   const { data: downloads } = useListDownloadsQuery();

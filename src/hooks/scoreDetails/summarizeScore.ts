@@ -1,24 +1,36 @@
-import type { CrashCounts, ScoredRoute } from '@scoring';
+import {
+  listDistinctPasses,
+  METERS_PER_KM,
+  type CrashCounts,
+  type ScoredRoute,
+} from '@scoring';
 
 export interface ScoreSummary {
+  /** `hotspotCount` and `crashCounts` count a repeatedly passed hotspot once. */
+  hotspotCount: number;
   crashCounts: CrashCounts;
   /** Null when the route passes no hotspot, or hotspots with different periods. */
   periodYears: number | null;
   /** The total weight at which a route of this length would score 100. */
   referenceWeight: number;
+  /** Includes `motorwayPercent`. */
   uncoveredPercent: number;
+  motorwayPercent: number;
   /** The region with the longest share comes first. */
   regionCodes: string[];
 }
 
 export function summarizeScore(score: ScoredRoute): ScoreSummary {
-  const hotspots = score.passes.map(({ hotspot }) => hotspot);
+  const hotspots = listDistinctPasses(score.passes).map(
+    ({ hotspot }) => hotspot,
+  );
   const countCrashes = (severity: keyof CrashCounts) =>
     hotspots.reduce((sum, hotspot) => sum + hotspot[severity], 0);
   const periods = new Set(hotspots.map(({ periodYears }) => periodYears));
   const regionCodes = hotspots.map(({ regionCode }) => regionCode);
 
   return {
+    hotspotCount: hotspots.length,
     crashCounts: {
       fatal: countCrashes('fatal'),
       serious: countCrashes('serious'),
@@ -29,8 +41,9 @@ export function summarizeScore(score: ScoredRoute): ScoreSummary {
     referenceWeight:
       score.relativeExposure > 0
         ? score.totalWeight / score.relativeExposure
-        : (score.eRef * score.distanceM) / 1000,
+        : (score.eRef * score.distanceM) / METERS_PER_KM,
     uncoveredPercent: Math.round(100 * (1 - score.coveredShare)),
+    motorwayPercent: Math.round(100 * score.motorwayShare),
     regionCodes: [...new Set([score.regionCode, ...regionCodes])],
   };
 }

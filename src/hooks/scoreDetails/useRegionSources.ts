@@ -4,6 +4,7 @@ import type { RegionCode } from '@rules/regions';
 
 export interface RegionSource extends DatasetSummary {
   regionCode: RegionCode;
+  isStored: boolean;
 }
 
 /** The stored or listed dataset of each of `regionCodes` that has one; null while loading. */
@@ -14,7 +15,13 @@ export function useRegionSources(regionCodes: string[]): RegionSource[] | null {
     const region = regions?.find(({ regionCode }) => regionCode === code);
     const dataset = region?.stored ?? region?.listed;
     return region && dataset
-      ? [{ ...dataset, regionCode: region.regionCode }]
+      ? [
+          {
+            ...dataset,
+            regionCode: region.regionCode,
+            isStored: region.stored !== null,
+          },
+        ]
       : [];
   });
 }

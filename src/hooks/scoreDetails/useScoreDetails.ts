@@ -29,7 +29,7 @@ export function useScoreDetails(score: ScoredRoute): ScoreDetailsState {
   return {
     summary,
     visiblePasses,
-    hiddenPassCount: score.passes.length - visiblePasses.length,
+    hiddenPassCount: summary.hotspotCount - visiblePasses.length,
     showMorePasses: () => setPassLimit(passLimit + PASS_PAGE_SIZE),
   };
 }

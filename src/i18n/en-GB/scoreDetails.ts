@@ -1,4 +1,19 @@
 import type { en } from '../en';
 import type { Overrides } from './Overrides';
 
-export const scoreDetails: Overrides<typeof en.scoreDetails> = {};
+export const scoreDetails: Overrides<typeof en.scoreDetails> = {
+  partlyOnMotorway:
+    '{{percent}}% of this route is on motorways, which the crash data leaves out, so its score could be higher.',
+  unscored: {
+    omittedMotorway: {
+      title: 'The crash data leaves out motorways',
+      message:
+        '{{motorwayPercent}}% of this {{subject}} is on motorways, so it has no score. That doesn’t mean they have no crashes.',
+    },
+  },
+  traffic: {
+    omittedMotorways:
+      'Motorways, which the crash data leaves out, are given a typical motorway’s crash rate.',
+  },
+  hotspot: { patterns: { cyclist: { title: 'Cyclists' } } },
+};

@@ -40,7 +40,8 @@ export const coverage = {
   errorTitle: 'Couldn’t load the areas',
   noResults: {
     title: 'No area matches “{{query}}”',
-    message: 'Try a nearby city, or its state or country. Fairmile covers Great Britain and 29 US states.',
+    message:
+      'Try a nearby city, or its state or country. Fairmile covers Great Britain and 29 US states.',
     action: 'Show all areas',
   },
   /** Other names by which drivers search for Great Britain. */

@@ -1,14 +1,17 @@
 export const scoreDetails = {
   headline: {
-    low: 'Little crash history',
-    moderate: 'Some crash history',
-    high: 'Heavy crash history',
+    low: 'Far less crash history than the worst roads',
+    moderate: 'Less crash history than the worst roads',
+    high: 'Crash history approaching the worst roads',
+    capped: 'Crash history like the worst roads',
   },
   summary_zero: 'No recorded injury crashes in {{distance}}',
   summary_one: '1 crash hotspot in {{distance}}',
   summary_other: '{{total}} crash hotspots in {{distance}}',
   partlyCovered:
     'We have no crash data for {{percent}}% of this route, so its score could be higher.',
+  partlyOnMotorway:
+    '{{percent}}% of this route is on freeways, which the crash data leaves out, so its score could be higher.',
   unscored: {
     subjects: { route: 'route', trip: 'trip' },
     outsideCoverage: {
@@ -18,9 +21,9 @@ export const scoreDetails = {
     },
     uncoveredEnd: 'It starts or ends where we have no crash data.',
     omittedMotorway: {
-      title: 'No crash records for the freeway',
+      title: 'The crash data leaves out freeways',
       message:
-        '{{motorwayPercent}}% of this {{subject}} is on freeways, which the crash records here leave out, so it has no score.',
+        '{{motorwayPercent}}% of this {{subject}} is on freeways, so it has no score. That doesn’t mean they have no crashes.',
     },
     tooShort: {
       title: 'Too short to score',
@@ -40,19 +43,53 @@ export const scoreDetails = {
     serious: 'Serious',
     slight: 'Slight',
     weights:
-      'A fatal crash adds {{fatal}} crash points, a serious one adds {{serious}} and a slight one adds {{slight}}.',
+      'A fatal crash weighs as much as {{fatal}} slight ones, and a serious crash as much as {{serious}}.',
+    repeated: 'A hotspot counts again each time the route comes back to it.',
   },
   comparison: {
     title: 'How it compares',
     route: 'This route',
-    reference: '{{distance}} of high-crash road',
-    points: '{{points}} points a year',
+    reference: '{{distance}} of the worst roads',
+    weight: '{{weight}} a year',
+    unit: 'Crashes, weighted by injury',
     share:
-      'This route has {{score}}% of the crash points of a high-crash road, so it scores {{score}}.',
+      'This route has {{score}}% of the crash history of the worst roads, so it scores {{score}}.',
     capped:
-      'This route has at least as many crash points as a high-crash road, so it scores {{score}}.',
+      'This route has at least the crash history of the worst roads, so it scores {{score}}.',
     definition:
       'Only about 1 in 20 stretches of road in this area reaches that level.',
+  },
+  traffic: {
+    title: 'Allowing for traffic',
+    baseline: {
+      fastest: 'the fastest route',
+      via: 'the route via {{road}}',
+      other: 'the other route',
+    },
+    lower:
+      'Per vehicle, about {{percent}}% less crash history than {{baseline}}',
+    higher:
+      'Per vehicle, about {{percent}}% more crash history than {{baseline}}',
+    multiple:
+      'Per vehicle, about {{factor}} times the crash history of {{baseline}}',
+    similar: 'Per vehicle, about the same crash history as {{baseline}}',
+    labels: {
+      selected: 'This route',
+      fastest: 'Fastest route',
+      via: 'Via {{road}}',
+      other: 'Other route',
+    },
+    explanation:
+      'Busy roads have more crashes partly because more people use them. The score doesn’t allow for that; this comparison divides each road’s crashes by its traffic.',
+    basis: {
+      defaults:
+        'We have no traffic counts for these roads, so this is a rough estimate from typical traffic on each kind of road.',
+      mixed:
+        'Traffic counts cover about {{percent}}% of these routes. The rest uses typical traffic for each kind of road.',
+      counts: 'The traffic figures come from counts on these roads.',
+    },
+    omittedMotorways:
+      'Freeways, which the crash data leaves out, are given a typical freeway’s crash rate.',
   },
   profileTitle: 'Risk along the way',
   hotspots: {
@@ -65,6 +102,9 @@ export const scoreDetails = {
     unknown: 'Official crash records. Connect to see their source.',
     earlierDataset:
       'This trip was scored with an earlier release of the data, and keeps that score.',
+    earlierHotspot:
+      'These figures are from an earlier release of the data, saved with your trip.',
+    area: 'These records cover the {{area}} area, not all of {{region}}.',
     partOfRegion: 'These records cover only part of {{region}}.',
     omitsMotorways: {
       US: 'These records leave out freeways, so routes that rely on them get no score.',
@@ -78,8 +118,7 @@ export const scoreDetails = {
     title: 'What the score doesn’t say',
     chance: {
       title: 'Your chance of a crash',
-      message:
-        'It counts past crashes. Busy roads have more of them partly because more people use them.',
+      message: 'It counts past crashes, and busy roads collect more of them.',
     },
     driving: {
       title: 'How well you drive',
@@ -98,7 +137,43 @@ export const scoreDetails = {
     crashCount_other: '{{count}} injury crashes',
     period_one: 'in 1 year',
     period_other: 'in {{count}} years',
-    contribution:
-      'Each crash is counted by its worst injury. Together they add {{points}} crash points a year to any route that passes here.',
+    severityTitle: 'Crashes by worst injury',
+    patterns: {
+      title: 'What to watch for',
+      pedestrian: {
+        title: 'People crossing',
+        count: '{{count}} of {{total}} involved someone on foot',
+      },
+      cyclist: {
+        title: 'People on bikes',
+        count: '{{count}} of {{total}} involved a cyclist',
+      },
+      turnAcrossTraffic: {
+        US: {
+          title: 'Cars turning left',
+          count: '{{count}} of {{total}} involved a left turn',
+        },
+        GB: {
+          title: 'Cars turning right',
+          count: '{{count}} of {{total}} involved a right turn',
+        },
+      },
+      rearEnd: {
+        title: 'Sudden stops',
+        count: '{{count}} of {{total}} were rear-end crashes',
+      },
+      detail: '{{description}}, {{ratio}} times the usual share',
+    },
+    visits: {
+      title: 'You and this spot',
+      count_zero: 'Not passed in the last {{days}} days',
+      count_one: 'Passed once in the last {{days}} days',
+      count_other: 'Passed {{count}} times in the last {{days}} days',
+      none: 'On the drives that Fairmile recorded',
+      only: 'On {{name}}',
+      mostly: 'Mostly on {{name}}',
+      latest: 'Most recently on {{name}}',
+      error: 'Couldn’t read your trips',
+    },
   },
 } as const;

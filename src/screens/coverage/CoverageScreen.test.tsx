@@ -54,7 +54,10 @@ it('finds an area by one of its cities', async () => {
   });
   await openCoverage(await TestPhone.create(backend));
 
-  await userEvent.type(await screen.findByLabelText('City, state or country'), 'davis');
+  await userEvent.type(
+    await screen.findByLabelText('City, state or country'),
+    'davis',
+  );
 
   expect(await screen.findByText('Includes Davis')).toBeVisible();
   expect(screen.getByText('Part of California')).toBeVisible();

@@ -24,7 +24,15 @@ const MAX_QUERY_LENGTH = 40;
 
 export function CoverageScreen(): ReactElement {
   const { t } = useTranslation();
-  const { sections, error, query, setQuery, expandedCode, expandRegion, refresh } = useCoverage();
+  const {
+    sections,
+    error,
+    query,
+    setQuery,
+    expandedCode,
+    expandRegion,
+    refresh,
+  } = useCoverage();
   const clearQuery = () => setQuery('');
 
   if (!sections) {
@@ -79,7 +87,12 @@ export function CoverageScreen(): ReactElement {
         />
       ) : null}
       {sections.map((section) => (
-        <RegionList key={section.kind} {...section} expandedCode={expandedCode} onExpand={expandRegion} />
+        <RegionList
+          key={section.kind}
+          {...section}
+          expandedCode={expandedCode}
+          onExpand={expandRegion}
+        />
       ))}
       {sections.length === 0 && (
         <StatusView
@@ -101,7 +114,12 @@ interface RegionListProps extends RegionSection {
   onExpand: (regionCode: RegionCode) => void;
 }
 
-function RegionList({ kind, regions, expandedCode, onExpand }: RegionListProps): ReactElement {
+function RegionList({
+  kind,
+  regions,
+  expandedCode,
+  onExpand,
+}: RegionListProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Section title={t(`coverage.sections.${kind}`)}>
@@ -110,7 +128,13 @@ function RegionList({ kind, regions, expandedCode, onExpand }: RegionListProps):
           const { regionCode, stored, listed } = region;
           const dataset = stored ?? listed;
           return dataset ? (
-            <RegionRow key={regionCode} region={region} dataset={dataset} isExpanded={regionCode === expandedCode} onExpand={() => onExpand(regionCode)} />
+            <RegionRow
+              key={regionCode}
+              region={region}
+              dataset={dataset}
+              isExpanded={regionCode === expandedCode}
+              onExpand={() => onExpand(regionCode)}
+            />
           ) : (
             <ListRow key={regionCode} title={getRegionName(regionCode)} />
           );

@@ -2,29 +2,35 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getCrashCount } from '@scoring';
+
 import { createHotspotMarker, MapCanvas } from '@/components/map';
 import { CrashCountTiles } from '@/components/scoreDetails/CrashCountTiles';
+import { PatternSection } from '@/components/scoreDetails/PatternSection';
 import { SourceSection } from '@/components/scoreDetails/SourceSection';
-import { Screen, Text } from '@/components/ui';
-import { useFormatter } from '@/hooks/common/useFormatter';
+import { VisitSection } from '@/components/scoreDetails/VisitSection';
+import { Banner, Screen, Section, Text } from '@/components/ui';
+import { useHotspotDetails } from '@/hooks/scoreDetails/useHotspotDetails';
+import { formatCrashSource } from '@/i18n/describeCrashSource';
 import { formatHotspotName } from '@/i18n/describeHotspot';
 import type { ScreenProps } from '@/navigators/routes';
 import type { MapCamera } from '@/platform/map';
 import { RADIUS, SPACING } from '@/theme';
 
-const MAP_HEIGHT = 320;
-const MAP_SPAN_M = 500;
+const MAP_HEIGHT = 168;
+const MAP_SPAN_M = 400;
 
 export function HotspotScreen({ route }: ScreenProps<'Hotspot'>): ReactElement {
-  const { hotspot } = route.params;
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const { hotspot, dataset, isOutdated } = useHotspotDetails(
+    route.params.hotspot,
+  );
+  const { lat, lon } = hotspot;
   const camera = useMemo<MapCamera>(
-    () => ({ kind: 'center', center: hotspot, spanM: MAP_SPAN_M }),
-    [hotspot],
+    () => ({ kind: 'center', center: { lat, lon }, spanM: MAP_SPAN_M }),
+    [lat, lon],
   );
   const name = formatHotspotName(hotspot);
-  const crashCount = hotspot.fatal + hotspot.serious + hotspot.slight;
 
   return (
     <Screen title={t('scoreDetails.hotspot.title')}>
@@ -41,16 +47,21 @@ export function HotspotScreen({ route }: ScreenProps<'Hotspot'>): ReactElement {
           {name}
         </Text>
         <Text color='secondary'>
-          {t('scoreDetails.hotspot.crashCount', { count: crashCount })}{' '}
+          {t('scoreDetails.hotspot.crashCount', {
+            count: getCrashCount(hotspot),
+          })}{' '}
           {t('scoreDetails.hotspot.period', { count: hotspot.periodYears })}
+          {dataset && ` · ${formatCrashSource(dataset.source)}`}
         </Text>
       </View>
-      <CrashCountTiles counts={hotspot} />
-      <Text variant='caption' color='secondary' style={styles.text}>
-        {t('scoreDetails.hotspot.contribution', {
-          points: formatNumber(hotspot.weight, 1),
-        })}
-      </Text>
+      {isOutdated && (
+        <Banner message={t('scoreDetails.source.earlierHotspot')} />
+      )}
+      <PatternSection hotspot={hotspot} />
+      <Section title={t('scoreDetails.hotspot.severityTitle')}>
+        <CrashCountTiles counts={hotspot} />
+      </Section>
+      <VisitSection hotspot={hotspot} />
       <SourceSection regionCodes={[hotspot.regionCode]} />
     </Screen>
   );

@@ -7,6 +7,7 @@ import { HotspotRow, RiskProfileChart } from '@/components/risk';
 import { CrashCountTiles } from '@/components/scoreDetails/CrashCountTiles';
 import { ExposureComparison } from '@/components/scoreDetails/ExposureComparison';
 import { SourceSection } from '@/components/scoreDetails/SourceSection';
+import { TrafficComparison } from '@/components/scoreDetails/TrafficComparison';
 import {
   Banner,
   Button,
@@ -22,7 +23,7 @@ import type { ScoreSummary } from '@/hooks/scoreDetails/summarizeScore';
 import { useScoreDetails } from '@/hooks/scoreDetails/useScoreDetails';
 import type { ScreenProps } from '@/navigators/routes';
 import { SPACING } from '@/theme';
-import { SEVERITY_WEIGHTS } from '@scoring';
+import { MAX_SCORE, SEVERITY_WEIGHTS } from '@scoring';
 
 const LIMIT_ICONS = [
   ['chance', 'dice'],
@@ -33,7 +34,7 @@ const LIMIT_ICONS = [
 export function ScoreDetailsScreen({
   route,
 }: ScreenProps<'ScoreDetails'>): ReactElement {
-  const { score, datasetVersion } = route.params;
+  const { score, datasetVersion, route: selectedRoute, routes } = route.params;
   const { t } = useTranslation();
   const { formatDistance, formatNumber } = useFormatter();
   const { summary, visiblePasses, hiddenPassCount, showMorePasses } =
@@ -44,25 +45,44 @@ export function ScoreDetailsScreen({
     <Screen title={t('risk.whyThisScore')}>
       <GaugeCard
         score={score.score}
-        title={t(`scoreDetails.headline.${score.band}`)}
+        title={t(
+          `scoreDetails.headline.${score.score < MAX_SCORE ? score.band : 'capped'}`,
+        )}
         message={t('scoreDetails.summary', {
-          count: score.passes.length,
-          total: formatNumber(score.passes.length),
+          count: summary.hotspotCount,
+          total: formatNumber(summary.hotspotCount),
           distance,
         })}
       />
       {summary.uncoveredPercent > 0 && (
         <Banner
-          message={t('scoreDetails.partlyCovered', {
-            percent: summary.uncoveredPercent,
-          })}
+          message={t(
+            summary.motorwayPercent === summary.uncoveredPercent
+              ? 'scoreDetails.partlyOnMotorway'
+              : 'scoreDetails.partlyCovered',
+            {
+              percent: summary.uncoveredPercent,
+            },
+          )}
         />
       )}
-      {score.passes.length > 0 && <CrashSection {...summary} />}
+      {score.passes.length > 0 && (
+        <CrashSection
+          {...summary}
+          hasRepeatedPass={score.passes.length > summary.hotspotCount}
+        />
+      )}
       <ExposureComparison
         score={score}
         referenceWeight={summary.referenceWeight}
       />
+      {selectedRoute && routes && (
+        <TrafficComparison
+          route={selectedRoute}
+          routes={routes}
+          regionCodes={summary.regionCodes}
+        />
+      )}
       {score.passes.length > 0 && (
         <>
           <Section title={t('scoreDetails.profileTitle')}>
@@ -101,7 +121,8 @@ export function ScoreDetailsScreen({
 function CrashSection({
   crashCounts,
   periodYears,
-}: ScoreSummary): ReactElement {
+  hasRepeatedPass,
+}: ScoreSummary & { hasRepeatedPass: boolean }): ReactElement {
   const { t } = useTranslation();
   const title = periodYears
     ? t('scoreDetails.crashes.titleWithYears', { count: periodYears })
@@ -111,6 +132,7 @@ function CrashSection({
       <CrashCountTiles counts={crashCounts} />
       <Text variant='caption' color='secondary' style={styles.footnote}>
         {t('scoreDetails.crashes.weights', { ...SEVERITY_WEIGHTS })}
+        {hasRepeatedPass && ` ${t('scoreDetails.crashes.repeated')}`}
       </Text>
     </Section>
   );

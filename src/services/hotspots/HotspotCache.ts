@@ -2,7 +2,12 @@ import { millisecondsInHour, millisecondsInWeek } from 'date-fns/constants';
 
 import type { MapBounds } from '@/platform/map';
 import { REGION_CODES, type RegionCode } from '@rules/regions';
-import type { CoveragePolygon, Hotspot, LatLon } from '@scoring';
+import {
+  getBounds,
+  type CoveragePolygon,
+  type Hotspot,
+  type LatLon,
+} from '@scoring';
 
 import {
   findDataset,
@@ -88,6 +93,20 @@ export class HotspotCache {
   /** Like `listHeaviestHotspots`, for the hotspots among the heaviest 5% of their region. */
   listMajorHotspots(bounds: MapBounds): Promise<Hotspot[]> {
     return this.reader.listMajorHotspots(bounds);
+  }
+
+  /** The stored hotspot with the `id` and crash counts of `copy`; null when the dataset has none. */
+  async findStoredHotspot(copy: Hotspot): Promise<Hotspot | null> {
+    const hotspots = await this.reader.listHeaviestHotspots(
+      getBounds([copy]),
+      Number.MAX_SAFE_INTEGER,
+    );
+    const keys = ['id', 'fatal', 'serious', 'slight', 'periodYears'] as const;
+    return (
+      hotspots.find((hotspot) =>
+        keys.every((key) => hotspot[key] === copy[key]),
+      ) ?? null
+    );
   }
 
   /** The area of the region's data; null when it has none. */

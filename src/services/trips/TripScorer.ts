@@ -229,7 +229,11 @@ export class TripScorer {
       await hotspotCache.downloadRegionsAlong(points);
       const loaded = await hotspotCache.loadRegionsAlong(points);
       if (loaded.status === 'missing') return null;
-      const score = scorePlannedRoute(points, loaded.regions, route.motorwayRanges);
+      const score = scorePlannedRoute(
+        points,
+        loaded.regions,
+        route.motorwayRanges,
+      );
       options.push({ route, points, score });
     }
     return options;

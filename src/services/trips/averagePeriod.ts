@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns';
 
-const AVERAGE_PERIOD_DAYS = 30;
+export const AVERAGE_PERIOD_DAYS = 30;
 
 /** Returns the time `AVERAGE_PERIOD_DAYS` before `endTime`, in Unix milliseconds. */
 export function getAveragePeriodStart(endTime: number): number {

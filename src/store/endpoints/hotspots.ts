@@ -2,7 +2,13 @@ import type {
   DownloadProgress,
   RegionStatus,
 } from '@/services/hotspots/Dataset';
+import {
+  listPassingTrips,
+  type PassingTrip,
+} from '@/services/trips/listPassingTrips';
 import { decodePolyline } from '@rules/polyline';
+import type { RegionCode } from '@rules/regions';
+import type { CoveragePolygon, Hotspot, LatLon } from '@scoring';
 
 import { appApi, defineQuery } from '../appApi';
 
@@ -10,6 +16,9 @@ export const {
   useListRegionsQuery,
   useListRegionCodesAlongQuery,
   useListDownloadsQuery,
+  useFindOutlineQuery,
+  useFindStoredHotspotQuery,
+  useListPassingTripsQuery,
 } = appApi.injectEndpoints({
   endpoints: (build) => ({
     listRegions: build.query<RegionStatus[] | null, void>(
@@ -27,6 +36,21 @@ export const {
           : result.regionCodes;
       }),
     ),
+    findOutline: build.query<CoveragePolygon | null, RegionCode>(
+      defineQuery(['hotspots'], ({ hotspotCache }, regionCode) =>
+        hotspotCache.findOutline(regionCode),
+      ),
+    ),
+    findStoredHotspot: build.query<Hotspot | null, Hotspot>(
+      defineQuery(['hotspots'], ({ hotspotCache }, copy) =>
+        hotspotCache.findStoredHotspot(copy),
+      ),
+    ),
+    listPassingTrips: build.query<PassingTrip[], LatLon>({
+      ...defineQuery<PassingTrip[], LatLon>(['trips'], listPassingTrips),
+      // The 30-day period depends on the current time.
+      keepUnusedDataFor: 0,
+    }),
     listDownloads: build.query<DownloadProgress[], void>(
       defineQuery(['hotspotDownloads'], async ({ hotspotCache }) =>
         hotspotCache.listDownloads(),

@@ -1,0 +1,66 @@
+import type { RouteOption } from '@/services/planning/RoutingService';
+
+/** A smaller relative difference is within the error of the traffic estimates. */
+const MIN_RELATIVE_DIFFERENCE = 0.05;
+
+/** From this `ratio`, the difference is stated as a factor instead of a percentage. */
+const MIN_FACTOR = 2;
+
+const MIN_MIXED_SHARE = 0.05;
+const MIN_COUNTED_SHARE = 0.95;
+
+export interface PerVehicleComparison {
+  /** The fastest route; when that is selected, the alternative with the least risk per vehicle. */
+  baseline: RouteOption;
+  isBaselineFastest: boolean;
+  /** The selected route's risk per vehicle divided by that of `baseline`. */
+  ratio: number;
+  result: 'lower' | 'similar' | 'higher' | 'multiple';
+  /** The share of both routes' length whose flow comes from a traffic count. */
+  countedShare: number;
+  basis: 'defaults' | 'mixed' | 'counts';
+}
+
+/** `routes` is ordered fastest first and includes `selected`. Null without two routes that have a `risk`. */
+export function comparePerVehicle(
+  selected: RouteOption,
+  routes: RouteOption[],
+): PerVehicleComparison | null {
+  const alternatives = routes.filter(
+    ({ polyline, risk }) => risk && polyline !== selected.polyline,
+  );
+  const isBaselineFastest = alternatives[0] === routes[0];
+  const baseline = isBaselineFastest
+    ? routes.at(0)
+    : alternatives.sort((a, b) => getRisk(a) - getRisk(b)).at(0);
+  if (!baseline?.risk || !selected.risk || getRisk(baseline) === 0) return null;
+
+  const ratio = getRisk(selected) / getRisk(baseline);
+  const countedShare =
+    (selected.risk.countedShare * selected.distanceM +
+      baseline.risk.countedShare * baseline.distanceM) /
+    (selected.distanceM + baseline.distanceM);
+  return {
+    baseline,
+    isBaselineFastest,
+    ratio,
+    result: classifyRatio(ratio),
+    countedShare,
+    basis: classifyBasis(countedShare),
+  };
+}
+
+function getRisk({ risk }: RouteOption): number {
+  return risk?.weightPerMillionVehicles ?? Infinity;
+}
+
+function classifyRatio(ratio: number): PerVehicleComparison['result'] {
+  if (Math.abs(ratio - 1) < MIN_RELATIVE_DIFFERENCE) return 'similar';
+  if (ratio < 1) return 'lower';
+  return ratio < MIN_FACTOR ? 'higher' : 'multiple';
+}
+
+function classifyBasis(countedShare: number): PerVehicleComparison['basis'] {
+  if (countedShare < MIN_MIXED_SHARE) return 'defaults';
+  return countedShare < MIN_COUNTED_SHARE ? 'mixed' : 'counts';
+}
