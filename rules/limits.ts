@@ -26,3 +26,13 @@ export const MAX_ROUTE_STOP_COUNT = 3;
 export const MAX_ROUTE_MANEUVER_COUNT = 5000;
 /** `MAX_ROUTE_TEXT_LENGTH` applies to each instruction and road name of a route. */
 export const MAX_ROUTE_TEXT_LENGTH = 1000;
+
+/** `MAX_TRACK_LENGTH` allows 20 characters for each of `MAX_TRACK_POINTS`; a recorded point averages about 10. */
+export const MAX_TRACK_LENGTH = 2_000_000;
+/** A 12-hour urban drive has about a third of `MAX_TRIP_PASS_COUNT` passes. */
+export const MAX_TRIP_PASS_COUNT = 30_000;
+export const MAX_TRIP_FEEDBACK_COUNT = 5000;
+export const MAX_RISK_PROFILE_LENGTH = 256;
+export const MAX_HOTSPOT_ROAD_NAME_COUNT = 20;
+/** `MAX_IDENTIFIER_LENGTH` applies to a hotspot id, a region code and a dataset version. */
+export const MAX_IDENTIFIER_LENGTH = 200;

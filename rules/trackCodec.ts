@@ -16,6 +16,11 @@ export function decodeTrack(text: string): TrackPoint[] {
   return decodeRows(text, FIELD_COUNT, restorePoint);
 }
 
+/** Validates the syntax of `text` as `decodeTrack` does, without allocating its points. */
+export function countTrackPoints(text: string): number {
+  return decodeRows(text, FIELD_COUNT, () => undefined).length;
+}
+
 function quantizePoint(point: TrackPoint): number[] {
   return [
     Math.round(point.ts),

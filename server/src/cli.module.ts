@@ -5,6 +5,7 @@ import { AppConfigModule } from './config/app-config.module';
 import { CrashImportModule } from './crash-import/crash-import.module';
 import { DatabaseModule } from './database/database.module';
 import { DatabaseService } from './database/database.service';
+import { RestoreModule } from './restore/restore.module';
 import { RoadImportModule } from './road-import/road-import.module';
 import { RouteEvaluationModule } from './route-evaluation/route-evaluation.module';
 import { TrafficImportModule } from './traffic-import/traffic-import.module';
@@ -14,6 +15,7 @@ import { TrafficImportModule } from './traffic-import/traffic-import.module';
     AppConfigModule,
     CrashImportModule,
     DatabaseModule,
+    RestoreModule,
     RoadImportModule,
     RouteEvaluationModule,
     TrafficImportModule,

@@ -15,24 +15,32 @@ import { CurrentUserId } from '../common/current-user-id.decorator';
 import { AuthRateLimit } from '../common/rate-limits';
 import { AccountService } from './account.service';
 import { DeleteAccountDto, ExportDto } from './dto/account.dto';
+import { ExportLimiter } from './export-limiter';
 import { ExportService } from './export.service';
+
+/** An export whose client reads nothing for this long is aborted, which frees its `ExportLimiter` slot. */
+const EXPORT_IDLE_TIMEOUT_MS = 30_000;
 
 @Controller()
 export class AccountController {
   constructor(
     private readonly account: AccountService,
     private readonly dataExport: ExportService,
+    private readonly exportLimiter: ExportLimiter,
   ) {}
 
   /** `pipeline` destroys `response` on an error, so that the client can detect a truncated body. */
   @Get('export')
   @ApiOkResponse({ type: ExportDto })
-  async exportData(
+  exportData(
     @CurrentUserId() userId: string,
     @Res() response: Response,
   ): Promise<void> {
-    response.attachment('fairmile-export.json');
-    await pipeline(this.dataExport.streamExport(userId), response);
+    return this.exportLimiter.runWithinLimits(userId, () => {
+      response.attachment('fairmile-export.json');
+      response.setTimeout(EXPORT_IDLE_TIMEOUT_MS, () => response.destroy());
+      return pipeline(this.dataExport.streamExport(userId), response);
+    });
   }
 
   @Delete('account')

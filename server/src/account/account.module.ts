@@ -5,12 +5,13 @@ import { ProfileModule } from '../profile/profile.module';
 import { TripsModule } from '../trips/trips.module';
 import { AccountController } from './account.controller';
 import { AccountService } from './account.service';
+import { ExportLimiter } from './export-limiter';
 import { ExportRepository } from './export.repository';
 import { ExportService } from './export.service';
 
 @Module({
   imports: [AuthModule, ProfileModule, TripsModule, PlannedRoutesModule],
   controllers: [AccountController],
-  providers: [AccountService, ExportService, ExportRepository],
+  providers: [AccountService, ExportLimiter, ExportService, ExportRepository],
 })
 export class AccountModule {}

@@ -2,7 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { decodeTrack } from '@rules/trackCodec';
 import { PlannedRoutesRepository } from '../planned-routes/planned-routes.repository';
 import { ProfileService } from '../profile/profile.service';
-import type { TripDto } from '../trips/dto/trip.dto';
+import { runBlockingTask } from '../sync/run-blocking-task';
+import { formatTripMembers, type StoredTrip } from '../trips/format-trip-json';
 import { TripsRepository } from '../trips/trips.repository';
 import {
   EXPORTED_TABLES,
@@ -10,32 +11,41 @@ import {
   toCamelCase,
 } from './export.repository';
 
-const RECORDS_PER_QUERY = 10;
+const POINTS_PER_CHUNK = 2000;
 
-function formatTrip({ track, ...trip }: TripDto): object {
-  const trackPoints = decodeTrack(track).map((point) => ({
-    ...point,
-    ts: new Date(point.ts).toISOString(),
-  }));
-  return { ...trip, trackPoints };
-}
-
-async function* streamArray<Item>(
-  ids: string[],
-  loadItems: (ids: string[]) => Promise<Item[]>,
-  formatItem: (item: Item) => unknown = (item) => item,
+/** Yields the JSON array of the elements of `batches`, one chunk per batch. */
+async function* streamArray(
+  batches: AsyncIterable<object[]> | Iterable<object[]>,
 ): AsyncGenerator<string> {
   let separator = '';
   yield '[';
-  for (let start = 0; start < ids.length; start += RECORDS_PER_QUERY) {
-    for (const item of await loadItems(
-      ids.slice(start, start + RECORDS_PER_QUERY),
-    )) {
-      yield separator + JSON.stringify(formatItem(item));
-      separator = ',';
-    }
+  for await (const batch of batches) {
+    if (batch.length === 0) continue;
+    yield (
+      separator +
+      (await runBlockingTask(() => JSON.stringify(batch))).slice(1, -1)
+    );
+    separator = ',';
   }
   yield ']';
+}
+
+async function* streamTrackPoints(track: string): AsyncGenerator<object[]> {
+  const points = await runBlockingTask(() => decodeTrack(track));
+  while (points.length > 0) {
+    yield points
+      .splice(0, POINTS_PER_CHUNK)
+      .map((point) => ({ ...point, ts: new Date(point.ts).toISOString() }));
+  }
+}
+
+async function* streamTrip({
+  track,
+  ...trip
+}: StoredTrip): AsyncGenerator<string> {
+  yield `{${formatTripMembers(trip)},"trackPoints":`;
+  yield* streamArray(streamTrackPoints(track));
+  yield '}';
 }
 
 @Injectable()
@@ -47,28 +57,34 @@ export class ExportService {
     private readonly plans: PlannedRoutesRepository,
   ) {}
 
-  /** Yields the chunks of one JSON document. No database connection is held across a `yield`. */
+  /** Yields the chunks of one JSON document. Across a `yield` it holds one pull page and no database connection. */
   async *streamExport(userId: string): AsyncGenerator<string> {
     const profile = await this.profiles.getProfile(userId);
-    yield `{"exportedAt":${JSON.stringify(new Date())},"profile":${JSON.stringify(profile)}`;
-
-    yield ',"trips":';
-    yield* streamArray(
-      await this.userRows.listIds('trips', userId),
-      (ids) => this.trips.listTrips(userId, ids),
-      formatTrip,
-    );
-
-    yield ',"plannedRoutes":';
-    yield* streamArray(
-      await this.userRows.listIds('planned_routes', userId),
-      (ids) => this.plans.listPlannedRoutes(userId, ids),
-    );
-
+    yield `{"exportedAt":${JSON.stringify(new Date())},"profile":${JSON.stringify(profile)},"trips":[`;
+    yield* this.streamTrips(userId);
+    yield '],"plannedRoutes":';
+    yield* streamArray(this.streamPlans(userId));
     for (const table of EXPORTED_TABLES) {
-      const rows = await this.userRows.listRows(table, userId);
-      yield `,"${toCamelCase(table)}":${JSON.stringify(rows)}`;
+      yield `,"${toCamelCase(table)}":`;
+      yield* streamArray(this.userRows.streamRows(table, userId));
     }
     yield '}';
+  }
+
+  private async *streamTrips(userId: string): AsyncGenerator<string> {
+    let isFirst = true;
+    for await (const ids of this.userRows.streamIds('trips', userId)) {
+      for (const trip of await this.trips.listTrips(userId, ids)) {
+        if (!isFirst) yield ',';
+        isFirst = false;
+        yield* streamTrip(trip);
+      }
+    }
+  }
+
+  private async *streamPlans(userId: string): AsyncGenerator<object[]> {
+    for await (const ids of this.userRows.streamIds('planned_routes', userId)) {
+      yield await this.plans.listPlannedRoutes(userId, ids);
+    }
   }
 }

@@ -61,6 +61,8 @@ const configSchema = z.object({
     .max(MAX_POLL_INTERVAL_MS)
     .default(500),
   ACCESS_TOKEN_LIFETIME_S: positiveIntegerSchema.default(900),
+  /** The default `ACCOUNT_QUOTA_MB` stores about 400,000 trips of 30 minutes in High mode. */
+  ACCOUNT_QUOTA_MB: positiveIntegerSchema.default(16_384),
   RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(600),
   AUTH_RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(20),
   QUOTE_RATE_LIMIT_PER_DAY: positiveIntegerSchema.default(20),

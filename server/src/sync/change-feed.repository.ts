@@ -1,6 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { createUnauthorizedError } from '../common/api-error';
+import { type AppConfig, InjectConfig } from '../config/app-config';
 import { DatabaseService, type Queryable } from '../database/database.service';
+
+const BYTES_PER_MB = 1024 * 1024;
 
 /** Each has the columns `user_id`, `id`, `change_number` and `size_bytes`. */
 export type SyncedTable = 'trips' | 'planned_routes';
@@ -19,7 +22,10 @@ export interface Change {
 
 @Injectable()
 export class ChangeFeedRepository {
-  constructor(private readonly database: DatabaseService) {}
+  constructor(
+    private readonly database: DatabaseService,
+    @InjectConfig() private readonly config: AppConfig,
+  ) {}
 
   /**
    * Runs `write` in a transaction that locks the user row and reserves `changeCount` consecutive
@@ -29,17 +35,28 @@ export class ChangeFeedRepository {
   writeChanges<Result>(
     userId: string,
     changeCount: number,
-    write: (client: Queryable, firstChangeNumber: number) => Promise<Result>,
+    write: (
+      client: Queryable,
+      firstChangeNumber: number,
+      isQuotaReached: boolean,
+    ) => Promise<Result>,
   ): Promise<Result> {
     return this.database.runInTransaction(async (client) => {
-      const { rows } = await client.query<{ lastNumber: string }>(
+      const { rows } = await client.query<{
+        lastNumber: string;
+        isQuotaReached: boolean;
+      }>(
         `UPDATE users SET last_change_number = $2 + greatest(
            last_change_number, (extract(epoch FROM now()) * 1e6)::bigint
-         ) WHERE id = $1 RETURNING last_change_number AS "lastNumber"`,
-        [userId, changeCount],
+         ) WHERE id = $1 RETURNING last_change_number AS "lastNumber", storage_bytes >= $3 AS "isQuotaReached"`,
+        [userId, changeCount, this.config.ACCOUNT_QUOTA_MB * BYTES_PER_MB],
       );
       if (rows.length === 0) throw createUnauthorizedError();
-      return write(client, Number(rows[0].lastNumber) - changeCount + 1);
+      return write(
+        client,
+        Number(rows[0].lastNumber) - changeCount + 1,
+        rows[0].isQuotaReached,
+      );
     });
   }
 
@@ -57,19 +74,23 @@ export class ChangeFeedRepository {
     return rows.map(({ candidate }) => candidate);
   }
 
-  /** Also creates tombstones for unknown `ids`, because their uploads can still be in flight. */
+  /** Below the quota, also creates tombstones for unknown `ids`, because their uploads can still be in flight. */
   async deleteRecords(
     { userId, table }: UserCollection,
     ids: string[],
   ): Promise<void> {
-    await this.writeChanges(userId, ids.length, (client, firstChangeNumber) =>
-      client.query(
-        `WITH deleted AS (DELETE FROM ${table} WHERE user_id = $1 AND id = ANY($3))
+    await this.writeChanges(
+      userId,
+      ids.length,
+      (client, firstChangeNumber, isQuotaReached) =>
+        client.query(
+          `WITH deleted AS (DELETE FROM ${table} WHERE user_id = $1 AND id = ANY($3) RETURNING id)
          INSERT INTO tombstones (user_id, table_name, id, change_number)
          SELECT $1, $2, id, $4 + ordinality - 1 FROM unnest($3::uuid[]) WITH ORDINALITY AS ids (id)
+         WHERE NOT $5 OR id IN (SELECT id FROM deleted)
          ON CONFLICT DO NOTHING`,
-        [userId, table, ids, firstChangeNumber],
-      ),
+          [userId, table, ids, firstChangeNumber, isQuotaReached],
+        ),
     );
   }
 

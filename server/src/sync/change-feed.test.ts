@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { SYNC_PAGE_BYTES } from '@rules/limits';
+import { createHotspot } from '@scoring/testing/builders';
 import { setUpTestServer } from '../testing/test-server';
 import {
   createAnalysis,
@@ -19,7 +20,9 @@ describe('pull', () => {
   it('returns a record above SYNC_PAGE_BYTES on a separate page', async () => {
     const { api } = await server.createUser();
     const analysis = createAnalysis({
-      datasetVersion: 'x'.repeat(SYNC_PAGE_BYTES),
+      hotspots: Array.from({ length: SYNC_PAGE_BYTES / 128 }, () =>
+        createHotspot(),
+      ),
     });
     await pushTrips(api, createTripUpload({ analysis }), createTripUpload());
 

@@ -1,4 +1,4 @@
-import { Injectable } from '@nestjs/common';
+import { HttpStatus, Injectable } from '@nestjs/common';
 import { MAX_SYNC_BATCH_SIZE, SYNC_PAGE_BYTES } from '@rules/limits';
 import { ApiError } from '../common/api-error';
 import { UUID_PATTERN } from '../common/wire-formats';
@@ -9,13 +9,16 @@ import {
   type UserCollection,
 } from './change-feed.repository';
 import type { PushResultDto, SyncPageDto } from './dto/sync.dto';
+import { runBlockingTask } from './run-blocking-task';
 
 const INITIAL_CURSOR = '0';
 
 /** An `ApiError` from `prepare` or `save` rejects only that record. */
 interface PushSteps<Prepared> {
   /** Runs before `writeChanges` locks the user row, so validation and decoding belong here. */
-  prepare(record: unknown): Prepared | Promise<Prepared>;
+  prepare(record: unknown): Prepared;
+  /** Returns true when `prepared` is saved even at `ACCOUNT_QUOTA_MB`. */
+  isQuotaExempt?(prepared: Prepared): boolean;
   save(
     client: Queryable,
     prepared: Prepared,
@@ -35,8 +38,19 @@ function createRejection(id: string, error: unknown): PushResultDto {
   return { id, outcome: 'rejected', code: error.code, message: error.message };
 }
 
-function takePage(changes: Change[]): Change[] {
-  const page: Change[] = [];
+function createQuotaError(): ApiError {
+  return new ApiError(
+    HttpStatus.UNPROCESSABLE_ENTITY,
+    'storage_quota_exceeded',
+    'The account has reached ACCOUNT_QUOTA_MB',
+  );
+}
+
+/** Returns the longest prefix of `changes` within the page limits, with at least one element. */
+export function takePage<Item extends Pick<Change, 'sizeBytes'>>(
+  changes: Item[],
+): Item[] {
+  const page: Item[] = [];
   let pageBytes = 0;
   for (const change of changes.slice(0, MAX_SYNC_BATCH_SIZE)) {
     if (page.length > 0 && pageBytes + change.sizeBytes > SYNC_PAGE_BYTES)
@@ -62,7 +76,10 @@ export class SyncService {
     for (const record of records) {
       const id = getRecordId(record);
       try {
-        preparations.push({ id, prepared: await steps.prepare(record) });
+        preparations.push({
+          id,
+          prepared: await runBlockingTask(() => steps.prepare(record)),
+        });
       } catch (error) {
         preparations.push(createRejection(id, error));
       }
@@ -106,7 +123,7 @@ export class SyncService {
     return this.changeFeed.writeChanges(
       collection.userId,
       preparations.length,
-      async (client, firstChangeNumber) => {
+      async (client, firstChangeNumber, isQuotaReached) => {
         const deletedIds = await this.changeFeed.listDeletedIds(
           client,
           collection,
@@ -119,6 +136,8 @@ export class SyncService {
           if ('outcome' in preparation) return preparation;
           const { id, prepared } = preparation;
           if (deletedIds.includes(id)) return { id, outcome: 'deleted' };
+          if (isQuotaReached && !steps.isQuotaExempt?.(prepared))
+            return createRejection(id, createQuotaError());
           return steps.save(client, prepared, changeNumber).then(
             () => ({ id, outcome: 'saved' }),
             (error: unknown) => createRejection(id, error),

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import {
+  MAX_IDENTIFIER_LENGTH,
   MAX_SYNC_BODY_BYTES,
+  MAX_TRACK_LENGTH,
   MAX_TRACK_POINTS,
   MAX_TRIP_LABEL_LENGTH,
 } from '@rules/limits';
@@ -15,7 +17,7 @@ import {
   createDrivePoints,
   createTripUpload,
 } from './testing/trip-builders';
-import { pullAllTrips, pushTrips } from './testing/trip-requests';
+import { pullAllTrips, pullTripPage, pushTrips } from './testing/trip-requests';
 
 const server = setUpTestServer();
 
@@ -50,6 +52,20 @@ describe('a valid upload', () => {
     expect(await pullAllTrips(api)).toHaveLength(1);
   });
 
+  it('does not advance the cursor when it equals the stored trip', async () => {
+    const { api } = await server.createUser();
+    const trip = createTripUpload({
+      label: 'Gym',
+      editTimes: { label: '2020-01-01T00:00:00.000Z' },
+    });
+    await pushTrips(api, trip);
+    const { nextCursor } = await pullTripPage(api);
+
+    await pushTrips(api, { ...trip, track: null });
+
+    expect((await pullTripPage(api, nextCursor)).trips).toEqual([]);
+  });
+
   it('is stored without properties that the DTO does not define', async () => {
     const { api } = await server.createUser();
     const analysis = createAnalysis();
@@ -77,12 +93,12 @@ describe('a valid upload', () => {
     },
   );
 
-  it('is accepted with 43,200 points and 5,000 passes', async () => {
+  it('is accepted with 43,200 points and 10,000 passes', async () => {
     const { api } = await server.createUser();
     const trip = createTripUpload({
       points: createSecondlyPoints(12 * 3600),
       analysis: createAnalysis({
-        hotspots: Array.from({ length: 5000 }, () => createHotspot()),
+        hotspots: Array.from({ length: 10_000 }, () => createHotspot()),
       }),
     });
 
@@ -133,6 +149,28 @@ describe('an invalid upload', () => {
     [
       'a score above 100',
       () => createTripUpload({ analysis: createAnalysis({ score: 101 }) }),
+    ],
+    [
+      'a datasetVersion above MAX_IDENTIFIER_LENGTH',
+      () =>
+        createTripUpload({
+          analysis: createAnalysis({
+            datasetVersion: 'x'.repeat(MAX_IDENTIFIER_LENGTH + 1),
+          }),
+        }),
+    ],
+    [
+      'an oversized road name in a hotspot copy',
+      () =>
+        createTripUpload({
+          analysis: createAnalysis({
+            hotspots: [createHotspot({ roadNames: ['x'.repeat(100_000)] })],
+          }),
+        }),
+    ],
+    [
+      'a track above MAX_TRACK_LENGTH',
+      () => createTripUpload({ track: '?'.repeat(MAX_TRACK_LENGTH + 4) }),
     ],
     ['a truncated track', () => createTripUpload({ track: '__' })],
     [

@@ -3,6 +3,7 @@ import {
   Controller,
   Delete,
   Get,
+  Header,
   HttpCode,
   HttpStatus,
   Put,
@@ -24,11 +25,12 @@ export class TripsController {
   constructor(private readonly trips: TripsService) {}
 
   @Get()
+  @Header('Content-Type', 'application/json')
   @ApiOkResponse({ type: TripPageDto })
   pullTrips(
     @CurrentUserId() userId: string,
     @Query() { cursor }: PullQueryDto,
-  ): Promise<TripPageDto> {
+  ): Promise<string> {
     return this.trips.pullTrips(userId, cursor);
   }
 

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
 import {
   type EditedFields,
@@ -8,14 +9,18 @@ import {
 import { DEFAULT_TRIP_EDITS, type TripEdits } from '@rules/tripEdits';
 import { DatabaseService, type Queryable } from '../database/database.service';
 import type { TripDto, TripUploadDto } from './dto/trip.dto';
+import type { StoredTrip } from './format-trip-json';
+
+export type PreparedTrip = Omit<TripUploadDto, 'analysis'> &
+  Pick<StoredTrip, 'analysisJson'>;
 
 export interface TripWrite {
   userId: string;
   changeNumber: number;
-  trip: TripUploadDto;
+  trip: PreparedTrip;
 }
 
-type TripRow = Omit<TripDto, 'startedAt' | 'endedAt' | 'updatedAt'> &
+type TripRow = Omit<StoredTrip, 'startedAt' | 'endedAt' | 'updatedAt'> &
   Record<'startedAt' | 'endedAt', Date>;
 
 const EDIT_COLUMNS = `label, is_excluded AS "isExcluded", is_reviewed AS "isReviewed", edit_times AS "editTimes"`;
@@ -34,8 +39,8 @@ function listMutableValues(
     values.isExcluded,
     values.isReviewed,
     editTimes,
-    trip.analysis ? trip.analysisVersion : 0,
-    trip.analysis && JSON.stringify(trip.analysis),
+    trip.analysisJson === null ? 0 : trip.analysisVersion,
+    trip.analysisJson,
   ];
 }
 
@@ -72,16 +77,31 @@ export class TripsRepository {
   }
 
   /**
-   * Returns false when the trip does not exist. The caller must hold the user's row lock. An outdated
-   * upload also advances `change_number`, so that its client pulls the stored version.
+   * Returns false when the trip does not exist, or lacks an analysis that the upload omits. The caller must
+   * hold the user's row lock. An outdated upload also advances `change_number`, so that its client pulls
+   * the stored version; an upload that equals the stored trip does not.
    */
   async mergeTrip(client: Queryable, write: TripWrite): Promise<boolean> {
-    const { rows } = await client.query<TripEdits & Pick<TripDto, 'editTimes'>>(
-      `SELECT ${EDIT_COLUMNS} FROM trips WHERE user_id = $1 AND id = $2`,
-      [write.userId, write.trip.id],
+    const { trip } = write;
+    const { rows } = await client.query<
+      TripEdits & Pick<TripDto, 'editTimes' | 'analysisVersion'>
+    >(
+      `SELECT ${EDIT_COLUMNS}, analysis_version AS "analysisVersion" FROM trips WHERE user_id = $1 AND id = $2`,
+      [write.userId, trip.id],
     );
     if (rows.length === 0) return false;
-    const { editTimes, ...values } = rows[0];
+    const { analysisVersion, editTimes, ...values } = rows[0];
+    if (trip.analysisJson === null) {
+      if (trip.track === null && trip.analysisVersion > analysisVersion)
+        return false;
+      const isUnchanged =
+        isDeepStrictEqual(pickFields(values, trip), values) &&
+        isDeepStrictEqual(
+          mergeEdits({ values, editTimes }, trip, Date.now()).editTimes,
+          editTimes,
+        );
+      if (isUnchanged) return true;
+    }
     await client.query(
       `UPDATE trips SET
          change_number = $3, label = $4, is_excluded = $5, is_reviewed = $6, edit_times = $7,
@@ -93,12 +113,12 @@ export class TripsRepository {
     return true;
   }
 
-  async listTrips(userId: string, ids: string[]): Promise<TripDto[]> {
+  async listTrips(userId: string, ids: string[]): Promise<StoredTrip[]> {
     const { rows } = await this.database.query<TripRow>(
       `SELECT id, source, started_at AS "startedAt", ended_at AS "endedAt",
          distance_m AS "distanceM", duration_s AS "durationS", has_failed AS "hasFailed", track,
          ${EDIT_COLUMNS},
-         analysis_version AS "analysisVersion", analysis, verification.*
+         analysis_version AS "analysisVersion", analysis::text AS "analysisJson", verification.*
        FROM trips, LATERAL (
          SELECT score AS "verifiedScore", status AS "verificationStatus" FROM trip_verifications
          WHERE (user_id, trip_id) = (trips.user_id, trips.id)

@@ -5,9 +5,14 @@ import { assertValidPolyline } from '../sync/assert-valid-polyline';
 import { createRecordParser } from '../sync/create-record-parser';
 import type { PushResultDto } from '../sync/dto/sync.dto';
 import { SyncService } from '../sync/sync.service';
-import { type TripPageDto, TripUploadDto } from './dto/trip.dto';
-import { parseTrack } from './parse-track';
-import { TripsRepository, type TripWrite } from './trips.repository';
+import { assertValidTrack } from './assert-valid-track';
+import { TripUploadDto } from './dto/trip.dto';
+import { formatTripMembers } from './format-trip-json';
+import {
+  type PreparedTrip,
+  TripsRepository,
+  type TripWrite,
+} from './trips.repository';
 
 const table = 'trips';
 const parseTrip = createRecordParser(TripUploadDto);
@@ -19,17 +24,23 @@ export class TripsService {
     private readonly sync: SyncService,
   ) {}
 
-  async pullTrips(userId: string, cursor?: string): Promise<TripPageDto> {
+  /** Returns the JSON text of a `TripPageDto`. */
+  async pullTrips(userId: string, cursor?: string): Promise<string> {
     const { changedIds, ...page } = await this.sync.getChangePage(
       { userId, table },
       cursor,
     );
-    return { trips: await this.trips.listTrips(userId, changedIds), ...page };
+    const trips = await this.trips.listTrips(userId, changedIds);
+    const tripJsons = trips.map((trip) => `{${formatTripMembers(trip)}}`);
+    return `{"trips":[${tripJsons.join(',')}],${JSON.stringify(page).slice(1)}`;
   }
 
   pushTrips(userId: string, records: unknown[]): Promise<PushResultDto[]> {
-    return this.sync.pushRecords<TripUploadDto>({ userId, table }, records, {
+    return this.sync.pushRecords<PreparedTrip>({ userId, table }, records, {
       prepare: (record) => this.prepareTrip(record),
+      // An edit adds no data, so it is accepted above the quota.
+      isQuotaExempt: (trip) =>
+        trip.track === null && trip.analysisJson === null,
       save: (client, trip, changeNumber) =>
         this.saveTrip(client, { userId, changeNumber, trip }),
     });
@@ -39,20 +50,20 @@ export class TripsService {
     return this.sync.deleteRecords({ userId, table }, ids);
   }
 
-  private prepareTrip(record: unknown): TripUploadDto {
-    const trip = parseTrip(record);
+  private prepareTrip(record: unknown): PreparedTrip {
+    const { analysis, ...trip } = parseTrip(record);
     if (Date.parse(trip.endedAt) < Date.parse(trip.startedAt)) {
       throw createValidationError('endedAt must not precede startedAt');
     }
-    const alternative = trip.analysis?.saferAlternative;
+    const alternative = analysis?.saferAlternative;
     if (alternative) {
       assertValidPolyline(
         'analysis.saferAlternative.polyline',
         alternative.polyline,
       );
     }
-    if (trip.track !== null) parseTrack(trip.track);
-    return trip;
+    if (trip.track !== null) assertValidTrack(trip.track);
+    return { ...trip, analysisJson: analysis && JSON.stringify(analysis) };
   }
 
   private async saveTrip(client: Queryable, write: TripWrite): Promise<void> {
@@ -62,7 +73,7 @@ export class TripsService {
     throw new ApiError(
       HttpStatus.UNPROCESSABLE_ENTITY,
       'track_required',
-      'track is required, because no trip with this id is stored',
+      'track and analysis are required, because the server does not store them',
     );
   }
 }

@@ -1,6 +1,11 @@
 import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
 
 import {
+  MAX_HOTSPOT_ROAD_NAME_COUNT,
+  MAX_IDENTIFIER_LENGTH,
+  MAX_ROUTE_TEXT_LENGTH,
+} from '@rules/limits';
+import {
   type Hotspot,
   type HotspotPattern,
   PATTERN_KINDS,
@@ -23,10 +28,14 @@ export class HotspotPatternDto implements HotspotPattern {
 }
 
 export class HotspotDto implements Hotspot {
-  @ApiProperty({ type: String })
+  @ApiProperty({ type: String, maxLength: MAX_IDENTIFIER_LENGTH })
   id!: string;
 
-  @ApiProperty({ type: String, example: 'US-CA' })
+  @ApiProperty({
+    type: String,
+    maxLength: MAX_IDENTIFIER_LENGTH,
+    example: 'US-CA',
+  })
   regionCode!: string;
 
   @ApiProperty({ type: Number })
@@ -50,7 +59,12 @@ export class HotspotDto implements Hotspot {
   @ApiProperty({ type: Number })
   weight!: number;
 
-  @ApiProperty({ type: [String], example: ['Market St', '6th St'] })
+  @ApiProperty({
+    type: 'array',
+    items: { type: 'string', maxLength: MAX_ROUTE_TEXT_LENGTH },
+    maxItems: MAX_HOTSPOT_ROAD_NAME_COUNT,
+    example: ['Market St', '6th St'],
+  })
   roadNames!: string[];
 
   @ApiPropertyOptional({

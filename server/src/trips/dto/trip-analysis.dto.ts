@@ -1,4 +1,12 @@
 import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
+import {
+  MAX_IDENTIFIER_LENGTH,
+  MAX_POLYLINE_LENGTH,
+  MAX_RISK_PROFILE_LENGTH,
+  MAX_ROUTE_TEXT_LENGTH,
+  MAX_TRIP_FEEDBACK_COUNT,
+  MAX_TRIP_PASS_COUNT,
+} from '@rules/limits';
 import { MAX_SCORE, type RiskBand, type UnscoredReason } from '@scoring';
 import { HotspotDto } from '../../hotspots/dto/hotspot.dto';
 
@@ -35,7 +43,7 @@ export class TripMeasuresDto {
   @ApiProperty()
   relativeExposure!: number;
 
-  @ApiProperty({ type: [Number] })
+  @ApiProperty({ type: [Number], maxItems: MAX_RISK_PROFILE_LENGTH })
   profile!: number[];
 }
 
@@ -82,6 +90,7 @@ export class FeedbackItemDto {
   @ApiProperty({
     type: String,
     nullable: true,
+    maxLength: MAX_ROUTE_TEXT_LENGTH,
     description: 'Of a highRiskStretch.',
   })
   roadName!: string | null;
@@ -94,10 +103,17 @@ export class SaferAlternativeDto {
   @ApiProperty({ description: 'Negative when the alternative is faster.' })
   extraS!: number;
 
-  @ApiProperty({ description: 'Encoded polyline, precision 6.' })
+  @ApiProperty({
+    maxLength: MAX_POLYLINE_LENGTH,
+    description: 'Encoded polyline, precision 6.',
+  })
   polyline!: string;
 
-  @ApiProperty({ type: String, nullable: true })
+  @ApiProperty({
+    type: String,
+    nullable: true,
+    maxLength: MAX_ROUTE_TEXT_LENGTH,
+  })
   via!: string | null;
 }
 
@@ -130,22 +146,30 @@ export class TripAnalysisDto {
   @ApiProperty({ type: String, enum: RISK_BANDS, nullable: true })
   band!: RiskBand | null;
 
-  @ApiProperty({ type: String, nullable: true })
+  @ApiProperty({
+    type: String,
+    nullable: true,
+    maxLength: MAX_IDENTIFIER_LENGTH,
+  })
   regionCode!: string | null;
 
   @ApiProperty({ type: String, enum: UNSCORED_REASONS, nullable: true })
   unscoredReason!: UnscoredReason | null;
 
-  @ApiProperty({ type: String, nullable: true })
+  @ApiProperty({
+    type: String,
+    nullable: true,
+    maxLength: MAX_IDENTIFIER_LENGTH,
+  })
   datasetVersion!: string | null;
 
   @ApiProperty({ type: TripMeasuresDto, nullable: true })
   measures!: TripMeasuresDto | null;
 
-  @ApiProperty({ type: [TripPassDto] })
+  @ApiProperty({ type: [TripPassDto], maxItems: MAX_TRIP_PASS_COUNT })
   passes!: TripPassDto[];
 
-  @ApiProperty({ type: [FeedbackItemDto] })
+  @ApiProperty({ type: [FeedbackItemDto], maxItems: MAX_TRIP_FEEDBACK_COUNT })
   feedback!: FeedbackItemDto[];
 
   @ApiProperty({ type: SaferAlternativeDto, nullable: true })

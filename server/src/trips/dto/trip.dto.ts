@@ -1,6 +1,10 @@
 import { ApiProperty, ApiPropertyOptional } from '@nestjs/swagger';
 import type { EditTimes } from '@rules/fieldEdits';
-import { MAX_SYNC_BATCH_SIZE, MAX_TRIP_LABEL_LENGTH } from '@rules/limits';
+import {
+  MAX_SYNC_BATCH_SIZE,
+  MAX_TRACK_LENGTH,
+  MAX_TRIP_LABEL_LENGTH,
+} from '@rules/limits';
 import { DEFAULT_TRIP_EDITS, type TripEdits } from '@rules/tripEdits';
 import {
   MAX_INTEGER_COLUMN,
@@ -84,6 +88,7 @@ export class TripUploadDto extends TripFields {
   @ApiProperty({
     type: String,
     nullable: true,
+    maxLength: MAX_TRACK_LENGTH,
     description:
       'The points, encoded by rules/trackCodec.ts; null once the server holds them.',
   })

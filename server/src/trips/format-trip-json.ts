@@ -1,0 +1,14 @@
+import type { TripDto } from './dto/trip.dto';
+
+/** A `TripDto` whose analysis, which can have megabytes, is not parsed. */
+export type StoredTrip = Omit<TripDto, 'analysis'> & {
+  analysisJson: string | null;
+};
+
+/** Returns the JSON members of `trip` without the enclosing braces. */
+export function formatTripMembers({
+  analysisJson,
+  ...fields
+}: Omit<StoredTrip, 'track'>): string {
+  return `${JSON.stringify(fields).slice(1, -1)},"analysis":${analysisJson ?? 'null'}`;
+}
