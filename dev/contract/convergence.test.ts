@@ -217,7 +217,7 @@ async function readState(phone: TestPhone) {
   };
 }
 
-describeEachServer((getBackend) => {
+describeEachServer((backend) => {
   it(
     'converges devices with skewed clocks to the latest edit of each field under random faults',
     async () => {
@@ -232,7 +232,7 @@ describeEachServer((getBackend) => {
           clockOffsetArbitrary,
           clockOffsetArbitrary,
           async (steps, firstOffsetMs, secondOffsetMs) => {
-            const scenario = new Scenario(getBackend());
+            const scenario = new Scenario(backend);
             const phones = [
               await scenario.addPhone(firstOffsetMs),
               await scenario.addPhone(secondOffsetMs),
@@ -262,7 +262,7 @@ describeEachServer((getBackend) => {
         ),
         {
           seed: 20270110,
-          numRuns: getBackend().propertyRunCount,
+          numRuns: backend.propertyRunCount,
           endOnFailure: true,
         },
       );

@@ -45,10 +45,10 @@ function createShortTrips(tripCount) {
   return Array.from({ length: tripCount }, () => createTripUpload({ points }));
 }
 
-describeEachServer((getBackend) => {
+describeEachServer((backend) => {
   beforeEach(async () => {
     const email = `${randomUUID()}@example.com`;
-    api = (await TestPhone.create(getBackend(), { email })).services.api;
+    api = (await TestPhone.create(backend, { email })).services.api;
   });
 
   describe('trip upload', () => {
@@ -62,6 +62,19 @@ describeEachServer((getBackend) => {
         { outcome: 'rejected', code: 'track_required' },
         { outcome: 'saved' },
       ]);
+    });
+
+    it('returns track_required when an omitted analysis is newer than the stored one', async () => {
+      const trip = createTripUpload();
+      await pushTrips(trip);
+
+      const [result] = await pushTrips({
+        ...trip,
+        track: null,
+        analysisVersion: 4,
+      });
+
+      expect(result.code).toBe('track_required');
     });
 
     it('returns 422 for a batch above MAX_SYNC_BATCH_SIZE', async () => {

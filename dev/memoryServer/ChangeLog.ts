@@ -18,6 +18,9 @@ export class ChangeLog<Stored extends { id: string }> {
   /** `pushRecords` rejects these ids with `validation_failed`. */
   readonly refusedIds = new Set<string>();
 
+  /** When true, `pushRecords` rejects every new record with `storage_quota_exceeded`. */
+  isQuotaReached = false;
+
   private readonly entries = new Map<string, Entry<Stored>>();
   private changeCount = 0;
 
@@ -35,6 +38,8 @@ export class ChangeLog<Stored extends { id: string }> {
       try {
         if (this.refusedIds.has(id))
           throw new RouteError(422, 'validation_failed');
+        if (this.isQuotaReached && !stored)
+          throw new RouteError(422, 'storage_quota_exceeded');
         this.writeEntry(userId, id, merge(upload, stored));
         return { id, outcome: 'saved' };
       } catch (error) {

@@ -13,6 +13,13 @@ export function mergeTrip(
   stored: TripDto | undefined,
   serverTime: number,
 ): TripDto {
+  if (
+    upload.track === null &&
+    !upload.analysis &&
+    upload.analysisVersion > (stored?.analysisVersion ?? 0)
+  ) {
+    throw new RouteError(422, 'track_required');
+  }
   const previous = stored ?? createTrip(upload);
   const { values, editTimes } = mergeEdits(
     {

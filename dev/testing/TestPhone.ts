@@ -17,7 +17,10 @@ import type { RecordedTrip, TripDetail } from '@/services/trips/Trip';
 import { createRecordedTrip, createTestRegion } from './tripBuilders';
 import { KillableSqlite } from './KillableSqlite';
 
-const CREDENTIALS = { email: 'driver@example.com', password: 'correct-horse' };
+export const CREDENTIALS = {
+  email: 'driver@example.com',
+  password: 'correct-horse',
+};
 
 /** Satisfied by `TestBackend` and by the real server process of dev/contract. */
 export interface Backend {
@@ -78,7 +81,7 @@ export class TestPhone {
       .postPublic('/auth/signin', credentials)
       .catch(() => api.postPublic('/auth/signup', credentials));
     this.userId = (await tokens.storeTokens(issuedTokens)).userId;
-    await session.startSession(this.userId, email);
+    await session.startSession(this.userId, email, issuedTokens.restoredAt);
   }
 
   /** Recreates `services` on the existing storage. */

@@ -1,4 +1,8 @@
-import { expect, test } from '../support/fixtures';
+import {
+  expireSession,
+  signUpAfterLosingAccount,
+} from '../support/accountSteps';
+import { test } from '../support/fixtures';
 import { findButton } from '../support/planSteps';
 import { createAccount } from '../support/stack';
 
@@ -26,13 +30,13 @@ for (const { screen, link, submit, errorText } of FORMS) {
 
     await page.getByRole('textbox', { name: 'Email' }).fill('driver@example');
     await findButton(page, submit).click();
-    await expect(page.getByText('Enter an email address')).toBeVisible();
+    await page.getByText('Enter an email address').waitFor();
     await captureState(`${screen}-invalid`);
 
     await page.getByRole('textbox', { name: 'Email' }).fill(email);
     await page.getByLabel('Password', { exact: true }).fill('not the password');
     await findButton(page, submit).click();
-    await expect(page.getByText(errorText)).toBeVisible();
+    await page.getByText(errorText).waitFor();
     await captureState(`${screen}-error`);
   });
 }
@@ -48,14 +52,14 @@ test('welcome and password reset', async ({ phone, page, captureState }) => {
   await captureState('password-reset-email');
 
   await findButton(page, 'Send code').click();
-  await expect(page.getByText('Check your email')).toBeVisible();
+  await page.getByText('Check your email').waitFor();
   await captureState('password-reset-code');
 });
 
 test('settings', async ({ phone, page, captureState }) => {
   await phone.openAsNewDriver();
   await phone.openTab('Settings');
-  await expect(page.getByText('Tracking frequency')).toBeVisible();
+  await page.getByText('Tracking frequency').waitFor();
   await captureState('settings-default');
 
   await findButton(page, /^About Fairmile/).click();
@@ -67,10 +71,45 @@ test('settings', async ({ phone, page, captureState }) => {
   await page.evaluate(() => fairmile.simulator.setOnline(false));
   await page.evaluate(() => fairmile.simulator.runAcceptanceCheck4());
   await findButton(page, /^Sign out/).click();
-  await expect(page.getByText('will be lost')).toBeVisible();
+  await page.getByText('will be lost').waitFor();
   await captureState('settings-sign-out');
   await findButton(page, 'Cancel').click();
 
   await findButton(page, 'Delete account').click();
   await captureState('settings-delete-account');
+});
+
+test('deleted account', async ({ phone, page, captureState }) => {
+  const { password } = await phone.openAsNewDriver();
+
+  await page.evaluate(
+    (text) => fairmile.services.account.deleteAccount(text),
+    password,
+  );
+
+  await page.getByText('Your account was deleted.').waitFor();
+  await captureState('welcome-account-deleted');
+});
+
+test('expired session', async ({ phone, page, captureState }) => {
+  await phone.openAsSampleDriver('newcomer');
+  await expireSession(page);
+  await page.getByText('still being recorded').waitFor();
+  await captureState('sign-in-expired');
+
+  await findButton(page, 'Remove my trips from this phone').click();
+  await findButton(page, 'Remove trips').waitFor();
+  await captureState('sign-in-remove-trips');
+});
+
+test('lost account', async ({ phone, page, captureState }) => {
+  await phone.openAsSampleDriver('commuter');
+  await signUpAfterLosingAccount(page);
+  await findButton(page, 'Move to this account').waitFor();
+  await captureState('sign-up-move-trips');
+
+  await findButton(page, 'Not now').last().click();
+  await phone.openTab('Settings');
+  await findButton(page, 'Move to this account').scrollIntoViewIfNeeded();
+  await captureState('settings-earlier-account');
 });

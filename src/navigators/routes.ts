@@ -24,8 +24,8 @@ export type TabParams = {
 
 export type StackParams = {
   Welcome: undefined;
-  SignIn: undefined;
-  SignUp: undefined;
+  SignIn: { email: string } | undefined;
+  SignUp: { email: string } | undefined;
   PasswordReset: { email: string };
   Permissions: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;

@@ -3,6 +3,7 @@ import type { AxiosAdapter } from 'axios';
 import { selectDialect } from '@/i18n';
 import type { PlatformServices } from '@/platform';
 
+import { AccountRecovery } from './account/AccountRecovery';
 import { AccountService } from './account/AccountService';
 import { DataExporter } from './account/DataExporter';
 import { ApiClient } from './api/ApiClient';
@@ -43,6 +44,7 @@ export interface ServiceOptions {
 
 export interface AppServices extends PlatformServices {
   account: AccountService;
+  accountRecovery: AccountRecovery;
   api: ApiClient;
   apiUrl: string;
   changes: ChangeFeed;
@@ -142,6 +144,7 @@ export function createServices(
     lifecycle,
     network: platform.network,
     session,
+    tokens,
   });
 
   const quoteCommands = new QuoteCommands({ quotes, sync, trips });
@@ -188,26 +191,38 @@ export function createServices(
     fileSharing,
     plans,
     quotes,
+    sync,
     trips,
     userValues,
   });
+  const accountRecovery = new AccountRecovery({
+    changes,
+    database,
+    preferences,
+    quotes,
+    session,
+    sync,
+  });
   const account = new AccountService({
+    accountRecovery,
     api,
     backgroundSync: platform.backgroundSync,
     changes,
+    database,
     fileSharing,
+    preferences,
     quotes,
     recorder,
     session,
     sync,
     tokens,
-    trips,
     userValues,
   });
 
   return {
     ...platform,
     account,
+    accountRecovery,
     api,
     apiUrl,
     changes,

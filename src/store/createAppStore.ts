@@ -45,8 +45,16 @@ export async function loadSession(
     const session = await services.session.getSession();
     const hasFinishedOnboarding =
       await services.account.hasFinishedOnboarding();
+    const hasAccountDeletionNotice =
+      await services.session.hasAccountDeletionNotice();
     const previousSession = store.getState().session.session;
-    store.dispatch(sessionLoaded({ session, hasFinishedOnboarding }));
+    store.dispatch(
+      sessionLoaded({
+        session,
+        hasFinishedOnboarding,
+        hasAccountDeletionNotice,
+      }),
+    );
     if (previousSession && previousSession.userId !== session?.userId) {
       store.dispatch(appApi.util.resetApiState());
     }

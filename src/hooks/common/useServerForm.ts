@@ -16,6 +16,8 @@ export interface ServerForm<Values extends FieldValues> {
   submit: () => void;
   focusField: (name: FieldPath<Values>) => void;
   getValues: () => Values;
+  /** Restores `defaultValues` and clears every error. */
+  reset: () => void;
 }
 
 /** When `send` rejects, the field values are kept and `errorMessage` is set. */
@@ -23,7 +25,7 @@ export function useServerForm<Values extends FieldValues>(
   defaultValues: DefaultValues<Values>,
   send: (values: Values) => Promise<unknown>,
 ): ServerForm<Values> {
-  const { control, formState, getValues, handleSubmit, setFocus } =
+  const { control, formState, getValues, handleSubmit, reset, setFocus } =
     useForm<Values>({ defaultValues });
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { isSubmitting } = formState;
@@ -45,5 +47,9 @@ export function useServerForm<Values extends FieldValues>(
     submit,
     focusField: setFocus,
     getValues,
+    reset() {
+      reset();
+      setErrorMessage(null);
+    },
   };
 }

@@ -1,4 +1,6 @@
 import type { en } from '../en';
 import type { Overrides } from './Overrides';
 
-export const settings: Overrides<typeof en.settings> = {};
+export const settings: Overrides<typeof en.settings> = {
+  display: { kilometres: 'Kilometres' },
+};

@@ -1,3 +1,23 @@
+import { PASSWORD_ATTEMPT_WINDOW_MINUTES } from '@rules/account';
+
+/** Keyed by the API's error code. */
+export const accountErrors = {
+  signed_out: 'Please sign in again.',
+  email_taken: 'That email already has an account. Sign in instead.',
+  invalid_credentials:
+    'That email and password don’t match. Check them and try again.',
+  invalid_reset_code:
+    'That code is wrong or has expired. Check it, or ask for a new one.',
+  wrong_password: 'That isn’t your password.',
+  too_many_password_attempts: `Too many wrong passwords were tried for this email. Wait ${PASSWORD_ATTEMPT_WINDOW_MINUTES} minutes, or reset your password.`,
+  mail_unavailable:
+    'This Fairmile server isn’t set up to send email, so no code was sent. Contact support to get back in.',
+  deletion_unconfirmed:
+    'Couldn’t confirm the deletion. Check your connection and try again. If it did go through, this phone erases your data when it reconnects.',
+  storage_quota_exceeded:
+    'Your backup is full. Delete old trips or saved plans to make room.',
+} as const;
+
 export const auth = {
   welcome: {
     title: 'Know the road\nbefore you drive it',
@@ -5,6 +25,8 @@ export const auth = {
       'A few spots account for many crashes. See which are on your route, and the way around them.',
     battery:
       'GPS runs only while you drive. Background use can reduce battery life.',
+    deleted:
+      'Your account was deleted. Recording has stopped, and your trips have been erased from this phone.',
     signUp: 'Create account',
     signIn: 'I already have an account',
   },
@@ -20,10 +42,34 @@ export const auth = {
   signIn: {
     title: 'Welcome back',
     message: 'Sign in to see your trips and plan your next drive.',
-    expired: 'Please sign in again. Your trips are still on this phone.',
     submit: 'Sign in',
-    erase: 'Remove my trips from this phone',
     forgotPassword: 'Forgot your password?',
+  },
+  expired: {
+    title: 'Please sign in again',
+    message:
+      'Your trips are still on this phone. They’ll be backed up once you’re signed in.',
+    recording: 'Drives are still being recorded',
+    recordingNote: 'They stay on this phone until you sign in.',
+    notRecording: 'Drives aren’t being recorded',
+    notRecordingNote: 'Sign in to turn detection on in Settings.',
+    stop: 'Stop',
+    stopLabel: 'Stop recording',
+    signUp: 'Create a new account',
+    signUpNote: 'Use the same email to bring your trips along',
+    remove: 'Remove my trips from this phone',
+  },
+  transfer: {
+    title: 'Move your trips to this account?',
+    message_zero:
+      'This phone has settings and saved plans from an earlier account with your email. Moving them backs them up again.',
+    message_one:
+      'This phone has {{count}} trip from an earlier account with your email. Moving it backs it up again, with your saved plans and settings.',
+    message_other:
+      'This phone has {{count}} trips from an earlier account with your email. Moving them backs them up again, with your saved plans and settings.',
+    confirm: 'Move to this account',
+    cancel: 'Not now',
+    done: 'Moved to this account.',
   },
   signUp: {
     title: 'Create your account',
@@ -39,6 +85,9 @@ export const auth = {
     codeTitle: 'Check your email',
     codeMessage:
       'If {{email}} has an account, a code is on its way. It works for {{minutes}} minutes.',
+    limitTitle: 'No new code was sent',
+    limitMessage:
+      'Too many codes were requested for {{email}}. Enter the latest one if it’s under {{minutes}} minutes old, or try again in an hour.',
     code: 'Code',
     invalidCode: 'Enter the {{length}}-digit code from the email',
     submit: 'Save new password',

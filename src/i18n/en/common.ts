@@ -1,3 +1,4 @@
+import { accountErrors } from './auth';
 import { quoteErrors } from './quotes';
 
 export const common = {
@@ -64,18 +65,14 @@ export const risk = {
 
 /** Keyed by the API's error code. */
 export const errors = {
+  ...accountErrors,
   ...quoteErrors,
   unknown: 'Something went wrong. Please try again.',
   network_unreachable:
     'Can’t reach Fairmile. Check your connection and try again.',
   timeout: 'Fairmile is taking too long to answer. Please try again.',
-  signed_out: 'Please sign in again.',
-  email_taken: 'That email already has an account. Sign in instead.',
-  invalid_credentials:
-    'That email and password don’t match. Check them and try again.',
-  invalid_reset_code:
-    'That code is wrong or has expired. Check it, or ask for a new one.',
-  wrong_password: 'That isn’t your password.',
+  unexpected_response:
+    'Fairmile’s answer didn’t come through properly. If you’re on public Wi-Fi, sign in to it, then try again.',
   rate_limited: 'Too many attempts. Wait a minute and try again.',
   service_unavailable:
     'Fairmile is busy right now. Please try again in a moment.',

@@ -5,7 +5,7 @@ export const settings = {
     title: 'Display',
     units: 'Distances',
     miles: 'Miles',
-    kilometres: 'Kilometres',
+    kilometres: 'Kilometers',
     appearance: 'Appearance',
     system: 'System',
     light: 'Light',
@@ -17,6 +17,10 @@ export const settings = {
     coverageNote: 'Great Britain and {{count}} US states',
     export: 'Export my data',
     exportNote: 'All of it, in one JSON file',
+    exportedPhoneOnly:
+      'Couldn’t reach Fairmile, so the file has only what’s on this phone.',
+    storageFull:
+      'Your backup is full, so new trips and plans stay on this phone only. Delete old ones to make room.',
   },
   account: {
     title: 'Account',
@@ -29,13 +33,39 @@ export const settings = {
     title: 'Sign out?',
     synced:
       'Everything is backed up. Your trips will be removed from this phone, and recording will stop.',
-    unsyncedTrips_one: '{{count}} trip hasn’t synced yet and will be lost.',
-    unsyncedTrips_other: '{{count}} trips haven’t synced yet and will be lost.',
-    otherChanges:
-      'Fairmile couldn’t sync just now, so recent changes may be lost.',
+    newTrips_one: '{{count}} trip hasn’t synced yet and will be lost.',
+    newTrips_other: '{{count}} trips haven’t synced yet and will be lost.',
+    editedTrips_one:
+      'Your changes to {{count}} trip haven’t synced and will be lost. The trip itself is backed up.',
+    editedTrips_other:
+      'Your changes to {{count}} trips haven’t synced and will be lost. The trips themselves are backed up.',
+    plans_one: '{{count}} saved plan hasn’t synced yet and will be lost.',
+    plans_other: '{{count}} saved plans haven’t synced yet and will be lost.',
+    deletions_one:
+      '{{count}} trip or plan that you deleted may still be in your backup.',
+    deletions_other:
+      '{{count}} trips or plans that you deleted may still be in your backup.',
+    preferences: 'Your latest changes to settings will be lost.',
     withdrawal:
       'Your withdrawal from insurance quotes hasn’t been sent yet, and won’t be.',
     recording: 'The drive being recorded will be lost.',
+  },
+  removeData: {
+    title: 'Remove your trips from this phone?',
+    message:
+      'Recording will stop. Your account isn’t deleted, but Fairmile can’t check your backup until you sign in.',
+    confirm: 'Remove trips',
+  },
+  inactiveUsers: {
+    title: 'Left on this phone',
+    ownAccount: 'Your earlier account',
+    tripCount_one: '{{count}} trip',
+    tripCount_other: '{{count}} trips',
+    remove: 'Remove',
+    removeLabel: 'Remove the data of {{name}}',
+    removeTitle: 'Remove this data from the phone?',
+    removeMessage:
+      'The trips, saved plans and settings of {{name}} will be erased from this phone. Anything that wasn’t backed up will be lost.',
   },
   deleteAccount: {
     action: 'Delete account',
@@ -45,10 +75,10 @@ export const settings = {
     trips: 'Your trips, plans and scores are erased',
     tripsNote: 'From Fairmile’s servers and from this phone',
     insurers: 'Insurers are told to erase your requests',
-    phones: 'Recording stops and every phone is signed out',
+    phones: 'Your other phones stop recording',
+    phonesNote: 'They erase their copies when they next connect',
     password: 'Confirm with your password',
     submit: 'Delete my account',
-    done: 'Your account has been deleted.',
   },
   about: {
     title: 'About',

@@ -17,8 +17,14 @@ export function PasswordResetScreen({
   route,
 }: ScreenProps<'PasswordReset'>): ReactElement {
   const { t } = useTranslation();
-  const { sentEmail, emailForm, codeForm, resendCode, changeEmail } =
-    usePasswordReset(route.params.email);
+  const {
+    sentEmail,
+    isCodeLimitReached,
+    emailForm,
+    codeForm,
+    resendCode,
+    changeEmail,
+  } = usePasswordReset(route.params.email);
 
   if (sentEmail === null) {
     return (
@@ -45,11 +51,18 @@ export function PasswordResetScreen({
   }
   return (
     <AuthFrame
-      title={t('auth.reset.codeTitle')}
-      message={t('auth.reset.codeMessage', {
-        email: sentEmail,
-        minutes: RESET_CODE_LIFETIME_MINUTES,
-      })}
+      title={t(
+        isCodeLimitReached ? 'auth.reset.limitTitle' : 'auth.reset.codeTitle',
+      )}
+      message={t(
+        isCodeLimitReached
+          ? 'auth.reset.limitMessage'
+          : 'auth.reset.codeMessage',
+        {
+          email: sentEmail,
+          minutes: RESET_CODE_LIFETIME_MINUTES,
+        },
+      )}
       errorMessage={codeForm.errorMessage}
       onBack={changeEmail}
       actions={

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AuthFrame } from '@/components/auth/AuthFrame';
+import { ExpiredSessionCard } from '@/components/auth/ExpiredSessionCard';
 import { EmailField, PasswordField } from '@/components/auth/fields';
 import { Button } from '@/components/ui';
 import { useSignIn } from '@/hooks/auth/useCredentialForms';
-import { useAccountActions } from '@/hooks/settings/useAccountActions';
+import type { ScreenProps } from '@/navigators/routes';
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const {
@@ -19,12 +20,11 @@ export function SignInScreen(): ReactElement {
     submit,
     focusField,
     getValues,
-  } = useSignIn();
-  const { isSigningOut, signOut } = useAccountActions();
+  } = useSignIn(route.params?.email);
   return (
     <AuthFrame
-      title={t('auth.signIn.title')}
-      message={t(isExpired ? 'auth.signIn.expired' : 'auth.signIn.message')}
+      title={t(isExpired ? 'auth.expired.title' : 'auth.signIn.title')}
+      message={t(isExpired ? 'auth.expired.message' : 'auth.signIn.message')}
       errorMessage={errorMessage}
       onBack={() => navigation.dispatch(StackActions.popTo('Welcome'))}
       actions={
@@ -41,14 +41,7 @@ export function SignInScreen(): ReactElement {
               navigation.navigate('PasswordReset', { email: getValues().email })
             }
           />
-          {isExpired && (
-            <Button
-              label={t('auth.signIn.erase')}
-              variant='plain'
-              isLoading={isSigningOut}
-              onPress={signOut}
-            />
-          )}
+          {isExpired && <ExpiredSessionCard />}
         </>
       }
     >

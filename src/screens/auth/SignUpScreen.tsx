@@ -7,13 +7,14 @@ import { EmailField, PasswordField } from '@/components/auth/fields';
 import { Button } from '@/components/ui';
 import { useSignUp } from '@/hooks/auth/useCredentialForms';
 import { useOpenPrivacyNotice } from '@/hooks/common/useOpenPrivacyNotice';
+import type { ScreenProps } from '@/navigators/routes';
 
-export function SignUpScreen(): ReactElement {
+export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openPrivacyNotice = useOpenPrivacyNotice();
-  const { control, errorMessage, isSubmitting, submit, focusField } =
-    useSignUp();
+  const { control, errorMessage, isSubmitting, submit, focusField, getValues } =
+    useSignUp(route.params?.email);
   return (
     <AuthFrame
       title={t('auth.signUp.title')}
@@ -29,7 +30,11 @@ export function SignUpScreen(): ReactElement {
           <Button
             label={t('auth.signUp.signIn')}
             variant='plain'
-            onPress={() => navigation.dispatch(StackActions.replace('SignIn'))}
+            onPress={() =>
+              navigation.dispatch(
+                StackActions.replace('SignIn', { email: getValues().email }),
+              )
+            }
           />
           <Button
             label={t('auth.signUp.privacy')}

@@ -6,13 +6,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { WelcomeMap } from '@/components/auth/WelcomeMap';
 import { Logo } from '@/components/brand/Logo';
-import { Button, Icon, Text } from '@/components/ui';
+import { Banner, Button, Icon, Text } from '@/components/ui';
+import { useSession } from '@/hooks/common/useSession';
 import { createStyleHook, RADIUS, SHADOWS, SPACING } from '@/theme';
 
 export function WelcomeScreen(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { hasAccountDeletionNotice } = useSession();
   const insets = useSafeAreaInsets();
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.screen}>
@@ -31,6 +33,13 @@ export function WelcomeScreen(): ReactElement {
           <Logo size={34} />
           <Text variant='title'>{t('common.appName')}</Text>
         </View>
+        {hasAccountDeletionNotice && (
+          <Banner
+            tone='primary'
+            icon='checkmark-circle'
+            message={t('auth.welcome.deleted')}
+          />
+        )}
         <Text role='heading' variant='display'>
           {t('auth.welcome.title')}
         </Text>

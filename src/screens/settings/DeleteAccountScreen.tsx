@@ -49,6 +49,7 @@ export function DeleteAccountScreen(): ReactElement {
           <ListRow
             icon='phone-portrait'
             title={t('settings.deleteAccount.phones')}
+            subtitle={t('settings.deleteAccount.phonesNote')}
           />
         </ListCard>
       </Section>

@@ -8,7 +8,9 @@ import { REGION_CODES } from '@rules/regions';
 import { VoiceSettingsSection } from '@/components/liveDrive/VoiceSettingsSection';
 import { QuotesSettingsRow } from '@/components/quotes/QuotesSettingsRow';
 import { RecordingSettingsSection } from '@/components/recording/RecordingSettingsSection';
+import { InactiveUsersSection } from '@/components/settings/InactiveUsersSection';
 import {
+  Banner,
   ListCard,
   ListRow,
   OptionPicker,
@@ -18,7 +20,8 @@ import {
 import { usePreferences } from '@/hooks/common/usePreferences';
 import { useServices } from '@/hooks/common/useServices';
 import { useSession } from '@/hooks/common/useSession';
-import { useAccountActions } from '@/hooks/settings/useAccountActions';
+import { useDataExport } from '@/hooks/settings/useDataExport';
+import { useSignOut } from '@/hooks/settings/useSignOut';
 
 const STATE_COUNT = REGION_CODES.filter((code) => code !== 'GB').length;
 
@@ -28,11 +31,12 @@ export function SettingsScreen(): ReactElement {
   const { appVersion } = useServices().deviceInfo;
   const { session } = useSession();
   const { preferences, updatePreferences } = usePreferences();
-  const { isExporting, isSigningOut, exportData, signOut } =
-    useAccountActions();
+  const { isExporting, isStorageFull, exportData } = useDataExport();
+  const { isSigningOut, signOut } = useSignOut();
 
   return (
     <Screen variant='tab' title={t('settings.title')}>
+      {isStorageFull && <Banner message={t('settings.data.storageFull')} />}
       <RecordingSettingsSection />
       <VoiceSettingsSection />
       <Section title={t('settings.insurance')}>
@@ -57,6 +61,7 @@ export function SettingsScreen(): ReactElement {
           />
         </ListCard>
       </Section>
+      <InactiveUsersSection />
       <Section title={t('settings.display.title')}>
         <ListCard>
           <OptionPicker

@@ -1,7 +1,20 @@
 import { ALL_PERMISSIONS_GRANTED } from '@dev/fakes/FakePermissions';
-import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
+import {
+  createTestBackend,
+  CREDENTIALS,
+  TestPhone,
+} from '@dev/testing/TestPhone';
+import { createPlan } from '@dev/testing/tripBuilders';
 
-const CREDENTIALS = { email: 'driver@example.com', password: 'correct-horse' };
+const NO_CHANGES = {
+  newTripCount: 0,
+  editedTripCount: 0,
+  planCount: 0,
+  deletionCount: 0,
+  hasPreferenceEdits: false,
+  hasConsentWithdrawal: false,
+  isRecording: false,
+};
 
 let phone;
 
@@ -13,25 +26,55 @@ function listStoredTrips() {
   return phone.services.database.selectRows('SELECT id FROM trips');
 }
 
-describe('sign-out', () => {
-  it('reports no unsynced changes after a successful sync', async () => {
+describe('prepareSignOut', () => {
+  it('reports no changes after a successful sync', async () => {
     await phone.recordTrip();
 
-    expect(await phone.services.account.prepareSignOut()).toMatchObject({
-      tripCount: 0,
-      hasOtherChanges: false,
-    });
+    expect(await phone.services.account.prepareSignOut()).toEqual(NO_CHANGES);
   });
 
-  it('reports the unsynced trip count when offline', async () => {
-    await phone.recordTrip();
+  it.each([
+    [{ newTripCount: 1 }, () => phone.recordTrip()],
+    [
+      { editedTripCount: 1 },
+      (id) => phone.services.trips.renameTrip(id, 'Gym'),
+    ],
+    [{ deletionCount: 1 }, (id) => phone.services.trips.deleteTrip(id)],
+    [{ planCount: 1 }, () => phone.services.plans.savePlan(createPlan())],
+    [
+      { hasPreferenceEdits: true },
+      () => phone.services.preferences.updatePreferences({ autoDetect: false }),
+    ],
+    [{}, () => undefined],
+  ])('reports only %j when offline', async (expectedChanges, applyChange) => {
+    const syncedTripId = await phone.recordTrip();
+    await phone.syncNow();
     phone.faults.setFault('offline');
+    await applyChange(syncedTripId);
 
-    expect(await phone.services.account.prepareSignOut()).toMatchObject({
-      tripCount: 1,
+    expect(await phone.services.account.prepareSignOut()).toEqual({
+      ...NO_CHANGES,
+      ...expectedChanges,
     });
   });
 
+  it('counts a synced trip as new until the server confirms it after a restore', async () => {
+    await phone.recordTrip();
+    await phone.syncNow();
+    phone.faults.setFault('offline');
+    await phone.services.accountRecovery.requeueAfterRestore(
+      phone.userId,
+      '2026-01-16T00:00:00.000Z',
+    );
+
+    expect(await phone.services.account.prepareSignOut()).toEqual({
+      ...NO_CHANGES,
+      newTripCount: 1,
+    });
+  });
+});
+
+describe('sign-out', () => {
   it('deletes local trips when offline', async () => {
     await phone.recordTrip();
     phone.faults.setFault('offline');
@@ -100,17 +143,19 @@ describe('after session expiry', () => {
 
     expect(await phone.listTripIds()).toEqual([]);
   });
-});
 
-it('exports the unsynced trips in one valid JSON file', async () => {
-  const tripIds = [await phone.recordTrip(), await phone.recordTrip()];
+  it('turns detection off and ends the open drive on stopRecording', async () => {
+    const { account, recorder, tokens } = phone.services;
+    phone.platform.systemPermissions.updateValue(ALL_PERMISSIONS_GRANTED);
+    await account.startBackgroundWork();
+    await recorder.startManualDrive();
+    await tokens.expireSession();
 
-  await phone.services.dataExporter.shareExport();
+    await account.stopRecording();
 
-  const [json] = phone.platform.fileSharing.files.values();
-  expect(
-    JSON.parse(json)
-      .phone.trips.map(({ id }) => id)
-      .sort(),
-  ).toEqual(tripIds.sort());
+    expect(await recorder.getStatus()).toMatchObject({
+      drive: null,
+      isDetectionOff: true,
+    });
+  });
 });

@@ -1,13 +1,16 @@
 import { normalizeEmail, normalizeResetCode } from '@rules/account';
 
 import type {
-  AuthTokens,
   BackgroundSyncScheduler,
   FileSharingService,
 } from '@/platform/device';
 import type { ApiClient } from '@/services/api/ApiClient';
+import { ApiError } from '@/services/api/ApiError';
+import type { ApiSchemas } from '@/services/api/apiTypes';
 import type { TokenManager } from '@/services/api/TokenManager';
 import type { ChangeFeed } from '@/services/ChangeFeed';
+import type { Database } from '@/services/database/Database';
+import type { PreferenceService } from '@/services/preferences/PreferenceService';
 import type { QuoteService } from '@/services/quotes/QuoteService';
 import type { Recorder } from '@/services/recording/Recorder';
 import type { SessionService } from '@/services/session/SessionService';
@@ -16,7 +19,12 @@ import type {
   UserValueStore,
 } from '@/services/session/UserValueStore';
 import type { SyncResult, SyncService } from '@/services/sync/SyncService';
-import type { TripRepository } from '@/services/trips/TripRepository';
+
+import type { AccountRecovery } from './AccountRecovery';
+import {
+  countUnsyncedRecords,
+  type UnsyncedRecordCounts,
+} from './countUnsyncedRecords';
 
 const ONBOARDING_KEY: UserValueKey<boolean> = {
   name: 'hasFinishedOnboarding',
@@ -29,30 +37,39 @@ export interface EmailCredentials {
 }
 
 /** Local state that the server does not have and that `signOut` deletes. */
-export interface UnsyncedChanges {
-  tripCount: number;
-  hasOtherChanges: boolean;
+export interface UnsyncedChanges extends UnsyncedRecordCounts {
+  hasPreferenceEdits: boolean;
   hasConsentWithdrawal: boolean;
   isRecording: boolean;
 }
 
 interface Dependencies {
+  accountRecovery: AccountRecovery;
   api: ApiClient;
   backgroundSync: BackgroundSyncScheduler;
   changes: ChangeFeed;
+  database: Database;
   fileSharing: FileSharingService;
+  preferences: PreferenceService;
   quotes: QuoteService;
   recorder: Recorder;
   session: SessionService;
   sync: SyncService;
   tokens: TokenManager;
-  trips: TripRepository;
   userValues: UserValueStore;
 }
 
 /** Implements sign-in, sign-out and account deletion, and starts and stops the user's background services. */
 export class AccountService {
-  constructor(private readonly dependencies: Dependencies) {}
+  /** The running `clearDeletedAccount` call. */
+  private deletionCleanup: Promise<void> | null = null;
+
+  constructor(private readonly dependencies: Dependencies) {
+    dependencies.tokens.accountDeletions.subscribe((userId) => {
+      // A failed cleanup retains the tokens, so the next sync publishes `userId` again.
+      this.clearDeletedAccount(userId).catch(() => undefined);
+    });
+  }
 
   async signUp({ email, password }: EmailCredentials): Promise<void> {
     const tokens = await this.dependencies.api.postPublic('/auth/signup', {
@@ -111,25 +128,40 @@ export class AccountService {
   async runPeriodicWork(): Promise<SyncResult> {
     const { recorder, sync } = this.dependencies;
     await recorder.refresh();
-    return sync.syncNow();
+    const result = await sync.syncNow();
+    await this.deletionCleanup;
+    return result;
   }
 
-  /** Runs a sync, then returns the changes that remain unsynced. */
-  async prepareSignOut(): Promise<UnsyncedChanges> {
-    const { quotes, recorder, sync, trips } = this.dependencies;
-    const { isComplete } = await sync.syncNow();
+  /** Runs a sync, then returns the changes that remain unsynced. Returns null when that sync detects an account deletion. */
+  async prepareSignOut(): Promise<UnsyncedChanges | null> {
+    const { database, preferences, quotes, recorder, session, sync } =
+      this.dependencies;
+    await sync.syncNow();
+    await this.deletionCleanup;
+    const userId = await session.getUserId();
+    if (userId === null) return null;
     return {
-      tripCount: await trips.countUnsyncedTrips(),
-      hasOtherChanges: !isComplete,
+      ...(await countUnsyncedRecords(database, userId)),
+      hasPreferenceEdits: await preferences.hasPendingEdits(),
       hasConsentWithdrawal: await quotes.hasPendingWithdrawal(),
       isRecording: (await recorder.getStatus()).drive !== null,
     };
   }
 
+  /** Turns `autoDetect` off and ends the open drive. Works while the session is expired. */
+  async stopRecording(): Promise<void> {
+    const { preferences, recorder } = this.dependencies;
+    await preferences.updatePreferences({ autoDetect: false });
+    if ((await recorder.getStatus()).drive) await recorder.endDrive();
+  }
+
   async signOut(): Promise<void> {
-    const { api, tokens } = this.dependencies;
+    const { api, session, tokens } = this.dependencies;
+    const userId = await session.getUserId();
+    if (userId === null) return;
     const credentials = await tokens.loadCredentials().catch(() => null);
-    await this.clearLocalUserData();
+    await this.clearLocalUserData(userId, { isAccountDeleted: false });
     if (!credentials) return;
     // When this request fails, the server session remains until its idle timeout.
     api
@@ -137,36 +169,72 @@ export class AccountService {
       .catch(() => undefined);
   }
 
+  /** Rejects with `deletion_unconfirmed` when the outcome is unknown; a later sync then detects a completed deletion. */
   async deleteAccount(password: string): Promise<void> {
-    await this.dependencies.api.request('delete', '/account', {
-      body: { password },
-    });
-    await this.clearLocalUserData();
+    const { api, session, sync, tokens } = this.dependencies;
+    const userId = await session.requireUserId();
+    try {
+      await api.request('delete', '/account', { body: { password } });
+    } catch (error) {
+      if (!isOutcomeUnknown(error)) throw error;
+      const accountExists = await tokens.checkAccountDeletion();
+      await this.deletionCleanup;
+      if (await session.hasAccountDeletionNotice()) return;
+      if (accountExists) throw error;
+      sync.requestSync();
+      throw new ApiError('deletion_unconfirmed', error.message);
+    }
+    await this.clearDeletedAccount(userId);
   }
 
   private async startSession(
     email: string,
-    issuedTokens: AuthTokens,
+    tokenPair: ApiSchemas['TokenPairDto'],
   ): Promise<void> {
-    const { recorder, session, tokens } = this.dependencies;
-    const { userId } = await tokens.storeTokens(issuedTokens);
+    const { accountRecovery, recorder, session, tokens } = this.dependencies;
+    await this.deletionCleanup;
+    const { userId } = await tokens.storeTokens(tokenPair);
     const previousUserId = await session.getUserId();
     if (previousUserId !== null && previousUserId !== userId)
       await recorder.stop();
-    await session.startSession(userId, normalizeEmail(email));
+    await accountRecovery.requeueAfterRestore(userId, tokenPair.restoredAt);
+    await session.startSession(
+      userId,
+      normalizeEmail(email),
+      tokenPair.restoredAt,
+    );
     void this.startBackgroundWork();
   }
 
-  private async clearLocalUserData(): Promise<void> {
+  private clearDeletedAccount(userId: string): Promise<void> {
+    this.deletionCleanup ??= this.clearLocalUserData(userId, {
+      isAccountDeleted: true,
+    }).finally(() => {
+      this.deletionCleanup = null;
+    });
+    return this.deletionCleanup;
+  }
+
+  private async clearLocalUserData(
+    userId: string,
+    options: { isAccountDeleted: boolean },
+  ): Promise<void> {
     const { backgroundSync, fileSharing, recorder, session, sync, tokens } =
       this.dependencies;
     sync.stop();
     await recorder.stop();
-    await session.eraseActiveUser();
+    await session.deleteLocalUser(userId, options);
     await Promise.all([
       tokens.deleteTokens(),
       fileSharing.deleteSharedFiles(),
       backgroundSync.unregister(),
     ]);
   }
+}
+
+/** True unless the server rejected the request with a 4xx status. */
+function isOutcomeUnknown(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError && (error.status === null || error.status >= 500)
+  );
 }

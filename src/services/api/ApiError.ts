@@ -10,6 +10,7 @@ type LocalErrorCode =
   | 'timeout'
   | 'keychain_unavailable'
   | 'signed_out'
+  | 'deletion_unconfirmed'
   | 'unexpected_response';
 
 export type ApiErrorCode = ErrorBody['code'] | LocalErrorCode;
@@ -52,7 +53,7 @@ export function toApiError(error: unknown, isPastDeadline: boolean): unknown {
 }
 
 /** False for a 401 without an API error `code`, such as one from a proxy or captive portal. */
-export function isUnauthorizedError(error: unknown): boolean {
+export function isUnauthorizedError(error: unknown): error is ApiError {
   return (
     error instanceof ApiError &&
     error.status === 401 &&

@@ -2,6 +2,7 @@ import { jwtDecode } from 'jwt-decode';
 
 import type { AuthTokens, Clock, TokenStorage } from '@/platform/device';
 import type { SessionService } from '@/services/session/SessionService';
+import { ListenerSet } from '@/utils/ListenerSet';
 
 import { ApiError, isUnauthorizedError } from './ApiError';
 import type { HttpSender } from './createHttpSender';
@@ -29,6 +30,9 @@ interface Dependencies {
 
 /** Caches `Credentials`, and deduplicates concurrent refreshes through `pendingRefresh`. */
 export class TokenManager {
+  /** Publishes the user id when a refresh returns `account_deleted`. */
+  readonly accountDeletions = new ListenerSet<string>();
+
   private credentials: Credentials | null = null;
   private pendingRefresh: Promise<Credentials> | null = null;
 
@@ -49,6 +53,17 @@ export class TokenManager {
       this.pendingRefresh = null;
     });
     return this.pendingRefresh;
+  }
+
+  /** Sends a refresh, which publishes `accountDeletions` for a deleted account. Returns true when the refresh succeeded. */
+  async checkAccountDeletion(): Promise<boolean> {
+    try {
+      await this.refreshCredentials(await this.loadCredentials());
+      return true;
+    } catch (error) {
+      if (error instanceof ApiError) return false;
+      throw error;
+    }
   }
 
   /** Requires newly issued tokens, because `expiresAt` is computed from the current time. */
@@ -73,10 +88,9 @@ export class TokenManager {
     await this.dependencies.tokenStorage.deleteTokens();
   }
 
-  /** Marks the session expired, deletes the tokens, and returns the `signed_out` error for the caller to throw. */
+  /** Returns the `signed_out` error for the caller to throw. Retains the tokens for `checkAccountDeletion`. */
   async expireSession(): Promise<ApiError> {
     await this.dependencies.session.expireSession();
-    await this.deleteTokens();
     return new ApiError('signed_out', 'The server rejected the stored tokens');
   }
 
@@ -101,20 +115,22 @@ export class TokenManager {
   }
 
   private async requestRefresh(stale: Credentials): Promise<Credentials> {
-    const tokens = await this.dependencies
+    const result = await this.dependencies
       .sendRequest<AuthTokens>({
         method: 'post',
         url: '/auth/refresh',
         data: { refreshToken: stale.refreshToken },
       })
       .catch((error: unknown) => {
-        if (isUnauthorizedError(error)) return null;
+        if (isUnauthorizedError(error)) return error;
         throw error;
       });
     if (this.credentials !== stale) {
       throw new ApiError('signed_out', 'The session ended during the refresh');
     }
-    if (!tokens) throw await this.expireSession();
-    return this.storeTokens(tokens);
+    if (!(result instanceof ApiError)) return this.storeTokens(result);
+    if (result.code !== 'account_deleted') throw await this.expireSession();
+    this.accountDeletions.publish(stale.userId);
+    throw new ApiError('signed_out', result.message);
   }
 }

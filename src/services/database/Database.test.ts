@@ -3,7 +3,7 @@ import { createMemorySqlite } from '@dev/fakes/createMemorySqlite';
 import { Database } from './Database';
 
 const INSERT_USER_SQL =
-  "INSERT INTO local_users VALUES (?, 'driver@example.com')";
+  "INSERT INTO local_users (id, email) VALUES (?, 'driver@example.com')";
 
 async function listUserIds(database) {
   return (await database.selectRows('SELECT id FROM local_users')).map(
@@ -32,7 +32,7 @@ it('persists rows across connections', async () => {
   expect(await listUserIds(new Database(openSqlite))).toEqual(['stored']);
 });
 
-it('cascades deletes from local_users to every table except the crash data tables', async () => {
+it('cascades deletes from local_users to every table that stores user data', async () => {
   const database = new Database(createMemorySqlite());
 
   const unownedTables = await database.selectRows(
@@ -47,6 +47,7 @@ it('cascades deletes from local_users to every table except the crash data table
   );
 
   expect(unownedTables.map(({ name }) => name)).toEqual([
+    'account_deletion_notice',
     'coverage_polygons',
     'hotspot_datasets',
     'hotspots',

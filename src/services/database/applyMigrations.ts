@@ -8,6 +8,7 @@ import { QUOTE_SCHEMA } from './migrations/005-quotes';
 import { FIELD_EDIT_SCHEMA } from './migrations/006-field-edits';
 import { SCORING_SCHEMA } from './migrations/007-scoring';
 import { QUOTE_FIGURE_SCHEMA } from './migrations/008-quote-figures';
+import { ACCOUNT_RECOVERY_SCHEMA } from './migrations/009-account-recovery';
 
 /** Append only: `user_version` is the number of entries applied. */
 const MIGRATIONS = [
@@ -19,6 +20,7 @@ const MIGRATIONS = [
   FIELD_EDIT_SCHEMA,
   SCORING_SCHEMA,
   QUOTE_FIGURE_SCHEMA,
+  ACCOUNT_RECOVERY_SCHEMA,
 ];
 
 export async function applyMigrations(

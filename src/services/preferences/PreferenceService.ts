@@ -1,4 +1,4 @@
-import { getUpdatedAt, pickFields } from '@rules/fieldEdits';
+import { getUpdatedAt, listFields, pickFields } from '@rules/fieldEdits';
 import { DEFAULT_PREFERENCES, type Preferences } from '@rules/preferences';
 
 import type { ApiClient } from '@/services/api/ApiClient';
@@ -47,6 +47,12 @@ function createProfileUpdate(
   };
 }
 
+function markAllPending(
+  local: LocalEdits<Preferences>,
+): LocalEdits<Preferences> {
+  return { ...local, pendingFields: listFields(local.editTimes) };
+}
+
 export class PreferenceService {
   /** Publishes after each `updatePreferences` call. */
   readonly localChanges = new ListenerSet<void>();
@@ -68,6 +74,26 @@ export class PreferenceService {
     );
     changes.publish('preferences');
     this.localChanges.publish();
+  }
+
+  async hasPendingEdits(): Promise<boolean> {
+    const { pendingFields } =
+      await this.dependencies.userValues.getValue(PREFERENCES_KEY);
+    return pendingFields.length > 0;
+  }
+
+  /** Merges every edit of `sourceUserId` into the preferences of `userId`, and marks all edits for upload. */
+  async requeueEdits(userId: string, sourceUserId = userId): Promise<void> {
+    const { changes, userValues } = this.dependencies;
+    const source = markAllPending(
+      await userValues.getValue(PREFERENCES_KEY, sourceUserId),
+    );
+    await userValues.updateValue(
+      PREFERENCES_KEY,
+      (local) => markAllPending(mergeRemoteEdits(source, local)),
+      userId,
+    );
+    changes.publish('preferences');
   }
 
   /** Uploads the pending edits, merges the returned profile, and calibrates `serverClock`. */

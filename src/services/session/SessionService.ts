@@ -8,6 +8,14 @@ export interface Session {
   isExpired: boolean;
 }
 
+/** An account with rows on this device, whether or not its session is active. */
+export interface LocalUser {
+  userId: string;
+  email: string;
+  serverRestoredAt: string | null;
+  tripCount: number;
+}
+
 interface SessionRow {
   user_id: string;
   email: string;
@@ -44,13 +52,18 @@ export class SessionService {
     return userId;
   }
 
-  async startSession(userId: string, email: string): Promise<void> {
+  async startSession(
+    userId: string,
+    email: string,
+    serverRestoredAt: string | null = null,
+  ): Promise<void> {
     await this.database.runTransaction(async (transaction) => {
       await transaction.runStatement(
-        `INSERT INTO local_users (id, email) VALUES (?, ?)
-         ON CONFLICT (id) DO UPDATE SET email = excluded.email`,
-        [userId, email],
+        `INSERT INTO local_users (id, email, server_restored_at) VALUES (?1, ?2, ?3)
+         ON CONFLICT (id) DO UPDATE SET email = ?2, server_restored_at = ?3`,
+        [userId, email, serverRestoredAt],
       );
+      await transaction.runStatement('DELETE FROM account_deletion_notice');
       await transaction.runStatement(
         'INSERT OR REPLACE INTO active_session VALUES (1, ?, 0)',
         [userId],
@@ -66,13 +79,39 @@ export class SessionService {
     if (changedCount > 0) this.changes.publish('session');
   }
 
-  /** Deletes the active `local_users` row, which cascades to the session and to all of the user's rows. */
-  async eraseActiveUser(): Promise<void> {
-    await this.database.runStatement(
-      'DELETE FROM local_users WHERE id = (SELECT user_id FROM active_session)',
+  listLocalUsers(): Promise<LocalUser[]> {
+    return this.database.selectRows<LocalUser>(
+      `SELECT id AS userId, email, server_restored_at AS serverRestoredAt,
+         (SELECT count(*) FROM trips WHERE user_id = local_users.id) AS tripCount
+       FROM local_users ORDER BY email`,
     );
+  }
+
+  /** Deletes the `local_users` row, which cascades to the user's session and data. */
+  async deleteLocalUser(
+    userId: string,
+    { isAccountDeleted = false } = {},
+  ): Promise<void> {
+    await this.database.runTransaction(async (transaction) => {
+      await transaction.runStatement('DELETE FROM local_users WHERE id = ?', [
+        userId,
+      ]);
+      if (isAccountDeleted)
+        await transaction.runStatement(
+          'INSERT OR IGNORE INTO account_deletion_notice VALUES (1)',
+        );
+    });
     // `TRUNCATE` removes the copies of the deleted rows from the write-ahead log.
     await this.database.selectRows('PRAGMA wal_checkpoint(TRUNCATE)');
     this.changes.publish('session');
+  }
+
+  /** True from a `deleteLocalUser` call with `isAccountDeleted` until the next `startSession`. */
+  async hasAccountDeletionNotice(): Promise<boolean> {
+    return (
+      (await this.database.selectRow(
+        'SELECT 1 FROM account_deletion_notice',
+      )) !== null
+    );
   }
 }

@@ -29,8 +29,11 @@ export class UserValueStore {
   ) {}
 
   /** Returns `key.defaultValue` when no value is stored or no session is active. */
-  async getValue<Value>(key: UserValueKey<Value>): Promise<Value> {
-    const userId = await this.session.getUserId();
+  async getValue<Value>(
+    key: UserValueKey<Value>,
+    ownerId?: string,
+  ): Promise<Value> {
+    const userId = ownerId ?? (await this.session.getUserId());
     const row = await this.database.selectRow<ValueRow>(SELECT_VALUE_SQL, [
       userId,
       key.name,

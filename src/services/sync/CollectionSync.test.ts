@@ -165,7 +165,7 @@ describe('uploading', () => {
     },
   );
 
-  it('includes the track in the next upload after track_required', async () => {
+  it('uploads the track in the same run after track_required', async () => {
     const id = await phone.recordTrip(
       createRecordedTrip({ route: CLEAR_ROUTE }),
     );
@@ -173,7 +173,6 @@ describe('uploading', () => {
       'UPDATE trips SET server_analysis_version = 2',
     );
 
-    await phone.syncNow();
     await phone.syncNow();
 
     expect(listServerTrips()).toMatchObject([{ id, analysis: { score: 0 } }]);
@@ -234,7 +233,7 @@ it('stores no pulled trips when the user signs out during the pull', async () =>
   await phone.syncNow();
   const newPhone = await TestPhone.create(backend);
   newPhone.interruptRequest('get /trips', () =>
-    newPhone.services.session.eraseActiveUser(),
+    newPhone.services.session.deleteLocalUser(phone.userId),
   );
 
   await newPhone.syncNow();
@@ -249,7 +248,7 @@ it('restarts the pull when the user signs out and in during a page request', asy
   await phone.syncNow();
   await phone.recordTrip();
   phone.interruptRequest('get /trips', async () => {
-    await phone.services.session.eraseActiveUser();
+    await phone.services.session.deleteLocalUser(phone.userId);
     await phone.signIn();
   });
 

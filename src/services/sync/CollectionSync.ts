@@ -72,7 +72,9 @@ export class CollectionSync<Body, Remote extends { id: string }> {
     while (pendingIds.length > 0) {
       const ids = pendingIds.splice(0, MAX_DELETE_BATCH_SIZE);
       await this.collection.sendDeletes(userId, ids);
-      await table.confirmDeletes(userId, ids);
+      await this.dependencies.database.runTransaction((transaction) =>
+        table.applyTombstones(transaction, userId, ids),
+      );
     }
   }
 
@@ -135,17 +137,19 @@ export class CollectionSync<Body, Remote extends { id: string }> {
       for (const upload of uploads) {
         const result = results.find(({ id }) => id === upload.id);
         if (result?.outcome === 'deleted') {
-          await table.eraseRows(transaction, userId, [upload.id]);
+          await table.applyTombstones(transaction, userId, [upload.id]);
           continue;
         }
-        const isSaved = result?.outcome === 'saved';
-        await this.collection.finishUpload?.(transaction, upload, isSaved);
-        await (isSaved
-          ? table.markSynced(transaction, upload)
-          : table.markFailed(transaction, upload, {
-              code: result?.code ?? 'unexpected_response',
-              message: result?.message,
-            }));
+        await this.collection.finishUpload?.(transaction, upload, result);
+        if (result?.outcome === 'saved') {
+          await table.markSynced(transaction, upload);
+        } else if (result?.code !== 'track_required') {
+          // `track_required` leaves the record unattempted, so that `exchangeNewChanges` sends all of it.
+          await table.markFailed(transaction, upload, {
+            code: result?.code ?? 'unexpected_response',
+            message: result?.message,
+          });
+        }
       }
     });
     table.publishChange();
@@ -178,14 +182,18 @@ export class CollectionSync<Body, Remote extends { id: string }> {
     const { table } = this.collection;
     await this.dependencies.database.runTransaction(async (transaction) => {
       // Skips records that were deleted locally while `records` was being fetched.
-      const pendingDeleteIds = new Set(
-        await table.listPendingDeleteIds(userId, transaction),
+      const locallyDeletedIds = new Set(
+        await table.filterDeletedIds(
+          transaction,
+          userId,
+          records.map(({ id }) => id),
+        ),
       );
       for (const record of records) {
-        if (pendingDeleteIds.has(record.id)) continue;
+        if (locallyDeletedIds.has(record.id)) continue;
         await this.collection.mergeRemote(transaction, userId, record);
       }
-      await table.eraseRows(transaction, userId, deletedIds);
+      await table.applyTombstones(transaction, userId, deletedIds);
     });
     table.publishChange();
   }

@@ -37,7 +37,7 @@ export interface SyncCollection<Body, Remote extends { id: string }> {
   finishUpload?(
     executor: SqlExecutor,
     upload: Upload<Body>,
-    isSaved: boolean,
+    result: UploadResult | undefined,
   ): Promise<void>;
   sendDeletes(userId: string, ids: string[]): Promise<void>;
 

@@ -75,6 +75,14 @@ export class SyncPipeline {
     return this.tripSync.hasPulled();
   }
 
+  async isStorageFull(userId: string | null): Promise<boolean> {
+    const { planTable, tripTable } = this.dependencies;
+    return (
+      (await tripTable.hasErrorCode(userId, 'storage_quota_exceeded')) ||
+      planTable.hasErrorCode(userId, 'storage_quota_exceeded')
+    );
+  }
+
   /** Calls `requestSync` after each local change that needs an upload. */
   subscribeToTriggers(requestSync: () => void): Unsubscribe[] {
     const { changes, planTable, preferences, tripTable } = this.dependencies;

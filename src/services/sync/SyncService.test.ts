@@ -188,3 +188,23 @@ it('uploads local trips after session expiry and a new sign-in', async () => {
     { id },
   ]);
 });
+
+describe('isStorageFull', () => {
+  beforeEach(async () => {
+    backend.server.trips.isQuotaReached = true;
+    await phone.recordTrip();
+    await sync.syncNow();
+  });
+
+  it('is true after a storage_quota_exceeded result', async () => {
+    expect((await sync.getStatus()).isStorageFull).toBe(true);
+  });
+
+  it('is false after the rejected trip is uploaded', async () => {
+    backend.server.trips.isQuotaReached = false;
+
+    await sync.syncNow();
+
+    expect((await sync.getStatus()).isStorageFull).toBe(false);
+  });
+});

@@ -5,6 +5,7 @@ import type {
   Unsubscribe,
 } from '@/platform/device';
 import { ApiError, type ApiErrorCode } from '@/services/api/ApiError';
+import type { TokenManager } from '@/services/api/TokenManager';
 import type { ChangeFeed } from '@/services/ChangeFeed';
 import type { SessionService } from '@/services/session/SessionService';
 import { TaskQueue } from '@/utils/TaskQueue';
@@ -27,6 +28,8 @@ export interface SyncStatus {
   isOnline: boolean;
   /** True while a run is in progress and no trip page has been pulled for the current user. */
   isFirstSyncRunning: boolean;
+  /** True while a record is rejected with `storage_quota_exceeded`. */
+  isStorageFull: boolean;
   /** The error code of the latest run; null after a successful run. */
   errorCode: SyncErrorCode | null;
 }
@@ -37,6 +40,7 @@ interface Dependencies {
   lifecycle: LifecycleService;
   network: NetworkService;
   session: SessionService;
+  tokens: TokenManager;
 }
 
 /** Schedules runs of `SyncPipeline.steps`: serialized, on each trigger, with exponential backoff after a failure. */
@@ -96,10 +100,19 @@ export class SyncService {
   }
 
   async getStatus(): Promise<SyncStatus> {
-    const isOnline = await this.dependencies.network.isOnline();
+    const { network, session } = this.dependencies;
+    const isOnline = await network.isOnline();
+    const isStorageFull = await this.pipeline.isStorageFull(
+      await session.getUserId(),
+    );
     const isFirstSyncRunning =
       this.isStarting && isOnline && !(await this.pipeline.hasPulledTrips());
-    return { isOnline, isFirstSyncRunning, errorCode: this.errorCode };
+    return {
+      isOnline,
+      isFirstSyncRunning,
+      isStorageFull,
+      errorCode: this.errorCode,
+    };
   }
 
   private async runSync(): Promise<SyncResult> {
@@ -116,10 +129,14 @@ export class SyncService {
 
   /** Returns the code of the first failed step. An HTTP error response does not skip the remaining steps. */
   private async runSteps(): Promise<SyncErrorCode | null> {
-    const { network, session } = this.dependencies;
+    const { network, session, tokens } = this.dependencies;
     const activeSession = await session.getSession();
-    if (!activeSession || activeSession.isExpired) return 'signed_out';
+    if (!activeSession) return 'signed_out';
     if (!(await network.isOnline())) return 'network_unreachable';
+    if (activeSession.isExpired) {
+      await tokens.checkAccountDeletion();
+      return 'signed_out';
+    }
 
     let errorCode: SyncErrorCode | null = null;
     for (const runStep of this.pipeline.steps) {

@@ -26,7 +26,7 @@ export function parseSyncError(json: string | null): SyncError | null {
   return json === null ? null : (JSON.parse(json) as SyncError);
 }
 
-/** Maintains the upload state and the `pending_deletes` rows of one synced table. */
+/** Maintains the upload state and the `deleted_records` rows of one synced table. */
 export class SyncTable {
   /** Publishes after each local write that requires an upload. */
   readonly localChanges = new ListenerSet<void>();
@@ -46,12 +46,12 @@ export class SyncTable {
     this.localChanges.publish();
   }
 
-  /** Deletes the row and its child rows, and inserts `id` into `pending_deletes`. */
+  /** Deletes the row and its child rows, and inserts `id` into `deleted_records`. */
   async deleteRecord(userId: string, id: string): Promise<void> {
     await this.database.runTransaction(async (transaction) => {
-      if ((await this.eraseRows(transaction, userId, [id])) === 0) return;
+      if ((await this.deleteRows(transaction, userId, [id])) === 0) return;
       await transaction.runStatement(
-        'INSERT OR IGNORE INTO pending_deletes VALUES (?, ?, ?)',
+        'INSERT OR REPLACE INTO deleted_records VALUES (?, ?, ?, 1)',
         [userId, this.name, id],
       );
     });
@@ -60,35 +60,48 @@ export class SyncTable {
     this.publishLocalChange();
   }
 
-  eraseRows(
+  /** Deletes the rows of `ids`, for which the server has tombstones, and retains the ids. */
+  async applyTombstones(
     executor: SqlExecutor,
     userId: string,
     ids: string[],
-  ): Promise<number> {
-    return executor.runStatement(
-      `DELETE FROM ${this.name}
-       WHERE id IN (SELECT value FROM json_each(?)) AND +user_id = ?`,
-      [JSON.stringify(ids), userId],
+  ): Promise<void> {
+    await this.deleteRows(executor, userId, ids);
+    await executor.runStatement(
+      'INSERT OR REPLACE INTO deleted_records SELECT ?, ?, value, 0 FROM json_each(?)',
+      [userId, this.name, JSON.stringify(ids)],
     );
   }
 
-  async listPendingDeleteIds(
+  /** Returns the elements of `ids` that are in `deleted_records`. */
+  async filterDeletedIds(
+    executor: SqlExecutor,
     userId: string,
-    executor: SqlExecutor = this.database,
+    ids: string[],
   ): Promise<string[]> {
     const rows = await executor.selectRows<{ record_id: string }>(
-      'SELECT record_id FROM pending_deletes WHERE user_id = ? AND table_name = ?',
+      `SELECT record_id FROM deleted_records
+       WHERE user_id = ? AND table_name = ? AND record_id IN (SELECT value FROM json_each(?))`,
+      [userId, this.name, JSON.stringify(ids)],
+    );
+    return rows.map((row) => row.record_id);
+  }
+
+  async listPendingDeleteIds(userId: string): Promise<string[]> {
+    const rows = await this.database.selectRows<{ record_id: string }>(
+      'SELECT record_id FROM deleted_records WHERE user_id = ? AND table_name = ? AND is_pending',
       [userId, this.name],
     );
     return rows.map((row) => row.record_id);
   }
 
-  async confirmDeletes(userId: string, ids: string[]): Promise<void> {
-    await this.database.runStatement(
-      `DELETE FROM pending_deletes WHERE user_id = ? AND table_name = ?
-         AND record_id IN (SELECT value FROM json_each(?))`,
-      [userId, this.name, JSON.stringify(ids)],
+  async hasErrorCode(userId: string | null, code: string): Promise<boolean> {
+    const row = await this.database.selectRow(
+      `SELECT 1 FROM ${this.name}
+       WHERE user_id = ? AND sync_state = 'local' AND sync_error_json ->> 'code' = ? LIMIT 1`,
+      [userId, code],
     );
+    return row !== null;
   }
 
   listUnattemptedIds(userId: string): Promise<string[]> {
@@ -112,6 +125,18 @@ export class SyncTable {
       'local',
       JSON.stringify(error),
     ]);
+  }
+
+  private deleteRows(
+    executor: SqlExecutor,
+    userId: string,
+    ids: string[],
+  ): Promise<number> {
+    return executor.runStatement(
+      `DELETE FROM ${this.name}
+       WHERE id IN (SELECT value FROM json_each(?)) AND +user_id = ?`,
+      [JSON.stringify(ids), userId],
+    );
   }
 
   private async listLocalIds(

@@ -84,18 +84,18 @@ export class TripCollection implements SyncCollection<TripUpload, TripDto> {
   async finishUpload(
     executor: SqlExecutor,
     { id, body }: Upload<TripUpload>,
-    isSaved: boolean,
+    result: UploadResult | undefined,
   ): Promise<void> {
-    if (!isSaved) {
+    if (result?.code === 'track_required') {
       // A null `server_analysis_version` makes the next upload include `track` and `analysis`.
       await executor.runStatement(
         'UPDATE trips SET server_analysis_version = NULL WHERE id = ?',
         [id],
       );
-      return;
     }
+    if (result?.outcome !== 'saved') return;
     const row = await executor.selectRow<TripRow>(
-      'UPDATE trips SET server_analysis_version = ? WHERE id = ? RETURNING *',
+      'UPDATE trips SET server_analysis_version = ?, is_unconfirmed = 0 WHERE id = ? RETURNING *',
       [body.analysisVersion, id],
     );
     if (!row) return;

@@ -4,6 +4,7 @@ import { TEST_START_TIME } from '@scoring/testing/builders';
 
 import { createRecordedTrip } from '@dev/testing/tripBuilders';
 import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
+import { formatExportedTrip } from './formatExportedTrip';
 import type { TripRepository } from './TripRepository';
 
 let phone: TestPhone;
@@ -168,7 +169,7 @@ it('excludes synced trips from countUnsyncedTrips', async () => {
 it('exports each trip with its points, passes and feedback, and ISO 8601 times', async () => {
   const id = await phone.recordTrip();
 
-  const texts = await trips.exportTrips();
+  const texts = [formatExportedTrip(await trips.getTrip(id))];
 
   expect(texts.map((text) => JSON.parse(text))).toMatchObject([
     {

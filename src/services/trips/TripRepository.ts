@@ -10,7 +10,6 @@ import { applyEdit } from '@/services/sync/localEdits';
 import type { ServerClock } from '@/services/sync/ServerClock';
 import { MARK_LOCAL_SQL, type SyncTable } from '@/services/sync/SyncTable';
 
-import { formatExportedTrip } from './formatExportedTrip';
 import {
   ANALYSIS_VERSION,
   type RecordedTrip,
@@ -70,11 +69,12 @@ export class TripRepository {
       durationS: Math.round((trip.endedAt - trip.startedAt) / 1000),
     };
     await database.runTransaction(async (transaction) => {
-      const deletedIds = await this.table.listPendingDeleteIds(
-        userId,
+      const deletedIds = await this.table.filterDeletedIds(
         transaction,
+        userId,
+        [trip.id],
       );
-      if (deletedIds.includes(trip.id)) return;
+      if (deletedIds.length > 0) return;
       if (await selectTripRow(transaction, trip.id)) return;
       await insertRecording(transaction, userId, recording, 'local');
     });
@@ -206,16 +206,6 @@ export class TripRepository {
 
   async countUnsyncedTrips(): Promise<number> {
     return (await this.listIds("sync_state = 'local'")).length;
-  }
-
-  /** Returns one JSON string per trip, so that only one decoded track is in memory at a time. */
-  async exportTrips(): Promise<string[]> {
-    const texts: string[] = [];
-    for (const id of await this.listIds('TRUE ORDER BY started_at')) {
-      const trip = await this.getTrip(id);
-      if (trip) texts.push(formatExportedTrip(trip));
-    }
-    return texts;
   }
 
   private async listIds(conditionSql: string): Promise<string[]> {

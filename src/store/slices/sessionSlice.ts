@@ -7,12 +7,14 @@ interface SessionState {
   session: Session | null;
   /** True after the user has completed the Permissions screen on this device. */
   hasFinishedOnboarding: boolean;
+  hasAccountDeletionNotice: boolean;
 }
 
 const initialState: SessionState = {
   status: 'loading',
   session: null,
   hasFinishedOnboarding: false,
+  hasAccountDeletionNotice: false,
 };
 
 export const sessionSlice = createSlice({

@@ -1,0 +1,25 @@
+import { showErrorToast } from '@/hooks/common/toast';
+import { useCommand } from '@/hooks/common/useCommand';
+import { useServices } from '@/hooks/common/useServices';
+import { useGetRecorderStatusQuery } from '@/store/endpoints/recording';
+
+interface ExpiredRecording {
+  /** True when detection is on or a drive is open; null until the recorder status is loaded. */
+  isRecording: boolean | null;
+  isStopping: boolean;
+  stopRecording: () => void;
+}
+
+export function useExpiredRecording(): ExpiredRecording {
+  const { account } = useServices();
+  const { runCommand, isRunning } = useCommand();
+  const { data: status } = useGetRecorderStatusQuery();
+  return {
+    isRecording: status
+      ? !status.isDetectionOff || status.drive !== null
+      : null,
+    isStopping: isRunning,
+    stopRecording: () =>
+      void runCommand(() => account.stopRecording()).catch(showErrorToast),
+  };
+}
