@@ -44,11 +44,6 @@ export class FakeClock implements Clock {
     this.time = Math.max(this.time, targetTime);
   }
 
-  /** Cancels every timer, to simulate process termination. */
-  cancelTimers(): void {
-    this.timers.clear();
-  }
-
   private findDueTimer(targetTime: number): Timer | undefined {
     return [...this.timers]
       .filter((timer) => timer.dueAt <= targetTime)

@@ -1,6 +1,6 @@
 import { getDistanceM, type LatLon } from '@scoring';
 
-import type { Clock, LifecycleService } from '@/platform/device';
+import type { Clock, LifecycleService, Unsubscribe } from '@/platform/device';
 import type {
   GpsOptions,
   LocationEvent,
@@ -28,12 +28,23 @@ interface LocationState {
   position: LocationFix;
   gps: GpsOptions | null;
   geofence: { center: LatLon; radiusM: number; isInside: boolean } | null;
-  isStandbyRunning: boolean;
+  /** The Android foreground service of the `gps` subscription. */
+  isServiceRunning: boolean;
   bootedAt: number;
+}
+
+/** The points at which the OS controls the app's process. */
+export interface ProcessHooks {
+  runTask(task: () => Promise<void>): Promise<void>;
+  onGpsStopped(): void;
 }
 
 /** The fix interval on Android for a background app without a foreground service. */
 const THROTTLED_INTERVAL_MS = 20 * 60_000;
+/** After a location event, Android allows a background app to start a foreground service for this long. */
+const START_EXEMPTION_MS = 10_000;
+/** expo-location's interval for `Accuracy.High` when `timeInterval` is missing. */
+const DEFAULT_INTERVAL_MS = 2_000;
 
 /** A `LocationService` that enforces the permission checks and delivery rules of `system`. */
 export class FakeLocation
@@ -42,20 +53,34 @@ export class FakeLocation
 {
   /** While true, `startGps` rejects. */
   isGpsRefused = false;
+  /** While true, Android rejects the start of the foreground service in the background. */
+  isBackgroundStartRefused = false;
+  /** While true, `restoreTasks` resets the interval, as expo-location does without its patch. */
+  losesTaskOptions = false;
   /** While true, every geofence reports an exit after its registration. */
   reportsExitAtRegistration = false;
+  /** The delay between leaving the geofence and the delivery of the exit. */
+  geofenceLatencyMs = 0;
+  /** Added to the `ts` of each fix that the app receives. */
+  fixTimeOffsetMs = 0;
+  hooks: ProcessHooks = {
+    runTask: (task) => task(),
+    onGpsStopped: () => undefined,
+  };
   private listener: LocationListener | null = null;
   private lastDeliveredFix: LocationFix | null = null;
+  private cancelExitDelivery: Unsubscribe | null = null;
+  private startExemptUntil = 0;
   private gpsStartedAt: number | null = null;
   private completedGpsMs = 0;
 
   constructor(private readonly options: FakeLocationOptions) {
-    const { startPosition } = options;
+    const { lat, lon } = options.startPosition;
     const now = options.clock.getTime();
     super(options.storage, 'fairmile.location', {
       position: {
-        lat: startPosition.lat,
-        lon: startPosition.lon,
+        lat,
+        lon,
         ts: now,
         accuracyM: 5,
         speedMps: 0,
@@ -63,13 +88,14 @@ export class FakeLocation
       },
       gps: null,
       geofence: null,
-      isStandbyRunning: false,
+      isServiceRunning: false,
       bootedAt: now,
     });
   }
 
   async getCurrentPosition(): Promise<LocationFix | null> {
-    return this.canLocate() ? this.getValue().position : null;
+    const { position } = this.getValue();
+    return this.canLocate() ? this.applyTimeOffset(position) : null;
   }
 
   setListener(listener: LocationListener | null): void {
@@ -77,27 +103,37 @@ export class FakeLocation
   }
 
   async startGps(gps: GpsOptions): Promise<void> {
-    const { permissions, system, clock } = this.options;
+    const { clock, lifecycle, permissions, system } = this.options;
     if (this.isGpsRefused) throw new Error('Location updates are unavailable');
     permissions.assertGranted('foreground');
-    if (gps.serviceNotification) this.assertServiceCanStart();
-    else if (system === 'android') permissions.assertGranted('background');
+    const isRestricted = system === 'android' && !lifecycle.isForeground();
+    if (isRestricted) permissions.assertGranted('background');
 
-    if (!this.getValue().gps) this.lastDeliveredFix = null;
+    const previous = this.getValue();
+    const isServiceRunning =
+      !isRestricted ||
+      previous.isServiceRunning ||
+      (!this.isBackgroundStartRefused &&
+        clock.getTime() < this.startExemptUntil);
+    if (!previous.gps) this.lastDeliveredFix = null;
     this.gpsStartedAt ??= clock.getTime();
-    this.updateValue({ gps });
+    // As in expo-location, the task stays registered when its service is refused.
+    this.updateValue({ gps, isServiceRunning });
+    if (!isServiceRunning)
+      throw new Error('The foreground service cannot start in the background');
   }
 
   async stopGps(): Promise<void> {
+    if (!this.getValue().gps) return;
     this.completedGpsMs = this.getGpsOnMs();
     this.gpsStartedAt = null;
-    // The GPS and standby tasks share one Android foreground service.
-    if (this.getValue().gps?.serviceNotification) await this.stopStandby();
-    this.updateValue({ gps: null });
+    this.updateValue({ gps: null, isServiceRunning: false });
+    this.hooks.onGpsStopped();
   }
 
   async startGeofence(center: LatLon, radiusM: number): Promise<void> {
     this.options.permissions.assertGranted('background');
+    this.cancelExitDelivery?.();
     this.updateValue({ geofence: { center, radiusM, isInside: true } });
     this.options.clock.startTimer(
       () =>
@@ -109,23 +145,12 @@ export class FakeLocation
   }
 
   async stopGeofence(): Promise<void> {
+    this.cancelExitDelivery?.();
     this.updateValue({ geofence: null });
   }
 
-  async startStandby(): Promise<void> {
-    if (this.options.system === 'ios') return;
-    this.options.permissions.assertGranted('foreground');
-    this.assertServiceCanStart();
-    this.updateValue({ isStandbyRunning: true });
-  }
-
-  async stopStandby(): Promise<void> {
-    this.updateValue({ isStandbyRunning: false });
-  }
-
-  async getUptimeMs(): Promise<number | null> {
-    const { system, clock } = this.options;
-    return system === 'ios' ? null : clock.getTime() - this.getValue().bootedAt;
+  async getUptimeMs(): Promise<number> {
+    return this.options.clock.getTime() - this.getValue().bootedAt;
   }
 
   /** Returns the cumulative duration of GPS subscriptions. */
@@ -134,11 +159,17 @@ export class FakeLocation
     return this.completedGpsMs + now - (this.gpsStartedAt ?? now);
   }
 
-  /** Simulates a reboot, which stops the foreground service and keeps the registered tasks. */
-  rebootPhone(): void {
+  /** Simulates the registration of the persisted tasks in a new process. */
+  restoreTasks(): void {
+    const { gps } = this.getValue();
+    if (!gps || this.options.system === 'ios') return;
+    const { background } = this.options.permissions.getValue();
     this.updateValue({
-      isStandbyRunning: false,
-      bootedAt: this.options.clock.getTime(),
+      gps: this.losesTaskOptions
+        ? { ...gps, intervalMs: DEFAULT_INTERVAL_MS }
+        : gps,
+      isServiceRunning:
+        background === 'granted' && !this.isBackgroundStartRefused,
     });
   }
 
@@ -156,13 +187,21 @@ export class FakeLocation
     this.lastDeliveredFix = fix;
     await this.deliverEvent({
       kind: 'fixes',
-      fixes: [fix, ...simultaneousFixes],
+      fixes: [fix, ...simultaneousFixes].map((each) =>
+        this.applyTimeOffset(each),
+      ),
     });
   }
 
   /** Delivers `event` regardless of the active subscriptions. */
   async deliverEvent(event: LocationEvent): Promise<void> {
-    await this.listener?.(event);
+    if (event.kind !== 'wakeUp')
+      this.startExemptUntil = this.options.clock.getTime() + START_EXEMPTION_MS;
+    await this.hooks.runTask(async () => this.listener?.(event));
+  }
+
+  private applyTimeOffset(fix: LocationFix): LocationFix {
+    return { ...fix, ts: fix.ts + this.fixTimeOffsetMs };
   }
 
   private async checkGeofence(): Promise<void> {
@@ -175,11 +214,20 @@ export class FakeLocation
       distanceM < Math.max(geofence.radiusM, 2 * position.accuracyM);
     if (isInside === geofence.isInside) return;
     this.updateValue({ geofence: { ...geofence, isInside } });
-    if (!isInside) await this.deliverEvent({ kind: 'geofenceExit' });
+    if (isInside) return;
+
+    const deliverExit = (): Promise<void> =>
+      this.deliverEvent({ kind: 'geofenceExit' });
+    if (this.geofenceLatencyMs === 0) return deliverExit();
+    this.cancelExitDelivery?.();
+    this.cancelExitDelivery = this.options.clock.startTimer(
+      deliverExit,
+      this.geofenceLatencyMs,
+    );
   }
 
   private isFixDue(fix: LocationFix): boolean {
-    const { gps, isStandbyRunning } = this.getValue();
+    const { gps, isServiceRunning } = this.getValue();
     const previous = this.lastDeliveredFix;
     if (!gps || !this.canLocate()) return false;
     if (!previous) return true;
@@ -187,9 +235,7 @@ export class FakeLocation
       return getDistanceM(previous, fix) >= gps.distanceM;
     }
     const isThrottled =
-      !this.options.lifecycle.isForeground() &&
-      !isStandbyRunning &&
-      !gps.serviceNotification;
+      !this.options.lifecycle.isForeground() && !isServiceRunning;
     return (
       fix.ts - previous.ts >=
       (isThrottled ? THROTTLED_INTERVAL_MS : gps.intervalMs)
@@ -199,14 +245,5 @@ export class FakeLocation
   private canLocate(): boolean {
     const status = this.options.permissions.getValue();
     return status.foreground === 'granted' && status.isLocationEnabled;
-  }
-
-  private assertServiceCanStart(): void {
-    const { system, lifecycle } = this.options;
-    if (system === 'android' && !lifecycle.isForeground()) {
-      throw new Error(
-        'A foreground service cannot be started in the background',
-      );
-    }
   }
 }

@@ -27,6 +27,7 @@ export class FakePermissions
   constructor(
     storage: TextStorage,
     private readonly lifecycle: LifecycleService,
+    public canDeclineBeforePrompt: boolean,
   ) {
     super(storage, 'fairmile.permissions', {
       ...ALL_PERMISSIONS_GRANTED,

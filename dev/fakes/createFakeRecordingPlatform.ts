@@ -9,6 +9,7 @@ import type {
   MotionActivity,
   MotionService,
   NotificationService,
+  NotificationTarget,
   RecordingPlatform,
 } from '@/platform/recording';
 import { ListenerSet } from '@/utils/ListenerSet';
@@ -50,7 +51,8 @@ class FakeMotion implements MotionService {
 
 class FakeNotifications implements NotificationService {
   readonly shown: LocalNotification[] = [];
-  private readonly tapListeners = new ListenerSet<string>();
+  readonly dismissedIds: string[] = [];
+  private readonly tapListeners = new ListenerSet<NotificationTarget>();
 
   constructor(private readonly permissions: FakePermissions) {}
 
@@ -60,13 +62,17 @@ class FakeNotifications implements NotificationService {
     }
   }
 
-  subscribeToTripTaps(listener: (tripId: string) => void): Unsubscribe {
+  async dismissNotification(id: string): Promise<void> {
+    this.dismissedIds.push(id);
+  }
+
+  subscribeToTaps(listener: (target: NotificationTarget) => void): Unsubscribe {
     return this.tapListeners.subscribe(listener);
   }
 
   tapLatestNotification(): void {
-    const tripId = this.shown.at(-1)?.tripId;
-    if (tripId) this.tapListeners.publish(tripId);
+    const notification = this.shown.at(-1);
+    if (notification) this.tapListeners.publish(notification);
   }
 }
 
@@ -106,7 +112,11 @@ export function createFakeRecordingPlatform({
   system = 'android',
   startPosition = SAMPLE_PLACES.home,
 }: FakeRecordingOptions): FakeRecordingPlatform {
-  const permissions = new FakePermissions(storage, lifecycle);
+  const permissions = new FakePermissions(
+    storage,
+    lifecycle,
+    system === 'android',
+  );
   return {
     battery: new FakeBattery(storage, 'fairmile.battery', {
       level: 0.8,

@@ -14,10 +14,10 @@ import { createMemorySqlite } from '../fakes/createMemorySqlite';
 import { FakeClock } from '../fakes/FakeClock';
 import type { PhoneSystem } from '../fakes/FakeLocation';
 import { ALL_PERMISSIONS_GRANTED } from '../fakes/FakePermissions';
-import { createMemoryStorage } from '../fakes/FakeTokenStorage';
 import { FaultSwitch, MemoryServer } from '../memoryServer';
 import { SAMPLE_DRIVERS } from '../seed/sampleDrivers';
 import { KillableSqlite } from '../testing/KillableSqlite';
+import { SimulatedProcess } from './SimulatedProcess';
 
 const MAX_LISTED_TRIPS = 10_000;
 
@@ -27,22 +27,49 @@ export interface PhoneOptions {
   system?: PhoneSystem;
   preferences?: Partial<Preferences>;
   regions?: ScoringRegion[];
+  geofenceLatencyMs?: number;
+  /** Called with the `services` of each new process. */
+  onProcessStart?: (services: AppServices) => void;
 }
 
-/** Runs `AppServices` on a fake platform without React, with a clock that advances to each played fix. */
+/**
+ * Runs `AppServices` on a fake platform without React, and manages their process as the OS does.
+ * `services` is replaced whenever the process ends, so read it again after each step.
+ */
 export class SimulatedPhone {
+  /** The true time, which the OS and `server` use. The app's clock adds `clockOffsetMs`. */
   readonly clock: FakeClock;
   readonly server: MemoryServer;
   readonly faults = new FaultSwitch(async () => undefined);
-  platform: FakePlatform;
-  services: AppServices;
+  readonly platform: FakePlatform;
   readonly sqlite = new KillableSqlite(createMemorySqlite());
-  private readonly storage = createMemoryStorage();
+  readonly routing = createFakeRouting();
+  services: AppServices;
+  private process: SimulatedProcess;
+  private clockOffsetMs = 0;
+  private activeTaskCount = 0;
+  /** True from `killProcess` until the app enters the foreground. */
+  private isHeadless = false;
 
   private constructor(private readonly options: PhoneOptions) {
     this.clock = new FakeClock(options.parkedFix.ts);
     this.server = new MemoryServer({ clock: this.clock });
-    [this.platform, this.services] = this.createProcess();
+    this.platform = createFakePlatform({
+      clock: this.clock,
+      openSqlite: () => this.sqlite.openConnection(),
+      system: options.system,
+    });
+    const { lifecycle, location } = this.platform;
+    location.geofenceLatencyMs = options.geofenceLatencyMs ?? 0;
+    location.hooks = {
+      runTask: (task) => this.runTask(task),
+      // iOS suspends a background app that has no location updates, and can then terminate it.
+      onGpsStopped: () => {
+        if (options.system === 'ios' && !lifecycle.isForeground())
+          this.killProcess();
+      },
+    };
+    [this.process, this.services] = this.createProcess();
   }
 
   /** Creates a signed-in phone with all permissions granted and the app in the background. */
@@ -63,7 +90,27 @@ export class SimulatedPhone {
 
   async setForeground(isForeground: boolean): Promise<void> {
     this.platform.lifecycle.setForeground(isForeground);
-    await this.services.recorder.refresh();
+    if (isForeground && this.isHeadless) {
+      this.isHeadless = false;
+      await this.services.recorder.start();
+    }
+    await this.process.run(() => this.services.recorder.refresh());
+    await this.process.runOverdueTimers();
+  }
+
+  runPeriodicTask(): Promise<void> {
+    return this.runTask(() => this.services.account.runPeriodicWork());
+  }
+
+  /** Sets the system clock forward by `changeMs`. Fixes with satellite time keep their timestamps. */
+  changeClock(changeMs: number, { hasSatelliteTime = false } = {}): void {
+    this.clockOffsetMs += changeMs;
+    if (!hasSatelliteTime) this.platform.location.fixTimeOffsetMs += changeMs;
+  }
+
+  reboot(): void {
+    this.killProcess();
+    this.platform.location.updateValue({ bootedAt: this.clock.getTime() });
   }
 
   /**
@@ -83,11 +130,11 @@ export class SimulatedPhone {
 
   /** Discards all in-memory state and timers, and creates new services in the background state. */
   killProcess(): void {
-    this.services.sync.stop();
+    this.isHeadless = true;
     this.sqlite.cancelKill();
-    this.clock.cancelTimers();
-    [this.platform, this.services] = this.createProcess();
+    this.restartRuntime();
     this.platform.lifecycle.setForeground(false);
+    this.platform.location.restoreTasks();
   }
 
   /** Returns the trips sorted by `startedAt`, ascending. */
@@ -100,20 +147,61 @@ export class SimulatedPhone {
     return details.filter((trip) => trip !== null);
   }
 
-  private createProcess(): [FakePlatform, AppServices] {
-    const { clock, storage } = this;
-    const openSqlite = () => this.sqlite.openConnection();
-    const platform = createFakePlatform({
-      clock,
-      openSqlite,
-      storage,
-      system: this.options.system,
+  private async runTask(task: () => Promise<unknown>): Promise<void> {
+    const { process } = this;
+    this.activeTaskCount++;
+    try {
+      await process.run(task);
+      await process.runOverdueTimers();
+    } finally {
+      this.activeTaskCount--;
+    }
+    // Android destroys a headless JavaScript runtime after its last task.
+    if (
+      this.isHeadless &&
+      this.options.system !== 'ios' &&
+      this.activeTaskCount === 0
+    )
+      this.restartRuntime();
+  }
+
+  /** Android runs JavaScript timers in the background only during a task, and iOS also while GPS is on. */
+  private canRunTimers(): boolean {
+    const { lifecycle, location } = this.platform;
+    return (
+      lifecycle.isForeground() ||
+      this.activeTaskCount > 0 ||
+      (this.options.system === 'ios' && location.getValue().gps !== null)
+    );
+  }
+
+  private restartRuntime(): void {
+    this.process.terminate();
+    [this.process, this.services] = this.createProcess();
+  }
+
+  private createProcess(): [SimulatedProcess, AppServices] {
+    const process = new SimulatedProcess({
+      clock: this.clock,
+      getClockOffsetMs: () => this.clockOffsetMs,
+      canRunTimers: () => this.canRunTimers(),
     });
-    const services = createServices(platform, {
-      apiUrl: 'http://localhost',
-      httpAdapter: this.faults.wrapAdapter(this.server.adapter),
-      routing: createFakeRouting(),
-    });
-    return [platform, services];
+    const { openSqlite } = this.platform;
+    const services = createServices(
+      {
+        ...this.platform,
+        clock: process.clock,
+        openSqlite: process.wrapSqlite(openSqlite),
+      },
+      {
+        apiUrl: 'http://localhost',
+        httpAdapter: process.guard(
+          this.faults.wrapAdapter(this.server.adapter),
+        ),
+        routing: this.routing,
+      },
+    );
+    this.options.onProcessStart?.(services);
+    return [process, services];
   }
 }

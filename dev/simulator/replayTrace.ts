@@ -34,14 +34,15 @@ export async function replayTrace(
 ): Promise<ReplayResult> {
   fixes.sort((first, second) => first.ts - second.ts);
   const ts = Math.min(parkedFix.ts, fixes[0]?.ts ?? Infinity);
+  const announcements: Announcement[] = [];
   const phone = await SimulatedPhone.create({
     ...options,
     parkedFix: { ...parkedFix, ts },
+    onProcessStart: ({ guidance }) =>
+      guidance.announcements.subscribe((announcement) =>
+        announcements.push(announcement),
+      ),
   });
-  const announcements: Announcement[] = [];
-  phone.services.guidance.announcements.subscribe((announcement) =>
-    announcements.push(announcement),
-  );
   await phone.services.guidanceSettings.setWarnsOnEveryDrive(warnsOnEveryDrive);
   if (batteryLevel !== undefined)
     phone.platform.battery.updateValue({ level: batteryLevel });
@@ -50,8 +51,8 @@ export async function replayTrace(
   await phone.playFixes(fixes);
   phone.platform.network.setOnline(true);
   await phone.clock.advanceBy(FINAL_IDLE_DURATION_MS);
-  // Scores any trip that left the regions downloaded so far.
-  await phone.services.sync.syncNow();
+  // The periodic task closes a drive whose deadline has passed, and scores it in its sync.
+  await phone.runPeriodicTask();
   return {
     announcements,
     trips: await phone.listTrips(),

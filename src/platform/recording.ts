@@ -29,11 +29,8 @@ export interface GpsOptions {
   intervalMs: number;
   /** Applied by iOS only. */
   distanceM: number;
-  /**
-   * When set, the updates run in an Android foreground service with this notification. The
-   * service requires no background permission, but cannot start in the background.
-   */
-  serviceNotification: NotificationText | null;
+  /** The notification of the Android foreground service in which the updates run. */
+  serviceNotification: NotificationText;
 }
 
 /**
@@ -45,21 +42,16 @@ export interface LocationService {
   getCurrentPosition(): Promise<LocationFix | null>;
   /** The OS task stays active until the promise of `listener` settles. */
   setListener(listener: LocationListener): void;
+  /**
+   * In the background, Android rejects this call without the background permission, and when the
+   * system refuses to start the foreground service.
+   */
   startGps(options: GpsOptions): Promise<void>;
   stopGps(): Promise<void>;
   startGeofence(center: LatLon, radiusM: number): Promise<void>;
   stopGeofence(): Promise<void>;
-  /**
-   * Starts the Android foreground service that exempts background GPS from throttling. Rejects
-   * in the background; a no-op on iOS.
-   */
-  startStandby(notification: NotificationText): Promise<void>;
-  stopStandby(): Promise<void>;
-  /**
-   * Resolves to the time since boot on Android, where a reboot stops the standby service, and
-   * to null on iOS.
-   */
-  getUptimeMs(): Promise<number | null>;
+  /** Resolves to the monotonic time since boot, excluding deep sleep. */
+  getUptimeMs(): Promise<number>;
 }
 
 export type PermissionKind =
@@ -79,6 +71,8 @@ export interface PermissionStatus extends Record<
 }
 
 export interface SystemPermissions {
+  /** Google Play requires a way to decline before the system prompt; App Review forbids one. */
+  canDeclineBeforePrompt: boolean;
   getStatus(): Promise<PermissionStatus>;
   /** Shows the system prompt for `kind`; a no-op when its state is not `undetermined`. */
   requestPermission(kind: PermissionKind): Promise<void>;
@@ -103,16 +97,21 @@ export interface BatteryService {
   getState(): Promise<BatteryState>;
 }
 
-export interface LocalNotification extends NotificationText {
+export interface NotificationTarget {
+  /** A notification replaces an earlier one with the same `id`. */
+  id: string;
   /** The id of the trip that opens when the notification is tapped. */
   tripId: string | null;
 }
+
+export type LocalNotification = NotificationText & NotificationTarget;
 
 export interface NotificationService {
   /** A no-op without the `notifications` permission. */
   showNotification(notification: LocalNotification): Promise<void>;
   /** `listener` also receives the tap that launched the app. */
-  subscribeToTripTaps(listener: (tripId: string) => void): Unsubscribe;
+  subscribeToTaps(listener: (target: NotificationTarget) => void): Unsubscribe;
+  dismissNotification(id: string): Promise<void>;
 }
 
 export interface KeepAwakeService {

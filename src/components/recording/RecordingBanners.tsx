@@ -19,6 +19,7 @@ import { SPACING, useTheme, type Tone } from '@/theme';
 const NOTICE_ICONS: Record<RecordingNotice, { icon: IconName; tone: Tone }> = {
   permissionRevoked: { icon: 'location', tone: 'high' },
   gpsRefused: { icon: 'warning', tone: 'moderate' },
+  lowBattery: { icon: 'battery-dead', tone: 'moderate' },
   notificationsOff: { icon: 'notifications', tone: 'primary' },
 };
 

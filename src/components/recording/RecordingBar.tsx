@@ -7,14 +7,14 @@ import { Icon, Text, Touchable } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import { useElapsedTime } from '@/hooks/recording/useElapsedTime';
 import { useOpenDrive } from '@/hooks/recording/useOpenDrive';
-import { useTripNotificationTaps } from '@/hooks/recording/useTripNotificationTaps';
+import { useNotificationTaps } from '@/hooks/recording/useNotificationTaps';
 import type { LiveDrive } from '@/services/recording/recorderStatus';
 import { createStyleHook, SPACING } from '@/theme';
 
 /** A link to Live drive, rendered on every tab while a drive is being recorded. */
 export function RecordingBar(): ReactElement | null {
   const drive = useOpenDrive();
-  useTripNotificationTaps();
+  useNotificationTaps();
   return drive && <DriveBar drive={drive} />;
 }
 

@@ -26,9 +26,10 @@ export function useRecordingBanners(): RecordingBannersState {
     void recorder.dismissNotice().catch(showErrorToast);
 
   function resolveNotice(): void {
+    // The recorder removes the `permissionRevoked` notice when access is restored.
+    if (notice === 'permissionRevoked') return access.openPermissions();
     if (notice === 'notificationsOff') access.allowPermission('notifications');
-    else if (notice === 'gpsRefused') access.openSettings();
-    else if (access.blocker) access.openPermissions();
+    if (notice === 'gpsRefused') access.openSettings();
     dismissNotice();
   }
 

@@ -15,6 +15,12 @@ export const recording = {
         'In your phone’s settings, check that location is on and that Fairmile may run in the background.',
       action: 'Open phone settings',
     },
+    lowBattery: {
+      title: 'Battery saver was turned on',
+      message:
+        'Below 15% battery, Fairmile tracks less often. Your own setting is unchanged.',
+      action: 'Got it',
+    },
     notificationsOff: {
       title: 'Get your score as you park',
       message: 'Fairmile can send one notification after each drive.',
@@ -129,13 +135,15 @@ export const recording = {
   },
   notifications: {
     channel: 'Drives',
-    standbyService: {
-      title: 'Automatic trip detection is on',
-      body: 'GPS stays off while you’re parked.',
-    },
-    manualService: {
-      title: 'Recording your drive',
-      body: 'Tap to see it or end it.',
+    service: {
+      confirming: {
+        title: 'Checking whether you’re driving',
+        body: 'This stops by itself if you aren’t.',
+      },
+      recording: {
+        title: 'Recording your drive',
+        body: 'Tap to see it or end it.',
+      },
     },
     scored: {
       title: 'Drive scored {{score}} · {{band}}',
@@ -154,16 +162,20 @@ export const recording = {
       body: 'Location access was turned off during your drive. Open Fairmile to restore it.',
     },
     gpsRefused: {
-      title: 'Your phone blocked recording',
-      body: 'Check that location is on and that Fairmile may run in the background, then open the app.',
+      title: 'Driving? Tap to record',
+      body: 'Your phone didn’t let Fairmile start by itself. Tap only when it’s safe to.',
     },
     lowBattery: {
       title: 'Battery saver is on',
       body: 'Your battery is below 15%, so Fairmile is tracking less often.',
     },
-    standbyLost: {
-      title: 'Open Fairmile to keep recording drives',
-      body: 'Automatic detection paused after a restart or an update.',
+    unconfirmed: {
+      title: 'Was this a drive?',
+      body: 'Your last trip didn’t look like one. Tap to answer.',
+    },
+    excluded: {
+      title: 'Trip saved as not a drive',
+      body: 'It was too fast for a car. Tap to change that.',
     },
   },
 } as const;

@@ -53,6 +53,7 @@ it('navigates to the trip when its notification is tapped', async () => {
   const phone = await openTrips();
   const { notifications } = phone.platform;
   await notifications.showNotification({
+    id: 'trip',
     title: '',
     body: '',
     tripId: await phone.recordTrip(),

@@ -1,8 +1,14 @@
 import type { LocationFix } from '@/platform/recording';
-import type { Database } from '@/services/database/Database';
+import type { Database, SqlExecutor } from '@/services/database/Database';
 import { parseDrivePlan, type DrivePlan } from '@/services/guidance/DrivePlan';
 
 import { IDLE_STATE, type DetectionState } from './detection/detectionState';
+import type { Drive } from './detection/drive';
+import {
+  NO_CORRECTION,
+  type ClockReading,
+  type FixTimeCorrection,
+} from './deviceClock';
 import { NO_SUBSCRIPTIONS, type Subscriptions } from './locationSubscriptions';
 import { NO_NOTICES, type NoticeState } from './notices';
 
@@ -11,17 +17,10 @@ export interface RecorderState {
   /** The subscriptions last requested from the OS, which persist across process termination. */
   subscriptions: Subscriptions;
   notices: NoticeState;
-  uptimeMs: number | null;
-  appVersion: string | null;
+  /** The clocks at the previous event. */
+  clockReading: ClockReading | null;
+  fixTimeCorrection: FixTimeCorrection;
 }
-
-const INITIAL_STATE: RecorderState = {
-  detection: IDLE_STATE,
-  subscriptions: NO_SUBSCRIPTIONS,
-  notices: NO_NOTICES,
-  uptimeMs: null,
-  appVersion: null,
-};
 
 const FIX_COLUMNS =
   'ts, lat, lon, accuracy_m AS accuracyM, speed_mps AS speedMps, bearing_deg AS bearingDeg';
@@ -35,15 +34,39 @@ export class RecorderRepository {
       'SELECT state_json FROM recorder_states WHERE user_id = ?',
       [userId],
     );
-    return { ...INITIAL_STATE, ...JSON.parse(row?.state_json ?? '{}') };
+    // The defaults also supply the fields that an earlier app version did not store.
+    const stored: Partial<RecorderState> = JSON.parse(row?.state_json ?? '{}');
+    return {
+      detection: { ...IDLE_STATE, ...stored.detection },
+      subscriptions: { ...NO_SUBSCRIPTIONS, ...stored.subscriptions },
+      notices: { ...NO_NOTICES, ...stored.notices },
+      clockReading: stored.clockReading ?? null,
+      fixTimeCorrection: stored.fixTimeCorrection ?? NO_CORRECTION,
+    };
   }
 
-  async saveState(userId: string, state: RecorderState): Promise<void> {
-    await this.database.runStatement(
-      `INSERT INTO recorder_states (user_id, state_json) VALUES (?, ?)
-       ON CONFLICT (user_id) DO UPDATE SET state_json = excluded.state_json`,
-      [userId, JSON.stringify(state)],
-    );
+  saveState(userId: string, state: RecorderState): Promise<void> {
+    return upsertState(this.database, userId, state);
+  }
+
+  /** Stores `state` and adds `changeMs` to the `ts` of every fix, in one transaction. */
+  saveShiftedState(
+    userId: string,
+    state: RecorderState,
+    changeMs: number,
+  ): Promise<void> {
+    return this.database.runTransaction(async (transaction) => {
+      // SQLite checks the primary key for each row, so the values pass through the negative range.
+      await transaction.runStatement(
+        'UPDATE recorder_fixes SET ts = -(ts + ?) WHERE user_id = ?',
+        [changeMs, userId],
+      );
+      await transaction.runStatement(
+        'UPDATE recorder_fixes SET ts = -ts WHERE user_id = ?',
+        [userId],
+      );
+      await upsertState(transaction, userId, state);
+    });
   }
 
   /** On a duplicate `ts`, keeps the fix with the smaller `accuracyM`. */
@@ -70,16 +93,16 @@ export class RecorderRepository {
     });
   }
 
-  /** The fixes with `afterTs < ts <= lastTs`, in time order. */
-  listFixes(
+  /** Returns the fixes of `drive` that are later than `afterTs`, sorted by `ts`. */
+  listDriveFixes(
     userId: string,
-    afterTs: number,
-    lastTs: number,
+    drive: Drive,
+    afterTs = drive.afterTs,
   ): Promise<LocationFix[]> {
     return this.database.selectRows<LocationFix>(
       `SELECT ${FIX_COLUMNS} FROM recorder_fixes
        WHERE user_id = ? AND ts > ? AND ts <= ? ORDER BY ts`,
-      [userId, afterTs, lastTs],
+      [userId, afterTs, drive.progress.lastFix?.ts ?? afterTs],
     );
   }
 
@@ -106,4 +129,16 @@ export class RecorderRepository {
     );
     return row?.plan_json ? parseDrivePlan(row.plan_json) : null;
   }
+}
+
+async function upsertState(
+  executor: SqlExecutor,
+  userId: string,
+  state: RecorderState,
+): Promise<void> {
+  await executor.runStatement(
+    `INSERT INTO recorder_states (user_id, state_json) VALUES (?, ?)
+     ON CONFLICT (user_id) DO UPDATE SET state_json = excluded.state_json`,
+    [userId, JSON.stringify(state)],
+  );
 }

@@ -1,21 +1,22 @@
 import { getDistanceM, type LatLon } from '@scoring';
 
 import { i18n } from '@/i18n';
+import type { Clock } from '@/platform/device';
 import type {
   NotificationService,
   NotificationText,
 } from '@/platform/recording';
 import type { Trip } from '@/services/trips/Trip';
 
-import type {
-  DetectionEvent,
-  DetectionState,
-} from './detection/detectionState';
+import type { DetectionState } from './detection/detectionState';
 import type { EventResult } from './processEvent';
 
 const PREFETCH_SPACING_M = 5_000;
+/** Bounds the time for which a slow network keeps GPS on after a drive. */
+const TRANSFER_TIMEOUT_MS = 30_000;
 
 export interface SideEffectDependencies {
+  clock: Clock;
   hotspotCache: { prefetchRegionAt(point: LatLon): Promise<void> };
   notifications: NotificationService;
   sync: { syncNow(): Promise<unknown> };
@@ -25,8 +26,7 @@ export interface SideEffectDependencies {
 /** Runs hotspot downloads, scoring, notifications and sync after `processEvent` has stored the state. */
 export class RecorderSideEffects {
   private prefetchedPosition: LatLon | null = null;
-  private pendingPrefetch: Promise<unknown> | null = null;
-  private pendingSync: Promise<unknown> | null = null;
+  private readonly transfers: Promise<unknown>[] = [];
 
   constructor(private readonly dependencies: SideEffectDependencies) {}
 
@@ -38,34 +38,49 @@ export class RecorderSideEffects {
     this.prefetchedPosition = null;
   }
 
-  /** Awaits the prefetch and the sync that started since the previous call. */
+  /** Awaits the prefetch and the sync that started since the previous call, for up to `TRANSFER_TIMEOUT_MS`. */
   async waitForTransfers(): Promise<void> {
-    const transfers = [this.pendingPrefetch, this.pendingSync];
-    this.pendingPrefetch = null;
-    this.pendingSync = null;
-    await Promise.all(transfers);
+    const transfers = this.transfers.splice(0);
+    if (transfers.length === 0) return;
+    await new Promise<void>((resolve) => {
+      const cancelTimeout = this.dependencies.clock.startTimer(
+        resolve,
+        TRANSFER_TIMEOUT_MS,
+      );
+      void Promise.allSettled(transfers).then(cancelTimeout).then(resolve);
+    });
   }
 
-  async handleResult(
-    { state, alerts, savedTrips }: EventResult,
-    event: DetectionEvent,
-  ): Promise<void> {
+  async handleResult({
+    event,
+    state,
+    alerts,
+    resolvedAlerts,
+    savedTrips,
+  }: EventResult): Promise<void> {
     const { notifications, sync, tripScorer } = this.dependencies;
     this.prefetchHotspots(state.detection);
+    for (const alert of resolvedAlerts)
+      await notifications.dismissNotification(alert);
     for (const alert of alerts) {
       const text = i18n.t(`recording.notifications.${alert}`, {
         returnObjects: true,
       });
-      await notifications.showNotification({ ...text, tripId: null });
+      await notifications.showNotification({
+        ...text,
+        id: alert,
+        tripId: null,
+      });
     }
     for (const { id, hasFailed } of savedTrips) {
       const trip = await tripScorer.scoreTrip(id).finally(() => {
-        this.pendingSync = sync.syncNow();
+        this.transfers.push(sync.syncNow());
       });
       // A failed trip is reported through `alerts`, and after `manualEnd` the UI opens the trip.
       if (!trip || hasFailed || event.kind === 'manualEnd') continue;
       await notifications.showNotification({
         ...describeTrip(trip),
+        id,
         tripId: id,
       });
     }
@@ -80,8 +95,9 @@ export class RecorderSideEffects {
     )
       return;
     this.prefetchedPosition = position;
-    this.pendingPrefetch =
-      this.dependencies.hotspotCache.prefetchRegionAt(position);
+    this.transfers.push(
+      this.dependencies.hotspotCache.prefetchRegionAt(position),
+    );
   }
 }
 

@@ -10,84 +10,52 @@ import type {
 } from './detection/detectionState';
 import { getDriveMode, type Drive } from './detection/drive';
 import { GEOFENCE_RADIUS_M, SAMPLING_BY_MODE } from './detection/thresholds';
+import type { RecorderContext } from './readRecorderContext';
 
-/**
- * Registration can trigger a false exit, so a geofence within this distance of `parkedFix` is
- * not replaced.
- */
+/** Registration can trigger a false exit, so a geofence within this distance of `parkedFix` is not replaced. */
 const GEOFENCE_TOLERANCE_M = 50;
 
 export interface Subscriptions {
   gpsMode: TrackingMode | null;
+  /** Selects the text of the Android service notification. */
+  gpsPhase: Drive['phase'] | null;
   geofenceCenter: LatLon | null;
-  isStandbyOn: boolean;
 }
 
 export const NO_SUBSCRIPTIONS: Subscriptions = {
   gpsMode: null,
+  gpsPhase: null,
   geofenceCenter: null,
-  isStandbyOn: false,
 };
 
-export interface SubscriptionRequest {
+interface SubscriptionRequest {
   detection: DetectionState;
-  context: DetectionContext;
+  context: RecorderContext;
   current: Subscriptions;
   /** Repeats every subscription call, since the OS may have dropped a subscription. */
   isForced: boolean;
 }
 
-export interface SubscriptionResult {
+interface SubscriptionResult {
   subscriptions: Subscriptions;
-  /** True when the OS rejected a subscription that was not already active. */
-  isRefused: boolean;
+  /** Null when `startGps` was not called, or when only a change of options was rejected. */
+  gpsStart: 'succeeded' | 'rejected' | null;
 }
 
 /**
- * Reconciles the OS subscriptions with `request.detection`. A rejected start is retried at the
- * next event.
+ * Starts the OS subscriptions that `request.detection` requires; a rejected call is retried at the
+ * next event. It never calls `stopGps`, which `Recorder` defers until the side effects have finished.
  */
 export async function updateSubscriptions(
   location: LocationService,
   request: SubscriptionRequest,
 ): Promise<SubscriptionResult> {
-  const { current } = request;
-  let isRefused = false;
-  async function keepIfRefused<Value>(
-    update: Promise<Value>,
-    currentValue: Value,
-  ): Promise<Value> {
-    try {
-      return await update;
-    } catch {
-      isRefused ||= !currentValue;
-      return currentValue;
-    }
-  }
-
-  // The geofence is registered first: iOS can suspend the process as soon as GPS stops.
-  const geofenceCenter = await keepIfRefused(
-    updateGeofence(location, request),
-    current.geofenceCenter,
+  // GPS is first: Android allows a foreground service to start only for seconds after a geofence event.
+  const gps = await updateGps(location, request);
+  const geofenceCenter = await updateGeofence(location, request).catch(
+    () => request.current.geofenceCenter,
   );
-  const gpsMode = await keepIfRefused(
-    updateGps(location, request),
-    current.gpsMode,
-  );
-  // Standby is updated last, because `stopGps` also stops the shared foreground service.
-  const isStandbyOn = await keepIfRefused(
-    updateStandby(location, request),
-    current.isStandbyOn,
-  );
-  return { subscriptions: { geofenceCenter, gpsMode, isStandbyOn }, isRefused };
-}
-
-export async function stopSubscriptions(
-  location: LocationService,
-): Promise<void> {
-  await location.stopGps();
-  await location.stopGeofence();
-  await location.stopStandby();
+  return { ...gps, subscriptions: { ...gps.subscriptions, geofenceCenter } };
 }
 
 /** Returns the mode of the GPS subscription. `getDriveMode` determines the spacing of stored points. */
@@ -105,65 +73,66 @@ export function getGpsMode(
 async function updateGps(
   location: LocationService,
   { detection: { drive }, context, current, isForced }: SubscriptionRequest,
-): Promise<TrackingMode | null> {
-  if (!drive) {
-    if (current.gpsMode || isForced) await location.stopGps();
-    return null;
+): Promise<SubscriptionResult> {
+  if (!drive) return { subscriptions: NO_SUBSCRIPTIONS, gpsStart: null };
+  const gpsMode = getGpsMode(drive, context);
+  if (
+    gpsMode === current.gpsMode &&
+    drive.phase === current.gpsPhase &&
+    !isForced
+  )
+    return { subscriptions: current, gpsStart: null };
+
+  try {
+    await location.startGps({
+      ...SAMPLING_BY_MODE[gpsMode],
+      serviceNotification: i18n.t(
+        `recording.notifications.service.${drive.phase}`,
+        { returnObjects: true },
+      ),
+    });
+  } catch {
+    // Without the background permission, Android rejects new options but keeps the service running.
+    const isStillRunning =
+      current.gpsMode !== null && !context.canLocateInBackground;
+    return {
+      subscriptions: current,
+      gpsStart: isStillRunning ? null : 'rejected',
+    };
   }
-  const mode = getGpsMode(drive, context);
-  if (mode !== current.gpsMode || isForced) {
-    const serviceNotification = drive.needsOwnService
-      ? i18n.t('recording.notifications.manualService', { returnObjects: true })
-      : null;
-    await location.startGps({ ...SAMPLING_BY_MODE[mode], serviceNotification });
-  }
-  return mode;
+  return {
+    subscriptions: { ...current, gpsMode, gpsPhase: drive.phase },
+    gpsStart: 'succeeded',
+  };
 }
 
 async function updateGeofence(
   location: LocationService,
-  { detection, context, current, isForced }: SubscriptionRequest,
+  {
+    detection: { drive, parkedFix },
+    context,
+    current,
+    isForced,
+  }: SubscriptionRequest,
 ): Promise<LatLon | null> {
   // With location services off, iOS retains the geofence and Android drops it; null causes a new
   // registration.
   if (context.isDetectionPaused) return null;
 
   const currentCenter = current.geofenceCenter;
-  if (!context.isDetectionOn || detection.drive?.phase === 'recording') {
+  if (!context.isDetectionOn || drive?.phase === 'recording') {
     if (currentCenter || isForced) await location.stopGeofence();
     return null;
   }
-  const { drive, parkedFix } = detection;
   if (drive || !parkedFix) return currentCenter;
   if (
     !isForced &&
     currentCenter &&
     getDistanceM(currentCenter, parkedFix) < GEOFENCE_TOLERANCE_M
-  ) {
+  )
     return currentCenter;
-  }
+
   const center = { lat: parkedFix.lat, lon: parkedFix.lon };
   await location.startGeofence(center, GEOFENCE_RADIUS_M);
   return center;
-}
-
-async function updateStandby(
-  location: LocationService,
-  { detection: { drive }, context, current, isForced }: SubscriptionRequest,
-): Promise<boolean> {
-  // The GPS and standby tasks share one Android foreground service, which stopping either task
-  // ends.
-  if (context.isDetectionPaused || drive?.needsOwnService)
-    return current.isStandbyOn;
-
-  if (!context.isDetectionOn && !drive) {
-    if (current.isStandbyOn || isForced) await location.stopStandby();
-    return false;
-  }
-  if (!context.isForeground || (current.isStandbyOn && !isForced))
-    return current.isStandbyOn;
-  await location.startStandby(
-    i18n.t('recording.notifications.standbyService', { returnObjects: true }),
-  );
-  return true;
 }

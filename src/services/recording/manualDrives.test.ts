@@ -309,6 +309,38 @@ describe('permission revocation during a drive', () => {
     expect(await phone.listTrips()).toMatchObject([{ status: 'scored' }]);
   });
 
+  it.each([
+    ['background', createPhone, { background: 'granted' }],
+    ['foreground', createWhileUsingPhone, { foreground: 'granted' }],
+  ] as const)(
+    'removes the notice and the notification when the %s permission is restored',
+    async (kind, create, restoredStatus) => {
+      const phone = await create();
+      const { notifications, systemPermissions } = phone.platform;
+      await phone.setForeground(true);
+      await phone.services.recorder.startManualDrive();
+      systemPermissions.revokePermission(kind);
+      await phone.services.recorder.refresh();
+
+      systemPermissions.updateValue(restoredStatus);
+      await phone.services.recorder.refresh();
+
+      expect((await phone.services.recorder.getStatus()).notice).toBeNull();
+      expect(notifications.dismissedIds).toEqual(['permissionRevoked']);
+    },
+  );
+
+  it('saves and syncs a failed trip without points when no fix preceded the revocation', async () => {
+    const phone = await createWhileUsingPhone();
+    await phone.services.recorder.startManualDrive();
+
+    phone.platform.systemPermissions.revokePermission('foreground');
+
+    expect(await listTripsAfterTimeouts(phone)).toMatchObject([
+      { status: 'failed', points: [], syncState: 'synced' },
+    ]);
+  });
+
   it('saves a failed manual drive of 200 m', async () => {
     const phone = await createWhileUsingPhone();
     await phone.services.recorder.startManualDrive();
@@ -332,7 +364,7 @@ describe('signOut', () => {
     expect(phone.platform.location.getValue()).toMatchObject({
       gps: null,
       geofence: null,
-      isStandbyRunning: false,
+      isServiceRunning: false,
     });
     expect(
       await phone.services.database.selectRows('SELECT ts FROM recorder_fixes'),

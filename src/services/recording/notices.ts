@@ -1,81 +1,118 @@
-import type { DetectionContext } from './detection/detectionState';
 import type { Drive } from './detection/drive';
+import type { RecorderContext } from './readRecorderContext';
 
-/** A message that the app displays until it is dismissed. */
-export type RecordingNotice =
-  'permissionRevoked' | 'gpsRefused' | 'notificationsOff';
+/** A rejection within this interval of the previous one belongs to the same journey. */
+const REJECTION_ALERT_INTERVAL_MS = 30 * 60_000;
 
-/** A message that is sent once, as a notification. */
-export type RecorderAlert =
-  'permissionRevoked' | 'gpsRefused' | 'lowBattery' | 'standbyLost';
+/** A message that is sent once, as a notification whose id is this value. */
+export type RecorderAlert = 'permissionRevoked' | 'gpsRefused' | 'lowBattery';
+
+/** A message that the app displays until it is dismissed or its cause is resolved. */
+export type RecordingNotice = RecorderAlert | 'notificationsOff';
 
 export interface NoticeState {
   notice: RecordingNotice | null;
+  /** The `needsBackground` of the drive that caused the `permissionRevoked` notice. */
+  needsBackground: boolean;
+  /** The time at which `startGps` last rejected; 0 after a success. */
+  gpsRejectedAt: number;
   hasAnnouncedLowBattery: boolean;
   hasOfferedNotifications: boolean;
 }
 
 export const NO_NOTICES: NoticeState = {
   notice: null,
+  needsBackground: true,
+  gpsRejectedAt: 0,
   hasAnnouncedLowBattery: false,
   hasOfferedNotifications: false,
 };
 
 /** The results of one event that determine notices and alerts. */
 interface EventOutcome {
-  context: DetectionContext;
+  context: RecorderContext;
   drive: Drive | null;
-  isRevoked: boolean;
-  isRefused: boolean;
-  hasGpsStarted: boolean;
-  hasLostStandby: boolean;
+  /** The drive that failed because its permission was revoked. */
+  revokedDrive: Drive | undefined;
+  gpsStart: 'succeeded' | 'rejected' | null;
   hasSavedTrip: boolean;
+}
+
+export interface NoticeUpdate {
+  notices: NoticeState;
+  alerts: RecorderAlert[];
+  /** The alerts whose notifications no longer apply. */
+  resolvedAlerts: RecorderAlert[];
 }
 
 export function updateNotices(
   previous: NoticeState,
   outcome: EventOutcome,
-): { notices: NoticeState; alerts: RecorderAlert[] } {
-  const { context, drive } = outcome;
+): NoticeUpdate {
+  const { context, drive, gpsStart, revokedDrive } = outcome;
+  const notices = { ...previous };
+  const alerts: RecorderAlert[] = [];
+  const resolvedAlerts = listResolvedAlerts(previous, outcome);
+  const isResolved =
+    resolvedAlerts.some((alert) => alert === previous.notice) ||
+    (previous.notice === 'notificationsOff' &&
+      context.notifications !== 'undetermined');
+  if (isResolved) notices.notice = null;
+  if (gpsStart === 'succeeded') notices.gpsRejectedAt = 0;
+  if (context.isBatteryRecharged) notices.hasAnnouncedLowBattery = false;
+
+  // The notification permission is requested after the first saved trip, when it first has a use.
+  const shouldOfferNotifications =
+    outcome.hasSavedTrip &&
+    context.isDetectionOn &&
+    context.notifications === 'undetermined' &&
+    !previous.hasOfferedNotifications;
+  if (shouldOfferNotifications && !notices.notice) {
+    notices.notice = 'notificationsOff';
+    notices.hasOfferedNotifications = true;
+  }
+
   const isSaverForced =
     context.isBatteryLow &&
     drive?.phase === 'recording' &&
     drive.selectedMode !== 'saver';
-  const alerts: RecorderAlert[] = [];
-  if (outcome.isRevoked) alerts.push('permissionRevoked');
-  if (outcome.isRefused && previous.notice !== 'gpsRefused')
-    alerts.push('gpsRefused');
-  if (isSaverForced && !previous.hasAnnouncedLowBattery)
-    alerts.push('lowBattery');
-  if (outcome.hasLostStandby) alerts.push('standbyLost');
+  if (isSaverForced && !previous.hasAnnouncedLowBattery) {
+    notices.hasAnnouncedLowBattery = true;
+    if (context.notifications === 'granted') alerts.push('lowBattery');
+    else notices.notice = 'lowBattery';
+  }
 
-  const notice = selectNotice(previous, outcome);
-  const notices = {
-    notice,
-    hasAnnouncedLowBattery:
-      context.isBatteryLow &&
-      (previous.hasAnnouncedLowBattery || isSaverForced),
-    hasOfferedNotifications:
-      previous.hasOfferedNotifications || notice === 'notificationsOff',
-  };
-  return { notices, alerts };
+  // In the foreground, `useStartDrive` reports a rejection in a dialog.
+  if (gpsStart === 'rejected' && !context.isForeground) {
+    notices.gpsRejectedAt = context.now;
+    if (context.now - previous.gpsRejectedAt > REJECTION_ALERT_INTERVAL_MS) {
+      notices.notice = 'gpsRefused';
+      alerts.push('gpsRefused');
+    }
+  }
+
+  if (revokedDrive) {
+    notices.notice = 'permissionRevoked';
+    notices.needsBackground = revokedDrive.needsBackground;
+    alerts.push('permissionRevoked');
+  }
+  return { notices, alerts, resolvedAlerts };
 }
 
-function selectNotice(
-  { notice, hasOfferedNotifications }: NoticeState,
-  outcome: EventOutcome,
-): RecordingNotice | null {
-  if (outcome.isRevoked) return 'permissionRevoked';
-  if (outcome.isRefused) return 'gpsRefused';
-
-  const { canRequestNotifications, isDetectionOn } = outcome.context;
-  if (notice === 'gpsRefused' && outcome.hasGpsStarted) return null;
-  if (notice === 'notificationsOff' && !canRequestNotifications) return null;
-  // The notification permission is requested after the first saved trip, when it first has a use.
-  const shouldOffer =
-    outcome.hasSavedTrip &&
-    isDetectionOn &&
-    canRequestNotifications &&
-    !hasOfferedNotifications;
-  return notice ?? (shouldOffer ? 'notificationsOff' : null);
+function listResolvedAlerts(
+  { notice, needsBackground, gpsRejectedAt }: NoticeState,
+  { context, gpsStart }: EventOutcome,
+): RecorderAlert[] {
+  const alerts: RecorderAlert[] = [];
+  const isAccessRestored = needsBackground
+    ? context.canLocateInBackground
+    : context.canLocate;
+  if (notice === 'permissionRevoked' && isAccessRestored)
+    alerts.push('permissionRevoked');
+  if (
+    gpsStart === 'succeeded' &&
+    (notice === 'gpsRefused' || gpsRejectedAt > 0)
+  )
+    alerts.push('gpsRefused');
+  return alerts;
 }

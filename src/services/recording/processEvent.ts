@@ -1,4 +1,3 @@
-import type { DeviceInfo } from '@/platform/device';
 import type { LocationFix, LocationService } from '@/platform/recording';
 import type { RecordedTrip } from '@/services/trips/Trip';
 
@@ -10,28 +9,37 @@ import type {
   EndedDrive,
   Transition,
 } from './detection/detectionState';
-import { replayFixes, applyProgress, type Drive } from './detection/drive';
-import { buildRecordedTrip } from './detection/driveTrack';
+import { applyProgress, replayFixes } from './detection/drive';
+import { buildRecordedTrips } from './detection/driveTrack';
+import { cleanFixes } from './detection/fixFilter';
+import { NO_CORRECTION } from './deviceClock';
+import { loadStateAtTime } from './loadStateAtTime';
 import { updateSubscriptions } from './locationSubscriptions';
-import { updateNotices, type RecorderAlert } from './notices';
+import { updateNotices, type NoticeUpdate } from './notices';
 import {
-  readDetectionContext,
+  readRecorderContext,
   type ContextSources,
-} from './readDetectionContext';
+  type RecorderContext,
+} from './readRecorderContext';
 import type { RecorderRepository, RecorderState } from './RecorderRepository';
 
+/** After a longer interval between events, Android may have stopped the service and throttled GPS. */
+const MAX_EVENT_INTERVAL_MS = 60_000;
+
 export interface EventDependencies extends ContextSources {
-  deviceInfo: DeviceInfo;
   location: LocationService;
   repository: RecorderRepository;
   trips: { saveRecordedTrip(trip: RecordedTrip): Promise<unknown> };
 }
 
-export interface EventResult {
+export interface EventResult extends Omit<NoticeUpdate, 'notices'> {
+  /** The event, with its fixes cleaned and corrected to the system clock. */
+  event: DetectionEvent;
   state: RecorderState;
-  context: DetectionContext;
+  context: RecorderContext;
   savedTrips: RecordedTrip[];
-  alerts: RecorderAlert[];
+  /** True when no drive is open and the OS may still hold a GPS subscription. */
+  shouldStopGps: boolean;
 }
 
 interface EventRequest {
@@ -42,20 +50,31 @@ interface EventRequest {
 }
 
 /**
- * Loads the state, applies `event` and stores the result. The process can terminate between
- * any two writes, so fixes are stored first, and each trip is saved idempotently before its
- * drive is removed from the state.
+ * Loads the state, applies the event and stores the result. The process can terminate between any
+ * two writes, so fixes are stored first, and each trip is saved idempotently before its drive is
+ * removed from the state.
  */
 export async function processEvent(
   dependencies: EventDependencies,
-  { userId, event, isForced }: EventRequest,
+  { userId, event: rawEvent, isForced }: EventRequest,
 ): Promise<EventResult> {
   const { location, repository } = dependencies;
-  const previous = await repository.loadState(userId);
-  const context = await readDetectionContext(dependencies);
-  const uptimeMs = await location.getUptimeMs();
-  const { appVersion } = dependencies.deviceInfo;
-  const isServiceLost = hasLostService(previous, uptimeMs, appVersion);
+  const context = await readRecorderContext(dependencies);
+  const clockReading = {
+    time: context.now,
+    uptimeMs: await location.getUptimeMs(),
+  };
+  const previous = await loadStateAtTime(
+    repository,
+    userId,
+    clockReading,
+    rawEvent,
+  );
+  const event = correctEvent(
+    rawEvent,
+    previous.fixTimeCorrection.offsetMs,
+    context.now,
+  );
 
   const transition = await applyAndLogEvent(
     repository,
@@ -64,78 +83,81 @@ export async function processEvent(
     event,
     context,
   );
-  // `saveTrips` precedes `stopGps`, after which iOS can suspend the process.
+  const mayBeThrottled =
+    transition.state.drive !== null &&
+    context.now - (previous.clockReading?.time ?? 0) > MAX_EVENT_INTERVAL_MS;
+  const { subscriptions, gpsStart } = await updateSubscriptions(location, {
+    detection: transition.state,
+    context,
+    current: previous.subscriptions,
+    isForced: isForced || mayBeThrottled,
+  });
   const savedTrips = await saveTrips(
     dependencies,
     userId,
     transition.endedDrives,
   );
-  const { subscriptions, isRefused } = await updateSubscriptions(location, {
-    detection: transition.state,
-    context,
-    current: {
-      ...previous.subscriptions,
-      ...(isServiceLost && { isStandbyOn: false }),
-    },
-    isForced,
-  });
-  const hasNoGps =
-    transition.state.drive !== null && subscriptions.gpsMode === null;
-  const refusal = hasNoGps
-    ? applyEvent(transition.state, { kind: 'gpsRefused' }, context)
-    : null;
-  savedTrips.push(
-    ...(await saveTrips(dependencies, userId, refusal?.endedDrives ?? [])),
-  );
-  const detection = refusal?.state ?? transition.state;
 
-  const { notices, alerts } = updateNotices(previous.notices, {
+  const arrival = savedTrips.at(-1)?.points.at(-1);
+  const detection = {
+    ...(subscriptions.gpsMode
+      ? transition
+      : applyEvent(transition.state, { kind: 'gpsRefused' }, context)
+    ).state,
+    ...(arrival && { carPosition: { lat: arrival.lat, lon: arrival.lon } }),
+  };
+  const { notices, ...alerts } = updateNotices(previous.notices, {
     context,
     drive: detection.drive,
-    isRevoked: transition.endedDrives.some(({ hasFailed }) => hasFailed),
-    isRefused,
-    hasGpsStarted:
-      subscriptions.gpsMode !== null && previous.subscriptions.gpsMode === null,
-    hasLostStandby:
-      isServiceLost &&
-      previous.subscriptions.isStandbyOn &&
-      !context.isForeground,
+    revokedDrive: transition.endedDrives.find(({ hasFailed }) => hasFailed)
+      ?.drive,
+    gpsStart,
     hasSavedTrip: savedTrips.length > 0,
   });
-  const state = { detection, subscriptions, notices, uptimeMs, appVersion };
+  const state: RecorderState = {
+    detection,
+    subscriptions,
+    notices,
+    clockReading,
+    fixTimeCorrection: detection.drive
+      ? previous.fixTimeCorrection
+      : NO_CORRECTION,
+  };
   await repository.saveState(userId, state);
-
-  const openDrive =
-    previous.detection.drive ?? transition.endedDrives[0]?.drive;
-  if (openDrive && openDrive.id !== detection.drive?.id) {
-    await repository.clearDrive(
-      userId,
-      detection.drive?.afterTs ?? Number.MAX_SAFE_INTEGER,
-    );
-  }
-  return { state, context, savedTrips, alerts };
-}
-
-/** After a reboot or an app update, Android restores the tasks but not their foreground service. */
-function hasLostService(
-  previous: RecorderState,
-  uptimeMs: number | null,
-  appVersion: string,
-): boolean {
-  if (uptimeMs === null || previous.uptimeMs === null) return false;
-  return uptimeMs < previous.uptimeMs || appVersion !== previous.appVersion;
-}
-
-function listDriveFixes(
-  repository: RecorderRepository,
-  userId: string,
-  drive: Drive,
-): Promise<LocationFix[]> {
-  return repository.listFixes(
+  await clearPreviousDrive(
+    repository,
     userId,
-    drive.afterTs,
-    drive.progress.lastFix?.ts ?? drive.afterTs,
+    previous.detection,
+    transition,
+    detection,
   );
+
+  const mayHaveGps =
+    isForced ||
+    event.kind === 'fixes' ||
+    gpsStart !== null ||
+    previous.subscriptions.gpsMode !== null;
+  return {
+    ...alerts,
+    event,
+    state,
+    context,
+    savedTrips,
+    shouldStopGps: !detection.drive && mayHaveGps,
+  };
+}
+
+function correctEvent(
+  event: DetectionEvent,
+  offsetMs: number,
+  now: number,
+): DetectionEvent {
+  if (event.kind !== 'fixes') return event;
+  const fixes = event.fixes.map((fix): LocationFix => ({
+    ...fix,
+    ts: fix.ts + offsetMs,
+  }));
+  return { kind: 'fixes', fixes: cleanFixes(fixes, now) };
 }
 
 async function applyAndLogEvent(
@@ -163,7 +185,7 @@ async function applyAndLogEvent(
 
   const { progress } = replayFixes(
     drive,
-    await listDriveFixes(repository, userId, drive),
+    await repository.listDriveFixes(userId, drive),
   );
   return applyEvent(
     { ...state, drive: applyProgress(drive, progress) },
@@ -179,13 +201,29 @@ async function saveTrips(
 ): Promise<RecordedTrip[]> {
   const savedTrips: RecordedTrip[] = [];
   for (const ended of endedDrives) {
-    const trip = buildRecordedTrip(
-      ended,
-      await listDriveFixes(repository, userId, ended.drive),
-    );
-    if (!trip) continue;
-    await trips.saveRecordedTrip(trip);
-    savedTrips.push(trip);
+    const fixes = await repository.listDriveFixes(userId, ended.drive);
+    for (const trip of buildRecordedTrips(ended, fixes)) {
+      await trips.saveRecordedTrip(trip);
+      savedTrips.push(trip);
+    }
   }
   return savedTrips;
+}
+
+/** Deletes the plan and the fixes of a drive that `current` neither holds open nor paused. */
+async function clearPreviousDrive(
+  repository: RecorderRepository,
+  userId: string,
+  previous: DetectionState,
+  { endedDrives }: Transition,
+  current: DetectionState,
+): Promise<void> {
+  const previousDrive =
+    previous.drive ?? previous.pausedDrive ?? endedDrives.at(0)?.drive;
+  const currentDrive = current.drive ?? current.pausedDrive;
+  if (previousDrive && previousDrive.id !== currentDrive?.id)
+    await repository.clearDrive(
+      userId,
+      currentDrive?.afterTs ?? Number.MAX_SAFE_INTEGER,
+    );
 }

@@ -4,8 +4,11 @@ import { getDistanceM, type TrackPoint } from '@scoring';
 import type { LocationFix } from '@/platform/recording';
 
 import { getDriveMode, type Drive } from './detection/drive';
-import { findOrigin } from './detection/driveTrack';
+import { findOrigin } from './detection/tripOrigin';
 import type { RecordingNotice } from './notices';
+
+/** Up to this distance, movement before `DRIVING_SPEED_MPS` is a car that accelerates. */
+const MAX_ACCELERATION_DISTANCE_M = 50;
 
 export interface LiveDrive {
   id: string;
@@ -39,17 +42,27 @@ export interface DriveUpdate {
 export type DriveListener = (update: DriveUpdate) => Promise<void>;
 
 export function describeLiveDrive(drive: Drive): LiveDrive {
-  const { firstPoint, lastPoint, distanceM, position, stopFix } =
-    drive.progress;
-  const origin = firstPoint && findOrigin(drive, firstPoint);
-  const departureM = origin ? getDistanceM(origin, firstPoint) : 0;
+  const {
+    firstPoint,
+    lastPoint,
+    distanceM,
+    position,
+    stopFix,
+    walkedM = 0,
+  } = drive.progress;
+  const hasWalked =
+    drive.source === 'auto' && walkedM > MAX_ACCELERATION_DISTANCE_M;
+  const origin =
+    firstPoint && !hasWalked ? findOrigin(drive, firstPoint, firstPoint) : null;
+  const departureM =
+    origin && firstPoint ? getDistanceM(origin, firstPoint) : 0;
   const unsampledM =
     lastPoint && position ? getDistanceM(lastPoint, stopFix ?? position) : 0;
   const mode = getDriveMode(drive);
   return {
     id: drive.id,
     startedAt: origin?.ts ?? drive.openedAt,
-    distanceM: departureM + distanceM + unsampledM,
+    distanceM: departureM + distanceM + unsampledM - (hasWalked ? walkedM : 0),
     mode,
     isSaverForced: mode !== drive.selectedMode,
     position,

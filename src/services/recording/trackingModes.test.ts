@@ -123,6 +123,29 @@ describe('a low battery', () => {
     expect(countBatteryNotifications(phone)).toBe(1);
   });
 
+  it('sends one notification when the level fluctuates between 14% and 15%', async () => {
+    const phone = await createPhone();
+
+    for (const level of [0.14, 0.15, 0.14]) {
+      phone.platform.battery.updateValue({ level });
+      await playTrace(phone, (trace) => trace.moveStraight(1000));
+    }
+
+    expect(countBatteryNotifications(phone)).toBe(1);
+  });
+
+  it('sets the lowBattery notice without the notification permission', async () => {
+    const phone = await createPhone();
+    phone.platform.systemPermissions.revokePermission('notifications');
+    phone.platform.battery.updateValue({ level: 0.1 });
+
+    await driveAndPark(phone);
+
+    expect((await phone.services.recorder.getStatus()).notice).toBe(
+      'lowBattery',
+    );
+  });
+
   it('sends another notification after a recharge', async () => {
     const phone = await createPhone();
 

@@ -125,7 +125,12 @@ describe('motion', () => {
 });
 
 describe('notifications', () => {
-  const notification = { title: 'Title', body: 'Body', tripId: 'trip-1' };
+  const notification = {
+    id: 'id-1',
+    title: 'Title',
+    body: 'Body',
+    tripId: 'trip-1',
+  };
 
   it('schedules an immediate notification with channelId and tripId', async () => {
     stubPermissions({ granted: true });
@@ -133,6 +138,7 @@ describe('notifications', () => {
     await notifications.showNotification(notification);
 
     expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: 'id-1',
       content: { title: 'Title', body: 'Body', data: { tripId: 'trip-1' } },
       trigger: { channelId: 'drives' },
     });
@@ -148,16 +154,21 @@ describe('notifications', () => {
 
   it('emits and clears the last notification response on subscription', () => {
     const response = {
-      notification: { request: { content: { data: { tripId: 'trip-1' } } } },
+      notification: {
+        request: {
+          identifier: 'id-1',
+          content: { data: { tripId: 'trip-1' } },
+        },
+      },
     };
     (Notifications.getLastNotificationResponse as jest.Mock).mockReturnValue(
       response,
     );
     const listener = jest.fn();
 
-    notifications.subscribeToTripTaps(listener);
+    notifications.subscribeToTaps(listener);
 
-    expect(listener).toHaveBeenCalledWith('trip-1');
+    expect(listener).toHaveBeenCalledWith({ id: 'id-1', tripId: 'trip-1' });
     expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
   });
 });

@@ -7,13 +7,9 @@ import type {
   LocationListener,
 } from '@/platform/recording';
 
-/**
- * The OS persists task names, so a rename leaves the previous task registered on existing
- * installations.
- */
+/** The OS persists these names. TaskManager unregisters a task that the bundle no longer defines. */
 export const LOCATION_TASKS = {
   gps: 'fairmile.gps',
-  standby: 'fairmile.standby',
   geofence: 'fairmile.geofence',
 } as const;
 
@@ -61,8 +57,6 @@ function toFixesEvent({
  */
 export function defineLocationTasks(): void {
   defineTask(LOCATION_TASKS.gps, toFixesEvent);
-  // Android deduplicates fixes across tasks, so either task can receive a given fix.
-  defineTask(LOCATION_TASKS.standby, toFixesEvent);
   defineTask<{ eventType: GeofencingEventType }>(
     LOCATION_TASKS.geofence,
     ({ eventType }) => ({

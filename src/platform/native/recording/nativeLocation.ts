@@ -3,11 +3,7 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 
-import type {
-  GpsOptions,
-  LocationService,
-  NotificationText,
-} from '@/platform/recording';
+import type { GpsOptions, LocationService } from '@/platform/recording';
 
 import {
   LOCATION_TASKS,
@@ -15,7 +11,11 @@ import {
   toLocationFix,
 } from './locationTasks';
 
-const STANDBY_INTERVAL_MS = 5 * 60_000;
+/**
+ * expo-location withholds a background fix until its timestamp is `deferredUpdatesInterval` later
+ * than the previous one. The default of 0 would withhold every fix after the clock is set back.
+ */
+const DEFERRED_UPDATES_INTERVAL_MS = -Number.MAX_SAFE_INTEGER;
 
 /** Android can deliver a fix before `timeInterval` has elapsed, and sampling would then discard it. */
 const ANDROID_INTERVAL_MARGIN = 1.05;
@@ -30,26 +30,19 @@ async function unregisterTask(taskName: string): Promise<void> {
   }
 }
 
-function toServiceOptions({
-  title,
-  body,
-}: NotificationText): Location.LocationTaskServiceOptions {
-  return { notificationTitle: title, notificationBody: body };
-}
-
 function getAndroidOptions({
   intervalMs,
   serviceNotification,
 }: GpsOptions): Location.LocationTaskOptions {
   return {
-    accuracy: Location.Accuracy.High,
     timeInterval: Math.round(intervalMs * ANDROID_INTERVAL_MARGIN),
     // The default of 50 m yields no fixes when parked, and Android pauses JavaScript timers in the
     // background.
     distanceInterval: 0,
-    ...(serviceNotification && {
-      foregroundService: toServiceOptions(serviceNotification),
-    }),
+    foregroundService: {
+      notificationTitle: serviceNotification.title,
+      notificationBody: serviceNotification.body,
+    },
   };
 }
 
@@ -57,7 +50,6 @@ function getIosOptions({
   distanceM,
 }: GpsOptions): Location.LocationTaskOptions {
   return {
-    accuracy: Location.Accuracy.High,
     distanceInterval: distanceM,
     activityType: Location.ActivityType.AutomotiveNavigation,
     pausesUpdatesAutomatically: false,
@@ -77,12 +69,13 @@ export const nativeLocation: LocationService = {
     }).then(toLocationFix, () => null),
 
   startGps: (options) =>
-    Location.startLocationUpdatesAsync(
-      LOCATION_TASKS.gps,
-      Platform.OS === 'android'
+    Location.startLocationUpdatesAsync(LOCATION_TASKS.gps, {
+      accuracy: Location.Accuracy.High,
+      deferredUpdatesInterval: DEFERRED_UPDATES_INTERVAL_MS,
+      ...(Platform.OS === 'android'
         ? getAndroidOptions(options)
-        : getIosOptions(options),
-    ),
+        : getIosOptions(options)),
+    }),
 
   stopGps: () => unregisterTask(LOCATION_TASKS.gps),
 
@@ -100,18 +93,5 @@ export const nativeLocation: LocationService = {
 
   stopGeofence: () => unregisterTask(LOCATION_TASKS.geofence),
 
-  async startStandby(notification) {
-    if (Platform.OS !== 'android') return;
-    await Location.startLocationUpdatesAsync(LOCATION_TASKS.standby, {
-      accuracy: Location.Accuracy.Lowest,
-      timeInterval: STANDBY_INTERVAL_MS,
-      distanceInterval: 0,
-      foregroundService: toServiceOptions(notification),
-    });
-  },
-
-  stopStandby: () => unregisterTask(LOCATION_TASKS.standby),
-
-  getUptimeMs: async () =>
-    Platform.OS === 'android' ? Device.getUptimeAsync() : null,
+  getUptimeMs: () => Device.getUptimeAsync(),
 };

@@ -25,24 +25,31 @@ export function createNativeNotifications(): NotificationService {
   });
 
   return {
-    async showNotification({ title, body, tripId }) {
+    async showNotification({ id, title, body, tripId }) {
       // iOS rejects `scheduleNotificationAsync` without the permission.
       if (!(await Notifications.getPermissionsAsync()).granted) return;
       await createNotificationChannel();
       await Notifications.scheduleNotificationAsync({
+        identifier: id,
         content: { title, body, data: tripId ? { tripId } : {} },
         trigger: { channelId: CHANNEL_ID },
       });
     },
 
-    subscribeToTripTaps(listener) {
+    dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
+
+    subscribeToTaps(listener) {
       function handleResponse(
         response: Notifications.NotificationResponse | null,
       ): void {
-        const tripId = response?.notification.request.content.data?.tripId;
-        if (typeof tripId !== 'string') return;
+        if (!response) return;
+        const { identifier, content } = response.notification.request;
+        const tripId = content.data?.tripId;
         Notifications.clearLastNotificationResponse();
-        listener(tripId);
+        listener({
+          id: identifier,
+          tripId: typeof tripId === 'string' ? tripId : null,
+        });
       }
       handleResponse(Notifications.getLastNotificationResponse());
       const subscription =

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import type {
   PermissionKind,
@@ -36,6 +37,8 @@ const REQUEST_BY_KIND: Record<PermissionKind, () => Promise<unknown>> = {
 };
 
 export const nativePermissions: SystemPermissions = {
+  canDeclineBeforePrompt: Platform.OS === 'android',
+
   async getStatus() {
     const [foreground, background, motion, notifications, isLocationEnabled] =
       await Promise.all([

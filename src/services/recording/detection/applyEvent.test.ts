@@ -18,7 +18,7 @@ import {
   type DetectionEvent,
   type DetectionState,
 } from './detectionState';
-import { buildRecordedTrip } from './driveTrack';
+import { buildRecordedTrips } from './driveTrack';
 import { cleanFixes } from './fixFilter';
 import {
   MAX_POINT_ACCURACY_M,
@@ -37,10 +37,8 @@ function createContext(
     now,
     selectedMode,
     isDetectionOn: true,
-    isDetectionPaused: false,
     canLocate: true,
     canLocateInBackground: true,
-    canRequestNotifications: false,
     isBatteryLow: false,
     isForeground: false,
     createId: () => 'drive',
@@ -70,11 +68,12 @@ function detectTrips(
     state = JSON.parse(JSON.stringify(transition.state));
     for (const ended of transition.endedDrives) {
       const { afterTs, progress } = ended.drive;
-      const trip = buildRecordedTrip(
-        ended,
-        fixes.filter(({ ts }) => ts > afterTs && ts <= progress.lastFix!.ts),
+      trips.push(
+        ...buildRecordedTrips(
+          ended,
+          fixes.filter(({ ts }) => ts > afterTs && ts <= progress.lastFix!.ts),
+        ),
       );
-      if (trip) trips.push(trip);
     }
   }
   return { trips, state };

@@ -8,19 +8,24 @@ import type {
   DetectionState,
   Transition,
 } from './detectionState';
-import { addFix, getDriveMode, type Drive } from './drive';
-import { isAccurate } from './fixFilter';
 import {
-  CONFIRMING_TIMEOUT_MS,
-  GEOFENCE_RADIUS_M,
-  MOVING_SPEED_MPS,
-} from './thresholds';
+  addFix,
+  getDriveMode,
+  SUPPRESSION_CHECK_MS,
+  type Drive,
+} from './drive';
+import { isAccurate } from './fixFilter';
+import { GEOFENCE_RADIUS_M, MOVING_SPEED_MPS } from './thresholds';
 import {
   closeDrive,
   closeIfExpired,
   createDrive,
+  openDrive,
   updateState,
 } from './transitions';
+
+/** After a longer stop, `manualStart` begins a new trip instead of converting the open drive. */
+const MAX_CONVERTED_STOP_MS = 2 * 60_000;
 
 /** Reduces `state` by one `event`. The function is pure, except for calls to `context.createId`. */
 export function applyEvent(
@@ -62,9 +67,9 @@ function applyFix(
     fix.ts > state.closedTs &&
     isAccurate(fix) &&
     getDistanceM(state.parkedFix, fix) > GEOFENCE_RADIUS_M + fix.accuracyM;
-  if (!isOutsideGeofence || !context.isDetectionOn) return step;
-  const drive = { ...createDrive(state, fix.ts, context), afterTs: fix.ts - 1 };
-  return updateState(step, { drive: addFix(drive, fix) });
+  return isOutsideGeofence && context.isDetectionOn
+    ? applyFix(openDrive(step, fix.ts, context, 1), fix, context)
+    : step;
 }
 
 function applySignal(
@@ -75,12 +80,18 @@ function applySignal(
   const { state } = step;
   switch (event.kind) {
     case 'geofenceExit':
-      if (state.drive || !context.isDetectionOn) return step;
-      return updateState(step, {
-        drive: createDrive(state, context.now, context),
-      });
+      return state.drive || !context.isDetectionOn
+        ? step
+        : openDrive(step, context.now, context);
     case 'parkedPosition':
-      return state.drive ? step : updateState(step, { parkedFix: event.fix });
+      return state.drive
+        ? step
+        : updateState(step, {
+            parkedFix: {
+              ...event.fix,
+              ts: Math.min(event.fix.ts, context.now),
+            },
+          });
     case 'activity':
       return applyActivity(step, event.activity, context);
     case 'manualStart':
@@ -88,7 +99,7 @@ function applySignal(
     case 'manualEnd':
       return endManually(step, context);
     case 'gpsRefused':
-      return closeDrive(step, context.now, true);
+      return closeDrive(step, context.now);
     default:
       return step;
   }
@@ -101,7 +112,13 @@ function applyActivity(
 ): Transition {
   const { state } = step;
   if (activity === 'automotive' && context.isDetectionOn) {
-    const drive = state.drive ?? createDrive(state, context.now, context);
+    const { drive } = state;
+    if (!drive)
+      return applyActivity(
+        openDrive(step, context.now, context),
+        activity,
+        context,
+      );
     if (drive.isSuppressed) return step;
     return updateState(step, {
       drive: { ...drive, phase: 'recording', nonAutomotiveSince: null },
@@ -115,10 +132,7 @@ function applyActivity(
   return updateState(step, { drive: { ...state.drive, nonAutomotiveSince } });
 }
 
-/**
- * Converts the open drive to `source: 'manual'` if it has reached `DRIVING_SPEED_MPS`;
- * otherwise opens a new drive.
- */
+/** Converts the open drive to `source: 'manual'` if the car is driving; otherwise opens a new drive. */
 function startManualDrive(
   step: Transition,
   isGuided: boolean,
@@ -129,7 +143,7 @@ function startManualDrive(
   const isInProgress =
     current &&
     !current.isSuppressed &&
-    (current.phase === 'recording' || current.progress.drivingAt > 0);
+    context.now - current.progress.drivingAt < MAX_CONVERTED_STOP_MS;
   if (isInProgress) {
     return updateState(step, {
       drive: { ...current, phase: 'recording', source: 'manual', isGuided },
@@ -143,17 +157,25 @@ function startManualDrive(
     source: 'manual',
     isGuided,
     parkedFix: null,
-    isSuppressed: false,
   };
-  return updateState(idleStep, { drive });
+  return updateState(idleStep, { drive, pausedDrive: null });
 }
 
-function endManually(step: Transition, { now }: DetectionContext): Transition {
+/** The last fix can predate a stop, so a suppressed drive checks whether the car is still moving. */
+function endManually(step: Transition, context: DetectionContext): Transition {
   const { drive } = step.state;
   if (drive?.phase !== 'recording') return step;
-  const isMoving = (drive.progress.speed?.speedMps ?? 0) >= MOVING_SPEED_MPS;
-  const suppressedUntil = isMoving ? now + CONFIRMING_TIMEOUT_MS : 0;
-  return updateState(closeDrive(step, now), { suppressedUntil });
+  const { now, isDetectionOn } = context;
+  const { lastFix, speed } = drive.progress;
+  const mayBeMoving =
+    (speed?.speedMps ?? 0) >= MOVING_SPEED_MPS &&
+    now - (lastFix?.ts ?? 0) < SUPPRESSION_CHECK_MS;
+
+  const idleStep = closeDrive(step, now);
+  if (!mayBeMoving || !isDetectionOn) return idleStep;
+  return updateState(idleStep, {
+    drive: { ...createDrive(idleStep.state, now, context), isSuppressed: true },
+  });
 }
 
 function hasRequiredPermission(
@@ -191,7 +213,9 @@ function applyPermissions(
       ? closeDrive(previousStep, context.now, true)
       : previousStep;
   // Without `isDetectionOn` no geofence is registered, so `parkedFix` would become stale.
-  return context.isDetectionOn ? step : updateState(step, { parkedFix: null });
+  return context.isDetectionOn
+    ? step
+    : updateState(step, { parkedFix: null, pausedDrive: null });
 }
 
 function applyBattery(

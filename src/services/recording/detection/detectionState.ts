@@ -1,4 +1,5 @@
 import type { TrackingMode } from '@rules/account';
+import type { LatLon } from '@scoring';
 
 import type { LocationFix, MotionActivity } from '@/platform/recording';
 
@@ -7,23 +8,26 @@ import type { Drive } from './drive';
 export interface DetectionState {
   /** Null while idle. */
   drive: Drive | null;
+  /** An unconfirmed drive that reached `DRIVING_SPEED_MPS` and timed out; `openDrive` can resume it. */
+  pausedDrive: Drive | null;
   /** The center of the geofence; null until a position is available. */
   parkedFix: LocationFix | null;
+  /** The last point of the previous trip, which differs from `parkedFix` after a walk. */
+  carPosition: LatLon | null;
   /** The `ts` of the last fix of the previous drive. */
   closedTs: number;
-  /** A drive opened before this timestamp has `isSuppressed` set. */
-  suppressedUntil: number;
 }
 
 export const IDLE_STATE: DetectionState = {
   drive: null,
+  pausedDrive: null,
   parkedFix: null,
+  carPosition: null,
   closedTs: 0,
-  suppressedUntil: 0,
 };
 
 export type DetectionEvent =
-  /** `fixes` must be the output of `cleanFixes`. */
+  /** `applyEvent` requires `fixes` to be the output of `cleanFixes`. */
   | { kind: 'fixes'; fixes: LocationFix[] }
   | { kind: 'parkedPosition'; fix: LocationFix }
   | { kind: 'activity'; activity: MotionActivity }
@@ -35,20 +39,14 @@ export interface DetectionContext {
   now: number;
   selectedMode: TrackingMode;
   isDetectionOn: boolean;
-  /**
-   * True when `autoDetect` is on and only `isLocationEnabled` is false; that can change in the
-   * background.
-   */
-  isDetectionPaused: boolean;
   canLocate: boolean;
   canLocateInBackground: boolean;
-  canRequestNotifications: boolean;
   isBatteryLow: boolean;
   isForeground: boolean;
   createId: () => string;
 }
 
-/** A drive that closed in the `recording` phase. `buildRecordedTrip` applies the minimum length. */
+/** A drive that closed in the `recording` phase. `buildRecordedTrips` applies the minimum length. */
 export interface EndedDrive {
   drive: Drive;
   closedAt: number;

@@ -1,12 +1,13 @@
 import type { TrackingMode } from '@rules/account';
 import { MAX_TRACK_POINTS } from '@rules/limits';
-import type { TrackPoint } from '@scoring';
+import type { LatLon, TrackPoint } from '@scoring';
 
 import type { LocationFix } from '@/platform/recording';
 import type { TripSource } from '@/services/trips/Trip';
 
 import {
   advanceProgress,
+  getMeasuredPosition,
   INITIAL_PROGRESS,
   type DriveProgress,
 } from './driveProgress';
@@ -14,8 +15,6 @@ import {
   CONFIRMING_TIMEOUT_MS,
   DRIVING_SPEED_MPS,
   MANUAL_STOP_TIMEOUT_MS,
-  MAX_WALKING_SPEED_MPS,
-  MOVING_SPEED_MPS,
   SAMPLING_BY_MODE,
   STOP_TIMEOUT_MS,
   TUNNEL_TIMEOUT_MS,
@@ -23,6 +22,11 @@ import {
 
 /** Reserves two of `MAX_TRACK_POINTS` for the origin and the arrival. */
 const MAX_POINT_COUNT = MAX_TRACK_POINTS - 2;
+
+/** `SUPPRESSION_CHECK_MS` after `manualEnd`, a car that is not driving counts as stopped. */
+export const SUPPRESSION_CHECK_MS = 30_000;
+/** A car that is about to park can still have `DRIVING_SPEED_MPS` this long after `manualEnd`. */
+const BRAKING_DURATION_MS = 10_000;
 
 interface ModeChange {
   ts: number;
@@ -38,6 +42,7 @@ export interface Drive {
   /** Only fixes with `ts > afterTs` belong to this drive. */
   afterTs: number;
   parkedFix: LocationFix | null;
+  carPosition?: LatLon | null;
   /** The `trackingMode` preference at `openedAt`. */
   selectedMode: TrackingMode;
   /** The changes to and from saver mode that `isBatteryLow` caused. */
@@ -48,8 +53,6 @@ export interface Drive {
   isSuppressed: boolean;
   /** True when the drive opened with the background permission; its revocation then fails the trip. */
   needsBackground: boolean;
-  /** True when the drive opened without `isDetectionOn`, and thus without the standby service. */
-  needsOwnService: boolean;
   /** The timestamp from which the motion activity has been `other`. */
   nonAutomotiveSince: number | null;
   progress: DriveProgress;
@@ -65,11 +68,11 @@ function advanceDriveProgress(
   progress: DriveProgress,
   fix: LocationFix,
 ): DriveProgress {
-  return advanceProgress(progress, fix, {
-    sampling: SAMPLING_BY_MODE[getDriveMode(drive, fix.ts)],
-    resumeSpeedMps:
-      drive.source === 'manual' ? MOVING_SPEED_MPS : MAX_WALKING_SPEED_MPS,
-  });
+  return advanceProgress(
+    progress,
+    fix,
+    SAMPLING_BY_MODE[getDriveMode(drive, fix.ts)],
+  );
 }
 
 export function applyProgress(drive: Drive, progress: DriveProgress): Drive {
@@ -81,14 +84,19 @@ export function addFix(drive: Drive, fix: LocationFix): Drive {
   return applyProgress(drive, advanceDriveProgress(drive, drive.progress, fix));
 }
 
-/**
- * Recomputes `progress` from `fixes`, which must be sorted by `ts`. `positions` are the
- * accurate fixes, and `points` the sampled subset.
- */
+export interface Replay {
+  progress: DriveProgress;
+  /** The accurate fixes with a measured speed. */
+  positions: TrackPoint[];
+  /** The subset of `positions` that satisfies the sampling intervals. */
+  points: TrackPoint[];
+}
+
+/** Recomputes the progress of `drive` from `fixes`, which must be sorted by `ts`. */
 export function replayFixes(
   drive: Drive,
   fixes: readonly LocationFix[],
-): { progress: DriveProgress; points: TrackPoint[]; positions: TrackPoint[] } {
+): Replay {
   const points: TrackPoint[] = [];
   const positions: TrackPoint[] = [];
   let progress = INITIAL_PROGRESS;
@@ -96,7 +104,8 @@ export function replayFixes(
     progress = advanceDriveProgress(drive, progress, fix);
     if (progress.lastPoint && progress.pointCount > points.length)
       points.push(progress.lastPoint);
-    if (progress.position?.ts === fix.ts) positions.push(progress.position);
+    const position = getMeasuredPosition(progress, fix);
+    if (position) positions.push(position);
   }
   return { progress, points, positions };
 }
@@ -121,6 +130,8 @@ export function getDeadline(drive: Drive): number {
 
   const movingAt = Math.max(openedAt, progress.movingAt);
   const drivingAt = Math.max(openedAt, progress.drivingAt);
+  if (drive.isSuppressed && drivingAt < openedAt + BRAKING_DURATION_MS)
+    return progress.stopFix?.ts ?? openedAt + SUPPRESSION_CHECK_MS;
   if (drive.phase === 'confirming') return drivingAt + CONFIRMING_TIMEOUT_MS;
   if (drive.source === 'manual') return movingAt + MANUAL_STOP_TIMEOUT_MS;
 

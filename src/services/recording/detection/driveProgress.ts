@@ -9,8 +9,8 @@ import {
   CONFIRMING_DURATION_MS,
   CONFIRMING_FIX_COUNT,
   DRIVING_SPEED_MPS,
-  MAX_PLAUSIBLE_SPEED_MPS,
-  MAX_WALKING_SPEED_MPS,
+  MAX_AIR_SPEED_MPS,
+  MAX_GROUND_SPEED_MPS,
   MOTORIZED_SPEED_MPS,
   MOVING_SPEED_MPS,
   type Sampling,
@@ -18,11 +18,15 @@ import {
 
 /** The displacement from `stopFix`, in addition to `getNoiseM`, that ends a stop. */
 const STOP_RADIUS_M = 25;
+/** The largest ratio between two consecutive speeds that `isOutlier` treats as consistent. */
+const MAX_SPEED_RATIO = 1.5;
 
 /** A constant-size summary of a drive's fixes. A timestamp of 0 means that the event has not occurred. */
 export interface DriveProgress {
   firstFix: LocationFix | null;
   lastFix: LocationFix | null;
+  /** The latest fix after `lastFix` that `isOutlier` rejected. */
+  rejectedFix?: LocationFix;
   speed: SpeedEstimate | null;
   /** The first fix of the current stop; null while moving. */
   stopFix: LocationFix | null;
@@ -34,14 +38,13 @@ export interface DriveProgress {
   meetsStartRule: boolean;
   /** The latest accurate fix. */
   position: TrackPoint | null;
-  /** The last point of the trip, unless a later fix reaches `resumeSpeedMps`. */
-  arrival: TrackPoint | null;
-  hasArrived: boolean;
   firstPoint: TrackPoint | null;
   lastPoint: TrackPoint | null;
   pointCount: number;
   /** The length of the track from `firstPoint` to `lastPoint`. */
   distanceM: number;
+  /** The value of `distanceM` before the first fix at `DRIVING_SPEED_MPS`. */
+  walkedM?: number;
 }
 
 export const INITIAL_PROGRESS: DriveProgress = {
@@ -55,27 +58,19 @@ export const INITIAL_PROGRESS: DriveProgress = {
   motorizedFixCount: 0,
   meetsStartRule: false,
   position: null,
-  arrival: null,
-  hasArrived: false,
   firstPoint: null,
   lastPoint: null,
   pointCount: 0,
   distanceM: 0,
 };
 
-export interface ProgressOptions {
-  sampling: Sampling;
-  /** After a stop, only a speed of at least `resumeSpeedMps` advances `arrival`. */
-  resumeSpeedMps: number;
-}
-
 /** `fix` must be later than `progress.lastFix`. */
 export function advanceProgress(
   progress: DriveProgress,
   fix: LocationFix,
-  options: ProgressOptions,
+  sampling: Sampling,
 ): DriveProgress {
-  if (isImplausibleJump(progress.lastFix, fix)) return progress;
+  if (isOutlier(progress, fix)) return { ...progress, rejectedFix: fix };
 
   const speed = estimateSpeed(progress.speed, fix);
   const next = {
@@ -83,18 +78,18 @@ export function advanceProgress(
     ...getMovement(progress, fix, speed),
     firstFix: progress.firstFix ?? fix,
     lastFix: fix,
+    rejectedFix: undefined,
+    walkedM: progress.drivingAt === 0 ? progress.distanceM : progress.walkedM,
     speed,
   };
-  if (isAccurate(fix)) next.position = { ...fix, speedMps: speed.speedMps };
-  // Without `isMeasured`, `speedMps` is the previous estimate and the displacement may be noise.
-  const isConclusive = speed.isMeasured || next.stopFix !== null;
-  if (isAccurate(fix) && isConclusive && next.position) {
-    Object.assign(
-      next,
-      getArrival(next, next.position, fix, options),
-      getTrackExtension(next, next.position, options.sampling),
-    );
-  }
+  if (isAccurate(fix))
+    next.position = {
+      ...fix,
+      speedMps: Math.max(speed.speedMps, getDepartureSpeedMps(progress, fix)),
+    };
+  const position = getMeasuredPosition(next, fix);
+  if (position)
+    Object.assign(next, getTrackExtension(next, position, sampling));
   next.meetsStartRule ||= meetsStartRule(next, fix);
   return next;
 }
@@ -110,16 +105,56 @@ export function meetsSamplingIntervals(
   );
 }
 
-function isImplausibleJump(
-  previous: LocationFix | null,
+/** Returns `fix` as a track point, or null when it is inaccurate or its displacement may be noise. */
+export function getMeasuredPosition(
+  { position, speed, stopFix }: DriveProgress,
+  fix: LocationFix,
+): TrackPoint | null {
+  return position?.ts === fix.ts && (speed?.isMeasured || stopFix)
+    ? position
+    : null;
+}
+
+/**
+ * Returns the reported speed of a `fix` that leaves a stop, where the estimate still averages over
+ * the stop, or 0 when the displacement is less than half a second at that speed.
+ */
+function getDepartureSpeedMps(
+  { lastFix, stopFix }: DriveProgress,
+  fix: LocationFix,
+): number {
+  const reportedMps = fix.speedMps ?? 0;
+  return stopFix && lastFix && getDistanceM(lastFix, fix) >= reportedMps / 2
+    ? reportedMps
+    : 0;
+}
+
+function getMinSpeedMps(from: LocationFix, to: LocationFix): number {
+  const minDistanceM = getDistanceM(from, to) - from.accuracyM - to.accuracyM;
+  return (1000 * minDistanceM) / (to.ts - from.ts);
+}
+
+/** Accepts the fixes of a flight, from which `findTripSuspicion` identifies it. */
+function isOutlier(
+  { lastFix, rejectedFix, speed }: DriveProgress,
   fix: LocationFix,
 ): boolean {
-  if (!previous) return false;
-  const minDistanceM =
-    getDistanceM(previous, fix) - previous.accuracyM - fix.accuracyM;
-  return (
-    minDistanceM > (MAX_PLAUSIBLE_SPEED_MPS * (fix.ts - previous.ts)) / 1000
+  if (!lastFix) return false;
+  const speedMps = getMinSpeedMps(lastFix, fix);
+  if (speedMps <= MAX_GROUND_SPEED_MPS) return false;
+
+  const adjacentSpeedsMps = [
+    speed?.speedMps ?? 0,
+    rejectedFix && rejectedFix.ts < fix.ts
+      ? getMinSpeedMps(rejectedFix, fix)
+      : 0,
+  ];
+  const isConsistent = adjacentSpeedsMps.some(
+    (adjacentMps) =>
+      adjacentMps * MAX_SPEED_RATIO >= speedMps &&
+      adjacentMps <= speedMps * MAX_SPEED_RATIO,
   );
+  return speedMps > MAX_AIR_SPEED_MPS || !isConsistent;
 }
 
 /** `estimatedMps` lags after a stop, because its baseline includes the stop; `fix.speedMps` does not. */
@@ -147,27 +182,6 @@ function getMovement(
     drivingSince: isDriving ? (progress.drivingSince ?? fix.ts) : null,
     motorizedFixCount: progress.motorizedFixCount + (isMotorized ? 1 : 0),
   };
-}
-
-function getArrival(
-  { arrival, hasArrived, stopFix }: DriveProgress,
-  position: TrackPoint,
-  fix: LocationFix,
-  { resumeSpeedMps }: ProgressOptions,
-): Partial<DriveProgress> {
-  if (!stopFix) {
-    const isResumed =
-      !hasArrived || getPeakSpeedMps(fix, position.speedMps) >= resumeSpeedMps;
-    return isResumed ? { arrival: position, hasArrived: false } : {};
-  }
-  if (hasArrived) return {};
-  if (!arrival) return { arrival: position, hasArrived: true };
-
-  // With a distance filter, `position.ts` can be minutes later than the start of the stop.
-  const approachMs =
-    (1000 * getDistanceM(arrival, position)) / MAX_WALKING_SPEED_MPS;
-  const ts = Math.min(position.ts, Math.round(arrival.ts + approachMs));
-  return { arrival: { ...position, ts }, hasArrived: true };
 }
 
 function getTrackExtension(

@@ -1,99 +1,108 @@
-import { buildTrackPath, getDistanceM, type TrackPoint } from '@scoring';
+import { v5 as createNameUuid } from 'uuid';
+
+import { buildTrackPath, type TrackPoint } from '@scoring';
 
 import type { LocationFix } from '@/platform/recording';
 import type { RecordedTrip } from '@/services/trips/Trip';
 
 import { preserveCorners } from './cornerPreservation';
 import type { EndedDrive } from './detectionState';
-import { getDriveMode, replayFixes, type Drive } from './drive';
+import { getDriveMode, replayFixes, type Drive, type Replay } from './drive';
 import { meetsSamplingIntervals } from './driveProgress';
-import { isAccurate } from './fixFilter';
+import { findDrivingSegments, type DrivingSegment } from './drivingSegments';
 import {
-  DRIVING_SPEED_MPS,
-  MAX_ORIGIN_DISTANCE_M,
   MIN_RECORDING_DURATION_MS,
   MIN_TRIP_DISTANCE_M,
   SAMPLING_BY_MODE,
 } from './thresholds';
+import { findOrigin } from './tripOrigin';
 
 /**
- * Returns `drive.parkedFix` as a track point, with `ts` extrapolated from the speed of
- * `first`. `buildTrackPath` identifies it by `accuracyM: 0` and `bearingDeg: null`.
+ * Returns one trip for each `DrivingSegment` of a detected drive, and at most one for a manual
+ * drive. The minimum distance and duration do not apply to the last trip of a failed drive.
  */
-export function findOrigin(drive: Drive, first: TrackPoint): TrackPoint | null {
-  const { parkedFix, progress } = drive;
-  if (!parkedFix || !isAccurate(parkedFix)) return null;
-  if (
-    getDistanceM(parkedFix, progress.firstFix ?? first) > MAX_ORIGIN_DISTANCE_M
-  )
-    return null;
-
-  const sampling = SAMPLING_BY_MODE[getDriveMode(drive, first.ts)];
-  const distanceM = getDistanceM(parkedFix, first);
-  if (distanceM < sampling.distanceM) return null;
-
-  const travelMs =
-    (1000 * distanceM) / Math.max(first.speedMps, DRIVING_SPEED_MPS);
-  const ts = first.ts - Math.round(Math.max(travelMs, sampling.intervalMs));
-  return { ...parkedFix, ts, accuracyM: 0, speedMps: 0, bearingDeg: null };
-}
-
-/**
- * Removes the `points` later than `arrival`, and makes `arrival` the last point if the
- * sampling intervals allow it.
- */
-function endAtArrival(
-  drive: Drive,
-  points: TrackPoint[],
-  arrival: TrackPoint,
-): TrackPoint[] {
-  const sampling = SAMPLING_BY_MODE[getDriveMode(drive, arrival.ts)];
-  const track = points.filter(
-    (point, index) => index === 0 || point.ts <= arrival.ts,
-  );
-  const [last, beforeLast] = track.slice(-2).reverse();
-  if (meetsSamplingIntervals(last, arrival, sampling))
-    return [...track, arrival];
-  if (beforeLast && meetsSamplingIntervals(beforeLast, arrival, sampling)) {
-    return [...track.slice(0, -1), arrival];
-  }
-  return track;
-}
-
-/** Returns null for a drive below the minimum distance or duration, unless `hasFailed` is true. */
-export function buildRecordedTrip(
+export function buildRecordedTrips(
   { drive, closedAt, hasFailed }: EndedDrive,
   fixes: readonly LocationFix[],
-): RecordedTrip | null {
-  const {
-    progress,
-    points: sampledPoints,
-    positions,
-  } = replayFixes(drive, fixes);
-  if (!progress.arrival) return null;
+): RecordedTrip[] {
+  const tracks = buildTracks(drive, replayFixes(drive, fixes));
+  if (hasFailed && tracks.length === 0) tracks.push([]);
 
-  const origin = findOrigin(drive, sampledPoints[0]);
-  const sampledTrack = endAtArrival(drive, sampledPoints, progress.arrival);
-  const isAlwaysSaver = sampledTrack.every(
+  return tracks
+    .map((points, index) => ({
+      // The ids are deterministic, so that saving the trips again after a crash is idempotent.
+      id:
+        index === 0
+          ? drive.id
+          : createNameUuid(`${drive.id}/${index}`, createNameUuid.URL),
+      source: drive.source,
+      startedAt: points.at(0)?.ts ?? drive.openedAt,
+      endedAt: points.at(-1)?.ts ?? drive.openedAt,
+      points,
+      hasFailed: hasFailed && index === tracks.length - 1,
+    }))
+    .filter(
+      (trip) =>
+        trip.hasFailed ||
+        (buildTrackPath(trip.points).distanceM >= MIN_TRIP_DISTANCE_M &&
+          closedAt - Math.min(trip.startedAt, drive.openedAt) >=
+            MIN_RECORDING_DURATION_MS),
+    );
+}
+
+function buildTracks(drive: Drive, replay: Replay): TrackPoint[][] {
+  const segments = findDrivingSegments(
+    replay.positions,
+    SAMPLING_BY_MODE[getDriveMode(drive)].distanceM,
+  );
+  if (segments.length === 0) return [];
+
+  const groups =
+    drive.source === 'manual'
+      ? [segments]
+      : segments.map((segment) => [segment]);
+  const tracks = groups.map((group) => buildTrack(drive, replay, group));
+  const origin = findOrigin(drive, replay.positions[0], segments[0].departure);
+  if (origin) tracks[0].unshift(origin);
+  return tracks;
+}
+
+function buildTrack(
+  drive: Drive,
+  { points, positions }: Replay,
+  segments: DrivingSegment[],
+): TrackPoint[] {
+  const clipToSegments = (source: TrackPoint[]): TrackPoint[] =>
+    segments.flatMap(({ departure, arrival }) => [
+      departure,
+      ...source.filter(({ ts }) => ts > departure.ts && ts < arrival.ts),
+      arrival,
+    ]);
+
+  const track = samplePoints(drive, clipToSegments(points));
+  const isAlwaysSaver = track.every(
     ({ ts }, index) => index === 0 || getDriveMode(drive, ts) === 'saver',
   );
-  const track = isAlwaysSaver
-    ? preserveCorners(sampledTrack, positions, SAMPLING_BY_MODE.saver)
-    : sampledTrack;
-  const points = origin ? [origin, ...track] : track;
-  const startedAt = points[0].ts;
-  const isTooShort =
-    buildTrackPath(points).distanceM < MIN_TRIP_DISTANCE_M ||
-    closedAt - Math.min(startedAt, drive.openedAt) < MIN_RECORDING_DURATION_MS;
-  if (isTooShort && !hasFailed) return null;
+  return isAlwaysSaver
+    ? preserveCorners(track, clipToSegments(positions), SAMPLING_BY_MODE.saver)
+    : track;
+}
 
-  const endedAt = points[points.length - 1].ts;
-  return {
-    id: drive.id,
-    source: drive.source,
-    startedAt,
-    endedAt,
-    points,
-    hasFailed,
-  };
+/** Drops the `points` that violate the sampling intervals. The last point replaces its predecessor if necessary. */
+function samplePoints(drive: Drive, points: TrackPoint[]): TrackPoint[] {
+  const canFollow = (previous: TrackPoint, point: TrackPoint): boolean =>
+    meetsSamplingIntervals(
+      previous,
+      point,
+      SAMPLING_BY_MODE[getDriveMode(drive, point.ts)],
+    );
+
+  const track = [points[0]];
+  for (const point of points) {
+    if (canFollow(track[track.length - 1], point)) track.push(point);
+  }
+  const arrival = points[points.length - 1];
+  if (track.length > 1 && canFollow(track[track.length - 2], arrival))
+    track[track.length - 1] = arrival;
+  return track;
 }

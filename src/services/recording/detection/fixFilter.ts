@@ -4,11 +4,11 @@ import type { LocationFix } from '@/platform/recording';
 
 import {
   MAX_FIX_ACCURACY_M,
-  MAX_PLAUSIBLE_SPEED_MPS,
+  MAX_AIR_SPEED_MPS,
   MAX_POINT_ACCURACY_M,
 } from './thresholds';
 
-const MAX_CLOCK_SKEW_MS = 60_000;
+export const MAX_CLOCK_SKEW_MS = 60_000;
 
 /** Returns false for the coordinates 0,0 and for a negative `accuracyM`; both mark an invalid fix. */
 export function hasValidPosition({
@@ -53,7 +53,7 @@ export function cleanFixes(
  * positive `speedMps`.
  */
 function normalizeFix(fix: LocationFix): LocationFix {
-  const speedMps = getValueInRange(fix.speedMps, MAX_PLAUSIBLE_SPEED_MPS);
+  const speedMps = getValueInRange(fix.speedMps, MAX_AIR_SPEED_MPS);
   const bearingDeg = speedMps ? getValueInRange(fix.bearingDeg, 360) : null;
   return {
     ...fix,

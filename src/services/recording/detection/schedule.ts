@@ -30,6 +30,8 @@ export function isPositionNeeded(
   event: DetectionEvent,
   { now, isDetectionOn }: DetectionContext,
 ): boolean {
+  // `getCurrentPosition` can take 30 s, which the user's commands must not wait for.
+  if (event.kind === 'manualStart' || event.kind === 'manualEnd') return false;
   if (!drive) return isDetectionOn && !parkedFix;
   return (
     event.kind === 'wakeUp' && now >= (getFixTimeoutDeadline(drive) ?? Infinity)

@@ -15,9 +15,12 @@ export const SAMPLING_BY_MODE: Record<TrackingMode, Sampling> = {
 };
 
 export const LOW_BATTERY_LEVEL = 0.15;
+/** Exceeds `LOW_BATTERY_LEVEL`, so that a level that fluctuates around it is one discharge. */
+export const RECHARGED_BATTERY_LEVEL = 0.2;
 
 export const GEOFENCE_RADIUS_M = 150;
-export const MAX_ORIGIN_DISTANCE_M = 1_000;
+/** Android reports an exit up to this late after a long stop. */
+export const MAX_GEOFENCE_LATENCY_MS = 6 * MINUTE_MS;
 
 /** A fix with a larger `accuracyM` is not stored as a track point. */
 export const MAX_POINT_ACCURACY_M = 50;
@@ -25,10 +28,13 @@ export const MAX_POINT_ACCURACY_M = 50;
 export const MAX_FIX_ACCURACY_M = 200;
 
 export const MOVING_SPEED_MPS = 5 * MPS_PER_KMH;
-export const MAX_WALKING_SPEED_MPS = 10 * MPS_PER_KMH;
+export const MAX_WALKING_SPEED_MPS = 8 * MPS_PER_KMH;
 export const DRIVING_SPEED_MPS = 15 * MPS_PER_KMH;
 export const MOTORIZED_SPEED_MPS = 30 * MPS_PER_KMH;
-export const MAX_PLAUSIBLE_SPEED_MPS = 300 * MPS_PER_KMH;
+export const MAX_CAR_SPEED_MPS = 160 * MPS_PER_KMH;
+/** A faster displacement is an outlier, unless the adjacent fixes show the same speed. */
+export const MAX_GROUND_SPEED_MPS = 300 * MPS_PER_KMH;
+export const MAX_AIR_SPEED_MPS = 1_300 * MPS_PER_KMH;
 
 export const CONFIRMING_DURATION_MS = MINUTE_MS;
 export const CONFIRMING_DISTANCE_M = 500;

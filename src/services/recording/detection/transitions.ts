@@ -9,9 +9,12 @@ import type {
 } from './detectionState';
 import { getDeadline, type Drive } from './drive';
 import { INITIAL_PROGRESS, type DriveProgress } from './driveProgress';
+import { STOP_TIMEOUT_MS } from './thresholds';
 
 /** The OS first delivers its cached fix; a drive ignores one older than `MAX_CACHED_FIX_AGE_MS`. */
 const MAX_CACHED_FIX_AGE_MS = 30_000;
+/** Adds 3 minutes to `STOP_TIMEOUT_MS` for leaving the geofence and for its typical latency. */
+const MAX_PAUSE_MS = STOP_TIMEOUT_MS + 3 * 60_000;
 
 export function updateState(
   step: Transition,
@@ -24,23 +27,38 @@ export function createDrive(
   state: DetectionState,
   openedAt: number,
   context: DetectionContext,
+  maxFixAgeMs = MAX_CACHED_FIX_AGE_MS,
 ): Drive {
   return {
     id: context.createId(),
     phase: 'confirming',
     source: 'auto',
     openedAt,
-    afterTs: Math.max(state.closedTs, openedAt - MAX_CACHED_FIX_AGE_MS),
+    afterTs: Math.max(state.closedTs, openedAt - maxFixAgeMs),
     parkedFix: state.parkedFix,
+    carPosition: state.carPosition,
     selectedMode: context.selectedMode,
     modeChanges: [],
     isGuided: false,
-    isSuppressed: openedAt < state.suppressedUntil,
+    isSuppressed: false,
     needsBackground: context.canLocateInBackground,
-    needsOwnService: !context.isDetectionOn,
     nonAutomotiveSince: null,
     progress: INITIAL_PROGRESS,
   };
+}
+
+/** Resumes `state.pausedDrive`, or creates a drive in the `confirming` phase. */
+export function openDrive(
+  step: Transition,
+  openedAt: number,
+  context: DetectionContext,
+  maxFixAgeMs?: number,
+): Transition {
+  const { pausedDrive } = step.state;
+  const drive = pausedDrive
+    ? { ...pausedDrive, openedAt }
+    : createDrive(step.state, openedAt, context, maxFixAgeMs);
+  return updateState(step, { drive, pausedDrive: null });
 }
 
 /** Returns `position`, or `lastFix` when `position` lies outside the accuracy radius of `lastFix`. */
@@ -65,16 +83,29 @@ export function closeDrive(
     drive.phase === 'recording' ? [{ drive, closedAt, hasFailed }] : [];
   return {
     state: {
+      ...step.state,
       drive: null,
-      parkedFix: findParkedFix(drive.progress),
+      parkedFix:
+        findParkedFix(drive.progress) ??
+        (drive.isSuppressed ? drive.parkedFix : null),
       closedTs: drive.progress.lastFix?.ts ?? closedTs,
-      suppressedUntil: 0,
     },
     endedDrives: [...step.endedDrives, ...ended],
   };
 }
 
 export function closeIfExpired(step: Transition, time: number): Transition {
-  const { drive } = step.state;
-  return drive && time >= getDeadline(drive) ? closeDrive(step, time) : step;
+  const { drive, pausedDrive } = step.state;
+  if (pausedDrive && time - pausedDrive.progress.drivingAt > MAX_PAUSE_MS)
+    return updateState(step, { pausedDrive: null });
+  if (!drive || time < getDeadline(drive)) return step;
+
+  const { drivingAt } = drive.progress;
+  const canResume =
+    drive.phase === 'confirming' &&
+    !drive.isSuppressed &&
+    time - drivingAt <= MAX_PAUSE_MS;
+  return updateState(closeDrive(step, time), {
+    pausedDrive: canResume ? drive : null,
+  });
 }

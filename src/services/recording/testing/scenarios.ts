@@ -62,11 +62,12 @@ export function splitIntoBatches(
   );
 }
 
-/** Advances the clock past the longest drive timeout, then lists the trips. */
+/** Advances the clock past the longest drive timeout, runs the periodic task, and lists the trips. */
 export async function listTripsAfterTimeouts(
   phone: SimulatedPhone,
 ): Promise<TripDetail[]> {
   await phone.clock.advanceBy(31 * MINUTE_MS);
+  await phone.runPeriodicTask();
   return phone.listTrips();
 }
 

@@ -1,10 +1,24 @@
 import type { Clock, LifecycleService } from '@/platform/device';
-import type { BatteryService, SystemPermissions } from '@/platform/recording';
+import type {
+  BatteryService,
+  PermissionState,
+  SystemPermissions,
+} from '@/platform/recording';
 import type { Preferences } from '@rules/preferences';
 
 import type { DetectionContext } from './detection/detectionState';
-import { LOW_BATTERY_LEVEL } from './detection/thresholds';
+import {
+  LOW_BATTERY_LEVEL,
+  RECHARGED_BATTERY_LEVEL,
+} from './detection/thresholds';
 import { findLocationBlocker } from './PermissionService';
+
+export interface RecorderContext extends DetectionContext {
+  /** True when `autoDetect` is on and only `isLocationEnabled` is false; that can change in the background. */
+  isDetectionPaused: boolean;
+  isBatteryRecharged: boolean;
+  notifications: PermissionState;
+}
 
 export interface ContextSources {
   battery: BatteryService;
@@ -18,9 +32,9 @@ export interface ContextSources {
 }
 
 /** Polls `sources`, because the OS sends no reliable event for a revocation or a battery level change. */
-export async function readDetectionContext(
+export async function readRecorderContext(
   sources: ContextSources,
-): Promise<DetectionContext> {
+): Promise<RecorderContext> {
   const [permissions, battery, preferences] = await Promise.all([
     sources.systemPermissions.getStatus(),
     sources.battery.getState(),
@@ -34,7 +48,8 @@ export async function readDetectionContext(
     isDetectionPaused: preferences.autoDetect && blocker === 'locationOff',
     canLocate: blocker === null || blocker === 'background',
     canLocateInBackground: blocker === null,
-    canRequestNotifications: permissions.notifications === 'undetermined',
+    notifications: permissions.notifications,
+    isBatteryRecharged: (battery.level ?? 0) >= RECHARGED_BATTERY_LEVEL,
     isBatteryLow:
       battery.level !== null &&
       battery.level < LOW_BATTERY_LEVEL &&

@@ -1,0 +1,173 @@
+import {
+  createPhone,
+  getLiveDrive,
+  isGpsOn,
+  listDistancesKm,
+  listNotificationTitles,
+  listTripsAfterTimeouts,
+  MINUTE_MS,
+  playTrace,
+} from './testing/scenarios';
+
+const START_PROMPT = 'Driving? Tap to record';
+
+function driveAndPark(phone) {
+  return playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(320));
+}
+
+describe('the Android foreground service', () => {
+  it.each([
+    ['parked', (trace) => trace.stayParked(600), undefined],
+    [
+      'confirming',
+      (trace) => trace.moveStraight(300),
+      'Checking whether you’re driving',
+    ],
+    ['recording', (trace) => trace.moveStraight(1000), 'Recording your drive'],
+    [
+      'parked after a drive',
+      (trace) => trace.moveStraight(1000).stayParked(320),
+      undefined,
+    ],
+  ])(
+    'has the expected notification while %s',
+    async (_name, script, expectedTitle) => {
+      const phone = await createPhone();
+
+      await playTrace(phone, script);
+
+      const { gps, isServiceRunning } = phone.platform.location.getValue();
+      expect(gps?.serviceNotification.title).toBe(expectedTitle);
+      expect(isServiceRunning).toBe(expectedTitle !== undefined);
+    },
+  );
+
+  it('starts at a geofence exit after a reboot, with a new runtime for each task', async () => {
+    const phone = await createPhone();
+    await phone.clock.advanceBy(60 * MINUTE_MS);
+    phone.reboot();
+
+    await driveAndPark(phone);
+
+    expect(await phone.listTrips()).toMatchObject([
+      { distanceM: 2000, status: 'scored', syncState: 'synced' },
+    ]);
+    expect(listNotificationTitles(phone)).toEqual(['Drive scored 0 · Low']);
+  });
+
+  it('continues a drive across a reboot', async () => {
+    const phone = await createPhone();
+    await playTrace(phone, (trace) => trace.moveStraight(2000));
+
+    phone.reboot();
+    await playTrace(phone, (trace) =>
+      trace.loseSignal(90, 1000).moveStraight(2000).stayParked(320),
+    );
+
+    expect(listDistancesKm(await phone.listTrips())).toEqual([5]);
+  });
+
+  it('keeps the spacing of saver mode when a restart loses the task options', async () => {
+    const phone = await createPhone({ preferences: { trackingMode: 'saver' } });
+    phone.platform.location.losesTaskOptions = true;
+    await playTrace(phone, (trace) => trace.moveStraight(1000));
+
+    phone.killProcess();
+    await driveAndPark(phone);
+
+    const [{ points }] = await phone.listTrips();
+    const intervalsMs = points
+      .slice(1)
+      .map(({ ts }, index) => ts - points[index].ts);
+    expect(Math.min(...intervalsMs)).toBeGreaterThanOrEqual(15_000);
+  });
+});
+
+describe('when Android refuses to start the service in the background', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await createPhone();
+    phone.platform.location.isBackgroundStartRefused = true;
+  });
+
+  it('sends one notification for a drive, and leaves no GPS task registered', async () => {
+    await driveAndPark(phone);
+
+    expect(listNotificationTitles(phone)).toEqual([START_PROMPT]);
+    expect(isGpsOn(phone)).toBe(false);
+  });
+
+  it('sends another notification for a drive 2 h later', async () => {
+    await driveAndPark(phone);
+    await phone.clock.advanceBy(120 * MINUTE_MS);
+
+    await driveAndPark(phone);
+
+    expect(listNotificationTitles(phone)).toEqual([START_PROMPT, START_PROMPT]);
+  });
+
+  it('records in the background after startManualDrive in the foreground, and dismisses the notification', async () => {
+    await playTrace(phone, (trace) => trace.moveStraight(500));
+    await phone.setForeground(true);
+
+    await phone.services.recorder.startManualDrive();
+    await phone.setForeground(false);
+    await driveAndPark(phone);
+
+    expect(listDistancesKm(await listTripsAfterTimeouts(phone))).toEqual([2]);
+    expect(phone.platform.notifications.dismissedIds).toEqual(['gpsRefused']);
+  });
+
+  it('keeps the drive open and sends the notification when a restart loses the service', async () => {
+    phone.platform.location.isBackgroundStartRefused = false;
+    await playTrace(phone, (trace) => trace.moveStraight(2000));
+    phone.platform.location.isBackgroundStartRefused = true;
+    phone.killProcess();
+    await playTrace(phone, (trace) => trace.moveStraight(2000));
+
+    await phone.runPeriodicTask();
+
+    expect(listNotificationTitles(phone)).toEqual([START_PROMPT]);
+    expect(await getLiveDrive(phone)).not.toBeNull();
+  });
+});
+
+describe('iOS, which suspends the process when GPS stops', () => {
+  it('scores, announces and syncs the trip first', async () => {
+    const phone = await createPhone({ system: 'ios' });
+
+    await driveAndPark(phone);
+
+    expect(isGpsOn(phone)).toBe(false);
+    expect(await phone.listTrips()).toMatchObject([
+      { status: 'scored', syncState: 'synced' },
+    ]);
+    expect(listNotificationTitles(phone)).toEqual(['Drive scored 0 · Low']);
+  });
+
+  it('stops GPS 30 s after the trip when the sync does not settle', async () => {
+    const phone = await createPhone({ system: 'ios' });
+    await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(10));
+    phone.faults.setRule(() => {
+      setImmediate(() => phone.clock.advanceBy(30_000));
+      return new Promise(() => undefined);
+    });
+
+    await phone.clock.advanceBy(5 * MINUTE_MS);
+
+    expect(isGpsOn(phone)).toBe(false);
+    expect(await phone.listTrips()).toMatchObject([
+      { status: 'scored', syncState: 'local' },
+    ]);
+  });
+
+  it('registers the geofence for the next drive first', async () => {
+    const phone = await createPhone({ system: 'ios' });
+    await driveAndPark(phone);
+
+    await driveAndPark(phone);
+
+    expect(listDistancesKm(await phone.listTrips())).toEqual([2, 2]);
+  });
+});
