@@ -1,7 +1,7 @@
 import type { RegionCode } from '@rules/regions';
 import { getHotspotWeight, type Hotspot, type LatLon } from '@scoring';
-import type { Crash } from './crash';
 import { PointIndex } from '../geometry/point-index';
+import type { Crash } from './crash';
 import { createPatternFinder } from './patterns/find-patterns';
 import {
   comparePositions,

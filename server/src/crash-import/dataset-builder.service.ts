@@ -11,8 +11,10 @@ import {
   type LatLon,
   type ScoringRegion,
 } from '@scoring';
-import { RoadGraphService } from '../road-graph/road-graph.service';
 import { type CheckName, enforceChecks } from '../file-import/import-check';
+import type { ProgressListener } from '../file-import/progress';
+import type { RowCounter } from '../file-import/row-counter';
+import { RoadGraphService } from '../road-graph/road-graph.service';
 import { calibrateERef } from './calibrate-e-ref';
 import { clusterCrashes } from './cluster-crashes';
 import { assignMotorwayAxes } from './coverage/assign-motorway-axes';
@@ -22,11 +24,9 @@ import type {
   MotorwaySurvey,
 } from './coverage/survey-motorways';
 import type { CrashPeriod } from './crash';
-import type { ProgressListener } from '../file-import/progress';
 import { describePatternRecords } from './patterns/describe-pattern-records';
 import { type CrashFileOptions, readCrashes } from './reading/read-crashes';
 import { readHotspots } from './reading/read-hotspots';
-import type { RowCounter } from '../file-import/row-counter';
 
 const NAMING_BATCH_SIZE = 10_000;
 

@@ -4,6 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { getRegionCountry } from '@rules/regions';
 import { getCellId, type Hotspot } from '@scoring';
 import { DatabaseService } from '../database/database.service';
+import type { ProgressListener } from '../file-import/progress';
 import type { VersionedRegion } from '../hotspots/hotspots.repository';
 import {
   HOTSPOT_PAGE_SIZE,
@@ -13,7 +14,6 @@ import type { CrashSource } from '../regions/region-dataset';
 import { RiskGraphService } from '../road-graph/risk-graph.service';
 import { DatasetRepository } from './dataset.repository';
 import { comparePositions } from './positions';
-import type { ProgressListener } from '../file-import/progress';
 
 const VERSION_LENGTH = 16;
 

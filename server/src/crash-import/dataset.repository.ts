@@ -6,8 +6,8 @@ import {
   type Hotspot,
 } from '@scoring';
 import type { Queryable } from '../database/database.service';
-import type { RegionDataset } from '../regions/region-dataset';
 import { formatBox } from '../geometry/bounds';
+import type { RegionDataset } from '../regions/region-dataset';
 
 @Injectable()
 export class DatasetRepository {

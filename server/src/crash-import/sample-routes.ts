@@ -5,9 +5,9 @@ import {
   type LatLon,
   scoreRoute,
 } from '@scoring';
+import type { ProgressListener } from '../file-import/progress';
 import { PointIndex } from '../geometry/point-index';
 import { comparePositions } from './positions';
-import type { ProgressListener } from '../file-import/progress';
 import { createSeededRandom } from './seeded-random';
 
 const MIN_ROUTE_LENGTH_M = 2_000;

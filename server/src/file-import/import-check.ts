@@ -2,6 +2,7 @@ export const CHECK_NAMES = [
   'shrink',
   'uneven-years',
   'rounded-coordinates',
+  'reused-ids',
 ] as const;
 
 export type CheckName = (typeof CHECK_NAMES)[number];

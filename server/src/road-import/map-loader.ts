@@ -4,6 +4,7 @@ import { Injectable } from '@nestjs/common';
 
 import type { CountryCode } from '@rules/regions';
 import type { Queryable } from '../database/database.service';
+import type { ProgressListener } from '../file-import/progress';
 import type { ImportedPlace } from '../places/place';
 import { PlacesRepository } from '../places/places.repository';
 import { RoadsRepository } from '../road-graph/roads.repository';
@@ -19,8 +20,6 @@ import { mergeOsmFiles } from './osm/merge-osm-files';
 const INSERT_BATCH_SIZE = 5_000;
 const PROGRESS_INTERVAL_ELEMENTS = 1_000_000;
 
-export type ProgressReporter = (message: string) => void;
-
 export interface MapCounts {
   elementCount: number;
   roadCount: number;
@@ -34,7 +33,7 @@ interface MapLoad {
   extractPaths: string[];
   /** Output path of the OSM XML file that `valhalla_build_tiles` reads. */
   routingFilePath: string;
-  reportProgress: ProgressReporter;
+  reportProgress: ProgressListener;
 }
 
 @Injectable()

@@ -6,6 +6,7 @@ import { Injectable } from '@nestjs/common';
 import type { CountryCode } from '@rules/regions';
 import { hasOverlap } from '@scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
+import type { ProgressListener } from '../file-import/progress';
 import { HotspotsService } from '../hotspots/hotspots.service';
 import { PlacesRepository } from '../places/places.repository';
 import { GraphStorage } from '../road-graph/graph-storage';
@@ -17,12 +18,12 @@ import type {
 import { runValhallaTool } from '../road-graph/valhalla/run-valhalla-tool';
 import { createBuildConfig } from '../road-graph/valhalla/valhalla-config';
 import { type LocatedExtract, locateExtract } from './locate-extract';
-import { type MapCounts, MapLoader, type ProgressReporter } from './map-loader';
+import { type MapCounts, MapLoader } from './map-loader';
 
 export interface RoadImportOptions {
   /** When true, the country's previously imported extracts are discarded. */
   shouldReplace: boolean;
-  reportProgress: ProgressReporter;
+  reportProgress: ProgressListener;
 }
 
 export interface RoadImportReport extends MapCounts {
@@ -86,7 +87,7 @@ export class RoadImportService {
     newExtracts: LocatedExtract[],
     options: RoadImportOptions,
   ): Promise<RoadImportReport> {
-    const reportProgress: ProgressReporter = (message) =>
+    const reportProgress: ProgressListener = (message) =>
       options.reportProgress(`${countryCode}: ${message}`);
     const getPath = (entryName: string): string =>
       this.storage.getPath(countryCode, entryName);

@@ -8,9 +8,9 @@ import type { RegionDto } from '../../regions/dto/region.dto';
 import { RegionsService } from '../../regions/regions.service';
 import { RiskGraphService } from '../../road-graph/risk-graph.service';
 import { RoadGraphService } from '../../road-graph/road-graph.service';
+import { runCli } from '../../testing/cli-process';
 import { setUpTestServer } from '../../testing/test-server';
 import { CrashImportModule } from '../crash-import.module';
-import { runCli } from '../../testing/cli-process';
 import {
   createDataSfRow,
   createDataSfRowAt,

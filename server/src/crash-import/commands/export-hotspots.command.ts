@@ -1,7 +1,7 @@
 import { Command, CommandRunner, Option } from 'nest-commander';
 import type { RegionCode } from '@rules/regions';
-import { HotspotsService } from '../../hotspots/hotspots.service';
 import { parseRegionCode } from '../../file-import/parse-options';
+import { HotspotsService } from '../../hotspots/hotspots.service';
 
 @Command({
   name: 'export-hotspots',

@@ -4,6 +4,11 @@ import {
   type DateOrder,
   type YearRange,
 } from '../../file-import/parse-date';
+import {
+  parseChoice,
+  parseNonBlankText,
+  parseYearRange,
+} from '../../file-import/parse-options';
 import { HotspotsService } from '../../hotspots/hotspots.service';
 import {
   DatasetBuilderService,
@@ -18,11 +23,6 @@ import {
   type DatasetImportFlags,
   type SourcedDataset,
 } from './dataset-import.command';
-import {
-  parseChoice,
-  parseNonBlankText,
-  parseYearRange,
-} from '../../file-import/parse-options';
 
 interface ImportCrashesFlags extends DatasetImportFlags {
   format: string;

@@ -1,10 +1,15 @@
 import { Command, Option } from 'nest-commander';
+import type { YearRange } from '../../file-import/parse-date';
+import {
+  parseChoice,
+  parseNonBlankText,
+  parseYearRange,
+} from '../../file-import/parse-options';
+import { HotspotsService } from '../../hotspots/hotspots.service';
 import {
   SEVERITY_DETAILS,
   type SeverityDetail,
 } from '../../regions/region-dataset';
-import type { YearRange } from '../../file-import/parse-date';
-import { HotspotsService } from '../../hotspots/hotspots.service';
 import {
   DatasetBuilderService,
   type DatasetOptions,
@@ -15,11 +20,6 @@ import {
   type DatasetImportFlags,
   type SourcedDataset,
 } from './dataset-import.command';
-import {
-  parseChoice,
-  parseNonBlankText,
-  parseYearRange,
-} from '../../file-import/parse-options';
 
 interface ImportHotspotsFlags extends DatasetImportFlags {
   sourceName: string;

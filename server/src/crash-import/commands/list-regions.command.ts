@@ -1,8 +1,8 @@
 import { Command, CommandRunner } from 'nest-commander';
+import { formatCount } from '../../file-import/format-report';
 import type { RegionDto } from '../../regions/dto/region.dto';
 import type { CrashSource, SeverityDetail } from '../../regions/region-dataset';
 import { RegionsService } from '../../regions/regions.service';
-import { formatCount } from '../../file-import/format-report';
 
 const MS_PER_DAY = 86_400_000;
 const HEADINGS = [

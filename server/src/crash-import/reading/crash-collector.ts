@@ -1,6 +1,14 @@
-import { type CoveragePolygon, isPointCovered } from '@scoring';
+import { type CoveragePolygon, getDistanceM, isPointCovered } from '@scoring';
+import type { FailedCheck } from '../../file-import/import-check';
+import {
+  copyText,
+  memoizeParser,
+  parseBoolean,
+  parseId,
+} from '../../file-import/parse-cell';
 import type { YearRange } from '../../file-import/parse-date';
 import { PrecisionCounter } from '../../file-import/precision-counter';
+import { RowCounter } from '../../file-import/row-counter';
 import { getWorstLevel, type PatternFlags } from '../crash';
 import type { CrashFormat } from '../formats/crash-format';
 import { AreaPeriodCounter } from './area-period-counter';
@@ -8,14 +16,13 @@ import type { CrashRow, CrashRowParser } from './crash-row-parser';
 import type { NamedCrash } from './geocoder-defaults';
 import type { InjuryIndex } from './injury-index';
 import { PeriodCounter } from './period-counter';
-import {
-  copyText,
-  memoizeParser,
-  parseBoolean,
-  parseId,
-} from '../../file-import/parse-cell';
-import { RowCounter } from '../../file-import/row-counter';
 import { SKIP_REASON_LABELS, type SkipReason } from './skip-reasons';
+
+/** Two rows with one id that are farther apart than this describe different crashes. */
+const MAX_REPEAT_DISTANCE_M = 500;
+
+/** Tolerates the amended locations and id errors in publishers' files. */
+const MAX_REUSED_ID_SHARE = 0.05;
 
 interface CollectorOptions {
   format: CrashFormat;
@@ -32,8 +39,10 @@ export class CrashCollector {
   readonly crashes: NamedCrash[] = [];
   readonly rows = new RowCounter(SKIP_REASON_LABELS);
   readonly months: PeriodCounter;
-  readonly areaPeriods = new AreaPeriodCounter();
-  readonly precision = new PrecisionCounter();
+  private readonly areaPeriods = new AreaPeriodCounter();
+  private readonly precision = new PrecisionCounter();
+  private readonly reusedIdPaths = new Set<string>();
+  private reusedIdCount = 0;
   private readonly crashesById = new Map<string, NamedCrash>();
   private readonly internRoadName = memoizeParser(copyText);
 
@@ -45,6 +54,20 @@ export class CrashCollector {
     this.rows.readCount++;
     const skipReason = this.collectCrash(path, row);
     if (skipReason) this.rows.addSkipped(skipReason);
+  }
+
+  listFailedChecks(): FailedCheck[] {
+    const failedChecks = [
+      ...this.precision.listFailedChecks(),
+      ...this.areaPeriods.listFailedChecks(),
+    ];
+    if (this.reusedIdCount > MAX_REUSED_ID_SHARE * this.crashes.length) {
+      failedChecks.push({
+        name: 'reused-ids',
+        cause: `${[...this.reusedIdPaths].join(', ')}: ${this.reusedIdCount} rows have the id of a crash at another position and would be skipped as repeats; map a unique id or none, or set idRepeatsAcrossYears`,
+      });
+    }
+    return failedChecks;
   }
 
   private collectCrash(path: string, row: CrashRow): SkipReason | null {
@@ -73,6 +96,10 @@ export class CrashCollector {
     const key = id === null ? null : [idScope, id].join(' ');
     const existingCrash = key === null ? undefined : this.crashesById.get(key);
     if (existingCrash) {
+      if (getDistanceM(existingCrash, position) > MAX_REPEAT_DISTANCE_M) {
+        this.reusedIdCount++;
+        this.reusedIdPaths.add(path);
+      }
       existingCrash.severity = getWorstLevel(existingCrash.severity, severity);
       parser.patternMatcher.updateFlags(existingCrash.patternFlags, row);
       return 'repeatedId';

@@ -1,21 +1,21 @@
 import type { LatLon } from '@scoring';
-import { getWorstLevel, type InjuryLevel } from '../crash';
-import type { CrashColumn, CrashFormat } from '../formats/crash-format';
-import { parsePosition } from '../../file-import/parse-position';
-import {
-  type PatternColumn,
-  PatternMatcher,
-} from '../patterns/pattern-matcher';
-import { roundCoordinate } from '../positions';
-import type { TableLayout } from '../../file-import/table-header';
 import { parseCount } from '../../file-import/parse-cell';
-import { createSeverityParser } from './parse-severity';
 import {
   createDateParser,
   parseMonth,
   parseYear,
 } from '../../file-import/parse-date';
+import { parsePosition } from '../../file-import/parse-position';
+import type { TableLayout } from '../../file-import/table-header';
 import type { TableRow } from '../../file-import/table-row';
+import { getWorstLevel, type InjuryLevel } from '../crash';
+import type { CrashColumn, CrashFormat } from '../formats/crash-format';
+import {
+  type PatternColumn,
+  PatternMatcher,
+} from '../patterns/pattern-matcher';
+import { roundCoordinate } from '../positions';
+import { createSeverityParser } from './parse-severity';
 
 export type CrashRow = TableRow<CrashColumn | PatternColumn>;
 

@@ -146,3 +146,36 @@ describe('rounded-coordinates', () => {
     ).toEqual([]);
   });
 });
+
+describe('reused-ids', () => {
+  function numberRows(rows: CsvRow[]): CsvRow[] {
+    return rows.map((row, index) => ({ ...row, case_id_pkey: index + 1 }));
+  }
+
+  it('fails when two cities both number their crashes from 1', async () => {
+    const failedChecks = await listFailedChecks({
+      'south.csv': numberRows(createCityRows()),
+      'north.csv': numberRows(createCityRows({ lat: 39.51 })),
+    });
+
+    expect(failedChecks).toEqual([
+      {
+        name: 'reused-ids',
+        cause: expect.stringContaining(
+          'north.csv: 500 rows have the id of a crash at another position',
+        ),
+      },
+    ]);
+  });
+
+  it('passes when a file repeats the rows of another', async () => {
+    const rows = createCityRows();
+
+    expect(
+      await listFailedChecks({
+        'all.csv': rows,
+        'part.csv': rows.slice(0, 300),
+      }),
+    ).toEqual([]);
+  });
+});

@@ -1,5 +1,5 @@
-import { getWorstLevel, type InjuryLevel } from '../crash';
 import { copyText } from '../../file-import/parse-cell';
+import { getWorstLevel, type InjuryLevel } from '../crash';
 
 /** Minimum `unmatchedCount` that indicates a missing file rather than gaps in the publisher's data. */
 const MIN_CONCLUSIVE_UNMATCHED_COUNT = 5;

@@ -1,21 +1,21 @@
 import type { RegionCode } from '@rules/regions';
-import { getRegionBoundary } from '../coverage/region-boundary';
 import type { FailedCheck } from '../../file-import/import-check';
 import type { YearRange } from '../../file-import/parse-date';
+import type { ProgressListener } from '../../file-import/progress';
+import { readTable } from '../../file-import/read-table';
+import type { RowCounter } from '../../file-import/row-counter';
+import { getRegionBoundary } from '../coverage/region-boundary';
 import type { Crash, CrashPeriod } from '../crash';
+import type { CrashFormat } from '../formats/crash-format';
 import {
   type DetailFiles,
   readDetailFiles,
 } from '../patterns/read-detail-files';
-import type { CrashFormat } from '../formats/crash-format';
 import { comparePositions } from '../positions';
 import { CrashCollector } from './crash-collector';
 import { CrashRowParser } from './crash-row-parser';
 import { removeGeocoderDefaults } from './geocoder-defaults';
-import type { ProgressListener } from '../../file-import/progress';
 import { readInjuries } from './read-injuries';
-import { readTable } from '../../file-import/read-table';
-import type { RowCounter } from '../../file-import/row-counter';
 
 export interface CrashFileOptions {
   files: string[];
@@ -69,7 +69,7 @@ export async function readCrashes(
     });
   }
 
-  const { rows, months, areaPeriods, precision } = collector;
+  const { rows, months } = collector;
   const { crashes, defaults } = removeGeocoderDefaults(
     collector.crashes.sort(comparePositions),
   );
@@ -82,9 +82,6 @@ export async function readCrashes(
   }
   rows.assertAnyUsed(files);
   injuries?.assertNoYearMissing();
-  const failedChecks = [
-    ...precision.listFailedChecks(),
-    ...areaPeriods.listFailedChecks(),
-  ];
+  const failedChecks = collector.listFailedChecks();
   return { crashes, period: months.getPeriod(), rows, notes, failedChecks };
 }

@@ -7,21 +7,21 @@ import {
   type HotspotPattern,
   isPointCovered,
 } from '@scoring';
+import type { FailedCheck } from '../../file-import/import-check';
+import { InputFileError, streamText } from '../../file-import/input-file';
+import { parseWithSchema } from '../../file-import/parse-with-schema';
+import { PrecisionCounter } from '../../file-import/precision-counter';
+import type { ProgressListener } from '../../file-import/progress';
+import { RowCounter } from '../../file-import/row-counter';
 import { HOTSPOT_SCHEMA } from '../../hotspots/hotspot-schema';
 import { getRegionBoundary } from '../coverage/region-boundary';
-import { comparePositions } from '../positions';
-import { InputFileError, streamText } from '../../file-import/input-file';
-import type { ProgressListener } from '../../file-import/progress';
-import { parseWithSchema } from '../../file-import/parse-with-schema';
-import { RowCounter } from '../../file-import/row-counter';
-import type { FailedCheck } from '../../file-import/import-check';
-import { PrecisionCounter } from '../../file-import/precision-counter';
 import { countCrashes } from '../crash';
 import {
   comparePatterns,
   MIN_PATTERN_CRASH_COUNT,
   MIN_SHARE_RATIO,
 } from '../patterns/find-patterns';
+import { comparePositions } from '../positions';
 import { SKIP_REASON_LABELS, type SkipReason } from './skip-reasons';
 
 /** Tolerates a `weight` rounded to one decimal place. */

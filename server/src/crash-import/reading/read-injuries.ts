@@ -1,9 +1,9 @@
+import { parseId } from '../../file-import/parse-cell';
+import type { ProgressListener } from '../../file-import/progress';
+import { readTable } from '../../file-import/read-table';
 import type { CrashFormat } from '../formats/crash-format';
 import { InjuryIndex } from './injury-index';
-import type { ProgressListener } from '../../file-import/progress';
 import { createSeverityParser } from './parse-severity';
-import { parseId } from '../../file-import/parse-cell';
-import { readTable } from '../../file-import/read-table';
 
 /** Returns null when `format.injuryColumns` is undefined. */
 export async function readInjuries(
