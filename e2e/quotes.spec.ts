@@ -103,7 +103,7 @@ test('a failed request is retried under the same id', async ({
   const posts = recordQuotePosts(page);
   await quotes.openAsApplicant();
   await quotes.submitForm({
-    'ZIP or postcode': SCENARIO_ZIP_CODES.allFailOnce,
+    'ZIP code': SCENARIO_ZIP_CODES.allFailOnce,
   });
 
   await quotes.getButton('Try again').click();
@@ -130,7 +130,7 @@ test('the draft survives a restart', async ({ phone, page }) => {
   const quotes = new QuotesPage(phone);
   await phone.openAsNewDriver();
   await quotes.optIn();
-  await quotes.fillForm({ 'ZIP or postcode': 'w1k7da', Model: 'Cor' });
+  await quotes.fillForm({ 'ZIP code': 'w1k7da', Model: 'Cor' });
   await expect
     .poll(() =>
       page.evaluate(() => globalThis.fairmile.services.quotes.getOverview()),
@@ -140,14 +140,14 @@ test('the draft survives a restart', async ({ phone, page }) => {
   await phone.restartApp();
   await quotes.openFromSettings();
 
-  await expect(quotes.getField('ZIP or postcode')).toHaveValue('W1K 7DA');
+  await expect(quotes.getField('ZIP code')).toHaveValue('W1K 7DA');
   await expect(quotes.getField('Model')).toHaveValue('Cor');
 });
 
 test('an earlier request is readable offline', async ({ phone, page }) => {
   const quotes = new QuotesPage(phone);
   await quotes.openAsApplicant();
-  await quotes.submitForm({ 'ZIP or postcode': 'BS1 4DJ' });
+  await quotes.submitForm({ 'ZIP code': 'BS1 4DJ' });
   await quotes.getButton('Request new quotes').click();
   await quotes.submitForm({ Model: 'Camry' });
   await expect(quotes.quoteCards.first()).toContainText('$');

@@ -1,10 +1,10 @@
-import { TEST_APPLICATION } from '@/services/quotes/testing/builders';
+import { TEST_FORM } from '@/services/quotes/testing/builders';
 
 import { createOffer } from './createOffer';
 import { FAKE_INSURER_PROFILES } from './insurerCatalog';
 
 const APPLICATION = {
-  ...TEST_APPLICATION,
+  ...TEST_FORM,
   requestId: 'request-1',
   avgScore: 31,
   tripCount: 18,

@@ -27,7 +27,7 @@ test('quotes: from the form to withdrawal', async ({
   const quotes = new QuotesPage(phone);
   await quotes.openAsApplicant();
   await quotes.submitForm({
-    'ZIP or postcode': '4321',
+    'ZIP code': '4321',
     Year: '1978',
     Model: '',
   });
@@ -63,19 +63,19 @@ test('quotes: insurers that stall, decline or fail', async ({
   const quotes = new QuotesPage(phone);
   await quotes.openAsApplicant();
   await quotes.submitForm({
-    'ZIP or postcode': SCENARIO_ZIP_CODES.oneStallsOnce,
+    'ZIP code': SCENARIO_ZIP_CODES.oneStallsOnce,
   });
   await expect(page.getByText('Demo Direct didn’t answer')).toBeVisible();
   await captureState('quotes-partial');
 
   await quotes.getButton('Request new quotes').click();
-  await quotes.submitForm({ 'ZIP or postcode': SCENARIO_ZIP_CODES.allDecline });
+  await quotes.submitForm({ 'ZIP code': SCENARIO_ZIP_CODES.allDecline });
   await expect(page.getByText('No offers this time')).toBeVisible();
   await captureState('quotes-declined');
 
   await quotes.getButton('Request new quotes').click();
   await quotes.submitForm({
-    'ZIP or postcode': SCENARIO_ZIP_CODES.allFailOnce,
+    'ZIP code': SCENARIO_ZIP_CODES.allFailOnce,
   });
   await expect(page.getByText('We couldn’t get your quotes')).toBeVisible();
   await captureState('quotes-error');

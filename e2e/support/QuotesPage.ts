@@ -5,7 +5,7 @@ import type { Credentials } from '@dev/seed/sampleDrivers';
 import type { Phone } from './Phone';
 
 const DEFAULT_FORM = {
-  'ZIP or postcode': '43215',
+  'ZIP code': '43215',
   'Date of birth': '04181991',
   Year: '2019',
   Make: 'Toyota',

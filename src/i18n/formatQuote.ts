@@ -1,15 +1,39 @@
 import { parseISO } from 'date-fns';
 
-import type { Quote, QuoteApplication } from '@/services/quotes/QuoteRequest';
+import type { Quote } from '@/services/quotes/QuoteRequest';
+import type { QuoteForm } from '@rules/quoteRequests';
 
 import { i18n } from '.';
 
-/** `monthlyPremium` has at most seven digits, so `Number` preserves its cents. */
-export function formatPremium(quote: Quote, locale: string): string {
+/** `amount` has at most eight digits, so `Number` preserves its cents. Zero cents are omitted. */
+export function formatAmount(
+  amount: string,
+  currency: Quote['currency'],
+  locale: string,
+): string {
   return new Intl.NumberFormat(locale, {
     style: 'currency',
-    currency: quote.currency,
-  }).format(Number(quote.monthlyPremium));
+    currency,
+    minimumFractionDigits: Number.isInteger(Number(amount)) ? 0 : 2,
+  }).format(Number(amount));
+}
+
+/** Describes each of `coverLevel`, `excess` and `annualPremium` that is not null. */
+export function listPolicyTerms(
+  { coverLevel, excess, annualPremium, currency }: Quote,
+  locale: string,
+): string[] {
+  return [
+    coverLevel && i18n.t(`quotes.offer.coverLevel.${coverLevel}`),
+    excess &&
+      i18n.t('quotes.offer.excess', {
+        amount: formatAmount(excess, currency, locale),
+      }),
+    annualPremium &&
+      i18n.t('quotes.offer.perYear', {
+        price: formatAmount(annualPremium, currency, locale),
+      }),
+  ].filter((term) => term !== null);
 }
 
 /** Formats `birthDate` with the month name, so that a swapped day and month is visible. */
@@ -24,7 +48,7 @@ export function formatVehicle({
   vehicleYear,
   vehicleMake,
   vehicleModel,
-}: QuoteApplication): string {
+}: Pick<QuoteForm, 'vehicleYear' | 'vehicleMake' | 'vehicleModel'>): string {
   return `${vehicleYear} ${vehicleMake} ${vehicleModel}`;
 }
 

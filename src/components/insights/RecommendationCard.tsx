@@ -3,71 +3,63 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ScoreBadge } from '@/components/risk';
-import { Button, Card, Icon, Section, Text } from '@/components/ui';
+import { Button, Card, Icon, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
-import type { JourneyWaypoints } from '@/hooks/insights/useInsights';
-import type { JourneyRecommendation } from '@/services/insights/Insights';
-import { SPACING } from '@/theme';
-
-/** Smaller differences are within the error of a time estimate. */
-const MIN_NOTABLE_DIFFERENCE_S = 30;
-
-interface Props {
-  recommendation: JourneyRecommendation;
-  journey: JourneyWaypoints;
-  onCompare: () => void;
-}
+import { useJourney } from '@/hooks/insights/useJourney';
+import type { SaferJourney } from '@/services/insights/Insights';
+import { SPACING, useTheme } from '@/theme';
 
 export function RecommendationCard({
-  recommendation: { trip, tripCount, saferAltScore, saferAltExtraS },
   journey,
-  onCompare,
-}: Props): ReactElement {
+}: {
+  journey: SaferJourney;
+}): ReactElement {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatter();
-  const differenceS = Math.abs(saferAltExtraS);
-  const timeKey = saferAltExtraS > 0 ? 'slower' : 'faster';
-  const time =
-    differenceS < MIN_NOTABLE_DIFFERENCE_S
-      ? t('insights.recommendation.sameTime')
-      : t(`insights.recommendation.${timeKey}`, {
-          duration: formatDuration(differenceS),
-        });
+  const { formatDate } = useFormatter();
+  const { hasLargeText } = useTheme();
+  const { title, routeDescription, openJourney } = useJourney(journey);
+  const { trip, tripCount, alternative } = journey;
 
   return (
-    <Section title={t('insights.recommendation.section')}>
-      <Card>
-        <View>
-          <Text variant='bodyStrong'>
-            {trip.label ?? t('insights.recommendation.title')}
-          </Text>
-          <Text variant='caption' color='secondary'>
-            {journey.origin.label} → {journey.destination.label}
-          </Text>
-        </View>
+    <Card testID='recommendation'>
+      <View style={styles.titles}>
+        <Text role='heading' variant='overline' color='low'>
+          {t('insights.recommendation.section')}
+        </Text>
+        <Text variant='heading'>{title}</Text>
+      </View>
+      <View
+        style={[styles.comparison, !hasLargeText && styles.inlineComparison]}
+      >
         <View style={styles.scores}>
           <ScoreBadge score={trip.score} />
           <Icon name='arrow-forward' size={16} color='secondary' />
-          <ScoreBadge score={saferAltScore} />
+          <ScoreBadge score={alternative.score} />
         </View>
-        <Text variant='caption'>
-          {t('insights.recommendation.message', {
-            count: tripCount,
-            points: trip.score - saferAltScore,
-            time,
-          })}
-        </Text>
-        <Button
-          variant='tinted'
-          icon='git-branch-outline'
-          label={t('insights.recommendation.action')}
-          onPress={onCompare}
-        />
-      </Card>
-    </Section>
+        <View style={!hasLargeText && styles.inlineTexts}>
+          <Text variant='captionStrong'>{routeDescription}</Text>
+          <Text variant='caption' color='secondary'>
+            {t('insights.recommendation.basis', {
+              count: tripCount,
+              date: formatDate(trip.startedAt),
+            })}
+          </Text>
+        </View>
+      </View>
+      <Button
+        variant='tinted'
+        icon='git-branch-outline'
+        label={t('insights.recommendation.action')}
+        onPress={openJourney}
+      />
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  scores: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titles: { gap: SPACING.xs },
+  comparison: { gap: SPACING.md },
+  inlineComparison: { flexDirection: 'row', alignItems: 'center' },
+  scores: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  inlineTexts: { flex: 1 },
 });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  Banner,
   Button,
   Checkbox,
   ListCard,
@@ -15,6 +14,7 @@ import {
 import { formatInsurerList } from '@/i18n/formatQuote';
 import { SPACING } from '@/theme';
 
+import { ConsentNotice } from './ConsentNotice';
 import { EarlierRequests } from './EarlierRequests';
 import type { StepProps } from './StepProps';
 import { WithdrawButton } from './WithdrawButton';
@@ -22,25 +22,30 @@ import { WithdrawButton } from './WithdrawButton';
 export function ConsentStep({
   overview,
   consent,
-  actions,
+  screen,
 }: StepProps): ReactElement {
   const { t } = useTranslation();
   const [isAgreed, setIsAgreed] = useState(false);
-  const isOutdated = consent.status === 'outdated';
 
   return (
     <Screen title={t('quotes.title')}>
-      {actions.isWithdrawalDelayed && (
-        <Banner icon='cloud-offline' message={t('quotes.withdrawal.pending')} />
-      )}
-      {isOutdated && <Banner message={t('quotes.consent.outdated')} />}
+      <ConsentNotice {...overview} />
       <Text role='heading' variant='display'>
         {t('quotes.consent.headline')}
       </Text>
       <Text color='secondary'>{t('quotes.consent.introduction')}</Text>
       <Section title={t('quotes.consent.sharedTitle')}>
         <ListCard>
-          <ListRow icon='speedometer' title={t('quotes.consent.sharedScore')} />
+          <ListRow
+            icon='speedometer'
+            title={t('quotes.consent.sharedScore')}
+            subtitle={t('quotes.consent.sharedScoreNote')}
+          />
+          <ListRow
+            icon='remove-circle'
+            title={t('quotes.consent.sharedRemovals')}
+            subtitle={t('quotes.consent.sharedRemovalsNote')}
+          />
           <ListRow icon='person' title={t('quotes.consent.sharedDetails')} />
         </ListCard>
       </Section>
@@ -74,12 +79,10 @@ export function ConsentStep({
         <Button
           label={t('quotes.consent.submit')}
           isDisabled={!isAgreed}
-          isLoading={actions.isGranting}
-          onPress={() => actions.grantConsent(consent.consentVersion)}
+          isLoading={screen.isGranting}
+          onPress={() => screen.grantConsent(consent.consentVersion)}
         />
-        {isOutdated && !actions.isGranting && (
-          <WithdrawButton onPress={actions.withdrawConsent} />
-        )}
+        {screen.canWithdraw && <WithdrawButton />}
       </View>
       <EarlierRequests requests={overview.requests} />
     </Screen>

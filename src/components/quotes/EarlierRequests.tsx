@@ -6,7 +6,7 @@ import { ListCard, ListRow, Section } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import { useServices } from '@/hooks/common/useServices';
 import { useRequestOutcome } from '@/hooks/quotes/useRequestOutcome';
-import { formatPremium, formatVehicle } from '@/i18n/formatQuote';
+import { formatAmount, formatVehicle } from '@/i18n/formatQuote';
 import type { QuoteRequest } from '@/services/quotes/QuoteRequest';
 
 export function EarlierRequests({
@@ -47,7 +47,11 @@ function EarlierRequestRow({
         outcome:
           outcome === 'quoted'
             ? t('quotes.results.fromPrice', {
-                price: formatPremium(validQuotes[0], deviceInfo.locale),
+                price: formatAmount(
+                  validQuotes[0].monthlyPremium,
+                  validQuotes[0].currency,
+                  deviceInfo.locale,
+                ),
               })
             : t(`quotes.results.outcome.${outcome}`),
         day: formatDay(Date.parse(request.createdAt)),

@@ -12,7 +12,7 @@ const OUTCOME_ICONS = {
   expired: { icon: 'hourglass', tone: 'moderate' },
   declined: { icon: 'document-text', tone: 'neutral' },
   error: { icon: 'alert-circle', tone: 'high' },
-  undelivered: { icon: 'cloud-offline', tone: 'high' },
+  unconfirmed: { icon: 'cloud-offline', tone: 'moderate' },
 } as const;
 
 interface Props {

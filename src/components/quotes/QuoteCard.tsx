@@ -1,36 +1,36 @@
 import { parseISO } from 'date-fns';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, Pill, Text } from '@/components/ui';
+import { Card, Pill, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import { useServices } from '@/hooks/common/useServices';
-import { formatPremium } from '@/i18n/formatQuote';
+import { formatAmount, listPolicyTerms } from '@/i18n/formatQuote';
 import type { Quote } from '@/services/quotes/QuoteRequest';
 import { createStyleHook, RADIUS, SPACING, useTheme } from '@/theme';
 
 interface Props {
   quote: Quote;
-  isLowest: boolean;
-  isExpired: boolean;
-  onOpenOffer: (offerUrl: string) => void;
+  isLowest?: boolean;
+  isExpired?: boolean;
+  children?: ReactNode;
 }
 
 export function QuoteCard({
   quote,
-  isLowest,
-  isExpired,
-  onOpenOffer,
+  isLowest = false,
+  isExpired = false,
+  children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, hasLargeText } = useTheme();
   const { formatDate } = useFormatter();
   const { locale } = useServices().deviceInfo;
-  const { insurerLabel, currency } = quote;
-  const offerUrl = isExpired ? null : quote.offerUrl;
+  const { insurerLabel } = quote;
   const tone = isExpired ? 'neutral' : 'primary';
+  const terms = isExpired ? [] : listPolicyTerms(quote, locale);
 
   return (
     <Card
@@ -54,7 +54,7 @@ export function QuoteCard({
         <View style={!hasLargeText && styles.inlineInsurer}>
           <Text variant='bodyStrong'>{insurerLabel}</Text>
           <Text variant='caption' color='secondary'>
-            {t(`quotes.results.${isExpired ? 'expiredOn' : 'validUntil'}`, {
+            {t(`quotes.offer.${isExpired ? 'expiredOn' : 'validUntil'}`, {
               date: formatDate(parseISO(quote.expiresAt).getTime()),
             })}
           </Text>
@@ -65,37 +65,28 @@ export function QuoteCard({
             color={isExpired ? 'secondary' : 'default'}
             style={isExpired && styles.expiredPrice}
           >
-            {formatPremium(quote, locale)}
+            {formatAmount(quote.monthlyPremium, quote.currency, locale)}
           </Text>
           <Text variant='caption' color='secondary'>
-            {t('quotes.results.perMonth', { currency })}
+            {t('quotes.offer.perMonth')}
           </Text>
         </View>
       </View>
-      {(isLowest || offerUrl !== null) && (
-        <View style={styles.footer}>
-          <View>
-            {isLowest && (
-              <Pill
-                tone='low'
-                icon='pricetag'
-                label={t('quotes.results.lowestPrice')}
-              />
-            )}
-          </View>
-          {offerUrl !== null && (
-            <Button
-              size='link'
-              label={t('quotes.results.viewOffer')}
-              accessibilityLabel={t('quotes.results.viewOfferFrom', {
-                insurer: insurerLabel,
-              })}
-              onPress={() => onOpenOffer(offerUrl)}
-              style={styles.offerLink}
+      {(isLowest || terms.length > 0) && (
+        <View style={styles.terms}>
+          {isLowest && (
+            <Pill
+              tone='low'
+              icon='pricetag'
+              label={t('quotes.offer.lowestPrice')}
             />
           )}
+          {terms.map((term) => (
+            <Pill key={term} label={term} />
+          ))}
         </View>
       )}
+      {children}
     </Card>
   );
 }
@@ -115,12 +106,5 @@ const useStyles = createStyleHook((colors) => ({
   inlineInsurer: { flex: 1 },
   inlinePrice: { alignItems: 'flex-end' },
   expiredPrice: { textDecorationLine: 'line-through' },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
-  offerLink: { marginVertical: -SPACING.md },
+  terms: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs + 2 },
 }));

@@ -5,41 +5,41 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListRow, Toggle } from '@/components/ui';
 import { useConsentWithdrawal } from '@/hooks/quotes/useConsentWithdrawal';
-import { useQuoteOverview } from '@/hooks/quotes/useQuoteOverview';
+import { useQuoteSetting } from '@/hooks/quotes/useQuoteSetting';
 
-/** The switch never grants consent: turning it on opens the consent screen. */
+/** `Toggle` never grants consent: switching it on navigates to `Quotes`. It is hidden while `isOn` is null. */
 export function QuotesSettingsRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { overview } = useQuoteOverview();
-  const { withdrawConsent, isWithdrawalDelayed } = useConsentWithdrawal();
-  const status = overview?.consent?.status ?? 'none';
+  const { status, isOn } = useQuoteSetting();
+  const withdrawConsent = useConsentWithdrawal();
   const openQuotes = (): void => navigation.navigate('Quotes');
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isOn !== null && styles.rowWithToggle]}>
       <View style={styles.link}>
         <ListRow
           icon='shield-checkmark'
           tone='low'
           title={t('quotes.title')}
-          subtitle={t(
-            `quotes.settings.${isWithdrawalDelayed ? 'withdrawalPending' : status}`,
-          )}
-          trailing={false}
+          subtitle={t(`quotes.settings.${status}`)}
+          trailing={isOn === null ? undefined : false}
           onPress={openQuotes}
         />
       </View>
-      <Toggle
-        isOn={status !== 'none'}
-        accessibilityLabel={t('quotes.settings.toggle')}
-        onChange={(isOn) => (isOn ? openQuotes() : withdrawConsent())}
-      />
+      {isOn !== null && (
+        <Toggle
+          isOn={isOn}
+          accessibilityLabel={t('quotes.settings.toggle')}
+          onChange={isOn ? withdrawConsent : openQuotes}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 14 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  rowWithToggle: { paddingRight: 14 },
   link: { flex: 1 },
 });

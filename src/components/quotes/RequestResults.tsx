@@ -10,6 +10,7 @@ import { SPACING } from '@/theme';
 
 import { OutcomeCard } from './OutcomeCard';
 import { QuoteCard } from './QuoteCard';
+import { QuoteNextStep } from './QuoteNextStep';
 import { RequestSummaryCard } from './RequestSummaryCard';
 import { SubmissionRow } from './SubmissionRow';
 
@@ -26,10 +27,7 @@ export function RequestResults({ request, state }: Props): ReactElement {
 
   return (
     <>
-      <RequestSummaryCard
-        request={request}
-        recipientLabels={state.recipientLabels}
-      />
+      <RequestSummaryCard request={request} />
       <SectionTitle
         title={
           outcome === 'quoted'
@@ -40,14 +38,22 @@ export function RequestResults({ request, state }: Props): ReactElement {
       {outcome !== 'quoted' && (
         <OutcomeCard outcome={outcome} onRetry={retryRequest} />
       )}
-      {[...validQuotes, ...state.expiredQuotes].map((quote, index) => (
+      {validQuotes.map((quote, index) => (
         <QuoteCard
           key={quote.insurerId}
           quote={quote}
           isLowest={index === 0 && validQuotes.length > 1}
-          isExpired={index >= validQuotes.length}
-          onOpenOffer={state.openOffer}
-        />
+        >
+          <QuoteNextStep
+            quote={quote}
+            requestId={request.id}
+            isPrimary={index === 0}
+            onOpenUrl={state.openUrl}
+          />
+        </QuoteCard>
+      ))}
+      {state.expiredQuotes.map((quote) => (
+        <QuoteCard key={quote.insurerId} quote={quote} isExpired />
       ))}
       {unquotedInsurers.length > 0 && (
         <ListCard>

@@ -13,25 +13,23 @@ import { SharedDetailsDialog } from './SharedDetailsDialog';
 
 interface Props {
   request: QuoteRequest;
-  recipientLabels: string[];
 }
 
-export function RequestSummaryCard({
-  request,
-  recipientLabels,
-}: Props): ReactElement {
+export function RequestSummaryCard({ request }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatter();
   const { hasLargeText } = useTheme();
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
   const createdAt = Date.parse(request.createdAt);
-  const receipt = {
-    requestId: request.id,
-    message: t('quotes.details.sharedMessage', {
-      date: formatDate(createdAt),
-      time: formatTime(createdAt),
-    }),
-  };
+  const dialogTexts = request.isAcknowledged
+    ? {
+        title: t('quotes.details.sharedTitle'),
+        message: t('quotes.details.sharedMessage', {
+          date: formatDate(createdAt),
+          time: formatTime(createdAt),
+        }),
+      }
+    : { title: t('quotes.details.unconfirmedTitle') };
 
   return (
     <Card style={!hasLargeText && styles.inlineCard}>
@@ -40,14 +38,14 @@ export function RequestSummaryCard({
         <Text variant='heading'>{formatVehicle(request)}</Text>
         <Text variant='caption' color='secondary'>
           {request.postcode} ·{' '}
-          {t('quotes.scoredTrips', { count: request.tripCount })}
+          {t('quotes.drives', { count: request.tripCount })}
         </Text>
         <Button
           size='link'
           label={t(
             request.isAcknowledged
               ? 'quotes.results.seeShared'
-              : 'quotes.form.preview',
+              : 'quotes.results.seeUnconfirmed',
           )}
           onPress={() => setAreDetailsOpen(true)}
           style={styles.link}
@@ -55,9 +53,13 @@ export function RequestSummaryCard({
       </View>
       {areDetailsOpen && (
         <SharedDetailsDialog
-          details={request}
-          recipientLabels={recipientLabels}
-          receipt={request.isAcknowledged ? receipt : undefined}
+          {...dialogTexts}
+          details={{
+            ...request,
+            recipientLabels: request.submissions.map(
+              ({ insurerLabel }) => insurerLabel,
+            ),
+          }}
           onClose={() => setAreDetailsOpen(false)}
         />
       )}

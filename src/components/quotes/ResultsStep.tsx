@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Screen } from '@/components/ui';
+import { Banner, Button, Screen } from '@/components/ui';
 import { useQuoteRequest } from '@/hooks/quotes/useQuoteRequest';
 
 import { EarlierRequests } from './EarlierRequests';
@@ -9,9 +9,12 @@ import { RequestResults } from './RequestResults';
 import type { StepProps } from './StepProps';
 import { WithdrawButton } from './WithdrawButton';
 
-export function ResultsStep({ overview, actions }: StepProps): ReactElement {
+export function ResultsStep({ overview, screen }: StepProps): ReactElement {
   const { t } = useTranslation();
-  const [request, ...earlierRequests] = overview.requests;
+  const { requests } = overview;
+  const { submission } = screen;
+  const request =
+    requests.find(({ id }) => id === submission?.requestId) ?? requests[0];
   const state = useQuoteRequest(request, overview);
   const isRetryPrimary =
     state.outcome !== 'quoted' && state.retryRequest !== null;
@@ -24,21 +27,28 @@ export function ResultsStep({ overview, actions }: StepProps): ReactElement {
     <Screen
       title={t('quotes.title')}
       footer={
-        <>
-          <Button
-            variant={isNewRequestPrimary ? 'filled' : 'tinted'}
-            label={t(
-              `quotes.results.${isRetryPrimary ? 'editRequest' : 'newRequest'}`,
-            )}
-            isDisabled={state.isSending}
-            onPress={actions.openForm}
-          />
-          <WithdrawButton onPress={actions.withdrawConsent} />
-        </>
+        <Button
+          variant={isNewRequestPrimary ? 'filled' : 'tinted'}
+          label={t(
+            `quotes.results.${isRetryPrimary ? 'editRequest' : 'newRequest'}`,
+          )}
+          isDisabled={state.isSending}
+          onPress={screen.openForm}
+        />
       }
     >
+      {submission?.isRepeated && (
+        <Banner
+          tone='primary'
+          icon='information-circle'
+          message={t('quotes.results.repeated')}
+        />
+      )}
       <RequestResults request={request} state={state} />
-      <EarlierRequests requests={earlierRequests} />
+      <EarlierRequests
+        requests={requests.filter((other) => other !== request)}
+      />
+      <WithdrawButton />
     </Screen>
   );
 }

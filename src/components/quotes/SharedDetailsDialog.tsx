@@ -3,82 +3,43 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Dialog, Text } from '@/components/ui';
+import { useFormatter } from '@/hooks/common/useFormatter';
 import { useServices } from '@/hooks/common/useServices';
 import {
-  formatBirthDate,
-  formatInsurerList,
-  formatVehicle,
-} from '@/i18n/formatQuote';
-import type {
-  QuoteApplication,
-  QuoteConsent,
-} from '@/services/quotes/QuoteRequest';
+  listSharedRows,
+  type SharedDetails,
+} from '@/i18n/describeSharedDetails';
 import { createStyleHook, SPACING, useTheme } from '@/theme';
 
 interface Props {
-  details: QuoteApplication &
-    Pick<QuoteConsent['eligibility'], 'avgScore' | 'tripCount'>;
-  recipientLabels: string[];
-  /** Present once the request has been sent. */
-  receipt?: { requestId: string; message: string };
+  title: string;
+  message?: string;
+  details: SharedDetails;
+  onConfirm?: () => void;
   onClose: () => void;
 }
 
-/** Every value that insurers receive, before or after sending. */
 export function SharedDetailsDialog({
+  title,
+  message,
   details,
-  recipientLabels,
-  receipt,
+  onConfirm,
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { locale } = useServices().deviceInfo;
-  const { postcode, birthDate, avgScore, tripCount } = details;
-  const hasVehicle =
-    details.vehicleYear > 0 && details.vehicleMake && details.vehicleModel;
-  const notEntered = t('quotes.details.notEntered');
+  const rows = listSharedRows(details, useFormatter(), locale);
 
   return (
-    <Dialog
-      title={t(`quotes.details.${receipt ? 'sharedTitle' : 'previewTitle'}`)}
-      message={receipt?.message ?? t('quotes.details.previewMessage')}
-      onClose={onClose}
-    >
+    <Dialog title={title} message={message} onClose={onClose}>
       <View>
-        <DetailRow
-          label={t('quotes.details.avgScore')}
-          value={String(avgScore ?? t('quotes.details.noScore'))}
-        />
-        <DetailRow
-          label={t('quotes.details.tripCount')}
-          value={String(tripCount)}
-        />
-        <DetailRow
-          label={t('quotes.form.postcode')}
-          value={postcode || notEntered}
-        />
-        <DetailRow
-          label={t('quotes.form.birthDate')}
-          value={birthDate ? formatBirthDate(birthDate, locale) : notEntered}
-        />
-        <DetailRow
-          label={t('quotes.details.vehicle')}
-          value={hasVehicle ? formatVehicle(details) : notEntered}
-        />
-        {receipt && (
-          <DetailRow
-            label={t('quotes.details.reference')}
-            value={receipt.requestId}
-          />
-        )}
-        <DetailRow
-          label={t('quotes.details.recipients')}
-          value={
-            formatInsurerList(recipientLabels) ||
-            t(`quotes.details.${postcode ? 'noRecipients' : 'anyRecipients'}`)
-          }
-        />
+        {rows.map((row) => (
+          <DetailRow key={row.label} {...row} />
+        ))}
       </View>
+      {onConfirm && (
+        <Button label={t('quotes.details.confirm')} onPress={onConfirm} />
+      )}
       <Button variant='tinted' label={t('common.close')} onPress={onClose} />
     </Dialog>
   );

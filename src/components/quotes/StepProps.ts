@@ -1,4 +1,4 @@
-import type { QuoteActions } from '@/hooks/quotes/useQuotesScreen';
+import type { QuotesScreenState } from '@/hooks/quotes/useQuotesScreen';
 import type {
   QuoteConsent,
   QuoteOverview,
@@ -7,5 +7,5 @@ import type {
 export interface StepProps {
   overview: QuoteOverview;
   consent: QuoteConsent;
-  actions: QuoteActions;
+  screen: QuotesScreenState;
 }

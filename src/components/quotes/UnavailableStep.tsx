@@ -10,28 +10,21 @@ import { WithdrawButton } from './WithdrawButton';
 
 export function UnavailableStep({
   overview,
-  consent,
-  actions,
-}: StepProps): ReactElement {
+  screen,
+  reason,
+}: StepProps & { reason: 'unavailable' | 'updateRequired' }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Screen
       title={t('quotes.title')}
-      footer={
-        consent.status !== 'none' && (
-          <WithdrawButton onPress={actions.withdrawConsent} />
-        )
-      }
+      footer={screen.canWithdraw && <WithdrawButton />}
     >
       <StatusView
-        icon='shield-checkmark'
-        title={t('quotes.unavailable.title')}
-        message={t('quotes.unavailable.message')}
-        action={{
-          label: t('quotes.unavailable.action'),
-          onPress: navigation.goBack,
-        }}
+        icon={reason === 'unavailable' ? 'shield-checkmark' : 'arrow-up-circle'}
+        title={t(`quotes.${reason}.title`)}
+        message={t(`quotes.${reason}.message`)}
+        action={{ label: t('quotes.goBack'), onPress: navigation.goBack }}
       />
       <EarlierRequests requests={overview.requests} />
     </Screen>

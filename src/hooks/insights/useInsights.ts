@@ -1,59 +1,43 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
+import { useResumeEffect } from '@/hooks/common/useResumeEffect';
 import { useOpenPlan } from '@/hooks/plan/useOpenPlan';
-import { i18n } from '@/i18n';
-import { formatHotspotName } from '@/i18n/describeHotspot';
-import type { Insights, JourneyEnd } from '@/services/insights/Insights';
-import type { Waypoint } from '@/services/planning/RouteSearch';
+import type { Insights } from '@/services/insights/Insights';
+import type { QuoteEligibility } from '@/services/quotes/QuoteRequest';
 import { useGetInsightsQuery } from '@/store/endpoints/insights';
-
-export interface JourneyWaypoints {
-  origin: Waypoint;
-  destination: Waypoint;
-}
+import { useGetQuoteOverviewQuery } from '@/store/endpoints/quotes';
+import { useGetSyncStatusQuery } from '@/store/endpoints/trips';
 
 interface InsightsState {
-  /** Undefined while loading; null until a trip is scored. */
+  /** Undefined while loading or during the first sync; null when no trip is scored. */
   insights: Insights | null | undefined;
   error: unknown;
-  /** The ends of the recommended journey. */
-  journey: JourneyWaypoints | undefined;
+  /** True while the latest sync has failed, so the server may store trips that this device lacks. */
+  mayLackTrips: boolean;
+  /** Null unless the consent status is `granted`. */
+  quoteEligibility: QuoteEligibility | null;
   refresh: () => void;
-  /** Opens Plan, on the recommended journey when there is one. */
   openPlan: () => void;
 }
 
 export function useInsights(): InsightsState {
   const openPlan = useOpenPlan();
   const { data: insights, error, refetch } = useGetInsightsQuery();
+  const { data: syncStatus } = useGetSyncStatusQuery();
+  const consent = useGetQuoteOverviewQuery().data?.consent;
   const refresh = useCallback(() => void refetch(), [refetch]);
-  // The 30-day window moves with the clock, which publishes no change.
-  useFocusEffect(refresh);
+  // `getInsights` depends on the clock, which publishes no `ChangeTopic`.
+  useResumeEffect(refresh);
 
-  const recommendation = insights?.recommendation ?? undefined;
-  const journey = recommendation && {
-    origin: createWaypoint(recommendation.origin, 'usualOrigin'),
-    destination: createWaypoint(recommendation.destination, 'usualDestination'),
-  };
+  const isAwaitingTrips =
+    insights === null && (syncStatus?.isFirstSyncRunning ?? true);
   return {
-    insights,
+    insights: isAwaitingTrips ? undefined : insights,
     error,
-    journey,
+    mayLackTrips: Boolean(syncStatus?.errorCode),
+    quoteEligibility:
+      consent?.status === 'granted' ? consent.eligibility : null,
     refresh,
-    openPlan: () => openPlan(journey),
+    openPlan: () => openPlan(),
   };
-}
-
-function createWaypoint(
-  end: JourneyEnd,
-  unnamedKey: 'usualOrigin' | 'usualDestination',
-): Waypoint {
-  const label =
-    end.roadNames.length > 0
-      ? i18n.t('insights.recommendation.near', {
-          place: formatHotspotName(end),
-        })
-      : i18n.t(`insights.recommendation.${unnamedKey}`);
-  return { lat: end.lat, lon: end.lon, label };
 }

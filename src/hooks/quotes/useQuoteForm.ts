@@ -1,91 +1,152 @@
-import { useEffect, useMemo, useState } from 'react';
-import { useForm, type Control, type UseFormSetFocus } from 'react-hook-form';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import {
+  useForm,
+  useWatch,
+  type Control,
+  type UseFormSetFocus,
+} from 'react-hook-form';
 
 import { showErrorToast } from '@/hooks/common/toast';
 import { useServices } from '@/hooks/common/useServices';
 import { describeError } from '@/i18n/describeError';
-import {
-  hasEnoughTrips,
-  listRecipientLabels,
-} from '@/services/quotes/eligibility';
+import type { SharedDetails } from '@/i18n/describeSharedDetails';
+import { createPreview, listRecipients } from '@/services/quotes/eligibility';
 import type {
-  QuoteApplication,
   QuoteConsent,
   QuoteDraft,
   QuoteOverview,
 } from '@/services/quotes/QuoteRequest';
+import type { QuoteForm } from '@rules/quoteRequests';
 
 import { getDateOrder, type DatePart } from './dateInput';
-import { createQuoteFormResolver, toApplication, toDraft } from './quoteForm';
-import type { QuoteActions } from './useQuotesScreen';
+import {
+  createDraft,
+  createQuoteFormResolver,
+  parseDraft,
+  parseDraftFields,
+} from './quoteForm';
+import type { QuoteFigureState } from './useQuoteFigures';
+import type { QuotesScreenState } from './useQuotesScreen';
+
+/** The `submitError` codes that the screen derives from the current state instead. */
+const STATE_ERROR_CODES = [
+  'too_few_trips',
+  'preview_outdated',
+  'consent_required',
+];
 
 interface QuoteFormState {
   control: Control<QuoteDraft>;
   setFocus: UseFormSetFocus<QuoteDraft>;
   dateOrder: DatePart[];
-  refusalMessage: string | null;
+  /** The stored, valid details while their fields are collapsed; otherwise null. */
+  collapsedForm: QuoteForm | null;
+  expandForm: () => void;
+  errorMessage: string | null;
   submitForm: () => void;
-  /** What would be sent; null while the preview is closed. */
-  preview: QuoteApplication | null;
-  recipientLabels: string[];
+  details: SharedDetails;
+  /** `changed` requests a confirmation of figures that the user has not seen. */
+  dialog: 'preview' | 'changed' | null;
   openPreview: () => void;
-  closePreview: () => void;
+  closeDialog: () => void;
+  confirmChange: () => void;
 }
 
 export function useQuoteForm(
   { draft, requests }: QuoteOverview,
   consent: QuoteConsent,
-  { submitRequest, isSubmitting, submitError }: QuoteActions,
+  figures: QuoteFigureState,
+  screen: QuotesScreenState,
 ): QuoteFormState {
   const { clock, deviceInfo, quotes } = useServices();
-  const [preview, setPreview] = useState<QuoteApplication | null>(null);
-  const dateOrder = useMemo(
-    () => getDateOrder(deviceInfo.locale),
-    [deviceInfo],
+  const context = useMemo(
+    () => ({ clock, dateOrder: getDateOrder(deviceInfo.locale) }),
+    [clock, deviceInfo],
   );
-  const resolver = useMemo(
-    () => createQuoteFormResolver(dateOrder, clock),
-    [dateOrder, clock],
-  );
-  const { control, formState, getValues, handleSubmit, setFocus, subscribe } =
+  const resolver = useMemo(() => createQuoteFormResolver(context), [context]);
+  const { control, formState, handleSubmit, setFocus, subscribe } =
     useForm<QuoteDraft>({
-      defaultValues: draft ?? toDraft(requests[0], dateOrder),
+      defaultValues: draft ?? createDraft(requests[0], context.dateOrder),
       mode: 'onTouched',
       resolver,
     });
+  const values = useWatch({ control }) as QuoteDraft;
+  const form = parseDraft(values, context);
+  const [isExpanded, setIsExpanded] = useState(form === null);
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  // `seenConsent` is fixed by the first edit or preview, after which `FigureCard` may be off screen.
+  const [seenConsent, setSeenConsent] = useState<QuoteConsent | null>(null);
 
+  const saveEdit = useEffectEvent((editedDraft: QuoteDraft) => {
+    setSeenConsent((previous) => previous ?? consent);
+    screen.clearSubmitError();
+    quotes
+      .saveDraft({ ...editedDraft }, consent.optedInAt)
+      .catch(showErrorToast);
+  });
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) =>
-          void quotes.saveDraft({ ...values }).catch(showErrorToast),
+        callback: (state) => saveEdit(state.values),
       }),
-    [subscribe, quotes],
+    [subscribe],
   );
 
-  function getRefusalMessage(): string | null {
-    if (isSubmitting) return null;
-    // Said even when a field is invalid: correcting that field would not help.
-    if ((formState.isSubmitted || submitError) && !hasEnoughTrips(consent)) {
-      return describeError({ code: 'too_few_trips' });
-    }
-    const isResolved = submitError?.code === 'too_few_trips';
-    return submitError && !isResolved ? describeError(submitError) : null;
+  function submitWith(displayedConsent: QuoteConsent): void {
+    void handleSubmit(
+      () =>
+        form &&
+        screen.submitRequest(
+          form,
+          createPreview(displayedConsent, form.postcode),
+        ),
+      () => setIsExpanded(true),
+    )();
   }
 
+  function closeDialog(): void {
+    setSeenConsent(consent);
+    setIsPreviewOpen(false);
+    screen.clearSubmitError();
+  }
+
+  function getErrorMessage(): string | null {
+    const { isSubmitting, submitError } = screen;
+    if (isSubmitting) return null;
+    if (!figures.hasEnoughTrips && (formState.isSubmitted || submitError)) {
+      return figures.isBlockedByUncountedTrips
+        ? figures.uncountedMessages.join(' ')
+        : describeError({ code: 'too_few_trips' });
+    }
+    return submitError && !STATE_ERROR_CODES.includes(submitError.code)
+      ? describeError(submitError)
+      : null;
+  }
+
+  const isOutdated = screen.submitError?.code === 'preview_outdated';
   return {
     control,
     setFocus,
-    dateOrder,
-    refusalMessage: getRefusalMessage(),
-    submitForm: () =>
-      void handleSubmit((values) =>
-        submitRequest(toApplication(values, dateOrder)),
-      )(),
-    preview,
-    recipientLabels: listRecipientLabels(consent, preview?.postcode ?? ''),
-    openPreview: () => setPreview(toApplication(getValues(), dateOrder)),
-    closePreview: () => setPreview(null),
+    dateOrder: context.dateOrder,
+    collapsedForm: isExpanded ? null : form,
+    expandForm: () => setIsExpanded(true),
+    errorMessage: getErrorMessage(),
+    submitForm: () => submitWith(seenConsent ?? consent),
+    details: {
+      ...parseDraftFields(values, context),
+      ...consent.eligibility,
+      draft: values,
+      recipientLabels: listRecipients(consent, values.postcode).map(
+        ({ label }) => label,
+      ),
+    },
+    dialog: isOutdated ? 'changed' : isPreviewOpen ? 'preview' : null,
+    openPreview: () => setIsPreviewOpen(true),
+    closeDialog,
+    confirmChange: () => {
+      closeDialog();
+      submitWith(consent);
+    },
   };
 }

@@ -1,50 +1,59 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
-import { useCommand } from '@/hooks/common/useCommand';
+import { useResumeEffect } from '@/hooks/common/useResumeEffect';
 import { useServices } from '@/hooks/common/useServices';
 import type { QuoteOverview } from '@/services/quotes/QuoteRequest';
 import { useGetQuoteOverviewQuery } from '@/store/endpoints/quotes';
 
-const PENDING_POLL_INTERVAL_MS = 3_000;
+const POLL_INTERVAL_MS = 3_000;
 
 interface QuoteOverviewState {
   overview: QuoteOverview | undefined;
+  /** The error of the latest refresh; null after a successful one. */
   loadError: unknown;
   refreshOverview: () => void;
 }
 
-/** Gives the phone's copy at once, and refreshes it on mount and on reconnect. */
-export function useQuoteOverview(): QuoteOverviewState {
-  const { network, quoteCommands } = useServices();
+/**
+ * Returns the stored overview, and refreshes it on resume and after each connectivity change.
+ * The `trips` scope also syncs the trips, and polls while the server has work in progress.
+ */
+export function useQuoteOverview(
+  scope: 'consent' | 'trips',
+): QuoteOverviewState {
+  const { network, quoteCommands, quotes } = useServices();
   const { data: overview, error: readError } = useGetQuoteOverviewQuery();
-  const {
-    runCommand,
-    error: refreshError,
-    isRunning: isRefreshing,
-  } = useCommand();
-  const refresh = useCallback(
-    () =>
-      runCommand(() => quoteCommands.refreshOverview()).catch(() => undefined),
-    [runCommand, quoteCommands],
+  const [lastRefresh, setLastRefresh] = useState<{ error: unknown }>();
+
+  const refreshOverview = useCallback(() => {
+    const refresh =
+      scope === 'trips'
+        ? quoteCommands.refreshOverview()
+        : quotes.syncConsent();
+    refresh.then(
+      () => setLastRefresh({ error: null }),
+      (error: unknown) => setLastRefresh({ error }),
+    );
+  }, [quoteCommands, quotes, scope]);
+  useResumeEffect(refreshOverview);
+  useEffect(
+    () => network.subscribe(refreshOverview),
+    [network, refreshOverview],
   );
 
+  const shouldPoll =
+    scope === 'trips' &&
+    (Boolean(overview?.consent?.eligibility.pendingTripCount) ||
+      Boolean(overview?.requests.some(({ status }) => status === 'sent')));
   useEffect(() => {
-    void refresh();
-    return network.subscribe((isOnline) => isOnline && void refresh());
-  }, [network, refresh]);
-
-  // A request is `sent` when the call that started it was made by an earlier attempt or another phone.
-  const hasPendingRequest =
-    overview?.requests.some(({ status }) => status === 'sent') ?? false;
-  useEffect(() => {
-    if (!hasPendingRequest || isRefreshing) return;
-    const timer = setTimeout(refresh, PENDING_POLL_INTERVAL_MS);
+    if (!shouldPoll || !lastRefresh) return;
+    const timer = setTimeout(refreshOverview, POLL_INTERVAL_MS);
     return () => clearTimeout(timer);
-  }, [hasPendingRequest, isRefreshing, refresh]);
+  }, [shouldPoll, lastRefresh, refreshOverview]);
 
   return {
     overview,
-    loadError: readError ?? refreshError,
-    refreshOverview: () => void refresh(),
+    loadError: readError ?? lastRefresh?.error ?? null,
+    refreshOverview,
   };
 }

@@ -1,7 +1,6 @@
 import { showErrorToast } from '@/hooks/common/toast';
 import { useCommand } from '@/hooks/common/useCommand';
 import { useServices } from '@/hooks/common/useServices';
-import { listRecipientLabels } from '@/services/quotes/eligibility';
 import type {
   QuoteOverview,
   QuoteRequest,
@@ -19,26 +18,19 @@ interface UnquotedInsurer {
 }
 
 export interface QuoteRequestState extends RequestOutcomeState {
-  recipientLabels: string[];
   unquotedInsurers: UnquotedInsurer[];
   isSending: boolean;
-  /** Null when nothing can be retried. */
+  /** Null when `canRetryRequest` is false, or the consent status is not `granted`. */
   retryRequest: (() => void) | null;
-  openOffer: (offerUrl: string) => void;
+  openUrl: (url: string) => void;
 }
 
 function listUnquotedInsurers(
-  request: QuoteRequest,
-  recipientLabels: string[],
+  { isAcknowledged, submissions }: QuoteRequest,
   isSending: boolean,
 ): UnquotedInsurer[] {
-  if (isSending && !request.isAcknowledged) {
-    return recipientLabels.map((insurerLabel) => ({
-      insurerLabel,
-      status: 'pending',
-    }));
-  }
-  return request.submissions.flatMap(({ insurerLabel, status }) => {
+  if (!isAcknowledged && !isSending) return [];
+  return submissions.flatMap(({ insurerLabel, status }) => {
     if (status === 'quoted') return [];
     const isRetrying = isSending && status === 'failed';
     return { insurerLabel, status: isRetrying ? 'pending' : status };
@@ -50,29 +42,24 @@ export function useQuoteRequest(
   { consent, sendingRequestId }: QuoteOverview,
 ): QuoteRequestState {
   const { clock, links, quoteCommands } = useServices();
-  const { runCommand, isRunning: isRetrying } = useCommand();
-  const currentTime = clock.getTime();
-  const isSending = isRetrying || sendingRequestId === request.id;
+  const { runCommand, isRunning } = useCommand();
+  const isSending = isRunning || sendingRequestId === request.id;
   const canRetry =
     !isSending &&
     consent?.status === 'granted' &&
-    canRetryRequest(request, currentTime);
-  const recipientLabels =
-    consent && !request.isAcknowledged
-      ? listRecipientLabels(consent, request.postcode)
-      : request.submissions.map(({ insurerLabel }) => insurerLabel);
+    canRetryRequest(request, clock.getTime());
+
+  function retryRequest(): void {
+    runCommand(() => quoteCommands.retryRequest(request.id)).catch(
+      showErrorToast,
+    );
+  }
 
   return {
     ...useRequestOutcome(request, isSending),
-    recipientLabels,
-    unquotedInsurers: listUnquotedInsurers(request, recipientLabels, isSending),
+    unquotedInsurers: listUnquotedInsurers(request, isSending),
     isSending,
-    retryRequest: canRetry
-      ? () =>
-          void runCommand(() => quoteCommands.retryRequest(request.id)).catch(
-            showErrorToast,
-          )
-      : null,
-    openOffer: (offerUrl) => void links.openUrl(offerUrl).catch(showErrorToast),
+    retryRequest: canRetry ? retryRequest : null,
+    openUrl: (url) => void links.openUrl(url).catch(showErrorToast),
   };
 }

@@ -4,43 +4,52 @@ import { useState } from 'react';
 import { showErrorToast } from '@/hooks/common/toast';
 import { useCommand } from '@/hooks/common/useCommand';
 import { useServices } from '@/hooks/common/useServices';
-import type {
-  QuoteApplication,
-  QuoteOverview,
+import {
+  isOptedIn,
+  type QuoteOverview,
+  type QuotePreview,
 } from '@/services/quotes/QuoteRequest';
 import { toServiceError, type ServiceError } from '@/store/appApi';
+import { CONSENT_TEXT_REVISION } from '@rules/quoteConsent';
+import type { QuoteForm } from '@rules/quoteRequests';
 
-import { useConsentWithdrawal } from './useConsentWithdrawal';
 import { useQuoteOverview } from './useQuoteOverview';
 
-type QuotesStep = 'unavailable' | 'consent' | 'form' | 'results';
+type QuotesStep =
+  'unavailable' | 'updateRequired' | 'consent' | 'form' | 'results';
 
-export interface QuoteActions {
-  grantConsent: (consentVersion: string) => void;
-  isGranting: boolean;
-  withdrawConsent: () => void;
-  /** The server has not heard of a withdrawal yet. */
-  isWithdrawalDelayed: boolean;
-  openForm: () => void;
-  submitRequest: (application: QuoteApplication) => void;
-  isSubmitting: boolean;
-  submitError: { code?: string } | undefined;
+interface Submission {
+  requestId: string;
+  /** True when `requestId` was already acknowledged, so that nothing was sent. */
+  isRepeated: boolean;
 }
 
-interface QuotesScreenState {
+export interface QuotesScreenState {
   overview: QuoteOverview | undefined;
   loadError: unknown;
   refreshOverview: () => void;
   step: QuotesStep;
-  actions: QuoteActions;
+  /** True when consent exists, or when a failed refresh leaves that unknown. */
+  canWithdraw: boolean;
+  grantConsent: (consentVersion: string) => void;
+  isGranting: boolean;
+  openForm: () => void;
+  submitRequest: (form: QuoteForm, preview: QuotePreview) => void;
+  isSubmitting: boolean;
+  submitError: ServiceError | null;
+  clearSubmitError: () => void;
+  submission: Submission | null;
 }
 
 function getStep(
   overview: QuoteOverview | undefined,
   isFormRequested: boolean,
 ): QuotesStep {
-  if (overview?.consent?.insurers.length === 0) return 'unavailable';
-  if (overview?.consent?.status !== 'granted') return 'consent';
+  const consent = overview?.consent;
+  if (!overview || !consent) return 'consent';
+  if (consent.insurers.length === 0) return 'unavailable';
+  if (consent.textRevision > CONSENT_TEXT_REVISION) return 'updateRequired';
+  if (consent.status !== 'granted') return 'consent';
 
   const [latestRequest] = overview.requests;
   if (!latestRequest) return 'form';
@@ -50,44 +59,53 @@ function getStep(
 
 export function useQuotesScreen(): QuotesScreenState {
   const { haptics, quoteCommands, quotes } = useServices();
-  const { overview, loadError, refreshOverview } = useQuoteOverview();
-  const { withdrawConsent, isWithdrawalDelayed } = useConsentWithdrawal();
+  const { overview, loadError, refreshOverview } = useQuoteOverview('trips');
   const grant = useCommand();
   const submit = useCommand();
-  const [submitError, setSubmitError] = useState<ServiceError>();
+  const [submitError, setSubmitError] = useState<ServiceError | null>(null);
+  const [submission, setSubmission] = useState<Submission | null>(null);
   const [isFormRequested, setIsFormRequested] = useState(false);
   const step = getStep(overview, isFormRequested);
 
-  // Going back from a form that was opened from the results returns to them.
+  // Back navigation from the `form` step returns to `results` when a request exists.
   usePreventRemove(step === 'form' && Boolean(overview?.requests.length), () =>
     setIsFormRequested(false),
   );
 
-  async function grantConsent(consentVersion: string): Promise<void> {
-    setSubmitError(undefined);
-    try {
-      await grant.runCommand(() => quotes.grantConsent(consentVersion));
-    } catch (error) {
-      showErrorToast(error);
-      refreshOverview();
-    }
+  function grantConsent(consentVersion: string): void {
+    setSubmitError(null);
+    grant
+      .runCommand(() => quotes.grantConsent(consentVersion))
+      .catch(showErrorToast)
+      .finally(refreshOverview);
   }
 
-  async function submitRequest(application: QuoteApplication): Promise<void> {
+  async function submitRequest(
+    form: QuoteForm,
+    preview: QuotePreview,
+  ): Promise<void> {
     haptics.playSelection();
-    setSubmitError(undefined);
+    setSubmitError(null);
+    setSubmission(null);
+    setIsFormRequested(true);
     try {
-      await submit.runCommand(() => quoteCommands.submitRequest(application));
+      const requestId = await submit.runCommand(() =>
+        quoteCommands.submitRequest(form, preview),
+      );
+      const isRepeated = Boolean(
+        overview?.requests.some(
+          ({ id, isAcknowledged }) => id === requestId && isAcknowledged,
+        ),
+      );
+      setSubmission({ requestId, isRepeated });
       setIsFormRequested(false);
     } catch (error) {
+      // The refresh precedes `setSubmitError`, so that `preview_outdated` displays the new figures.
+      await submit.runCommand(() =>
+        quotes.syncConsent().catch(() => undefined),
+      );
       setSubmitError(toServiceError(error));
-      refreshOverview();
     }
-  }
-
-  function openForm(): void {
-    setSubmitError(undefined);
-    setIsFormRequested(true);
   }
 
   return {
@@ -95,15 +113,19 @@ export function useQuotesScreen(): QuotesScreenState {
     loadError,
     refreshOverview,
     step,
-    actions: {
-      grantConsent: (consentVersion) => void grantConsent(consentVersion),
-      isGranting: grant.isRunning,
-      withdrawConsent,
-      isWithdrawalDelayed,
-      openForm,
-      submitRequest: (application) => void submitRequest(application),
-      isSubmitting: submit.isRunning,
-      submitError,
+    canWithdraw:
+      isOptedIn(overview?.consent ?? null) ||
+      (Boolean(loadError) && !overview?.isWithdrawalPending),
+    grantConsent,
+    isGranting: grant.isRunning,
+    openForm: () => {
+      setSubmitError(null);
+      setIsFormRequested(true);
     },
+    submitRequest: (form, preview) => void submitRequest(form, preview),
+    isSubmitting: submit.isRunning,
+    submitError,
+    clearSubmitError: () => setSubmitError(null),
+    submission,
   };
 }

@@ -6,6 +6,8 @@ export const insights = {
     message:
       'You’ll see your average score, how it changes, and the crash hotspots you pass most.',
     action: 'Plan a route',
+    unsynced:
+      'We couldn’t sync, so drives from your other phones may be missing.',
   },
   average: {
     title: '30-day average',
@@ -36,13 +38,15 @@ export const insights = {
   },
   recommendation: {
     section: 'Try a safer route',
-    title: 'A journey you make often',
-    message:
-      'You’ve made this journey {{count}} times. Another route scores {{points}} points lower {{time}}.',
-    slower: 'and takes {{duration}} longer',
-    faster: 'and is {{duration}} faster',
-    sameTime: 'in the same time',
+    basis: 'Driven {{count}} times. Scores from {{date}}.',
     action: 'Compare routes',
+  },
+  journey: {
+    via: 'Via {{via}}, {{time}}',
+    unnamedRoute: 'Another route, {{time}}',
+    slower: '{{duration}} longer',
+    faster: '{{duration}} faster',
+    sameTime: 'same time',
     near: 'Near {{place}}',
     usualOrigin: 'Your usual start',
     usualDestination: 'Your usual destination',

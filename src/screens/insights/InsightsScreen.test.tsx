@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { grantConsent } from '@/services/quotes/testing/phoneActions';
 import { renderApp } from '@dev/testing/renderApp';
 import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
 import {
@@ -10,9 +11,7 @@ import {
 } from '@dev/testing/tripBuilders';
 import type { LatLon } from '@scoring';
 
-async function renderInsights(
-  ...trips: [route: LatLon[], daysAgo: number][]
-): Promise<void> {
+async function renderInsights(...trips: [route: LatLon[], daysAgo: number][]) {
   const backend = createTestBackend();
   const phone = await TestPhone.create(backend);
   await phone.services.hotspotCache.downloadRegion('US-CA');
@@ -22,6 +21,7 @@ async function renderInsights(
   }
   phone.faults.setFault('offline');
   await renderApp(phone, 'Insights');
+  return { backend, phone };
 }
 
 it('renders the difference from the previous 30-day average', async () => {
@@ -35,6 +35,43 @@ it('renders a notice when the last 30 days have no scored trip', async () => {
 
   expect(
     await screen.findByText('No scored drives in the last 30 days'),
+  ).toBeVisible();
+});
+
+it('recomputes the average when the app resumes 31 days later', async () => {
+  const { backend, phone } = await renderInsights([RISKY_ROUTE, 1]);
+  await screen.findByText('From 1 scored drive');
+  const resumeTime = backend.clock.getTime() + 31 * millisecondsInDay;
+  phone.platform.lifecycle.setForeground(false);
+  phone.platform.clock.getTime = () => resumeTime;
+
+  await act(async () => phone.platform.lifecycle.setForeground(true));
+
+  expect(
+    await screen.findByText('No scored drives in the last 30 days'),
+  ).toBeVisible();
+});
+
+it('renders the loading state during the first sync', async () => {
+  const phone = await TestPhone.create(createTestBackend());
+  phone.interruptRequest('get /trips', () => new Promise(() => undefined));
+
+  await renderApp(phone, 'Insights');
+
+  await expect(screen.findByText(/^Your insights start/)).rejects.toThrow();
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+it('renders the progress toward quotes with consent', async () => {
+  const backend = createTestBackend();
+  backend.server.quotes.updateEligibility({ avgScore: 50, tripCount: 3 });
+  const phone = await TestPhone.create(backend);
+  await grantConsent(phone);
+
+  await renderApp(phone, 'Insights');
+
+  expect(
+    await screen.findByText('2 more trips until you can get quotes'),
   ).toBeVisible();
 });
 

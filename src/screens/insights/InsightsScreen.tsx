@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AverageCard } from '@/components/insights/AverageCard';
 import { EmptyChartIllustration } from '@/components/insights/EmptyChartIllustration';
+import { QuoteProgressCard } from '@/components/insights/QuoteProgressCard';
 import { RecommendationCard } from '@/components/insights/RecommendationCard';
 import { TripScoreCard } from '@/components/insights/TripScoreCard';
 import { HotspotRow } from '@/components/risk';
 import {
+  Banner,
   Card,
   ListCard,
   LoadingView,
@@ -35,7 +37,8 @@ export function InsightsScreen(): ReactElement {
 
 function InsightsContent(): ReactElement {
   const { t } = useTranslation();
-  const { insights, error, journey, refresh, openPlan } = useInsights();
+  const { insights, error, mayLackTrips, quoteEligibility, refresh, openPlan } =
+    useInsights();
 
   if (error) {
     return (
@@ -49,32 +52,39 @@ function InsightsContent(): ReactElement {
   if (insights === undefined) {
     return <LoadingView cardHeights={[144, 275, 68, 180]} />;
   }
+  const quoteProgress = quoteEligibility && (
+    <QuoteProgressCard {...quoteEligibility} />
+  );
   if (insights === null) {
     return (
-      <StatusView
-        illustration={<EmptyChartIllustration />}
-        title={t('insights.empty.title')}
-        message={t('insights.empty.message')}
-        action={{
-          label: t('insights.empty.action'),
-          icon: 'map',
-          onPress: openPlan,
-        }}
-      />
+      <>
+        {mayLackTrips && (
+          <Banner icon='cloud-offline' message={t('insights.empty.unsynced')} />
+        )}
+        <StatusView
+          illustration={<EmptyChartIllustration />}
+          title={t('insights.empty.title')}
+          message={t('insights.empty.message')}
+          action={{
+            label: t('insights.empty.action'),
+            icon: 'map',
+            onPress: openPlan,
+          }}
+        />
+        {quoteProgress}
+      </>
     );
   }
   return (
     <>
+      {insights.recommendation && (
+        <RecommendationCard journey={insights.recommendation} />
+      )}
       <AverageCard {...insights} />
+      {quoteProgress}
       <TripScoreCard {...insights} />
       <Totals {...insights} />
-      {insights.recommendation && journey && (
-        <RecommendationCard
-          recommendation={insights.recommendation}
-          journey={journey}
-          onCompare={openPlan}
-        />
-      )}
+
       <FrequentHotspots {...insights} />
     </>
   );

@@ -15,7 +15,7 @@ export function QuoteRequestScreen({
   route,
 }: ScreenProps<'QuoteRequest'>): ReactElement {
   const { t } = useTranslation();
-  const { overview } = useQuoteOverview();
+  const { overview } = useQuoteOverview('consent');
   const request = overview?.requests.find(
     ({ id }) => id === route.params.requestId,
   );

@@ -132,6 +132,13 @@ it('ranks hotspots by passes, then by weight', async () => {
   ]);
 });
 
+it('counts a trip once for a hotspot that it passes twice', async () => {
+  const { recordTrip, getInsights } = await setUpPhone();
+  await recordTrip([...RISKY_ROUTE, RISKY_ROUTE[0]]);
+
+  expect((await getInsights())?.hotspots).toMatchObject([{ tripCount: 1 }]);
+});
+
 it('recommends a repeated journey that has a safer route, with the road names of its endpoints', async () => {
   const backend = createTestBackend();
   const hotspots = [
@@ -153,7 +160,7 @@ it('recommends a repeated journey that has a safer route, with the road names of
 
   expect((await getInsights())?.recommendation).toMatchObject({
     tripCount: 2,
-    saferAltScore: 0,
+    alternative: { score: 0 },
     origin: {
       lat: expect.closeTo(RISKY_ROUTE[0].lat, 5),
       roadNames: ['Oak St'],

@@ -4,26 +4,41 @@ import type { Clock } from '@/platform/device';
 import type { Database, SqlExecutor } from '@/services/database/Database';
 import type { SessionService } from '@/services/session/SessionService';
 import { getAveragePeriodStart } from '@/services/trips/averagePeriod';
+import { selectAnalysis } from '@/services/trips/tripStorage';
 import { getDistanceM, type Hotspot, type LatLon } from '@scoring';
 
 import {
-  findRiskiestJourney,
-  SAME_ENDPOINT_RADIUS_M,
-} from './findRiskiestJourney';
+  getCountingStatusSql,
+  selectCountingStatus,
+  selectUncountedGroups,
+  type CountingStatus,
+} from './countingStatus';
 import {
   selectFrequentHotspots,
   selectJourneyTrips,
   selectLatestScoredTrips,
-  selectPassedHotspots,
   selectScoreStatistics,
   selectTotals,
   type TripRange,
 } from './insightQueries';
-import type { Insights, JourneyEnd, JourneyRecommendation } from './Insights';
+import type {
+  Insights,
+  JourneyEnd,
+  QuoteTripSummary,
+  SaferJourney,
+} from './Insights';
+import {
+  listSaferJourneys,
+  SAME_ENDPOINT_RADIUS_M,
+  type JourneyTrip,
+} from './listSaferJourneys';
 
 const JOURNEY_PERIOD_DAYS = 90;
 const CHART_TRIP_COUNT = 30;
 const HOTSPOT_COUNT = 5;
+const QUOTE_JOURNEY_COUNT = 3;
+/** `MAX_QUOTE_TRIP_COUNT` is over eight trips a day for `COUNTED_PERIOD_MONTHS`. */
+const MAX_QUOTE_TRIP_COUNT = 3000;
 
 /** Limits the trips that `selectFrequentHotspots` and `selectJourneyTrips` read, which bounds their query time. */
 const MAX_ANALYZED_TRIP_COUNT = 200;
@@ -31,7 +46,7 @@ const MAX_ANALYZED_TRIP_COUNT = 200;
 /** As `until`, `MAX_TIMESTAMP` includes trips whose `startedAt` is in the future after a clock correction. */
 const MAX_TIMESTAMP = Number.MAX_SAFE_INTEGER;
 
-export interface InsightDependencies {
+interface InsightDependencies {
   clock: Clock;
   database: Database;
   session: SessionService;
@@ -49,6 +64,30 @@ export class InsightService {
       selectInsights(sql, userId, clock.getTime()),
     );
   }
+
+  async getQuoteTripSummary(): Promise<QuoteTripSummary> {
+    const { clock, database, session } = this.dependencies;
+    const userId = await session.requireUserId();
+    const now = clock.getTime();
+    return database.runTransaction(async (sql) => {
+      const trips = await selectJourneyTrips(
+        sql,
+        createUnboundedRange(userId),
+        MAX_QUOTE_TRIP_COUNT,
+        `${getCountingStatusSql(now)} = 'counted'`,
+      );
+      return {
+        uncountedGroups: await selectUncountedGroups(sql, userId, now),
+        journeys: await selectSaferJourneys(sql, trips, QUOTE_JOURNEY_COUNT),
+      };
+    });
+  }
+
+  async getCountingStatus(tripId: string): Promise<CountingStatus | null> {
+    const { clock, database, session } = this.dependencies;
+    const userId = await session.requireUserId();
+    return selectCountingStatus(database, userId, tripId, clock.getTime());
+  }
 }
 
 async function selectInsights(
@@ -56,7 +95,7 @@ async function selectInsights(
   userId: string,
   now: number,
 ): Promise<Insights | null> {
-  const allTime = { userId, since: -MAX_TIMESTAMP, until: MAX_TIMESTAMP };
+  const allTime = createUnboundedRange(userId);
   const [latestTrip] = await selectLatestScoredTrips(sql, allTime, 1);
   if (!latestTrip) return null;
 
@@ -70,6 +109,16 @@ async function selectInsights(
   const statistics = await selectScoreStatistics(sql, period);
   const previousStatistics = await selectScoreStatistics(sql, previous);
   const trips = await selectLatestScoredTrips(sql, period, CHART_TRIP_COUNT);
+  const journeyTrips = await selectJourneyTrips(
+    sql,
+    { ...allTime, since: subDays(now, JOURNEY_PERIOD_DAYS).getTime() },
+    MAX_ANALYZED_TRIP_COUNT,
+  );
+  const [recommendation = null] = await selectSaferJourneys(
+    sql,
+    journeyTrips,
+    1,
+  );
   return {
     averageScore: hasRecentTrip ? statistics.averageScore : null,
     previousAverageScore: previousStatistics.averageScore,
@@ -83,32 +132,29 @@ async function selectInsights(
       tripCount: MAX_ANALYZED_TRIP_COUNT,
       hotspotCount: HOTSPOT_COUNT,
     }),
-    recommendation: await selectRecommendation(sql, {
-      ...allTime,
-      since: subDays(now, JOURNEY_PERIOD_DAYS).getTime(),
-    }),
+    recommendation,
   };
 }
 
-async function selectRecommendation(
+async function selectSaferJourneys(
   sql: SqlExecutor,
-  range: TripRange,
-): Promise<JourneyRecommendation | null> {
-  const journey = findRiskiestJourney(
-    await selectJourneyTrips(sql, range, MAX_ANALYZED_TRIP_COUNT),
-  );
-  if (!journey) return null;
-
-  const { origin, destination, saferAlternative, ...trip } = journey.trip;
-  const hotspots = await selectPassedHotspots(sql, trip.id);
-  return {
-    trip,
-    origin: createJourneyEnd(origin, hotspots),
-    destination: createJourneyEnd(destination, hotspots),
-    tripCount: journey.tripCount,
-    saferAltScore: saferAlternative.score,
-    saferAltExtraS: saferAlternative.extraS,
-  };
+  trips: JourneyTrip[],
+  limit: number,
+): Promise<SaferJourney[]> {
+  const journeys: SaferJourney[] = [];
+  for (const journey of listSaferJourneys(trips).slice(0, limit)) {
+    const { id, origin, destination } = journey.trip;
+    const analysis = await selectAnalysis(sql, id);
+    if (!analysis?.saferAlternative) continue;
+    const hotspots = analysis.routeScore.passes.map(({ hotspot }) => hotspot);
+    journeys.push({
+      ...journey,
+      origin: createJourneyEnd(origin, hotspots),
+      destination: createJourneyEnd(destination, hotspots),
+      alternative: analysis.saferAlternative,
+    });
+  }
+  return journeys;
 }
 
 /** Takes `roadNames` from the nearest of `hotspots` within `SAME_ENDPOINT_RADIUS_M` of `point`. */
@@ -124,6 +170,10 @@ function createJourneyEnd(point: LatLon, hotspots: Hotspot[]): JourneyEnd {
     }
   }
   return { ...point, roadNames: nearest.roadNames };
+}
+
+function createUnboundedRange(userId: string): TripRange {
+  return { userId, since: -MAX_TIMESTAMP, until: MAX_TIMESTAMP };
 }
 
 function createPeriod(userId: string, until: number): TripRange {

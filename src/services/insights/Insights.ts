@@ -1,5 +1,7 @@
-import type { Trip } from '@/services/trips/Trip';
+import type { SaferAlternative, Trip } from '@/services/trips/Trip';
 import type { Hotspot, LatLon } from '@scoring';
+
+import type { UncountedReason } from './countingStatus';
 
 export interface ScoredTripSummary extends Pick<
   Trip,
@@ -25,14 +27,20 @@ export interface JourneyEnd extends LatLon {
   roadNames: string[];
 }
 
-export interface JourneyRecommendation {
-  /** The journey's latest trip that had a safer alternative. */
+export interface SaferJourney {
+  /** The latest trip of the journey that has an `alternative`. */
   trip: ScoredTripSummary;
   origin: JourneyEnd;
   destination: JourneyEnd;
   tripCount: number;
-  saferAltScore: number;
-  saferAltExtraS: number;
+  avoidablePointMeters: number;
+  alternative: SaferAlternative;
+}
+
+export interface QuoteTripSummary {
+  uncountedGroups: { reason: UncountedReason; tripCount: number }[];
+  /** Computed from the trips whose `CountingStatus` is `counted`. */
+  journeys: SaferJourney[];
 }
 
 export interface Insights {
@@ -53,5 +61,5 @@ export interface Insights {
   totals: DrivingTotals;
   allTimeTotals: DrivingTotals;
   hotspots: FrequentHotspot[];
-  recommendation: JourneyRecommendation | null;
+  recommendation: SaferJourney | null;
 }

@@ -1,12 +1,11 @@
 import type { SqlExecutor } from '@/services/database/Database';
-import type { Hotspot } from '@scoring';
 
-import type { JourneyTrip } from './findRiskiestJourney';
 import type {
   DrivingTotals,
   FrequentHotspot,
   ScoredTripSummary,
 } from './Insights';
+import type { JourneyTrip } from './listSaferJourneys';
 
 /** A user's trips that started after `since` and at or before `until`, in Unix milliseconds. */
 export interface TripRange {
@@ -21,7 +20,6 @@ interface JourneyTripRow extends ScoredTripSummary {
   endLat: number;
   endLon: number;
   saferAltScore: number | null;
-  saferAltExtraS: number;
 }
 
 const IN_RANGE = 'user_id = ? AND started_at > ? AND started_at <= ?';
@@ -83,7 +81,7 @@ export async function selectFrequentHotspots(
   const rows = await sql.selectRows<{ hotspotJson: string; tripCount: number }>(
     `SELECT hotspot_json AS hotspotJson, tripCount
      FROM (
-       SELECT max(rowid) AS passRowId, count(*) AS tripCount FROM trip_passes
+       SELECT max(rowid) AS passRowId, count(DISTINCT trip_id) AS tripCount FROM trip_passes
        WHERE trip_id IN (SELECT id ${LATEST_SCORED_TRIPS})
        GROUP BY hotspot_id
      ) JOIN trip_passes ON trip_passes.rowid = passRowId
@@ -101,26 +99,15 @@ export async function selectJourneyTrips(
   sql: SqlExecutor,
   range: TripRange,
   limit: number,
+  conditionSql = 'TRUE',
 ): Promise<JourneyTrip[]> {
   const rows = await sql.selectRows<JourneyTripRow>(
     `SELECT ${SUMMARY_COLUMNS}, start_lat AS startLat, start_lon AS startLon,
-       end_lat AS endLat, end_lon AS endLon, safer_alt_score AS saferAltScore,
-       safer_alt_extra_s AS saferAltExtraS
-     ${LATEST_SCORED_TRIPS}`,
+       end_lat AS endLat, end_lon AS endLon, safer_alt_score AS saferAltScore
+     ${SCORED_TRIPS} AND ${conditionSql} ORDER BY started_at DESC LIMIT ?`,
     [...listParams(range), limit],
   );
   return rows.map(mapJourneyTripRow);
-}
-
-export async function selectPassedHotspots(
-  sql: SqlExecutor,
-  tripId: string,
-): Promise<Hotspot[]> {
-  const rows = await sql.selectRows<{ hotspot_json: string }>(
-    'SELECT hotspot_json FROM trip_passes WHERE trip_id = ?',
-    [tripId],
-  );
-  return rows.map((row) => JSON.parse(row.hotspot_json));
 }
 
 function mapJourneyTripRow({
@@ -128,17 +115,11 @@ function mapJourneyTripRow({
   startLon,
   endLat,
   endLon,
-  saferAltScore,
-  saferAltExtraS,
   ...summary
 }: JourneyTripRow): JourneyTrip {
   return {
     ...summary,
     origin: { lat: startLat, lon: startLon },
     destination: { lat: endLat, lon: endLon },
-    saferAlternative:
-      saferAltScore === null
-        ? null
-        : { score: saferAltScore, extraS: saferAltExtraS },
   };
 }

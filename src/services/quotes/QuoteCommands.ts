@@ -1,36 +1,37 @@
 import type { SyncService } from '@/services/sync/SyncService';
-import type { TripRepository } from '@/services/trips/TripRepository';
+import type { QuoteForm } from '@rules/quoteRequests';
 
-import type { QuoteApplication } from './QuoteRequest';
+import type { QuotePreview } from './QuoteRequest';
 import type { QuoteService } from './QuoteService';
 
 interface Dependencies {
   quotes: QuoteService;
   sync: SyncService;
-  trips: TripRepository;
+  trips: unknown;
 }
 
 /** The commands that need `SyncService`, which itself depends on `QuoteService`. */
 export class QuoteCommands {
   constructor(private readonly dependencies: Dependencies) {}
 
+  /** `syncConsent` rejects on a failure, which `syncNow` does not. `syncNow` exchanges the trips. */
   async refreshOverview(): Promise<void> {
-    const { quotes, sync, trips } = this.dependencies;
-    await quotes.refreshOverview();
-    if ((await trips.countUnsyncedTrips()) === 0) return;
-    await sync.syncNow();
-    await quotes.refreshOverview();
+    await this.dependencies.quotes.syncConsent();
+    await this.dependencies.sync.syncNow();
   }
 
-  async withdrawConsent(): Promise<void> {
+  /** Resolves to true when the server has confirmed the withdrawal. */
+  async withdrawConsent(): Promise<boolean> {
     const { quotes, sync } = this.dependencies;
     await quotes.withdrawConsent();
     await quotes.syncConsent().catch(() => sync.requestSync());
+    return !(await quotes.hasPendingWithdrawal());
   }
 
-  async submitRequest(application: QuoteApplication): Promise<void> {
+  /** Syncs first, so that `preview` is compared with figures that include the local trip edits. */
+  async submitRequest(form: QuoteForm, preview: QuotePreview): Promise<string> {
     await this.dependencies.sync.syncNow();
-    await this.dependencies.quotes.submitRequest(application);
+    return this.dependencies.quotes.submitRequest(form, preview);
   }
 
   async retryRequest(requestId: string): Promise<void> {

@@ -1,5 +1,6 @@
 import type { ChangeFeed } from '@/services/ChangeFeed';
 import type { Database, SqlExecutor } from '@/services/database/Database';
+import { findRepeatedRequest } from '@rules/quoteRequests';
 
 import {
   isOptedIn,
@@ -12,13 +13,18 @@ import {
 interface StateRow {
   consent_json: string | null;
   draft_json: string | null;
+  withdrawal_json: string | null;
   is_withdrawal_pending: number;
+  was_erased_remotely: number;
 }
 
-/**
- * The phone's copy of consent, requests and the draft. Personal data is written
- * only while consent stands, so a response that arrives after a withdrawal is dropped.
- */
+/** Identifies the consent under which a draft or request was created. */
+export interface ConsentKey {
+  userId: string;
+  optedInAt: string | null;
+}
+
+/** Stores the local copy of the consent, the requests and the draft. */
 export class QuoteRepository {
   constructor(
     private readonly database: Database,
@@ -29,93 +35,121 @@ export class QuoteRepository {
     return selectState(this.database, userId);
   }
 
-  async listRequests(userId: string): Promise<QuoteRequest[]> {
-    const rows = await this.database.selectRows<{ request_json: string }>(
-      // The phone's clock stamps an unacknowledged request, which is always the newest.
-      `SELECT request_json FROM quote_requests WHERE user_id = ?
-       ORDER BY is_acknowledged, created_at DESC`,
-      [userId],
-    );
-    return rows.map((row) => JSON.parse(row.request_json) as QuoteRequest);
+  listRequests(userId: string): Promise<QuoteRequest[]> {
+    return selectRequests(this.database, userId);
   }
 
-  /** Stores the server's state, unless a withdrawal on this phone supersedes it. */
-  async saveServerState(
+  /** Does nothing while `isWithdrawalPending` is set. A null `requests` retains the stored ones. */
+  saveServerState(
     userId: string,
     consent: QuoteConsent,
-    requests: QuoteRequest[],
+    requests: QuoteRequest[] | null,
   ): Promise<void> {
-    await this.database.runTransaction(async (transaction) => {
-      if ((await selectState(transaction, userId)).isWithdrawalPending) return;
-      await upsertConsent(transaction, userId, consent);
-      if (!isOptedIn(consent)) return deletePersonalData(transaction, userId);
-
-      await transaction.runStatement(
-        'DELETE FROM quote_requests WHERE user_id = ? AND is_acknowledged = 1',
-        [userId],
-      );
-      for (const request of requests) {
-        await upsertRequest(transaction, userId, request);
+    return this.updateState(userId, async (state, transaction) => {
+      if (state.isWithdrawalPending) return {};
+      const wasErased =
+        isOptedIn(state.consent) &&
+        state.consent?.optedInAt !== consent.optedInAt;
+      if (wasErased) await deleteRequests(transaction, userId, 'TRUE');
+      if (requests && isOptedIn(consent)) {
+        await replaceAcknowledgedRequests(transaction, userId, requests);
       }
+      return wasErased
+        ? { consent, draft: null, wasErasedRemotely: true }
+        : { consent };
     });
-    this.changes.publish('quotes');
   }
 
-  async saveRequest(userId: string, request: QuoteRequest): Promise<void> {
-    await this.writeWhileOptedIn(userId, async (transaction) => {
+  /** Does nothing unless `key` identifies the stored consent. At most one request is unacknowledged. */
+  saveRequest(key: ConsentKey, request: QuoteRequest): Promise<void> {
+    return this.updateState(key.userId, async ({ consent }, transaction) => {
+      if (!isCurrentKey(key, consent)) return {};
       if (!request.isAcknowledged) {
-        await deleteUnacknowledgedRequest(transaction, userId);
+        await deleteRequests(transaction, key.userId, 'NOT is_acknowledged');
       }
-      await upsertRequest(transaction, userId, request);
+      await upsertRequest(transaction, key.userId, request);
+      return { wasErasedRemotely: false };
     });
+  }
+
+  async deleteUnacknowledgedRequest(userId: string): Promise<void> {
+    await deleteRequests(this.database, userId, 'NOT is_acknowledged');
     this.changes.publish('quotes');
   }
 
-  async discardUnacknowledgedRequest(userId: string): Promise<void> {
-    await deleteUnacknowledgedRequest(this.database, userId);
-    this.changes.publish('quotes');
+  saveDraft(key: ConsentKey, draft: QuoteDraft): Promise<void> {
+    return this.updateState(key.userId, async ({ consent }) =>
+      isCurrentKey(key, consent) ? { draft } : {},
+    );
   }
 
-  async saveDraft(userId: string, draft: QuoteDraft): Promise<void> {
-    await this.writeWhileOptedIn(userId, async (transaction) => {
-      await transaction.runStatement(
-        'UPDATE quote_states SET draft_json = ? WHERE user_id = ?',
-        [JSON.stringify(draft), userId],
-      );
-    });
-    this.changes.publish('quotes');
+  clearRemoteErasure(userId: string): Promise<void> {
+    return this.updateState(userId, async () => ({ wasErasedRemotely: false }));
   }
 
-  async beginWithdrawal(userId: string): Promise<void> {
-    await this.database.runTransaction(async (transaction) => {
-      const { consent } = await selectState(transaction, userId);
-      await upsertConsent(
-        transaction,
-        userId,
-        consent && { ...consent, status: 'none', grantedAt: null },
-      );
-      await setWithdrawalPending(transaction, userId, true);
-      await deletePersonalData(transaction, userId);
+  async beginWithdrawal(userId: string, withdrawnAt: number): Promise<void> {
+    await this.updateState(userId, async ({ consent }, transaction) => {
+      await deleteRequests(transaction, userId, 'TRUE');
+      return {
+        consent: consent && {
+          ...consent,
+          status: 'none',
+          optedInAt: null,
+          grantedAt: null,
+        },
+        draft: null,
+        withdrawal: { withdrawnAt, knownGrantedAt: consent?.grantedAt ?? null },
+        isWithdrawalPending: true,
+        wasErasedRemotely: false,
+      };
     });
-    this.changes.publish('quotes');
-    // The write-ahead log still holds copies of the deleted rows.
+    // `wal_checkpoint(TRUNCATE)` removes the copies of the deleted rows from the write-ahead log.
     await this.database.selectRows('PRAGMA wal_checkpoint(TRUNCATE)');
   }
 
-  async completeWithdrawal(userId: string): Promise<void> {
-    await setWithdrawalPending(this.database, userId, false);
-    this.changes.publish('quotes');
+  /** Leaves `isWithdrawalPending` set when a withdrawal later than `withdrawnAt` has begun. */
+  completeWithdrawal(userId: string, withdrawnAt: number): Promise<void> {
+    return this.updateState(userId, async ({ withdrawal }) => ({
+      isWithdrawalPending: withdrawal?.withdrawnAt !== withdrawnAt,
+    }));
   }
 
-  private writeWhileOptedIn(
-    userId: string,
-    write: (transaction: SqlExecutor) => Promise<void>,
-  ): Promise<void> {
-    return this.database.runTransaction(async (transaction) => {
-      const { consent } = await selectState(transaction, userId);
-      if (isOptedIn(consent)) await write(transaction);
-    });
+  requeueWithdrawal(userId: string): Promise<void> {
+    return this.updateState(userId, async ({ withdrawal }) => ({
+      isWithdrawalPending: withdrawal !== null,
+    }));
   }
+
+  private async updateState(
+    userId: string,
+    getChanges: (
+      state: QuoteState,
+      transaction: SqlExecutor,
+    ) => Promise<Partial<QuoteState>>,
+  ): Promise<void> {
+    await this.database.runTransaction(async (transaction) => {
+      const stored = await selectState(transaction, userId);
+      const state = { ...stored, ...(await getChanges(stored, transaction)) };
+      await transaction.runStatement(
+        `INSERT OR REPLACE INTO quote_states (
+           user_id, consent_json, draft_json, withdrawal_json, is_withdrawal_pending, was_erased_remotely
+         ) VALUES (?, ?, ?, ?, ?, ?)`,
+        [
+          userId,
+          JSON.stringify(state.consent),
+          JSON.stringify(state.draft),
+          JSON.stringify(state.withdrawal),
+          Number(state.isWithdrawalPending),
+          Number(state.wasErasedRemotely),
+        ],
+      );
+    });
+    this.changes.publish('quotes');
+  }
+}
+
+function isCurrentKey(key: ConsentKey, consent: QuoteConsent | null): boolean {
+  return isOptedIn(consent) && consent?.optedInAt === key.optedInAt;
 }
 
 async function selectState(
@@ -123,38 +157,52 @@ async function selectState(
   userId: string,
 ): Promise<QuoteState> {
   const row = await executor.selectRow<StateRow>(
-    `SELECT consent_json, draft_json, is_withdrawal_pending
-     FROM quote_states WHERE user_id = ?`,
+    'SELECT * FROM quote_states WHERE user_id = ?',
     [userId],
   );
   return {
     consent: JSON.parse(row?.consent_json ?? 'null'),
     draft: JSON.parse(row?.draft_json ?? 'null'),
+    withdrawal: JSON.parse(row?.withdrawal_json ?? 'null'),
     isWithdrawalPending: row?.is_withdrawal_pending === 1,
+    wasErasedRemotely: row?.was_erased_remotely === 1,
   };
 }
 
-async function upsertConsent(
+async function selectRequests(
   executor: SqlExecutor,
   userId: string,
-  consent: QuoteConsent | null,
-): Promise<void> {
-  await executor.runStatement(
-    `INSERT INTO quote_states (user_id, consent_json) VALUES (?, ?)
-     ON CONFLICT (user_id) DO UPDATE SET consent_json = excluded.consent_json`,
-    [userId, JSON.stringify(consent)],
+): Promise<QuoteRequest[]> {
+  const rows = await executor.selectRows<{ request_json: string }>(
+    // `created_at` of an unacknowledged request is from the device clock, so it is not comparable.
+    `SELECT request_json FROM quote_requests WHERE user_id = ?
+     ORDER BY is_acknowledged, created_at DESC`,
+    [userId],
   );
+  return rows.map((row) => JSON.parse(row.request_json) as QuoteRequest);
 }
 
-async function setWithdrawalPending(
+/** Also deletes the unacknowledged request when `requests` has its content under another id. */
+async function replaceAcknowledgedRequests(
   executor: SqlExecutor,
   userId: string,
-  isPending: boolean,
+  requests: QuoteRequest[],
 ): Promise<void> {
-  await executor.runStatement(
-    'UPDATE quote_states SET is_withdrawal_pending = ? WHERE user_id = ?',
-    [Number(isPending), userId],
-  );
+  await deleteRequests(executor, userId, 'is_acknowledged');
+  const [unacknowledged] = await selectRequests(executor, userId);
+  if (
+    unacknowledged &&
+    findRepeatedRequest(
+      requests,
+      unacknowledged,
+      unacknowledged.submissions.map(({ insurerId }) => insurerId),
+      Date.parse(unacknowledged.createdAt),
+    )
+  ) {
+    await deleteRequests(executor, userId, 'NOT is_acknowledged');
+  }
+  for (const request of requests)
+    await upsertRequest(executor, userId, request);
 }
 
 async function upsertRequest(
@@ -176,25 +224,13 @@ async function upsertRequest(
   );
 }
 
-async function deleteUnacknowledgedRequest(
+async function deleteRequests(
   executor: SqlExecutor,
   userId: string,
+  conditionSql: 'TRUE' | 'is_acknowledged' | 'NOT is_acknowledged',
 ): Promise<void> {
   await executor.runStatement(
-    'DELETE FROM quote_requests WHERE user_id = ? AND is_acknowledged = 0',
-    [userId],
-  );
-}
-
-async function deletePersonalData(
-  executor: SqlExecutor,
-  userId: string,
-): Promise<void> {
-  await executor.runStatement('DELETE FROM quote_requests WHERE user_id = ?', [
-    userId,
-  ]);
-  await executor.runStatement(
-    'UPDATE quote_states SET draft_json = NULL WHERE user_id = ?',
+    `DELETE FROM quote_requests WHERE user_id = ? AND ${conditionSql}`,
     [userId],
   );
 }

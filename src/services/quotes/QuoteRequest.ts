@@ -1,56 +1,43 @@
 import type { ApiSchemas } from '@/services/api/apiTypes';
+import type { QuoteForm } from '@rules/quoteRequests';
 
 export type QuoteConsent = ApiSchemas['QuoteConsentDto'];
+export type QuoteEligibility = ApiSchemas['QuoteEligibilityDto'];
+export type QuotePreview = ApiSchemas['QuotePreviewDto'];
 export type Quote = ApiSchemas['QuoteDto'];
 
 export type QuoteRequest = ApiSchemas['QuoteRequestDto'] & {
-  /** False until the server has answered for this id: it may never have arrived. */
+  /** False until a response confirms that the server has stored `id`. */
   isAcknowledged: boolean;
 };
 
-export type QuoteApplication = Pick<
-  QuoteRequest,
-  'postcode' | 'vehicleYear' | 'vehicleMake' | 'vehicleModel' | 'birthDate'
->;
+/** The unvalidated text of each form field. */
+export type QuoteDraft = Record<keyof QuoteForm, string>;
 
-/** The form's text as typed, valid or not. */
-export type QuoteDraft = Record<keyof QuoteApplication, string>;
+export interface LocalWithdrawal {
+  /** Unix milliseconds on the device clock. */
+  withdrawnAt: number;
+  knownGrantedAt: string | null;
+}
 
 export interface QuoteState {
-  /** Null until the server's terms have been fetched once. */
+  /** Null until the first `GET /quote-consent` succeeds; the status is then unknown. */
   consent: QuoteConsent | null;
   draft: QuoteDraft | null;
+  /** The latest withdrawal on this device. It is retained after delivery for `requeueWithdrawal`. */
+  withdrawal: LocalWithdrawal | null;
   isWithdrawalPending: boolean;
+  /** True when a change of `consent.optedInAt` on the server deleted the local copies. */
+  wasErasedRemotely: boolean;
 }
 
 export interface QuoteOverview extends QuoteState {
-  /** Newest first. */
+  /** An unacknowledged request is first; the others are in descending order of `createdAt`. */
   requests: QuoteRequest[];
   sendingRequestId: string | null;
 }
 
-/** Copies exactly the five form fields. */
-export function pickApplication(source: QuoteApplication): QuoteApplication {
-  return {
-    postcode: source.postcode,
-    vehicleYear: source.vehicleYear,
-    vehicleMake: source.vehicleMake,
-    vehicleModel: source.vehicleModel,
-    birthDate: source.birthDate,
-  };
-}
-
-/** True for outdated consent too: its data is still held, and can be withdrawn. */
+/** Also true for `outdated` and `suspended`, whose requests the server still stores. */
 export function isOptedIn(consent: QuoteConsent | null): boolean {
   return consent !== null && consent.status !== 'none';
-}
-
-export function isSameApplication(
-  first: QuoteApplication,
-  second: QuoteApplication,
-): boolean {
-  return (
-    JSON.stringify(pickApplication(first)) ===
-    JSON.stringify(pickApplication(second))
-  );
 }

@@ -1,36 +1,35 @@
 import type { Clock } from '@/platform/device';
 import type { ApiClient } from '@/services/api/ApiClient';
-import { ApiError, type ApiErrorCode } from '@/services/api/ApiError';
+import { ApiError } from '@/services/api/ApiError';
 import type { ChangeFeed } from '@/services/ChangeFeed';
 import type { SessionService } from '@/services/session/SessionService';
 import { TaskQueue } from '@/utils/TaskQueue';
 import { getLocalUtcOffsetMinutes } from '@rules/calendarDates';
-
 import { CONSENT_TEXT_REVISION } from '@rules/quoteConsent';
+import {
+  findRepeatedRequest,
+  hasSameForm,
+  pickFigures,
+  pickForm,
+  type QuoteForm,
+} from '@rules/quoteRequests';
 
 import {
-  assertCanRequestQuotes,
   assertConsentGranted,
-  hasEnoughTrips,
+  assertPreviewIsSendable,
+  listRecipients,
 } from './eligibility';
-import type { QuoteRepository } from './QuoteRepository';
+import type { ConsentKey, QuoteRepository } from './QuoteRepository';
 import {
   isOptedIn,
-  isSameApplication,
-  pickApplication,
-  type QuoteApplication,
+  type QuoteConsent,
   type QuoteDraft,
   type QuoteOverview,
+  type QuotePreview,
   type QuoteRequest,
 } from './QuoteRequest';
 
-const DELIVERY_FAILURE_CODES: ApiErrorCode[] = [
-  'network_unreachable',
-  'timeout',
-  'unexpected_response',
-];
-
-export interface QuoteServiceDependencies {
+interface Dependencies {
   api: ApiClient;
   changes: ChangeFeed;
   clock: Clock;
@@ -38,15 +37,15 @@ export interface QuoteServiceDependencies {
   session: SessionService;
 }
 
-/** Consent and quote requests. Reads work offline; methods that need the server reject with `ApiError`. */
+/** `getOverview`, `saveDraft` and `withdrawConsent` work offline; the other commands reject with `ApiError`. */
 export class QuoteService {
-  /** Server calls run in order, so an older response never overwrites a newer one. */
+  /** `queue` serializes the server calls, so that an older response never overwrites a newer one. */
   private readonly queue = new TaskQueue();
-  private submission: Promise<void> | null = null;
   private sendingRequestId: string | null = null;
+  private withdrawalCount = 0;
 
   constructor(
-    private readonly dependencies: QuoteServiceDependencies,
+    private readonly dependencies: Dependencies,
     private readonly repository: QuoteRepository,
   ) {}
 
@@ -64,181 +63,217 @@ export class QuoteService {
     return (await this.getOverview()).isWithdrawalPending;
   }
 
-  async saveDraft(draft: QuoteDraft): Promise<void> {
+  /** Does nothing unless `optedInAt` identifies the stored consent. */
+  async saveDraft(draft: QuoteDraft, optedInAt: string | null): Promise<void> {
     const userId = await this.dependencies.session.requireUserId();
-    await this.repository.saveDraft(userId, draft);
+    await this.repository.saveDraft({ userId, optedInAt }, draft);
   }
 
-  refreshOverview(): Promise<void> {
-    return this.enqueue((userId) => this.pullServerState(userId));
-  }
-
-  /** Sends a pending withdrawal, and applies one that was made on another phone. */
-  async syncConsent(): Promise<void> {
-    const userId = await this.dependencies.session.requireUserId();
-    const state = await this.repository.getState(userId);
-    if (state.isWithdrawalPending || isOptedIn(state.consent)) {
-      await this.refreshOverview();
-    }
-  }
-
-  grantConsent(consentVersion: string): Promise<void> {
+  /** Sends a pending withdrawal, then stores the server's consent and requests. */
+  syncConsent(): Promise<void> {
     return this.enqueue(async (userId) => {
       await this.pushWithdrawal(userId);
-      const consent = await this.dependencies.api.request(
-        'put',
-        '/quote-consent',
-        {
-          body: { consentVersion, textRevision: CONSENT_TEXT_REVISION },
-          userId,
-        },
-      );
-      await this.repository.saveServerState(
-        userId,
-        consent,
-        await this.fetchRequests(userId),
-      );
+      await this.saveWithRequests(userId, await this.fetchConsent(userId));
     });
   }
 
-  /** Takes effect on the phone at once. The next `syncConsent` tells the server. */
-  async withdrawConsent(): Promise<void> {
-    const userId = await this.dependencies.session.requireUserId();
-    await this.repository.beginWithdrawal(userId);
+  /** Updates `consent.eligibility` after a trip upload. Sends no request without consent. */
+  refreshFigures(): Promise<void> {
+    return this.enqueue(async (userId) => {
+      if (!isOptedIn((await this.repository.getState(userId)).consent)) return;
+      const consent = await this.fetchConsent(userId);
+      await this.repository.saveServerState(userId, consent, null);
+    });
   }
 
-  /** Resolves once the request is stored, as `error` if it got no answer. Rejects on a refusal. */
-  submitRequest(application: QuoteApplication): Promise<void> {
-    return this.runSubmission(async (userId) => {
+  /** A `withdrawConsent` call during the grant is the later choice, and takes precedence. */
+  grantConsent(consentVersion: string): Promise<void> {
+    const { withdrawalCount } = this;
+    const isSuperseded = (): boolean => this.withdrawalCount > withdrawalCount;
+    return this.enqueue(async (userId) => {
+      await this.pushWithdrawal(userId);
+      if (isSuperseded()) return;
+      const consent = await this.dependencies.api
+        .request('put', '/quote-consent', {
+          body: { consentVersion, textRevision: CONSENT_TEXT_REVISION },
+          userId,
+        })
+        // Repeating the withdrawal dates it after the server's `grantedAt`.
+        .finally(() => isSuperseded() && this.withdrawConsent());
+      await this.repository.saveServerState(userId, consent, null);
+      await this.repository.clearRemoteErasure(userId);
+    });
+  }
+
+  /** Deletes the local copies immediately; the next `syncConsent` sends the withdrawal. */
+  async withdrawConsent(): Promise<void> {
+    const { clock, session } = this.dependencies;
+    this.withdrawalCount++;
+    const userId = await session.requireUserId();
+    await this.repository.beginWithdrawal(userId, clock.getTime());
+  }
+
+  /** Makes the next `syncConsent` send the latest withdrawal again, after a restore of the server. */
+  requeueWithdrawal(userId: string): Promise<void> {
+    return this.repository.requeueWithdrawal(userId);
+  }
+
+  /**
+   * Resolves to the id of the stored request, which is unacknowledged after a delivery failure.
+   * A `form` that was already sent with the figures of `preview` resolves to the existing request.
+   */
+  submitRequest(form: QuoteForm, preview: QuotePreview): Promise<string> {
+    const { clock, createId } = this.dependencies;
+    return this.enqueue(async (userId) => {
       const { consent } = await this.repository.getState(userId);
-      // Trips may have been verified since the eligibility was stored.
-      if (consent?.status === 'granted' && !hasEnoughTrips(consent)) {
-        await this.pullServerState(userId);
-      }
-      const request = await this.createRequest(userId, application);
-      await this.sendRequest(userId, request).catch((error: unknown) => {
-        if (!isDeliveryFailure(error)) throw error;
+      assertConsentGranted(consent, preview.optedInAt);
+      const requests = await this.repository.listRequests(userId);
+      const repeated = findRepeatedRequest(
+        requests.filter(({ isAcknowledged }) => isAcknowledged),
+        { ...form, ...preview },
+        preview.insurerIds,
+        clock.getTime(),
+      );
+      if (repeated) return repeated.id;
+
+      assertPreviewIsSendable(consent, form.postcode, preview);
+      const unacknowledged = requests.find(
+        (request) => !request.isAcknowledged && hasSameForm(request, form),
+      );
+      const request: QuoteRequest = {
+        id: unacknowledged?.id ?? createId(),
+        ...pickForm(form),
+        ...pickFigures(preview),
+        status: 'error',
+        createdAt: new Date(clock.getTime()).toISOString(),
+        quotes: [],
+        submissions: listRecipients(consent, form.postcode).map(
+          ({ id, label }) => ({
+            insurerId: id,
+            insurerLabel: label,
+            status: 'pending',
+          }),
+        ),
+        isAcknowledged: false,
+      };
+      const key = { userId, optedInAt: consent.optedInAt };
+      return this.sendRequest(key, request).catch((error: unknown) => {
+        if (isDeliveryFailure(error)) return request.id;
+        throw error;
       });
     });
   }
 
-  /** The server asks only the insurers that have not answered. */
+  /** The server calls only the insurers whose submission is `failed`. */
   retryRequest(requestId: string): Promise<void> {
-    return this.runSubmission(async (userId) => {
+    return this.enqueue(async (userId) => {
+      const { consent } = await this.repository.getState(userId);
       const requests = await this.repository.listRequests(userId);
       const request = requests.find(({ id }) => id === requestId);
-      if (request) await this.sendRequest(userId, request);
+      if (!request || !consent) return;
+      await this.sendRequest({ userId, optedInAt: consent.optedInAt }, request);
     });
   }
 
-  private async enqueue(
-    task: (userId: string) => Promise<void>,
-  ): Promise<void> {
+  private async enqueue<Result>(
+    task: (userId: string) => Promise<Result>,
+  ): Promise<Result> {
     const userId = await this.dependencies.session.requireUserId();
-    await this.queue.runTask(() => task(userId));
-  }
-
-  /** A second tap joins the submission in progress. */
-  private runSubmission(
-    task: (userId: string) => Promise<void>,
-  ): Promise<void> {
-    this.submission ??= this.enqueue(task).finally(() => {
-      this.submission = null;
-      this.sendingRequestId = null;
-      this.dependencies.changes.publish('quotes');
-    });
-    return this.submission;
+    return this.queue.runTask(() => task(userId));
   }
 
   private async pushWithdrawal(userId: string): Promise<void> {
-    if (!(await this.repository.getState(userId)).isWithdrawalPending) return;
-    await this.dependencies.api.request('delete', '/quote-requests', {
+    const { api, clock } = this.dependencies;
+    const { isWithdrawalPending, withdrawal } =
+      await this.repository.getState(userId);
+    if (!isWithdrawalPending || !withdrawal) return;
+    const { withdrawnAt, knownGrantedAt } = withdrawal;
+    await api.request('delete', '/quote-requests', {
+      // `elapsedMs` is a difference of device times, so a constant clock offset does not affect it.
+      query: {
+        elapsedMs: Math.max(0, Math.round(clock.getTime() - withdrawnAt)),
+        knownGrantedAt: knownGrantedAt ?? undefined,
+      },
       userId,
     });
-    await this.repository.completeWithdrawal(userId);
+    await this.repository.completeWithdrawal(userId, withdrawnAt);
   }
 
-  private async pullServerState(userId: string): Promise<void> {
-    await this.pushWithdrawal(userId);
-    const consent = await this.dependencies.api.request(
-      'get',
-      '/quote-consent',
-      { userId },
-    );
-    const requests = isOptedIn(consent) ? await this.fetchRequests(userId) : [];
-    await this.repository.saveServerState(userId, consent, requests);
+  private fetchConsent(userId: string): Promise<QuoteConsent> {
+    return this.dependencies.api.request('get', '/quote-consent', { userId });
   }
 
-  private async fetchRequests(userId: string): Promise<QuoteRequest[]> {
+  /** Stores `consent` first, so that it is current even when `GET /quote-requests` fails. */
+  private async saveWithRequests(
+    userId: string,
+    consent: QuoteConsent,
+  ): Promise<void> {
+    await this.repository.saveServerState(userId, consent, null);
+    if (!isOptedIn(consent)) return;
     const { requests } = await this.dependencies.api.request(
       'get',
       '/quote-requests',
       { userId },
     );
-    return requests.map((request) => ({ ...request, isAcknowledged: true }));
+    await this.repository.saveServerState(
+      userId,
+      consent,
+      requests.map((request) => ({ ...request, isAcknowledged: true })),
+    );
   }
 
-  /** Stored as `error` before it is sent, which is its true state if no response ever comes. */
-  private async createRequest(
-    userId: string,
-    application: QuoteApplication,
-  ): Promise<QuoteRequest> {
-    const { consent } = await this.repository.getState(userId);
-    assertCanRequestQuotes(consent, application.postcode);
-
-    const [latest] = await this.repository.listRequests(userId);
-    const isRepeat =
-      latest?.isAcknowledged === false &&
-      isSameApplication(latest, application);
-    return {
-      ...pickApplication(application),
-      id: isRepeat ? latest.id : this.dependencies.createId(),
-      avgScore: consent.eligibility.avgScore,
-      tripCount: consent.eligibility.tripCount,
-      totalDistanceKm: consent.eligibility.totalDistanceKm,
-      removedTripCount: consent.eligibility.removedTripCount,
-      status: 'error',
-      createdAt: new Date(this.dependencies.clock.getTime()).toISOString(),
-      quotes: [],
-      submissions: [],
-      isAcknowledged: false,
-    };
-  }
-
+  /** Stores `request` before sending it, so that its id survives a lost response or process exit. */
   private async sendRequest(
-    userId: string,
+    key: ConsentKey,
     request: QuoteRequest,
-  ): Promise<void> {
-    const { api, clock } = this.dependencies;
+  ): Promise<string> {
+    const { api, changes, clock } = this.dependencies;
+    const { userId, optedInAt } = key;
     this.sendingRequestId = request.id;
-    await this.repository.saveRequest(userId, request);
-    assertConsentGranted((await this.repository.getState(userId)).consent);
     try {
+      await this.repository.saveRequest(key, request);
+      const { consent } = await this.repository.getState(userId);
+      assertConsentGranted(consent, optedInAt);
       const response = await api.request('post', '/quote-requests', {
         body: {
-          ...pickApplication(request),
+          ...pickForm(request),
           id: request.id,
           utcOffsetMinutes: getLocalUtcOffsetMinutes(clock.getTime()),
+          preview: {
+            ...pickFigures(request),
+            optedInAt: optedInAt ?? '',
+            insurerIds: request.submissions.map(({ insurerId }) => insurerId),
+          },
         },
         userId,
       });
-      await this.repository.saveRequest(userId, {
+      await this.repository.saveRequest(key, {
         ...response,
         isAcknowledged: true,
       });
+      // The server responds with another id when an existing request has the same content.
+      if (response.id !== request.id)
+        await this.repository.deleteUnacknowledgedRequest(userId);
+      return response.id;
     } catch (error) {
       if (!isDeliveryFailure(error) && !request.isAcknowledged) {
-        await this.repository.discardUnacknowledgedRequest(userId);
+        await this.repository.deleteUnacknowledgedRequest(userId);
       }
       throw error;
+    } finally {
+      this.sendingRequestId = null;
+      changes.publish('quotes');
     }
   }
 }
 
-/** The server may or may not hold the request, and resending it can succeed. */
+/** True when the server may have stored the request although no valid response arrived. */
 function isDeliveryFailure(error: unknown): boolean {
-  if (!(error instanceof ApiError)) return false;
   return (
-    DELIVERY_FAILURE_CODES.includes(error.code) || (error.status ?? 0) >= 500
+    error instanceof ApiError &&
+    (['network_unreachable', 'timeout', 'unexpected_response'].includes(
+      error.code,
+    ) ||
+      (error.status ?? 0) >= 500)
   );
 }

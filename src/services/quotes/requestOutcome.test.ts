@@ -32,7 +32,7 @@ describe('getRequestOutcome', () => {
     [{ status: 'sent' }, 'sending'],
     [{ status: 'declined' }, 'declined'],
     [{ status: 'error' }, 'error'],
-    [{ status: 'error', isAcknowledged: false }, 'undelivered'],
+    [{ status: 'error', isAcknowledged: false }, 'unconfirmed'],
   ] as const)('maps %j without quotes to %s', (fields, expectedOutcome) => {
     const request = createQuoteRequest({ ...fields, quotes: [] });
 

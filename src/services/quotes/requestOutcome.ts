@@ -4,7 +4,7 @@ import { isWithinRetryWindow } from '@rules/quotes';
 import type { Quote, QuoteRequest } from './QuoteRequest';
 
 export type RequestOutcome =
-  'sending' | 'quoted' | 'expired' | 'declined' | 'error' | 'undelivered';
+  'sending' | 'quoted' | 'expired' | 'declined' | 'error' | 'unconfirmed';
 
 /** `expiresAt` is inclusive, and is compared with the local date of `currentTime`. */
 export function isQuoteExpired(quote: Quote, currentTime: number): boolean {
@@ -27,7 +27,7 @@ export function getRequestOutcome(
   if (listValidQuotes(request, currentTime).length > 0) return 'quoted';
   if (isSending || request.status === 'sent') return 'sending';
   if (request.quotes.length > 0) return 'expired';
-  if (!request.isAcknowledged) return 'undelivered';
+  if (!request.isAcknowledged) return 'unconfirmed';
   return request.status === 'declined' ? 'declined' : 'error';
 }
 

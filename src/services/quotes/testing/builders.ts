@@ -1,6 +1,8 @@
-import type { Quote, QuoteApplication, QuoteRequest } from '../QuoteRequest';
+import type { QuoteForm } from '@rules/quoteRequests';
 
-export const TEST_APPLICATION: QuoteApplication = {
+import type { Quote, QuoteRequest } from '../QuoteRequest';
+
+export const TEST_FORM: QuoteForm = {
   postcode: '43215',
   vehicleYear: 2019,
   vehicleMake: 'Toyota',
@@ -29,7 +31,7 @@ export function createQuoteRequest(
   overrides: Partial<QuoteRequest> = {},
 ): QuoteRequest {
   return {
-    ...TEST_APPLICATION,
+    ...TEST_FORM,
     id: 'request-1',
     avgScore: 31,
     tripCount: 18,

@@ -1,0 +1,29 @@
+import { isOptedIn } from '@/services/quotes/QuoteRequest';
+
+import { useQuoteOverview } from './useQuoteOverview';
+
+interface QuoteSetting {
+  status:
+    | 'unknown'
+    | 'none'
+    | 'noneUnconfirmed'
+    | 'granted'
+    | 'outdated'
+    | 'suspended'
+    | 'withdrawalPending';
+  /** Null while `status` is `unknown`. */
+  isOn: boolean | null;
+}
+
+export function useQuoteSetting(): QuoteSetting {
+  const { overview, loadError } = useQuoteOverview('consent');
+  const consent = overview?.consent ?? null;
+
+  if (consent && isOptedIn(consent))
+    return { status: consent.status, isOn: true };
+  if (overview?.isWithdrawalPending) {
+    return { status: 'withdrawalPending', isOn: false };
+  }
+  if (!consent) return { status: 'unknown', isOn: null };
+  return { status: loadError ? 'noneUnconfirmed' : 'none', isOn: false };
+}
