@@ -155,7 +155,6 @@ export function createServices(
     changes,
     clock,
     createId,
-    deviceInfo: platform.deviceInfo,
     hotspotCache,
     lifecycle,
     location: platform.location,

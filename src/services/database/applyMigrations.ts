@@ -9,6 +9,7 @@ import { FIELD_EDIT_SCHEMA } from './migrations/006-field-edits';
 import { SCORING_SCHEMA } from './migrations/007-scoring';
 import { QUOTE_FIGURE_SCHEMA } from './migrations/008-quote-figures';
 import { ACCOUNT_RECOVERY_SCHEMA } from './migrations/009-account-recovery';
+import { TRIP_DESCRIPTION_SCHEMA } from './migrations/010-trip-descriptions';
 
 /** Append only: `user_version` is the number of entries applied. */
 const MIGRATIONS = [
@@ -21,6 +22,7 @@ const MIGRATIONS = [
   SCORING_SCHEMA,
   QUOTE_FIGURE_SCHEMA,
   ACCOUNT_RECOVERY_SCHEMA,
+  TRIP_DESCRIPTION_SCHEMA,
 ];
 
 export async function applyMigrations(

@@ -22,7 +22,6 @@ import {
 const RECENT_TRACK_DURATION_MS = 10 * 60_000;
 
 interface Dependencies extends EventLoopDependencies {
-  deviceInfo: unknown;
   motion: MotionService;
 }
 

@@ -101,7 +101,16 @@ export class RecorderSideEffects {
   }
 }
 
-function describeTrip({ status, score, band }: Trip): NotificationText {
+function describeTrip({
+  status,
+  score,
+  band,
+  suspicion,
+}: Trip): NotificationText {
+  if (suspicion) {
+    const key = status === 'excluded' ? 'excluded' : 'unconfirmed';
+    return i18n.t(`recording.notifications.${key}`, { returnObjects: true });
+  }
   if (score === null || band === null) {
     const key = status === 'processing' ? 'processing' : 'unscored';
     return i18n.t(`recording.notifications.${key}`, { returnObjects: true });

@@ -95,7 +95,7 @@ it('does not interpret deep sleep in a tunnel as a clock change', async () => {
   await phone.playFixes(fixes.slice(150));
 
   expect(await listTripsAfterTimeouts(phone)).toMatchObject([
-    { durationS: expect.closeTo(600, -1.3) },
+    { durationS: expect.closeTo(600, -1.3), suspicion: null },
   ]);
 });
 

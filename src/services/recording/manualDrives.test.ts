@@ -337,7 +337,7 @@ describe('permission revocation during a drive', () => {
     phone.platform.systemPermissions.revokePermission('foreground');
 
     expect(await listTripsAfterTimeouts(phone)).toMatchObject([
-      { status: 'failed', points: [], syncState: 'synced' },
+      { status: 'failed', points: [], endpoints: null, syncState: 'synced' },
     ]);
   });
 

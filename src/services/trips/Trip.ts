@@ -1,11 +1,13 @@
 import {
   SCORING_VERSION,
+  type LatLon,
   type RiskBand,
   type RiskStretch,
   type TrackPoint,
   type TrackScore,
 } from '@scoring';
 
+import type { TripSuspicion } from '@rules/tripSuspicion';
 import type { VerificationStatus } from '@rules/tripVerification';
 
 import type { SyncError } from '@/services/sync/SyncTable';
@@ -36,6 +38,11 @@ export interface RecordedTrip {
   hasFailed: boolean;
 }
 
+export interface TripEndpoint extends LatLon {
+  /** The district, town or station; null before `hasAreaNames`, and where the server has none. */
+  areaName: string | null;
+}
+
 export interface Trip {
   id: string;
   source: TripSource;
@@ -46,6 +53,11 @@ export interface Trip {
   durationS: number;
   label: string | null;
   isReviewed: boolean;
+  suspicion: TripSuspicion | null;
+  /** Null for a failed trip without points. */
+  endpoints: [start: TripEndpoint, end: TripEndpoint] | null;
+  /** True once the server has answered the request for each `areaName`. */
+  hasAreaNames: boolean;
   regionCode: string | null;
   /** Retained when `status` is `excluded`, so check `status` before aggregating. */
   score: number | null;

@@ -173,9 +173,10 @@ export class TripRepository {
 
   /** Ordered by `started_at`, because the `improved` feedback depends on the scores of earlier trips. */
   listIdsAwaitingScore(): Promise<string[]> {
+    // An excluded flight is omitted, because scoring it would download every region that it crosses.
     return this.listIds(
       `analysis_version = ${ANALYSIS_VERSION.none} AND NOT has_failed
-       ORDER BY +started_at`,
+       AND NOT (is_excluded AND suspicion IS 'flightSpeed') ORDER BY +started_at`,
     );
   }
 

@@ -19,6 +19,14 @@ export interface TripRow {
   label: string | null;
   is_excluded: number;
   is_reviewed: number;
+  suspicion: Trip['suspicion'];
+  start_lat: number | null;
+  start_lon: number | null;
+  start_area: string | null;
+  end_lat: number | null;
+  end_lon: number | null;
+  end_area: string | null;
+  areas_requested_at: number | null;
   edit_times_json: string;
   pending_fields_json: string;
   analysis_version: number;
@@ -45,6 +53,9 @@ export function convertRowToTrip(row: TripRow): Trip {
     durationS: row.duration_s,
     label: row.label,
     isReviewed: row.is_reviewed === 1,
+    suspicion: row.suspicion,
+    endpoints: convertRowToEndpoints(row),
+    hasAreaNames: row.areas_requested_at !== null,
     regionCode: row.region_code,
     score: row.score,
     band: row.band,
@@ -55,6 +66,20 @@ export function convertRowToTrip(row: TripRow): Trip {
     syncState: row.sync_state,
     syncError: parseSyncError(row.sync_error_json),
   };
+}
+
+function convertRowToEndpoints(row: TripRow): Trip['endpoints'] {
+  if (
+    row.start_lat === null ||
+    row.start_lon === null ||
+    row.end_lat === null ||
+    row.end_lon === null
+  )
+    return null;
+  return [
+    { lat: row.start_lat, lon: row.start_lon, areaName: row.start_area },
+    { lat: row.end_lat, lon: row.end_lon, areaName: row.end_area },
+  ];
 }
 
 export function convertRowToEdits(row: TripRow): LocalEdits<TripEdits> {

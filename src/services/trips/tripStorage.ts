@@ -1,6 +1,7 @@
 import { encodePolyline } from '@rules/polyline';
 import type { TripEdits } from '@rules/tripEdits';
-import type { LatLon, TrackScore } from '@scoring';
+import { findTripSuspicion } from '@rules/tripSuspicion';
+import type { TrackScore } from '@scoring';
 
 import type { SqlExecutor } from '@/services/database/Database';
 import type { LocalEdits } from '@/services/sync/localEdits';
@@ -12,10 +13,9 @@ import type { TripRow } from './tripRows';
 const THUMBNAIL_POINT_COUNT = 32;
 
 /** The immutable fields of a trip. */
-export interface TripRecording extends Omit<RecordedTrip, 'points'> {
+export interface TripRecording extends RecordedTrip {
   distanceM: number;
   durationS: number;
-  points: LatLon[];
   encodedPoints: string;
 }
 
@@ -32,6 +32,7 @@ export function selectTripRow(
   return executor.selectRow<TripRow>('SELECT * FROM trips WHERE id = ?', [id]);
 }
 
+/** Inserts a `flightSpeed` trip as excluded; a pulled trip then gets its stored edits from `updateEdits`. */
 export async function insertRecording(
   executor: SqlExecutor,
   userId: string,
@@ -40,11 +41,14 @@ export async function insertRecording(
 ): Promise<void> {
   const start = recording.points.at(0);
   const end = recording.points.at(-1);
+  const suspicion =
+    recording.source === 'auto' ? findTripSuspicion(recording.points) : null;
   await executor.runStatement(
     `INSERT INTO trips (
        id, user_id, source, started_at, ended_at, distance_m, duration_s, has_failed,
-       start_lat, start_lon, end_lat, end_lon, thumbnail_polyline, sync_state
-     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+       start_lat, start_lon, end_lat, end_lon, thumbnail_polyline, sync_state,
+       suspicion, is_excluded
+     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       recording.id,
       userId,
@@ -60,6 +64,8 @@ export async function insertRecording(
       end?.lon ?? null,
       encodePolyline(samplePoints(recording.points, THUMBNAIL_POINT_COUNT)),
       syncState,
+      suspicion,
+      Number(suspicion === 'flightSpeed'),
     ],
   );
   await executor.runStatement('INSERT INTO trip_tracks VALUES (?, ?)', [
