@@ -11,7 +11,7 @@ import { createServices } from '@/services/createServices';
 
 import { App } from './App';
 
-// For a background task, the OS evaluates this module without mounting the root component.
+// For a background task, the OS evaluates this module and `NativeRoot` renders nothing.
 const services = createServices(createNativePlatform(), {
   apiUrl: Constants.expoConfig?.extra?.apiUrl,
 });
