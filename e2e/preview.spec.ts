@@ -58,6 +58,14 @@ test.describe('seedDrivers', () => {
     );
   });
 
+  test('seeds the commuter with no implausible trip', async () => {
+    const trips = await listServerTrips(SAMPLE_DRIVERS.commuter);
+
+    expect(
+      new Set(trips.map(({ verificationStatus }) => verificationStatus)),
+    ).toEqual(new Set(['verified', 'unscored']));
+  });
+
   test('seeds the newcomer with 3 trips that have a verifiedScore', async () => {
     const trips = await listServerTrips(SAMPLE_DRIVERS.newcomer);
 

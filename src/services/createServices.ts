@@ -147,7 +147,7 @@ export function createServices(
     tokens,
   });
 
-  const quoteCommands = new QuoteCommands({ quotes, sync, trips });
+  const quoteCommands = new QuoteCommands({ quotes, sync });
 
   const permissions = new PermissionService(systemPermissions, changes);
   const recorder = new Recorder({

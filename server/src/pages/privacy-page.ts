@@ -29,14 +29,15 @@ const STORED_DATA = html`<section>
       The positions, times, speeds and directions of each drive, with its name,
       score, feedback and the crash hotspots that it passed. They are kept on
       your phone and on our server, which restores them to a new phone and
-      checks each score.
+      checks each score and whether the trip looks like a drive on real roads.
     </dd>
     <dt>Your saved plans</dt>
     <dd>The start, destination and route of each plan that you save.</dd>
     <dt>Your quote requests, if you opt in</dt>
     <dd>
       What you entered, the quotes that came back, and when you gave or withdrew
-      consent.
+      consent. While you're opted in, we also note which counted trips you mark
+      as not a drive, and keep a monthly count of those that you delete.
     </dd>
   </dl>
 </section>`;
@@ -67,8 +68,11 @@ const RECIPIENTS = html`<section>
     <dd>
       The insurers named on the consent screen receive a request number, your
       ZIP code or postcode, your date of birth, your vehicle's year, make and
-      model, your average score and your number of scored trips. They never
-      receive your email address, your positions or when you drove.
+      model, and four figures for the last 12 months: your average score, in
+      which longer drives count for more, your number of counted trips, their
+      total distance, and how many counted trips you deleted or marked as not a
+      drive while opted in. They never receive your email address, your
+      positions or when you drove.
     </dd>
     <dt>Your phone's map provider</dt>
     <dd>
@@ -96,9 +100,9 @@ const USER_CONTROLS = html`<section>
       remains, so that your other phones delete it too.
     </li>
     <li>
-      <strong>Withdraw consent</strong> to erase your requests and quotes. Each
-      insurer that received a request is told to erase it. The dates of your
-      consent stay with your account.
+      <strong>Withdraw consent</strong> to erase your requests, your quotes and
+      the count of removed trips. Each insurer that received a request is told
+      to erase it. The dates of your consent stay with your account.
     </li>
     <li><strong>Export your data</strong> from Settings, as one file.</li>
     <li>

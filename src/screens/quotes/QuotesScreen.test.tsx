@@ -3,6 +3,7 @@ import {
   fireEvent,
   screen,
   userEvent,
+  waitFor,
 } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
 

@@ -7,7 +7,6 @@ import type { QuoteService } from './QuoteService';
 interface Dependencies {
   quotes: QuoteService;
   sync: SyncService;
-  trips: unknown;
 }
 
 /** The commands that need `SyncService`, which itself depends on `QuoteService`. */

@@ -68,6 +68,7 @@ export class SyncPipeline {
         await tripScorer.rescoreStaleTrips();
         await this.tripSync.exchangeNewChanges(userId);
       },
+      () => quotes.refreshFigures(),
     ];
   }
 
