@@ -31,7 +31,7 @@ test('score-details-default', async ({ page, phone, captureState }) => {
 
 test('score-details-traffic', async ({ page, phone, captureState }) => {
   await phone.openAsNewDriver();
-  await chooseDestination(page, SAMPLE_PLACES.park.name);
+  await chooseDestination(page, SAMPLE_PLACES.office.name);
   await waitForScores(page);
   await pressSheetButton(page, 'Show more');
 

@@ -70,6 +70,11 @@ export function RegionRow({
               </Text>
             )}
             <DatasetDescription {...dataset} />
+            {!isExpanded && (
+              <Text variant='captionStrong' color='primary'>
+                {t('coverage.showMap')}
+              </Text>
+            )}
             <View style={styles.pills}>
               {matchingCity && (
                 <Pill

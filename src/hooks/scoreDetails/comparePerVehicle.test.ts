@@ -1,7 +1,7 @@
 import { createRouteOption } from '@dev/fakeRouting';
 import { createStraightRoute } from '@scoring/testing/builders';
 
-import { comparePerVehicle } from './comparePerVehicle';
+import { comparePerVehicle, getFlowBasis } from './comparePerVehicle';
 
 function createRoutes(weights: (number | null)[], countedShare = 0) {
   return weights.map((weightPerMillionVehicles, index) =>
@@ -53,7 +53,7 @@ it.each([
 ])('classifies a countedShare of %d as %s', (countedShare, expectedBasis) => {
   const routes = createRoutes([2, 1], countedShare);
 
-  expect(comparePerVehicle(routes[1], routes)?.basis).toBe(expectedBasis);
+  expect(getFlowBasis(routes).kind).toBe(expectedBasis);
 });
 
 it.each([[[5]], [[null, null]], [[5, 0]]])(

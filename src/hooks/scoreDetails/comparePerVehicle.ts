@@ -16,9 +16,11 @@ export interface PerVehicleComparison {
   /** The selected route's risk per vehicle divided by that of `baseline`. */
   ratio: number;
   result: 'lower' | 'similar' | 'higher' | 'multiple';
-  /** The share of both routes' length whose flow comes from a traffic count. */
+}
+
+interface FlowBasis {
   countedShare: number;
-  basis: 'defaults' | 'mixed' | 'counts';
+  kind: 'defaults' | 'mixed' | 'counts';
 }
 
 /** `routes` is ordered fastest first and includes `selected`. Null without two routes that have a `risk`. */
@@ -36,18 +38,16 @@ export function comparePerVehicle(
   if (!baseline?.risk || !selected.risk || getRisk(baseline) === 0) return null;
 
   const ratio = getRisk(selected) / getRisk(baseline);
+  return { baseline, isBaselineFastest, ratio, result: classifyRatio(ratio) };
+}
+
+/** `countedShare` is the share of the length of `routes` whose flow comes from a traffic count. */
+export function getFlowBasis(routes: RouteOption[]): FlowBasis {
   const countedShare =
-    (selected.risk.countedShare * selected.distanceM +
-      baseline.risk.countedShare * baseline.distanceM) /
-    (selected.distanceM + baseline.distanceM);
-  return {
-    baseline,
-    isBaselineFastest,
-    ratio,
-    result: classifyRatio(ratio),
-    countedShare,
-    basis: classifyBasis(countedShare),
-  };
+    routes.reduce((sum, { risk, distanceM }) => sum + (risk?.countedShare ?? 0) * distanceM, 0) /
+    routes.reduce((sum, { distanceM }) => sum + distanceM, 0);
+  if (countedShare < MIN_MIXED_SHARE) return { countedShare, kind: 'defaults' };
+  return { countedShare, kind: countedShare < MIN_COUNTED_SHARE ? 'mixed' : 'counts' };
 }
 
 function getRisk({ risk }: RouteOption): number {
@@ -60,7 +60,3 @@ function classifyRatio(ratio: number): PerVehicleComparison['result'] {
   return ratio < MIN_FACTOR ? 'higher' : 'multiple';
 }
 
-function classifyBasis(countedShare: number): PerVehicleComparison['basis'] {
-  if (countedShare < MIN_MIXED_SHARE) return 'defaults';
-  return countedShare < MIN_COUNTED_SHARE ? 'mixed' : 'counts';
-}

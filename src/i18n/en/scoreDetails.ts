@@ -73,6 +73,7 @@ export const scoreDetails = {
     multiple:
       'Per vehicle, about {{factor}} times the crash history of {{baseline}}',
     similar: 'Per vehicle, about the same crash history as {{baseline}}',
+    single: 'There’s no other route to compare per vehicle',
     labels: {
       selected: 'This route',
       fastest: 'Fastest route',
@@ -80,12 +81,12 @@ export const scoreDetails = {
       other: 'Other route',
     },
     explanation:
-      'Busy roads have more crashes partly because more people use them. The score doesn’t allow for that; this comparison divides each road’s crashes by its traffic.',
+      'Busy roads have more crashes partly because more people use them. The score doesn’t allow for that, but our choice of routes does: it divides each road’s crashes by its traffic.',
     basis: {
       defaults:
         'We have no traffic counts for these roads, so this is a rough estimate from typical traffic on each kind of road.',
       mixed:
-        'Traffic counts cover about {{percent}}% of these routes. The rest uses typical traffic for each kind of road.',
+        'Traffic counts cover about {{percent}}% of the distance. The rest uses typical traffic for each kind of road.',
       counts: 'The traffic figures come from counts on these roads.',
     },
     omittedMotorways:

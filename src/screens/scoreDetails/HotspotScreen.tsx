@@ -46,7 +46,7 @@ export function HotspotScreen({ route }: ScreenProps<'Hotspot'>): ReactElement {
         <Text role='heading' variant='title'>
           {name}
         </Text>
-        <Text color='secondary'>
+        <Text variant='caption' color='secondary'>
           {t('scoreDetails.hotspot.crashCount', {
             count: getCrashCount(hotspot),
           })}{' '}
