@@ -1,9 +1,5 @@
 import type { CrashSource, DatasetSummary } from '@/services/hotspots/Dataset';
-import {
-  getRegionCountry,
-  getRegionName,
-  type RegionCode,
-} from '@rules/regions';
+import { getRegionName, type RegionCode } from '@rules/regions';
 
 import { i18n } from '.';
 
@@ -47,8 +43,7 @@ export function listSourceLimitations(
     limitations.push(i18n.t(`scoreDetails.source.${key}`, { area, region }));
   }
   if (omitsMotorways) {
-    const country = getRegionCountry(regionCode);
-    limitations.push(i18n.t(`scoreDetails.source.omitsMotorways.${country}`));
+    limitations.push(i18n.t('scoreDetails.source.omitsMotorways'));
   }
   if (severityDetail !== 'full') {
     limitations.push(i18n.t(`scoreDetails.source.${severityDetail}`));

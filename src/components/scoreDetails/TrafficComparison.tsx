@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Section, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
-import { comparePerVehicle, getFlowBasis, type PerVehicleComparison } from '@/hooks/scoreDetails/comparePerVehicle';
+import {
+  comparePerVehicle,
+  getFlowBasis,
+  type PerVehicleComparison,
+} from '@/hooks/scoreDetails/comparePerVehicle';
 import { useRegionSources } from '@/hooks/scoreDetails/useRegionSources';
 import { formatRoadName } from '@/i18n/describeHotspot';
 import type { RouteOption } from '@/services/planning/RoutingService';
@@ -31,7 +35,8 @@ export function TrafficComparison({
   const comparedRoutes = comparison ? [route, comparison.baseline] : [route];
   const basis = getFlowBasis(comparedRoutes);
   const usesOmittedMotorway =
-    comparedRoutes.some(({ hasFreeway }) => hasFreeway) && sources?.some(({ source }) => source.omitsMotorways);
+    comparedRoutes.some(({ hasFreeway }) => hasFreeway) &&
+    sources?.some(({ source }) => source.omitsMotorways);
 
   return (
     <Section title={t('scoreDetails.traffic.title')}>
@@ -44,14 +49,25 @@ export function TrafficComparison({
         <Text variant='caption' color='secondary'>
           {t('scoreDetails.traffic.explanation')}
         </Text>
-        <Note text={t(`scoreDetails.traffic.basis.${basis.kind}`, { percent: Math.round(100 * basis.countedShare) })} />
-        {usesOmittedMotorway ? <Note text={t('scoreDetails.traffic.omittedMotorways')} /> : null}
+        <Note
+          text={t(`scoreDetails.traffic.basis.${basis.kind}`, {
+            percent: Math.round(100 * basis.countedShare),
+          })}
+        />
+        {usesOmittedMotorway ? (
+          <Note text={t('scoreDetails.traffic.omittedMotorways')} />
+        ) : null}
       </Card>
     </Section>
   );
 }
 
-function RatioChart({ baseline, isBaselineFastest, ratio, result }: PerVehicleComparison): ReactElement {
+function RatioChart({
+  baseline,
+  isBaselineFastest,
+  ratio,
+  result,
+}: PerVehicleComparison): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const road = formatRoadName(baseline.viaRoad ?? '');
@@ -64,7 +80,9 @@ function RatioChart({ baseline, isBaselineFastest, ratio, result }: PerVehicleCo
         {t(`scoreDetails.traffic.${result}`, {
           percent: Math.abs(ratioPercent - 100),
           factor: formatNumber(ratio, 1),
-          baseline: t(`scoreDetails.traffic.baseline.${baselineKind}`, { road }),
+          baseline: t(`scoreDetails.traffic.baseline.${baselineKind}`, {
+            road,
+          }),
         })}
       </Text>
       <ComparisonBar

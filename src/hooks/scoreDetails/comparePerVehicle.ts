@@ -44,10 +44,15 @@ export function comparePerVehicle(
 /** `countedShare` is the share of the length of `routes` whose flow comes from a traffic count. */
 export function getFlowBasis(routes: RouteOption[]): FlowBasis {
   const countedShare =
-    routes.reduce((sum, { risk, distanceM }) => sum + (risk?.countedShare ?? 0) * distanceM, 0) /
-    routes.reduce((sum, { distanceM }) => sum + distanceM, 0);
+    routes.reduce(
+      (sum, { risk, distanceM }) => sum + (risk?.countedShare ?? 0) * distanceM,
+      0,
+    ) / routes.reduce((sum, { distanceM }) => sum + distanceM, 0);
   if (countedShare < MIN_MIXED_SHARE) return { countedShare, kind: 'defaults' };
-  return { countedShare, kind: countedShare < MIN_COUNTED_SHARE ? 'mixed' : 'counts' };
+  return {
+    countedShare,
+    kind: countedShare < MIN_COUNTED_SHARE ? 'mixed' : 'counts',
+  };
 }
 
 function getRisk({ risk }: RouteOption): number {
@@ -59,4 +64,3 @@ function classifyRatio(ratio: number): PerVehicleComparison['result'] {
   if (ratio < 1) return 'lower';
   return ratio < MIN_FACTOR ? 'higher' : 'multiple';
 }
-

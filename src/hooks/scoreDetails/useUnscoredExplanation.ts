@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -7,8 +8,9 @@ import {
 } from '@scoring';
 
 import { useFormatter } from '@/hooks/common/useFormatter';
+import { useListRegionCodesAlongQuery } from '@/store/endpoints/hotspots';
 
-import { useMotorwayNote } from './useMotorwayNote';
+import { useRegionSources } from './useRegionSources';
 
 interface Explanation {
   title: string;
@@ -26,7 +28,13 @@ export function useUnscoredExplanation(
   const { reason, coveredShare, motorwayShare } = score;
   const isCoveredShareLow =
     reason === 'outsideCoverage' && coveredShare < MIN_COVERED_SHARE;
-  const motorwayNote = useMotorwayNote(isCoveredShareLow ? polyline : null);
+  // A dataset without `omittedMotorways` reports a motorway route as `outsideCoverage`.
+  const { currentData: regionCodes = [] } = useListRegionCodesAlongQuery(
+    isCoveredShareLow ? polyline : skipToken,
+  );
+  const omitsMotorways = useRegionSources(regionCodes)?.some(
+    ({ source }) => source.omitsMotorways,
+  );
 
   const values = {
     subject: t(`scoreDetails.unscored.subjects.${subject}`),
@@ -41,6 +49,8 @@ export function useUnscoredExplanation(
       : t(`scoreDetails.unscored.${reason}.message`, values);
   return {
     title: t(`scoreDetails.unscored.${reason}.title`),
-    message: motorwayNote ? `${message} ${motorwayNote}` : message,
+    message: omitsMotorways
+      ? `${message} ${t('scoreDetails.unscored.motorwayNote')}`
+      : message,
   };
 }

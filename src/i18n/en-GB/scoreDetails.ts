@@ -4,7 +4,12 @@ import type { Overrides } from './Overrides';
 export const scoreDetails: Overrides<typeof en.scoreDetails> = {
   partlyOnMotorway:
     '{{percent}}% of this route is on motorways, which the crash data leaves out, so its score could be higher.',
+  source: {
+    omitsMotorways:
+      'These records leave out motorways, so routes that rely on them get no score.',
+  },
   unscored: {
+    motorwayNote: 'The crash data here leaves out motorways.',
     omittedMotorway: {
       title: 'The crash data leaves out motorways',
       message:

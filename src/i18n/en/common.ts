@@ -46,10 +46,6 @@ export const risk = {
   scoreLabel: 'Risk score {{score}}, {{band}}',
   whyThisScore: 'Why this score?',
   notAvailable: 'Risk scoring not available in this area',
-  omitsMotorways: {
-    US: 'Crash records here leave out freeways.',
-    GB: 'Crash records here leave out motorways.',
-  },
   fatal: '{{count}}\u00A0fatal',
   serious: '{{count}}\u00A0serious',
   slight: '{{count}}\u00A0slight',

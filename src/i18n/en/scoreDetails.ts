@@ -19,6 +19,7 @@ export const scoreDetails = {
       message:
         'We have crash data for {{coveredPercent}}% of this {{subject}}, and a score needs at least 80%.',
     },
+    motorwayNote: 'The crash data here leaves out freeways.',
     uncoveredEnd: 'It starts or ends where we have no crash data.',
     omittedMotorway: {
       title: 'The crash data leaves out freeways',
@@ -107,10 +108,8 @@ export const scoreDetails = {
       'These figures are from an earlier release of the data, saved with your trip.',
     area: 'These records cover the {{area}} area, not all of {{region}}.',
     partOfRegion: 'These records cover only part of {{region}}.',
-    omitsMotorways: {
-      US: 'These records leave out freeways, so routes that rely on them get no score.',
-      GB: 'These records leave out motorways, so routes that rely on them get no score.',
-    },
+    omitsMotorways:
+      'These records leave out freeways, so routes that rely on them get no score.',
     noSeriousLevel:
       'These records don’t separate serious from slight injuries, so both count as slight.',
     fatalOnly: 'These records hold only fatal crashes.',
