@@ -18,6 +18,9 @@ const MIN_DIRECTION_COSINE = Math.cos(35 * RADIANS_PER_DEGREE);
 /** Cells of about 110 m by 110 to 200 m. */
 const GRID = new Grid(1000, 500);
 
+/** Lines are indexed when a sample first enters their tile, so a trip does not index a whole state. */
+const TILE_GRID = new Grid(20, 20);
+
 interface Cell {
   segments: { start: LatLon; end: LatLon }[];
   entrances: LatLon[];
@@ -35,15 +38,17 @@ export interface MotorwayDistances {
 /** A grid index of `OmittedMotorways`. Distances are measured on the tangent plane. */
 export class MotorwayIndex {
   private readonly cells = new Map<number, Cell>();
+  private readonly unindexedLinesByTileId = new Map<number, LatLon[][]>();
+  private readonly indexedLines = new Set<LatLon[]>();
 
   constructor({ lines, entrances, exits }: OmittedMotorways) {
-    for (const line of lines) {
-      const points = subdividePath(line.map(convertPosition));
-      for (let index = 1; index < points.length; index++) {
-        const segment = { start: points[index - 1], end: points[index] };
-        for (const cell of this.listCellsNear([segment.start, segment.end])) {
-          cell.segments.push(segment);
-        }
+    for (const line of lines.map((positions) =>
+      positions.map(convertPosition),
+    )) {
+      for (const tileId of listCellIdsNear(TILE_GRID, line)) {
+        const tileLines = this.unindexedLinesByTileId.get(tileId) ?? [];
+        tileLines.push(line);
+        this.unindexedLinesByTileId.set(tileId, tileLines);
       }
     }
     for (const point of entrances.map(convertPosition)) {
@@ -61,6 +66,7 @@ export class MotorwayIndex {
     from: LatLon,
     to: LatLon,
   ): MotorwayDistances | null {
+    this.indexTile(TILE_GRID.getCellId(point));
     const cell = this.cells.get(GRID.getCellId(point));
     if (!cell) return null;
 
@@ -105,9 +111,23 @@ export class MotorwayIndex {
     };
   }
 
+  private indexTile(tileId: number): void {
+    const lines = this.unindexedLinesByTileId.get(tileId);
+    if (!lines) return;
+    this.unindexedLinesByTileId.delete(tileId);
+    for (const line of lines.filter((item) => !this.indexedLines.has(item))) {
+      this.indexedLines.add(line);
+      const points = subdividePath(line);
+      for (let index = 1; index < points.length; index++) {
+        const segment = { start: points[index - 1], end: points[index] };
+        for (const cell of this.listCellsNear([segment.start, segment.end]))
+          cell.segments.push(segment);
+      }
+    }
+  }
+
   private listCellsNear(points: LatLon[]): Cell[] {
-    const bounds = expandBounds(getBounds(points), MOTORWAY_SEARCH_RADIUS_M);
-    return GRID.listCellIds(bounds).map((cellId) => {
+    return listCellIdsNear(GRID, points).map((cellId) => {
       const cell = this.cells.get(cellId) ?? {
         segments: [],
         entrances: [],
@@ -117,6 +137,12 @@ export class MotorwayIndex {
       return cell;
     });
   }
+}
+
+function listCellIdsNear(grid: Grid, points: LatLon[]): number[] {
+  return grid.listCellIds(
+    expandBounds(getBounds(points), MOTORWAY_SEARCH_RADIUS_M),
+  );
 }
 
 function getNorm(x: number, y: number): number {

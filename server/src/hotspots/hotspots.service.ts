@@ -22,11 +22,6 @@ import { formatPageCursor, parsePageCursor } from './page-cursor';
 /** A page is about 90 kB compressed, which downloads within the app's 10 s timeout on a slow link. */
 export const HOTSPOT_PAGE_SIZE = 5000;
 
-interface ScoringData {
-  datasetFingerprint: string;
-  regions: VersionedRegion[];
-}
-
 @Injectable()
 export class HotspotsService {
   private cache: DatasetCache | null = null;
@@ -69,32 +64,21 @@ export class HotspotsService {
   async loadRegionsAlong(
     ...paths: (readonly LatLon[])[]
   ): Promise<VersionedRegion[]> {
-    return (await this.loadScoringData(...paths)).regions;
-  }
-
-  /** The regions of `loadRegionsAlong`, with the `datasetFingerprint` at which they were read. */
-  async loadScoringData(...paths: (readonly LatLon[])[]): Promise<ScoringData> {
-    const cache = await this.loadCurrentCache();
-    const { datasetFingerprint } = cache;
     const points = paths.flat();
-    if (points.length === 0) return { datasetFingerprint, regions: [] };
+    if (points.length === 0) return [];
 
+    const cache = await this.loadCurrentCache();
     const cellIds = [...new Set(paths.flatMap(listCellIdsAlong))];
     const missingIds = cache.listMissingCellIds(cellIds);
     if (missingIds.length > 0) {
       const loaded = await this.repository.listHotspotsInCells(missingIds);
       // An import committed after `loadCurrentCache` returned.
-      if (loaded.datasetFingerprint !== datasetFingerprint) {
-        return this.loadScoringData(...paths);
+      if (loaded.datasetFingerprint !== cache.datasetFingerprint) {
+        return this.loadRegionsAlong(...paths);
       }
       cache.addCells(missingIds, loaded.rows);
     }
-    const regions = cache.listRegions(getBounds(points), cellIds);
-    return { datasetFingerprint, regions };
-  }
-
-  getDatasetFingerprint(): Promise<string> {
-    return this.repository.getDatasetFingerprint();
+    return cache.listRegions(getBounds(points), cellIds);
   }
 
   /** The country's regions that have data, each with all of its hotspots. */
@@ -116,7 +100,7 @@ export class HotspotsService {
   }
 
   private async loadCurrentCache(): Promise<DatasetCache> {
-    const fingerprint = await this.getDatasetFingerprint();
+    const fingerprint = await this.repository.getDatasetFingerprint();
     if (this.cache?.datasetFingerprint !== fingerprint || this.cache.isFull()) {
       const { datasetFingerprint, rows } =
         await this.repository.listCoverages();

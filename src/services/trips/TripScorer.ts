@@ -171,8 +171,14 @@ export class TripScorer {
       trip.startedAt,
     );
     const saferAlternative = trip.analysis?.saferAlternative ?? null;
+    // `isSearchCurrent` prevents a route request for every rescored trip whose `score` is unchanged.
+    const isSearchCurrent =
+      routeScore.status === 'scored' &&
+      routeScore.score === trip.score &&
+      (await this.trips.isAnalysisComplete(trip.id));
     const needsSaferRoute =
       !saferAlternative &&
+      !isSearchCurrent &&
       routeScore.status === 'scored' &&
       routeScore.score >= MIN_SCORE_DIFFERENCE &&
       !isRoundTrip(trip.points);

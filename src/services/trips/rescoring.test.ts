@@ -149,6 +149,21 @@ describe('a scored trip of scoringVersion 1', () => {
     });
   });
 
+  it.each([
+    [50, 0],
+    [25, 1],
+  ])(
+    'with a stored score of %d and a new score of 50 sends %d route requests',
+    async (score, expectedCount) => {
+      await insertVersion1Trip(RISKY_ROUTE, { ...ROUND_TRIP_SCORE, score });
+      await phone.services.tripScorer.scoreCachedTrips();
+
+      await phone.syncNow();
+
+      expect(phone.routing.routeRequestCount).toBe(expectedCount);
+    },
+  );
+
   it('keeps its saferAlternative', async () => {
     const alternative = { score: 5, extraS: 60, polyline: '', via: null };
     const id = await insertVersion1Trip(
