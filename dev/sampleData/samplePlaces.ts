@@ -23,8 +23,8 @@ function createGridPlace(
 export const SAMPLE_PLACES = {
   /** The fake location service's initial position. */
   home: createGridPlace('1320 3rd Avenue', 13.4, 28),
-  /** Routes from `home` differ in band, and the safer choice is slower. */
   park: createGridPlace('McKinley Park', 32, getRow('F') + 0.5),
+  /** `POST /routes` returns two routes from `home` to `office`, and three to `market`. */
   office: createGridPlace('Tule Works', 16.5, getRow('E') + 0.15),
   market: createGridPlace('Alder & Vine Market', 27.5, getRow('R') + 0.15),
   gym: createGridPlace('Ironleaf Climbing Gym', 5.5, getRow('I') + 0.15),
