@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import { decodeTrack } from '@rules/trackCodec';
 import { PlannedRoutesRepository } from '../planned-routes/planned-routes.repository';
 import { ProfileService } from '../profile/profile.service';
-import { runBlockingTask } from '../sync/run-blocking-task';
 import { formatTripMembers, type StoredTrip } from '../trips/format-trip-json';
 import { TripsRepository } from '../trips/trips.repository';
 import {
@@ -10,6 +9,7 @@ import {
   ExportRepository,
   toCamelCase,
 } from './export.repository';
+import { runBlockingTask } from './run-blocking-task';
 
 const POINTS_PER_CHUNK = 2000;
 

@@ -6,13 +6,12 @@ import {
   type NestInterceptor,
   UnsupportedMediaTypeException,
 } from '@nestjs/common';
-import { json, type Request } from 'express';
+import { json, raw, type Request } from 'express';
 import type { Observable } from 'rxjs';
 import { MAX_BODY_BYTES, MAX_SYNC_BODY_BYTES } from '@rules/limits';
 import { createValidationError } from './api-error';
 import { assertJsonWithinLimits } from './json-limits';
-
-const SYNC_ROUTES = ['PUT /trips', 'PUT /planned-routes'];
+import { HAS_SYNC_BODY_KEY } from './sync-body.decorator';
 
 function verifyBody(
   _request: unknown,
@@ -28,8 +27,8 @@ function verifyBody(
 const parseBody = promisify(
   json({ limit: MAX_BODY_BYTES, verify: verifyBody }),
 );
-const parseSyncBody = promisify(
-  json({ limit: MAX_SYNC_BODY_BYTES, verify: verifyBody }),
+const readSyncBody = promisify(
+  raw({ limit: MAX_SYNC_BODY_BYTES, type: 'application/json' }),
 );
 
 /** Parses `request.body` after the guards, unlike middleware, so that a 401 or 429 response costs no parsing. */
@@ -41,13 +40,11 @@ export class JsonBodyInterceptor implements NestInterceptor {
   ): Promise<Observable<unknown>> {
     const http = context.switchToHttp();
     const request = http.getRequest<Request>();
-    const isSyncRoute = SYNC_ROUTES.includes(
-      `${request.method} ${request.route.path}`,
+    const hasSyncBody = Reflect.hasMetadata(
+      HAS_SYNC_BODY_KEY,
+      context.getHandler(),
     );
-    await (isSyncRoute ? parseSyncBody : parseBody)(
-      request,
-      http.getResponse(),
-    );
+    await (hasSyncBody ? readSyncBody : parseBody)(request, http.getResponse());
     if (Array.isArray(request.body))
       throw createValidationError('The body must be a JSON object');
     return next.handle();

@@ -15,7 +15,7 @@ const [
  * Scans `body` before `JSON.parse`, whose time and memory depend on the number of values rather than
  * on bytes. `MAX_JSON_DEPTH` also prevents a stack overflow in the recursive validators.
  */
-export function assertJsonWithinLimits(body: Buffer): void {
+export function assertJsonWithinLimits(body: Uint8Array): void {
   let depth = 0;
   let valueCount = 1;
   let isInString = false;

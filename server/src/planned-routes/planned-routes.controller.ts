@@ -10,12 +10,12 @@ import {
 } from '@nestjs/common';
 import { ApiBody, ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
 import { CurrentUserId } from '../common/current-user-id.decorator';
+import { AcceptSyncBody, SyncBody } from '../common/sync-body.decorator';
 import {
   DeleteRecordsDto,
   PullQueryDto,
   PushResultListDto,
 } from '../sync/dto/sync.dto';
-import { SyncBatch } from '../sync/sync-batch.decorator';
 import {
   PlannedRouteBatchDto,
   PlannedRoutePageDto,
@@ -36,14 +36,15 @@ export class PlannedRoutesController {
   }
 
   @Put()
+  @AcceptSyncBody()
   @ApiBody({ type: PlannedRouteBatchDto })
   @ApiOkResponse({ type: PushResultListDto })
   async pushPlannedRoutes(
     @CurrentUserId() userId: string,
-    @SyncBatch('plannedRoutes') records: unknown[],
+    @SyncBody() body: Buffer,
   ): Promise<PushResultListDto> {
     return {
-      results: await this.plannedRoutes.pushPlannedRoutes(userId, records),
+      results: await this.plannedRoutes.pushPlannedRoutes(userId, body),
     };
   }
 

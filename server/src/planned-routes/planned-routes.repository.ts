@@ -2,6 +2,10 @@ import { Injectable } from '@nestjs/common';
 import { DatabaseService, type Queryable } from '../database/database.service';
 import type { PlannedRouteDto } from './dto/planned-route.dto';
 
+export type PreparedPlan = Omit<PlannedRouteDto, 'route'> & {
+  routeJson: string;
+};
+
 type PlannedRouteRow = Omit<PlannedRouteDto, 'createdAt'> & { createdAt: Date };
 
 @Injectable()
@@ -11,7 +15,7 @@ export class PlannedRoutesRepository {
   async insertPlannedRoute(
     client: Queryable,
     userId: string,
-    plan: PlannedRouteDto,
+    plan: PreparedPlan,
     changeNumber: number,
   ): Promise<void> {
     await client.query(
@@ -29,7 +33,7 @@ export class PlannedRoutesRepository {
         plan.destLabel,
         JSON.stringify(plan.origin),
         JSON.stringify(plan.destination),
-        JSON.stringify(plan.route),
+        plan.routeJson,
         plan.score,
         JSON.stringify(plan.stops ?? []),
         plan.avoid ?? [],

@@ -1,16 +1,13 @@
 import { Injectable } from '@nestjs/common';
-import { createRecordParser } from '../sync/create-record-parser';
 import type { PushResultDto } from '../sync/dto/sync.dto';
 import { SyncService } from '../sync/sync.service';
-import { assertValidRoute } from './assert-valid-route';
+import type { PlannedRoutePageDto } from './dto/planned-route.dto';
 import {
-  PlannedRouteDto,
-  type PlannedRoutePageDto,
-} from './dto/planned-route.dto';
-import { PlannedRoutesRepository } from './planned-routes.repository';
+  PlannedRoutesRepository,
+  type PreparedPlan,
+} from './planned-routes.repository';
 
 const table = 'planned_routes';
-const parsePlannedRoute = createRecordParser(PlannedRouteDto);
 
 @Injectable()
 export class PlannedRoutesService {
@@ -34,16 +31,9 @@ export class PlannedRoutesService {
     return { plannedRoutes, ...page };
   }
 
-  pushPlannedRoutes(
-    userId: string,
-    records: unknown[],
-  ): Promise<PushResultDto[]> {
-    return this.sync.pushRecords({ userId, table }, records, {
-      prepare: (record) => {
-        const plan = parsePlannedRoute(record);
-        assertValidRoute(plan);
-        return plan;
-      },
+  pushPlannedRoutes(userId: string, body: Buffer): Promise<PushResultDto[]> {
+    return this.sync.pushRecords<PreparedPlan>({ userId, table }, body, {
+      workerPath: require.resolve('./prepare-plans.worker'),
       save: (client, plan, changeNumber) =>
         this.plans.insertPlannedRoute(client, userId, plan, changeNumber),
     });

@@ -1,22 +1,22 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
 import { MAX_SYNC_BATCH_SIZE, SYNC_PAGE_BYTES } from '@rules/limits';
 import { ApiError } from '../common/api-error';
-import { UUID_PATTERN } from '../common/wire-formats';
 import type { Queryable } from '../database/database.service';
+import { BatchWorkerPool } from './batch-worker-pool';
 import {
   type Change,
   ChangeFeedRepository,
   type UserCollection,
 } from './change-feed.repository';
 import type { PushResultDto, SyncPageDto } from './dto/sync.dto';
-import { runBlockingTask } from './run-blocking-task';
+import { createRejection, type Preparation } from './prepare-batch';
 
 const INITIAL_CURSOR = '0';
 
-/** An `ApiError` from `prepare` or `save` rejects only that record. */
+/** An `ApiError` from `save` rejects only that record. */
 interface PushSteps<Prepared> {
-  /** Runs before `writeChanges` locks the user row, so validation and decoding belong here. */
-  prepare(record: unknown): Prepared;
+  /** `workerPath` is the module that validates the records; see `BatchWorkerPool`. */
+  workerPath: string;
   /** Returns true when `prepared` is saved even at `ACCOUNT_QUOTA_MB`. */
   isQuotaExempt?(prepared: Prepared): boolean;
   save(
@@ -24,18 +24,6 @@ interface PushSteps<Prepared> {
     prepared: Prepared,
     changeNumber: number,
   ): Promise<void>;
-}
-
-type Preparation<Prepared> = { id: string; prepared: Prepared } | PushResultDto;
-
-function getRecordId(record: unknown): string {
-  const id = (record as { id?: unknown } | null)?.id;
-  return typeof id === 'string' && UUID_PATTERN.test(id) ? id : '';
-}
-
-function createRejection(id: string, error: unknown): PushResultDto {
-  if (!(error instanceof ApiError)) throw error;
-  return { id, outcome: 'rejected', code: error.code, message: error.message };
 }
 
 function createQuotaError(): ApiError {
@@ -64,26 +52,21 @@ export function takePage<Item extends Pick<Change, 'sizeBytes'>>(
 /** Implements push, pull and delete for every `SyncedTable`. */
 @Injectable()
 export class SyncService {
-  constructor(private readonly changeFeed: ChangeFeedRepository) {}
+  constructor(
+    private readonly changeFeed: ChangeFeedRepository,
+    private readonly workers: BatchWorkerPool,
+  ) {}
 
-  /** Saves the valid `records` in one transaction, and returns one result per record. */
+  /** Saves the valid records of `body` in one transaction, and returns one result per record. */
   async pushRecords<Prepared>(
     collection: UserCollection,
-    records: unknown[],
+    body: Buffer,
     steps: PushSteps<Prepared>,
   ): Promise<PushResultDto[]> {
-    const preparations: Preparation<Prepared>[] = [];
-    for (const record of records) {
-      const id = getRecordId(record);
-      try {
-        preparations.push({
-          id,
-          prepared: await runBlockingTask(() => steps.prepare(record)),
-        });
-      } catch (error) {
-        preparations.push(createRejection(id, error));
-      }
-    }
+    const preparations = await this.workers.prepareRecords<Prepared>(
+      steps.workerPath,
+      body,
+    );
     return this.savePreparations(collection, preparations, steps);
   }
 

@@ -11,12 +11,12 @@ import {
 } from '@nestjs/common';
 import { ApiBody, ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
 import { CurrentUserId } from '../common/current-user-id.decorator';
+import { AcceptSyncBody, SyncBody } from '../common/sync-body.decorator';
 import {
   DeleteRecordsDto,
   PullQueryDto,
   PushResultListDto,
 } from '../sync/dto/sync.dto';
-import { SyncBatch } from '../sync/sync-batch.decorator';
 import { TripBatchDto, TripPageDto } from './dto/trip.dto';
 import { TripsService } from './trips.service';
 
@@ -35,13 +35,14 @@ export class TripsController {
   }
 
   @Put()
+  @AcceptSyncBody()
   @ApiBody({ type: TripBatchDto })
   @ApiOkResponse({ type: PushResultListDto })
   async pushTrips(
     @CurrentUserId() userId: string,
-    @SyncBatch('trips') records: unknown[],
+    @SyncBody() body: Buffer,
   ): Promise<PushResultListDto> {
-    return { results: await this.trips.pushTrips(userId, records) };
+    return { results: await this.trips.pushTrips(userId, body) };
   }
 
   @Delete()

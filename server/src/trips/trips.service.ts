@@ -1,12 +1,8 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
-import { ApiError, createValidationError } from '../common/api-error';
+import { ApiError } from '../common/api-error';
 import type { Queryable } from '../database/database.service';
-import { assertValidPolyline } from '../sync/assert-valid-polyline';
-import { createRecordParser } from '../sync/create-record-parser';
 import type { PushResultDto } from '../sync/dto/sync.dto';
 import { SyncService } from '../sync/sync.service';
-import { assertValidTrack } from './assert-valid-track';
-import { TripUploadDto } from './dto/trip.dto';
 import { formatTripMembers } from './format-trip-json';
 import {
   type PreparedTrip,
@@ -15,7 +11,6 @@ import {
 } from './trips.repository';
 
 const table = 'trips';
-const parseTrip = createRecordParser(TripUploadDto);
 
 @Injectable()
 export class TripsService {
@@ -35,9 +30,9 @@ export class TripsService {
     return `{"trips":[${tripJsons.join(',')}],${JSON.stringify(page).slice(1)}`;
   }
 
-  pushTrips(userId: string, records: unknown[]): Promise<PushResultDto[]> {
-    return this.sync.pushRecords<PreparedTrip>({ userId, table }, records, {
-      prepare: (record) => this.prepareTrip(record),
+  pushTrips(userId: string, body: Buffer): Promise<PushResultDto[]> {
+    return this.sync.pushRecords<PreparedTrip>({ userId, table }, body, {
+      workerPath: require.resolve('./prepare-trips.worker'),
       // An edit adds no data, so it is accepted above the quota.
       isQuotaExempt: (trip) =>
         trip.track === null && trip.analysisJson === null,
@@ -48,22 +43,6 @@ export class TripsService {
 
   deleteTrips(userId: string, ids: string[]): Promise<void> {
     return this.sync.deleteRecords({ userId, table }, ids);
-  }
-
-  private prepareTrip(record: unknown): PreparedTrip {
-    const { analysis, ...trip } = parseTrip(record);
-    if (Date.parse(trip.endedAt) < Date.parse(trip.startedAt)) {
-      throw createValidationError('endedAt must not precede startedAt');
-    }
-    const alternative = analysis?.saferAlternative;
-    if (alternative) {
-      assertValidPolyline(
-        'analysis.saferAlternative.polyline',
-        alternative.polyline,
-      );
-    }
-    if (trip.track !== null) assertValidTrack(trip.track);
-    return { ...trip, analysisJson: analysis && JSON.stringify(analysis) };
   }
 
   private async saveTrip(client: Queryable, write: TripWrite): Promise<void> {
