@@ -1,6 +1,6 @@
 import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
 
-import type { ScoringRegion } from '@scoring';
+import type { LatLon, ScoringRegion } from '@scoring';
 
 import type { Clock } from '@/platform/device';
 import type { ApiSchemas } from '@/services/api/apiTypes';
@@ -34,6 +34,7 @@ export class MemoryServer {
   readonly plans = new ChangeLog<ApiSchemas['PlannedRouteDto']>();
   /** The received requests, in arrival order. */
   readonly requests: ReceivedRequest[] = [];
+  findAreaName: (position: LatLon) => string | null = () => null;
 
   private readonly clock: Clock;
   private readonly routes: Routes;
@@ -48,6 +49,9 @@ export class MemoryServer {
       ...this.quotes.routes,
       ...this.regions.routes,
       ...this.createSyncRoutes(),
+      'post /area-names': ({ body }) => ({
+        names: body.positions.map((position) => this.findAreaName(position)),
+      }),
     };
   }
 

@@ -4,6 +4,7 @@ import { ScheduleModule } from '@nestjs/schedule';
 import { ThrottlerGuard, ThrottlerModule } from '@nestjs/throttler';
 import { LoggerModule } from 'nestjs-pino';
 import { AccountModule } from './account/account.module';
+import { AreaNamesModule } from './area-names/area-names.module';
 import { AccessTokenGuard } from './auth/access-token.guard';
 import { AuthModule } from './auth/auth.module';
 import { ApiErrorFilter } from './common/api-error.filter';
@@ -42,6 +43,7 @@ import { TripsModule } from './trips/trips.module';
     }),
 
     AccountModule,
+    AreaNamesModule,
     AuthModule,
     HealthModule,
     HotspotsModule,

@@ -31,6 +31,7 @@ import { ServerClock } from './sync/ServerClock';
 import { SyncPipeline } from './sync/SyncPipeline';
 import { SyncService } from './sync/SyncService';
 import { SyncTable } from './sync/SyncTable';
+import { AreaNameSync } from './trips/AreaNameSync';
 import { TripRepository } from './trips/TripRepository';
 import { TripScorer } from './trips/TripScorer';
 
@@ -128,6 +129,7 @@ export function createServices(
 
   const syncPipeline = new SyncPipeline({
     api,
+    areaNames: new AreaNameSync({ api, clock, database, tripTable }),
     changes,
     database,
     hotspotCache,

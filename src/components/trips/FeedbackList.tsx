@@ -13,7 +13,7 @@ import type {
   SaferAlternative,
   TripAnalysis,
 } from '@/services/trips/Trip';
-import { createStyleHook, RADIUS } from '@/theme';
+import { createStyleHook, RADIUS, SPACING } from '@/theme';
 
 const INITIAL_ITEM_COUNT = 5;
 
@@ -24,12 +24,14 @@ interface Props {
   analysis: TripAnalysis;
   selectedItem: FeedbackItem | null;
   onToggle: (item: FeedbackItem) => void;
+  onUseSaferRoute: () => void;
 }
 
 export function FeedbackList({
   analysis,
   selectedItem,
   onToggle,
+  onUseSaferRoute,
 }: Props): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -54,21 +56,31 @@ export function FeedbackList({
     }
     const isSelected = item === selectedItem;
     return (
-      <Touchable
-        key={index}
-        role='switch'
-        aria-checked={isSelected}
-        accessibilityHint={t('trips.feedback.showOnMap')}
-        onPress={() => onToggle(item)}
-      >
-        {isSelected && <View style={styles.selection} />}
-        {item.kind === 'highRiskStretch' && (
-          <StretchRow stretch={item} isSelected={isSelected} />
-        )}
+      <View key={index}>
+        <Touchable
+          role='switch'
+          aria-checked={isSelected}
+          accessibilityHint={t('trips.feedback.showOnMap')}
+          onPress={() => onToggle(item)}
+        >
+          {isSelected && <View style={styles.selection} />}
+          {item.kind === 'highRiskStretch' && (
+            <StretchRow stretch={item} isSelected={isSelected} />
+          )}
+          {item.kind === 'saferRouteExists' && saferAlternative && (
+            <SaferRouteRow points={item.value} alternative={saferAlternative} />
+          )}
+        </Touchable>
         {item.kind === 'saferRouteExists' && saferAlternative && (
-          <SaferRouteRow points={item.value} alternative={saferAlternative} />
+          <Button
+            variant='tinted'
+            icon='navigate'
+            label={t('trips.feedback.useRoute')}
+            onPress={onUseSaferRoute}
+            style={styles.useRoute}
+          />
         )}
-      </Touchable>
+      </View>
     );
   }
 
@@ -154,6 +166,7 @@ function SaferRouteRow({
 }
 
 const useStyles = createStyleHook((colors) => ({
+  useRoute: { margin: 14, marginTop: SPACING.xs },
   selection: {
     position: 'absolute',
     inset: 3,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_TRIP_LABEL_LENGTH } from '@rules/limits';
 
 import { Button, Dialog, TextField } from '@/components/ui';
-import { formatDefaultTripName } from '@/i18n/describeTrip';
+import { useTripTitles } from '@/hooks/trips/useTripTitles';
 import type { Trip } from '@/services/trips/Trip';
 
 interface Props {
@@ -21,7 +21,7 @@ export function RenameTripDialog({
   const { t } = useTranslation();
   const savedLabel = trip.label ?? '';
   const [label, setLabel] = useState(savedLabel);
-  const defaultName = formatDefaultTripName(trip.startedAt);
+  const defaultName = useTripTitles().getDerivedTitle(trip);
 
   // A backdrop press must not discard an edited `label`; only Cancel does.
   function closeIfUnchanged(): void {

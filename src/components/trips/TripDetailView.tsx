@@ -6,9 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { buildTrackPath, type TrackPath } from '@scoring';
 
+import { UncountedTripNote } from '@/components/quotes/UncountedTripNote';
 import { RiskProfileChart } from '@/components/risk';
 import { Banner, Card, IconButton, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
+import { useDriveQuestion } from '@/hooks/trips/useDriveQuestion';
 import { useTripDetail } from '@/hooks/trips/useTripDetail';
 import { describeError } from '@/i18n/describeError';
 import type { TripDetail } from '@/services/trips/Trip';
@@ -26,7 +28,7 @@ import { RenameTripDialog } from './RenameTripDialog';
 import { TripActions } from './TripActions';
 import { TripMap } from './TripMap';
 import { TripMenu } from './TripMenu';
-import { TripNotice } from './TripNotice';
+import { DriveQuestionNotice, TripNotice } from './TripNotice';
 import { TripSummary } from './TripSummary';
 
 /**
@@ -45,6 +47,7 @@ export function TripDetailView({ trip }: { trip: TripDetail }): ReactElement {
   const insets = useSafeAreaInsets();
   const { formatDistance } = useFormatter();
   const state = useTripDetail(trip);
+  const question = useDriveQuestion(trip);
   const path = useMemo(() => buildTrackPath(trip.points), [trip.points]);
   const mapPadding = useMemo(
     () => ({
@@ -87,7 +90,14 @@ export function TripDetailView({ trip }: { trip: TripDetail }): ReactElement {
           onPress={() => state.setDialog('menu')}
         />
       </View>
-      <View style={styles.map}>
+      <View
+        style={[
+          styles.map,
+          path.points.length === 0 && {
+            height: buttonTop + MAP_BUTTON_INSET + RADIUS.sheet - SPACING.lg,
+          },
+        ]}
+      >
         {path.points.length > 0 && (
           <TripMap
             trip={trip}
@@ -121,12 +131,14 @@ export function TripDetailView({ trip }: { trip: TripDetail }): ReactElement {
               onPress={state.retrySync}
             />
           )}
+          {question && <DriveQuestionNotice question={question} />}
           <TripNotice
             trip={trip}
             isSyncing={state.isSyncing}
             onRetry={state.retrySync}
             onUndoExclusion={state.actions.toggleExcluded}
           />
+          {!question && <UncountedTripNote tripId={trip.id} />}
           {analysis && score && (
             <>
               <Card>
@@ -149,6 +161,7 @@ export function TripDetailView({ trip }: { trip: TripDetail }): ReactElement {
                 analysis={analysis}
                 selectedItem={state.selectedFeedback}
                 onToggle={state.toggleFeedback}
+                onUseSaferRoute={state.planSaferRoute}
               />
               <PassedHotspots passes={score.passes} />
             </>

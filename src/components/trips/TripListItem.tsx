@@ -7,13 +7,16 @@ import Swipeable, {
 
 import { Divider, Icon, SectionTitle, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
+import { useDriveQuestion } from '@/hooks/trips/useDriveQuestion';
 import type { Trip } from '@/services/trips/Trip';
 import { createStyleHook, RADIUS, SPACING } from '@/theme';
 
+import { DriveQuestionPrompt } from './DriveQuestionPrompt';
 import { TripRow } from './TripRow';
 
 interface Props {
   trip: Trip;
+  title: string;
   isFirstOfDay: boolean;
   isLastOfDay: boolean;
   onOpen: (trip: Trip) => void;
@@ -23,6 +26,7 @@ interface Props {
 /** Renders one row of a day's card, so that FlatList can virtualize by row. */
 export const TripListItem = memo(function TripListItem({
   trip,
+  title,
   isFirstOfDay,
   isLastOfDay,
   onOpen,
@@ -30,6 +34,7 @@ export const TripListItem = memo(function TripListItem({
 }: Props): ReactElement {
   const styles = useStyles();
   const { formatDay } = useFormatter();
+  const question = useDriveQuestion(trip);
   const swipeable = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
 
@@ -63,10 +68,14 @@ export const TripListItem = memo(function TripListItem({
         >
           <TripRow
             trip={trip}
+            title={title}
             onPress={() => !isSwiped && onOpen(trip)}
             onDelete={() => !isSwiped && deleteTrip()}
           />
         </Swipeable>
+        {question && (
+          <DriveQuestionPrompt question={question} tripTitle={title} />
+        )}
       </View>
     </View>
   );

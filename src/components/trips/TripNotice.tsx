@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import type { UnscoredRoute } from '@scoring';
 import { Button, Card, IconTile, Text, type IconName } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useUnscoredExplanation } from '@/hooks/scoreDetails/useUnscoredExplanation';
+import type { DriveQuestion } from '@/hooks/trips/useDriveQuestion';
 import type { TripDetail } from '@/services/trips/Trip';
 import { SPACING, type Tone } from '@/theme';
 
@@ -44,22 +45,27 @@ export function TripNotice({
           }}
         />
       );
-    case 'excluded':
+    case 'excluded': {
+      const isAutomatic = trip.suspicion === 'flightSpeed' && !trip.isReviewed;
       return (
         <NoticeCard
-          icon='person'
-          title={t('trips.notice.excluded.title')}
-          message={t('trips.notice.excluded.message')}
+          icon={isAutomatic ? 'airplane' : 'person'}
+          {...t(`trips.notice.${isAutomatic ? 'autoExcluded' : 'excluded'}`, {
+            returnObjects: true,
+          })}
           action={{ label: t('trips.exclude.undo'), onPress: onUndoExclusion }}
         />
       );
+    }
     case 'failed':
       return (
         <NoticeCard
           icon='alert-circle'
           tone='high'
           title={t('trips.notice.failed.title')}
-          message={t('trips.notice.failed.message')}
+          message={t(
+            `trips.notice.failed.${trip.distanceM > 0 ? 'message' : 'emptyMessage'}`,
+          )}
           action={{
             label: t('trips.notice.failed.action'),
             onPress: () =>
@@ -76,6 +82,38 @@ export function TripNotice({
         <UnscoredNotice route={routeScore} polyline={trip.thumbnailPolyline} />
       ) : null;
   }
+}
+
+export function DriveQuestionNotice({
+  question,
+}: {
+  question: DriveQuestion;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <NoticeCard
+      icon='help-circle'
+      tone='primary'
+      title={t('trips.question.title')}
+      message={`${t(`trips.question.reasons.${question.reason}`)} ${t('trips.question.note')}`}
+    >
+      <View style={styles.answers}>
+        <Button
+          variant='tinted'
+          label={t('trips.question.confirm')}
+          onPress={() => question.answer(true)}
+          style={styles.answer}
+        />
+        <Button
+          variant='tinted'
+          tone='neutral'
+          label={t('trips.question.reject')}
+          onPress={() => question.answer(false)}
+          style={styles.answer}
+        />
+      </View>
+    </NoticeCard>
+  );
 }
 
 function UnscoredNotice({
@@ -107,6 +145,7 @@ interface NoticeCardProps {
   title: string;
   message: string;
   action?: { label: string; isLoading?: boolean; onPress: () => void };
+  children?: ReactNode;
 }
 
 function NoticeCard({
@@ -115,6 +154,7 @@ function NoticeCard({
   title,
   message,
   action,
+  children,
 }: NoticeCardProps): ReactElement {
   useAnnouncement(title);
   return (
@@ -129,6 +169,7 @@ function NoticeCard({
         </View>
       </View>
       {action && <Button variant='tinted' {...action} />}
+      {children}
     </Card>
   );
 }
@@ -136,4 +177,6 @@ function NoticeCard({
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', gap: SPACING.md },
   texts: { flex: 1 },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  answer: { flexGrow: 1 },
 });

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { describeScore, getScoreTone, ScoreBadge } from '@/components/risk';
 import { Pill, Text, Touchable } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
-import { formatTripName, joinMeasures } from '@/i18n/describeTrip';
+import { useTripMeasures } from '@/hooks/trips/useTripMeasures';
+import { joinMeasures } from '@/i18n/describeTrip';
 import type { Trip } from '@/services/trips/Trip';
 import { SPACING, useTheme } from '@/theme';
 
@@ -15,28 +16,29 @@ import { TripThumbnail } from './TripThumbnail';
 
 interface Props {
   trip: Trip;
+  title: string;
   onPress: () => void;
   /** Called on a long press and on the `delete` accessibility action. */
   onDelete: () => void;
 }
 
-export function TripRow({ trip, onPress, onDelete }: Props): ReactElement {
+export function TripRow({
+  trip,
+  title,
+  onPress,
+  onDelete,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { hasLargeText } = useTheme();
-  const { formatDistance, formatDuration, formatTime } = useFormatter();
-  const name = formatTripName(trip);
+  const { formatTime } = useFormatter();
   const score = getDisplayScore(trip);
   const tags = listTripTags(trip);
-  const measures = [
-    formatTime(trip.startedAt),
-    formatDistance(trip.distanceM),
-    formatDuration(trip.durationS),
-  ];
+  const measures = [formatTime(trip.startedAt), ...useTripMeasures(trip)];
   const tagLabels = tags.map(({ label }) => label);
 
   return (
     <Touchable
-      aria-label={[name, ...measures, describeScore(score), ...tagLabels].join(
+      aria-label={[title, ...measures, describeScore(score), ...tagLabels].join(
         ', ',
       )}
       accessibilityActions={[
@@ -54,8 +56,8 @@ export function TripRow({ trip, onPress, onDelete }: Props): ReactElement {
         />
       )}
       <View style={styles.texts}>
-        <Text variant='bodyStrong' numberOfLines={hasLargeText ? 2 : 1}>
-          {name}
+        <Text variant='bodyStrong' numberOfLines={hasLargeText ? 4 : 2}>
+          {title}
         </Text>
         <Text variant='caption' color='secondary'>
           {joinMeasures(measures)}

@@ -8,7 +8,9 @@ import type { ScoredRoute } from '@scoring';
 import { ScoreGauge } from '@/components/risk';
 import { Button, IconButton, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
-import { formatTripName, joinMeasures } from '@/i18n/describeTrip';
+import { useTripMeasures } from '@/hooks/trips/useTripMeasures';
+import { useTripTitles } from '@/hooks/trips/useTripTitles';
+import { joinMeasures } from '@/i18n/describeTrip';
 import type { TripDetail } from '@/services/trips/Trip';
 import { SPACING, useTheme } from '@/theme';
 
@@ -25,9 +27,11 @@ export function TripSummary({ trip, score, onRename }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { hasLargeText } = useTheme();
-  const { formatDay, formatDistance, formatDuration, formatTime } =
-    useFormatter();
-  const name = formatTripName(trip);
+  const { formatDay, formatTime } = useFormatter();
+  const name = useTripTitles().getTitle(trip);
+  const measures = useTripMeasures(trip);
+  const start = formatTime(trip.startedAt);
+  const end = formatTime(trip.endedAt);
   return (
     <View style={[styles.summary, !hasLargeText && styles.inlineSummary]}>
       <ScoreGauge score={score?.score ?? null} />
@@ -51,18 +55,14 @@ export function TripSummary({ trip, score, onRename }: Props): ReactElement {
         <Text variant='caption' color='secondary'>
           {joinMeasures([
             formatDay(trip.startedAt),
-            t('trips.detail.timeRange', {
-              start: formatTime(trip.startedAt),
-              end: formatTime(trip.endedAt),
-            }),
+            start === end ? start : t('trips.detail.timeRange', { start, end }),
           ])}
         </Text>
-        <Text variant='caption' color='secondary'>
-          {joinMeasures([
-            formatDistance(trip.distanceM),
-            formatDuration(trip.durationS),
-          ])}
-        </Text>
+        {measures.length > 0 && (
+          <Text variant='caption' color='secondary'>
+            {joinMeasures(measures)}
+          </Text>
+        )}
         {score && (
           <Button
             size='link'

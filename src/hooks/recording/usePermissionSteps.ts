@@ -13,9 +13,15 @@ import {
 } from './permissionSteps';
 import { useRecordingAccess } from './useRecordingAccess';
 
+/** Exceeds the interval of a double tap, whose second tap would otherwise answer the next step. */
+const STEP_LOCK_MS = 500;
+
 interface PermissionStepsState {
   /** Null while the status loads, and after the last step. */
   step: PermissionStep | null;
+  canSkip: boolean;
+  /** True for `STEP_LOCK_MS` after `skipStep`. */
+  isLocked: boolean;
   isRequesting: boolean;
   requestPermission: (kind: StepKind) => void;
   skipStep: (kind: StepKind) => void;
@@ -24,10 +30,17 @@ interface PermissionStepsState {
 
 export function usePermissionSteps(): PermissionStepsState {
   const { status, openSettings } = useRecordingAccess();
-  const { permissions } = useServices();
+  const { permissions, systemPermissions } = useServices();
   const { runCommand, isRunning } = useCommand();
   const [history, setHistory] = useState<StepHistory>({});
   const step = status ? findPermissionStep(status, history) : null;
+
+  const [isLocked, setIsLocked] = useState(false);
+  useEffect(() => {
+    if (!isLocked) return;
+    const timer = setTimeout(() => setIsLocked(false), STEP_LOCK_MS);
+    return () => clearTimeout(timer);
+  }, [isLocked]);
 
   const finishSteps = useEffectEvent(useFinishOnboarding());
   const isFinished = status !== undefined && step === null;
@@ -43,10 +56,15 @@ export function usePermissionSteps(): PermissionStepsState {
 
   return {
     step,
+    canSkip: Boolean(step?.denial) || systemPermissions.canDeclineBeforePrompt,
+    isLocked,
     isRequesting: isRunning,
     requestPermission: (kind) =>
       void runCommand(() => requestPermission(kind)).catch(showErrorToast),
-    skipStep: (kind) => setHistory({ ...history, [kind]: 'skipped' }),
+    skipStep(kind) {
+      setHistory({ ...history, [kind]: 'skipped' });
+      setIsLocked(true);
+    },
     openSettings,
   };
 }

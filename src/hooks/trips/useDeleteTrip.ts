@@ -4,20 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '@/hooks/common/toast';
 import { useConfirmation } from '@/hooks/common/useConfirmation';
 import { useServices } from '@/hooks/common/useServices';
-import { formatTripName } from '@/i18n/describeTrip';
 import type { Trip } from '@/services/trips/Trip';
+
+import { useTripTitles } from './useTripTitles';
 
 /** Returns a function that requests confirmation and resolves to true when `trip` was deleted. */
 export function useDeleteTrip(): (trip: Trip) => Promise<boolean> {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   const { trips } = useServices();
+  const { getTitle } = useTripTitles();
 
   return useCallback(
     async (trip) => {
       const isConfirmed = await requestConfirmation({
         title: t('trips.delete.title'),
-        message: t('trips.delete.message', { name: formatTripName(trip) }),
+        message: t('trips.delete.message', { name: getTitle(trip) }),
         confirmLabel: t('common.delete'),
         icon: 'trash',
         isDestructive: true,
@@ -33,6 +35,6 @@ export function useDeleteTrip(): (trip: Trip) => Promise<boolean> {
       showToast(t('trips.delete.done'));
       return true;
     },
-    [requestConfirmation, t, trips],
+    [getTitle, requestConfirmation, t, trips],
   );
 }

@@ -5,6 +5,7 @@ import { showErrorToast } from '@/hooks/common/toast';
 import { useAndroidBack } from '@/hooks/common/useAndroidBack';
 import { useCommand } from '@/hooks/common/useCommand';
 import { useServices } from '@/hooks/common/useServices';
+import { useOpenPlan } from '@/hooks/plan/useOpenPlan';
 import type { FeedbackItem, TripDetail } from '@/services/trips/Trip';
 
 import { useDeleteTrip } from './useDeleteTrip';
@@ -24,6 +25,8 @@ interface TripDetailState {
   selectedFeedback: FeedbackItem | null;
   toggleFeedback: (item: FeedbackItem) => void;
   actions: TripActionHandlers;
+  /** Opens Plan between the trip's endpoints, with its safer alternative selected. */
+  planSaferRoute: () => void;
   saveLabel: (label: string) => void;
   isSyncing: boolean;
   retrySync: () => void;
@@ -36,6 +39,7 @@ export function useTripDetail(trip: TripDetail): TripDetailState {
   const { sync, trips } = useServices();
   const { runCommand, isRunning: isSyncing } = useCommand();
   const confirmAndDelete = useDeleteTrip();
+  const openPlan = useOpenPlan();
 
   useAndroidBack(dialog === 'menu' ? () => setDialog(null) : null);
 
@@ -45,9 +49,27 @@ export function useTripDetail(trip: TripDetail): TripDetailState {
 
   function toggleExcluded(): void {
     setDialog(null);
+    // `isReviewed` keeps an undone exclusion from raising the question "Was this a drive?".
     trips
-      .setTripExcluded(trip.id, trip.status !== 'excluded')
+      .editTrip(trip.id, {
+        isExcluded: trip.status !== 'excluded',
+        isReviewed: true,
+      })
       .catch(showErrorToast);
+  }
+
+  function planSaferRoute(): void {
+    if (!trip.endpoints) return;
+    const [origin, destination] = trip.endpoints.map(({ lat, lon }) => ({
+      lat,
+      lon,
+      label: null,
+    }));
+    openPlan({
+      origin,
+      destination,
+      preferredPolyline: trip.analysis?.saferAlternative?.polyline,
+    });
   }
 
   async function deleteTrip(): Promise<void> {
@@ -77,6 +99,7 @@ export function useTripDetail(trip: TripDetail): TripDetailState {
       toggleExcluded,
       deleteTrip: () => void deleteTrip(),
     },
+    planSaferRoute,
     saveLabel,
     isSyncing,
     retrySync: () => void retrySync(),

@@ -17,7 +17,7 @@ interface TripListState {
   status: 'loading' | 'failed' | 'ready';
   trips: Trip[];
   drive: LiveDrive | null;
-  syncErrorKind: 'offline' | 'failed' | null;
+  syncErrorKind: 'offline' | 'storageFull' | 'failed' | null;
   isRefreshing: boolean;
   refreshTrips: () => void;
   loadNextPage: () => void;
@@ -59,6 +59,7 @@ export function useTripList(): TripListState {
 
   function getSyncErrorKind(): TripListState['syncErrorKind'] {
     if (syncStatus?.isOnline === false) return 'offline';
+    if (syncStatus?.isStorageFull) return 'storageFull';
     return syncStatus?.errorCode ? 'failed' : null;
   }
 

@@ -50,10 +50,9 @@ export const recording = {
     foreground: {
       title: 'Start where you are',
       message:
-        'Fairmile uses your location to plan routes from here and to record the drives you start.',
+        'Fairmile uses your location to plan routes from here and to record the drives you start. Recorded drives are uploaded to your account.',
       firstPoint: 'Drives are scored on your phone',
       secondPoint: 'Insurers never see where you go',
-      prompt: 'When asked, allow it while using the app.',
       deniedTitle: 'Location is not allowed',
       deniedMessage:
         'You can still plan routes from an address, but Fairmile can’t record drives. To change that, allow location in your phone’s settings.',
@@ -61,13 +60,12 @@ export const recording = {
     background: {
       title: 'Record drives without lifting a finger',
       message:
-        'Fairmile uses your location, even when the app is closed, to notice and record your drives.',
+        'Fairmile collects location data to detect and record your drives, even when the app is closed or not in use. Their routes are uploaded to your account.',
       firstPoint: 'GPS stays off while you’re parked',
       secondPoint: 'You choose how much battery it uses',
-      prompt: 'When asked, choose “Always” or “Allow all the time”.',
       deniedTitle: 'Detection is off',
       deniedMessage:
-        'You can still tap “Start drive” before you set off. To record automatically, set location to “Always” in your phone’s settings.',
+        'You can still tap “Start drive” before you leave. To record automatically, set location to “Always” in your phone’s settings.',
     },
     motion: {
       title: 'Catch drives sooner',
@@ -75,7 +73,6 @@ export const recording = {
         'While the app is open, your phone’s motion sensor tells driving from walking, so trips start and end on time.',
       firstPoint: 'Uses almost no battery',
       secondPoint: 'Motion data never leaves your phone',
-      prompt: 'When asked, allow motion or physical activity.',
       deniedTitle: 'Motion is not allowed',
       deniedMessage:
         'Fairmile will detect drives from your speed instead. You can allow motion in your phone’s settings at any time.',

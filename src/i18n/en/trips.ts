@@ -11,6 +11,30 @@ export const trips = {
     evening: 'Evening drive',
     night: 'Night drive',
   },
+  derivedTitle: {
+    between: '{{start}} → {{end}}',
+    around: 'Around {{start}}',
+    roundTrip: 'Round trip from {{start}}',
+    from: 'From {{start}}',
+    to: 'To {{end}}',
+  },
+  question: {
+    title: 'Was this a drive?',
+    reasons: {
+      flightSpeed: 'It was as fast as a plane.',
+      railSpeed: 'It was as fast as a train.',
+      lowSpeed: 'It never got faster than a bike.',
+      offRoad:
+        'It didn’t follow the roads, so it may have been a train or a ferry.',
+    },
+    note: 'Only your own driving should count toward your average.',
+    yes: 'Yes',
+    no: 'No',
+    yesLabel: 'Yes, {{title}} was a drive',
+    noLabel: 'No, {{title}} was not a drive',
+    confirm: 'Yes, I drove',
+    reject: 'Not a drive',
+  },
   tag: {
     processing: 'Waiting for crash data',
     unscored: 'Not scored',
@@ -50,7 +74,7 @@ export const trips = {
     hotspots: 'Hotspots passed · {{total}}',
     noHotspots: 'No crash hotspots on this route',
     showMoreHotspots: 'Show more hotspots',
-    gaps: 'Grey dots mark {{distance}} that GPS didn’t record. That part is left out of the score.',
+    gaps: 'Gray dots mark {{distance}} that GPS didn’t record. That part is left out of the score.',
     syncRefused: 'This trip couldn’t sync. {{reason}}',
     missingTitle: 'This trip was deleted',
     loadFailed: 'Couldn’t load this trip',
@@ -66,7 +90,14 @@ export const trips = {
       title: 'Marked as not a drive',
       message: 'It doesn’t count toward your average or insurance quotes.',
     },
+    autoExcluded: {
+      title: 'Too fast to be a drive',
+      message:
+        'This looks like a flight or a high-speed train, so it doesn’t count toward your average or insurance quotes.',
+    },
     failed: {
+      emptyMessage:
+        'Location access was turned off before any driving was recorded.',
       title: 'Recording stopped early',
       message:
         'Location access was turned off during the drive. The part recorded until then is kept, without a score.',
@@ -81,6 +112,7 @@ export const trips = {
     longer: '{{duration}} longer',
     shorter: '{{duration}} quicker',
     sameTime: 'about the same time',
+    useRoute: 'Use this route next time',
     stretch: 'High-risk stretch',
     stretchAlong: '{{distance}} along {{road}}',
     stretchFrom: '{{distance}}, starting {{offset}} into the trip',

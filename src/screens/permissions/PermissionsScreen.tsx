@@ -30,13 +30,20 @@ const POINT_ICONS: Record<StepKind, [IconName, IconName]> = {
 
 export function PermissionsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { step, isRequesting, requestPermission, skipStep, openSettings } =
-    usePermissionSteps();
+  const {
+    step,
+    canSkip,
+    isLocked,
+    isRequesting,
+    requestPermission,
+    skipStep,
+    openSettings,
+  } = usePermissionSteps();
   if (!step) return <Screen variant='headerless'>{null}</Screen>;
 
   const { kind, denial } = step;
   const footer = (
-    <>
+    <View style={[styles.footer, isLocked && styles.locked]}>
       {denial ? (
         <Button
           icon='settings'
@@ -44,25 +51,22 @@ export function PermissionsScreen(): ReactElement {
           onPress={openSettings}
         />
       ) : (
-        <>
-          <Text variant='caption' color='secondary' isCentered>
-            {t(`recording.permissions.${kind}.prompt`)}
-          </Text>
-          <Button
-            label={t('recording.permissions.continue')}
-            isLoading={isRequesting}
-            onPress={() => requestPermission(kind)}
-          />
-        </>
+        <Button
+          label={t('recording.permissions.continue')}
+          isLoading={isRequesting}
+          onPress={() => requestPermission(kind)}
+        />
       )}
-      <Button
-        variant='plain'
-        label={t(
-          `recording.permissions.${denial ? 'continueWithout' : 'skip'}`,
-        )}
-        onPress={() => skipStep(kind)}
-      />
-    </>
+      {canSkip && (
+        <Button
+          variant='plain'
+          label={t(
+            `recording.permissions.${denial ? 'continueWithout' : 'skip'}`,
+          )}
+          onPress={() => skipStep(kind)}
+        />
+      )}
+    </View>
   );
   return (
     <Screen key={kind} variant='headerless' footer={footer}>
@@ -127,5 +131,7 @@ function StepExplanation({ kind, denial }: PermissionStep): ReactElement {
 const styles = StyleSheet.create({
   progress: { marginTop: SPACING.sm },
   explanation: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg },
+  footer: { gap: SPACING.sm },
+  locked: { pointerEvents: 'none' },
   texts: { gap: SPACING.sm },
 });

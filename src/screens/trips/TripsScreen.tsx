@@ -23,6 +23,7 @@ import {
 } from '@/components/ui';
 import { useStartDrive } from '@/hooks/recording/useStartDrive';
 import { useTripList } from '@/hooks/trips/useTripList';
+import { useTripTitles } from '@/hooks/trips/useTripTitles';
 import type { Trip } from '@/services/trips/Trip';
 import { SPACING, useTheme } from '@/theme';
 
@@ -30,6 +31,7 @@ export function TripsScreen(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const list = useTripList();
+  const { getTitle } = useTripTitles();
   const { startDrive, isStarting } = useStartDrive();
   const { drive, status, trips } = list;
   const isEmpty = status === 'ready' && trips.length === 0;
@@ -44,6 +46,7 @@ export function TripsScreen(): ReactElement {
     return (
       <TripListItem
         trip={item}
+        title={getTitle(item)}
         isFirstOfDay={!isOnSameDay(item, trips[index - 1])}
         isLastOfDay={!isOnSameDay(item, trips[index + 1])}
         onOpen={list.openTrip}
@@ -118,6 +121,12 @@ export function TripsScreen(): ReactElement {
                 message={t('trips.syncFailed')}
                 actionLabel={t('common.retry')}
                 onPress={list.refreshTrips}
+              />
+            )}
+            {list.syncErrorKind === 'storageFull' && (
+              <Banner
+                icon='cloud-offline'
+                message={t('settings.data.storageFull')}
               />
             )}
             {drive && <RecordingCard drive={drive} />}

@@ -7,6 +7,7 @@ import { PlanCollection } from '@/services/planning/PlanCollection';
 import type { PreferenceService } from '@/services/preferences/PreferenceService';
 import type { QuoteService } from '@/services/quotes/QuoteService';
 import type { UserValueStore } from '@/services/session/UserValueStore';
+import type { AreaNameSync } from '@/services/trips/AreaNameSync';
 import { TripCollection } from '@/services/trips/TripCollection';
 import type { TripScorer } from '@/services/trips/TripScorer';
 
@@ -17,6 +18,7 @@ type SyncStep = (userId: string) => Promise<unknown>;
 
 interface Dependencies {
   api: ApiClient;
+  areaNames: AreaNameSync;
   changes: ChangeFeed;
   database: Database;
   hotspotCache: HotspotCache;
@@ -36,6 +38,7 @@ export class SyncPipeline {
   constructor(private readonly dependencies: Dependencies) {
     const {
       api,
+      areaNames,
       database,
       hotspotCache,
       planTable,
@@ -60,6 +63,7 @@ export class SyncPipeline {
       (userId) => preferences.syncProfile(userId),
       (userId) => this.tripSync.exchangeChanges(userId),
       (userId) => planSync.exchangeChanges(userId),
+      (userId) => areaNames.fetchMissingNames(userId),
       () => tripScorer.scorePendingTrips(),
       () => tripScorer.findPendingSaferRoutes(),
       (userId) => this.tripSync.exchangeNewChanges(userId),

@@ -1,0 +1,10 @@
+import { useFormatter } from '@/hooks/common/useFormatter';
+import type { Trip } from '@/services/trips/Trip';
+
+/** Returns the formatted distance and duration, or nothing for a trip that failed before the car moved. */
+export function useTripMeasures({ distanceM, durationS }: Trip): string[] {
+  const { formatDistance, formatDuration } = useFormatter();
+  return distanceM === 0
+    ? []
+    : [formatDistance(distanceM), formatDuration(durationS)];
+}
