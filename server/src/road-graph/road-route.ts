@@ -1,4 +1,5 @@
 import type { AvoidableFeature } from '@rules/avoidances';
+import type { Dialect } from '@rules/dialects';
 import type { LatLon } from '@scoring';
 
 /** Ordered as Valhalla's `RoadClass` enum. */
@@ -39,10 +40,8 @@ export const MANEUVER_TYPES = [
 
 export type ManeuverType = (typeof MANEUVER_TYPES)[number];
 
-export const NARRATION_LANGUAGES = ['en-US', 'en-GB'] as const;
 export const NARRATION_UNITS = ['miles', 'kilometers'] as const;
 
-export type NarrationLanguage = (typeof NARRATION_LANGUAGES)[number];
 export type NarrationUnits = (typeof NARRATION_UNITS)[number];
 
 export interface RouteQuery {
@@ -54,7 +53,7 @@ export interface RouteQuery {
   headingDeg?: number;
   /** The vehicle's speed at `origin`. */
   speedMps?: number;
-  language?: NarrationLanguage;
+  language?: Dialect;
   units?: NarrationUnits;
 }
 

@@ -8,6 +8,7 @@ import type { ProgressListener } from '../file-import/progress';
 import type { ImportedPlace } from '../places/place';
 import { PlacesRepository } from '../places/places.repository';
 import { RoadsRepository } from '../road-graph/roads.repository';
+import { applyRestrictions } from './extraction/apply-restrictions';
 import { OsmExtractor } from './extraction/osm-extractor';
 import { scanOsmElements } from './extraction/scan-osm';
 import {
@@ -79,7 +80,11 @@ export class MapLoader {
       const { routingElements, roads, places } = extractor.extractBatch(batch);
       await appendFile(
         routingFilePath,
-        routingElements.map(formatOsmElement).join(''),
+        routingElements
+          .map((element) =>
+            formatOsmElement(applyRestrictions(element, countryCode)),
+          )
+          .join(''),
       );
       if (roads.length > 0)
         await this.roads.insertRoads(transaction, countryCode, roads);

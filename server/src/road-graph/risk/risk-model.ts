@@ -39,6 +39,7 @@ export class RiskModel {
   private readonly meanCrashWeight: number;
   private readonly periodYears: number;
   private readonly hotspotRisks: Map<number, number>;
+  private readonly hotspotWeights: Map<number, number>;
 
   /** `survey.sites` must contain a crash. */
   constructor({ sites, vehicleKmPerDay }: RegionSurvey) {
@@ -51,18 +52,34 @@ export class RiskModel {
     this.hotspotRisks = distributeSiteRisks(sites, (site) =>
       this.getSiteRisk(site),
     );
+    this.hotspotWeights = distributeSiteRisks(
+      sites,
+      (site) =>
+        this.getSiteRisk(site) *
+        getMillionVehiclesPerYear(site.enteringVehiclesPerDay),
+    );
   }
 
   /** Returns the expected crash weight per million vehicles on the direction `edgeId` of `edge`. */
   getEdgeRisk(edge: FlowEdge, edgeId: number): number {
+    return this.getClassRisk(edge) + (this.hotspotRisks.get(edgeId) ?? 0);
+  }
+
+  /** Returns the expected yearly crash weight that the direction `edgeId` of `edge` passes. */
+  getEdgeWeight(edge: FlowEdge, edgeId: number): number {
+    return (
+      this.getClassRisk(edge) * getMillionVehiclesPerYear(edge.vehiclesPerDay) +
+      (this.hotspotWeights.get(edgeId) ?? 0)
+    );
+  }
+
+  /** Returns the `PRIOR_STRENGTH` term, which is the whole class rate on an uncovered edge. */
+  private getClassRisk(edge: FlowEdge): number {
     const classRate = this.rates.byClass[edge.flowClass];
     const classRisk = (classRate * edge.lengthM) / METERS_PER_KM;
     if (!edge.isCovered) return classRisk;
     const priorCount = this.getPriorCount(classRate, edge.vehiclesPerDay);
-    return (
-      (classRisk * PRIOR_STRENGTH) / (PRIOR_STRENGTH + priorCount) +
-      (this.hotspotRisks.get(edgeId) ?? 0)
-    );
+    return (classRisk * PRIOR_STRENGTH) / (PRIOR_STRENGTH + priorCount);
   }
 
   private estimateClassRates(

@@ -1,3 +1,4 @@
+import type { Dialect } from '@rules/dialects';
 import { decodePolyline } from '@rules/polyline';
 import { getDistanceM, type LatLon, METERS_PER_KM } from '@scoring';
 import {
@@ -5,7 +6,6 @@ import {
   type Maneuver,
   type ManeuverType,
   type NarratedRoute,
-  type NarrationLanguage,
   type RouteLeg,
   type RouteQuery,
 } from '../road-route';
@@ -72,7 +72,7 @@ interface LegContext {
   /** The index of the leg's first point in the route's `points`. */
   shapeOffset: number;
   isLastLeg: boolean;
-  language: NarrationLanguage | undefined;
+  language: Dialect | undefined;
   units: ValhallaTrip['units'];
 }
 

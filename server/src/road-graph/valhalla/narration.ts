@@ -1,4 +1,4 @@
-import type { NarrationLanguage } from '../road-route';
+import type { Dialect } from '@rules/dialects';
 
 const FEET_PER_YARD = 3;
 const YARD_ROUNDING_STEP = 10;
@@ -13,7 +13,7 @@ const BRITISH_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
 
 export function localizeNarration(
   text: string,
-  language: NarrationLanguage | undefined,
+  language: Dialect | undefined,
 ): string {
   if (language !== 'en-GB') return text;
   return BRITISH_REPLACEMENTS.reduce(

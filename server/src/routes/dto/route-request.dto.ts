@@ -12,11 +12,10 @@ import {
 } from 'class-validator';
 
 import { AVOIDABLE_FEATURES, type AvoidableFeature } from '@rules/avoidances';
+import { type Dialect, DIALECTS } from '@rules/dialects';
 import { MAX_ROUTE_STOP_COUNT } from '@rules/limits';
 import {
-  NARRATION_LANGUAGES,
   NARRATION_UNITS,
-  type NarrationLanguage,
   type NarrationUnits,
 } from '../../road-graph/road-route';
 
@@ -97,12 +96,12 @@ export class RouteRequestDto {
   speedMps?: number;
 
   @ApiPropertyOptional({
-    enum: NARRATION_LANGUAGES,
+    enum: DIALECTS,
     description: 'The language of the narration; `en-US` when absent.',
   })
   @IsOptional()
-  @IsIn(NARRATION_LANGUAGES)
-  language?: NarrationLanguage;
+  @IsIn(DIALECTS)
+  language?: Dialect;
 
   @ApiPropertyOptional({
     enum: NARRATION_UNITS,
