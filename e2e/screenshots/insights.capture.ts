@@ -1,6 +1,7 @@
 import { SAMPLE_PLACES } from '@dev/sampleData/samplePlaces';
 
 import { expect, test } from '../support/fixtures';
+import { QuotesPage } from '../support/QuotesPage';
 
 test('insights without a trip and with one', async ({
   page,
@@ -20,6 +21,16 @@ test('insights without a trip and with one', async ({
   await captureState('insights-single-trip');
 });
 
+test('insights with quote progress', async ({ page, phone, captureState }) => {
+  const quotes = new QuotesPage(phone);
+  await phone.openAsSampleDriver('newcomer');
+  await quotes.optIn();
+  await quotes.getButton('Back').click();
+  await phone.openTab('Insights');
+  await expect(page.getByText('2 more trips until')).toBeVisible();
+  await captureState('insights-quote-progress');
+});
+
 test('insights of a commuter', async ({ page, phone, captureState }) => {
   await phone.openAsSampleDriver('commuter');
   await phone.openTab('Insights');
@@ -30,5 +41,5 @@ test('insights of a commuter', async ({ page, phone, captureState }) => {
     .getByRole('button', { name: /×$/ })
     .last()
     .scrollIntoViewIfNeeded();
-  await captureState('insights-recommendation');
+  await captureState('insights-hotspots');
 });

@@ -36,6 +36,11 @@ test('quotes: from the form to withdrawal', async ({
 
   await quotes.fillForm();
   await quotes.getField('Model').blur();
+  await captureState('quotes-fields');
+
+  await quotes.getButton('Back').click();
+  await quotes.openFromSettings();
+  await expect(page.getByText('Your details')).toBeVisible();
   await captureState('quotes-form');
 
   await quotes.getButton('See what will be sent').click();
@@ -53,6 +58,11 @@ test('quotes: from the form to withdrawal', async ({
   await quotes.getButton('Withdraw consent').click();
   await expect(quotes.getButton('Withdraw and delete')).toBeVisible();
   await captureState('quotes-withdraw');
+
+  await quotes.setOnline(false);
+  await quotes.getButton('Withdraw and delete').click();
+  await expect(page.getByText('Withdrawal pending. Your')).toBeVisible();
+  await captureState('quotes-withdrawal-pending');
 });
 
 test('quotes: insurers that stall, decline or fail', async ({
@@ -68,12 +78,12 @@ test('quotes: insurers that stall, decline or fail', async ({
   await expect(page.getByText('Demo Direct didn’t answer')).toBeVisible();
   await captureState('quotes-partial');
 
-  await quotes.getButton('Request new quotes').click();
+  await quotes.editDetails();
   await quotes.submitForm({ 'ZIP code': SCENARIO_ZIP_CODES.allDecline });
   await expect(page.getByText('No offers this time')).toBeVisible();
   await captureState('quotes-declined');
 
-  await quotes.getButton('Request new quotes').click();
+  await quotes.editDetails();
   await quotes.submitForm({
     'ZIP code': SCENARIO_ZIP_CODES.allFailOnce,
   });
@@ -81,10 +91,38 @@ test('quotes: insurers that stall, decline or fail', async ({
   await captureState('quotes-error');
 });
 
+test('quotes: a high score', async ({ phone, page, captureState }) => {
+  const quotes = new QuotesPage(phone);
+  await phone.openAsSampleDriver('commuter');
+  await quotes.excludeLowestTrips(13);
+  await quotes.optIn();
+  await quotes.fillForm();
+  await quotes.excludeLowestTrips(1);
+  await quotes.getButton('Get quotes').click();
+  await expect(page.getByText('This has changed')).toBeVisible();
+  await captureState('quotes-changed');
+
+  await quotes.getButton('Close').click();
+  await quotes.getButton('Back').click();
+  await quotes.openFromSettings();
+  await expect(page.getByText('A high score can raise')).toBeVisible();
+  await captureState('quotes-high-score');
+});
+
+test('quotes: uncounted trips', async ({ phone, page, captureState }) => {
+  const quotes = new QuotesPage(phone);
+  await phone.openAsSampleDriver('newcomer');
+  await quotes.recordOffRoadTrip(1);
+  await quotes.recordOffRoadTrip(2);
+  await quotes.optIn();
+  await expect(page.getByText('2 trips don’t follow')).toBeVisible();
+  await captureState('quotes-uncounted');
+});
+
 test('quotes: sending', async ({ phone, page, captureState }) => {
   const quotes = new QuotesPage(phone);
   await quotes.openAsApplicant();
-  // The request is never answered and never times out, however long the capture takes.
+  // `page.route` holds the POST, and the stubbed `timeout` setter keeps it pending during the capture.
   await page.route('**/quote-requests', (route) =>
     route.request().method() === 'POST' ? undefined : route.continue(),
   );
@@ -103,7 +141,7 @@ test('quotes: offline, then expired', async ({ phone, page, captureState }) => {
   await quotes.openAsApplicant();
   await quotes.setOnline(false);
   await quotes.submitForm();
-  await expect(page.getByText('Your request didn’t go through')).toBeVisible();
+  await expect(page.getByText('Couldn’t confirm your request')).toBeVisible();
   await captureState('quotes-offline');
 
   await quotes.setOnline(true);

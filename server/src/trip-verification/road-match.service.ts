@@ -6,8 +6,10 @@ import { RoadGraphService } from '../road-graph/road-graph.service';
 import type { MatchSample } from './match-samples';
 import { listRoadlessSamples, matchSamples } from './valhalla-matching';
 
-/** A track is `offRoad` when over `MAX_OFF_ROAD_RATIO` of its sampled length follows no road. */
-const MAX_OFF_ROAD_RATIO = 0.35;
+/** A track is `offRoad` when its off-road length exceeds `MAX_OFF_ROAD_RATIO` of its length plus `OFF_ROAD_ALLOWANCE_M`. */
+const MAX_OFF_ROAD_RATIO = 0.3;
+/** `OFF_ROAD_ALLOWANCE_M` covers a parking lot or one interval of multipath error on a short trip. */
+const OFF_ROAD_ALLOWANCE_M = 300;
 
 function sumStepsM(samples: MatchSample[]): number {
   return samples.reduce((sum, { stepM }) => sum + stepM, 0);
@@ -36,7 +38,8 @@ export class RoadMatchService {
       offRoadM += sumStepsM(match.unmatchedSamples) + match.detourM;
       unmatchedSamples.push(...match.unmatchedSamples);
     }
-    const maxOffRoadM = MAX_OFF_ROAD_RATIO * sumStepsM(chunks.flat());
+    const maxOffRoadM =
+      MAX_OFF_ROAD_RATIO * sumStepsM(chunks.flat()) + OFF_ROAD_ALLOWANCE_M;
     if (offRoadM <= maxOffRoadM) return false;
 
     const unmappedSamples = await this.listUnmappedSamples(

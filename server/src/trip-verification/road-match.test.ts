@@ -120,8 +120,12 @@ describe('map matching', () => {
       ],
     ],
     [
-      'a diagonal through the grid',
+      'three diagonals through the grid',
       [
+        [60, 0],
+        [1200, 1140],
+        [1140, 1200],
+        [0, 60],
         [60, 0],
         [1200, 1140],
       ],

@@ -23,8 +23,8 @@ const PEAK_SPEED_WINDOW_MS = 10_000;
 /** A step is dense when it is within three times either interval of the `saver` tracking mode. */
 const MAX_DENSE_STEP_MS = 45_000;
 const MAX_DENSE_STEP_M = 300;
-/** `scoreTrack` accepts gaps over half of the length, so `MIN_DENSE_RATIO` must be below 0.5. */
-const MIN_DENSE_RATIO = 0.4;
+/** `MIN_DENSE_RATIO` applies to the length outside `gaps`, which `scoreTrack` limits separately. */
+const MIN_DENSE_RATIO = 0.25;
 const MIN_POINT_COUNT = 3;
 
 /** Checks the times, speeds and point density of a track that has at least two `points`. */
@@ -40,7 +40,7 @@ export function findTrackImplausibility(
   ) {
     return 'implausibleSpeed';
   }
-  return hasRecorderDensity(points) ? null : 'sparsePoints';
+  return hasRecorderDensity(points, path) ? null : 'sparsePoints';
 }
 
 function hasPlausibleTimes(points: TrackPoint[], receivedAt: number): boolean {
@@ -74,16 +74,23 @@ function getPeakSpeedKmh({ points }: TrackPath, windowMs: number): number {
   return peakKmh;
 }
 
-function hasRecorderDensity(points: TrackPoint[]): boolean {
-  let totalM = 0;
+function hasRecorderDensity(
+  points: TrackPoint[],
+  { distanceM, gaps }: TrackPath,
+): boolean {
+  const observedM = gaps.reduce(
+    (sum, { startM, endM }) => sum - (endM - startM),
+    distanceM,
+  );
   let denseM = 0;
   for (let index = 1; index < points.length; index++) {
     const lengthM = getDistanceM(points[index - 1], points[index]);
     const durationMs = points[index].ts - points[index - 1].ts;
-    totalM += lengthM;
     if (durationMs <= MAX_DENSE_STEP_MS || lengthM <= MAX_DENSE_STEP_M) {
       denseM += lengthM;
     }
   }
-  return points.length >= MIN_POINT_COUNT && denseM >= MIN_DENSE_RATIO * totalM;
+  return (
+    points.length >= MIN_POINT_COUNT && denseM >= MIN_DENSE_RATIO * observedM
+  );
 }

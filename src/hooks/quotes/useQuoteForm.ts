@@ -77,9 +77,11 @@ export function useQuoteForm(
   // `seenConsent` is fixed by the first edit or preview, after which `FigureCard` may be off screen.
   const [seenConsent, setSeenConsent] = useState<QuoteConsent | null>(null);
 
+  const isOutdated = screen.submitError?.code === 'preview_outdated';
   const saveEdit = useEffectEvent((editedDraft: QuoteDraft) => {
     setSeenConsent((previous) => previous ?? consent);
-    screen.clearSubmitError();
+    // The `changed` dialog blurs the focused field, which also emits its values.
+    if (!isOutdated) screen.clearSubmitError();
     quotes
       .saveDraft({ ...editedDraft }, consent.optedInAt)
       .catch(showErrorToast);
@@ -124,7 +126,6 @@ export function useQuoteForm(
       : null;
   }
 
-  const isOutdated = screen.submitError?.code === 'preview_outdated';
   return {
     control,
     setFocus,

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useResumeEffect } from '@/hooks/common/useResumeEffect';
 import { useServices } from '@/hooks/common/useServices';
 import type { QuoteOverview } from '@/services/quotes/QuoteRequest';
+import { useGetQuoteTripSummaryQuery } from '@/store/endpoints/insights';
 import { useGetQuoteOverviewQuery } from '@/store/endpoints/quotes';
 
 const POLL_INTERVAL_MS = 3_000;
@@ -23,6 +24,9 @@ export function useQuoteOverview(
 ): QuoteOverviewState {
   const { network, quoteCommands, quotes } = useServices();
   const { data: overview, error: readError } = useGetQuoteOverviewQuery();
+  const { data: summary } = useGetQuoteTripSummaryQuery(undefined, {
+    skip: scope !== 'trips',
+  });
   const [lastRefresh, setLastRefresh] = useState<{ error: unknown }>();
 
   const refreshOverview = useCallback(() => {
@@ -44,6 +48,9 @@ export function useQuoteOverview(
   const shouldPoll =
     scope === 'trips' &&
     (Boolean(overview?.consent?.eligibility.pendingTripCount) ||
+      Boolean(
+        summary?.uncountedGroups.some(({ reason }) => reason === 'pending'),
+      ) ||
       Boolean(overview?.requests.some(({ status }) => status === 'sent')));
   useEffect(() => {
     if (!shouldPoll || !lastRefresh) return;

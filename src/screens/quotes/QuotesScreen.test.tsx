@@ -165,9 +165,12 @@ describe('form', () => {
 
     await pressButton('Get quotes');
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(
-      /2 trips are waiting to sync/,
+    await waitFor(() =>
+      expect(screen.getAllByText('2 trips are waiting to sync.')).toHaveLength(
+        2,
+      ),
     );
+    expect(screen.queryByText('At least 5 scored trips needed')).toBeNull();
   });
 });
 
