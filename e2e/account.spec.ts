@@ -165,7 +165,7 @@ test('deletes the account on the server and returns to Welcome', async ({
 
   await submitDeletion(phone, credentials.password);
 
-  await expect(page.getByText('Your account was deleted.')).toBeVisible();
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
   await expect(createApiClient(credentials)).rejects.toThrow('401');
 });
 
@@ -179,7 +179,7 @@ test('shows the deletion notice on a second device', async ({
 
   await phone.restartApp();
 
-  await expect(page.getByText('Your account was deleted.')).toBeVisible();
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
   await expect(page.getByText(credentials.email)).toHaveCount(0);
 });
 
@@ -284,7 +284,7 @@ test.describe('with an expired session', () => {
   test('stops recording from the sign-in screen', async ({ page }) => {
     await findButton(page, 'Stop recording').click();
 
-    await expect(page.getByText('Drives aren’t being recorded')).toBeVisible();
+    await expect(page.getByText('Not recording drives')).toBeVisible();
   });
 
   test('removes the local data after confirmation', async ({ page }) => {

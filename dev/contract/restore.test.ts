@@ -96,6 +96,7 @@ beforeAll(async () => {
     'withdrawn',
     'consenting',
     'signedOut',
+    'signingOut',
     'deleted',
   ]) {
     phones[name] = await createPhone(name.toLowerCase());
@@ -164,6 +165,18 @@ it('suspends a consent that the backup contains', async () => {
   await signInAgain(phones.consenting, 'consenting');
 
   expect((await getConsent(phones.consenting)).status).toBe('suspended');
+});
+
+it('repeats a withdrawal made after the backup', async () => {
+  await signInAgain(phones.withdrawn, 'withdrawn');
+
+  expect((await getConsent(phones.withdrawn)).status).toBe('none');
+});
+
+it('reports an expired session when sign-out is the first sync after the restore', async () => {
+  expect(
+    await phones.signingOut.services.account.prepareSignOut(),
+  ).toMatchObject({ syncStatus: 'expired' });
 });
 
 it('clears the device of an account that delete-accounts deleted', async () => {

@@ -87,14 +87,14 @@ test('deleted account', async ({ phone, page, captureState }) => {
     password,
   );
 
-  await page.getByText('Your account was deleted.').waitFor();
+  await page.getByText('Your account was deleted').waitFor();
   await captureState('welcome-account-deleted');
 });
 
 test('expired session', async ({ phone, page, captureState }) => {
   await phone.openAsSampleDriver('newcomer');
   await expireSession(page);
-  await page.getByText('still being recorded').waitFor();
+  await page.getByText('Still recording drives').waitFor();
   await captureState('sign-in-expired');
 
   await findButton(page, 'Remove my trips from this phone').click();

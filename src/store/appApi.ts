@@ -43,22 +43,6 @@ export function toServiceError(error: unknown): ServiceError {
   return { code: 'unknown', message: String(error), status: null };
 }
 
-export function defineMutation<Result, Argument = void>(
-  callService: ServiceCall<Result, Argument>,
-): { queryFn: QueryFunction<Result, Argument> } {
-  return {
-    async queryFn(argument, { extra }) {
-      try {
-        const result = await callService(extra as AppServices, argument);
-        // RTK Query rejects `data: undefined`, which a void `callService` returns.
-        return { data: (result ?? null) as Result };
-      } catch (error) {
-        return { error: toServiceError(error) };
-      }
-    },
-  };
-}
-
 /** Defines a query that refetches when one of `topics` is published. `callService` must not publish them. */
 export function defineQuery<Result, Argument = void>(
   topics: ChangeTopic[],
@@ -76,5 +60,14 @@ export function defineQuery<Result, Argument = void>(
     const result = await callService(services, argument).finally(unsubscribe);
     return isStale ? readUntilFresh(services, argument) : result;
   }
-  return { ...defineMutation(readUntilFresh), providesTags: topics };
+  return {
+    providesTags: topics,
+    async queryFn(argument, { extra }) {
+      try {
+        return { data: await readUntilFresh(extra as AppServices, argument) };
+      } catch (error) {
+        return { error: toServiceError(error) };
+      }
+    },
+  };
 }

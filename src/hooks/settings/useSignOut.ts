@@ -5,7 +5,6 @@ import {
   useConfirmation,
 } from '@/hooks/common/useConfirmation';
 import { useServices } from '@/hooks/common/useServices';
-import { useSession } from '@/hooks/common/useSession';
 import { i18n } from '@/i18n';
 import type { UnsyncedChanges } from '@/services/account/AccountService';
 
@@ -31,14 +30,24 @@ function listWarnings(changes: UnsyncedChanges): string[] {
   ];
 }
 
-function createSignOutDialog(warnings: string[]): ConfirmationRequest {
+function createDialog(changes: UnsyncedChanges): ConfirmationRequest {
+  const warnings = listWarnings(changes);
+  if (changes.syncStatus === 'expired') {
+    return {
+      icon: 'trash',
+      title: i18n.t('settings.removeData.title'),
+      message: [...warnings, i18n.t('settings.removeData.message')].join(' '),
+      confirmLabel: i18n.t('settings.removeData.confirm'),
+      isDestructive: true,
+    };
+  }
   const hasDataLoss = warnings.length > 0;
   return {
     icon: 'log-out',
     title: i18n.t('settings.signOut.title'),
     message: hasDataLoss
       ? warnings.join(' ')
-      : i18n.t('settings.signOut.synced'),
+      : i18n.t(`settings.signOut.${changes.syncStatus}`),
     confirmLabel: i18n.t(
       hasDataLoss ? 'settings.signOut.anyway' : 'settings.signOut.action',
     ),
@@ -46,32 +55,14 @@ function createSignOutDialog(warnings: string[]): ConfirmationRequest {
   };
 }
 
-/** Never states that data is backed up, because an expired session cannot detect a server restore. */
-function createRemovalDialog(warnings: string[]): ConfirmationRequest {
-  return {
-    icon: 'trash',
-    title: i18n.t('settings.removeData.title'),
-    message: [...warnings, i18n.t('settings.removeData.message')].join(' '),
-    confirmLabel: i18n.t('settings.removeData.confirm'),
-    isDestructive: true,
-  };
-}
-
 export function useSignOut(): { isSigningOut: boolean; signOut: () => void } {
   const requestConfirmation = useConfirmation();
   const { account } = useServices();
-  const { session } = useSession();
   const { runCommand, isRunning } = useCommand();
-  const createDialog = session?.isExpired
-    ? createRemovalDialog
-    : createSignOutDialog;
 
   async function confirmAndSignOut(): Promise<void> {
     const changes = await runCommand(() => account.prepareSignOut());
-    if (
-      changes &&
-      (await requestConfirmation(createDialog(listWarnings(changes))))
-    )
+    if (changes && (await requestConfirmation(createDialog(changes))))
       await account.signOut();
   }
 

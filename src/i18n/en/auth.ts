@@ -25,8 +25,9 @@ export const auth = {
       'A few spots account for many crashes. See which are on your route, and the way around them.',
     battery:
       'GPS runs only while you drive. Background use can reduce battery life.',
-    deleted:
-      'Your account was deleted. Recording has stopped, and your trips have been erased from this phone.',
+    deletedTitle: 'Your account\nwas deleted',
+    deletedMessage:
+      'Recording has stopped, and your trips, plans and settings have been erased from this phone.',
     signUp: 'Create account',
     signIn: 'I already have an account',
   },
@@ -49,14 +50,14 @@ export const auth = {
     title: 'Please sign in again',
     message:
       'Your trips are still on this phone. They’ll be backed up once you’re signed in.',
-    recording: 'Drives are still being recorded',
-    recordingNote: 'They stay on this phone until you sign in.',
-    notRecording: 'Drives aren’t being recorded',
-    notRecordingNote: 'Sign in to turn detection on in Settings.',
+    recording: 'Still recording drives',
+    recordingNote: 'Saved on this phone only',
+    notRecording: 'Not recording drives',
+    notRecordingNote: 'Turn detection on after signing in',
     stop: 'Stop',
     stopLabel: 'Stop recording',
     signUp: 'Create a new account',
-    signUpNote: 'Use the same email to bring your trips along',
+    signUpNote: 'If this one no longer exists',
     remove: 'Remove my trips from this phone',
   },
   transfer: {

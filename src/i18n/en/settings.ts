@@ -31,7 +31,9 @@ export const settings = {
     action: 'Sign out',
     anyway: 'Sign out anyway',
     title: 'Sign out?',
-    synced:
+    failed:
+      'Everything was backed up at the last sync, but Fairmile couldn’t check just now. Your trips will be removed from this phone, and recording will stop.',
+    complete:
       'Everything is backed up. Your trips will be removed from this phone, and recording will stop.',
     newTrips_one: '{{count}} trip hasn’t synced yet and will be lost.',
     newTrips_other: '{{count}} trips haven’t synced yet and will be lost.',
@@ -53,7 +55,7 @@ export const settings = {
   removeData: {
     title: 'Remove your trips from this phone?',
     message:
-      'Recording will stop. Your account isn’t deleted, but Fairmile can’t check your backup until you sign in.',
+      'Fairmile can’t check your backup until you sign in again, so any trip missing from it is gone for good. Recording will stop. This doesn’t delete your account.',
     confirm: 'Remove trips',
   },
   inactiveUsers: {
@@ -76,7 +78,7 @@ export const settings = {
     tripsNote: 'From Fairmile’s servers and from this phone',
     insurers: 'Insurers are told to erase your requests',
     phones: 'Your other phones stop recording',
-    phonesNote: 'They erase their copies when they next connect',
+    phonesNote: 'And erase their copies, once online',
     password: 'Confirm with your password',
     submit: 'Delete my account',
   },
@@ -89,7 +91,7 @@ export const settings = {
       'Injury crashes on record are grouped by place. A fatal crash counts {{fatal}} times as much as a slight one, and a serious one {{serious}} times.',
     exposure: 'Your route collects them',
     exposureNote:
-      'Every hotspot you pass counts once. The total is spread over the route’s length, so long and short drives compare.',
+      'A hotspot counts each time you pass it. The total is spread over the route’s length, so long and short drives compare.',
     scale: 'The result runs from 0 to 100',
     scaleNote:
       '100 matches the worst 5% of road in the region. Up to {{low}} is low, up to {{moderate}} is moderate, and above that is high.',

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { WelcomeMap } from '@/components/auth/WelcomeMap';
 import { Logo } from '@/components/brand/Logo';
-import { Banner, Button, Icon, Text } from '@/components/ui';
+import { Button, Icon, Text } from '@/components/ui';
 import { useSession } from '@/hooks/common/useSession';
 import { createStyleHook, RADIUS, SHADOWS, SPACING } from '@/theme';
 
@@ -33,17 +33,20 @@ export function WelcomeScreen(): ReactElement {
           <Logo size={34} />
           <Text variant='title'>{t('common.appName')}</Text>
         </View>
-        {hasAccountDeletionNotice && (
-          <Banner
-            tone='primary'
-            icon='checkmark-circle'
-            message={t('auth.welcome.deleted')}
-          />
-        )}
         <Text role='heading' variant='display'>
-          {t('auth.welcome.title')}
+          {t(
+            hasAccountDeletionNotice
+              ? 'auth.welcome.deletedTitle'
+              : 'auth.welcome.title',
+          )}
         </Text>
-        <Text color='secondary'>{t('auth.welcome.message')}</Text>
+        <Text color='secondary'>
+          {t(
+            hasAccountDeletionNotice
+              ? 'auth.welcome.deletedMessage'
+              : 'auth.welcome.message',
+          )}
+        </Text>
         <View style={styles.row}>
           <Icon name='battery-half' color='secondary' />
           <Text variant='caption' color='secondary'>

@@ -35,11 +35,12 @@ export class AccountRecovery {
     userId: string,
     restoredAt: string | null,
   ): Promise<void> {
-    const { database, preferences, session } = this.dependencies;
+    const { database, preferences, quotes, session } = this.dependencies;
     const localUser = (await session.listLocalUsers()).find(
       (user) => user.userId === userId,
     );
     if (!localUser || localUser.serverRestoredAt === restoredAt) return;
+    await quotes.requeueWithdrawal(userId);
     await preferences.requeueEdits(userId);
     await database.runTransaction((transaction) =>
       requeueRecords(transaction, userId),

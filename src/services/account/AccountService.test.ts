@@ -7,6 +7,7 @@ import {
 import { createPlan } from '@dev/testing/tripBuilders';
 
 const NO_CHANGES = {
+  syncStatus: 'failed',
   newTripCount: 0,
   editedTripCount: 0,
   planCount: 0,
@@ -30,7 +31,10 @@ describe('prepareSignOut', () => {
   it('reports no changes after a successful sync', async () => {
     await phone.recordTrip();
 
-    expect(await phone.services.account.prepareSignOut()).toEqual(NO_CHANGES);
+    expect(await phone.services.account.prepareSignOut()).toEqual({
+      ...NO_CHANGES,
+      syncStatus: 'complete',
+    });
   });
 
   it.each([

@@ -38,6 +38,8 @@ export interface EmailCredentials {
 
 /** Local state that the server does not have and that `signOut` deletes. */
 export interface UnsyncedChanges extends UnsyncedRecordCounts {
+  /** The outcome of the sync before the counts. Unless `complete`, the server can also lack synced records. */
+  syncStatus: 'complete' | 'failed' | 'expired';
   hasPreferenceEdits: boolean;
   hasConsentWithdrawal: boolean;
   isRecording: boolean;
@@ -137,12 +139,14 @@ export class AccountService {
   async prepareSignOut(): Promise<UnsyncedChanges | null> {
     const { database, preferences, quotes, recorder, session, sync } =
       this.dependencies;
-    await sync.syncNow();
+    const { isComplete } = await sync.syncNow();
     await this.deletionCleanup;
-    const userId = await session.getUserId();
-    if (userId === null) return null;
+    const activeSession = await session.getSession();
+    if (!activeSession) return null;
+    const syncOutcome = isComplete ? 'complete' : 'failed';
     return {
-      ...(await countUnsyncedRecords(database, userId)),
+      ...(await countUnsyncedRecords(database, activeSession.userId)),
+      syncStatus: activeSession.isExpired ? 'expired' : syncOutcome,
       hasPreferenceEdits: await preferences.hasPendingEdits(),
       hasConsentWithdrawal: await quotes.hasPendingWithdrawal(),
       isRecording: (await recorder.getStatus()).drive !== null,

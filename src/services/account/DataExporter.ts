@@ -56,7 +56,9 @@ export class DataExporter {
   private async downloadServerJson(): Promise<string | null> {
     const { api, sync } = this.dependencies;
     const { errorCode } = await sync.syncNow();
-    if (errorCode === 'network_unreachable') return null;
+    // An unresponsive server would otherwise delay the export by `EXPORT_TIMEOUT_MS`.
+    if (errorCode === 'network_unreachable' || errorCode === 'timeout')
+      return null;
     return api.downloadExport(EXPORT_TIMEOUT_MS).catch((error: unknown) => {
       if (error instanceof ApiError) return null;
       throw error;

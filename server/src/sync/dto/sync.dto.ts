@@ -49,7 +49,11 @@ export class PushResultListDto {
 }
 
 export class DeleteRecordsDto {
-  @ApiProperty({ type: [String], maxItems: MAX_DELETE_BATCH_SIZE })
+  @ApiProperty({
+    type: 'array',
+    items: { type: 'string', format: 'uuid' },
+    maxItems: MAX_DELETE_BATCH_SIZE,
+  })
   @Matches(UUID_PATTERN, { each: true, message: 'ids must be UUIDs' })
   @ArrayMaxSize(MAX_DELETE_BATCH_SIZE)
   ids!: string[];

@@ -37,7 +37,11 @@ beforeAll(async () => {
     )
     SELECT id, gen_random_uuid(), 1, 'auto', now(), now(), 0, 0, false, '',
       label, false, updated_at::timestamptz, 0, 'empty', ''
-    FROM users, (VALUES ('Gym', '${EDITED_AT}'), (NULL, 'epoch')) AS edits (label, updated_at)`);
+    FROM users, (VALUES ('Gym', '${EDITED_AT}'), (NULL, 'epoch')) AS edits (label, updated_at);
+    INSERT INTO sessions (user_id, expires_at) SELECT id, 'infinity' FROM users;
+    INSERT INTO refresh_tokens (token_hash, session_id, user_id, rotated_at)
+    SELECT token_hash::bytea, id, user_id, rotated_at::timestamptz
+    FROM sessions, (VALUES ('a', '2026-01-01'), ('b', '2026-01-02'), ('c', NULL), ('d', NULL)) AS tokens (token_hash, rotated_at)`);
   await applyMigrations(fileNames.slice(RELEASED_MIGRATION_COUNT));
 });
 
@@ -74,4 +78,18 @@ it('assigns edit times only to edited trips', async () => {
     { label: 'Gym', edit_times: { label: EDITED_AT, isExcluded: EDITED_AT } },
     { label: null, edit_times: {} },
   ]);
+});
+
+it('assigns refresh token generations in rotation order', async () => {
+  const { rows } = await client.query(
+    'SELECT generation FROM refresh_tokens ORDER BY token_hash',
+  );
+
+  expect(rows.map(({ generation }) => generation)).toEqual([1, 2, 3, 3]);
+});
+
+it('initializes storage_bytes from the stored trips', async () => {
+  const { rows } = await client.query('SELECT storage_bytes FROM users');
+
+  expect(rows).toEqual([{ storage_bytes: String(2 * 4096) }]);
 });
