@@ -6,7 +6,7 @@ import { describeScore, ScoreBadge } from '@/components/risk';
 import { IconButton, ListCard, ListRow, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import { useTripSelection } from '@/hooks/insights/useTripSelection';
-import { formatTripName } from '@/i18n/describeTrip';
+import { useTripTitles } from '@/hooks/trips/useTripTitles';
 import type { Insights } from '@/services/insights/Insights';
 import { MIN_TOUCH_SIZE, SPACING, useTheme } from '@/theme';
 
@@ -21,6 +21,7 @@ export function TripScoreCard({
   const { formatDay, formatDistance, formatNumber } = useFormatter();
   const { selectedIndex, selectTrip, openSelectedTrip } =
     useTripSelection(trips);
+  const { getTitle } = useTripTitles();
   const trip = trips[selectedIndex];
   const badge = <ScoreBadge score={trip.score} />;
 
@@ -73,7 +74,7 @@ export function TripScoreCard({
         />
       </View>
       <ListRow
-        title={formatTripName(trip)}
+        title={getTitle(trip)}
         subtitle={`${formatDay(trip.startedAt)} · ${formatDistance(trip.distanceM)}`}
         leading={hasLargeText ? undefined : badge}
         trailing={hasLargeText ? badge : undefined}

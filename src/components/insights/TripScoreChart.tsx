@@ -6,7 +6,7 @@ import Svg, { Line, Rect } from 'react-native-svg';
 
 import { Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
-import type { ScoredTripSummary } from '@/services/insights/Insights';
+import type { ScoredTrip } from '@/services/insights/Insights';
 import { SPACING, useTheme } from '@/theme';
 import {
   getRiskBand,
@@ -31,7 +31,7 @@ const getY = scaleLinear(
 
 interface Props {
   /** Non-empty, in ascending order of `startedAt`. */
-  trips: ScoredTripSummary[];
+  trips: ScoredTrip[];
   selectedIndex: number;
   onSelect: (index: number) => void;
 }

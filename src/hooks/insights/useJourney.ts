@@ -1,5 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
 import { useFormatter } from '@/hooks/common/useFormatter';
 import { useOpenPlan } from '@/hooks/plan/useOpenPlan';
+import { useTripTitles } from '@/hooks/trips/useTripTitles';
 import { describeSaferRoute, formatJourneyEnd } from '@/i18n/describeJourney';
 import type { SaferJourney } from '@/services/insights/Insights';
 
@@ -17,19 +20,28 @@ export function useJourney({
 }: SaferJourney): JourneyState {
   const openPlan = useOpenPlan();
   const formatter = useFormatter();
-  const originLabel = formatJourneyEnd(origin, 'usualOrigin');
-  const destinationLabel = formatJourneyEnd(destination, 'usualDestination');
+  const { t } = useTranslation();
+  const { getEndpointName } = useTripTitles();
+  const [start, end] = [origin, destination].map(getEndpointName);
+  // Equal names, as within one district, would not distinguish two journeys.
+  const areNamesDistinct = start !== end;
 
   return {
-    title: `${originLabel} → ${destinationLabel}`,
+    title: t('trips.derivedTitle.between', {
+      start:
+        (areNamesDistinct && start) || formatJourneyEnd(origin, 'usualOrigin'),
+      end:
+        (areNamesDistinct && end) ||
+        formatJourneyEnd(destination, 'usualDestination'),
+    }),
     routeDescription: describeSaferRoute(alternative, formatter),
     openJourney: () =>
       openPlan({
-        origin: { lat: origin.lat, lon: origin.lon, label: originLabel },
+        origin: { lat: origin.lat, lon: origin.lon, label: null },
         destination: {
           lat: destination.lat,
           lon: destination.lon,
-          label: destinationLabel,
+          label: null,
         },
         preferredPolyline: alternative.polyline,
       }),

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useServices } from '@/hooks/common/useServices';
-import type { ScoredTripSummary } from '@/services/insights/Insights';
+import type { ScoredTrip } from '@/services/insights/Insights';
 
 interface TripSelection {
   selectedIndex: number;
@@ -11,7 +11,7 @@ interface TripSelection {
 }
 
 /** `selectedIndex` defaults to the last element of `trips` when `tripId` is unset or no longer listed. */
-export function useTripSelection(trips: ScoredTripSummary[]): TripSelection {
+export function useTripSelection(trips: ScoredTrip[]): TripSelection {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const [tripId, setTripId] = useState<string | null>(null);

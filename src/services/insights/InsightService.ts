@@ -4,8 +4,9 @@ import type { Clock } from '@/platform/device';
 import type { Database, SqlExecutor } from '@/services/database/Database';
 import type { SessionService } from '@/services/session/SessionService';
 import { getAveragePeriodStart } from '@/services/trips/averagePeriod';
+import type { TripEndpoint } from '@/services/trips/Trip';
 import { selectAnalysis } from '@/services/trips/tripStorage';
-import { getDistanceM, type Hotspot, type LatLon } from '@scoring';
+import { getDistanceM, type Hotspot } from '@scoring';
 
 import {
   getCountingStatusSql,
@@ -15,7 +16,6 @@ import {
 } from './countingStatus';
 import {
   selectFrequentHotspots,
-  selectJourneyTrips,
   selectLatestScoredTrips,
   selectScoreStatistics,
   selectTotals,
@@ -26,12 +26,9 @@ import type {
   JourneyEnd,
   QuoteTripSummary,
   SaferJourney,
+  ScoredTrip,
 } from './Insights';
-import {
-  listSaferJourneys,
-  SAME_ENDPOINT_RADIUS_M,
-  type JourneyTrip,
-} from './listSaferJourneys';
+import { listSaferJourneys, SAME_ENDPOINT_RADIUS_M } from './listSaferJourneys';
 
 const JOURNEY_PERIOD_DAYS = 90;
 const CHART_TRIP_COUNT = 30;
@@ -40,7 +37,7 @@ const QUOTE_JOURNEY_COUNT = 3;
 /** `MAX_QUOTE_TRIP_COUNT` is over eight trips a day for `COUNTED_PERIOD_MONTHS`. */
 const MAX_QUOTE_TRIP_COUNT = 3000;
 
-/** Limits the trips that `selectFrequentHotspots` and `selectJourneyTrips` read, which bounds their query time. */
+/** Limits the trips that `hotspots` and `recommendation` are computed from, which bounds the query time. */
 const MAX_ANALYZED_TRIP_COUNT = 200;
 
 /** As `until`, `MAX_TIMESTAMP` includes trips whose `startedAt` is in the future after a clock correction. */
@@ -70,7 +67,7 @@ export class InsightService {
     const userId = await session.requireUserId();
     const now = clock.getTime();
     return database.runTransaction(async (sql) => {
-      const trips = await selectJourneyTrips(
+      const trips = await selectLatestScoredTrips(
         sql,
         createUnboundedRange(userId),
         MAX_QUOTE_TRIP_COUNT,
@@ -109,7 +106,7 @@ async function selectInsights(
   const statistics = await selectScoreStatistics(sql, period);
   const previousStatistics = await selectScoreStatistics(sql, previous);
   const trips = await selectLatestScoredTrips(sql, period, CHART_TRIP_COUNT);
-  const journeyTrips = await selectJourneyTrips(
+  const journeyTrips = await selectLatestScoredTrips(
     sql,
     { ...allTime, since: subDays(now, JOURNEY_PERIOD_DAYS).getTime() },
     MAX_ANALYZED_TRIP_COUNT,
@@ -138,13 +135,13 @@ async function selectInsights(
 
 async function selectSaferJourneys(
   sql: SqlExecutor,
-  trips: JourneyTrip[],
+  trips: ScoredTrip[],
   limit: number,
 ): Promise<SaferJourney[]> {
   const journeys: SaferJourney[] = [];
   for (const journey of listSaferJourneys(trips).slice(0, limit)) {
-    const { id, origin, destination } = journey.trip;
-    const analysis = await selectAnalysis(sql, id);
+    const [origin, destination] = journey.trip.endpoints;
+    const analysis = await selectAnalysis(sql, journey.trip.id);
     if (!analysis?.saferAlternative) continue;
     const hotspots = analysis.routeScore.passes.map(({ hotspot }) => hotspot);
     journeys.push({
@@ -158,7 +155,10 @@ async function selectSaferJourneys(
 }
 
 /** Takes `roadNames` from the nearest of `hotspots` within `SAME_ENDPOINT_RADIUS_M` of `point`. */
-function createJourneyEnd(point: LatLon, hotspots: Hotspot[]): JourneyEnd {
+function createJourneyEnd(
+  point: TripEndpoint,
+  hotspots: Hotspot[],
+): JourneyEnd {
   let nearest = {
     distanceM: SAME_ENDPOINT_RADIUS_M,
     roadNames: [] as string[],

@@ -1,13 +1,15 @@
-import type { SaferAlternative, Trip } from '@/services/trips/Trip';
-import type { Hotspot, LatLon } from '@scoring';
+import type {
+  SaferAlternative,
+  Trip,
+  TripEndpoint,
+} from '@/services/trips/Trip';
+import type { Hotspot } from '@scoring';
 
 import type { UncountedReason } from './countingStatus';
 
-export interface ScoredTripSummary extends Pick<
-  Trip,
-  'id' | 'label' | 'startedAt' | 'distanceM' | 'durationS'
-> {
+export interface ScoredTrip extends Trip {
   score: number;
+  endpoints: NonNullable<Trip['endpoints']>;
 }
 
 /** Sums over all trips except those with status `excluded`. */
@@ -22,14 +24,14 @@ export interface FrequentHotspot {
   tripCount: number;
 }
 
-export interface JourneyEnd extends LatLon {
+export interface JourneyEnd extends TripEndpoint {
   /** The `roadNames` of the nearest passed hotspot; empty when none is within `SAME_ENDPOINT_RADIUS_M`. */
   roadNames: string[];
 }
 
 export interface SaferJourney {
   /** The latest trip of the journey that has an `alternative`. */
-  trip: ScoredTripSummary;
+  trip: ScoredTrip;
   origin: JourneyEnd;
   destination: JourneyEnd;
   tripCount: number;
@@ -57,7 +59,7 @@ export interface Insights {
   /** The number of trips that `hotspots` is computed from. */
   hotspotTripCount: number;
   /** At most `CHART_TRIP_COUNT` trips, in ascending order of `startedAt`. */
-  trips: ScoredTripSummary[];
+  trips: ScoredTrip[];
   totals: DrivingTotals;
   allTimeTotals: DrivingTotals;
   hotspots: FrequentHotspot[];

@@ -1,11 +1,7 @@
 import type { SqlExecutor } from '@/services/database/Database';
+import { convertRowToTrip, type TripRow } from '@/services/trips/tripRows';
 
-import type {
-  DrivingTotals,
-  FrequentHotspot,
-  ScoredTripSummary,
-} from './Insights';
-import type { JourneyTrip } from './listSaferJourneys';
+import type { DrivingTotals, FrequentHotspot, ScoredTrip } from './Insights';
 
 /** A user's trips that started after `since` and at or before `until`, in Unix milliseconds. */
 export interface TripRange {
@@ -14,21 +10,11 @@ export interface TripRange {
   until: number;
 }
 
-interface JourneyTripRow extends ScoredTripSummary {
-  startLat: number;
-  startLon: number;
-  endLat: number;
-  endLon: number;
-  saferAltScore: number | null;
-}
-
 const IN_RANGE = 'user_id = ? AND started_at > ? AND started_at <= ?';
 const SCORED_TRIPS = `FROM trips WHERE ${IN_RANGE} AND status = 'scored'`;
 const LATEST_SCORED_TRIPS = `${SCORED_TRIPS} ORDER BY started_at DESC LIMIT ?`;
-const SUMMARY_COLUMNS = `id, label, score, started_at AS startedAt,
-  distance_m AS distanceM, duration_s AS durationS`;
 
-function listParams({ userId, since, until }: TripRange) {
+function listParams({ userId, since, until }: TripRange): (string | number)[] {
   return [userId, since, until];
 }
 
@@ -47,15 +33,17 @@ export async function selectScoreStatistics(
 }
 
 /** Returns at most `limit` trips, in descending order of `startedAt`. */
-export function selectLatestScoredTrips(
+export async function selectLatestScoredTrips(
   sql: SqlExecutor,
   range: TripRange,
   limit: number,
-): Promise<ScoredTripSummary[]> {
-  return sql.selectRows(`SELECT ${SUMMARY_COLUMNS} ${LATEST_SCORED_TRIPS}`, [
-    ...listParams(range),
-    limit,
-  ]);
+  conditionSql = 'TRUE',
+): Promise<ScoredTrip[]> {
+  const rows = await sql.selectRows<TripRow>(
+    `SELECT * ${SCORED_TRIPS} AND ${conditionSql} ORDER BY started_at DESC LIMIT ?`,
+    [...listParams(range), limit],
+  );
+  return rows.map(convertRowToTrip) as ScoredTrip[];
 }
 
 export async function selectTotals(
@@ -92,34 +80,4 @@ export async function selectFrequentHotspots(
     hotspot: JSON.parse(hotspotJson),
     tripCount,
   }));
-}
-
-/** Returns at most `limit` trips, in descending order of `startedAt`. */
-export async function selectJourneyTrips(
-  sql: SqlExecutor,
-  range: TripRange,
-  limit: number,
-  conditionSql = 'TRUE',
-): Promise<JourneyTrip[]> {
-  const rows = await sql.selectRows<JourneyTripRow>(
-    `SELECT ${SUMMARY_COLUMNS}, start_lat AS startLat, start_lon AS startLon,
-       end_lat AS endLat, end_lon AS endLon, safer_alt_score AS saferAltScore
-     ${SCORED_TRIPS} AND ${conditionSql} ORDER BY started_at DESC LIMIT ?`,
-    [...listParams(range), limit],
-  );
-  return rows.map(mapJourneyTripRow);
-}
-
-function mapJourneyTripRow({
-  startLat,
-  startLon,
-  endLat,
-  endLon,
-  ...summary
-}: JourneyTripRow): JourneyTrip {
-  return {
-    ...summary,
-    origin: { lat: startLat, lon: startLon },
-    destination: { lat: endLat, lon: endLon },
-  };
 }

@@ -1,15 +1,15 @@
 import { getDestinationPoint } from '@scoring';
 import { TEST_ORIGIN } from '@scoring/testing/builders';
 
-import { listSaferJourneys, type JourneyTrip } from './listSaferJourneys';
+import { listSaferJourneys } from './listSaferJourneys';
 
 const OFFICE = getDestinationPoint(TEST_ORIGIN, 0, 5000);
 const GYM = getDestinationPoint(TEST_ORIGIN, 90, 5000);
 
 function createTrips(
   count: number,
-  overrides: Partial<JourneyTrip> = {},
-): JourneyTrip[] {
+  { destination = OFFICE, ...overrides } = {},
+) {
   return Array.from({ length: count }, () => ({
     id: 'trip',
     label: null,
@@ -17,8 +17,7 @@ function createTrips(
     distanceM: 5000,
     durationS: 600,
     score: 60,
-    origin: TEST_ORIGIN,
-    destination: OFFICE,
+    endpoints: [TEST_ORIGIN, destination],
     saferAltScore: 40,
     ...overrides,
   }));
@@ -47,7 +46,7 @@ it('ranks 5 reductions of 20 points above 2 reductions of 40', () => {
     ...createTrips(5),
   ];
 
-  expect(listSaferJourneys(trips)[0]?.trip.destination).toBe(OFFICE);
+  expect(listSaferJourneys(trips)[0]?.trip.endpoints[1]).toBe(OFFICE);
 });
 
 it('ranks the longer of two journeys with equal score reductions first', () => {
@@ -56,7 +55,7 @@ it('ranks the longer of two journeys with equal score reductions first', () => {
     ...createTrips(2, { destination: GYM, distanceM: 9000 }),
   ];
 
-  expect(listSaferJourneys(trips)[0]?.trip.destination).toBe(GYM);
+  expect(listSaferJourneys(trips)[0]?.trip.endpoints[1]).toBe(GYM);
 });
 
 it('omits a journey whose latest 3 trips have no saferAltScore', () => {

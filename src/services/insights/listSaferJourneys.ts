@@ -1,6 +1,6 @@
 import { getDistanceM, METERS_PER_DEGREE, type LatLon } from '@scoring';
 
-import type { ScoredTripSummary } from './Insights';
+import type { ScoredTrip } from './Insights';
 
 /** `SAME_ENDPOINT_RADIUS_M` allows for varying parking positions at one destination. */
 export const SAME_ENDPOINT_RADIUS_M = 400;
@@ -10,15 +10,9 @@ const MIN_TRIP_COUNT = 2;
 /** A journey is omitted when none of its latest `RECENT_TRIP_COUNT` trips has a `saferAltScore`. */
 const RECENT_TRIP_COUNT = 3;
 
-export interface JourneyTrip extends ScoredTripSummary {
-  origin: LatLon;
-  destination: LatLon;
-  saferAltScore: number | null;
-}
-
 export interface RepeatedJourney {
   /** The latest trip that has a `saferAltScore`. */
-  trip: JourneyTrip;
+  trip: ScoredTrip;
   tripCount: number;
   /** The sum of (`score` - `saferAltScore`) × `distanceM` over the journey's trips. */
   avoidablePointMeters: number;
@@ -29,7 +23,7 @@ export interface RepeatedJourney {
  * Sorts the result by descending `avoidablePointMeters`.
  */
 export function listSaferJourneys(
-  trips: readonly JourneyTrip[],
+  trips: readonly ScoredTrip[],
 ): RepeatedJourney[] {
   return groupByJourney(trips)
     .flatMap((journeyTrips) => {
@@ -53,13 +47,13 @@ export function listSaferJourneys(
     );
 }
 
-function groupByJourney(trips: readonly JourneyTrip[]): JourneyTrip[][] {
-  const journeys: JourneyTrip[][] = [];
+function groupByJourney(trips: readonly ScoredTrip[]): ScoredTrip[][] {
+  const journeys: ScoredTrip[][] = [];
   for (const trip of trips) {
     const journey = journeys.find(
       ([first]) =>
-        isSameEndpoint(first.origin, trip.origin) &&
-        isSameEndpoint(first.destination, trip.destination),
+        isSameEndpoint(first.endpoints[0], trip.endpoints[0]) &&
+        isSameEndpoint(first.endpoints[1], trip.endpoints[1]),
     );
     if (journey) journey.push(trip);
     else journeys.push([trip]);
