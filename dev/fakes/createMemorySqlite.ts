@@ -6,8 +6,10 @@ import type {
   SqlValue,
 } from '@/platform/sqlite';
 
-async function openConnection(): Promise<SqliteConnection> {
-  const database = new (await initSqlJs()).Database();
+async function openConnection(
+  fileContent?: Uint8Array,
+): Promise<SqliteConnection> {
+  const database = new (await initSqlJs()).Database(fileContent);
   return {
     async executeScript(sql) {
       database.exec(sql);
@@ -28,8 +30,8 @@ async function openConnection(): Promise<SqliteConnection> {
   };
 }
 
-/** Creates an in-memory sql.js database. Every call of the returned opener yields the same connection. */
-export function createMemorySqlite(): SqliteOpener {
+/** Creates an in-memory sql.js database from `fileContent`, or an empty one. Every call of the returned opener yields the same connection. */
+export function createMemorySqlite(fileContent?: Uint8Array): SqliteOpener {
   let connection: Promise<SqliteConnection> | undefined;
-  return () => (connection ??= openConnection());
+  return () => (connection ??= openConnection(fileContent));
 }
