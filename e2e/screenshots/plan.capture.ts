@@ -208,8 +208,10 @@ test('plan-loading', async ({ phone, page, captureState }) => {
 });
 
 test('plan-downloading', async ({ phone, page, captureState }) => {
-  await stallRequests(page, '/hotspots');
   await phone.openAsNewDriver();
+  await page.getByText('Dots mark').waitFor();
+  await stallRequests(page, '/hotspots');
+  await page.evaluate(() => fairmile.services.hotspotCache.removeRegion('US-CA'));
 
   await chooseDestination(page, park.name);
 

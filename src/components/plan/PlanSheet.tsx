@@ -143,7 +143,7 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.border,
   },
-  content: { paddingHorizontal: SPACING.lg },
+  content: { paddingHorizontal: SPACING.lg, backgroundColor: colors.surface },
   summary: { gap: 10 },
   details: { gap: SPACING.md, marginTop: SPACING.lg },
 }));

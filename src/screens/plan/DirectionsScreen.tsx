@@ -2,13 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ManeuverIcon } from '@/components/recording/ManeuverIcon';
+import type { LatLon } from '@scoring';
+
 import { StartDriveButton } from '@/components/plan/StartDriveButton';
+import { ManeuverIcon } from '@/components/recording/ManeuverIcon';
 import { ListCard, ListRow, Screen, Section, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
+import { getDisplayMinutes } from '@/i18n/createFormatter';
 import { formatItinerary, listRouteMarks } from '@/i18n/describeRoute';
 import type { ScreenProps } from '@/navigators/routes';
 import type { RouteOption } from '@/services/planning/RoutingService';
+import { isLeftHandTraffic } from '@/utils/isLeftHandTraffic';
 
 type Maneuver = RouteOption['maneuvers'][number];
 
@@ -22,14 +26,21 @@ function groupByLeg(maneuvers: Maneuver[]): Maneuver[][] {
   return legs;
 }
 
-function ManeuverList({ maneuvers }: { maneuvers: Maneuver[] }): ReactElement {
+/** Rounds the cumulative durations, so that the elements sum to the displayed total. */
+function listLegMinutes({ legs = [] }: RouteOption): number[] {
+  const getElapsedMinutes = (legCount: number): number =>
+    getDisplayMinutes(legs.slice(0, legCount).reduce((sum, leg) => sum + leg.durationS, 0));
+  return legs.map((_, index) => getElapsedMinutes(index + 1) - getElapsedMinutes(index));
+}
+
+function ManeuverList({ maneuvers, position }: { maneuvers: Maneuver[]; position: LatLon }): ReactElement {
   const { formatDistance } = useFormatter();
   return (
     <ListCard>
       {maneuvers.map(({ type, instruction, distanceM }, index) => (
         <ListRow
           key={index}
-          leading={<ManeuverIcon type={type} size={28} />}
+          leading={<ManeuverIcon type={type} size={28} isLeftHandTraffic={isLeftHandTraffic(position)} />}
           title={instruction}
           subtitle={distanceM > 0 ? formatDistance(distanceM) : undefined}
         />
@@ -46,6 +57,7 @@ export function DirectionsScreen({
   const { result, selected } = params;
   const { route } = selected;
   const legEnds = [...result.stops, result.destination];
+  const legMinutes = listLegMinutes(route);
   const legManeuvers = groupByLeg(route.maneuvers);
   return (
     <Screen
@@ -67,17 +79,17 @@ export function DirectionsScreen({
         </Text>
       </View>
       {result.stops.length === 0 ? (
-        <ManeuverList maneuvers={route.maneuvers} />
+        <ManeuverList maneuvers={route.maneuvers} position={result.origin} />
       ) : (
-        route.legs?.map(({ durationS }, index) => (
+        legMinutes.map((minutes, index) => (
           <Section
             key={index}
             title={t('plan.directions.leg', {
               destination: legEnds[index].label,
-              duration: formatDuration(durationS),
+              duration: formatDuration(minutes * 60),
             })}
           >
-            <ManeuverList maneuvers={legManeuvers[index] ?? []} />
+            <ManeuverList maneuvers={legManeuvers[index] ?? []} position={result.origin} />
           </Section>
         ))
       )}

@@ -16,7 +16,10 @@ import { WaypointCard } from '@/components/plan/WaypointCard';
 import { IconButton } from '@/components/ui';
 import { usePlanCamera } from '@/hooks/plan/usePlanCamera';
 import { usePlanScreen } from '@/hooks/plan/usePlanScreen';
-import { SPACING } from '@/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme';
+
+/** Below this `mapHeight`, the camera's padding does not exclude the map buttons. */
+const MIN_BUTTON_CLEARANCE_MAP_HEIGHT = 280;
 
 function PlanLayout({ screenHeight }: { screenHeight: number }): ReactElement {
   const { t } = useTranslation();
@@ -35,6 +38,8 @@ function PlanLayout({ screenHeight }: { screenHeight: number }): ReactElement {
     coveredHeight,
   );
   const cardTop = insets.top + SPACING.sm;
+  const mapHeight = screenHeight - cardTop - cardHeight - collapsedHeight;
+  const buttonClearance = mapHeight >= MIN_BUTTON_CLEARANCE_MAP_HEIGHT ? MIN_TOUCH_SIZE : 0;
 
   return (
     <>
@@ -45,7 +50,7 @@ function PlanLayout({ screenHeight }: { screenHeight: number }): ReactElement {
         padding={{
           top: cardTop + cardHeight + SPACING.xxl,
           right: SPACING.xxl,
-          bottom: collapsedHeight + SPACING.sm,
+          bottom: collapsedHeight + buttonClearance + SPACING.md,
           left: SPACING.xxl,
         }}
       />
