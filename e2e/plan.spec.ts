@@ -12,11 +12,11 @@ import {
   waitForScores,
 } from './support/planSteps';
 
-const { park, office, home, uncoveredTown, britishTown } = SAMPLE_PLACES;
+const { market, office, home, uncoveredTown, britishTown } = SAMPLE_PLACES;
 
-async function planToPark(phone) {
+async function planToMarket(phone) {
   await phone.openAsNewDriver();
-  await chooseDestination(phone.page, park.name);
+  await chooseDestination(phone.page, market.name);
   await waitForScores(phone.page);
 }
 
@@ -32,7 +32,7 @@ test('acceptance check 2: a destination in California gives up to 3 scored route
   phone,
   page,
 }) => {
-  await planToPark(phone);
+  await planToMarket(phone);
 
   const cards = page.getByTestId('route-card');
   const scores = await readScores(cards);
@@ -70,13 +70,13 @@ test('shows the no-route state for endpoints in different countries', async ({
 });
 
 test('keeps the last routes when a request fails', async ({ phone, page }) => {
-  await planToPark(phone);
+  await planToMarket(phone);
   await page.evaluate(() => fairmile.simulator.setServerFault('unavailable'));
 
   await findButton(page, 'Swap start and destination').click();
 
   await expect(
-    page.getByText(`These are your last routes, to ${park.name}`),
+    page.getByText(`These are your last routes, to ${market.name}`),
   ).toBeVisible();
   await expect(page.getByText('Safer choice', { exact: true })).toBeVisible();
 });
@@ -87,7 +87,7 @@ test('shows routes after a retry of a failed request', async ({
 }) => {
   await phone.openAsNewDriver();
   await page.route('**/routes', (route) => route.abort(), { times: 1 });
-  await chooseDestination(page, park.name);
+  await chooseDestination(page, market.name);
 
   await pressSheetButton(page, 'Try again');
 
@@ -100,7 +100,7 @@ test('repeats the route request when the location permission is granted', async 
 }) => {
   await phone.openAsNewDriver({ isOnboarded: false });
   await skipPermissionSteps(phone);
-  await chooseDestination(page, park.name);
+  await chooseDestination(page, market.name);
 
   await pressSheetButton(page, 'Allow location');
 
@@ -120,11 +120,11 @@ test('plans from a chosen origin when location is denied', async ({
 });
 
 test('lists a chosen place in the recent places', async ({ phone, page }) => {
-  await planToPark(phone);
+  await planToMarket(phone);
 
   await searchDestination(page, '');
 
-  await expect(findButton(page, new RegExp(`^${park.name}`))).toBeVisible();
+  await expect(findButton(page, new RegExp(`^${market.name}`))).toBeVisible();
 });
 
 test('sets the destination to the address nearest to a long press on the map', async ({
@@ -143,7 +143,7 @@ test('opens a plan saved offline with the same score after a restart', async ({
   phone,
   page,
 }) => {
-  await planToPark(phone);
+  await planToMarket(phone);
   const [savedScore] = await readScores(page.getByTestId('route-card'));
   await page.route(
     /\/(routes|planned-routes|regions|hotspots)\b(?!.*\.bundle)/,
@@ -162,7 +162,7 @@ test('opens a plan saved offline with the same score after a restart', async ({
 });
 
 test('deletes a saved plan after confirmation', async ({ phone, page }) => {
-  await planToPark(phone);
+  await planToMarket(phone);
   await findButton(page, 'Save plan').click();
   await findButton(page, 'Clear route').click();
 
@@ -176,7 +176,7 @@ test('lists the maneuvers of the selected route on Directions', async ({
   phone,
   page,
 }) => {
-  await planToPark(phone);
+  await planToMarket(phone);
 
   await pressSheetButton(page, 'Show more');
   await findButton(page, 'Directions').click();
@@ -185,7 +185,7 @@ test('lists the maneuvers of the selected route on Directions', async ({
 });
 
 test('downloads a removed region again on retry', async ({ phone, page }) => {
-  await planToPark(phone);
+  await planToMarket(phone);
   await phone.openTab('Settings');
   await findButton(page, /^Coverage/).click();
   await findButton(page, 'Remove California').click();
@@ -217,7 +217,7 @@ test('resizes the sheet to a plan saved immediately before the route is cleared'
   phone,
   page,
 }) => {
-  await planToPark(phone);
+  await planToMarket(phone);
 
   await findButton(page, 'Save plan').click();
   await findButton(page, 'Clear route').click();
@@ -246,7 +246,7 @@ test('compares the fastest route with the safer choice when it is selected', asy
   phone,
   page,
 }) => {
-  await planToPark(phone);
+  await planToMarket(phone);
 
   await page.getByRole('radio', { name: /Fastest/ }).click();
 
@@ -259,7 +259,7 @@ test('sends an enabled avoidance with the repeated route request', async ({
   phone,
   page,
 }) => {
-  await planToPark(phone);
+  await planToMarket(phone);
   await findButton(page, 'Route options').click();
   const request = page.waitForRequest('**/routes');
 
@@ -275,7 +275,7 @@ test('shows only the saved score on an offline second phone without the region',
   secondPhone,
 }) => {
   const credentials = await phone.openAsNewDriver();
-  await chooseDestination(page, park.name);
+  await chooseDestination(page, market.name);
   await waitForScores(page);
   const [savedScore] = await readScores(page.getByTestId('route-card'));
   await findButton(page, 'Save plan').click();

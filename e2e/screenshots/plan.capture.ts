@@ -24,9 +24,9 @@ function stallRequests(page, pathname) {
   );
 }
 
-async function planToPark(phone) {
+async function planToMarket(phone) {
   await phone.openAsNewDriver();
-  await chooseDestination(phone.page, park.name);
+  await chooseDestination(phone.page, market.name);
   await waitForScores(phone.page);
 }
 
@@ -57,7 +57,7 @@ test('plan-idle', async ({ phone, page, captureState }) => {
 });
 
 test('plan-routes', async ({ phone, page, captureState }) => {
-  await planToPark(phone);
+  await planToMarket(phone);
 
   await expect(
     page.getByRole('img', { name: /^Risk score/ }).first(),
@@ -66,7 +66,7 @@ test('plan-routes', async ({ phone, page, captureState }) => {
 });
 
 test('plan-stretches', async ({ phone, page, captureState }) => {
-  await planToPark(phone);
+  await planToMarket(phone);
 
   await page.getByRole('radio', { name: /Fastest/ }).click();
 
@@ -74,7 +74,7 @@ test('plan-stretches', async ({ phone, page, captureState }) => {
 });
 
 test('plan-expanded', async ({ phone, page, captureState }) => {
-  await planToPark(phone);
+  await planToMarket(phone);
 
   await pressSheetButton(page, 'Show more');
 
@@ -83,7 +83,7 @@ test('plan-expanded', async ({ phone, page, captureState }) => {
 });
 
 test('plan-options', async ({ phone, page, captureState }) => {
-  await planToPark(phone);
+  await planToMarket(phone);
 
   await findButton(page, 'Route options').click();
   await page.getByRole('switch', { name: 'Avoid tolls' }).click();
@@ -111,7 +111,7 @@ test('plan-directions', async ({ phone, page, captureState }) => {
 });
 
 test('plan-error', async ({ phone, page, captureState }) => {
-  await planToPark(phone);
+  await planToMarket(phone);
   await page.route('**/routes', (route) => route.abort());
 
   await findButton(page, 'Swap start and destination').click();
