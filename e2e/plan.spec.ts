@@ -293,3 +293,16 @@ test('shows only the saved score on an offline second phone without the region',
     savedScore,
   ]);
 });
+
+test('selects the route that Insights recommends, with the same score and as the safer choice', async ({ phone, page }) => {
+  await phone.openAsSampleDriver('commuter');
+  await phone.openTab('Insights');
+  await findButton(page, 'Compare routes').waitFor();
+  const [, recommendedScore] = await readScores(page.getByTestId('recommendation'));
+
+  await findButton(page, 'Compare routes').click();
+
+  const selected = page.getByRole('radio', { checked: true });
+  await expect(selected).toContainText('Safer choice');
+  expect(await readScores(selected)).toEqual([recommendedScore]);
+});

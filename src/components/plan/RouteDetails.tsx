@@ -9,6 +9,7 @@ import { HotspotRow, RiskProfileChart } from '@/components/risk';
 import { Divider, ListRow, Section, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import { useFavorites } from '@/hooks/plan/useFavorites';
+import { useRouteRequest } from '@/hooks/plan/useRouteRequest';
 import { formatRoadName } from '@/i18n/describeHotspot';
 import type { RankedRoute } from '@/services/planning/rankRoutes';
 import type { RouteSearchResult } from '@/services/planning/RouteSearch';
@@ -78,6 +79,7 @@ export function RouteDetails({ result, selected }: Props): ReactElement {
   const { formatDistance } = useFormatter();
   const navigation = useNavigation();
   const { labelItinerary } = useFavorites();
+  const { repeatRequest } = useRouteRequest();
   const { route, score, distanceM } = selected;
   return (
     <>
@@ -123,6 +125,12 @@ export function RouteDetails({ result, selected }: Props): ReactElement {
             })
           }
         />
+        {result.saved && (
+          <>
+            <Divider />
+            <ListRow icon='git-compare' title={t('plan.save.compare')} onPress={repeatRequest} />
+          </>
+        )}
       </View>
     </>
   );

@@ -3,8 +3,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { decodePolyline } from '@rules/polyline';
 import type { LatLon } from '@scoring';
 
-import { useAppSelector } from '@/store/hooks';
-import { createFitCamera } from '@/utils/createFitCamera';
 import { getDialect } from '@/i18n';
 import type { MapCamera } from '@/platform/map';
 import {
@@ -13,6 +11,8 @@ import {
 } from '@/services/planning/RouteSearch';
 import { useGetDeviceLocationQuery } from '@/store/endpoints/plan';
 import { useGetRecorderStatusQuery } from '@/store/endpoints/recording';
+import { useAppSelector } from '@/store/hooks';
+import { createFitCamera } from '@/utils/createFitCamera';
 
 const NEIGHBORHOOD_SPAN_M = 3500;
 const GREAT_BRITAIN: MapCamera = {
@@ -58,8 +58,8 @@ export function usePlanCamera(): PlanCamera {
   );
 
   const { isRecording } = useGetRecorderStatusQuery(undefined, {
-    selectFromResult: (result) => ({
-      isRecording: Boolean(result.data?.drive),
+    selectFromResult: ({ data: status }) => ({
+      isRecording: Boolean(status?.drive),
     }),
   });
   // `position` is outdated after a drive, so it is requested again when recording ends.

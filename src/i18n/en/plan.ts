@@ -189,6 +189,7 @@ export const plan = {
     listTitle: 'Saved plans',
     headline: 'Your saved route',
     headlineWithSavedScore: 'Your saved route, as it scored then',
+    compare: 'Compare with other routes',
     notSynced: 'Not synced yet',
     deleteLabel: 'Delete the plan {{title}}',
     deleteTitle: 'Delete this plan?',
