@@ -237,7 +237,7 @@ test('names an endpoint that equals the other instead of showing a route', async
   await chooseDestination(page, office.name);
 
   await expect(
-    page.getByText(`would start and end at ${office.name}`),
+    page.getByText(`${office.name} is also where this drive starts`),
   ).toBeVisible();
   await expect(findButton(page, 'Start drive')).toBeHidden();
 });
@@ -294,11 +294,16 @@ test('shows only the saved score on an offline second phone without the region',
   ]);
 });
 
-test('selects the route that Insights recommends, with the same score and as the safer choice', async ({ phone, page }) => {
+test('selects the route that Insights recommends, with the same score and as the safer choice', async ({
+  phone,
+  page,
+}) => {
   await phone.openAsSampleDriver('commuter');
   await phone.openTab('Insights');
   await findButton(page, 'Compare routes').waitFor();
-  const [, recommendedScore] = await readScores(page.getByTestId('recommendation'));
+  const [, recommendedScore] = await readScores(
+    page.getByTestId('recommendation'),
+  );
 
   await findButton(page, 'Compare routes').click();
 

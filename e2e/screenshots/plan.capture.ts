@@ -211,7 +211,9 @@ test('plan-downloading', async ({ phone, page, captureState }) => {
   await phone.openAsNewDriver();
   await page.getByText('Dots mark').waitFor();
   await stallRequests(page, '/hotspots');
-  await page.evaluate(() => fairmile.services.hotspotCache.removeRegion('US-CA'));
+  await page.evaluate(() =>
+    fairmile.services.hotspotCache.removeRegion('US-CA'),
+  );
 
   await chooseDestination(page, park.name);
 

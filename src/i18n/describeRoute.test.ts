@@ -14,13 +14,25 @@ const RESULT = {
 };
 
 it('counts turns and roundabouts, and no other maneuver type', () => {
-  const maneuvers = ['depart', 'left', 'keepRight', 'roundabout', 'roundaboutExit', 'arrive'].map((type) => ({ type }));
+  const maneuvers = [
+    'depart',
+    'left',
+    'keepRight',
+    'roundabout',
+    'roundaboutExit',
+    'arrive',
+  ].map((type) => ({ type }));
 
-  expect(describeRoute({ viaRoad: 'Castro Street', maneuvers })).toBe('Via Castro St · 2 turns · times without traffic');
+  expect(describeRoute({ viaRoad: 'Castro Street', maneuvers })).toBe(
+    'Via Castro St · 2 turns · times without traffic',
+  );
 });
 
 it('returns marks for hasToll and hasFerry', () => {
-  expect(listRouteMarks({ ...ROUTE, hasToll: true, hasFerry: true })).toEqual(['Toll', 'Ferry']);
+  expect(listRouteMarks({ ...ROUTE, hasToll: true, hasFerry: true })).toEqual([
+    'Toll',
+    'Ferry',
+  ]);
 });
 
 it('returns no notes for a route without legs or avoidances', () => {
@@ -30,14 +42,19 @@ it('returns no notes for a route without legs or avoidances', () => {
 it('returns a warning for an avoided feature that the route has', () => {
   const result = { ...RESULT, avoid: ['tolls', 'ferries'] };
 
-  expect(listRouteNotes(formatter, result, { ...ROUTE, hasToll: true })).toEqual([
+  expect(
+    listRouteNotes(formatter, result, { ...ROUTE, hasToll: true }),
+  ).toEqual([
     { text: 'This route can’t avoid tolls', isWarning: true },
     { text: 'Avoiding ferries', isWarning: false },
   ]);
 });
 
 it('returns a warning for the leg whose gapM is at least 200', () => {
-  const result = { ...RESULT, stops: [{ ...DETOUR_ROUTE[1], label: 'School' }] };
+  const result = {
+    ...RESULT,
+    stops: [{ ...DETOUR_ROUTE[1], label: 'School' }],
+  };
   const route = createRouteWithStops(DETOUR_ROUTE);
   route.legs[0].gapM = 199;
   route.legs[1].gapM = 640;

@@ -36,7 +36,9 @@ function flattenTexts(texts, prefix = '') {
   return Object.assign(
     {},
     ...Object.entries(texts).map(([key, value]) =>
-      typeof value === 'string' ? { [prefix + key]: value } : flattenTexts(value, `${prefix}${key}.`),
+      typeof value === 'string'
+        ? { [prefix + key]: value }
+        : flattenTexts(value, `${prefix}${key}.`),
     ),
   );
 }
@@ -51,15 +53,22 @@ const overrides = flattenTexts(enGB);
 it.each([
   ['en-US', 'British', baseTexts, BRITISH_WORDS],
   ['en-GB', 'American', { ...baseTexts, ...overrides }, AMERICAN_WORDS],
-])('has no %s text with %s wording', (_dialect, _otherDialect, texts, foreignWords) => {
-  const matches = Object.entries(texts).filter(([, text]) => foreignWords.test(text.replace(/\{\{.*?\}\}/g, '')));
+])(
+  'has no %s text with %s wording',
+  (_dialect, _otherDialect, texts, foreignWords) => {
+    const matches = Object.entries(texts).filter(([, text]) =>
+      foreignWords.test(text.replace(/\{\{.*?\}\}/g, '')),
+    );
 
-  expect(matches).toEqual([]);
-});
+    expect(matches).toEqual([]);
+  },
+);
 
 it('has the placeholders of the base text in every en-GB override', () => {
   const mismatchedKeys = Object.keys(overrides).filter(
-    (key) => listPlaceholders(overrides[key]).join() !== listPlaceholders(baseTexts[key]).join(),
+    (key) =>
+      listPlaceholders(overrides[key]).join() !==
+      listPlaceholders(baseTexts[key]).join(),
   );
 
   expect(mismatchedKeys).toEqual([]);

@@ -81,9 +81,16 @@ export function RouteDetails({ result, selected }: Props): ReactElement {
   const { labelItinerary } = useFavorites();
   const { repeatRequest } = useRouteRequest();
   const { route, score, distanceM } = selected;
+  const uncoveredPercent =
+    score?.status === 'scored' ? Math.round(100 * (1 - score.coveredShare)) : 0;
   return (
     <>
       {!score && <Text color='secondary'>{t('plan.details.noData')}</Text>}
+      {uncoveredPercent > 0 && (
+        <Text color='secondary'>
+          {t('plan.details.partlyCovered', { percent: uncoveredPercent })}
+        </Text>
+      )}
       {selected.hasLowerRiskPerVehicle && (
         <Text color='secondary'>{t('plan.details.lowerRiskPerVehicle')}</Text>
       )}
@@ -128,7 +135,11 @@ export function RouteDetails({ result, selected }: Props): ReactElement {
         {result.saved && (
           <>
             <Divider />
-            <ListRow icon='git-compare' title={t('plan.save.compare')} onPress={repeatRequest} />
+            <ListRow
+              icon='git-compare'
+              title={t('plan.save.compare')}
+              onPress={repeatRequest}
+            />
           </>
         )}
       </View>

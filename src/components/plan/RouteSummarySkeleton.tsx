@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Skeleton, Text } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
-import { BUTTON_HEIGHT, RADIUS, SPACING } from '@/theme';
+import { BUTTON_HEIGHT, RADIUS } from '@/theme';
 
 const TILE_KEYS = [0, 1, 2];
 
@@ -23,7 +23,7 @@ export function RouteSummarySkeleton(): ReactElement {
       <View style={styles.tiles}>
         {TILE_KEYS.map((key) => (
           <View key={key} style={styles.tile}>
-            <Skeleton height={86} radius={RADIUS.control + 2} />
+            <Skeleton height={84} radius={RADIUS.control + 2} />
           </View>
         ))}
       </View>
@@ -34,6 +34,6 @@ export function RouteSummarySkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: 3, paddingBottom: 3 },
-  tiles: { flexDirection: 'row', gap: SPACING.sm },
+  tiles: { flexDirection: 'row', gap: 6 },
   tile: { flex: 1 },
 });

@@ -13,9 +13,7 @@ import { createStyleHook, RADIUS, SPACING, useTheme } from '@/theme';
 import { ScorePill } from './ScorePill';
 
 /** Below this window width, "41 Moderate" and its icon overflow a third of the row. */
-const MIN_PILL_ICON_WINDOW_WIDTH = 385;
-/** Above this `fontScale`, three tiles do not fit in one row. */
-const MAX_COLUMN_FONT_SCALE = 1.1;
+const MIN_PILL_ICON_WINDOW_WIDTH = 390;
 
 interface TileProps {
   result: RouteSearchResult;
@@ -102,7 +100,8 @@ export function RouteTiles({
   const { t } = useTranslation();
   const { fontScale } = useTheme();
   const { ranking, selected, scoringStatus, selectRoute } = comparison;
-  const isFullWidth = fontScale > MAX_COLUMN_FONT_SCALE || ranking.length === 1;
+  // Three tiles fit in one row only up to a `fontScale` of 1.
+  const isFullWidth = fontScale > 1 || ranking.length === 1;
   return (
     <View
       role='radiogroup'
@@ -127,17 +126,17 @@ export function RouteTiles({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  tiles: { gap: SPACING.sm },
+  tiles: { gap: 6 },
   row: { flexDirection: 'row' },
   // `padding` and `borderWidth` have the same sum in `selectedTile`, so a selection moves no content.
   tile: {
-    padding: SPACING.sm,
+    padding: 7,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADIUS.control + 2,
   },
   selectedTile: {
-    padding: SPACING.sm - 1,
+    padding: 6,
     borderWidth: 2,
     borderColor: colors.primary.line,
   },

@@ -22,7 +22,7 @@ export function ScorePill({ score, icon }: Props): ReactElement {
       style={[styles.pill, { backgroundColor: colors[tone].tint }]}
     >
       {icon && score !== null && <Icon name={icon} size={11} color={tone} />}
-      <Text variant='label' color={tone} numberOfLines={1}>
+      <Text variant='label' color={tone} numberOfLines={1} style={styles.text}>
         {score === null ? band : `${score} ${band}`}
       </Text>
     </View>
@@ -33,10 +33,11 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 3,
+    gap: 2,
     maxWidth: '100%',
-    paddingHorizontal: 6,
+    paddingHorizontal: 5,
     paddingVertical: SPACING.xs,
     borderRadius: 9,
   },
+  text: { letterSpacing: -0.15 },
 });

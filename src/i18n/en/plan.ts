@@ -2,7 +2,7 @@ export const plan = {
   map: 'Map of routes and crash hotspots',
   routes: 'Routes',
   currentLocation: 'Current location',
-  startingPoint: 'Your starting point',
+  startingPoint: 'Starting point',
   droppedPin: 'Dropped pin',
   whereTo: 'Where to?',
   waypoint: {
@@ -98,8 +98,8 @@ export const plan = {
   loading: 'Finding routes…',
   noRoute: {
     outsideMap: {
-      title: 'No roads on our map there',
-      message: 'Fairmile doesn’t have the roads around {{label}} yet.',
+      title: 'That’s beyond our map',
+      message: '{{label}} is outside the area that Fairmile has roads for.',
     },
     farFromRoad: {
       title: 'No road gets close enough',
@@ -107,7 +107,7 @@ export const plan = {
     },
     samePlace: {
       title: 'That’s the same place',
-      message: 'The drive would start and end at {{label}}.',
+      message: '{{label}} is also where this drive starts.',
     },
     notConnected: {
       title: 'No driving route found',
@@ -146,6 +146,7 @@ export const plan = {
     baselineUnscored: 'on roads with crash data',
     lowerRiskPerVehicle: 'less risk per vehicle',
     fastestIsSafer: 'The fastest route is the safer choice',
+    fastestScoresLowest: 'The fastest route has the lowest score',
     allSimilar: 'These routes have similar crash histories',
     onlyRoute: 'The fastest route, and none found safer',
   },
@@ -170,11 +171,13 @@ export const plan = {
     coveredHotspots: 'Top hotspots where there is data',
     period_one: '1 year',
     period_other: '{{count}} years',
+    partlyCovered:
+      '{{percent}}% of this route has no crash data, so its score could be higher.',
     noHotspots: 'No recorded crashes along this route.',
     noData:
       'Hotspots appear once the crash data for this area is on this phone.',
     lowerRiskPerVehicle:
-      'This route scores higher, but its roads carry more traffic. For each vehicle, they have had fewer or less severe crashes.',
+      'Allowing for how much traffic its roads carry, we estimate less risk for each vehicle here than on the fastest route.',
   },
   directions: {
     title: 'Directions',

@@ -29,18 +29,34 @@ function groupByLeg(maneuvers: Maneuver[]): Maneuver[][] {
 /** Rounds the cumulative durations, so that the elements sum to the displayed total. */
 function listLegMinutes({ legs = [] }: RouteOption): number[] {
   const getElapsedMinutes = (legCount: number): number =>
-    getDisplayMinutes(legs.slice(0, legCount).reduce((sum, leg) => sum + leg.durationS, 0));
-  return legs.map((_, index) => getElapsedMinutes(index + 1) - getElapsedMinutes(index));
+    getDisplayMinutes(
+      legs.slice(0, legCount).reduce((sum, leg) => sum + leg.durationS, 0),
+    );
+  return legs.map(
+    (_, index) => getElapsedMinutes(index + 1) - getElapsedMinutes(index),
+  );
 }
 
-function ManeuverList({ maneuvers, position }: { maneuvers: Maneuver[]; position: LatLon }): ReactElement {
+function ManeuverList({
+  maneuvers,
+  position,
+}: {
+  maneuvers: Maneuver[];
+  position: LatLon;
+}): ReactElement {
   const { formatDistance } = useFormatter();
   return (
     <ListCard>
       {maneuvers.map(({ type, instruction, distanceM }, index) => (
         <ListRow
           key={index}
-          leading={<ManeuverIcon type={type} size={28} isLeftHandTraffic={isLeftHandTraffic(position)} />}
+          leading={
+            <ManeuverIcon
+              type={type}
+              size={28}
+              isLeftHandTraffic={isLeftHandTraffic(position)}
+            />
+          }
           title={instruction}
           subtitle={distanceM > 0 ? formatDistance(distanceM) : undefined}
         />
@@ -89,7 +105,10 @@ export function DirectionsScreen({
               duration: formatDuration(minutes * 60),
             })}
           >
-            <ManeuverList maneuvers={legManeuvers[index] ?? []} position={result.origin} />
+            <ManeuverList
+              maneuvers={legManeuvers[index] ?? []}
+              position={result.origin}
+            />
           </Section>
         ))
       )}

@@ -39,7 +39,8 @@ function PlanLayout({ screenHeight }: { screenHeight: number }): ReactElement {
   );
   const cardTop = insets.top + SPACING.sm;
   const mapHeight = screenHeight - cardTop - cardHeight - collapsedHeight;
-  const buttonClearance = mapHeight >= MIN_BUTTON_CLEARANCE_MAP_HEIGHT ? MIN_TOUCH_SIZE : 0;
+  const buttonClearance =
+    mapHeight >= MIN_BUTTON_CLEARANCE_MAP_HEIGHT ? MIN_TOUCH_SIZE : 0;
 
   return (
     <>

@@ -64,6 +64,14 @@ it.each([
     'These routes have similar crash histories',
     [{ slight: 38 }, { slight: 40 }],
   ],
+  ['The fastest route has the lowest score', [{ slight: 10 }, null]],
+  [
+    'The fastest route has the lowest score',
+    [
+      { slight: 10, weightPerMillionVehicles: 10 },
+      { slight: 40, weightPerMillionVehicles: 5 },
+    ],
+  ],
   ['The fastest route, and none found safer', [{ slight: 10 }]],
 ])(
   'returns "%s" when the fastest of %j is selected',

@@ -23,7 +23,10 @@ export type CrashComparison =
 
 export type RouteComparisonResult =
   | { kind: 'unscored'; score: UnscoredRoute }
-  | { kind: 'onlyRoute' | 'fastestIsSafer' | 'allSimilar' }
+  | {
+      kind:
+        'onlyRoute' | 'fastestIsSafer' | 'fastestScoresLowest' | 'allSimilar';
+    }
   | { kind: 'tradeOff'; baseline: RouteOption; crashes: CrashComparison };
 
 /** Counts each hotspot once, and divides by `periodYears` because regions have different periods. */
@@ -101,6 +104,12 @@ export function compareRoutes(
       baseline: baseline.route,
       crashes: compareWithBaseline(selected, score, baseline),
     };
+  if (
+    others.some(
+      (other) => other.hasLowerRiskPerVehicle || other.scoreValue === null,
+    )
+  )
+    return { kind: 'fastestScoresLowest' };
   const areAllSimilar = others.every(
     (other) => compareWithBaseline(selected, score, other).kind === 'similar',
   );
