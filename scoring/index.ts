@@ -47,6 +47,7 @@ export {
   findLastIndexAtOffset,
   getPathLengthM,
   getPointAtOffset,
+  listPointOffsetsM,
   measurePath,
   projectOntoPath,
   projectOntoSegment,

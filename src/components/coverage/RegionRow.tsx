@@ -76,6 +76,9 @@ export function RegionRow({
               </Text>
             )}
             <View style={styles.pills}>
+              {isExpanded && dataset.source.omitsMotorways && (
+                <Pill label={t('coverage.omitsMotorways')} />
+              )}
               {matchingCity && (
                 <Pill
                   label={t('coverage.includes', { city: matchingCity })}

@@ -49,7 +49,8 @@ export function TripMap({
   const { colors } = useTheme();
   const navigation = useNavigation();
   const analysis = trip.status === 'scored' ? trip.analysis : null;
-  const routeScore = analysis?.routeScore;
+  const routeScore =
+    trip.status === 'excluded' ? undefined : trip.analysis?.routeScore;
   const alternativePolyline = analysis?.saferAlternative?.polyline ?? '';
   const tone = getScoreTone(getDisplayScore(trip));
   const isAlternativeSelected = selectedFeedback?.kind === 'saferRouteExists';

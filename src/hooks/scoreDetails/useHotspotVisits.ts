@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LatLon } from '@scoring';
 
-import { formatTripName } from '@/i18n/describeTrip';
+import { useTripTitles } from '@/hooks/trips/useTripTitles';
 import { AVERAGE_PERIOD_DAYS } from '@/services/trips/averagePeriod';
 import { useListPassingTripsQuery } from '@/store/endpoints/hotspots';
 
@@ -16,6 +16,7 @@ interface VisitSummary {
 /** Summarizes the user's recent passes of the hotspot at the position; null while loading. */
 export function useHotspotVisits({ lat, lon }: LatLon): VisitSummary | null {
   const { t } = useTranslation();
+  const { getTitle } = useTripTitles();
   const { currentData: passingTrips, isError } = useListPassingTripsQuery({
     lat,
     lon,
@@ -33,7 +34,7 @@ export function useHotspotVisits({ lat, lon }: LatLon): VisitSummary | null {
 
   const groups = new Map<string, { tripId: string; passCount: number }>();
   for (const { trip, passCount } of passingTrips) {
-    const name = formatTripName(trip);
+    const name = getTitle(trip);
     const group = groups.get(name) ?? { tripId: trip.id, passCount: 0 };
     groups.set(name, { ...group, passCount: group.passCount + passCount });
   }

@@ -18,6 +18,7 @@ export const coverage = {
   partOf: 'Part of {{region}}',
   areaPair: '{{first}} and {{last}}',
   includes: 'Includes {{city}}',
+  omitsMotorways: 'Freeways not included',
   showMap: 'Show on map',
   mapLabel: 'Map of the crash data for {{area}}',
   updateAvailable: 'Newer data available',

@@ -4,7 +4,11 @@ import { renderApp } from '@dev/testing/renderApp';
 import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
 import { createTestRegion, RISKY_ROUTE } from '@dev/testing/tripBuilders';
 import { slicePath } from '@scoring';
-import { createBoxPolygon, createOmittedMotorways, TEST_ORIGIN } from '@scoring/testing/builders';
+import {
+  createBoxPolygon,
+  createOmittedMotorways,
+  TEST_ORIGIN,
+} from '@scoring/testing/builders';
 
 /** Records `RISKY_ROUTE` on one phone, and opens the synced trip on another. */
 async function openTripOnSecondPhone(regionOverrides) {
@@ -21,10 +25,14 @@ async function openTripOnSecondPhone(regionOverrides) {
 
 it('shows the motorway share and the hotspots of the covered part', async () => {
   await openTripOnSecondPhone({
-    omittedMotorways: createOmittedMotorways(slicePath(RISKY_ROUTE, 2400, 4000)),
+    omittedMotorways: createOmittedMotorways(
+      slicePath(RISKY_ROUTE, 2400, 4000),
+    ),
   });
 
-  expect(await screen.findByText('The crash data leaves out freeways')).toBeVisible();
+  expect(
+    await screen.findByText('The crash data leaves out freeways'),
+  ).toBeVisible();
   expect(screen.getByText(/^4\d% of this trip is on freeways/)).toBeVisible();
   expect(screen.getByText('Elm St')).toBeVisible();
 });
@@ -34,7 +42,9 @@ it('shows the covered share and its hotspots for a trip that leaves the area', a
     coveragePolygon: createBoxPolygon({ north: TEST_ORIGIN.lat + 0.02 }),
   });
 
-  expect(await screen.findByText('Risk scoring not available in this area')).toBeVisible();
+  expect(
+    await screen.findByText('Risk scoring not available in this area'),
+  ).toBeVisible();
   expect(screen.getByText(/crash data for 55% of this trip/)).toBeVisible();
   expect(screen.getByText('Elm St')).toBeVisible();
 });
