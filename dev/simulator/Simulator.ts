@@ -32,6 +32,8 @@ import type { SimulatorClock } from './SimulatorClock';
 /** Exceeds `STOP_TIMEOUT_MS` plus the fix interval of every tracking mode. */
 const PARKING_DURATION_S = 320;
 const MISSED_TURN_OVERSHOOT_M = 90;
+/** Delivers enough fixes to confirm a deviation within `MISSED_TURN_OVERSHOOT_M`. */
+const GUIDED_FIX_STRIDE = 2;
 const HEARTBEAT_MS = 1000;
 /** The initial `speedUp` when the panel is visible. */
 const PANEL_SPEED_UP = 20;
@@ -286,9 +288,10 @@ export class Simulator extends ListenerSet<SimulatorState> {
     const isGuided = Boolean(
       this.options.services.guidance.getView()?.navigation,
     );
-    if (this.state.speedUp < Infinity || trackingMode === 'high' || isGuided)
-      return fixes;
-    const stride = SAMPLING_BY_MODE.balanced.intervalMs / 1000;
+    if (this.state.speedUp < Infinity || trackingMode === 'high') return fixes;
+    const stride = isGuided
+      ? GUIDED_FIX_STRIDE
+      : SAMPLING_BY_MODE.balanced.intervalMs / 1000;
     return fixes.filter(
       (_fix, index) => (fixes.length - 1 - index) % stride === 0,
     );

@@ -10,7 +10,7 @@ export const METERS_PER_MILE = 1609.344;
 
 /** A distance below `limitM` is shown in this unit, rounded to a multiple of `step`. */
 export const SHORT_UNITS = {
-  feet: { lengthM: 0.3048, step: 50, limitM: METERS_PER_MILE / 10 },
+  feet: { lengthM: 0.3048, step: 50, limitM: 305 },
   yards: { lengthM: 0.9144, step: 10, limitM: METERS_PER_MILE / 4 },
   meters: { lengthM: 1, step: 10, limitM: 950 },
 };

@@ -44,9 +44,7 @@ export function DriveSheet({
         <DriveSummary drive={drive} view={view} />
         <Button
           label={t('guidance.end')}
-          {...(hasArrived
-            ? { icon: 'flag' }
-            : { variant: 'tinted', tone: 'neutral' })}
+          {...(hasArrived ? { icon: 'flag' } : { variant: 'tinted' })}
           isLoading={isEnding}
           onPress={onEnd}
         />

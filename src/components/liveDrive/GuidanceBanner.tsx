@@ -16,12 +16,11 @@ import {
 import { formatRoadName } from '@/i18n/describeHotspot';
 import type { RouteView } from '@/services/guidance/guidanceView';
 import { BANNER_COLORS, RADIUS, SHADOWS, SPACING } from '@/theme';
+import { isLeftHandTraffic } from '@/utils/isLeftHandTraffic';
 
 const ICON_SIZE = 60;
 /** Below this distance, the banner shows "Now" instead of a figure. */
 const NOW_DISTANCE_M = 15;
-/** Every covered region east of this longitude drives on the left. */
-const MID_ATLANTIC_LON = -30;
 
 interface Props {
   navigation: RouteView;
@@ -45,7 +44,7 @@ function TurnBanner({ navigation, onHeightChange }: Props): ReactElement {
   const target = route.targets[targetIndex];
   const iconProps = {
     color: BANNER_COLORS.text,
-    isLeftHandTraffic: target.lon > MID_ATLANTIC_LON,
+    isLeftHandTraffic: isLeftHandTraffic(target),
   };
   const title =
     maneuverDistanceM < NOW_DISTANCE_M
@@ -121,7 +120,9 @@ function StatusBanner({ navigation, onHeightChange }: Props): ReactElement {
         title={title}
         subtitle={t('guidance.banner.wayBack', {
           distance: formatDistance(wayBack.distanceM),
-          direction: describeDirection(wayBack.turnDeg),
+          direction: wayBack.hasHeading
+            ? describeDirection(wayBack.turnDeg)
+            : t('guidance.banner.away'),
         })}
         footer={
           rerouteFailure && (

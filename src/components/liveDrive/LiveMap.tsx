@@ -15,6 +15,7 @@ import type { GuidanceView, RouteView } from '@/services/guidance/guidanceView';
 import { RADIUS, SPACING, useTheme } from '@/theme';
 
 import { CarPuck, PUCK_SIZE } from './CarPuck';
+import { HotspotBadge } from './HotspotBadge';
 
 const LINE_WIDTHS = { follow: 10, overview: 6, wayBack: 5 };
 /** The car's distance from the sheet, which leaves room for `HotspotCard`. */
@@ -98,8 +99,11 @@ export function LiveMap({
         padding={padding}
         lines={lines.filter(({ points }) => points.length > 1)}
         markers={[
-          ...view.hotspotsAhead.map(({ hotspot }) =>
-            createHotspotMarker(hotspot),
+          ...(camera.kind === 'follow' ? view.hotspotsAhead : []).map(
+            ({ hotspot }) => ({
+              ...createHotspotMarker(hotspot),
+              content: <HotspotBadge />,
+            }),
           ),
           ...(navigation ? createTargetMarkers(navigation) : []),
           ...(isFollowing ? [] : [createCarMarker(view, camera)]),

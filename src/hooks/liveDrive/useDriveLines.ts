@@ -22,7 +22,10 @@ export interface DriveLines {
   score: number | null;
 }
 
-export function useDriveLines({ navigation }: GuidanceView): DriveLines {
+export function useDriveLines({
+  navigation,
+  position,
+}: GuidanceView): DriveLines {
   const route = navigation?.route;
   const offsetM = navigation?.offsetM ?? 0;
   const { data: score = null } = useGetGuidedRouteScoreQuery(
@@ -39,7 +42,8 @@ export function useDriveLines({ navigation }: GuidanceView): DriveLines {
         : [],
     [route, chunkEndM],
   );
-  if (!route) return { driven: track, ahead: [], farAhead, score: null };
+  if (!route)
+    return { driven: [...track, position], ahead: [], farAhead, score: null };
   const splitM = navigation.status === 'arrived' ? route.path.lengthM : offsetM;
   return {
     driven: sliceRoute(route, splitM - DRIVEN_LENGTH_M, splitM),

@@ -58,6 +58,7 @@ export function useLiveCamera(view: GuidanceView | null): LiveCamera {
     const { route, offsetM } = view.navigation;
     const points = [
       view.position,
+      route.plan.destination,
       ...sliceRoute(route, offsetM, route.path.lengthM),
     ];
     setOverride({ mode: 'overview', camera: createFitCamera(points) });

@@ -129,6 +129,13 @@ export function advanceGuidance(
     const text = route.maneuvers[route.maneuvers.length - 1].verbalInstruction;
     return addAnnouncement(state, { ts: now, kind: 'arrival', text });
   }
+  if (progress.status === 'approaching' && !previous.motion) {
+    return addAnnouncement(state, {
+      ts: now,
+      kind: 'maneuver',
+      text: i18n.t('guidance.speech.approaching'),
+    });
+  }
   if (progress.status === 'onRoute' && !progress.deviation)
     return selectRouteAnnouncement(state, motion, route, context);
   return progress.status === 'offRoute'

@@ -13,7 +13,12 @@ export const MIN_DRIVING_SPEED_MPS = 2.5;
 const MIN_BEARING_SPEED_MPS = 1.5;
 const MIN_BASELINE_M = 15;
 const MAX_ACCELERATION_MPS2 = 4;
-const MIN_JUMP_M = 20;
+/** A fix this far from its predicted position begins or ends a multipath burst. */
+const MIN_JUMP_M = 15;
+const JUMP_ACCURACY_FACTOR = 2.5;
+const MAX_MULTIPATH_DURATION_MS = 6000;
+/** After a longer gap, the predicted position is too uncertain to detect a jump. */
+const MAX_JUMP_GAP_S = 2;
 /** The interval of saver mode; a longer gap is a loss of signal. */
 const MAX_FIX_INTERVAL_S = 15;
 
@@ -33,8 +38,8 @@ export interface CarMotion {
   gapS: number | null;
   /** The expected time to the next fix: the shorter of the last two gaps. */
   fixIntervalS: number;
-  /** True when `fix` is too far from the position that the previous motion predicts. */
-  isJump: boolean;
+  /** Fixes before this time are assumed to be displaced by multipath. */
+  multipathEndTs: number;
   /** The fix from which displacement is measured when the receiver reports no speed. */
   baseline: LocationFix;
   /** Android reports an unknown speed as 0, so 0 is trusted only after a positive speed. */
@@ -71,7 +76,7 @@ export function estimateMotion(
       turnRateDegPerS: 0,
       gapS: null,
       fixIntervalS: 1,
-      isJump: false,
+      multipathEndTs: 0,
       baseline: fix,
       hasReportedSpeed: reportedSpeedMps > 0,
     };
@@ -92,12 +97,6 @@ export function estimateMotion(
   const headingDeg =
     reportedHeadingDeg ?? derivedHeadingDeg ?? previous.headingDeg;
   const gapS = Math.min(elapsedS, MAX_FIX_INTERVAL_S);
-  const travelM = previous.speedMps * elapsedS;
-  const predicted = getDestinationPoint(
-    previous.fix,
-    previous.headingDeg ?? 0,
-    travelM,
-  );
   return {
     fix,
     speedMps,
@@ -108,12 +107,35 @@ export function estimateMotion(
       elapsedS,
     gapS,
     fixIntervalS: Math.max(1, Math.min(gapS, previous.gapS ?? gapS)),
-    isJump:
-      getDistanceM(predicted, fix) >
-      MIN_JUMP_M + (travelM * (elapsedS - 1)) / 2,
+    multipathEndTs: getMultipathEndTs(previous, fix),
     baseline: displacement.bearingDeg === null ? previous.baseline : fix,
     hasReportedSpeed,
   };
+}
+
+export function isMultipath({ fix, multipathEndTs }: CarMotion): boolean {
+  return fix.ts < multipathEndTs;
+}
+
+function getMultipathEndTs(previous: CarMotion, fix: LocationFix): number {
+  const { headingDeg, speedMps, multipathEndTs } = previous;
+  const elapsedS = (fix.ts - previous.fix.ts) / 1000;
+  if (headingDeg === null || elapsedS > MAX_JUMP_GAP_S) return multipathEndTs;
+
+  // After a sharp turn, only the bearing of `fix` predicts its position.
+  const errorsM = [headingDeg, fix.bearingDeg ?? headingDeg].map((bearingDeg) =>
+    getDistanceM(
+      getDestinationPoint(previous.fix, bearingDeg, speedMps * elapsedS),
+      fix,
+    ),
+  );
+  const minJumpM = Math.max(
+    MIN_JUMP_M * elapsedS,
+    MIN_JUMP_M,
+    JUMP_ACCURACY_FACTOR * fix.accuracyM,
+  );
+  if (Math.min(...errorsM) < minJumpM) return multipathEndTs;
+  return isMultipath(previous) ? 0 : fix.ts + MAX_MULTIPATH_DURATION_MS;
 }
 
 /** `bearingDeg` is null while the distance from `baseline` is within the position error. */

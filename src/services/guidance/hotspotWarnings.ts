@@ -6,8 +6,8 @@ import type { HotspotAhead } from './hotspotsAhead';
 const MIN_WARNING_INTERVAL_MS = 120_000;
 const MIN_REPEAT_INTERVAL_MS = 600_000;
 const MIN_WARNING_SPEED_MPS = 4;
-/** A warning is spoken between these times before the hotspot. */
-const LEAD_TIME_S = { min: 4, max: 11 };
+/** The intended mean time from a warning to its hotspot, and the shortest useful one. */
+const LEAD_TIME_S = { mean: 10, min: 4 };
 /** Without a route, braking this hard often precedes a turn, so the hotspot may not be passed. */
 const MAX_BRAKING_MPS2 = 0.8;
 
@@ -38,7 +38,7 @@ export function selectHotspotWarning(
 
   // The window must be at least `fixIntervalS` long, or consecutive fixes could skip it.
   const maxLeadTimeS = Math.max(
-    LEAD_TIME_S.max,
+    LEAD_TIME_S.mean + motion.fixIntervalS / 2,
     LEAD_TIME_S.min + motion.fixIntervalS,
   );
   const [heaviest] = hotspotsAhead

@@ -1,4 +1,5 @@
-import { TEST_START_TIME } from '@scoring/testing/builders';
+import { getDestinationPoint } from '@scoring';
+import { TEST_ORIGIN, TEST_START_TIME } from '@scoring/testing/builders';
 
 import { selectDialect } from '@/i18n';
 
@@ -76,6 +77,17 @@ it('speaks the length of a long leg, and an early notice at motorway speed', () 
     'In half a mile, turn right onto Road 2.',
     'Turn right onto Road 2.',
   ]);
+});
+
+it('speaks one prompt to head to a route that starts 200 m away', () => {
+  const plan = createDrivePlan(
+    [[0, 600]],
+    getDestinationPoint(TEST_ORIGIN, 0, 200),
+  );
+
+  const { announcements } = runGuidance(plan, createFixes([[0, 50]]));
+
+  expect(announcements).toMatchObject([{ text: 'Head to the route.' }]);
 });
 
 it('joins a turn that follows within 60 m with "then"', () => {

@@ -37,8 +37,9 @@ export const INITIAL_REROUTE_STATE: RerouteState = {
 export interface WayBack {
   point: LatLon;
   distanceM: number;
-  /** Clockwise from the car's heading, from -180 to 180. */
+  /** Clockwise from the car's heading, or from north while that is unknown; -180 to 180. */
   turnDeg: number;
+  hasHeading: boolean;
 }
 
 export function findWayBack(
@@ -51,6 +52,7 @@ export function findWayBack(
     point,
     distanceM: getDistanceM(fix, point),
     turnDeg: getTurnDeg(headingDeg ?? 0, getBearingDeg(fix, point)),
+    hasHeading: headingDeg !== null,
   };
 }
 

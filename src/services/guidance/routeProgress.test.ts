@@ -147,6 +147,19 @@ describe('off-route detection', () => {
     ]);
   });
 
+  it('keeps offsetM through 5 fixes displaced 80 m back along the route', () => {
+    const fixes = createFixes([[90, 1000]]);
+
+    const progress = listProgress(
+      [[90, 2000]],
+      displaceFixes(fixes, 50, 5, -80),
+    );
+
+    expect(
+      progress.slice(49, 56).map(({ offsetM }) => Math.round(offsetM)),
+    ).toEqual([490, 490, 490, 490, 490, 490, 550]);
+  });
+
   it('stays onRoute after a 90 s tunnel that contains a corner', () => {
     const legs: Leg[] = [
       [0, 1500],
@@ -234,6 +247,7 @@ describe('stops and arrival', () => {
         const noisyFixes = fixes.map((fix, index) => ({
           ...fix,
           ...getDestinationPoint(fix, ...offsets[index]),
+          accuracyM: 12,
         }));
 
         const errorsM = listProgress(RETRACE, noisyFixes).map(

@@ -1,6 +1,10 @@
 import { getDistanceM, getPointAtOffset, type LatLon } from '@scoring';
 
-import { MIN_DRIVING_SPEED_MPS, type CarMotion } from './carMotion';
+import {
+  isMultipath,
+  MIN_DRIVING_SPEED_MPS,
+  type CarMotion,
+} from './carMotion';
 import { findManeuverIndex, type GuidedRoute } from './GuidedRoute';
 import { getHeadingErrorDeg, matchRoute, type RouteMatch } from './matchRoute';
 
@@ -12,8 +16,6 @@ const JOINING_DEG = 40;
 
 /** A deviation is confirmed after this duration and `MIN_DEVIATION_M` of travel. */
 const CONFIRMATION_MS = 2000;
-/** A deviation that begins with a position jump is usually multipath, which lasts a few seconds. */
-const JUMP_CONFIRMATION_MS = 7000;
 const MIN_DEVIATION_M = 15;
 
 const SEARCH_BEHIND_M = 25;
@@ -67,6 +69,7 @@ export function trackProgress(
   progress: RouteProgress,
   motion: CarMotion,
 ): RouteProgress {
+  if (isMultipath(motion)) return progress;
   switch (progress.status) {
     case 'approaching':
     case 'offRoute':
@@ -237,12 +240,13 @@ function moveProgress(
 function trackDeviation(
   route: GuidedRoute,
   progress: RouteProgress,
-  { fix, speedMps, isJump }: CarMotion,
+  motion: CarMotion,
 ): RouteProgress {
+  const { fix, speedMps } = motion;
   const { status, departurePoint } = progress;
   const deviation = progress.deviation ?? {
     position: { lat: fix.lat, lon: fix.lon },
-    confirmAt: fix.ts + (isJump ? JUMP_CONFIRMATION_MS : CONFIRMATION_MS),
+    confirmAt: fix.ts + CONFIRMATION_MS,
   };
   const isDeparting =
     status !== 'onRoute' &&
@@ -252,11 +256,12 @@ function trackDeviation(
     fix.ts >= deviation.confirmAt &&
     getDistanceM(deviation.position, fix) >= MIN_DEVIATION_M;
   if (isConfirmed && !isDeparting && speedMps >= MIN_DRIVING_SPEED_MPS) {
-    return leaveRoute(route, progress, deviation.position);
+    const left = leaveRoute(route, progress, deviation.position);
+    // The car can be on the route beyond the range that `followRoute` searched.
+    return left.status === 'offRoute' ? joinRoute(route, left, motion) : left;
   }
   const isParkedAtTarget =
     speedMps < MIN_DRIVING_SPEED_MPS &&
-    !isJump &&
     getTargetDistanceM(route, progress, fix) <= TARGET_RADIUS_M;
   return isConfirmed && isParkedAtTarget
     ? reachTarget(route, progress)

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { getDistanceM, getTurnDeg, interpolatePoint } from '@scoring';
 
@@ -33,6 +34,7 @@ export function useFollowAnimation(
   camera: MapCamera | null,
   onFrame: (frame: FollowCamera) => void,
 ): void {
+  const isMotionReduced = useReducedMotion();
   const lastFrameRef = useRef<FollowCamera>(null);
   const emitFrame = useEffectEvent((frame: FollowCamera) => {
     lastFrameRef.current = frame;
@@ -45,7 +47,11 @@ export function useFollowAnimation(
       return;
     }
     const from = lastFrameRef.current;
-    if (!from || getDistanceM(from.center, camera.center) > camera.spanM) {
+    if (
+      !from ||
+      isMotionReduced ||
+      getDistanceM(from.center, camera.center) > camera.spanM
+    ) {
       return emitFrame(camera);
     }
     const startTime = Date.now();
@@ -62,5 +68,5 @@ export function useFollowAnimation(
     };
     let requestId = requestAnimationFrame(renderFrame);
     return () => cancelAnimationFrame(requestId);
-  }, [camera]);
+  }, [camera, isMotionReduced]);
 }
