@@ -158,3 +158,40 @@ test('deleting a trip from its screen returns to the list without it', async ({
   await expect(getTripRow(page, 'Drive home')).toBeVisible();
   await expect(getTripRow(page, 'Morning commute')).toHaveCount(0);
 });
+
+test('a recorded drive is titled by the areas at its endpoints', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsNewDriver();
+  await phone.openTab('Trips');
+
+  await page.evaluate(
+    (park) => fairmile.simulator.driveTo(park),
+    SAMPLE_PLACES.park,
+  );
+
+  await expect(getTripRow(page, /^[A-Z].+ → [A-Z].+Risk score/)).toHaveCount(1);
+});
+
+test('"Use this route next time" opens Plan with the safer route selected', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsSampleDriver('commuter');
+  await phone.openTab('Trips');
+  await getTripRow(page, 'Soccer practice').click();
+  const saferScore = await page.evaluate(async () => {
+    const trips = await fairmile.services.trips.listTrips({ limit: 10 });
+    return trips.find(({ label }) => label === 'Soccer practice').saferAltScore;
+  });
+
+  await page.getByRole('button', { name: 'Use this route next time' }).click();
+
+  await expect(
+    page.getByRole('radio', {
+      checked: true,
+      name: new RegExp(`Risk score ${saferScore},`),
+    }),
+  ).toBeVisible();
+});

@@ -44,6 +44,10 @@ export class FakeClock implements Clock {
     this.time = Math.max(this.time, targetTime);
   }
 
+  cancelTimers(): void {
+    this.timers.clear();
+  }
+
   private findDueTimer(targetTime: number): Timer | undefined {
     return [...this.timers]
       .filter((timer) => timer.dueAt <= targetTime)

@@ -209,6 +209,10 @@ export class Simulator extends ListenerSet<SimulatorState> {
     await this.options.services.recorder.refresh();
   }
 
+  setGeofenceLatency(minutes: number): void {
+    this.options.platform.location.geofenceLatencyMs = minutes * 60_000;
+  }
+
   setPromptAnswer(answer: 'granted' | 'denied'): void {
     this.options.platform.systemPermissions.promptAnswer = answer;
   }

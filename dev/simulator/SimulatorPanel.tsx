@@ -16,6 +16,7 @@ import { SERVER_FAULTS, type Simulator } from './Simulator';
 import { SpeechTranscript } from './SpeechTranscript';
 
 const SPEED_UPS = [1, 5, 20, 100, Infinity];
+const GEOFENCE_LATENCIES_MIN = [0, 2, 6];
 const DESTINATIONS = ['park', 'office', 'market', 'gym', 'home'] as const;
 const DRIVER_NAMES = Object.keys(SAMPLE_DRIVERS) as SampleDriverName[];
 const REVOCABLE_PERMISSIONS = ['background', 'foreground', 'motion'] as const;
@@ -91,6 +92,11 @@ export function SimulatorPanel({
           <SpeechTranscript speech={simulator.speech} />
         </Group>
         <Group title='Phone'>
+          <Select
+            label='Geofence latency, min'
+            options={GEOFENCE_LATENCIES_MIN}
+            onChange={(minutes) => simulator.setGeofenceLatency(minutes)}
+          />
           {renderButtons(
             [
               state.isOnline ? 'Go offline' : 'Go online',

@@ -110,6 +110,11 @@ test('captures scored trips', async ({ page, phone, captureState }) => {
   await openTrip(page, 'Soccer practice');
   await captureState('trip-safer-route');
 
+  await page
+    .getByRole('button', { name: 'Use this route next time' })
+    .scrollIntoViewIfNeeded();
+  await captureState('trip-use-route');
+
   await page.getByRole('switch', { name: 'High-risk stretch' }).first().click();
   await captureState('trip-stretch');
 });
@@ -131,4 +136,50 @@ test('captures excluded, failed and unscored trips', async ({
     await captureState(`trip-${state}`);
     await closeTrip(page);
   }
+});
+
+test('captures a trip that may not be a drive', async ({
+  page,
+  phone,
+  captureState,
+}) => {
+  await phone.openAsSampleDriver('commuter');
+  await phone.openTab('Trips');
+  await page.evaluate(
+    (park) => fairmile.simulator.driveTo(park, { speedKmh: 22 }),
+    PARK,
+  );
+  await page.getByText('Was this a drive?').waitFor();
+  await getTripRow(page, '→').first().waitFor();
+  await captureState('trips-unconfirmed');
+
+  await page.getByTestId('trip-list').getByRole('button').first().click();
+  await page.getByRole('button', { name: 'Yes, I drove' }).waitFor();
+  await captureState('trip-unconfirmed');
+});
+
+test('captures an excluded flight, and a trip that failed at once', async ({
+  page,
+  phone,
+  captureState,
+}) => {
+  await phone.openAsNewDriver();
+  await phone.openTab('Trips');
+  await page.evaluate(async () => {
+    const { services, simulator } = fairmile;
+    const start = simulator.getPosition();
+    await simulator.drivePath(
+      [start, { lat: start.lat + 0.2, lon: start.lon + 0.2 }],
+      { speedKmh: 600 },
+    );
+    simulator.setSignal(false);
+    await services.recorder.startManualDrive();
+    await simulator.revokePermission('background');
+  });
+
+  await openTrip(page, 'Not a drive');
+  await captureState('trip-flight');
+  await closeTrip(page);
+  await openTrip(page, 'Recording failed');
+  await captureState('trip-failed-empty');
 });

@@ -12,7 +12,9 @@ import {
   TestPhone,
   type TestBackend,
 } from '@dev/testing/TestPhone';
-import { createRecordedTrip } from '@dev/testing/tripBuilders';
+import { createRecordedTrip, RISKY_ROUTE } from '@dev/testing/tripBuilders';
+import { ALL_PERMISSIONS_GRANTED } from '@dev/fakes/FakePermissions';
+import { createStraightRoute, createTrack } from '@scoring/testing/builders';
 
 const TRIP_ROW = { name: /Risk score 50/ };
 
@@ -79,5 +81,101 @@ it('displays a sync error tag on a trip that the server rejected', async () => {
 
   expect(
     await screen.findByRole('button', { name: /Risk score 50.*Couldn’t sync/ }),
+  ).toBeOnTheScreen();
+});
+
+it('titles a trip by its endpoints after a sync', async () => {
+  backend.server.findAreaName = ({ lat }) =>
+    lat < RISKY_ROUTE[0].lat + 0.01 ? 'Midtown' : 'Oak Park';
+  await phone.recordTrip();
+
+  await openTripsTab();
+
+  expect(await screen.findByText('Midtown → Oak Park')).toBeOnTheScreen();
+});
+
+it('displays no distance or duration for a trip that failed before the car moved', async () => {
+  await phone.recordTrip(createRecordedTrip({ hasFailed: true, points: [] }));
+
+  await openTripsTab();
+
+  expect(
+    await screen.findByRole('button', { name: /Recording failed/ }),
+  ).not.toHaveTextContent(/ft|min/);
+});
+
+describe('"Was this a drive?"', () => {
+  function recordAtSpeed(speedMps, route = RISKY_ROUTE) {
+    const points = createTrack(route, { speedMps });
+    return phone.recordTrip(
+      createRecordedTrip({ points, endedAt: points.at(-1).ts }),
+    );
+  }
+
+  it.each([
+    [/^Yes, /, 'scored'],
+    [/^No, /, 'excluded'],
+  ])(
+    'is removed by the answer %s, which leaves the trip %s',
+    async (name, status) => {
+      const id = await recordAtSpeed(6);
+      await openTripsTab();
+
+      await userEvent.press(await screen.findByRole('button', { name }));
+
+      await waitFor(() =>
+        expect(screen.queryByText('Was this a drive?')).toBeNull(),
+      );
+      expect(await phone.getTrip(id)).toMatchObject({
+        status,
+        isReviewed: true,
+      });
+    },
+  );
+
+  it('is displayed for a trip that the server verified as offRoad', async () => {
+    await phone.recordTrip();
+    await phone.syncNow();
+    await phone.services.database.runStatement(
+      "UPDATE trips SET verification_status = 'offRoad'",
+    );
+
+    await renderApp(phone, 'Trips');
+
+    expect(await screen.findByText('Was this a drive?')).toBeOnTheScreen();
+  });
+
+  it('is not displayed after Undo of an automatic exclusion', async () => {
+    await recordAtSpeed(100, createStraightRoute({ lengthM: 8000 }));
+    await openTripsTab();
+    await userEvent.press(
+      await screen.findByRole('button', { name: /Not a drive/ }),
+    );
+    await screen.findByText('Too fast to be a drive');
+
+    await userEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+    expect(
+      await screen.findByRole('button', { name: 'Why this score?' }),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('Was this a drive?')).toBeNull();
+  });
+});
+
+it('starts a drive when the notification about a refused start is tapped', async () => {
+  const { notifications, systemPermissions } = phone.platform;
+  systemPermissions.updateValue(ALL_PERMISSIONS_GRANTED);
+  await openTripsTab();
+  await notifications.showNotification({
+    id: 'gpsRefused',
+    title: '',
+    body: '',
+    tripId: null,
+  });
+
+  act(() => notifications.tapLatestNotification());
+
+  expect(
+    await screen.findByRole('button', { name: 'End drive' }),
   ).toBeOnTheScreen();
 });

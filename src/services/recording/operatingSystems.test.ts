@@ -162,6 +162,19 @@ describe('iOS, which suspends the process when GPS stops', () => {
     ]);
   });
 
+  it('keeps GPS on when the first fix of a drive closes one whose timer was lost with its process', async () => {
+    const phone = await createPhone({ system: 'ios' });
+    await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(10));
+    phone.killProcess();
+    phone.platform.location.geofenceLatencyMs = 6 * MINUTE_MS;
+
+    await playTrace(phone, (trace) =>
+      trace.stayParked(1200).moveStraight(3000).stayParked(320),
+    );
+
+    expect(listDistancesKm(await phone.listTrips())).toEqual([2, 3]);
+  });
+
   it('registers the geofence for the next drive first', async () => {
     const phone = await createPhone({ system: 'ios' });
     await driveAndPark(phone);

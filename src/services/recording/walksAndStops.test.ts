@@ -246,6 +246,17 @@ describe.each(['android', 'ios'] as const)('on %s', (system) => {
       },
     );
 
+    it('keeps the parked position when the car slows into a queue at the first fix', async () => {
+      const trace = createTrace()
+        .moveStraight(145)
+        .moveStraight(15, 11)
+        .moveStraight(40, 4)
+        .moveStraight(1800)
+        .stayParked(30);
+
+      expect(await recordDistancesKm(trace)).toEqual([2]);
+    });
+
     it('omits a parked position that no car can have left in the time', async () => {
       const trace = createTrace()
         .loseSignal(7200, 400_000)

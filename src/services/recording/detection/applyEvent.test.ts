@@ -21,6 +21,7 @@ import {
 import { buildRecordedTrips } from './driveTrack';
 import { cleanFixes } from './fixFilter';
 import {
+  GEOFENCE_RADIUS_M,
   MAX_POINT_ACCURACY_M,
   MIN_TRIP_DISTANCE_M,
   SAMPLING_BY_MODE,
@@ -281,9 +282,12 @@ describe('applyEvent', () => {
           const { fixes } = createTrace()
             .moveStraight(distanceM, speedKmh)
             .stayParked(30);
+          const fixesAfterExit = fixes.filter(
+            (fix) => getDistanceM(PARKED_FIX, fix) > GEOFENCE_RADIUS_M,
+          );
 
-          const lengthsM = detectTrips(fixes, mode).trips.map(({ points }) =>
-            getPathLengthM(points),
+          const lengthsM = detectTrips(fixesAfterExit, mode).trips.map(
+            ({ points }) => getPathLengthM(points),
           );
 
           expect(lengthsM).toEqual([expect.closeTo(distanceM, -1.3)]);

@@ -15,7 +15,12 @@ import {
   type Drive,
 } from './drive';
 import { isAccurate } from './fixFilter';
-import { GEOFENCE_RADIUS_M, MOVING_SPEED_MPS } from './thresholds';
+import { getNoiseM } from './speedEstimate';
+import {
+  DRIVING_SPEED_MPS,
+  GEOFENCE_RADIUS_M,
+  MOVING_SPEED_MPS,
+} from './thresholds';
 import {
   closeDrive,
   closeIfExpired,
@@ -60,16 +65,25 @@ function applyFix(
       : step;
   }
 
-  // A fix outside `GEOFENCE_RADIUS_M` opens a drive, because the OS can delay or omit the exit
-  // event.
-  const isOutsideGeofence =
-    state.parkedFix !== null &&
-    fix.ts > state.closedTs &&
-    isAccurate(fix) &&
-    getDistanceM(state.parkedFix, fix) > GEOFENCE_RADIUS_M + fix.accuracyM;
-  return isOutsideGeofence && context.isDetectionOn
+  return context.isDetectionOn && isDeparture(state, fix)
     ? applyFix(openDrive(step, fix.ts, context, 1), fix, context)
     : step;
+}
+
+/**
+ * Returns true for a `fix` outside the geofence, whose exit the OS can delay or omit, and for one
+ * that drives away inside it, so that the fix that closes an overdue drive can open the next.
+ */
+function isDeparture(
+  { parkedFix, closedTs }: DetectionState,
+  fix: LocationFix,
+): boolean {
+  if (!parkedFix || fix.ts <= closedTs || !isAccurate(fix)) return false;
+  const isDriving = (fix.speedMps ?? 0) > DRIVING_SPEED_MPS;
+  const radiusM = isDriving
+    ? getNoiseM(parkedFix, fix)
+    : GEOFENCE_RADIUS_M + fix.accuracyM;
+  return getDistanceM(parkedFix, fix) > radiusM;
 }
 
 function applySignal(

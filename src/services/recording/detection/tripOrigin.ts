@@ -16,8 +16,8 @@ const MAX_UNOBSERVED_WALK_M =
   GEOFENCE_RADIUS_M + (MAX_WALKING_SPEED_MPS * MAX_GEOFENCE_LATENCY_MS) / 1000;
 /** Allows for the first fixes, which often have no speed. */
 const MAX_SPEED_ACQUISITION_MS = 10_000;
-/** A larger displacement between the first position and the departure was a walk. */
-const MAX_WAITING_RADIUS_M = 30;
+/** A larger displacement at walking speed between the first position and the departure was a walk. */
+const MAX_QUEUE_LENGTH_M = 100;
 
 /**
  * Returns the position at which the car was parked, as the first point of the trip, or null when
@@ -84,16 +84,16 @@ function mayHaveWalked(
   first: TrackPoint,
   departure: TrackPoint,
 ): boolean {
-  if (departure.ts - first.ts <= MAX_SPEED_ACQUISITION_MS) return false;
-  if (getDistanceM(first, departure) > MAX_WAITING_RADIUS_M + first.accuracyM)
-    return true;
-
-  // The device was stationary at `first`: either at a traffic light, or beside the car after a walk.
-  const wasCarAtParkedPosition =
-    carPosition &&
-    getDistanceM(carPosition, parkedPosition) <= GEOFENCE_RADIUS_M;
+  const slowDistanceM = getDistanceM(first, departure);
+  if (slowDistanceM > MAX_QUEUE_LENGTH_M) return true;
+  const wasInVehicle =
+    first.speedMps >= MAX_WALKING_SPEED_MPS ||
+    departure.ts - first.ts <= MAX_SPEED_ACQUISITION_MS ||
+    (carPosition &&
+      getDistanceM(carPosition, parkedPosition) <= GEOFENCE_RADIUS_M);
+  // Otherwise the device was either in a queue of traffic, or on the way to the car on foot.
   return (
-    !wasCarAtParkedPosition &&
+    !wasInVehicle &&
     getDistanceM(parkedPosition, first) <= MAX_UNOBSERVED_WALK_M
   );
 }
