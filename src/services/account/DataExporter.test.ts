@@ -11,7 +11,7 @@ async function exportData() {
 
 function rejectUploads() {
   phone.faults.setRule(({ method }) =>
-    method === 'put' ? 'unavailable' : 'none',
+    method === 'put' ? 'offline' : 'none',
   );
 }
 

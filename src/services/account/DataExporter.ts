@@ -55,14 +55,15 @@ export class DataExporter {
 
   private async downloadServerJson(): Promise<string | null> {
     const { api, sync } = this.dependencies;
-    const { errorCode } = await sync.syncNow();
-    // An unresponsive server would otherwise delay the export by `EXPORT_TIMEOUT_MS`.
-    if (errorCode === 'network_unreachable' || errorCode === 'timeout')
-      return null;
-    return api.downloadExport(EXPORT_TIMEOUT_MS).catch((error: unknown) => {
+    await sync.syncNow();
+    try {
+      // `GET /profile` has the default timeout, so an unresponsive server fails before `EXPORT_TIMEOUT_MS`.
+      await api.request('get', '/profile');
+      return await api.downloadExport(EXPORT_TIMEOUT_MS);
+    } catch (error) {
       if (error instanceof ApiError) return null;
       throw error;
-    });
+    }
   }
 
   /** Returns one chunk per trip, so that only one decoded track is in memory at a time. */
