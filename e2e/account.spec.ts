@@ -143,7 +143,8 @@ test('shows no recent places of the previous user after a user switch', async ({
   await signIn(page, await createAccount());
 
   await findButton(page, 'Where to?').click();
-  await expect(page.getByText('Find a place')).toBeVisible();
+  await expect(page.getByText('Try a name, an address')).toBeVisible();
+  await expect(page.getByText(SAMPLE_PLACES.park.name)).toHaveCount(0);
 });
 
 test('rejects account deletion with an incorrect password', async ({

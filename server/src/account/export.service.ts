@@ -12,6 +12,21 @@ import {
 import { runBlockingTask } from './run-blocking-task';
 
 const POINTS_PER_CHUNK = 2000;
+/** Each chunk costs one asynchronous zlib call in the compression middleware. */
+const MIN_CHUNK_LENGTH = 256 * 1024;
+
+async function* joinChunks(
+  parts: AsyncIterable<string>,
+): AsyncGenerator<string> {
+  let chunk = '';
+  for await (const part of parts) {
+    chunk += part;
+    if (chunk.length < MIN_CHUNK_LENGTH) continue;
+    yield chunk;
+    chunk = '';
+  }
+  yield chunk;
+}
 
 /** Yields the JSON array of the elements of `batches`, one chunk per batch. */
 async function* streamArray(
@@ -58,7 +73,11 @@ export class ExportService {
   ) {}
 
   /** Yields the chunks of one JSON document. Across a `yield` it holds one pull page and no database connection. */
-  async *streamExport(userId: string): AsyncGenerator<string> {
+  streamExport(userId: string): AsyncGenerator<string> {
+    return joinChunks(this.streamDocument(userId));
+  }
+
+  private async *streamDocument(userId: string): AsyncGenerator<string> {
     const profile = await this.profiles.getProfile(userId);
     yield `{"exportedAt":${JSON.stringify(new Date())},"profile":${JSON.stringify(profile)},"trips":[`;
     yield* this.streamTrips(userId);

@@ -10,9 +10,7 @@ async function exportData() {
 }
 
 function rejectUploads() {
-  phone.faults.setRule(({ method }) =>
-    method === 'put' ? 'offline' : 'none',
-  );
+  phone.faults.setRule(({ method }) => (method === 'put' ? 'offline' : 'none'));
 }
 
 beforeEach(async () => {
