@@ -143,11 +143,14 @@ test('drives a saved plan from Home through a stop to Work offline after a resta
     fairmile.services.guidance.announcements.subscribe(({ kind, text }) => {
       if (kind === 'arrival') texts.push(text);
     });
-    await fairmile.simulator.drivePlan();
+    await fairmile.simulator.drivePlan({ speedKmh: 80, untilM: Infinity });
     return texts;
   });
 
-  expect(arrivals).toEqual([expect.stringContaining('your stop'), expect.stringMatching(/arrived|destination/)]);
+  expect(arrivals).toEqual([
+    expect.stringContaining('your stop'),
+    expect.stringMatching(/arrived|destination/),
+  ]);
 });
 
 test.describe('on a British phone', () => {

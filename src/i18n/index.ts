@@ -1,5 +1,7 @@
 import { createInstance } from 'i18next';
 
+import type { Dialect } from '@rules/dialects';
+
 import { en } from './en';
 import { enGB } from './en-GB';
 
@@ -8,8 +10,6 @@ declare module 'i18next' {
     resources: { translation: typeof en };
   }
 }
-
-export type Dialect = 'en-US' | 'en-GB';
 
 /** Services use this instance directly; components use `useTranslation`. */
 export const i18n = createInstance();
