@@ -6,7 +6,7 @@ import { version } from './package.json';
 const APP_ID = 'app.fairmile';
 const BRAND_COLOR = '#2F4BDB';
 const ALWAYS_PURPOSE =
-  'Fairmile uses your location, even when the app is closed, to notice when a drive starts and to record it. GPS stays off while you are parked.';
+  'Fairmile uses your location, even when the app is closed, to notice when a drive starts and to record it to your account. GPS stays off while you are parked.';
 
 const isRelease = process.env.APP_VARIANT === 'release';
 

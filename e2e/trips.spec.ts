@@ -83,8 +83,8 @@ test('a second device receives a trip with its label, score and feedback', async
 }) => {
   const credentials = await phone.openAsNewDriver();
   await page.evaluate(
-    (park) => fairmile.simulator.driveTo(park),
-    SAMPLE_PLACES.park,
+    (office) => fairmile.simulator.driveTo(office),
+    SAMPLE_PLACES.office,
   );
   await phone.openTab('Trips');
   await getTripRow(page, 'Safer route found').click();
@@ -180,10 +180,10 @@ test('"Use this route next time" opens Plan with the safer route selected', asyn
 }) => {
   await phone.openAsSampleDriver('commuter');
   await phone.openTab('Trips');
-  await getTripRow(page, 'Soccer practice').click();
+  await getTripRow(page, 'Morning commute').click();
   const saferScore = await page.evaluate(async () => {
     const trips = await fairmile.services.trips.listTrips({ limit: 10 });
-    return trips.find(({ label }) => label === 'Soccer practice').saferAltScore;
+    return trips.find(({ label }) => label === 'Morning commute').saferAltScore;
   });
 
   await page.getByRole('button', { name: 'Use this route next time' }).click();
