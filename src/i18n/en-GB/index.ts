@@ -1,8 +1,6 @@
 import type { en } from '../en';
-import { auth } from './auth';
 import { coverage } from './coverage';
 import { guidance } from './guidance';
-import { insights } from './insights';
 import type { Overrides } from './Overrides';
 import { plan } from './plan';
 import { quotes } from './quotes';
@@ -12,10 +10,8 @@ import { settings } from './settings';
 import { trips } from './trips';
 
 export const enGB: Overrides<typeof en> = {
-  auth,
   coverage,
   guidance,
-  insights,
   plan,
   quotes,
   recording,
