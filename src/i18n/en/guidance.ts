@@ -31,7 +31,7 @@ export const guidance = {
     offRoute: 'Back to the route',
     wayBack: '{{distance}} {{direction}}',
     away: 'away',
-    offline: 'Offline. Rerouting when you reconnect.',
+    offline: 'Offline. Reroutes once online.',
     unavailable: 'No new route yet. Still trying.',
     atStop: 'You’re at your stop',
     arrived: 'You’ve arrived',

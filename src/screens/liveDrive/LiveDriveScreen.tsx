@@ -58,13 +58,15 @@ export function LiveDriveScreen(): ReactElement {
             onPress={minimize}
           />
           <MuteButton hasPlan={Boolean(navigation)} />
-          {navigation && mode !== 'overview' && (
-            <MapButton
-              icon='map-outline'
-              label={t('guidance.overview')}
-              onPress={showOverview}
-            />
-          )}
+          {navigation &&
+            navigation.status !== 'arrived' &&
+            mode !== 'overview' && (
+              <MapButton
+                icon='map-outline'
+                label={t('guidance.overview')}
+                onPress={showOverview}
+              />
+            )}
         </View>
         <View style={styles.footer}>
           {!isFollowing && (

@@ -13,49 +13,33 @@ import type { RoutingService } from '@/services/planning/RoutingService';
 import type { PreferenceService } from '@/services/preferences/PreferenceService';
 import type { Recorder } from '@/services/recording/Recorder';
 import type { DriveUpdate } from '@/services/recording/recorderStatus';
-import type {
-  UserValueKey,
-  UserValueStore,
-} from '@/services/session/UserValueStore';
+import type { UserValueStore } from '@/services/session/UserValueStore';
 import { ListenerSet } from '@/utils/ListenerSet';
 import { TaskQueue } from '@/utils/TaskQueue';
 
 import {
   advanceGuidance,
-  INITIAL_GUIDANCE_STATE,
-  restartOnRoute,
   type Announcement,
   type GuidanceContext,
-  type GuidanceState,
 } from './advanceGuidance';
 import { MIN_DRIVING_SPEED_MPS, type CarMotion } from './carMotion';
-import type { DrivePlan } from './DrivePlan';
+import { MAX_TUNNEL_DURATION_S } from './extrapolation';
+import {
+  deleteSession,
+  loadSession,
+  saveSession,
+  setPlan,
+  startPlan,
+  type Session,
+} from './GuidanceSession';
 import type { GuidanceSettings } from './GuidanceSettings';
 import { buildGuidanceView, type GuidanceView } from './guidanceView';
-import { buildGuidedRoute, type GuidedRoute } from './GuidedRoute';
+import type { GuidedRoute } from './GuidedRoute';
 import { NearbyHotspots } from './NearbyHotspots';
 import { isRerouteDue, requestReroute } from './rerouting';
-import { MAX_TUNNEL_DURATION_S } from './routeProgress';
 
 /** Slightly longer than the fastest fix interval, so that the timer fires only between sparser fixes. */
 const EXTRAPOLATION_INTERVAL_MS = 1100;
-
-interface StoredSession {
-  driveId: string;
-  /** Identifies the plan to which `state.progress` refers. */
-  planKey: string | null;
-  state: GuidanceState;
-}
-
-interface Session extends StoredSession {
-  route: GuidedRoute | null;
-  isRerouting: boolean;
-}
-
-const SESSION_KEY: UserValueKey<StoredSession | null> = {
-  name: 'guidanceSession',
-  defaultValue: null,
-};
 
 interface Dependencies {
   changes: ChangeFeed;
@@ -131,7 +115,7 @@ export class GuidanceService {
     const isNewSession = this.session?.driveId !== drive.id;
     const session =
       isNewSession || !this.session
-        ? await this.loadSession(drive.id)
+        ? await loadSession(this.dependencies.userValues, drive.id)
         : this.session;
     // A plan is attached or replaced by a command, whose update has no fixes.
     if (
@@ -150,15 +134,6 @@ export class GuidanceService {
     await this.runStep(session, fixes.length > 0 ? fixes : initialFixes);
   }
 
-  private async loadSession(driveId: string): Promise<Session> {
-    const stored = await this.dependencies.userValues.getValue(SESSION_KEY);
-    const { planKey, state } =
-      stored?.driveId === driveId
-        ? stored
-        : { planKey: null, state: INITIAL_GUIDANCE_STATE };
-    return { driveId, planKey, state, route: null, isRerouting: false };
-  }
-
   private async endSession(): Promise<void> {
     const { settings, speech, userValues } = this.dependencies;
     if (this.session === null) return;
@@ -166,9 +141,7 @@ export class GuidanceService {
     this.cancelTimer?.();
     speech.stop();
     this.publishView(null);
-    if (!(await userValues.getValue(SESSION_KEY))) return;
-    await userValues.setValue(SESSION_KEY, null);
-    await settings.markWarningOfferDue();
+    if (await deleteSession(userValues)) await settings.markWarningOfferDue();
   }
 
   /** Applies `update` and runs a step, unless the drive of `session` has ended. */
@@ -208,16 +181,12 @@ export class GuidanceService {
     if (state.progress.status === 'offRoute' && context.isOnline)
       this.startReroute(session, context.now);
 
-    const { driveId, planKey, route } = session;
+    const { driveId, route } = session;
     this.publishView(
       buildGuidanceView(driveId, session.state, { ...context, route }),
     );
     this.scheduleExtrapolation(session, context.now);
-    await userValues.setValue(SESSION_KEY, {
-      driveId,
-      planKey,
-      state: session.state,
-    });
+    await saveSession(userValues, session);
   }
 
   private async readContext(
@@ -314,28 +283,4 @@ export class GuidanceService {
     this.view = view;
     this.views.publish(view);
   }
-}
-
-function getPlanKey(plan: DrivePlan | null): string | null {
-  return (
-    plan &&
-    [
-      plan.route.distanceM,
-      plan.route.durationS,
-      plan.route.polyline.length,
-      plan.route.polyline.slice(0, 24),
-    ].join()
-  );
-}
-
-/** Keeps the progress when `plan` is the one to which it refers. */
-function setPlan(session: Session, plan: DrivePlan | null): void {
-  if (getPlanKey(plan) !== session.planKey) startPlan(session, plan);
-  else session.route ??= plan && buildGuidedRoute(plan);
-}
-
-function startPlan(session: Session, plan: DrivePlan | null): void {
-  session.planKey = getPlanKey(plan);
-  session.route = plan && buildGuidedRoute(plan);
-  session.state = restartOnRoute(session.state, session.route);
 }

@@ -1,10 +1,5 @@
 import type { DistanceUnits } from '@rules/account';
-import {
-  getDestinationPoint,
-  getPointAtOffset,
-  type Hotspot,
-  type LatLon,
-} from '@scoring';
+import type { Hotspot } from '@scoring';
 
 import {
   describeHotspotWarning,
@@ -19,6 +14,7 @@ import {
   MIN_DRIVING_SPEED_MPS,
   type CarMotion,
 } from './carMotion';
+import { predictOffsetM, predictPosition } from './extrapolation';
 import { findManeuverIndex, type GuidedRoute } from './GuidedRoute';
 import {
   listHotspotsInCorridor,
@@ -41,15 +37,12 @@ import {
 } from './rerouting';
 import {
   INITIAL_PROGRESS,
-  predictOffsetM,
   trackProgress,
   type RouteProgress,
 } from './routeProgress';
 
 /** The default rate of the system voices, for estimating when an utterance ends. */
 const SPOKEN_CHARACTERS_PER_S = 15;
-/** Without a route, a longer straight extrapolation would overshoot turns. */
-const MAX_STRAIGHT_EXTRAPOLATION_S = 5;
 const MAX_DEPARTURE_OFFSET_M = 30;
 
 export interface Announcement {
@@ -171,35 +164,6 @@ function addAnnouncement(
 
 function estimateSpeechDurationS(text: string): number {
   return text.length / SPOKEN_CHARACTERS_PER_S;
-}
-
-/** Returns the car's estimated position at `time`, and its route offset while it follows `route`. */
-export function predictPosition(
-  progress: RouteProgress,
-  { fix, headingDeg, speedMps, fixIntervalS }: CarMotion,
-  route: GuidedRoute | null,
-  time: number,
-): { position: LatLon; offsetM: number | null } {
-  const isFollowing =
-    progress.status === 'onRoute' ||
-    (progress.status === 'atStop' && !progress.deviation);
-  if (route && isFollowing) {
-    const offsetM = predictOffsetM(route, progress, time, fixIntervalS);
-    return { position: getPointAtOffset(route.path, offsetM), offsetM };
-  }
-  const elapsedS = Math.min(
-    Math.max(0, time - fix.ts) / 1000,
-    fixIntervalS,
-    MAX_STRAIGHT_EXTRAPOLATION_S,
-  );
-  const travelM =
-    headingDeg !== null && speedMps >= MIN_DRIVING_SPEED_MPS
-      ? speedMps * elapsedS
-      : 0;
-  return {
-    position: getDestinationPoint(fix, headingDeg ?? 0, travelM),
-    offsetM: null,
-  };
 }
 
 export function listHotspotsAhead(

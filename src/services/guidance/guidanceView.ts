@@ -4,11 +4,11 @@ import { FOLLOW_TRANSITION_MS } from '@/platform/map';
 
 import {
   listHotspotsAhead,
-  predictPosition,
   type GuidanceContext,
   type GuidanceState,
 } from './advanceGuidance';
 import type { CarMotion } from './carMotion';
+import { predictPosition } from './extrapolation';
 import {
   findManeuverIndex,
   getRemainingDurationS,

@@ -1,4 +1,10 @@
-import { getBearingDeg, getDistanceM, getTurnDeg, type LatLon } from '@scoring';
+import {
+  getBearingDeg,
+  getDistanceM,
+  getPointAtOffset,
+  getTurnDeg,
+  type LatLon,
+} from '@scoring';
 
 import { i18n } from '@/i18n';
 import { describeRouteDirection } from '@/i18n/describeGuidance';
@@ -10,7 +16,8 @@ import { scoreRouteOptions } from '@/services/planning/scoreRouteOptions';
 import { MIN_DRIVING_SPEED_MPS, type CarMotion } from './carMotion';
 import type { DrivePlan } from './DrivePlan';
 import type { GuidedRoute } from './GuidedRoute';
-import { findRejoinPoint, type RouteProgress } from './routeProgress';
+import { matchRoute } from './matchRoute';
+import type { RouteProgress } from './routeProgress';
 
 const MIN_REROUTE_INTERVAL_MS = 15_000;
 
@@ -40,6 +47,22 @@ export interface WayBack {
   /** Clockwise from the car's heading, or from north while that is unknown; -180 to 180. */
   turnDeg: number;
   hasHeading: boolean;
+}
+
+/** Returns the point nearest to `position` on the part of the current leg that is still to be driven. */
+function findRejoinPoint(
+  route: GuidedRoute,
+  { offsetM, targetIndex }: RouteProgress,
+  position: LatLon,
+): LatLon {
+  const match = matchRoute(route.path, {
+    position,
+    headingDeg: null,
+    startM: offsetM,
+    endM: route.targets[targetIndex].offsetM,
+    maxDistanceM: getDistanceM(position, getPointAtOffset(route.path, offsetM)),
+  });
+  return getPointAtOffset(route.path, match?.offsetM ?? offsetM);
 }
 
 export function findWayBack(

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { getDestinationPoint } from '@scoring';
 
 import { buildGuidedRoute } from './GuidedRoute';
-import { predictOffsetM } from './routeProgress';
+import { predictOffsetM } from './extrapolation';
 import {
   createDrivePlan,
   createFixes,

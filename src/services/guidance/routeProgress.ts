@@ -34,9 +34,6 @@ const DEPARTURE_RADIUS_M = 80;
 /** The search for parking is assumed to stay within this distance of the destination. */
 const PARKING_RADIUS_M = 500;
 
-const TUNNEL_SPEED_MPS = 8;
-export const MAX_TUNNEL_DURATION_S = 180;
-
 export type ProgressStatus =
   'approaching' | 'onRoute' | 'offRoute' | 'atStop' | 'arrived' | 'finished';
 
@@ -82,42 +79,6 @@ export function trackProgress(
         ? { ...progress, status: 'finished' }
         : progress;
   }
-}
-
-/** Extrapolates `progress` to `time`, up to the end of the current maneuver. */
-export function predictOffsetM(
-  route: GuidedRoute,
-  { offsetM, ts, speedMps, targetIndex, deviation }: RouteProgress,
-  time: number,
-  fixIntervalS: number,
-): number {
-  if (speedMps < MIN_DRIVING_SPEED_MPS || deviation) return offsetM;
-  // Fixes that stop at a high speed indicate a tunnel; at a low speed, a stopped car.
-  const maxElapsedS =
-    speedMps >= TUNNEL_SPEED_MPS ? MAX_TUNNEL_DURATION_S : fixIntervalS;
-  const elapsedS = Math.min(maxElapsedS, Math.max(0, (time - ts) / 1000));
-  const { endOffsetM } =
-    route.maneuvers[findManeuverIndex(route, offsetM, targetIndex)];
-  return Math.max(
-    offsetM,
-    Math.min(offsetM + speedMps * elapsedS, endOffsetM - 1, route.path.lengthM),
-  );
-}
-
-/** Returns the point nearest to `position` on the part of the current leg that is still to be driven. */
-export function findRejoinPoint(
-  route: GuidedRoute,
-  { offsetM, targetIndex }: RouteProgress,
-  position: LatLon,
-): LatLon {
-  const match = matchRoute(route.path, {
-    position,
-    headingDeg: null,
-    startM: offsetM,
-    endM: route.targets[targetIndex].offsetM,
-    maxDistanceM: getDistanceM(position, getPointAtOffset(route.path, offsetM)),
-  });
-  return getPointAtOffset(route.path, match?.offsetM ?? offsetM);
 }
 
 /** Searches only the range that the car can have reached, so that progress never jumps to another pass. */
