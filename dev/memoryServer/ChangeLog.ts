@@ -16,7 +16,7 @@ interface Entry<Stored> {
 /** Stores the records of one synced collection, ordered by `changeNumber`. */
 export class ChangeLog<Stored extends { id: string }> {
   /** `pushRecords` rejects these ids with `validation_failed`. */
-  readonly refusedIds = new Set<string>();
+  readonly rejectedIds = new Set<string>();
 
   /** When true, `pushRecords` rejects every new record with `storage_quota_exceeded`. */
   isQuotaReached = false;
@@ -36,7 +36,7 @@ export class ChangeLog<Stored extends { id: string }> {
       const stored = this.entries.get(`${userId}/${id}`)?.record;
       if (stored === null) return { id, outcome: 'deleted' };
       try {
-        if (this.refusedIds.has(id))
+        if (this.rejectedIds.has(id))
           throw new RouteError(422, 'validation_failed');
         if (this.isQuotaReached && !stored)
           throw new RouteError(422, 'storage_quota_exceeded');

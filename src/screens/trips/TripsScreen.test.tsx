@@ -75,7 +75,7 @@ it('deletes a trip through the accessibility action after confirmation', async (
 });
 
 it('displays a sync error tag on a trip that the server rejected', async () => {
-  backend.server.trips.refusedIds.add(await phone.recordTrip());
+  backend.server.trips.rejectedIds.add(await phone.recordTrip());
 
   await openTripsTab();
 

@@ -131,7 +131,7 @@ describe('uploading', () => {
   it.each([
     [
       'a per-record result',
-      (id: string) => backend.server.trips.refusedIds.add(id),
+      (id: string) => backend.server.trips.rejectedIds.add(id),
     ],
     [
       'a 422 response',
