@@ -26,7 +26,12 @@ export function RecommendationCard({
         <Text role='heading' variant='overline' color='low'>
           {t('insights.recommendation.section')}
         </Text>
-        <Text variant='heading'>{title}</Text>
+        <View>
+          <Text variant='heading'>{title}</Text>
+          <Text variant='caption' color='secondary'>
+            {routeDescription}
+          </Text>
+        </View>
       </View>
       <View
         style={[styles.comparison, !hasLargeText && styles.inlineComparison]}
@@ -37,10 +42,11 @@ export function RecommendationCard({
           <ScoreBadge score={alternative.score} />
         </View>
         <View style={!hasLargeText && styles.inlineTexts}>
-          <Text variant='captionStrong'>{routeDescription}</Text>
+          <Text variant='captionStrong'>
+            {t('insights.recommendation.tripCount', { count: tripCount })}
+          </Text>
           <Text variant='caption' color='secondary'>
             {t('insights.recommendation.basis', {
-              count: tripCount,
               date: formatDate(trip.startedAt),
             })}
           </Text>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Card, Pill, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import { useServices } from '@/hooks/common/useServices';
+import { joinMeasures } from '@/i18n/describeTrip';
 import { formatAmount, listPolicyTerms } from '@/i18n/formatQuote';
 import type { Quote } from '@/services/quotes/QuoteRequest';
 import { createStyleHook, RADIUS, SPACING, useTheme } from '@/theme';
@@ -37,6 +38,13 @@ export function QuoteCard({
       testID='quote-card'
       style={[styles.card, isLowest && styles.lowestCard]}
     >
+      {isLowest && (
+        <Pill
+          tone='low'
+          icon='pricetag'
+          label={t('quotes.offer.lowestPrice')}
+        />
+      )}
       <View
         accessible
         style={[styles.summary, !hasLargeText && styles.inlineSummary]}
@@ -72,27 +80,14 @@ export function QuoteCard({
           </Text>
         </View>
       </View>
-      {(isLowest || terms.length > 0) && (
-        <View style={styles.terms}>
-          {isLowest && (
-            <Pill
-              tone='low'
-              icon='pricetag'
-              label={t('quotes.offer.lowestPrice')}
-            />
-          )}
-          {terms.map((term) => (
-            <Pill key={term} label={term} />
-          ))}
-        </View>
-      )}
+      {terms.length > 0 && <Text variant='caption'>{joinMeasures(terms)}</Text>}
       {children}
     </Card>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  card: { padding: 14, borderWidth: 2, borderColor: 'transparent' },
+  card: { padding: 14, gap: 10, borderWidth: 2, borderColor: 'transparent' },
   lowestCard: { borderColor: colors.primary.line },
   summary: { gap: SPACING.md },
   inlineSummary: { flexDirection: 'row', alignItems: 'center' },
@@ -106,5 +101,4 @@ const useStyles = createStyleHook((colors) => ({
   inlineInsurer: { flex: 1 },
   inlinePrice: { alignItems: 'flex-end' },
   expiredPrice: { textDecorationLine: 'line-through' },
-  terms: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs + 2 },
 }));

@@ -38,6 +38,17 @@ export function RequestResults({ request, state }: Props): ReactElement {
       {outcome !== 'quoted' && (
         <OutcomeCard outcome={outcome} onRetry={retryRequest} />
       )}
+      {unquotedInsurers.length > 0 && (
+        <ListCard>
+          {unquotedInsurers.map((insurer, index) => (
+            <SubmissionRow
+              key={index}
+              {...insurer}
+              onRetry={outcome === 'quoted' ? retryRequest : null}
+            />
+          ))}
+        </ListCard>
+      )}
       {validQuotes.map((quote, index) => (
         <QuoteCard
           key={quote.insurerId}
@@ -55,17 +66,6 @@ export function RequestResults({ request, state }: Props): ReactElement {
       {state.expiredQuotes.map((quote) => (
         <QuoteCard key={quote.insurerId} quote={quote} isExpired />
       ))}
-      {unquotedInsurers.length > 0 && (
-        <ListCard>
-          {unquotedInsurers.map((insurer, index) => (
-            <SubmissionRow
-              key={index}
-              {...insurer}
-              onRetry={outcome === 'quoted' ? retryRequest : null}
-            />
-          ))}
-        </ListCard>
-      )}
       {outcome === 'quoted' && (
         <Text variant='caption' color='secondary' style={styles.disclaimer}>
           {t('quotes.results.disclaimer')}

@@ -28,13 +28,6 @@ import {
 import type { QuoteFigureState } from './useQuoteFigures';
 import type { QuotesScreenState } from './useQuotesScreen';
 
-/** The `submitError` codes that the screen derives from the current state instead. */
-const STATE_ERROR_CODES = [
-  'too_few_trips',
-  'preview_outdated',
-  'consent_required',
-];
-
 interface QuoteFormState {
   control: Control<QuoteDraft>;
   setFocus: UseFormSetFocus<QuoteDraft>;
@@ -53,7 +46,7 @@ interface QuoteFormState {
 }
 
 export function useQuoteForm(
-  { draft, requests }: QuoteOverview,
+  { draft, requests, wasErasedRemotely }: QuoteOverview,
   consent: QuoteConsent,
   figures: QuoteFigureState,
   screen: QuotesScreenState,
@@ -121,9 +114,12 @@ export function useQuoteForm(
         ? figures.uncountedMessages.join(' ')
         : describeError({ code: 'too_few_trips' });
     }
-    return submitError && !STATE_ERROR_CODES.includes(submitError.code)
-      ? describeError(submitError)
-      : null;
+    // `ConsentNotice` and the `changed` dialog explain their errors; `too_few_trips` is resolved here.
+    const isExplained =
+      isOutdated ||
+      submitError?.code === 'too_few_trips' ||
+      (submitError?.code === 'consent_required' && wasErasedRemotely);
+    return submitError && !isExplained ? describeError(submitError) : null;
   }
 
   return {

@@ -38,7 +38,8 @@ export const insights = {
   },
   recommendation: {
     section: 'Try a safer route',
-    basis: 'Driven {{count}} times. Scores from {{date}}.',
+    tripCount: 'Driven {{count}} times',
+    basis: 'As of {{date}}',
     action: 'Compare routes',
   },
   journey: {

@@ -33,10 +33,10 @@ export const quotes = {
   consent: {
     headline: 'Let your safer routes speak for you',
     introduction:
-      'Ask insurers for a price based on your Route Risk Scores. It’s optional, and you can withdraw at any time.',
+      'Ask insurers for a price based on your Route Risk Scores. You can withdraw at any time.',
     sharedTitle: 'Shared when you ask for quotes',
-    sharedScore: 'Your average score, drives and distance',
-    sharedScoreNote: `Over the last ${PERIOD}. Longer drives count for more.`,
+    sharedScore: 'Average score, drives, distance',
+    sharedScoreNote: `Last ${PERIOD}; longer drives count more.`,
     sharedRemovals: 'How many drives you remove',
     sharedRemovalsNote:
       'Counted drives that you delete or mark “Not a drive” once you’ve agreed.',
@@ -146,10 +146,10 @@ export const quotes = {
   },
   details: {
     previewTitle: 'What will be sent',
-    previewMessage: 'This and a random reference number. Nothing else.',
+    previewMessage: `This and a random reference number, nothing else. It covers ${PERIOD}, and longer drives count for more.`,
     changedTitle: 'This has changed',
     changedMessage:
-      'It’s different from what you last saw, so we held it back. Check it before it goes.',
+      'Your figures or the insurers differ from what you last saw. Check them before sending.',
     confirm: 'Send and get quotes',
     sharedTitle: 'What was shared',
     sharedMessage: 'Sent on {{date}} at {{time}}. Nothing else was shared.',
@@ -183,7 +183,7 @@ export const quotes = {
     viewFrom: 'View offer from {{insurer}}',
     call: 'Call {{insurer}}',
     callHint: 'When you call, give this reference:',
-    contactHint: 'To take it up, contact {{insurer}} and give this reference:',
+    contactHint: 'To accept it, contact {{insurer}} and give this reference:',
   },
   results: {
     seeShared: 'See what was shared',

@@ -288,7 +288,7 @@ describe('the Settings row while offline', () => {
     ['no stored consent', async () => undefined, /^Not checked yet/],
     ['a stored status none', () => phone.syncNow(), 'Off when last checked.'],
     ['a stored status granted', () => grantConsent(phone), /^On\./],
-  ])('with %s', async (_title, prepare, expectedText) => {
+  ])('renders the subtitle for %s', async (_title, prepare, expectedText) => {
     await prepare();
     phone.faults.setFault('offline');
 

@@ -16,7 +16,7 @@ import {
   MAX_UTC_OFFSET_MINUTES,
   MIN_UTC_OFFSET_MINUTES,
 } from '@rules/calendarDates';
-import { parsePostcode } from '@rules/postcodes';
+import { MAX_POSTCODE_INPUT_LENGTH, parsePostcode } from '@rules/postcodes';
 import {
   isValidBirthDate,
   isValidVehicleName,
@@ -63,7 +63,7 @@ export class CreateQuoteRequestDto {
   @IsUUID()
   id!: string;
 
-  @ApiProperty({ example: '43215' })
+  @ApiProperty({ example: '43215', maxLength: MAX_POSTCODE_INPUT_LENGTH })
   @SatisfiesRule(
     (text) => parsePostcode(text) !== null,
     '$property must be a US ZIP code or a UK postcode',

@@ -15,7 +15,10 @@ const CONSENT_STATUSES = ['none', 'granted', 'outdated', 'suspended'] as const;
 export type ConsentStatus = (typeof CONSENT_STATUSES)[number];
 
 export class GrantQuoteConsentDto {
-  @ApiProperty({ description: 'The version that the user was shown.' })
+  @ApiProperty({
+    maxLength: MAX_CONSENT_VERSION_LENGTH,
+    description: 'The version that the user was shown.',
+  })
   @IsString()
   @MaxLength(MAX_CONSENT_VERSION_LENGTH)
   consentVersion!: string;

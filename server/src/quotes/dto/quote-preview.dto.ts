@@ -21,7 +21,11 @@ export class QuotePreviewDto implements QuoteFigures {
   @IsISO8601({ strict: true })
   optedInAt!: string;
 
-  @ApiProperty({ type: [String], maxItems: MAX_INSURER_COUNT })
+  @ApiProperty({
+    type: 'array',
+    items: { type: 'string', maxLength: MAX_INSURER_ID_LENGTH },
+    maxItems: MAX_INSURER_COUNT,
+  })
   @ArrayMaxSize(MAX_INSURER_COUNT)
   @MaxLength(MAX_INSURER_ID_LENGTH, { each: true })
   insurerIds!: string[];
