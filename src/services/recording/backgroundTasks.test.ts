@@ -1,13 +1,6 @@
 import { createRegion } from '@scoring/testing/builders';
 
-import {
-  createPhone,
-  listDistancesKm,
-  listNotificationTitles,
-  MINUTE_MS,
-  playTrace,
-  listTripsAfterTimeouts,
-} from './testing/scenarios';
+import { createPhone, MINUTE_MS, playTrace } from './testing/scenarios';
 
 /** Creates a phone with an open drive whose process was terminated 20 minutes earlier. */
 async function createPhoneWithOverdueDrive() {
