@@ -4,6 +4,8 @@ import { ApiError } from '../common/api-error';
 import type { Preparation, PreparedBatch } from './prepare-batch';
 
 const WORKER_IDLE_TIMEOUT_MS = 600_000;
+/** With a `PIPELINED_TASK_COUNT` of 1, the worker would receive one body per iteration of the main event loop. */
+const PIPELINED_TASK_COUNT = 16;
 
 /** Runs `prepareBatch` in a worker thread, because a body of `MAX_SYNC_BODY_BYTES` would block the event loop for over 100 ms. */
 @Injectable()
@@ -11,6 +13,7 @@ export class BatchWorkerPool implements OnApplicationShutdown {
   private readonly pool = new Piscina({
     minThreads: 0,
     maxThreads: 1,
+    concurrentTasksPerWorker: PIPELINED_TASK_COUNT,
     idleTimeout: WORKER_IDLE_TIMEOUT_MS,
   });
 
