@@ -148,6 +148,8 @@ export class DatasetBuilderService {
           (await this.roadGraph.findFastestRoute(origin, destination))
             ?.points ?? null,
       }));
+    // On a country's graph, the engine of `calibrateERef` retains several GB that later steps need.
+    this.roadGraph.closeEngines();
     if (hasGraph)
       await this.assignRoadNames(
         countryCode,

@@ -117,7 +117,13 @@ export class RoadGraphService implements OnApplicationShutdown {
     return roadNames;
   }
 
-  onApplicationShutdown(): void {
+  /** Frees the tile caches of the Valhalla processes. The next `findGraphAt` creates a new engine. */
+  closeEngines(): void {
     for (const { engine } of this.servedGraphs.values()) engine.close();
+    this.servedGraphs.clear();
+  }
+
+  onApplicationShutdown(): void {
+    this.closeEngines();
   }
 }
