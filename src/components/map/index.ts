@@ -1,4 +1,3 @@
-export { createFitCamera } from '@/utils/createFitCamera';
 export { MapCanvas } from './MapCanvas';
 export {
   createDestinationMarker,

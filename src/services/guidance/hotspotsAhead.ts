@@ -4,6 +4,7 @@ import {
   getBearingDeg,
   getBounds,
   getDistanceM,
+  getPointAtOffset,
   getTurnDeg,
   MATCH_RADIUS_M,
   MAX_AXIS_ANGLE_DEG,
@@ -32,12 +33,13 @@ export interface HotspotAhead {
 /** Returns the `hotspots` on `route` within the lookahead from `offsetM`, nearest first. */
 export function listHotspotsOnRoute(
   hotspots: readonly Hotspot[],
-  { fix, speedMps }: CarMotion,
+  { speedMps }: CarMotion,
   route: GuidedRoute,
   offsetM: number,
 ): HotspotAhead[] {
   const lookaheadM = getLookaheadM(speedMps);
-  return filterByDistance(hotspots, fix, 2 * lookaheadM)
+  const middle = getPointAtOffset(route.path, offsetM + lookaheadM / 2);
+  return filterByDistance(hotspots, middle, lookaheadM / 2 + MATCH_RADIUS_M)
     .flatMap((hotspot) => {
       const match = matchRoute(route.path, {
         position: hotspot,
