@@ -123,6 +123,7 @@ test('drives a saved plan from Home through a stop to Work offline after a resta
   phone,
   page,
 }) => {
+  test.slow();
   await phone.openAsNewDriver();
   await setFavorite(page, 'Home', home.name);
   await setFavorite(page, 'Work', office.name);

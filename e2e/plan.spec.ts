@@ -186,9 +186,12 @@ test('lists the maneuvers of the selected route on Directions', async ({
 
 test('downloads a removed region again on retry', async ({ phone, page }) => {
   await planToMarket(phone);
+  await page.route(/\/hotspots\?/, (route) => route.abort());
   await page.evaluate(() =>
     fairmile.services.hotspotCache.removeRegion('US-CA'),
   );
+  await page.getByText('No scores yet').waitFor();
+  await page.unrouteAll();
 
   await pressSheetButton(page, /Try again/);
 

@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function ScorePill({ score, icon }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const tone = getScoreTone(score);
   const band = getBandLabel(score);
   return (
@@ -21,7 +21,9 @@ export function ScorePill({ score, icon }: Props): ReactElement {
       aria-label={describeScore(score)}
       style={[styles.pill, { backgroundColor: colors[tone].tint }]}
     >
-      {icon && score !== null && <Icon name={icon} size={11} color={tone} />}
+      {icon && score !== null && (
+        <Icon name={icon} size={11 * Math.min(fontScale, 1.6)} color={tone} />
+      )}
       <Text variant='label' color={tone} numberOfLines={1} style={styles.text}>
         {score === null ? band : `${score} ${band}`}
       </Text>
