@@ -86,6 +86,8 @@ describe('evaluate-routes', () => {
     );
 
     expect(stdout).toMatch(/Crash weight, test years +0\.0% +-75\.0%/);
+    expect(stdout).toMatch(/Weight per vehicle, test years +0\.0% +-75\.0%/);
+    expect(stdout).toMatch(/Changed and worse per vehicle +0\.0% +0\.0%/);
     expect(
       JSON.parse(await readFile(geoJsonPath, 'utf8')).features,
     ).toHaveLength(10);

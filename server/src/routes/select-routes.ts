@@ -8,7 +8,7 @@ const MAX_OVERLAP_RATIO = 0.8;
 const MAX_ROUTE_COUNT = 3;
 
 /** A smaller reduction in risk is within the model's error, so it does not justify the "Safer choice" tag. */
-export const MIN_RISK_REDUCTION = 0.03;
+const MIN_RISK_REDUCTION = 0.03;
 
 /**
  * Returns, by ascending `durationS`: the fastest candidate, the one with the lowest risk within the

@@ -19,7 +19,7 @@ import {
 import type { RegionSurvey } from './survey-region';
 
 /** The shape parameter of the gamma prior of a site's rate. */
-const PRIOR_STRENGTH = 0.5;
+const PRIOR_STRENGTH = 0.15;
 
 /** The number of crashes at which a class's own rate and its `REFERENCE_RATES` prior weigh equally. */
 const CLASS_PRIOR_CRASH_COUNT = 20;

@@ -2,26 +2,33 @@
  * Valhalla minimizes time and has no cost for risk, but each edge has two spare speeds, meant for
  * traffic by night (`freeflow`) and by day (`constrained`). This module fills them with
  *
- *     speed = TURN_COST_FACTOR × length / (duration × minorStreetFactor + penalty × relativeRisk)
+ *     speed = TURN_COST_FACTOR × length / (duration × minorStreetFactor + penalty)
  *
- * The unit of `relativeRisk` is the risk of one kilometer at a reference rate of 1, scaled to the
- * region, so the penalties apply in every region.
+ * `penalty` is linear in the fields of `RelativeRisk`, whose units apply in every region.
  */
 import { isMinorClass } from '../road-route';
 import type { GraphEdge } from '../valhalla/read-graph-edges';
 import { MAX_SPEED_KPH } from '../valhalla/route-query';
 
-/** `LOW_PENALTY_S` yields short detours; `HIGH_PENALTY_S` yields detours near the 15% duration limit. */
-const LOW_PENALTY_S = 80;
-const HIGH_PENALTY_S = 250;
+export interface RelativeRisk {
+  /** The weight per vehicle, divided by the region's `ClassRates.scale`. */
+  perVehicle: number;
+  /** The yearly crash weight, divided by `eRef`. Without it, the search finds routes that the app would not tag. */
+  weight: number;
+}
 
-const MINOR_STREET_FACTOR = 1.3;
+/** Seconds per unit. `LOW_PENALTIES_S` yields short detours, and `HIGH_PENALTIES_S` detours near the extra time limit. */
+const LOW_PENALTIES_S: RelativeRisk = { perVehicle: 50, weight: 150 };
+const HIGH_PENALTIES_S: RelativeRisk = { perVehicle: 100, weight: 350 };
+
+/** Multiplies the duration of an edge for which `isMinorClass` is true. */
+const MINOR_STREET_FACTOR = 1.25;
 
 /**
  * Valhalla's turn costs are fixed, at 2.5 times as much across traffic as with it. Dividing every
  * edge's cost by `TURN_COST_FACTOR` multiplies their relative weight.
  */
-const TURN_COST_FACTOR = 2;
+const TURN_COST_FACTOR = 1.25;
 
 const KPH_PER_MPS = 3.6;
 
@@ -31,18 +38,19 @@ const MIN_SPEED_KPH = 1;
 export function getRiskSpeeds(
   { lengthM, roadClass }: Pick<GraphEdge, 'lengthM' | 'roadClass'>,
   speedKph: number,
-  relativeRisk: number,
+  risk: RelativeRisk,
 ): Record<'freeflowKph' | 'constrainedKph', number> {
   const durationS = (lengthM * KPH_PER_MPS) / speedKph;
   const baseCostS =
     durationS * (isMinorClass(roadClass) ? MINOR_STREET_FACTOR : 1);
-  const getSpeedKph = (penaltyS: number): number => {
-    const costS = (baseCostS + penaltyS * relativeRisk) / TURN_COST_FACTOR;
+  const getSpeedKph = (penaltiesS: RelativeRisk): number => {
+    const penaltyS = penaltiesS.perVehicle * risk.perVehicle + penaltiesS.weight * risk.weight;
+    const costS = (baseCostS + penaltyS) / TURN_COST_FACTOR;
     const roundedKph = Math.round((lengthM * KPH_PER_MPS) / costS);
     return Math.min(MAX_SPEED_KPH, Math.max(MIN_SPEED_KPH, roundedKph));
   };
   return {
-    freeflowKph: getSpeedKph(LOW_PENALTY_S),
-    constrainedKph: getSpeedKph(HIGH_PENALTY_S),
+    freeflowKph: getSpeedKph(LOW_PENALTIES_S),
+    constrainedKph: getSpeedKph(HIGH_PENALTIES_S),
   };
 }

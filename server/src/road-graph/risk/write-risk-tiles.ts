@@ -65,7 +65,7 @@ async function* streamRiskSpeeds(
             edge.isCovered ||
             !otherRegions.some((other) => isEdgeCovered(edge, other)),
         )
-        .flatMap((edge) => listEdgeRecords(edge, model));
+        .flatMap((edge) => listEdgeRecords(edge, model, region.eRef));
       await table.appendRisks(records);
       yield records;
     }
@@ -80,6 +80,7 @@ async function* streamRiskSpeeds(
 function listEdgeRecords(
   edge: FlowEdge,
   model: RiskModel,
+  eRef: number,
 ): (EdgeRisk & EdgeSpeeds)[] {
   return edge.directions.map(({ id, speedKph }) => {
     const risk = model.getEdgeRisk(edge, id);
@@ -87,7 +88,7 @@ function listEdgeRecords(
       edgeId: id,
       risk,
       isCounted: edge.isCounted,
-      ...getRiskSpeeds(edge, speedKph, risk / model.rates.scale),
+      ...getRiskSpeeds(edge, speedKph, { perVehicle: risk / model.rates.scale, weight: model.getEdgeWeight(edge, id) / eRef }),
     };
   });
 }

@@ -16,9 +16,8 @@ const ALTERNATE_COUNT = 2;
 /** Penalties in seconds that restrict alleys and service roads to the ends of a route. */
 const SERVICE_ROAD_OPTIONS = { alley_penalty: 300, service_penalty: 300 };
 
-/** `maneuver_penalty` is charged, in seconds, at each change of road name. */
+/** The default `top_speed` of 140 km/h would clamp the scaled speeds of `getRiskSpeeds`. */
 const RISK_SEARCH_OPTIONS = {
-  maneuver_penalty: 5,
   top_speed: MAX_SPEED_KPH,
 };
 
