@@ -76,7 +76,13 @@ export async function readGraphEdges(
   const edges = await Promise.all(
     roadFeatures.map((feature) => convertFeature(client, feature, mapTile)),
   );
-  return edges.filter(({ directions }) => directions.length > 0);
+  // An edge that joins two graph tiles is listed once from each of them.
+  const edgesById = new Map(
+    edges
+      .filter(({ directions }) => directions.length > 0)
+      .map((edge) => [Math.min(...edge.directions.map(({ id }) => id)), edge]),
+  );
+  return [...edgesById.values()];
 }
 
 async function convertFeature(
@@ -101,7 +107,7 @@ async function convertFeature(
       ? await locateEdgeId(
           client,
           interpolatePoint(points[0], points[1], 0.5),
-          backwardIndex,
+          { index: backwardIndex, forwardId },
         )
       : replaceIndex(forwardId, backwardIndex);
     if (id) directions.push({ id, speedKph: properties['speed:bwd'] });
@@ -116,16 +122,16 @@ async function convertFeature(
   };
 }
 
-/** Returns the graph id of the drivable edge at `point` that has `index` in its graph tile. */
+/** Returns the graph id of the drivable edge at `point` that has `index` in its graph tile and is not `forwardId`. */
 async function locateEdgeId(
   client: ValhallaClient,
   point: LatLon,
-  index: number,
+  { index, forwardId }: Record<'index' | 'forwardId', number>,
 ): Promise<number | undefined> {
   const [{ edges }] = await client.request<LocateResponse>('locate', {
     locations: [{ ...point, radius: LOCATE_RADIUS_M, minimum_reachability: 0 }],
     costing: 'auto',
     verbose: true,
   });
-  return edges?.find(({ edge_id }) => edge_id.id === index)?.edge_id.value;
+  return edges?.find(({ edge_id }) => edge_id.id === index && edge_id.value !== forwardId)?.edge_id.value;
 }

@@ -9,6 +9,7 @@ import type { RouteListDto } from '../../routes/dto/route-list.dto';
 import type { RouteDto } from '../../routes/dto/route.dto';
 import type { ApiClient } from '../../testing/api-client';
 import { setUpTestServer, type TestServer } from '../../testing/test-server';
+import { TrafficImportModule } from '../../traffic-import/traffic-import.module';
 import { RoadImportModule } from '../road-import.module';
 import {
   type RoadImportOptions,
@@ -44,7 +45,7 @@ export function setUpMapServer(): MapServer {
   const routingDirectory = join(directory, 'routing');
   const server = setUpTestServer(
     () => ({ ROUTING_DATA_DIR: routingDirectory }),
-    [CrashImportModule, RoadImportModule],
+    [CrashImportModule, RoadImportModule, TrafficImportModule],
   );
   let api: ApiClient;
   beforeAll(async () => {
