@@ -22,7 +22,7 @@ const LOW_PENALTIES_S: RelativeRisk = { perVehicle: 50, weight: 150 };
 const HIGH_PENALTIES_S: RelativeRisk = { perVehicle: 100, weight: 350 };
 
 /** Multiplies the duration of an edge for which `isMinorClass` is true. */
-const MINOR_STREET_FACTOR = 1.25;
+const MINOR_STREET_FACTOR = 1.35;
 
 /**
  * Valhalla's turn costs are fixed, at 2.5 times as much across traffic as with it. Dividing every
