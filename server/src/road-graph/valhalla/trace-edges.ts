@@ -5,8 +5,12 @@ import type {
   RoadClass,
   RoadRoute,
   RouteEdge,
+  ShapeRange,
 } from '../road-route';
 import type { ValhallaClient } from './valhalla-process';
+
+/** Valhalla's edge walk recurses once per edge, and overflows its stack at about 30,000 edges. */
+const MAX_TRACE_SEGMENT_COUNT = 5_000;
 
 const EDGE_ATTRIBUTES = [
   'edge.id',
@@ -33,23 +37,35 @@ interface TracedEdge {
   target_percent_along?: number;
 }
 
-/** A route response lists no edges, so each leg's shape is walked along the graph. */
+/** A route response lists no edges, so the route's shape is walked along the graph. */
 export async function traceEdges(
   client: ValhallaClient,
   route: NarratedRoute,
 ): Promise<RoadRoute> {
-  const edgesByLeg = await Promise.all(
-    route.legs.map(async ({ endShapeIndex, distanceM }, legIndex) => {
-      if (distanceM === 0) return [];
-      const shapeOffset = route.legs[legIndex - 1]?.endShapeIndex ?? 0;
-      const edges = await traceShape(
-        client,
-        route.points.slice(shapeOffset, endShapeIndex + 1),
-      );
-      return edges.map((edge) => convertEdge(edge, shapeOffset, endShapeIndex));
+  const edgesByRange = await Promise.all(
+    listTraceRanges(route).map(async ({ startIndex, endIndex }) => {
+      const points = route.points.slice(startIndex, endIndex + 1);
+      const edges = await traceShape(client, points);
+      return edges.map((edge) => convertEdge(edge, startIndex, endIndex));
     }),
   );
-  return { ...route, edges: edgesByLeg.flat() };
+  return { ...route, edges: edgesByRange.flat() };
+}
+
+/** Divides each leg with a length into equal ranges of at most `MAX_TRACE_SEGMENT_COUNT` segments. */
+function listTraceRanges({ legs }: NarratedRoute): ShapeRange[] {
+  return legs.flatMap(({ endShapeIndex, distanceM }, legIndex) => {
+    if (distanceM === 0) return [];
+    const legStartIndex = legs[legIndex - 1]?.endShapeIndex ?? 0;
+    const segmentCount = endShapeIndex - legStartIndex;
+    const rangeCount = Math.ceil(segmentCount / MAX_TRACE_SEGMENT_COUNT);
+    const getBoundary = (rangeIndex: number): number =>
+      legStartIndex + Math.round((segmentCount * rangeIndex) / rangeCount);
+    return Array.from({ length: rangeCount }, (_, rangeIndex) => ({
+      startIndex: getBoundary(rangeIndex),
+      endIndex: getBoundary(rangeIndex + 1),
+    }));
+  });
 }
 
 async function traceShape(
@@ -68,7 +84,7 @@ async function traceShape(
   return edges;
 }
 
-/** The traced shape of a leg that required map matching can have more points than the leg, so indexes are clamped. */
+/** A shape that required map matching can gain points, so indexes are clamped to `maxIndex`. */
 function convertEdge(
   edge: TracedEdge,
   shapeOffset: number,

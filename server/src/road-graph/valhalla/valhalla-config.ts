@@ -8,8 +8,8 @@ const TILE_CACHE_BYTES = 512 * 1024 * 1024;
 /** Valhalla's default `search_cutoff` of 35 km would snap a location outside the extract to a distant road. */
 export const MAX_SNAP_DISTANCE_M = 1_000;
 
-/** `traceEdges` walks a whole leg, so the trace limits must admit the longest route. */
-const ROUTE_TRACE_LIMITS = { max_distance: 10_000_000, max_shape: 1_000_000 };
+/** `traceEdges` limits a shape's points but not its length, which can exceed the default of 200 km. */
+const MAX_TRACE_DISTANCE_M = 10_000_000;
 
 export function createEngineConfig(tileDirectory: string): object {
   return {
@@ -20,7 +20,7 @@ export function createEngineConfig(tileDirectory: string): object {
     service_limits: {
       ...defaults.service_limits,
       allow_hard_exclusions: true,
-      trace: { ...defaults.service_limits.trace, ...ROUTE_TRACE_LIMITS },
+      trace: { ...defaults.service_limits.trace, max_distance: MAX_TRACE_DISTANCE_M },
     },
     loki: {
       ...defaults.loki,
