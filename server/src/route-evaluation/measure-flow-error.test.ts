@@ -8,13 +8,22 @@ import { measureFlowError } from './measure-flow-error';
 function createCount(eastM: number, vehiclesPerDay: number): MatchedCount {
   const point = getDestinationPoint({ lat: 51.5, lon: -0.1 }, 90, eastM);
   const points = [point, getDestinationPoint(point, 90, 100)];
-  const road = { wayId: eastM, name: null, ref: 'A4', roadClass: 'primary', points };
+  const road = {
+    wayId: eastM,
+    name: null,
+    ref: 'A4',
+    roadClass: 'primary',
+    points,
+  };
   return { ...point, roadName: 'A4', vehiclesPerDay, road };
 }
 
 describe('measureFlowError', () => {
   it('estimates a count from the nearest other count of its road', () => {
-    const { model } = measureFlowError([createCount(0, 40_000), createCount(500, 50_000)]);
+    const { model } = measureFlowError([
+      createCount(0, 40_000),
+      createCount(500, 50_000),
+    ]);
 
     expect(model).toEqual({ medianError: 0.25, withinFactorOfTwoShare: 1 });
   });

@@ -14,24 +14,52 @@ import { TrafficImportService } from '../traffic-import/traffic-import.service';
 const { server, importMap, findRoutes } = setUpMapServer();
 
 const map = new OsmMap();
-map.addRoad('Main Street', [[0, 0], [200, 0], [2800, 0], [3000, 0]]);
-map.addRoad('Quiet Street', [[200, 0], [400, 200], [2600, 200], [2800, 0]]);
+map.addRoad('Main Street', [
+  [0, 0],
+  [200, 0],
+  [2800, 0],
+  [3000, 0],
+]);
+map.addRoad('Quiet Street', [
+  [200, 0],
+  [400, 200],
+  [2600, 200],
+  [2800, 0],
+]);
 const origin = map.getPoint([0, 0]);
 const destination = map.getPoint([3000, 0]);
 
 /** Main Street has twice the crashes of Quiet Street. */
 async function importCrashes(): Promise<void> {
-  const sites: [Offset, slight: number][] = [[[1500, 0], 60], [[1500, 200], 30]];
+  const sites: [Offset, slight: number][] = [
+    [[1500, 0], 60],
+    [[1500, 200], 30],
+  ];
   const hotspots = sites.map(([offset, slight], index) =>
-    createHotspot({ id: String(index), ...map.getPoint(offset), slight, periodYears: 5, weight: slight / 5 }),
+    createHotspot({
+      id: String(index),
+      ...map.getPoint(offset),
+      slight,
+      periodYears: 5,
+      weight: slight / 5,
+    }),
   );
-  await server.app.get(DatasetWriterService).replaceDataset(createDataset({ eRef: 10, hotspots }));
+  await server.app
+    .get(DatasetWriterService)
+    .replaceDataset(createDataset({ eRef: 10, hotspots }));
 }
 
-function importCounts(counts: [Offset, vehiclesPerDay: number][]): Promise<void> {
+function importCounts(
+  counts: [Offset, vehiclesPerDay: number][],
+): Promise<void> {
   return server.app.get(TrafficImportService).replaceCounts(
     'US-CA',
-    counts.map(([offset, vehiclesPerDay]) => ({ ...map.getPoint(offset), roadName: null, vehiclesPerDay, year: null })),
+    counts.map(([offset, vehiclesPerDay]) => ({
+      ...map.getPoint(offset),
+      roadName: null,
+      vehiclesPerDay,
+      year: null,
+    })),
   );
 }
 
@@ -46,14 +74,22 @@ describe('risk per vehicle in POST /routes', () => {
 
     const [fastest, safer] = await findRoutes(origin, destination);
 
-    expect(safer).toMatchObject({ viaRoad: 'Quiet Street', risk: { countedShare: 0 } });
-    const riskRatio = Number(safer.risk?.weightPerMillionVehicles) / Number(fastest.risk?.weightPerMillionVehicles);
+    expect(safer).toMatchObject({
+      viaRoad: 'Quiet Street',
+      risk: { countedShare: 0 },
+    });
+    const riskRatio =
+      Number(safer.risk?.weightPerMillionVehicles) /
+      Number(fastest.risk?.weightPerMillionVehicles);
     expect(riskRatio).toBeGreaterThan(0.5);
     expect(riskRatio).toBeLessThan(0.6);
   });
 
   it('omits the road with fewer crashes when its count is a tenth of the other', async () => {
-    await importCounts([[[1000, 0], 30_000], [[1000, 200], 3000]]);
+    await importCounts([
+      [[1000, 0], 30_000],
+      [[1000, 200], 3000],
+    ]);
 
     expect(await findRoutes(origin, destination)).toMatchObject([
       { viaRoad: 'Main Street', risk: { countedShare: 1 } },

@@ -325,15 +325,29 @@ describe('POST /routes on a road of 20,000 points', () => {
   it('returns one motorway range to the end of the motorway', async () => {
     const map = new OsmMap();
     for (let startM = 0; startM < 400_000; startM += 1000) {
-      const offsets = Array.from({ length: 51 }, (_, index): Offset => [startM + 20 * index, 5 * (index % 2)]);
+      const offsets = Array.from({ length: 51 }, (_, index): Offset => [
+        startM + 20 * index,
+        5 * (index % 2),
+      ]);
       map.addRoad('Turnpike', offsets, { highway: 'motorway', oneway: 'yes' });
     }
-    map.addRoad('End Street', [[400_000, 0], [401_000, 0]]);
+    map.addRoad('End Street', [
+      [400_000, 0],
+      [401_000, 0],
+    ]);
     await importMap(map);
 
-    const route = await findFirstRoute([0, 0], [401_000, 0], { headingDeg: 90 });
+    const route = await findFirstRoute([0, 0], [401_000, 0], {
+      headingDeg: 90,
+    });
 
     expect(route.motorwayRanges).toMatchObject([{ startIndex: 0 }]);
-    expect(getDistanceToShapePointM(route, route.motorwayRanges?.[0].endIndex, [400_000, 0])).toBeLessThan(1);
+    expect(
+      getDistanceToShapePointM(
+        route,
+        route.motorwayRanges?.[0].endIndex,
+        [400_000, 0],
+      ),
+    ).toBeLessThan(1);
   });
 });

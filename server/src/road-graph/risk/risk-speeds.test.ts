@@ -29,7 +29,9 @@ describe('getRiskSpeeds', () => {
   ])(
     'clamps %i km/h with a risk of %i to %i km/h',
     (speedKph, risk, expectedKph) => {
-      expect(getRiskSpeeds(MAIN_ROAD, speedKph, { perVehicle: risk, weight: 0 })).toEqual({
+      expect(
+        getRiskSpeeds(MAIN_ROAD, speedKph, { perVehicle: risk, weight: 0 }),
+      ).toEqual({
         freeflowKph: expectedKph,
         constrainedKph: expectedKph,
       });

@@ -44,7 +44,8 @@ export function getRiskSpeeds(
   const baseCostS =
     durationS * (isMinorClass(roadClass) ? MINOR_STREET_FACTOR : 1);
   const getSpeedKph = (penaltiesS: RelativeRisk): number => {
-    const penaltyS = penaltiesS.perVehicle * risk.perVehicle + penaltiesS.weight * risk.weight;
+    const penaltyS =
+      penaltiesS.perVehicle * risk.perVehicle + penaltiesS.weight * risk.weight;
     const costS = (baseCostS + penaltyS) / TURN_COST_FACTOR;
     const roundedKph = Math.round((lengthM * KPH_PER_MPS) / costS);
     return Math.min(MAX_SPEED_KPH, Math.max(MIN_SPEED_KPH, roundedKph));

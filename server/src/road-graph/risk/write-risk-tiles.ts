@@ -88,7 +88,10 @@ function listEdgeRecords(
       edgeId: id,
       risk,
       isCounted: edge.isCounted,
-      ...getRiskSpeeds(edge, speedKph, { perVehicle: risk / model.rates.scale, weight: model.getEdgeWeight(edge, id) / eRef }),
+      ...getRiskSpeeds(edge, speedKph, {
+        perVehicle: risk / model.rates.scale,
+        weight: model.getEdgeWeight(edge, id) / eRef,
+      }),
     };
   });
 }

@@ -133,5 +133,7 @@ async function locateEdgeId(
     costing: 'auto',
     verbose: true,
   });
-  return edges?.find(({ edge_id }) => edge_id.id === index && edge_id.value !== forwardId)?.edge_id.value;
+  return edges?.find(
+    ({ edge_id }) => edge_id.id === index && edge_id.value !== forwardId,
+  )?.edge_id.value;
 }

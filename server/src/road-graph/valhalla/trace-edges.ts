@@ -1,4 +1,4 @@
-import { encodePolyline } from '@rules/polyline';
+import { decodePolyline, encodePolyline } from '@rules/polyline';
 import { type LatLon, METERS_PER_KM } from '@scoring';
 import type {
   NarratedRoute,
@@ -37,17 +37,20 @@ interface TracedEdge {
   target_percent_along?: number;
 }
 
+interface TraceResponse {
+  edges: TracedEdge[];
+  shape: string;
+}
+
 /** A route response lists no edges, so the route's shape is walked along the graph. */
 export async function traceEdges(
   client: ValhallaClient,
   route: NarratedRoute,
 ): Promise<RoadRoute> {
   const edgesByRange = await Promise.all(
-    listTraceRanges(route).map(async ({ startIndex, endIndex }) => {
-      const points = route.points.slice(startIndex, endIndex + 1);
-      const edges = await traceShape(client, points);
-      return edges.map((edge) => convertEdge(edge, startIndex, endIndex));
-    }),
+    listTraceRanges(route).map((range) =>
+      traceRange(client, route.points, range),
+    ),
   );
   return { ...route, edges: edgesByRange.flat() };
 }
@@ -68,28 +71,43 @@ function listTraceRanges({ legs }: NarratedRoute): ShapeRange[] {
   });
 }
 
-async function traceShape(
+async function traceRange(
   client: ValhallaClient,
   points: LatLon[],
-): Promise<TracedEdge[]> {
-  const { edges } = await client.request<{ edges: TracedEdge[] }>(
+  range: ShapeRange,
+): Promise<RouteEdge[]> {
+  const { edges, shape } = await client.request<TraceResponse>(
     'traceAttributes',
     {
-      encoded_polyline: encodePolyline(points),
+      encoded_polyline: encodePolyline(
+        points.slice(range.startIndex, range.endIndex + 1),
+      ),
       costing: 'auto',
       shape_match: 'walk_or_snap',
-      filters: { action: 'include', attributes: EDGE_ATTRIBUTES },
+      filters: { action: 'include', attributes: ['shape', ...EDGE_ATTRIBUTES] },
     },
   );
-  return edges;
+  const tracedPoints = decodePolyline(shape);
+  let endIndex = range.startIndex;
+  return edges.map((edge) => {
+    const startIndex = endIndex;
+    const estimatedIndex = Math.min(
+      range.endIndex,
+      startIndex + edge.end_shape_index - edge.begin_shape_index,
+    );
+    // `shape` can repeat or omit a point at the start of `range`, which shifts its indexes by one.
+    const endPoint = tracedPoints[edge.end_shape_index];
+    endIndex =
+      [estimatedIndex, estimatedIndex - 1, estimatedIndex + 1].find(
+        (index) =>
+          points[index]?.lat === endPoint.lat &&
+          points[index].lon === endPoint.lon,
+      ) ?? estimatedIndex;
+    return { ...convertEdge(edge), startIndex, endIndex };
+  });
 }
 
-/** A shape that required map matching can gain points, so indexes are clamped to `maxIndex`. */
-function convertEdge(
-  edge: TracedEdge,
-  shapeOffset: number,
-  maxIndex: number,
-): RouteEdge {
+function convertEdge(edge: TracedEdge): Omit<RouteEdge, keyof ShapeRange> {
   return {
     id: edge.id,
     roadClass:
@@ -101,7 +119,5 @@ function convertEdge(
     lengthM: edge.length * METERS_PER_KM,
     traversedShare:
       (edge.target_percent_along ?? 1) - (edge.source_percent_along ?? 0),
-    startIndex: Math.min(maxIndex, shapeOffset + edge.begin_shape_index),
-    endIndex: Math.min(maxIndex, shapeOffset + edge.end_shape_index),
   };
 }

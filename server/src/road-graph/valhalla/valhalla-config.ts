@@ -20,7 +20,10 @@ export function createEngineConfig(tileDirectory: string): object {
     service_limits: {
       ...defaults.service_limits,
       allow_hard_exclusions: true,
-      trace: { ...defaults.service_limits.trace, max_distance: MAX_TRACE_DISTANCE_M },
+      trace: {
+        ...defaults.service_limits.trace,
+        max_distance: MAX_TRACE_DISTANCE_M,
+      },
     },
     loki: {
       ...defaults.loki,
