@@ -35,7 +35,8 @@ test('score-details-traffic', async ({ page, phone, captureState }) => {
   await waitForScores(page);
   await pressSheetButton(page, 'Show more');
 
-  await pressSheetButton(page, 'Why this score?');
+  await findButton(page, 'Show less').hover();
+  await findButton(page, 'Why this score?').click();
   await page.getByText(/^We have no traffic counts/).scrollIntoViewIfNeeded();
 
   await expect(page.getByText(/^Per vehicle, about/)).toBeVisible();

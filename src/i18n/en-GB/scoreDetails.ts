@@ -20,5 +20,11 @@ export const scoreDetails: Overrides<typeof en.scoreDetails> = {
     omittedMotorways:
       'Motorways, which the crash data leaves out, are given a typical motorway’s crash rate.',
   },
+  limits: {
+    conditions: {
+      message:
+        'Weather, time of day and recent roadworks aren’t included. A low score still needs your full attention.',
+    },
+  },
   hotspot: { patterns: { cyclist: { title: 'Cyclists' } } },
 };

@@ -127,7 +127,7 @@ export const scoreDetails = {
     conditions: {
       title: 'What the road is like today',
       message:
-        'Weather, time of day and recent roadworks aren’t included. A low score still needs your full attention.',
+        'Weather, time of day and recent road work aren’t included. A low score still needs your full attention.',
     },
   },
   hotspot: {
