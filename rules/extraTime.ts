@@ -1,4 +1,4 @@
-export const MAX_EXTRA_TIME_PERCENT = 15;
+const MAX_EXTRA_TIME_PERCENT = 15;
 
 /** Whether `durationS` exceeds `baselineS` by at most `MAX_EXTRA_TIME_PERCENT`. */
 export function isWithinExtraTimeLimit(

@@ -73,11 +73,11 @@ export function MarkerOverlay({
   pixel: Vector;
 }): ReactElement {
   const { anchor = CENTER_ANCHOR, accessibilityLabel, onPress } = marker;
-  const labelledRole = onPress ? 'button' : 'img';
+  const labeledRole = onPress ? 'button' : 'img';
   return (
     <div
       data-testid={`map-marker-${marker.id}`}
-      role={accessibilityLabel ? labelledRole : undefined}
+      role={accessibilityLabel ? labeledRole : undefined}
       aria-label={accessibilityLabel}
       onClick={onPress}
       style={{

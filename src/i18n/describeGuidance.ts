@@ -21,7 +21,7 @@ const MIN_WHOLE_UNIT_COUNT = 3;
 const MILE_FRACTIONS = ['quarterMile', 'halfMile', 'threeQuarterMile'] as const;
 const DIRECTIONS = ['ahead', 'right', 'behind', 'left'] as const;
 
-export function describeSpokenDistance(
+function describeSpokenDistance(
   distanceM: number,
   units: DistanceUnits,
 ): string {

@@ -9,9 +9,9 @@ import {
 } from '@nestjs/common';
 import { ApiBearerAuth, ApiOkResponse, ApiTags } from '@nestjs/swagger';
 
+import { PositionDto } from '../common/position.dto';
 import { PlaceQueryDto } from './dto/place-query.dto';
 import { NearestPlaceDto, PlaceListDto } from './dto/place.dto';
-import { PositionDto } from './dto/position.dto';
 import { PlacesService } from './places.service';
 
 @ApiTags('places')

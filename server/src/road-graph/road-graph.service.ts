@@ -19,10 +19,8 @@ import { findFastestRoute, type NarratedRoute } from './road-route';
 import { type Road, RoadsRepository } from './roads.repository';
 import { requestRoutes } from './valhalla/request-routes';
 import { PLAIN_SPEED_TYPE } from './valhalla/route-query';
-import {
-  EngineUnavailableError,
-  ValhallaEngine,
-} from './valhalla/valhalla-engine';
+import { ValhallaEngine } from './valhalla/valhalla-engine';
+import { EngineUnavailableError } from './valhalla/valhalla-process';
 
 const NAMING_BATCH_SIZE = 2_000;
 

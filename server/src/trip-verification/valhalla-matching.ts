@@ -1,8 +1,6 @@
 import { METERS_PER_KM } from '@scoring';
-import {
-  type ValhallaEngine,
-  ValhallaError,
-} from '../road-graph/valhalla/valhalla-engine';
+import type { ValhallaEngine } from '../road-graph/valhalla/valhalla-engine';
+import { ValhallaError } from '../road-graph/valhalla/valhalla-process';
 import type { MatchSample } from './match-samples';
 
 const REQUEST_TIMEOUT_MS = 20_000;

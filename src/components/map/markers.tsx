@@ -9,7 +9,7 @@ import { formatHotspotName } from '@/i18n/describeHotspot';
 import type { MapMarker } from '@/platform/map';
 import { createStyleHook, RADIUS, useTheme } from '@/theme';
 
-export function OriginDot(): ReactElement {
+function OriginDot(): ReactElement {
   const { colors } = useTheme();
   return (
     <Svg width={32} height={32} viewBox='0 0 32 32'>
@@ -26,7 +26,7 @@ export function OriginDot(): ReactElement {
   );
 }
 
-export function DestinationPin(): ReactElement {
+function DestinationPin(): ReactElement {
   const { colors } = useTheme();
   return (
     <Svg width={26} height={34} viewBox='0 0 26 34'>

@@ -1,16 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Skeleton, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { RADIUS, SPACING, useTheme } from '@/theme';
 
 import { describeScore, getBandLabel, getScoreTone } from './scoreLabels';
-
-const BADGE_SIZE = { width: 68, height: 52 };
-
-export function ScoreBadgeSkeleton(): ReactElement {
-  return <Skeleton {...BADGE_SIZE} radius={RADIUS.control} />;
-}
 
 export function ScoreBadge({ score }: { score: number | null }): ReactElement {
   const { colors } = useTheme();
@@ -34,8 +28,8 @@ export function ScoreBadge({ score }: { score: number | null }): ReactElement {
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: BADGE_SIZE.width,
-    minHeight: BADGE_SIZE.height,
+    minWidth: 68,
+    minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs + 2,

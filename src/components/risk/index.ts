@@ -1,5 +1,5 @@
 export { HotspotRow } from './HotspotRow';
 export { RiskProfileChart } from './RiskProfileChart';
-export { ScoreBadge, ScoreBadgeSkeleton } from './ScoreBadge';
+export { ScoreBadge } from './ScoreBadge';
 export { ScoreGauge } from './ScoreGauge';
 export { describeScore, getBandLabel, getScoreTone } from './scoreLabels';

@@ -45,7 +45,6 @@ export const risk = {
   noScore: 'No score',
   scoreLabel: 'Risk score {{score}}, {{band}}',
   whyThisScore: 'Why this score?',
-  notAvailable: 'Risk scoring not available in this area',
   fatal: '{{count}}\u00A0fatal',
   serious: '{{count}}\u00A0serious',
   slight: '{{count}}\u00A0slight',

@@ -1,4 +1,4 @@
-import { createMemorySqlite } from '@dev/fakes/createMemorySqlite';
+import { restoreVersion5Database } from '@dev/testing/restoreVersion5Database';
 import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
 
 import { createQuoteRequest } from '@/services/quotes/testing/builders';
@@ -7,12 +7,6 @@ import {
   grantConsent,
   TEST_DRAFT,
 } from '@/services/quotes/testing/phoneActions';
-
-import { ACCOUNT_SCHEMA } from './migrations/001-account';
-import { HOTSPOT_SCHEMA } from './migrations/002-hotspots';
-import { TRIP_SCHEMA } from './migrations/003-trips';
-import { RECORDING_SCHEMA } from './migrations/004-recording';
-import { QUOTE_SCHEMA } from './migrations/005-quotes';
 
 const ADDED_KEYS = [
   'totalDistanceKm',
@@ -55,16 +49,7 @@ beforeEach(async () => {
   phone = await TestPhone.create(backend);
   await grantConsent(phone);
   consent = await getStoredConsent(phone);
-  const openSqlite = createMemorySqlite();
-  connection = await openSqlite();
-  await connection.executeScript(
-    `${ACCOUNT_SCHEMA}; ${HOTSPOT_SCHEMA}; ${TRIP_SCHEMA}; ${RECORDING_SCHEMA}; ${QUOTE_SCHEMA};
-     PRAGMA user_version = 5;
-     INSERT INTO local_users VALUES ('${phone.userId}', 'driver@example.com');
-     INSERT INTO active_session VALUES (1, '${phone.userId}', 0);`,
-  );
-  phone.platform.openSqlite = openSqlite;
-  phone.restartApp();
+  connection = await restoreVersion5Database(phone);
 });
 
 it('retains a version 5 draft through the next sync', async () => {

@@ -1,13 +1,7 @@
 import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
-import { createMemorySqlite } from '@dev/fakes/createMemorySqlite';
+import { restoreVersion5Database } from '@dev/testing/restoreVersion5Database';
 import { createRecordedTrip } from '@dev/testing/tripBuilders';
 import { encodeTrack } from '@rules/trackCodec';
-
-import { ACCOUNT_SCHEMA } from './migrations/001-account';
-import { HOTSPOT_SCHEMA } from './migrations/002-hotspots';
-import { TRIP_SCHEMA } from './migrations/003-trips';
-import { RECORDING_SCHEMA } from './migrations/004-recording';
-import { QUOTE_SCHEMA } from './migrations/005-quotes';
 
 const EDITED_AT = '2026-01-15T09:30:00.123Z';
 const SYNCED_PREFERENCES = {
@@ -21,20 +15,10 @@ let backend;
 let phone;
 let connection;
 
-/** Replaces the database of `phone` with one at schema version 5. */
 beforeEach(async () => {
   backend = createTestBackend();
   phone = await TestPhone.create(backend);
-  const openSqlite = createMemorySqlite();
-  connection = await openSqlite();
-  await connection.executeScript(
-    `${ACCOUNT_SCHEMA}; ${HOTSPOT_SCHEMA}; ${TRIP_SCHEMA}; ${RECORDING_SCHEMA}; ${QUOTE_SCHEMA};
-     PRAGMA user_version = 5;
-     INSERT INTO local_users VALUES ('${phone.userId}', 'driver@example.com');
-     INSERT INTO active_session VALUES (1, '${phone.userId}', 0);`,
-  );
-  phone.platform.openSqlite = openSqlite;
-  phone.restartApp();
+  connection = await restoreVersion5Database(phone);
 });
 
 function insertPreferences(pendingEdit) {

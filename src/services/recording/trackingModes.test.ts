@@ -93,6 +93,15 @@ describe('a low battery', () => {
     expect(await phone.services.preferences.getPreferences()).toMatchObject({
       trackingMode: 'high',
     });
+  });
+
+  it('changes the point interval of the open drive from 1 s to 15 s', async () => {
+    const phone = await createPhone({ preferences: { trackingMode: 'high' } });
+    await playTrace(phone, (trace) => trace.moveStraight(1500));
+
+    phone.platform.battery.updateValue({ level: 0.14 });
+    await playTrace(phone, (trace) => trace.moveStraight(3000));
+
     const intervalsS = listIntervalsS((await listTripsAfterTimeouts(phone))[0]);
     expect([intervalsS[50], intervalsS.at(-3)]).toEqual([1, 15]);
   });

@@ -1,4 +1,4 @@
-import { createMemorySqlite } from '@dev/fakes/createMemorySqlite';
+import { restoreVersion5Database } from '@dev/testing/restoreVersion5Database';
 import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
 import {
   createRecordedTrip,
@@ -12,12 +12,6 @@ import {
   createOmittedMotorways,
   TEST_ORIGIN,
 } from '@scoring/testing/builders';
-
-import { ACCOUNT_SCHEMA } from '@/services/database/migrations/001-account';
-import { HOTSPOT_SCHEMA } from '@/services/database/migrations/002-hotspots';
-import { TRIP_SCHEMA } from '@/services/database/migrations/003-trips';
-import { RECORDING_SCHEMA } from '@/services/database/migrations/004-recording';
-import { QUOTE_SCHEMA } from '@/services/database/migrations/005-quotes';
 
 const [HOTSPOT] = createTestRegion().hotspots;
 
@@ -50,20 +44,10 @@ let backend;
 let phone;
 let connection;
 
-/** Replaces the database of `phone` with one at schema version 5. */
 beforeEach(async () => {
   backend = createTestBackend();
   phone = await TestPhone.create(backend);
-  const openSqlite = createMemorySqlite();
-  connection = await openSqlite();
-  await connection.executeScript(
-    `${ACCOUNT_SCHEMA}; ${HOTSPOT_SCHEMA}; ${TRIP_SCHEMA}; ${RECORDING_SCHEMA}; ${QUOTE_SCHEMA};
-     PRAGMA user_version = 5;
-     INSERT INTO local_users VALUES ('${phone.userId}', 'driver@example.com');
-     INSERT INTO active_session VALUES (1, '${phone.userId}', 0);`,
-  );
-  phone.platform.openSqlite = openSqlite;
-  phone.restartApp();
+  connection = await restoreVersion5Database(phone);
 });
 
 async function insertVersion1Trip(route, routeScore, saferAlternative = null) {

@@ -8,7 +8,7 @@ import {
 } from 'class-validator';
 
 import { MAX_AREA_NAME_POSITIONS } from '@rules/areaNames';
-import { PositionDto } from '../../places/dto/position.dto';
+import { PositionDto } from '../../common/position.dto';
 
 export class AreaNameRequestDto {
   @ApiProperty({ type: [PositionDto], maxItems: MAX_AREA_NAME_POSITIONS })

@@ -6,8 +6,8 @@ import {
   MAX_SYNC_BATCH_SIZE,
 } from '@rules/limits';
 import { MAX_SCORE } from '@scoring';
+import { PositionDto } from '../../common/position.dto';
 import { STORABLE_TEXT_PATTERN } from '../../common/wire-formats';
-import { RouteEndDto } from '../../routes/dto/route-request.dto';
 import { RouteDto } from '../../routes/dto/route.dto';
 import { SyncPageDto } from '../../sync/dto/sync.dto';
 
@@ -18,7 +18,7 @@ const LABEL_SCHEMA = {
 
 const ROUTE_PREFERENCES = ['safer', 'fastest'] as const;
 
-class PlannedStopDto extends RouteEndDto {
+class PlannedStopDto extends PositionDto {
   @ApiProperty(LABEL_SCHEMA)
   label!: string;
 }
@@ -37,11 +37,11 @@ export class PlannedRouteDto {
   @ApiProperty(LABEL_SCHEMA)
   destLabel!: string;
 
-  @ApiProperty({ type: RouteEndDto })
-  origin!: RouteEndDto;
+  @ApiProperty({ type: PositionDto })
+  origin!: PositionDto;
 
-  @ApiProperty({ type: RouteEndDto })
-  destination!: RouteEndDto;
+  @ApiProperty({ type: PositionDto })
+  destination!: PositionDto;
 
   @ApiPropertyOptional({
     type: [PlannedStopDto],

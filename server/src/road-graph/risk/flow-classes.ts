@@ -31,7 +31,7 @@ export const REFERENCE_RATES: ClassValues = {
   ramp: 0.4,
 };
 
-export const FLOW_CLASSES = Object.keys(DEFAULT_FLOWS) as FlowClass[];
+const FLOW_CLASSES = Object.keys(DEFAULT_FLOWS) as FlowClass[];
 
 export function getFlowClass(edge: {
   roadClass: RoadClass;

@@ -14,6 +14,7 @@ import {
 import { AVOIDABLE_FEATURES, type AvoidableFeature } from '@rules/avoidances';
 import { type Dialect, DIALECTS } from '@rules/dialects';
 import { MAX_ROUTE_STOP_COUNT } from '@rules/limits';
+import { PositionDto } from '../../common/position.dto';
 import {
   NARRATION_UNITS,
   type NarrationUnits,
@@ -21,33 +22,21 @@ import {
 
 const MAX_SPEED_MPS = 100;
 
-export class RouteEndDto {
-  @ApiProperty({ minimum: -90, maximum: 90 })
-  @Min(-90)
-  @Max(90)
-  lat!: number;
-
-  @ApiProperty({ minimum: -180, maximum: 180 })
-  @Min(-180)
-  @Max(180)
-  lon!: number;
-}
-
 export class RouteRequestDto {
-  @ApiProperty({ type: RouteEndDto })
+  @ApiProperty({ type: PositionDto })
   @IsObject()
   @ValidateNested()
-  @Type(() => RouteEndDto)
-  origin!: RouteEndDto;
+  @Type(() => PositionDto)
+  origin!: PositionDto;
 
-  @ApiProperty({ type: RouteEndDto })
+  @ApiProperty({ type: PositionDto })
   @IsObject()
   @ValidateNested()
-  @Type(() => RouteEndDto)
-  destination!: RouteEndDto;
+  @Type(() => PositionDto)
+  destination!: PositionDto;
 
   @ApiPropertyOptional({
-    type: [RouteEndDto],
+    type: [PositionDto],
     maxItems: MAX_ROUTE_STOP_COUNT,
     description: 'Visited in order.',
   })
@@ -56,8 +45,8 @@ export class RouteRequestDto {
   @ArrayMaxSize(MAX_ROUTE_STOP_COUNT)
   @IsArray()
   @ValidateNested()
-  @Type(() => RouteEndDto)
-  stops?: RouteEndDto[];
+  @Type(() => PositionDto)
+  stops?: PositionDto[];
 
   @ApiPropertyOptional({
     enum: AVOIDABLE_FEATURES,
