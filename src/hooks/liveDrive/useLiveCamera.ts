@@ -32,19 +32,17 @@ export function useLiveCamera(view: GuidanceView | null): LiveCamera {
     SPAN_M.max,
     Math.max(SPAN_M.min, speedMps * SPAN_DURATION_S),
   );
-  const followCamera = useMemo<MapCamera | null>(
-    () =>
-      lat === undefined || lon === undefined
-        ? null
-        : {
-            kind: 'follow',
-            center: { lat, lon },
-            spanM,
-            headingDeg: headingDeg ?? 0,
-          },
-    [lat, lon, spanM, headingDeg],
-  );
-  const camera = override?.camera ?? followCamera;
+  // Clearing `override` creates a new `camera`, so the map also returns to a stationary car.
+  const camera = useMemo<MapCamera | null>(() => {
+    if (override) return override.camera;
+    if (lat === undefined || lon === undefined) return null;
+    return {
+      kind: 'follow',
+      center: { lat, lon },
+      spanM,
+      headingDeg: headingDeg ?? 0,
+    };
+  }, [override, lat, lon, spanM, headingDeg]);
 
   const isDriving = speedMps >= MIN_DRIVING_SPEED_MPS;
   useEffect(() => {
