@@ -19,7 +19,7 @@ function createPlayer() {
     pause: () => (player.isPlaying = false),
     seekTo: async () => undefined,
     addListener: (_event, listener) =>
-      setInterval(() => player.isPlaying && listener(), 250),
+      setInterval(() => player.isPlaying && listener({ playing: true }), 250),
   };
   players.push(player);
   return player;
@@ -55,6 +55,13 @@ it('sets an audio mode that ducks other audio, in the background and in silent m
   });
 });
 
+it('calls setAudioModeAsync once for two utterances', async () => {
+  await speak('Turn left.');
+  await speak('Turn right.');
+
+  expect(setAudioModeAsync).toHaveBeenCalledTimes(1);
+});
+
 it('holds audio focus and plays no chime during an utterance of 5 s', async () => {
   (await speak()).onStart();
 
@@ -73,6 +80,15 @@ it('releases audio focus after 20 s without onDone', async () => {
   (await speak()).onStart();
 
   await jest.advanceTimersByTimeAsync(20_500);
+
+  expect(hasAudioFocus()).toBe(false);
+});
+
+it('releases audio focus when Android resumes the player after onDone', async () => {
+  (await speak()).onDone();
+
+  players[0].play();
+  await jest.advanceTimersByTimeAsync(250);
 
   expect(hasAudioFocus()).toBe(false);
 });

@@ -9,7 +9,7 @@ import type { SpeechService } from '../../speech';
 import chimeSound from './chime.wav';
 import silenceSound from './silence.wav';
 
-/** After Android destroys the activity, expo-speech neither speaks nor reports an error. */
+/** expo-speech calls neither `onStart` nor `onError` when Android's engine is disconnected. */
 const START_TIMEOUT_MS = 2500;
 /** Releases audio focus when `onDone` is never called. */
 const UTTERANCE_TIMEOUT_MS = 20_000;
@@ -29,6 +29,7 @@ export class NativeSpeech implements SpeechService {
   private focusPlayer: AudioPlayer | null = null;
   private chimePlayer: AudioPlayer | null = null;
   private utterance: Utterance | null = null;
+  private isAudioModeSet = false;
 
   speak(text: string, language: string): Promise<void> {
     this.utterance?.resolve();
@@ -58,11 +59,7 @@ export class NativeSpeech implements SpeechService {
     language: string,
   ): Promise<void> {
     await Speech.stop();
-    await setAudioModeAsync({
-      playsInSilentMode: true,
-      shouldPlayInBackground: true,
-      interruptionMode: 'duckOthers',
-    });
+    await this.ensureAudioMode();
     if (this.utterance !== utterance) return;
 
     this.focusPlayer ??= this.createFocusPlayer();
@@ -79,12 +76,25 @@ export class NativeSpeech implements SpeechService {
     });
   }
 
+  /** On Android, each `setAudioModeAsync` enables the speakerphone, which can reroute a phone call. */
+  private async ensureAudioMode(): Promise<void> {
+    if (this.isAudioModeSet) return;
+    await setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      interruptionMode: 'duckOthers',
+    });
+    this.isAudioModeSet = true;
+  }
+
   private createFocusPlayer(): AudioPlayer {
     const player = createAudioPlayer(silenceSound, { updateInterval: 250 });
     player.loop = true;
     // Android pauses JavaScript timers in the background, but still delivers these events.
-    player.addListener('playbackStatusUpdate', () => {
+    player.addListener('playbackStatusUpdate', ({ playing }) => {
       const { utterance } = this;
+      // Android resumes `player` after a transient focus loss, even when `pause` was called meanwhile.
+      if (!utterance && playing) player.pause();
       if (!utterance || Date.now() < utterance.deadline) return;
       if (utterance.isAudible) this.endUtterance(utterance);
       else void this.playChime(utterance);
