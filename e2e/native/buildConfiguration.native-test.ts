@@ -10,22 +10,31 @@ function readProjectFile(path) {
   return readFileSync(join(PROJECT_DIRECTORY, path), 'utf8');
 }
 
-describe('the expo-location patch', () => {
-  const { version } = JSON.parse(
-    readProjectFile('node_modules/expo-location/package.json'),
-  );
-  const patchName = `expo-location+${version}.patch`;
+const PATCHED_PACKAGES = ['expo-location', 'expo-speech'];
 
-  it('is written for the installed version', () => {
-    assert.deepEqual(readdirSync(join(PROJECT_DIRECTORY, 'patches')), [
-      patchName,
-    ]);
+function getPatchName(packageName) {
+  const { version } = JSON.parse(
+    readProjectFile(`node_modules/${packageName}/package.json`),
+  );
+  return `${packageName}+${version}.patch`;
+}
+
+describe('patches/', () => {
+  const patchNames = PATCHED_PACKAGES.map(getPatchName);
+
+  it('is written for the installed versions', () => {
+    assert.deepEqual(
+      readdirSync(join(PROJECT_DIRECTORY, 'patches')),
+      patchNames,
+    );
   });
 
   it('is applied to the installed sources', () => {
-    const fileDiffs = readProjectFile(`patches/${patchName}`)
-      .split(/^\+\+\+ b\//m)
-      .slice(1);
+    const fileDiffs = patchNames.flatMap((patchName) =>
+      readProjectFile(`patches/${patchName}`)
+        .split(/^\+\+\+ b\//m)
+        .slice(1),
+    );
 
     const missingLines = fileDiffs.flatMap((fileDiff) => {
       const [path, ...lines] = fileDiff.split('\n');
@@ -35,11 +44,11 @@ describe('the expo-location patch', () => {
       );
     });
 
-    assert.equal(fileDiffs.length, 3);
+    assert.equal(fileDiffs.length, 4);
     assert.deepEqual(missingLines, []);
   });
 
-  it('is compiled, because autolinking builds the Gradle project from source', () => {
+  it('is compiled, because autolinking builds the Gradle projects from source', () => {
     const { configuration, modules } = JSON.parse(
       execFileSync(
         'npx',
@@ -57,8 +66,9 @@ describe('the expo-location patch', () => {
       ),
     );
 
-    const { projects } = modules.find(
-      ({ packageName }) => packageName === 'expo-location',
+    const projects = PATCHED_PACKAGES.flatMap(
+      (name) =>
+        modules.find(({ packageName }) => packageName === name).projects,
     );
     assert.deepEqual(
       configuration.buildFromSource,
