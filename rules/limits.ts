@@ -6,7 +6,9 @@ export const MAX_BODY_BYTES = 64 * KIBIBYTE;
 /** `MAX_SYNC_BODY_BYTES` applies to `PUT /trips` and `PUT /planned-routes`. */
 export const MAX_SYNC_BODY_BYTES = 8 * MEBIBYTE;
 export const MAX_JSON_DEPTH = 12;
-export const MAX_JSON_VALUE_COUNT = 600_000;
+/** `MAX_JSON_VALUE_COUNT` is low because class-transformer's time is quadratic in the keys of an object. */
+export const MAX_JSON_VALUE_COUNT = 1000;
+export const MAX_SYNC_JSON_VALUE_COUNT = 600_000;
 
 /** `MAX_SYNC_BATCH_SIZE` limits the records in one push and in one page of a pull. */
 export const MAX_SYNC_BATCH_SIZE = 50;

@@ -8,7 +8,11 @@ import {
 } from '@nestjs/common';
 import { json, raw, type Request } from 'express';
 import type { Observable } from 'rxjs';
-import { MAX_BODY_BYTES, MAX_SYNC_BODY_BYTES } from '@rules/limits';
+import {
+  MAX_BODY_BYTES,
+  MAX_JSON_VALUE_COUNT,
+  MAX_SYNC_BODY_BYTES,
+} from '@rules/limits';
 import { createValidationError } from './api-error';
 import { assertJsonWithinLimits } from './json-limits';
 import { HAS_SYNC_BODY_KEY } from './sync-body.decorator';
@@ -21,7 +25,7 @@ function verifyBody(
 ): void {
   // `json` also accepts UTF-16, which `assertJsonWithinLimits` cannot scan.
   if (encoding !== 'utf-8') throw new UnsupportedMediaTypeException();
-  assertJsonWithinLimits(body);
+  assertJsonWithinLimits(body, MAX_JSON_VALUE_COUNT);
 }
 
 const parseBody = promisify(

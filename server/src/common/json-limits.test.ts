@@ -9,14 +9,17 @@ function createNestedArrays(depth: number, innerJson = ''): Buffer {
 
 it('rejects nesting deeper than MAX_JSON_DEPTH', () => {
   expect(() =>
-    assertJsonWithinLimits(createNestedArrays(MAX_JSON_DEPTH + 1)),
+    assertJsonWithinLimits(
+      createNestedArrays(MAX_JSON_DEPTH + 1),
+      MAX_JSON_VALUE_COUNT,
+    ),
   ).toThrow('levels deep');
 });
 
 it('rejects more than MAX_JSON_VALUE_COUNT values', () => {
   const body = Buffer.from(JSON.stringify(Array(MAX_JSON_VALUE_COUNT).fill(0)));
 
-  expect(() => assertJsonWithinLimits(body)).toThrow(
+  expect(() => assertJsonWithinLimits(body, MAX_JSON_VALUE_COUNT)).toThrow(
     `received ${MAX_JSON_VALUE_COUNT + 1}`,
   );
 });
@@ -29,7 +32,9 @@ it('ignores brackets and escaped quotes inside strings', () => {
         JSON.stringify(texts),
       );
 
-      expect(() => assertJsonWithinLimits(body)).not.toThrow();
+      expect(() =>
+        assertJsonWithinLimits(body, MAX_JSON_VALUE_COUNT),
+      ).not.toThrow();
     }),
     { seed: 1 },
   );

@@ -1,4 +1,4 @@
-import { MAX_JSON_DEPTH, MAX_JSON_VALUE_COUNT } from '@rules/limits';
+import { MAX_JSON_DEPTH } from '@rules/limits';
 import { createValidationError } from './api-error';
 
 const [
@@ -15,7 +15,10 @@ const [
  * Scans `body` before `JSON.parse`, whose time and memory depend on the number of values rather than
  * on bytes. `MAX_JSON_DEPTH` also prevents a stack overflow in the recursive validators.
  */
-export function assertJsonWithinLimits(body: Uint8Array): void {
+export function assertJsonWithinLimits(
+  body: Uint8Array,
+  maxValueCount: number,
+): void {
   let depth = 0;
   let valueCount = 1;
   let isInString = false;
@@ -34,9 +37,9 @@ export function assertJsonWithinLimits(body: Uint8Array): void {
       }
     }
   }
-  if (valueCount > MAX_JSON_VALUE_COUNT) {
+  if (valueCount > maxValueCount) {
     throw createValidationError(
-      `The body must contain at most ${MAX_JSON_VALUE_COUNT} values, received ${valueCount}`,
+      `The body must contain at most ${maxValueCount} values, received ${valueCount}`,
     );
   }
 }

@@ -1,4 +1,4 @@
-import { MAX_SYNC_BATCH_SIZE } from '@rules/limits';
+import { MAX_SYNC_BATCH_SIZE, MAX_SYNC_JSON_VALUE_COUNT } from '@rules/limits';
 import {
   ApiError,
   createValidationError,
@@ -43,7 +43,7 @@ export function prepareBatch<Prepared>(
 }
 
 function parseRecords(body: Uint8Array, key: string): unknown[] {
-  assertJsonWithinLimits(body);
+  assertJsonWithinLimits(body, MAX_SYNC_JSON_VALUE_COUNT);
   const records = (parseJson(body) as Record<string, unknown> | null)?.[key];
   if (Array.isArray(records) && records.length <= MAX_SYNC_BATCH_SIZE)
     return records;
