@@ -132,3 +132,40 @@ describe('after a sign-up with the email of an account that the server does not 
     ]);
   });
 });
+
+describe('after transferData on another device', () => {
+  let otherPhone;
+  let planId;
+
+  beforeEach(async () => {
+    planId = (await phone.services.plans.savePlan(createPlan())).id;
+    await phone.syncNow();
+    otherPhone = await TestPhone.create(backend);
+    await otherPhone.syncNow();
+    Object.assign(backend, createTestBackend());
+    for (const device of [phone, otherPhone]) {
+      device.restartApp();
+      await device.signIn(CREDENTIALS.email);
+    }
+    await phone.services.accountRecovery.transferData(previousUserId);
+    await phone.syncNow();
+  });
+
+  it('lists the pulled trip after deleteLocalUser of the previous user', async () => {
+    await otherPhone.syncNow();
+
+    await otherPhone.services.session.deleteLocalUser(previousUserId);
+
+    expect(await otherPhone.listTripIds()).toEqual([tripId]);
+  });
+
+  it('lists the pulled plan after deleteLocalUser of the previous user', async () => {
+    await otherPhone.syncNow();
+
+    await otherPhone.services.session.deleteLocalUser(previousUserId);
+
+    expect(await otherPhone.services.plans.listPlans()).toMatchObject([
+      { id: planId },
+    ]);
+  });
+});

@@ -69,7 +69,7 @@ export function parsePlan(row: PlanRow): Plan {
   return { ...PLAN_DEFAULTS, ...JSON.parse(row.plan_json) } as Plan;
 }
 
-/** Has no effect when a row with `plan.id` exists. */
+/** An existing row with `plan.id` is only reassigned to `userId`, as after `transferData` on another device. */
 export async function insertPlan(
   executor: SqlExecutor,
   userId: string,
@@ -89,7 +89,7 @@ export async function insertPlan(
   };
   await executor.runStatement(
     `INSERT INTO plans (id, user_id, created_at, plan_json, sync_state)
-     VALUES (?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`,
+     VALUES (?, ?, ?, ?, ?) ON CONFLICT (id) DO UPDATE SET user_id = excluded.user_id`,
     [
       plan.id,
       userId,

@@ -142,9 +142,10 @@ export class TripCollection implements SyncCollection<TripUpload, TripDto> {
         ? mergeRemoteEdits(convertRowToEdits(row), remoteEdits)
         : { ...remoteEdits, pendingFields: [] },
     );
+    // `row` belongs to an `InactiveUser` when another device has run `transferData` for that user.
     await executor.runStatement(
-      'UPDATE trips SET server_analysis_version = ?, verification_status = ? WHERE id = ?',
-      [analysisVersion, remote.verificationStatus, id],
+      'UPDATE trips SET user_id = ?, server_analysis_version = ?, verification_status = ? WHERE id = ?',
+      [userId, analysisVersion, remote.verificationStatus, id],
     );
     // At an equal `analysisVersion` the remote analysis wins, because two devices can compute it from
     // different datasets.
