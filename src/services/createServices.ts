@@ -149,7 +149,7 @@ export function createServices(
     tokens,
   });
 
-  const quoteCommands = new QuoteCommands({ quotes, sync });
+  const quoteCommands = new QuoteCommands({ fileSharing, quotes, sync });
 
   const permissions = new PermissionService(systemPermissions, changes);
   const recorder = new Recorder({

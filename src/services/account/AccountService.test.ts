@@ -78,6 +78,17 @@ describe('prepareSignOut', () => {
   });
 });
 
+describe('startBackgroundWork', () => {
+  it('deletes the export of a previous launch', async () => {
+    await phone.services.dataExporter.shareExport();
+    phone.restartApp();
+
+    await phone.services.account.startBackgroundWork();
+
+    expect(phone.platform.fileSharing.files.size).toBe(0);
+  });
+});
+
 describe('sign-out', () => {
   it('deletes local trips when offline', async () => {
     await phone.recordTrip();

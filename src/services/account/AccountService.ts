@@ -118,12 +118,20 @@ export class AccountService {
     this.dependencies.changes.publish('session');
   }
 
-  /** Called at launch and after sign-in. Rendering does not await it. */
+  /**
+   * Called at launch and after sign-in. Rendering does not await it. `deleteSharedFiles` removes the
+   * cached exports, which would otherwise retain deleted trips.
+   */
   async startBackgroundWork(): Promise<void> {
-    const { backgroundSync, recorder, session, sync } = this.dependencies;
+    const { backgroundSync, fileSharing, recorder, session, sync } =
+      this.dependencies;
     if ((await session.getUserId()) === null) return;
     sync.start();
-    await Promise.all([recorder.start(), backgroundSync.register()]);
+    await Promise.all([
+      recorder.start(),
+      backgroundSync.register(),
+      fileSharing.deleteSharedFiles(),
+    ]);
   }
 
   /** The handler of the periodic background task. `recorder.refresh` ends a drive whose deadline has passed. */

@@ -1,3 +1,4 @@
+import type { FileSharingService } from '@/platform/device';
 import type { SyncService } from '@/services/sync/SyncService';
 import type { QuoteForm } from '@rules/quoteRequests';
 
@@ -5,6 +6,7 @@ import type { QuotePreview } from './QuoteRequest';
 import type { QuoteService } from './QuoteService';
 
 interface Dependencies {
+  fileSharing: FileSharingService;
   quotes: QuoteService;
   sync: SyncService;
 }
@@ -21,9 +23,13 @@ export class QuoteCommands {
 
   /** Resolves to true when the server has confirmed the withdrawal. */
   async withdrawConsent(): Promise<boolean> {
-    const { quotes, sync } = this.dependencies;
+    const { fileSharing, quotes, sync } = this.dependencies;
     await quotes.withdrawConsent();
-    await quotes.syncConsent().catch(() => sync.requestSync());
+    await Promise.all([
+      quotes.syncConsent().catch(() => sync.requestSync()),
+      // A file from `shareExport` contains the draft and the requests.
+      fileSharing.deleteSharedFiles(),
+    ]);
     return !(await quotes.hasPendingWithdrawal());
   }
 

@@ -63,6 +63,14 @@ describe('withdrawConsent', () => {
     expect(await phone.services.quoteCommands.withdrawConsent()).toBe(true);
   });
 
+  it('deletes an exported file while offline', async () => {
+    await phone.services.dataExporter.shareExport();
+
+    await withdrawOffline();
+
+    expect(phone.platform.fileSharing.files.size).toBe(0);
+  });
+
   it.each(['offline', 'unavailable', 'lostResponse'] as const)(
     'resolves to false and deletes the local copies on the fault %s',
     async (fault) => {
