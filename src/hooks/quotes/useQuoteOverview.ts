@@ -12,6 +12,8 @@ interface QuoteOverviewState {
   overview: QuoteOverview | undefined;
   /** The error of the latest refresh; null after a successful one. */
   loadError: unknown;
+  /** False until the first refresh has succeeded, and after a failed one. */
+  isConfirmed: boolean;
   refreshOverview: () => void;
 }
 
@@ -61,6 +63,7 @@ export function useQuoteOverview(
   return {
     overview,
     loadError: readError ?? lastRefresh?.error ?? null,
+    isConfirmed: lastRefresh?.error === null,
     refreshOverview,
   };
 }

@@ -16,7 +16,7 @@ interface QuoteSetting {
 }
 
 export function useQuoteSetting(): QuoteSetting {
-  const { overview, loadError } = useQuoteOverview('consent');
+  const { overview, isConfirmed } = useQuoteOverview('consent');
   const consent = overview?.consent ?? null;
 
   if (consent && isOptedIn(consent))
@@ -25,5 +25,5 @@ export function useQuoteSetting(): QuoteSetting {
     return { status: 'withdrawalPending', isOn: false };
   }
   if (!consent) return { status: 'unknown', isOn: null };
-  return { status: loadError ? 'noneUnconfirmed' : 'none', isOn: false };
+  return { status: isConfirmed ? 'none' : 'noneUnconfirmed', isOn: false };
 }

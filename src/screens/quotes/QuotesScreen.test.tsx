@@ -298,6 +298,26 @@ describe('the Settings row while offline', () => {
   });
 });
 
+describe('the Settings row with a stored status none', () => {
+  beforeEach(() => phone.syncNow());
+
+  it('renders it as unconfirmed while GET /quote-consent is pending', async () => {
+    phone.faults.setRule(({ url }) =>
+      url === '/quote-consent' ? new Promise(() => undefined) : 'none',
+    );
+
+    await renderApp(phone, 'Settings');
+
+    await expectText('Off when last checked.');
+  });
+
+  it('renders it as confirmed after the response', async () => {
+    await renderApp(phone, 'Settings');
+
+    await expectText('Off. Nothing is shared.');
+  });
+});
+
 it('returns to the results on back navigation from a new form', async () => {
   await openFilledForm();
   await pressButton('Get quotes');
