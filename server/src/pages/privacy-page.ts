@@ -32,7 +32,9 @@ const STORED_DATA = html`<section>
       checks each score and whether the trip looks like a drive on real roads.
     </dd>
     <dt>Your saved plans</dt>
-    <dd>The start, destination and route of each plan that you save.</dd>
+    <dd>
+      The start, stops, destination, route and score of each plan that you save.
+    </dd>
     <dt>Your quote requests, if you opt in</dt>
     <dd>
       What you entered, the quotes that came back, and when you gave or withdrew
@@ -51,13 +53,14 @@ const LOCATION_USE = html`<section>
     until the drive ends. Motion activity and battery level stay on your phone.
   </p>
   <p>
-    When you search for a place or plan a route, your search and the positions
-    involved go to our server, which answers without storing them. If you leave
-    a planned route, your position, heading, speed and remaining stops go to it
-    for a new route, and none of that is stored. Turns and hotspot warnings are
-    worked out on your phone. The two ends of a trip are sent in the same way,
-    to look for a safer route. Our logs hold no positions, searches, dates of
-    birth or passwords.
+    When you search for a place, drop a pin or plan a route, your search and the
+    positions involved go to our server, which answers without storing them. If
+    you leave a planned route, your position, heading, speed, remaining stops
+    and destination go to it for a new route, and none of that is stored.
+    Otherwise, guidance and hotspot warnings run on your phone. The two ends of
+    each trip are sent in the same way, to name their areas and to look for a
+    safer route. Our logs hold no positions, searches, dates of birth or
+    passwords.
   </p>
 </section>`;
 
@@ -102,7 +105,8 @@ const USER_CONTROLS = html`<section>
     <li>
       <strong>Withdraw consent</strong> to erase your requests, your quotes and
       the count of removed trips. Each insurer that received a request is told
-      to erase it. The dates of your consent stay with your account.
+      to erase it. The dates of your consent, and the insurers that it named,
+      stay with your account.
     </li>
     <li><strong>Export your data</strong> from Settings, as one file.</li>
     <li>
