@@ -16,7 +16,7 @@ import { createAppStore } from '@/store/createAppStore';
 
 interface Props {
   services: AppServices;
-  /** The OS text scale factor, where 1 is the default size. */
+  /** `fontScale` is the OS text scale factor, where 1 is the default size. */
   fontScale: number;
   /** Called once `LaunchGate` can render the first screen. */
   onReady?: () => void;

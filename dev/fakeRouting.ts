@@ -25,7 +25,7 @@ export interface FakeRouting extends RoutingService {
   routes: RouteOption[] | null;
   /** When set, `getRoutes` resolves to no routes and this failure. */
   failure: RouteFailure | null;
-  /** When set, every method rejects with it. */
+  /** When `error` is set, every method rejects with it. */
   error: Error | null;
   routeRequestCount: number;
   lastOptions: RoutingOptions | undefined;

@@ -259,7 +259,7 @@ test.describe('password reset', () => {
     await expect(page.getByText('That code is wrong')).toHaveCount(0);
   });
 
-  test('states that no code was sent above MAX_CODES_PER_HOUR', async ({
+  test('shows that no code was sent when MAX_CODES_PER_HOUR is exceeded', async ({
     page,
     request,
   }) => {

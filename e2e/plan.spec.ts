@@ -227,7 +227,7 @@ test('resizes the sheet to a plan saved immediately before the route is cleared'
   });
 });
 
-test('names an endpoint that equals the other instead of showing a route', async ({
+test('shows the samePlace error when the origin equals the destination', async ({
   phone,
   page,
 }) => {

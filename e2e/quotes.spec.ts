@@ -163,7 +163,10 @@ test('a journey under "Lower it first" opens in Plan', async ({
   await expect(page.getByText('Safer choice', { exact: true })).toBeVisible();
 });
 
-test('the trip screen explains an offRoad trip', async ({ phone, page }) => {
+test('the trip screen shows the reason for the verificationStatus offRoad', async ({
+  phone,
+  page,
+}) => {
   const quotes = new QuotesPage(phone);
   const credentials = await phone.openAsNewDriver();
   await quotes.recordOffRoadTrip();
@@ -181,7 +184,7 @@ test('the trip screen explains an offRoad trip', async ({ phone, page }) => {
 test.describe('in en-GB', () => {
   test.use({ locale: 'en-GB' });
 
-  test('five simulated drives in Great Britain get quotes in pounds', async ({
+  test('returns quotes in GBP after five simulated drives in Great Britain', async ({
     phone,
   }) => {
     test.slow();

@@ -1,2 +1,5 @@
-/** The most `positions` in one `POST /area-names`: both ends of 100 trips. */
+/**
+ * `MAX_AREA_NAME_POSITIONS` limits the `positions` of one `POST /area-names` to both endpoints of
+ * 100 trips.
+ */
 export const MAX_AREA_NAME_POSITIONS = 200;

@@ -1,4 +1,7 @@
-/** The ISO 8601 time of the latest user edit of each field, on the server's clock. An unedited field has no entry. */
+/**
+ * `EditTimes` is the ISO 8601 time of the latest user edit of each field, on the server's clock. An
+ * unedited field has no entry.
+ */
 export type EditTimes<Values> = Partial<Record<keyof Values, string>>;
 
 export interface EditedFields<Values> {

@@ -1,7 +1,7 @@
 import type { LatLon } from '../scoring/types';
 import { decodeRows, encodeRows } from './deltaCodec';
 
-/** Precision 6, as Valhalla encodes route shapes. */
+/** `UNITS_PER_DEGREE` corresponds to precision 6, in which Valhalla encodes route shapes. */
 export const UNITS_PER_DEGREE = 1e6;
 
 export function encodePolyline(points: readonly LatLon[]): string {

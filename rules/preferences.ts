@@ -8,7 +8,10 @@ export interface SavedPlace {
   lon: number;
 }
 
-/** The profile fields that the user edits. Each merges independently; see `mergeEdits`. */
+/**
+ * `Preferences` holds the profile fields that the user edits. Each merges independently; see
+ * `mergeEdits`.
+ */
 export interface Preferences {
   trackingMode: TrackingMode;
   autoDetect: boolean;

@@ -3,15 +3,18 @@ export const CONSENT_TEXT_REVISION = 2;
 
 /** Times are Unix milliseconds on the server's clock. */
 interface ConsentTimes {
-  /** The first grant since the previous withdrawal. */
+  /** `optedInAt` is the time of the first grant since the previous withdrawal. */
   optedInAt: number;
-  /** The latest grant. */
+  /** `grantedAt` is the time of the latest grant. */
   grantedAt: number;
 }
 
 export interface Withdrawal {
   withdrawnAt: number;
-  /** The `grantedAt` that the withdrawing phone had stored; null when it had none. */
+  /**
+   * `knownGrantedAt` is the `grantedAt` that the withdrawing phone had stored; null when it had
+   * none.
+   */
   knownGrantedAt: number | null;
 }
 

@@ -1,8 +1,11 @@
-/** The trip fields that the user edits. Each merges independently; see `mergeEdits`. */
+/**
+ * `TripEdits` holds the trip fields that the user edits. Each merges independently; see
+ * `mergeEdits`.
+ */
 export interface TripEdits {
   label: string | null;
   isExcluded: boolean;
-  /** True once the user has answered whether the trip was a drive. */
+  /** `isReviewed` is true once the user has answered whether the trip was a drive. */
   isReviewed: boolean;
 }
 

@@ -12,7 +12,10 @@ const KMH_PER_MPS = 3.6;
 const FLIGHT_SPEED_KMH = 250;
 const FLIGHT_WINDOW_MS = 60_000;
 const RAIL_SPEED_KMH = 180;
-/** The interval of saver mode; over this duration, position noise changes a speed by a few km/h. */
+/**
+ * `SHORT_WINDOW_MS` equals the fix interval of saver mode; over this duration, position noise
+ * changes a speed by a few km/h.
+ */
 const SHORT_WINDOW_MS = 15_000;
 const MIN_CAR_PEAK_SPEED_KMH = 32;
 const MIN_LOW_SPEED_DISTANCE_M = 2_000;

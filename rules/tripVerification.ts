@@ -1,4 +1,7 @@
-/** Results of the plausibility checks. A trip with one of these is omitted from `QuoteFigures`. */
+/**
+ * `IMPLAUSIBILITY_REASONS` holds the results of the plausibility checks. A trip with one of these
+ * is omitted from `QuoteFigures`.
+ */
 export const IMPLAUSIBILITY_REASONS = [
   'implausibleTimes',
   'implausibleSpeed',
@@ -19,5 +22,8 @@ export type VerificationStatus = (typeof VERIFICATION_STATUSES)[number];
 /** `QuoteFigures` covers the trips that started within the last `COUNTED_PERIOD_MONTHS`. */
 export const COUNTED_PERIOD_MONTHS = 12;
 
-/** A longer trip is `implausibleTimes`, so overlap queries can bound their index range by this value. */
+/**
+ * A longer trip is `implausibleTimes`, so overlap queries can bound their index range by
+ * `MAX_TRIP_DURATION_HOURS`.
+ */
 export const MAX_TRIP_DURATION_HOURS = 24;

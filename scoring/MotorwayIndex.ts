@@ -9,13 +9,13 @@ import { Grid } from './grid';
 import { subdividePath } from './subdivision';
 import type { LatLon, OmittedMotorways } from './types';
 
-/** `locateSample` finds every line and ramp end within this distance. */
+/** `locateSample` finds every line and ramp end within `MOTORWAY_SEARCH_RADIUS_M`. */
 export const MOTORWAY_SEARCH_RADIUS_M = 80;
 
 /** A segment that deviates from the sample's direction by more than 35° is ignored. */
 const MIN_DIRECTION_COSINE = Math.cos(35 * RADIANS_PER_DEGREE);
 
-/** Cells of about 110 m by 110 to 200 m. */
+/** `GRID` has cells of about 110 m by 110 to 200 m. */
 const GRID = new Grid(1000, 500);
 
 /** Lines are indexed when a sample first enters their tile, so a trip does not index a whole state. */
@@ -29,7 +29,7 @@ interface Cell {
 
 /** Distances in meters; `Infinity` when the cell has no such feature. */
 export interface MotorwayDistances {
-  /** To the nearest line that runs in the sample's direction. */
+  /** `lineM` is the distance to the nearest line that runs in the sample's direction. */
   lineM: number;
   entranceM: number;
   exitM: number;
@@ -60,7 +60,10 @@ export class MotorwayIndex {
     }
   }
 
-  /** The distances from `point`, which moves in the direction from `from` to `to`; null far from every line. */
+  /**
+   * Returns the distances from `point`, which moves in the direction from `from` to `to`; null far
+   * from every line.
+   */
   locateSample(
     point: LatLon,
     from: LatLon,

@@ -13,7 +13,7 @@ interface Edge {
   north: LatLon;
   minLon: number;
   maxLon: number;
-  /** The edge's contribution to the winding number of the points west of it. */
+  /** `winding` is the edge's contribution to the winding number of the points west of it. */
   winding: number;
 }
 
@@ -67,7 +67,7 @@ export class PolygonIndex {
     return windingNumber > 0;
   }
 
-  /** The offsets at which the path intersects the boundary, unordered and with duplicates. */
+  /** Returns the offsets at which the path intersects the boundary, unordered and with duplicates. */
   listCrossingOffsetsM({ vertices }: MeasuredPath): number[] {
     const offsetsM: number[] = [];
     for (let index = 1; index < vertices.length; index++) {
@@ -130,7 +130,10 @@ function isCounterClockwise(points: LatLon[]): boolean {
   return doubleArea > 0;
 }
 
-/** The fraction of the segment at its intersection with the edge; null when they are disjoint or parallel. */
+/**
+ * Returns the fraction of the segment at its intersection with the edge; null when they are
+ * disjoint or parallel.
+ */
 function findCrossingFraction(
   start: LatLon,
   end: LatLon,

@@ -6,23 +6,29 @@ import {
 } from './geodesy';
 import type { LatLon, TrackPoint } from './types';
 
-/** A shorter chord deviates from the driven path by less than the GPS error. */
+/**
+ * A chord shorter than `MIN_CHORD_LENGTH_M` deviates from the driven path by less than the GPS
+ * error.
+ */
 const MIN_CHORD_LENGTH_M = 20;
 
 /** A bearing change below `MIN_TURN_DEG` is a curve or noise; one above `MAX_TURN_DEG` is a U-turn. */
 const MIN_TURN_DEG = 15;
 const MAX_TURN_DEG = 135;
 
-/** The largest angle between a chord and a bearing that `isStraight` accepts. */
+/**
+ * `MAX_STRAIGHT_DEVIATION_DEG` is the largest angle between a chord and a bearing that `isStraight`
+ * accepts.
+ */
 const MAX_STRAIGHT_DEVIATION_DEG = 12;
 
-/** `bearingDeg` is unreliable below this speed. */
+/** `bearingDeg` is unreliable below `MIN_BEARING_SPEED_MPS`. */
 const MIN_BEARING_SPEED_MPS = 1;
 
 /** `isReachable` adds this to the highest reported or implied speed. */
 const SPEED_ALLOWANCE_MPS = 8;
 
-/** A smaller lateral displacement is a lane change, a curve or noise. */
+/** A lateral displacement below `MIN_LATERAL_SHIFT_M` is a lane change, a curve or noise. */
 const MIN_LATERAL_SHIFT_M = 40;
 
 interface Leg {
@@ -68,7 +74,7 @@ export function findCorners(
   });
 }
 
-/** Two legs that meet where the bearings intersect, by the law of sines. */
+/** Returns two legs that meet where the bearings intersect, by the law of sines. */
 function listTurnLegs(chord: Leg, { firstDeg, secondDeg }: LegBearings): Leg[] {
   const diameterM = chord.lengthM / getSine(secondDeg - firstDeg);
   return [
@@ -83,7 +89,10 @@ function listTurnLegs(chord: Leg, { firstDeg, secondDeg }: LegBearings): Leg[] {
   ];
 }
 
-/** Three legs to a parallel street. `crossLeg` is at the midpoint, which minimizes the maximum error. */
+/**
+ * Returns three legs to a parallel street. `crossLeg` is at the midpoint, which minimizes the
+ * maximum error.
+ */
 function listLateralShiftLegs(
   chord: Leg,
   { firstDeg, secondDeg }: LegBearings,

@@ -13,7 +13,7 @@ export function isPointCovered(
   return getPolygonIndex(polygon).containsPoint(point);
 }
 
-/** The area of the region's data, including the corridors of `omittedMotorways`. */
+/** Returns the area of the region's data, including the corridors of `omittedMotorways`. */
 export function getRegionOutline(region: RegionArea): CoveragePolygon {
   return region.omittedMotorways?.outline ?? region.coveragePolygon;
 }

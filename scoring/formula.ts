@@ -10,7 +10,7 @@ export const MAX_SCORE = 100;
 export const MAX_LOW_SCORE = 33;
 export const MAX_MODERATE_SCORE = 66;
 
-/** Floating-point error of a ratio: 100 * 0.285 is 28.499999999999996. */
+/** `RATIO_TOLERANCE` absorbs the floating-point error of a ratio: 100 * 0.285 is 28.499999999999996. */
 export const RATIO_TOLERANCE = 1e-9;
 
 export function getHotspotWeight({

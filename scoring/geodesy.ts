@@ -2,23 +2,23 @@ import type { LatLon } from './types';
 
 const { asin, atan2, cos, sin, sqrt } = Math;
 
-/** The IUGG mean radius. All distances are great-circle distances on this sphere. */
+/** `EARTH_RADIUS_M` is the IUGG mean radius. All distances are great-circle distances on this sphere. */
 const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 export const METERS_PER_KM = 1000;
 
-/** The length of one degree of longitude at latitude `lat`. */
+/** Returns the length of one degree of longitude at latitude `lat`. */
 export function getMetersPerLonDegree(lat: number): number {
   return METERS_PER_DEGREE * cos(lat * RADIANS_PER_DEGREE);
 }
 
-/** A point with its Earth-centered Cartesian coordinates, in meters. */
+/** `Vertex` is a point with its Earth-centered Cartesian coordinates, in meters. */
 export interface Vertex extends LatLon {
   x: number;
   y: number;
   z: number;
-  /** Distance along the `MeasuredPath` from its first vertex. */
+  /** `offsetM` is the distance along the `MeasuredPath` from its first vertex. */
   offsetM: number;
 }
 
@@ -41,7 +41,7 @@ export function createVertex({ lat, lon }: LatLon): Vertex {
   };
 }
 
-/** The straight-line distance. For a 250 m arc it is 2e-8 m shorter than `getDistanceM`. */
+/** Returns the straight-line distance. For a 250 m arc it is 2e-8 m shorter than `getDistanceM`. */
 export function getChordLengthM(from: Vertex, to: Vertex): number {
   const dx = to.x - from.x;
   const dy = to.y - from.y;
@@ -55,7 +55,7 @@ export function getDistanceM(from: LatLon, to: LatLon): number {
   return diameterM * asin(Math.min(1, chordLengthM / diameterM));
 }
 
-/** The initial bearing, clockwise from north, from 0 up to 360. */
+/** Returns the initial bearing from `from` to `to`, clockwise from north, from 0 up to 360. */
 export function getBearingDeg(from: LatLon, to: LatLon): number {
   const fromLatRad = from.lat * RADIANS_PER_DEGREE;
   const toLatRad = to.lat * RADIANS_PER_DEGREE;
@@ -67,12 +67,15 @@ export function getBearingDeg(from: LatLon, to: LatLon): number {
   return (atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
-/** The signed rotation between two bearings, from -180 up to 180; clockwise is positive. */
+/** Returns the signed rotation between two bearings, from -180 up to 180; clockwise is positive. */
 export function getTurnDeg(fromDeg: number, toDeg: number): number {
   return ((((toDeg - fromDeg) % 360) + 540) % 360) - 180;
 }
 
-/** The angle between two undirected lines with these bearings, from 0 to 90. */
+/**
+ * Returns the angle between two undirected lines with the bearings `firstDeg` and `secondDeg`, from
+ * 0 to 90.
+ */
 export function getAxisAngleDeg(firstDeg: number, secondDeg: number): number {
   return 90 - Math.abs(90 - Math.abs(getTurnDeg(firstDeg, secondDeg)));
 }
@@ -100,7 +103,7 @@ export function getDestinationPoint(
   };
 }
 
-/** The point at `fraction` (0 to 1) of the great-circle arc. */
+/** Returns the point at `fraction` (0 to 1) of the great-circle arc. */
 export function interpolatePoint(
   from: LatLon,
   to: LatLon,

@@ -2,7 +2,7 @@ import type { Bounds, LatLon } from './types';
 
 const { floor } = Math;
 
-/** A latitude-longitude grid whose cells are numbered row by row from the south-west. */
+/** `Grid` is a latitude-longitude grid whose cells are numbered row by row from the south-west. */
 export class Grid {
   private readonly columnCount: number;
 
@@ -19,7 +19,7 @@ export class Grid {
     return row * this.columnCount + column;
   }
 
-  /** The cells that `bounds` intersects, ascending. */
+  /** Returns the cells that `bounds` intersects, ascending. */
   listCellIds({ south, west, north, east }: Bounds): number[] {
     const northRow = floor((north + 90) * this.rowsPerDegree);
     const westColumn = floor((west + 180) * this.columnsPerDegree);

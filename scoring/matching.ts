@@ -21,28 +21,34 @@ export const MATCH_RADIUS_M = 30;
 /** Exceeds `MATCH_RADIUS_M` by 1 m to allow for the planar approximation in `listSearchBoxes`. */
 export const SEARCH_MARGIN_M = MATCH_RADIUS_M + 1;
 
-/** Floating-point error of a computed length, so that exact boundaries are inclusive. */
+/**
+ * `LENGTH_TOLERANCE_M` absorbs the floating-point error of a computed length, so that exact
+ * boundaries are inclusive.
+ */
 export const LENGTH_TOLERANCE_M = 1e-5;
 
 const MAX_DISTANCE_M = MATCH_RADIUS_M + LENGTH_TOLERANCE_M;
 
-/** A pass ends when the path is farther than this from the hotspot. */
+/** A pass ends when the path is farther than `PASS_RADIUS_M` from the hotspot. */
 const PASS_RADIUS_M = 100;
 
-/** The shortest path from inside `MATCH_RADIUS_M` to beyond `PASS_RADIUS_M` and back. */
+/**
+ * `MIN_PASS_SPACING_M` is the shortest path from inside `MATCH_RADIUS_M` to beyond `PASS_RADIUS_M`
+ * and back.
+ */
 const MIN_PASS_SPACING_M = 2 * (PASS_RADIUS_M - MAX_DISTANCE_M);
 
-/** A segment within this angle of a hotspot's `motorwayAxisDeg` runs along it. */
+/** A segment within `MAX_AXIS_ANGLE_DEG` of a hotspot's `motorwayAxisDeg` runs along it. */
 export const MAX_AXIS_ANGLE_DEG = 20;
 
-/** Cells of about 440 m by 440 to 800 m. */
+/** `BOX_GRID` has cells of about 440 m by 440 to 800 m. */
 const BOX_GRID = new Grid(250, 125);
 
 /** Each list must be disjoint and ascending. */
 interface MatchOptions {
-  /** Segments in these ranges match nothing. */
+  /** Segments in `excludedRanges` match no hotspot. */
   excludedRanges?: readonly PathRange[];
-  /** Segments in these ranges match no hotspot along whose `motorwayAxisDeg` they run. */
+  /** Segments in `motorwayRanges` match no hotspot along whose `motorwayAxisDeg` they run. */
   motorwayRanges?: readonly PathRange[];
 }
 
@@ -50,7 +56,7 @@ interface MatchContext extends Required<MatchOptions> {
   vertices: readonly Vertex[];
 }
 
-/** Every pass within `MATCH_RADIUS_M` of one of `hotspots`, ordered by `offsetM`. */
+/** Returns every pass within `MATCH_RADIUS_M` of one of `hotspots`, ordered by `offsetM`. */
 export function findMatchingHotspots(
   points: readonly LatLon[],
   hotspots: readonly Hotspot[],
@@ -75,7 +81,7 @@ export function matchHotspots(
   return passes.sort(comparePasses);
 }
 
-/** The first pass of each hotspot, in the order of `passes`. */
+/** Returns the first pass of each hotspot, in the order of `passes`. */
 export function listDistinctPasses<Pass extends HotspotPass>(
   passes: readonly Pass[],
 ): Pass[] {
@@ -87,7 +93,10 @@ export function listDistinctPasses<Pass extends HotspotPass>(
   return [...firstPasses.values()];
 }
 
-/** The `count` distinct hotspots with the highest `weight`, in descending order. Ties resolve by `offsetM`. */
+/**
+ * Returns the `count` distinct hotspots with the highest `weight`, in descending order. Ties
+ * resolve by `offsetM`.
+ */
 export function listHeaviestPasses<Pass extends HotspotPass>(
   passes: readonly Pass[],
   count: number,

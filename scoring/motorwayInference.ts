@@ -16,34 +16,43 @@ import type { LatLon, OmittedMotorways, PathRange } from './types';
 
 const SAMPLE_SPACING_M = 20;
 
-/** At this distance from a line, both states have the same cost. */
+/** At `NEUTRAL_DISTANCE_M` from a line, both states have the same cost. */
 const NEUTRAL_DISTANCE_M = 16;
 
-/** The cost of the motorway state beyond `MOTORWAY_SEARCH_RADIUS_M` of every line. */
+/**
+ * `DISTANT_COST_PER_METER` is the cost of the motorway state beyond `MOTORWAY_SEARCH_RADIUS_M` of
+ * every line.
+ */
 const DISTANT_COST_PER_METER = 4;
 
-/** A sample within this distance of an entrance or exit is at that ramp. */
+/** A sample within `RAMP_RADIUS_M` of an entrance or exit is at that ramp. */
 const RAMP_RADIUS_M = 40;
 
 const RAMP_TRANSITION_COST = 60;
 
-/** Finite, so that a long range along a motorway is detected even if its ramp is not. */
+/**
+ * `NON_RAMP_TRANSITION_COST` is finite, so that a long range along a motorway is detected even if
+ * its ramp is not.
+ */
 const NON_RAMP_TRANSITION_COST = 700;
 
-/** The cost of starting or ending on a motorway. */
+/** `ENDPOINT_COST` is the cost of starting or ending on a motorway. */
 const ENDPOINT_COST = 300;
 
-/** At this speed, 72 km/h, a sample within `MOTORWAY_SEARCH_RADIUS_M` of a line counts as on it. */
+/**
+ * At `MOTORWAY_SPEED_MPS` (72 km/h), a sample within `MOTORWAY_SEARCH_RADIUS_M` of a line counts as
+ * on it.
+ */
 export const MOTORWAY_SPEED_MPS = 20;
 
 /** Ascending, disjoint ranges of a recorded track; both are empty for a planned route. */
 export interface TrackEvidence {
   gaps: readonly PathRange[];
-  /** The ranges driven at `MOTORWAY_SPEED_MPS` or more. */
+  /** `fastRanges` holds the ranges driven at `MOTORWAY_SPEED_MPS` or more. */
   fastRanges: readonly PathRange[];
 }
 
-/** The costs of one sample. The street state has a cost of 0. */
+/** `SampleCosts` holds the costs of one sample. The street state has a cost of 0. */
 interface SampleCosts {
   motorway: number;
   entry: number;
@@ -59,7 +68,7 @@ const GAP_COSTS: SampleCosts = {
 /** Keyed by object identity, so an `OmittedMotorways` must not be mutated. */
 const motorwayIndexes = new WeakMap<OmittedMotorways, MotorwayIndex>();
 
-/** The parts of `ranges` in which `path` follows one of `motorways`, in ascending order. */
+/** Returns the parts of `ranges` in which `path` follows one of `motorways`, in ascending order. */
 export function inferMotorwayRanges(
   path: MeasuredPath,
   ranges: readonly PathRange[],
@@ -145,7 +154,10 @@ function getTransitionCost(rampDistanceM: number): number {
     : NON_RAMP_TRANSITION_COST;
 }
 
-/** The `[firstIndex, endIndex)` runs of motorway samples in the state sequence of least cost. Calls `getCosts` in index order. */
+/**
+ * Returns the `[firstIndex, endIndex)` runs of motorway samples in the state sequence of least
+ * cost. Calls `getCosts` in index order.
+ */
 function findMotorwayRuns(
   sampleCount: number,
   getCosts: (sampleIndex: number) => SampleCosts,

@@ -15,9 +15,9 @@ export interface MeasuredPath {
 }
 
 export interface SegmentProjection {
-  /** Distance along the path to the nearest point. */
+  /** `offsetM` is the distance along the path to the nearest point. */
   offsetM: number;
-  /** Distance between the projected point and the nearest point. */
+  /** `distanceM` is the distance between the projected point and the nearest point. */
   distanceM: number;
 }
 
@@ -33,7 +33,7 @@ export function getPathLengthM(points: readonly LatLon[]): number {
   return lengthM;
 }
 
-/** The distance along the path to each of `points`. */
+/** Returns the distance along the path to each of `points`. */
 export function listPointOffsetsM(points: readonly LatLon[]): number[] {
   let offsetM = 0;
   return points.map((point, index) => {
@@ -83,7 +83,7 @@ export function projectOntoSegment(
   };
 }
 
-/** The point of the path nearest to `target`. Ties resolve to the smallest offset. */
+/** Returns the point of the path nearest to `target`. Ties resolve to the smallest offset. */
 export function projectOntoPath(
   target: LatLon,
   points: readonly LatLon[],
@@ -111,7 +111,7 @@ export function projectOntoPath(
   };
 }
 
-/** The subpath from `startM` to `endM`, both clamped to the path length. */
+/** Returns the subpath from `startM` to `endM`, both clamped to the path length. */
 export function slicePath(
   points: readonly LatLon[],
   startM: number,

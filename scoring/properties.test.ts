@@ -36,7 +36,10 @@ const KEY_WEST = { lat: 24.55, lon: -81.8 };
 const SHETLAND = { lat: 60.8, lon: -0.85 };
 const GREENWICH = { lat: 51.48, lon: 0 };
 
-/** Hotspots this close to the match radius are excluded, because rounding determines their result. */
+/**
+ * Hotspots within `BOUNDARY_TOLERANCE_M` of the match radius are excluded, because rounding
+ * determines their result.
+ */
 const BOUNDARY_TOLERANCE_M = 0.001;
 
 const bearings = fc.integer({ min: 0, max: 359 });
@@ -53,7 +56,7 @@ const legLengthsM = fc.oneof(
   { weight: 1, arbitrary: fc.integer({ min: 5000, max: 80_000 }) },
 );
 
-/** Routes with repeated points and long segments, some closed into a loop and driven twice. */
+/** Generates routes with repeated points and long segments, some closed into a loop and driven twice. */
 const routes = fc
   .tuple(
     origins,
@@ -65,7 +68,7 @@ const routes = fc
     return isLoop ? [...route, ...route] : route;
   });
 
-/** Hotspots up to 45 m from a point of the route, many of them within centimeters of 30 m. */
+/** Generates hotspots up to 45 m from a point of the route, many of them within centimeters of 30 m. */
 const scenarios = routes.chain((route) => {
   const hotspot = fc
     .record({

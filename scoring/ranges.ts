@@ -4,7 +4,7 @@ export function getRangesLengthM(ranges: readonly PathRange[]): number {
   return ranges.reduce((sum, { startM, endM }) => sum + endM - startM, 0);
 }
 
-/** The union of `ranges`, as disjoint ranges in ascending order. */
+/** Returns the union of `ranges`, as disjoint ranges in ascending order. */
 export function mergeRanges(ranges: readonly PathRange[]): PathRange[] {
   const merged: PathRange[] = [];
   for (const { startM, endM } of [...ranges].sort(

@@ -45,7 +45,10 @@ export interface RouteCandidate {
 }
 
 interface PathContext extends Partial<TrackEvidence> {
-  /** The ranges known to be on a motorway; inferred when absent. */
+  /**
+   * `motorwayRanges` lists the ranges that are known to be on a motorway; they are inferred when it
+   * is absent.
+   */
   motorwayRanges?: PathRange[];
   hasUncoveredEnd?: boolean;
 }
@@ -92,7 +95,10 @@ export function isCoverageInsufficient(result: RouteScore): boolean {
   );
 }
 
-/** The lowest unrounded score, then the shortest time; null when no route is scored. */
+/**
+ * Returns the index of the lowest unrounded score, with ties resolved by duration; null when no
+ * route is scored.
+ */
 export function findSaferChoiceIndex(
   candidates: readonly RouteCandidate[],
 ): number | null {

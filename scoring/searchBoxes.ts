@@ -1,13 +1,13 @@
 import { expandBounds } from './bounds';
 import type { Bounds, LatLon } from './types';
 
-/** The limit of latitude span plus longitude span of one box; about 150 m. */
+/** `RUN_SPAN_DEG` is the limit of latitude span plus longitude span of one box; about 150 m. */
 const RUN_SPAN_DEG = 0.0015;
 
 /** The longitude margin diverges toward the poles. No region exceeds this latitude. */
 const MAX_LAT = 85;
 
-/** The expanded bounds of the points from `firstIndex` to `lastIndex`. */
+/** Returns the expanded bounds of the points from `firstIndex` to `lastIndex`. */
 export interface SearchBox extends Bounds {
   firstIndex: number;
   lastIndex: number;

@@ -5,8 +5,8 @@ import { subdividePath } from './subdivision';
 import type { Bounds, LatLon } from './types';
 
 /**
- * Cells of about 550 m by 700 to 1,000 m, whose ids fit a 32-bit integer.
- * SQLite and PostgreSQL store these ids: changing the grid needs a migration.
+ * `STORAGE_GRID` has cells of about 550 m by 700 to 1,000 m, whose ids fit a 32-bit integer. SQLite
+ * and PostgreSQL store these ids: changing the grid needs a migration.
  */
 const STORAGE_GRID = new Grid(200, 100);
 
@@ -14,7 +14,7 @@ export function getCellId(point: LatLon): number {
   return STORAGE_GRID.getCellId(point);
 }
 
-/** The distinct ids of the cells within `SEARCH_MARGIN_M` of `points`. */
+/** Returns the distinct ids of the cells within `SEARCH_MARGIN_M` of `points`. */
 export function listCellIdsAlong(points: readonly LatLon[]): number[] {
   const boxes = listSearchBoxes(subdividePath(points), SEARCH_MARGIN_M);
   return [...new Set(boxes.flatMap(listCellIdsIn))];

@@ -4,10 +4,10 @@ import type { LatLon } from './types';
 /** Bounds the memory and time of subdivision. Seattle to Key West is 5,600 km. */
 export const MAX_PATH_LENGTH_M = 10_000_000;
 
-/** A chord of this length deviates from its arc by about a millimeter. */
+/** A chord of length `MAX_SEGMENT_LENGTH_M` deviates from its arc by about a millimeter. */
 const MAX_SEGMENT_LENGTH_M = 250;
 
-/** A segment below this span is shorter than `MAX_SEGMENT_LENGTH_M` at any latitude. */
+/** A segment below `SHORT_SEGMENT_SPAN_DEG` is shorter than `MAX_SEGMENT_LENGTH_M` at any latitude. */
 const SHORT_SEGMENT_SPAN_DEG = 0.002;
 
 /** Validates `points`, and splits each segment longer than `MAX_SEGMENT_LENGTH_M` along its great circle. */

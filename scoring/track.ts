@@ -16,17 +16,17 @@ const GAP_DURATION_MS = 60_000;
 const GAP_LENGTH_M = 300;
 
 export interface TrackPathPoint extends LatLon {
-  /** Unix time in milliseconds; interpolated at a restored corner. */
+  /** `ts` is Unix time in milliseconds; interpolated at a restored corner. */
   ts: number;
   offsetM: number;
 }
 
 export interface TrackPath {
-  /** The recorded points with the restored corners between them. */
+  /** `points` holds the recorded points with the restored corners between them. */
   points: TrackPathPoint[];
-  /** The unobserved ranges, in ascending order. */
+  /** `gaps` holds the unobserved ranges, in ascending order. */
   gaps: PathRange[];
-  /** Includes the gaps. */
+  /** `distanceM` includes the length of `gaps`. */
   distanceM: number;
 }
 

@@ -14,19 +14,22 @@ export interface Bounds {
 
 export type RiskBand = 'low' | 'moderate' | 'high';
 
-/** Crash counts by highest injury severity. */
+/** `CrashCounts` holds the crash counts by highest injury severity. */
 export interface CrashCounts {
   fatal: number;
   serious: number;
   slight: number;
 }
 
-/** A kind of crash that is over-represented at a hotspot. */
+/** `HotspotPattern` is a kind of crash that is over-represented at a hotspot. */
 export interface HotspotPattern {
   kind: PatternKind;
-  /** Number of the hotspot's crashes that are of this `kind`. */
+  /** `crashCount` is the number of the hotspot's crashes that are of this `kind`. */
   crashCount: number;
-  /** Share of this `kind` at the hotspot divided by its share in the whole dataset. */
+  /**
+   * `shareRatio` is the share of this `kind` at the hotspot divided by its share in the whole
+   * dataset.
+   */
   shareRatio: number;
 }
 
@@ -51,15 +54,18 @@ export interface CoveragePolygon {
   coordinates: number[][][][];
 }
 
-/** The motorways of a dataset that has no motorway crashes. Positions are `[lon, lat]`. */
+/**
+ * `OmittedMotorways` holds the motorways of a dataset that has no motorway crashes. Positions are
+ * `[lon, lat]`.
+ */
 export interface OmittedMotorways {
   /** `coveragePolygon` before the motorway corridors were subtracted. */
   outline: CoveragePolygon;
-  /** The carriageways and slip roads, each in its direction of travel. */
+  /** `lines` holds the carriageways and slip roads, each in its direction of travel. */
   lines: number[][][];
-  /** The positions at which a vehicle can enter `lines`. */
+  /** `entrances` holds the positions at which a vehicle can enter `lines`. */
   entrances: number[][];
-  /** The positions at which a vehicle can leave `lines`. */
+  /** `exits` holds the positions at which a vehicle can leave `lines`. */
   exits: number[][];
 }
 
@@ -72,12 +78,12 @@ export interface RegionArea {
 export interface ScoringRegion extends RegionArea {
   regionCode: string;
   eRef: number;
-  /** Any superset of the region's hotspots that lie along the route. */
+  /** `hotspots` can be any superset of the region's hotspots that lie along the route. */
   hotspots: Hotspot[];
 }
 
 export interface TrackPoint extends LatLon {
-  /** Unix time in milliseconds. */
+  /** `ts` is Unix time in milliseconds. */
   ts: number;
   speedMps: number;
   accuracyM: number;
@@ -86,22 +92,22 @@ export interface TrackPoint extends LatLon {
 
 export interface HotspotPass {
   hotspot: Hotspot;
-  /** Distance from the start of the route to the closest approach of this pass. */
+  /** `offsetM` is the distance from the start of the route to the closest approach of this pass. */
   offsetM: number;
 }
 
 export interface TimedHotspotPass extends HotspotPass {
-  /** Unix time in milliseconds. */
+  /** `passedAt` is Unix time in milliseconds. */
   passedAt: number;
 }
 
-/** A part of a path, as distances from its start. */
+/** `PathRange` is a part of a path, as distances from its start. */
 export interface PathRange {
   startM: number;
   endM: number;
 }
 
-/** A part of a path, as indexes of its points. */
+/** `IndexRange` is a part of a path, as indexes of its points. */
 export interface IndexRange {
   startIndex: number;
   endIndex: number;
@@ -116,9 +122,9 @@ export type UnscoredReason =
 
 interface RouteMeasures {
   distanceM: number;
-  /** The share of the length, 0 to 1, for which crash data exists. */
+  /** `coveredShare` is the share of the length, 0 to 1, for which crash data exists. */
   coveredShare: number;
-  /** The share of the length, 0 to 1, on motorways that the crash data omits. */
+  /** `motorwayShare` is the share of the length, 0 to 1, on motorways that the crash data omits. */
   motorwayShare: number;
   /** One entry per pass, ordered by `offsetM`; a hotspot can repeat. */
   passes: HotspotPass[];
@@ -129,16 +135,16 @@ export interface ScoredRoute extends RouteMeasures {
   status: 'scored';
   score: number;
   band: RiskBand;
-  /** The region with the longest share of the route. */
+  /** `regionCode` is the region with the longest share of the route. */
   regionCode: string;
-  /** The reference exposure of `regionCode`. */
+  /** `eRef` is the reference exposure of `regionCode`. */
   eRef: number;
   totalWeight: number;
-  /** Hotspot weight per kilometer. */
+  /** `exposure` is the hotspot weight per kilometer. */
   exposure: number;
-  /** The score before rounding and capping, divided by 100. */
+  /** `relativeExposure` is the score before rounding and capping, divided by 100. */
   relativeExposure: number;
-  /** Relative exposure of each equal-length section, from start to end. */
+  /** `profile` holds the relative exposure of each equal-length section, from start to end. */
   profile: number[];
 }
 

@@ -14,15 +14,15 @@ const WINDOW_LENGTH_M = 1000;
 const CALIBRATION_STEP_M = 100;
 const PROFILE_SECTION_COUNT = 32;
 
-/** The margin of a `RiskStretch` before its first pass and after its last. */
+/** `STRETCH_MARGIN_M` is the margin of a `RiskStretch` before its first pass and after its last. */
 const STRETCH_MARGIN_M = 100;
 
 export interface RelativePass extends HotspotPass {
-  /** The hotspot's weight divided by its own region's `eRef`. */
+  /** `relativeWeight` is the hotspot's weight divided by its own region's `eRef`. */
   relativeWeight: number;
 }
 
-/** The exposure of a 1 km window every 100 m; empty for a route under 1 km. */
+/** Returns the exposure of a 1 km window every 100 m; empty for a route under 1 km. */
 export function listWindowExposures(
   points: readonly LatLon[],
   hotspots: readonly Hotspot[],

@@ -10,7 +10,7 @@ const SIGNIFICANT_DIGITS = 10;
 
 export interface RouteReport {
   status: RouteScore['status'];
-  /** Present only when the route is unscored. */
+  /** `reason` is present only when the route is unscored. */
   reason?: UnscoredReason;
   score: number | null;
   band: RiskBand | null;

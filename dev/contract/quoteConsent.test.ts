@@ -94,7 +94,7 @@ async function waitUntil(condition: () => Promise<boolean> | boolean) {
 
 /** Runs steps on two phones of one new account, and records what each step caused. */
 class Scenario {
-  /** One entry per application that reached the first insurer. */
+  /** `deliveries` holds one entry per application that reached the first insurer. */
   readonly deliveries = [];
   lastGrantStep = 0;
   lastWithdrawalSteps = [-1, -1];
@@ -278,7 +278,7 @@ it(
 );
 
 it(
-  'erases what preceded a withdrawal from both phones, the server and the insurers',
+  'deletes the requests that preceded a withdrawal from both devices, the server and the insurers',
   () =>
     assertScenarios(2, async (scenario) => {
       const { deliveries, lastGrantStep, lastWithdrawalStep, phones } =

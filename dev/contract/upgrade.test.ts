@@ -1,7 +1,7 @@
 /**
- * Version 1.0.0 wrote the files in release-1.0/, from the sample town of Wexcombe. Its server had 7 trips,
- * a plan and a quote request. Its phone then recorded a trip, renamed another, withdrew consent and
- * started a planned drive, all offline.
+ * Version 1.0.0 wrote the files in release-1.0/, from the sample town of Wexcombe. Its server had 7
+ * trips, a plan and a quote request. Its client then recorded a trip, renamed another, withdrew
+ * consent and started a planned drive, all offline.
  */
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';

@@ -5,7 +5,7 @@ interface Timer {
   callback: () => void | Promise<void>;
 }
 
-/** A `Clock` whose time changes only through `advanceBy` and `advanceTo`. */
+/** `FakeClock` is a `Clock` whose time changes only through `advanceBy` and `advanceTo`. */
 export class FakeClock implements Clock {
   private readonly timers = new Set<Timer>();
 

@@ -28,38 +28,56 @@ interface LocationState {
   position: LocationFix;
   gps: GpsOptions | null;
   geofence: { center: LatLon; radiusM: number; isInside: boolean } | null;
-  /** The Android foreground service of the `gps` subscription. */
+  /** `isServiceRunning` is true while the Android foreground service of the `gps` subscription runs. */
   isServiceRunning: boolean;
   bootedAt: number;
 }
 
-/** The points at which the OS controls the app's process. */
+/** `ProcessHooks` exposes the events at which the OS starts or suspends the app's process. */
 export interface ProcessHooks {
   runTask(task: () => Promise<void>): Promise<void>;
   onGpsStopped(): void;
 }
 
-/** The fix interval on Android for a background app without a foreground service. */
+/**
+ * `THROTTLED_INTERVAL_MS` is the fix interval on Android for a background app without a foreground
+ * service.
+ */
 const THROTTLED_INTERVAL_MS = 20 * 60_000;
-/** After a location event, Android allows a background app to start a foreground service for this long. */
+/**
+ * After a location event, Android allows a background app to start a foreground service for
+ * `START_EXEMPTION_MS`.
+ */
 const START_EXEMPTION_MS = 10_000;
-/** expo-location's interval for `Accuracy.High` when `timeInterval` is missing. */
+/**
+ * `DEFAULT_INTERVAL_MS` is expo-location's interval for `Accuracy.High` when `timeInterval` is
+ * missing.
+ */
 const DEFAULT_INTERVAL_MS = 2_000;
 
-/** A `LocationService` that enforces the permission checks and delivery rules of `system`. */
+/**
+ * `FakeLocation` is a `LocationService` that enforces the permission checks and delivery rules of
+ * `system`.
+ */
 export class FakeLocation
   extends StoredValue<LocationState>
   implements LocationService
 {
   /** While true, `startGps` rejects. */
   isGpsRefused = false;
-  /** While true, Android rejects the start of the foreground service in the background. */
+  /**
+   * While `isBackgroundStartRefused` is true, Android rejects the start of the foreground service
+   * in the background.
+   */
   isBackgroundStartRefused = false;
   /** While true, `restoreTasks` resets the interval, as expo-location does without its patch. */
   losesTaskOptions = false;
-  /** While true, every geofence reports an exit after its registration. */
+  /**
+   * While `reportsExitAtRegistration` is true, every geofence reports an exit after its
+   * registration.
+   */
   reportsExitAtRegistration = false;
-  /** The delay between leaving the geofence and the delivery of the exit. */
+  /** `geofenceLatencyMs` is the delay between leaving the geofence and the delivery of the exit. */
   geofenceLatencyMs = 0;
   /** Added to the `ts` of each fix that the app receives. */
   fixTimeOffsetMs = 0;

@@ -1,6 +1,6 @@
 import type { TextStorage } from './FakeTokenStorage';
 
-/** A value that is persisted as JSON in `storage` under `key`. */
+/** `StoredValue` is a value that is persisted as JSON in `storage` under `key`. */
 export class StoredValue<Value extends object> {
   private value: Value;
 

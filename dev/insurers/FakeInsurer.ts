@@ -15,9 +15,15 @@ const MAX_TIMESTAMP_SKEW_S = 300;
 /** Implements the insurer endpoints of docs/insurers.md; `setBehavior` injects faults. */
 export class FakeInsurer {
   readonly signingSecret = randomBytes(32).toString('hex');
-  /** The body of each `POST /quotes` with a valid signature, in arrival order. */
+  /**
+   * `receivedApplications` holds the body of each `POST /quotes` with a valid signature, in arrival
+   * order.
+   */
   readonly receivedApplications: QuoteApplication[] = [];
-  /** The `requestId` of each acknowledged `POST /erasures`, in arrival order. */
+  /**
+   * `erasedRequestIds` holds the `requestId` of each acknowledged `POST /erasures`, in arrival
+   * order.
+   */
   readonly erasedRequestIds: string[] = [];
 
   private behavior: InsurerBehavior = 'quote';

@@ -12,11 +12,11 @@ export interface FakeInsurerProfile {
   id: string;
   label: string;
   basePremiumCents: number;
-  /** The fraction of `basePremiumCents` that an `avgScore` of 100 adds. */
+  /** `scoreLoading` is the fraction of `basePremiumCents` that an `avgScore` of 100 adds. */
   scoreLoading: number;
   /** `offerUrl` and `phoneNumber` name the response field that the insurer fills. */
   contactMethod: 'offerUrl' | 'phoneNumber' | 'none';
-  /** Null when the response omits `coverLevel`, `excess` and `annualPremium`. */
+  /** `policy` is null when the response omits `coverLevel`, `excess` and `annualPremium`. */
   policy: { coverLevel: string; excess: string } | null;
 }
 

@@ -7,7 +7,7 @@ import { startLoopbackServer } from './startLoopbackServer';
 
 export interface FakeInsurers {
   insurers: FakeInsurer[];
-  /** The value of the server's `INSURERS` variable. */
+  /** `insurersJson` is the value of the server's `INSURERS` variable. */
   insurersJson: string;
   /** `POST {controlUrl}/{insurerId}/{behavior}` sets an insurer's behavior. */
   controlUrl: string;

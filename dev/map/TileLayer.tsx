@@ -12,7 +12,7 @@ import type { LoadedTile } from './useTiles';
 import { getZoom, toPixel, type Viewport } from './viewport';
 
 const REFERENCE_ZOOM = 12;
-/** Below 2, so that line widths grow more slowly than the map scale. */
+/** `WIDTH_FACTOR_PER_ZOOM_LEVEL` is below 2, so that line widths grow more slowly than the map scale. */
 const WIDTH_FACTOR_PER_ZOOM_LEVEL = 1.65;
 const LINE_STYLES = {
   border: { color: 'motorway', referenceWidthPx: 1, minWidthPx: 1 },

@@ -1,7 +1,7 @@
 import type { Vector } from './mercator';
 
 export const TILE_SIZE_PX = 512;
-/** The width of a tile in the coordinates of its paths. */
+/** `TILE_EXTENT` is the width of a tile in the coordinates of its paths. */
 export const TILE_EXTENT = 4096;
 export const MAX_TILE_ZOOM = 17;
 
@@ -18,7 +18,7 @@ export const LINE_LAYERS = [
 export type LineLayer = (typeof LINE_LAYERS)[number];
 export type Layer = (typeof AREA_LAYERS)[number] | LineLayer;
 
-/** In descending priority for overlapping labels. */
+/** `LABEL_KINDS` is in descending order of priority for overlapping labels. */
 export const LABEL_KINDS = [
   'town',
   'state',
@@ -41,7 +41,7 @@ export interface TileAddress {
 }
 
 export interface Tile {
-  /** The SVG path data of each feature. */
+  /** `paths` holds the SVG path data of each feature. */
   paths: Partial<Record<Layer, string[]>>;
   labels: MapLabel[];
 }

@@ -12,17 +12,17 @@ export interface Size {
 }
 
 export interface Viewport extends Size {
-  /** The projected point at the top left corner. */
+  /** `origin` is the projected point at the top left corner. */
   origin: Vector;
-  /** The pixel width of the projected unit square. */
+  /** `worldSizePx` is the pixel width of the projected unit square. */
   worldSizePx: number;
-  /** The bearing that points to the top of the map. */
+  /** `headingDeg` is the bearing that points to the top of the map. */
   headingDeg: number;
 }
 
 const MIN_WORLD_SIZE_PX = TILE_SIZE_PX;
 const MAX_WORLD_SIZE_PX = TILE_SIZE_PX * 2 ** MAX_TILE_ZOOM;
-/** The minimum frame size when `padding` covers most of the map. */
+/** `MIN_FRAME_SIZE_PX` is the minimum frame size when `padding` covers most of the map. */
 const MIN_FRAME_SIZE_PX = 80;
 
 function clampWorldSize(worldSizePx: number): number {
@@ -147,7 +147,7 @@ export function getZoom({ worldSizePx }: Viewport): number {
 
 export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 
-/** The bounds of the area inside `padding`. */
+/** Returns the bounds of the area inside `padding`. */
 export function getBounds(viewport: Viewport, padding = NO_PADDING): MapBounds {
   const topLeft = unprojectPoint(
     fromPixel(viewport, { x: padding.left, y: padding.top }),

@@ -9,7 +9,7 @@ interface Entry<Stored> {
   userId: string;
   id: string;
   changeNumber: number;
-  /** Null for a tombstone. */
+  /** `record` is null for a tombstone. */
   record: Stored | null;
 }
 

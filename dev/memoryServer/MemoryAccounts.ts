@@ -20,7 +20,7 @@ interface Account {
 
 /** Implements the account, token and profile routes. Access tokens are unsigned and refresh tokens do not rotate. */
 export class MemoryAccounts {
-  /** The latest password reset code, by email. */
+  /** `resetCodes` holds the latest password reset code, by email. */
   readonly resetCodes = new Map<string, string>();
 
   private readonly accounts = new Map<string, Account>();

@@ -37,7 +37,7 @@ interface StoredConsent {
 export class MemoryQuotes {
   consentVersion = 'version-1';
   textRevision = CONSENT_TEXT_REVISION;
-  /** Every request that was sent to the insurers, including the deleted ones. */
+  /** `sentRequests` holds every request that was sent to the insurers, including the deleted ones. */
   readonly sentRequests: StoredRequest[] = [];
 
   private readonly consents = new Map<string, StoredConsent>();

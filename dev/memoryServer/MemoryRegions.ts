@@ -33,7 +33,7 @@ interface Dataset extends MemoryRegion {
 }
 
 export class MemoryRegions {
-  /** Hotspots in one page. Lower it to test paging. */
+  /** `pageSize` is the number of hotspots per page; pagination tests lower it. */
   pageSize = 5000;
 
   private readonly datasets = new Map<string, Dataset>();

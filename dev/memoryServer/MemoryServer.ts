@@ -32,7 +32,7 @@ export class MemoryServer {
   readonly regions: MemoryRegions;
   readonly trips = new ChangeLog<ApiSchemas['TripDto']>();
   readonly plans = new ChangeLog<ApiSchemas['PlannedRouteDto']>();
-  /** The received requests, in arrival order. */
+  /** `requests` holds the received requests, in arrival order. */
   readonly requests: ReceivedRequest[] = [];
   findAreaName: (position: LatLon) => string | null = () => null;
 

@@ -11,7 +11,7 @@ interface RouteRequest<
   Method extends HttpMethod,
   Path extends ApiPath<Method>,
 > {
-  /** Empty on the routes under `/auth`. */
+  /** `userId` is empty on the routes under `/auth`. */
   userId: string;
   query: NonNullable<ApiQuery<Method, Path>>;
   body: ApiBody<Method, Path>;

@@ -1,4 +1,4 @@
-/** A seeded pseudorandom number generator (mulberry32). */
+/** `SeededRandom` is a seeded pseudorandom number generator (mulberry32). */
 export class SeededRandom {
   constructor(private state: number) {}
 

@@ -8,20 +8,23 @@ import { SeededRandom } from './SeededRandom';
 
 export const CRASH_YEARS = { first: 2020, last: 2024 };
 
-/** Crashes are generated within this radius of the origin, so the interstate towns have none. */
+/** Crashes are generated within `RECORDED_RADIUS_M` of the origin, so the interstate towns have none. */
 const RECORDED_RADIUS_M = 14_000;
-/** The distance from the origin at which traffic has halved. */
+/** `TRAFFIC_HALF_DISTANCE_M` is the distance from the origin at which traffic has halved. */
 const TRAFFIC_HALF_DISTANCE_M = 4500;
 const CRASHES_PER_UNIT_TRAFFIC = 0.085;
-/** The standard deviation of a junction's log-normal crash rate multiplier. */
+/**
+ * `LOG_RATE_STANDARD_DEVIATION` is the standard deviation of a junction's log-normal crash rate
+ * multiplier.
+ */
 const LOG_RATE_STANDARD_DEVIATION = 0.85;
 const POSITION_ERROR_M = 6;
 const FATAL_SHARE = 0.012;
 const SERIOUS_SHARE = 0.11;
 
-/** The probability that a crash is of its junction's dominant kind. */
+/** `DOMINANT_KIND_SHARE` is the probability that a crash is of its junction's dominant kind. */
 const DOMINANT_KIND_SHARE = 0.4;
-/** The probability that another crash is of a uniformly chosen kind. */
+/** `RANDOM_KIND_SHARE` is the probability that another crash is of a uniformly chosen kind. */
 const RANDOM_KIND_SHARE = 0.5;
 const KIND_SEED = 3;
 
@@ -34,7 +37,7 @@ const RELATIVE_TRAFFIC: Record<RoadClass, number> = {
   residential: 0.8,
 };
 
-/** Crash rate multipliers by road name. */
+/** `CORRIDOR_FACTORS` holds the crash rate multipliers by road name. */
 const CORRIDOR_FACTORS: Record<string, number | undefined> = {
   '12th Street': 0.5,
   '16th Street': 3.2,

@@ -1,6 +1,9 @@
 import type { SampleCrash } from './createCrashes';
 
-/** The CSV text of each file of one import. A key other than `crashes` is the name of its `import-crashes` option. */
+/**
+ * `CrashFiles` holds the CSV text of each file of one import. A key other than `crashes` is the
+ * name of its `import-crashes` option.
+ */
 export type CrashFiles = { crashes: string } & Record<string, string>;
 
 const DATASF_SEVERITIES = {
@@ -61,14 +64,14 @@ export function formatStats19Files(crashes: SampleCrash[]): CrashFiles {
     })),
     casualties: formatCsv(crashes, ({ kind }, id) => ({
       collision_index: id,
-      // 9 is a car occupant.
+      // The STATS19 `casualty_type` code 9 denotes a car occupant.
       casualty_type: STATS19_CASUALTY_TYPES[kind ?? ''] ?? 9,
     })),
     vehicles: formatCsv(crashes, ({ kind }, id) => ({
       collision_index: id,
-      // 9 is turning right, and 19 is going ahead.
+      // The STATS19 `vehicle_manoeuvre` code 9 denotes turning right, and 19 going ahead.
       vehicle_manoeuvre: kind === 'turnAcrossTraffic' ? 9 : 19,
-      // 2 is the back, and 1 is the front.
+      // The STATS19 `first_point_of_impact` code 2 denotes the back, and 1 the front.
       first_point_of_impact: kind === 'rearEnd' ? 2 : 1,
     })),
   };

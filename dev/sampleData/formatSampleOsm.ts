@@ -17,7 +17,7 @@ import {
   type SampleMap,
 } from './sampleMap';
 
-/** Mean urban speeds by road class, including signal delays. */
+/** `SPEEDS_KPH` holds the mean urban speeds by road class, including signal delays. */
 const SPEEDS_KPH: Record<RoadClass, number> = {
   motorway: 40,
   motorway_link: 26,

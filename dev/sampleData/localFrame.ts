@@ -5,7 +5,7 @@ import {
   type LatLon,
 } from '@scoring';
 
-/** Meters east and north of a frame's origin. */
+/** `Point` is an offset in meters east and north of a frame's origin. */
 export type Point = readonly [x: number, y: number];
 
 export function toPosition(origin: LatLon, [x, y]: Point): LatLon {

@@ -30,7 +30,7 @@ export function getLength(line: Point[]): number {
   );
 }
 
-/** The integers from `first` to `last`, both inclusive. */
+/** Returns the integers from `first` to `last`, both inclusive. */
 export function listIntegers(first: number, last: number): number[] {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }

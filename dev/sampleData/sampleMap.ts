@@ -13,7 +13,7 @@ export type RoadClass =
 export interface Road {
   roadClass: RoadClass;
   name?: string;
-  /** In the direction of travel when `isOneWay`. */
+  /** `points` is in the direction of travel when `isOneWay` is true. */
   points: Point[];
   isOneWay?: boolean;
 }
@@ -21,11 +21,11 @@ export interface Road {
 export interface Area {
   kind: 'park' | 'water';
   name?: string;
-  /** Not closed: the last point differs from the first. */
+  /** `ring` is not closed: its last point differs from its first. */
   ring: Point[];
 }
 
-/** An OSM node for a town, neighborhood, address or point of interest. */
+/** `Landmark` is an OSM node for a town, neighborhood, address or point of interest. */
 export interface Landmark {
   point: Point;
   tags: Record<string, string>;

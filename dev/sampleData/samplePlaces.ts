@@ -21,7 +21,7 @@ function createGridPlace(
 
 /** Fixture places for tests and seeds; place search returns each by its `name`. */
 export const SAMPLE_PLACES = {
-  /** The fake location service's initial position. */
+  /** `home` is the fake location service's initial position. */
   home: createGridPlace('1320 3rd Avenue', 13.4, 28),
   park: createGridPlace('McKinley Park', 32, getRow('F') + 0.5),
   /** `POST /routes` returns two routes from `home` to `office`, and three to `market`. */

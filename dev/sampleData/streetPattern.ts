@@ -16,9 +16,9 @@ export interface StreetPattern {
   radiusM: number;
   angleDeg: number;
   blockSizeM: readonly [width: number, height: number];
-  /** The amplitude of the sinusoidal deviation from a straight line. */
+  /** `bendAmplitudeM` is the amplitude of the sinusoidal deviation from a straight line. */
   bendAmplitudeM: number;
-  /** The probability that a street is interrupted at a block. */
+  /** `gapProbability` is the probability that a street is interrupted at a block. */
   gapProbability: number;
   isBuildable: PointPredicate;
   createName: () => string;

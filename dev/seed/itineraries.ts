@@ -5,7 +5,7 @@ type PlaceName = keyof typeof SAMPLE_PLACES;
 
 export interface Journey {
   daysAgo: number;
-  /** Local time, as `HH:mm`. */
+  /** `time` is a local time in the format `HH:mm`. */
   time: string;
   from: PlaceName;
   to: PlaceName;

@@ -13,7 +13,10 @@ import { ITINERARIES, type Journey } from './itineraries';
 import { SAMPLE_DRIVERS, type SampleDriverName } from './sampleDrivers';
 
 const TRACK_SEED = 3;
-/** The fraction of its track points that a trip with `hasFailed` retains. */
+/**
+ * `FAILED_TRIP_POINT_RATIO` is the fraction of its track points that a trip with `hasFailed`
+ * retains.
+ */
 const FAILED_TRIP_POINT_RATIO = 0.6;
 
 /** Translates `SAMPLE_PLACES[name]` by the offset of `home` from `SAMPLE_PLACES.home`, for custom data sets. */

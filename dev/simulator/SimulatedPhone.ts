@@ -22,7 +22,7 @@ import { SimulatedProcess } from './SimulatedProcess';
 const MAX_LISTED_TRIPS = 10_000;
 
 export interface PhoneOptions {
-  /** The initial position and clock time. */
+  /** `parkedFix` is the initial position and clock time. */
   parkedFix: LocationFix;
   system?: PhoneSystem;
   preferences?: Partial<Preferences>;

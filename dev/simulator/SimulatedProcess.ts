@@ -13,11 +13,14 @@ interface ProcessOptions {
 
 type TimerCallback = Parameters<Clock['startTimer']>[0];
 
-/** One JavaScript runtime of the app. After `terminate`, its timers never fire and its I/O never settles. */
+/**
+ * `SimulatedProcess` is one JavaScript runtime of the app. After `terminate`, its timers never fire
+ * and its I/O never settles.
+ */
 export class SimulatedProcess {
   readonly clock: Clock;
   private isTerminated = false;
-  /** The `resolve` function of each pending `run`. */
+  /** `pendingRuns` holds the `resolve` function of each pending `run`. */
   private readonly pendingRuns = new Set<() => void>();
   private readonly overdueTimers = new Set<{ callback: TimerCallback }>();
 

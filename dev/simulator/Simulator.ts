@@ -35,7 +35,7 @@ const MISSED_TURN_OVERSHOOT_M = 90;
 /** Delivers enough fixes to confirm a deviation within `MISSED_TURN_OVERSHOOT_M`. */
 const GUIDED_FIX_STRIDE = 2;
 const HEARTBEAT_MS = 1000;
-/** The initial `speedUp` when the panel is visible. */
+/** `PANEL_SPEED_UP` is the initial `speedUp` when the panel is visible. */
 const PANEL_SPEED_UP = 20;
 
 export const SERVER_FAULTS = FAULTS.filter((fault) => fault !== 'offline');
@@ -51,7 +51,7 @@ export interface SimulatorState {
 
 export interface DriveOptions {
   speedKmh?: number;
-  /** Ends playback at this offset and leaves the drive open. */
+  /** Ends playback at `untilM` and leaves the drive open. */
   untilM?: number;
 }
 
@@ -203,7 +203,7 @@ export class Simulator extends ListenerSet<SimulatorState> {
     );
   }
 
-  /** `level` is 0 to 1. */
+  /** `level` is a fraction from 0 to 1. */
   async setBatteryLevel(level: number): Promise<void> {
     this.options.platform.battery.updateValue({ level });
     await this.options.services.recorder.refresh();

@@ -6,7 +6,7 @@ import { StoredValue } from '../fakes/StoredValue';
 
 const TICK_MS = 50;
 
-/** A `Clock` that adds a persisted offset, `skippedMs`, to the system time. */
+/** `SimulatorClock` is a `Clock` that adds a persisted offset, `skippedMs`, to the system time. */
 export class SimulatorClock implements Clock {
   private readonly offset: StoredValue<{ skippedMs: number }>;
   private readonly timers: FakeClock;

@@ -34,7 +34,7 @@ describe('replayTrace', () => {
     ]);
   });
 
-  it('is not cut short by a row stamped 90 minutes ahead', async () => {
+  it('replays the whole trace despite a row whose ts is 90 minutes ahead', async () => {
     const fixes = FIXES.map((fix, index) =>
       index === 100 ? { ...fix, ts: fix.ts + 90 * 60_000 } : fix,
     );

@@ -12,7 +12,7 @@ interface ReplayOptions extends Omit<PhoneOptions, 'parkedFix'> {
   /** Starts a guided drive at the first fix. It runs offline, because a reroute needs the server. */
   plan?: DrivePlan;
   warnsOnEveryDrive?: boolean;
-  /** 0 to 1. */
+  /** `batteryLevel` is a fraction from 0 to 1. */
   batteryLevel?: number;
 }
 

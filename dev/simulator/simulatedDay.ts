@@ -11,15 +11,15 @@ const PARKED_FIX = createParkedFix(SAMPLE_PLACES.home, Date.UTC(2026, 0, 5, 7));
 const DRIVE_COUNT = 4;
 const KILL_COUNT = 3;
 const MAX_POSITION_ERROR_M = 2;
-/** A drive is observable when GPS is on for this long before it ends. */
+/** A drive is observable when GPS is on for `MIN_OBSERVED_DURATION_MS` before it ends. */
 const MIN_OBSERVED_DURATION_MS = 3 * 60_000;
 
 export interface Day {
-  /** The true positions, one per second. */
+  /** `fixes` holds the true positions, one per second. */
   fixes: LocationFix[];
-  /** The range of `fixes` of each drive. */
+  /** `drives` holds the range of `fixes` of each drive. */
   drives: { startIndex: number; endIndex: number }[];
-  /** The process is killed before these `fixes`. */
+  /** The process is killed before each of these `fixes` is delivered. */
   killIndexes: number[];
   seed: number;
 }
@@ -27,7 +27,7 @@ export interface Day {
 export interface DriveMeasurement {
   distanceM: number;
   isObservable: boolean;
-  /** The number of trips that overlap the drive in time. */
+  /** `tripCount` is the number of trips that overlap the drive in time. */
   tripCount: number;
   /** The length of those trips, with and without their gaps. */
   tripDistanceM: number;
@@ -36,7 +36,7 @@ export interface DriveMeasurement {
   observedLengthError: number;
 }
 
-/** Creates a day of city drives with traffic lights, separated by errands on foot and longer stays. */
+/** Creates a day of city drives with traffic lights, separated by walking segments and longer stops. */
 export function createDay(seed: number): Day {
   const random = new SeededRandom(seed);
   const trace = new GpsTrace(PARKED_FIX, PARKED_FIX.ts).stayParked(60);

@@ -8,13 +8,16 @@ import type { LatLon } from '@scoring';
 import { readJsonFile } from '../commands/readJsonFile';
 import { SAMPLE_PLACES } from '../sampleData/samplePlaces';
 
-/** One invocation of an import command. The keys of `options` are flag names without `--`. */
+/**
+ * `ImportInvocation` is one invocation of an import command. The keys of `options` are flag names
+ * without `--`.
+ */
 export interface ImportInvocation {
   files: string[];
   options: Record<string, string>;
 }
 
-/** The input files of the server's importers. */
+/** `DataSet` lists the input files of the server's importers. */
 export interface DataSet {
   roads: string[];
   crashes: ImportInvocation[];

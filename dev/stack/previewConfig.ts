@@ -8,7 +8,7 @@ export interface PreviewConfig {
   apiUrl: string;
   basemapUrl: string;
   insurerControlUrl: string;
-  /** Initial position of the fake location service. */
+  /** `startPosition` is the initial position of the fake location service. */
   startPosition: LatLon;
   isPanelVisible: boolean;
   fontScale: number;

@@ -23,13 +23,16 @@ import type { Supervisor } from './Supervisor';
 
 const UNUSED_SNAPSHOT_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** A template database with imported roads and crashes, and the routing files that it references. */
+/**
+ * `Snapshot` is a template database with imported roads and crashes, and the routing files that it
+ * references.
+ */
 export interface Snapshot {
   directory: string;
   routingDirectory: string;
   /** `buildSnapshot` writes this file last, so it exists only for a complete snapshot. */
   basemapPath: string;
-  /** Name prefix of the template database and its clones. */
+  /** `databasePrefix` is the name prefix of the template database and its clones. */
   databasePrefix: string;
   templateName: string;
 }

@@ -11,7 +11,7 @@ import type { Supervisor } from './Supervisor';
 
 export interface TestStackUrls extends BackendUrls {
   appUrl: string;
-  /** URL that returns all messages received by the SMTP sink as JSON. */
+  /** A GET of `inboxUrl` returns all messages that the SMTP sink has received, as JSON. */
   inboxUrl: string;
 }
 

@@ -41,7 +41,11 @@ for (const { screen, link, submit, errorText } of FORMS) {
   });
 }
 
-test('welcome and password reset', async ({ phone, page, captureState }) => {
+test('captures the Welcome and password reset screens', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await phone.openSignedOut();
   await findButton(page, 'Create account').waitFor();
   await captureState('welcome-default');
@@ -56,7 +60,7 @@ test('welcome and password reset', async ({ phone, page, captureState }) => {
   await captureState('password-reset-code');
 });
 
-test('settings', async ({ phone, page, captureState }) => {
+test('captures the Settings screen', async ({ phone, page, captureState }) => {
   await phone.openAsNewDriver();
   await phone.openTab('Settings');
   await page.getByText('Tracking frequency').waitFor();
@@ -79,7 +83,11 @@ test('settings', async ({ phone, page, captureState }) => {
   await captureState('settings-delete-account');
 });
 
-test('deleted account', async ({ phone, page, captureState }) => {
+test('captures the notice for a deleted account', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   const { password } = await phone.openAsNewDriver();
 
   await page.evaluate(
@@ -91,7 +99,11 @@ test('deleted account', async ({ phone, page, captureState }) => {
   await captureState('welcome-account-deleted');
 });
 
-test('expired session', async ({ phone, page, captureState }) => {
+test('captures the expired session state', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await phone.openAsSampleDriver('newcomer');
   await expireSession(page);
   await page.getByText('Still recording drives').waitFor();
@@ -102,7 +114,11 @@ test('expired session', async ({ phone, page, captureState }) => {
   await captureState('sign-in-remove-trips');
 });
 
-test('lost account', async ({ phone, page, captureState }) => {
+test('captures the data transfer from an account that the server does not know', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await phone.openAsSampleDriver('commuter');
   await signUpAfterLosingAccount(page);
   await findButton(page, 'Move to this account').waitFor();

@@ -9,14 +9,17 @@ test.beforeEach(async ({ page, phone }) => {
   await page.getByRole('button', { name: /^Coverage/ }).click();
 });
 
-test('coverage-default', async ({ page, captureState }) => {
+test('captures the coverage-default state', async ({ page, captureState }) => {
   await expect(
     page.getByLabel('Map of the crash data for Sacramento'),
   ).toBeVisible();
   await captureState('coverage-default');
 });
 
-test('coverage-downloading', async ({ page, captureState }) => {
+test('captures the coverage-downloading state', async ({
+  page,
+  captureState,
+}) => {
   // The sample dataset has one page. This route adds a `nextCursor` and leaves the second request pending.
   await page.route('**/hotspots?*', async (route) => {
     if (route.request().url().includes('cursor=')) return;

@@ -3,7 +3,7 @@ import { SAMPLE_PLACES } from '@dev/sampleData/samplePlaces';
 import { expect, test } from '../support/fixtures';
 import { QuotesPage } from '../support/QuotesPage';
 
-test('insights without a trip and with one', async ({
+test('captures Insights with 0 and 1 scored trips', async ({
   page,
   phone,
   captureState,
@@ -21,7 +21,11 @@ test('insights without a trip and with one', async ({
   await captureState('insights-single-trip');
 });
 
-test('insights with quote progress', async ({ page, phone, captureState }) => {
+test('captures Insights with the progress toward MIN_SCORED_TRIP_COUNT', async ({
+  page,
+  phone,
+  captureState,
+}) => {
   const quotes = new QuotesPage(phone);
   await phone.openAsSampleDriver('newcomer');
   await quotes.optIn();
@@ -31,7 +35,11 @@ test('insights with quote progress', async ({ page, phone, captureState }) => {
   await captureState('insights-quote-progress');
 });
 
-test('insights of a commuter', async ({ page, phone, captureState }) => {
+test('captures Insights for the commuter sample driver', async ({
+  page,
+  phone,
+  captureState,
+}) => {
   await phone.openAsSampleDriver('commuter');
   await phone.openTab('Insights');
   await expect(page.getByText('30-day average')).toBeVisible();

@@ -49,14 +49,18 @@ async function saveCommute(phone) {
   await phone.restartApp();
 }
 
-test('plan-idle', async ({ phone, page, captureState }) => {
+test('captures the plan-idle state', async ({ phone, page, captureState }) => {
   await phone.openAsNewDriver();
 
   await expect(page.getByText('Dots mark')).toBeVisible();
   await captureState('plan-idle');
 });
 
-test('plan-routes', async ({ phone, page, captureState }) => {
+test('captures the plan-routes state', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await planToMarket(phone);
 
   await expect(
@@ -65,7 +69,11 @@ test('plan-routes', async ({ phone, page, captureState }) => {
   await captureState('plan-routes');
 });
 
-test('plan-stretches', async ({ phone, page, captureState }) => {
+test('captures the plan-stretches state', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await planToMarket(phone);
 
   await page.getByRole('radio', { name: /Fastest/ }).click();
@@ -73,7 +81,11 @@ test('plan-stretches', async ({ phone, page, captureState }) => {
   await captureState('plan-stretches');
 });
 
-test('plan-expanded', async ({ phone, page, captureState }) => {
+test('captures the plan-expanded state', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await planToMarket(phone);
 
   await pressSheetButton(page, 'Show more');
@@ -82,7 +94,11 @@ test('plan-expanded', async ({ phone, page, captureState }) => {
   await captureState('plan-expanded');
 });
 
-test('plan-options', async ({ phone, page, captureState }) => {
+test('captures the plan-options state', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await planToMarket(phone);
 
   await findButton(page, 'Route options').click();
@@ -92,7 +108,7 @@ test('plan-options', async ({ phone, page, captureState }) => {
   await captureState('plan-options');
 });
 
-test('plan-stops', async ({ phone, page, captureState }) => {
+test('captures the plan-stops state', async ({ phone, page, captureState }) => {
   await planCommute(phone);
 
   await addStop(page, gym.name);
@@ -101,7 +117,11 @@ test('plan-stops', async ({ phone, page, captureState }) => {
   await captureState('plan-stops');
 });
 
-test('plan-directions', async ({ phone, page, captureState }) => {
+test('captures the plan-directions state', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await planCommute(phone);
 
   await pressSheetButton(page, 'Show more');
@@ -110,7 +130,7 @@ test('plan-directions', async ({ phone, page, captureState }) => {
   await captureState('plan-directions');
 });
 
-test('plan-error', async ({ phone, page, captureState }) => {
+test('captures the plan-error state', async ({ phone, page, captureState }) => {
   await planToMarket(phone);
   await page.route('**/routes', (route) => route.abort());
 
@@ -120,14 +140,18 @@ test('plan-error', async ({ phone, page, captureState }) => {
   await captureState('plan-error');
 });
 
-test('plan-saved', async ({ phone, page, captureState }) => {
+test('captures the plan-saved state', async ({ phone, page, captureState }) => {
   await saveCommute(phone);
 
   await expect(page.getByText('Saved plans')).toBeVisible();
   await captureState('plan-saved');
 });
 
-test('plan-search-empty', async ({ phone, page, captureState }) => {
+test('captures the plan-search-empty state', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await saveCommute(phone);
   for (const { name } of [gym, park]) await chooseDestination(page, name);
 
@@ -137,7 +161,11 @@ test('plan-search-empty', async ({ phone, page, captureState }) => {
   await captureState('plan-search-empty');
 });
 
-test('plan-search', async ({ phone, page, captureState }) => {
+test('captures the plan-search state', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await phone.openAsNewDriver();
 
   await searchDestination(page, 'mck');
@@ -148,7 +176,11 @@ test('plan-search', async ({ phone, page, captureState }) => {
   await captureState('plan-search');
 });
 
-test('plan-category', async ({ phone, page, captureState }) => {
+test('captures the plan-category state', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await phone.openAsNewDriver();
   await searchDestination(page, '');
 
@@ -158,7 +190,11 @@ test('plan-category', async ({ phone, page, captureState }) => {
   await captureState('plan-category');
 });
 
-test('plan-no-results', async ({ phone, page, captureState }) => {
+test('captures the plan-no-results state', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await phone.openAsNewDriver();
 
   await searchDestination(page, 'Xyzzy Quay');
@@ -167,7 +203,11 @@ test('plan-no-results', async ({ phone, page, captureState }) => {
   await captureState('plan-no-results');
 });
 
-test('plan-uncovered', async ({ phone, page, captureState }) => {
+test('captures the plan-uncovered state', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await phone.openAsNewDriver();
 
   await chooseDestination(page, uncoveredTown.name);
@@ -178,7 +218,11 @@ test('plan-uncovered', async ({ phone, page, captureState }) => {
   await captureState('plan-uncovered');
 });
 
-test('plan-freeway', async ({ phone, page, captureState }) => {
+test('captures the plan-freeway state', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await markFreewaysOmitted(page);
   await phone.openAsNewDriver();
 
@@ -188,7 +232,11 @@ test('plan-freeway', async ({ phone, page, captureState }) => {
   await captureState('plan-freeway');
 });
 
-test('plan-no-route', async ({ phone, page, captureState }) => {
+test('captures the plan-no-route state', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await phone.openAsNewDriver();
 
   await chooseDestination(page, britishTown.name);
@@ -197,7 +245,11 @@ test('plan-no-route', async ({ phone, page, captureState }) => {
   await captureState('plan-no-route');
 });
 
-test('plan-loading', async ({ phone, page, captureState }) => {
+test('captures the plan-loading state', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await phone.openAsNewDriver();
   await stallRequests(page, '/routes');
 
@@ -207,7 +259,11 @@ test('plan-loading', async ({ phone, page, captureState }) => {
   await captureState('plan-loading');
 });
 
-test('plan-downloading', async ({ phone, page, captureState }) => {
+test('captures the plan-downloading state', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await phone.openAsNewDriver();
   await page.getByText('Dots mark').waitFor();
   await stallRequests(page, '/hotspots');
@@ -223,7 +279,11 @@ test('plan-downloading', async ({ phone, page, captureState }) => {
   await captureState('plan-downloading');
 });
 
-test('plan-permission', async ({ phone, page, captureState }) => {
+test('captures the plan-permission state', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await phone.openAsNewDriver({ isOnboarded: false });
 
   await skipPermissionSteps(phone);
@@ -232,7 +292,11 @@ test('plan-permission', async ({ phone, page, captureState }) => {
   await captureState('plan-permission');
 });
 
-test('plan-denied', async ({ phone, page, captureState }) => {
+test('captures the plan-denied state', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await phone.openAsNewDriver({ deniedPermission: 'foreground' });
 
   await expect(page.getByText('Location is off for Fairmile')).toBeVisible();

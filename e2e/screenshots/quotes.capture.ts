@@ -6,7 +6,11 @@ import { QuotesPage } from '../support/QuotesPage';
 
 const EXPIRY_ADVANCE_MS = 32 * 24 * 60 * 60 * 1000;
 
-test('quotes: consent and the form', async ({ phone, page, captureState }) => {
+test('captures the consent step and the form', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   const quotes = new QuotesPage(phone);
   await phone.openAsSampleDriver('newcomer');
   await quotes.openFromSettings();
@@ -19,7 +23,7 @@ test('quotes: consent and the form', async ({ phone, page, captureState }) => {
   await captureState('quotes-too-few-trips');
 });
 
-test('quotes: from the form to withdrawal', async ({
+test('captures the steps from the form to the consent withdrawal', async ({
   phone,
   page,
   captureState,
@@ -65,7 +69,7 @@ test('quotes: from the form to withdrawal', async ({
   await captureState('quotes-withdrawal-pending');
 });
 
-test('quotes: insurers that stall, decline or fail', async ({
+test('captures the results for the insurer behaviors stall, decline and fail', async ({
   phone,
   page,
   captureState,
@@ -91,7 +95,11 @@ test('quotes: insurers that stall, decline or fail', async ({
   await captureState('quotes-error');
 });
 
-test('quotes: a high score', async ({ phone, page, captureState }) => {
+test('captures the form with a high avgScore', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   const quotes = new QuotesPage(phone);
   await phone.openAsSampleDriver('commuter');
   await quotes.excludeLowestTrips(13);
@@ -109,7 +117,11 @@ test('quotes: a high score', async ({ phone, page, captureState }) => {
   await captureState('quotes-high-score');
 });
 
-test('quotes: uncounted trips', async ({ phone, page, captureState }) => {
+test('captures the reasons for uncounted trips', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   const quotes = new QuotesPage(phone);
   await phone.openAsSampleDriver('newcomer');
   await quotes.recordOffRoadTrip(1);
@@ -119,7 +131,11 @@ test('quotes: uncounted trips', async ({ phone, page, captureState }) => {
   await captureState('quotes-uncounted');
 });
 
-test('quotes: sending', async ({ phone, page, captureState }) => {
+test('captures a pending quote request', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   const quotes = new QuotesPage(phone);
   await quotes.openAsApplicant();
   // `page.route` holds the POST, and the stubbed `timeout` setter keeps it pending during the capture.
@@ -136,7 +152,11 @@ test('quotes: sending', async ({ phone, page, captureState }) => {
   await captureState('quotes-sending');
 });
 
-test('quotes: offline, then expired', async ({ phone, page, captureState }) => {
+test('captures the results while offline and after expiresAt', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   const quotes = new QuotesPage(phone);
   await quotes.openAsApplicant();
   await quotes.setOnline(false);
@@ -157,7 +177,11 @@ test('quotes: offline, then expired', async ({ phone, page, captureState }) => {
   await captureState('quotes-expired');
 });
 
-test('quotes: unavailable', async ({ phone, page, captureState }) => {
+test('captures the quotes_unavailable state', async ({
+  phone,
+  page,
+  captureState,
+}) => {
   await page.route('**/quote-consent', async (route) => {
     const response = await route.fetch();
     await route.fulfill({

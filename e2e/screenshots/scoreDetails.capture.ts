@@ -22,14 +22,22 @@ function findHotspotRows(page) {
   return page.getByRole('button', { name: /slight/ });
 }
 
-test('score-details-default', async ({ page, phone, captureState }) => {
+test('captures the score-details-default state', async ({
+  page,
+  phone,
+  captureState,
+}) => {
   await openTripScoreDetails(phone);
 
   await expect(page.getByText('How it compares')).toBeVisible();
   await captureState('score-details-default');
 });
 
-test('score-details-traffic', async ({ page, phone, captureState }) => {
+test('captures the score-details-traffic state', async ({
+  page,
+  phone,
+  captureState,
+}) => {
   await phone.openAsNewDriver();
   await chooseDestination(page, SAMPLE_PLACES.office.name);
   await waitForScores(page);
@@ -43,7 +51,11 @@ test('score-details-traffic', async ({ page, phone, captureState }) => {
   await captureState('score-details-traffic');
 });
 
-test('hotspot-patterns', async ({ page, phone, captureState }) => {
+test('captures the hotspot-patterns state', async ({
+  page,
+  phone,
+  captureState,
+}) => {
   await openTripScoreDetails(phone);
 
   await findHotspotRows(page).first().click();
@@ -52,7 +64,11 @@ test('hotspot-patterns', async ({ page, phone, captureState }) => {
   await captureState('hotspot-patterns');
 });
 
-test('hotspot-default', async ({ page, phone, captureState }) => {
+test('captures the hotspot-default state', async ({
+  page,
+  phone,
+  captureState,
+}) => {
   await openTripScoreDetails(phone);
   await findButton(page, /^Show more \(/).click();
 

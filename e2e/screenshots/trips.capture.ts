@@ -155,7 +155,7 @@ test('captures a trip that may not be a drive', async ({
   await captureState('trip-unconfirmed');
 });
 
-test('captures an excluded flight, and a trip that failed at once', async ({
+test('captures an excluded flight, and a trip that failed at its start', async ({
   page,
   phone,
   captureState,

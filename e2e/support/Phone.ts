@@ -12,9 +12,12 @@ const LAUNCH_TIMEOUT_MS = 90_000;
 type TabName = 'Plan' | 'Trips' | 'Insights' | 'Settings';
 
 interface OpenOptions {
-  /** When false, the app opens on the permission steps with no permission granted. */
+  /** When `isOnboarded` is false, the app opens on the permission steps with no permission granted. */
   isOnboarded?: boolean;
-  /** The one permission that is revoked after `isOnboarded` has granted all of them. */
+  /**
+   * `deniedPermission` is the one permission that is revoked after `isOnboarded` has granted all of
+   * them.
+   */
   deniedPermission?: PermissionKind;
   config?: Partial<PreviewConfig>;
 }

@@ -4,7 +4,7 @@ import { captureState } from './captureState';
 import { Phone } from './Phone';
 
 interface Fixtures {
-  /** The `Phone` that wraps the `page` fixture. */
+  /** `phone` is the `Phone` that wraps the `page` fixture. */
   phone: Phone;
   secondPhone: Phone;
   /** `stateName` has the form `<screen>-<state>`. */

@@ -61,7 +61,7 @@ export function createHotspot(overrides: Partial<Hotspot> = {}): Hotspot {
   return { weight: getHotspotWeight(hotspot), ...hotspot };
 }
 
-/** A hotspot `alongM` from the route's start (halfway by default) and `offsetM` to its right. */
+/** Returns a hotspot `alongM` from the route's start (halfway by default) and `offsetM` to its right. */
 export function createHotspotNearRoute(
   route: readonly LatLon[],
   {
@@ -90,7 +90,7 @@ export function createBoxRing({
   ];
 }
 
-/** Each side lies one degree from `TEST_ORIGIN` unless given. */
+/** Each side lies one degree from `TEST_ORIGIN` unless an argument overrides it. */
 export function createBoxPolygon(
   bounds?: Parameters<typeof createBoxRing>[0],
 ): CoveragePolygon {
@@ -109,7 +109,10 @@ export function createRegion(
   };
 }
 
-/** A motorway along `line`, with an entrance at its start and an exit at its end, in the default box. */
+/**
+ * Returns a motorway along `line`, with an entrance at its start and an exit at its end, in the
+ * default box.
+ */
 export function createOmittedMotorways(
   line: readonly LatLon[],
 ): OmittedMotorways {
@@ -122,7 +125,7 @@ export function createOmittedMotorways(
   };
 }
 
-/** Noise-free points of a drive along `route` at constant speed, both ends included. */
+/** Returns noise-free points of a drive along `route` at constant speed, both ends included. */
 export function createTrack(
   route: readonly LatLon[],
   { speedMps = 10, intervalS = 5, startTime = TEST_START_TIME } = {},

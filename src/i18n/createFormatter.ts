@@ -28,18 +28,18 @@ export interface DistanceParts {
 }
 
 export interface Formatter {
-  /** Never uses the short unit: 6,276 m is `3.9` and `mi`. */
+  /** Never uses the short unit: 6,276 m is formatted as `3.9` and `mi`. */
   getDistanceParts(distanceM: number): DistanceParts;
-  /** `3.9 mi`, `142 mi`, or `400 ft` or `130 yd` for a short distance. */
+  /** Returns a text such as `3.9 mi` or `142 mi`, or `400 ft` or `130 yd` for a short distance. */
   formatDistance(distanceM: number): string;
-  /** `13 min`, `6 h 40 min`. */
+  /** Returns a text such as `13 min` or `6 h 40 min`. */
   formatDuration(durationS: number): string;
   formatNumber(value: number, fractionDigits?: number): string;
-  /** `3:10 PM`. */
+  /** Returns a text such as `3:10 PM`. */
   formatTime(time: number): string;
-  /** `Jan 9`, with the year when it is not the current one. */
+  /** Returns a text such as `Jan 9`, with the year when it is not the current one. */
   formatDate(time: number): string;
-  /** `Today`, `Yesterday`, `Sat, Jan 9`. */
+  /** Returns `Today`, `Yesterday` or a text such as `Sat, Jan 9`. */
   formatDay(time: number): string;
 }
 

@@ -7,7 +7,10 @@ import type { RouteOption } from '@/services/planning/RoutingService';
 import { i18n } from '.';
 import { getDisplayMinutes, type Formatter } from './createFormatter';
 
-/** From this `ratio`, an increase is shown as a multiple instead of a percentage. */
+/**
+ * From a `ratio` of `MIN_MULTIPLE_RATIO`, an increase is shown as a multiple instead of a
+ * percentage.
+ */
 const MIN_MULTIPLE_RATIO = 2;
 
 /** Subtracts the rounded durations, so that the result equals the difference of the displayed values. */
@@ -33,12 +36,12 @@ function describeCrashes(
     return i18n.t('plan.comparison.multiple', {
       ratio: formatter.formatNumber(ratio, ratio < 10 ? 1 : 0),
     });
-  // 100% would claim that the route has no crashes.
+  // `percent` is capped at 99, because 100% would imply a crash count of 0.
   const percent = Math.min(99, Math.round(Math.abs(ratio - 1) * 100));
   return i18n.t(`plan.comparison.${kind}`, { percent });
 }
 
-/** `2 minutes more, 74% fewer past crashes`. */
+/** Returns a text such as `2 minutes more, 74% fewer past crashes`. */
 export function describeComparison(
   formatter: Formatter,
   route: RouteOption,

@@ -35,7 +35,7 @@ it.each<[Partial<CrashSource>, string]>([
   [{ omitsMotorways: true }, 'leave out freeways'],
   [{ severityDetail: 'fatalOnly' }, 'only fatal crashes'],
   [{ severityDetail: 'noSeriousLevel' }, 'both count as slight'],
-])('explains %j', (overrides, expectedText) => {
+])('lists the limitation for %j', (overrides, expectedText) => {
   expect(
     listSourceLimitations('US-CA', {
       source: { ...SOURCE, ...overrides },

@@ -3,7 +3,10 @@ import { getRegionName, type RegionCode } from '@rules/regions';
 
 import { i18n } from '.';
 
-/** `San Francisco` or `Bristol and Leeds` for part of a region; otherwise the region's name. */
+/**
+ * Returns `San Francisco` or `Bristol and Leeds` for part of a region, and otherwise the region's
+ * name.
+ */
 export function formatAreaName(
   regionCode: RegionCode,
   { source, areaNames }: Pick<DatasetSummary, 'source' | 'areaNames'>,
@@ -15,7 +18,7 @@ export function formatAreaName(
   return first ? i18n.t('coverage.areaPair', { first, last }) : last;
 }
 
-/** `DataSF, 2020–2024`. */
+/** Returns a text such as `DataSF, 2020–2024`. */
 export function formatCrashSource({
   name,
   firstYear,
@@ -29,7 +32,7 @@ export function formatCrashSource({
   return `${name}, ${years}`;
 }
 
-/** One sentence for each thing that the source leaves out. */
+/** Returns one sentence for each limitation of the crash source. */
 export function listSourceLimitations(
   regionCode: RegionCode,
   dataset: Pick<DatasetSummary, 'source' | 'areaNames'>,

@@ -15,7 +15,10 @@ const SPOKEN_SHORT_UNITS = {
   yards: { step: 50, limitM: 340 },
   meters: { step: 50, limitM: 925 },
 };
-/** From this many miles or kilometers, a distance is rounded to a whole number instead of a half. */
+/**
+ * From `MIN_WHOLE_UNIT_COUNT` miles or kilometers, a distance is rounded to a whole number instead
+ * of a half.
+ */
 const MIN_WHOLE_UNIT_COUNT = 3;
 
 const MILE_FRACTIONS = ['quarterMile', 'halfMile', 'threeQuarterMile'] as const;

@@ -44,7 +44,7 @@ export function formatRoadName(roadName: string): string {
   );
 }
 
-/** `Market St & 6th St`. */
+/** Returns a text such as `Market St & 6th St`. */
 export function formatHotspotName({
   roadNames,
 }: Pick<Hotspot, 'roadNames'>): string {
@@ -54,7 +54,7 @@ export function formatHotspotName({
   );
 }
 
-/** `1 serious · 11 slight`. */
+/** Returns a text such as `1 serious · 11 slight`. */
 export function formatCrashCounts(
   counts: Pick<Hotspot, (typeof SEVERITIES)[number]>,
 ): string {

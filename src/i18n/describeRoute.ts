@@ -12,7 +12,7 @@ import { i18n } from '.';
 import type { Formatter } from './createFormatter';
 import { formatRoadName } from './describeHotspot';
 
-/** A leg's `gapM` is reported from this distance. */
+/** A leg's `gapM` is reported from `MIN_REPORTED_GAP_M`. */
 const MIN_REPORTED_GAP_M = 200;
 
 const TURN_TYPES: RouteOption['maneuvers'][number]['type'][] = [
@@ -36,7 +36,7 @@ function joinParts(parts: (string | false | null)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-/** `Home → Lowell High → Work`. */
+/** Returns a text such as `Home → Lowell High → Work`. */
 export function formatItinerary({
   origin,
   stops,
@@ -45,7 +45,7 @@ export function formatItinerary({
   return [origin, ...stops, destination].map(({ label }) => label).join(' → ');
 }
 
-/** `Via Castro St · 9 turns · times without traffic`. */
+/** Returns a text such as `Via Castro St · 9 turns · times without traffic`. */
 export function describeRoute({ viaRoad, maneuvers }: RouteOption): string {
   const turns = maneuvers.filter(({ type }) => TURN_TYPES.includes(type));
   return joinParts([
@@ -55,7 +55,7 @@ export function describeRoute({ viaRoad, maneuvers }: RouteOption): string {
   ]);
 }
 
-/** `1 stop · 31 min`. */
+/** Returns a text such as `1 stop · 31 min`. */
 export function describePlan(
   formatter: Formatter,
   { route, stops, syncState }: SavedPlan,

@@ -16,7 +16,7 @@ export interface SharedDetails
   /** Distinguishes an empty field from an invalid one when a `QuoteForm` field is undefined. */
   draft?: QuoteDraft;
   recipientLabels: string[];
-  /** The request id. */
+  /** `id` is the id of the quote request. */
   id?: string;
 }
 

@@ -1,7 +1,7 @@
 export type Unsubscribe = () => void;
 
 export interface Clock {
-  /** Unix time in milliseconds. */
+  /** Returns Unix time in milliseconds. */
   getTime(): number;
   /** Calls `callback` once after `delayMs`; the returned function cancels it. */
   startTimer(

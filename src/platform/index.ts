@@ -14,7 +14,10 @@ import type { RecordingPlatform } from './recording';
 import type { SpeechService } from './speech';
 import type { SqliteOpener } from './sqlite';
 
-/** The device services on which the app depends. Each entry point supplies an implementation. */
+/**
+ * `PlatformServices` holds the device services on which the app depends. Each entry point supplies
+ * an implementation.
+ */
 export interface PlatformServices extends RecordingPlatform {
   MapView: MapComponent;
   backgroundSync: BackgroundSyncScheduler;

@@ -11,7 +11,10 @@ export interface MapPadding {
   left: number;
 }
 
-/** A heading-up camera. The map interpolates from the previous one over `FOLLOW_TRANSITION_MS`. */
+/**
+ * `FollowCamera` is a heading-up camera. The map interpolates from the previous one over
+ * `FOLLOW_TRANSITION_MS`.
+ */
 export interface FollowCamera {
   kind: 'follow';
   center: LatLon;
@@ -38,7 +41,7 @@ export interface MapLine {
 
 export interface MapPolygon {
   id: string;
-  /** The outer ring, followed by its holes. */
+  /** `rings` holds the outer ring, followed by its holes. */
   rings: LatLon[][];
   fillColor: string;
   strokeColor: string;
@@ -49,7 +52,10 @@ export interface MapMarker {
   id: string;
   position: LatLon;
   content: ReactElement;
-  /** The point of `content`, 0 to 1 on each axis, that is aligned with `position`. Defaults to the center. */
+  /**
+   * `anchor` is the point of `content`, 0 to 1 on each axis, that is aligned with `position`.
+   * Defaults to the center.
+   */
   anchor?: { x: number; y: number };
   accessibilityLabel?: string;
   onPress?: () => void;
@@ -67,7 +73,7 @@ export interface MapProps {
   isInteractive?: boolean;
   accessibilityLabel: string;
   onLongPress?: (position: LatLon) => void;
-  /** Called for each movement of a pan or zoom gesture. */
+  /** `onGesture` is called for each movement of a pan or zoom gesture. */
   onGesture?: () => void;
   /** Called with the bounds inside `padding` after each camera movement ends. */
   onBoundsChange?: (bounds: MapBounds) => void;

@@ -3,10 +3,10 @@ import type { LatLon } from '@scoring';
 import type { Unsubscribe } from './device';
 
 export interface LocationFix extends LatLon {
-  /** Unix time in whole milliseconds. */
+  /** `ts` is Unix time in whole milliseconds. */
   ts: number;
   accuracyM: number;
-  /** Null when unknown. Android reports an unknown speed as 0 instead. */
+  /** `speedMps` is null when unknown. Android reports an unknown speed as 0 instead. */
   speedMps: number | null;
   bearingDeg: number | null;
 }
@@ -25,11 +25,14 @@ export interface NotificationText {
 }
 
 export interface GpsOptions {
-  /** Applied by Android only. */
+  /** Only Android applies `intervalMs`. */
   intervalMs: number;
-  /** Applied by iOS only. */
+  /** Only iOS applies `distanceM`. */
   distanceM: number;
-  /** The notification of the Android foreground service in which the updates run. */
+  /**
+   * `serviceNotification` is the notification of the Android foreground service in which the
+   * updates run.
+   */
   serviceNotification: NotificationText;
 }
 
@@ -64,9 +67,9 @@ export interface PermissionStatus extends Record<
   PermissionKind,
   PermissionState
 > {
-  /** False when only approximate location is granted. */
+  /** `isPrecise` is false when only approximate location is granted. */
   isPrecise: boolean;
-  /** The device-wide location services setting. */
+  /** `isLocationEnabled` is the device-wide location services setting. */
   isLocationEnabled: boolean;
 }
 
@@ -88,7 +91,7 @@ export interface MotionService {
 }
 
 export interface BatteryState {
-  /** 0 to 1; null when unknown. */
+  /** `level` is a fraction from 0 to 1; null when unknown. */
   level: number | null;
   isCharging: boolean;
 }
@@ -100,7 +103,7 @@ export interface BatteryService {
 export interface NotificationTarget {
   /** A notification replaces an earlier one with the same `id`. */
   id: string;
-  /** The id of the trip that opens when the notification is tapped. */
+  /** `tripId` is the id of the trip that opens when the notification is tapped. */
   tripId: string | null;
 }
 

@@ -1,6 +1,9 @@
 export type SqlValue = string | number | null;
 
-/** One SQLite connection. Callers go through `Database`, which serializes access. */
+/**
+ * `SqliteConnection` is one SQLite connection. Callers go through `Database`, which serializes
+ * access.
+ */
 export interface SqliteConnection {
   /** Runs one or more statements that take no parameters. */
   executeScript(sql: string): Promise<void>;

@@ -8,7 +8,7 @@ import { ApiError } from '@/services/api/ApiError';
 import { CHANGE_TOPICS, type ChangeTopic } from '@/services/ChangeFeed';
 import type { AppServices } from '@/services/createServices';
 
-/** The serializable form of an error that a service threw. */
+/** `ServiceError` is the serializable form of an error that a service threw. */
 export interface ServiceError {
   code: ApiError['code'] | 'unknown';
   message: string;
@@ -26,7 +26,7 @@ type QueryFunction<Result, Argument> = (
   api: BaseQueryApi,
 ) => Promise<{ data: Result } | { error: ServiceError }>;
 
-/** The only RTK Query API; the modules in `endpoints/` call `injectEndpoints` on it. */
+/** `appApi` is the only RTK Query API; the modules in `endpoints/` call `injectEndpoints` on it. */
 export const appApi = createApi({
   baseQuery: fakeBaseQuery<ServiceError>(),
   tagTypes: CHANGE_TOPICS,

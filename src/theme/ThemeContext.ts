@@ -8,9 +8,9 @@ const LARGE_TEXT_SCALE = 1.35;
 export interface Theme {
   colors: Colors;
   isDark: boolean;
-  /** The system font scale; 1 is the default size. */
+  /** `fontScale` is the system font scale; 1 is the default size. */
   fontScale: number;
-  /** True from `LARGE_TEXT_SCALE`, where row layouts become columns. */
+  /** `hasLargeText` is true from `LARGE_TEXT_SCALE`, where row layouts become columns. */
   hasLargeText: boolean;
 }
 

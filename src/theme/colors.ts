@@ -1,7 +1,7 @@
 export interface ToneColors {
-  /** Stroke and fill color of map lines and chart bars. */
+  /** `line` is the stroke and fill color of map lines and chart bars. */
   line: string;
-  /** Color of text and icons on `tint` or `surface`. */
+  /** `text` is the color of text and icons on `tint` or `surface`. */
   text: string;
   tint: string;
 }
@@ -15,7 +15,7 @@ export interface Colors extends Record<Tone, ToneColors> {
   border: string;
   text: string;
   textSecondary: string;
-  /** Text color on a background of any tone's `text` color. */
+  /** `textOnFill` is the text color on a background of any tone's `text` color. */
   textOnFill: string;
   scrim: string;
   map: {

@@ -35,7 +35,10 @@ export interface TextStyleToken {
   fontSize: number;
   lineHeight: number;
   letterSpacing?: number;
-  /** Upper limit of `fontScale`; lower for large styles, as in the system's typography. */
+  /**
+   * `maxScale` is the upper limit of `fontScale`; lower for large styles, as in the system's
+   * typography.
+   */
   maxScale: number;
 }
 

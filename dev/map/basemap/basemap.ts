@@ -1,10 +1,10 @@
 import type { Vector } from '../mercator';
 import type { Layer, MapLabel } from '../tileFormat';
 
-/** A road, a border or an area, in projected coordinates. */
+/** `Feature` is a road, a border or an area, in projected coordinates. */
 export interface Feature {
   layer: Layer;
-  /** One line for a road or border; the outer and inner rings for an area. */
+  /** `lines` has one line for a road or border, and the outer and inner rings for an area. */
   lines: Vector[][];
   name?: string;
   maxZoom?: number;

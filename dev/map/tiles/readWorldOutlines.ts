@@ -16,7 +16,7 @@ import type { MapLabel } from '../tileFormat';
 
 type Atlas = Topology<Record<string, GeometryCollection<{ name: string }>>>;
 
-/** Above this zoom, the atlas coastlines visibly misalign with OSM roads. */
+/** Above `MAX_OUTLINE_ZOOM`, the atlas coastlines visibly misalign with OSM roads. */
 const MAX_OUTLINE_ZOOM = 8;
 /** Excludes Antarctica, because Web Mercator is undefined at the pole. */
 const MIN_LAT = -60;

@@ -2,7 +2,7 @@ import type { LatLon } from '@scoring';
 
 import { type Point, rotateClockwise } from '../localFrame';
 
-/** The junction of 10th St and J St. */
+/** `SACRAMENTO_ORIGIN` is the junction of 10th St and J St. */
 export const SACRAMENTO_ORIGIN: LatLon = { lat: 38.5802, lon: -121.4923 };
 
 const GRID_TILT_DEG = 18.8;

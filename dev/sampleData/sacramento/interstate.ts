@@ -9,7 +9,7 @@ import { createStreets } from '../streetPattern';
 import { SACRAMENTO_ORIGIN } from './gridFrame';
 
 const TOWN_RADIUS_M = 800;
-/** The distance from a town's center north to the interstate. */
+/** `BYPASS_OFFSET_M` is the distance from a town's center north to the interstate. */
 const BYPASS_OFFSET_M = 1000;
 const BYPASS_HALF_LENGTH_M = 2500;
 

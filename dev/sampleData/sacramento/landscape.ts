@@ -118,7 +118,7 @@ export const AREAS: Area[] = [
   },
 ];
 
-/** The rings against which streets are clipped. */
+/** `AREA_RINGS` holds the rings against which streets are clipped. */
 export const AREA_RINGS = AREAS.map(({ ring }) => ring);
 export const FREEWAY_RINGS = FREEWAYS.map(({ centerLine }) =>
   bufferLine(centerLine, FREEWAY_HALF_WIDTH_M),

@@ -21,13 +21,13 @@ import { AREA_RINGS, FREEWAY_RINGS } from './landscape';
 
 const URBAN_CENTER: Point = [2000, -1200];
 const URBAN_RADIUS_M = 11_000;
-/** Districts within this distance of `URBAN_CENTER` are more likely to have straight streets. */
+/** Districts within `INNER_RADIUS_M` of `URBAN_CENTER` are more likely to have straight streets. */
 const INNER_RADIUS_M = 4500;
 /** Extends a street past the bounding arterial, so that they intersect. */
 const OVERSHOOT_M = 4;
 const OBSTACLES = [GRID_RING, ...AREA_RINGS, ...FREEWAY_RINGS];
 
-/** The rectangle between four arterials. */
+/** `District` is the rectangle between four arterials. */
 interface District {
   southWest: Point;
   northEast: Point;

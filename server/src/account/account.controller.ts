@@ -18,7 +18,10 @@ import { DeleteAccountDto, ExportDto } from './dto/account.dto';
 import { ExportLimiter } from './export-limiter';
 import { ExportService } from './export.service';
 
-/** An export whose client reads nothing for this long is aborted, which frees its `ExportLimiter` slot. */
+/**
+ * An export whose client reads nothing for `EXPORT_IDLE_TIMEOUT_MS` is aborted, which frees its
+ * `ExportLimiter` slot.
+ */
 const EXPORT_IDLE_TIMEOUT_MS = 30_000;
 
 @Controller()

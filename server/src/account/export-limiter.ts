@@ -7,7 +7,7 @@ const MAX_EXPORTS_PER_INSTANCE = 8;
 /** Limits concurrent exports, because each holds a decoded trip until its client has read it. */
 @Injectable()
 export class ExportLimiter {
-  /** One element per running export. */
+  /** `userIds` has one element per running export. */
   private readonly userIds: string[] = [];
 
   /** Throws a 429 instead of calling `runExport` when a limit is reached. */

@@ -7,7 +7,7 @@ import { DatabaseService } from '../database/database.service';
 const NEAREST_AREA_COUNT = 16;
 
 export interface Area extends LatLon {
-  /** The index of the requested position. */
+  /** `positionIndex` is the index of the requested position. */
   positionIndex: number;
   name: string;
   category: string;

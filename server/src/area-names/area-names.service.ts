@@ -6,8 +6,9 @@ import { type Area, AreaNamesRepository } from './area-names.repository';
 const STATION_CATEGORY = 'railway/station';
 
 /**
- * The radius within which an area of each category names a position. The first tier with a match
- * wins, and within it the area whose distance is the smallest fraction of its radius.
+ * `RADIUS_M_TIERS` holds the radius within which an area of each category names a position. The
+ * first tier with a match wins, and within it the area whose distance is the smallest fraction of
+ * its radius.
  */
 const RADIUS_M_TIERS: Record<string, number>[] = [
   { [STATION_CATEGORY]: 250 },

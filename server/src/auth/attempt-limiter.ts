@@ -27,7 +27,7 @@ export interface Attempt {
   kind: keyof typeof LIMITS;
   /** Normalized. Attempts count whether or not `email` has an account, so a 429 reveals none. */
   email: string;
-  /** Null when `email` has no account. */
+  /** `userId` is null when `email` has no account. */
   userId: string | null;
   clientAddress: string;
 }

@@ -1,6 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
 
-/** Argon2id with OWASP's minimum cost. */
+/** `ARGON2_OPTIONS` selects Argon2id with OWASP's minimum cost. */
 const ARGON2_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
 /** NFKC makes precomposed and decomposed input produce the same hash. */

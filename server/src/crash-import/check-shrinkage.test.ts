@@ -54,7 +54,7 @@ it('passes when a city is added', () => {
   expect(listCauses(city, [...city, ...createCity(EAST_LON, 500)])).toEqual([]);
 });
 
-it('fails for a sample of the crashes in service', () => {
+it('fails for a subset of the crashes of the current dataset', () => {
   expect(
     listCauses(createCity(WEST_LON, 100), createCity(WEST_LON, 4)),
   ).toEqual([
@@ -62,7 +62,7 @@ it('fails for a sample of the crashes in service', () => {
   ]);
 });
 
-it('fails when a larger city replaces the one in service', () => {
+it('fails when a larger city replaces the city of the current dataset', () => {
   expect(
     listCauses(createCity(WEST_LON, 100), createCity(EAST_LON, 500)),
   ).toEqual([
@@ -80,7 +80,7 @@ it('fails when the smaller of two cities is dropped', () => {
   ]);
 });
 
-it('fails when a source with a larger area has far fewer crashes in the area in service', () => {
+it('fails when a source with a larger area has far fewer crashes in the area of the current dataset', () => {
   const next = [...createCity(WEST_LON, 10), ...createCity(EAST_LON, 500)];
 
   expect(listCauses(createCity(WEST_LON, 100), next)).toEqual([

@@ -3,7 +3,7 @@ import { formatCount } from '../file-import/format-report';
 import type { FailedCheck } from '../file-import/import-check';
 import { countCrashes } from './crash';
 
-/** Injury crashes fell by about a quarter in 2020, so a real change stays above this ratio. */
+/** Injury crashes fell by about a quarter in 2020, so a real change stays above `MIN_CRASH_RATIO`. */
 const MIN_CRASH_RATIO = 0.5;
 
 /** Tolerates the differences between the hulls of consecutive periods. */

@@ -1,7 +1,7 @@
 import type { CrashCounts, LatLon, PatternKind } from '@scoring';
 import type { YearRange } from '../file-import/parse-date';
 
-/** Ordered from most to least severe. */
+/** `SEVERITIES` is ordered from most to least severe. */
 export const SEVERITIES = ['fatal', 'serious', 'slight'] as const;
 
 export type Severity = (typeof SEVERITIES)[number];
@@ -14,7 +14,7 @@ export type InjuryLevel = (typeof INJURY_LEVELS)[number];
 /** Whether a crash is of each `PatternKind`. A kind is undefined when the files do not record it for that crash. */
 export type PatternFlags = Partial<Record<PatternKind, boolean>>;
 
-/** An injury crash with valid coordinates. */
+/** `Crash` is an injury crash with valid coordinates. */
 export interface Crash extends LatLon {
   severity: Severity;
   patternFlags?: PatternFlags;

@@ -30,19 +30,22 @@ import { readHotspots } from './reading/read-hotspots';
 
 const NAMING_BATCH_SIZE = 10_000;
 
-/** Minimum share of crashes near an imported road. Measured city data exceeds 0.99; the margin tolerates less accurate geocoding. */
+/**
+ * `MIN_MAPPED_CRASH_SHARE` is the minimum share of crashes near an imported road. Measured city
+ * data exceeds 0.99; the margin tolerates less accurate geocoding.
+ */
 const MIN_MAPPED_CRASH_SHARE = 0.8;
 
 export interface DatasetOptions {
   files: string[];
   regionCode: RegionCode;
-  /** `region`, `hull` or the path of a GeoJSON file. */
+  /** `coverage` is `region`, `hull` or the path of a GeoJSON file. */
   coverage: string;
   /** When undefined, `calibrateERef` computes it from the road graph. */
   eRef?: number;
-  /** Unless true, the import requires roads for the coverage area. */
+  /** Unless `includesMotorways` is true, the import requires roads for the coverage area. */
   includesMotorways?: boolean;
-  /** The values of `--allow`. */
+  /** `allowedChecks` holds the values of `--allow`. */
   allowedChecks?: CheckName[];
   onProgress?: ProgressListener;
 }

@@ -19,7 +19,7 @@ const CONCURRENT_REQUEST_COUNT = 8;
 const MIN_ENDPOINT_DISTANCE_M = MIN_ROUTE_LENGTH_M / 2;
 
 export interface RouteSampleOptions {
-  /** The positions from which route endpoints are sampled. */
+  /** `crashes` holds the positions from which route endpoints are sampled. */
   crashes: readonly LatLon[];
   coveragePolygon: CoveragePolygon;
   findRoute: (origin: LatLon, destination: LatLon) => Promise<LatLon[] | null>;

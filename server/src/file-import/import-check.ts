@@ -7,7 +7,10 @@ export const CHECK_NAMES = [
 
 export type CheckName = (typeof CHECK_NAMES)[number];
 
-/** A reason why valid input would produce misleading data. `--allow <name>` overrides it. */
+/**
+ * `FailedCheck` is a reason why valid input would produce misleading data. `--allow <name>`
+ * overrides it.
+ */
 export interface FailedCheck {
   name: CheckName;
   cause: string;

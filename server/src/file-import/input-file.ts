@@ -8,7 +8,10 @@ import type { ProgressListener } from './progress';
 
 const CHUNK_BYTES = 64 * 1024;
 
-/** UTF-16 text, gzip and ZIP files have a zero byte among this many leading bytes, and UTF-8 text has none. */
+/**
+ * UTF-16 text, gzip and ZIP files have a zero byte among the first `SIGNATURE_BYTES` bytes, and
+ * UTF-8 text has none.
+ */
 const SIGNATURE_BYTES = 8;
 
 /** Prefixes the message of `cause` with `path`, and with `rowNumber` unless it is null. */

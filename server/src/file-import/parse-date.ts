@@ -22,7 +22,7 @@ const MONTH_FORMATS = ['M', 'MMMM'];
 const SEPARATORS = /[-/., ]+/g;
 const TIME_SUFFIX = /[T, ]+\d\d?:\d\d.*$/;
 
-/** The `yyyy` token also matches fewer than four digits, which gives a year below this value. */
+/** The `yyyy` token also matches fewer than four digits, which gives a year below `MIN_YEAR`. */
 const MIN_YEAR = 1900;
 
 /** `firstYear` and `lastYear` are inclusive. */
@@ -33,7 +33,7 @@ export interface YearRange {
 
 interface YearMonth {
   year: number;
-  /** From 1 to 12. */
+  /** `month` ranges from 1 to 12. */
   month: number;
 }
 

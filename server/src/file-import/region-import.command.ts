@@ -16,10 +16,10 @@ export interface RegionImportFlags {
   dryRun?: boolean;
 }
 
-/** Data that has been read and validated, but not written. */
+/** `PreparedImport` is the data that has been read and validated, but not written. */
 export interface PreparedImport {
   reportLines: string[];
-  /** The result of the comparison with the data in service. */
+  /** `failedChecks` lists the checks that failed against the region's current data. */
   failedChecks: FailedCheck[];
   /** Writes the data in one transaction and returns the last line of the report. */
   save: () => Promise<string>;

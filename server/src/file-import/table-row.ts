@@ -2,7 +2,7 @@ import type { TableHeader } from './table-header';
 
 const MAX_QUOTED_VALUE_LENGTH = 60;
 
-/** Null markers written by databases, R, pandas and spreadsheets. */
+/** `COMMON_MISSING_VALUES` holds null markers written by databases, R, pandas and spreadsheets. */
 export const COMMON_MISSING_VALUES = [
   'NULL',
   'null',

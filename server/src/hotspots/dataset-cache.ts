@@ -1,7 +1,7 @@
 import { type Bounds, getCellId, hasOverlap, type Hotspot } from '@scoring';
 import type { RegionCoverage, VersionedRegion } from './hotspots.repository';
 
-/** The limit of cached cells plus cached hotspots; about 60 MB. */
+/** `MAX_ENTRY_COUNT` is the limit of cached cells plus cached hotspots; about 60 MB. */
 const MAX_ENTRY_COUNT = 200_000;
 
 /**
@@ -34,7 +34,10 @@ export class DatasetCache {
     this.entryCount += cellIds.length + hotspots.length;
   }
 
-  /** The regions that overlap `bounds`, each with its hotspots in `cellIds`, which must be cached. */
+  /**
+   * Returns the regions that overlap `bounds`, each with its hotspots in `cellIds`, which must be
+   * cached.
+   */
   listRegions(bounds: Bounds, cellIds: number[]): VersionedRegion[] {
     const hotspots = cellIds.flatMap((id) => this.hotspotsByCellId.get(id)!);
     return this.coverages

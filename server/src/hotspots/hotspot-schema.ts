@@ -13,7 +13,10 @@ const text = z
   .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'must not contain control characters');
 const crashCount = z.int().min(0).max(MAX_CRASH_COUNT);
 
-/** A hotspot in an input file of `import-hotspots`, `score-route` or `replay-track`. */
+/**
+ * `HOTSPOT_SCHEMA` validates a hotspot in an input file of `import-hotspots`, `score-route` or
+ * `replay-track`.
+ */
 export const HOTSPOT_SCHEMA = z.object({
   id: text,
   lat: z.number().min(-90).max(90),

@@ -60,7 +60,7 @@ export class HotspotsService {
     return { ...range, nextCursor };
   }
 
-  /** A superset of the regions that the paths enter, each with its hotspots near them. */
+  /** Returns a superset of the regions that the paths enter, each with its hotspots near them. */
   async loadRegionsAlong(
     ...paths: (readonly LatLon[])[]
   ): Promise<VersionedRegion[]> {
@@ -81,7 +81,7 @@ export class HotspotsService {
     return cache.listRegions(getBounds(points), cellIds);
   }
 
-  /** The country's regions that have data, each with all of its hotspots. */
+  /** Returns the country's regions that have data, each with all of its hotspots. */
   loadCountryRegions(
     countryCode: CountryCode,
     transaction?: Queryable,

@@ -17,7 +17,7 @@ import {
 } from './deletion-pages';
 import type { DeletionFormDto } from './dto/deletion-form.dto';
 
-/** For this long after a deletion, a resubmission of the same form also succeeds. */
+/** For `RESUBMISSION_WINDOW_MINUTES` after a deletion, a resubmission of the same form also succeeds. */
 const RESUBMISSION_WINDOW_MINUTES = 10;
 
 @Injectable()

@@ -12,7 +12,10 @@ import type {
 } from './dto/quote-request.dto';
 import { createQuoteError } from './quote-errors';
 
-/** A `CreateQuoteRequestDto` with normalized `id`, `postcode`, `vehicleMake` and `vehicleModel`. */
+/**
+ * `NormalizedRequest` is a `CreateQuoteRequestDto` with normalized `id`, `postcode`, `vehicleMake`
+ * and `vehicleModel`.
+ */
 export interface NormalizedRequest extends QuoteForm {
   id: string;
   regionCode: RegionCode;

@@ -10,7 +10,7 @@ import {
 
 const MAX_AREA_NAME_COUNT = 3;
 
-/** Bounds the size of `GET /regions`; this many names are about 5 kB compressed. */
+/** Bounds the size of `GET /regions`; `MAX_CITY_NAME_COUNT` names are about 5 kB compressed. */
 const MAX_CITY_NAME_COUNT = 1000;
 
 export interface City extends LatLon {
@@ -43,7 +43,7 @@ export function getAreaNames(
   };
 }
 
-/** The city with the highest `importance` in `part`. Ties resolve by distance to its center. */
+/** Returns the city with the highest `importance` in `part`. Ties resolve by distance to its center. */
 function findMainCity(part: CoveragePolygon, cities: City[]): City | undefined {
   const center = getBoundsCenter(part.coordinates[0][0].map(convertPosition));
   return cities
@@ -56,7 +56,7 @@ function findMainCity(part: CoveragePolygon, cities: City[]): City | undefined {
     .at(0);
 }
 
-/** In square degrees. */
+/** Returns the area of the bounds of `polygon`, in square degrees. */
 function getBoundsArea(polygon: CoveragePolygon): number {
   const { south, west, north, east } = getPolygonBounds(polygon);
   return (north - south) * (east - west);

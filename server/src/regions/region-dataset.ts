@@ -19,7 +19,7 @@ export interface CrashSource {
   coversWholeRegion: boolean;
 }
 
-/** A row of `region_datasets`. */
+/** `RegionDataset` is a row of `region_datasets`. */
 export interface RegionDataset extends RegionArea {
   regionCode: RegionCode;
   datasetVersion: string;

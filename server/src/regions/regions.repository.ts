@@ -37,7 +37,7 @@ export class RegionsRepository {
     return rows[0].version;
   }
 
-  /** The cities and towns in `bounds`, by descending `importance`. */
+  /** Returns the cities and towns in `bounds`, by descending `importance`. */
   async listCities(bounds: Bounds): Promise<City[]> {
     const { rows } = await this.database.query<City>(
       `SELECT name, importance, position[1] AS lat, position[0] AS lon

@@ -5,20 +5,23 @@ import type { Bounds } from '@scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
 
 export interface StoredExtract {
-  /** The base name of the path passed to `import-roads`. */
+  /** `fileName` is the base name of the path passed to `import-roads`. */
   fileName: string;
-  /** The file name of the copy under `ROUTING_DATA_DIR`. */
+  /** `storedName` is the file name of the copy under `ROUTING_DATA_DIR`. */
   storedName: string;
   bounds: Bounds;
 }
 
 export interface RoadGraph {
   countryCode: CountryCode;
-  /** Ordered by import time, descending. */
+  /** `extracts` is ordered by import time, descending. */
   extracts: StoredExtract[];
-  /** The directory name of the unmodified output of `valhalla_build_tiles`. */
+  /** `baseTilesId` is the directory name of the unmodified output of `valhalla_build_tiles`. */
   baseTilesId: string;
-  /** The directory name of the tiles with risk-adjusted speeds; equal to `baseTilesId` in a country without hotspots. */
+  /**
+   * `servedTilesId` is the directory name of the tiles with risk-adjusted speeds; equal to
+   * `baseTilesId` in a country without hotspots.
+   */
   servedTilesId: string;
 }
 

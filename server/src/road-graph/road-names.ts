@@ -4,7 +4,10 @@ import type { NamedRoad } from './roads.repository';
 const MAX_ROAD_NAME_COUNT = 2;
 
 export interface NamingPoint extends LatLon {
-  /** When true, a motorway above or beside the point names it only if no street is within range. */
+  /**
+   * When `isOnStreet` is true, a motorway above or beside the point names it only if no street is
+   * within range.
+   */
   isOnStreet?: boolean;
 }
 

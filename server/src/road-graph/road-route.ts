@@ -49,9 +49,9 @@ export interface RouteQuery {
   stops?: LatLon[];
   destination: LatLon;
   avoid?: AvoidableFeature[];
-  /** The vehicle's direction of travel at `origin`, clockwise from north. */
+  /** `headingDeg` is the vehicle's direction of travel at `origin`, clockwise from north. */
   headingDeg?: number;
-  /** The vehicle's speed at `origin`. */
+  /** `speedMps` is the vehicle's speed at `origin`. */
   speedMps?: number;
   language?: Dialect;
   units?: NarrationUnits;
@@ -63,7 +63,10 @@ export interface Maneuver {
   verbalAlert: string | null;
   verbalInstruction: string;
   verbalPost: string | null;
-  /** The name of the road that follows the maneuver, or the sign text of an unnamed ramp. */
+  /**
+   * `streetName` is the name of the road that follows the maneuver, or the sign text of an unnamed
+   * ramp.
+   */
   streetName: string | null;
   roundaboutExit: number | null;
   distanceM: number;
@@ -75,19 +78,19 @@ export interface RouteLeg {
   endShapeIndex: number;
   distanceM: number;
   durationS: number;
-  /** The distance from the leg's last point to the requested waypoint. */
+  /** `gapM` is the distance from the leg's last point to the requested waypoint. */
   gapM: number;
 }
 
 export interface RouteEdge {
-  /** A Valhalla graph id. */
+  /** `id` is a Valhalla graph id. */
   id: number;
   roadClass: RoadClass;
   name: string | null;
   isRamp: boolean;
   isFerry: boolean;
   hasToll: boolean;
-  /** The length that the route traverses. */
+  /** `lengthM` is the length that the route traverses. */
   lengthM: number;
   /** `lengthM` divided by the edge's full length; below 1 only at a waypoint. */
   traversedShare: number;
@@ -98,7 +101,7 @@ export interface RouteEdge {
 export interface NarratedRoute {
   points: LatLon[];
   distanceM: number;
-  /** The duration at the edges' base speeds, without a risk penalty. */
+  /** `durationS` is the duration at the edges' base speeds, without a risk penalty. */
   durationS: number;
   legs: RouteLeg[];
   maneuvers: Maneuver[];
@@ -108,7 +111,7 @@ export interface RoadRoute extends NarratedRoute {
   edges: RouteEdge[];
 }
 
-/** An inclusive range of indexes into `RoadRoute.points`. */
+/** `ShapeRange` is an inclusive range of indexes into `RoadRoute.points`. */
 export interface ShapeRange {
   startIndex: number;
   endIndex: number;

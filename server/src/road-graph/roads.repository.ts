@@ -7,12 +7,12 @@ import { formatBox } from '../geometry/bounds';
 import { decodePolyline, encodePolyline } from '@rules/polyline';
 
 export interface Road {
-  /** The OSM way id; null in a row that was imported before the column existed. */
+  /** `wayId` is the OSM way id; null in a row that was imported before the column existed. */
   wayId: number | null;
   name: string | null;
-  /** The OSM `ref` value, such as `A406`. */
+  /** `ref` is the OSM `ref` value, such as `A406`. */
   ref: string | null;
-  /** The OSM `highway` value. */
+  /** `roadClass` is the OSM `highway` value. */
   roadClass: string;
   points: LatLon[];
 }

@@ -1,7 +1,7 @@
 import { type Bounds, expandBounds, getBounds, type LatLon } from '@scoring';
 import { readOsmFile } from './osm/read-osm-file';
 
-/** About 550 m from north to south. */
+/** `CELL_SIZE_DEG` is about 550 m from north to south. */
 const CELL_SIZE_DEG = 0.005;
 const COLUMN_COUNT = 360 / CELL_SIZE_DEG;
 

@@ -30,7 +30,7 @@ export interface MapCounts {
 
 interface MapLoad {
   countryCode: CountryCode;
-  /** Ordered from newest to oldest. */
+  /** `extractPaths` is ordered from newest to oldest. */
   extractPaths: string[];
   /** Output path of the OSM XML file that `valhalla_build_tiles` reads. */
   routingFilePath: string;

@@ -21,18 +21,21 @@ import { type LocatedExtract, locateExtract } from './locate-extract';
 import { type MapCounts, MapLoader } from './map-loader';
 
 export interface RoadImportOptions {
-  /** When true, the country's previously imported extracts are discarded. */
+  /** When `shouldReplace` is true, the country's previously imported extracts are discarded. */
   shouldReplace: boolean;
   reportProgress: ProgressListener;
 }
 
 export interface RoadImportReport extends MapCounts {
   countryCode: CountryCode;
-  /** File names of all extracts in the resulting graph, from newest to oldest. */
+  /** `fileNames` holds the file names of all extracts in the resulting graph, from newest to oldest. */
   fileNames: string[];
-  /** File names of the earlier extracts that this import discarded. */
+  /** `replacedFileNames` holds the file names of the earlier extracts that this import discarded. */
   replacedFileNames: string[];
-  /** Paths under `ROUTING_DATA_DIR` that this database neither references nor may delete. */
+  /**
+   * `foreignPaths` holds the paths under `ROUTING_DATA_DIR` that this database neither references
+   * nor may delete.
+   */
   foreignPaths: string[];
 }
 

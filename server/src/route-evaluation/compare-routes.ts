@@ -14,13 +14,19 @@ import {
 import { findTaggedRoute, selectRoutes } from '../routes/select-routes';
 
 export interface RouteComparison {
-  /** The first route that the server returns; a search on risk-adjusted speeds may find it. */
+  /**
+   * `fastest` is the first route that the server returns; a search on risk-adjusted speeds may find
+   * it.
+   */
   fastest: Candidate;
-  /** The fastest route of the `PLAIN_SPEED_TYPE` search. */
+  /** `plainFastest` is the fastest route of the `PLAIN_SPEED_TYPE` search. */
   plainFastest: Candidate;
-  /** The route that would be tagged if the only alternatives were those of the `PLAIN_SPEED_TYPE` search. */
+  /**
+   * `plain` is the route that would be tagged if the only alternatives were those of the
+   * `PLAIN_SPEED_TYPE` search.
+   */
   plain: Candidate;
-  /** The route that the app tags "Safer choice" among those that the server returns. */
+  /** `crashAware` is the route that the app tags "Safer choice" among those that the server returns. */
   crashAware: Candidate;
 }
 

@@ -2,7 +2,10 @@ import { type Hotspot, MATCH_RADIUS_M } from '@scoring';
 import type { Crash } from '../crash-import/crash';
 import { PointIndex } from '../geometry/point-index';
 
-/** The share of the fatal and serious `testPeriodCrashes` that lie at the heaviest `hotspotShare` of hotspots. */
+/**
+ * Returns the share of the fatal and serious `testPeriodCrashes` that lie at the heaviest
+ * `hotspotShare` of hotspots.
+ */
 export function measureConcentration(
   hotspots: Hotspot[],
   testPeriodCrashes: Crash[],

@@ -10,9 +10,12 @@ import {
 const FOLD_COUNT = 5;
 
 export interface FlowError {
-  /** The median of `|estimate - count| / count`. */
+  /** `medianError` is the median of `|estimate - count| / count`. */
   medianError: number;
-  /** The share of the estimates that are between half and twice the count. */
+  /**
+   * `withinFactorOfTwoShare` is the share of the estimates that are between half and twice the
+   * count.
+   */
   withinFactorOfTwoShare: number;
 }
 

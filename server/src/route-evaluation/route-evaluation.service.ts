@@ -49,7 +49,7 @@ export interface Evaluation {
   testPeriodCrashes: Crash[];
   comparisons: RouteComparison[];
   measureRoute: RouteMeter;
-  /** The imported traffic counts inside the coverage of `region`. */
+  /** `counts` holds the imported traffic counts inside the coverage of `region`. */
   counts: MatchedCount[];
 }
 

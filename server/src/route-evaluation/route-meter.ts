@@ -27,9 +27,15 @@ const CROSS_TRAFFIC_TURN_TYPES: Record<CountryCode, ManeuverType[]> = {
 
 export interface RouteMetrics {
   trainingPeriodWeight: number;
-  /** The weight of the test period's crashes within `MATCH_RADIUS_M` of the route. */
+  /**
+   * `testPeriodWeight` is the weight of the test period's crashes within `MATCH_RADIUS_M` of the
+   * route.
+   */
   testPeriodWeight: number;
-  /** The sum of each such crash's weight divided by the flow that enters its site, without shrinkage. */
+  /**
+   * `testPeriodWeightPerVehicle` sums the weight of each crash in `testPeriodWeight` divided by the
+   * flow that enters its site, without shrinkage.
+   */
   testPeriodWeightPerVehicle: number;
   durationS: number;
   distanceM: number;

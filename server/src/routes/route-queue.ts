@@ -3,13 +3,16 @@ import pLimit from 'p-limit';
 
 import { MAX_PROCESS_COUNT } from '../road-graph/valhalla/valhalla-engine';
 
-/** A queue of this many urban route requests drains in under 1 s. */
+/** A queue of `MAX_PENDING_REQUEST_COUNT` urban route requests drains in under 1 s. */
 export const MAX_PENDING_REQUEST_COUNT = 8 * MAX_PROCESS_COUNT;
 
-/** Half of the app's request timeout, so that a search that starts has time to finish. */
+/**
+ * `MAX_WAIT_MS` is half of the app's request timeout, so that a search that starts has time to
+ * finish.
+ */
 export const MAX_WAIT_MS = 5_000;
 
-/** Measured from a request's arrival, and 1 s below the app's request timeout. */
+/** `DEADLINE_MS` is measured from a request's arrival, and is 1 s below the app's request timeout. */
 export const DEADLINE_MS = 9_000;
 
 /** Bounds the concurrency, the number, the waiting time and the total time of route requests. */

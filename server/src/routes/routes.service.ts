@@ -33,7 +33,10 @@ import { RouteQueue } from './route-queue';
 import { selectRoutes } from './select-routes';
 import { findViaRoad } from './via-road';
 
-/** Waypoints this close to the origin, and routes this short, are reported as `samePlace`. */
+/**
+ * Waypoints within `SAME_PLACE_DISTANCE_M` of the origin, and routes shorter than that, are
+ * reported as `samePlace`.
+ */
 const SAME_PLACE_DISTANCE_M = 20;
 
 @Injectable()

@@ -13,9 +13,9 @@ import { createRouteEdge } from './testing/route-builders';
 
 interface CandidateOptions {
   durationS: number;
-  /** Null for an unscored route. */
+  /** `weight` is null for an unscored route. */
   weight: number | null;
-  /** Null for tiles without a risk table. */
+  /** `risk` is null for tiles without a risk table. */
   risk: number | null;
   lengthM?: number;
   /** Candidates with equal `edgeId` overlap completely. */

@@ -7,7 +7,10 @@ const MAX_ALTERNATIVE_TIME_RATIO = 1.25;
 const MAX_OVERLAP_RATIO = 0.8;
 const MAX_ROUTE_COUNT = 3;
 
-/** A smaller reduction in risk is within the model's error, so it does not justify the "Safer choice" tag. */
+/**
+ * A risk reduction below `MIN_RISK_REDUCTION` is within the model's error, so it does not justify
+ * the "Safer choice" tag.
+ */
 const MIN_RISK_REDUCTION = 0.03;
 
 /**

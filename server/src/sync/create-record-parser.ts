@@ -4,7 +4,7 @@ import { z, type ZodType } from 'zod';
 import { createValidationError } from '../common/api-error';
 import { isTimestamp, UUID_PATTERN } from '../common/wire-formats';
 
-/** The OpenAPI keywords that `convertSchema` enforces. */
+/** `OpenApiSchema` holds the OpenAPI keywords that `convertSchema` enforces. */
 interface OpenApiSchema {
   $ref?: string;
   allOf?: OpenApiSchema[];

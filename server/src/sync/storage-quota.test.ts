@@ -10,7 +10,7 @@ import {
 import { pullTripPage, pushTrips } from '../trips/testing/trip-requests';
 
 const QUOTA_REJECTION = { outcome: 'rejected', code: 'storage_quota_exceeded' };
-/** Has more than 1 MB of JSON. */
+/** `LARGE_ANALYSIS` serializes to more than 1 MB of JSON. */
 const LARGE_ANALYSIS = createAnalysis({
   hotspots: Array.from({ length: 6000 }, () => createHotspot()),
 });

@@ -18,7 +18,10 @@ import { readCounts } from './read-counts';
 import { loadTrafficFormat } from './traffic-format';
 import { TrafficImportService } from './traffic-import.service';
 
-/** Minimum ratio of the new number of count points to the number in service. */
+/**
+ * `MIN_COUNT_POINT_RATIO` is the minimum ratio of the new number of count points to the number in
+ * service.
+ */
 const MIN_COUNT_POINT_RATIO = 0.5;
 
 interface ImportTrafficFlags extends RegionImportFlags {

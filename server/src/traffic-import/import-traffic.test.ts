@@ -101,7 +101,7 @@ describe('import-traffic', () => {
     expect(await listStoredFlows()).toEqual([1000, 2000, 3000]);
   });
 
-  it('rejects a file with under half of the count points in service', async () => {
+  it('rejects a file with under half of the stored count points', async () => {
     await expect(importRows([createRow(0, 5)])).rejects.toThrow(
       /1 count points would replace the 3 in service.*--allow shrink/,
     );

@@ -12,9 +12,9 @@ const MAX_CHUNK_SAMPLE_COUNT = 50;
 const MAX_CHUNK_COUNT = 20;
 
 export interface MatchSample extends LatLon {
-  /** The distance from the previous sample of the chunk; 0 for the first. */
+  /** `stepM` is the distance from the previous sample of the chunk; 0 for the first. */
   stepM: number;
-  /** True when the step passes a hotspot, which proves that a road exists there. */
+  /** `hasPass` is true when the step passes a hotspot, which proves that a road exists there. */
   hasPass: boolean;
 }
 

@@ -54,7 +54,7 @@ describe('first verification', () => {
     ]);
   });
 
-  it('starts by itself with a nonzero TRIP_VERIFICATION_INTERVAL_MS', async () => {
+  it('starts automatically with a nonzero TRIP_VERIFICATION_INTERVAL_MS', async () => {
     await startInstance({ TRIP_VERIFICATION_INTERVAL_MS: '50' });
 
     await pushTrips(user.api, createRecentTrip());

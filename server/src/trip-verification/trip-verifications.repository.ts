@@ -47,7 +47,7 @@ interface TrackMeasures extends InputKeys {
 
 export interface Verification {
   status: VerificationStatus;
-  /** Null when `status` depends on the track alone, so that no import can change it. */
+  /** `measures` is null when `status` depends on the track alone, so that no import can change it. */
   measures: TrackMeasures | null;
 }
 

@@ -10,10 +10,16 @@ const MAX_ROAD_DISTANCE_M = 25;
 /** A sample with no road within `ROADLESS_RADIUS_M` may be outside the mapped area. */
 const ROADLESS_RADIUS_M = 150;
 
-/** Valhalla's errors for a trace that is too long, has no candidate edges or has no path. */
+/**
+ * `NO_MATCH_ERROR_CODES` holds Valhalla's errors for a trace that is too long, has no candidate
+ * edges or has no path.
+ */
 const NO_MATCH_ERROR_CODES = [154, 171, 172, 442, 443, 444];
 
-/** A driver who ignores a restriction, or uses a private road, still follows the roads. */
+/**
+ * `COSTING` ignores restrictions and private access, because a track that violates them is still on
+ * the road network.
+ */
 const COSTING = {
   costing: 'auto',
   costing_options: {
@@ -34,7 +40,10 @@ interface TraceResponse {
 }
 
 interface SampleMatch {
-  /** The samples that are over `MAX_ROAD_DISTANCE_M` from the matched path, or not connected to it. */
+  /**
+   * `unmatchedSamples` holds the samples that are over `MAX_ROAD_DISTANCE_M` from the matched path,
+   * or not connected to it.
+   */
   unmatchedSamples: MatchSample[];
   /** The remaining length, times the fraction of the matched path that exceeds the length of `samples`. */
   detourM: number;

@@ -1,6 +1,6 @@
 import type { TripDto } from './dto/trip.dto';
 
-/** A `TripDto` whose analysis, which can have megabytes, is not parsed. */
+/** `StoredTrip` is a `TripDto` whose analysis, which can have megabytes, is not parsed. */
 export type StoredTrip = Omit<TripDto, 'analysis'> & {
   analysisJson: string | null;
 };

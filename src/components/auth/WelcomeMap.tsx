@@ -23,7 +23,7 @@ const PARKS = [
   { x: 202, y: 296, width: 36, height: 24 },
   { x: 122, y: 422, width: 56, height: 38 },
 ];
-/** `[x, y, halo radius]`. */
+/** Each element is `[x, y, haloRadius]`. */
 const HOTSPOTS = [
   [280, 350, 12],
   [280, 308, 9],
@@ -35,7 +35,7 @@ const HOTSPOTS = [
   [180, 154, 8],
 ];
 
-/** An SVG illustration of a street map with hotspots and two routes. */
+/** Renders an SVG illustration of a street map with hotspots and two routes. */
 export function WelcomeMap(): ReactElement {
   const { colors } = useTheme();
   const { formatDuration } = useFormatter();

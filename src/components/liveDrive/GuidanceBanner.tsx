@@ -19,12 +19,12 @@ import { BANNER_COLORS, RADIUS, SHADOWS, SPACING } from '@/theme';
 import { isLeftHandTraffic } from '@/utils/isLeftHandTraffic';
 
 const ICON_SIZE = 60;
-/** Below this distance, the banner shows "Now" instead of a figure. */
+/** Below `NOW_DISTANCE_M`, the banner shows "Now" instead of a figure. */
 const NOW_DISTANCE_M = 15;
 
 interface Props {
   navigation: RouteView;
-  /** Called with the height of the full-width part, which excludes the footer. */
+  /** `onHeightChange` is called with the height of the full-width part, which excludes the footer. */
   onHeightChange: (height: number) => void;
 }
 

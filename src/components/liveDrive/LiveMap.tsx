@@ -18,9 +18,9 @@ import { CarPuck, PUCK_SIZE } from './CarPuck';
 import { HotspotBadge } from './HotspotBadge';
 
 const LINE_WIDTHS = { follow: 10, overview: 6, wayBack: 5 };
-/** The car's distance from the sheet, which leaves room for `HotspotCard`. */
+/** `CAR_INSET` is the car's distance from the sheet, which leaves room for `HotspotCard`. */
 const CAR_INSET = 128;
-/** The insets of an overview, which keep the route clear of the map buttons. */
+/** `OVERVIEW_INSETS` holds the insets of an overview, which keep the route clear of the map buttons. */
 const OVERVIEW_INSETS = { right: 72, bottom: 72 };
 /** Native maps rasterize a marker once, so each `HEADING_STEP_DEG` needs its own marker id. */
 const HEADING_STEP_DEG = 15;
@@ -30,7 +30,7 @@ interface Props {
   view: GuidanceView;
   camera: MapCamera;
   isFollowing: boolean;
-  /** The height of the banner, which covers the top of the map. */
+  /** `topInset` is the height of the banner, which covers the top of the map. */
   topInset: number;
   onGesture: () => void;
 }

@@ -13,7 +13,7 @@ import {
 } from '@/theme';
 
 const MAX_SIZE = 220;
-/** Below this window height the illustration uses `COMPACT_SIZE`, so that the text fits. */
+/** Below `MIN_WINDOW_HEIGHT` the illustration uses `COMPACT_SIZE`, so that the text fits. */
 const MIN_WINDOW_HEIGHT = 700;
 const COMPACT_SIZE = 104;
 

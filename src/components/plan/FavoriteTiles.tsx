@@ -11,7 +11,7 @@ import { createStyleHook, RADIUS, SHADOWS, SPACING, useTheme } from '@/theme';
 const FAVORITE_ICONS = { home: 'home', work: 'briefcase' } as const;
 
 interface Props {
-  /** True on a `surface` background, where a border replaces the shadow. */
+  /** `isOutlined` is true on a `surface` background, where a border replaces the shadow. */
   isOutlined?: boolean;
   onChoose: (place: SavedPlace) => void;
 }

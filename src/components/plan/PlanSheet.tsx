@@ -45,7 +45,7 @@ export function usePlanSheetHeight(
 interface Props {
   collapsedHeight: number;
   expandedHeight: number;
-  /** The height of the view that overlays the sheet's bottom edge. */
+  /** `coveredHeight` is the height of the view that overlays the sheet's bottom edge. */
   coveredHeight: number;
   isExpanded: boolean;
   summary: ReactNode;

@@ -90,7 +90,7 @@ function NoRoutePrompt({ view }: { view: NoRouteView }): ReactElement {
   );
 }
 
-/** The content that determines the height of the collapsed sheet. */
+/** Renders the content that determines the height of the collapsed sheet. */
 export function PlanSummary({
   screen,
 }: {

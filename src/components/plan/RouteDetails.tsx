@@ -72,7 +72,7 @@ interface Props {
   selected: RankedRoute;
 }
 
-/** The content that the expanded sheet adds below `RouteSummary`. */
+/** Renders the content that the expanded sheet adds below `RouteSummary`. */
 export function RouteDetails({ result, selected }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();

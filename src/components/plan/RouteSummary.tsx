@@ -113,7 +113,7 @@ function SummaryHeader({ view, comparison, selected }: Props): ReactElement {
   );
 }
 
-/** The content of the collapsed sheet. */
+/** Renders the selected route in the collapsed sheet. */
 export function RouteSummary({
   onToggleDetails,
   ...props

@@ -12,7 +12,7 @@ import { createStyleHook, RADIUS, SPACING, useTheme } from '@/theme';
 
 import { ScorePill } from './ScorePill';
 
-/** Below this window width, "41 Moderate" and its icon overflow a third of the row. */
+/** Below `MIN_PILL_ICON_WINDOW_WIDTH`, "41 Moderate" and its icon overflow a third of the row. */
 const MIN_PILL_ICON_WINDOW_WIDTH = 390;
 
 interface TileProps {

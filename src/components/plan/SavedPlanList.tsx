@@ -18,9 +18,9 @@ import { createStyleHook, SPACING, useTheme } from '@/theme';
 import { ScorePill } from './ScorePill';
 
 interface Props {
-  /** True on a `surface` background, where the card needs a border. */
+  /** `isOutlined` is true on a `surface` background, where the card needs a border. */
   isOutlined?: boolean;
-  /** Called after a plan is opened. When set, the rows have no delete button. */
+  /** `onOpened` is called after a plan is opened. When set, the rows have no delete button. */
   onOpened?: () => void;
 }
 

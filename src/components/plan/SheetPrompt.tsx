@@ -10,7 +10,7 @@ interface Props {
   tone: Tone;
   title: string;
   message: string;
-  /** The buttons. */
+  /** `children` holds the action buttons. */
   children: ReactNode;
 }
 

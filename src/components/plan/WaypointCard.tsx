@@ -19,7 +19,7 @@ const ICON_SIZE = 18;
 interface RowProps {
   slot: WaypointSlot;
   endpoint: Endpoint | null;
-  /** The row's buttons. */
+  /** `children` holds the buttons of the row. */
   children?: ReactNode;
 }
 

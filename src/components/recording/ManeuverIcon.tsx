@@ -31,7 +31,7 @@ const ROUNDABOUT = {
 };
 const FLAG = { path: 'M6 21V4h13l-3 4.5 3 4.5H6' };
 
-/** The shapes for right-hand traffic. */
+/** `SHAPES` holds the shapes for right-hand traffic. */
 const SHAPES: Record<ManeuverType, Shape> = {
   depart: STRAIGHT,
   straight: STRAIGHT,

@@ -11,7 +11,7 @@ import { useNotificationTaps } from '@/hooks/recording/useNotificationTaps';
 import type { LiveDrive } from '@/services/recording/recorderStatus';
 import { createStyleHook, SPACING } from '@/theme';
 
-/** A link to Live drive, rendered on every tab while a drive is being recorded. */
+/** Renders a link to Live drive on every tab while a drive is being recorded. */
 export function RecordingBar(): ReactElement | null {
   const drive = useOpenDrive();
   useNotificationTaps();

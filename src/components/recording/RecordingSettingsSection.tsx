@@ -20,7 +20,8 @@ export function RecordingSettingsSection(): ReactElement {
     useRecordingAccess();
   const { autoDetect, trackingMode } = preferences;
   const isDetecting = autoDetect && status !== undefined && blocker === null;
-  // "Always" matters only to detection; the other blockers stop manual drives too.
+  // The `background` blocker affects only automatic detection; the other blockers also prevent
+  // manual drives.
   const shownBlocker = autoDetect || blocker !== 'background' ? blocker : null;
   const enabledNote = blocker ? 'detectionBlocked' : 'detectionOn';
 

@@ -12,7 +12,7 @@ interface Props {
   score: number | null;
   title: string;
   message: string;
-  /** Shown below the message. */
+  /** `children` is rendered below `message`. */
   children?: ReactNode;
 }
 

@@ -10,7 +10,7 @@ import { createStyleHook, RADIUS } from '@/theme';
 
 interface Props {
   hotspot: Hotspot;
-  /** Replaces the leading warning icon. */
+  /** When set, `rank` replaces the leading warning icon. */
   rank?: number;
   trailing?: ReactNode;
 }

@@ -8,11 +8,14 @@ import { Text } from '@/components/ui';
 import { SPACING, useTheme } from '@/theme';
 
 const MIN_BAR_HEIGHT = 3;
-/** The relative exposure of a full-height bar. It is constant, so charts of different routes share a scale. */
+/**
+ * `FULL_HEIGHT_EXPOSURE` is the relative exposure of a full-height bar. It is constant, so charts
+ * of different routes share a scale.
+ */
 const FULL_HEIGHT_EXPOSURE = 2.5;
 
 interface Props {
-  /** `ScoredRoute.profile`. */
+  /** `profile` is the value of `ScoredRoute.profile`. */
   profile: number[];
   height?: number;
   /** Adds an axis from "Start" to this label. */

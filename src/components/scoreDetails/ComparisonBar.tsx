@@ -9,7 +9,7 @@ const BAR_HEIGHT = 10;
 interface Props {
   label: string;
   value: string;
-  /** The filled share of the width, 0 to 1. */
+  /** `fraction` is the filled share of the width, 0 to 1. */
   fraction: number;
   tone: Tone;
 }

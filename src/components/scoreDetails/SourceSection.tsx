@@ -16,7 +16,10 @@ import { Note } from './Note';
 
 interface Props {
   regionCodes: string[];
-  /** The version that a trip was scored with; a note is shown when the current version differs. */
+  /**
+   * `datasetVersion` is the version that a trip was scored with; a note is shown when the current
+   * version differs.
+   */
   datasetVersion?: string | null;
 }
 

@@ -12,7 +12,7 @@ interface Props {
   tripTitle: string;
 }
 
-/** The compact form of the question, for a row of the trip list. */
+/** Renders the compact form of "Was this a drive?" for a row of the trip list. */
 export function DriveQuestionPrompt({
   question,
   tripTitle,

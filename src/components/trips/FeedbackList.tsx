@@ -17,7 +17,7 @@ import { createStyleHook, RADIUS, SPACING } from '@/theme';
 
 const INITIAL_ITEM_COUNT = 5;
 
-/** An `extraS` below this rounds to 0 minutes. */
+/** An `extraS` below `SAME_TIME_S` rounds to 0 minutes. */
 const SAME_TIME_S = 30;
 
 interface Props {

@@ -33,7 +33,7 @@ const MAX_HOTSPOT_MARKERS = 12;
 
 interface Props {
   trip: TripDetail;
-  /** Must hold at least one point. */
+  /** `path` must contain at least one point. */
   path: TrackPath;
   selectedFeedback: FeedbackItem | null;
   padding: MapPadding;

@@ -12,9 +12,9 @@ interface Props {
   message: string;
   tone?: Tone;
   icon?: IconName;
-  /** When set, the banner is a button. */
+  /** When `onPress` is set, the banner is a button. */
   onPress?: () => void;
-  /** The label of `onPress`, shown after `message`. */
+  /** `actionLabel` is the label of `onPress`, shown after `message`. */
   actionLabel?: string;
 }
 

@@ -13,12 +13,12 @@ interface Props {
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
-  /** Replaces the icon tile. */
+  /** When set, `leading` replaces the icon tile. */
   leading?: ReactNode;
   /** Replaces the chevron. In a row with `onPress` it must not be a control. */
   trailing?: ReactNode;
   isDestructive?: boolean;
-  /** Shows a spinner and ignores presses. */
+  /** While `isBusy` is true, the row shows a spinner and ignores presses. */
   isBusy?: boolean;
   onPress?: () => void;
   accessibilityLabel?: string;

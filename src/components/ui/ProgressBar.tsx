@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createStyleHook, RADIUS, SPACING } from '@/theme';
 
 interface Props {
-  /** A fraction from 0 to 1. */
+  /** `progress` is a fraction from 0 to 1. */
   progress: number;
   accessibilityLabel: string;
   segmentCount?: number;

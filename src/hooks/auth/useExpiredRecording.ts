@@ -4,7 +4,10 @@ import { useServices } from '@/hooks/common/useServices';
 import { useGetRecorderStatusQuery } from '@/store/endpoints/recording';
 
 interface ExpiredRecording {
-  /** True when detection is on or a drive is open; null until the recorder status is loaded. */
+  /**
+   * `isRecording` is true when detection is on or a drive is open; null until the recorder status
+   * is loaded.
+   */
   isRecording: boolean | null;
   isStopping: boolean;
   stopRecording: () => void;

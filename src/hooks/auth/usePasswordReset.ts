@@ -9,9 +9,12 @@ import { ApiError } from '@/services/api/ApiError';
 import { useDataTransfer } from './useDataTransfer';
 
 interface PasswordReset {
-  /** The email of the latest code request; null before the first request. */
+  /** `sentEmail` is the email of the latest code request; null before the first request. */
   sentEmail: string | null;
-  /** True when the latest request was rejected with `too_many_codes`; an earlier code can still be valid. */
+  /**
+   * `isCodeLimitReached` is true when the latest request was rejected with `too_many_codes`; an
+   * earlier code can still be valid.
+   */
   isCodeLimitReached: boolean;
   emailForm: ServerForm<{ email: string }>;
   codeForm: ServerForm<{ code: string; password: string }>;

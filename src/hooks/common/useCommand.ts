@@ -4,7 +4,7 @@ interface Command {
   /** Resolves or rejects as `command` does. Its identity is stable across renders. */
   runCommand: <Result>(command: () => Promise<Result>) => Promise<Result>;
   isRunning: boolean;
-  /** The latest rejection; reset to null when a command starts. */
+  /** `error` is the latest rejection; reset to null when a command starts. */
   error: unknown;
 }
 

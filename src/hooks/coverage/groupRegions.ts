@@ -5,7 +5,10 @@ import { getRegionName } from '@rules/regions';
 const SECTION_KINDS = ['stored', 'available', 'unavailable'] as const;
 
 export interface RegionMatch extends RegionStatus {
-  /** The city through which the region matches the query; null when its own name matches. */
+  /**
+   * `matchingCity` is the city through which the region matches the query; null when its own name
+   * matches.
+   */
   matchingCity: string | null;
 }
 
@@ -14,7 +17,7 @@ export interface RegionSection {
   regions: RegionMatch[];
 }
 
-/** The non-empty sections of the regions whose name, or one of whose cities, matches `query`. */
+/** Returns the non-empty sections of the regions whose name, or one of whose cities, matches `query`. */
 export function groupRegions(
   regions: readonly RegionStatus[],
   query: string,

@@ -7,10 +7,10 @@ import type { MapCamera, MapPolygon } from '@/platform/map';
 import { useFindOutlineQuery } from '@/store/endpoints/hotspots';
 import { useTheme } from '@/theme';
 
-/** The alpha channel of the fill, as two hexadecimal digits; about 18%. */
+/** `FILL_ALPHA` is the alpha channel of the fill, as two hexadecimal digits; about 18%. */
 const FILL_ALPHA = '2E';
 
-/** The map props that show the region's covered area; null while loading. */
+/** Returns the map props that show the region's covered area; null while loading. */
 export function useAreaMap(
   regionCode: RegionCode,
 ): { camera: MapCamera; polygons: MapPolygon[] } | null {

@@ -8,12 +8,15 @@ import type { RegionCode } from '@rules/regions';
 import { groupRegions, type RegionSection } from './groupRegions';
 
 interface CoverageState {
-  /** Null until the region list has been fetched once. */
+  /** `sections` is null until the region list has been fetched once. */
   sections: RegionSection[] | null;
   error: unknown;
   query: string;
   setQuery: (query: string) => void;
-  /** The region whose map is shown: the last one selected, else the first that has data. */
+  /**
+   * `expandedCode` is the region whose map is shown: the last one selected, else the first that has
+   * data.
+   */
   expandedCode: RegionCode | null;
   expandRegion: (regionCode: RegionCode) => void;
   refresh: () => void;

@@ -7,7 +7,7 @@ import { useListDownloadsQuery } from '@/store/endpoints/hotspots';
 import type { RegionCode } from '@rules/regions';
 
 interface RegionDownloadState {
-  /** 0 to 1; null when the region is not downloading. */
+  /** `progress` is a fraction from 0 to 1; null when the region is not downloading. */
   progress: number | null;
   startDownload: () => void;
   cancelDownload: () => void;

@@ -9,12 +9,15 @@ import { useGetQuoteOverviewQuery } from '@/store/endpoints/quotes';
 import { useGetSyncStatusQuery } from '@/store/endpoints/trips';
 
 interface InsightsState {
-  /** Undefined while loading or during the first sync; null when no trip is scored. */
+  /** `insights` is undefined while loading or during the first sync; null when no trip is scored. */
   insights: Insights | null | undefined;
   error: unknown;
-  /** True while the latest sync has failed, so the server may store trips that this device lacks. */
+  /**
+   * `mayLackTrips` is true while the latest sync has failed, so the server may store trips that
+   * this device lacks.
+   */
   mayLackTrips: boolean;
-  /** Null unless the consent status is `granted`. */
+  /** `quoteEligibility` is null unless the consent status is `granted`. */
   quoteEligibility: QuoteEligibility | null;
   refresh: () => void;
   openPlan: () => void;

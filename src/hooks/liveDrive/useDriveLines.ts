@@ -18,7 +18,7 @@ export interface DriveLines {
   driven: LatLon[];
   ahead: LatLon[];
   farAhead: LatLon[];
-  /** The score of the guided route, which selects its color. */
+  /** `score` is the score of the guided route, which selects its color. */
   score: number | null;
 }
 

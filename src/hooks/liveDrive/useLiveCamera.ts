@@ -9,12 +9,12 @@ import { createFitCamera } from '@/utils/createFitCamera';
 /** The map's width covers `SPAN_DURATION_S` of travel, within these limits. */
 const SPAN_M = { min: 380, max: 1200 };
 const SPAN_DURATION_S = 34;
-/** A moving car returns a panned map to `follow` after this long without a gesture. */
+/** A moving car returns a panned map to `follow` after `RECENTER_DELAY_MS` without a gesture. */
 const RECENTER_DELAY_MS = 12_000;
 
 export interface LiveCamera {
   mode: 'follow' | 'overview' | 'panned';
-  /** Null until `view` has a position. */
+  /** `camera` is null until `view` has a position. */
   camera: MapCamera | null;
   showOverview: () => void;
   recenter: () => void;

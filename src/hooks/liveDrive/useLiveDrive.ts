@@ -14,7 +14,7 @@ const POP_TO_TRIPS = StackActions.popTo('Tabs', { screen: 'Trips' });
 
 interface DriveSnapshot {
   drive: LiveDrive | null;
-  /** Null until the first usable fix. */
+  /** `view` is null until the first usable fix. */
   view: GuidanceView | null;
 }
 

@@ -4,7 +4,7 @@ import type { VoiceSettings } from '@/services/guidance/GuidanceSettings';
 import { useGetVoiceSettingsQuery } from '@/store/endpoints/guidance';
 
 interface VoiceSettingsState {
-  /** Undefined until the first read completes. */
+  /** `settings` is undefined until the first read completes. */
   settings: VoiceSettings | undefined;
   setMuted: (isMuted: boolean) => void;
   setWarnsOnEveryDrive: (isEnabled: boolean) => void;

@@ -8,7 +8,10 @@ import type { Place } from '@/services/planning/RoutingService';
 import { useSearchPlacesQuery } from '@/store/endpoints/plan';
 
 const DEBOUNCE_MS = 200;
-/** The previous query's results stay visible for this long, so that typing does not flicker. */
+/**
+ * The previous query's results stay visible for `MAX_STALE_RESULT_MS`, so that typing does not
+ * flicker.
+ */
 const MAX_STALE_RESULT_MS = 600;
 const MIN_QUERY_LENGTH = 2;
 

@@ -28,15 +28,15 @@ export interface PlaceSearch {
   text: string;
   results: PlaceResults;
   recentPlaces: Place[];
-  /** The reference position of the ranking and of the displayed distances. */
+  /** `near` is the reference position of the ranking and of the displayed distances. */
   near: LatLon | null;
   isLocating: boolean;
   setText: (text: string) => void;
   choosePlace: (place: Place) => void;
   chooseFavorite: (place: SavedPlace) => void;
-  /** Null when the current location is not a valid value of `target`. */
+  /** `chooseCurrentLocation` is null when the current location is not a valid value of `target`. */
   chooseCurrentLocation: (() => void) | null;
-  /** Null unless `target` is a favorite that is set. */
+  /** `removeFavorite` is null unless `target` is a favorite that is set. */
   removeFavorite: (() => void) | null;
   clearRecentPlaces: () => void;
 }

@@ -19,7 +19,7 @@ export interface NoRouteView {
   kind: 'noRoute';
   result: RouteSearchResult;
   reason: RouteFailure['reason'];
-  /** The waypoint that `reason` refers to; the destination when the server names none. */
+  /** `slot` is the waypoint that `reason` refers to; the destination when the server names none. */
   slot: WaypointSlot;
   label: string;
 }

@@ -9,9 +9,12 @@ import { MIN_SCORED_TRIP_COUNT } from '@rules/quotes';
 
 export interface QuoteFigureState {
   hasEnoughTrips: boolean;
-  /** True when uncounted trips would bring `tripCount` to `MIN_SCORED_TRIP_COUNT`. */
+  /**
+   * `isBlockedByUncountedTrips` is true when uncounted trips would bring `tripCount` to
+   * `MIN_SCORED_TRIP_COUNT`.
+   */
   isBlockedByUncountedTrips: boolean;
-  /** One sentence per `UncountedReason`. */
+  /** `uncountedMessages` has one sentence per `UncountedReason`. */
   uncountedMessages: string[];
   reductions: AverageReduction[];
   /** `avgScore` minus all `reductions`; null without any. */

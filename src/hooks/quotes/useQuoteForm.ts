@@ -32,7 +32,7 @@ interface QuoteFormState {
   control: Control<QuoteDraft>;
   setFocus: UseFormSetFocus<QuoteDraft>;
   dateOrder: DatePart[];
-  /** The stored, valid details while their fields are collapsed; otherwise null. */
+  /** `collapsedForm` is the stored, valid details while their fields are collapsed; otherwise null. */
   collapsedForm: QuoteForm | null;
   expandForm: () => void;
   errorMessage: string | null;

@@ -10,7 +10,7 @@ const POLL_INTERVAL_MS = 3_000;
 
 interface QuoteOverviewState {
   overview: QuoteOverview | undefined;
-  /** The error of the latest refresh; null after a successful one. */
+  /** `loadError` is the error of the latest refresh; null after a successful one. */
   loadError: unknown;
   /** False until the first refresh has succeeded, and after a failed one. */
   isConfirmed: boolean;

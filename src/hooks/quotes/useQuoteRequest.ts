@@ -20,7 +20,7 @@ interface UnquotedInsurer {
 export interface QuoteRequestState extends RequestOutcomeState {
   unquotedInsurers: UnquotedInsurer[];
   isSending: boolean;
-  /** Null when `canRetryRequest` is false, or the consent status is not `granted`. */
+  /** `retryRequest` is null when `canRetryRequest` is false, or the consent status is not `granted`. */
   retryRequest: (() => void) | null;
   openUrl: (url: string) => void;
 }

@@ -11,7 +11,7 @@ interface QuoteSetting {
     | 'outdated'
     | 'suspended'
     | 'withdrawalPending';
-  /** Null while `status` is `unknown`. */
+  /** `isOn` is null while `status` is `unknown`. */
   isOn: boolean | null;
 }
 

@@ -20,7 +20,7 @@ type QuotesStep =
 
 interface Submission {
   requestId: string;
-  /** True when `requestId` was already acknowledged, so that nothing was sent. */
+  /** `isRepeated` is true when `requestId` was already acknowledged, so that nothing was sent. */
   isRepeated: boolean;
 }
 
@@ -29,7 +29,7 @@ export interface QuotesScreenState {
   loadError: unknown;
   refreshOverview: () => void;
   step: QuotesStep;
-  /** True when consent exists, or when a failed refresh leaves that unknown. */
+  /** `canWithdraw` is true when consent exists, or when a failed refresh leaves that unknown. */
   canWithdraw: boolean;
   grantConsent: (consentVersion: string) => void;
   isGranting: boolean;

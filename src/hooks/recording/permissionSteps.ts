@@ -8,12 +8,12 @@ export const STEP_KINDS = ['foreground', 'background', 'motion'] as const;
 
 export type StepKind = (typeof STEP_KINDS)[number];
 
-/** The outcome of each step since the screen was mounted. */
+/** `StepHistory` holds the outcome of each step since the screen was mounted. */
 export type StepHistory = Partial<Record<StepKind, 'asked' | 'skipped'>>;
 
 export interface PermissionStep {
   kind: StepKind;
-  /** Non-null when the permission can be granted only in the system settings. */
+  /** `denial` is non-null when the permission can be granted only in the system settings. */
   denial: LocationBlocker | 'motion' | null;
 }
 

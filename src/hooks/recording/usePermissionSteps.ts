@@ -17,10 +17,10 @@ import { useRecordingAccess } from './useRecordingAccess';
 const STEP_LOCK_MS = 500;
 
 interface PermissionStepsState {
-  /** Null while the status loads, and after the last step. */
+  /** `step` is null while the status loads, and after the last step. */
   step: PermissionStep | null;
   canSkip: boolean;
-  /** True for `STEP_LOCK_MS` after `skipStep`. */
+  /** `isLocked` is true for `STEP_LOCK_MS` after `skipStep`. */
   isLocked: boolean;
   isRequesting: boolean;
   requestPermission: (kind: StepKind) => void;

@@ -1,19 +1,25 @@
 import type { RouteOption } from '@/services/planning/RoutingService';
 
-/** A smaller relative difference is within the error of the traffic estimates. */
+/**
+ * A relative difference below `MIN_RELATIVE_DIFFERENCE` is within the error of the traffic
+ * estimates.
+ */
 const MIN_RELATIVE_DIFFERENCE = 0.05;
 
-/** From this `ratio`, the difference is stated as a factor instead of a percentage. */
+/** From a `ratio` of `MIN_FACTOR`, the difference is stated as a factor instead of a percentage. */
 const MIN_FACTOR = 2;
 
 const MIN_MIXED_SHARE = 0.05;
 const MIN_COUNTED_SHARE = 0.95;
 
 export interface PerVehicleComparison {
-  /** The fastest route; when that is selected, the alternative with the least risk per vehicle. */
+  /**
+   * `baseline` is the fastest route; when that is selected, the alternative with the least risk per
+   * vehicle.
+   */
   baseline: RouteOption;
   isBaselineFastest: boolean;
-  /** The selected route's risk per vehicle divided by that of `baseline`. */
+  /** `ratio` is the selected route's risk per vehicle divided by that of `baseline`. */
   ratio: number;
   result: 'lower' | 'similar' | 'higher' | 'multiple';
 }

@@ -9,9 +9,9 @@ export interface ScoreSummary {
   /** `hotspotCount` and `crashCounts` count a repeatedly passed hotspot once. */
   hotspotCount: number;
   crashCounts: CrashCounts;
-  /** Null when the route passes no hotspot, or hotspots with different periods. */
+  /** `periodYears` is null when the route passes no hotspot, or hotspots with different periods. */
   periodYears: number | null;
-  /** The total weight at which a route of this length would score 100. */
+  /** `referenceWeight` is the total weight at which a route of this length would score 100. */
   referenceWeight: number;
   /** Includes `motorwayPercent`. */
   uncoveredPercent: number;

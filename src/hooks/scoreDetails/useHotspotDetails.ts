@@ -6,9 +6,15 @@ import { useRegionSources, type RegionSource } from './useRegionSources';
 
 interface HotspotDetails {
   hotspot: Hotspot;
-  /** The dataset that contains `hotspot`; null while loading, and when it is not on the phone. */
+  /**
+   * `dataset` is the dataset that contains `hotspot`; null while loading, and when it is not on the
+   * phone.
+   */
   dataset: RegionSource | null;
-  /** True when the stored dataset has replaced the one that `hotspot` was copied from. */
+  /**
+   * `isOutdated` is true when the stored dataset has replaced the one that `hotspot` was copied
+   * from.
+   */
   isOutdated: boolean;
 }
 

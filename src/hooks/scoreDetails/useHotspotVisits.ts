@@ -9,7 +9,7 @@ import { useListPassingTripsQuery } from '@/store/endpoints/hotspots';
 interface VisitSummary {
   title: string;
   subtitle?: string;
-  /** The latest trip with the name in `subtitle`. */
+  /** `tripId` identifies the latest trip with the name in `subtitle`. */
   tripId?: string;
 }
 

@@ -7,7 +7,7 @@ export interface RegionSource extends DatasetSummary {
   isStored: boolean;
 }
 
-/** The stored or listed dataset of each of `regionCodes` that has one; null while loading. */
+/** Returns the stored or listed dataset of each of `regionCodes` that has one; null while loading. */
 export function useRegionSources(regionCodes: string[]): RegionSource[] | null {
   const { data: regions, isLoading } = useListRegionsQuery();
   if (isLoading) return null;

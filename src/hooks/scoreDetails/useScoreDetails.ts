@@ -13,7 +13,7 @@ const PASS_PAGE_SIZE = 20;
 
 interface ScoreDetailsState {
   summary: ScoreSummary;
-  /** Heaviest first. */
+  /** `visiblePasses` is sorted by descending `weight`. */
   visiblePasses: HotspotPass[];
   hiddenPassCount: number;
   showMorePasses: () => void;

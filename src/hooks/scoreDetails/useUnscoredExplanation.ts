@@ -17,7 +17,7 @@ interface Explanation {
   message: string;
 }
 
-/** The text for `score.reason`. `polyline` is the route or an outline of it. */
+/** Returns the text for `score.reason`. `polyline` is the route or an outline of it. */
 export function useUnscoredExplanation(
   score: UnscoredRoute,
   subject: 'route' | 'trip',

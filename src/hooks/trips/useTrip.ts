@@ -2,7 +2,7 @@ import type { TripDetail } from '@/services/trips/Trip';
 import { useGetTripQuery } from '@/store/endpoints/trips';
 
 interface TripState {
-  /** Undefined until it is loaded; null when the trip no longer exists. */
+  /** `trip` is undefined until it is loaded; null when the trip no longer exists. */
   trip: TripDetail | null | undefined;
   isError: boolean;
   reloadTrip: () => void;

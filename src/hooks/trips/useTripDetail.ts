@@ -21,7 +21,7 @@ export interface TripActionHandlers {
 interface TripDetailState {
   dialog: TripDialog;
   setDialog: (dialog: TripDialog) => void;
-  /** The feedback item that the map highlights. */
+  /** `selectedFeedback` is the feedback item that the map highlights. */
   selectedFeedback: FeedbackItem | null;
   toggleFeedback: (item: FeedbackItem) => void;
   actions: TripActionHandlers;

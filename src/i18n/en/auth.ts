@@ -1,6 +1,6 @@
 import { PASSWORD_ATTEMPT_WINDOW_MINUTES } from '@rules/account';
 
-/** Keyed by the API's error code. */
+/** `accountErrors` is keyed by the API's error code. */
 export const accountErrors = {
   signed_out: 'Please sign in again.',
   email_taken: 'That email already has an account. Sign in instead.',

@@ -58,7 +58,7 @@ export const risk = {
   },
 } as const;
 
-/** Keyed by the API's error code. */
+/** `errors` is keyed by the API's error code. */
 export const errors = {
   ...accountErrors,
   ...quoteErrors,

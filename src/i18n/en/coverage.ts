@@ -46,6 +46,6 @@ export const coverage = {
       'Try a nearby city, or its state or country. Fairmile covers Great Britain and 29 US states.',
     action: 'Show all areas',
   },
-  /** Other names by which drivers search for Great Britain. */
+  /** `britishNames` holds the other names by which drivers search for Great Britain. */
   britishNames: 'UK, United Kingdom, England, Scotland, Wales',
 } as const;

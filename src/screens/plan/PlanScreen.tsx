@@ -18,7 +18,10 @@ import { usePlanCamera } from '@/hooks/plan/usePlanCamera';
 import { usePlanScreen } from '@/hooks/plan/usePlanScreen';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme';
 
-/** Below this `mapHeight`, the camera's padding does not exclude the map buttons. */
+/**
+ * Below a `mapHeight` of `MIN_BUTTON_CLEARANCE_MAP_HEIGHT`, the camera's padding does not exclude
+ * the map buttons.
+ */
 const MIN_BUTTON_CLEARANCE_MAP_HEIGHT = 280;
 
 function PlanLayout({ screenHeight }: { screenHeight: number }): ReactElement {

@@ -155,7 +155,7 @@ describe('form', () => {
     expect(screen.getByLabelText('Model')).toHaveDisplayValue('Corolla');
   });
 
-  it('names 2 unsynced trips instead of the minimum trip count', async () => {
+  it('reports 2 unsynced trips instead of the minimum trip count', async () => {
     serverQuotes.updateEligibility({ tripCount: 3 });
     await grantConsent(phone);
     await recordTrips([2, 1]);

@@ -162,7 +162,7 @@ describe('"Was this a drive?"', () => {
   });
 });
 
-it('starts a drive when the notification about a refused start is tapped', async () => {
+it('starts a drive when the notification for a rejected startGps is tapped', async () => {
   const { notifications, systemPermissions } = phone.platform;
   systemPermissions.updateValue(ALL_PERMISSIONS_GRANTED);
   await openTripsTab();

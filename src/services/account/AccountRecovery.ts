@@ -11,9 +11,12 @@ import type { SyncService } from '@/services/sync/SyncService';
 
 const TRANSFERRED_TABLES = ['trips', 'plans', 'deleted_records'];
 
-/** A `LocalUser` whose session expired before a different user signed in. */
+/** `InactiveUser` is a `LocalUser` whose session expired before a different user signed in. */
 export interface InactiveUser extends LocalUser {
-  /** True when `email` equals that of the active session, which `transferData` requires. */
+  /**
+   * `isTransferable` is true when `email` equals that of the active session, which `transferData`
+   * requires.
+   */
   isTransferable: boolean;
 }
 

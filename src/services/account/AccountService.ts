@@ -36,9 +36,12 @@ export interface EmailCredentials {
   password: string;
 }
 
-/** Local state that the server does not have and that `signOut` deletes. */
+/** `UnsyncedChanges` holds the local state that the server does not have and that `signOut` deletes. */
 export interface UnsyncedChanges extends UnsyncedRecordCounts {
-  /** The outcome of the sync before the counts. Unless `complete`, the server can also lack synced records. */
+  /**
+   * `syncStatus` is the outcome of the sync before the counts. Unless `complete`, the server can
+   * also lack synced records.
+   */
   syncStatus: 'complete' | 'failed' | 'expired';
   hasPreferenceEdits: boolean;
   hasConsentWithdrawal: boolean;
@@ -63,7 +66,7 @@ interface Dependencies {
 
 /** Implements sign-in, sign-out and account deletion, and starts and stops the user's background services. */
 export class AccountService {
-  /** The running `clearDeletedAccount` call. */
+  /** `deletionCleanup` is the running `clearDeletedAccount` call. */
   private deletionCleanup: Promise<void> | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
@@ -244,7 +247,7 @@ export class AccountService {
   }
 }
 
-/** True unless the server rejected the request with a 4xx status. */
+/** Returns true unless the server rejected the request with a 4xx status. */
 function isOutcomeUnknown(error: unknown): error is ApiError {
   return (
     error instanceof ApiError && (error.status === null || error.status >= 500)

@@ -1,9 +1,15 @@
 import type { SqlExecutor } from '@/services/database/Database';
 
 export interface UnsyncedRecordCounts {
-  /** Trips that the server does not store, or has not confirmed since a restore. */
+  /**
+   * `newTripCount` counts the trips that the server does not store, or has not confirmed since a
+   * restore.
+   */
   newTripCount: number;
-  /** Trips that the server stores, with pending edits. A pending analysis is not counted, because it can be recomputed. */
+  /**
+   * `editedTripCount` counts the trips that the server stores, with pending edits. A pending
+   * analysis is not counted, because it can be recomputed.
+   */
   editedTripCount: number;
   planCount: number;
   deletionCount: number;

@@ -17,7 +17,7 @@ interface AccessClaims {
 
 export interface Credentials extends AuthTokens {
   userId: string;
-  /** Unix milliseconds on the device clock. */
+  /** `expiresAt` is in Unix milliseconds on the device clock. */
   expiresAt: number;
 }
 

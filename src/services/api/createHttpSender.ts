@@ -6,7 +6,7 @@ import { ApiError, toApiError } from './ApiError';
 import { getResponseSchema } from './responseSchemas';
 
 const REQUEST_TIMEOUT_MS = 10_000;
-/** 128 kbit/s. */
+/** `MIN_UPLOAD_BYTES_PER_MS` equals 128 kbit/s. */
 const MIN_UPLOAD_BYTES_PER_MS = 16;
 
 /** Resolves to the response body, or rejects with an `ApiError`. The body is validated unless `responseType` is `text`. */

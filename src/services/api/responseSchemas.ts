@@ -20,7 +20,10 @@ interface OpenApiShapes {
   components: { schemas: Record<string, JsonSchema> };
 }
 
-/** Not checked, so that a response may contain newer enum members, and records stored under earlier limits. */
+/**
+ * `VALUE_KEYWORDS` are not checked, so that a response may contain newer enum members, and records
+ * stored under earlier limits.
+ */
 const VALUE_KEYWORDS = [
   'enum',
   'format',

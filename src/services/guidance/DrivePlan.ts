@@ -10,13 +10,13 @@ export interface DriveWaypoint extends LatLon {
   label: string | null;
 }
 
-/** The route of a guided drive, with the request parameters that a reroute repeats. */
+/** `DrivePlan` is the route of a guided drive, with the request parameters that a reroute repeats. */
 export interface DrivePlan {
   route: RouteOption;
   stops: DriveWaypoint[];
   destination: DriveWaypoint;
   avoid: RoutingOptions['avoid'];
-  /** Selects among the routes of a reroute. */
+  /** `preference` selects among the routes of a reroute. */
   preference: 'safer' | 'fastest';
 }
 

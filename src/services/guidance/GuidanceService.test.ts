@@ -56,7 +56,7 @@ describe('a guided drive', () => {
     ]);
   });
 
-  it('guides along a plan that version 1.0 stored as a bare route', async () => {
+  it('guides along a plan that version 1.0 stored as a RouteOption', async () => {
     const phone = await startGuidedDrive(createDrivePlan([[180, 900]]));
     await phone.services.database.runStatement(
       'UPDATE recorder_states SET plan_json = ?',
@@ -132,7 +132,7 @@ describe('a guided drive', () => {
     });
   });
 
-  it('erases its stored position when the drive ends', async () => {
+  it('deletes its stored position when the drive ends', async () => {
     const phone = await startGuidedDrive(createDrivePlan(CORNER));
     await phone.playFixes(createFixes(CORNER));
 
@@ -145,7 +145,7 @@ describe('a guided drive', () => {
 });
 
 describe('setMuted', () => {
-  it('silences the drive, also after a process restart', async () => {
+  it('suppresses every prompt, also after a process restart', async () => {
     const phone = await startGuidedDrive(createDrivePlan(CORNER));
     await phone.services.guidance.setMuted(true);
     phone.killProcess();

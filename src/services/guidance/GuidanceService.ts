@@ -38,7 +38,10 @@ import type { GuidedRoute } from './GuidedRoute';
 import { NearbyHotspots } from './NearbyHotspots';
 import { isRerouteDue, requestReroute } from './rerouting';
 
-/** Slightly longer than the fastest fix interval, so that the timer fires only between sparser fixes. */
+/**
+ * `EXTRAPOLATION_INTERVAL_MS` is slightly longer than the fastest fix interval, so that the timer
+ * fires only between sparser fixes.
+ */
 const EXTRAPOLATION_INTERVAL_MS = 1100;
 
 interface Dependencies {
@@ -61,7 +64,7 @@ export class GuidanceService {
   readonly views = new ListenerSet<GuidanceView | null>();
   private readonly queue = new TaskQueue();
   private readonly nearbyHotspots: NearbyHotspots;
-  /** Undefined until the first `DriveUpdate` of this process. */
+  /** `session` is undefined until the first `DriveUpdate` of this process. */
   private session: Session | null | undefined;
   private view: GuidanceView | null = null;
   private pendingReroute: Promise<void> | null = null;

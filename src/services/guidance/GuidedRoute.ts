@@ -13,7 +13,10 @@ import type { RouteOption } from '@/services/planning/RoutingService';
 
 import type { DrivePlan, DriveWaypoint } from './DrivePlan';
 
-/** A maneuver stays current this far beyond its position, so that GPS noise cannot complete it. */
+/**
+ * A maneuver stays current for `MANEUVER_LENGTH_M` beyond its position, so that GPS noise cannot
+ * complete it.
+ */
 const MANEUVER_LENGTH_M = 10;
 
 export type Maneuver = RouteOption['maneuvers'][number] & {
@@ -22,27 +25,30 @@ export type Maneuver = RouteOption['maneuvers'][number] & {
 
 export interface RouteManeuver extends Maneuver {
   offsetM: number;
-  /** The offset at which the following maneuver becomes current. */
+  /** `endOffsetM` is the offset at which the following maneuver becomes current. */
   endOffsetM: number;
 }
 
-/** A stop or the destination. */
+/** `RouteTarget` is a stop or the destination. */
 export interface RouteTarget extends DriveWaypoint {
   offsetM: number;
-  /** The index of its `stop` or `arrive` maneuver in `GuidedRoute.maneuvers`. */
+  /** `maneuverIndex` is the index of its `stop` or `arrive` maneuver in `GuidedRoute.maneuvers`. */
   maneuverIndex: number;
-  /** The `depart` maneuver of the leg that ends at this target. */
+  /** `departure` is the `depart` maneuver of the leg that ends at this target. */
   departure: Maneuver | undefined;
 }
 
-/** A `DrivePlan` indexed by distance, so that no guidance step scans the whole route. */
+/**
+ * `GuidedRoute` is a `DrivePlan` indexed by distance, so that no guidance step scans the whole
+ * route.
+ */
 export interface GuidedRoute {
   plan: DrivePlan;
   path: MeasuredPath;
   /** Excludes `depart`, and merges each `roundaboutExit` into its `roundabout`. */
   maneuvers: RouteManeuver[];
   targets: RouteTarget[];
-  /** The estimated driving time from the start to each maneuver. */
+  /** `schedule` holds the estimated driving time from the start to each maneuver. */
   schedule: { offsetM: number; elapsedS: number }[];
 }
 

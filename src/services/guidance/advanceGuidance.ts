@@ -41,7 +41,10 @@ import {
   type RouteProgress,
 } from './routeProgress';
 
-/** The default rate of the system voices, for estimating when an utterance ends. */
+/**
+ * `SPOKEN_CHARACTERS_PER_S` is the default rate of the system voices, for estimating when an
+ * utterance ends.
+ */
 const SPOKEN_CHARACTERS_PER_S = 15;
 const MAX_DEPARTURE_OFFSET_M = 30;
 
@@ -49,11 +52,11 @@ export interface Announcement {
   ts: number;
   kind: 'maneuver' | 'hotspot' | 'offRoute' | 'arrival';
   text: string;
-  /** The subject of a `hotspot` announcement. */
+  /** `hotspot` is set only for an announcement of the kind `hotspot`. */
   hotspot?: Hotspot;
 }
 
-/** Serializable, so that guidance continues after a process restart. */
+/** `GuidanceState` is serializable, so that guidance continues after a process restart. */
 export interface GuidanceState {
   motion: CarMotion | null;
   progress: RouteProgress;
@@ -75,7 +78,7 @@ export const INITIAL_GUIDANCE_STATE: GuidanceState = {
 export interface GuidanceContext {
   now: number;
   route: GuidedRoute | null;
-  /** The major hotspots around the car. */
+  /** `hotspots` holds the major hotspots around the car. */
   hotspots: readonly Hotspot[];
   units: DistanceUnits;
   isOnline: boolean;

@@ -7,24 +7,30 @@ import {
 
 import type { LocationFix } from '@/platform/recording';
 
-/** Below this speed, the car is stopped or the driver is on foot. */
+/** Below `MIN_DRIVING_SPEED_MPS`, the car is stopped or the driver is on foot. */
 export const MIN_DRIVING_SPEED_MPS = 2.5;
 
 const MIN_BEARING_SPEED_MPS = 1.5;
 const MIN_BASELINE_M = 15;
 const MAX_ACCELERATION_MPS2 = 4;
-/** A fix this far from its predicted position begins or ends a multipath burst. */
+/** A fix `MIN_JUMP_M` from its predicted position begins or ends a multipath burst. */
 const MIN_JUMP_M = 15;
 const JUMP_ACCURACY_FACTOR = 2.5;
 const MAX_MULTIPATH_DURATION_MS = 6000;
-/** After a longer gap, the predicted position is too uncertain to detect a jump. */
+/**
+ * After a gap longer than `MAX_JUMP_GAP_S`, the predicted position is too uncertain to detect a
+ * jump.
+ */
 const MAX_JUMP_GAP_S = 2;
-/** The interval of saver mode; a longer gap is a loss of signal. */
+/** `MAX_FIX_INTERVAL_S` is the fix interval of saver mode; a longer gap is a loss of signal. */
 const MAX_FIX_INTERVAL_S = 15;
 
 const MAX_ACCURACY_M = 100;
 const GOOD_ACCURACY_M = 50;
-/** For this long after a fix within `GOOD_ACCURACY_M`, extrapolation is better than a worse fix. */
+/**
+ * For `GOOD_FIX_LIFETIME_MS` after a fix within `GOOD_ACCURACY_M`, extrapolation is better than a
+ * worse fix.
+ */
 const GOOD_FIX_LIFETIME_MS = 15_000;
 
 export interface CarMotion {
@@ -34,13 +40,13 @@ export interface CarMotion {
   headingDeg: number | null;
   accelerationMps2: number;
   turnRateDegPerS: number;
-  /** The time since the previous fix, up to `MAX_FIX_INTERVAL_S`; null for the first fix. */
+  /** `gapS` is the time since the previous fix, up to `MAX_FIX_INTERVAL_S`; null for the first fix. */
   gapS: number | null;
-  /** The expected time to the next fix: the shorter of the last two gaps. */
+  /** `fixIntervalS` is the expected time to the next fix: the shorter of the last two gaps. */
   fixIntervalS: number;
-  /** Fixes before this time are assumed to be displaced by multipath. */
+  /** Fixes before `multipathEndTs` are assumed to be displaced by multipath. */
   multipathEndTs: number;
-  /** The fix from which displacement is measured when the receiver reports no speed. */
+  /** `baseline` is the fix from which displacement is measured when the receiver reports no speed. */
   baseline: LocationFix;
   /** Android reports an unknown speed as 0, so 0 is trusted only after a positive speed. */
   hasReportedSpeed: boolean;

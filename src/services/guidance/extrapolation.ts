@@ -6,7 +6,10 @@ import type { RouteProgress } from './routeProgress';
 
 const TUNNEL_SPEED_MPS = 8;
 export const MAX_TUNNEL_DURATION_S = 180;
-/** Without a route, a longer straight extrapolation would overshoot turns. */
+/**
+ * Without a route, a straight extrapolation beyond `MAX_STRAIGHT_EXTRAPOLATION_S` would overshoot
+ * turns.
+ */
 const MAX_STRAIGHT_EXTRAPOLATION_S = 5;
 
 /** Extrapolates `progress` to `time`, up to the end of the current maneuver. */

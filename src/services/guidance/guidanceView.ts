@@ -20,20 +20,20 @@ import type { HotspotAhead } from './hotspotsAhead';
 import { findWayBack, type RerouteFailure, type WayBack } from './rerouting';
 import type { ProgressStatus, RouteProgress } from './routeProgress';
 
-/** Averaging the route's bearing over this radius rotates the map gradually through a turn. */
+/** Averaging the route's bearing over `HEADING_RADIUS_M` rotates the map gradually through a turn. */
 const HEADING_RADIUS_M = 15;
 const MAX_FOLLOWER_GAP_M = 250;
 
 export interface RouteView {
   route: GuidedRoute;
   status: ProgressStatus;
-  /** Null while a reroute can still succeed. */
+  /** `rerouteFailure` is null while a reroute can still succeed. */
   rerouteFailure: RerouteFailure | null;
   offsetM: number;
   targetIndex: number;
   maneuver: RouteManeuver;
   maneuverDistanceM: number;
-  /** The maneuver after `maneuver`, when it is within `MAX_FOLLOWER_GAP_M`. */
+  /** `follower` is the maneuver after `maneuver`, when it is within `MAX_FOLLOWER_GAP_M`. */
   follower: RouteManeuver | null;
   remainingM: number;
   remainingS: number;
@@ -49,7 +49,7 @@ export interface GuidanceView {
   headingDeg: number | null;
   speedMps: number;
   hotspotsAhead: HotspotAhead[];
-  /** Null on a drive without a plan. */
+  /** `navigation` is null on a drive without a plan. */
   navigation: RouteView | null;
 }
 

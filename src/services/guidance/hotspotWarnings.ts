@@ -6,9 +6,15 @@ import type { HotspotAhead } from './hotspotsAhead';
 const MIN_WARNING_INTERVAL_MS = 120_000;
 const MIN_REPEAT_INTERVAL_MS = 600_000;
 const MIN_WARNING_SPEED_MPS = 4;
-/** The intended mean time from a warning to its hotspot, and the shortest useful one. */
+/**
+ * `LEAD_TIME_S` holds the intended mean time from a warning to its hotspot, and the shortest useful
+ * one.
+ */
 const LEAD_TIME_S = { mean: 10, min: 4 };
-/** Without a route, braking this hard often precedes a turn, so the hotspot may not be passed. */
+/**
+ * Without a route, a deceleration above `MAX_BRAKING_MPS2` often precedes a turn, so the hotspot
+ * may not be passed.
+ */
 const MAX_BRAKING_MPS2 = 0.8;
 
 export interface LastWarning {

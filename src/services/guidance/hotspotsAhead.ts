@@ -21,7 +21,10 @@ import { matchRoute } from './matchRoute';
 const LOOKAHEAD_S = 25;
 const MIN_LOOKAHEAD_M = 250;
 
-/** Without a route, a hotspot is ahead when it is within this distance of the line of travel. */
+/**
+ * Without a route, a hotspot is ahead when it is within `CORRIDOR_HALF_WIDTH_M` of the line of
+ * travel.
+ */
 const CORRIDOR_HALF_WIDTH_M = 18;
 const MAX_STRAIGHT_TURN_RATE_DEG_PER_S = 8;
 

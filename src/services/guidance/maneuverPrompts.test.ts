@@ -79,7 +79,7 @@ it('speaks the length of a long leg, and an early notice at motorway speed', () 
   ]);
 });
 
-it('speaks one prompt to head to a route that starts 200 m away', () => {
+it('speaks one approach prompt for a route that starts 200 m away', () => {
   const plan = createDrivePlan(
     [[0, 600]],
     getDestinationPoint(TEST_ORIGIN, 0, 200),

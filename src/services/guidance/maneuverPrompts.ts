@@ -1,23 +1,26 @@
 import type { GuidedRoute, RouteManeuver } from './GuidedRoute';
 
-/** The prompts of one maneuver, in ascending order of proximity. */
+/** `STAGES` holds the prompts of one maneuver, in ascending order of proximity. */
 const STAGES = ['none', 'continue', 'early', 'alert', 'final'] as const;
 type Stage = (typeof STAGES)[number];
 
-/** The time before a maneuver at which each stage is due, in addition to the fix interval. */
+/**
+ * `LEAD_TIMES_S` holds the time before a maneuver at which each stage is due, in addition to the
+ * fix interval.
+ */
 const LEAD_TIMES_S = { early: 70, alert: 25, final: 7 };
-/** A stage is skipped when the following one is due within this time. */
+/** A stage is skipped when the following one is due within `MIN_STAGE_GAP_S`. */
 const MIN_STAGE_GAP_S = 8;
-/** An unannounced maneuver this close interrupts the current utterance. */
+/** An unannounced maneuver within `URGENT_LEAD_TIME_S` interrupts the current utterance. */
 const URGENT_LEAD_TIME_S = 4.5;
-/** A maneuver that follows within this time is appended with "then". */
+/** A maneuver that follows within `MAX_FOLLOWER_GAP_S` is appended with "then". */
 const MAX_FOLLOWER_GAP_S = 10;
-/** A second follower is appended when it is this close to the first maneuver. */
+/** A second follower is appended when it is within `MAX_CLUSTER_LENGTH_M` of the first maneuver. */
 const MAX_CLUSTER_LENGTH_M = 60;
-/** A prompt with more lead time than this states the distance. */
+/** A prompt with more lead time than `MAX_IMMEDIATE_LEAD_TIME_S` states the distance. */
 const MAX_IMMEDIATE_LEAD_TIME_S = 10;
 
-/** A slow or stopped car can accelerate to this speed before the next fix. */
+/** A slow or stopped car can accelerate to `MIN_TIMING_SPEED_MPS` before the next fix. */
 const MIN_TIMING_SPEED_MPS = 7;
 const MIN_TIMING_SPEED_PER_INTERVAL_S = 0.3;
 const MIN_EARLY_SPEED_MPS = 18;
@@ -25,9 +28,12 @@ const MIN_CONTINUE_DISTANCE_M = 1000;
 
 export interface PromptState {
   maneuverIndex: number;
-  /** The last stage that was spoken for `maneuverIndex`. */
+  /** `stage` is the last stage that was spoken for `maneuverIndex`. */
   stage: Stage;
-  /** The highest maneuver index that a final prompt has included; null before the first prompt. */
+  /**
+   * `announcedIndex` is the highest maneuver index that a final prompt has included; null before
+   * the first prompt.
+   */
   announcedIndex: number | null;
 }
 
@@ -51,7 +57,7 @@ export type ManeuverPrompt =
   | {
       kind: 'turn';
       maneuver: RouteManeuver;
-      /** Null when the maneuver is immediate. */
+      /** `distanceM` is null when the maneuver is immediate. */
       distanceM: number | null;
       followers: RouteManeuver[];
     };

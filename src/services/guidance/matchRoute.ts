@@ -10,15 +10,21 @@ import {
   type PathRange,
 } from '@scoring';
 
-/** A segment that points against `headingDeg` costs as much as one this much farther away. */
+/**
+ * A segment that points against `headingDeg` costs as much as one `OPPOSITE_HEADING_COST_M` farther
+ * away.
+ */
 const OPPOSITE_HEADING_COST_M = 40;
-/** The length of route on each side of a match whose bearings count, to allow for cut corners. */
+/**
+ * `BEARING_RADIUS_M` is the length of route on each side of a match whose bearings count, to allow
+ * for cut corners.
+ */
 const BEARING_RADIUS_M = 20;
 
 export interface MatchQuery extends PathRange {
   position: LatLon;
   headingDeg: number | null;
-  /** Segments beyond this distance from `position` are not matched. */
+  /** Segments beyond `maxDistanceM` from `position` are not matched. */
   maxDistanceM: number;
   /** Adds `costPerM` for each meter between a candidate and `offsetM`. */
   expected?: { offsetM: number; costPerM: number };

@@ -116,7 +116,7 @@ describe('offline', () => {
     return phone;
   }
 
-  it('says so once, and requests no route', async () => {
+  it('announces the offline state once, and requests no route', async () => {
     const phone = await startOfflineDrive();
 
     await phone.playFixes(createFixes([[0, 2000]]));
@@ -125,7 +125,7 @@ describe('offline', () => {
     expect(phone.services.routing.routeRequestCount).toBe(0);
   });
 
-  it('reports the way back to the nearest point of the route', async () => {
+  it('reports the distance and direction to the nearest point of the route', async () => {
     const phone = await startOfflineDrive();
 
     await phone.playFixes(

@@ -25,9 +25,9 @@ export type RerouteFailure = 'offline' | 'unavailable';
 
 export interface RerouteState {
   lastRequestTs: number | null;
-  /** The cause of the latest failure; null after a successful reroute. */
+  /** `failure` is the cause of the latest failure; null after a successful reroute. */
   failure: RerouteFailure | null;
-  /** What has been spoken since the car left the route. */
+  /** `announced` records the latest announcement since the car left the route. */
   announced: 'nothing' | 'rerouting' | 'wayBack';
   /** The cause is spoken only with the first failure, until a reroute succeeds. */
   hasAnnouncedFailure: boolean;
@@ -40,11 +40,11 @@ export const INITIAL_REROUTE_STATE: RerouteState = {
   hasAnnouncedFailure: false,
 };
 
-/** The nearest point of the remaining route, relative to the car. */
+/** `WayBack` is the nearest point of the remaining route, relative to the car. */
 export interface WayBack {
   point: LatLon;
   distanceM: number;
-  /** Clockwise from the car's heading, or from north while that is unknown; -180 to 180. */
+  /** `turnDeg` is clockwise from the car's heading, or from north while that is unknown; -180 to 180. */
   turnDeg: number;
   hasHeading: boolean;
 }

@@ -14,7 +14,7 @@ const DIVERGING_DEG = 60;
 const WRONG_WAY_DEG = 120;
 const JOINING_DEG = 40;
 
-/** A deviation is confirmed after this duration and `MIN_DEVIATION_M` of travel. */
+/** A deviation is confirmed after `CONFIRMATION_MS` and `MIN_DEVIATION_M` of travel. */
 const CONFIRMATION_MS = 2000;
 const MIN_DEVIATION_M = 15;
 
@@ -22,16 +22,19 @@ const SEARCH_BEHIND_M = 25;
 const SEARCH_AHEAD_M = 25;
 const MAX_ACCELERATION_MPS2 = 2;
 const MAX_SPEED_MPS = 45;
-/** A match less than this far behind `offsetM` is noise, and does not move `offsetM` back. */
+/** A match less than `BACKWARD_NOISE_M` behind `offsetM` is noise, and does not move `offsetM` back. */
 const BACKWARD_NOISE_M = 15;
 
-/** A target is reached this far before its offset. */
+/** A target is reached `ARRIVAL_M` before its offset. */
 const ARRIVAL_M = 30;
-/** Leaving the route within this distance of a target reaches it, as when entering its car park. */
+/**
+ * Leaving the route within `TARGET_RADIUS_M` of a target reaches it, as when entering its parking
+ * lot.
+ */
 const TARGET_RADIUS_M = 60;
-/** No deviation counts within this distance of the start position or a reached stop. */
+/** No deviation counts within `DEPARTURE_RADIUS_M` of the start position or a reached stop. */
 const DEPARTURE_RADIUS_M = 80;
-/** The search for parking is assumed to stay within this distance of the destination. */
+/** The search for parking is assumed to stay within `PARKING_RADIUS_M` of the destination. */
 const PARKING_RADIUS_M = 500;
 
 export type ProgressStatus =
@@ -43,11 +46,14 @@ export interface RouteProgress {
   offsetM: number;
   ts: number;
   speedMps: number;
-  /** The index in `GuidedRoute.targets` of the next stop or the destination. */
+  /** `targetIndex` is the index in `GuidedRoute.targets` of the next stop or the destination. */
   targetIndex: number;
-  /** The center of `DEPARTURE_RADIUS_M` while `status` is `approaching` or `atStop`. */
+  /**
+   * `departurePoint` is the center of `DEPARTURE_RADIUS_M` while `status` is `approaching` or
+   * `atStop`.
+   */
   departurePoint: LatLon | null;
-  /** The first of the consecutive fixes that have not matched the route. */
+  /** `deviation` is the first of the consecutive fixes that have not matched the route. */
   deviation: { position: LatLon; confirmAt: number } | null;
 }
 
@@ -260,7 +266,7 @@ function reachTarget(
   };
 }
 
-/** The distance to the requested waypoint or to the end of its leg, whichever is nearer. */
+/** Returns the distance to the requested waypoint or to the end of its leg, whichever is nearer. */
 function getTargetDistanceM(
   route: GuidedRoute,
   { targetIndex }: RouteProgress,

@@ -10,13 +10,16 @@ export interface DatasetSummary {
   hotspotCount: number;
   downloadBytes: number;
   source: CrashSource;
-  /** The main city of each part of the area, largest part first; empty when unknown. */
+  /**
+   * `areaNames` holds the main city of each part of the area, largest part first; empty when
+   * unknown.
+   */
   areaNames: string[];
-  /** The cities and towns inside the area. */
+  /** `cityNames` holds the cities and towns inside the area. */
   cityNames: string[];
 }
 
-/** One version of a region's crash data. */
+/** `Dataset` is one version of a region's crash data. */
 export interface Dataset extends DatasetSummary, MapBounds {
   id: number;
   regionCode: RegionCode;
@@ -29,9 +32,9 @@ export interface Dataset extends DatasetSummary, MapBounds {
 
 export interface RegionStatus {
   regionCode: RegionCode;
-  /** The server's dataset; null when the server has none for the region. */
+  /** `listed` is the server's dataset; null when the server has none for the region. */
   listed: DatasetSummary | null;
-  /** The fully downloaded dataset that scoring reads. */
+  /** `stored` is the fully downloaded dataset that scoring reads. */
   stored: DatasetSummary | null;
   hasPartialDownload: boolean;
 }
@@ -51,7 +54,7 @@ export type RegionsAlongPath =
   /** `regionCodes` is empty when the region list itself was never fetched. */
   | { status: 'missing'; regionCodes: RegionCode[] };
 
-/** False when either is null, or when one must be downloaded to replace the other. */
+/** Returns false when `a` or `b` is null, or when one must be downloaded to replace the other. */
 export function isSameDataset(a: Dataset | null, b: Dataset | null): boolean {
   return (
     a !== null &&

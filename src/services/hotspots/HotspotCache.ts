@@ -27,7 +27,10 @@ const REFRESH_INTERVAL_MS = millisecondsInWeek;
 /** The maximum age of the region list after a region change, or for a path without coverage. */
 const RECENT_LIST_AGE_MS = millisecondsInHour;
 
-/** The local hotspot store, partitioned by region. Methods that use the network reject with an `ApiError`. */
+/**
+ * `HotspotCache` is the local hotspot store, partitioned by region. Methods that use the network
+ * reject with an `ApiError`.
+ */
 export class HotspotCache {
   private readonly reader: HotspotReader;
   private readonly downloader: HotspotDownloader;
@@ -38,7 +41,7 @@ export class HotspotCache {
     this.downloader = new HotspotDownloader(dependencies);
   }
 
-  /** The regions that the path enters, each with the hotspots of the cells along it. */
+  /** Returns the regions that the path enters, each with the hotspots of the cells along it. */
   loadRegionsAlong(points: readonly LatLon[]): Promise<RegionsAlongPath> {
     return this.reader.loadRegionsAlong(points);
   }
@@ -95,7 +98,10 @@ export class HotspotCache {
     return this.reader.listMajorHotspots(bounds);
   }
 
-  /** The stored hotspot with the `id` and crash counts of `copy`; null when the dataset has none. */
+  /**
+   * Returns the stored hotspot with the `id` and crash counts of `copy`; null when the dataset has
+   * none.
+   */
   async findStoredHotspot(copy: Hotspot): Promise<Hotspot | null> {
     const hotspots = await this.reader.listHeaviestHotspots(
       getBounds([copy]),
@@ -109,12 +115,12 @@ export class HotspotCache {
     );
   }
 
-  /** The area of the region's data; null when it has none. */
+  /** Returns the area of the region's data; null when it has none. */
   findOutline(regionCode: RegionCode): Promise<CoveragePolygon | null> {
     return this.reader.findOutline(regionCode);
   }
 
-  /** All regions; null until the region list has been fetched once. */
+  /** Returns all regions; null until the region list has been fetched once. */
   async listRegions(): Promise<RegionStatus[] | null> {
     const { database } = this.dependencies;
     if ((await selectListFetchTime(database)) === null) return null;

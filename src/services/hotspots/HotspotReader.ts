@@ -34,7 +34,10 @@ import {
   selectHotspotsInCells,
 } from './hotspotTable';
 
-/** A region is `missing` when its listed dataset covers this share more of a path than its active one. */
+/**
+ * A region is `missing` when its listed dataset covers `MAX_UNSTORED_SHARE` more of a path than its
+ * active one.
+ */
 const MAX_UNSTORED_SHARE = 0.01;
 
 /** Bounds the duration of the query in `listHotspotsIn`, which blocks the database queue. */
@@ -73,7 +76,7 @@ export class HotspotReader {
     });
   }
 
-  /** The region whose listed polygon contains `point`, whether or not it is downloaded. */
+  /** Returns the region whose listed polygon contains `point`, whether or not it is downloaded. */
   findRegionCodeAt(point: LatLon): Promise<RegionCode | null> {
     return this.database.runTransaction(async (sql) => {
       for (const dataset of await selectDatasetsIn(sql, getBounds([point]))) {
@@ -103,7 +106,7 @@ export class HotspotReader {
     );
   }
 
-  /** The area of the region's `active` dataset, else of its `listed` one. */
+  /** Returns the area of the region's `active` dataset, else of its `listed` one. */
   findOutline(regionCode: RegionCode): Promise<CoveragePolygon | null> {
     return this.database.runTransaction(async (sql) => {
       const datasets = await selectDatasets(sql);

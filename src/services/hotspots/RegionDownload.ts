@@ -36,7 +36,7 @@ interface Dependencies {
  * it when complete. `nextCursor` is persisted after each page for resumption.
  */
 export class RegionDownload {
-  /** Null until `run` requests the first page. */
+  /** `progress` is null until `run` requests the first page. */
   progress: DownloadProgress | null = null;
   private isCanceled = false;
 
@@ -65,7 +65,7 @@ export class RegionDownload {
     }
   }
 
-  /** Null when the region is not listed or its listed version is already active. */
+  /** Resolves to null when the region is not listed or its listed version is already active. */
   private async openDataset(): Promise<Dataset | null> {
     if (this.isCanceled) return null;
     return this.dependencies.database.runTransaction(async (transaction) => {

@@ -13,7 +13,7 @@ const DESCRIPTION_COLUMNS = `region_code, dataset_version, e_ref, hotspot_count,
 /** Increases when the app stores more of a dataset, so that older downloads are repeated. */
 const FORMAT_VERSION = 2;
 
-/** Null until the region list has been fetched once. */
+/** Resolves to null until the region list has been fetched once. */
 export async function selectListFetchTime(
   sql: SqlExecutor,
 ): Promise<number | null> {

@@ -7,7 +7,10 @@ import type { Dataset } from './Dataset';
 /** Bounds how long one statement blocks the database queue, which the recorder's writes share. */
 export const WRITE_BATCH_SIZE = 1000;
 
-/** The share of a dataset's hotspots, by descending `weight`, that are major. */
+/**
+ * `MAJOR_HOTSPOT_SHARE` is the share of a dataset's hotspots, by descending `weight`, that are
+ * major.
+ */
 const MAJOR_HOTSPOT_SHARE = 0.05;
 
 type HotspotRow = Omit<
@@ -110,8 +113,9 @@ export async function selectHeaviestHotspots(
 }
 
 /**
- * The `weight` from which a hotspot is major. Many hotspots have equal weights, so it is the one
- * whose cumulative count is nearest to `MAJOR_HOTSPOT_SHARE`. The first call stores the result.
+ * Returns the `weight` from which a hotspot is major. Many hotspots have equal weights, so it is
+ * the one whose cumulative count is nearest to `MAJOR_HOTSPOT_SHARE`. The first call stores the
+ * result.
  */
 export async function loadMajorWeight(
   sql: SqlExecutor,

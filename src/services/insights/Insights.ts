@@ -25,12 +25,15 @@ export interface FrequentHotspot {
 }
 
 export interface JourneyEnd extends TripEndpoint {
-  /** The `roadNames` of the nearest passed hotspot; empty when none is within `SAME_ENDPOINT_RADIUS_M`. */
+  /**
+   * `roadNames` is copied from the nearest passed hotspot; empty when none is within
+   * `SAME_ENDPOINT_RADIUS_M`.
+   */
   roadNames: string[];
 }
 
 export interface SaferJourney {
-  /** The latest trip of the journey that has an `alternative`. */
+  /** `trip` is the latest trip of the journey that has an `alternative`. */
   trip: ScoredTrip;
   origin: JourneyEnd;
   destination: JourneyEnd;
@@ -46,19 +49,19 @@ export interface QuoteTripSummary {
 }
 
 export interface Insights {
-  /** Null when no trip was scored in the last 30 days. */
+  /** `averageScore` is null when no trip was scored in the last 30 days. */
   averageScore: number | null;
-  /** The average of the 30 days preceding the period of `averageScore`. */
+  /** `previousAverageScore` is the average of the 30 days preceding the period of `averageScore`. */
   previousAverageScore: number | null;
   /**
-   * The end of the 30 days that `trips`, `totals` and `hotspots` describe: now,
-   * or the latest scored trip when `averageScore` is null.
+   * `periodEnd` is the end of the 30 days that `trips`, `totals` and `hotspots` describe: now, or
+   * the latest scored trip when `averageScore` is null.
    */
   periodEnd: number;
   scoredTripCount: number;
-  /** The number of trips that `hotspots` is computed from. */
+  /** `hotspotTripCount` is the number of trips that `hotspots` is computed from. */
   hotspotTripCount: number;
-  /** At most `CHART_TRIP_COUNT` trips, in ascending order of `startedAt`. */
+  /** `trips` holds at most `CHART_TRIP_COUNT` trips, in ascending order of `startedAt`. */
   trips: ScoredTrip[];
   totals: DrivingTotals;
   allTimeTotals: DrivingTotals;

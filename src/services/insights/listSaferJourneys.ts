@@ -11,10 +11,13 @@ const MIN_TRIP_COUNT = 2;
 const RECENT_TRIP_COUNT = 3;
 
 export interface RepeatedJourney {
-  /** The latest trip that has a `saferAltScore`. */
+  /** `trip` is the latest trip that has a `saferAltScore`. */
   trip: ScoredTrip;
   tripCount: number;
-  /** The sum of (`score` - `saferAltScore`) × `distanceM` over the journey's trips. */
+  /**
+   * `avoidablePointMeters` is the sum of (`score` - `saferAltScore`) × `distanceM` over the
+   * journey's trips.
+   */
   avoidablePointMeters: number;
 }
 

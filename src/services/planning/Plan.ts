@@ -7,7 +7,7 @@ import type { RankedRoute } from './rankRoutes';
 import type { RouteSearchResult, Waypoint } from './RouteSearch';
 import type { RouteOption, RoutePreference } from './RoutingService';
 
-/** One chosen route with its waypoints. */
+/** `Plan` is one chosen route with its waypoints. */
 export interface Plan {
   origin: LatLon;
   originLabel: string;
@@ -17,19 +17,19 @@ export interface Plan {
   avoid: AvoidableFeature[];
   preference: RoutePreference;
   route: RouteOption;
-  /** The score at the time of saving; null for an unscored route. */
+  /** `score` is the score at the time of saving; null for an unscored route. */
   score: number | null;
 }
 
 export interface SavedPlan extends Plan {
   id: string;
-  /** Unix time in milliseconds. */
+  /** `createdAt` is Unix time in milliseconds. */
   createdAt: number;
   syncState: 'local' | 'synced';
   syncError: SyncError | null;
 }
 
-/** The values of the fields that a plan from version 1.0 does not have. */
+/** `PLAN_DEFAULTS` holds the values of the fields that a plan from version 1.0 does not have. */
 export const PLAN_DEFAULTS: Pick<Plan, 'stops' | 'avoid' | 'preference'> = {
   stops: [],
   avoid: [],

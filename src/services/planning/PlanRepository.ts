@@ -43,7 +43,7 @@ export class PlanRepository {
     return savedPlan;
   }
 
-  /** Newest first. */
+  /** Returns the plans in descending order of `createdAt`. */
   async listPlans(): Promise<SavedPlan[]> {
     const { database, session } = this.dependencies;
     const rows = await database.selectRows<PlanRow>(

@@ -3,9 +3,15 @@ import type { ScoredRoute, UnscoredRoute } from '@scoring';
 import type { RankedRoute } from './rankRoutes';
 import type { RouteOption } from './RoutingService';
 
-/** A smaller relative difference in crash count or weight is reported as `similar`. */
+/**
+ * A relative difference in crash count or weight below `MIN_NOTABLE_DIFFERENCE` is reported as
+ * `similar`.
+ */
 const MIN_NOTABLE_DIFFERENCE = 0.1;
-/** Crash counts are not compared when the route with fewer has this much less `coveredShare`. */
+/**
+ * Crash counts are not compared when the route with fewer has `MAX_COVERAGE_DIFFERENCE` less
+ * `coveredShare`.
+ */
 const MAX_COVERAGE_DIFFERENCE = 0.05;
 
 export type CrashComparison =

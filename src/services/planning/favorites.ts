@@ -7,7 +7,10 @@ import type { Waypoint } from './RouteSearch';
 
 /** Allows for GPS error and for parking away from the address. */
 const FAVORITE_RADIUS_M = 150;
-/** A waypoint with another label, such as a nearby shop, matches a favorite only within this distance. */
+/**
+ * A waypoint with another label, such as a nearby shop, matches a favorite only within
+ * `SAME_ADDRESS_RADIUS_M`.
+ */
 const SAME_ADDRESS_RADIUS_M = 30;
 
 export const FAVORITE_KINDS = ['home', 'work'] as const;

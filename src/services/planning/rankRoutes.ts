@@ -2,20 +2,26 @@ import { findSaferChoiceIndex, type RouteScore } from '@scoring';
 
 import type { RouteOption } from './RoutingService';
 
-/** A smaller reduction in `weightPerMillionVehicles` is not reported. */
+/**
+ * A reduction in `weightPerMillionVehicles` is not reported when its ratio exceeds
+ * `MAX_LOWER_RISK_RATIO`.
+ */
 const MAX_LOWER_RISK_RATIO = 0.95;
 
 export interface RankedRoute {
   route: RouteOption;
-  /** Null while the route's hotspots are not cached. */
+  /** `score` is null while the route's hotspots are not cached. */
   score: RouteScore | null;
-  /** Null when `score` is null or unscored. */
+  /** `scoreValue` is null when `score` is null or unscored. */
   scoreValue: number | null;
   /** `score.distanceM` when available, which is also the value that `ScoreDetails` displays. */
   distanceM: number;
   isSaferChoice: boolean;
   isFastest: boolean;
-  /** True when the fastest route is the safer choice and this route has a lower risk per vehicle. */
+  /**
+   * `hasLowerRiskPerVehicle` is true when the fastest route is the safer choice and this route has
+   * a lower risk per vehicle.
+   */
   hasLowerRiskPerVehicle: boolean;
 }
 

@@ -11,7 +11,7 @@ const RECENT_PLACES_KEY: UserValueKey<Place[]> = {
 
 type Dependencies = Pick<AppServices, 'changes' | 'userValues'>;
 
-/** Newest first. A place stored by version 1.0 has no `category` or `area`. */
+/** Returns the newest place first. A place stored by version 1.0 has no `category` or `area`. */
 export async function listRecentPlaces({
   userValues,
 }: Dependencies): Promise<Place[]> {

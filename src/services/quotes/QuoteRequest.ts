@@ -7,27 +7,33 @@ export type QuotePreview = ApiSchemas['QuotePreviewDto'];
 export type Quote = ApiSchemas['QuoteDto'];
 
 export type QuoteRequest = ApiSchemas['QuoteRequestDto'] & {
-  /** False until a response confirms that the server has stored `id`. */
+  /** `isAcknowledged` is false until a response confirms that the server has stored `id`. */
   isAcknowledged: boolean;
 };
 
-/** The unvalidated text of each form field. */
+/** `QuoteDraft` holds the unvalidated text of each form field. */
 export type QuoteDraft = Record<keyof QuoteForm, string>;
 
 export interface LocalWithdrawal {
-  /** Unix milliseconds on the device clock. */
+  /** `withdrawnAt` is in Unix milliseconds on the device clock. */
   withdrawnAt: number;
   knownGrantedAt: string | null;
 }
 
 export interface QuoteState {
-  /** Null until the first `GET /quote-consent` succeeds; the status is then unknown. */
+  /** `consent` is null until the first `GET /quote-consent` succeeds; the status is then unknown. */
   consent: QuoteConsent | null;
   draft: QuoteDraft | null;
-  /** The latest withdrawal on this device. It is retained after delivery for `requeueWithdrawal`. */
+  /**
+   * `withdrawal` is the latest withdrawal on this device. It is retained after delivery for
+   * `requeueWithdrawal`.
+   */
   withdrawal: LocalWithdrawal | null;
   isWithdrawalPending: boolean;
-  /** True when a change of `consent.optedInAt` on the server deleted the local copies. */
+  /**
+   * `wasErasedRemotely` is true when a change of `consent.optedInAt` on the server deleted the
+   * local copies.
+   */
   wasErasedRemotely: boolean;
 }
 

@@ -267,7 +267,7 @@ export class QuoteService {
   }
 }
 
-/** True when the server may have stored the request although no valid response arrived. */
+/** Returns true when the server may have stored the request although no valid response arrived. */
 function isDeliveryFailure(error: unknown): boolean {
   return (
     error instanceof ApiError &&

@@ -37,7 +37,10 @@ interface DispatchOptions {
 /** Serializes the recorder's events, runs their side effects, and stops GPS after the last of them. */
 export class RecorderEventLoop {
   readonly driveListeners = new Set<DriveListener>();
-  /** While true, every event removes the location subscriptions and is otherwise ignored. */
+  /**
+   * While `isStopped` is true, every event removes the location subscriptions and is otherwise
+   * ignored.
+   */
   isStopped = false;
   private readonly queue = new TaskQueue();
   private readonly sideEffects: RecorderSideEffects;

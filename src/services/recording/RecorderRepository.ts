@@ -14,10 +14,13 @@ import { NO_NOTICES, type NoticeState } from './notices';
 
 export interface RecorderState {
   detection: DetectionState;
-  /** The subscriptions last requested from the OS, which persist across process termination. */
+  /**
+   * `subscriptions` holds the subscriptions last requested from the OS, which persist across
+   * process termination.
+   */
   subscriptions: Subscriptions;
   notices: NoticeState;
-  /** The clocks at the previous event. */
+  /** `clockReading` holds the clocks at the previous event. */
   clockReading: ClockReading | null;
   fixTimeCorrection: FixTimeCorrection;
 }

@@ -8,7 +8,7 @@ import {
 
 const HOUR_MS = 60 * MINUTE_MS;
 
-/** 6 km in 9 minutes, with a stop of 40 s after 3 km. */
+/** `FIXES` covers 6 km in 9 minutes, with a stop of 40 s after 3 km. */
 const { fixes: FIXES } = createTrace()
   .moveStraight(3000)
   .stayParked(40)

@@ -9,9 +9,9 @@ import { GEOFENCE_RADIUS_M } from './detection/thresholds';
 
 /** Exceeds the delay between reading `time` and reading `uptimeMs`. */
 const MIN_BACKWARD_CHANGE_MS = 10_000;
-/** A smaller forward change passes no deadline of a drive. */
+/** A forward clock change below `MIN_FORWARD_CHANGE_MS` cannot pass any deadline of a drive. */
 const MIN_FORWARD_CHANGE_MS = 120_000;
-/** Twice the longest fix interval. */
+/** `MAX_FORWARD_CHANGE_UPTIME_MS` is twice the longest fix interval. */
 const MAX_FORWARD_CHANGE_UPTIME_MS = 30_000;
 /** A skew is systematic when it varies by at most `SKEW_TOLERANCE_MS` over `MIN_SKEW_DURATION_MS`. */
 const SKEW_TOLERANCE_MS = 2_000;
@@ -27,7 +27,10 @@ export interface ClockReading {
 export interface FixTimeCorrection {
   /** Added to the `ts` of every fix. */
   offsetMs: number;
-  /** The first event whose latest fix differed from the system clock by another offset. */
+  /**
+   * `candidate` is the first event whose latest fix differed from the system clock by another
+   * offset.
+   */
   candidate: { offsetMs: number; time: number } | null;
 }
 

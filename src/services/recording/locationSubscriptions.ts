@@ -12,7 +12,10 @@ import { getDriveMode, type Drive } from './detection/drive';
 import { GEOFENCE_RADIUS_M, SAMPLING_BY_MODE } from './detection/thresholds';
 import type { RecorderContext } from './readRecorderContext';
 
-/** Registration can trigger a false exit, so a geofence within this distance of `parkedFix` is not replaced. */
+/**
+ * Registration can trigger a false exit, so a geofence within `GEOFENCE_TOLERANCE_M` of `parkedFix`
+ * is not replaced.
+ */
 const GEOFENCE_TOLERANCE_M = 50;
 
 export interface Subscriptions {
@@ -38,7 +41,10 @@ interface SubscriptionRequest {
 
 interface SubscriptionResult {
   subscriptions: Subscriptions;
-  /** Null when `startGps` was not called, or when only a change of options was rejected. */
+  /**
+   * `gpsStart` is null when `startGps` was not called, or when only a change of options was
+   * rejected.
+   */
   gpsStart: 'succeeded' | 'rejected' | null;
 }
 

@@ -1,20 +1,23 @@
 import type { Drive } from './detection/drive';
 import type { RecorderContext } from './readRecorderContext';
 
-/** A rejection within this interval of the previous one belongs to the same journey. */
+/** A rejection within `REJECTION_ALERT_INTERVAL_MS` of the previous one belongs to the same journey. */
 const REJECTION_ALERT_INTERVAL_MS = 30 * 60_000;
 
-/** A message that is sent once, as a notification whose id is this value. */
+/** `RecorderAlert` is a message that is sent once, as a notification whose id is this value. */
 export type RecorderAlert = 'permissionRevoked' | 'gpsRefused' | 'lowBattery';
 
-/** A message that the app displays until it is dismissed or its cause is resolved. */
+/**
+ * `RecordingNotice` is a message that the app displays until it is dismissed or its cause is
+ * resolved.
+ */
 export type RecordingNotice = RecorderAlert | 'notificationsOff';
 
 export interface NoticeState {
   notice: RecordingNotice | null;
-  /** The `needsBackground` of the drive that caused the `permissionRevoked` notice. */
+  /** `needsBackground` is copied from the drive that caused the `permissionRevoked` notice. */
   needsBackground: boolean;
-  /** The time at which `startGps` last rejected; 0 after a success. */
+  /** `gpsRejectedAt` is the time at which `startGps` last rejected; 0 after a success. */
   gpsRejectedAt: number;
   hasAnnouncedLowBattery: boolean;
   hasOfferedNotifications: boolean;
@@ -28,11 +31,11 @@ export const NO_NOTICES: NoticeState = {
   hasOfferedNotifications: false,
 };
 
-/** The results of one event that determine notices and alerts. */
+/** `EventOutcome` holds the results of one event that determine notices and alerts. */
 interface EventOutcome {
   context: RecorderContext;
   drive: Drive | null;
-  /** The drive that failed because its permission was revoked. */
+  /** `revokedDrive` is the drive that failed because its permission was revoked. */
   revokedDrive: Drive | undefined;
   gpsStart: 'succeeded' | 'rejected' | null;
   hasSavedTrip: boolean;
@@ -41,7 +44,7 @@ interface EventOutcome {
 export interface NoticeUpdate {
   notices: NoticeState;
   alerts: RecorderAlert[];
-  /** The alerts whose notifications no longer apply. */
+  /** `resolvedAlerts` holds the alerts whose notifications no longer apply. */
   resolvedAlerts: RecorderAlert[];
 }
 

@@ -23,7 +23,10 @@ import {
 } from './readRecorderContext';
 import type { RecorderRepository, RecorderState } from './RecorderRepository';
 
-/** After a longer interval between events, Android may have stopped the service and throttled GPS. */
+/**
+ * After an interval between events longer than `MAX_EVENT_INTERVAL_MS`, Android may have stopped
+ * the service and throttled GPS.
+ */
 const MAX_EVENT_INTERVAL_MS = 60_000;
 
 export interface EventDependencies extends ContextSources {
@@ -33,12 +36,12 @@ export interface EventDependencies extends ContextSources {
 }
 
 export interface EventResult extends Omit<NoticeUpdate, 'notices'> {
-  /** The event, with its fixes cleaned and corrected to the system clock. */
+  /** `event` has its fixes cleaned and corrected to the system clock. */
   event: DetectionEvent;
   state: RecorderState;
   context: RecorderContext;
   savedTrips: RecordedTrip[];
-  /** True when no drive is open and the OS may still hold a GPS subscription. */
+  /** `shouldStopGps` is true when no drive is open and the OS may still hold a GPS subscription. */
   shouldStopGps: boolean;
 }
 

@@ -14,7 +14,10 @@ import {
 import { findLocationBlocker } from './PermissionService';
 
 export interface RecorderContext extends DetectionContext {
-  /** True when `autoDetect` is on and only `isLocationEnabled` is false; that can change in the background. */
+  /**
+   * `isDetectionPaused` is true when `autoDetect` is on and only `isLocationEnabled` is false; that
+   * can change in the background.
+   */
   isDetectionPaused: boolean;
   isBatteryRecharged: boolean;
   notifications: PermissionState;

@@ -7,35 +7,38 @@ import { getDriveMode, type Drive } from './detection/drive';
 import { findOrigin } from './detection/tripOrigin';
 import type { RecordingNotice } from './notices';
 
-/** Up to this distance, movement before `DRIVING_SPEED_MPS` is a car that accelerates. */
+/**
+ * Up to `MAX_ACCELERATION_DISTANCE_M`, movement before `DRIVING_SPEED_MPS` is a car that
+ * accelerates.
+ */
 const MAX_ACCELERATION_DISTANCE_M = 50;
 
 export interface LiveDrive {
   id: string;
-  /** Unix time in milliseconds. */
+  /** `startedAt` is Unix time in milliseconds. */
   startedAt: number;
   distanceM: number;
   mode: TrackingMode;
-  /** True when a low battery level overrides the `trackingMode` preference. */
+  /** `isSaverForced` is true when a low battery level overrides the `trackingMode` preference. */
   isSaverForced: boolean;
-  /** Null until the first accurate fix. */
+  /** `position` is null until the first accurate fix. */
   position: TrackPoint | null;
 }
 
 export interface RecorderStatus {
-  /** The drive that is being recorded; null while idle or confirming. */
+  /** `drive` is the drive that is being recorded; null while idle or confirming. */
   drive: LiveDrive | null;
-  /** True when `autoDetect` is off or a required permission is missing. */
+  /** `isDetectionOff` is true when `autoDetect` is off or a required permission is missing. */
   isDetectionOff: boolean;
   notice: RecordingNotice | null;
 }
 
-/** The result of one recorder event. */
+/** `DriveUpdate` is the result of one recorder event. */
 export interface DriveUpdate {
-  /** Null unless the drive is in the `recording` phase. */
+  /** `drive` is null unless the drive is in the `recording` phase. */
   drive: LiveDrive | null;
   isGuided: boolean;
-  /** The valid fixes of the event, sorted by `ts` and not sampled. */
+  /** `fixes` holds the valid fixes of the event, sorted by `ts` and not sampled. */
   fixes: LocationFix[];
 }
 

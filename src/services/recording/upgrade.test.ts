@@ -40,7 +40,7 @@ describe('a drive that version 1.0.0 left open', () => {
     });
   });
 
-  it('is saved whole when no further fix arrives', async () => {
+  it('is saved with all of its points when no further fix arrives', async () => {
     expect(
       await listTripsAfterTimeouts(await createUpgradedPhone()),
     ).toMatchObject([

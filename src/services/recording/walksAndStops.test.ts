@@ -78,7 +78,7 @@ describe.each(['android', 'ios'] as const)('on %s', (system) => {
 
   describe('a stop within a detected drive', () => {
     it.each([60, 600])(
-      'separates two trips around a walk to a %i s errand and back',
+      'saves two trips when a walking round trip includes a stop of %i s',
       async (errandS) => {
         const trace = createTrace()
           .moveStraight(1000)
@@ -167,7 +167,7 @@ describe.each(['android', 'ios'] as const)('on %s', (system) => {
       ]);
     });
 
-    it('remains one trip across an errand, without the walk', async () => {
+    it('remains one trip across an intermediate stop, without the walking segment', async () => {
       const phone = await createManualDrive();
       await playTrace(phone, (trace) =>
         trace
@@ -190,7 +190,7 @@ describe.each(['android', 'ios'] as const)('on %s', (system) => {
       expect(await phone.services.recorder.endDrive()).toBeNull();
     });
 
-    it('does not absorb a detected drive that stopped 4 minutes earlier', async () => {
+    it('is saved separately from a detected drive that stopped 4 minutes earlier', async () => {
       const phone = await createPhone({ system });
       await playTrace(phone, (trace) =>
         trace.moveStraight(2000).stayParked(240),
@@ -257,7 +257,7 @@ describe.each(['android', 'ios'] as const)('on %s', (system) => {
       expect(await recordDistancesKm(trace)).toEqual([2]);
     });
 
-    it('omits a parked position that no car can have left in the time', async () => {
+    it('omits a parked position that is unreachable in the elapsed time', async () => {
       const trace = createTrace()
         .loseSignal(7200, 400_000)
         .moveStraight(2000)

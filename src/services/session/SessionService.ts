@@ -4,11 +4,14 @@ import type { Database } from '@/services/database/Database';
 export interface Session {
   userId: string;
   email: string;
-  /** True after the server rejected the tokens. Local data is retained and recording continues. */
+  /**
+   * `isExpired` is true after the server rejected the tokens. Local data is retained and recording
+   * continues.
+   */
   isExpired: boolean;
 }
 
-/** An account with rows on this device, whether or not its session is active. */
+/** `LocalUser` is an account with rows on this device, whether or not its session is active. */
 export interface LocalUser {
   userId: string;
   email: string;

@@ -21,7 +21,7 @@ function parseValue<Value>(
   return row ? (JSON.parse(row.value_json) as Value) : key.defaultValue;
 }
 
-/** A key-value store of JSON values, scoped to the active user. */
+/** `UserValueStore` is a key-value store of JSON values, scoped to the active user. */
 export class UserValueStore {
   constructor(
     private readonly database: Database,

@@ -60,7 +60,7 @@ export class CollectionSync<Body, Remote extends { id: string }> {
     await this.pullChanges(userId);
   }
 
-  /** True when a pull cursor is stored for the current user. */
+  /** Resolves to true when a pull cursor is stored for the current user. */
   async hasPulled(): Promise<boolean> {
     const cursor = await this.dependencies.userValues.getValue(this.cursorKey);
     return cursor !== null;

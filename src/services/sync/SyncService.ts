@@ -19,18 +19,24 @@ const MAX_RETRY_DELAY_MS = 15 * 60_000;
 export type SyncErrorCode = ApiErrorCode | 'storage_failed';
 
 export interface SyncResult {
-  /** True when no step threw. A rejected record has its own `syncError` and does not affect this flag. */
+  /**
+   * `isComplete` is true when no step threw. A rejected record has its own `syncError` and does not
+   * affect this flag.
+   */
   isComplete: boolean;
   errorCode: SyncErrorCode | null;
 }
 
 export interface SyncStatus {
   isOnline: boolean;
-  /** True while a run is in progress and no trip page has been pulled for the current user. */
+  /**
+   * `isFirstSyncRunning` is true while a run is in progress and no trip page has been pulled for
+   * the current user.
+   */
   isFirstSyncRunning: boolean;
-  /** True while a record is rejected with `storage_quota_exceeded`. */
+  /** `isStorageFull` is true while a record is rejected with `storage_quota_exceeded`. */
   isStorageFull: boolean;
-  /** The error code of the latest run; null after a successful run. */
+  /** `errorCode` is the error code of the latest run; null after a successful run. */
   errorCode: SyncErrorCode | null;
 }
 
@@ -47,7 +53,7 @@ interface Dependencies {
 export class SyncService {
   private readonly queue = new TaskQueue();
   private queuedRun: Promise<SyncResult> | null = null;
-  /** True from `start` until the next run ends. */
+  /** `isStarting` is true from `start` until the next run ends. */
   private isStarting = false;
   private errorCode: SyncErrorCode | null = null;
   private failureCount = 0;

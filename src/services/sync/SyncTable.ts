@@ -6,17 +6,17 @@ import { ListenerSet } from '@/utils/ListenerSet';
 /** Each name is both a SQLite table and a change topic. */
 export type SyncTableName = 'trips' | 'plans';
 
-/** SQL `SET` assignments that mark a row for upload. */
+/** `MARK_LOCAL_SQL` holds SQL `SET` assignments that mark a row for upload. */
 export const MARK_LOCAL_SQL = `
   sync_state = 'local', revision = revision + 1, sync_error_json = NULL`;
 
-/** The `revision` of a row at the time `readUpload` read it. */
+/** `RecordVersion` identifies the `revision` of a row at the time `readUpload` read it. */
 export interface RecordVersion {
   id: string;
   revision: number;
 }
 
-/** The error of a record's latest failed upload. */
+/** `SyncError` is the error of a record's latest failed upload. */
 export interface SyncError {
   code: string;
   message?: string;

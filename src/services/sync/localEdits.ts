@@ -5,9 +5,9 @@ import {
   listFields,
 } from '@rules/fieldEdits';
 
-/** The editable fields of a trip or of the profile, as this device stores them. */
+/** `LocalEdits` holds the editable fields of a trip or of the profile, as this device stores them. */
 export interface LocalEdits<Values> extends EditedFields<Values> {
-  /** The fields whose latest edit the server has not confirmed. */
+  /** `pendingFields` holds the fields whose latest edit the server has not confirmed. */
   pendingFields: (keyof Values)[];
 }
 

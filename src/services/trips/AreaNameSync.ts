@@ -7,7 +7,10 @@ import type { ApiClient } from '@/services/api/ApiClient';
 import type { Database } from '@/services/database/Database';
 import type { SyncTable } from '@/services/sync/SyncTable';
 
-/** A missing name is requested again after this interval, since the server may have imported more roads. */
+/**
+ * A missing name is requested again after `RETRY_INTERVAL_MS`, since the server may have imported
+ * more roads.
+ */
 const RETRY_INTERVAL_MS = millisecondsInWeek;
 
 interface Dependencies {

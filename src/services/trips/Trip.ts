@@ -28,7 +28,7 @@ export const ANALYSIS_VERSION = {
   complete: 2 * SCORING_VERSION,
 } as const;
 
-/** The input of `saveRecordedTrip`. Times are Unix milliseconds. */
+/** `RecordedTrip` is the input of `saveRecordedTrip`. Times are Unix milliseconds. */
 export interface RecordedTrip {
   id: string;
   source: TripSource;
@@ -39,7 +39,10 @@ export interface RecordedTrip {
 }
 
 export interface TripEndpoint extends LatLon {
-  /** The district, town or station; null before `hasAreaNames`, and where the server has none. */
+  /**
+   * `areaName` is the district, town or station; null before `hasAreaNames`, and where the server
+   * has none.
+   */
   areaName: string | null;
 }
 
@@ -54,9 +57,9 @@ export interface Trip {
   label: string | null;
   isReviewed: boolean;
   suspicion: TripSuspicion | null;
-  /** Null for a failed trip without points. */
+  /** `endpoints` is null for a failed trip without points. */
   endpoints: [start: TripEndpoint, end: TripEndpoint] | null;
-  /** True once the server has answered the request for each `areaName`. */
+  /** `hasAreaNames` is true once the server has answered the request for each `areaName`. */
   hasAreaNames: boolean;
   regionCode: string | null;
   /** Retained when `status` is `excluded`, so check `status` before aggregating. */
@@ -84,15 +87,18 @@ export type FeedbackItem =
 
 export interface SaferAlternative {
   score: number;
-  /** Estimated duration minus that of the driven route; negative when the alternative is faster. */
+  /**
+   * `extraS` is the estimated duration minus that of the driven route; negative when the
+   * alternative is faster.
+   */
   extraS: number;
-  /** Encoded with precision 6. */
+  /** `polyline` is encoded with precision 6. */
   polyline: string;
   via: string | null;
 }
 
 export interface TripAnalysis {
-  /** The `SCORING_VERSION` that produced `routeScore`. */
+  /** `scoringVersion` is the `SCORING_VERSION` that produced `routeScore`. */
   scoringVersion: number;
   routeScore: TrackScore;
   datasetVersion: string | null;
@@ -102,6 +108,6 @@ export interface TripAnalysis {
 
 export interface TripDetail extends Trip {
   points: TrackPoint[];
-  /** Null when `status` is `processing` or `failed`. */
+  /** `analysis` is null when `status` is `processing` or `failed`. */
   analysis: TripAnalysis | null;
 }

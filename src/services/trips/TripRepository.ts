@@ -180,7 +180,10 @@ export class TripRepository {
     );
   }
 
-  /** The trips analyzed with an earlier `SCORING_VERSION`, ordered as in `listIdsAwaitingScore`. */
+  /**
+   * Returns the trips analyzed with an earlier `SCORING_VERSION`, ordered as in
+   * `listIdsAwaitingScore`.
+   */
   listIdsAwaitingRescore(status: 'scored' | 'unscored'): Promise<string[]> {
     return this.listIds(
       `analysis_version > ${ANALYSIS_VERSION.none} AND analysis_version < ${ANALYSIS_VERSION.awaitingSaferRoute}
@@ -204,7 +207,10 @@ export class TripRepository {
     );
   }
 
-  /** The mean `score` of the scored trips with `started_at` in `[from, to)`; null when there are none. */
+  /**
+   * Returns the mean `score` of the scored trips with `started_at` in `[from, to)`; null when there
+   * are none.
+   */
   async getAverageScore(from: number, to: number): Promise<number | null> {
     const [row] = await this.selectUserRows<{ average: number | null }>(
       `SELECT avg(score) AS average FROM trips

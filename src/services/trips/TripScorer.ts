@@ -31,7 +31,10 @@ import {
 } from './tripFeedback';
 import type { TripRepository } from './TripRepository';
 
-/** A routing timeout aborts the sync, so the trip is skipped for this interval before a retry. */
+/**
+ * A routing timeout aborts the sync, so the trip is skipped for `ROUTING_RETRY_DELAY_MS` before a
+ * retry.
+ */
 const ROUTING_RETRY_DELAY_MS = millisecondsInHour;
 
 export interface TripScorerDependencies {
@@ -42,7 +45,7 @@ export interface TripScorerDependencies {
 
 /** Scores trips locally, and runs the deferred steps that need the network. */
 export class TripScorer {
-  /** Unix milliseconds, by trip id. */
+  /** `routingRetryTimes` maps a trip id to its retry time in Unix milliseconds. */
   private readonly routingRetryTimes = new Map<string, number>();
 
   constructor(

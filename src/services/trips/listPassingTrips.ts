@@ -22,7 +22,10 @@ interface Dependencies {
   session: SessionService;
 }
 
-/** The non-excluded trips of the last 30 days that passed the hotspot at `position`, newest first. */
+/**
+ * Returns the non-excluded trips of the last 30 days that passed the hotspot at `position`, newest
+ * first.
+ */
 export async function listPassingTrips(
   { clock, database, session }: Dependencies,
   position: LatLon,

@@ -119,7 +119,7 @@ describe('a scored trip of scoringVersion 1', () => {
     });
   });
 
-  it('reaches a second phone with the new score, regardless of the current dataset', async () => {
+  it('syncs the new score to a second device, regardless of the current dataset', async () => {
     const id = await insertVersion1RoundTrip();
     backend.server.addRegion(createTestRegion({ fatal: 2 }));
     const secondPhone = await TestPhone.create(backend);

@@ -12,7 +12,10 @@ import type { RouteOption } from '@/services/planning/RoutingService';
 import type { SaferAlternative } from './Trip';
 import { MIN_SCORE_DIFFERENCE } from './tripFeedback';
 
-/** A path is a round trip when its endpoint distance is below this fraction of its length. */
+/**
+ * A path is a round trip when its endpoint distance is below `ROUND_TRIP_END_DISTANCE_SHARE` of its
+ * length.
+ */
 const ROUND_TRIP_END_DISTANCE_SHARE = 0.25;
 
 export interface ScoredOption {

@@ -2,7 +2,10 @@ import { isCoverageInsufficient, type TrackScore } from '@scoring';
 
 import type { FeedbackItem, SaferAlternative } from './Trip';
 
-/** The minimum score difference for `improved` and `saferRouteExists` feedback. */
+/**
+ * `MIN_SCORE_DIFFERENCE` is the minimum score difference for `improved` and `saferRouteExists`
+ * feedback.
+ */
 export const MIN_SCORE_DIFFERENCE = 10;
 
 export function createSaferRouteFeedback(

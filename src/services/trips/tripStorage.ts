@@ -12,7 +12,7 @@ import type { TripRow } from './tripRows';
 
 const THUMBNAIL_POINT_COUNT = 32;
 
-/** The immutable fields of a trip. */
+/** `TripRecording` holds the immutable fields of a trip. */
 export interface TripRecording extends RecordedTrip {
   distanceM: number;
   durationS: number;

@@ -5,7 +5,10 @@ import type { Session } from '@/services/session/SessionService';
 interface SessionState {
   status: 'loading' | 'ready' | 'failed';
   session: Session | null;
-  /** True after the user has completed the Permissions screen on this device. */
+  /**
+   * `hasFinishedOnboarding` is true after the user has completed the Permissions screen on this
+   * device.
+   */
   hasFinishedOnboarding: boolean;
   hasAccountDeletionNotice: boolean;
 }

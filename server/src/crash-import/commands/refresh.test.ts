@@ -30,7 +30,7 @@ function createNycRow(
   };
 }
 
-/** One crash at each of the 35 junctions, and five with a cyclist at the first. */
+/** `ROWS` has one crash at each of the 35 junctions, and five with a cyclist at the first. */
 const ROWS = [
   ...JUNCTIONS.map((junction) => createNycRow(junction)),
   ...Array.from({ length: 5 }, () => createNycRow(JUNCTIONS[0], 1)),
@@ -93,7 +93,7 @@ it('import-hotspots restores the hotspots and eRef from the output of export-hot
 });
 
 describe('import-crashes over a dataset in service', () => {
-  it('rejects a sample with a report that compares both datasets', async () => {
+  it('rejects a subset of the crashes with a report that compares both datasets', async () => {
     await expect(importRows(ROWS.slice(0, 3))).rejects.toMatchObject({
       code: 1,
       stdout: expect.stringContaining(
@@ -119,7 +119,7 @@ describe('import-crashes over a dataset in service', () => {
     expect(stdout).toContain('Note: --allow rounded-coordinates: ');
   });
 
-  it('imports a sample with --allow shrink', async () => {
+  it('imports a subset of the crashes with --allow shrink', async () => {
     await importRows(ROWS.slice(0, 3), '--allow shrink');
 
     expect(await downloadHotspots()).toHaveLength(3);

@@ -11,7 +11,10 @@ import type { ClassifiedRoad } from './survey-motorways';
 /** Exceeds `MATCH_RADIUS_M` by the lane offset and GPS error of a recorded track. */
 const SEARCH_RADIUS_M = MATCH_RADIUS_M + 10;
 
-/** A hotspot is on a street when that is this much nearer than every carriageway and slip road. */
+/**
+ * A hotspot is on a street when that street is `MIN_DISTANCE_DIFFERENCE_M` nearer than every
+ * carriageway and slip road.
+ */
 const MIN_DISTANCE_DIFFERENCE_M = 3;
 
 interface NearbySegment {

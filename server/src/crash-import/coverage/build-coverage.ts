@@ -25,15 +25,21 @@ import { assertCrashesSpanRegion } from './region-span';
 const MAX_OUTLINE_VERTEX_COUNT = 3_000;
 const MIN_TOLERANCE_M = 5;
 
-/** Wider than a carriageway with GPS error, and narrower than the distance to a frontage road. */
+/**
+ * `CORRIDOR_HALF_WIDTH_M` is wider than a carriageway with GPS error, and narrower than the
+ * distance to a frontage road.
+ */
 const CORRIDOR_HALF_WIDTH_M = 20;
 
 interface CoverageInput {
-  /** `region`, `hull` or the path of a GeoJSON file. */
+  /** `coverage` is `region`, `hull` or the path of a GeoJSON file. */
   coverage: string;
   regionCode: RegionCode;
   crashes: readonly LatLon[];
-  /** Whether the source format records motorway crashes; undefined when unknown. */
+  /**
+   * `includesMotorways` states whether the source format records motorway crashes; undefined when
+   * unknown.
+   */
   includesMotorways?: boolean;
   streamRoads: (
     bounds: Bounds,
@@ -42,7 +48,7 @@ interface CoverageInput {
 
 export type Coverage = RoadSurvey & RegionArea;
 
-/** The area that the crashes describe: within the region, and without omitted motorways. */
+/** Returns the area that the crashes describe: within the region, and without omitted motorways. */
 export async function buildCoverage(input: CoverageInput): Promise<Coverage> {
   const { coverage, crashes, includesMotorways, streamRoads } = input;
   const plane = new PolygonPlane(crashes[Math.floor(crashes.length / 2)].lat);

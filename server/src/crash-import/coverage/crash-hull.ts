@@ -4,7 +4,10 @@ import type { LatLon } from '@scoring';
 import { PointIndex } from '../../geometry/point-index';
 import { bufferLines, bufferShape, type PolygonPlane } from './polygon-plane';
 
-/** The buffer around the hull, which includes the outermost streets and their GPS error. */
+/**
+ * `HULL_MARGIN_M` is the buffer around the hull, which includes the outermost streets and their GPS
+ * error.
+ */
 const HULL_MARGIN_M = 250;
 
 /** Crashes in one cell are deduplicated, so that one junction does not inflate the density estimate. */
@@ -53,7 +56,7 @@ function listSites(crashes: readonly LatLon[], plane: PolygonPlane): LatLon[] {
   return [...sitesByCell.values()];
 }
 
-/** The radius within which `TYPICAL_SITE_SHARE` of the sites have `NEIGHBOR_COUNT` neighbors. */
+/** Returns the radius within which `TYPICAL_SITE_SHARE` of the sites have `NEIGHBOR_COUNT` neighbors. */
 function measureNeighborhoodRadiusM(sites: LatLon[]): number {
   const index = new PointIndex(sites);
   const neighborCount = Math.min(NEIGHBOR_COUNT, sites.length);

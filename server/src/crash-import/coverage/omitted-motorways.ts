@@ -7,7 +7,10 @@ import {
 import type { CoveragePolygon, OmittedMotorways } from '@scoring';
 import type { PolygonPlane } from './polygon-plane';
 
-/** The simplification tolerance of `OmittedMotorways.lines`; less than a lane's width. */
+/**
+ * `LINE_TOLERANCE_M` is the simplification tolerance of `OmittedMotorways.lines`; less than a
+ * lane's width.
+ */
 const LINE_TOLERANCE_M = 2;
 
 /** `lines` are OpenStreetMap ways, whose points are in the direction of travel. */
@@ -27,7 +30,7 @@ export function buildOmittedMotorways(
   };
 }
 
-/** The first points of `lines` that no line leads to. */
+/** Returns the first points of `lines` that no line leads to. */
 function listSourcePoints(lines: Paths64): Path64 {
   const getKey = ({ x, y }: Point64): string => `${x} ${y}`;
   const reachedKeys = new Set(

@@ -35,7 +35,7 @@ const WATER_TOLERANCE_M = 100;
 
 const boundaries = new Map<RegionCode, CoveragePolygon>();
 
-/** The region's land and the water around it, so that its bridges and tunnels lie inside. */
+/** Returns the region's land and the water around it, so that its bridges and tunnels lie inside. */
 export function getRegionBoundary(regionCode: RegionCode): CoveragePolygon {
   const boundary = boundaries.get(regionCode) ?? buildBoundary(regionCode);
   boundaries.set(regionCode, boundary);

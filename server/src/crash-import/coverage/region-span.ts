@@ -12,7 +12,10 @@ import type { Territory } from './territories';
 const GRID_SIZE = 40;
 const MIN_SPANNED_SHARE = 0.5;
 
-/** The search radius as a share of the territory's diagonal: 50 km in Nevada, 10 km in Connecticut. */
+/**
+ * `RADIUS_SHARE` is the search radius as a share of the territory's diagonal: 50 km in Nevada, 10
+ * km in Connecticut.
+ */
 const RADIUS_SHARE = 0.05;
 
 /** Throws when `crashes` span less than `MIN_SPANNED_SHARE` of the state or of a British nation. */
@@ -30,7 +33,7 @@ export function assertCrashesSpanRegion(
   }
 }
 
-/** The share of a grid of points over the territory that has a crash nearby. */
+/** Returns the share of a grid of points over the territory that has a crash nearby. */
 function measureSpannedShare(
   index: PointIndex<LatLon>,
   { polygon }: Territory,

@@ -10,14 +10,17 @@ import {
 } from '@scoring';
 import { PointIndex } from '../../geometry/point-index';
 
-/** The motorway-to-street crash density below which motorways are `omitted`. It is 0.4 in Bristol and 0.003 in San Francisco. */
+/**
+ * `MIN_DENSITY_RATIO` is the motorway-to-street crash density below which motorways are `omitted`.
+ * It is 0.4 in Bristol and 0.003 in San Francisco.
+ */
 const MIN_DENSITY_RATIO = 0.1;
 
 /** Below this `expectedCrashCount`, a low motorway count is not statistically significant. */
 const MIN_EXPECTED_CRASH_COUNT = 10;
 
 export interface ClassifiedRoad {
-  /** The OpenStreetMap `highway` value. */
+  /** `roadClass` is the OpenStreetMap `highway` value. */
   roadClass: string;
   points: LatLon[];
 }
@@ -26,14 +29,14 @@ export interface MotorwaySurvey {
   motorwayCrashesPerKm: number;
   streetCrashesPerKm: number;
   verdict: 'included' | 'omitted' | 'inconclusive';
-  /** The carriageways and their slip roads. */
+  /** `roads` holds the carriageways and their slip roads. */
   roads: ClassifiedRoad[];
 }
 
 export interface RoadSurvey {
-  /** The share of the area's crashes that lie on an imported road. */
+  /** `mappedCrashShare` is the share of the area's crashes that lie on an imported road. */
   mappedCrashShare: number;
-  /** Null when the area lacks motorways or streets. */
+  /** `motorways` is null when the area lacks motorways or streets. */
   motorways: MotorwaySurvey | null;
 }
 
@@ -41,7 +44,10 @@ interface SurveyInput {
   crashes: readonly LatLon[];
   roads: AsyncIterable<ClassifiedRoad> | Iterable<ClassifiedRoad>;
   area: CoveragePolygon;
-  /** Whether the source format records motorway crashes; undefined when unknown. */
+  /**
+   * `includesMotorways` states whether the source format records motorway crashes; undefined when
+   * unknown.
+   */
   includesMotorways?: boolean;
 }
 

@@ -12,17 +12,17 @@ export interface Territory {
 
 type StateTopology = Topology<{ states: GeometryCollection<{ name: string }> }>;
 
-/** England, Scotland and Wales, with their waters. */
+/** Returns England, Scotland and Wales, with their waters. */
 export function listBritishNations(): Territory[] {
   return ['GB-ENG', 'GB-SCT', 'GB-WLS'].map(getCountry);
 }
 
-/** Canada and Mexico, with their waters. */
+/** Returns Canada and Mexico, with their waters. */
 export function listUsNeighbors(): Territory[] {
   return ['CA', 'MX'].map(getCountry);
 }
 
-/** The land of every state and the District of Columbia, from the Census Bureau. */
+/** Returns the land of every state and the District of Columbia, from the Census Bureau. */
 export function listUsStates(): Territory[] {
   // The counties file outlines the states with more vertices than the states file does.
   const path = require.resolve('us-atlas/counties-10m.json');

@@ -21,7 +21,7 @@ export const CRASH_COLUMNS = [
 
 export type CrashColumn = (typeof CRASH_COLUMNS)[number];
 
-/** The code that matches any number above zero in a `PatternCondition`. */
+/** `POSITIVE_COUNT_CODE` is the code that matches any number above zero in a `PatternCondition`. */
 export const POSITIVE_COUNT_CODE = '>0';
 
 /** Maps header names to codes. A row matches when each of these columns has one of its codes. */
@@ -32,7 +32,7 @@ export type PatternRules = Partial<Record<PatternKind, PatternCondition[]>>;
 
 /** Describes an optional file with one row per casualty or vehicle. */
 export interface DetailFormat {
-  /** Header names of the crash id. */
+  /** `id` lists the accepted header names of the crash id column. */
   id: string[];
   patterns: PatternRules;
 }
@@ -42,7 +42,7 @@ export interface CrashFormat {
   sourceName: string;
   attribution: string;
   columns: ColumnHeaders<CrashColumn>;
-  /** Required for ambiguous dates such as 01/02/2024. */
+  /** `dateOrder` is required for ambiguous dates such as 01/02/2024. */
   dateOrder?: DateOrder;
   severityCodes?: Partial<Record<InjuryLevel, string[]>>;
   /** Headers of the `--injuries` files, which have one row per person. */
@@ -53,7 +53,10 @@ export interface CrashFormat {
   /** Describes the `--vehicles` files. */
   vehicles?: DetailFormat;
   idRepeatsAcrossYears?: boolean;
-  /** Whether the publisher records crashes on motorways; undefined when unknown. */
+  /**
+   * `includesMotorways` states whether the publisher records crashes on motorways; undefined when
+   * unknown.
+   */
   includesMotorways?: boolean;
   /** Cell values treated as blank in every column, in addition to `COMMON_MISSING_VALUES`. */
   missingValues?: string[];

@@ -2,7 +2,10 @@ import { type CrashFormat, POSITIVE_COUNT_CODE } from './crash-format';
 
 const STATS19_ID = ['collision_index', 'accident_index'];
 
-/** The `vehicle_manoeuvre` codes other than reversing (1), parked (2), parking (20) and unknown. */
+/**
+ * `STATS19_IN_TRAFFIC` holds the `vehicle_manoeuvre` codes other than reversing (1), parked (2),
+ * parking (20) and unknown.
+ */
 const STATS19_IN_TRAFFIC = Array.from({ length: 17 }, (_, index) =>
   String(index + 3),
 );

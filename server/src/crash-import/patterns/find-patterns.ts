@@ -4,11 +4,17 @@ import type { Crash } from '../crash';
 export const MIN_PATTERN_CRASH_COUNT = 3;
 export const MIN_SHARE_RATIO = 1.5;
 
-/** Significance level of the one-sided binomial test against the dataset's share. */
+/**
+ * `MAX_P_VALUE` is the significance level of the one-sided binomial test against the dataset's
+ * share.
+ */
 const MAX_P_VALUE = 0.05;
 
 export interface KindCounts {
-  /** Number of crashes for which the files record whether they are of the kind. */
+  /**
+   * `recordedCount` is the number of crashes for which the files record whether they are of the
+   * kind.
+   */
   recordedCount: number;
   crashCount: number;
 }

@@ -7,7 +7,7 @@ import { type PatternColumn, PatternMatcher } from './pattern-matcher';
 
 const DETAIL_TYPES = ['casualties', 'vehicles'] as const;
 
-/** The paths of `--casualties` and `--vehicles`. */
+/** `DetailFiles` holds the paths of `--casualties` and `--vehicles`. */
 export type DetailFiles = Partial<
   Record<(typeof DETAIL_TYPES)[number], string[]>
 >;

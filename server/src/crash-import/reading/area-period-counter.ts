@@ -2,15 +2,18 @@ import type { LatLon } from '@scoring';
 import type { FailedCheck } from '../../file-import/import-check';
 import type { CrashDate } from './crash-row-parser';
 
-/** About 11 km from north to south. */
+/** `CELL_SIZE_DEG` is about 11 km from north to south. */
 const CELL_SIZE_DEG = 0.1;
 const COLUMN_COUNT = 360 / CELL_SIZE_DEG;
 const MONTHS_PER_YEAR = 12;
 
-/** A cell that lacks a smaller share of the periods has its weights lowered by less than that share. */
+/**
+ * A cell that lacks less than `MIN_MISSING_SHARE` of the periods has its weights lowered by less
+ * than that share.
+ */
 const MIN_MISSING_SHARE = 0.1;
 
-/** Allows for thousands of cells and for seasonal variation. */
+/** `MAX_P_VALUE` is low to allow for thousands of tested cells and for seasonal variation. */
 const MAX_P_VALUE = 1e-9;
 
 interface Cell extends LatLon {

@@ -18,7 +18,10 @@ import type { InjuryIndex } from './injury-index';
 import { PeriodCounter } from './period-counter';
 import { SKIP_REASON_LABELS, type SkipReason } from './skip-reasons';
 
-/** Two rows with one id that are farther apart than this describe different crashes. */
+/**
+ * Two rows with one id that are farther apart than `MAX_REPEAT_DISTANCE_M` describe different
+ * crashes.
+ */
 const MAX_REPEAT_DISTANCE_M = 500;
 
 /** Tolerates the amended locations and id errors in publishers' files. */
@@ -30,7 +33,7 @@ interface CollectorOptions {
   years: YearRange;
   boundary: CoveragePolygon;
   injuries: InjuryIndex | null;
-  /** The result of `readDetailFiles`. */
+  /** `patternFlagsById` holds the result of `readDetailFiles`. */
   patternFlagsById: Map<string, PatternFlags>;
 }
 

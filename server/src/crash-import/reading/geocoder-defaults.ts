@@ -4,11 +4,14 @@ import { groupByPosition } from '../positions';
 
 const MIN_NAMED_CRASH_COUNT = 20;
 
-/** Maximum number of distinct road names expected at a real junction, including spelling variants. */
+/**
+ * `JUNCTION_ROAD_NAME_COUNT` is the maximum number of distinct road names expected at a real
+ * junction, including spelling variants.
+ */
 const JUNCTION_ROAD_NAME_COUNT = 6;
 
 export interface NamedCrash extends Required<Crash> {
-  /** The `roadName` cell, or an empty string. */
+  /** `roadName` is an empty string when its cell is blank. */
   roadName: string;
 }
 

@@ -4,7 +4,10 @@ import type { CrashDate } from './crash-row-parser';
 
 const MONTHS_PER_YEAR = 12;
 
-/** At this mean row count, the Poisson probability of an empty month or year is 2e-9. */
+/**
+ * At a mean of `MIN_CONCLUSIVE_MEAN` rows, the Poisson probability of an empty month or year is
+ * 2e-9.
+ */
 const MIN_CONCLUSIVE_MEAN = 20;
 
 /**

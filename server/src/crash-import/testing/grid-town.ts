@@ -13,7 +13,7 @@ const OFFSETS_M = Array.from(
   (_, index) => index * BLOCK_M,
 );
 
-/** East offset of the north-south motorway, halfway between two grid lines. */
+/** `MOTORWAY_EAST_M` is the east offset of the north-south motorway, halfway between two grid lines. */
 export const MOTORWAY_EAST_M = 1350;
 
 const WAYS = [

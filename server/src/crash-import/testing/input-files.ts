@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setUpTemporaryDirectory } from '../../road-import/testing/temporary-directory';
 
-/** Temporary directory that is removed after the importing test file finishes. */
+/** `TEST_DIRECTORY` is removed after the importing test file finishes. */
 export const TEST_DIRECTORY = setUpTemporaryDirectory();
 
 /** Writes `content` to a unique path that ends with `fileName`, and returns the path. */

@@ -19,7 +19,10 @@ const SEARCHABLE_PRESET_PATTERN =
 const CUISINE_PRESET_PATTERN = /^amenity\/(?:restaurant|fast_food)\/(\w+)$/;
 /** Matches the qualifiers in preset names such as "School Grounds" and "Off licence (Alcohol shop)". */
 const PRESET_QUALIFIER_PATTERN = / Grounds$| \(.*\)/;
-/** A query can omit this suffix, as in "pizza" for "Pizza Restaurant". */
+/**
+ * A query can omit a suffix that matches `GENERIC_SUFFIX_PATTERN`, as in "pizza" for "Pizza
+ * Restaurant".
+ */
 const GENERIC_SUFFIX_PATTERN = / (store|shop|restaurant|fast food)$/i;
 
 const commonCategoriesByTag = new Map(

@@ -11,29 +11,33 @@ import type { FlowClass } from './flow-classes';
 
 export interface FlowEdge extends GraphEdge {
   flowClass: FlowClass;
-  /** The flow of the whole road. Each of `directions` carries half of it, also on a one-way carriageway. */
+  /**
+   * `vehiclesPerDay` is the flow of the whole road. Each of `directions` carries half of it, also
+   * on a one-way carriageway.
+   */
   vehiclesPerDay: number;
   isCounted: boolean;
-  /** Whether the region's crash data describes the edge. */
+  /** `isCovered` states whether the region's crash data describes the edge. */
   isCovered: boolean;
 }
 
-/** A directed edge that crosses the circle of `MATCH_RADIUS_M` around a hotspot. */
+/** `SiteCrossing` is a directed edge that crosses the circle of `MATCH_RADIUS_M` around a hotspot. */
 export interface SiteCrossing {
   edgeId: number;
   flowClass: FlowClass;
   /**
-   * The part of one pass that the edge accounts for: 0.5 for each end outside the circle. A route
-   * enters and leaves the circle once, so its shares sum to 1 however the road is divided.
+   * `passShare` is the part of one pass that the edge accounts for: 0.5 for each end outside the
+   * circle. A route enters and leaves the circle once, so its shares sum to 1 however the road is
+   * divided.
    */
   passShare: number;
-  /** The edge's directed flow multiplied by `passShare`. */
+  /** `vehiclesPerDay` is the edge's directed flow multiplied by `passShare`. */
   vehiclesPerDay: number;
 }
 
 export interface CrashSite {
   hotspot: Hotspot;
-  /** The class of the nearest edge. */
+  /** `flowClass` is the class of the nearest edge. */
   flowClass: FlowClass;
   crossings: SiteCrossing[];
   enteringVehiclesPerDay: number;

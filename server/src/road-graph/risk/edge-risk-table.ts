@@ -14,20 +14,23 @@ import {
 } from '../valhalla/graph-id';
 import { type ClassValues, getFlowClass } from './flow-classes';
 
-/** The fields of a record, each a little-endian float32: edge index, risk, and 1 when the flow is counted. */
+/**
+ * A record of `RECORD_BYTES` has three little-endian float32 fields: edge index, risk, and 1 when
+ * the flow is counted.
+ */
 const RECORD_BYTES = 12;
 const MAX_CACHE_BYTES = 64 * 1024 * 1024;
 
 export interface EdgeRisk {
   edgeId: number;
-  /** The expected crash weight per million vehicles. */
+  /** `risk` is the expected crash weight per million vehicles. */
   risk: number;
   isCounted: boolean;
 }
 
 export interface RouteRisk {
   weightPerMillionVehicles: number;
-  /** The share of the length whose flow comes from a traffic count. */
+  /** `countedShare` is the share of the length whose flow comes from a traffic count. */
   countedShare: number;
 }
 

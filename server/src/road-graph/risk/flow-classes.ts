@@ -5,7 +5,7 @@ export type FlowClass = RoadClass | 'ramp';
 
 export type ClassValues = Record<FlowClass, number>;
 
-/** Vehicles a day, in both directions, on a road without a traffic count. */
+/** `DEFAULT_FLOWS` holds the vehicles a day, in both directions, on a road without a traffic count. */
 export const DEFAULT_FLOWS: ClassValues = {
   motorway: 90_000,
   trunk: 32_000,
@@ -18,7 +18,10 @@ export const DEFAULT_FLOWS: ClassValues = {
   ramp: 20_000,
 };
 
-/** Crash weight per million vehicle-km in London. `estimateClassRates` uses the ratios between these as its prior. */
+/**
+ * `REFERENCE_RATES` holds the crash weight per million vehicle-km in London. `estimateClassRates`
+ * uses the ratios between these as its prior.
+ */
 export const REFERENCE_RATES: ClassValues = {
   motorway: 0.08,
   trunk: 0.8,

@@ -146,7 +146,7 @@ describe('RiskModel', () => {
     expect(risk / (32 / 3.65)).toBeCloseTo(1, 1);
   });
 
-  it('gives a busy road with twice the crashes less risk than a road with a tenth of its flow', () => {
+  it('assigns less risk to a road with twice the crashes and ten times the flow', () => {
     const busyRoad = createEdge(1, ROAD, { vehiclesPerDay: 40_000 });
     const quietRoad = createEdge(2, shiftNorth(ROAD, 500), {
       vehiclesPerDay: 4000,
@@ -162,7 +162,7 @@ describe('RiskModel', () => {
     );
   });
 
-  it('gives a covered road without crashes a positive risk below its class rate', () => {
+  it('assigns a covered road without crashes a positive risk below its class rate', () => {
     const road = createEdge(1, ROAD);
     const emptyRoad = createEdge(2, shiftNorth(ROAD, 500));
 
@@ -174,7 +174,7 @@ describe('RiskModel', () => {
     );
   });
 
-  it('gives an uncovered motorway the reference ratio of the rate of the covered class', () => {
+  it('assigns an uncovered motorway the reference ratio of the rate of the covered class', () => {
     const road = createEdge(1, ROAD);
     const motorway = createEdge(2, shiftNorth(ROAD, 500), {
       flowClass: 'motorway',

@@ -18,19 +18,22 @@ import {
 } from './flow-classes';
 import type { RegionSurvey } from './survey-region';
 
-/** The shape parameter of the gamma prior of a site's rate. */
+/** `PRIOR_STRENGTH` is the shape parameter of the gamma prior of a site's rate. */
 const PRIOR_STRENGTH = 0.15;
 
-/** The number of crashes at which a class's own rate and its `REFERENCE_RATES` prior weigh equally. */
+/**
+ * `CLASS_PRIOR_CRASH_COUNT` is the number of crashes at which a class's own rate and its
+ * `REFERENCE_RATES` prior weigh equally.
+ */
 const CLASS_PRIOR_CRASH_COUNT = 20;
 
 const SITE_LENGTH_KM = (2 * MATCH_RADIUS_M) / METERS_PER_KM;
 const MILLION_VEHICLES_PER_YEAR_PER_DAILY_VEHICLE = 365 / 1e6;
 
 export interface ClassRates {
-  /** Crash weight per million vehicle-km, by class. */
+  /** `byClass` holds the crash weight per million vehicle-km, by class. */
   byClass: ClassValues;
-  /** The ratio of the region's crash weight to the weight that `REFERENCE_RATES` predicts. */
+  /** `scale` is the ratio of the region's crash weight to the weight that `REFERENCE_RATES` predicts. */
   scale: number;
 }
 

@@ -15,7 +15,7 @@ describe('getRiskSpeeds', () => {
     expect(withRisk.constrainedKph).toBeLessThan(withRisk.freeflowKph);
   });
 
-  it('gives a residential street a lower speed than a primary road', () => {
+  it('returns a lower speed for a residential street than for a primary road', () => {
     const street = { ...MAIN_ROAD, roadClass: 'residential' } as const;
 
     expect(getRiskSpeeds(street, 60, NO_RISK).freeflowKph).toBeLessThan(

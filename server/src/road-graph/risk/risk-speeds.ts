@@ -11,9 +11,12 @@ import type { GraphEdge } from '../valhalla/read-graph-edges';
 import { MAX_SPEED_KPH } from '../valhalla/route-query';
 
 export interface RelativeRisk {
-  /** The weight per vehicle, divided by the region's `ClassRates.scale`. */
+  /** `perVehicle` is the weight per vehicle, divided by the region's `ClassRates.scale`. */
   perVehicle: number;
-  /** The yearly crash weight, divided by `eRef`. Without it, the search finds routes that the app would not tag. */
+  /**
+   * `weight` is the yearly crash weight, divided by `eRef`. Without it, the search finds routes
+   * that the app would not tag.
+   */
   weight: number;
 }
 

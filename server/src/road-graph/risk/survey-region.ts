@@ -43,7 +43,7 @@ export interface RegionTile {
 
 export interface RegionSurvey {
   sites: CrashSite[];
-  /** The daily vehicle-km on the covered edges of each class. */
+  /** `vehicleKmPerDay` holds the daily vehicle-km on the covered edges of each class. */
   vehicleKmPerDay: ClassValues;
 }
 

@@ -91,7 +91,7 @@ describe('assignFlows', () => {
     ],
     ['a distance of 10 km', undefined, createRoad(2, 10_000)],
   ])(
-    'gives a way with %s the flow %s',
+    'assigns a way with %s the flow %s',
     async (_description, expectedFlow, road) => {
       expect((await assignFlows([count], [road])).get(2)).toBe(expectedFlow);
     },

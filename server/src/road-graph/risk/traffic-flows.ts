@@ -2,18 +2,18 @@ import { getBounds, type LatLon, projectOntoPath } from '@scoring';
 import { PointIndex } from '../../geometry/point-index';
 import type { Road } from '../roads.repository';
 
-/** A count snaps this far to a road with its name or number. */
+/** A count snaps up to `NAMED_SNAP_RADIUS_M` to a road with its name or number. */
 const NAMED_SNAP_RADIUS_M = 100;
 
-/** A count snaps this far to any other road. */
+/** A count snaps up to `UNNAMED_SNAP_RADIUS_M` to any other road. */
 const UNNAMED_SNAP_RADIUS_M = 20;
 
-/** A count applies to the ways of its road within this distance. */
+/** A count applies to the ways of its road within `MAX_COUNT_DISTANCE_M`. */
 export const MAX_COUNT_DISTANCE_M = 2_000;
 
 export interface TrafficCount extends LatLon {
   roadName: string | null;
-  /** The total of both directions. */
+  /** `vehiclesPerDay` is the total of both directions. */
   vehiclesPerDay: number;
 }
 

@@ -35,11 +35,11 @@ const MANEUVER_TYPE_NUMBERS: [ManeuverType, number[]][] = [
 ];
 
 interface ValhallaSummary {
-  /** In the trip's `units`. */
+  /** `length` is in the `units` of the trip. */
   length: number;
-  /** The time at the speeds of the search. */
+  /** `time` is the time at the speeds of the search. */
   time: number;
-  /** The time at the base speeds; null when recosting fails. */
+  /** `time_plain` is the time at the base speeds; null when recosting fails. */
   time_plain: number | null;
 }
 
@@ -69,7 +69,7 @@ export interface ValhallaTrip {
 }
 
 interface LegContext {
-  /** The index of the leg's first point in the route's `points`. */
+  /** `shapeOffset` is the index of the leg's first point in the route's `points`. */
   shapeOffset: number;
   isLastLeg: boolean;
   language: Dialect | undefined;

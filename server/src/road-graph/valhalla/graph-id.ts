@@ -2,10 +2,13 @@
 const LEVEL_RANGE = 2 ** 3;
 const TILE_RANGE = 2 ** 25;
 
-/** The number of digits of a tile id in the tile's path, indexed by level. */
+/**
+ * `TILE_ID_DIGIT_COUNTS` holds the number of digits of a tile id in the tile's path, indexed by
+ * level.
+ */
 const TILE_ID_DIGIT_COUNTS = [6, 6, 9];
 
-/** The id of the edge at `index` in the same graph tile as `graphId`. */
+/** Returns the id of the edge at `index` in the same graph tile as `graphId`. */
 export function replaceIndex(graphId: number, index: number): number {
   return (graphId % TILE_RANGE) + index * TILE_RANGE;
 }

@@ -6,13 +6,13 @@ import { ROAD_CLASSES, type RoadClass } from '../road-route';
 import { replaceIndex } from './graph-id';
 import type { ValhallaClient } from './valhalla-process';
 
-/** The lowest zoom level at which Valhalla's vector tiles contain every road class. */
+/** `ZOOM` is the lowest zoom level at which Valhalla's vector tiles contain every road class. */
 const ZOOM = 14;
 const TILES_PER_AXIS = 2 ** ZOOM;
 const LOCATE_RADIUS_M = 10;
 const AUTO_ACCESS_MASK = 1;
 
-/** Values of Valhalla's `Use` enum. */
+/** These constants are values of Valhalla's `Use` enum. */
 const RAMP_USE = 1;
 const FERRY_USES = [41, 42];
 
@@ -28,7 +28,7 @@ const EDGE_ATTRIBUTES = [
   'edge.speed_backward',
 ];
 
-/** A Web Mercator tile at `ZOOM`, as distinct from a Valhalla graph tile. */
+/** `MapTile` is a Web Mercator tile at `ZOOM`, as distinct from a Valhalla graph tile. */
 export interface MapTile {
   x: number;
   y: number;
@@ -41,7 +41,7 @@ export interface GraphEdge {
   roadClass: RoadClass;
   isRamp: boolean;
   lengthM: number;
-  /** The geometry, clipped to the map tile plus a margin of at least 37 m. */
+  /** `points` is the geometry, clipped to the map tile plus a margin of at least 37 m. */
   points: LatLon[];
 }
 

@@ -10,10 +10,16 @@ import {
 } from './route-query';
 import { type ValhallaClient, ValhallaError } from './valhalla-process';
 
-/** Valhalla's codes for: distance limit exceeded, unconnected regions, no edge near a location, no path. */
+/**
+ * `NO_ROUTE_ERROR_CODES` holds Valhalla's codes for: distance limit exceeded, unconnected regions,
+ * no edge near a location, no path.
+ */
 const NO_ROUTE_ERROR_CODES = [154, 170, 171, 442];
 
-/** The time that a driver needs to receive a new route, hear its first turn and make it. */
+/**
+ * `MIN_FIRST_TURN_DELAY_S` is the time that a driver needs to receive a new route, hear its first
+ * turn and make it.
+ */
 const MIN_FIRST_TURN_DELAY_S = 6;
 const MAX_EXCLUDED_TURN_COUNT = 4;
 

@@ -7,13 +7,16 @@ export type SpeedType = 'current' | 'freeflow' | 'constrained';
 
 export const PLAIN_SPEED_TYPE: SpeedType = 'current';
 
-/** The highest speed that Valhalla's tiles and its `top_speed` option accept. */
+/** `MAX_SPEED_KPH` is the highest speed that Valhalla's tiles and its `top_speed` option accept. */
 export const MAX_SPEED_KPH = 252;
 
 /** Equals `service_limits.max_alternates`. Valhalla returns no alternates for a route with stops. */
 const ALTERNATE_COUNT = 2;
 
-/** Penalties in seconds that restrict alleys and service roads to the ends of a route. */
+/**
+ * `SERVICE_ROAD_OPTIONS` holds the penalties in seconds that restrict alleys and service roads to
+ * the ends of a route.
+ */
 const SERVICE_ROAD_OPTIONS = { alley_penalty: 300, service_penalty: 300 };
 
 /** The default `top_speed` of 140 km/h would clamp the scaled speeds of `getRiskSpeeds`. */

@@ -26,7 +26,7 @@ const EDGE_ATTRIBUTES = [
 interface TracedEdge {
   id: number;
   names?: string[];
-  /** In kilometers. */
+  /** `length` is in kilometers. */
   length: number;
   road_class: Exclude<RoadClass, 'service'> | 'service_other';
   use: string;

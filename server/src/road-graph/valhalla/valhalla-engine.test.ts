@@ -17,7 +17,7 @@ function locatePoint(client: ValhallaClient): Promise<unknown> {
   });
 }
 
-/** Keeps its process busy until the session is aborted. */
+/** Sends requests through `client` in a loop until the session is aborted. */
 async function locateForever(client: ValhallaClient): Promise<never> {
   for (;;) await locatePoint(client);
 }

@@ -12,7 +12,10 @@ import {
 /** Reserves one core for the event loop. The minimum of 2 keeps one long search from blocking all others. */
 export const MAX_PROCESS_COUNT = Math.max(2, availableParallelism() - 1);
 
-/** A pool of up to `MAX_PROCESS_COUNT` Valhalla processes on one tile directory, started on demand. */
+/**
+ * `ValhallaEngine` is a pool of up to `MAX_PROCESS_COUNT` Valhalla processes on one tile directory,
+ * started on demand.
+ */
 export class ValhallaEngine implements ValhallaClient {
   private readonly limit = pLimit(MAX_PROCESS_COUNT);
   private idleProcesses: ValhallaProcess[] = [];

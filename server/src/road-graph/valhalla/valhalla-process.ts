@@ -5,7 +5,7 @@ import { createEngineConfig } from './valhalla-config';
 
 const WORKER_PATH = join(__dirname, 'valhalla-worker.js');
 
-/** One thread for each of the three concurrent searches of a route request. */
+/** `THREAD_COUNT` provides one thread for each of the three concurrent searches of a route request. */
 const THREAD_COUNT = 3;
 
 export type ValhallaAction = 'route' | 'locate' | 'tile' | 'traceAttributes';

@@ -5,7 +5,7 @@
 import type { CountryCode } from '@rules/regions';
 import type { OsmElement, OsmTags } from '../osm/osm-element';
 
-/** The access keys that apply to a car, most specific first. */
+/** `CAR_ACCESS_KEYS` holds the access keys that apply to a car, most specific first. */
 const CAR_ACCESS_KEYS = ['motorcar', 'motor_vehicle', 'vehicle', 'access'];
 const TURN_RESTRICTION_KEYS = ['restriction:motorcar', 'restriction'];
 const LEGACY_TIME_KEYS = ['day_on', 'day_off', 'hour_on', 'hour_off'];

@@ -2,7 +2,7 @@ import type { NodeTable } from './node-table';
 
 export interface Junction {
   nodeId: number;
-  /** Two distinct road names, sorted alphabetically. */
+  /** `roadNames` holds two distinct road names, sorted alphabetically. */
   roadNames: string[];
 }
 

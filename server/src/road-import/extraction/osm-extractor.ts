@@ -11,7 +11,7 @@ import {
 import { type OsmScan } from './scan-osm';
 
 export interface Extraction {
-  /** The elements passed to `valhalla_build_tiles`. */
+  /** `routingElements` holds the elements passed to `valhalla_build_tiles`. */
   routingElements: OsmElement[];
   roads: Road[];
   places: ImportedPlace[];
@@ -19,7 +19,7 @@ export interface Extraction {
 
 /** Second pass over the file: converts each batch of OSM elements to an `Extraction`. */
 export class OsmExtractor {
-  /** Number of routable ways that reference a node missing from the extracts. */
+  /** `incompleteRoadCount` counts the routable ways that reference a node missing from the extracts. */
   incompleteRoadCount = 0;
 
   private readonly places: PlaceExtractor;

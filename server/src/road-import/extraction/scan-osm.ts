@@ -9,7 +9,10 @@ import { isRoutableWay, isSearchableStreet } from './road-tags';
 /** Result of the first pass. Nodes precede ways in an OSM file, so `OsmExtractor` needs the referenced node ids in advance. */
 export interface OsmScan {
   roadNodes: NodeTable;
-  /** The nodes selected by `listAnchorIds`, which determine the position of a street, POI or address. */
+  /**
+   * `anchorNodes` holds the nodes selected by `listAnchorIds`, which determine the position of a
+   * street, POI or address.
+   */
   anchorNodes: NodeTable;
   anchorIdsByRelation: Map<number, number[]>;
   /** `outlineWayIds` holds the outer ways of the relations in `anchorIdsByRelation`. */

@@ -8,7 +8,7 @@ const NEIGHBOR_OFFSETS = [-1, 0, 1];
 export interface StreetWay extends LatLon {
   wayId: number;
   importance: number;
-  /** The OSM `ref` tag, such as "A38". */
+  /** `ref` is the OSM `ref` tag, such as "A38". */
   ref: string | undefined;
 }
 

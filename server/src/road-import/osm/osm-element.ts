@@ -11,7 +11,7 @@ export interface OsmNode {
 export interface OsmWay {
   type: 'way';
   id: number;
-  /** Node ids in path order. */
+  /** `refs` holds the node ids in path order. */
   refs: number[];
   tags?: OsmTags;
 }

@@ -1,7 +1,7 @@
 import type { LatLon } from '@scoring';
 import { OsmMap } from '../../road-import/testing/osm-map';
 
-/** 2 km west of a graph tile boundary, so that the middle edges span two graph tiles. */
+/** `ORIGIN` is 2 km west of a graph tile boundary, so that the middle edges span two graph tiles. */
 const ORIGIN = { lat: 38.58, lon: -121.022 };
 
 export interface BypassMap {

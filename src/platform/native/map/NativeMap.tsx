@@ -38,7 +38,10 @@ function ThemedMap({
 }: MapProps): ReactElement {
   const { colors, isDark } = useTheme();
   const mapRef = useRef<MapView>(null);
-  /** The `camera` that a user gesture has overridden; it is not applied again. */
+  /**
+   * `overriddenCameraRef` is the `camera` that a user gesture has overridden; it is not applied
+   * again.
+   */
   const overriddenCameraRef = useRef<MapCamera>(null);
   // Android calls `onMapReady` again when it re-creates a map that was covered.
   const [readyCount, setReadyCount] = useState(0);

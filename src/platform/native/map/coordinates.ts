@@ -10,7 +10,7 @@ import {
 
 import type { FollowCamera, MapBounds, MapCamera } from '../../map';
 
-/** The width of the world in points at Google Maps' zoom 0. */
+/** `GOOGLE_WORLD_SIZE` is the width of the world in points at Google Maps' zoom 0. */
 const GOOGLE_WORLD_SIZE = 256;
 const APPLE_VERTICAL_FIELD_OF_VIEW_DEG = 30;
 

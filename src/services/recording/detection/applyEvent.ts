@@ -29,7 +29,10 @@ import {
   updateState,
 } from './transitions';
 
-/** After a longer stop, `manualStart` begins a new trip instead of converting the open drive. */
+/**
+ * After a stop longer than `MAX_CONVERTED_STOP_MS`, `manualStart` begins a new trip instead of
+ * converting the open drive.
+ */
 const MAX_CONVERTED_STOP_MS = 2 * 60_000;
 
 /** Reduces `state` by one `event`. The function is pure, except for calls to `context.createId`. */

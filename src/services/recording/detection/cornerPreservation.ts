@@ -10,7 +10,7 @@ import type { Sampling } from './thresholds';
 
 /** The minimum distance between candidates, which bounds the size of the search. */
 const MIN_CANDIDATE_SPACING_M = 20;
-/** The number of admissible predecessors that `choosePredecessor` compares. */
+/** `PREDECESSOR_COUNT` is the number of admissible predecessors that `choosePredecessor` compares. */
 const PREDECESSOR_COUNT = 3;
 /** `getSegmentCost` treats a deviation up to `NOISE_M` as GPS noise. */
 const NOISE_M = 8;

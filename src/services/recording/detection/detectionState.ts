@@ -6,15 +6,21 @@ import type { LocationFix, MotionActivity } from '@/platform/recording';
 import type { Drive } from './drive';
 
 export interface DetectionState {
-  /** Null while idle. */
+  /** `drive` is null while idle. */
   drive: Drive | null;
-  /** An unconfirmed drive that reached `DRIVING_SPEED_MPS` and timed out; `openDrive` can resume it. */
+  /**
+   * `pausedDrive` is an unconfirmed drive that reached `DRIVING_SPEED_MPS` and timed out;
+   * `openDrive` can resume it.
+   */
   pausedDrive: Drive | null;
-  /** The center of the geofence; null until a position is available. */
+  /** `parkedFix` is the center of the geofence; null until a position is available. */
   parkedFix: LocationFix | null;
-  /** The last point of the previous trip, which differs from `parkedFix` after a walk. */
+  /**
+   * `carPosition` is the last point of the previous trip, which differs from `parkedFix` after a
+   * walk.
+   */
   carPosition: LatLon | null;
-  /** The `ts` of the last fix of the previous drive. */
+  /** `closedTs` is the `ts` of the last fix of the previous drive. */
   closedTs: number;
 }
 
@@ -34,7 +40,7 @@ export type DetectionEvent =
   | { kind: 'manualStart'; isGuided: boolean }
   | { kind: 'geofenceExit' | 'wakeUp' | 'manualEnd' | 'gpsRefused' };
 
-/** The device state and preferences at the time of an event. */
+/** `DetectionContext` holds the device state and preferences at the time of an event. */
 export interface DetectionContext {
   now: number;
   selectedMode: TrackingMode;
@@ -46,7 +52,10 @@ export interface DetectionContext {
   createId: () => string;
 }
 
-/** A drive that closed in the `recording` phase. `buildRecordedTrips` applies the minimum length. */
+/**
+ * `EndedDrive` is a drive that closed in the `recording` phase. `buildRecordedTrips` applies the
+ * minimum length.
+ */
 export interface EndedDrive {
   drive: Drive;
   closedAt: number;

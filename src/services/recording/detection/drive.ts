@@ -25,7 +25,10 @@ const MAX_POINT_COUNT = MAX_TRACK_POINTS - 2;
 
 /** `SUPPRESSION_CHECK_MS` after `manualEnd`, a car that is not driving counts as stopped. */
 export const SUPPRESSION_CHECK_MS = 30_000;
-/** A car that is about to park can still have `DRIVING_SPEED_MPS` this long after `manualEnd`. */
+/**
+ * A car that is about to park can still have `DRIVING_SPEED_MPS` for `BRAKING_DURATION_MS` after
+ * `manualEnd`.
+ */
 const BRAKING_DURATION_MS = 10_000;
 
 interface ModeChange {
@@ -33,7 +36,7 @@ interface ModeChange {
   mode: TrackingMode;
 }
 
-/** The state of one continuous GPS subscription. */
+/** `Drive` is the state of one continuous GPS subscription. */
 export interface Drive {
   id: string;
   phase: 'confirming' | 'recording';
@@ -43,17 +46,23 @@ export interface Drive {
   afterTs: number;
   parkedFix: LocationFix | null;
   carPosition?: LatLon | null;
-  /** The `trackingMode` preference at `openedAt`. */
+  /** `selectedMode` is the `trackingMode` preference at `openedAt`. */
   selectedMode: TrackingMode;
-  /** The changes to and from saver mode that `isBatteryLow` caused. */
+  /** `modeChanges` holds the changes to and from saver mode that `isBatteryLow` caused. */
   modeChanges: ModeChange[];
-  /** True when the drive was started with a planned route. */
+  /** `isGuided` is true when the drive was started with a planned route. */
   isGuided: boolean;
-  /** True for movement that continues after `manualEnd`; such a drive never enters `recording`. */
+  /**
+   * `isSuppressed` is true for movement that continues after `manualEnd`; such a drive never enters
+   * `recording`.
+   */
   isSuppressed: boolean;
-  /** True when the drive opened with the background permission; its revocation then fails the trip. */
+  /**
+   * `needsBackground` is true when the drive opened with the background permission; its revocation
+   * then fails the trip.
+   */
   needsBackground: boolean;
-  /** The timestamp from which the motion activity has been `other`. */
+  /** `nonAutomotiveSince` is the timestamp from which the motion activity has been `other`. */
   nonAutomotiveSince: number | null;
   progress: DriveProgress;
 }
@@ -86,9 +95,9 @@ export function addFix(drive: Drive, fix: LocationFix): Drive {
 
 export interface Replay {
   progress: DriveProgress;
-  /** The accurate fixes with a measured speed. */
+  /** `positions` holds the accurate fixes with a measured speed. */
   positions: TrackPoint[];
-  /** The subset of `positions` that satisfies the sampling intervals. */
+  /** `points` holds the subset of `positions` that satisfies the sampling intervals. */
   points: TrackPoint[];
 }
 
@@ -111,7 +120,7 @@ export function replayFixes(
 }
 
 /**
- * The time at which to request a position if no fix arrives; null when the last speed was
+ * Returns the time at which to request a position if no fix arrives; null when the last speed was
  * below `DRIVING_SPEED_MPS`.
  */
 export function getFixTimeoutDeadline(drive: Drive): number | null {
@@ -123,7 +132,7 @@ export function getFixTimeoutDeadline(drive: Drive): number | null {
   return mayBeInTunnel ? position.ts + STOP_TIMEOUT_MS : null;
 }
 
-/** The timestamp at which the drive closes, unless a later fix shows movement. */
+/** Returns the timestamp at which `drive` closes, unless a later fix shows movement. */
 export function getDeadline(drive: Drive): number {
   const { openedAt, progress, nonAutomotiveSince } = drive;
   if (progress.pointCount >= MAX_POINT_COUNT) return openedAt;

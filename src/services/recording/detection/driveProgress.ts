@@ -16,34 +16,43 @@ import {
   type Sampling,
 } from './thresholds';
 
-/** The displacement from `stopFix`, in addition to `getNoiseM`, that ends a stop. */
+/** `STOP_RADIUS_M` is the displacement from `stopFix`, in addition to `getNoiseM`, that ends a stop. */
 const STOP_RADIUS_M = 25;
-/** The largest ratio between two consecutive speeds that `isOutlier` treats as consistent. */
+/**
+ * `MAX_SPEED_RATIO` is the largest ratio between two consecutive speeds that `isOutlier` treats as
+ * consistent.
+ */
 const MAX_SPEED_RATIO = 1.5;
 
-/** A constant-size summary of a drive's fixes. A timestamp of 0 means that the event has not occurred. */
+/**
+ * `DriveProgress` is a constant-size summary of a drive's fixes. A timestamp of 0 means that the
+ * event has not occurred.
+ */
 export interface DriveProgress {
   firstFix: LocationFix | null;
   lastFix: LocationFix | null;
-  /** The latest fix after `lastFix` that `isOutlier` rejected. */
+  /** `rejectedFix` is the latest fix after `lastFix` that `isOutlier` rejected. */
   rejectedFix?: LocationFix;
   speed: SpeedEstimate | null;
-  /** The first fix of the current stop; null while moving. */
+  /** `stopFix` is the first fix of the current stop; null while moving. */
   stopFix: LocationFix | null;
   movingAt: number;
   drivingAt: number;
-  /** The timestamp from which the speed has continuously exceeded `DRIVING_SPEED_MPS`. */
+  /**
+   * `drivingSince` is the timestamp from which the speed has continuously exceeded
+   * `DRIVING_SPEED_MPS`.
+   */
   drivingSince: number | null;
   motorizedFixCount: number;
   meetsStartRule: boolean;
-  /** The latest accurate fix. */
+  /** `position` is the latest accurate fix. */
   position: TrackPoint | null;
   firstPoint: TrackPoint | null;
   lastPoint: TrackPoint | null;
   pointCount: number;
-  /** The length of the track from `firstPoint` to `lastPoint`. */
+  /** `distanceM` is the length of the track from `firstPoint` to `lastPoint`. */
   distanceM: number;
-  /** The value of `distanceM` before the first fix at `DRIVING_SPEED_MPS`. */
+  /** `walkedM` is the value of `distanceM` before the first fix at `DRIVING_SPEED_MPS`. */
   walkedM?: number;
 }
 

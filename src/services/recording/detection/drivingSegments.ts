@@ -9,13 +9,16 @@ import {
 } from './thresholds';
 
 const MEDIAN_WINDOW_MS = 30_000;
-/** Over a longer interval, the speeds at its ends do not represent it, and displacement does. */
+/**
+ * Over an interval longer than `MAX_DENSE_INTERVAL_MS`, the speeds at its ends do not represent it,
+ * and displacement does.
+ */
 const MAX_DENSE_INTERVAL_MS = 10_000;
 const MAX_STATIONARY_SPEED_MPS = 0.5;
-/** Driving that resumes within this distance of a stop follows parking; beyond it, congestion. */
+/** Driving that resumes within `PARKING_RADIUS_M` of a stop follows parking; beyond it, congestion. */
 const PARKING_RADIUS_M = 100;
 
-/** A period of driving, without the walking and waiting before and after it. */
+/** `DrivingSegment` is a period of driving, without the walking and waiting before and after it. */
 export interface DrivingSegment {
   departure: TrackPoint;
   arrival: TrackPoint;

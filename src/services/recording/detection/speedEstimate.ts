@@ -8,7 +8,10 @@ const MIN_BASELINE_MS = 4_000;
 /** `accuracyM` is a 68% confidence radius; twice that radius contains almost every fix. */
 const ERROR_FACTOR = 2;
 
-/** The diameter of multipath error indoors and in urban canyons, regardless of `accuracyM`. */
+/**
+ * `SCATTER_SPAN_M` is the diameter of multipath error indoors and in urban canyons, regardless of
+ * `accuracyM`.
+ */
 const SCATTER_SPAN_M = 120;
 
 /** Returns the maximum expected distance between two fixes of a stationary device. */
@@ -25,13 +28,16 @@ export function getNoiseM(
 
 export interface SpeedEstimate {
   speedMps: number;
-  /** False when `speedMps` is copied from the previous estimate. */
+  /** `isMeasured` is false when `speedMps` is copied from the previous estimate. */
   isMeasured: boolean;
-  /** The reference fix for derived speeds; it is replaced when the displacement exceeds `getNoiseM`. */
+  /**
+   * `baseline` is the reference fix for derived speeds; it is replaced when the displacement
+   * exceeds `getNoiseM`.
+   */
   baseline: LocationFix;
   previousBaseline: LocationFix;
   wasSpeedReported: boolean;
-  /** True while the positions oscillate by more than their `accuracyM`. */
+  /** `isScattered` is true while the positions oscillate by more than their `accuracyM`. */
   isScattered: boolean;
 }
 

@@ -19,12 +19,12 @@ export const LOW_BATTERY_LEVEL = 0.15;
 export const RECHARGED_BATTERY_LEVEL = 0.2;
 
 export const GEOFENCE_RADIUS_M = 150;
-/** Android reports an exit up to this late after a long stop. */
+/** Android reports an exit up to `MAX_GEOFENCE_LATENCY_MS` late after a long stop. */
 export const MAX_GEOFENCE_LATENCY_MS = 6 * MINUTE_MS;
 
-/** A fix with a larger `accuracyM` is not stored as a track point. */
+/** A fix with an `accuracyM` above `MAX_POINT_ACCURACY_M` is not stored as a track point. */
 export const MAX_POINT_ACCURACY_M = 50;
-/** A fix with a larger `accuracyM` is also excluded from movement detection. */
+/** A fix with an `accuracyM` above `MAX_FIX_ACCURACY_M` is also excluded from movement detection. */
 export const MAX_FIX_ACCURACY_M = 200;
 
 export const MOVING_SPEED_MPS = 5 * MPS_PER_KMH;
@@ -32,7 +32,10 @@ export const MAX_WALKING_SPEED_MPS = 8 * MPS_PER_KMH;
 export const DRIVING_SPEED_MPS = 15 * MPS_PER_KMH;
 export const MOTORIZED_SPEED_MPS = 30 * MPS_PER_KMH;
 export const MAX_CAR_SPEED_MPS = 160 * MPS_PER_KMH;
-/** A faster displacement is an outlier, unless the adjacent fixes show the same speed. */
+/**
+ * A displacement faster than `MAX_GROUND_SPEED_MPS` is an outlier, unless the adjacent fixes show
+ * the same speed.
+ */
 export const MAX_GROUND_SPEED_MPS = 300 * MPS_PER_KMH;
 export const MAX_AIR_SPEED_MPS = 1_300 * MPS_PER_KMH;
 

@@ -11,12 +11,15 @@ import {
   SAMPLING_BY_MODE,
 } from './thresholds';
 
-/** The farthest that a walk can lead from `parkedFix` before GPS starts. */
+/** `MAX_UNOBSERVED_WALK_M` is the farthest that a walk can lead from `parkedFix` before GPS starts. */
 const MAX_UNOBSERVED_WALK_M =
   GEOFENCE_RADIUS_M + (MAX_WALKING_SPEED_MPS * MAX_GEOFENCE_LATENCY_MS) / 1000;
 /** Allows for the first fixes, which often have no speed. */
 const MAX_SPEED_ACQUISITION_MS = 10_000;
-/** A larger displacement at walking speed between the first position and the departure was a walk. */
+/**
+ * A displacement above `MAX_QUEUE_LENGTH_M` at walking speed between the first position and the
+ * departure was a walk.
+ */
 const MAX_QUEUE_LENGTH_M = 100;
 
 /**
@@ -91,7 +94,8 @@ function mayHaveWalked(
     departure.ts - first.ts <= MAX_SPEED_ACQUISITION_MS ||
     (carPosition &&
       getDistanceM(carPosition, parkedPosition) <= GEOFENCE_RADIUS_M);
-  // Otherwise the device was either in a queue of traffic, or on the way to the car on foot.
+  // Otherwise the device was either in slow traffic or moving toward the parked position at walking
+  // speed.
   return (
     !wasInVehicle &&
     getDistanceM(parkedPosition, first) <= MAX_UNOBSERVED_WALK_M
