@@ -30,7 +30,7 @@ export function listQueryVariants(text: string): QueryVariant[] {
   const parsedForms = forms.map((form, index) => ({
     ...form,
     // A word that precedes a removed suffix is complete.
-    words: parseWords(form.text, index > 0),
+    words: index > 0 ? parseWords(form.text, true) : parseWords(form.text),
   }));
   const relaxedVariants = [...parsedForms].reverse().flatMap((form) =>
     listRelaxedVariants(form.text, form.words).map((variant) => ({

@@ -13,6 +13,9 @@ const MIN_SHORTENED_WORD_LENGTH = 3;
 /** Even offsets come first, because those numbers are on the same side of the street. */
 const NEIGHBORING_NUMBER_OFFSETS = [-2, 2, -1, 1, -4, 4, -6, 6];
 
+/** Matches a query such as "M&S", whose last letter is not the prefix of a word. */
+const INITIALS_PATTERN = /^\s*\p{L} ?& ?\p{L}\s*$/u;
+
 export type MatchType = 'exact' | 'prefix' | 'correction' | 'neighbor';
 
 export interface Spelling {
@@ -27,7 +30,10 @@ export interface QueryWord {
 }
 
 /** The last word also matches as a prefix unless `isComplete` is true. */
-export function parseWords(text: string, isComplete = false): QueryWord[] {
+export function parseWords(
+  text: string,
+  isComplete = INITIALS_PATTERN.test(text),
+): QueryWord[] {
   const allWords = splitWords(text);
   const keyWords = allWords.filter((word) => !isStopWord(word));
   // A query of only stop words is kept, because "the" is a prefix of "Theater".

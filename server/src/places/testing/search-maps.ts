@@ -43,6 +43,7 @@ function addPois(map: OsmMap): void {
   map.addNode([40, 30], { shop: 'toys', name: 'Gashapon' });
   map.addNode([50, 30], { shop: 'supermarket', name: "Farmer Joe's" });
   map.addNode([60, 30], { shop: 'clothes', name: 'Moss & Sparrow', brand: 'Moss & Sparrow' });
+  map.addNode([65, 30], { tourism: 'museum', name: 'M Shed', wikidata: 'Q2' });
   map.addNode([70, 30], { amenity: 'police', name: 'Bridge Patrol' });
   map.addNode([80, 30], { amenity: 'restaurant', cuisine: 'pizza', name: 'Vesuvio' });
   map.addNode([90, 30], { amenity: 'hospital', name: 'Quiet Eye Hospital' });
