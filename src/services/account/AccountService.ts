@@ -81,7 +81,7 @@ export class AccountService {
       email,
       password,
     });
-    await this.startSession(email, tokens);
+    await this.startSession(email, tokens, { isNewAccount: true });
   }
 
   async signIn({ email, password }: EmailCredentials): Promise<void> {
@@ -205,19 +205,22 @@ export class AccountService {
   private async startSession(
     email: string,
     tokenPair: ApiSchemas['TokenPairDto'],
+    { isNewAccount = false } = {},
   ): Promise<void> {
-    const { accountRecovery, recorder, session, tokens } = this.dependencies;
+    const { accountRecovery, preferences, recorder, session, tokens } =
+      this.dependencies;
     await this.deletionCleanup;
     const { userId } = await tokens.storeTokens(tokenPair);
     const previousUserId = await session.getUserId();
     if (previousUserId !== null && previousUserId !== userId)
       await recorder.stop();
+    const normalizedEmail = normalizeEmail(email);
+    if (!isNewAccount) {
+      await session.addLocalUser(userId, normalizedEmail, tokenPair.restoredAt);
+      await preferences.initializeForExistingAccount(userId);
+    }
     await accountRecovery.requeueAfterRestore(userId, tokenPair.restoredAt);
-    await session.startSession(
-      userId,
-      normalizeEmail(email),
-      tokenPair.restoredAt,
-    );
+    await session.startSession(userId, normalizedEmail, tokenPair.restoredAt);
     void this.startBackgroundWork();
   }
 

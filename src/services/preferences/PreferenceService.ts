@@ -27,6 +27,12 @@ const PREFERENCES_KEY: UserValueKey<LocalEdits<Preferences>> = {
   },
 };
 
+/** `autoDetect` is false without an edit time, so the first `syncProfile` replaces it and never uploads it. */
+const PREFERENCES_BEFORE_FIRST_PULL: LocalEdits<Preferences> = {
+  ...PREFERENCES_KEY.defaultValue,
+  values: { ...DEFAULT_PREFERENCES, autoDetect: false },
+};
+
 interface Dependencies {
   api: ApiClient;
   changes: ChangeFeed;
@@ -64,6 +70,15 @@ export class PreferenceService {
       await this.dependencies.userValues.getValue(PREFERENCES_KEY);
     // `values` lacks the fields that were added to `Preferences` after it was stored.
     return pickFields(DEFAULT_PREFERENCES, values);
+  }
+
+  /** Stores `PREFERENCES_BEFORE_FIRST_PULL` unless `userId` has stored preferences, because the account can have `autoDetect` off. */
+  async initializeForExistingAccount(userId: string): Promise<void> {
+    await this.dependencies.userValues.updateValue(
+      { ...PREFERENCES_KEY, defaultValue: PREFERENCES_BEFORE_FIRST_PULL },
+      (local) => local,
+      userId,
+    );
   }
 
   async updatePreferences(edit: Partial<Preferences>): Promise<void> {

@@ -55,6 +55,18 @@ export class SessionService {
     return userId;
   }
 
+  /** Inserts the `local_users` row unless it exists, so that values can be stored before `startSession`. */
+  async addLocalUser(
+    userId: string,
+    email: string,
+    serverRestoredAt: string | null,
+  ): Promise<void> {
+    await this.database.runStatement(
+      'INSERT OR IGNORE INTO local_users (id, email, server_restored_at) VALUES (?, ?, ?)',
+      [userId, email, serverRestoredAt],
+    );
+  }
+
   async startSession(
     userId: string,
     email: string,
