@@ -1,6 +1,6 @@
 /**
- * The encoded polyline algorithm for rows of any number of integers: each integer is
- * written in base 32 as its difference from the same column of the previous row.
+ * This module applies the encoded polyline algorithm to rows of any number of integers: each
+ * integer is written in base 32 as its difference from the same column of the previous row.
  */
 const FIRST_CHAR_CODE = 63;
 const DIGIT_BASE = 32;

@@ -35,7 +35,10 @@ export interface MotorwayDistances {
   exitM: number;
 }
 
-/** A grid index of `OmittedMotorways`. Distances are measured on the tangent plane. */
+/**
+ * `MotorwayIndex` is a grid index of `OmittedMotorways`. Distances are measured on the tangent
+ * plane.
+ */
 export class MotorwayIndex {
   private readonly cells = new Map<number, Cell>();
   private readonly unindexedLinesByTileId = new Map<number, LatLon[][]>();

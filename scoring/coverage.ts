@@ -26,8 +26,8 @@ export function getCoveredLengthM(
 }
 
 /**
- * For each of `polygons`, the ascending ranges of `path` inside it. A range in
- * overlapping polygons is assigned to the first of them.
+ * Returns, for each of `polygons`, the ascending ranges of `path` inside it. A range in overlapping
+ * polygons is assigned to the first of them.
  */
 export function listRangesByPolygon(
   path: MeasuredPath,

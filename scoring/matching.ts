@@ -134,7 +134,7 @@ function collectPasses(
   const { lat, lon } = hotspot;
   let target: Vertex | null = null;
   let previousMatchIndex = -1;
-  // A lower bound on the offset of the next pass, by the triangle inequality.
+  // `minOffsetM` is a lower bound on the offset of the next pass, by the triangle inequality.
   let minOffsetM = 0;
   for (let boxIndex = 0; boxIndex < boxes.length; boxIndex++) {
     const box = boxes[boxIndex];

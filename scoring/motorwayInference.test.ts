@@ -18,7 +18,7 @@ import { scoreTrack } from './track';
 const MOTORWAY = createStraightRoute({ lengthM: 4000 });
 const CROSSING_HOTSPOT = createHotspotNearRoute(MOTORWAY, { alongM: 1500 });
 
-/** The box without a corridor of about 20 m on each side of `MOTORWAY`. */
+/** `COVERAGE_POLYGON` is the default box without a corridor of about 20 m on each side of `MOTORWAY`. */
 const COVERAGE_POLYGON = createBoxPolygon();
 COVERAGE_POLYGON.coordinates[0].push(
   createBoxRing({

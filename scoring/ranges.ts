@@ -38,7 +38,7 @@ export function intersectRanges(
   return intersections;
 }
 
-/** A binary search; `ranges` must be disjoint and ascending. Their ends are exclusive. */
+/** Uses a binary search, so `ranges` must be disjoint and ascending. Their ends are exclusive. */
 export function isInRanges(
   offsetM: number,
   ranges: readonly PathRange[],

@@ -4,7 +4,7 @@ import type { Bounds, LatLon } from './types';
 /** `RUN_SPAN_DEG` is the limit of latitude span plus longitude span of one box; about 150 m. */
 const RUN_SPAN_DEG = 0.0015;
 
-/** The longitude margin diverges toward the poles. No region exceeds this latitude. */
+/** The longitude margin diverges toward the poles. No region exceeds `MAX_LAT`. */
 const MAX_LAT = 85;
 
 /** Returns the expanded bounds of the points from `firstIndex` to `lastIndex`. */

@@ -126,7 +126,7 @@ interface RouteMeasures {
   coveredShare: number;
   /** `motorwayShare` is the share of the length, 0 to 1, on motorways that the crash data omits. */
   motorwayShare: number;
-  /** One entry per pass, ordered by `offsetM`; a hotspot can repeat. */
+  /** `passes` holds one entry per pass, ordered by `offsetM`; a hotspot can repeat. */
   passes: HotspotPass[];
   stretches: RiskStretch[];
 }

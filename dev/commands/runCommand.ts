@@ -1,4 +1,4 @@
-/** An invalid argument or input file; `runCommand` prints it without a stack trace. */
+/** `InputError` reports an invalid argument or input file; `runCommand` prints it without a stack trace. */
 export class InputError extends Error {}
 
 function isInputError(error: unknown): error is Error {

@@ -48,7 +48,7 @@ const editArbitrary = fc.record({
   ),
 });
 
-/** One `Fault` per request of a sync run; requests beyond the array succeed. */
+/** Generates one `Fault` per request of a sync run; requests beyond the array succeed. */
 const faultsArbitrary = fc.array(
   fc.oneof(fc.constant<Fault>('none'), fc.constantFrom(...FAULTS)),
   { maxLength: 8 },

@@ -13,7 +13,7 @@ import {
 export interface ContractBackend extends Backend {
   /** Resolves when `clock` has advanced by `durationMs`. */
   advanceTime(durationMs: number): Promise<void>;
-  /** The `numRuns` of a property test. */
+  /** `propertyRunCount` is the `numRuns` of a property test. */
   propertyRunCount: number;
 }
 

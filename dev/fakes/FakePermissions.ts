@@ -21,7 +21,7 @@ export class FakePermissions
   extends StoredValue<PermissionStatus>
   implements SystemPermissions
 {
-  /** The state that `requestPermission` assigns to an `undetermined` permission. */
+  /** `promptAnswer` is the state that `requestPermission` assigns to an `undetermined` permission. */
   promptAnswer: 'granted' | 'denied' = 'granted';
 
   constructor(

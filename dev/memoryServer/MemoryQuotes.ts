@@ -29,7 +29,7 @@ interface StoredConsent {
   optedInAt: number;
   grantedAt: number;
   isSuspended: boolean;
-  /** In descending order of `createdAt`. */
+  /** `requests` is in descending order of `createdAt`. */
   requests: StoredRequest[];
 }
 

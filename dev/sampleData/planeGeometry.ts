@@ -35,7 +35,7 @@ export function listIntegers(first: number, last: number): number[] {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }
 
-/** Null when `offsetM` lies beyond either end. */
+/** Returns null when `offsetM` lies beyond either end. */
 export function findPointAtOffset(
   line: Point[],
   offsetM: number,

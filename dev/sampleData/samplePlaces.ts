@@ -31,8 +31,11 @@ export const SAMPLE_PLACES = {
   college: createGridPlace('Two Rivers College', 54.5, getRow('J') + 0.15),
   /** Inside a covered state, but outside its `coveragePolygon`. */
   townWithoutData: { name: 'Auburn', lat: 38.8966, lon: -121.0769 },
-  /** In Wyoming, which is not covered; reachable from `home` on Interstate 80. */
+  /**
+   * `uncoveredTown` is in Wyoming, which is not covered, and is reachable from `home` on Interstate
+   * 80.
+   */
   uncoveredTown: { name: 'Evanston', lat: 41.2683, lon: -110.9632 },
-  /** In Great Britain, so unreachable from `home`. */
+  /** `britishTown` is in Great Britain, so it is unreachable from `home`. */
   britishTown: { name: 'Wexcombe', lat: 52.2405, lon: -1.3105 },
 } satisfies Record<string, SamplePlace>;

@@ -37,7 +37,7 @@ export interface PhoneOptions {
  * `services` is replaced whenever the process ends, so read it again after each step.
  */
 export class SimulatedPhone {
-  /** The true time, which the OS and `server` use. The app's clock adds `clockOffsetMs`. */
+  /** `clock` is the true time, which the OS and `server` use. The app's clock adds `clockOffsetMs`. */
   readonly clock: FakeClock;
   readonly server: MemoryServer;
   readonly faults = new FaultSwitch(async () => undefined);
@@ -48,7 +48,7 @@ export class SimulatedPhone {
   private process: SimulatedProcess;
   private clockOffsetMs = 0;
   private activeTaskCount = 0;
-  /** True from `killProcess` until the app enters the foreground. */
+  /** `isHeadless` is true from `killProcess` until the app enters the foreground. */
   private isHeadless = false;
 
   private constructor(private readonly options: PhoneOptions) {

@@ -29,10 +29,13 @@ export interface DriveMeasurement {
   isObservable: boolean;
   /** `tripCount` is the number of trips that overlap the drive in time. */
   tripCount: number;
-  /** The length of those trips, with and without their gaps. */
+  /** `tripDistanceM` is the total length of the overlapping trips, including their gaps. */
   tripDistanceM: number;
   recordedDistanceM: number;
-  /** The relative error of `recordedDistanceM` against the distance driven while GPS was on. */
+  /**
+   * `observedLengthError` is the relative error of `recordedDistanceM` against the distance driven
+   * while GPS was on.
+   */
   observedLengthError: number;
 }
 

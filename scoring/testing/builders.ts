@@ -45,7 +45,10 @@ export function createRoute(
   return route;
 }
 
-/** One slight crash in five years by default; `weight` is computed from the counts unless overridden. */
+/**
+ * Creates a hotspot with one slight crash in five years by default; `weight` is computed from the
+ * counts unless overridden.
+ */
 export function createHotspot(overrides: Partial<Hotspot> = {}): Hotspot {
   const hotspot = {
     id: `hotspot-${++hotspotCount}`,

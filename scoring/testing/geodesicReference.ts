@@ -1,7 +1,7 @@
 import type { LatLon } from '../types';
 
-/*
- * A test oracle based on haversines and cross-track angles. It is independent of
+/**
+ * This module is a test oracle based on haversines and cross-track angles. It is independent of
  * `geodesy.ts` and `matching.ts`, which use Cartesian chords and a grid.
  */
 

@@ -110,7 +110,7 @@ export interface NotificationTarget {
 export type LocalNotification = NotificationText & NotificationTarget;
 
 export interface NotificationService {
-  /** A no-op without the `notifications` permission. */
+  /** Does nothing without the `notifications` permission. */
   showNotification(notification: LocalNotification): Promise<void>;
   /** `listener` also receives the tap that launched the app. */
   subscribeToTaps(listener: (target: NotificationTarget) => void): Unsubscribe;

@@ -3,7 +3,10 @@ import { DatabaseService } from '../database/database.service';
 import type { SyncedTable } from '../sync/change-feed.repository';
 import { takePage } from '../sync/sync.service';
 
-/** The user-scoped tables that `streamRows` exports unchanged; `ExportService` formats the others. */
+/**
+ * `EXPORTED_TABLES` holds the user-scoped tables that `streamRows` exports unchanged;
+ * `ExportService` formats the others.
+ */
 export const EXPORTED_TABLES = [
   'quote_consents',
   'quote_consent_events',

@@ -11,7 +11,7 @@ import {
 
 export const CLUSTER_RADIUS_M = 30;
 
-/** The `crashes` that have identical coordinates. */
+/** `Site` groups the `crashes` that have identical coordinates. */
 interface Site extends LatLon {
   crashes: Crash[];
   isClustered: boolean;

@@ -1,4 +1,4 @@
-/** For each column, its accepted header names in order of preference. */
+/** `ColumnHeaders` maps each column to its accepted header names in order of preference. */
 export type ColumnHeaders<Column extends string> = Partial<
   Record<Column, string[]>
 >;

@@ -1,6 +1,6 @@
 import type { Bounds } from '@scoring';
 
-/** The input syntax of PostgreSQL's `box` type. */
+/** Returns the input syntax of PostgreSQL's `box` type. */
 export function formatBox({ west, south, east, north }: Bounds): string {
   return `(${west},${south}),(${east},${north})`;
 }

@@ -9,7 +9,7 @@ export const COVER_LEVELS = [
 export type Currency = (typeof CURRENCIES)[number];
 export type CoverLevel = (typeof COVER_LEVELS)[number];
 
-/** The complete body of `POST {url}/quotes`, as specified in docs/insurers.md. */
+/** `QuoteApplication` is the complete body of `POST {url}/quotes`, as specified in docs/insurers.md. */
 export interface QuoteApplication {
   requestId: string;
   postcode: string;

@@ -75,7 +75,7 @@ export class RoadsRepository {
       yield { ...road, points: decodePolyline(polyline) };
   }
 
-  /** For each of `areas`, the named roads whose bounding box overlaps it. */
+  /** Returns, for each of `areas`, the named roads whose bounding box overlaps it. */
   async listNamedRoads(
     countryCode: CountryCode,
     areas: Bounds[],

@@ -11,7 +11,10 @@ const BOUNDS_MARGIN_M = 25;
 /** Tolerates features that were deleted between two downloads of an area. */
 const MAX_OUTSIDE_SHARE = 0.005;
 
-/** The grid cells that contain an extract's nodes. `bounds` alone is too large, because ferry ways extend it. */
+/**
+ * `ExtractFootprint` holds the grid cells that contain an extract's nodes. `bounds` alone is too
+ * large, because ferry ways extend it.
+ */
 export class ExtractFootprint {
   private readonly cellKeys = new Set<number>();
   private corners: LatLon[] = [];

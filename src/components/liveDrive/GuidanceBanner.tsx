@@ -84,7 +84,8 @@ function TurnBanner({ navigation, onHeightChange }: Props): ReactElement {
 function StatusBanner({ navigation, onHeightChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
-  const { route, status, targetIndex, rerouteFailure, wayBack } = navigation;
+  const { route, status, targetIndex, rerouteFailure, rejoinVector } =
+    navigation;
   const titleKey =
     status === 'offRoute' && !rerouteFailure ? 'rerouting' : status;
   const title = t(
@@ -111,17 +112,17 @@ function StatusBanner({ navigation, onHeightChange }: Props): ReactElement {
       />
     );
   }
-  if (wayBack) {
+  if (rejoinVector) {
     return (
       <BannerLayout
         onHeightChange={onHeightChange}
         tone={rerouteFailure ? 'detour' : 'turn'}
-        icon={<BannerIcon name='arrow-up' rotationDeg={wayBack.turnDeg} />}
+        icon={<BannerIcon name='arrow-up' rotationDeg={rejoinVector.turnDeg} />}
         title={title}
-        subtitle={t('guidance.banner.wayBack', {
-          distance: formatDistance(wayBack.distanceM),
-          direction: wayBack.hasHeading
-            ? describeDirection(wayBack.turnDeg)
+        subtitle={t('guidance.banner.rejoinVector', {
+          distance: formatDistance(rejoinVector.distanceM),
+          direction: rejoinVector.hasHeading
+            ? describeDirection(rejoinVector.turnDeg)
             : t('guidance.banner.away'),
         })}
         footer={

@@ -17,7 +17,7 @@ import { RADIUS, SPACING, useTheme } from '@/theme';
 import { CarPuck, PUCK_SIZE } from './CarPuck';
 import { HotspotBadge } from './HotspotBadge';
 
-const LINE_WIDTHS = { follow: 10, overview: 6, wayBack: 5 };
+const LINE_WIDTHS = { follow: 10, overview: 6, rejoinVector: 5 };
 /** `CAR_INSET` is the car's distance from the sheet, which leaves room for `HotspotCard`. */
 const CAR_INSET = 128;
 /** `OVERVIEW_INSETS` holds the insets of an overview, which keep the route clear of the map buttons. */
@@ -66,9 +66,9 @@ export function LiveMap({
 
   const width = LINE_WIDTHS[camera.kind === 'follow' ? 'follow' : 'overview'];
   const color = colors[score === null ? 'primary' : getScoreTone(score)].line;
-  const wayBack =
+  const rejoinVector =
     navigation?.status === 'approaching' || navigation?.rerouteFailure
-      ? navigation.wayBack
+      ? navigation.rejoinVector
       : null;
   const lines: MapLine[] = [
     {
@@ -80,10 +80,10 @@ export function LiveMap({
     { id: 'far-ahead', points: farAhead, color, width },
     { id: 'ahead', points: ahead, color, width },
     {
-      id: 'way-back',
-      points: wayBack ? [position, wayBack.point] : [],
+      id: 'rejoin',
+      points: rejoinVector ? [position, rejoinVector.point] : [],
       color: colors.primary.line,
-      width: LINE_WIDTHS.wayBack,
+      width: LINE_WIDTHS.rejoinVector,
       isDotted: true,
     },
   ];

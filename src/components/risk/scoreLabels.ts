@@ -13,7 +13,7 @@ export function getBandLabel(score: number | null): string {
   );
 }
 
-/** The accessibility label of `score`. */
+/** Returns the accessibility label of `score`. */
 export function describeScore(score: number | null): string {
   const band = getBandLabel(score);
   return score === null ? band : i18n.t('risk.scoreLabel', { score, band });

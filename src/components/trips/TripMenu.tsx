@@ -11,7 +11,7 @@ interface Props {
 }
 
 /**
- * An overlay instead of a `Modal`: its items open dialogs, and iOS cannot present a modal
+ * Renders an overlay instead of a `Modal`: its items open dialogs, and iOS cannot present a modal
  * while another is closing.
  */
 export function TripMenu({ top, onClose, children }: Props): ReactElement {

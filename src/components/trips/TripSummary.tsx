@@ -14,7 +14,7 @@ import { joinMeasures } from '@/i18n/describeTrip';
 import type { TripDetail } from '@/services/trips/Trip';
 import { SPACING, useTheme } from '@/theme';
 
-/** A longer name uses the `bodyStrong` variant, so that it is not truncated. */
+/** A name longer than `MAX_TITLE_LENGTH` uses the `bodyStrong` variant, so that it is not truncated. */
 const MAX_TITLE_LENGTH = 28;
 
 interface Props {

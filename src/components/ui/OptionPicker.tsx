@@ -21,7 +21,7 @@ interface Props<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** A segmented control with the padding of a `ListCard` row. */
+/** Renders a segmented control with the padding of a `ListCard` row. */
 export function OptionPicker<Value extends string>({
   title,
   options,

@@ -21,7 +21,7 @@ interface Props {
   headerAction?: ReactNode;
   /** Fixed below `children`; scrolls with them when `hasLargeText` is true. */
   footer?: ReactNode;
-  /** False when `children` contains its own scroll view. */
+  /** `isScrollable` is false when `children` contains its own scroll view. */
   isScrollable?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
   /** Overrides `navigation.goBack` on the back button. */

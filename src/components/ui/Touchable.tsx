@@ -12,7 +12,7 @@ interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A `Pressable` with the `button` role and reduced opacity while pressed. */
+/** Renders a `Pressable` with the `button` role and reduced opacity while pressed. */
 export function Touchable({ style, ...pressableProps }: Props): ReactElement {
   return (
     <Pressable

@@ -6,7 +6,7 @@ import type { GuidanceView } from '@/services/guidance/guidanceView';
 import { sliceRoute } from '@/services/guidance/GuidedRoute';
 import { createFitCamera } from '@/utils/createFitCamera';
 
-/** The map's width covers `SPAN_DURATION_S` of travel, within these limits. */
+/** The map's width covers `SPAN_DURATION_S` of travel, within the limits of `SPAN_M`. */
 const SPAN_M = { min: 380, max: 1200 };
 const SPAN_DURATION_S = 34;
 /** A moving car returns a panned map to `follow` after `RECENTER_DELAY_MS` without a gesture. */

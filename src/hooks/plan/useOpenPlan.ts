@@ -7,7 +7,7 @@ import { requestRoutes } from '@/store/slices/routeSearchSlice';
 export interface Journey {
   origin: RequestedWaypoint;
   destination: RequestedWaypoint;
-  /** The route that follows this polyline is selected initially. */
+  /** The route that follows `preferredPolyline` is selected initially. */
   preferredPolyline?: string;
 }
 

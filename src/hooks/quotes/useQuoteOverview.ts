@@ -12,7 +12,7 @@ interface QuoteOverviewState {
   overview: QuoteOverview | undefined;
   /** `loadError` is the error of the latest refresh; null after a successful one. */
   loadError: unknown;
-  /** False until the first refresh has succeeded, and after a failed one. */
+  /** `isConfirmed` is false until the first refresh has succeeded, and after a failed one. */
   isConfirmed: boolean;
   refreshOverview: () => void;
 }

@@ -29,7 +29,7 @@ export const guidance = {
     reroutingSafer: 'Finding a safer way from here',
     reroutingFastest: 'Finding the fastest way from here',
     offRoute: 'Back to the route',
-    wayBack: '{{distance}} {{direction}}',
+    rejoinVector: '{{distance}} {{direction}}',
     away: 'away',
     offline: 'Offline. Reroutes once online.',
     unavailable: 'No new route yet. Still trying.',

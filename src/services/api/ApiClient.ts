@@ -23,7 +23,7 @@ interface RequestOptions<
   timeoutMs?: number;
 }
 
-/** The typed HTTP API. Every method rejects with an `ApiError`. */
+/** `ApiClient` is the typed HTTP API. Every method rejects with an `ApiError`. */
 export class ApiClient {
   constructor(
     private readonly sendRequest: HttpSender,

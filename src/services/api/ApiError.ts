@@ -52,7 +52,7 @@ export function toApiError(error: unknown, isPastDeadline: boolean): unknown {
   return new ApiError(data.code, data.message, status, data.fieldErrors);
 }
 
-/** False for a 401 without an API error `code`, such as one from a proxy or captive portal. */
+/** Returns false for a 401 without an API error `code`, such as one from a proxy or captive portal. */
 export function isUnauthorizedError(error: unknown): error is ApiError {
   return (
     error instanceof ApiError &&

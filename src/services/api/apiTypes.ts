@@ -4,7 +4,7 @@ export type ApiSchemas = components['schemas'];
 
 export type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
-/** The paths that accept `Method`. */
+/** `ApiPath` is the union of the paths that accept `Method`. */
 export type ApiPath<Method extends HttpMethod> = {
   [Path in keyof paths]: paths[Path] extends Record<Method, object>
     ? Path

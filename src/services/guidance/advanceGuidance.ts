@@ -30,7 +30,7 @@ import {
   type PromptState,
 } from './maneuverPrompts';
 import {
-  findWayBack,
+  findRejoinVector,
   INITIAL_REROUTE_STATE,
   selectOffRouteText,
   type RerouteState,
@@ -241,7 +241,7 @@ function selectOffRouteAnnouncement(
   context: GuidanceContext,
 ): GuidanceStep {
   const selected = selectOffRouteText(state.reroute, () =>
-    findWayBack(route, state.progress, motion),
+    findRejoinVector(route, state.progress, motion),
   );
   if (!selected) return selectWarning(state, motion, context);
   return addAnnouncement(

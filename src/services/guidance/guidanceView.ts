@@ -17,7 +17,11 @@ import {
   type RouteManeuver,
 } from './GuidedRoute';
 import type { HotspotAhead } from './hotspotsAhead';
-import { findWayBack, type RerouteFailure, type WayBack } from './rerouting';
+import {
+  findRejoinVector,
+  type RerouteFailure,
+  type RejoinVector,
+} from './rerouting';
 import type { ProgressStatus, RouteProgress } from './routeProgress';
 
 /** Averaging the route's bearing over `HEADING_RADIUS_M` rotates the map gradually through a turn. */
@@ -38,7 +42,7 @@ export interface RouteView {
   remainingM: number;
   remainingS: number;
   /** Set while `status` is `approaching` or `offRoute`. */
-  wayBack: WayBack | null;
+  rejoinVector: RejoinVector | null;
 }
 
 export interface GuidanceView {
@@ -111,6 +115,6 @@ function buildRouteView(
     follower: hasFollower ? follower : null,
     remainingM: route.path.lengthM - offsetM,
     remainingS: getRemainingDurationS(route, offsetM),
-    wayBack: isAway ? findWayBack(route, progress, motion) : null,
+    rejoinVector: isAway ? findRejoinVector(route, progress, motion) : null,
   };
 }

@@ -137,7 +137,7 @@ describe('offline', () => {
 
     expect(phone.services.guidance.getView().navigation).toMatchObject({
       rerouteFailure: 'offline',
-      wayBack: {
+      rejoinVector: {
         distanceM: expect.closeTo(300, 0),
         turnDeg: expect.closeTo(90, 0),
       },

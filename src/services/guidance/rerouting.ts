@@ -28,7 +28,7 @@ export interface RerouteState {
   /** `failure` is the cause of the latest failure; null after a successful reroute. */
   failure: RerouteFailure | null;
   /** `announced` records the latest announcement since the car left the route. */
-  announced: 'nothing' | 'rerouting' | 'wayBack';
+  announced: 'nothing' | 'rerouting' | 'rejoinVector';
   /** The cause is spoken only with the first failure, until a reroute succeeds. */
   hasAnnouncedFailure: boolean;
 }
@@ -40,8 +40,8 @@ export const INITIAL_REROUTE_STATE: RerouteState = {
   hasAnnouncedFailure: false,
 };
 
-/** `WayBack` is the nearest point of the remaining route, relative to the car. */
-export interface WayBack {
+/** `RejoinVector` points from the car to the nearest point of the remaining route. */
+export interface RejoinVector {
   point: LatLon;
   distanceM: number;
   /** `turnDeg` is clockwise from the car's heading, or from north while that is unknown; -180 to 180. */
@@ -65,11 +65,11 @@ function findRejoinPoint(
   return getPointAtOffset(route.path, match?.offsetM ?? offsetM);
 }
 
-export function findWayBack(
+export function findRejoinVector(
   route: GuidedRoute,
   progress: RouteProgress,
   { fix, headingDeg }: CarMotion,
-): WayBack {
+): RejoinVector {
   const point = findRejoinPoint(route, progress, fix);
   return {
     point,
@@ -89,10 +89,10 @@ export function isRerouteDue(
   );
 }
 
-/** Returns at most one "rerouting" and one way-back text for each departure from the route. */
+/** Returns at most one "rerouting" and one `rejoinVector` text for each departure from the route. */
 export function selectOffRouteText(
   state: RerouteState,
-  getWayBack: () => WayBack,
+  getRejoinVector: () => RejoinVector,
 ): { state: RerouteState; text: string } | null {
   const { failure, announced, hasAnnouncedFailure } = state;
   if (failure === null) {
@@ -102,13 +102,13 @@ export function selectOffRouteText(
       text: i18n.t('guidance.speech.rerouting'),
     };
   }
-  if (announced === 'wayBack') return null;
+  if (announced === 'rejoinVector') return null;
   const cause = i18n.t(
     `guidance.speech.${hasAnnouncedFailure ? 'offRoute' : failure}`,
   );
   return {
-    state: { ...state, announced: 'wayBack', hasAnnouncedFailure: true },
-    text: `${cause} ${describeRouteDirection(getWayBack().turnDeg)}`,
+    state: { ...state, announced: 'rejoinVector', hasAnnouncedFailure: true },
+    text: `${cause} ${describeRouteDirection(getRejoinVector().turnDeg)}`,
   };
 }
 

@@ -24,7 +24,10 @@ import { HotspotReader } from './HotspotReader';
 
 const REFRESH_INTERVAL_MS = millisecondsInWeek;
 
-/** The maximum age of the region list after a region change, or for a path without coverage. */
+/**
+ * `RECENT_LIST_AGE_MS` is the maximum age of the region list after a region change, or for a path
+ * without coverage.
+ */
 const RECENT_LIST_AGE_MS = millisecondsInHour;
 
 /**

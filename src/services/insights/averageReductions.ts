@@ -2,7 +2,7 @@ import type { SaferJourney } from './Insights';
 
 export interface AverageReduction {
   journey: SaferJourney;
-  /** The score points by which the journey's safer routes would have lowered `avgScore`. */
+  /** `points` is the number of score points by which the journey's safer routes would have lowered `avgScore`. */
   points: number;
 }
 

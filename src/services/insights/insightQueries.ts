@@ -3,7 +3,10 @@ import { convertRowToTrip, type TripRow } from '@/services/trips/tripRows';
 
 import type { DrivingTotals, FrequentHotspot, ScoredTrip } from './Insights';
 
-/** A user's trips that started after `since` and at or before `until`, in Unix milliseconds. */
+/**
+ * `TripRange` selects a user's trips that started after `since` and at or before `until`, in Unix
+ * milliseconds.
+ */
 export interface TripRange {
   userId: string;
   since: number;

@@ -22,7 +22,7 @@ export interface RouteRequest {
   origin: Endpoint;
   stops: RequestedWaypoint[];
   destination: Endpoint | null;
-  /** The route that follows this polyline is selected initially. */
+  /** The route that follows `preferredPolyline` is selected initially. */
   preferredPolyline?: string;
 }
 

@@ -11,7 +11,10 @@ interface Dependencies {
   sync: SyncService;
 }
 
-/** The commands that need `SyncService`, which itself depends on `QuoteService`. */
+/**
+ * `QuoteCommands` holds the commands that need `SyncService`, which itself depends on
+ * `QuoteService`.
+ */
 export class QuoteCommands {
   constructor(private readonly dependencies: Dependencies) {}
 

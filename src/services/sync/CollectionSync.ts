@@ -199,7 +199,7 @@ export class CollectionSync<Body, Remote extends { id: string }> {
   }
 }
 
-/** True for a payload error, and for the timeout of a single record above `MAX_BATCH_BYTES`. */
+/** Returns true for a payload error, and for the timeout of a single record above `MAX_BATCH_BYTES`. */
 function isRecordSpecificError(
   error: unknown,
   bodies: unknown[],

@@ -26,7 +26,10 @@ export interface ChangePage<Remote> {
   hasMore: boolean;
 }
 
-/** The table-specific operations of `CollectionSync`. `Body` is the upload type and `Remote` the pulled type. */
+/**
+ * `SyncCollection` holds the table-specific operations of `CollectionSync`. `Body` is the upload
+ * type and `Remote` the pulled type.
+ */
 export interface SyncCollection<Body, Remote extends { id: string }> {
   readonly table: SyncTable;
 

@@ -2,7 +2,7 @@ import { ApiError } from '@/services/api/ApiError';
 
 const PAYLOAD_ERROR_STATUSES = [400, 413, 422];
 
-/** True when the status of `error` rejects the request body, so other requests can succeed. */
+/** Returns true when the status of `error` rejects the request body, so other requests can succeed. */
 export function isPayloadError(error: unknown): boolean {
   return (
     error instanceof ApiError &&

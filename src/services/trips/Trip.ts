@@ -67,9 +67,9 @@ export interface Trip {
   band: RiskBand | null;
   saferAltScore: number | null;
   saferAltExtraS: number | null;
-  /** Up to `THUMBNAIL_POINT_COUNT` track points, encoded with precision 6. */
+  /** `thumbnailPolyline` has up to `THUMBNAIL_POINT_COUNT` track points, encoded with precision 6. */
   thumbnailPolyline: string;
-  /** The server's result; `pending` until a pull delivers it. */
+  /** `verificationStatus` is the server's result; `pending` until a pull delivers it. */
   verificationStatus: VerificationStatus;
   syncState: 'local' | 'synced';
   syncError: SyncError | null;

@@ -191,7 +191,7 @@ export class TripRepository {
     );
   }
 
-  /** True when the safer route search has run for the trip, under any `SCORING_VERSION`. */
+  /** Resolves to true when the safer route search has run for the trip, under any `SCORING_VERSION`. */
   async isAnalysisComplete(id: string): Promise<boolean> {
     const rows = await this.selectUserRows(
       'SELECT 1 FROM trips WHERE user_id = ? AND id = ? AND analysis_version > 0 AND analysis_version % 2 = 0',

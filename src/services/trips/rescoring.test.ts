@@ -18,7 +18,10 @@ const [HOTSPOT] = createTestRegion().hotspots;
 /** Excludes `RISKY_ROUTE`, as a motorway corridor does. */
 const CUT_POLYGON = createBoxPolygon({ east: TEST_ORIGIN.lon - 0.0002 });
 
-/** The version 1 result of `RISKY_ROUTE` there and back: one pass of weight 2 in 8 km. */
+/**
+ * `ROUND_TRIP_SCORE` is the version 1 result of `RISKY_ROUTE` there and back: one pass of weight 2
+ * in 8 km.
+ */
 const ROUND_TRIP_SCORE = {
   status: 'scored',
   score: 25,

@@ -20,7 +20,7 @@ export type RouteSearchError =
 
 interface RouteSearchState {
   request: RouteRequest;
-  /** The latest result. A `request` error keeps it, and a `location` error clears it. */
+  /** `result` is the latest result. A `request` error keeps it, and a `location` error clears it. */
   result: RouteSearchResult | null;
   pendingRequestId: string | null;
   error: RouteSearchError | null;

@@ -21,7 +21,10 @@ import { bufferLines, PolygonPlane, simplifyShape } from './polygon-plane';
 import { getRegionBoundary } from './region-boundary';
 import { assertCrashesSpanRegion } from './region-span';
 
-/** `GET /regions` returns every polygon; one of this size is about 20 kB compressed. */
+/**
+ * `GET /regions` returns every polygon; one of `MAX_OUTLINE_VERTEX_COUNT` vertices is about 20 kB
+ * compressed.
+ */
 const MAX_OUTLINE_VERTEX_COUNT = 3_000;
 const MIN_TOLERANCE_M = 5;
 

@@ -20,8 +20,9 @@ const RADIUS_GROWTH_FACTOR = 1.1;
 const MAX_EDGE_RADII = 3;
 
 /**
- * A concave hull: the union of the Delaunay triangles with no edge longer than `MAX_EDGE_RADII`
- * neighborhood radii. A convex hull would also cover areas without data, such as bays.
+ * Builds a concave hull: the union of the Delaunay triangles with no edge longer than
+ * `MAX_EDGE_RADII` neighborhood radii. A convex hull would also cover areas without data, such as
+ * bays.
  */
 export function buildCrashHull(
   crashes: readonly LatLon[],

@@ -28,8 +28,8 @@ const POSITION_SCALE = 1e5;
 const MITER_LIMIT = 2;
 
 /**
- * An equirectangular plane in whole meters, for Clipper's integer geometry. Lines that are
- * straight in GeoJSON stay straight in it. Shapes follow the non-zero fill rule.
+ * `PolygonPlane` is an equirectangular plane in whole meters, for Clipper's integer geometry. Lines
+ * that are straight in GeoJSON stay straight in it. Shapes follow the non-zero fill rule.
  */
 export class PolygonPlane {
   private readonly metersPerLonDegree: number;

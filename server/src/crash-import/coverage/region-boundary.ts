@@ -18,7 +18,10 @@ import {
 /** The states' outlines omit bridges; the longest crossing is 11.5 km from land. */
 const WATER_MARGIN_M = 15_000;
 
-/** The ascending buffer distances with which `extendOverWater` partitions water between states. */
+/**
+ * `WATER_STEPS_M` holds the ascending buffer distances with which `extendOverWater` partitions
+ * water between states.
+ */
 const WATER_STEPS_M = [
   300,
   500,

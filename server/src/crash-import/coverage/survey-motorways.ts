@@ -51,7 +51,7 @@ interface SurveyInput {
   includesMotorways?: boolean;
 }
 
-/** The length of a class of roads inside the area, and the crashes on it. */
+/** `RoadCrashCounter` holds the length of a class of roads inside the area, and the crashes on it. */
 class RoadCrashCounter {
   lengthKm = 0;
   readonly crashes = new Set<LatLon>();

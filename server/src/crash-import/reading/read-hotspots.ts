@@ -32,7 +32,7 @@ const ELEMENT_SCHEMA = HOTSPOT_SCHEMA.extend({
   weight: z.number().optional(),
 });
 
-/** The `regions` property in the output of `export-hotspots`. */
+/** `EXPORTED_REGIONS_SCHEMA` validates the `regions` property in the output of `export-hotspots`. */
 const EXPORTED_REGIONS_SCHEMA = z.array(
   z.object({
     regionCode: z.string(),
@@ -45,7 +45,7 @@ export interface HotspotReading {
   /** Sorted by `comparePositions`. */
   hotspots: Hotspot[];
   rows: RowCounter;
-  /** The exported `eRef`, when the only file is the output of `export-hotspots`. */
+  /** `eRef` is the exported `eRef`, when the only file is the output of `export-hotspots`. */
   eRef?: number;
   failedChecks: FailedCheck[];
 }

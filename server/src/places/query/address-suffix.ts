@@ -58,7 +58,10 @@ function indexStateBounds(): Map<string, Bounds> {
 
 const BOUNDS_BY_STATE = indexStateBounds();
 
-/** A query without its trailing country, postcode or state, and the constraints that they impose. */
+/**
+ * `QueryForm` is a query without its trailing country, postcode or state, and the constraints that
+ * they impose.
+ */
 export interface QueryForm {
   text: string;
   bounds?: Bounds;

@@ -40,7 +40,10 @@ interface TileRisks {
   countedFlags: Uint8Array;
 }
 
-/** The `risk` subdirectory of a tile directory: one file of records for each graph tile, and `rates.json`. */
+/**
+ * `EdgeRiskTable` uses the `risk` subdirectory of a tile directory: one file of records for each
+ * graph tile, and `rates.json`.
+ */
 export class EdgeRiskTable {
   private readonly ratesPath: string;
   private fallbackRates: Promise<ClassValues | null> | undefined;

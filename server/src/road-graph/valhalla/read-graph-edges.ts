@@ -35,7 +35,10 @@ export interface MapTile {
 }
 
 export interface GraphEdge {
-  /** One entry for each direction that a car may drive; `id` is a Valhalla graph id. */
+  /**
+   * `directions` holds one entry for each direction that a car may drive; `id` is a Valhalla graph
+   * id.
+   */
   directions: { id: number; speedKph: number }[];
   wayId: number;
   roadClass: RoadClass;

@@ -39,7 +39,10 @@ const MOVING_ORIGIN_OPTIONS = {
   node_snap_tolerance: 0,
 };
 
-/** For each feature, the costing option that prohibits it and the one that only penalizes it. */
+/**
+ * `AVOIDANCE_OPTIONS` maps each feature to the costing option that prohibits it and the one that
+ * only penalizes it.
+ */
 const AVOIDANCE_OPTIONS: Record<AvoidableFeature, [string, string]> = {
   tolls: ['exclude_tolls', 'use_tolls'],
   ferries: ['exclude_ferries', 'use_ferry'],

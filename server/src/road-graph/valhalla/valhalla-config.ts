@@ -2,7 +2,7 @@ import type { CountryCode } from '@rules/regions';
 // The output of `valhalla_build_config`, committed because that tool requires Python.
 import defaults from './valhalla-defaults.json';
 
-/** Valhalla allocates one tile cache of this size per thread. */
+/** Valhalla allocates one tile cache of `TILE_CACHE_BYTES` per thread. */
 const TILE_CACHE_BYTES = 512 * 1024 * 1024;
 
 /** Valhalla's default `search_cutoff` of 35 km would snap a location outside the extract to a distant road. */

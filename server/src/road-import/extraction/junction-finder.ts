@@ -9,7 +9,10 @@ export interface Junction {
 /** Finds the nodes shared by ways with different names. */
 export class JunctionFinder {
   private readonly wayNames: string[] = [''];
-  /** For each entry of `roadNodes`, the `wayNames` index of the first way that references it, or 0. */
+  /**
+   * `firstWayIndexes` maps each entry of `roadNodes` to the `wayNames` index of the first way that
+   * references it, or 0.
+   */
   private readonly firstWayIndexes: Uint32Array;
   private readonly junctionNames = new Map<number, string[]>();
 

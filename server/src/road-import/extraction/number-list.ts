@@ -1,6 +1,6 @@
 const INITIAL_CAPACITY = 1024;
 
-/** A growable `Float64Array`, whose values are stored outside the JavaScript heap. */
+/** `NumberList` is a growable `Float64Array`, whose values are stored outside the JavaScript heap. */
 export class NumberList {
   private values = new Float64Array(INITIAL_CAPACITY);
   private length = 0;

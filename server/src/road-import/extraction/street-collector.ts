@@ -1,7 +1,7 @@
 import { getBoundsCenter, type LatLon } from '@scoring';
 import { findNearest } from '../../geometry/find-nearest';
 
-/** About 1 km. Ways with the same name in adjacent cells form one `Street`. */
+/** `CELL_SIZE_DEG` is about 1 km. Ways with the same name in adjacent cells form one `Street`. */
 const CELL_SIZE_DEG = 0.01;
 const NEIGHBOR_OFFSETS = [-1, 0, 1];
 

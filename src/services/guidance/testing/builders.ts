@@ -68,7 +68,7 @@ export function createDrivePlan(legs: Leg[], origin = TEST_ORIGIN): DrivePlan {
   );
 }
 
-/** One fix per second: one while parked at `TEST_ORIGIN`, then along `legs` at `speedKmh`. */
+/** Creates one fix per second: one while parked at `TEST_ORIGIN`, then along `legs` at `speedKmh`. */
 export function createFixes(legs: Leg[], speedKmh = 36): LocationFix[] {
   return new GpsTrace(TEST_ORIGIN, TEST_START_TIME - 1000)
     .stayParked(1)

@@ -8,7 +8,10 @@ import {
 import { meetsSamplingIntervals } from './driveProgress';
 import type { Sampling } from './thresholds';
 
-/** The minimum distance between candidates, which bounds the size of the search. */
+/**
+ * `MIN_CANDIDATE_SPACING_M` is the minimum distance between candidates, which bounds the size of
+ * the search.
+ */
 const MIN_CANDIDATE_SPACING_M = 20;
 /** `PREDECESSOR_COUNT` is the number of admissible predecessors that `choosePredecessor` compares. */
 const PREDECESSOR_COUNT = 3;
