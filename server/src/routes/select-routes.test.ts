@@ -146,6 +146,15 @@ describe('selectRoutes', () => {
     expect(durations).toEqual([1000, 1100]);
   });
 
+  it('omits a scored route when the fastest route is unscored and has no risk', () => {
+    const durations = selectDurations([
+      { durationS: 1000, weight: null, risk: null },
+      { durationS: 1100, weight: 40, risk: null },
+    ]);
+
+    expect(durations).toEqual([1000]);
+  });
+
   it('returns the fastest distinct routes outside coverage', () => {
     const durations = selectDurations(
       [1200, 1000, 1100, 1050].map((durationS) => ({

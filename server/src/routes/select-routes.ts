@@ -70,8 +70,10 @@ function isTagValid(routes: Candidate[]): boolean {
   );
 }
 
+/** An unscored `fastest` without a `risk` has no estimate, so no route is known to be safer than it. */
 function isSaferAlternative(route: Candidate, fastest: Candidate): boolean {
   return (
+    (fastest.risk !== null || fastest.score.status === 'scored') &&
     isWithinExtraTimeLimit(route.durationS, fastest.durationS) &&
     getRisk(route) < getRisk(fastest) * (1 - MIN_RISK_REDUCTION)
   );
