@@ -41,6 +41,11 @@ it.each([
     { slight: 40, coveredShare: 0.85 },
     { slight: 10 },
   ],
+  [
+    '1 minute more, too little data to compare',
+    { fatal: 5 },
+    { slight: 20, coveredShare: 0.85 },
+  ],
   ['1 minute more, on roads with crash data', null, { slight: 10 }],
   [
     '1 minute more, less risk per vehicle',
@@ -72,6 +77,10 @@ it.each([
       { slight: 40, weightPerMillionVehicles: 5 },
     ],
   ],
+  [
+    'The fastest route has the lowest score',
+    [{ slight: 10, coveredShare: 0.85 }, { slight: 12 }],
+  ],
   ['The fastest route, and none found safer', [{ slight: 10 }]],
 ])(
   'returns "%s" when the fastest of %j is selected',
@@ -82,6 +91,16 @@ it.each([
     expect(getHeadline(ranking, selected)).toBe(expectedHeadline);
   },
 );
+
+it('returns fastestScoresLowest when a higher-scoring alternative has fewer crashes', () => {
+  const [fastest] = rankByCrashes([{ slight: 40 }]);
+  const [alternative] = rankByCrashes([{ slight: 30 }, { slight: 20 }]);
+  alternative.isSaferChoice = false;
+
+  expect(compareRoutes([fastest, alternative], fastest).kind).toBe(
+    'fastestScoresLowest',
+  );
+});
 
 it('counts the crashes of a hotspot once when the route passes it twice', () => {
   const [selected, fastest] = rankByCrashes([{ slight: 40 }, { slight: 10 }]);

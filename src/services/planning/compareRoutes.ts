@@ -9,8 +9,8 @@ import type { RouteOption } from './RoutingService';
  */
 const MIN_NOTABLE_DIFFERENCE = 0.1;
 /**
- * Crash counts are not compared when the route with fewer has `MAX_COVERAGE_DIFFERENCE` less
- * `coveredShare`.
+ * A route with over `MAX_COVERAGE_DIFFERENCE` less `coveredShare` than the other is compared only
+ * when it is worse by both crash count and `totalWeight`.
  */
 const MAX_COVERAGE_DIFFERENCE = 0.05;
 
@@ -26,6 +26,16 @@ export type CrashComparison =
         | 'baselineUnscored'
         | 'lowerRiskPerVehicle';
     };
+
+/**
+ * `fastestIsSafer` requires one of `NO_WORSE_KINDS` against every alternative. A score is per km, so
+ * the lowest-scoring route can have more crashes than a shorter one.
+ */
+const NO_WORSE_KINDS: CrashComparison['kind'][] = [
+  'fewer',
+  'lessSevere',
+  'similar',
+];
 
 export type RouteComparisonResult =
   | { kind: 'unscored'; score: UnscoredRoute }
@@ -54,17 +64,26 @@ function isNotablyLower(value: number, baseline: number): boolean {
   return value < baseline * (1 - MIN_NOTABLE_DIFFERENCE);
 }
 
+/** True when the uncovered part of `score` could reverse its comparison with `other`. */
+function hasUnevenCoverage(score: ScoredRoute, other: ScoredRoute): boolean {
+  const isWorse =
+    isNotablyLower(getCrashesPerYear(other), getCrashesPerYear(score)) &&
+    other.totalWeight <= score.totalWeight;
+  return (
+    other.coveredShare - score.coveredShare > MAX_COVERAGE_DIFFERENCE &&
+    !isWorse
+  );
+}
+
 function compareCrashes(
   score: ScoredRoute,
   baseline: ScoredRoute,
 ): CrashComparison {
-  const count = getCrashesPerYear(score);
-  const baselineCount = getCrashesPerYear(baseline);
-  const [lower, higher] =
-    count < baselineCount ? [score, baseline] : [baseline, score];
-  if (higher.coveredShare - lower.coveredShare > MAX_COVERAGE_DIFFERENCE)
+  if (hasUnevenCoverage(score, baseline) || hasUnevenCoverage(baseline, score))
     return { kind: 'unevenCoverage' };
 
+  const count = getCrashesPerYear(score);
+  const baselineCount = getCrashesPerYear(baseline);
   const ratio = count / baselineCount;
   const hasLessWeight = isNotablyLower(score.totalWeight, baseline.totalWeight);
   const hasMoreWeight = isNotablyLower(baseline.totalWeight, score.totalWeight);
@@ -110,14 +129,14 @@ export function compareRoutes(
       baseline: baseline.route,
       crashes: compareWithBaseline(selected, score, baseline),
     };
+  const comparisonKinds = others.map(
+    (other) => compareWithBaseline(selected, score, other).kind,
+  );
   if (
-    others.some(
-      (other) => other.hasLowerRiskPerVehicle || other.scoreValue === null,
-    )
+    others.some((other) => other.hasLowerRiskPerVehicle) ||
+    !comparisonKinds.every((kind) => NO_WORSE_KINDS.includes(kind))
   )
     return { kind: 'fastestScoresLowest' };
-  const areAllSimilar = others.every(
-    (other) => compareWithBaseline(selected, score, other).kind === 'similar',
-  );
+  const areAllSimilar = comparisonKinds.every((kind) => kind === 'similar');
   return { kind: areAllSimilar ? 'allSimilar' : 'fastestIsSafer' };
 }
