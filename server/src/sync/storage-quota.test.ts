@@ -73,6 +73,31 @@ it('accepts an edit at the quota', async () => {
   expect(result.outcome).toBe('saved');
 });
 
+it.each([
+  ['an analysis', { track: null }],
+  ['an analysis and the track', {}],
+])(
+  'saves only the edit of an upload with %s at the quota',
+  async (_content, overrides) => {
+    const { api, trip } = await createFullAccount();
+    const { nextCursor } = await pullTripPage(api);
+
+    const results = await pushTrips(api, {
+      ...trip,
+      ...overrides,
+      label: 'Gym',
+      updatedAt: new Date().toISOString(),
+      analysisVersion: trip.analysisVersion + 1,
+      analysis: createAnalysis(),
+    });
+
+    expect(results).toMatchObject([QUOTA_REJECTION]);
+    expect((await pullTripPage(api, nextCursor)).trips).toMatchObject([
+      { label: 'Gym', analysisVersion: trip.analysisVersion },
+    ]);
+  },
+);
+
 it('accepts a new trip after a delete', async () => {
   const { api, trip } = await createFullAccount();
 

@@ -19,6 +19,12 @@ interface PushSteps<Prepared> {
   workerPath: string;
   /** Returns true when `prepared` is saved even at `ACCOUNT_QUOTA_MB`. */
   isQuotaExempt?(prepared: Prepared): boolean;
+  /** Saves the edits of a record that is rejected at `ACCOUNT_QUOTA_MB`. */
+  saveEdits?(
+    client: Queryable,
+    prepared: Prepared,
+    changeNumber: number,
+  ): Promise<void>;
   save(
     client: Queryable,
     prepared: Prepared,
@@ -119,8 +125,10 @@ export class SyncService {
           if ('outcome' in preparation) return preparation;
           const { id, prepared } = preparation;
           if (deletedIds.includes(id)) return { id, outcome: 'deleted' };
-          if (isQuotaReached && !steps.isQuotaExempt?.(prepared))
+          if (isQuotaReached && !steps.isQuotaExempt?.(prepared)) {
+            await steps.saveEdits?.(client, prepared, changeNumber);
             return createRejection(id, createQuotaError());
+          }
           return steps.save(client, prepared, changeNumber).then(
             () => ({ id, outcome: 'saved' }),
             (error: unknown) => createRejection(id, error),

@@ -36,6 +36,13 @@ export class TripsService {
       // An edit adds no data, so it is accepted above the quota.
       isQuotaExempt: (trip) =>
         trip.track === null && trip.analysisJson === null,
+      saveEdits: async (client, trip, changeNumber) => {
+        await this.trips.mergeTrip(client, {
+          userId,
+          changeNumber,
+          trip: { ...trip, analysisJson: null, analysisVersion: 0 },
+        });
+      },
       save: (client, trip, changeNumber) =>
         this.saveTrip(client, { userId, changeNumber, trip }),
     });
