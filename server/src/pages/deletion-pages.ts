@@ -94,8 +94,9 @@ export function renderDeletionConfirmation(): string {
   return renderPage(
     'Your account is deleted',
     html`<section class="success" role="status">
-      Your trips, plans and quotes have been erased from our server. Your phones
-      erase their copies the next time they connect.
+      Your trips, plans and quotes have been erased from our server. Signed-in
+      phones erase their copies the next time they connect. If a phone is no
+      longer signed in as you, remove your trips in the app there.
     </section>`,
   );
 }

@@ -113,9 +113,9 @@ const USER_CONTROLS = html`<section>
       <strong>Delete your account</strong> in Settings or
       <a href="/delete-account">on this site</a>, to erase all of the above. For
       up to 90 days we keep one-way hashes of your sign-in tokens, without your
-      name or email, so that your phones learn of the deletion and erase their
-      copies. Our log keeps the account's random id, so that we can delete it
-      again if we restore a backup.
+      name or email, so that your signed-in phones learn of the deletion and
+      erase their copies. Our log keeps the account's random id, so that we can
+      delete it again if we restore a backup.
     </li>
   </ul>
 </section>`;

@@ -235,7 +235,7 @@ export const quotes = {
       unconfirmed: {
         title: 'Couldn’t confirm your request',
         message:
-          'We can’t tell whether it reached the insurers. Check your connection and try again: it won’t be sent twice.',
+          'We can’t tell whether it reached the insurers. Check your connection and try again: it stays the same request, not a second one.',
       },
     },
   },

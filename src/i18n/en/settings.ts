@@ -18,7 +18,7 @@ export const settings = {
     export: 'Export my data',
     exportNote: 'All of it, in one JSON file',
     exportedPhoneOnly:
-      'Couldn’t reach Fairmile, so the file has only what’s on this phone.',
+      'Couldn’t download your backup, so the file has only what’s on this phone.',
     storageFull:
       'Your backup is full, so new trips and plans stay on this phone only. Delete old ones to make room.',
   },
@@ -77,8 +77,9 @@ export const settings = {
     trips: 'Your trips, plans and scores are erased',
     tripsNote: 'From Fairmile’s servers and from this phone',
     insurers: 'Insurers are told to erase your requests',
-    phones: 'Your other phones stop recording',
-    phonesNote: 'And erase their copies, once online',
+    phones: 'Other signed-in phones stop recording',
+    phonesNote:
+      'They erase their copies once online. If a phone is no longer signed in as you, remove your trips there.',
     password: 'Confirm with your password',
     submit: 'Delete my account',
   },

@@ -208,6 +208,7 @@ describe('after a lost response', () => {
 
   it('renders the request as unconfirmed', async () => {
     await expectText('Couldn’t confirm your request');
+    await expectText(/it stays the same request/);
   });
 
   it('sends no second request for the unchanged form', async () => {
