@@ -36,13 +36,7 @@ export function useJourney({
     }),
     routeDescription: describeSaferRoute(alternative, formatter),
     openJourney: () =>
-      openPlan({
-        origin: { lat: origin.lat, lon: origin.lon, label: null },
-        destination: {
-          lat: destination.lat,
-          lon: destination.lon,
-          label: null,
-        },
+      openPlan({ origin, destination,
         preferredPolyline: alternative.polyline,
       }),
   };

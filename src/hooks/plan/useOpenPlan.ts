@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { RequestedWaypoint } from '@/services/planning/RouteSearch';
+import type { LatLon } from '@scoring';
+
+import { usePreferences } from '@/hooks/common/usePreferences';
+import { createGpsWaypoint } from '@/services/planning/favorites';
 import { useAppDispatch } from '@/store/hooks';
 import { requestRoutes } from '@/store/slices/routeSearchSlice';
 
 export interface Journey {
-  origin: RequestedWaypoint;
-  destination: RequestedWaypoint;
+  origin: LatLon;
+  destination: LatLon;
   /** The route that follows `preferredPolyline` is selected initially. */
   preferredPolyline?: string;
 }
@@ -15,8 +18,17 @@ export interface Journey {
 export function useOpenPlan(): (journey?: Journey) => void {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const { preferences } = usePreferences();
   return (journey) => {
-    if (journey) void dispatch(requestRoutes({ ...journey, stops: [] }));
+    if (journey)
+      void dispatch(
+        requestRoutes({
+          origin: createGpsWaypoint(journey.origin, preferences),
+          stops: [],
+          destination: createGpsWaypoint(journey.destination, preferences),
+          preferredPolyline: journey.preferredPolyline,
+        }),
+      );
     navigation.navigate('Tabs', { screen: 'Plan' }, { pop: true });
   };
 }

@@ -60,11 +60,7 @@ export function useTripDetail(trip: TripDetail): TripDetailState {
 
   function planSaferRoute(): void {
     if (!trip.endpoints) return;
-    const [origin, destination] = trip.endpoints.map(({ lat, lon }) => ({
-      lat,
-      lon,
-      label: null,
-    }));
+    const [origin, destination] = trip.endpoints;
     openPlan({
       origin,
       destination,

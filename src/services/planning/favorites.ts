@@ -3,7 +3,7 @@ import { getDistanceM, type LatLon } from '@scoring';
 
 import { i18n } from '@/i18n';
 
-import type { Waypoint } from './RouteSearch';
+import type { RequestedWaypoint, Waypoint } from './RouteSearch';
 
 /** Allows for GPS error and for parking away from the address. */
 const FAVORITE_RADIUS_M = 150;
@@ -39,6 +39,14 @@ export function findFavorite(
   });
   matches.sort((first, second) => first.distanceM - second.distanceM);
   return matches.at(0) ?? null;
+}
+
+/** Labels a GPS position with the favorite within `FAVORITE_RADIUS_M`; `label` is null without one. */
+export function createGpsWaypoint(
+  { lat, lon }: LatLon,
+  favorites: Favorites,
+): RequestedWaypoint {
+  return { lat, lon, label: findFavorite({ lat, lon }, favorites)?.name ?? null };
 }
 
 /** "Home" and "Work" are not stored in `label`, so a saved plan stays correct when a favorite changes. */

@@ -4,7 +4,7 @@ import type { LatLon } from '@scoring';
 import { i18n } from '@/i18n';
 import type { AppServices } from '@/services/createServices';
 
-import { findFavorite } from './favorites';
+import { createGpsWaypoint } from './favorites';
 import { getDeviceLocation, type LocationErrorCode } from './getDeviceLocation';
 import type {
   Endpoint,
@@ -32,16 +32,15 @@ async function resolvePosition(
   if (endpoint !== 'currentLocation') return endpoint;
   const { position, errorCode } = await getDeviceLocation(dependencies);
   if (!position) throw new LocationError(errorCode);
-  return { ...position, label: null };
+  const preferences = await dependencies.preferences.getPreferences();
+  return createGpsWaypoint(position, preferences);
 }
 
 /** Resolves to null when the request fails, since routes do not depend on the label. */
 async function findAddress(
-  { preferences, routing }: Dependencies,
+  { routing }: Dependencies,
   position: LatLon,
 ): Promise<string | null> {
-  const favorite = findFavorite(position, await preferences.getPreferences());
-  if (favorite) return favorite.name;
   const place = await routing.findNearestPlace(position).catch(() => null);
   return place?.name ?? null;
 }

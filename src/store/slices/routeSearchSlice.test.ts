@@ -1,5 +1,6 @@
 import { SAMPLE_PLACES } from '@dev/sampleData/samplePlaces';
 import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
+import { getDestinationPoint } from '@scoring';
 
 import { createAppStore } from '../createAppStore';
 import { requestRoutes, routeSearchCleared } from './routeSearchSlice';
@@ -83,6 +84,17 @@ it('clears the previous result when the location permission is denied', async ()
 });
 
 it('replaces a null label with the name of the nearest place', async () => {
+  await store.dispatch(requestRoutes(createRequest(null)));
+
+  expect(getState().request.destination.label).toBe(park.name);
+});
+
+it('labels a pin 100 m from homePlace with its own nearest place', async () => {
+  const { lat, lon } = getDestinationPoint(park, 90, 100);
+  await phone.services.preferences.updatePreferences({
+    homePlace: { name: '12 Oak Street', area: '', lat, lon },
+  });
+
   await store.dispatch(requestRoutes(createRequest(null)));
 
   expect(getState().request.destination.label).toBe(park.name);
