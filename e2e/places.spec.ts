@@ -74,7 +74,7 @@ test('replaces the previous results with the loading state while a search is pen
   await searchDestination(page, park.name);
   const previousResult = findButton(page, new RegExp(`^${park.name}`)).first();
   await previousResult.waitFor();
-  await page.route(/\/places\?/, () => undefined);
+  await page.route('**/places/search', () => undefined);
 
   await page.getByRole('textbox').fill(office.name);
 

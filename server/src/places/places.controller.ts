@@ -29,6 +29,14 @@ export class PlacesController {
     return { places: await this.places.searchPlaces(query, near, language) };
   }
 
+  /** Equals `GET /places`, but keeps `query` and the exact position out of the URL, which proxies log. */
+  @Post('search')
+  @HttpCode(HttpStatus.OK)
+  @ApiOkResponse({ type: PlaceListDto })
+  searchPlacesByBody(@Body() request: PlaceQueryDto): Promise<PlaceListDto> {
+    return this.searchPlaces(request);
+  }
+
   /** Uses POST because proxies log URLs, and the position is often the user's home. */
   @Post('nearest')
   @HttpCode(HttpStatus.OK)

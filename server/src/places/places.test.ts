@@ -242,6 +242,21 @@ describe('the position of a large place', () => {
   });
 });
 
+describe('POST /places/search', () => {
+  it('returns the results of GET /places for the same position', async () => {
+    const near = map.getPoint([3000, 0]);
+    const expectedPlaces = await searchPlaces('pharmacy', near);
+
+    const response = await getApi()
+      .post('/places/search')
+      .send({ query: 'pharmacy', ...near })
+      .expect(200);
+
+    expect(expectedPlaces).not.toEqual([]);
+    expect(response.body.places).toEqual(expectedPlaces);
+  });
+});
+
 describe('POST /places/nearest', () => {
   it.each<[Offset, string | undefined]>([
     [[390, 30], '120 Folsom Street'],

@@ -36,7 +36,9 @@ export function useJourney({
     }),
     routeDescription: describeSaferRoute(alternative, formatter),
     openJourney: () =>
-      openPlan({ origin, destination,
+      openPlan({
+        origin,
+        destination,
         preferredPolyline: alternative.polyline,
       }),
   };

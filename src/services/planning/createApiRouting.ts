@@ -17,13 +17,12 @@ export function createApiRouting(
 ): RoutingService {
   return {
     async searchPlaces(text, near) {
-      // Proxies may log URLs, so `near` is rounded to 0.01° (about 1 km).
-      const area = near && {
-        lat: Number(near.lat.toFixed(2)),
-        lon: Number(near.lon.toFixed(2)),
-      };
-      const { places } = await api.request('get', '/places', {
-        query: { query: text, ...area, language: getDialect() },
+      const { places } = await api.request('post', '/places/search', {
+        body: {
+          query: text,
+          ...(near && pickPosition(near)),
+          language: getDialect(),
+        },
       });
       return places;
     },

@@ -1,6 +1,10 @@
 import { getDestinationPoint } from '@scoring';
 
-import { applyFavoriteLabel, createGpsWaypoint, findFavorite } from './favorites';
+import {
+  applyFavoriteLabel,
+  createGpsWaypoint,
+  findFavorite,
+} from './favorites';
 
 const HOME = {
   name: '12 Oak Street',
@@ -27,11 +31,14 @@ it.each([
 it.each([
   [140, HOME.name],
   [160, null],
-])('gives a GPS position %d m from homePlace the label %j', (distanceM, expectedLabel) => {
-  const position = getDestinationPoint(HOME, 90, distanceM);
+])(
+  'gives a GPS position %d m from homePlace the label %j',
+  (distanceM, expectedLabel) => {
+    const position = getDestinationPoint(HOME, 90, distanceM);
 
-  expect(createGpsWaypoint(position, FAVORITES).label).toBe(expectedLabel);
-});
+    expect(createGpsWaypoint(position, FAVORITES).label).toBe(expectedLabel);
+  },
+);
 
 it('returns the nearer favorite when both are in range', () => {
   const workPlace = { ...HOME, ...getDestinationPoint(HOME, 90, 100) };

@@ -46,7 +46,11 @@ export function createGpsWaypoint(
   { lat, lon }: LatLon,
   favorites: Favorites,
 ): RequestedWaypoint {
-  return { lat, lon, label: findFavorite({ lat, lon }, favorites)?.name ?? null };
+  return {
+    lat,
+    lon,
+    label: findFavorite({ lat, lon }, favorites)?.name ?? null,
+  };
 }
 
 /** "Home" and "Work" are not stored in `label`, so a saved plan stays correct when a favorite changes. */

@@ -66,6 +66,9 @@ export const PROTECTED_REQUESTS: Record<string, RequestFactory> = {
   'GET /regions': createEmptyRequest,
   'GET /hotspots': () => ({ query: { region: 'US-CA', cursor: undefined } }),
   'GET /places': () => ({ query: { query: 'avenue', ...TOWN_JUNCTIONS[0] } }),
+  'POST /places/search': () => ({
+    body: { query: 'avenue', ...TOWN_JUNCTIONS[0] },
+  }),
   'POST /area-names': () => ({ body: { positions: [TOWN_JUNCTIONS[0]] } }),
   'POST /places/nearest': () => ({ body: TOWN_JUNCTIONS[0] }),
   'POST /routes': () => ({
