@@ -87,7 +87,7 @@ export function scorePlannedRoute(
   });
 }
 
-/** True when the route is unscored because under `MIN_COVERED_SHARE` of it, or an end, has crash data. */
+/** Returns true when `result` is unscored for a coverage below `MIN_COVERED_SHARE` or an uncovered endpoint. */
 export function isCoverageInsufficient(result: RouteScore): boolean {
   return (
     result.status === 'unscored' &&

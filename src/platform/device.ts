@@ -56,7 +56,7 @@ export interface BackgroundSyncScheduler {
 }
 
 export interface DeviceInfo {
-  /** BCP 47 tag, such as `en-GB`. */
+  /** `locale` is a BCP 47 tag, such as `en-GB`. */
   locale: string;
   appVersion: string;
 }

@@ -34,7 +34,7 @@ export class TrafficFlowService {
     );
   }
 
-  /** Returns the imported counts that lie on an imported road, and the flows that they give. */
+  /** Returns the imported counts that lie on an imported road, and the `CountedFlows` derived from them. */
   async loadFlows(
     countryCode: CountryCode,
     client?: Queryable,

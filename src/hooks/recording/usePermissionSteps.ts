@@ -13,7 +13,7 @@ import {
 } from './permissionSteps';
 import { useRecordingAccess } from './useRecordingAccess';
 
-/** Exceeds the interval of a double tap, whose second tap would otherwise answer the next step. */
+/** `STEP_LOCK_MS` exceeds the interval of a double tap, whose second tap would also skip the next step. */
 const STEP_LOCK_MS = 500;
 
 interface PermissionStepsState {

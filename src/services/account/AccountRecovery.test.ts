@@ -97,7 +97,7 @@ describe('after a user with a different email signs in', () => {
   });
 });
 
-describe('after a sign-up with the email of an account that the server does not know', () => {
+describe('after a sign-up with the email of an account that is absent from the server', () => {
   let planId;
 
   beforeEach(async () => {

@@ -28,7 +28,7 @@ const BACKWARD_NOISE_M = 15;
 /** A target is reached `ARRIVAL_M` before its offset. */
 const ARRIVAL_M = 30;
 /**
- * Leaving the route within `TARGET_RADIUS_M` of a target reaches it, as when entering its parking
+ * A deviation within `TARGET_RADIUS_M` of a target counts as an arrival, as in its parking
  * lot.
  */
 const TARGET_RADIUS_M = 60;

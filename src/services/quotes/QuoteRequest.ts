@@ -43,7 +43,7 @@ export interface QuoteOverview extends QuoteState {
   sendingRequestId: string | null;
 }
 
-/** Also true for `outdated` and `suspended`, whose requests the server still stores. */
+/** Also returns true for the statuses `outdated` and `suspended`, whose requests the server still stores. */
 export function isOptedIn(consent: QuoteConsent | null): boolean {
   return consent !== null && consent.status !== 'none';
 }

@@ -56,7 +56,7 @@ export async function updateSubscriptions(
   location: LocationService,
   request: SubscriptionRequest,
 ): Promise<SubscriptionResult> {
-  // GPS is first: Android allows a foreground service to start only for seconds after a geofence event.
+  // `updateGps` runs first: Android permits a foreground service start only briefly after a geofence event.
   const gps = await updateGps(location, request);
   const geofenceCenter = await updateGeofence(location, request).catch(
     () => request.current.geofenceCenter,
