@@ -23,7 +23,8 @@ export function buildCandidateSql(
 ): { sql: string; values: string[] } {
   const values: string[] = [];
   const addValue = (value: string): string => `$${values.push(value)}`;
-  const kindFilter = kind ? `kind = ${addValue(kind)}` : 'true';
+  // `texteq` implements `=`. With the operator, the planner scans all of `places_address_position_index` by distance.
+  const kindFilter = kind ? `texteq(kind, ${addValue(kind)})` : 'true';
   // `ts_match_vq` implements `@@`; the planner does not use the term index for a function call.
   const formatFilter = ({ complete }: TermQuery): string =>
     `${kindFilter} AND ts_match_vq(terms, ${addValue(complete)}::tsquery)`;

@@ -43,7 +43,7 @@ export const coverage = {
   noResults: {
     title: 'No area matches “{{query}}”',
     message:
-      'Try a nearby city, or its state or country. Fairmile covers Great Britain and 29 US states.',
+      'Try a nearby city, or its state or country. Only Great Britain and 29 US states can be covered.',
     action: 'Show all areas',
   },
   /** `britishNames` holds the other names by which drivers search for Great Britain. */

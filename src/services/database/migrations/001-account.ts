@@ -1,6 +1,6 @@
 /**
- * Every user-scoped table references `local_users` with `ON DELETE CASCADE`. Deleting that row deletes
- * the user's data, and a later write fails the foreign key constraint.
+ * Every table of a user's data references `local_users` with a cascade. Deleting that
+ * row erases the user, and makes a write that was still in flight fail.
  */
 export const ACCOUNT_SCHEMA = `
   CREATE TABLE local_users (

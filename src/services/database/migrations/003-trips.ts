@@ -1,6 +1,7 @@
 /**
- * Shared by `trips` and `plans`. Every local write increments `revision`, and an upload sets
- * `sync_state = 'synced'` only if `revision` is unchanged. Times are Unix milliseconds.
+ * Sync columns, shared by `trips` and `plans`: every local change advances
+ * `revision`, and an upload sets `sync_state = 'synced'` only if `revision` is
+ * still the one that it sent. Times are Unix milliseconds.
  */
 const SYNC_COLUMNS = `
     sync_state TEXT NOT NULL CHECK (sync_state IN ('local', 'synced')),
@@ -43,7 +44,7 @@ export const TRIP_SCHEMA = `
       ELSE 'scored'
     END) STORED,
 
-    -- The analysis version that the server stores; NULL until the track is uploaded.
+    -- The analysis version that the server holds; NULL until it holds the track.
     server_analysis_version INTEGER,
     ${SYNC_COLUMNS}
   );
@@ -63,7 +64,7 @@ export const TRIP_SCHEMA = `
     analysis_json TEXT NOT NULL
   );
 
-  -- hotspot_json is a copy, so a dataset refresh does not modify the trip.
+  -- hotspot_json is a copy, so a refreshed dataset leaves the trip unchanged.
   CREATE TABLE trip_passes (
     trip_id TEXT NOT NULL REFERENCES trips (id) ON DELETE CASCADE,
     hotspot_id TEXT NOT NULL,
@@ -82,7 +83,7 @@ export const TRIP_SCHEMA = `
   );
   CREATE INDEX plans_by_creation ON plans (user_id, created_at);
 
-  -- The pendingDelete state: the row is deleted, and record_id awaits upload.
+  -- The pendingDelete state: the record is erased, and only its id waits for the server.
   CREATE TABLE pending_deletes (
     user_id TEXT NOT NULL REFERENCES local_users (id) ON DELETE CASCADE,
     table_name TEXT NOT NULL,
