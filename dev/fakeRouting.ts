@@ -21,9 +21,9 @@ const MAX_NEAREST_PLACE_DISTANCE_M = 250;
 
 export interface FakeRouting extends RoutingService {
   places: Place[];
-  /** When set, `getRoutes` resolves to these instead of generated routes. */
+  /** When `routes` is set, `getRoutes` resolves to `routes` instead of generated routes. */
   routes: RouteOption[] | null;
-  /** When set, `getRoutes` resolves to no routes and this failure. */
+  /** When `failure` is set, `getRoutes` resolves to `failure` and no routes. */
   failure: RouteFailure | null;
   /** When `error` is set, every method rejects with it. */
   error: Error | null;

@@ -20,7 +20,10 @@ import { SimulatorPanel } from './simulator/SimulatorPanel';
 import { readPreviewConfig } from './stack/previewConfig';
 
 declare global {
-  /** Exposes `services` and `simulator` to end-to-end tests and the browser console. */
+  /**
+   * The global `fairmile` exposes `services` and `simulator` to end-to-end tests and the browser
+   * console.
+   */
   var fairmile: { services: AppServices; simulator: Simulator };
 }
 

@@ -1,7 +1,7 @@
 export const MAX_EMAIL_LENGTH = 254;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
-/** Applies to a refresh token, and to a code before `normalizeResetCode`. */
+/** `MAX_TOKEN_LENGTH` applies to a refresh token, and to a code before `normalizeResetCode`. */
 export const MAX_TOKEN_LENGTH = 64;
 export const RESET_CODE_LENGTH = 8;
 export const RESET_CODE_LIFETIME_MINUTES = 15;

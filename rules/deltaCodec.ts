@@ -4,7 +4,10 @@
  */
 const FIRST_CHAR_CODE = 63;
 const DIGIT_BASE = 32;
-/** Ten base-32 digits stay below 2^53, so decoding is exact. */
+/**
+ * `MAX_DIGIT_SCALE` limits an integer to ten base-32 digits, which stay below 2^53, so decoding is
+ * exact.
+ */
 const MAX_DIGIT_SCALE = DIGIT_BASE ** 9;
 
 export function encodeRows<Item>(
@@ -66,7 +69,7 @@ export function decodeRows<Item>(
   return items;
 }
 
-// Bitwise operators would truncate a timestamp to 32 bits.
+// Uses arithmetic on `integer`, because bitwise operators would truncate a timestamp to 32 bits.
 function encodeInteger(integer: number): string {
   if (!Number.isSafeInteger(integer)) {
     throw new RangeError('every field of a point must be finite');

@@ -1,6 +1,6 @@
 const MAX_EXTRA_TIME_PERCENT = 15;
 
-/** Whether `durationS` exceeds `baselineS` by at most `MAX_EXTRA_TIME_PERCENT`. */
+/** Returns whether `durationS` exceeds `baselineS` by at most `MAX_EXTRA_TIME_PERCENT`. */
 export function isWithinExtraTimeLimit(
   durationS: number,
   baselineS: number,

@@ -21,7 +21,7 @@ export function listFields<Values extends object>(
   return Object.keys(values) as (keyof Values)[];
 }
 
-/** Returns Unix milliseconds; 0 for an unedited `field`. */
+/** Returns the edit time of `field` in Unix milliseconds, or 0 when `field` is unedited. */
 export function getEditTime<Values>(
   editTimes: EditTimes<Values>,
   field: keyof Values,

@@ -1,7 +1,7 @@
 const KIBIBYTE = 1024;
 const MEBIBYTE = 1024 * KIBIBYTE;
 
-/** `MAX_BODY_BYTES` applies to every route that `MAX_SYNC_BODY_BYTES` does not. */
+/** `MAX_BODY_BYTES` applies to every route that `MAX_SYNC_BODY_BYTES` does not cover. */
 export const MAX_BODY_BYTES = 64 * KIBIBYTE;
 /** `MAX_SYNC_BODY_BYTES` applies to `PUT /trips` and `PUT /planned-routes`. */
 export const MAX_SYNC_BODY_BYTES = 8 * MEBIBYTE;

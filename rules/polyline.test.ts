@@ -1,6 +1,7 @@
 import { decodePolyline, encodePolyline } from './polyline';
 
-// The example of Google's algorithm description, with its coordinates divided by 10 for precision 6.
+// `POLYLINE` is the example in Google's algorithm description, with its coordinates divided by 10
+// for precision 6.
 const POLYLINE = '_p~iF~ps|U_ulLnnqC_mqNvxq`@';
 const POINTS = [
   { lat: 3.85, lon: -12.02 },

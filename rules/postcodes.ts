@@ -15,7 +15,10 @@ const UK_OUTWARD_CODE =
   '[A-PR-UWYZ](?:[1-9][0-9A-HJKPSTUW]?|[A-HK-Y]\\d[0-9ABEHMNPRV-Y]?)';
 const UK_INWARD_CODE = '\\d[ABD-HJLNP-UW-Z]{2}';
 const UK_PATTERN = new RegExp(`^(${UK_OUTWARD_CODE})(${UK_INWARD_CODE})$`);
-/** Matches the postcode areas of Northern Ireland, Jersey, Guernsey and the Isle of Man. */
+/**
+ * `OUTSIDE_GREAT_BRITAIN_PATTERN` matches the postcode areas of Northern Ireland, Jersey, Guernsey
+ * and the Isle of Man.
+ */
 const OUTSIDE_GREAT_BRITAIN_PATTERN = /^(?:BT|JE|GY|IM)\d/;
 
 /** Parses a US ZIP code or UK postcode in any case and spacing. Returns null when `input` is neither. */

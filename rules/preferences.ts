@@ -9,8 +9,8 @@ export interface SavedPlace {
 }
 
 /**
- * `Preferences` holds the profile fields that the user edits. Each merges independently; see
- * `mergeEdits`.
+ * `Preferences` holds the profile fields that the user edits. `mergeEdits` merges each field
+ * independently.
  */
 export interface Preferences {
   trackingMode: TrackingMode;

@@ -1,7 +1,7 @@
 /** Increment `CONSENT_TEXT_REVISION` when `quotes.consent` in src/i18n or `QuoteApplication` changes. */
 export const CONSENT_TEXT_REVISION = 2;
 
-/** Times are Unix milliseconds on the server's clock. */
+/** The fields of `ConsentTimes` are Unix milliseconds on the server's clock. */
 interface ConsentTimes {
   /** `optedInAt` is the time of the first grant since the previous withdrawal. */
   optedInAt: number;

@@ -11,7 +11,7 @@ export const MAX_INSURER_ID_LENGTH = 40;
 /** A retry resends the original `avgScore`, so `QUOTE_RETRY_WINDOW_MS` limits the age of that value. */
 export const QUOTE_RETRY_WINDOW_MS = 24 * 60 * 60 * 1000;
 
-/** Matches control characters, line separators and unpaired surrogates. */
+/** `UNPRINTABLE_PATTERN` matches control characters, line separators and unpaired surrogates. */
 const UNPRINTABLE_PATTERN = /[\p{Cc}\p{Zl}\p{Zp}\p{Cs}]/u;
 const LETTER_OR_DIGIT_PATTERN = /[\p{L}\p{N}]/u;
 

@@ -37,7 +37,7 @@ const REGION_NAMES = {
 
 export type RegionCode = keyof typeof REGION_NAMES;
 
-/** Lists `GB` first, then the state codes sorted by state name. */
+/** `REGION_CODES` lists `GB` first, then the state codes sorted by state name. */
 export const REGION_CODES = Object.keys(REGION_NAMES) as RegionCode[];
 
 export function isRegionCode(value: unknown): value is RegionCode {

@@ -1,6 +1,6 @@
 /**
- * `TripEdits` holds the trip fields that the user edits. Each merges independently; see
- * `mergeEdits`.
+ * `TripEdits` holds the trip fields that the user edits. `mergeEdits` merges each field
+ * independently.
  */
 export interface TripEdits {
   label: string | null;

@@ -2,8 +2,8 @@ import { getDistanceM } from '../scoring/geodesy';
 import type { TrackPoint } from '../scoring/types';
 
 /**
- * The reason why a detected trip may not be a drive. `flightSpeed` excludes the trip when it is
- * saved; for the other two the app asks the user.
+ * `TripSuspicion` is the reason why a detected trip may not be a drive. `flightSpeed` excludes the
+ * trip when it is saved; for `railSpeed` and `lowSpeed`, the app asks the user.
  */
 export type TripSuspicion = 'flightSpeed' | 'railSpeed' | 'lowSpeed';
 

@@ -1,6 +1,6 @@
 /**
  * `IMPLAUSIBILITY_REASONS` holds the results of the plausibility checks. A trip with one of these
- * is omitted from `QuoteFigures`.
+ * reasons is omitted from `QuoteFigures`.
  */
 export const IMPLAUSIBILITY_REASONS = [
   'implausibleTimes',
@@ -23,7 +23,7 @@ export type VerificationStatus = (typeof VERIFICATION_STATUSES)[number];
 export const COUNTED_PERIOD_MONTHS = 12;
 
 /**
- * A longer trip is `implausibleTimes`, so overlap queries can bound their index range by
- * `MAX_TRIP_DURATION_HOURS`.
+ * A trip longer than `MAX_TRIP_DURATION_HOURS` is classified as `implausibleTimes`, so overlap
+ * queries can bound their index range by that duration.
  */
 export const MAX_TRIP_DURATION_HOURS = 24;

@@ -1,4 +1,7 @@
-/** Lists inclusive ranges of three-digit ZIP prefixes, excluding those of territories and military mail. */
+/**
+ * `STATE_PREFIX_RANGES` lists inclusive ranges of three-digit ZIP prefixes, excluding those of
+ * territories and military mail.
+ */
 const STATE_PREFIX_RANGES: [first: number, last: number, state: string][] = [
   [5, 5, 'NY'],
   [10, 27, 'MA'],
@@ -64,7 +67,10 @@ const STATE_PREFIX_RANGES: [first: number, last: number, state: string][] = [
   [995, 999, 'AK'],
 ];
 
-/** Maps ZIP codes whose state differs from their prefix's state. A null value denotes a territory. */
+/**
+ * `STATE_EXCEPTIONS` holds the ZIP codes whose state differs from the state of their prefix. A null
+ * value denotes a territory.
+ */
 const STATE_EXCEPTIONS = new Map<string, string | null>([
   ['06390', 'NY'],
   ['20588', 'MD'],

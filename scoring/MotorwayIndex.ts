@@ -12,13 +12,19 @@ import type { LatLon, OmittedMotorways } from './types';
 /** `locateSample` finds every line and ramp end within `MOTORWAY_SEARCH_RADIUS_M`. */
 export const MOTORWAY_SEARCH_RADIUS_M = 80;
 
-/** A segment that deviates from the sample's direction by more than 35° is ignored. */
+/**
+ * `MIN_DIRECTION_COSINE` excludes a segment that deviates from the sample's direction by more than
+ * 35°.
+ */
 const MIN_DIRECTION_COSINE = Math.cos(35 * RADIANS_PER_DEGREE);
 
 /** `GRID` has cells of about 110 m by 110 to 200 m. */
 const GRID = new Grid(1000, 500);
 
-/** Lines are indexed when a sample first enters their tile, so a trip does not index a whole state. */
+/**
+ * Lines are indexed when a sample first enters their `TILE_GRID` cell, so a trip does not index a
+ * whole state.
+ */
 const TILE_GRID = new Grid(20, 20);
 
 interface Cell {
@@ -27,7 +33,10 @@ interface Cell {
   exits: LatLon[];
 }
 
-/** Distances in meters; `Infinity` when the cell has no such feature. */
+/**
+ * `MotorwayDistances` holds distances in meters. A distance is `Infinity` when the cell has no
+ * feature of that kind.
+ */
 export interface MotorwayDistances {
   /** `lineM` is the distance to the nearest line that runs in the sample's direction. */
   lineM: number;
@@ -64,8 +73,8 @@ export class MotorwayIndex {
   }
 
   /**
-   * Returns the distances from `point`, which moves in the direction from `from` to `to`; null far
-   * from every line.
+   * Returns the distances from `point`, which moves in the direction from `from` to `to`, or null
+   * when the `GRID` cell of `point` has no features.
    */
   locateSample(
     point: LatLon,

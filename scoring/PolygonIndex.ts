@@ -5,7 +5,10 @@ import type { CoveragePolygon, LatLon } from './types';
 const EDGES_PER_STRIP = 4;
 const MAX_STRIP_COUNT = 4096;
 
-/** Accepts near-intersections: a false crossing adds one point test, but a missed crossing misclassifies a range. */
+/**
+ * `CROSSING_TOLERANCE` accepts near-intersections: a false crossing adds one point test, but a
+ * missed crossing misclassifies a range.
+ */
 const CROSSING_TOLERANCE = 1e-9;
 
 interface Edge {

@@ -25,7 +25,7 @@ const MAX_STRAIGHT_DEVIATION_DEG = 12;
 /** `bearingDeg` is unreliable below `MIN_BEARING_SPEED_MPS`. */
 const MIN_BEARING_SPEED_MPS = 1;
 
-/** `isReachable` adds this to the highest reported or implied speed. */
+/** `isReachable` adds `SPEED_ALLOWANCE_MPS` to the highest reported or implied speed. */
 const SPEED_ALLOWANCE_MPS = 8;
 
 /** A lateral displacement below `MIN_LATERAL_SHIFT_M` is a lane change, a curve or noise. */
@@ -42,8 +42,8 @@ interface LegBearings {
 }
 
 /**
- * Estimates the turn vertices between `points[index - 1]` and `points[index]` from
- * their bearings. Empty when the resulting path is too long for the elapsed time.
+ * Estimates the turn vertices between `points[index - 1]` and `points[index]` from their bearings.
+ * Returns an empty array when the resulting path is too long for the elapsed time.
  */
 export function findCorners(
   points: readonly TrackPoint[],

@@ -3,7 +3,7 @@ import { PolygonIndex } from './PolygonIndex';
 import { getRangesLengthM } from './ranges';
 import type { CoveragePolygon, LatLon, PathRange, RegionArea } from './types';
 
-/** Keyed by object identity, so a `CoveragePolygon` must not be mutated. */
+/** `polygonIndexes` is keyed by object identity, so a `CoveragePolygon` must not be mutated. */
 const polygonIndexes = new WeakMap<CoveragePolygon, PolygonIndex>();
 
 export function isPointCovered(

@@ -40,7 +40,7 @@ export function getTotalWeight(passes: readonly HotspotPass[]): number {
   return passes.reduce((sum, { hotspot }) => sum + hotspot.weight, 0);
 }
 
-/** Rounds half up and caps at 100. */
+/** Converts `relativeExposure` to a score, rounded half up and capped at 100. */
 export function getScore(relativeExposure: number): number {
   const score = Math.round(MAX_SCORE * (relativeExposure + RATIO_TOLERANCE));
   return Math.min(MAX_SCORE, score);

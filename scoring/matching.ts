@@ -18,7 +18,10 @@ import type { Hotspot, HotspotPass, LatLon, PathRange } from './types';
 
 export const MATCH_RADIUS_M = 30;
 
-/** Exceeds `MATCH_RADIUS_M` by 1 m to allow for the planar approximation in `listSearchBoxes`. */
+/**
+ * `SEARCH_MARGIN_M` exceeds `MATCH_RADIUS_M` by 1 m to allow for the planar approximation in
+ * `listSearchBoxes`.
+ */
 export const SEARCH_MARGIN_M = MATCH_RADIUS_M + 1;
 
 /**
@@ -44,7 +47,7 @@ export const MAX_AXIS_ANGLE_DEG = 20;
 /** `BOX_GRID` has cells of about 440 m by 440 to 800 m. */
 const BOX_GRID = new Grid(250, 125);
 
-/** Each list must be disjoint and ascending. */
+/** Each list of ranges in `MatchOptions` must be disjoint and ascending. */
 interface MatchOptions {
   /** Segments in `excludedRanges` match no hotspot. */
   excludedRanges?: readonly PathRange[];
@@ -106,7 +109,10 @@ export function listHeaviestPasses<Pass extends HotspotPass>(
     .slice(0, count);
 }
 
-/** Ties resolve by `id`, so the order is independent of the order of the input rows. */
+/**
+ * Resolves ties between `a` and `b` by `id`, so the order is independent of the order of the input
+ * rows.
+ */
 function comparePasses(a: HotspotPass, b: HotspotPass): number {
   return a.offsetM - b.offsetM || (a.hotspot.id < b.hotspot.id ? -1 : 1);
 }
@@ -184,7 +190,7 @@ function refineApproach(
   return closest;
 }
 
-/** The distance to `target` is convex along a segment, so its maximum is at a vertex. */
+/** The distance to `target` is convex along a segment, so only the vertices need to be tested. */
 function hasDistantVertex(
   vertices: readonly Vertex[],
   firstIndex: number,

@@ -14,7 +14,7 @@ import {
 } from './testing/builders';
 import { scoreTrack } from './track';
 
-/** Runs north from `TEST_ORIGIN`. */
+/** `MOTORWAY` runs north from `TEST_ORIGIN`. */
 const MOTORWAY = createStraightRoute({ lengthM: 4000 });
 const CROSSING_HOTSPOT = createHotspotNearRoute(MOTORWAY, { alongM: 1500 });
 

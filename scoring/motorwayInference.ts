@@ -16,7 +16,9 @@ import type { LatLon, OmittedMotorways, PathRange } from './types';
 
 const SAMPLE_SPACING_M = 20;
 
-/** At `NEUTRAL_DISTANCE_M` from a line, both states have the same cost. */
+/**
+ * At `NEUTRAL_DISTANCE_M` from a line, the motorway state and the street state have the same cost.
+ */
 const NEUTRAL_DISTANCE_M = 16;
 
 /**
@@ -41,11 +43,14 @@ const ENDPOINT_COST = 300;
 
 /**
  * At `MOTORWAY_SPEED_MPS` (72 km/h), a sample within `MOTORWAY_SEARCH_RADIUS_M` of a line counts as
- * on it.
+ * on that line.
  */
 export const MOTORWAY_SPEED_MPS = 20;
 
-/** Ascending, disjoint ranges of a recorded track; both are empty for a planned route. */
+/**
+ * `TrackEvidence` holds ascending, disjoint ranges of a recorded track. Both lists are empty for a
+ * planned route.
+ */
 export interface TrackEvidence {
   gaps: readonly PathRange[];
   /** `fastRanges` holds the ranges driven at `MOTORWAY_SPEED_MPS` or more. */
@@ -65,7 +70,7 @@ const GAP_COSTS: SampleCosts = {
   exit: ENDPOINT_COST,
 };
 
-/** Keyed by object identity, so an `OmittedMotorways` must not be mutated. */
+/** `motorwayIndexes` is keyed by object identity, so an `OmittedMotorways` must not be mutated. */
 const motorwayIndexes = new WeakMap<OmittedMotorways, MotorwayIndex>();
 
 /** Returns the parts of `ranges` in which `path` follows one of `motorways`, in ascending order. */
@@ -106,7 +111,10 @@ export function inferMotorwayRanges(
   });
 }
 
-/** Faster than `getPointAtOffset`, and within centimeters of it. Extrapolates beyond the ends. */
+/**
+ * Returns the point at `offsetM`, and extrapolates beyond the ends of the path. The function is
+ * faster than `getPointAtOffset`, and its result differs by centimeters.
+ */
 function interpolateLinearly(
   { vertices }: MeasuredPath,
   offsetM: number,

@@ -141,7 +141,10 @@ export function getPointAtOffset(path: MeasuredPath, offsetM: number): LatLon {
   return interpolatePoint(start, end, fraction);
 }
 
-/** Binary search for the last item at or before `offsetM`; 0 when there is none. */
+/**
+ * Returns the index of the last item at or before `offsetM` by binary search, or 0 when there is
+ * none.
+ */
 export function findLastIndexAtOffset(
   items: readonly { offsetM: number }[],
   offsetM: number,

@@ -56,7 +56,10 @@ const legLengthsM = fc.oneof(
   { weight: 1, arbitrary: fc.integer({ min: 5000, max: 80_000 }) },
 );
 
-/** Generates routes with repeated points and long segments, some closed into a loop and driven twice. */
+/**
+ * `routes` generates routes with repeated points and long segments, some closed into a loop and
+ * driven twice.
+ */
 const routes = fc
   .tuple(
     origins,
@@ -68,7 +71,10 @@ const routes = fc
     return isLoop ? [...route, ...route] : route;
   });
 
-/** Generates hotspots up to 45 m from a point of the route, many of them within centimeters of 30 m. */
+/**
+ * `scenarios` generates hotspots up to 45 m from a point of the route, many of them within
+ * centimeters of 30 m.
+ */
 const scenarios = routes.chain((route) => {
   const hotspot = fc
     .record({

@@ -38,7 +38,10 @@ export function intersectRanges(
   return intersections;
 }
 
-/** Uses a binary search, so `ranges` must be disjoint and ascending. Their ends are exclusive. */
+/**
+ * Uses a binary search, so `ranges` must be disjoint and ascending. The ends of each range are
+ * exclusive.
+ */
 export function isInRanges(
   offsetM: number,
   ranges: readonly PathRange[],

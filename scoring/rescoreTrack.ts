@@ -51,8 +51,8 @@ export function rescoreTrack(
 }
 
 /**
- * Solves the score formula for the `eRef` of the regions other than `regionCode`, which
- * a result does not store. It is exact for one such region, and a weighted mean for several.
+ * Solves the score formula for the `eRef` of the regions other than `regionCode`, which a result
+ * does not store. The solution is exact for one such region, and a weighted mean for several.
  */
 function getSecondaryERef(previous: ScoredTrack): number {
   const { eRef, exposure, passes, regionCode, relativeExposure, totalWeight } =

@@ -29,14 +29,20 @@ import {
   type RelativePass,
 } from './windows';
 
-/** Increases with each change of the formula, which makes stored trip scores stale. */
+/**
+ * `SCORING_VERSION` increases with each change of the formula, which makes stored trip scores
+ * stale.
+ */
 export const SCORING_VERSION = 2;
 
 export const MIN_SCORED_LENGTH_M = 500;
 export const MIN_COVERED_SHARE = 0.8;
 const MAX_GAP_SHARE = 0.5;
 
-/** Boundary crossings are located to about a millimeter. */
+/**
+ * `COVERAGE_TOLERANCE_M` allows for the error of a boundary crossing's offset, which is about a
+ * millimeter.
+ */
 const COVERAGE_TOLERANCE_M = 0.01;
 
 export interface RouteCandidate {
@@ -68,7 +74,7 @@ export function scoreRoute(
 }
 
 /**
- * Like `scoreRoute`, but also requires the first and last point to be covered.
+ * Scores a route as `scoreRoute` does, but also requires the first and last point to be covered.
  * `motorwayRanges` come from the router; they are inferred when absent.
  */
 export function scorePlannedRoute(
@@ -184,7 +190,10 @@ function convertIndexRanges(
   );
 }
 
-/** Ordered by descending `coveredM`, which excludes the region's `omittedRanges`. */
+/**
+ * Returns the shares of the regions, ordered by descending `coveredM`, which excludes the region's
+ * `omittedRanges`.
+ */
 function measureRegionShares(
   path: MeasuredPath,
   regions: readonly ScoringRegion[],

@@ -1,22 +1,25 @@
 import { expandBounds } from './bounds';
 import type { Bounds, LatLon } from './types';
 
-/** `RUN_SPAN_DEG` is the limit of latitude span plus longitude span of one box; about 150 m. */
+/**
+ * `RUN_SPAN_DEG` limits the sum of the latitude span and the longitude span of one box to about 150
+ * m.
+ */
 const RUN_SPAN_DEG = 0.0015;
 
 /** The longitude margin diverges toward the poles. No region exceeds `MAX_LAT`. */
 const MAX_LAT = 85;
 
-/** Returns the expanded bounds of the points from `firstIndex` to `lastIndex`. */
+/** `SearchBox` holds the expanded bounds of the points from `firstIndex` to `lastIndex`. */
 export interface SearchBox extends Bounds {
   firstIndex: number;
   lastIndex: number;
 }
 
 /**
- * Boxes, in path order, whose union contains every position within `marginM` of
- * the subdivided `points`. The box count is proportional to the path length.
- * Segments above `MAX_LAT` or across the antimeridian are skipped.
+ * Returns the boxes, in path order, whose union contains every position within `marginM` of the
+ * subdivided `points`. The box count is proportional to the path length. Segments above `MAX_LAT`
+ * or across the antimeridian are skipped.
  */
 export function listSearchBoxes(
   points: readonly LatLon[],

@@ -1,7 +1,10 @@
 import { getDistanceM, interpolatePoint } from './geodesy';
 import type { LatLon } from './types';
 
-/** Bounds the memory and time of subdivision. Seattle to Key West is 5,600 km. */
+/**
+ * `MAX_PATH_LENGTH_M` bounds the memory and time of `subdividePath`. For comparison, the route from
+ * Seattle to Key West is 5,600 km long.
+ */
 export const MAX_PATH_LENGTH_M = 10_000_000;
 
 /** A chord of length `MAX_SEGMENT_LENGTH_M` deviates from its arc by about a millimeter. */

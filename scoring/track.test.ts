@@ -14,7 +14,10 @@ import type { TrackPoint } from './types';
 
 const ROUTE = createStraightRoute({ lengthM: 4000 });
 
-/** A track along `ROUTE` at 10 m/s and 50 m spacing, without the points between `startM` and `endM`. */
+/**
+ * Creates a track along `ROUTE` at 10 m/s and 50 m spacing, without the points between `startM` and
+ * `endM`.
+ */
 function createTrackWithoutFixes(startM: number, endM: number): TrackPoint[] {
   return createTrack(ROUTE).filter(
     (_, index) => index * 50 <= startM || index * 50 >= endM,

@@ -39,16 +39,19 @@ export interface Hotspot extends LatLon, CrashCounts {
   periodYears: number;
   weight: number;
   roadNames: string[];
-  /** Ordered by descending `crashCount`; undefined when the hotspot has none. */
+  /**
+   * `patterns` is ordered by descending `crashCount`, and is undefined when the hotspot has no
+   * pattern.
+   */
   patterns?: HotspotPattern[];
   /**
-   * Present when the hotspot is on a street under, over or beside a motorway: the
-   * motorway's bearing, 0 to 179. A drive along that motorway does not pass it.
+   * `motorwayAxisDeg` is the bearing, 0 to 179, of the motorway that the hotspot's street runs
+   * under, over or beside, if any. A drive along that motorway does not pass the hotspot.
    */
   motorwayAxisDeg?: number;
 }
 
-/** GeoJSON MultiPolygon; positions are `[lon, lat]`. */
+/** `CoveragePolygon` is a GeoJSON MultiPolygon, whose positions are `[lon, lat]`. */
 export interface CoveragePolygon {
   type: 'MultiPolygon';
   coordinates: number[][][][];
@@ -59,7 +62,7 @@ export interface CoveragePolygon {
  * `[lon, lat]`.
  */
 export interface OmittedMotorways {
-  /** `coveragePolygon` before the motorway corridors were subtracted. */
+  /** `outline` is the `coveragePolygon` before the motorway corridors were subtracted. */
   outline: CoveragePolygon;
   /** `lines` holds the carriageways and slip roads, each in its direction of travel. */
   lines: number[][][];
@@ -71,7 +74,10 @@ export interface OmittedMotorways {
 
 export interface RegionArea {
   coveragePolygon: CoveragePolygon;
-  /** Without it, a street inside a motorway corridor of `coveragePolygon` is uncovered. */
+  /**
+   * Without `omittedMotorways`, a street inside a motorway corridor of `coveragePolygon` is
+   * uncovered.
+   */
   omittedMotorways?: OmittedMotorways | null;
 }
 

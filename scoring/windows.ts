@@ -22,7 +22,7 @@ export interface RelativePass extends HotspotPass {
   relativeWeight: number;
 }
 
-/** Returns the exposure of a 1 km window every 100 m; empty for a route under 1 km. */
+/** Returns the exposure of a 1 km window every 100 m, or an empty array for a route under 1 km. */
 export function listWindowExposures(
   points: readonly LatLon[],
   hotspots: readonly Hotspot[],
@@ -70,8 +70,8 @@ export function buildRiskProfile(
 }
 
 /**
- * For each pass, finds the shortest sequence from it whose summed `relativeWeight`
- * exceeds 1, and returns the union of the windows that contain that sequence.
+ * For each pass, finds the shortest sequence that starts at that pass and whose summed
+ * `relativeWeight` exceeds 1, and returns the union of the windows that contain that sequence.
  */
 function listExceedingRanges(passes: readonly RelativePass[]): PathRange[] {
   const threshold = 1 + RATIO_TOLERANCE;
@@ -109,7 +109,7 @@ function slicePasses(
     .filter(({ offsetM }) => offsetM >= startM && offsetM <= endM);
 }
 
-/** Ties resolve by summed `weight`, then by first occurrence. */
+/** Resolves ties between road names by summed `weight`, then by first occurrence. */
 function findMostFrequentRoadName(
   passes: readonly HotspotPass[],
 ): string | null {

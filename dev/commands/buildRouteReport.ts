@@ -21,7 +21,7 @@ export interface RouteReport {
   feedbackKinds: ('highRiskStretch' | 'outsideCoverage')[];
 }
 
-/** The measures of an unscored route are null, because 0 means a route without crashes. */
+/** Returns null measures for an unscored `result`, because 0 means a route without crashes. */
 export function buildRouteReport(result: RouteScore): RouteReport {
   const distanceM = Math.round(result.distanceM);
   const hotspotIds = listDistinctPasses(result.passes).map(

@@ -7,7 +7,7 @@ import type { LocationFix } from '@/platform/recording';
 import { InputError } from './runCommand';
 
 const REQUIRED_COLUMNS = ['ts', 'latitude', 'longitude', 'accuracy'];
-/** 2100-01-01 in Unix seconds; a larger `ts` indicates milliseconds. */
+/** `MAX_TS_S` is 2100-01-01 in Unix seconds; a larger `ts` indicates milliseconds. */
 const MAX_TS_S = 4_102_444_800;
 
 type Row = Record<string, string | undefined>;

@@ -12,7 +12,7 @@ import type { Clock } from '@/platform/device';
 
 export const SERVER_STARTUP_TIMEOUT_MS = 120_000;
 
-/** Never fires a timer, so that only `syncNow` starts a sync. */
+/** `SYSTEM_CLOCK` never fires a timer, so that only `syncNow` starts a sync. */
 export const SYSTEM_CLOCK: Clock = {
   getTime: Date.now,
   startTimer: () => () => undefined,

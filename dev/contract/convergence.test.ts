@@ -48,7 +48,10 @@ const editArbitrary = fc.record({
   ),
 });
 
-/** Generates one `Fault` per request of a sync run; requests beyond the array succeed. */
+/**
+ * `faultsArbitrary` generates one `Fault` per request of a sync run; requests beyond the array
+ * succeed.
+ */
 const faultsArbitrary = fc.array(
   fc.oneof(fc.constant<Fault>('none'), fc.constantFrom(...FAULTS)),
   { maxLength: 8 },
@@ -146,7 +149,10 @@ class Scenario {
       await phone.signIn(this.email);
   }
 
-  /** `serverClock` lags by the response latency, so this waits until it has passed the previous edit. */
+  /**
+   * Waits until `serverClock`, which lags by the response latency, is later than the time of the
+   * previous edit.
+   */
   private async waitForLaterEditTime(phone: TestPhone): Promise<void> {
     while (
       (await phone.services.serverClock.getTime()) <=

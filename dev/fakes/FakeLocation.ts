@@ -63,14 +63,17 @@ export class FakeLocation
   extends StoredValue<LocationState>
   implements LocationService
 {
-  /** While true, `startGps` rejects. */
+  /** While `isGpsRefused` is true, `startGps` rejects. */
   isGpsRefused = false;
   /**
    * While `isBackgroundStartRefused` is true, Android rejects the start of the foreground service
    * in the background.
    */
   isBackgroundStartRefused = false;
-  /** While true, `restoreTasks` resets the interval, as expo-location does without its patch. */
+  /**
+   * While `losesTaskOptions` is true, `restoreTasks` resets the interval, as expo-location does
+   * without its patch.
+   */
   losesTaskOptions = false;
   /**
    * While `reportsExitAtRegistration` is true, every geofence reports an exit after its
@@ -79,7 +82,7 @@ export class FakeLocation
   reportsExitAtRegistration = false;
   /** `geofenceLatencyMs` is the delay between leaving the geofence and the delivery of the exit. */
   geofenceLatencyMs = 0;
-  /** Added to the `ts` of each fix that the app receives. */
+  /** `fixTimeOffsetMs` is added to the `ts` of each fix that the app receives. */
   fixTimeOffsetMs = 0;
   hooks: ProcessHooks = {
     runTask: (task) => task(),

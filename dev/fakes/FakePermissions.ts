@@ -53,7 +53,10 @@ export class FakePermissions
     this.updateValue({ [kind]: isOutOfOrder ? 'denied' : this.promptAnswer });
   }
 
-  /** Emits no event, like the system settings. Revoking `foreground` also revokes `background`. */
+  /**
+   * Revokes `kind` without emitting an event, as the system settings do. Revoking `foreground` also
+   * revokes `background`.
+   */
   revokePermission(kind: PermissionKind): void {
     this.updateValue({ [kind]: 'denied' });
     if (kind === 'foreground') this.updateValue({ background: 'denied' });

@@ -14,7 +14,9 @@ export function createMemoryStorage(): TextStorage {
 }
 
 export class FakeTokenStorage implements TokenStorage {
-  /** While true, `readTokens` rejects, like the keychain before the first unlock. */
+  /**
+   * While `isLocked` is true, `readTokens` rejects, as the keychain does before the first unlock.
+   */
   isLocked = false;
 
   constructor(private readonly storage: TextStorage = createMemoryStorage()) {}

@@ -73,7 +73,7 @@ export type FakePlatform<PlatformClock = FakeClock> = PlatformServices &
 interface FakePlatformOptions<PlatformClock> {
   clock: PlatformClock;
   openSqlite: SqliteOpener;
-  /** Pass `localStorage` to persist the state of the fakes across a page reload. */
+  /** A `storage` of `localStorage` persists the state of the fakes across a page reload. */
   storage?: TextStorage;
   system?: PhoneSystem;
   startPosition?: LatLon;

@@ -99,7 +99,10 @@ export interface FakeRecordingPlatform extends RecordingPlatform {
 interface FakeRecordingOptions {
   clock: Clock;
   lifecycle: LifecycleService;
-  /** Pass `localStorage` to keep permissions, position and battery across a reload. */
+  /**
+   * A `storage` of `localStorage` persists the permissions, position and battery state across a
+   * page reload.
+   */
   storage?: TextStorage;
   system?: PhoneSystem;
   startPosition?: LatLon;

@@ -47,7 +47,10 @@ export const FAKE_INSURER_PROFILES: FakeInsurerProfile[] = [
   },
 ];
 
-/** `postcode` values that override `InsurerBehavior` for a single request. */
+/**
+ * `SCENARIO_ZIP_CODES` holds the `postcode` values that override `InsurerBehavior` for a single
+ * request.
+ */
 export const SCENARIO_ZIP_CODES = {
   allDecline: '43291',
   allFailOnce: '43292',

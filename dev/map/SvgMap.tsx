@@ -28,7 +28,10 @@ import {
   type Viewport,
 } from './viewport';
 
-/** Debounces `onBoundsChange`, which native maps call only after a movement ends. */
+/**
+ * `BOUNDS_DEBOUNCE_MS` debounces `onBoundsChange`, which native maps call only after a movement
+ * ends.
+ */
 const BOUNDS_DEBOUNCE_MS = 120;
 
 interface MapContentProps {

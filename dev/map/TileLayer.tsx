@@ -36,7 +36,7 @@ interface TileDrawingProps {
   zoom: number;
 }
 
-/** Memoized because `paths`, `sizePx` and `zoom` are constant during a pan. */
+/** `TileDrawing` is memoized because `paths`, `sizePx` and `zoom` are constant during a pan. */
 const TileDrawing = memo(function TileDrawing({
   paths,
   sizePx,

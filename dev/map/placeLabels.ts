@@ -23,7 +23,7 @@ const LABEL_SPACING_PX: Record<MapLabel['kind'], number> = {
   majorRoad: 12,
   minorRoad: 12,
 };
-/** Candidate offsets of an area label, in order of preference. */
+/** `AREA_LABEL_OFFSETS_PX` holds the candidate offsets of an area label, in order of preference. */
 // prettier-ignore
 const AREA_LABEL_OFFSETS_PX = [[0, 0], [0, -20], [0, 20], [-45, 0], [45, 0]];
 const OBSTACLE_CLEARANCE_PX = 8;

@@ -15,10 +15,13 @@ interface Entry<Stored> {
 
 /** Stores the records of one synced collection, ordered by `changeNumber`. */
 export class ChangeLog<Stored extends { id: string }> {
-  /** `pushRecords` rejects these ids with `validation_failed`. */
+  /** `pushRecords` rejects the ids in `rejectedIds` with `validation_failed`. */
   readonly rejectedIds = new Set<string>();
 
-  /** When true, `pushRecords` rejects every new record with `storage_quota_exceeded`. */
+  /**
+   * When `isQuotaReached` is true, `pushRecords` rejects every new record with
+   * `storage_quota_exceeded`.
+   */
   isQuotaReached = false;
 
   private readonly entries = new Map<string, Entry<Stored>>();

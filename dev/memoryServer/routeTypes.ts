@@ -17,7 +17,10 @@ interface RouteRequest<
   body: ApiBody<Method, Path>;
 }
 
-/** Handlers keyed like `'put /trips'`, typed from the generated schema. */
+/**
+ * `Routes` maps keys such as `'put /trips'` to handlers whose types derive from the generated
+ * schema.
+ */
 export type Routes = {
   [
     Key in RouteKey

@@ -2,7 +2,7 @@
 export class SeededRandom {
   constructor(private state: number) {}
 
-  /** Uniform from `min`, inclusive, to `max`, exclusive. */
+  /** Returns a uniformly distributed number from `min`, inclusive, to `max`, exclusive. */
   getNumber(min = 0, max = 1): number {
     this.state = (this.state + 0x6d2b79f5) | 0;
     let bits = Math.imul(this.state ^ (this.state >>> 15), this.state | 1);
@@ -10,7 +10,7 @@ export class SeededRandom {
     return min + (((bits ^ (bits >>> 14)) >>> 0) / 2 ** 32) * (max - min);
   }
 
-  /** Uniform from `min` to `max`, both inclusive. */
+  /** Returns a uniformly distributed integer from `min` to `max`, both inclusive. */
   getInteger(min: number, max: number): number {
     return Math.floor(this.getNumber(min, max + 1));
   }

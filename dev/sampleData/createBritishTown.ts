@@ -41,7 +41,7 @@ const RING_ROAD = roundCorners([
   [0, 1750], [900, 1650], [1500, 600], [1900, -500], [1300, -1450], [100, -1500], [-1000, -1800],
   [-1650, -700], [-1750, 900], [-800, 1500], [0, 1750],
 ], 600);
-/** Offset 5 m outside `RING_ROAD`, so that the clipped streets intersect it. */
+/** `TOWN_RING` is offset 5 m outside `RING_ROAD`, so that the clipped streets intersect it. */
 const TOWN_RING = offsetLine(RING_ROAD, -5);
 
 // prettier-ignore

@@ -99,7 +99,8 @@ export function createCrashes(
   { origin, roads }: SampleMap,
   random: SeededRandom,
 ): SampleCrash[] {
-  // A separate generator keeps positions, severities and dates independent of the kind parameters.
+  // The separate generator `kindRandom` keeps positions, severities and dates independent of the
+  // kind parameters.
   const kindRandom = new SeededRandom(KIND_SEED);
   return [...indexNodes(roads).values()].flatMap((node) => {
     const sampleKind = createKindSampler(node, kindRandom);

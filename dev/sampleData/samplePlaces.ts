@@ -19,7 +19,10 @@ function createGridPlace(
   return { name, ...toPosition(SACRAMENTO_ORIGIN, getGridPoint(column, row)) };
 }
 
-/** Fixture places for tests and seeds; place search returns each by its `name`. */
+/**
+ * `SAMPLE_PLACES` holds the fixture places for tests and seeds; place search returns each by its
+ * `name`.
+ */
 export const SAMPLE_PLACES = {
   /** `home` is the fake location service's initial position. */
   home: createGridPlace('1320 3rd Avenue', 13.4, 28),
@@ -29,7 +32,7 @@ export const SAMPLE_PLACES = {
   market: createGridPlace('Alder & Vine Market', 27.5, getRow('R') + 0.15),
   gym: createGridPlace('Ironleaf Climbing Gym', 5.5, getRow('I') + 0.15),
   college: createGridPlace('Two Rivers College', 54.5, getRow('J') + 0.15),
-  /** Inside a covered state, but outside its `coveragePolygon`. */
+  /** `townWithoutData` is inside a covered state, but outside its `coveragePolygon`. */
   townWithoutData: { name: 'Auburn', lat: 38.8966, lon: -121.0769 },
   /**
    * `uncoveredTown` is in Wyoming, which is not covered, and is reachable from `home` on Interstate

@@ -13,7 +13,10 @@ import { GpsTrace } from '../simulator/GpsTrace';
 /** `FIX_INTERVAL_S` equals the time interval of the `balanced` tracking mode. */
 const FIX_INTERVAL_S = 5;
 const MAX_POSITION_ERROR_M = 2;
-/** The car covers `BLOCK_LENGTH_M` at `MIN_CRUISING_SPEED_MPS` or more, and then waits. */
+/**
+ * The simulated car stops after each `BLOCK_LENGTH_M`, which it drives at `MIN_CRUISING_SPEED_MPS`
+ * or more.
+ */
 const BLOCK_LENGTH_M = 500;
 const MIN_CRUISING_SPEED_MPS = 11;
 const KMH_PER_MPS = 3.6;

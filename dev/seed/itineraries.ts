@@ -9,13 +9,19 @@ export interface Journey {
   time: string;
   from: PlaceName;
   to: PlaceName;
-  /** Index into the result of `getRoutes`, which is sorted by `durationS`. Defaults to 0. */
+  /**
+   * `routeIndex` is an index into the result of `getRoutes`, which is sorted by `durationS`. The
+   * default is 0.
+   */
   routeIndex?: number;
   label?: string;
   outcome?: 'excluded' | 'failed';
 }
 
-/** Sorted by descending `daysAgo`. Recent `commuter` entries have a nonzero `routeIndex` more often, which lowers the average score. */
+/**
+ * Each list in `ITINERARIES` is sorted by descending `daysAgo`. Recent `commuter` entries have a
+ * nonzero `routeIndex` more often, which lowers the average score.
+ */
 // prettier-ignore
 export const ITINERARIES: Record<SampleDriverName, Journey[]> = {
   commuter: [

@@ -28,7 +28,7 @@ export interface PhoneOptions {
   preferences?: Partial<Preferences>;
   regions?: ScoringRegion[];
   geofenceLatencyMs?: number;
-  /** Called with the `services` of each new process. */
+  /** `onProcessStart` is called with the `services` of each new process. */
   onProcessStart?: (services: AppServices) => void;
 }
 

@@ -29,10 +29,13 @@ import {
 import { createParkedFix, GpsTrace } from './GpsTrace';
 import type { SimulatorClock } from './SimulatorClock';
 
-/** Exceeds `STOP_TIMEOUT_MS` plus the fix interval of every tracking mode. */
+/** `PARKING_DURATION_S` exceeds `STOP_TIMEOUT_MS` plus the fix interval of every tracking mode. */
 const PARKING_DURATION_S = 320;
 const MISSED_TURN_OVERSHOOT_M = 90;
-/** Delivers enough fixes to confirm a deviation within `MISSED_TURN_OVERSHOOT_M`. */
+/**
+ * `GUIDED_FIX_STRIDE` delivers enough fixes to confirm a deviation within
+ * `MISSED_TURN_OVERSHOOT_M`.
+ */
 const GUIDED_FIX_STRIDE = 2;
 const HEARTBEAT_MS = 1000;
 /** `PANEL_SPEED_UP` is the initial `speedUp` when the panel is visible. */
@@ -44,14 +47,17 @@ export interface SimulatorState {
   isPlaying: boolean;
   isOnline: boolean;
   serverFault: Fault;
-  /** Simulated seconds per real second; `Infinity` plays fixes without a delay. */
+  /**
+   * `speedUp` is the number of simulated seconds per real second; `Infinity` plays fixes without a
+   * delay.
+   */
   speedUp: number;
   hasSignal: boolean;
 }
 
 export interface DriveOptions {
   speedKmh?: number;
-  /** Ends playback at `untilM` and leaves the drive open. */
+  /** Playback ends at `untilM`, and the drive remains in progress. */
   untilM?: number;
 }
 

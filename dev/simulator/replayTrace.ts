@@ -9,7 +9,10 @@ import { SimulatedPhone, type PhoneOptions } from './SimulatedPhone';
 const FINAL_IDLE_DURATION_MS = 30 * 60_000;
 
 interface ReplayOptions extends Omit<PhoneOptions, 'parkedFix'> {
-  /** Starts a guided drive at the first fix. It runs offline, because a reroute needs the server. */
+  /**
+   * `plan` starts a guided drive at the first fix. The drive runs offline, because a reroute needs
+   * the server.
+   */
   plan?: DrivePlan;
   warnsOnEveryDrive?: boolean;
   /** `batteryLevel` is a fraction from 0 to 1. */

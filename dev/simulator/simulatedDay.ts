@@ -19,7 +19,7 @@ export interface Day {
   fixes: LocationFix[];
   /** `drives` holds the range of `fixes` of each drive. */
   drives: { startIndex: number; endIndex: number }[];
-  /** The process is killed before each of these `fixes` is delivered. */
+  /** The process is killed before the delivery of each fix whose index is in `killIndexes`. */
   killIndexes: number[];
   seed: number;
 }

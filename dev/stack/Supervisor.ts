@@ -69,7 +69,8 @@ export async function runSupervised(
   main: (supervisor: Supervisor) => Promise<void>,
 ): Promise<never> {
   const supervisor = new Supervisor();
-  // Uses `on` instead of `once`, because Ctrl-C delivers SIGINT twice: from npm and from the terminal.
+  // The listeners use `on` instead of `once`, because Ctrl-C delivers SIGINT twice: from npm and
+  // from the terminal.
   const signaled = new Promise<void>((resolve) =>
     STOP_SIGNALS.forEach((signal) => process.on(signal, () => resolve())),
   );

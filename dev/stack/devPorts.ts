@@ -1,4 +1,6 @@
-/** Fixed ports of `npm run dev`. Its other services listen on ephemeral ports. */
+/**
+ * `DEV_PORTS` holds the fixed ports of `npm run dev`. The other services listen on ephemeral ports.
+ */
 export const DEV_PORTS = {
   api: 3000,
   basemap: 3001,

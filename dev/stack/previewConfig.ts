@@ -16,7 +16,7 @@ export interface PreviewConfig {
 }
 
 declare global {
-  /** Set by an end-to-end test before the page loads. */
+  /** An end-to-end test sets `previewConfigOverrides` before the page loads. */
   var previewConfigOverrides: Partial<PreviewConfig> | undefined;
 }
 

@@ -15,7 +15,7 @@ export type ServerEnvironment = Record<string, string>;
 
 export interface RunningServer {
   url: string;
-  /** Settles when the server process exits. */
+  /** `exited` settles when the server process exits. */
   exited: Promise<void>;
 }
 

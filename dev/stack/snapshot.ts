@@ -30,7 +30,7 @@ const UNUSED_SNAPSHOT_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 export interface Snapshot {
   directory: string;
   routingDirectory: string;
-  /** `buildSnapshot` writes this file last, so it exists only for a complete snapshot. */
+  /** `buildSnapshot` writes `basemapPath` last, so the file exists only for a complete snapshot. */
   basemapPath: string;
   /** `databasePrefix` is the name prefix of the template database and its clones. */
   databasePrefix: string;

@@ -15,7 +15,7 @@ export type BackendUrls = Pick<
 
 interface BackendOptions {
   snapshot: Snapshot;
-  /** Port 0 selects an ephemeral port. */
+  /** A value of 0 in `ports` selects an ephemeral port. */
   ports: { api: number; basemap: number; insurerControl: number };
   environment: ServerEnvironment;
   onMail: (mail: Mail) => void;

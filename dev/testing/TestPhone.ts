@@ -22,7 +22,7 @@ export const CREDENTIALS = {
   password: 'correct-horse',
 };
 
-/** Satisfied by `TestBackend` and by the real server process of dev/contract. */
+/** `TestBackend` and the real server process of dev/contract both implement `Backend`. */
 export interface Backend {
   clock: Clock;
   server: { adapter: AxiosAdapter };

@@ -15,10 +15,10 @@ import { PLAN_DEFAULTS, type Plan } from '@/services/planning/Plan';
 
 import type { RecordedTrip } from '@/services/trips/Trip';
 
-/** Scores 50 in `createTestRegion()`, with a `highRiskStretch` on Elm Street. */
+/** `RISKY_ROUTE` scores 50 in `createTestRegion()`, with a `highRiskStretch` on Elm Street. */
 export const RISKY_ROUTE = createStraightRoute({ lengthM: 4000 });
 
-/** Matches no hotspot of `createTestRegion()`. */
+/** `CLEAR_ROUTE` matches no hotspot of `createTestRegion()`. */
 export const CLEAR_ROUTE = createStraightRoute({
   lengthM: 2000,
   bearingDeg: 90,
@@ -28,7 +28,7 @@ export const UNCOVERED_ROUTE = createStraightRoute({
   origin: { lat: 41.3, lon: -110.9 },
 });
 
-/** Has the endpoints of `RISKY_ROUTE`, and matches no hotspot. */
+/** `DETOUR_ROUTE` has the endpoints of `RISKY_ROUTE`, and matches no hotspot. */
 export const DETOUR_ROUTE = [
   RISKY_ROUTE[0],
   getDestinationPoint(TEST_ORIGIN, 10, 2000),

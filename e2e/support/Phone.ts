@@ -22,7 +22,7 @@ interface OpenOptions {
   config?: Partial<PreviewConfig>;
 }
 
-/** Page object for the app in one browser context, which has isolated storage. */
+/** `Phone` is the page object for the app in one browser context, which has isolated storage. */
 export class Phone {
   readonly pageErrors: Error[] = [];
 
@@ -49,7 +49,7 @@ export class Phone {
         ...config,
       },
     );
-    // Blocks Metro's WebSocket, which reloads the page on every file change.
+    // `routeWebSocket` blocks Metro's WebSocket, which reloads the page on every file change.
     await this.page.routeWebSocket(/./, () => undefined);
     await this.page.goto(appUrl);
     await this.waitForLaunch();

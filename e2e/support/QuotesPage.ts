@@ -27,7 +27,7 @@ const DEFAULT_FORMS = {
 type FieldLabel = keyof (typeof DEFAULT_FORMS)['en-US'] | 'Postcode';
 type FormValues = Partial<Record<FieldLabel, string>>;
 
-/** Page object for the Quotes screens. */
+/** `QuotesPage` is the page object for the Quotes screens. */
 export class QuotesPage {
   readonly quoteCards: Locator;
   readonly agreement: Locator;

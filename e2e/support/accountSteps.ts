@@ -16,7 +16,10 @@ export async function expireSession(page: Page): Promise<void> {
   await page.getByText('Please sign in again').waitFor();
 }
 
-/** Simulates a restore that lost the account by changing the local email to one without an account, then signs up with it. */
+/**
+ * Simulates a restore that lost the account: changes the local email to an unregistered address,
+ * and then signs up with that address.
+ */
 export async function signUpAfterLosingAccount(
   page: Page,
 ): Promise<Credentials> {

@@ -11,10 +11,15 @@ const OUTPUT_DIRECTORY = path.join(
   'screenshots',
   process.env.E2E_LAYOUT ?? '',
 );
-/** These axe rules check the browser's tab order, which a phone does not have. */
+/**
+ * The axe rules in `TAB_ORDER_RULES` check the browser's tab order, which a phone does not have.
+ */
 const TAB_ORDER_RULES = ['aria-hidden-focus', 'scrollable-region-focusable'];
 const FAILING_IMPACTS = ['serious', 'critical'];
-/** Bounds the retries, because consecutive screenshots of a spinner always differ. */
+/**
+ * `MAX_SCREENSHOT_COUNT` bounds the retries, because consecutive screenshots of a spinner always
+ * differ.
+ */
 const MAX_SCREENSHOT_COUNT = 5;
 
 /** Retries until two consecutive screenshots are equal, so that no transition is captured. */

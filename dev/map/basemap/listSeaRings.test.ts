@@ -2,7 +2,7 @@ import { isInsideRing } from '../../sampleData/planeGeometry';
 import type { Vector } from '../mercator';
 import { listSeaRings } from './listSeaRings';
 
-/** Runs from northwest to southeast, because `y` increases southward. */
+/** `DIAGONAL_COAST` runs from northwest to southeast, because `y` increases southward. */
 const DIAGONAL_COAST = [
   { x: 0, y: 0 },
   { x: 10, y: 10 },

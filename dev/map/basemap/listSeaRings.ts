@@ -56,8 +56,9 @@ function buildSeaRing(
 }
 
 /**
- * OSM coastlines have water on their right, and an extract clips them into open lines.
- * Closes the open `coastlines` clockwise along their bounding box; closed ones become holes.
+ * Closes the open `coastlines` clockwise along their bounding box, and converts the closed
+ * `coastlines` to holes. An OSM coastline has water on its right, and an extract clips it into open
+ * lines.
  */
 export function listSeaRings(coastlines: Vector[][]): Vector[][] {
   const islands = coastlines.filter((line) => line[0] === line.at(-1));

@@ -13,7 +13,7 @@ import { listSeaRings } from './listSeaRings';
 
 type OsmLayer = Exclude<Layer, 'border'>;
 
-/** Matches the `key=value` OSM tags that belong to each layer. */
+/** `LAYER_TAGS` matches the `key=value` OSM tags that belong to each layer. */
 const LAYER_TAGS: Record<OsmLayer, RegExp> = {
   motorway: /^highway=motorway$/,
   ramp: /^highway=motorway_link$/,
@@ -43,7 +43,7 @@ function findLayer(tags: OsmTags = {}): Layer | undefined {
   );
 }
 
-/** Requires the standard OSM element order: nodes, ways, relations. */
+/** `BasemapBuilder` requires the standard OSM element order: nodes, ways, relations. */
 class BasemapBuilder {
   private readonly features: Feature[] = [];
   private readonly labels: MapLabel[] = [];

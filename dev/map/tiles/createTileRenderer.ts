@@ -11,7 +11,10 @@ import type { Basemap, Feature } from '../basemap/basemap';
 import { getBox, isOverlapping } from '../basemap/box';
 
 const UNITS_PER_PX = TILE_EXTENT / TILE_SIZE_PX;
-/** Includes the stroke of a road whose centerline is just outside the tile. */
+/**
+ * `TILE_MARGIN` extends a tile to include the stroke of a road whose centerline is just outside the
+ * tile.
+ */
 const TILE_MARGIN = 32 * UNITS_PER_PX;
 const MIN_VERTEX_SPACING = 1.2 * UNITS_PER_PX;
 

@@ -18,7 +18,7 @@ type Atlas = Topology<Record<string, GeometryCollection<{ name: string }>>>;
 
 /** Above `MAX_OUTLINE_ZOOM`, the atlas coastlines visibly misalign with OSM roads. */
 const MAX_OUTLINE_ZOOM = 8;
-/** Excludes Antarctica, because Web Mercator is undefined at the pole. */
+/** `MIN_LAT` excludes Antarctica, because Web Mercator is undefined at the pole. */
 const MIN_LAT = -60;
 // prettier-ignore
 const WORLD_RING = [{ x: 0, y: 0 }, { x: 1, y: 0 }, { x: 1, y: 1 }, { x: 0, y: 1 }];

@@ -7,7 +7,10 @@ import { AREA_RINGS } from './landscape';
 
 const CORNER_RADIUS_M = 350;
 
-/** An axis-aligned arterial; `firstName` applies south or west of the origin, and `secondName` north or east. */
+/**
+ * `Arterial` is an axis-aligned arterial; `firstName` applies south or west of the origin, and
+ * `secondName` north or east.
+ */
 type Arterial = [offsetM: number, firstName: string, secondName: string];
 
 // prettier-ignore
@@ -34,7 +37,7 @@ export const EAST_WEST_ARTERIALS: Arterial[] = [
   [9300, 'Elkhorn Boulevard', 'Ascot Avenue'],
 ];
 
-/** Waypoints of the diagonal roads and river bridges, by name. */
+/** `RADIAL_ROADS` maps the name of each diagonal road and river bridge to its waypoints. */
 // prettier-ignore
 const RADIAL_ROADS: Record<string, Point[]> = {
   'Capitol Mall': [grid(1.1, getRow('M') + 0.001), grid(-4, getRow('M') - 0.1), [-2300, 300], [-3150, 60]],

@@ -11,10 +11,16 @@ const LAST_ROW = 31;
 const LAST_COLUMN = 58;
 const NOTCH = { column: 38, row: getRow('R') };
 const BROADWAY_ROW = 25;
-/** Extends a street past its last cross street, so that they intersect despite rounding errors. */
+/**
+ * `OVERSHOOT_BLOCKS` extends a street past its last cross street, so that the two streets intersect
+ * despite rounding errors.
+ */
 const OVERSHOOT_BLOCKS = 0.05;
 
-/** `direction` 1 is one-way east or south, and -1 is one-way west or north. */
+/**
+ * A `direction` of 1 denotes a one-way street to the east or south, and -1 a one-way street to the
+ * west or north.
+ */
 type MainStreets = Record<
   string,
   [roadClass: RoadClass, direction?: 1 | -1] | undefined
@@ -49,7 +55,10 @@ const BUSINESS_TAGS = {
   gym: { leisure: 'fitness_centre' }, college: { amenity: 'college' },
 };
 
-/** Inset by `OVERSHOOT_BLOCKS`, so that suburban streets intersect the outermost grid streets. */
+/**
+ * `GRID_RING` is inset by `OVERSHOOT_BLOCKS`, so that suburban streets intersect the outermost grid
+ * streets.
+ */
 // prettier-ignore
 export const GRID_RING: Point[] = [
   [-1, FIRST_ROW + OVERSHOOT_BLOCKS], [LAST_COLUMN - OVERSHOOT_BLOCKS, FIRST_ROW + OVERSHOOT_BLOCKS],

@@ -23,7 +23,7 @@ const URBAN_CENTER: Point = [2000, -1200];
 const URBAN_RADIUS_M = 11_000;
 /** Districts within `INNER_RADIUS_M` of `URBAN_CENTER` are more likely to have straight streets. */
 const INNER_RADIUS_M = 4500;
-/** Extends a street past the bounding arterial, so that they intersect. */
+/** `OVERSHOOT_M` extends a street past the bounding arterial, so that the two roads intersect. */
 const OVERSHOOT_M = 4;
 const OBSTACLES = [GRID_RING, ...AREA_RINGS, ...FREEWAY_RINGS];
 
