@@ -37,9 +37,9 @@ import { TripScorer } from './trips/TripScorer';
 
 export interface ServiceOptions {
   apiUrl: string;
-  /** Defaults to the adapter that axios selects. */
+  /** `httpAdapter` defaults to the adapter that axios selects. */
   httpAdapter?: AxiosAdapter;
-  /** Defaults to `createApiRouting`. */
+  /** `routing` defaults to the result of `createApiRouting`. */
   routing?: RoutingService;
 }
 

@@ -29,7 +29,10 @@ interface Dependencies {
   sync: SyncService;
 }
 
-/** Handles local data that the server may lack: after a server restore, and of an `InactiveUser`. */
+/**
+ * Recovers local data that the server may lack, either after a server restore or because the data
+ * belongs to an `InactiveUser`.
+ */
 export class AccountRecovery {
   constructor(private readonly dependencies: Dependencies) {}
 

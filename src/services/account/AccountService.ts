@@ -39,8 +39,8 @@ export interface EmailCredentials {
 /** `UnsyncedChanges` holds the local state that the server does not have and that `signOut` deletes. */
 export interface UnsyncedChanges extends UnsyncedRecordCounts {
   /**
-   * `syncStatus` is the outcome of the sync before the counts. Unless `complete`, the server can
-   * also lack synced records.
+   * `syncStatus` is the outcome of the sync that preceded the counts. Unless it is `complete`, the
+   * server can also lack records that are marked as synced.
    */
   syncStatus: 'complete' | 'failed' | 'expired';
   hasPreferenceEdits: boolean;
@@ -122,8 +122,8 @@ export class AccountService {
   }
 
   /**
-   * Called at launch and after sign-in. Rendering does not await it. `deleteSharedFiles` removes the
-   * cached exports, which would otherwise retain deleted trips.
+   * Starts the background services at launch and after sign-in, without blocking rendering.
+   * `deleteSharedFiles` removes the cached exports, which would otherwise retain deleted trips.
    */
   async startBackgroundWork(): Promise<void> {
     const { backgroundSync, fileSharing, recorder, session, sync } =
@@ -137,7 +137,10 @@ export class AccountService {
     ]);
   }
 
-  /** The handler of the periodic background task. `recorder.refresh` ends a drive whose deadline has passed. */
+  /**
+   * Handles the periodic background task. `recorder.refresh` ends a drive whose deadline has
+   * passed.
+   */
   async runPeriodicWork(): Promise<SyncResult> {
     const { recorder, sync } = this.dependencies;
     await recorder.refresh();

@@ -12,7 +12,7 @@ import type { TripRepository } from '@/services/trips/TripRepository';
 
 /** `GET /export` returns every track, which can exceed the default request timeout. */
 const EXPORT_TIMEOUT_MS = 5 * 60_000;
-/** Cannot match inside a JSON string, where each quote is escaped. */
+/** `RECORD_ID_PATTERN` cannot match inside a JSON string, where each quote is escaped. */
 const RECORD_ID_PATTERN = /"id":"([0-9a-f-]{36})"/g;
 
 export type ExportScope = 'serverAndPhone' | 'phoneOnly';

@@ -17,9 +17,12 @@ interface RequestOptions<
 > {
   query?: ApiQuery<Method, Path>;
   body?: ApiBody<Method, Path>;
-  /** Rejects with `signed_out` unless the tokens belong to `userId`. Required when the request carries local data. */
+  /**
+   * The request rejects with `signed_out` unless the tokens belong to `userId`. A request that
+   * carries local data must set `userId`.
+   */
   userId?: string;
-  /** Overrides the default timeout, for a large response. */
+  /** `timeoutMs` overrides the default timeout for a large response. */
   timeoutMs?: number;
 }
 
@@ -41,7 +44,7 @@ export class ApiClient {
     );
   }
 
-  /** Sends no Authorization header; for the routes under `/auth`. */
+  /** Sends a request to a route under `/auth`, without an Authorization header. */
   postPublic<Path extends ApiPath<'post'>>(
     url: Path,
     body: ApiBody<'post', Path>,

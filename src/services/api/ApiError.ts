@@ -4,7 +4,7 @@ import type { ApiSchemas } from './apiTypes';
 
 type ErrorBody = ApiSchemas['ErrorDto'];
 
-/** Error codes that originate in the client. */
+/** `LocalErrorCode` is the union of the error codes that originate in the client. */
 type LocalErrorCode =
   | 'network_unreachable'
   | 'timeout'

@@ -40,7 +40,7 @@ const schemasByRoute = new Map<string, ZodType>();
 let shapes: OpenApiShapes | undefined;
 
 function convertEntry(key: string, value: unknown): unknown {
-  // An object under such a `key` is the schema of a property with that name.
+  // When `value` is an object, `key` is a property name and not a schema keyword.
   const isKeyword = typeof value !== 'object' || Array.isArray(value);
   if (isKeyword && VALUE_KEYWORDS.includes(key)) return undefined;
   // `z.fromJSONSchema` resolves references only in `definitions`.

@@ -36,7 +36,10 @@ export class Database implements SqlExecutor {
     return this.enqueue((executor) => executor.selectRow<Row>(sql, params));
   }
 
-  /** `work` must use only its `transaction`: a call on this object would deadlock. */
+  /**
+   * Runs `work` in a transaction. `work` must use only its `transaction` argument, because a call
+   * on this `Database` would deadlock.
+   */
   runTransaction<Result>(
     work: (transaction: SqlExecutor) => Promise<Result>,
   ): Promise<Result> {

@@ -11,7 +11,7 @@ import { QUOTE_FIGURE_SCHEMA } from './migrations/008-quote-figures';
 import { ACCOUNT_RECOVERY_SCHEMA } from './migrations/009-account-recovery';
 import { TRIP_DESCRIPTION_SCHEMA } from './migrations/010-trip-descriptions';
 
-/** Append only: `user_version` is the number of entries applied. */
+/** `MIGRATIONS` is append-only, because `user_version` stores the number of applied entries. */
 const MIGRATIONS = [
   ACCOUNT_SCHEMA,
   HOTSPOT_SCHEMA,

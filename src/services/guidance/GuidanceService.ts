@@ -58,7 +58,10 @@ interface Dependencies {
   userValues: UserValueStore;
 }
 
-/** Speaks turns and hotspot warnings for the recorder's drive, and reroutes. It needs no React tree. */
+/**
+ * Announces maneuvers and hotspot warnings for the recorder's drive and requests reroutes,
+ * independently of the React tree.
+ */
 export class GuidanceService {
   readonly announcements = new ListenerSet<Announcement>();
   readonly views = new ListenerSet<GuidanceView | null>();
@@ -92,7 +95,7 @@ export class GuidanceService {
     await this.dependencies.settings.setMuted(isMuted);
   }
 
-  /** Drops the next stop, and reroutes to the target after it. */
+  /** Removes the next stop and reroutes to the following target. */
   skipStop(): Promise<void> {
     return this.updateSession(this.session, (session) => {
       const { progress } = session.state;
@@ -214,7 +217,9 @@ export class GuidanceService {
     };
   }
 
-  /** The request runs outside `queue`, so that it does not delay the next fix. */
+  /**
+   * Starts the reroute request outside `queue`, so that the request does not delay the next fix.
+   */
   private startReroute(session: Session, now: number): void {
     const { route, state } = session;
     if (
@@ -264,7 +269,10 @@ export class GuidanceService {
     });
   }
 
-  /** Android pauses timers in the background; there, prompts rely on the lead time for `fixIntervalS`. */
+  /**
+   * Schedules the extrapolation timer. Android pauses timers in the background, where prompts rely
+   * on a lead time that includes `fixIntervalS`.
+   */
   private scheduleExtrapolation(session: Session, now: number): void {
     const { clock, lifecycle } = this.dependencies;
     const { motion } = session.state;

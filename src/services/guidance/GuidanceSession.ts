@@ -13,7 +13,7 @@ import { buildGuidedRoute, type GuidedRoute } from './GuidedRoute';
 
 interface StoredSession {
   driveId: string;
-  /** Identifies the plan to which `state.progress` refers. */
+  /** `planKey` identifies the plan to which `state.progress` refers. */
   planKey: string | null;
   state: GuidanceState;
 }
@@ -28,7 +28,7 @@ const SESSION_KEY: UserValueKey<StoredSession | null> = {
   defaultValue: null,
 };
 
-/** The caller sets `route` through `setPlan`. */
+/** Loads the session without its `route`, which the caller sets through `setPlan`. */
 export async function loadSession(
   userValues: UserValueStore,
   driveId: string,
@@ -69,7 +69,7 @@ function getPlanKey(plan: DrivePlan | null): string | null {
   );
 }
 
-/** Keeps the progress when `plan` is the one to which it refers. */
+/** Retains `state.progress` when `planKey` identifies `plan`. */
 export function setPlan(session: Session, plan: DrivePlan | null): void {
   if (getPlanKey(plan) !== session.planKey) startPlan(session, plan);
   else session.route ??= plan && buildGuidedRoute(plan);

@@ -6,7 +6,7 @@ import type {
 
 export interface VoiceSettings {
   isMuted: boolean;
-  /** Enables hotspot warnings on drives without a plan. */
+  /** `warnsOnEveryDrive` enables hotspot warnings on drives without a plan. */
   warnsOnEveryDrive: boolean;
   /** The one-time offer of `warnsOnEveryDrive` becomes `due` after the first drive on this phone. */
   warningOffer: 'notDue' | 'due' | 'answered';
@@ -21,7 +21,7 @@ const SETTINGS_KEY: UserValueKey<VoiceSettings> = {
   },
 };
 
-/** These settings are not synced, because they depend on the phone and its car. */
+/** `GuidanceSettings` values are not synced, because they depend on the device and the car. */
 export class GuidanceSettings {
   constructor(
     private readonly userValues: UserValueStore,
@@ -36,7 +36,10 @@ export class GuidanceSettings {
     return this.updateSettings(() => ({ isMuted }));
   }
 
-  /** Enabling the warnings also unmutes, since they would otherwise be inaudible. */
+  /**
+   * Also unmutes guidance when `warnsOnEveryDrive` is true, because the warnings would otherwise be
+   * inaudible.
+   */
   setWarnsOnEveryDrive(warnsOnEveryDrive: boolean): Promise<void> {
     return this.updateSettings(({ isMuted }) => ({
       warnsOnEveryDrive,

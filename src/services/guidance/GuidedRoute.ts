@@ -45,7 +45,7 @@ export interface RouteTarget extends DriveWaypoint {
 export interface GuidedRoute {
   plan: DrivePlan;
   path: MeasuredPath;
-  /** Excludes `depart`, and merges each `roundaboutExit` into its `roundabout`. */
+  /** `maneuvers` excludes `depart`, and each `roundaboutExit` is merged into its `roundabout`. */
   maneuvers: RouteManeuver[];
   targets: RouteTarget[];
   /** `schedule` holds the estimated driving time from the start to each maneuver. */

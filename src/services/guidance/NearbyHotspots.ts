@@ -9,7 +9,7 @@ import {
 import type { ChangeFeed } from '@/services/ChangeFeed';
 import type { HotspotCache } from '@/services/hotspots/HotspotCache';
 
-/** Exceeds `RELOAD_DISTANCE_M` plus the longest lookahead of `listHotspotsAhead`. */
+/** `RADIUS_M` exceeds `RELOAD_DISTANCE_M` plus the longest hotspot lookahead. */
 const RADIUS_M = 2200;
 const RELOAD_DISTANCE_M = 1000;
 

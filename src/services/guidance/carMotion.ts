@@ -36,7 +36,10 @@ const GOOD_FIX_LIFETIME_MS = 15_000;
 export interface CarMotion {
   fix: LocationFix;
   speedMps: number;
-  /** Keeps its last value while the car is stopped; null until the car has moved. */
+  /**
+   * `headingDeg` retains its last value while the car is stopped, and is null until the car has
+   * moved.
+   */
   headingDeg: number | null;
   accelerationMps2: number;
   turnRateDegPerS: number;
@@ -48,7 +51,10 @@ export interface CarMotion {
   multipathEndTs: number;
   /** `baseline` is the fix from which displacement is measured when the receiver reports no speed. */
   baseline: LocationFix;
-  /** Android reports an unknown speed as 0, so 0 is trusted only after a positive speed. */
+  /**
+   * `hasReportedSpeed` is true after a positive speed. Android reports an unknown speed as 0, so 0
+   * is accepted only after that.
+   */
   hasReportedSpeed: boolean;
 }
 
@@ -144,7 +150,7 @@ function getMultipathEndTs(previous: CarMotion, fix: LocationFix): number {
   return isMultipath(previous) ? 0 : fix.ts + MAX_MULTIPATH_DURATION_MS;
 }
 
-/** `bearingDeg` is null while the distance from `baseline` is within the position error. */
+/** Returns a null `bearingDeg` while the distance from `baseline` is within the position error. */
 function measureDisplacement(
   { baseline, speedMps }: CarMotion,
   fix: LocationFix,

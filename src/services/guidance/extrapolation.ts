@@ -20,7 +20,8 @@ export function predictOffsetM(
   fixIntervalS: number,
 ): number {
   if (speedMps < MIN_DRIVING_SPEED_MPS || deviation) return offsetM;
-  // Fixes that stop at a high speed indicate a tunnel; at a low speed, a stopped car.
+  // A loss of fixes indicates a tunnel at a high speed and a stopped car at a low speed, so
+  // `maxElapsedS` depends on the speed.
   const maxElapsedS =
     speedMps >= TUNNEL_SPEED_MPS ? MAX_TUNNEL_DURATION_S : fixIntervalS;
   const elapsedS = Math.min(maxElapsedS, Math.max(0, (time - ts) / 1000));

@@ -41,14 +41,17 @@ export interface RouteView {
   follower: RouteManeuver | null;
   remainingM: number;
   remainingS: number;
-  /** Set while `status` is `approaching` or `offRoute`. */
+  /** `rejoinVector` is set while `status` is `approaching` or `offRoute`. */
   rejoinVector: RejoinVector | null;
 }
 
 export interface GuidanceView {
   driveId: string;
   time: number;
-  /** Predicted for the end of the camera transition, and snapped to the route while the car follows it. */
+  /**
+   * `position` is predicted for the end of the camera transition, and is snapped to the route while
+   * the car follows the route.
+   */
   position: LatLon;
   headingDeg: number | null;
   speedMps: number;

@@ -7,8 +7,7 @@ const MIN_WARNING_INTERVAL_MS = 120_000;
 const MIN_REPEAT_INTERVAL_MS = 600_000;
 const MIN_WARNING_SPEED_MPS = 4;
 /**
- * `LEAD_TIME_S` holds the intended mean time from a warning to its hotspot, and the shortest useful
- * one.
+ * `LEAD_TIME_S` holds the target mean and the minimum of the time from a warning to its hotspot.
  */
 const LEAD_TIME_S = { mean: 10, min: 4 };
 /**
@@ -29,7 +28,10 @@ interface WarningContext {
   now: number;
 }
 
-/** Returns the heaviest hotspot for which a warning is due, subject to the rate limits. */
+/**
+ * Returns the hotspot with the highest `weight` for which a warning is due, subject to the rate
+ * limits.
+ */
 export function selectHotspotWarning(
   lastWarning: LastWarning | null,
   { hotspotsAhead, motion, isOnRoute, now }: WarningContext,
@@ -42,7 +44,8 @@ export function selectHotspotWarning(
     return null;
   if (!isOnRoute && motion.accelerationMps2 < -MAX_BRAKING_MPS2) return null;
 
-  // The window must be at least `fixIntervalS` long, or consecutive fixes could skip it.
+  // The lead time range up to `maxLeadTimeS` must span at least `fixIntervalS`, or consecutive
+  // fixes could skip the range.
   const maxLeadTimeS = Math.max(
     LEAD_TIME_S.mean + motion.fixIntervalS / 2,
     LEAD_TIME_S.min + motion.fixIntervalS,

@@ -132,7 +132,10 @@ export function getTimeToFinalPromptS(
   );
 }
 
-/** With `isFirstPrompt`, some stage is always due, so that a new route is announced at once. */
+/**
+ * Always returns a due stage when `isFirstPrompt` is true, so that a new route is announced
+ * immediately.
+ */
 function getDueStage(context: PromptContext, isFirstPrompt: boolean): Stage {
   const { route, maneuverIndex, offsetM, speedMps, fixIntervalS } = context;
   const leadTimeS = getLeadTimeS(context, maneuverIndex) - fixIntervalS;

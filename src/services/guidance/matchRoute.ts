@@ -11,8 +11,8 @@ import {
 } from '@scoring';
 
 /**
- * A segment that points against `headingDeg` costs as much as one `OPPOSITE_HEADING_COST_M` farther
- * away.
+ * `OPPOSITE_HEADING_COST_M` is added to the distance of a segment whose bearing is opposite to
+ * `headingDeg`.
  */
 const OPPOSITE_HEADING_COST_M = 40;
 /**
@@ -26,7 +26,10 @@ export interface MatchQuery extends PathRange {
   headingDeg: number | null;
   /** Segments beyond `maxDistanceM` from `position` are not matched. */
   maxDistanceM: number;
-  /** Adds `costPerM` for each meter between a candidate and `offsetM`. */
+  /**
+   * `expected` adds `costPerM` to a candidate's cost for each meter between the candidate and
+   * `offsetM`.
+   */
   expected?: { offsetM: number; costPerM: number };
 }
 

@@ -29,7 +29,10 @@ export interface RerouteState {
   failure: RerouteFailure | null;
   /** `announced` records the latest announcement since the car left the route. */
   announced: 'nothing' | 'rerouting' | 'rejoinVector';
-  /** The cause is spoken only with the first failure, until a reroute succeeds. */
+  /**
+   * `hasAnnouncedFailure` suppresses further announcements of the failure cause until a reroute
+   * succeeds.
+   */
   hasAnnouncedFailure: boolean;
 }
 

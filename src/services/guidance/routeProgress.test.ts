@@ -35,7 +35,10 @@ function listStatuses(routeLegs: Leg[], fixes) {
     .filter((status, index, statuses) => status !== statuses[index - 1]);
 }
 
-/** With one fix per second, the index equals the time since the start. */
+/**
+ * Returns the index of the first `offRoute` status, which equals the elapsed seconds at one fix per
+ * second.
+ */
 function getOffRouteTimeS(routeLegs: Leg[], fixes) {
   return listProgress(routeLegs, fixes).findIndex(
     ({ status }) => status === 'offRoute',

@@ -8,7 +8,10 @@ import {
 import { findManeuverIndex, type GuidedRoute } from './GuidedRoute';
 import { getHeadingErrorDeg, matchRoute, type RouteMatch } from './matchRoute';
 
-/** A fix deviates beyond `baseM + accuracyFactor * accuracyM`, or at half of that when it heads away. */
+/**
+ * A fix deviates when its distance from the route exceeds `baseM + accuracyFactor * accuracyM`, or
+ * half of that distance when the car is heading away from the route.
+ */
 const TOLERANCE = { baseM: 20, accuracyFactor: 1.2 };
 const DIVERGING_DEG = 60;
 const WRONG_WAY_DEG = 120;
@@ -28,8 +31,8 @@ const BACKWARD_NOISE_M = 15;
 /** A target is reached `ARRIVAL_M` before its offset. */
 const ARRIVAL_M = 30;
 /**
- * A deviation within `TARGET_RADIUS_M` of a target counts as an arrival, as in its parking
- * lot.
+ * A deviation within `TARGET_RADIUS_M` of a target, such as a turn into a parking lot, counts as an
+ * arrival.
  */
 const TARGET_RADIUS_M = 60;
 /** No deviation counts within `DEPARTURE_RADIUS_M` of the start position or a reached stop. */
@@ -42,7 +45,9 @@ export type ProgressStatus =
 
 export interface RouteProgress {
   status: ProgressStatus;
-  /** The offset, time and speed of the last fix that matched the route. */
+  /**
+   * `offsetM` and the following time and speed fields describe the last fix that matched the route.
+   */
   offsetM: number;
   ts: number;
   speedMps: number;
@@ -139,7 +144,10 @@ function followRoute(
   );
 }
 
-/** At a long fix interval, the car can pass a target, with no turn before it, between two fixes. */
+/**
+ * Returns true when the car passed a target between two fixes with no turn before the target, which
+ * can occur at a long fix interval.
+ */
 function hasSkippedTarget(
   route: GuidedRoute,
   progress: RouteProgress,

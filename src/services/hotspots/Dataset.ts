@@ -54,7 +54,7 @@ export type RegionsAlongPath =
   /** `regionCodes` is empty when the region list itself was never fetched. */
   | { status: 'missing'; regionCodes: RegionCode[] };
 
-/** Returns false when `a` or `b` is null, or when one must be downloaded to replace the other. */
+/** Returns false when `a` or `b` is null, or when their difference requires a new download. */
 export function isSameDataset(a: Dataset | null, b: Dataset | null): boolean {
   return (
     a !== null &&

@@ -91,12 +91,15 @@ export class HotspotCache {
     );
   }
 
-  /** Reads downloaded regions only. Empty when `bounds` spans more than 0.5°. */
+  /** Reads only downloaded regions. Returns an empty array when `bounds` spans more than 0.5°. */
   listHeaviestHotspots(bounds: MapBounds, limit: number): Promise<Hotspot[]> {
     return this.reader.listHeaviestHotspots(bounds, limit);
   }
 
-  /** Like `listHeaviestHotspots`, for the hotspots among the heaviest 5% of their region. */
+  /**
+   * Returns the downloaded hotspots in `bounds` whose `weight` is in the highest 5% of their
+   * region.
+   */
   listMajorHotspots(bounds: MapBounds): Promise<Hotspot[]> {
     return this.reader.listMajorHotspots(bounds);
   }

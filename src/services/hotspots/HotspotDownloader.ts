@@ -23,7 +23,10 @@ export interface HotspotDependencies {
   database: Database;
 }
 
-/** Writes the cache. Concurrent requests for the same data share one download. */
+/**
+ * Downloads region data into the hotspot cache. Concurrent requests for the same data share one
+ * download.
+ */
 export class HotspotDownloader {
   private pendingListRefresh: Promise<void> | null = null;
   private readonly downloads = new Map<

@@ -40,12 +40,18 @@ import {
  */
 const MAX_UNSTORED_SHARE = 0.01;
 
-/** Bounds the duration of the query in `listHotspotsIn`, which blocks the database queue. */
+/**
+ * `MAX_RANKED_SPAN_DEG` bounds the duration of the query in `listHotspotsIn`, which blocks the
+ * database queue.
+ */
 const MAX_RANKED_SPAN_DEG = 0.5;
 
 /** Reads the cache without the network. Each read is one transaction, isolated from `activateDataset`. */
 export class HotspotReader {
-  /** Reuses each `RegionArea` object, because `scoring` caches its indexes by identity. */
+  /**
+   * `areas` retains each `RegionArea` object, because `scoring` caches its indexes by object
+   * identity.
+   */
   private readonly areas = new Map<string, RegionArea>();
 
   constructor(private readonly database: Database) {}
@@ -117,7 +123,10 @@ export class HotspotReader {
     });
   }
 
-  /** Runs `selectHotspots` on each `active` dataset in `bounds`. Ordered by descending `weight`. */
+  /**
+   * Runs `selectHotspots` on each `active` dataset in `bounds`, and sorts the result by descending
+   * `weight`.
+   */
   private async listHotspotsIn(
     bounds: MapBounds,
     selectHotspots: (sql: SqlExecutor, dataset: Dataset) => Promise<Hotspot[]>,

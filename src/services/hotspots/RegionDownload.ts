@@ -45,7 +45,7 @@ export class RegionDownload {
     private readonly dependencies: Dependencies,
   ) {}
 
-  /** No write is queued after this call. */
+  /** Prevents `run` from queueing further writes. */
   cancel(): void {
     this.isCanceled = true;
   }

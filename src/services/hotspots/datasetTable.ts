@@ -10,7 +10,10 @@ type RegionDto = ApiSchemas['RegionDto'];
 const DESCRIPTION_COLUMNS = `region_code, dataset_version, e_ref, hotspot_count,
   download_bytes, source_json, names_json, format_version, south, west, north, east`;
 
-/** Increases when the app stores more of a dataset, so that older downloads are repeated. */
+/**
+ * `FORMAT_VERSION` is incremented when the app stores additional dataset fields, so that older
+ * datasets are downloaded again.
+ */
 const FORMAT_VERSION = 2;
 
 /** Resolves to null until the region list has been fetched once. */

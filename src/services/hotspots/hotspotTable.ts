@@ -4,7 +4,10 @@ import { getCellId, listCellIdsIn, type Hotspot } from '@scoring';
 
 import type { Dataset } from './Dataset';
 
-/** Bounds how long one statement blocks the database queue, which the recorder's writes share. */
+/**
+ * `WRITE_BATCH_SIZE` bounds the time for which one statement blocks the database queue, which the
+ * recorder's writes share.
+ */
 export const WRITE_BATCH_SIZE = 1000;
 
 /**
@@ -29,7 +32,7 @@ const SELECT_IN_CELLS = `
   FROM hotspots
   WHERE dataset_id = ? AND cell_id IN (SELECT value FROM json_each(?))`;
 
-/** Idempotent, because a resumed download may repeat a page. */
+/** Inserts the hotspots idempotently, because a resumed download may repeat a page. */
 export async function insertHotspots(
   sql: SqlExecutor,
   datasetId: number,
@@ -113,9 +116,9 @@ export async function selectHeaviestHotspots(
 }
 
 /**
- * Returns the `weight` from which a hotspot is major. Many hotspots have equal weights, so it is
- * the one whose cumulative count is nearest to `MAJOR_HOTSPOT_SHARE`. The first call stores the
- * result.
+ * Returns the minimum `weight` of a major hotspot. Many hotspots have equal weights, so the result
+ * is the weight whose cumulative share is nearest to `MAJOR_HOTSPOT_SHARE`. The first call stores
+ * the result.
  */
 export async function loadMajorWeight(
   sql: SqlExecutor,

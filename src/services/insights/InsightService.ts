@@ -34,13 +34,21 @@ const JOURNEY_PERIOD_DAYS = 90;
 const CHART_TRIP_COUNT = 30;
 const HOTSPOT_COUNT = 5;
 const QUOTE_JOURNEY_COUNT = 3;
-/** `MAX_QUOTE_TRIP_COUNT` is over eight trips a day for `COUNTED_PERIOD_MONTHS`. */
+/**
+ * `MAX_QUOTE_TRIP_COUNT` allows for more than eight trips per day during `COUNTED_PERIOD_MONTHS`.
+ */
 const MAX_QUOTE_TRIP_COUNT = 3000;
 
-/** Limits the trips that `hotspots` and `recommendation` are computed from, which bounds the query time. */
+/**
+ * `MAX_ANALYZED_TRIP_COUNT` limits the trips from which `hotspots` and `recommendation` are
+ * computed, which bounds the query time.
+ */
 const MAX_ANALYZED_TRIP_COUNT = 200;
 
-/** As `until`, `MAX_TIMESTAMP` includes trips whose `startedAt` is in the future after a clock correction. */
+/**
+ * `MAX_TIMESTAMP` is the `until` value that includes trips whose `startedAt` is in the future after
+ * a clock correction.
+ */
 const MAX_TIMESTAMP = Number.MAX_SAFE_INTEGER;
 
 interface InsightDependencies {

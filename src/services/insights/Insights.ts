@@ -12,7 +12,7 @@ export interface ScoredTrip extends Trip {
   endpoints: NonNullable<Trip['endpoints']>;
 }
 
-/** Sums over all trips except those with status `excluded`. */
+/** `DrivingTotals` holds the sums over all trips except those with status `excluded`. */
 export interface DrivingTotals {
   tripCount: number;
   distanceM: number;
@@ -44,7 +44,7 @@ export interface SaferJourney {
 
 export interface QuoteTripSummary {
   uncountedGroups: { reason: UncountedReason; tripCount: number }[];
-  /** Computed from the trips whose `CountingStatus` is `counted`. */
+  /** `journeys` is computed from the trips whose `CountingStatus` is `counted`. */
   journeys: SaferJourney[];
 }
 

@@ -8,7 +8,10 @@ import {
   type VerificationStatus,
 } from '@rules/tripVerification';
 
-/** Why a trip with the status `scored` is omitted from the server's `QuoteFigures`. */
+/**
+ * `UncountedReason` is the reason for which a trip with status `scored` is omitted from the
+ * server's `QuoteFigures`.
+ */
 export type UncountedReason =
   Exclude<VerificationStatus, 'verified'> | 'unsynced' | 'tooOld' | 'duplicate';
 

@@ -26,7 +26,10 @@ export interface RouteRequest {
   preferredPolyline?: string;
 }
 
-/** Identifies one waypoint of a `RouteRequest`. An `index` of `stops.length` appends a stop. */
+/**
+ * `WaypointSlot` identifies one waypoint of a `RouteRequest`. An `index` of `stops.length` appends
+ * a stop.
+ */
 export type WaypointSlot =
   { kind: 'origin' | 'destination' } | { kind: 'stop'; index: number };
 
@@ -38,10 +41,13 @@ export interface Itinerary {
 
 export interface RouteSearchResult extends Itinerary {
   avoid: AvoidableFeature[];
-  /** Sorted by `durationS`; empty when `failure` is set. */
+  /** `routes` is sorted by `durationS`, and is empty when `failure` is set. */
   routes: RouteOption[];
   failure: RouteFailure | null;
-  /** Set for a saved plan. `score` is displayed while the route's region is not cached. */
+  /**
+   * `saved` is set only for a saved plan. `saved.score` is displayed while the route's region is
+   * not cached.
+   */
   saved?: { score: number | null; preference: RoutePreference };
 }
 

@@ -9,8 +9,8 @@ import type { RouteOption } from './RoutingService';
  */
 const MIN_NOTABLE_DIFFERENCE = 0.1;
 /**
- * A route with over `MAX_COVERAGE_DIFFERENCE` less `coveredShare` than the other is compared only
- * when it is worse by both crash count and `totalWeight`.
+ * A route whose `coveredShare` is more than `MAX_COVERAGE_DIFFERENCE` below that of the other route
+ * is compared only when both its crash count and its `totalWeight` are higher.
  */
 const MAX_COVERAGE_DIFFERENCE = 0.05;
 
@@ -64,7 +64,7 @@ function isNotablyLower(value: number, baseline: number): boolean {
   return value < baseline * (1 - MIN_NOTABLE_DIFFERENCE);
 }
 
-/** True when the uncovered part of `score` could reverse its comparison with `other`. */
+/** Returns true when the uncovered part of `score` could reverse the comparison with `other`. */
 function hasUnevenCoverage(score: ScoredRoute, other: ScoredRoute): boolean {
   const isWorse =
     isNotablyLower(getCrashesPerYear(other), getCrashesPerYear(score)) &&

@@ -5,7 +5,7 @@ import { i18n } from '@/i18n';
 
 import type { RequestedWaypoint, Waypoint } from './RouteSearch';
 
-/** Allows for GPS error and for parking away from the address. */
+/** `FAVORITE_RADIUS_M` allows for GPS error and for parking at a distance from the address. */
 const FAVORITE_RADIUS_M = 150;
 /**
  * A waypoint with another label, such as a nearby shop, matches a favorite only within

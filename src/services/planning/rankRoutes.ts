@@ -14,7 +14,9 @@ export interface RankedRoute {
   score: RouteScore | null;
   /** `scoreValue` is null when `score` is null or unscored. */
   scoreValue: number | null;
-  /** `score.distanceM` when available, which is also the value that `ScoreDetails` displays. */
+  /**
+   * `distanceM` equals `score.distanceM`, which `ScoreDetails` displays, when `score` is available.
+   */
   distanceM: number;
   isSaferChoice: boolean;
   isFastest: boolean;

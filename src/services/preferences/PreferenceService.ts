@@ -60,7 +60,7 @@ function markAllPending(
 }
 
 export class PreferenceService {
-  /** Publishes after each `updatePreferences` call. */
+  /** `localChanges` publishes after each `updatePreferences` call. */
   readonly localChanges = new ListenerSet<void>();
 
   constructor(private readonly dependencies: Dependencies) {}

@@ -18,7 +18,10 @@ interface Dependencies {
 export class QuoteCommands {
   constructor(private readonly dependencies: Dependencies) {}
 
-  /** `syncConsent` rejects on a failure, which `syncNow` does not. `syncNow` exchanges the trips. */
+  /**
+   * Calls `syncConsent`, which rejects on a failure, and `syncNow`, which syncs the trips and never
+   * rejects.
+   */
   async refreshOverview(): Promise<void> {
     await this.dependencies.quotes.syncConsent();
     await this.dependencies.sync.syncNow();

@@ -18,7 +18,7 @@ interface StateRow {
   was_erased_remotely: number;
 }
 
-/** Identifies the consent under which a draft or request was created. */
+/** `ConsentKey` identifies the consent under which a draft or request was created. */
 export interface ConsentKey {
   userId: string;
   optedInAt: string | null;

@@ -38,7 +38,10 @@ export interface QuoteState {
 }
 
 export interface QuoteOverview extends QuoteState {
-  /** An unacknowledged request is first; the others are in descending order of `createdAt`. */
+  /**
+   * `requests` starts with the unacknowledged request, if any, and continues in descending order of
+   * `createdAt`.
+   */
   requests: QuoteRequest[];
   sendingRequestId: string | null;
 }

@@ -98,7 +98,8 @@ export class QuoteService {
           body: { consentVersion, textRevision: CONSENT_TEXT_REVISION },
           userId,
         })
-        // Repeating the withdrawal dates it after the server's `grantedAt`.
+        // The repeated `withdrawConsent` call sets `withdrawnAt` later than the server's
+        // `grantedAt`.
         .finally(() => isSuperseded() && this.withdrawConsent());
       await this.repository.saveServerState(userId, consent, null);
       await this.repository.clearRemoteErasure(userId);
@@ -164,7 +165,7 @@ export class QuoteService {
     });
   }
 
-  /** The server calls only the insurers whose submission is `failed`. */
+  /** Retries `requestId`. The server calls only the insurers whose submission is `failed`. */
   retryRequest(requestId: string): Promise<void> {
     return this.enqueue(async (userId) => {
       const { consent } = await this.repository.getState(userId);

@@ -5,7 +5,10 @@ import type {
 } from '@/platform/recording';
 import type { ChangeFeed } from '@/services/ChangeFeed';
 
-/** `background` blocks only automatic detection; the others block every recording. */
+/**
+ * The `LocationBlocker` value `background` blocks only automatic detection; the other values block
+ * every recording.
+ */
 export type LocationBlocker =
   'locationOff' | 'foreground' | 'approximate' | 'background';
 

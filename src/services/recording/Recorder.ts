@@ -48,8 +48,8 @@ export class Recorder {
   }
 
   /**
-   * Call at launch and after sign-in. It can wait for `getCurrentPosition`, so the UI must not
-   * await it.
+   * Starts the recorder at launch and after sign-in. `start` can wait for `getCurrentPosition`, so
+   * the UI must not await the result.
    */
   async start(): Promise<void> {
     const { changes, lifecycle } = this.dependencies;
@@ -104,8 +104,9 @@ export class Recorder {
   }
 
   /**
-   * Replaces the plan of a guided drive; null ends `isGuided`, and the next event restores the
-   * mode's fix interval. It does not call the drive listeners, so a listener can await it.
+   * Replaces the plan of a guided drive. A null `plan` clears `isGuided`, and the next event
+   * restores the mode's fix interval. `replacePlan` does not call the drive listeners, so a
+   * listener can await the result.
    */
   async replacePlan(plan: DrivePlan | null): Promise<void> {
     const { repository } = this.dependencies;
@@ -123,7 +124,7 @@ export class Recorder {
     });
   }
 
-  /** Calls `listener` after every event, also in a headless task, which awaits it. */
+  /** Calls and awaits `listener` after every event, including events in a headless task. */
   subscribeToDrive(listener: DriveListener): Unsubscribe {
     this.loop.driveListeners.add(listener);
     return () => void this.loop.driveListeners.delete(listener);

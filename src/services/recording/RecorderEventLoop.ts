@@ -28,9 +28,9 @@ export interface EventLoopDependencies
 }
 
 interface DispatchOptions {
-  /** Repeats the OS subscriptions and the hotspot prefetch. */
+  /** `isForced` repeats the OS subscriptions and the hotspot prefetch. */
   isForced?: boolean;
-  /** Stored with the drive that the event opens or converts. */
+  /** `plan` is stored with the drive that the event opens or converts. */
   plan?: DrivePlan | null;
 }
 
@@ -97,7 +97,9 @@ export class RecorderEventLoop {
     });
   }
 
-  /** Listeners and side effects run outside `queue`, so that they do not delay the next fix. */
+  /**
+   * Runs the listeners and side effects outside `queue`, so that they do not delay the next fix.
+   */
   private async handleEvent(
     event: DetectionEvent,
     options: DispatchOptions = {},

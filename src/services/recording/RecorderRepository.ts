@@ -20,7 +20,7 @@ export interface RecorderState {
    */
   subscriptions: Subscriptions;
   notices: NoticeState;
-  /** `clockReading` holds the clocks at the previous event. */
+  /** `clockReading` is the `ClockReading` of the previous event. */
   clockReading: ClockReading | null;
   fixTimeCorrection: FixTimeCorrection;
 }
@@ -59,7 +59,8 @@ export class RecorderRepository {
     changeMs: number,
   ): Promise<void> {
     return this.database.runTransaction(async (transaction) => {
-      // SQLite checks the primary key for each row, so the values pass through the negative range.
+      // SQLite checks the primary key after each row, so `ts` is temporarily negated to avoid a
+      // conflict.
       await transaction.runStatement(
         'UPDATE recorder_fixes SET ts = -(ts + ?) WHERE user_id = ?',
         [changeMs, userId],

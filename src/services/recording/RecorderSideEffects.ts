@@ -12,7 +12,9 @@ import type { DetectionState } from './detection/detectionState';
 import type { EventResult } from './processEvent';
 
 const PREFETCH_SPACING_M = 5_000;
-/** Bounds the time for which a slow network keeps GPS on after a drive. */
+/**
+ * `TRANSFER_TIMEOUT_MS` bounds the time for which a slow network keeps GPS active after a drive.
+ */
 const TRANSFER_TIMEOUT_MS = 30_000;
 
 export interface SideEffectDependencies {

@@ -7,9 +7,9 @@ import type { Drive } from './detection/drive';
 import { MAX_CLOCK_SKEW_MS } from './detection/fixFilter';
 import { GEOFENCE_RADIUS_M } from './detection/thresholds';
 
-/** Exceeds the delay between reading `time` and reading `uptimeMs`. */
+/** `MIN_BACKWARD_CHANGE_MS` exceeds the delay between reading `time` and reading `uptimeMs`. */
 const MIN_BACKWARD_CHANGE_MS = 10_000;
-/** A forward clock change below `MIN_FORWARD_CHANGE_MS` cannot pass any deadline of a drive. */
+/** A forward clock change below `MIN_FORWARD_CHANGE_MS` is shorter than every drive timeout. */
 const MIN_FORWARD_CHANGE_MS = 120_000;
 /** `MAX_FORWARD_CHANGE_UPTIME_MS` is twice the longest fix interval. */
 const MAX_FORWARD_CHANGE_UPTIME_MS = 30_000;
@@ -23,14 +23,14 @@ export interface ClockReading {
   uptimeMs: number;
 }
 
-/** Android can stamp fixes with satellite time, which differs from a wrong system clock. */
+/**
+ * `FixTimeCorrection` is required because Android can timestamp fixes with satellite time, which
+ * differs from an incorrect system clock.
+ */
 export interface FixTimeCorrection {
-  /** Added to the `ts` of every fix. */
+  /** `offsetMs` is added to the `ts` of every fix. */
   offsetMs: number;
-  /**
-   * `candidate` is the first event whose latest fix differed from the system clock by another
-   * offset.
-   */
+  /** `candidate` records the first event whose latest fix had a skew other than `offsetMs`. */
   candidate: { offsetMs: number; time: number } | null;
 }
 
@@ -40,8 +40,8 @@ export const NO_CORRECTION: FixTimeCorrection = {
 };
 
 /**
- * Returns the amount by which the system clock was changed between the two readings, or 0. Deep
- * sleep resembles a forward change, so that also requires `fix` to continue the track of `drive`.
+ * Returns the change of the system clock between the two readings, or 0. Deep sleep resembles a
+ * forward change, so a forward change also requires `fix` to continue the track of `drive`.
  */
 export function detectClockChangeMs(
   previous: ClockReading,

@@ -20,7 +20,7 @@ const GEOFENCE_TOLERANCE_M = 50;
 
 export interface Subscriptions {
   gpsMode: TrackingMode | null;
-  /** Selects the text of the Android service notification. */
+  /** `gpsPhase` selects the text of the Android service notification. */
   gpsPhase: Drive['phase'] | null;
   geofenceCenter: LatLon | null;
 }
@@ -35,7 +35,7 @@ interface SubscriptionRequest {
   detection: DetectionState;
   context: RecorderContext;
   current: Subscriptions;
-  /** Repeats every subscription call, since the OS may have dropped a subscription. */
+  /** `isForced` repeats every subscription call, because the OS may have dropped a subscription. */
   isForced: boolean;
 }
 

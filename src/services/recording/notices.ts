@@ -1,7 +1,10 @@
 import type { Drive } from './detection/drive';
 import type { RecorderContext } from './readRecorderContext';
 
-/** A rejection within `REJECTION_ALERT_INTERVAL_MS` of the previous one belongs to the same journey. */
+/**
+ * A `startGps` rejection within `REJECTION_ALERT_INTERVAL_MS` of `gpsRejectedAt` is attributed to
+ * the same drive.
+ */
 const REJECTION_ALERT_INTERVAL_MS = 30 * 60_000;
 
 /** `RecorderAlert` is a message that is sent once, as a notification whose id is this value. */
@@ -64,7 +67,8 @@ export function updateNotices(
   if (gpsStart === 'succeeded') notices.gpsRejectedAt = 0;
   if (context.isBatteryRecharged) notices.hasAnnouncedLowBattery = false;
 
-  // The notification permission is requested after the first saved trip, when it first has a use.
+  // The notification permission is offered after the first saved trip, because no notification is
+  // sent earlier.
   const shouldOfferNotifications =
     outcome.hasSavedTrip &&
     context.isDetectionOn &&

@@ -36,7 +36,7 @@ export interface EventDependencies extends ContextSources {
 }
 
 export interface EventResult extends Omit<NoticeUpdate, 'notices'> {
-  /** `event` has its fixes cleaned and corrected to the system clock. */
+  /** The fixes of `event` are cleaned and corrected to the system clock. */
   event: DetectionEvent;
   state: RecorderState;
   context: RecorderContext;
@@ -48,7 +48,7 @@ export interface EventResult extends Omit<NoticeUpdate, 'notices'> {
 interface EventRequest {
   userId: string;
   event: DetectionEvent;
-  /** Repeats the OS subscriptions even when they appear unchanged. */
+  /** `isForced` repeats the OS subscriptions even when they appear unchanged. */
   isForced: boolean;
 }
 
@@ -213,7 +213,10 @@ async function saveTrips(
   return savedTrips;
 }
 
-/** Deletes the plan and the fixes of a drive that `current` neither holds open nor paused. */
+/**
+ * Deletes the plan and the fixes of a drive that is neither `current.drive` nor
+ * `current.pausedDrive`.
+ */
 async function clearPreviousDrive(
   repository: RecorderRepository,
   userId: string,

@@ -15,8 +15,8 @@ import { findLocationBlocker } from './PermissionService';
 
 export interface RecorderContext extends DetectionContext {
   /**
-   * `isDetectionPaused` is true when `autoDetect` is on and only `isLocationEnabled` is false; that
-   * can change in the background.
+   * `isDetectionPaused` is true when `autoDetect` is on and the only blocker is a false
+   * `isLocationEnabled`, which can change in the background.
    */
   isDetectionPaused: boolean;
   isBatteryRecharged: boolean;

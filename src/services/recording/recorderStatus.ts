@@ -8,8 +8,8 @@ import { findOrigin } from './detection/tripOrigin';
 import type { RecordingNotice } from './notices';
 
 /**
- * Up to `MAX_ACCELERATION_DISTANCE_M`, movement before `DRIVING_SPEED_MPS` is a car that
- * accelerates.
+ * Movement of up to `MAX_ACCELERATION_DISTANCE_M` before `DRIVING_SPEED_MPS` is reached is
+ * attributed to the car's acceleration.
  */
 const MAX_ACCELERATION_DISTANCE_M = 50;
 

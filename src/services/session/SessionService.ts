@@ -121,7 +121,10 @@ export class SessionService {
     this.changes.publish('session');
   }
 
-  /** True from a `deleteLocalUser` call with `isAccountDeleted` until the next `startSession`. */
+  /**
+   * Resolves to true from a `deleteLocalUser` call with `isAccountDeleted` until the next
+   * `startSession`.
+   */
   async hasAccountDeletionNotice(): Promise<boolean> {
     return (
       (await this.database.selectRow(

@@ -15,7 +15,10 @@ import type {
 } from './SyncCollection';
 import { isPayloadError } from './syncErrors';
 
-/** Limits the bytes that a retry retransmits. A record above `MAX_BATCH_BYTES` is sent in its own request. */
+/**
+ * `MAX_BATCH_BYTES` limits the bytes that a retry retransmits. A larger record is sent in its own
+ * request.
+ */
 const MAX_BATCH_BYTES = 256 * 1024;
 
 interface Dependencies {
@@ -144,7 +147,8 @@ export class CollectionSync<Body, Remote extends { id: string }> {
         if (result?.outcome === 'saved') {
           await table.markSynced(transaction, upload);
         } else if (result?.code !== 'track_required') {
-          // `track_required` leaves the record unattempted, so that `exchangeNewChanges` sends all of it.
+          // `track_required` leaves the record unattempted, so that `exchangeNewChanges` uploads
+          // the complete record.
           await table.markFailed(transaction, upload, {
             code: result?.code ?? 'unexpected_response',
             message: result?.message,
@@ -181,7 +185,8 @@ export class CollectionSync<Body, Remote extends { id: string }> {
     if (records.length === 0 && deletedIds.length === 0) return;
     const { table } = this.collection;
     await this.dependencies.database.runTransaction(async (transaction) => {
-      // Skips records that were deleted locally while `records` was being fetched.
+      // `locallyDeletedIds` excludes the records that were deleted locally while `records` was
+      // being fetched.
       const locallyDeletedIds = new Set(
         await table.filterDeletedIds(
           transaction,

@@ -22,7 +22,10 @@ export class ServerClock {
     return Math.round(this.clock.getTime() + offsetMs);
   }
 
-  /** `serverTime` must come from a response that has just arrived. Its latency makes `getTime` lag, never lead. */
+  /**
+   * Requires a `serverTime` from a response that has just arrived. The response latency can only
+   * make `getTime` earlier than the server's time.
+   */
   async calibrate(userId: string, serverTime: string): Promise<void> {
     const offsetMs = Date.parse(serverTime) - this.clock.getTime();
     await this.userValues.updateValue(OFFSET_KEY, () => offsetMs, userId);

@@ -3,8 +3,8 @@ import type { SqlExecutor } from '@/services/database/Database';
 import type { RecordVersion, SyncTable } from './SyncTable';
 
 /**
- * Allows for `SYNC_PAGE_BYTES` at 128 kbit/s. An unresponsive server still ends a run after the
- * default timeout, because `GET /profile` precedes every pull.
+ * `PULL_TIMEOUT_MS` allows for `SYNC_PAGE_BYTES` at 128 kbit/s. An unresponsive server still ends a
+ * run after the default timeout, because `GET /profile` precedes every pull.
  */
 export const PULL_TIMEOUT_MS = 70_000;
 
@@ -36,7 +36,7 @@ export interface SyncCollection<Body, Remote extends { id: string }> {
   /** Returns null when no row has `id`. */
   readUpload(executor: SqlExecutor, id: string): Promise<Upload<Body> | null>;
   sendUploads(userId: string, bodies: Body[]): Promise<UploadResult[]>;
-  /** Called in the transaction that stores the `UploadResult`. */
+  /** `finishUpload` is called in the transaction that stores the `UploadResult`. */
   finishUpload?(
     executor: SqlExecutor,
     upload: Upload<Body>,

@@ -49,7 +49,10 @@ interface Dependencies {
   tokens: TokenManager;
 }
 
-/** Schedules runs of `SyncPipeline.steps`: serialized, on each trigger, with exponential backoff after a failure. */
+/**
+ * Schedules serialized runs of `SyncPipeline.steps` on each trigger, with exponential backoff after
+ * a failure.
+ */
 export class SyncService {
   private readonly queue = new TaskQueue();
   private queuedRun: Promise<SyncResult> | null = null;

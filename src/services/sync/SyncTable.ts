@@ -3,7 +3,7 @@ import type { ChangeFeed } from '@/services/ChangeFeed';
 import type { Database, SqlExecutor } from '@/services/database/Database';
 import { ListenerSet } from '@/utils/ListenerSet';
 
-/** Each name is both a SQLite table and a change topic. */
+/** Each `SyncTableName` is both a SQLite table name and a `ChangeTopic`. */
 export type SyncTableName = 'trips' | 'plans';
 
 /** `MARK_LOCAL_SQL` holds SQL `SET` assignments that mark a row for upload. */
@@ -28,7 +28,7 @@ export function parseSyncError(json: string | null): SyncError | null {
 
 /** Maintains the upload state and the `deleted_records` rows of one synced table. */
 export class SyncTable {
-  /** Publishes after each local write that requires an upload. */
+  /** `localChanges` publishes after each local write that requires an upload. */
   readonly localChanges = new ListenerSet<void>();
 
   constructor(

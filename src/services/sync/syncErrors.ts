@@ -11,7 +11,10 @@ export function isPayloadError(error: unknown): boolean {
   );
 }
 
-/** True when `error` has no HTTP status (network, timeout or credentials), so other requests would also fail. */
+/**
+ * Returns true when `error` has no HTTP status (a network, timeout or credential error), so other
+ * requests would also fail.
+ */
 export function isConnectionFailure(error: unknown): boolean {
   return error instanceof ApiError && error.status === null;
 }

@@ -14,13 +14,16 @@ import type { SyncError } from '@/services/sync/SyncTable';
 
 export type TripSource = 'auto' | 'manual';
 
-/** Has no `recording` member: `Recorder` stores a drive in progress, and saves a trip when it ends. */
+/**
+ * `TripStatus` has no `recording` member, because `Recorder` stores an open drive and saves a trip
+ * only when the drive ends.
+ */
 export type TripStatus =
   'processing' | 'scored' | 'unscored' | 'excluded' | 'failed';
 
 /**
- * The higher version wins a sync conflict. Each `SCORING_VERSION` has its own two
- * values, so a rescored analysis replaces every analysis of an earlier formula.
+ * The higher `ANALYSIS_VERSION` takes precedence in a sync conflict. Each `SCORING_VERSION` has its
+ * own two values, so a rescored analysis replaces every analysis of an earlier formula.
  */
 export const ANALYSIS_VERSION = {
   none: 0,
@@ -40,8 +43,8 @@ export interface RecordedTrip {
 
 export interface TripEndpoint extends LatLon {
   /**
-   * `areaName` is the district, town or station; null before `hasAreaNames`, and where the server
-   * has none.
+   * `areaName` is the district, town or station. It is null while `hasAreaNames` is false and when
+   * the server has no name.
    */
   areaName: string | null;
 }
@@ -62,7 +65,7 @@ export interface Trip {
   /** `hasAreaNames` is true once the server has answered the request for each `areaName`. */
   hasAreaNames: boolean;
   regionCode: string | null;
-  /** Retained when `status` is `excluded`, so check `status` before aggregating. */
+  /** `score` is retained when `status` is `excluded`, so an aggregation must check `status`. */
   score: number | null;
   band: RiskBand | null;
   saferAltScore: number | null;
@@ -75,7 +78,9 @@ export interface Trip {
   syncError: SyncError | null;
 }
 
-/** Stores no text; the screen formats each `kind` for the locale and distance units. */
+/**
+ * `FeedbackItem` stores no text; the screen formats each `kind` for the locale and distance units.
+ */
 export type FeedbackItem =
   | ({ kind: 'highRiskStretch' } & RiskStretch)
   /** `value` is the number of points by which the alternative scores lower. */

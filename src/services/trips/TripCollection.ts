@@ -33,7 +33,10 @@ import {
 type TripUpload = ApiSchemas['TripUploadDto'];
 type TripDto = ApiSchemas['TripDto'];
 
-/** The recording is immutable, each editable field merges by latest edit time, and the analysis by highest `analysisVersion`. */
+/**
+ * Syncs trips. The recording is immutable, each editable field is merged by latest edit time, and
+ * the analysis is merged by highest `analysisVersion`.
+ */
 export class TripCollection implements SyncCollection<TripUpload, TripDto> {
   constructor(
     readonly table: SyncTable,

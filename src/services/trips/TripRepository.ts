@@ -35,7 +35,10 @@ interface Dependencies {
   session: SessionService;
 }
 
-/** Matches control characters and unpaired surrogates, which the server rejects in `label`. */
+/**
+ * `UNSTORABLE_CHARACTERS` matches control characters and unpaired surrogates, which the server
+ * rejects in `label`.
+ */
 const UNSTORABLE_CHARACTERS = /[\p{Cc}\p{Cs}]+/gu;
 
 const NEWEST_CURSOR: TripCursor = {
@@ -50,7 +53,7 @@ export class TripRepository {
     private readonly dependencies: Dependencies,
   ) {}
 
-  /** No-op when `trip.id` is already stored or has been deleted. */
+  /** Does nothing when `trip.id` is already stored or has been deleted. */
   async saveRecordedTrip(trip: RecordedTrip): Promise<void> {
     const { database, session } = this.dependencies;
     const userId = await session.requireUserId();
@@ -81,7 +84,10 @@ export class TripRepository {
     this.table.publishChange();
   }
 
-  /** Ordered by `startedAt` descending. Pass the last trip of a page as `before` for the next page. */
+  /**
+   * Returns trips in descending order of `startedAt`. `before` is the last trip of the previous
+   * page.
+   */
   async listTrips({
     limit,
     before = NEWEST_CURSOR,
@@ -129,7 +135,7 @@ export class TripRepository {
     return this.editTrip(id, { isExcluded });
   }
 
-  /** Records the fields of `edit` as user edits. No-op when the trip does not exist. */
+  /** Records the fields of `edit` as user edits. Does nothing when the trip does not exist. */
   async editTrip(id: string, edit: Partial<TripEdits>): Promise<void> {
     const { database, serverClock, session } = this.dependencies;
     const userId = await session.requireUserId();
@@ -154,7 +160,7 @@ export class TripRepository {
     await this.table.deleteRecord(userId, id);
   }
 
-  /** No-op when the trip is deleted or its `analysis_version` is at least `version`. */
+  /** Does nothing when the trip is deleted or its `analysis_version` is at least `version`. */
   async saveAnalysis(
     id: string,
     analysis: TripAnalysis,
@@ -171,7 +177,10 @@ export class TripRepository {
     this.table.publishChange();
   }
 
-  /** Ordered by `started_at`, because the `improved` feedback depends on the scores of earlier trips. */
+  /**
+   * Returns the ids in order of `started_at`, because the `improved` feedback depends on the scores
+   * of earlier trips.
+   */
   listIdsAwaitingScore(): Promise<string[]> {
     // An excluded flight is omitted, because scoring it would download every region that it crosses.
     return this.listIds(

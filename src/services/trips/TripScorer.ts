@@ -54,8 +54,8 @@ export class TripScorer {
   ) {}
 
   /**
-   * Needs no network. The trip stays `processing` while a region along it is not downloaded.
-   * Resolves to null when the trip does not exist.
+   * Scores the trip `id` without network access. The trip stays `processing` while one of its
+   * regions is not downloaded. Resolves to null when the trip does not exist.
    */
   async scoreTrip(id: string): Promise<TripDetail | null> {
     const trip = await this.trips.getTrip(id);
@@ -65,8 +65,8 @@ export class TripScorer {
   }
 
   /**
-   * Needs no network. Rescores the scored trips of an earlier `SCORING_VERSION`, then scores
-   * each `processing` trip whose regions are downloaded. Returns the number of updated trips.
+   * Rescores the scored trips of an earlier `SCORING_VERSION`, then scores each `processing` trip
+   * whose regions are downloaded, without network access. Returns the number of updated trips.
    */
   async scoreCachedTrips(): Promise<number> {
     const staleIds = await this.trips.listIdsAwaitingRescore('scored');
@@ -81,8 +81,8 @@ export class TripScorer {
   }
 
   /**
-   * Rescores every trip of an earlier `SCORING_VERSION`. An unscored one has no hotspot
-   * copies and is analyzed on the current datasets, so refresh those first.
+   * Rescores every trip of an earlier `SCORING_VERSION`. An `unscored` trip has no hotspot copies
+   * and is analyzed with the current datasets, so the caller must refresh the datasets first.
    */
   async rescoreStaleTrips(): Promise<void> {
     await this.scoreCachedTrips();

@@ -8,7 +8,10 @@ import { getAveragePeriodStart } from './averagePeriod';
 import type { Trip } from './Trip';
 import { convertRowToTrip, type TripRow } from './tripRows';
 
-/** A dataset refresh can change a hotspot's `id` and move its center by a few meters. */
+/**
+ * `POSITION_TOLERANCE_M` allows for a dataset refresh, which can change a hotspot's `id` and move
+ * its center by a few meters.
+ */
 const POSITION_TOLERANCE_M = 10;
 
 export interface PassingTrip {

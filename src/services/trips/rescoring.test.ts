@@ -15,12 +15,12 @@ import {
 
 const [HOTSPOT] = createTestRegion().hotspots;
 
-/** Excludes `RISKY_ROUTE`, as a motorway corridor does. */
+/** `CUT_POLYGON` excludes `RISKY_ROUTE`, as a motorway corridor does. */
 const CUT_POLYGON = createBoxPolygon({ east: TEST_ORIGIN.lon - 0.0002 });
 
 /**
- * `ROUND_TRIP_SCORE` is the version 1 result of `RISKY_ROUTE` there and back: one pass of weight 2
- * in 8 km.
+ * `ROUND_TRIP_SCORE` is the version 1 result of a round trip along `RISKY_ROUTE`, with one pass of
+ * weight 2 in 8 km.
  */
 const ROUND_TRIP_SCORE = {
   status: 'scored',
@@ -92,7 +92,10 @@ async function insertVersion1Dataset(datasetVersion) {
   );
 }
 
-/** The server's dataset `v2`, whose motorway runs 15 m beside `RISKY_ROUTE` in the opposite direction. */
+/**
+ * Adds the server dataset `v2`, whose motorway is 15 m from `RISKY_ROUTE` and has the opposite
+ * direction.
+ */
 function addRegionWithMotorway() {
   const motorway = RISKY_ROUTE.map((point) =>
     getDestinationPoint(point, 90, 15),

@@ -1,6 +1,7 @@
 /**
- * Each device derives these columns itself, so they are not synced. `areas_requested_at` is NULL
- * until the server has been asked for `start_area` and `end_area`.
+ * The columns of `TRIP_DESCRIPTION_SCHEMA` are derived on each device and are not synced.
+ * `areas_requested_at` is NULL until `start_area` and `end_area` have been requested from the
+ * server.
  */
 export const TRIP_DESCRIPTION_SCHEMA = `
   ALTER TABLE trips ADD COLUMN suspicion TEXT;

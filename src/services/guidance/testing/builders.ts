@@ -19,7 +19,7 @@ import {
 import { createPlanFromRoute, type DrivePlan } from '../DrivePlan';
 import { buildGuidedRoute, type Maneuver } from '../GuidedRoute';
 
-/** The overrides apply to the maneuver at the start of the leg; null omits that maneuver. */
+/** The overrides of a `Leg` apply to its first maneuver; null omits that maneuver. */
 export type Leg = [
   bearingDeg: number,
   lengthM: number,

@@ -74,8 +74,9 @@ function applyFix(
 }
 
 /**
- * Returns true for a `fix` outside the geofence, whose exit the OS can delay or omit, and for one
- * that drives away inside it, so that the fix that closes an overdue drive can open the next.
+ * Returns true when `fix` is outside the geofence, whose exit event the OS can delay or omit, or
+ * exceeds both `DRIVING_SPEED_MPS` and `getNoiseM` from `parkedFix`. A fix that closes an overdue
+ * drive can therefore open the next drive.
  */
 function isDeparture(
   { parkedFix, closedTs }: DetectionState,
@@ -178,7 +179,10 @@ function startManualDrive(
   return updateState(idleStep, { drive, pausedDrive: null });
 }
 
-/** The last fix can predate a stop, so a suppressed drive checks whether the car is still moving. */
+/**
+ * Ends the drive. The last fix can predate a stop, so a drive with `isSuppressed` then detects
+ * whether the car is still moving.
+ */
 function endManually(step: Transition, context: DetectionContext): Transition {
   const { drive } = step.state;
   if (drive?.phase !== 'recording') return step;

@@ -17,7 +17,7 @@ const MIN_CANDIDATE_SPACING_M = 20;
 const PREDECESSOR_COUNT = 3;
 /** `getSegmentCost` treats a deviation up to `NOISE_M` as GPS noise. */
 const NOISE_M = 8;
-/** Breaks a tie in deviation in favor of the track with more points. */
+/** `COST_PER_SKIPPED_POSITION` breaks a tie in deviation in favor of the track with more points. */
 const COST_PER_SKIPPED_POSITION = 1;
 
 interface Choice {

@@ -64,6 +64,6 @@ export interface EndedDrive {
 
 export interface Transition {
   state: DetectionState;
-  /** One delayed batch of fixes can close several drives. */
+  /** `endedDrives` is an array because one delayed batch of fixes can close several drives. */
   endedDrives: EndedDrive[];
 }

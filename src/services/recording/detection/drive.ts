@@ -20,10 +20,10 @@ import {
   TUNNEL_TIMEOUT_MS,
 } from './thresholds';
 
-/** Reserves two of `MAX_TRACK_POINTS` for the origin and the arrival. */
+/** `MAX_POINT_COUNT` reserves two of `MAX_TRACK_POINTS` for the origin and the arrival. */
 const MAX_POINT_COUNT = MAX_TRACK_POINTS - 2;
 
-/** `SUPPRESSION_CHECK_MS` after `manualEnd`, a car that is not driving counts as stopped. */
+/** A car that is not driving `SUPPRESSION_CHECK_MS` after `manualEnd` is treated as stopped. */
 export const SUPPRESSION_CHECK_MS = 30_000;
 /**
  * A car that is about to park can still have `DRIVING_SPEED_MPS` for `BRAKING_DURATION_MS` after

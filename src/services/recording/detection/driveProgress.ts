@@ -125,8 +125,9 @@ export function getMeasuredPosition(
 }
 
 /**
- * Returns the reported speed of a `fix` that leaves a stop, where the estimate still averages over
- * the stop, or 0 when the displacement is less than half a second at that speed.
+ * Returns the reported speed of a `fix` at the end of a stop, because the estimated speed still
+ * includes the stop. Returns 0 when the displacement is less than the distance of 0.5 s at that
+ * speed.
  */
 function getDepartureSpeedMps(
   { lastFix, stopFix }: DriveProgress,
@@ -143,7 +144,10 @@ function getMinSpeedMps(from: LocationFix, to: LocationFix): number {
   return (1000 * minDistanceM) / (to.ts - from.ts);
 }
 
-/** Accepts the fixes of a flight, from which `findTripSuspicion` identifies it. */
+/**
+ * Returns false for the fixes of a flight, which `findTripSuspicion` requires to identify the
+ * flight.
+ */
 function isOutlier(
   { lastFix, rejectedFix, speed }: DriveProgress,
   fix: LocationFix,

@@ -10,12 +10,15 @@ import {
 
 const MEDIAN_WINDOW_MS = 30_000;
 /**
- * Over an interval longer than `MAX_DENSE_INTERVAL_MS`, the speeds at its ends do not represent it,
- * and displacement does.
+ * The speed over an interval longer than `MAX_DENSE_INTERVAL_MS` is derived from the displacement,
+ * because the endpoint speeds are not representative.
  */
 const MAX_DENSE_INTERVAL_MS = 10_000;
 const MAX_STATIONARY_SPEED_MPS = 0.5;
-/** Driving that resumes within `PARKING_RADIUS_M` of a stop follows parking; beyond it, congestion. */
+/**
+ * A stop is classified as parking when driving resumes within `PARKING_RADIUS_M`, and otherwise as
+ * congestion.
+ */
 const PARKING_RADIUS_M = 100;
 
 /** `DrivingSegment` is a period of driving, without the walking and waiting before and after it. */
@@ -24,7 +27,10 @@ export interface DrivingSegment {
   arrival: TrackPoint;
 }
 
-/** The `positions` from `startIndex` to `endIndex`, between which the speed exceeds walking speed. */
+/**
+ * `Run` is the range of `positions` from `startIndex` to `endIndex` in which the speed exceeds
+ * walking speed.
+ */
 interface Run {
   startIndex: number;
   endIndex: number;
@@ -137,8 +143,8 @@ function isDriving(
 }
 
 /**
- * Returns the point at which the car stood before (`direction` -1) or after (1) the run that ends
- * at `index`, and the distance by which sampling may have displaced that point.
+ * Returns the stop position before (`direction` -1) or after (`direction` 1) the run boundary at
+ * `index`, and the distance by which sampling may have displaced that position.
  */
 function findStop(
   positions: readonly TrackPoint[],

@@ -15,7 +15,10 @@ export const SAMPLING_BY_MODE: Record<TrackingMode, Sampling> = {
 };
 
 export const LOW_BATTERY_LEVEL = 0.15;
-/** Exceeds `LOW_BATTERY_LEVEL`, so that a level that fluctuates around it is one discharge. */
+/**
+ * `RECHARGED_BATTERY_LEVEL` exceeds `LOW_BATTERY_LEVEL` to provide hysteresis for a fluctuating
+ * battery level.
+ */
 export const RECHARGED_BATTERY_LEVEL = 0.2;
 
 export const GEOFENCE_RADIUS_M = 150;

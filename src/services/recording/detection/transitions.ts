@@ -13,7 +13,10 @@ import { STOP_TIMEOUT_MS } from './thresholds';
 
 /** The OS first delivers its cached fix; a drive ignores one older than `MAX_CACHED_FIX_AGE_MS`. */
 const MAX_CACHED_FIX_AGE_MS = 30_000;
-/** Adds 3 minutes to `STOP_TIMEOUT_MS` for leaving the geofence and for its typical latency. */
+/**
+ * `MAX_PAUSE_MS` adds 3 minutes to `STOP_TIMEOUT_MS` for the travel to the geofence boundary and
+ * the typical latency of the exit event.
+ */
 const MAX_PAUSE_MS = STOP_TIMEOUT_MS + 3 * 60_000;
 
 export function updateState(

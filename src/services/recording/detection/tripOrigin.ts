@@ -11,14 +11,17 @@ import {
   SAMPLING_BY_MODE,
 } from './thresholds';
 
-/** `MAX_UNOBSERVED_WALK_M` is the farthest that a walk can lead from `parkedFix` before GPS starts. */
+/**
+ * `MAX_UNOBSERVED_WALK_M` is the maximum distance that the user can walk from `parkedFix` before
+ * GPS starts.
+ */
 const MAX_UNOBSERVED_WALK_M =
   GEOFENCE_RADIUS_M + (MAX_WALKING_SPEED_MPS * MAX_GEOFENCE_LATENCY_MS) / 1000;
-/** Allows for the first fixes, which often have no speed. */
+/** `MAX_SPEED_ACQUISITION_MS` allows for the first fixes, which often have no `speedMps`. */
 const MAX_SPEED_ACQUISITION_MS = 10_000;
 /**
  * A displacement above `MAX_QUEUE_LENGTH_M` at walking speed between the first position and the
- * departure was a walk.
+ * departure is classified as a walk.
  */
 const MAX_QUEUE_LENGTH_M = 100;
 
@@ -68,7 +71,10 @@ export function findOrigin(
   };
 }
 
-/** Prefers `carPosition` when the user can have walked to it from `parkedFix` and it shortens the gap. */
+/**
+ * Returns `carPosition` when it is within walking distance of `parkedFix` and shortens the gap to
+ * the first position.
+ */
 function selectParkedPosition(
   { carPosition }: Drive,
   parkedFix: LatLon,
@@ -94,8 +100,8 @@ function mayHaveWalked(
     departure.ts - first.ts <= MAX_SPEED_ACQUISITION_MS ||
     (carPosition &&
       getDistanceM(carPosition, parkedPosition) <= GEOFENCE_RADIUS_M);
-  // Otherwise the device was either in slow traffic or moving toward the parked position at walking
-  // speed.
+  // When `wasInVehicle` is false, the device may have been moving toward `parkedPosition` at
+  // walking speed.
   return (
     !wasInVehicle &&
     getDistanceM(parkedPosition, first) <= MAX_UNOBSERVED_WALK_M
