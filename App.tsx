@@ -18,7 +18,7 @@ interface Props {
   services: AppServices;
   /** `fontScale` is the OS text scale factor, where 1 is the default size. */
   fontScale: number;
-  /** Called once `LaunchGate` can render the first screen. */
+  /** `onReady` is called once `LaunchGate` can render the first screen. */
   onReady?: () => void;
 }
 

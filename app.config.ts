@@ -35,13 +35,13 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
-    // Spoken guidance requires this mode while the screen is locked.
+    // Spoken guidance requires the `audio` background mode while the screen is locked.
     infoPlist: { UIBackgroundModes: ['audio'] },
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
-    // A backup would contain trips that sign-out cannot delete.
+    // `allowBackup` is false because a backup would contain trips that sign-out cannot delete.
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

@@ -8,7 +8,10 @@ import { getDialect, i18n } from '.';
 
 export const METERS_PER_MILE = 1609.344;
 
-/** A distance below `limitM` is shown in this unit, rounded to a multiple of `step`. */
+/**
+ * A distance below `limitM` is shown in the unit from `SHORT_UNITS`, rounded to a multiple of
+ * `step`.
+ */
 export const SHORT_UNITS = {
   feet: { lengthM: 0.3048, step: 50, limitM: 305 },
   yards: { lengthM: 0.9144, step: 10, limitM: METERS_PER_MILE / 4 },
@@ -28,7 +31,10 @@ export interface DistanceParts {
 }
 
 export interface Formatter {
-  /** Never uses the short unit: 6,276 m is formatted as `3.9` and `mi`. */
+  /**
+   * Returns `distanceM` in miles or kilometers, never in the short unit; 6,276 m yields `3.9` and
+   * `mi`.
+   */
   getDistanceParts(distanceM: number): DistanceParts;
   /** Returns a text such as `3.9 mi` or `142 mi`, or `400 ft` or `130 yd` for a short distance. */
   formatDistance(distanceM: number): string;
@@ -50,7 +56,7 @@ export function createFormatter(
 ): Formatter {
   const isMetric = units === 'kilometres';
   const shortUnit = getShortUnit(units);
-  // Constructing an Intl format is slow on Hermes, so each is built once.
+  // `numberFormats` caches each `Intl.NumberFormat`, because the constructor is slow on Hermes.
   const numberFormats = new Map<number, Intl.NumberFormat>();
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
 

@@ -8,7 +8,7 @@ import { i18n } from '.';
 import { getDisplayMinutes, type Formatter } from './createFormatter';
 
 /**
- * From a `ratio` of `MIN_MULTIPLE_RATIO`, an increase is shown as a multiple instead of a
+ * When `ratio` is at least `MIN_MULTIPLE_RATIO`, an increase is shown as a multiple instead of a
  * percentage.
  */
 const MIN_MULTIPLE_RATIO = 2;

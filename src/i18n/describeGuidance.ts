@@ -16,8 +16,8 @@ const SPOKEN_SHORT_UNITS = {
   meters: { step: 50, limitM: 925 },
 };
 /**
- * From `MIN_WHOLE_UNIT_COUNT` miles or kilometers, a distance is rounded to a whole number instead
- * of a half.
+ * A distance of at least `MIN_WHOLE_UNIT_COUNT` miles or kilometers is rounded to an integer
+ * instead of a multiple of 0.5.
  */
 const MIN_WHOLE_UNIT_COUNT = 3;
 
@@ -53,7 +53,10 @@ function describeSpokenDistance(
   });
 }
 
-/** `departure` is spoken first, and turns an immediate maneuver into a "then". */
+/**
+ * Returns the spoken text of `prompt`. When `departure` is set, its instruction comes first, and an
+ * immediate maneuver is phrased by `describeFollower`.
+ */
 export function describeManeuverPrompt(
   prompt: ManeuverPrompt,
   units: DistanceUnits,
@@ -133,7 +136,10 @@ export function describeHotspotWarning(hotspot: Hotspot): string {
   return advice ? `${warning} ${advice}.` : warning;
 }
 
-/** Hermes lacks `Intl.PluralRules`, on which the ordinals of i18next depend. */
+/**
+ * Formats `value` as an ordinal without i18next, whose ordinals need `Intl.PluralRules`, which
+ * Hermes lacks.
+ */
 function formatOrdinal(value: number): string {
   return enUS.localize.ordinalNumber(value);
 }

@@ -34,7 +34,7 @@ const ROAD_TYPE_PATTERN = new RegExp(
   ` (${Object.keys(ROAD_TYPE_ABBREVIATIONS).join('|')})(?: (${Object.keys(DIRECTION_ABBREVIATIONS).join('|')}))?$`,
 );
 
-/** `Market Street` gives `Market St`, and `Edgewood Avenue Northeast` gives `Edgewood Ave NE`. */
+/** Abbreviates `roadName`, for example `Edgewood Avenue Northeast` to `Edgewood Ave NE`. */
 export function formatRoadName(roadName: string): string {
   return roadName.replace(
     ROAD_TYPE_PATTERN,

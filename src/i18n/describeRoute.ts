@@ -12,7 +12,7 @@ import { i18n } from '.';
 import type { Formatter } from './createFormatter';
 import { formatRoadName } from './describeHotspot';
 
-/** A leg's `gapM` is reported from `MIN_REPORTED_GAP_M`. */
+/** A leg's `gapM` is reported when it is at least `MIN_REPORTED_GAP_M`. */
 const MIN_REPORTED_GAP_M = 200;
 
 const TURN_TYPES: RouteOption['maneuvers'][number]['type'][] = [
@@ -84,7 +84,10 @@ export function listRouteMarks({ hasToll, hasFerry }: RouteOption): string[] {
   ];
 }
 
-/** Reports each avoidance with whether `route` satisfies it, and each leg that ends far from its waypoint. */
+/**
+ * Returns a note for each avoidance, stating whether `route` satisfies it, and for each leg that
+ * ends far from its waypoint.
+ */
 export function listRouteNotes(
   formatter: Formatter,
   { avoid, stops, destination }: RouteSearchResult,

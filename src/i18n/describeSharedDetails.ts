@@ -13,7 +13,10 @@ import {
 export interface SharedDetails
   extends Partial<QuoteForm>, Omit<QuoteFigures, 'avgScore'> {
   avgScore: number | null;
-  /** Distinguishes an empty field from an invalid one when a `QuoteForm` field is undefined. */
+  /**
+   * `draft` distinguishes an empty field from an invalid field when a `QuoteForm` field is
+   * undefined.
+   */
   draft?: QuoteDraft;
   recipientLabels: string[];
   /** `id` is the id of the quote request. */

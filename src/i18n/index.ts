@@ -11,7 +11,7 @@ declare module 'i18next' {
   }
 }
 
-/** Services use this instance directly; components use `useTranslation`. */
+/** Services use `i18n` directly; components use `useTranslation`. */
 export const i18n = createInstance();
 
 // i18next resolves a key in `en-GB` or `en-US` first, and then in `en`.

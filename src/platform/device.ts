@@ -3,7 +3,7 @@ export type Unsubscribe = () => void;
 export interface Clock {
   /** Returns Unix time in milliseconds. */
   getTime(): number;
-  /** Calls `callback` once after `delayMs`; the returned function cancels it. */
+  /** Calls `callback` once after `delayMs`, and returns a function that cancels the timer. */
   startTimer(
     callback: () => void | Promise<void>,
     delayMs: number,

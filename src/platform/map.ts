@@ -12,7 +12,7 @@ export interface MapPadding {
 }
 
 /**
- * `FollowCamera` is a heading-up camera. The map interpolates from the previous one over
+ * `FollowCamera` is a heading-up camera. The map interpolates from the previous camera over
  * `FOLLOW_TRANSITION_MS`.
  */
 export interface FollowCamera {
@@ -48,13 +48,13 @@ export interface MapPolygon {
 }
 
 export interface MapMarker {
-  /** Must change whenever `content` changes: native maps render it once. */
+  /** `id` must change whenever `content` changes, because native maps render `content` once. */
   id: string;
   position: LatLon;
   content: ReactElement;
   /**
-   * `anchor` is the point of `content`, 0 to 1 on each axis, that is aligned with `position`.
-   * Defaults to the center.
+   * `anchor` is the point of `content`, from 0 to 1 on each axis, that is aligned with `position`.
+   * The default is the center.
    */
   anchor?: { x: number; y: number };
   accessibilityLabel?: string;
@@ -65,7 +65,9 @@ export interface MapMarker {
 export interface MapProps {
   /** The map moves to `camera` whenever its object identity changes. */
   camera: MapCamera;
-  /** Insets covered by other views; `camera` is applied to the remaining area. */
+  /**
+   * `padding` holds the insets that other views cover; `camera` is applied to the remaining area.
+   */
   padding?: MapPadding;
   polygons?: MapPolygon[];
   lines?: MapLine[];
@@ -75,7 +77,9 @@ export interface MapProps {
   onLongPress?: (position: LatLon) => void;
   /** `onGesture` is called for each movement of a pan or zoom gesture. */
   onGesture?: () => void;
-  /** Called with the bounds inside `padding` after each camera movement ends. */
+  /**
+   * `onBoundsChange` is called with the bounds inside `padding` after each camera movement ends.
+   */
   onBoundsChange?: (bounds: MapBounds) => void;
 }
 

@@ -14,7 +14,7 @@ export interface LocationFix extends LatLon {
 export type LocationEvent =
   | { kind: 'fixes'; fixes: LocationFix[] }
   | { kind: 'geofenceExit' }
-  /** The OS ran a task without data, for example to report an error. */
+  /** A `wakeUp` event means that the OS ran a task without data, for example to report an error. */
   | { kind: 'wakeUp' };
 
 export type LocationListener = (event: LocationEvent) => Promise<void>;
@@ -37,17 +37,17 @@ export interface GpsOptions {
 }
 
 /**
- * Subscriptions persist across process termination. A start replaces the previous
- * subscription; a stop is idempotent.
+ * `LocationService` subscriptions persist across process termination. Each start method replaces
+ * the previous subscription, and each stop method is idempotent.
  */
 export interface LocationService {
-  /** Resolves to null without the permission or a signal. */
+  /** Resolves to null when the location permission is missing or no fix is available. */
   getCurrentPosition(): Promise<LocationFix | null>;
   /** The OS task stays active until the promise of `listener` settles. */
   setListener(listener: LocationListener): void;
   /**
-   * In the background, Android rejects this call without the background permission, and when the
-   * system refuses to start the foreground service.
+   * In the background, Android rejects `startGps` when the `background` permission is missing or
+   * the system refuses to start the foreground service.
    */
   startGps(options: GpsOptions): Promise<void>;
   stopGps(): Promise<void>;
@@ -74,17 +74,26 @@ export interface PermissionStatus extends Record<
 }
 
 export interface SystemPermissions {
-  /** Google Play requires a way to decline before the system prompt; App Review forbids one. */
+  /**
+   * `canDeclineBeforePrompt` differs by platform: Google Play requires a decline option before the
+   * system prompt, and App Review forbids that option.
+   */
   canDeclineBeforePrompt: boolean;
   getStatus(): Promise<PermissionStatus>;
-  /** Shows the system prompt for `kind`; a no-op when its state is not `undetermined`. */
+  /**
+   * Shows the system prompt for `kind` when its state is `undetermined`, and does nothing
+   * otherwise.
+   */
   requestPermission(kind: PermissionKind): Promise<void>;
 }
 
 export type MotionActivity = 'automotive' | 'other' | 'unknown';
 
 export interface MotionService {
-  /** Reports in the foreground only. Rejects without the permission or the sensor. */
+  /**
+   * Reports the motion activity in the foreground only. Rejects when the `motion` permission or the
+   * sensor is missing.
+   */
   watchActivity(
     listener: (activity: MotionActivity) => Promise<void>,
   ): Promise<Unsubscribe>;

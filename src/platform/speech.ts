@@ -1,4 +1,4 @@
-/** Other audio is ducked for the duration of each utterance. */
+/** `SpeechService` ducks other audio for the duration of each utterance. */
 export interface SpeechService {
   /**
    * Interrupts the current utterance, and resolves when the new one has ended. Plays a chime

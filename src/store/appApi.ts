@@ -43,7 +43,10 @@ export function toServiceError(error: unknown): ServiceError {
   return { code: 'unknown', message: String(error), status: null };
 }
 
-/** Defines a query that refetches when one of `topics` is published. `callService` must not publish them. */
+/**
+ * Defines a query that refetches when one of `topics` is published. `callService` must not publish
+ * any of `topics`.
+ */
 export function defineQuery<Result, Argument = void>(
   topics: ChangeTopic[],
   callService: ServiceCall<Result, Argument>,

@@ -30,7 +30,8 @@ export function createAppStore(services: AppServices): AppStore {
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
-        // Both checks traverse the entire state on every action, which is slow with cached tracks.
+        // `immutableCheck` and `serializableCheck` traverse the entire state on every action, which
+        // is slow with cached tracks.
         immutableCheck: false,
         serializableCheck: false,
       }).concat(appApi.middleware),

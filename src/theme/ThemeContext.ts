@@ -10,7 +10,10 @@ export interface Theme {
   isDark: boolean;
   /** `fontScale` is the system font scale; 1 is the default size. */
   fontScale: number;
-  /** `hasLargeText` is true from `LARGE_TEXT_SCALE`, where row layouts become columns. */
+  /**
+   * `hasLargeText` is true when `fontScale` is at least `LARGE_TEXT_SCALE`; row layouts then become
+   * columns.
+   */
   hasLargeText: boolean;
 }
 

@@ -82,7 +82,7 @@ export const DARK_COLORS: Colors = {
   },
 };
 
-/** The guidance banner has the same colors in both schemes, as a road sign does. */
+/** `BANNER_COLORS` holds the guidance banner's colors, which are the same in both color schemes. */
 export const BANNER_COLORS = {
   text: '#FFFFFF',
   turn: { fill: '#2F4BDB', footerFill: '#1F339E' },

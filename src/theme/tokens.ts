@@ -36,8 +36,8 @@ export interface TextStyleToken {
   lineHeight: number;
   letterSpacing?: number;
   /**
-   * `maxScale` is the upper limit of `fontScale`; lower for large styles, as in the system's
-   * typography.
+   * `maxScale` is the upper limit of `fontScale`. The limit is lower for large text styles, as in
+   * the system's typography.
    */
   maxScale: number;
 }

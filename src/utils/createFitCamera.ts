@@ -2,7 +2,7 @@ import { expandBounds, getBounds, type LatLon } from '@scoring';
 
 import type { MapCamera } from '@/platform/map';
 
-/** Gives the bounds of a single point a nonzero size. */
+/** `MARGIN_M` gives the bounds of a single point a nonzero size. */
 const MARGIN_M = 170;
 
 /** Returns a camera that fits `points`, which must not be empty. */

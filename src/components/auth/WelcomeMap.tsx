@@ -23,7 +23,7 @@ const PARKS = [
   { x: 202, y: 296, width: 36, height: 24 },
   { x: 122, y: 422, width: 56, height: 38 },
 ];
-/** Each element is `[x, y, haloRadius]`. */
+/** Each element of `HOTSPOTS` is `[x, y, haloRadius]`. */
 const HOTSPOTS = [
   [280, 350, 12],
   [280, 308, 9],

@@ -21,7 +21,7 @@ import { IconButton, TextField, type TextFieldProps } from '@/components/ui';
 interface FieldProps<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPath<Values>;
-  /** Called by `onSubmitEditing`. */
+  /** `onSubmit` is called on the input's `onSubmitEditing` event. */
   onSubmit: () => void;
   isLast?: boolean;
 }

@@ -3,7 +3,7 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { DARK_COLORS, LIGHT_COLORS } from '@/theme';
 
-/** Must match `assets/mark.svg`, the source of the app icon. */
+/** `Logo` must match `assets/mark.svg`, the source of the app icon. */
 export function Logo({ size }: { size: number }): ReactElement {
   return (
     <Svg aria-hidden width={size} height={size} viewBox='0 0 100 100'>

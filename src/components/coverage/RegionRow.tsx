@@ -30,7 +30,10 @@ interface Props {
   onExpand: () => void;
 }
 
-/** A region that has crash data, with its download controls, and its map when `isExpanded`. */
+/**
+ * Renders a region that has crash data with its download controls, and its map when `isExpanded` is
+ * true.
+ */
 export function RegionRow({
   region,
   dataset,

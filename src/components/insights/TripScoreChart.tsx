@@ -30,13 +30,16 @@ const getY = scaleLinear(
 );
 
 interface Props {
-  /** Non-empty, in ascending order of `startedAt`. */
+  /** `trips` is non-empty and sorted by ascending `startedAt`. */
   trips: ScoredTrip[];
   selectedIndex: number;
   onSelect: (index: number) => void;
 }
 
-/** Screen readers get `summary` in place of the bars, and select a trip with the buttons of `TripScoreCard`. */
+/**
+ * Exposes `summary` to screen readers instead of the bars. Screen reader users select a trip with
+ * the buttons of `TripScoreCard`.
+ */
 export function TripScoreChart({
   trips,
   selectedIndex,

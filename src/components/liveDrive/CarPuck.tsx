@@ -5,7 +5,7 @@ import { useTheme } from '@/theme';
 
 export const PUCK_SIZE = 56;
 
-/** Renders an arrow rotated clockwise by `rotationDeg`, or a dot when it is null. */
+/** Renders an arrow rotated clockwise by `rotationDeg`, or a dot when `rotationDeg` is null. */
 export function CarPuck({
   rotationDeg,
   size = PUCK_SIZE,

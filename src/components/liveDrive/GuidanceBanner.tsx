@@ -19,7 +19,7 @@ import { BANNER_COLORS, RADIUS, SHADOWS, SPACING } from '@/theme';
 import { isLeftHandTraffic } from '@/utils/isLeftHandTraffic';
 
 const ICON_SIZE = 60;
-/** Below `NOW_DISTANCE_M`, the banner shows "Now" instead of a figure. */
+/** The banner shows "Now" instead of a distance that is below `NOW_DISTANCE_M`. */
 const NOW_DISTANCE_M = 15;
 
 interface Props {

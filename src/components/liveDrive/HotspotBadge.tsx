@@ -3,7 +3,10 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useTheme } from '@/theme';
 
-/** Larger than `HotspotDot`, and outlined so that it is visible on a route of the high band. */
+/**
+ * Renders a marker that is larger than `HotspotDot` and outlined, so that it is visible on a route
+ * in the `high` band.
+ */
 export function HotspotBadge(): ReactElement {
   const { colors } = useTheme();
   return (

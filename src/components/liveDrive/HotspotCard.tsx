@@ -9,7 +9,7 @@ import { formatHotspotName } from '@/i18n/describeHotspot';
 import type { HotspotAhead } from '@/services/guidance/hotspotsAhead';
 import { createStyleHook, RADIUS, SHADOWS, SPACING } from '@/theme';
 
-/** `formatDistance` rounds a shorter distance to 0. */
+/** `formatDistance` rounds a distance below `MIN_SHOWN_DISTANCE_M` to 0. */
 const MIN_SHOWN_DISTANCE_M = 10;
 
 export function HotspotCard({

@@ -18,9 +18,12 @@ import { CarPuck, PUCK_SIZE } from './CarPuck';
 import { HotspotBadge } from './HotspotBadge';
 
 const LINE_WIDTHS = { follow: 10, overview: 6, rejoinVector: 5 };
-/** `CAR_INSET` is the car's distance from the sheet, which leaves room for `HotspotCard`. */
+/**
+ * `CAR_INSET` is the distance between the car marker and the sheet; it reserves space for
+ * `HotspotCard`.
+ */
 const CAR_INSET = 128;
-/** `OVERVIEW_INSETS` holds the insets of an overview, which keep the route clear of the map buttons. */
+/** `OVERVIEW_INSETS` keeps the map buttons from covering the route in the overview. */
 const OVERVIEW_INSETS = { right: 72, bottom: 72 };
 /** Native maps rasterize a marker once, so each `HEADING_STEP_DEG` needs its own marker id. */
 const HEADING_STEP_DEG = 15;

@@ -14,13 +14,16 @@ import {
 interface Props {
   icon: IconName;
   label: string;
-  /** Renders `label` beside the icon; otherwise it is only the accessibility label. */
+  /**
+   * When `showsLabel` is true, `label` is rendered beside the icon; otherwise `label` is only the
+   * accessibility label.
+   */
   showsLabel?: boolean;
   color?: 'default' | 'primary' | 'high';
   onPress: () => void;
 }
 
-/** Larger than a floating `IconButton`, because it is pressed in a moving car. */
+/** `MapButton` is larger than a floating `IconButton`, because it is pressed in a moving car. */
 export function MapButton({
   icon,
   label,
@@ -45,7 +48,7 @@ export function MapButton({
   );
 }
 
-/** Renders null on a drive that has nothing to speak. */
+/** Renders null on a drive that has no spoken guidance or warnings. */
 export function MuteButton({
   hasPlan,
 }: {

@@ -7,7 +7,7 @@ import { useVoiceSettings } from '@/hooks/liveDrive/useVoiceSettings';
 import { useOpenDrive } from '@/hooks/recording/useOpenDrive';
 import { SPACING, useTheme } from '@/theme';
 
-/** The one-time offer of `warnsOnEveryDrive`. Renders null during a drive. */
+/** Renders the one-time prompt to enable `warnsOnEveryDrive`, or null during a drive. */
 export function WarningOfferCard(): ReactElement | null {
   const { t } = useTranslation();
   const { hasLargeText } = useTheme();

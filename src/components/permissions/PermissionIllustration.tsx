@@ -13,7 +13,10 @@ import {
 } from '@/theme';
 
 const MAX_SIZE = 220;
-/** Below `MIN_WINDOW_HEIGHT` the illustration uses `COMPACT_SIZE`, so that the text fits. */
+/**
+ * In a window shorter than `MIN_WINDOW_HEIGHT`, the illustration uses `COMPACT_SIZE`, so that the
+ * text fits.
+ */
 const MIN_WINDOW_HEIGHT = 700;
 const COMPACT_SIZE = 104;
 

@@ -27,7 +27,10 @@ interface Props {
   padding: MapPadding;
 }
 
-/** The top hotspots of `selected` and of all routes together, which include those that `selected` avoids. */
+/**
+ * Returns the highest-weight hotspots of `selected` and of the whole `ranking`, so that the result
+ * includes hotspots that `selected` avoids.
+ */
 function listRouteHotspots({ ranking, selected }: RouteComparison): Hotspot[] {
   const passes = [
     selected?.score?.passes ?? [],

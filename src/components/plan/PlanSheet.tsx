@@ -19,7 +19,10 @@ import { createStyleHook, RADIUS, SHADOWS, SPACING } from '@/theme';
 
 const HANDLE_HEIGHT = 24;
 const MAX_COLLAPSED_SHARE = 0.5;
-/** `BottomSheet` ignores a change of `snapPoints` that reverts another before the sheet has moved. */
+/**
+ * `HEIGHT_DEBOUNCE_MS` is needed because `BottomSheet` ignores a `snapPoints` change that reverts
+ * the previous change before the sheet has moved.
+ */
 const HEIGHT_DEBOUNCE_MS = 80;
 
 interface PlanSheetHeight {
@@ -49,7 +52,7 @@ interface Props {
   coveredHeight: number;
   isExpanded: boolean;
   summary: ReactNode;
-  /** Rendered below `summary`, outside the collapsed height. */
+  /** `details` is rendered below `summary`, outside the collapsed height. */
   details: ReactNode;
   onExpandedChange: (isExpanded: boolean) => void;
   onSummaryHeightChange: (height: number) => void;
@@ -85,7 +88,8 @@ export function PlanSheet({
       index={isExpanded ? 1 : 0}
       snapPoints={snapPoints}
       enableDynamicSizing={false}
-      // With the default of `accessible`, screen readers treat the sheet as one element and skip its children.
+      // When `accessible` has its default value, screen readers treat the sheet as one element and
+      // skip its children.
       accessible={false}
       accessibilityRole='none'
       accessibilityLabel={null}

@@ -18,7 +18,10 @@ interface Props {
   selected: RankedRoute;
 }
 
-/** Overlays the sheet: `BottomSheet` keeps a stale position when its container and `snapPoints` change together. */
+/**
+ * Renders over the sheet, because `BottomSheet` keeps a stale position when its container and
+ * `snapPoints` change together.
+ */
 export function RouteActions({ result, selected }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();

@@ -8,7 +8,10 @@ import { BUTTON_HEIGHT, RADIUS } from '@/theme';
 
 const TILE_KEYS = [0, 1, 2];
 
-/** Has the height of `RouteSummary` and `RouteActions`, so the sheet does not move when routes arrive. */
+/**
+ * Renders a placeholder with the height of `RouteSummary` and `RouteActions`, so that the sheet
+ * does not move when the routes are loaded.
+ */
 export function RouteSummarySkeleton(): ReactElement {
   const { t } = useTranslation();
   useAnnouncement(t('plan.loading'));

@@ -20,7 +20,10 @@ import { ScorePill } from './ScorePill';
 interface Props {
   /** `isOutlined` is true on a `surface` background, where the card needs a border. */
   isOutlined?: boolean;
-  /** `onOpened` is called after a plan is opened. When set, the rows have no delete button. */
+  /**
+   * `onOpened` is called after a plan is opened. When `onOpened` is set, the rows have no delete
+   * button.
+   */
   onOpened?: () => void;
 }
 

@@ -7,7 +7,7 @@ import type { RankedRoute } from '@/services/planning/rankRoutes';
 import type { Itinerary } from '@/services/planning/RouteSearch';
 import type { Colors } from '@/theme';
 
-/** Hexadecimal alpha values, appended to a `#RRGGBB` color. */
+/** The `*_ALPHA` constants are hexadecimal alpha values that are appended to a `#RRGGBB` color. */
 const UNSELECTED_ALPHA = '8C';
 const STRETCH_HALO_ALPHA = '47';
 

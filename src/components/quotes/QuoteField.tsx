@@ -9,7 +9,9 @@ interface Props extends TextFieldProps {
   control: Control<QuoteDraft>;
   name: keyof QuoteDraft;
   mask?: Mask;
-  /** Runs in `onBlur`, because changing `value` during input would move the cursor. */
+  /**
+   * `normalizeText` runs in `onBlur`, because changing `value` during input would move the cursor.
+   */
   normalizeText?: (text: string) => string;
 }
 

@@ -56,7 +56,8 @@ export function QuoteFormFields({
             mask={createDateMask(dateOrder)}
             placeholder={formatDatePattern(dateOrder)}
             inputMode='numeric'
-            // Autofill ignores `dateOrder`, and could swap day and month.
+            // `autoComplete` is off because autofill ignores `dateOrder` and could swap the day and
+            // the month.
             autoComplete='off'
             onSubmitEditing={() => setFocus('vehicleYear')}
             style={halfStyle}

@@ -7,7 +7,10 @@ import { ListRow, Toggle } from '@/components/ui';
 import { useConsentWithdrawal } from '@/hooks/quotes/useConsentWithdrawal';
 import { useQuoteSetting } from '@/hooks/quotes/useQuoteSetting';
 
-/** `Toggle` never grants consent: switching it on navigates to `Quotes`. It is hidden while `isOn` is null. */
+/**
+ * `Toggle` never grants consent: enabling it navigates to `Quotes`. `Toggle` is hidden while `isOn`
+ * is null.
+ */
 export function QuotesSettingsRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -8,7 +8,10 @@ type ManeuverType = RouteOption['maneuvers'][number]['type'];
 
 interface Shape {
   path: string;
-  /** The roads that the maneuver does not take, drawn translucent. */
+  /**
+   * `otherRoads` is the SVG path of the roads that the maneuver does not take, which are drawn
+   * translucent.
+   */
   otherRoads?: string;
   isMirrored?: boolean;
 }
@@ -62,7 +65,7 @@ interface Props {
   type: ManeuverType;
   size?: number;
   color?: string;
-  /** Mirrors the `HANDED_TYPES`. */
+  /** When `isLeftHandTraffic` is true, the shapes of `HANDED_TYPES` are mirrored. */
   isLeftHandTraffic?: boolean;
 }
 

@@ -23,7 +23,7 @@ const NOTICE_ICONS: Record<RecordingNotice, { icon: IconName; tone: Tone }> = {
   notificationsOff: { icon: 'notifications', tone: 'primary' },
 };
 
-/** Renders the `RecordingNotice` and the `isDetectionOff` banner, or null without either. */
+/** Renders the `RecordingNotice` and the `isDetectionOff` banner, or null when neither applies. */
 export function RecordingBanners(): ReactElement | null {
   const { t } = useTranslation();
   const { hasLargeText } = useTheme();

@@ -18,7 +18,7 @@ interface Props {
   /** `profile` is the value of `ScoredRoute.profile`. */
   profile: number[];
   height?: number;
-  /** Adds an axis from "Start" to this label. */
+  /** When `endLabel` is set, the chart has an axis from "Start" to `endLabel`. */
   endLabel?: string;
 }
 

@@ -12,7 +12,7 @@ import { useTheme } from '@/theme';
 
 import { describeScore, getBandLabel, getScoreTone } from './scoreLabels';
 
-/** Three quarters of a circle of radius 44 in a 100 × 100 box, open at the bottom. */
+/** `ARC_PATH` is a 270° arc of radius 44 in a 100 × 100 view box, open at the bottom. */
 const ARC_PATH = 'M 18.89 81.11 A 44 44 0 1 1 81.11 81.11';
 const ARC_LENGTH = 1.5 * Math.PI * 44;
 const ARC_STROKE = {

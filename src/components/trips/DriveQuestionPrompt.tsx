@@ -8,7 +8,7 @@ import { SPACING } from '@/theme';
 
 interface Props {
   question: DriveQuestion;
-  /** Identifies the trip in the accessibility labels of the buttons. */
+  /** `tripTitle` identifies the trip in the accessibility labels of the buttons. */
   tripTitle: string;
 }
 

@@ -32,14 +32,17 @@ import { DriveQuestionNotice, TripNotice } from './TripNotice';
 import { TripSummary } from './TripSummary';
 
 /**
- * Every detected trip begins with a gap of about `GEOFENCE_RADIUS_M`; only a larger total gets
- * a caption.
+ * The gap caption is shown only for a total above `MIN_NOTED_GAP_M`, because every detected trip
+ * begins with a gap of about `GEOFENCE_RADIUS_M`.
  */
 const MIN_NOTED_GAP_M = 400;
 
 const MAP_BUTTON_INSET = SPACING.lg + MIN_TOUCH_SIZE + SPACING.lg;
 
-/** The map is outside the ScrollView, so that it remains visible when a feedback item is selected. */
+/**
+ * The map is outside the `ScrollView`, so that the map remains visible when a feedback item is
+ * selected.
+ */
 export function TripDetailView({ trip }: { trip: TripDetail }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();

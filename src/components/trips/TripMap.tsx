@@ -26,8 +26,8 @@ import { getDisplayScore } from './getDisplayScore';
 import { splitAtGaps } from './splitAtGaps';
 
 /**
- * More markers would obscure the polyline. With a selected stretch, the limit applies within
- * that stretch.
+ * `MAX_HOTSPOT_MARKERS` keeps the markers from obscuring the polyline. When a stretch is selected,
+ * the limit applies within that stretch.
  */
 const MAX_HOTSPOT_MARKERS = 12;
 

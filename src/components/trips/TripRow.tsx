@@ -18,7 +18,7 @@ interface Props {
   trip: Trip;
   title: string;
   onPress: () => void;
-  /** Called on a long press and on the `delete` accessibility action. */
+  /** `onDelete` is called on a long press and on the `delete` accessibility action. */
   onDelete: () => void;
 }
 

@@ -16,7 +16,7 @@ import { decodePolyline } from '@rules/polyline';
 const SIZE = 56;
 const DRAWING_SIZE = 38;
 
-/** Gives the bounds of a single point a nonzero size. */
+/** `MARGIN_M` gives the bounds of a single point a nonzero size. */
 const MARGIN_M = 10;
 
 interface Props {

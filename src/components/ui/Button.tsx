@@ -22,7 +22,10 @@ interface Props {
   label: string;
   onPress: () => void;
   variant?: 'filled' | 'tinted' | 'plain';
-  /** `pill` is compact, for headers; `link` has no padding, for inline use. */
+  /**
+   * The `pill` size is compact and is used in headers; the `link` size has no padding and is used
+   * inline.
+   */
   size?: 'regular' | 'pill' | 'link';
   tone?: 'primary' | 'high' | 'neutral';
   icon?: IconName;

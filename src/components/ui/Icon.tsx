@@ -13,7 +13,9 @@ interface Props {
   color?: TextColor;
 }
 
-/** Hidden from screen readers: the adjacent text or control provides the label. */
+/**
+ * `Icon` is hidden from screen readers, because the adjacent text or control provides the label.
+ */
 export function Icon({
   name,
   size = 20,

@@ -15,7 +15,7 @@ interface Props {
   tone?: Tone;
   /** When set, `leading` replaces the icon tile. */
   leading?: ReactNode;
-  /** Replaces the chevron. In a row with `onPress` it must not be a control. */
+  /** `trailing` replaces the chevron. When `onPress` is set, `trailing` must not be a control. */
   trailing?: ReactNode;
   isDestructive?: boolean;
   /** While `isBusy` is true, the row shows a spinner and ignores presses. */

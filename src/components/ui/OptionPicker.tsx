@@ -16,7 +16,7 @@ interface Props<Value extends string> {
   title: string;
   options: { value: Value; label: string }[];
   value: Value;
-  /** Caption for the selected `value`. */
+  /** `note` is the caption of the selected `value`. */
   note?: string;
   onChange: (value: Value) => void;
 }

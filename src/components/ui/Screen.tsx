@@ -19,12 +19,12 @@ interface Props {
   /** `tab` has a large title; `stack` has a back button and a centered title. */
   variant?: 'tab' | 'stack' | 'headerless';
   headerAction?: ReactNode;
-  /** Fixed below `children`; scrolls with them when `hasLargeText` is true. */
+  /** `footer` is fixed below `children`, or scrolls with `children` when `hasLargeText` is true. */
   footer?: ReactNode;
   /** `isScrollable` is false when `children` contains its own scroll view. */
   isScrollable?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
-  /** Overrides `navigation.goBack` on the back button. */
+  /** When set, `onBack` replaces `navigation.goBack` as the handler of the back button. */
   onBack?: () => void;
   children: ReactNode;
 }

@@ -15,7 +15,7 @@ interface StatusProps {
   message?: string;
   icon?: IconName;
   tone?: Tone;
-  /** Replaces the `icon` tile. */
+  /** When set, `illustration` replaces the `icon` tile. */
   illustration?: ReactNode;
   action?: {
     label: string;

@@ -20,9 +20,9 @@ interface Props extends TextProps {
   variant?: TextVariant;
   color?: TextColor;
   isCentered?: boolean;
-  /** Uses fixed-width digits, so that a changing number keeps its width. */
+  /** `isTabular` selects fixed-width digits, so that a changing number keeps its width. */
   isTabular?: boolean;
-  /** Overrides the `maxScale` of `variant`, for text in a fixed-size container. */
+  /** `maxScale` overrides the scale limit of `variant`, for text in a fixed-size container. */
   maxScale?: number;
 }
 

@@ -20,7 +20,7 @@ import { Text, useScaledFont } from './Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
-  /** When true, `label` is exposed to screen readers only. */
+  /** When `isLabelHidden` is true, `label` is exposed to screen readers only. */
   isLabelHidden?: boolean;
   error?: string;
   hint?: string;

@@ -5,8 +5,8 @@ import { useGetRecorderStatusQuery } from '@/store/endpoints/recording';
 
 interface ExpiredRecording {
   /**
-   * `isRecording` is true when detection is on or a drive is open; null until the recorder status
-   * is loaded.
+   * `isRecording` is true when detection is enabled or a drive is being recorded, and null until
+   * the recorder status is loaded.
    */
   isRecording: boolean | null;
   isStopping: boolean;

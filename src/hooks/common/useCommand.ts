@@ -1,10 +1,12 @@
 import { useCallback, useState } from 'react';
 
 interface Command {
-  /** Resolves or rejects as `command` does. Its identity is stable across renders. */
+  /**
+   * `runCommand` resolves or rejects as `command` does, and has a stable identity across renders.
+   */
   runCommand: <Result>(command: () => Promise<Result>) => Promise<Result>;
   isRunning: boolean;
-  /** `error` is the latest rejection; reset to null when a command starts. */
+  /** `error` is the latest rejection reason, and is reset to null when a command starts. */
   error: unknown;
 }
 

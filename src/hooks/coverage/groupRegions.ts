@@ -6,8 +6,7 @@ const SECTION_KINDS = ['stored', 'available', 'unavailable'] as const;
 
 export interface RegionMatch extends RegionStatus {
   /**
-   * `matchingCity` is the city through which the region matches the query; null when its own name
-   * matches.
+   * `matchingCity` is the city that matches the query, or null when the region's own name matches.
    */
   matchingCity: string | null;
 }

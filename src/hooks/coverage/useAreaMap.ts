@@ -7,7 +7,7 @@ import type { MapCamera, MapPolygon } from '@/platform/map';
 import { useFindOutlineQuery } from '@/store/endpoints/hotspots';
 import { useTheme } from '@/theme';
 
-/** `FILL_ALPHA` is the alpha channel of the fill, as two hexadecimal digits; about 18%. */
+/** `FILL_ALPHA` is the fill's opacity of about 18%, as two hexadecimal digits. */
 const FILL_ALPHA = '2E';
 
 /** Returns the map props that show the region's covered area; null while loading. */

@@ -14,8 +14,8 @@ interface CoverageState {
   query: string;
   setQuery: (query: string) => void;
   /**
-   * `expandedCode` is the region whose map is shown: the last one selected, else the first that has
-   * data.
+   * `expandedCode` identifies the region whose map is shown: the last selected region, or else the
+   * first region that has data.
    */
   expandedCode: RegionCode | null;
   expandRegion: (regionCode: RegionCode) => void;

@@ -9,7 +9,7 @@ import type { SaferJourney } from '@/services/insights/Insights';
 interface JourneyState {
   title: string;
   routeDescription: string;
-  /** Opens Plan on the journey, with `alternative` selected. */
+  /** `openJourney` opens the journey in the Plan tab, with `alternative` selected. */
   openJourney: () => void;
 }
 
@@ -23,7 +23,8 @@ export function useJourney({
   const { t } = useTranslation();
   const { getEndpointName } = useTripTitles();
   const [start, end] = [origin, destination].map(getEndpointName);
-  // Equal names, as within one district, would not distinguish two journeys.
+  // Equal `start` and `end` names, which occur within one district, would not distinguish two
+  // journeys.
   const areNamesDistinct = start !== end;
 
   return {

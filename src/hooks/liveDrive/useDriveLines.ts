@@ -10,7 +10,10 @@ import {
   useGetRecentTrackQuery,
 } from '@/store/endpoints/guidance';
 
-/** `farAhead` changes once per chunk, so that a long route is not sent to the map for each fix. */
+/**
+ * `farAhead` changes once per `CHUNK_LENGTH_M`, so that a long route is not sent to the map for
+ * each fix.
+ */
 const CHUNK_LENGTH_M = 2000;
 const DRIVEN_LENGTH_M = 5000;
 
@@ -18,7 +21,7 @@ export interface DriveLines {
   driven: LatLon[];
   ahead: LatLon[];
   farAhead: LatLon[];
-  /** `score` is the score of the guided route, which selects its color. */
+  /** `score` is the score of the guided route, and determines the line color. */
   score: number | null;
 }
 

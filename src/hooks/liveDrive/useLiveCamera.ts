@@ -9,7 +9,10 @@ import { createFitCamera } from '@/utils/createFitCamera';
 /** The map's width covers `SPAN_DURATION_S` of travel, within the limits of `SPAN_M`. */
 const SPAN_M = { min: 380, max: 1200 };
 const SPAN_DURATION_S = 34;
-/** A moving car returns a panned map to `follow` after `RECENTER_DELAY_MS` without a gesture. */
+/**
+ * While the car is moving, a panned map returns to `follow` after `RECENTER_DELAY_MS` without a
+ * gesture.
+ */
 const RECENTER_DELAY_MS = 12_000;
 
 export interface LiveCamera {

@@ -54,7 +54,7 @@ export function useLiveDrive(): LiveDriveState {
   useEffect(() => {
     if (hasDrive) return;
     let isCurrent = true;
-    // The cached status can be older than a drive that has just started.
+    // `getStatus` is called because the cached status can predate a drive that has just started.
     void recorder.getStatus().then((current) => {
       if (isCurrent && !current.drive) navigation.dispatch(POP_TO_TRIPS);
     });

@@ -8,7 +8,9 @@ import { useRouteRequest } from './useRouteRequest';
 
 interface AvoidancesState {
   options: { avoidance: AvoidableFeature; isAvoided: boolean }[];
-  /** Stores the preference and repeats the current route request with it. */
+  /**
+   * `setAvoidance` stores the preference and repeats the current route request with the new value.
+   */
   setAvoidance: (avoidance: AvoidableFeature, isAvoided: boolean) => void;
 }
 

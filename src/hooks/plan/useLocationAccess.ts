@@ -6,7 +6,10 @@ import { useGetDeviceLocationQuery } from '@/store/endpoints/plan';
 interface LocationAccess {
   hasPosition: boolean;
   errorCode: LocationErrorCode | null;
-  /** Requests the permission, opens the system settings or requests the position again, depending on `code`. */
+  /**
+   * Depending on `code`, `resolveError` requests the permission, opens the system settings or
+   * requests the position again.
+   */
   resolveError: (code: LocationErrorCode) => void;
 }
 

@@ -14,7 +14,10 @@ export interface Journey {
   preferredPolyline?: string;
 }
 
-/** The returned function navigates to the Plan tab, and requests the routes of `journey` when it is given. */
+/**
+ * Returns a function that navigates to the Plan tab and, when `journey` is given, requests its
+ * routes.
+ */
 export function useOpenPlan(): (journey?: Journey) => void {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();

@@ -9,8 +9,8 @@ import { useSearchPlacesQuery } from '@/store/endpoints/plan';
 
 const DEBOUNCE_MS = 200;
 /**
- * The previous query's results stay visible for `MAX_STALE_RESULT_MS`, so that typing does not
- * flicker.
+ * The previous query's results stay visible for `MAX_STALE_RESULT_MS`, so that the list does not
+ * flicker during typing.
  */
 const MAX_STALE_RESULT_MS = 600;
 const MIN_QUERY_LENGTH = 2;

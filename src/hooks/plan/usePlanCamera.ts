@@ -41,7 +41,10 @@ function createCamera(
 interface PlanCamera {
   camera: MapCamera;
   position: LatLon | null;
-  /** Fits the map to the routes, or centers it on `position` when there are none. */
+  /**
+   * `resetCamera` fits the map to the routes, or centers the map on `position` when there are no
+   * routes.
+   */
   resetCamera: () => void;
 }
 

@@ -19,7 +19,10 @@ export interface NoRouteView {
   kind: 'noRoute';
   result: RouteSearchResult;
   reason: RouteFailure['reason'];
-  /** `slot` is the waypoint that `reason` refers to; the destination when the server names none. */
+  /**
+   * `slot` is the waypoint that `reason` refers to, or the destination when the server specifies no
+   * waypoint.
+   */
   slot: WaypointSlot;
   label: string;
 }
@@ -34,7 +37,7 @@ export interface NeedsLocationView {
 export interface RoutesView {
   kind: 'routes';
   result: RouteSearchResult;
-  /** When set, `result` belongs to the request before the one that failed. */
+  /** When `error` is set, `result` belongs to the request that preceded the failed request. */
   error: ServiceError | null;
 }
 

@@ -9,7 +9,10 @@ import {
   useScoreRoutesQuery,
 } from '@/store/endpoints/plan';
 
-/** The `scoreRoutes` query is refetched asynchronously after a download ends, within this delay. */
+/**
+ * The `scoreRoutes` query is refetched asynchronously within `RESCORING_DELAY_MS` after a download
+ * ends.
+ */
 const RESCORING_DELAY_MS = 300;
 
 export type ScoringStatus = 'scoring' | 'downloading' | 'failed' | 'done';
@@ -24,7 +27,8 @@ export interface RouteScores {
 export function useRouteScores(routes: RouteOption[] | null): RouteScores {
   const scoring = useScoreRoutesQuery(routes ?? skipToken);
   const scores = scoring.currentData;
-  // The download reads the same tables as `scoring`, so it starts after the first result.
+  // `download` reads the same tables as `scoring`, so `download` is skipped until `scores` is
+  // defined.
   const download = useDownloadRouteRegionsQuery(
     routes && scores !== undefined ? routes : skipToken,
     { refetchOnMountOrArgChange: true },

@@ -18,7 +18,7 @@ const UK_POSTCODE_MASK = Array<RegExp>(MAX_POSTCODE_INPUT_LENGTH).fill(
 
 export function getPostcodeMask(text = ''): MaskArray {
   if (/[a-z]/i.test(text)) return UK_POSTCODE_MASK;
-  // `trim` prevents a trailing space from autofill from selecting `ZIP_PLUS_FOUR_MASK`.
+  // Autofill can append a space, which would select `ZIP_PLUS_FOUR_MASK` without `trim`.
   return text.trim().length > ZIP_MASK.length ? ZIP_PLUS_FOUR_MASK : ZIP_MASK;
 }
 

@@ -17,7 +17,7 @@ export interface QuoteFigureState {
   /** `uncountedMessages` has one sentence per `UncountedReason`. */
   uncountedMessages: string[];
   reductions: AverageReduction[];
-  /** `avgScore` minus all `reductions`; null without any. */
+  /** `reducedScore` is `avgScore` minus all `reductions`, or null when `reductions` is empty. */
   reducedScore: number | null;
 }
 

@@ -32,7 +32,10 @@ interface QuoteFormState {
   control: Control<QuoteDraft>;
   setFocus: UseFormSetFocus<QuoteDraft>;
   dateOrder: DatePart[];
-  /** `collapsedForm` is the stored, valid details while their fields are collapsed; otherwise null. */
+  /**
+   * `collapsedForm` holds the stored, valid details while their fields are collapsed, and is null
+   * otherwise.
+   */
   collapsedForm: QuoteForm | null;
   expandForm: () => void;
   errorMessage: string | null;
@@ -67,13 +70,15 @@ export function useQuoteForm(
   const form = parseDraft(values, context);
   const [isExpanded, setIsExpanded] = useState(form === null);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
-  // `seenConsent` is fixed by the first edit or preview, after which `FigureCard` may be off screen.
+  // `seenConsent` is set once, on the first edit or preview, after which `FigureCard` may be off
+  // screen.
   const [seenConsent, setSeenConsent] = useState<QuoteConsent | null>(null);
 
   const isOutdated = screen.submitError?.code === 'preview_outdated';
   const saveEdit = useEffectEvent((editedDraft: QuoteDraft) => {
     setSeenConsent((previous) => previous ?? consent);
-    // The `changed` dialog blurs the focused field, which also emits its values.
+    // Opening the `changed` dialog blurs the focused field, which calls `saveEdit`; that call must
+    // not clear `submitError`.
     if (!isOutdated) screen.clearSubmitError();
     quotes
       .saveDraft({ ...editedDraft }, consent.optedInAt)
@@ -114,7 +119,8 @@ export function useQuoteForm(
         ? figures.uncountedMessages.join(' ')
         : describeError({ code: 'too_few_trips' });
     }
-    // `ConsentNotice` and the `changed` dialog explain their errors; `too_few_trips` is resolved here.
+    // `ConsentNotice` explains `consent_required`, the `changed` dialog explains
+    // `preview_outdated`, and `too_few_trips` is handled above.
     const isExplained =
       isOutdated ||
       submitError?.code === 'too_few_trips' ||

@@ -29,7 +29,10 @@ export interface QuotesScreenState {
   loadError: unknown;
   refreshOverview: () => void;
   step: QuotesStep;
-  /** `canWithdraw` is true when consent exists, or when a failed refresh leaves that unknown. */
+  /**
+   * `canWithdraw` is true when consent exists, or when the consent status is unknown after a failed
+   * refresh.
+   */
   canWithdraw: boolean;
   grantConsent: (consentVersion: string) => void;
   isGranting: boolean;

@@ -3,7 +3,10 @@ import { isOptedIn } from '@/services/quotes/QuoteRequest';
 import { useGetCountingStatusQuery } from '@/store/endpoints/insights';
 import { useGetQuoteOverviewQuery } from '@/store/endpoints/quotes';
 
-/** Every trip passes through these states, so they are returned only with consent. */
+/**
+ * `ROUTINE_REASONS` apply to every trip at some time, so `useUncountedReason` returns them only
+ * when `isOptedIn` is true.
+ */
 const ROUTINE_REASONS: UncountedReason[] = ['unsynced', 'pending', 'tooOld'];
 
 export function useUncountedReason(tripId: string): UncountedReason | null {

@@ -4,7 +4,7 @@ import { useServices } from '@/hooks/common/useServices';
 
 const TICK_MS = 1000;
 
-/** Formats `elapsedMs` as `06:48`, or as `1:06:48` from one hour. */
+/** Formats `elapsedMs` as `06:48`, or as `1:06:48` when it is at least one hour. */
 function formatElapsedTime(elapsedMs: number): string {
   const totalSeconds = Math.max(0, Math.floor(elapsedMs / 1000));
   const hours = Math.floor(totalSeconds / 3600);

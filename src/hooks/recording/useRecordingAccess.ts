@@ -15,9 +15,15 @@ interface RecordingAccess {
   blocker: LocationBlocker | null;
   openPermissions: () => void;
   openSettings: () => void;
-  /** Sets `autoDetect`, and opens the Permissions screen when `blocker` is not null. */
+  /**
+   * `enableDetection` sets `autoDetect`, and opens the Permissions screen when `blocker` is not
+   * null.
+   */
   enableDetection: () => void;
-  /** Requests `kind`, or opens the system settings when its state is `denied`. */
+  /**
+   * `allowPermission` requests the permission `kind`, or opens the system settings when that
+   * permission is `denied`.
+   */
   allowPermission: (kind: 'motion' | 'notifications') => void;
 }
 

@@ -9,7 +9,10 @@ import { findLocationBlocker } from '@/services/recording/PermissionService';
 import type { DrivePlan } from '@/services/guidance/DrivePlan';
 
 interface StartDriveState {
-  /** Starts a manual drive and opens Live drive, or shows a dialog with the `LocationBlocker`. */
+  /**
+   * `startDrive` starts a manual drive and opens Live drive, or shows a dialog with the
+   * `LocationBlocker`.
+   */
   startDrive: (plan?: DrivePlan) => void;
   isStarting: boolean;
 }

@@ -6,7 +6,10 @@ import type { RouteOption } from '@/services/planning/RoutingService';
  */
 const MIN_RELATIVE_DIFFERENCE = 0.05;
 
-/** From a `ratio` of `MIN_FACTOR`, the difference is stated as a factor instead of a percentage. */
+/**
+ * When `ratio` is at least `MIN_FACTOR`, the difference is stated as a factor instead of a
+ * percentage.
+ */
 const MIN_FACTOR = 2;
 
 const MIN_MIXED_SHARE = 0.05;
@@ -14,8 +17,8 @@ const MIN_COUNTED_SHARE = 0.95;
 
 export interface PerVehicleComparison {
   /**
-   * `baseline` is the fastest route; when that is selected, the alternative with the least risk per
-   * vehicle.
+   * `baseline` is the fastest route or, when the fastest route is selected, the alternative with
+   * the lowest risk per vehicle.
    */
   baseline: RouteOption;
   isBaselineFastest: boolean;
@@ -29,7 +32,10 @@ interface FlowBasis {
   kind: 'defaults' | 'mixed' | 'counts';
 }
 
-/** `routes` is ordered fastest first and includes `selected`. Null without two routes that have a `risk`. */
+/**
+ * Returns null unless two routes have a `risk`. `routes` must be ordered fastest first and include
+ * `selected`.
+ */
 export function comparePerVehicle(
   selected: RouteOption,
   routes: RouteOption[],

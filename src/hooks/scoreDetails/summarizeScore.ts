@@ -13,10 +13,10 @@ export interface ScoreSummary {
   periodYears: number | null;
   /** `referenceWeight` is the total weight at which a route of this length would score 100. */
   referenceWeight: number;
-  /** Includes `motorwayPercent`. */
+  /** `uncoveredPercent` includes `motorwayPercent`. */
   uncoveredPercent: number;
   motorwayPercent: number;
-  /** The region with the longest share comes first. */
+  /** `regionCodes` starts with the region that contains the largest share of the route. */
   regionCodes: string[];
 }
 

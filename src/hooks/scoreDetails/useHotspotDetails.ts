@@ -7,8 +7,8 @@ import { useRegionSources, type RegionSource } from './useRegionSources';
 interface HotspotDetails {
   hotspot: Hotspot;
   /**
-   * `dataset` is the dataset that contains `hotspot`; null while loading, and when it is not on the
-   * phone.
+   * `dataset` is the dataset that contains `hotspot`, or null while loading and when that dataset
+   * is not stored on the device.
    */
   dataset: RegionSource | null;
   /**

@@ -13,7 +13,10 @@ interface VisitSummary {
   tripId?: string;
 }
 
-/** Summarizes the user's recent passes of the hotspot at the position; null while loading. */
+/**
+ * Summarizes the user's recent passes of the hotspot at `lat` and `lon`. Returns null while
+ * loading.
+ */
 export function useHotspotVisits({ lat, lon }: LatLon): VisitSummary | null {
   const { t } = useTranslation();
   const { getTitle } = useTripTitles();

@@ -38,7 +38,8 @@ export function useUnscoredExplanation(
 
   const values = {
     subject: t(`scoreDetails.unscored.subjects.${subject}`),
-    // Both roundings keep a share that fails the 80% rule from displaying as 80% or 20%.
+    // `Math.floor` and `Math.ceil` keep a share that fails the 80% coverage threshold from being
+    // displayed as 80% or 20%.
     coveredPercent: Math.floor(100 * coveredShare),
     motorwayPercent: Math.min(100, Math.ceil(100 * motorwayShare)),
     distance: formatDistance(MIN_SCORED_LENGTH_M),

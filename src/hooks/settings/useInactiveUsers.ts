@@ -12,7 +12,10 @@ interface InactiveUserItem extends InactiveUser {
   remove: () => void;
 }
 
-/** Keeps the first character and the domain, because the active user is a different person. */
+/**
+ * Masks `email` except for its first character and domain, because `email` does not belong to the
+ * active user.
+ */
 function maskEmail(email: string): string {
   return `${email[0]}•••${email.slice(email.indexOf('@'))}`;
 }

@@ -9,7 +9,10 @@ export interface DriveQuestion {
   answer: (wasDrive: boolean) => void;
 }
 
-/** Returns the question "Was this a drive?" for a detected `trip` that needs one, until it is answered on any device. */
+/**
+ * Returns the question "Was this a drive?" for a detected `trip` that needs confirmation, until the
+ * question is answered on any device.
+ */
 export function useDriveQuestion(trip: Trip): DriveQuestion | null {
   const { trips } = useServices();
   const reason =

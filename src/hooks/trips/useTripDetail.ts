@@ -25,7 +25,10 @@ interface TripDetailState {
   selectedFeedback: FeedbackItem | null;
   toggleFeedback: (item: FeedbackItem) => void;
   actions: TripActionHandlers;
-  /** Opens Plan between the trip's endpoints, with its safer alternative selected. */
+  /**
+   * `planSaferRoute` opens the Plan tab with the trip's endpoints and selects the safer
+   * alternative.
+   */
   planSaferRoute: () => void;
   saveLabel: (label: string) => void;
   isSyncing: boolean;
@@ -49,7 +52,8 @@ export function useTripDetail(trip: TripDetail): TripDetailState {
 
   function toggleExcluded(): void {
     setDialog(null);
-    // `isReviewed` keeps an undone exclusion from raising the question "Was this a drive?".
+    // `isReviewed` prevents the question "Was this a drive?" from appearing after an exclusion is
+    // undone.
     trips
       .editTrip(trip.id, {
         isExcluded: trip.status !== 'excluded',

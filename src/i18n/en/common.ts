@@ -27,7 +27,10 @@ export const common = {
   },
 } as const;
 
-/** A no-break space (U+00A0) keeps each number on the line of its unit. */
+/**
+ * The texts in `units` use a no-break space (U+00A0) to prevent a line break between a number and
+ * its unit.
+ */
 export const units = {
   distance: '{{value}}\u00A0{{unit}}',
   miles: 'mi',

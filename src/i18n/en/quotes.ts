@@ -260,7 +260,7 @@ export const quotes = {
   },
 } as const;
 
-/** Keyed by `ErrorCode`. */
+/** `quoteErrors` is keyed by `ErrorCode`. */
 export const quoteErrors = {
   consent_required: 'Your consent has changed. Please review it first.',
   consent_outdated: 'The insurers have just changed. Please review them again.',

@@ -10,7 +10,10 @@ import type { BackgroundSyncScheduler } from '../device';
 const SYNC_TASK_NAME = 'fairmile.sync';
 const SYNC_INTERVAL_MINUTES = 60;
 
-/** Must be called at module scope, because the OS runs the task without mounting the root component. */
+/**
+ * `defineBackgroundSyncTask` must be called at module scope, because the OS runs the task without
+ * mounting the root component.
+ */
 export function defineBackgroundSyncTask(
   runSync: () => Promise<{ isComplete: boolean }>,
 ): void {

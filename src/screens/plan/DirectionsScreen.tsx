@@ -16,7 +16,7 @@ import { isLeftHandTraffic } from '@/utils/isLeftHandTraffic';
 
 type Maneuver = RouteOption['maneuvers'][number];
 
-/** A `stop` maneuver ends a leg. */
+/** Splits `maneuvers` into legs after each `stop` maneuver. */
 function groupByLeg(maneuvers: Maneuver[]): Maneuver[][] {
   const legs: Maneuver[][] = [[]];
   for (const maneuver of maneuvers) {

@@ -10,7 +10,7 @@ import {
   TEST_ORIGIN,
 } from '@scoring/testing/builders';
 
-/** Records `RISKY_ROUTE` on one phone, and opens the synced trip on another. */
+/** Records `RISKY_ROUTE` on one device, and opens the synced trip on a second device. */
 async function openTripOnSecondPhone(regionOverrides) {
   const backend = createTestBackend();
   backend.server.addRegion({ ...createTestRegion(), ...regionOverrides });

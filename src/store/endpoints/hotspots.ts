@@ -48,7 +48,7 @@ export const {
     ),
     listPassingTrips: build.query<PassingTrip[], LatLon>({
       ...defineQuery<PassingTrip[], LatLon>(['trips'], listPassingTrips),
-      // The 30-day period depends on the current time.
+      // `keepUnusedDataFor` is 0 because the 30-day period depends on the current time.
       keepUnusedDataFor: 0,
     }),
     listDownloads: build.query<DownloadProgress[], void>(

@@ -27,7 +27,8 @@ export const {
           return { id, startedAt };
         },
       },
-      // RTK Query ignores an invalidation while a page is loading, so it is repeated afterwards.
+      // RTK Query ignores an invalidation while a page is loading, so `onQueryStarted` repeats the
+      // invalidation afterwards.
       async onQueryStarted(_argument, { dispatch, extra, queryFulfilled }) {
         let isStale = false;
         const unsubscribe = (extra as AppServices).changes.subscribe(

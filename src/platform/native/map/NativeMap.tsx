@@ -15,7 +15,10 @@ import { createGoogleMapStyle } from './createGoogleMapStyle';
 import { NativeLine, NativeMarker, NativePolygon } from './overlays';
 import { useFollowAnimation } from './useFollowAnimation';
 
-/** Each marker is a native view or bitmap; hundreds of them drop frames during a pan. */
+/**
+ * `MAX_MARKER_COUNT` prevents dropped frames during a pan, because each marker is a native view or
+ * bitmap.
+ */
 const MAX_MARKER_COUNT = 60;
 
 /** Renders Apple Maps on iOS and Google Maps on Android. */
@@ -39,15 +42,16 @@ function ThemedMap({
   const { colors, isDark } = useTheme();
   const mapRef = useRef<MapView>(null);
   /**
-   * `overriddenCameraRef` is the `camera` that a user gesture has overridden; it is not applied
-   * again.
+   * `overriddenCameraRef` holds the `camera` that a user gesture has overridden, which is not
+   * applied again.
    */
   const overriddenCameraRef = useRef<MapCamera>(null);
   // Android calls `onMapReady` again when it re-creates a map that was covered.
   const [readyCount, setReadyCount] = useState(0);
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
   const mapStyle = useMemo(() => createGoogleMapStyle(colors), [colors]);
-  // Google Maps throws on `mapPadding` or a fit before `onMapReady` and a non-zero layout.
+  // Google Maps throws when `mapPadding` is set or the camera is fitted before `onMapReady` has
+  // fired and `layout` is nonzero.
   const canMove = readyCount > 0 && layout !== null;
 
   // A `padding` change keeps the zoom and, on Android, cancels a running fit, so the fit is repeated.

@@ -2,7 +2,7 @@ import type { MapStyleElement } from 'react-native-maps';
 
 import type { Colors } from '@/theme';
 
-/** Applies to Google Maps only; Apple Maps ignores `customMapStyle`. */
+/** Returns the `customMapStyle` for Google Maps; Apple Maps ignores that prop. */
 export function createGoogleMapStyle({ map }: Colors): MapStyleElement[] {
   const createFill = (featureType: string, color: string): MapStyleElement => ({
     featureType,

@@ -9,7 +9,10 @@ import {
   type MapCamera,
 } from '../../map';
 
-/** Limits the animation to about 30 frames per second, to save battery. */
+/**
+ * `MIN_FRAME_INTERVAL_MS` limits the animation to about 30 frames per second, to reduce battery
+ * use.
+ */
 const MIN_FRAME_INTERVAL_MS = 30;
 
 function interpolateCamera(
@@ -28,7 +31,8 @@ function interpolateCamera(
 
 /**
  * Calls `onFrame` with linearly interpolated cameras while `camera` is a `FollowCamera`.
- * `animateCamera` cannot do this: Apple Maps ignores its duration, and Google Maps eases each call.
+ * `animateCamera` is unsuitable, because Apple Maps ignores its duration and Google Maps eases each
+ * call.
  */
 export function useFollowAnimation(
   camera: MapCamera | null,

@@ -55,8 +55,8 @@ const motion: MotionService = {
   },
 };
 
-// Android rejects both calls after the activity is destroyed; the rejection has no effect on the
-// screen.
+// Android rejects the `keepAwake` activation and deactivation after the activity is destroyed; the
+// rejection has no effect on the screen.
 const keepAwake: KeepAwakeService = {
   keepScreenOn() {
     activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => undefined);

@@ -7,7 +7,10 @@ import type {
   LocationListener,
 } from '@/platform/recording';
 
-/** The OS persists these names. TaskManager unregisters a task that the bundle no longer defines. */
+/**
+ * The OS persists the names in `LOCATION_TASKS`. `TaskManager` unregisters a task that the bundle
+ * no longer defines.
+ */
 export const LOCATION_TASKS = {
   gps: 'fairmile.gps',
   geofence: 'fairmile.geofence',
@@ -52,8 +55,8 @@ function toFixesEvent({
 }
 
 /**
- * Call at module scope, in the same tick as `createServices`: the OS can load the bundle for a
- * task without mounting a component.
+ * `defineLocationTasks` must be called at module scope, in the same tick as `createServices`,
+ * because the OS can load the bundle for a task without mounting a component.
  */
 export function defineLocationTasks(): void {
   defineTask(LOCATION_TASKS.gps, toFixesEvent);

@@ -17,12 +17,15 @@ import {
  */
 const DEFERRED_UPDATES_INTERVAL_MS = -Number.MAX_SAFE_INTEGER;
 
-/** Android can deliver a fix before `timeInterval` has elapsed, and sampling would then discard it. */
+/**
+ * `ANDROID_INTERVAL_MARGIN` is needed because Android can deliver a fix before `timeInterval` has
+ * elapsed, and sampling would discard that fix.
+ */
 const ANDROID_INTERVAL_MARGIN = 1.05;
 
 /**
- * Uses TaskManager, because expo-location's stop functions throw for an unregistered task and,
- * on Android, after a revocation.
+ * Unregisters `taskName` through `TaskManager`, because expo-location's stop functions throw for an
+ * unregistered task and, on Android, after the permission is revoked.
  */
 async function unregisterTask(taskName: string): Promise<void> {
   if (await TaskManager.isTaskRegisteredAsync(taskName)) {
@@ -36,8 +39,8 @@ function getAndroidOptions({
 }: GpsOptions): Location.LocationTaskOptions {
   return {
     timeInterval: Math.round(intervalMs * ANDROID_INTERVAL_MARGIN),
-    // The default of 50 m yields no fixes when parked, and Android pauses JavaScript timers in the
-    // background.
+    // The default `distanceInterval` of 50 m yields no fixes while the car is parked, and Android
+    // pauses JavaScript timers in the background.
     distanceInterval: 0,
     foregroundService: {
       notificationTitle: serviceNotification.title,
@@ -53,7 +56,8 @@ function getIosOptions({
     distanceInterval: distanceM,
     activityType: Location.ActivityType.AutomotiveNavigation,
     pausesUpdatesAutomatically: false,
-    // Without the indicator, iOS can suspend an app that sets `distanceInterval`.
+    // Without `showsBackgroundLocationIndicator`, iOS can suspend an app that sets
+    // `distanceInterval`.
     showsBackgroundLocationIndicator: true,
   };
 }
@@ -61,7 +65,8 @@ function getIosOptions({
 export const nativeLocation: LocationService = {
   setListener: setLocationListener,
 
-  // `getCurrentPositionAsync` rejects without the permission and after the system's timeout.
+  // `getCurrentPositionAsync` rejects when the location permission is missing or the system's
+  // timeout expires.
   getCurrentPosition: () =>
     Location.getCurrentPositionAsync({
       accuracy: Location.Accuracy.High,

@@ -9,9 +9,12 @@ import type { SpeechService } from '../../speech';
 import chimeSound from './chime.wav';
 import silenceSound from './silence.wav';
 
-/** expo-speech calls neither `onStart` nor `onError` when Android's engine is disconnected. */
+/**
+ * `START_TIMEOUT_MS` is needed because expo-speech calls neither `onStart` nor `onError` when
+ * Android's speech engine is disconnected.
+ */
 const START_TIMEOUT_MS = 2500;
-/** Releases audio focus when `onDone` is never called. */
+/** Audio focus is released after `UTTERANCE_TIMEOUT_MS` when `onDone` is never called. */
 const UTTERANCE_TIMEOUT_MS = 20_000;
 const CHIME_DURATION_MS = 1000;
 
@@ -22,8 +25,9 @@ interface Utterance {
 }
 
 /**
- * expo-speech neither activates an iOS audio session nor requests Android audio focus. A looping
- * silent `focusPlayer` does both while it plays, which ducks other audio, and undoes both on `pause`.
+ * expo-speech neither activates an iOS audio session nor requests Android audio focus. The silent,
+ * looping `focusPlayer` acquires the session or focus while it plays, which ducks other audio, and
+ * releases it on `pause`.
  */
 export class NativeSpeech implements SpeechService {
   private focusPlayer: AudioPlayer | null = null;
@@ -90,7 +94,8 @@ export class NativeSpeech implements SpeechService {
   private createFocusPlayer(): AudioPlayer {
     const player = createAudioPlayer(silenceSound, { updateInterval: 250 });
     player.loop = true;
-    // Android pauses JavaScript timers in the background, but still delivers these events.
+    // Android pauses JavaScript timers in the background, but still delivers `playbackStatusUpdate`
+    // events.
     player.addListener('playbackStatusUpdate', ({ playing }) => {
       const { utterance } = this;
       // Android resumes `player` after a transient focus loss, even when `pause` was called meanwhile.
