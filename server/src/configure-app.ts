@@ -28,7 +28,8 @@ function disableCaching(
 
 function configureKeepAlive(server: Server): void {
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-  // `server.close` ends only the connections that are idle when it is called, so later ones are closed here.
+  // `server.close` ends only the connections that are idle when it is called, so this listener
+  // closes those that become idle later.
   server.on('request', (_request, response) =>
     response.on('finish', () => {
       if (!server.listening) server.closeIdleConnections();
@@ -36,7 +37,7 @@ function configureKeepAlive(server: Server): void {
   );
 }
 
-/** Adds the middleware that `AppModule` expects. Create `app` with `bodyParser: false`. */
+/** Adds the middleware that `AppModule` expects. `app` must be created with `bodyParser: false`. */
 export function configureApp(app: NestExpressApplication): void {
   const config = app.get<AppConfig>(appConfig.KEY);
   app.useLogger(app.get(Logger));

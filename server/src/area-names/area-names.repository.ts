@@ -3,7 +3,10 @@ import { Injectable } from '@nestjs/common';
 import type { LatLon } from '@scoring';
 import { DatabaseService } from '../database/database.service';
 
-/** The `<->` operator measures in degrees, so the nearest area in meters may not be the first. */
+/**
+ * The `<->` operator measures in degrees, so `NEAREST_AREA_COUNT` rows are read to include the
+ * nearest area in meters.
+ */
 const NEAREST_AREA_COUNT = 16;
 
 export interface Area extends LatLon {

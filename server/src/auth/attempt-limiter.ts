@@ -25,7 +25,10 @@ const LIMITS = {
 
 export interface Attempt {
   kind: keyof typeof LIMITS;
-  /** Normalized. Attempts count whether or not `email` has an account, so a 429 reveals none. */
+  /**
+   * `email` is normalized. Attempts count whether or not `email` has an account, so a 429 does not
+   * reveal whether one exists.
+   */
   email: string;
   /** `userId` is null when `email` has no account. */
   userId: string | null;
@@ -34,7 +37,8 @@ export interface Attempt {
 
 /**
  * Limits attempts per email across all server instances. Each known address of the account has its
- * own counter and all other addresses share one, so that an attacker cannot exhaust the owner's.
+ * own counter and all other addresses share one, so that an attacker cannot exhaust the owner's
+ * limit.
  */
 @Injectable()
 export class AttemptLimiter {
@@ -44,7 +48,10 @@ export class AttemptLimiter {
     private readonly jobs: JobRunner,
   ) {}
 
-  /** Throws a 429 above the limit. Call it before evaluating `attempt`, so that concurrent attempts count too. */
+  /**
+   * Throws a 429 above the limit. Callers invoke `countAttempt` before evaluating `attempt`, so
+   * that concurrent attempts are counted.
+   */
   async countAttempt(attempt: Attempt): Promise<void> {
     const { maxCount, windowMinutes, errorCode } = LIMITS[attempt.kind];
     const count = await this.attempts.incrementCount(

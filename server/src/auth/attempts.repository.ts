@@ -42,7 +42,10 @@ export class AttemptsRepository {
     return rowCount === 1;
   }
 
-  /** Retains the `MAX_KNOWN_ADDRESSES` most recent addresses. No-op for a deleted user. */
+  /**
+   * Retains the `MAX_KNOWN_ADDRESSES` most recent addresses. Writes nothing when `userId` has been
+   * deleted.
+   */
   async saveKnownAddress(userId: string, addressHash: Buffer): Promise<void> {
     await this.database.query(
       `WITH saved AS (

@@ -2,7 +2,10 @@ import { Injectable } from '@nestjs/common';
 import { DatabaseService, type Queryable } from '../database/database.service';
 
 const SESSION_IDLE_LIFETIME = '90 days';
-/** Limits the rows of a session. Only a retained token can be detected as a replay. */
+/**
+ * `MAX_RETAINED_TOKENS` limits the token rows of a session. Only a retained token can be detected
+ * as a replay.
+ */
 const MAX_RETAINED_TOKENS = 500;
 
 export interface Session {

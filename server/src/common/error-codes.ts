@@ -1,4 +1,4 @@
-/** Lists every `code` that an error response or a rejected sync record can carry. */
+/** `ERROR_CODES` lists every `code` that an error response or a rejected sync record can carry. */
 export const ERROR_CODES = [
   'malformed_request',
   'not_found',

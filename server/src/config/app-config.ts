@@ -11,7 +11,10 @@ const MAX_POLL_INTERVAL_MS = 3_600_000;
 const MAX_QUERY_TIMEOUT_MS = 3_600_000;
 /** `INSURER_TIMEOUT_MS` must leave 2 s of the app's 10 s request timeout for PostgreSQL and the network. */
 const MAX_INSURER_TIMEOUT_MS = 8_000;
-/** Rejects an unescaped `/`, `?` or `#` in the password, with which `URL` parses the user name as the host. */
+/**
+ * `SMTP_URL_PATTERN` rejects an unescaped `/`, `?` or `#` in the password, with which `URL` parses
+ * the user name as the host.
+ */
 const SMTP_URL_PATTERN = /^smtps?:\/\/[^/?#]+([/?#][^@]*)?$/;
 
 const integerSchema = z.coerce.number().int();

@@ -6,7 +6,7 @@ import { countCrashes } from './crash';
 /** Injury crashes fell by about a quarter in 2020, so a real change stays above `MIN_CRASH_RATIO`. */
 const MIN_CRASH_RATIO = 0.5;
 
-/** Tolerates the differences between the hulls of consecutive periods. */
+/** `MAX_UNCOVERED_SHARE` tolerates the differences between the hulls of consecutive periods. */
 const MAX_UNCOVERED_SHARE = 0.03;
 
 /** Fails when `next` has far fewer crashes than `current`, overall or in the area of `current`, or drops part of that area. */

@@ -23,9 +23,10 @@ interface HotspotContext {
 }
 
 /**
- * Greedy clustering: the `Site` with the most unclustered crashes within `CLUSTER_RADIUS_M` seeds
- * the next hotspot. Unlike DBSCAN, it cannot chain along a road. Each crash is assigned to exactly
- * one hotspot within that radius. `roadNames` is left empty.
+ * Clusters `crashes` greedily: the `Site` with the most unclustered crashes within
+ * `CLUSTER_RADIUS_M` seeds the next hotspot. Unlike DBSCAN, the algorithm cannot chain along a
+ * road. Each crash is assigned to exactly one hotspot within that radius. `roadNames` is left
+ * empty.
  */
 export function clusterCrashes(
   crashes: readonly Crash[],
@@ -78,7 +79,8 @@ export function clusterCrashes(
         continue;
       }
 
-      // Uses the centroid, because `seed` can be over `MATCH_RADIUS_M` from the crossing road of its junction.
+      // `center` is the centroid, because `seed` can be over `MATCH_RADIUS_M` from the crossing
+      // road of its junction.
       const center = getCentroid(neighbors);
       addHotspot(seed, center, [
         ...new Set([seed, ...listUnclusteredNear(center)]),

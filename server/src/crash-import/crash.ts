@@ -11,7 +11,10 @@ export const INJURY_LEVELS = [...SEVERITIES, 'none', 'unknown'] as const;
 
 export type InjuryLevel = (typeof INJURY_LEVELS)[number];
 
-/** Whether a crash is of each `PatternKind`. A kind is undefined when the files do not record it for that crash. */
+/**
+ * `PatternFlags` states whether a crash is of each `PatternKind`. A kind is undefined when the
+ * files do not record it for that crash.
+ */
 export type PatternFlags = Partial<Record<PatternKind, boolean>>;
 
 /** `Crash` is an injury crash with valid coordinates. */
@@ -21,7 +24,10 @@ export interface Crash extends LatLon {
 }
 
 export interface CrashPeriod extends YearRange {
-  /** Excludes the years between `firstYear` and `lastYear` that are absent from the files. */
+  /**
+   * `periodYears` excludes the years between `firstYear` and `lastYear` that are absent from the
+   * files.
+   */
   periodYears: number;
 }
 

@@ -41,7 +41,7 @@ export interface DatasetOptions {
   regionCode: RegionCode;
   /** `coverage` is `region`, `hull` or the path of a GeoJSON file. */
   coverage: string;
-  /** When undefined, `calibrateERef` computes it from the road graph. */
+  /** When `eRef` is undefined, `calibrateERef` computes the value from the road graph. */
   eRef?: number;
   /** Unless `includesMotorways` is true, the import requires roads for the coverage area. */
   includesMotorways?: boolean;

@@ -73,7 +73,10 @@ export class DatasetRepository {
     );
   }
 
-  /** Without `ANALYZE`, the query planner uses a sequential scan for a new region until autovacuum runs. */
+  /**
+   * Runs `ANALYZE`, without which the query planner uses a sequential scan for a new region until
+   * autovacuum runs.
+   */
   async refreshStatistics(transaction: Queryable): Promise<void> {
     await transaction.query('ANALYZE hotspots');
   }

@@ -1,12 +1,18 @@
 import { DatabaseError } from 'pg';
 
-/** Matches SQLSTATE classes 08 (connection), 53 (resources), 57 (intervention) and 40 (rollback), and 25P03 (idle timeout). */
+/**
+ * `TRANSIENT_SQLSTATE_PATTERN` matches SQLSTATE classes 08 (connection), 53 (resources), 57
+ * (intervention) and 40 (rollback), and 25P03 (idle timeout).
+ */
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|53|57|40|25P03)/;
 /** PostgreSQL raises `UNSTORABLE_TEXT_SQLSTATES` for U+0000 in a text or jsonb value. */
 const UNSTORABLE_TEXT_SQLSTATES = ['22021', '22P05'];
 const FOREIGN_KEY_VIOLATION = '23503';
 const SOCKET_ERROR_CODES = ['ECONNRESET', 'EPIPE', 'ETIMEDOUT'];
-/** pg reports a lost connection and its `query_timeout` as a plain Error, without a code. */
+/**
+ * `LOST_CONNECTION_PATTERN` matches error messages, because pg reports a lost connection and a
+ * `query_timeout` as a plain `Error` without a `code`.
+ */
 const LOST_CONNECTION_PATTERN =
   /^Connection terminated|is not queryable$|^Query read timeout$/;
 

@@ -77,7 +77,7 @@ export class DatabaseService implements Queryable, OnApplicationShutdown {
         'DATABASE_URL must be set to postgres://USER:PASSWORD@HOST:PORT/DATABASE',
       );
     }
-    // Migrations use a separate pool, because one can exceed `DATABASE_QUERY_TIMEOUT_MS`.
+    // Migrations use a separate pool, because a migration can exceed `DATABASE_QUERY_TIMEOUT_MS`.
     const pool = this.createPool({ max: 1 });
     const migrations = await runWithClient(pool, (dbClient) =>
       runner({

@@ -8,8 +8,8 @@ export const CHECK_NAMES = [
 export type CheckName = (typeof CHECK_NAMES)[number];
 
 /**
- * `FailedCheck` is a reason why valid input would produce misleading data. `--allow <name>`
- * overrides it.
+ * `FailedCheck` describes why valid input would produce misleading data. `--allow <name>` overrides
+ * it.
  */
 export interface FailedCheck {
   name: CheckName;

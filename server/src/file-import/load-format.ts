@@ -4,7 +4,7 @@ import { parseWithSchema } from './parse-with-schema';
 
 export const MAPPING_TEXT_SCHEMA = z.string().trim().min(1);
 
-/** Converts a scalar to a one-element array, and numbers to strings. */
+/** `MAPPING_LIST_SCHEMA` converts a scalar to a one-element array, and numbers to strings. */
 export const MAPPING_LIST_SCHEMA = z.preprocess(
   (value) =>
     [value]

@@ -5,7 +5,10 @@ export const DATE_ORDERS = ['DMY', 'MDY', 'YMD'] as const;
 
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-/** date-fns formats, matched after each run of `SEPARATORS` is replaced with one space. */
+/**
+ * `UNAMBIGUOUS_FORMATS` holds date-fns formats, which are matched after each run of `SEPARATORS` is
+ * replaced with one space.
+ */
 const UNAMBIGUOUS_FORMATS = [
   'yyyy M d',
   'yyyyMMdd',

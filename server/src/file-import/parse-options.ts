@@ -5,7 +5,7 @@ export function parseRegionCode(text: string): RegionCode {
   return parseChoice('--region', REGION_CODES, text);
 }
 
-/** Accepts `2020-2024` and `2024`. */
+/** Parses `text` as a range such as `2020-2024`, or as a single year such as `2024`. */
 export function parseYearRange(text: string): YearRange {
   const match = /^((?:19|20)\d\d)(?:[-–]((?:19|20)\d\d))?$/.exec(text);
   const firstYear = Number(match?.[1]);

@@ -1,10 +1,16 @@
 import type { LatLon } from '@scoring';
 import type { FailedCheck } from './import-check';
 
-/** Three decimals move a point by up to 56 m per axis, which exceeds `MATCH_RADIUS_M`. */
+/**
+ * Rounding to `MAX_ROUNDED_DECIMALS` decimal places moves a point by up to 56 m per axis, which
+ * exceeds `MATCH_RADIUS_M`.
+ */
 const MAX_ROUNDED_DECIMALS = 3;
 
-/** With four decimals, 19% of positions have a coordinate that ends in zero by chance. */
+/**
+ * `MAX_ROUNDED_SHARE` exceeds the 19% of four-decimal positions that have a coordinate ending in
+ * zero by chance.
+ */
 const MAX_ROUNDED_SHARE = 0.6;
 const MIN_CONCLUSIVE_COUNT = 20;
 

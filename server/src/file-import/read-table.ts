@@ -9,7 +9,10 @@ import {
 } from './table-header';
 import { COMMON_MISSING_VALUES, TableRow } from './table-row';
 
-/** Limits the text that Papa Parse buffers and parses again after an unclosed quote. */
+/**
+ * `MAX_ROW_LENGTH` limits the text that Papa Parse buffers and parses again after an unclosed
+ * quote.
+ */
 const MAX_ROW_LENGTH = 1_000_000;
 const MAX_TITLE_ROW_COUNT = 100;
 
@@ -93,7 +96,8 @@ function parseCsv<Column extends string>(
 
   return new Promise((resolve, reject) => {
     Papa.parse<string[]>(input, {
-      // Title rows and decimal commas mislead Papa Parse's delimiter guess, so it gets the header line only.
+      // Title rows and decimal commas mislead Papa Parse's delimiter guess, so `delimiter` is
+      // guessed from the header line only.
       delimiter: (sample) =>
         Papa.parse(headerFinder.findHeaderLine(sample) ?? sample).meta
           .delimiter,
@@ -119,7 +123,10 @@ function isDataRow(cells: string[], headerCells: string[]): boolean {
   );
 }
 
-/** Too few `cells` indicate a truncated row, and too many an unquoted delimiter. Blank trailing cells are allowed. */
+/**
+ * Throws when `cells` has too few elements (a truncated row) or too many (an unquoted delimiter).
+ * Blank trailing cells are allowed.
+ */
 function assertCellCount(cells: string[], headerCells: string[]): void {
   if (cells.length === headerCells.length) return;
   const [shorter, longer] = [cells, headerCells].sort(

@@ -21,11 +21,14 @@ export interface PreparedImport {
   reportLines: string[];
   /** `failedChecks` lists the checks that failed against the region's current data. */
   failedChecks: FailedCheck[];
-  /** Writes the data in one transaction and returns the last line of the report. */
+  /** `save` writes the data in one transaction and returns the last line of the report. */
   save: () => Promise<string>;
 }
 
-/** Base class of the commands that replace one region's data with the contents of files. */
+/**
+ * `RegionImportCommand` is the base class of the commands that replace one region's data with the
+ * contents of files.
+ */
 export abstract class RegionImportCommand<
   Flags extends RegionImportFlags,
 > extends CommandRunner {

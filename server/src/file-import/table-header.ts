@@ -5,13 +5,16 @@ export type ColumnHeaders<Column extends string> = Partial<
 
 export interface TableLayout<Column extends string> {
   headers: ColumnHeaders<Column>;
-  /** The header row must contain at least one column of each group. */
+  /** The header row must contain at least one column of each of `requiredGroups`. */
   requiredGroups: Column[][];
 }
 
 export interface TableHeader<Column extends string> {
   cells: string[];
-  /** A column has several indexes when its header repeats, as in an export of joined tables. */
+  /**
+   * `columnIndexes` has several indexes for a column whose header repeats, as in an export of
+   * joined tables.
+   */
   columnIndexes: Partial<Record<Column, number[]>>;
 }
 

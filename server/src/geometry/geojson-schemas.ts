@@ -4,7 +4,7 @@ import type { CoveragePolygon } from '@scoring';
 const WGS84_MESSAGE =
   'positions must be [longitude, latitude] in WGS 84 degrees';
 
-/** `[lon, lat]`, optionally followed by an altitude. */
+/** `POSITION_SCHEMA` accepts `[lon, lat]`, optionally followed by an altitude. */
 export const POSITION_SCHEMA = z.tuple(
   [
     z.number().min(-180, WGS84_MESSAGE).max(180, WGS84_MESSAGE),
@@ -28,7 +28,7 @@ const collection = z.object({
   features: z.array(feature),
 });
 
-/** Collects the polygons of a GeoJSON geometry, feature or feature collection. */
+/** `AREA_SCHEMA` collects the polygons of a GeoJSON geometry, feature or feature collection. */
 export const AREA_SCHEMA = z
   .discriminatedUnion('type', [polygon, multiPolygon, feature, collection])
   .transform((area): CoveragePolygon => {

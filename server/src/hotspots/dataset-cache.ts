@@ -1,7 +1,9 @@
 import { type Bounds, getCellId, hasOverlap, type Hotspot } from '@scoring';
 import type { RegionCoverage, VersionedRegion } from './hotspots.repository';
 
-/** `MAX_ENTRY_COUNT` is the limit of cached cells plus cached hotspots; about 60 MB. */
+/**
+ * `MAX_ENTRY_COUNT` is the limit of cached cells plus cached hotspots, which occupy about 60 MB.
+ */
 const MAX_ENTRY_COUNT = 200_000;
 
 /**

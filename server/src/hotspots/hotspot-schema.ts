@@ -5,7 +5,7 @@ const MAX_CRASH_COUNT = 1_000_000;
 const MAX_PERIOD_YEARS = 100;
 const MAX_TEXT_LENGTH = 200;
 
-/** PostgreSQL's `text` type rejects NUL and unpaired surrogates. */
+/** `text` excludes NUL and unpaired surrogates, which PostgreSQL's `text` type rejects. */
 const text = z
   .string()
   .min(1)

@@ -16,7 +16,9 @@ export interface RegionCoverage extends Omit<VersionedRegion, 'hotspots'> {
   bounds: Bounds;
 }
 
-/** Rows that were read from the datasets that `datasetFingerprint` identifies. */
+/**
+ * `DatasetRows` holds rows that were read from the datasets that `datasetFingerprint` identifies.
+ */
 interface DatasetRows<Row> {
   datasetFingerprint: string;
   rows: Row[];
@@ -66,7 +68,7 @@ export class HotspotsRepository {
     return rows[0];
   }
 
-  /** Changes whenever any region's dataset does. */
+  /** Returns a fingerprint that changes whenever the dataset of any region changes. */
   async getDatasetFingerprint(): Promise<string> {
     const { rows } = await this.database.query<{ datasetFingerprint: string }>(
       `SELECT ${FINGERPRINT_COLUMN}`,

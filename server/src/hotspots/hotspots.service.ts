@@ -19,7 +19,10 @@ import {
 } from './hotspots.repository';
 import { formatPageCursor, parsePageCursor } from './page-cursor';
 
-/** A page is about 90 kB compressed, which downloads within the app's 10 s timeout on a slow link. */
+/**
+ * A page of `HOTSPOT_PAGE_SIZE` hotspots is about 90 kB compressed, which downloads within the
+ * app's 10 s timeout on a slow link.
+ */
 export const HOTSPOT_PAGE_SIZE = 5000;
 
 @Injectable()
@@ -72,7 +75,7 @@ export class HotspotsService {
     const missingIds = cache.listMissingCellIds(cellIds);
     if (missingIds.length > 0) {
       const loaded = await this.repository.listHotspotsInCells(missingIds);
-      // An import committed after `loadCurrentCache` returned.
+      // The fingerprints differ when an import committed after `loadCurrentCache` returned.
       if (loaded.datasetFingerprint !== cache.datasetFingerprint) {
         return this.loadRegionsAlong(...paths);
       }

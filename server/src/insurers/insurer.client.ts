@@ -15,7 +15,10 @@ export const MAX_RESPONSE_BYTES = 16 * 1024;
 
 export type InsurerOutcome = InsurerDecision | { status: 'failed' };
 
-/** HTTP client for the contract in docs/insurers.md. `requestQuote` and `sendErasureNotice` log errors and never reject. */
+/**
+ * `InsurerClient` is the HTTP client for the contract in docs/insurers.md. `requestQuote` and
+ * `sendErasureNotice` log errors and never reject.
+ */
 @Injectable()
 export class InsurerClient {
   private readonly logger = new Logger(InsurerClient.name);

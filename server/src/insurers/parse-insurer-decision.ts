@@ -10,7 +10,10 @@ import {
 
 const MAX_OFFER_URL_LENGTH = 2000;
 
-/** A JSON number is rejected, because binary floating point cannot represent every amount. */
+/**
+ * Creates a schema for a decimal string. The schema rejects a JSON number, because binary floating
+ * point cannot represent every amount.
+ */
 function createAmountSchema(minimum: number, maximum: number): z.ZodString {
   return z
     .string()

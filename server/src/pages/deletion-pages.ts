@@ -4,7 +4,7 @@ import { renderPage } from './render-page';
 
 interface DeletionFormState {
   email?: string;
-  /** Renders `CODE_FIELD` instead of `PASSWORD_FIELD`. */
+  /** When `usesCode` is true, the form renders `CODE_FIELD` instead of `PASSWORD_FIELD`. */
   usesCode?: boolean;
   errorText?: string;
 }

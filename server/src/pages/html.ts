@@ -11,7 +11,7 @@ function toMarkup(value: Html | string | number): string {
   );
 }
 
-/** A template tag that escapes every interpolated value except other `Html`. */
+/** `html` is a template tag that escapes every interpolated value except an `Html` instance. */
 export function html(
   strings: TemplateStringsArray,
   ...values: (Html | string | number)[]

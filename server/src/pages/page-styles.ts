@@ -1,6 +1,6 @@
 import { Html } from './html';
 
-/** The color values match src/theme/colors.ts. */
+/** The color values in `PAGE_STYLES` match src/theme/colors.ts. */
 export const PAGE_STYLES = new Html(`
 :root {
   color-scheme: light dark;

@@ -82,7 +82,10 @@ export class ResetCodesService implements BeforeApplicationShutdown {
     this.pendingDeliveries.add(delivery);
   }
 
-  /** Invalidates `code` and returns the user id. Returns null for an invalid `code`; commit `client` to count the attempt. */
+  /**
+   * Invalidates `code` and returns the user id. Returns null for an invalid `code`; the caller must
+   * commit `client` for the attempt to count.
+   */
   redeemCode(
     client: Queryable,
     { email, code }: { email: string; code: string },

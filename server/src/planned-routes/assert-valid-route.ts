@@ -2,7 +2,10 @@ import { createValidationError } from '../common/api-error';
 import { assertValidPolyline } from '../sync/assert-valid-polyline';
 import type { PlannedRouteDto } from './dto/planned-route.dto';
 
-/** Clients use a route's indexes and `legs` without bounds checks, so each is validated on upload. */
+/**
+ * Validates the indexes and `legs` of `route` on upload, because clients use them without bounds
+ * checks.
+ */
 export function assertValidRoute({ route, stops = [] }: PlannedRouteDto): void {
   const { polyline, maneuvers, legs, motorwayRanges = [] } = route;
   const pointCount = assertValidPolyline('route.polyline', polyline);

@@ -4,7 +4,10 @@ import type { Insurer } from '../insurers/parse-insurers';
 
 const DIGEST_LENGTH = 16;
 
-/** Depends on `CONSENT_TEXT_REVISION` and each `id` and `label`, but not on the order of `insurers`. */
+/**
+ * Returns a version that depends on `CONSENT_TEXT_REVISION` and each `id` and `label`, but not on
+ * the order of `insurers`.
+ */
 export function computeConsentVersion(
   insurers: Pick<Insurer, 'id' | 'label'>[],
 ): string {

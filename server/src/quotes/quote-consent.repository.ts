@@ -54,7 +54,10 @@ export class QuoteConsentRepository {
     );
   }
 
-  /** The deletion cascades to the requests and removed-trip counts, and queues the erasure notices. */
+  /**
+   * Deleting the consent of `userId` cascades to the requests and removed-trip counts, and queues
+   * the erasure notices.
+   */
   async deleteConsent(transaction: Queryable, userId: string): Promise<void> {
     await transaction.query('DELETE FROM quote_consents WHERE user_id = $1', [
       userId,

@@ -11,8 +11,8 @@ export class QuoteFiguresRepository {
   constructor(private readonly database: DatabaseService) {}
 
   /**
-   * Trips that overlap in time are recordings of one drive, and only one enters `drives`:
-   * a counted trip precedes an excluded one, and then the greater `distance_m` precedes.
+   * Trips that overlap in time are recordings of one drive, and only one enters `drives`: a counted
+   * trip takes precedence over an excluded trip, and ties resolve by the greater `distance_m`.
    */
   async getEligibility(
     userId: string,

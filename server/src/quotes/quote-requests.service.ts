@@ -192,7 +192,7 @@ export class QuoteRequestsService {
 
 /**
  * Selects the `regionInsurers` whose submission is `failed`. A retry must repeat the stored body,
- * so none is selected when `preview` shows other figures.
+ * so no insurer is selected when the figures of `preview` differ from that body.
  */
 function prepareRetry(
   existing: QuoteRequestDto,

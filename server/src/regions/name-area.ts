@@ -10,7 +10,10 @@ import {
 
 const MAX_AREA_NAME_COUNT = 3;
 
-/** Bounds the size of `GET /regions`; `MAX_CITY_NAME_COUNT` names are about 5 kB compressed. */
+/**
+ * `MAX_CITY_NAME_COUNT` bounds the size of `GET /regions`; that many names are about 5 kB
+ * compressed.
+ */
 const MAX_CITY_NAME_COUNT = 1000;
 
 export interface City extends LatLon {

@@ -28,7 +28,7 @@ export class RegionsRepository {
     return rows;
   }
 
-  /** Changes with each `import-roads`, which replaces the `places` rows. */
+  /** Returns a version that changes with each `import-roads`, which replaces the `places` rows. */
   async getPlacesVersion(): Promise<string> {
     const { rows } = await this.database.query<{ version: string }>(
       `SELECT coalesce(string_agg(base_tiles_id::text, ',' ORDER BY country_code), '') AS version

@@ -1,7 +1,10 @@
 import type { CountryCode } from '@rules/regions';
 import { type Bounds, getBounds, hasOverlap, type LatLon } from '@scoring';
 
-/** Bounding boxes are sufficient, because `findCountryAt` only selects a graph and the boxes are disjoint. */
+/**
+ * `COUNTRY_BOUNDS` needs only bounding boxes, because `findCountryAt` only selects a graph and the
+ * boxes are disjoint.
+ */
 const COUNTRY_BOUNDS: Record<CountryCode, Bounds> = {
   GB: { west: -8.7, south: 49.8, east: 1.8, north: 61 },
   US: { west: -180, south: 17.5, east: -64.5, north: 72 },

@@ -58,8 +58,8 @@ export class GraphStorage {
   }
 
   /**
-   * Deletes this database's entries that `graph` does not reference. It runs before an import,
-   * because servers still read the replaced tiles for their pending requests after one.
+   * Deletes this database's entries that `graph` does not reference. `removeUnusedEntries` runs
+   * before an import rather than after it, because pending requests still read the replaced tiles.
    */
   async removeUnusedEntries(
     countryCode: CountryCode,
@@ -92,8 +92,9 @@ export class GraphStorage {
   }
 
   /**
-   * Returns the first two groups of a UUID. They are not stored in a table, which a clone or a
-   * restored dump would copy. `host` separates physical copies, which keep the cluster id and the oid.
+   * Returns the first two groups of a UUID. The prefix is not stored in a table, which a clone or a
+   * restored dump would copy. `host` separates physical copies, which keep the cluster id and the
+   * oid.
    */
   private async getOwnerPrefix(): Promise<string> {
     const { rows } = await this.database.query(

@@ -19,7 +19,7 @@ export interface RoadGraph {
   /** `baseTilesId` is the directory name of the unmodified output of `valhalla_build_tiles`. */
   baseTilesId: string;
   /**
-   * `servedTilesId` is the directory name of the tiles with risk-adjusted speeds; equal to
+   * `servedTilesId` is the directory name of the tiles with risk-adjusted speeds. It equals
    * `baseTilesId` in a country without hotspots.
    */
   servedTilesId: string;

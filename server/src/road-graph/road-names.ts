@@ -5,8 +5,8 @@ const MAX_ROAD_NAME_COUNT = 2;
 
 export interface NamingPoint extends LatLon {
   /**
-   * When `isOnStreet` is true, a motorway above or beside the point names it only if no street is
-   * within range.
+   * When `isOnStreet` is true, a motorway above or beside the point supplies the name only if no
+   * street is within range.
    */
   isOnStreet?: boolean;
 }

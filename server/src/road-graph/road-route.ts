@@ -2,7 +2,7 @@ import type { AvoidableFeature } from '@rules/avoidances';
 import type { Dialect } from '@rules/dialects';
 import type { LatLon } from '@scoring';
 
-/** Ordered as Valhalla's `RoadClass` enum. */
+/** `ROAD_CLASSES` has the order of Valhalla's `RoadClass` enum. */
 export const ROAD_CLASSES = [
   'motorway',
   'trunk',
@@ -92,7 +92,10 @@ export interface RouteEdge {
   hasToll: boolean;
   /** `lengthM` is the length that the route traverses. */
   lengthM: number;
-  /** `lengthM` divided by the edge's full length; below 1 only at a waypoint. */
+  /**
+   * `traversedShare` is `lengthM` divided by the edge's full length, and is below 1 only at a
+   * waypoint.
+   */
   traversedShare: number;
   startIndex: number;
   endIndex: number;
@@ -138,7 +141,10 @@ export function findFastestRoute<Route extends NarratedRoute>(
   );
 }
 
-/** Valhalla gives a ramp the class of the lesser road that it joins, so a ramp counts when it leads to or from a motorway edge. */
+/**
+ * Returns the motorway ranges of `edges`, including each ramp that leads to or from a motorway
+ * edge, because Valhalla assigns a ramp the lower class of the roads that it joins.
+ */
 export function listMotorwayRanges({ edges }: RoadRoute): ShapeRange[] {
   const ranges: (ShapeRange & { hasMotorway: boolean })[] = [];
   for (const { roadClass, isRamp, startIndex, endIndex } of edges) {

@@ -7,7 +7,9 @@ import { formatBox } from '../geometry/bounds';
 import { decodePolyline, encodePolyline } from '@rules/polyline';
 
 export interface Road {
-  /** `wayId` is the OSM way id; null in a row that was imported before the column existed. */
+  /**
+   * `wayId` is the OSM way id, and is null in a row that was imported before the column existed.
+   */
   wayId: number | null;
   name: string | null;
   /** `ref` is the OSM `ref` value, such as `A406`. */

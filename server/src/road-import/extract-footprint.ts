@@ -1,14 +1,14 @@
 import { type Bounds, expandBounds, getBounds, type LatLon } from '@scoring';
 import { readOsmFile } from './osm/read-osm-file';
 
-/** `CELL_SIZE_DEG` is about 550 m from north to south. */
+/** `CELL_SIZE_DEG` spans about 550 m from north to south. */
 const CELL_SIZE_DEG = 0.005;
 const COLUMN_COUNT = 360 / CELL_SIZE_DEG;
 
-/** Tolerates outermost nodes that were moved between two downloads of an area. */
+/** `BOUNDS_MARGIN_M` tolerates outermost nodes that were moved between two downloads of an area. */
 const BOUNDS_MARGIN_M = 25;
 
-/** Tolerates features that were deleted between two downloads of an area. */
+/** `MAX_OUTSIDE_SHARE` tolerates features that were deleted between two downloads of an area. */
 const MAX_OUTSIDE_SHARE = 0.005;
 
 /**

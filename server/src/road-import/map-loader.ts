@@ -32,7 +32,7 @@ interface MapLoad {
   countryCode: CountryCode;
   /** `extractPaths` is ordered from newest to oldest. */
   extractPaths: string[];
-  /** Output path of the OSM XML file that `valhalla_build_tiles` reads. */
+  /** `routingFilePath` is the output path of the OSM XML file that `valhalla_build_tiles` reads. */
   routingFilePath: string;
   reportProgress: ProgressListener;
 }

@@ -89,7 +89,7 @@ describe('importRoads', () => {
   it('serves a rebuilt map without a restart', async () => {
     const map = createOneRoadMap('Old Street');
     await importMap(map);
-    // Loads the routing engine for the first graph.
+    // This `findViaRoad` call loads the routing engine for the first graph.
     await findViaRoad(map);
 
     await importMap(createOneRoadMap('New Street'), { shouldReplace: false });

@@ -15,8 +15,8 @@ import { findTaggedRoute, selectRoutes } from '../routes/select-routes';
 
 export interface RouteComparison {
   /**
-   * `fastest` is the first route that the server returns; a search on risk-adjusted speeds may find
-   * it.
+   * `fastest` is the first route that the server returns; a search on risk-adjusted speeds may be
+   * its source.
    */
   fastest: Candidate;
   /** `plainFastest` is the fastest route of the `PLAIN_SPEED_TYPE` search. */

@@ -13,7 +13,10 @@ import { RouteEvaluationService } from './route-evaluation.service';
 
 const DEFAULT_PAIR_COUNT = 200;
 
-/** Differs from the seed of `calibrateERef`, so that the two share no routes. */
+/**
+ * `DEFAULT_SEED` differs from the seed of `calibrateERef`, so that evaluation and calibration share
+ * no routes.
+ */
 const DEFAULT_SEED = 2;
 
 interface EvaluateRoutesFlags {

@@ -3,8 +3,8 @@ import type { Crash } from '../crash-import/crash';
 import { PointIndex } from '../geometry/point-index';
 
 /**
- * Returns the share of the fatal and serious `testPeriodCrashes` that lie at the heaviest
- * `hotspotShare` of hotspots.
+ * Returns the share of the fatal and serious `testPeriodCrashes` that lie at the `hotspotShare` of
+ * hotspots with the highest `weight`.
  */
 export function measureConcentration(
   hotspots: Hotspot[],

@@ -33,12 +33,15 @@ import { ValhallaEngine } from '../road-graph/valhalla/valhalla-engine';
 import { compareRoutes, type RouteComparison } from './compare-routes';
 import { createRouteMeter, type RouteMeter } from './route-meter';
 
-/** Oversamples, because `compareRoutes` returns null for a pair with an uncovered endpoint. */
+/**
+ * `SAMPLED_ROUTES_PER_PAIR` oversamples, because `compareRoutes` returns null for a pair with an
+ * uncovered endpoint.
+ */
 const SAMPLED_ROUTES_PER_PAIR = 1.5;
 
 export interface EvaluationOptions extends CrashFileOptions {
   testYears: YearRange;
-  /** Restricts a national file to one city. */
+  /** `bounds` restricts a national file to one city. */
   bounds?: Bounds;
   pairCount: number;
   seed: number;

@@ -111,7 +111,10 @@ const GB_CASES: Case[] = [
   ],
 ];
 
-/** Each case has a row of its own: a straight road of three ways, and a detour around the middle one. */
+/**
+ * Creates one row per element of `cases`: a straight road of three ways, and a detour around the
+ * middle way.
+ */
 function createMap(origin: LatLon, cases: Case[]): OsmMap {
   const map = new OsmMap(origin);
   for (const [index, [, tags]] of cases.entries()) {

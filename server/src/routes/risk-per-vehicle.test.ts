@@ -29,7 +29,7 @@ map.addRoad('Quiet Street', [
 const origin = map.getPoint([0, 0]);
 const destination = map.getPoint([3000, 0]);
 
-/** Main Street has twice the crashes of Quiet Street. */
+/** Imports twice as many crashes on Main Street as on Quiet Street. */
 async function importCrashes(): Promise<void> {
   const sites: [Offset, slight: number][] = [
     [[1500, 0], 60],

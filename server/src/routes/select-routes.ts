@@ -52,8 +52,8 @@ export function findTaggedRoute(routes: Candidate[]): Candidate | undefined {
 }
 
 /**
- * Whether the tag is on the fastest route, `routes[0]`, or on a safer alternative that has the
- * lowest risk of all and no more `totalWeight` than a quicker route.
+ * Returns true when the "Safer choice" tag is on the fastest route, `routes[0]`, or on a safer
+ * alternative that has the lowest risk of all and no more `totalWeight` than a quicker route.
  */
 function isTagValid(routes: Candidate[]): boolean {
   const [fastest] = routes;
@@ -87,12 +87,18 @@ function compareByDuration(left: Candidate, right: Candidate): number {
   return left.durationS - right.durationS;
 }
 
-/** All candidates of a request have a `risk`, or none has. Without one, `totalWeight` is the best estimate. */
+/**
+ * Returns the `weightPerMillionVehicles` of `route.risk`, or `totalWeight` when `risk` is absent.
+ * Either every candidate of a request has a `risk`, or none does.
+ */
 function getRisk(route: Candidate): number {
   return route.risk?.weightPerMillionVehicles ?? getTotalWeight(route);
 }
 
-/** An unscored route has the largest value, since its weight is unknown. */
+/**
+ * Returns `totalWeight`, or `Number.MAX_SAFE_INTEGER` for an unscored route, whose weight is
+ * unknown.
+ */
 function getTotalWeight({ score }: Candidate): number {
   return score.status === 'scored'
     ? score.totalWeight

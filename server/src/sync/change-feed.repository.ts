@@ -5,7 +5,7 @@ import { DatabaseService, type Queryable } from '../database/database.service';
 
 const BYTES_PER_MB = 1024 * 1024;
 
-/** Each has the columns `user_id`, `id`, `change_number` and `size_bytes`. */
+/** Each `SyncedTable` has the columns `user_id`, `id`, `change_number` and `size_bytes`. */
 export type SyncedTable = 'trips' | 'planned_routes';
 
 export interface UserCollection {
@@ -74,7 +74,10 @@ export class ChangeFeedRepository {
     return rows.map(({ candidate }) => candidate);
   }
 
-  /** Below the quota, also creates tombstones for unknown `ids`, because their uploads can still be in flight. */
+  /**
+   * Deletes the records with `ids`. Below the quota, tombstones are also created for unknown `ids`,
+   * because their uploads can still be in flight.
+   */
   async deleteRecords(
     { userId, table }: UserCollection,
     ids: string[],

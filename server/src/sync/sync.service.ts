@@ -17,9 +17,9 @@ const INITIAL_CURSOR = '0';
 interface PushSteps<Prepared> {
   /** `workerPath` is the module that validates the records; see `BatchWorkerPool`. */
   workerPath: string;
-  /** Returns true when `prepared` is saved even at `ACCOUNT_QUOTA_MB`. */
+  /** `isQuotaExempt` returns true when `prepared` is saved even at `ACCOUNT_QUOTA_MB`. */
   isQuotaExempt?(prepared: Prepared): boolean;
-  /** Saves the edits of a record that is rejected at `ACCOUNT_QUOTA_MB`. */
+  /** `saveEdits` saves the edits of a record that is rejected at `ACCOUNT_QUOTA_MB`. */
   saveEdits?(
     client: Queryable,
     prepared: Prepared,

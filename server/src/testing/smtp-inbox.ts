@@ -13,7 +13,9 @@ interface SmtpInbox {
   takeCode: (recipient: string) => Promise<string>;
 }
 
-/** Runs a real SMTP server on loopback. Call it before `setUpTestServer`. */
+/**
+ * Runs a real SMTP server on loopback. `setUpSmtpInbox` must be called before `setUpTestServer`.
+ */
 export function setUpSmtpInbox(): SmtpInbox {
   const messagesByRecipient = new Map<string, string[]>();
   const listMessages = (recipient: string): string[] =>

@@ -19,8 +19,8 @@ import { loadTrafficFormat } from './traffic-format';
 import { TrafficImportService } from './traffic-import.service';
 
 /**
- * `MIN_COUNT_POINT_RATIO` is the minimum ratio of the new number of count points to the number in
- * service.
+ * `MIN_COUNT_POINT_RATIO` is the minimum ratio of the new number of count points to the number
+ * currently stored.
  */
 const MIN_COUNT_POINT_RATIO = 0.5;
 

@@ -1,4 +1,6 @@
-/** The busiest freeways carry about 400,000 vehicles per day. */
+/**
+ * `MAX_VEHICLES_PER_DAY` exceeds the flow of the busiest freeways, about 400,000 vehicles per day.
+ */
 const MAX_VEHICLES_PER_DAY = 600_000;
 
 const GROUPED_PATTERN = /^[1-9]\d{0,2}([,'’\s]\d{3})+(\.\d+)?$/;

@@ -24,7 +24,7 @@ const SKIP_REASON_LABELS = {
   earlierYear: 'earlier year of a count point',
 };
 
-/** A file must contain each of these columns that its format defines. */
+/** A file must contain each of the `REQUIRED_COLUMNS` that its format defines. */
 const REQUIRED_COLUMNS = [
   'id',
   'latitude',
@@ -50,7 +50,7 @@ export interface CountReading {
 }
 
 interface CountPoint extends Omit<DatedTrafficCount, 'vehiclesPerDay'> {
-  /** The key is an empty string for a row that counts both directions. */
+  /** The key of `flowsByDirection` is an empty string for a row that counts both directions. */
   flowsByDirection: Map<string, number>;
 }
 
@@ -139,7 +139,10 @@ class CountCollector {
   }
 }
 
-/** PostgreSQL's `text` type rejects NUL, so control characters become spaces. */
+/**
+ * Replaces the control characters in `text` with spaces, because PostgreSQL's `text` type rejects
+ * NUL.
+ */
 function parseRoadName(text: string): string {
   return copyText(text.replace(/\p{Cc}/gu, ' '));
 }

@@ -20,7 +20,7 @@ const MAPPING_SCHEMA = z.strictObject({
   missingValues: z.array(MAPPING_TEXT_SCHEMA).optional(),
 });
 
-/** Describes a publisher's CSV files of traffic counts. */
+/** `TrafficFormat` describes a publisher's CSV files of traffic counts. */
 export type TrafficFormat = z.infer<typeof MAPPING_SCHEMA>;
 
 export type TrafficColumn = keyof TrafficFormat['columns'];

@@ -12,7 +12,9 @@ const MAX_CHUNK_SAMPLE_COUNT = 50;
 const MAX_CHUNK_COUNT = 20;
 
 export interface MatchSample extends LatLon {
-  /** `stepM` is the distance from the previous sample of the chunk; 0 for the first. */
+  /**
+   * `stepM` is the distance from the previous sample of the chunk, and is 0 for the first sample.
+   */
   stepM: number;
   /** `hasPass` is true when the step passes a hotspot, which proves that a road exists there. */
   hasPass: boolean;

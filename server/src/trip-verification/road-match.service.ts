@@ -22,7 +22,7 @@ export class RoadMatchService {
     private readonly graphs: RoadGraphRepository,
   ) {}
 
-  /** Length in an area that the road graph does not cover counts as on-road. */
+  /** Track length in an area that the road graph does not cover counts as on-road. */
   async isOffRoad(
     chunks: MatchSample[][],
     isScored: boolean,

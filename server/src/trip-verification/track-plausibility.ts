@@ -10,7 +10,10 @@ const KMH_PER_M_PER_MS = 3600;
 /** A start before `MIN_START_TIME` indicates an unset device clock. */
 const MIN_START_TIME = Date.UTC(2020, 0);
 const MAX_CLOCK_LEAD_MS = 24 * HOUR_MS;
-/** The recorder ends a trip after at most 30 minutes without movement. */
+/**
+ * `MAX_POINT_INTERVAL_MS` exceeds the 30 minutes without movement after which the recorder ends a
+ * trip.
+ */
 const MAX_POINT_INTERVAL_MS = 2 * HOUR_MS;
 
 /** Averaging over `MAX_SPEED_WINDOW_MS` absorbs the position error of a single fix. */
@@ -20,7 +23,10 @@ const MAX_SPEED_KMH = 250;
 const MIN_PEAK_SPEED_KMH = 12;
 const PEAK_SPEED_WINDOW_MS = 10_000;
 
-/** A step is dense when it is within three times either interval of the `saver` tracking mode. */
+/**
+ * `MAX_DENSE_STEP_MS` and `MAX_DENSE_STEP_M` are three times the intervals of the `saver` tracking
+ * mode. A step within either limit is dense.
+ */
 const MAX_DENSE_STEP_MS = 45_000;
 const MAX_DENSE_STEP_M = 300;
 /** `MIN_DENSE_RATIO` applies to the length outside `gaps`, which `scoreTrack` limits separately. */

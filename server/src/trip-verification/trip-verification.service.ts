@@ -86,7 +86,9 @@ export class TripVerificationService
     }
   }
 
-  /** Runs after each of this instance's writes, so a result saved during an import is queued again too. */
+  /**
+   * Runs after each of this instance's writes, so a result saved during an import is also requeued.
+   */
   private async queueStaleTrips(): Promise<void> {
     const inputsJson = JSON.stringify(
       await this.verifications.getInputKeys(WORLD_BOUNDS),
@@ -116,7 +118,10 @@ export class TripVerificationService
     );
   }
 
-  /** A new `change_number` makes each phone download the trip, so it is assigned only when `status` changes. */
+  /**
+   * A new `change_number` makes each phone download the trip, so `saveVerification` assigns one
+   * only when `status` changes.
+   */
   private async saveVerification(
     trip: ClaimedTrip,
     verification: Verification,

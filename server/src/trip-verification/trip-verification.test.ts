@@ -37,7 +37,7 @@ async function startInstance(environment = {}) {
   return instance;
 }
 
-/** `xmin` changes with every write to a row. */
+/** Returns the `xmin` values, which change with every write to a row. */
 async function listRowVersions(): Promise<string[]> {
   const { rows } = await server.database.query<{ version: string }>(
     'SELECT xmin::text AS version FROM trip_verifications ORDER BY started_at',

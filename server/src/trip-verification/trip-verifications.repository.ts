@@ -4,7 +4,7 @@ import { type Bounds, SCORING_VERSION } from '@scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
 import { formatBox } from '../geometry/bounds';
 
-/** A claim hides its row for `LEASE_S`, doubled after each failed attempt. */
+/** `claimDueTrip` leases a row for `LEASE_S`, and the lease doubles after each failed attempt. */
 const LEASE_S = 60;
 const MAX_LEASE_DOUBLINGS = 10;
 const STALE_PAGE_SIZE = 2_000;
@@ -30,7 +30,10 @@ export interface ClaimedTrip extends TripKey {
   status: VerificationStatus;
 }
 
-/** Identifies the crash datasets and road graphs that a `Verification` was computed from. */
+/**
+ * `InputKeys` identifies the crash datasets and road graphs that a `Verification` was computed
+ * from.
+ */
 interface InputKeys {
   datasetKey: string;
   roadKey: string;

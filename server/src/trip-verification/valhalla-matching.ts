@@ -45,11 +45,17 @@ interface SampleMatch {
    * or not connected to it.
    */
   unmatchedSamples: MatchSample[];
-  /** The remaining length, times the fraction of the matched path that exceeds the length of `samples`. */
+  /**
+   * `detourM` is the length of the matched samples, multiplied by the share of the matched path
+   * that exceeds the length of `samples`.
+   */
   detourM: number;
 }
 
-/** In a street grid every point is near a road, and only `detourM` reveals a diagonal track. */
+/**
+ * Matches `samples` to the road graph. In a street grid every point is near a road, so only
+ * `detourM` detects a diagonal track.
+ */
 export async function matchSamples(
   engine: ValhallaEngine,
   samples: MatchSample[],

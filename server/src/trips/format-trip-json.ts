@@ -1,6 +1,9 @@
 import type { TripDto } from './dto/trip.dto';
 
-/** `StoredTrip` is a `TripDto` whose analysis, which can have megabytes, is not parsed. */
+/**
+ * `StoredTrip` is a `TripDto` whose analysis, which can be several megabytes long, remains unparsed
+ * JSON text.
+ */
 export type StoredTrip = Omit<TripDto, 'analysis'> & {
   analysisJson: string | null;
 };

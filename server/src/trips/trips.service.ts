@@ -33,7 +33,7 @@ export class TripsService {
   pushTrips(userId: string, body: Buffer): Promise<PushResultDto[]> {
     return this.sync.pushRecords<PreparedTrip>({ userId, table }, body, {
       workerPath: require.resolve('./prepare-trips.worker'),
-      // An edit adds no data, so it is accepted above the quota.
+      // An edit adds no data, so `isQuotaExempt` accepts it above the quota.
       isQuotaExempt: (trip) =>
         trip.track === null && trip.analysisJson === null,
       saveEdits: async (client, trip, changeNumber) => {

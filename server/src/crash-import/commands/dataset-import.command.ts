@@ -29,7 +29,9 @@ export interface SourcedDataset extends BuiltDataset {
   source: Omit<CrashSource, 'omitsMotorways' | 'coversWholeRegion'>;
 }
 
-/** Base class of `import-crashes` and `import-hotspots`. */
+/**
+ * `DatasetImportCommand` is the base class of the `import-crashes` and `import-hotspots` commands.
+ */
 export abstract class DatasetImportCommand<
   Flags extends DatasetImportFlags,
 > extends RegionImportCommand<Flags> {

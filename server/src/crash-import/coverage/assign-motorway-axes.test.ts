@@ -14,7 +14,7 @@ function createRoad(
   };
 }
 
-/** The motorway runs west along north offset 0; the street crosses it at east offset 0. */
+/** `MOTORWAY` runs west along north offset 0; the street crosses it at east offset 0. */
 const MOTORWAY = createRoad('motorway', [500, 0], [-500, 0]);
 const STREET = createRoad('secondary', [0, -500], [0, 500]);
 

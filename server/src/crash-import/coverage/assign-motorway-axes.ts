@@ -8,7 +8,9 @@ import {
 import { PointIndex } from '../../geometry/point-index';
 import type { ClassifiedRoad } from './survey-motorways';
 
-/** Exceeds `MATCH_RADIUS_M` by the lane offset and GPS error of a recorded track. */
+/**
+ * `SEARCH_RADIUS_M` exceeds `MATCH_RADIUS_M` by the lane offset and GPS error of a recorded track.
+ */
 const SEARCH_RADIUS_M = MATCH_RADIUS_M + 10;
 
 /**

@@ -32,7 +32,7 @@ function buildTestCoverage(
   });
 }
 
-/** Crashes every 0.1 degrees in a box. */
+/** Creates crashes at intervals of 0.1 degrees within a bounding box. */
 function createWideCrashes(
   south: number,
   west: number,

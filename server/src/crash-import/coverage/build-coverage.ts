@@ -40,8 +40,8 @@ interface CoverageInput {
   regionCode: RegionCode;
   crashes: readonly LatLon[];
   /**
-   * `includesMotorways` states whether the source format records motorway crashes; undefined when
-   * unknown.
+   * `includesMotorways` states whether the source format records motorway crashes, and is undefined
+   * when that is unknown.
    */
   includesMotorways?: boolean;
   streamRoads: (
@@ -51,7 +51,7 @@ interface CoverageInput {
 
 export type Coverage = RoadSurvey & RegionArea;
 
-/** Returns the area that the crashes describe: within the region, and without omitted motorways. */
+/** Returns the `Coverage` of the crashes, clipped to the region and excluding omitted motorways. */
 export async function buildCoverage(input: CoverageInput): Promise<Coverage> {
   const { coverage, crashes, includesMotorways, streamRoads } = input;
   const plane = new PolygonPlane(crashes[Math.floor(crashes.length / 2)].lat);

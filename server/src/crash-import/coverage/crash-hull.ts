@@ -10,7 +10,10 @@ import { bufferLines, bufferShape, type PolygonPlane } from './polygon-plane';
  */
 const HULL_MARGIN_M = 250;
 
-/** Crashes in one cell are deduplicated, so that one junction does not inflate the density estimate. */
+/**
+ * Crashes in one grid cell of `SITE_CELL_M` are deduplicated, so that one junction does not inflate
+ * the density estimate.
+ */
 const SITE_CELL_M = 100;
 
 const NEIGHBOR_COUNT = 20;

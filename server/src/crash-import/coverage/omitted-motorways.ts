@@ -8,12 +8,15 @@ import type { CoveragePolygon, OmittedMotorways } from '@scoring';
 import type { PolygonPlane } from './polygon-plane';
 
 /**
- * `LINE_TOLERANCE_M` is the simplification tolerance of `OmittedMotorways.lines`; less than a
- * lane's width.
+ * `LINE_TOLERANCE_M` is the simplification tolerance of `OmittedMotorways.lines`, and is less than
+ * a lane's width.
  */
 const LINE_TOLERANCE_M = 2;
 
-/** `lines` are OpenStreetMap ways, whose points are in the direction of travel. */
+/**
+ * Each element of `lines` is an OpenStreetMap way whose points are ordered in the direction of
+ * travel.
+ */
 export function buildOmittedMotorways(
   outline: CoveragePolygon,
   lines: Paths64,

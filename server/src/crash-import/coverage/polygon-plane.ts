@@ -21,10 +21,16 @@ import {
   type LatLon,
 } from '@scoring';
 
-/** Five decimal places match the plane's 1 m resolution. */
+/**
+ * `POSITION_SCALE` rounds to five decimal places, which matches the 1 m resolution of
+ * `PolygonPlane`.
+ */
 const POSITION_SCALE = 1e5;
 
-/** Miter joins are limited to twice the offset. They add fewer vertices than round joins. */
+/**
+ * `MITER_LIMIT` limits a miter join to twice the offset. Miter joins add fewer vertices than round
+ * joins.
+ */
 const MITER_LIMIT = 2;
 
 /**
@@ -60,7 +66,7 @@ export class PolygonPlane {
     return union(rings, FillRule.Positive);
   }
 
-  /** Returns GeoJSON positions. */
+  /** Converts `path` to GeoJSON positions. */
   unprojectLine(path: Path64): number[][] {
     return path.map(({ x, y }) =>
       [x / this.metersPerLonDegree, y / METERS_PER_DEGREE].map(
@@ -75,7 +81,10 @@ export class PolygonPlane {
     return { type: 'MultiPolygon', coordinates: this.listPolygons(tree) };
   }
 
-  /** The children of `parent` are shells, theirs are holes, and a hole may hold more shells. */
+  /**
+   * Treats the children of `parent` as shells and their children as holes. A hole can contain
+   * further shells.
+   */
   private listPolygons(parent: PolyPath64): number[][][][] {
     return listChildren(parent).flatMap((shell) => {
       const holes = listChildren(shell);
@@ -105,7 +114,10 @@ export function bufferLines(lines: Paths64, distanceM: number): Paths64 {
   );
 }
 
-/** Simplifying can make edges cross or collapse a ring; the union repairs both. */
+/**
+ * Simplifies `shape` by `toleranceM`, then applies a union to repair crossing edges and collapsed
+ * rings.
+ */
 export function simplifyShape(shape: Paths64, toleranceM: number): Paths64 {
   return union(ramerDouglasPeuckerPaths(shape, toleranceM), FillRule.Positive);
 }

@@ -15,7 +15,10 @@ import {
   type Territory,
 } from './territories';
 
-/** The states' outlines omit bridges; the longest crossing is 11.5 km from land. */
+/**
+ * `WATER_MARGIN_M` covers the bridges that the state outlines omit; the longest crossing is 11.5 km
+ * from land.
+ */
 const WATER_MARGIN_M = 15_000;
 
 /**

@@ -12,11 +12,14 @@ import { PointIndex } from '../../geometry/point-index';
 
 /**
  * `MIN_DENSITY_RATIO` is the motorway-to-street crash density below which motorways are `omitted`.
- * It is 0.4 in Bristol and 0.003 in San Francisco.
+ * The measured ratio is 0.4 in Bristol and 0.003 in San Francisco.
  */
 const MIN_DENSITY_RATIO = 0.1;
 
-/** Below this `expectedCrashCount`, a low motorway count is not statistically significant. */
+/**
+ * When `expectedCrashCount` is below `MIN_EXPECTED_CRASH_COUNT`, a low motorway count is not
+ * statistically significant.
+ */
 const MIN_EXPECTED_CRASH_COUNT = 10;
 
 export interface ClassifiedRoad {
@@ -45,8 +48,8 @@ interface SurveyInput {
   roads: AsyncIterable<ClassifiedRoad> | Iterable<ClassifiedRoad>;
   area: CoveragePolygon;
   /**
-   * `includesMotorways` states whether the source format records motorway crashes; undefined when
-   * unknown.
+   * `includesMotorways` states whether the source format records motorway crashes, and is undefined
+   * when that is unknown.
    */
   includesMotorways?: boolean;
 }

@@ -24,20 +24,28 @@ export type CrashColumn = (typeof CRASH_COLUMNS)[number];
 /** `POSITIVE_COUNT_CODE` is the code that matches any number above zero in a `PatternCondition`. */
 export const POSITIVE_COUNT_CODE = '>0';
 
-/** Maps header names to codes. A row matches when each of these columns has one of its codes. */
+/**
+ * `PatternCondition` maps header names to codes. A row matches when each of these columns has one
+ * of its codes.
+ */
 export type PatternCondition = Record<string, string[]>;
 
-/** A crash is of a kind when one of its rows matches any of that kind's conditions. */
+/**
+ * `PatternRules` assigns a `PatternKind` to a crash when one of its rows matches any
+ * `PatternCondition` of that kind.
+ */
 export type PatternRules = Partial<Record<PatternKind, PatternCondition[]>>;
 
-/** Describes an optional file with one row per casualty or vehicle. */
+/** `DetailFormat` describes an optional file with one row per casualty or vehicle. */
 export interface DetailFormat {
   /** `id` lists the accepted header names of the crash id column. */
   id: string[];
   patterns: PatternRules;
 }
 
-/** Describes a publisher's CSV files. A `--format` JSON mapping has the same shape. */
+/**
+ * `CrashFormat` describes a publisher's CSV files. A `--format` JSON mapping has the same shape.
+ */
 export interface CrashFormat {
   sourceName: string;
   attribution: string;
@@ -45,20 +53,26 @@ export interface CrashFormat {
   /** `dateOrder` is required for ambiguous dates such as 01/02/2024. */
   dateOrder?: DateOrder;
   severityCodes?: Partial<Record<InjuryLevel, string[]>>;
-  /** Headers of the `--injuries` files, which have one row per person. */
+  /**
+   * `injuryColumns` holds the header names of the `--injuries` files, which have one row per
+   * person.
+   */
   injuryColumns?: Required<ColumnHeaders<'id' | 'severity'>>;
   patterns?: PatternRules;
-  /** Describes the `--casualties` files. */
+  /** `casualties` describes the `--casualties` files. */
   casualties?: DetailFormat;
-  /** Describes the `--vehicles` files. */
+  /** `vehicles` describes the `--vehicles` files. */
   vehicles?: DetailFormat;
   idRepeatsAcrossYears?: boolean;
   /**
-   * `includesMotorways` states whether the publisher records crashes on motorways; undefined when
-   * unknown.
+   * `includesMotorways` states whether the publisher records crashes on motorways, and is undefined
+   * when that is unknown.
    */
   includesMotorways?: boolean;
-  /** Cell values treated as blank in every column, in addition to `COMMON_MISSING_VALUES`. */
+  /**
+   * `missingValues` lists the cell values that are treated as blank in every column, in addition to
+   * `COMMON_MISSING_VALUES`.
+   */
   missingValues?: string[];
   missingLatitudes?: number[];
   missingLongitudes?: number[];

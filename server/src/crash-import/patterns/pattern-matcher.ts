@@ -8,7 +8,7 @@ import {
   POSITIVE_COUNT_CODE,
 } from '../formats/crash-format';
 
-/** The prefix keeps a header name from colliding with a `CrashColumn`. */
+/** The `pattern:` prefix prevents a header name from colliding with a `CrashColumn`. */
 export type PatternColumn = `pattern:${string}`;
 
 interface CellMatcher {

@@ -2,14 +2,14 @@ import type { LatLon } from '@scoring';
 import type { FailedCheck } from '../../file-import/import-check';
 import type { CrashDate } from './crash-row-parser';
 
-/** `CELL_SIZE_DEG` is about 11 km from north to south. */
+/** `CELL_SIZE_DEG` spans about 11 km from north to south. */
 const CELL_SIZE_DEG = 0.1;
 const COLUMN_COUNT = 360 / CELL_SIZE_DEG;
 const MONTHS_PER_YEAR = 12;
 
 /**
- * A cell that lacks less than `MIN_MISSING_SHARE` of the periods has its weights lowered by less
- * than that share.
+ * `MIN_MISSING_SHARE` is the share of periods that a cell must lack to be reported. A smaller gap
+ * lowers its weights by less than that share.
  */
 const MIN_MISSING_SHARE = 0.1;
 
@@ -18,7 +18,7 @@ const MAX_P_VALUE = 1e-9;
 
 interface Cell extends LatLon {
   crashCount: number;
-  /** Each value is `year * MONTHS_PER_YEAR + month - 1`. */
+  /** Each element of `monthIndexes` is `year * MONTHS_PER_YEAR + month - 1`. */
   monthIndexes: Set<number>;
   paths: Set<string>;
 }
@@ -94,7 +94,7 @@ function listYears(monthIndexes: Set<number>): string[] {
   ];
 }
 
-/** Returns ascending `YYYY-MM` strings. */
+/** Returns `monthIndexes` as `YYYY-MM` strings in ascending order. */
 function listMonths(monthIndexes: Set<number>): string[] {
   return Array.from(monthIndexes, (index) => {
     const month = String((index % MONTHS_PER_YEAR) + 1).padStart(2, '0');

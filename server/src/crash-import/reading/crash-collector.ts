@@ -24,7 +24,7 @@ import { SKIP_REASON_LABELS, type SkipReason } from './skip-reasons';
  */
 const MAX_REPEAT_DISTANCE_M = 500;
 
-/** Tolerates the amended locations and id errors in publishers' files. */
+/** `MAX_REUSED_ID_SHARE` tolerates the amended locations and id errors in publishers' files. */
 const MAX_REUSED_ID_SHARE = 0.05;
 
 interface CollectorOptions {

@@ -30,7 +30,10 @@ const COUNT_COLUMNS = [
   ['injuredCount', 'slight'],
 ] as const;
 
-/** A group is required in the header when `CrashFormat.columns` defines one of its columns. */
+/**
+ * Each of `REQUIRED_GROUPS` is required in the header when `CrashFormat.columns` defines one of its
+ * columns.
+ */
 const REQUIRED_GROUPS: CrashColumn[][] = [
   ['id'],
   ['latitude'],

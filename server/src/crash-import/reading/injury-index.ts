@@ -1,7 +1,10 @@
 import { copyText } from '../../file-import/parse-cell';
 import { getWorstLevel, type InjuryLevel } from '../crash';
 
-/** Minimum `unmatchedCount` that indicates a missing file rather than gaps in the publisher's data. */
+/**
+ * `MIN_CONCLUSIVE_UNMATCHED_COUNT` is the lowest `unmatchedCount` that indicates a missing file
+ * rather than gaps in the publisher's data.
+ */
 const MIN_CONCLUSIVE_UNMATCHED_COUNT = 5;
 
 /** Maps each crash id to the worst `InjuryLevel` in the `--injuries` files, which have one row per person. */

@@ -28,7 +28,10 @@ export interface CrashFileOptions {
 }
 
 export interface CrashReading {
-  /** Sorted by `comparePositions`, so that the dataset is independent of the order of rows and files. */
+  /**
+   * `crashes` is sorted by `comparePositions`, so that the dataset is independent of the order of
+   * rows and files.
+   */
   crashes: Crash[];
   period: CrashPeriod;
   rows: RowCounter;

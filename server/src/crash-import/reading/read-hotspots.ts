@@ -24,7 +24,7 @@ import {
 import { comparePositions } from '../positions';
 import { SKIP_REASON_LABELS, type SkipReason } from './skip-reasons';
 
-/** Tolerates a `weight` rounded to one decimal place. */
+/** `WEIGHT_TOLERANCE` tolerates a `weight` rounded to one decimal place. */
 const WEIGHT_TOLERANCE = 0.051;
 
 const ELEMENT_SCHEMA = HOTSPOT_SCHEMA.extend({
@@ -42,10 +42,13 @@ const EXPORTED_REGIONS_SCHEMA = z.array(
 );
 
 export interface HotspotReading {
-  /** Sorted by `comparePositions`. */
+  /** `hotspots` is sorted by `comparePositions`. */
   hotspots: Hotspot[];
   rows: RowCounter;
-  /** `eRef` is the exported `eRef`, when the only file is the output of `export-hotspots`. */
+  /**
+   * `eRef` is set when the only input file is the output of `export-hotspots`, and holds the
+   * exported value.
+   */
   eRef?: number;
   failedChecks: FailedCheck[];
 }

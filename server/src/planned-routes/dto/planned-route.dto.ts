@@ -23,7 +23,10 @@ class PlannedStopDto extends PositionDto {
   label!: string;
 }
 
-/** Immutable. Includes the whole `route`, so that a client can open the plan offline. */
+/**
+ * `PlannedRouteDto` is immutable. It includes the whole `route`, so that a client can open the plan
+ * offline.
+ */
 export class PlannedRouteDto {
   @ApiProperty({ format: 'uuid' })
   id!: string;

@@ -34,7 +34,9 @@ export interface RouteRisk {
   countedShare: number;
 }
 
-/** Both arrays are indexed by edge index. `risks` is NaN for an edge without a record. */
+/**
+ * The arrays of `TileRisks` are indexed by edge index. `risks` is NaN for an edge without a record.
+ */
 interface TileRisks {
   risks: Float32Array;
   countedFlags: Uint8Array;

@@ -1,11 +1,17 @@
 import type { RoadClass } from '../road-route';
 
-/** A ramp has a class of its own, because Valhalla's class for it depends on the roads that it joins. */
+/**
+ * `FlowClass` has a separate `ramp` value, because Valhalla's `RoadClass` of a ramp depends on the
+ * roads that the ramp joins.
+ */
 export type FlowClass = RoadClass | 'ramp';
 
 export type ClassValues = Record<FlowClass, number>;
 
-/** `DEFAULT_FLOWS` holds the vehicles a day, in both directions, on a road without a traffic count. */
+/**
+ * `DEFAULT_FLOWS` holds the vehicles per day, in both directions, on a road without a traffic
+ * count.
+ */
 export const DEFAULT_FLOWS: ClassValues = {
   motorway: 90_000,
   trunk: 32_000,
@@ -20,7 +26,7 @@ export const DEFAULT_FLOWS: ClassValues = {
 
 /**
  * `REFERENCE_RATES` holds the crash weight per million vehicle-km in London. `estimateClassRates`
- * uses the ratios between these as its prior.
+ * uses the ratios between these rates as its prior.
  */
 export const REFERENCE_RATES: ClassValues = {
   motorway: 0.08,
@@ -43,7 +49,7 @@ export function getFlowClass(edge: {
   return edge.isRamp ? 'ramp' : edge.roadClass;
 }
 
-/** Converts an OSM `highway` value. */
+/** Converts the OSM `highway` value to a `FlowClass`. */
 export function parseFlowClass(highway: string): FlowClass {
   if (highway.endsWith('_link')) return 'ramp';
   return FLOW_CLASSES.find((name) => name === highway) ?? 'residential';

@@ -14,28 +14,32 @@ export interface RelativeRisk {
   /** `perVehicle` is the weight per vehicle, divided by the region's `ClassRates.scale`. */
   perVehicle: number;
   /**
-   * `weight` is the yearly crash weight, divided by `eRef`. Without it, the search finds routes
-   * that the app would not tag.
+   * `weight` is the yearly crash weight, divided by `eRef`. Without `weight`, the search finds
+   * routes that the app would not tag.
    */
   weight: number;
 }
 
-/** Seconds per unit. `LOW_PENALTIES_S` yields short detours, and `HIGH_PENALTIES_S` detours near the extra time limit. */
+/**
+ * The penalties are in seconds per unit of `RelativeRisk`. `LOW_PENALTIES_S` yields short detours,
+ * and `HIGH_PENALTIES_S` detours near the extra time limit.
+ */
 const LOW_PENALTIES_S: RelativeRisk = { perVehicle: 50, weight: 150 };
 const HIGH_PENALTIES_S: RelativeRisk = { perVehicle: 100, weight: 350 };
 
-/** Multiplies the duration of an edge for which `isMinorClass` is true. */
+/** `MINOR_STREET_FACTOR` multiplies the duration of an edge for which `isMinorClass` is true. */
 const MINOR_STREET_FACTOR = 1.35;
 
 /**
- * Valhalla's turn costs are fixed, at 2.5 times as much across traffic as with it. Dividing every
- * edge's cost by `TURN_COST_FACTOR` multiplies their relative weight.
+ * Valhalla's turn costs are fixed, and a turn across oncoming traffic costs 2.5 times as much as
+ * the opposite turn. Dividing every edge's cost by `TURN_COST_FACTOR` multiplies their relative
+ * weight.
  */
 const TURN_COST_FACTOR = 1.25;
 
 const KPH_PER_MPS = 3.6;
 
-/** Valhalla stores whole km/h, and reads 0 as unset. */
+/** `MIN_SPEED_KPH` is 1 because Valhalla stores speeds as integer km/h and treats 0 as unset. */
 const MIN_SPEED_KPH = 1;
 
 export function getRiskSpeeds(

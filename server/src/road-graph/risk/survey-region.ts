@@ -26,7 +26,7 @@ import type { CountedFlows } from './traffic-flows';
 
 const NEIGHBOR_OFFSETS = [-1, 0, 1];
 
-/** Limits the decoded map tiles in memory. */
+/** `TILE_BATCH_SIZE` limits the number of decoded map tiles in memory. */
 const TILE_BATCH_SIZE = 12;
 
 export interface RegionSource {

@@ -21,7 +21,9 @@ export interface MatchedCount extends TrafficCount {
   road: Road;
 }
 
-/** Maps an OSM way id to the vehicles a day of the count that applies to it. */
+/**
+ * `CountedFlows` maps an OSM way id to the `vehiclesPerDay` of the count that applies to that way.
+ */
 export type CountedFlows = ReadonlyMap<number, number>;
 
 /** Returns the `counts` that lie on one of `roads`, each with that road. */
@@ -81,7 +83,10 @@ export function findNearestCount(
     .sort((left, right) => left.distanceM - right.distanceM)[0]?.count;
 }
 
-/** The lowest rank is the best match. Every road with the count's name ranks before any other road. */
+/**
+ * Returns the rank of `road` as a match for `count`, where lower is better. Every road with the
+ * name of `count` ranks before any other road.
+ */
 function getMatchRank(count: TrafficCount, road: Road): number {
   const { distanceM } = projectOntoPath(count, road.points);
   if (distanceM <= NAMED_SNAP_RADIUS_M && hasName(road, count.roadName))

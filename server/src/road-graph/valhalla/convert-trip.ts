@@ -13,7 +13,10 @@ import { localizeNarration, removeNextCue } from './narration';
 
 const METERS_PER_UNIT = { kilometers: METERS_PER_KM, miles: 1609.344 };
 
-/** Maps each `ManeuverType` to Valhalla's type numbers. An unlisted number maps to `straight`. */
+/**
+ * `MANEUVER_TYPE_NUMBERS` maps each `ManeuverType` to Valhalla's type numbers. An unlisted number
+ * maps to `straight`.
+ */
 const MANEUVER_TYPE_NUMBERS: [ManeuverType, number[]][] = [
   ['depart', [1, 2, 3]],
   ['arrive', [4, 5, 6]],
@@ -37,9 +40,9 @@ const MANEUVER_TYPE_NUMBERS: [ManeuverType, number[]][] = [
 interface ValhallaSummary {
   /** `length` is in the `units` of the trip. */
   length: number;
-  /** `time` is the time at the speeds of the search. */
+  /** `time` is the duration at the speeds that the search used. */
   time: number;
-  /** `time_plain` is the time at the base speeds; null when recosting fails. */
+  /** `time_plain` is the duration at the base speeds, and is null when recosting fails. */
   time_plain: number | null;
 }
 

@@ -3,7 +3,10 @@ import type { Dialect } from '@rules/dialects';
 const FEET_PER_YARD = 3;
 const YARD_ROUNDING_STEP = 10;
 
-/** Valhalla's `en-GB` locale keeps these American terms. Street names are capitalized, so they do not match. */
+/**
+ * `BRITISH_REPLACEMENTS` replaces the American terms that remain in Valhalla's `en-GB` locale.
+ * Street names are capitalized, so no pattern matches them.
+ */
 const BRITISH_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\bramp\b/g, 'slip road'],
   [/\bTake exit (?=\d)/, 'Leave at junction '],

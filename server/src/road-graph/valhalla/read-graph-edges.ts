@@ -12,7 +12,7 @@ const TILES_PER_AXIS = 2 ** ZOOM;
 const LOCATE_RADIUS_M = 10;
 const AUTO_ACCESS_MASK = 1;
 
-/** These constants are values of Valhalla's `Use` enum. */
+/** `RAMP_USE` and the following constants are values of Valhalla's `Use` enum. */
 const RAMP_USE = 1;
 const FERRY_USES = [41, 42];
 

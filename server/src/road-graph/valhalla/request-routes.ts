@@ -11,8 +11,8 @@ import {
 import { type ValhallaClient, ValhallaError } from './valhalla-process';
 
 /**
- * `NO_ROUTE_ERROR_CODES` holds Valhalla's codes for: distance limit exceeded, unconnected regions,
- * no edge near a location, no path.
+ * `NO_ROUTE_ERROR_CODES` holds Valhalla's codes for an exceeded distance limit, unconnected
+ * regions, a location without a nearby edge and a missing path.
  */
 const NO_ROUTE_ERROR_CODES = [154, 170, 171, 442];
 

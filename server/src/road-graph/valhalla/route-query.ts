@@ -10,7 +10,10 @@ export const PLAIN_SPEED_TYPE: SpeedType = 'current';
 /** `MAX_SPEED_KPH` is the highest speed that Valhalla's tiles and its `top_speed` option accept. */
 export const MAX_SPEED_KPH = 252;
 
-/** Equals `service_limits.max_alternates`. Valhalla returns no alternates for a route with stops. */
+/**
+ * `ALTERNATE_COUNT` equals `service_limits.max_alternates`. Valhalla returns no alternates for a
+ * route with stops.
+ */
 const ALTERNATE_COUNT = 2;
 
 /**
@@ -24,7 +27,10 @@ const RISK_SEARCH_OPTIONS = {
   top_speed: MAX_SPEED_KPH,
 };
 
-/** A vehicle cannot stop on these edges, so a waypoint beside or above one snaps to another road. */
+/**
+ * `STOPPING_PLACE_FILTER` excludes the edges on which a vehicle cannot stop, so that a waypoint
+ * beside or above such an edge snaps to another road.
+ */
 const STOPPING_PLACE_FILTER = {
   max_road_class: 'trunk',
   exclude_ramp: true,
@@ -55,9 +61,12 @@ export interface DirectedPoint extends LatLon {
 
 export interface SearchOptions {
   speedType: SpeedType;
-  /** Prohibits the features of `RouteQuery.avoid` when true, and penalizes them when false. */
+  /**
+   * `isAvoidanceStrict` prohibits the features of `RouteQuery.avoid` when true, and penalizes them
+   * when false.
+   */
   isAvoidanceStrict: boolean;
-  /** Prohibits the directed edge at each point. */
+  /** `excludedPoints` prohibits the directed edge at each of its points. */
   excludedPoints: DirectedPoint[];
 }
 

@@ -9,7 +9,10 @@ import type {
 } from '../road-route';
 import type { ValhallaClient } from './valhalla-process';
 
-/** Valhalla's edge walk recurses once per edge, and overflows its stack at about 30,000 edges. */
+/**
+ * `MAX_TRACE_SEGMENT_COUNT` limits a trace, because Valhalla's edge walk recurses once per edge and
+ * overflows its stack at about 30,000 edges.
+ */
 const MAX_TRACE_SEGMENT_COUNT = 5_000;
 
 const EDGE_ATTRIBUTES = [
@@ -42,7 +45,9 @@ interface TraceResponse {
   shape: string;
 }
 
-/** A route response lists no edges, so the route's shape is walked along the graph. */
+/**
+ * Matches the shape of the route to graph edges, because a Valhalla route response lists no edges.
+ */
 export async function traceEdges(
   client: ValhallaClient,
   route: NarratedRoute,
@@ -55,7 +60,10 @@ export async function traceEdges(
   return { ...route, edges: edgesByRange.flat() };
 }
 
-/** Divides each leg with a length into equal ranges of at most `MAX_TRACE_SEGMENT_COUNT` segments. */
+/**
+ * Divides each leg of non-zero length into equal ranges of at most `MAX_TRACE_SEGMENT_COUNT`
+ * segments.
+ */
 function listTraceRanges({ legs }: NarratedRoute): ShapeRange[] {
   return legs.flatMap(({ endShapeIndex, distanceM }, legIndex) => {
     if (distanceM === 0) return [];

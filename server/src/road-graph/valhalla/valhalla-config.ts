@@ -1,5 +1,5 @@
 import type { CountryCode } from '@rules/regions';
-// The output of `valhalla_build_config`, committed because that tool requires Python.
+// `defaults` is the output of `valhalla_build_config`, committed because that tool requires Python.
 import defaults from './valhalla-defaults.json';
 
 /** Valhalla allocates one tile cache of `TILE_CACHE_BYTES` per thread. */
@@ -14,7 +14,7 @@ const MAX_TRACE_DISTANCE_M = 10_000_000;
 export function createEngineConfig(tileDirectory: string): object {
   return {
     ...defaults,
-    // Valhalla's log lines contain coordinates.
+    // `logging` is disabled because Valhalla's log lines contain coordinates.
     logging: { type: '' },
     mjolnir: { tile_dir: tileDirectory, max_cache_size: TILE_CACHE_BYTES },
     service_limits: {

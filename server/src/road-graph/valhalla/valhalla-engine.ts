@@ -9,7 +9,10 @@ import {
   ValhallaProcess,
 } from './valhalla-process';
 
-/** Reserves one core for the event loop. The minimum of 2 keeps one long search from blocking all others. */
+/**
+ * `MAX_PROCESS_COUNT` reserves one core for the event loop. The minimum of 2 keeps one long search
+ * from blocking all others.
+ */
 export const MAX_PROCESS_COUNT = Math.max(2, availableParallelism() - 1);
 
 /**

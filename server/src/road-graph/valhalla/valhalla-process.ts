@@ -14,7 +14,10 @@ export interface ValhallaClient {
   request<Result>(action: ValhallaAction, query: object): Promise<Result>;
 }
 
-/** Valhalla rejected the request; `code` is its internal error code. */
+/**
+ * `ValhallaError` represents a request that Valhalla rejected; `code` is Valhalla's internal error
+ * code.
+ */
 export class ValhallaError extends Error {
   constructor(
     readonly code: number | undefined,

@@ -1,4 +1,5 @@
-// The child process of ValhallaProcess. It is JavaScript so that Node runs it without a loader.
+// This module is the child process of `ValhallaProcess`, and is JavaScript so that Node runs it
+// without a loader.
 const { Actor } = require('@valhallajs/valhallajs');
 
 const actor = new Actor(process.argv[2]);

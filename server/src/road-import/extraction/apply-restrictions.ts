@@ -11,7 +11,9 @@ const TURN_RESTRICTION_KEYS = ['restriction:motorcar', 'restriction'];
 const LEGACY_TIME_KEYS = ['day_on', 'day_off', 'hour_on', 'hour_off'];
 const PROHIBITING_VALUE = /^(no|psv|bus|emergency|delivery|permit|private)$/;
 
-/** Matches a condition on a vehicle's size or load, which a car does not meet. */
+/**
+ * `VEHICLE_CONDITION` matches a condition on a vehicle's size or load, which a car does not meet.
+ */
 const VEHICLE_CONDITION =
   /weight|length|width|height|axleload|trailer|hazmat|caravan/;
 

@@ -55,7 +55,10 @@ export class EntranceFinder {
     this.airportTerminals.push(position);
   }
 
-  /** Prefers a terminal, then a main entrance, `addr:street`, a road crossing and the center. Call it after the last element. */
+  /**
+   * Prefers a terminal, then a main entrance, `addr:street`, a road crossing and the center.
+   * `findEntrance` must be called after the last element.
+   */
   findEntrance(element: OsmElement, anchors: LatLon[]): LatLon {
     const { tags = {} } = element;
     const center = getBoundsCenter(anchors);

@@ -11,7 +11,7 @@ interface LocalityType {
   isDistrict: boolean;
 }
 
-/** Keyed by the value of the OSM `place` tag. */
+/** `LOCALITY_TYPES` is keyed by the value of the OSM `place` tag. */
 const LOCALITY_TYPES = new Map<string, LocalityType>([
   ['city', { radiusM: 25_000, importance: 1, isDistrict: false }],
   ['town', { radiusM: 6_000, importance: 0.8, isDistrict: false }],

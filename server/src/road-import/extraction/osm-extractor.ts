@@ -17,7 +17,10 @@ export interface Extraction {
   places: ImportedPlace[];
 }
 
-/** Second pass over the file: converts each batch of OSM elements to an `Extraction`. */
+/**
+ * `OsmExtractor` performs the second pass over the file, and converts each batch of OSM elements to
+ * an `Extraction`.
+ */
 export class OsmExtractor {
   /** `incompleteRoadCount` counts the routable ways that reference a node missing from the extracts. */
   incompleteRoadCount = 0;
@@ -37,7 +40,7 @@ export class OsmExtractor {
     return output;
   }
 
-  /** Call `listAggregatedPlaces` after the last `extractBatch`. */
+  /** `listAggregatedPlaces` must be called after the last `extractBatch` call. */
   listAggregatedPlaces(): Iterable<ImportedPlace> {
     return this.places.listAggregatedPlaces();
   }

@@ -51,7 +51,10 @@ export class PlaceExtractor {
     });
   }
 
-  /** Yields streets, large POIs and postcodes. Call it after the last element, since each depends on many elements. */
+  /**
+   * Yields streets, large POIs and postcodes. `listAggregatedPlaces` must be called after the last
+   * element, because each of these places depends on many elements.
+   */
   *listAggregatedPlaces(): Generator<ImportedPlace> {
     for (const street of this.streets.listStreets())
       yield this.factory.createStreet(street);

@@ -138,7 +138,10 @@ export class PlaceFactory {
     return places.map((fields) => createPlace(point, location, fields));
   }
 
-  /** `postalTown` is the value of `addr:city`. It excludes a nearby city of another name. */
+  /**
+   * `postalTown` is the value of `addr:city`. When `postalTown` is set, a nearby city with a
+   * different name is excluded.
+   */
   private findLocation(point: LatLon, postalTown?: string): PlaceLocation {
     const nearbyTowns = this.towns.listLocalitiesAt(point);
     const nearestCity = nearbyTowns.find(

@@ -22,7 +22,7 @@ const POI_KEYS = [
   'building',
 ];
 
-/** For these OSM keys, only the listed values are indexed as POIs. */
+/** For each OSM key in `ALLOWED_VALUES`, only the listed values are indexed as POIs. */
 const ALLOWED_VALUES: Record<string, string[] | undefined> = {
   aeroway: ['aerodrome', 'terminal'],
   railway: ['station', 'halt', 'tram_stop'],

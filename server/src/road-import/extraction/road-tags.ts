@@ -1,6 +1,9 @@
 import type { OsmTags } from '../osm/osm-element';
 
-/** Search importance by OSM `highway` value. The keys define the public road classes. */
+/**
+ * `ROAD_CLASS_IMPORTANCE` maps an OSM `highway` value to its search importance. Its keys define the
+ * public road classes.
+ */
 const ROAD_CLASS_IMPORTANCE = new Map([
   ['motorway', 0.5],
   ['trunk', 0.5],

@@ -6,7 +6,10 @@ import { findSortedIndex, NumberList } from './number-list';
 import { isPoiOrAddress } from './place-tags';
 import { isRoutableWay, isSearchableStreet } from './road-tags';
 
-/** Result of the first pass. Nodes precede ways in an OSM file, so `OsmExtractor` needs the referenced node ids in advance. */
+/**
+ * `OsmScan` is the result of the first pass. Nodes precede ways in an OSM file, so `OsmExtractor`
+ * needs the referenced node ids in advance.
+ */
 export interface OsmScan {
   roadNodes: NodeTable;
   /**
@@ -25,7 +28,10 @@ export function listAnchorIds({ refs }: OsmWay): number[] {
   return refs.length > 0 ? [refs[0], refs[Math.floor(refs.length / 2)]] : [];
 }
 
-/** First pass over `batches`. Collects node ids only, so that coordinates of unreferenced nodes are never stored. */
+/**
+ * Performs the first pass over `batches`. Collects node ids only, so that coordinates of
+ * unreferenced nodes are never stored.
+ */
 export async function scanOsmElements(
   batches: AsyncIterable<OsmElement[]>,
 ): Promise<OsmScan> {

@@ -37,7 +37,8 @@ export async function* readOsmPbf(path: string): AsyncGenerator<OsmElement[]> {
   const decoder = pipeline(
     createReadStream(path, { highWaterMark: READ_CHUNK_BYTES }),
     new PbfDecoder({ withTags: true }, { readableHighWaterMark: 1 }),
-    // An error destroys the decoder, and the loop below rethrows it.
+    // The `pipeline` callback ignores an error, because the error destroys the decoder and the loop
+    // below rethrows it.
     () => undefined,
   );
   for await (const block of decoder as AsyncIterable<object[]>) {

@@ -18,7 +18,7 @@ import type {
   OsmWay,
 } from '../osm/osm-element';
 
-/** Meters east and north of the `OsmMap` origin. */
+/** `Offset` holds the meters east and north of the `OsmMap` origin. */
 export type Offset = [eastM: number, northM: number];
 
 export const CALIFORNIA_ORIGIN: LatLon = { lat: 38.58, lon: -121.49 };

@@ -119,7 +119,10 @@ class RouteRiskDto {
   countedShare!: number;
 }
 
-/** `POST /routes` sets every field of a route and its maneuvers. A plan saved by an earlier version lacks the optional ones. */
+/**
+ * `POST /routes` sets every field of a route and its maneuvers. A plan saved by an earlier version
+ * lacks the optional fields.
+ */
 export class RouteDto {
   @ApiProperty({
     description: 'Encoded polyline, precision 6.',

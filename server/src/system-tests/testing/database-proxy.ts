@@ -5,10 +5,13 @@ import { Client } from 'pg';
 
 export interface DatabaseProxy {
   url: string;
-  /** Closes every connection and the listener, which simulates a stopped PostgreSQL. */
+  /** `stop` closes every connection and the listener, which simulates a stopped PostgreSQL. */
   stop: () => Promise<void>;
   start: () => Promise<void>;
-  /** Stops forwarding data on the open connections, which simulates a network partition. */
+  /**
+   * `freezeConnections` stops forwarding data on the open connections, which simulates a network
+   * partition.
+   */
   freezeConnections: () => void;
 }
 

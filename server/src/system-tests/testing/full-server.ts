@@ -30,9 +30,9 @@ export interface PopulatedUser extends TestUser {
 
 interface FullServer {
   server: TestServer;
-  /** Returns a user with rows in every table that stores user data. */
+  /** `createPopulatedUser` returns a user with rows in every table that stores user data. */
   createPopulatedUser: () => Promise<PopulatedUser>;
-  /** Imports the roads and places of `writeTownOsmFile`. */
+  /** `importTown` imports the roads and places of `writeTownOsmFile`. */
   importTown: () => Promise<void>;
 }
 

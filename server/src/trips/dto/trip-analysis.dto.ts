@@ -117,7 +117,7 @@ export class SaferAlternativeDto {
   via!: string | null;
 }
 
-/** Computed by the client. Stored for sync only; quotes never use it. */
+/** `TripAnalysisDto` is computed by the client and stored for sync only; quotes never use it. */
 export class TripAnalysisDto {
   @ApiPropertyOptional({
     type: 'integer',

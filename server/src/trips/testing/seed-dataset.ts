@@ -8,7 +8,7 @@ import { DatasetRepository } from '../../crash-import/dataset.repository';
 import type { DatabaseService } from '../../database/database.service';
 import { TEST_ROUTE } from './trip-builders';
 
-/** With an eRef of 1, these give `TEST_ROUTE` the score 28. */
+/** With an `eRef` of 1, `TEST_ROUTE` scores 28 against `TEST_HOTSPOTS`. */
 const TEST_HOTSPOTS = [
   createHotspotNearRoute(TEST_ROUTE, { alongM: 2000, fatal: 1 }),
   createHotspotNearRoute(TEST_ROUTE, { alongM: 7000, slight: 4 }),

@@ -12,7 +12,10 @@ import type { TripUploadDto } from '../dto/trip.dto';
 
 export const TEST_ROUTE = createStraightRoute({ lengthM: 10_000 });
 
-/** A drive along `route` at 10 m/s, which takes under 17 minutes on `TEST_ROUTE`. */
+/**
+ * Creates the points of a drive along `route` at 10 m/s, which takes under 17 minutes on
+ * `TEST_ROUTE`.
+ */
 export function createDrivePoints({
   startMinute = 0,
   route = TEST_ROUTE,
