@@ -32,8 +32,8 @@ import { DriveQuestionNotice, TripNotice } from './TripNotice';
 import { TripSummary } from './TripSummary';
 
 /**
- * The gap caption is shown only for a total above `MIN_NOTED_GAP_M`, because every detected trip
- * begins with a gap of about `GEOFENCE_RADIUS_M`.
+ * The gap caption is shown only when `gapLengthM` is at least `MIN_NOTED_GAP_M`, because every
+ * detected trip begins with a gap of about `GEOFENCE_RADIUS_M`.
  */
 const MIN_NOTED_GAP_M = 400;
 
