@@ -59,7 +59,7 @@ export class NameSearchService {
         ? getCenter(bounds)
         : userPosition;
     const candidates = await this.places.findCandidates(
-      buildNameQueries(words),
+      buildNameQueries(words, kind),
       near,
       kind,
     );

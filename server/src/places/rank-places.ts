@@ -68,7 +68,7 @@ function getRelevance({ place, match, distanceM }: RankedPlace): number {
   );
 }
 
-/** Returns true when the query identifies `place` well enough to return it at any distance. */
+/** Returns true when `place` is returned beyond `LOCAL_RADIUS_M`: a postcode, a town or an exact match. */
 export function isUnambiguous({ place, match }: RankedPlace): boolean {
   if (place.kind === 'postcode' || place.importance >= MIN_TOWN_IMPORTANCE)
     return true;

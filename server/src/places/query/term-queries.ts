@@ -1,3 +1,4 @@
+import type { PlaceKind } from '../dto/place.dto';
 import {
   CONTEXT_FIELD,
   formatCategoryTerm,
@@ -45,15 +46,20 @@ export function buildCategoryQueries(tags: string[]): PlaceQueries {
 }
 
 /** `words` must not be empty. `words[0]` must match a name; later words can match the context. */
-export function buildNameQueries(words: QueryWord[]): PlaceQueries {
+export function buildNameQueries(
+  words: QueryWord[],
+  kind?: PlaceKind,
+): PlaceQueries {
   const [firstWord, ...laterWords] = words;
-  const laterFields = [NAME_FIELD, CONTEXT_FIELD];
-  const fullName = formatTerm(
-    FULL_NAME_FIELD,
-    listKeyWords(words.map(({ text }) => text)).join('_'),
-  );
-  const selective = [{ indexed: fullName, complete: fullName }];
-  if (laterWords.length > 0) {
+  const selective: TermQuery[] = [];
+  if (laterWords.length > 0 && isHouseNumber(firstWord.text)) {
+    const houseNumbers = firstWord.spellings
+      .map(({ text }) => text)
+      .filter(isHouseNumber);
+    selective.push(buildQuery(laterWords, houseNumbers, houseNumbers));
+    if (kind === 'address') return { selective };
+  }
+  if (laterWords.length > 0 && !kind) {
     selective.push(
       buildQuery(
         words.map(addOrdinal),
@@ -62,12 +68,12 @@ export function buildNameQueries(words: QueryWord[]): PlaceQueries {
       ),
     );
   }
-  if (laterWords.length > 0 && isHouseNumber(firstWord.text)) {
-    const houseNumbers = firstWord.spellings
-      .map(({ text }) => text)
-      .filter(isHouseNumber);
-    selective.push(buildQuery(laterWords, houseNumbers, houseNumbers));
-  }
+  const fullName = formatTerm(
+    FULL_NAME_FIELD,
+    listKeyWords(words.map(({ text }) => text)).join('_'),
+  );
+  selective.push({ indexed: fullName, complete: fullName });
+  const laterFields = [NAME_FIELD, CONTEXT_FIELD];
   const name = buildQuery(words, [NAME_FIELD], laterFields);
   const prominent = buildQuery(words, [PROMINENT_FIELD], laterFields);
   return words.length > MAX_COMMON_WORD_COUNT
