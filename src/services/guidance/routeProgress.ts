@@ -1,40 +1,31 @@
-import { getDistanceM, getPointAtOffset, type LatLon } from '@scoring';
+import { getDistanceM, type LatLon } from '@scoring';
 
 import {
   isMultipath,
   MIN_DRIVING_SPEED_MPS,
   type CarMotion,
 } from './carMotion';
-import { findManeuverIndex, type GuidedRoute } from './GuidedRoute';
-import { getHeadingErrorDeg, matchRoute, type RouteMatch } from './matchRoute';
-
-/**
- * A fix deviates when its distance from the route exceeds `baseM + accuracyFactor * accuracyM`, or
- * half of that distance when the car is heading away from the route.
- */
-const TOLERANCE = { baseM: 20, accuracyFactor: 1.2 };
-const DIVERGING_DEG = 60;
-const WRONG_WAY_DEG = 120;
-const JOINING_DEG = 40;
+import type { GuidedRoute } from './GuidedRoute';
+import {
+  isHeadingAway,
+  matchCurrentLeg,
+  matchReachableRange,
+} from './matchCarMotion';
+import {
+  ARRIVAL_M,
+  getTargetDistanceM,
+  hasSkippedTarget,
+  reachTarget,
+  TARGET_RADIUS_M,
+} from './routeTargets';
 
 /** A deviation is confirmed after `CONFIRMATION_MS` and `MIN_DEVIATION_M` of travel. */
 const CONFIRMATION_MS = 2000;
 const MIN_DEVIATION_M = 15;
 
-const SEARCH_BEHIND_M = 25;
-const SEARCH_AHEAD_M = 25;
-const MAX_ACCELERATION_MPS2 = 2;
-const MAX_SPEED_MPS = 45;
 /** A match less than `BACKWARD_NOISE_M` behind `offsetM` is noise, and does not move `offsetM` back. */
 const BACKWARD_NOISE_M = 15;
 
-/** A target is reached `ARRIVAL_M` before its offset. */
-const ARRIVAL_M = 30;
-/**
- * A deviation within `TARGET_RADIUS_M` of a target, such as a turn into a parking lot, counts as an
- * arrival.
- */
-const TARGET_RADIUS_M = 60;
 /** No deviation counts within `DEPARTURE_RADIUS_M` of the start position or a reached stop. */
 const DEPARTURE_RADIUS_M = 80;
 /** The search for parking is assumed to stay within `PARKING_RADIUS_M` of the destination. */
@@ -92,38 +83,12 @@ export function trackProgress(
   }
 }
 
-/** Searches only the range that the car can have reached, so that progress never jumps to another pass. */
 function followRoute(
   route: GuidedRoute,
   progress: RouteProgress,
   motion: CarMotion,
 ): RouteProgress {
-  const { fix, headingDeg, speedMps } = motion;
-  const elapsedS = Math.abs(fix.ts - progress.ts) / 1000;
-  const maxSpeedMps = Math.max(
-    speedMps,
-    Math.min(
-      MAX_SPEED_MPS,
-      progress.speedMps + MAX_ACCELERATION_MPS2 * elapsedS,
-    ),
-  );
-  const match = matchRoute(route.path, {
-    position: fix,
-    headingDeg,
-    startM: progress.offsetM - SEARCH_BEHIND_M,
-    // A deviating car is not on the route, so its range grows only at the speed that it reports.
-    endM:
-      progress.offsetM +
-      (progress.deviation ? speedMps : maxSpeedMps) * elapsedS +
-      SEARCH_AHEAD_M +
-      fix.accuracyM,
-    maxDistanceM: getToleranceM(motion),
-    expected: {
-      offsetM:
-        progress.offsetM + ((progress.speedMps + speedMps) / 2) * elapsedS,
-      costPerM: 0.2 / Math.max(1, elapsedS),
-    },
-  });
+  const match = matchReachableRange(route, progress, motion);
   if (!match && hasSkippedTarget(route, progress, motion))
     return reachTarget(route, progress);
   if (!match || isHeadingAway(route, match, motion))
@@ -135,7 +100,7 @@ function followRoute(
   const offsetM = isNoise ? progress.offsetM : match.offsetM;
   const isAtStop =
     progress.status === 'atStop' &&
-    (speedMps < MIN_DRIVING_SPEED_MPS ||
+    (motion.speedMps < MIN_DRIVING_SPEED_MPS ||
       offsetM < route.targets[progress.targetIndex - 1].offsetM + ARRIVAL_M);
   return moveProgress(
     route,
@@ -144,56 +109,22 @@ function followRoute(
   );
 }
 
-/**
- * Returns true when the car passed a target between two fixes with no turn before the target, which
- * can occur at a long fix interval.
- */
-function hasSkippedTarget(
-  route: GuidedRoute,
-  progress: RouteProgress,
-  { fix, fixIntervalS }: CarMotion,
-): boolean {
-  const { offsetM, speedMps, targetIndex, deviation } = progress;
-  const target = route.targets[targetIndex];
-  const travelM = speedMps * fixIntervalS;
-  return (
-    !deviation &&
-    offsetM + travelM >= target.offsetM &&
-    findManeuverIndex(route, offsetM, targetIndex) === target.maneuverIndex &&
-    getTargetDistanceM(route, progress, fix) <= travelM
-  );
-}
-
-/** Searches the whole current leg, so that rejoining cannot skip a stop. */
 function joinRoute(
   route: GuidedRoute,
   progress: RouteProgress,
   motion: CarMotion,
 ): RouteProgress {
-  const { fix, headingDeg, speedMps } = motion;
-  const { status, targetIndex } = progress;
-  const isDriving = headingDeg !== null && speedMps >= MIN_DRIVING_SPEED_MPS;
-  const isApproaching = status === 'approaching';
-  const match = matchRoute(route.path, {
-    position: fix,
-    headingDeg: isDriving ? headingDeg : null,
-    startM: route.targets[targetIndex - 1]?.offsetM ?? 0,
-    endM: route.targets[targetIndex].offsetM,
-    maxDistanceM: getToleranceM(motion) * (isApproaching ? 1 : 0.6),
-    expected: { offsetM: progress.offsetM, costPerM: 0.01 },
-  });
-  const isAligned = isDriving
-    ? match &&
-      getHeadingErrorDeg(route.path, match.offsetM, headingDeg) < JOINING_DEG
-    : isApproaching;
-  if (match && isAligned) {
+  const { fix } = motion;
+  const match = matchCurrentLeg(route, progress, motion);
+  if (match) {
     return moveProgress(
       route,
       { ...progress, status: 'onRoute', offsetM: match.offsetM },
       motion,
     );
   }
-  if (!isApproaching) return leaveRoute(route, progress, fix);
+  if (progress.status !== 'approaching')
+    return leaveRoute(route, progress, fix);
   const departurePoint = progress.departurePoint ?? {
     lat: fix.lat,
     lon: fix.lon,
@@ -232,7 +163,7 @@ function trackDeviation(
     getDistanceM(deviation.position, fix) >= MIN_DEVIATION_M;
   if (isConfirmed && !isDeparting && speedMps >= MIN_DRIVING_SPEED_MPS) {
     const left = leaveRoute(route, progress, deviation.position);
-    // The car can be on the route beyond the range that `followRoute` searched.
+    // The car can be on the route beyond the range that `matchReachableRange` searched.
     return left.status === 'offRoute' ? joinRoute(route, left, motion) : left;
   }
   const isParkedAtTarget =
@@ -251,56 +182,4 @@ function leaveRoute(
   return getTargetDistanceM(route, progress, position) <= TARGET_RADIUS_M
     ? reachTarget(route, progress)
     : { ...progress, status: 'offRoute', deviation: null };
-}
-
-function reachTarget(
-  route: GuidedRoute,
-  progress: RouteProgress,
-): RouteProgress {
-  const { targetIndex } = progress;
-  const { offsetM } = route.targets[targetIndex];
-  const reached = {
-    ...progress,
-    offsetM: Math.max(progress.offsetM, offsetM - ARRIVAL_M),
-    deviation: null,
-  };
-  if (targetIndex === route.targets.length - 1)
-    return { ...reached, status: 'arrived' };
-  return {
-    ...reached,
-    status: 'atStop',
-    targetIndex: targetIndex + 1,
-    departurePoint: getPointAtOffset(route.path, offsetM),
-  };
-}
-
-/** Returns the distance to the requested waypoint or to the end of its leg, whichever is nearer. */
-function getTargetDistanceM(
-  route: GuidedRoute,
-  { targetIndex }: RouteProgress,
-  position: LatLon,
-): number {
-  const target = route.targets[targetIndex];
-  return Math.min(
-    getDistanceM(position, target),
-    getDistanceM(position, getPointAtOffset(route.path, target.offsetM)),
-  );
-}
-
-function getToleranceM({ fix }: CarMotion): number {
-  return TOLERANCE.baseM + TOLERANCE.accuracyFactor * fix.accuracyM;
-}
-
-function isHeadingAway(
-  route: GuidedRoute,
-  { offsetM, distanceM }: RouteMatch,
-  motion: CarMotion,
-): boolean {
-  if (motion.headingDeg === null || motion.speedMps < MIN_DRIVING_SPEED_MPS)
-    return false;
-  const errorDeg = getHeadingErrorDeg(route.path, offsetM, motion.headingDeg);
-  return (
-    errorDeg > WRONG_WAY_DEG ||
-    (errorDeg > DIVERGING_DEG && distanceM > getToleranceM(motion) / 2)
-  );
 }
