@@ -1,14 +1,13 @@
 import { decodePolyline } from '@rules/polyline';
 import { getDestinationPoint, slicePath, type LatLon } from '@scoring';
 
-import type { LocationFix, PermissionKind } from '@/platform/recording';
+import type { PermissionKind } from '@/platform/recording';
 import type { AppServices } from '@/services/createServices';
 import type { RouteView } from '@/services/guidance/guidanceView';
 import {
   getRouteBearingDeg,
   sliceRoute,
 } from '@/services/guidance/GuidedRoute';
-import { SAMPLING_BY_MODE } from '@/services/recording/detection/thresholds';
 import { ListenerSet } from '@/utils/ListenerSet';
 
 import type { FakePlatform } from '../fakes/createFakePlatform';
@@ -26,17 +25,13 @@ import {
   scriptAcceptanceCheck4,
   scriptAcceptanceCheck5,
 } from './acceptanceScripts';
-import { createParkedFix, GpsTrace } from './GpsTrace';
+import { createParkedFix } from './GpsTrace';
 import type { SimulatorClock } from './SimulatorClock';
+import { TracePlayer } from './TracePlayer';
 
 /** `PARKING_DURATION_S` exceeds `STOP_TIMEOUT_MS` plus the fix interval of every tracking mode. */
 const PARKING_DURATION_S = 320;
 const MISSED_TURN_OVERSHOOT_M = 90;
-/**
- * `GUIDED_FIX_STRIDE` delivers enough fixes to confirm a deviation within
- * `MISSED_TURN_OVERSHOOT_M`.
- */
-const GUIDED_FIX_STRIDE = 2;
 const HEARTBEAT_MS = 1000;
 /** `PANEL_SPEED_UP` is the initial `speedUp` when the panel is visible. */
 const PANEL_SPEED_UP = 20;
@@ -78,14 +73,21 @@ export class Simulator extends ListenerSet<SimulatorState> {
     hasSignal: true,
   };
 
-  private activeTrace: GpsTrace | null = null;
+  private readonly player: TracePlayer;
 
   constructor(private readonly options: SimulatorOptions) {
     super();
+    this.player = new TracePlayer({
+      platform: options.platform,
+      services: options.services,
+      getSpeedUp: () => this.state.speedUp,
+      onStart: () => this.updateState({ isPlaying: true, hasSignal: true }),
+      onStop: () => this.updateState({ isPlaying: false }),
+    });
     if (options.config.isPanelVisible) this.setSpeedUp(PANEL_SPEED_UP);
     setInterval(() => {
       if (this.state.hasSignal && !this.state.isPlaying) {
-        void options.platform.location.movePhone(this.createCurrentFix());
+        void this.player.deliverStationaryFix();
       }
     }, HEARTBEAT_MS);
   }
@@ -99,8 +101,7 @@ export class Simulator extends ListenerSet<SimulatorState> {
   }
 
   getPosition(): LatLon {
-    const { lat, lon } = this.options.platform.location.getValue().position;
-    return { lat, lon };
+    return this.player.getPosition();
   }
 
   setSpeedUp(speedUp: number): void {
@@ -111,7 +112,7 @@ export class Simulator extends ListenerSet<SimulatorState> {
     this.updateState({ hasSignal });
   }
 
-  /** Sets the position without recording a drive. */
+  /** Sets the device position to `position` without recording a drive. */
   async parkAt(position: LatLon): Promise<void> {
     const { platform, services } = this.options;
     this.cancelPlayback();
@@ -126,14 +127,14 @@ export class Simulator extends ListenerSet<SimulatorState> {
     points: LatLon[],
     { speedKmh, untilM }: DriveOptions = {},
   ): Promise<void> {
-    return this.playTrace((trace) =>
+    return this.player.playTrace((trace) =>
       untilM === undefined
         ? trace.followPath(points, speedKmh).stayParked(PARKING_DURATION_S)
         : trace.followPath(slicePath(points, 0, untilM), speedKmh),
     );
   }
 
-  /** Plays the fastest route from the current position. */
+  /** Plays the fastest route from `getPosition` to `lat` and `lon`. */
   async driveTo({ lat, lon }: LatLon, options?: DriveOptions): Promise<void> {
     const {
       routes: [route],
@@ -164,28 +165,27 @@ export class Simulator extends ListenerSet<SimulatorState> {
     await this.drivePath([...points, end], { untilM: Infinity });
   }
 
-  /** Plays a straight trace without a final stop. */
+  /** Plays a straight trace of `distanceM` along `bearingDeg`, without a final stop. */
   driveStraight(distanceM: number, bearingDeg = 0): Promise<void> {
-    return this.playTrace((trace) =>
+    return this.player.playTrace((trace) =>
       trace.moveStraight(distanceM, undefined, bearingDeg),
     );
   }
 
   stayParked(durationS = PARKING_DURATION_S): Promise<void> {
-    return this.playTrace((trace) => trace.stayParked(durationS));
+    return this.player.playTrace((trace) => trace.stayParked(durationS));
   }
 
   runAcceptanceCheck4(): Promise<void> {
-    return this.playTrace(scriptAcceptanceCheck4);
+    return this.player.playTrace(scriptAcceptanceCheck4);
   }
 
   runAcceptanceCheck5(): Promise<void> {
-    return this.playTrace(scriptAcceptanceCheck5);
+    return this.player.playTrace(scriptAcceptanceCheck5);
   }
 
   cancelPlayback(): void {
-    this.activeTrace = null;
-    this.updateState({ isPlaying: false });
+    this.player.cancelPlayback();
   }
 
   setOnline(isOnline: boolean): void {
@@ -252,66 +252,17 @@ export class Simulator extends ListenerSet<SimulatorState> {
     await services.recorder.refresh();
   }
 
-  /** Delivers a stationary fix first, which ends the extrapolation of the previous playback. */
+  /** Returns the `RouteView` after `deliverStationaryFix` has ended the previous playback's extrapolation. */
   private async getNavigation(): Promise<RouteView> {
     const { platform, services } = this.options;
     await platform.clock.advanceTo(platform.clock.getTime() + HEARTBEAT_MS);
-    await platform.location.movePhone(this.createCurrentFix());
+    await this.player.deliverStationaryFix();
     const navigation = services.guidance.getView()?.navigation;
     if (!navigation)
       throw new Error(
         'No guided drive is open; tap "Start drive" on Plan first',
       );
     return navigation;
-  }
-
-  private async playTrace(
-    script: (trace: GpsTrace) => GpsTrace,
-  ): Promise<void> {
-    const { platform, services } = this.options;
-    // `refresh` registers the geofence before the first fix is played.
-    await services.recorder.refresh();
-    const trace = script(
-      new GpsTrace(this.getPosition(), platform.clock.getTime()),
-    );
-    const fixes = await this.selectFixes(trace.fixes);
-    this.activeTrace = trace;
-    this.updateState({ isPlaying: true, hasSignal: true });
-    try {
-      for (const fix of fixes) {
-        const delayMs = 1000 / this.state.speedUp;
-        if (delayMs > 0)
-          await new Promise((resolve) => setTimeout(resolve, delayMs));
-        if (this.activeTrace !== trace) return;
-        await platform.clock.advanceTo(fix.ts);
-        await platform.location.movePhone(fix);
-      }
-    } finally {
-      if (this.activeTrace === trace) this.cancelPlayback();
-    }
-  }
-
-  /** With a `speedUp` of `Infinity`, drops the fixes that sampling would discard, to reduce renders. */
-  private async selectFixes(fixes: LocationFix[]): Promise<LocationFix[]> {
-    const { trackingMode } =
-      await this.options.services.preferences.getPreferences();
-    const isGuided = Boolean(
-      this.options.services.guidance.getView()?.navigation,
-    );
-    if (this.state.speedUp < Infinity || trackingMode === 'high') return fixes;
-    const stride = isGuided
-      ? GUIDED_FIX_STRIDE
-      : SAMPLING_BY_MODE.balanced.intervalMs / 1000;
-    return fixes.filter(
-      (_fix, index) => (fixes.length - 1 - index) % stride === 0,
-    );
-  }
-
-  private createCurrentFix(): LocationFix {
-    return createParkedFix(
-      this.getPosition(),
-      this.options.platform.clock.getTime(),
-    );
   }
 
   private applyFault(): void {
