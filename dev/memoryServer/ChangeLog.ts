@@ -1,7 +1,6 @@
 import { MAX_DELETE_BATCH_SIZE, MAX_SYNC_BATCH_SIZE } from '@rules/limits';
 
 import type { ApiSchemas } from '@/services/api/apiTypes';
-import type { ChangePage } from '@/services/sync/SyncCollection';
 
 import { RouteError } from './routeTypes';
 
@@ -63,7 +62,10 @@ export class ChangeLog<Stored extends { id: string }> {
     ids.forEach((id) => this.writeEntry(userId, id, null));
   }
 
-  getPage(userId: string, cursor = '0'): ChangePage<Stored> {
+  getPage(
+    userId: string,
+    cursor = '0',
+  ): Omit<ApiSchemas['TripPageDto'], 'trips'> & { records: Stored[] } {
     const changed = [...this.entries.values()].filter(
       (entry) => entry.userId === userId && entry.changeNumber > Number(cursor),
     );

@@ -1,13 +1,6 @@
-import type { ApiClient } from '@/services/api/ApiClient';
 import type { ApiSchemas } from '@/services/api/apiTypes';
 import type { SqlExecutor } from '@/services/database/Database';
-import {
-  PULL_TIMEOUT_MS,
-  type ChangePage,
-  type SyncCollection,
-  type Upload,
-  type UploadResult,
-} from '@/services/sync/SyncCollection';
+import type { SyncCollection, Upload } from '@/services/sync/SyncCollection';
 import type { SyncTable } from '@/services/sync/SyncTable';
 
 import { PLAN_DEFAULTS } from './Plan';
@@ -16,10 +9,9 @@ import { insertPlan, parsePlan, type PlanRow } from './PlanRepository';
 type PlanDto = ApiSchemas['PlannedRouteDto'];
 
 export class PlanCollection implements SyncCollection<PlanDto, PlanDto> {
-  constructor(
-    readonly table: SyncTable,
-    private readonly api: ApiClient,
-  ) {}
+  readonly path = '/planned-routes';
+
+  constructor(readonly table: SyncTable) {}
 
   async readUpload(
     executor: SqlExecutor,
@@ -38,34 +30,14 @@ export class PlanCollection implements SyncCollection<PlanDto, PlanDto> {
     };
   }
 
-  async sendUploads(
-    userId: string,
+  createBatchBody(
     plannedRoutes: PlanDto[],
-  ): Promise<UploadResult[]> {
-    const { results } = await this.api.request('put', '/planned-routes', {
-      body: { plannedRoutes },
-      userId,
-    });
-    return results;
+  ): ApiSchemas['PlannedRouteBatchDto'] {
+    return { plannedRoutes };
   }
 
-  async sendDeletes(userId: string, ids: string[]): Promise<void> {
-    await this.api.request('delete', '/planned-routes', {
-      body: { ids },
-      userId,
-    });
-  }
-
-  async fetchChanges(
-    userId: string,
-    cursor: string | undefined,
-  ): Promise<ChangePage<PlanDto>> {
-    const { plannedRoutes, ...page } = await this.api.request(
-      'get',
-      '/planned-routes',
-      { query: { cursor }, userId, timeoutMs: PULL_TIMEOUT_MS },
-    );
-    return { ...page, records: plannedRoutes };
+  listPageRecords(page: ApiSchemas['PlannedRoutePageDto']): PlanDto[] {
+    return page.plannedRoutes;
   }
 
   mergeRemote(

@@ -1,5 +1,6 @@
 import { MAX_DELETE_BATCH_SIZE, MAX_SYNC_BATCH_SIZE } from '@rules/limits';
 
+import type { ApiClient } from '@/services/api/ApiClient';
 import { ApiError } from '@/services/api/ApiError';
 import type { Database } from '@/services/database/Database';
 import type {
@@ -21,7 +22,14 @@ import { isPayloadError } from './syncErrors';
  */
 const MAX_BATCH_BYTES = 256 * 1024;
 
+/**
+ * `PULL_TIMEOUT_MS` allows for `SYNC_PAGE_BYTES` at 128 kbit/s. An unresponsive server still ends a
+ * run after the default timeout, because `GET /profile` precedes every pull.
+ */
+const PULL_TIMEOUT_MS = 70_000;
+
 interface Dependencies {
+  api: ApiClient;
   database: Database;
   userValues: UserValueStore;
 }
@@ -70,12 +78,13 @@ export class CollectionSync<Body, Remote extends { id: string }> {
   }
 
   private async pushDeletes(userId: string): Promise<void> {
-    const { table } = this.collection;
+    const { path, table } = this.collection;
+    const { api, database } = this.dependencies;
     const pendingIds = await table.listPendingDeleteIds(userId);
     while (pendingIds.length > 0) {
       const ids = pendingIds.splice(0, MAX_DELETE_BATCH_SIZE);
-      await this.collection.sendDeletes(userId, ids);
-      await this.dependencies.database.runTransaction((transaction) =>
+      await api.request('delete', path, { body: { ids }, userId });
+      await database.runTransaction((transaction) =>
         table.applyTombstones(transaction, userId, ids),
       );
     }
@@ -110,7 +119,11 @@ export class CollectionSync<Body, Remote extends { id: string }> {
     if (uploads.length === 0) return;
     const bodies = uploads.map((upload) => upload.body);
     try {
-      const results = await this.collection.sendUploads(userId, bodies);
+      const { results } = await this.dependencies.api.request(
+        'put',
+        this.collection.path,
+        { body: this.collection.createBatchBody(bodies), userId },
+      );
       await this.storeResults(userId, uploads, results);
     } catch (error) {
       if (!isRecordSpecificError(error, bodies)) throw error;
@@ -160,11 +173,15 @@ export class CollectionSync<Body, Remote extends { id: string }> {
   }
 
   private async pullChanges(userId: string): Promise<void> {
-    const { userValues } = this.dependencies;
+    const { api, userValues } = this.dependencies;
     let cursor = await userValues.getValue(this.cursorKey);
-    let page: ChangePage<Remote>;
+    let page: ChangePage;
     do {
-      page = await this.collection.fetchChanges(userId, cursor ?? undefined);
+      page = await api.request('get', this.collection.path, {
+        query: { cursor: cursor ?? undefined },
+        userId,
+        timeoutMs: PULL_TIMEOUT_MS,
+      });
       await this.mergePage(userId, page);
       const { nextCursor } = page;
       if (nextCursor === cursor) return;
@@ -178,10 +195,9 @@ export class CollectionSync<Body, Remote extends { id: string }> {
     } while (page.hasMore);
   }
 
-  private async mergePage(
-    userId: string,
-    { records, deletedIds }: ChangePage<Remote>,
-  ): Promise<void> {
+  private async mergePage(userId: string, page: ChangePage): Promise<void> {
+    const records = this.collection.listPageRecords(page);
+    const { deletedIds } = page;
     if (records.length === 0 && deletedIds.length === 0) return;
     const { table } = this.collection;
     await this.dependencies.database.runTransaction(async (transaction) => {

@@ -1,12 +1,11 @@
+import type { ApiBody, ApiResponse } from '@/services/api/apiTypes';
 import type { SqlExecutor } from '@/services/database/Database';
 
 import type { RecordVersion, SyncTable } from './SyncTable';
 
-/**
- * `PULL_TIMEOUT_MS` allows for `SYNC_PAGE_BYTES` at 128 kbit/s. An unresponsive server still ends a
- * run after the default timeout, because `GET /profile` precedes every pull.
- */
-export const PULL_TIMEOUT_MS = 70_000;
+type SyncPath = '/trips' | '/planned-routes';
+
+export type ChangePage = ApiResponse<'get', SyncPath>;
 
 export interface Upload<Body> extends RecordVersion {
   body: Body;
@@ -19,35 +18,26 @@ export interface UploadResult {
   message?: string;
 }
 
-export interface ChangePage<Remote> {
-  records: Remote[];
-  deletedIds: string[];
-  nextCursor: string;
-  hasMore: boolean;
-}
-
 /**
  * `SyncCollection` holds the table-specific operations of `CollectionSync`. `Body` is the upload
  * type and `Remote` the pulled type.
  */
 export interface SyncCollection<Body, Remote extends { id: string }> {
   readonly table: SyncTable;
+  /** `path` accepts uploads by PUT, deletions by DELETE and pulls by GET. */
+  readonly path: SyncPath;
 
   /** Returns null when no row has `id`. */
   readUpload(executor: SqlExecutor, id: string): Promise<Upload<Body> | null>;
-  sendUploads(userId: string, bodies: Body[]): Promise<UploadResult[]>;
+  createBatchBody(bodies: Body[]): ApiBody<'put', SyncPath>;
   /** `finishUpload` is called in the transaction that stores the `UploadResult`. */
   finishUpload?(
     executor: SqlExecutor,
     upload: Upload<Body>,
     result: UploadResult | undefined,
   ): Promise<void>;
-  sendDeletes(userId: string, ids: string[]): Promise<void>;
 
-  fetchChanges(
-    userId: string,
-    cursor: string | undefined,
-  ): Promise<ChangePage<Remote>>;
+  listPageRecords(page: ChangePage): Remote[];
   mergeRemote(
     executor: SqlExecutor,
     userId: string,

@@ -48,14 +48,15 @@ export class SyncPipeline {
       tripTable,
       userValues,
     } = dependencies;
-    this.tripSync = new CollectionSync(new TripCollection(tripTable, api), {
-      database,
-      userValues,
-    });
-    const planSync = new CollectionSync(new PlanCollection(planTable, api), {
-      database,
-      userValues,
-    });
+    const syncDependencies = { api, database, userValues };
+    this.tripSync = new CollectionSync(
+      new TripCollection(tripTable),
+      syncDependencies,
+    );
+    const planSync = new CollectionSync(
+      new PlanCollection(planTable),
+      syncDependencies,
+    );
 
     this.steps = [
       // `syncConsent` runs first, so that a pending withdrawal precedes every upload.

@@ -2,7 +2,6 @@ import { pickFields } from '@rules/fieldEdits';
 import { decodeTrack } from '@rules/trackCodec';
 import { DEFAULT_TRIP_EDITS } from '@rules/tripEdits';
 
-import type { ApiClient } from '@/services/api/ApiClient';
 import type { ApiSchemas } from '@/services/api/apiTypes';
 import type { SqlExecutor } from '@/services/database/Database';
 import {
@@ -10,12 +9,10 @@ import {
   getPendingEditTimes,
   mergeRemoteEdits,
 } from '@/services/sync/localEdits';
-import {
-  PULL_TIMEOUT_MS,
-  type ChangePage,
-  type SyncCollection,
-  type Upload,
-  type UploadResult,
+import type {
+  SyncCollection,
+  Upload,
+  UploadResult,
 } from '@/services/sync/SyncCollection';
 import type { SyncTable } from '@/services/sync/SyncTable';
 
@@ -38,10 +35,9 @@ type TripDto = ApiSchemas['TripDto'];
  * the analysis is merged by highest `analysisVersion`.
  */
 export class TripCollection implements SyncCollection<TripUpload, TripDto> {
-  constructor(
-    readonly table: SyncTable,
-    private readonly api: ApiClient,
-  ) {}
+  readonly path = '/trips';
+
+  constructor(readonly table: SyncTable) {}
 
   /** Sets `track` and `analysis` to null when the server already stores them. */
   async readUpload(
@@ -73,15 +69,8 @@ export class TripCollection implements SyncCollection<TripUpload, TripDto> {
     return { id, revision: row.revision, body };
   }
 
-  async sendUploads(
-    userId: string,
-    trips: TripUpload[],
-  ): Promise<UploadResult[]> {
-    const { results } = await this.api.request('put', '/trips', {
-      body: { trips },
-      userId,
-    });
-    return results;
+  createBatchBody(trips: TripUpload[]): ApiSchemas['TripBatchDto'] {
+    return { trips };
   }
 
   async finishUpload(
@@ -109,20 +98,8 @@ export class TripCollection implements SyncCollection<TripUpload, TripDto> {
     );
   }
 
-  async sendDeletes(userId: string, ids: string[]): Promise<void> {
-    await this.api.request('delete', '/trips', { body: { ids }, userId });
-  }
-
-  async fetchChanges(
-    userId: string,
-    cursor: string | undefined,
-  ): Promise<ChangePage<TripDto>> {
-    const { trips, ...page } = await this.api.request('get', '/trips', {
-      query: { cursor },
-      userId,
-      timeoutMs: PULL_TIMEOUT_MS,
-    });
-    return { ...page, records: trips };
+  listPageRecords(page: ApiSchemas['TripPageDto']): TripDto[] {
+    return page.trips;
   }
 
   async mergeRemote(
