@@ -10,6 +10,8 @@ import {
   SYSTEM_CLOCK,
 } from './RealServer';
 
+const BYTES_PER_MB = 1024 * 1024;
+
 export interface ContractBackend extends Backend {
   /** Resolves when `clock` has advanced by `durationMs`. */
   advanceTime(durationMs: number): Promise<void>;
@@ -20,9 +22,12 @@ export interface ContractBackend extends Backend {
 /** Defines the tests of `defineTests` twice: against `MemoryServer`, and against `RealServer`. */
 export function describeEachServer(
   defineTests: (backend: ContractBackend) => void,
+  { accountQuotaMb }: { accountQuotaMb?: number } = {},
 ): void {
   describe('memory server', () => {
     const { clock, server } = createTestBackend();
+    if (accountQuotaMb)
+      server.accountQuotaBytes = accountQuotaMb * BYTES_PER_MB;
     defineTests({
       clock,
       server,
@@ -33,7 +38,10 @@ export function describeEachServer(
 
   describe('real server', () => {
     // Background verification advances change numbers, which would make pulls nondeterministic.
-    const server = new RealServer({ TRIP_VERIFICATION_INTERVAL_MS: '0' });
+    const server = new RealServer({
+      TRIP_VERIFICATION_INTERVAL_MS: '0',
+      ...(accountQuotaMb && { ACCOUNT_QUOTA_MB: String(accountQuotaMb) }),
+    });
     beforeAll(async () => {
       await server.replaceDatabase();
       await server.startProcess();

@@ -17,12 +17,6 @@ export class ChangeLog<Stored extends { id: string }> {
   /** `pushRecords` rejects the ids in `rejectedIds` with `validation_failed`. */
   readonly rejectedIds = new Set<string>();
 
-  /**
-   * When `isQuotaReached` is true, `pushRecords` rejects every new record with
-   * `storage_quota_exceeded`.
-   */
-  isQuotaReached = false;
-
   private readonly entries = new Map<string, Entry<Stored>>();
   private changeCount = 0;
 
@@ -40,8 +34,6 @@ export class ChangeLog<Stored extends { id: string }> {
       try {
         if (this.rejectedIds.has(id))
           throw new RouteError(422, 'validation_failed');
-        if (this.isQuotaReached && !stored)
-          throw new RouteError(422, 'storage_quota_exceeded');
         this.writeEntry(userId, id, merge(upload, stored));
         return { id, outcome: 'saved' };
       } catch (error) {
@@ -84,7 +76,8 @@ export class ChangeLog<Stored extends { id: string }> {
     );
   }
 
-  private writeEntry(userId: string, id: string, record: Stored | null): void {
+  /** A null `record` writes a tombstone. */
+  writeEntry(userId: string, id: string, record: Stored | null): void {
     const key = `${userId}/${id}`;
     // Deleting `key` first moves it to the end of the Map's insertion order.
     this.entries.delete(key);

@@ -13,6 +13,8 @@ import { mergeTrip } from './mergeTrip';
 import { createResponse, createResponseError } from './responses';
 import { RouteError, type RouteKey, type Routes } from './routeTypes';
 
+const QUOTA_ERROR = new RouteError(422, 'storage_quota_exceeded');
+
 interface ReceivedRequest {
   route: RouteKey;
   query: unknown;
@@ -34,6 +36,8 @@ export class MemoryServer {
   readonly plans = new ChangeLog<ApiSchemas['PlannedRouteDto']>();
   /** `requests` holds the received requests, in arrival order. */
   readonly requests: ReceivedRequest[] = [];
+  /** `accountQuotaBytes` corresponds to `ACCOUNT_QUOTA_MB`; null disables the quota. */
+  accountQuotaBytes: number | null = null;
   findAreaName: (position: LatLon) => string | null = () => null;
 
   private readonly clock: Clock;
@@ -84,6 +88,35 @@ export class MemoryServer {
     return handler({ userId, query, body });
   }
 
+  private isQuotaReached(userId: string): boolean {
+    const { accountQuotaBytes, plans, trips } = this;
+    if (accountQuotaBytes === null) return false;
+    const records = [trips.listRecords(userId), plans.listRecords(userId)];
+    return JSON.stringify(records).length >= accountQuotaBytes;
+  }
+
+  /** At the quota, rejects an upload with a `track` or an `analysis`, but saves its edits. */
+  private pushTrips(
+    userId: string,
+    uploads: ApiSchemas['TripUploadDto'][],
+  ): ApiSchemas['PushResultListDto'] {
+    const { clock, trips } = this;
+    const isQuotaReached = this.isQuotaReached(userId);
+    return trips.pushRecords(userId, uploads, (upload, stored) => {
+      if (!isQuotaReached || (upload.track === null && !upload.analysis))
+        return mergeTrip(upload, stored, clock.getTime());
+      if (stored) {
+        const edits = { ...upload, analysis: null, analysisVersion: 0 };
+        trips.writeEntry(
+          userId,
+          upload.id,
+          mergeTrip(edits, stored, clock.getTime()),
+        );
+      }
+      throw QUOTA_ERROR;
+    });
+  }
+
   private createSyncRoutes(): Routes {
     const { accounts, clock, plans, trips } = this;
     return {
@@ -91,22 +124,24 @@ export class MemoryServer {
         const { records, ...page } = trips.getPage(userId, query.cursor);
         return { ...page, trips: records };
       },
-      'put /trips': ({ userId, body }) =>
-        trips.pushRecords(userId, body.trips, (upload, stored) =>
-          mergeTrip(upload, stored, clock.getTime()),
-        ),
+      'put /trips': ({ userId, body }) => this.pushTrips(userId, body.trips),
       'delete /trips': ({ userId, body }) =>
         trips.deleteRecords(userId, body.ids),
       'get /planned-routes': ({ userId, query }) => {
         const { records, ...page } = plans.getPage(userId, query.cursor);
         return { ...page, plannedRoutes: records };
       },
-      'put /planned-routes': ({ userId, body }) =>
-        plans.pushRecords(
+      'put /planned-routes': ({ userId, body }) => {
+        const isQuotaReached = this.isQuotaReached(userId);
+        return plans.pushRecords(
           userId,
           body.plannedRoutes,
-          (upload, stored) => stored ?? upload,
-        ),
+          (upload, stored) => {
+            if (isQuotaReached) throw QUOTA_ERROR;
+            return stored ?? upload;
+          },
+        );
+      },
       'delete /planned-routes': ({ userId, body }) =>
         plans.deleteRecords(userId, body.ids),
       'get /export': ({ userId }) => ({

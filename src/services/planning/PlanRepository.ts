@@ -69,7 +69,10 @@ export function parsePlan(row: PlanRow): Plan {
   return { ...PLAN_DEFAULTS, ...JSON.parse(row.plan_json) } as Plan;
 }
 
-/** An existing row with `plan.id` is only reassigned to `userId`, as after `transferData` on another device. */
+/**
+ * An existing row with `plan.id` retains `plan_json`. It takes `plan.syncState`, as after a lost
+ * upload response, and `userId`, as after `transferData` on another device.
+ */
 export async function insertPlan(
   executor: SqlExecutor,
   userId: string,
@@ -89,7 +92,8 @@ export async function insertPlan(
   };
   await executor.runStatement(
     `INSERT INTO plans (id, user_id, created_at, plan_json, sync_state)
-     VALUES (?, ?, ?, ?, ?) ON CONFLICT (id) DO UPDATE SET user_id = excluded.user_id`,
+     VALUES (?, ?, ?, ?, ?) ON CONFLICT (id) DO UPDATE
+       SET user_id = excluded.user_id, sync_state = excluded.sync_state, sync_error_json = NULL`,
     [
       plan.id,
       userId,

@@ -191,7 +191,7 @@ it('uploads local trips after session expiry and a new sign-in', async () => {
 
 describe('isStorageFull', () => {
   beforeEach(async () => {
-    backend.server.trips.isQuotaReached = true;
+    backend.server.accountQuotaBytes = 0;
     await phone.recordTrip();
     await sync.syncNow();
   });
@@ -201,7 +201,7 @@ describe('isStorageFull', () => {
   });
 
   it('is false after the rejected trip is uploaded', async () => {
-    backend.server.trips.isQuotaReached = false;
+    backend.server.accountQuotaBytes = null;
 
     await sync.syncNow();
 

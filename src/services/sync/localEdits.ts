@@ -51,18 +51,24 @@ export function confirmEdits<Values>(
   };
 }
 
-/** Takes every field from `remote`, except pending edits that are not older than the remote edit. */
+/**
+ * Takes every field from `remote`, except pending edits that are not older than the remote edit. An
+ * edit that `remote` contains is confirmed, because the server also saves the edits of an upload
+ * that it rejects with `storage_quota_exceeded`.
+ */
 export function mergeRemoteEdits<Values>(
   local: LocalEdits<Values>,
   remote: EditedFields<Values>,
 ): LocalEdits<Values> {
   const values = { ...remote.values };
   const editTimes = { ...remote.editTimes };
-  const pendingFields = local.pendingFields.filter(
-    (field) =>
-      getEditTime(local.editTimes, field) >=
-      getEditTime(remote.editTimes, field),
-  );
+  const pendingFields = local.pendingFields.filter((field) => {
+    const localTime = getEditTime(local.editTimes, field);
+    const remoteTime = getEditTime(remote.editTimes, field);
+    return localTime === remoteTime
+      ? local.values[field] !== remote.values[field]
+      : localTime > remoteTime;
+  });
   for (const field of pendingFields) {
     values[field] = local.values[field];
     editTimes[field] = local.editTimes[field];

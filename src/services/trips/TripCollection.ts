@@ -124,7 +124,8 @@ export class TripCollection implements SyncCollection<TripUpload, TripDto> {
     );
     // `row` belongs to an `InactiveUser` when another device has run `transferData` for that user.
     await executor.runStatement(
-      'UPDATE trips SET user_id = ?, server_analysis_version = ?, verification_status = ? WHERE id = ?',
+      `UPDATE trips SET user_id = ?, server_analysis_version = ?, verification_status = ?, is_unconfirmed = 0
+       WHERE id = ?`,
       [userId, analysisVersion, remote.verificationStatus, id],
     );
     // At an equal `analysisVersion` the remote analysis wins, because two devices can compute it from
