@@ -2,6 +2,7 @@ import { showErrorToast } from '@/hooks/common/toast';
 import { useServices } from '@/hooks/common/useServices';
 import type { RecordingNotice } from '@/services/recording/notices';
 import { useGetRecorderStatusQuery } from '@/store/endpoints/recording';
+import { useGetSyncStatusQuery } from '@/store/endpoints/trips';
 
 import { useRecordingAccess } from './useRecordingAccess';
 
@@ -20,6 +21,9 @@ export function useRecordingBanners(): RecordingBannersState {
       notice: data?.notice ?? null,
     }),
   });
+  // After a sign-in, `autoDetect` is false until the first sync has pulled the profile.
+  const isAwaitingProfile =
+    useGetSyncStatusQuery().data?.isFirstSyncRunning ?? true;
   const { recorder } = useServices();
   const access = useRecordingAccess();
   const dismissNotice = (): void =>
@@ -34,7 +38,7 @@ export function useRecordingBanners(): RecordingBannersState {
   }
 
   return {
-    isDetectionOff,
+    isDetectionOff: isDetectionOff && !isAwaitingProfile,
     notice,
     enableDetection: access.enableDetection,
     resolveNotice,

@@ -9,6 +9,7 @@ import {
 import { renderApp } from '@dev/testing/renderApp';
 import {
   createTestBackend,
+  CREDENTIALS,
   TestPhone,
   type TestBackend,
 } from '@dev/testing/TestPhone';
@@ -178,4 +179,36 @@ it('starts a drive when the notification for a rejected startGps is tapped', asy
   expect(
     await screen.findByRole('button', { name: 'End drive' }),
   ).toBeOnTheScreen();
+});
+
+describe('the detection banner after a sign-in', () => {
+  const BANNER_TEXT = /Automatic trip detection off/;
+
+  beforeEach(async () => {
+    phone.platform.systemPermissions.updateValue(ALL_PERMISSIONS_GRANTED);
+    await phone.services.account.signOut();
+  });
+
+  it('is hidden while the profile request is pending', async () => {
+    phone.faults.setRule(({ url }) =>
+      url === '/profile' ? new Promise(() => undefined) : 'none',
+    );
+    await phone.services.account.signIn(CREDENTIALS);
+
+    await renderApp(phone, 'Trips');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(screen.queryByText(BANNER_TEXT)).not.toBeOnTheScreen();
+  });
+
+  it('is displayed when the profile request fails', async () => {
+    phone.faults.setRule(({ url }) =>
+      url === '/profile' ? 'offline' : 'none',
+    );
+    await phone.services.account.signIn(CREDENTIALS);
+
+    await renderApp(phone, 'Trips');
+
+    expect(await screen.findByText(BANNER_TEXT)).toBeOnTheScreen();
+  });
 });

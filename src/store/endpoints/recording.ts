@@ -7,7 +7,9 @@ export const { useGetRecorderStatusQuery, useGetPermissionsQuery } =
   appApi.injectEndpoints({
     endpoints: (build) => ({
       getRecorderStatus: build.query<RecorderStatus, void>(
-        defineQuery(['recording'], ({ recorder }) => recorder.getStatus()),
+        defineQuery(['recording', 'preferences'], ({ recorder }) =>
+          recorder.getStatus(),
+        ),
       ),
       getPermissions: build.query<PermissionStatus, void>(
         defineQuery(['permissions'], ({ permissions }) =>
