@@ -125,7 +125,12 @@ export function createServices(
     serverClock,
     session,
   });
-  const tripScorer = new TripScorer(trips, { clock, hotspotCache, routing });
+  const tripScorer = new TripScorer(trips, {
+    clock,
+    hotspotCache,
+    preferences,
+    routing,
+  });
 
   const syncPipeline = new SyncPipeline({
     api,

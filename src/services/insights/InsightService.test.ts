@@ -6,6 +6,7 @@ import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
 import {
   CLEAR_ROUTE,
   createRecordedTrip,
+  createTestRegion,
   DETOUR_ROUTE,
   RISKY_ROUTE,
   UNCOVERED_ROUTE,
@@ -166,6 +167,50 @@ it('recommends a repeated journey that has a safer route, with the road names of
       roadNames: ['Oak St'],
     },
     destination: { lat: expect.closeTo(RISKY_ROUTE[1].lat, 5), roadNames: [] },
+  });
+});
+
+describe('after a crash data import', () => {
+  async function setUpOutdatedJourney() {
+    const backend = createTestBackend();
+    const context = await setUpPhone(backend);
+    const { phone, recordTrip } = context;
+    phone.routing.routes = [RISKY_ROUTE, DETOUR_ROUTE].map((route) =>
+      createRouteOption(route),
+    );
+    await recordTrip(RISKY_ROUTE, 3);
+    await recordTrip(RISKY_ROUTE, 2);
+    await phone.syncNow();
+    backend.server.addRegion(createTestRegion({ fatal: 2 }));
+    await phone.services.hotspotCache.refreshRegionList();
+    await phone.syncNow();
+    return context;
+  }
+
+  it('omits a recommendation that was scored with the earlier dataset', async () => {
+    const { getInsights } = await setUpOutdatedJourney();
+
+    expect((await getInsights())?.recommendation).toBeNull();
+  });
+
+  it('omits a quote journey that was scored with the earlier dataset', async () => {
+    const { phone } = await setUpOutdatedJourney();
+
+    const { journeys } = await phone.services.insights.getQuoteTripSummary();
+
+    expect(journeys).toEqual([]);
+  });
+
+  it('recommends the journey with the new scores after its next trip', async () => {
+    const { phone, recordTrip, getInsights } = await setUpOutdatedJourney();
+
+    await recordTrip(RISKY_ROUTE, 1);
+    await phone.syncNow();
+
+    expect((await getInsights())?.recommendation).toMatchObject({
+      trip: { score: 100 },
+      tripCount: 3,
+    });
   });
 });
 

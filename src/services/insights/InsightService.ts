@@ -2,6 +2,8 @@ import { subDays } from 'date-fns';
 
 import type { Clock } from '@/platform/device';
 import type { Database, SqlExecutor } from '@/services/database/Database';
+import type { Dataset } from '@/services/hotspots/Dataset';
+import { selectDatasets } from '@/services/hotspots/datasetTable';
 import type { SessionService } from '@/services/session/SessionService';
 import { getAveragePeriodStart } from '@/services/trips/averagePeriod';
 import type { TripEndpoint } from '@/services/trips/Trip';
@@ -141,16 +143,30 @@ async function selectInsights(
   };
 }
 
+/**
+ * Omits a journey whose `alternative` was scored with a dataset other than the one that Plan uses.
+ * The journey's next trip has a current `alternative`.
+ */
 async function selectSaferJourneys(
   sql: SqlExecutor,
   trips: ScoredTrip[],
   limit: number,
 ): Promise<SaferJourney[]> {
+  const datasets = await selectDatasets(sql);
   const journeys: SaferJourney[] = [];
-  for (const journey of listSaferJourneys(trips).slice(0, limit)) {
+  for (const journey of listSaferJourneys(trips)) {
+    if (journeys.length === limit) break;
     const [origin, destination] = journey.trip.endpoints;
     const analysis = await selectAnalysis(sql, journey.trip.id);
     if (!analysis?.saferAlternative) continue;
+    if (
+      isDatasetOutdated(
+        datasets,
+        journey.trip.regionCode,
+        analysis.datasetVersion,
+      )
+    )
+      continue;
     const hotspots = analysis.routeScore.passes.map(({ hotspot }) => hotspot);
     journeys.push({
       ...journey,
@@ -160,6 +176,18 @@ async function selectSaferJourneys(
     });
   }
   return journeys;
+}
+
+function isDatasetOutdated(
+  datasets: Dataset[],
+  regionCode: string | null,
+  datasetVersion: string | null,
+): boolean {
+  return datasets.some(
+    (dataset) =>
+      dataset.regionCode === regionCode &&
+      dataset.datasetVersion !== datasetVersion,
+  );
 }
 
 /** Takes `roadNames` from the nearest of `hotspots` within `SAME_ENDPOINT_RADIUS_M` of `point`. */

@@ -183,6 +183,17 @@ describe('when the region is downloaded', () => {
       });
     });
 
+    it('is searched with the routeAvoidances preference', async () => {
+      await phone.services.preferences.updatePreferences({
+        routeAvoidances: ['freeways'],
+      });
+      await phone.recordTrip();
+
+      await phone.syncNow();
+
+      expect(phone.routing.lastOptions).toEqual({ avoid: ['freeways'] });
+    });
+
     it('stays queued while routing is unavailable', async () => {
       const id = await phone.recordTrip();
       phone.routing.error = new ApiError(

@@ -15,6 +15,7 @@ import type { Clock } from '@/platform/device';
 import { ApiError } from '@/services/api/ApiError';
 import type { HotspotCache } from '@/services/hotspots/HotspotCache';
 import type { RoutingService } from '@/services/planning/RoutingService';
+import type { PreferenceService } from '@/services/preferences/PreferenceService';
 import { isConnectionFailure, isOverload } from '@/services/sync/syncErrors';
 
 import { getAveragePeriodStart } from './averagePeriod';
@@ -40,6 +41,7 @@ const ROUTING_RETRY_DELAY_MS = millisecondsInHour;
 export interface TripScorerDependencies {
   clock: Clock;
   hotspotCache: HotspotCache;
+  preferences: PreferenceService;
   routing: RoutingService;
 }
 
@@ -230,8 +232,10 @@ export class TripScorer {
     origin: LatLon,
     destination: LatLon,
   ): Promise<ScoredOption[] | null> {
-    const { hotspotCache, routing } = this.dependencies;
-    const { routes } = await routing.getRoutes(origin, destination);
+    const { hotspotCache, preferences, routing } = this.dependencies;
+    // `avoid` restricts the options to the routes that Plan offers for the same journey.
+    const { routeAvoidances: avoid } = await preferences.getPreferences();
+    const { routes } = await routing.getRoutes(origin, destination, { avoid });
     const options: ScoredOption[] = [];
     for (const route of routes) {
       const points = decodePolyline(route.polyline);

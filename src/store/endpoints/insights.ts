@@ -10,10 +10,14 @@ export const {
 } = appApi.injectEndpoints({
   endpoints: (build) => ({
     getInsights: build.query<Insights | null, void>(
-      defineQuery(['trips'], ({ insights }) => insights.getInsights()),
+      defineQuery(['trips', 'hotspots'], ({ insights }) =>
+        insights.getInsights(),
+      ),
     ),
     getQuoteTripSummary: build.query<QuoteTripSummary, void>(
-      defineQuery(['trips'], ({ insights }) => insights.getQuoteTripSummary()),
+      defineQuery(['trips', 'hotspots'], ({ insights }) =>
+        insights.getQuoteTripSummary(),
+      ),
     ),
     getCountingStatus: build.query<CountingStatus | null, string>(
       defineQuery(['trips'], ({ insights }, tripId) =>
