@@ -18,12 +18,20 @@ interface CandidateOptions {
   /** `risk` is null for tiles without a risk table. */
   risk: number | null;
   lengthM?: number;
+  coveredShare?: number;
   /** Candidates with equal `edgeId` overlap completely. */
   edgeId?: number;
 }
 
 function createCandidate(
-  { durationS, weight, risk, lengthM = 5000, edgeId }: CandidateOptions,
+  {
+    durationS,
+    weight,
+    risk,
+    lengthM = 5000,
+    coveredShare = 1,
+    edgeId,
+  }: CandidateOptions,
   index: number,
 ): Candidate {
   const points = createStraightRoute({ lengthM });
@@ -36,7 +44,7 @@ function createCandidate(
     legs: [],
     edges: [createRouteEdge({ id: edgeId ?? 100 + index, lengthM })],
     maneuvers: [],
-    score: scorePlannedRoute(points, regions),
+    score: { ...scorePlannedRoute(points, regions), coveredShare },
     risk:
       risk === null
         ? null
@@ -154,6 +162,22 @@ describe('selectRoutes', () => {
 
     expect(durations).toEqual([1000]);
   });
+
+  it.each([
+    [0.85, null, [1000]],
+    [0.97, null, [1000, 1100]],
+    [0.85, 1, [1000, 1100]],
+  ])(
+    'for a lower-score route with coveredShare %d and risk %s, returns %j',
+    (coveredShare, risk, expectedDurations) => {
+      const durations = selectDurations([
+        { durationS: 1000, weight: 40, risk: risk && 4 },
+        { durationS: 1100, weight: 30, risk, coveredShare },
+      ]);
+
+      expect(durations).toEqual(expectedDurations);
+    },
+  );
 
   it('returns the fastest distinct routes outside coverage', () => {
     const durations = selectDurations(

@@ -1,4 +1,5 @@
 import { isWithinExtraTimeLimit } from '@rules/extraTime';
+import { isLessCovered, isLowerRisk } from '@rules/routeComparison';
 import { findSaferChoiceIndex } from '@scoring';
 import { findFastestRoute } from '../road-graph/road-route';
 import type { Candidate } from './find-candidates';
@@ -6,12 +7,6 @@ import type { Candidate } from './find-candidates';
 const MAX_ALTERNATIVE_TIME_RATIO = 1.25;
 const MAX_OVERLAP_RATIO = 0.8;
 const MAX_ROUTE_COUNT = 3;
-
-/**
- * A risk reduction below `MIN_RISK_REDUCTION` is within the model's error, so it does not justify
- * the "Safer choice" tag.
- */
-const MIN_RISK_REDUCTION = 0.03;
 
 /**
  * Returns, by ascending `durationS`: the fastest candidate, the one with the lowest risk within the
@@ -70,12 +65,20 @@ function isTagValid(routes: Candidate[]): boolean {
   );
 }
 
-/** An unscored `fastest` without a `risk` has no estimate, so no route is known to be safer than it. */
 function isSaferAlternative(route: Candidate, fastest: Candidate): boolean {
   return (
-    (fastest.risk !== null || fastest.score.status === 'scored') &&
+    isRiskComparable(route, fastest) &&
     isWithinExtraTimeLimit(route.durationS, fastest.durationS) &&
-    getRisk(route) < getRisk(fastest) * (1 - MIN_RISK_REDUCTION)
+    isLowerRisk(getRisk(route), getRisk(fastest))
+  );
+}
+
+/** Without a `risk`, `getRisk` has no estimate for an unscored route or for uncovered length. */
+function isRiskComparable(route: Candidate, fastest: Candidate): boolean {
+  return (
+    fastest.risk !== null ||
+    (fastest.score.status === 'scored' &&
+      !isLessCovered(route.score.coveredShare, fastest.score.coveredShare))
   );
 }
 

@@ -1,10 +1,6 @@
-import type { RouteOption } from '@/services/planning/RoutingService';
+import { isLowerRisk } from '@rules/routeComparison';
 
-/**
- * A relative difference below `MIN_RELATIVE_DIFFERENCE` is within the error of the traffic
- * estimates.
- */
-const MIN_RELATIVE_DIFFERENCE = 0.05;
+import type { RouteOption } from '@/services/planning/RoutingService';
 
 /**
  * When `ratio` is at least `MIN_FACTOR`, the difference is stated as a factor instead of a
@@ -72,7 +68,7 @@ function getRisk({ risk }: RouteOption): number {
 }
 
 function classifyRatio(ratio: number): PerVehicleComparison['result'] {
-  if (Math.abs(ratio - 1) < MIN_RELATIVE_DIFFERENCE) return 'similar';
-  if (ratio < 1) return 'lower';
+  if (isLowerRisk(ratio, 1)) return 'lower';
+  if (!isLowerRisk(1, ratio)) return 'similar';
   return ratio < MIN_FACTOR ? 'higher' : 'multiple';
 }

@@ -1,3 +1,4 @@
+import { isLessCovered } from '@rules/routeComparison';
 import type { ScoredRoute, UnscoredRoute } from '@scoring';
 
 import type { RankedRoute } from './rankRoutes';
@@ -8,11 +9,6 @@ import type { RouteOption } from './RoutingService';
  * `similar`.
  */
 const MIN_NOTABLE_DIFFERENCE = 0.1;
-/**
- * A route whose `coveredShare` is more than `MAX_COVERAGE_DIFFERENCE` below that of the other route
- * is compared only when both its crash count and its `totalWeight` are higher.
- */
-const MAX_COVERAGE_DIFFERENCE = 0.05;
 
 export type CrashComparison =
   /** `ratio` is the crash count divided by the baseline's; it is `Infinity` when that is 0. */
@@ -69,10 +65,7 @@ function hasUnevenCoverage(score: ScoredRoute, other: ScoredRoute): boolean {
   const isWorse =
     isNotablyLower(getCrashesPerYear(other), getCrashesPerYear(score)) &&
     other.totalWeight <= score.totalWeight;
-  return (
-    other.coveredShare - score.coveredShare > MAX_COVERAGE_DIFFERENCE &&
-    !isWorse
-  );
+  return isLessCovered(score.coveredShare, other.coveredShare) && !isWorse;
 }
 
 function compareCrashes(

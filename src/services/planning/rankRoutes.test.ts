@@ -46,7 +46,8 @@ it('takes distanceM from the score when the route has a different value', () => 
 
 it.each([
   [6, true],
-  [9.9, false],
+  [9.6, true],
+  [9.8, false],
   [undefined, false],
 ])(
   'sets hasLowerRiskPerVehicle of a higher-scoring alternative with risk %s against 10 to %s',

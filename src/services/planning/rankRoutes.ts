@@ -1,12 +1,7 @@
+import { isLowerRisk } from '@rules/routeComparison';
 import { findSaferChoiceIndex, type RouteScore } from '@scoring';
 
 import type { RouteOption } from './RoutingService';
-
-/**
- * A reduction in `weightPerMillionVehicles` is not reported when its ratio exceeds
- * `MAX_LOWER_RISK_RATIO`.
- */
-const MAX_LOWER_RISK_RATIO = 0.95;
 
 export interface RankedRoute {
   route: RouteOption;
@@ -29,9 +24,9 @@ export interface RankedRoute {
 
 function hasLowerRisk(route: RouteOption, baseline: RouteOption): boolean {
   if (!route.risk || !baseline.risk) return false;
-  return (
-    route.risk.weightPerMillionVehicles <
-    baseline.risk.weightPerMillionVehicles * MAX_LOWER_RISK_RATIO
+  return isLowerRisk(
+    route.risk.weightPerMillionVehicles,
+    baseline.risk.weightPerMillionVehicles,
   );
 }
 
