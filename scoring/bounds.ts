@@ -50,3 +50,10 @@ export function hasOverlap(a: Bounds, b: Bounds): boolean {
     a.east >= b.west
   );
 }
+
+export function isInBounds(
+  { lat, lon }: LatLon,
+  { south, west, north, east }: Bounds,
+): boolean {
+  return lat >= south && lat <= north && lon >= west && lon <= east;
+}

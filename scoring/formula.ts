@@ -1,4 +1,4 @@
-import type { CrashCounts, HotspotPass, RiskBand } from './types';
+import type { CrashCounts, Hotspot, HotspotPass, RiskBand } from './types';
 
 export const SEVERITY_WEIGHTS: CrashCounts = {
   fatal: 10,
@@ -34,6 +34,13 @@ export function getHotspotWeight({
 
 export function getCrashCount({ fatal, serious, slight }: CrashCounts): number {
   return fatal + serious + slight;
+}
+
+export function getCrashesPerYear(hotspots: readonly Hotspot[]): number {
+  return hotspots.reduce(
+    (sum, hotspot) => sum + getCrashCount(hotspot) / hotspot.periodYears,
+    0,
+  );
 }
 
 export function getTotalWeight(passes: readonly HotspotPass[]): number {

@@ -4,6 +4,7 @@ export {
   getBoundsCenter,
   getPolygonBounds,
   hasOverlap,
+  isInBounds,
 } from './bounds';
 export {
   getCoveredLengthM,
@@ -12,6 +13,7 @@ export {
 } from './coverage';
 export {
   getCrashCount,
+  getCrashesPerYear,
   getHotspotWeight,
   getRiskBand,
   getTotalWeight,

@@ -1,4 +1,9 @@
-import { type Hotspot, isPointCovered, type ScoringRegion } from '@scoring';
+import {
+  getCrashesPerYear,
+  type Hotspot,
+  isPointCovered,
+  type ScoringRegion,
+} from '@scoring';
 import { formatCount } from '../file-import/format-report';
 import type { FailedCheck } from '../file-import/import-check';
 import { countCrashes } from './crash';
@@ -53,11 +58,4 @@ function listCovered(
   { coveragePolygon }: ScoringRegion,
 ): Hotspot[] {
   return hotspots.filter((hotspot) => isPointCovered(hotspot, coveragePolygon));
-}
-
-export function getCrashesPerYear(hotspots: Hotspot[]): number {
-  return hotspots.reduce(
-    (rate, hotspot) => rate + countCrashes([hotspot]) / hotspot.periodYears,
-    0,
-  );
 }

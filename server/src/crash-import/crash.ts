@@ -1,4 +1,9 @@
-import type { CrashCounts, LatLon, PatternKind } from '@scoring';
+import {
+  type CrashCounts,
+  getCrashCount,
+  type LatLon,
+  type PatternKind,
+} from '@scoring';
 import type { YearRange } from '../file-import/parse-date';
 
 /** `SEVERITIES` is ordered from most to least severe. */
@@ -39,8 +44,5 @@ export function getWorstLevel<Level extends InjuryLevel>(
 }
 
 export function countCrashes(hotspots: readonly CrashCounts[]): number {
-  return hotspots.reduce(
-    (count, { fatal, serious, slight }) => count + fatal + serious + slight,
-    0,
-  );
+  return hotspots.reduce((count, hotspot) => count + getCrashCount(hotspot), 0);
 }

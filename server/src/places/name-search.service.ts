@@ -4,7 +4,7 @@ import {
   type Bounds,
   expandBounds,
   getBounds,
-  hasOverlap,
+  isInBounds,
   type LatLon,
 } from '@scoring';
 import type { Place } from './place';
@@ -118,10 +118,6 @@ export class NameSearchService {
       }),
     }));
   }
-}
-
-function isInBounds(point: LatLon, bounds: Bounds): boolean {
-  return hasOverlap(getBounds([point]), bounds);
 }
 
 function getCenter({ west, south, east, north }: Bounds): LatLon {

@@ -1,5 +1,5 @@
 import type { CountryCode } from '@rules/regions';
-import { type Bounds, getBounds, hasOverlap, type LatLon } from '@scoring';
+import { type Bounds, isInBounds, type LatLon } from '@scoring';
 
 /**
  * `COUNTRY_BOUNDS` needs only bounding boxes, because `findCountryAt` only selects a graph and the
@@ -12,7 +12,5 @@ const COUNTRY_BOUNDS: Record<CountryCode, Bounds> = {
 
 export function findCountryAt(point: LatLon): CountryCode | undefined {
   const countryCodes = Object.keys(COUNTRY_BOUNDS) as CountryCode[];
-  return countryCodes.find((code) =>
-    hasOverlap(COUNTRY_BOUNDS[code], getBounds([point])),
-  );
+  return countryCodes.find((code) => isInBounds(point, COUNTRY_BOUNDS[code]));
 }

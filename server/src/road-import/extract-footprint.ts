@@ -1,4 +1,10 @@
-import { type Bounds, expandBounds, getBounds, type LatLon } from '@scoring';
+import {
+  type Bounds,
+  expandBounds,
+  getBounds,
+  isInBounds,
+  type LatLon,
+} from '@scoring';
 import { readOsmFile } from './osm/read-osm-file';
 
 /** `CELL_SIZE_DEG` spans about 550 m from north to south. */
@@ -34,19 +40,14 @@ export class ExtractFootprint {
 
   /** Returns true when at most `MAX_OUTSIDE_SHARE` of the nodes in `path` are outside this footprint. */
   async containsExtract(path: string): Promise<boolean> {
-    const { west, south, east, north } = expandBounds(
-      this.getBounds(),
-      BOUNDS_MARGIN_M,
-    );
+    const bounds = expandBounds(this.getBounds(), BOUNDS_MARGIN_M);
     let nodeCount = 0;
     let outsideCount = 0;
     for await (const batch of readOsmFile(path)) {
       for (const node of batch.filter((element) => element.type === 'node')) {
-        const { lat, lon } = node;
-        const isInBounds =
-          lat >= south && lat <= north && lon >= west && lon <= east;
         nodeCount++;
-        if (!isInBounds || !this.cellKeys.has(getCellKey(node))) outsideCount++;
+        if (!isInBounds(node, bounds) || !this.cellKeys.has(getCellKey(node)))
+          outsideCount++;
       }
       if (batch.some(({ type }) => type !== 'node')) break;
     }

@@ -7,8 +7,7 @@ import { Injectable } from '@nestjs/common';
 import { getRegionCountry } from '@rules/regions';
 import {
   type Bounds,
-  getBounds,
-  hasOverlap,
+  isInBounds,
   isPointCovered,
   type ScoringRegion,
 } from '@scoring';
@@ -167,7 +166,7 @@ async function readCrashesInBounds(
   const { bounds } = options;
   const reading = await readCrashes({ ...options, years });
   const crashes = reading.crashes.filter(
-    (crash) => !bounds || hasOverlap(bounds, getBounds([crash])),
+    (crash) => !bounds || isInBounds(crash, bounds),
   );
   if (crashes.length > 0) return { ...reading, crashes };
   throw new Error(

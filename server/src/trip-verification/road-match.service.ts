@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { getBounds, hasOverlap } from '@scoring';
+import { isInBounds } from '@scoring';
 import { findCountryAt } from '../road-graph/country';
 import { RoadGraphRepository } from '../road-graph/road-graph.repository';
 import { RoadGraphService } from '../road-graph/road-graph.service';
@@ -68,9 +68,7 @@ export class RoadMatchService {
     const graph = await this.graphs.findGraph(countryCode);
     return roadlessSamples.filter(
       (sample) =>
-        !graph?.extracts.some(({ bounds }) =>
-          hasOverlap(bounds, getBounds([sample])),
-        ),
+        !graph?.extracts.some(({ bounds }) => isInBounds(sample, bounds)),
     );
   }
 }

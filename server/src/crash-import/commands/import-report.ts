@@ -1,10 +1,14 @@
-import { type Hotspot, PATTERN_KINDS, type ScoringRegion } from '@scoring';
+import {
+  getCrashesPerYear,
+  type Hotspot,
+  PATTERN_KINDS,
+  type ScoringRegion,
+} from '@scoring';
 import {
   formatCount,
   formatNote,
   formatRowCounts,
 } from '../../file-import/format-report';
-import { getCrashesPerYear } from '../check-shrinkage';
 import type { MotorwaySurvey } from '../coverage/survey-motorways';
 import { countCrashes, SEVERITIES } from '../crash';
 import type { BuiltDataset } from '../dataset-builder.service';

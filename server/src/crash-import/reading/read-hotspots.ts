@@ -2,6 +2,7 @@ import { JSONParser } from '@streamparser/json';
 import { z } from 'zod';
 import { REGION_CODES, type RegionCode } from '@rules/regions';
 import {
+  getCrashCount,
   getHotspotWeight,
   type Hotspot,
   type HotspotPattern,
@@ -15,7 +16,6 @@ import type { ProgressListener } from '../../file-import/progress';
 import { RowCounter } from '../../file-import/row-counter';
 import { HOTSPOT_SCHEMA } from '../../hotspots/hotspot-schema';
 import { getRegionBoundary } from '../coverage/region-boundary';
-import { countCrashes } from '../crash';
 import {
   comparePatterns,
   MIN_PATTERN_CRASH_COUNT,
@@ -106,7 +106,7 @@ function parseHotspot(json: unknown): Hotspot {
       `weight: ${hotspot.weight} contradicts the crash counts, which give ${weight}`,
     );
   }
-  assertValidPatterns(patterns, countCrashes([hotspot]));
+  assertValidPatterns(patterns, getCrashCount(hotspot));
   return patterns.length > 0
     ? { ...hotspot, weight, patterns: patterns.sort(comparePatterns) }
     : { ...hotspot, weight };

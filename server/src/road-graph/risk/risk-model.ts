@@ -8,7 +8,13 @@
  * at hotspots. Every crash has the region's mean weight, because a site's crash count predicts
  * its later weight better than its own weight does.
  */
-import { type Hotspot, MATCH_RADIUS_M, METERS_PER_KM } from '@scoring';
+import {
+  getCrashCount,
+  getCrashesPerYear,
+  type Hotspot,
+  MATCH_RADIUS_M,
+  METERS_PER_KM,
+} from '@scoring';
 import type { CrashSite, FlowEdge } from './crash-sites';
 import {
   type ClassValues,
@@ -47,7 +53,7 @@ export class RiskModel {
   /** `survey.sites` must contain a crash. */
   constructor({ sites, vehicleKmPerDay }: RegionSurvey) {
     const hotspots = sites.map(({ hotspot }) => hotspot);
-    const crashesPerYear = sumHotspots(hotspots, getCrashesPerYear);
+    const crashesPerYear = getCrashesPerYear(hotspots);
     this.periodYears = sumHotspots(hotspots, getCrashCount) / crashesPerYear;
     this.meanCrashWeight =
       sumHotspots(hotspots, ({ weight }) => weight) / crashesPerYear;
@@ -92,7 +98,7 @@ export class RiskModel {
     const yearlyWeights = createClassValues(() => 0);
     for (const { flowClass, hotspot } of sites)
       yearlyWeights[flowClass] +=
-        getCrashesPerYear(hotspot) * this.meanCrashWeight;
+        getCrashesPerYear([hotspot]) * this.meanCrashWeight;
     const referenceWeights = createClassValues(
       (flowClass) =>
         REFERENCE_RATES[flowClass] *
@@ -125,7 +131,7 @@ export class RiskModel {
       classRate,
       site.enteringVehiclesPerDay,
     );
-    const crashCount = getCrashesPerYear(site.hotspot) * this.periodYears;
+    const crashCount = getCrashesPerYear([site.hotspot]) * this.periodYears;
     return (
       (classRate * SITE_LENGTH_KM * crashCount) / (PRIOR_STRENGTH + priorCount)
     );
@@ -154,14 +160,6 @@ export function distributeSiteRisks(
 
 export function getMillionVehiclesPerYear(vehiclesPerDay: number): number {
   return vehiclesPerDay * MILLION_VEHICLES_PER_YEAR_PER_DAILY_VEHICLE;
-}
-
-export function getCrashCount({ fatal, serious, slight }: Hotspot): number {
-  return fatal + serious + slight;
-}
-
-function getCrashesPerYear(hotspot: Hotspot): number {
-  return getCrashCount(hotspot) / hotspot.periodYears;
 }
 
 function sumHotspots(

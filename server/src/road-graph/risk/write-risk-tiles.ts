@@ -1,4 +1,4 @@
-import type { ScoringRegion } from '@scoring';
+import { getCrashCount, type ScoringRegion } from '@scoring';
 import { ValhallaEngine } from '../valhalla/valhalla-engine';
 import type { ValhallaClient } from '../valhalla/valhalla-process';
 import {
@@ -8,7 +8,7 @@ import {
 import type { FlowEdge } from './crash-sites';
 import { type EdgeRisk, EdgeRiskTable } from './edge-risk-table';
 import { createClassValues, REFERENCE_RATES } from './flow-classes';
-import { getCrashCount, RiskModel } from './risk-model';
+import { RiskModel } from './risk-model';
 import { getRiskSpeeds } from './risk-speeds';
 import {
   isEdgeCovered,
