@@ -21,8 +21,8 @@ import { assignMotorwayAxes } from './coverage/assign-motorway-axes';
 import { buildCoverage } from './coverage/build-coverage';
 import type {
   ClassifiedRoad,
-  MotorwaySurvey,
-} from './coverage/survey-motorways';
+  MotorwayAnalysis,
+} from './coverage/analyze-motorways';
 import type { CrashPeriod } from './crash';
 import { describePatternRecords } from './patterns/describe-pattern-records';
 import { type CrashFileOptions, readCrashes } from './reading/read-crashes';
@@ -52,7 +52,7 @@ export interface DatasetOptions {
 
 export interface BuiltDataset extends ScoringRegion {
   regionCode: RegionCode;
-  motorways: MotorwaySurvey | null;
+  motorways: MotorwayAnalysis | null;
   rows: RowCounter;
   notes: string[];
 }
@@ -134,7 +134,7 @@ export class DatasetBuilderService {
         includesMotorways,
         streamRoads,
       });
-    assertMotorwaysSurveyed(mappedCrashShare, includesMotorways);
+    assertMotorwaysAnalyzed(mappedCrashShare, includesMotorways);
     if (motorways && !omittedMotorways) {
       await assignMotorwayAxes(
         hotspots,
@@ -211,7 +211,7 @@ export class DatasetBuilderService {
 }
 
 /** Throws when `mappedCrashShare` is too low to detect omitted motorways, which would otherwise score 0. */
-function assertMotorwaysSurveyed(
+function assertMotorwaysAnalyzed(
   mappedCrashShare: number,
   includesMotorways: boolean | undefined,
 ): void {

@@ -13,10 +13,7 @@ import {
   distributeSiteRisks,
   getMillionVehiclesPerYear,
 } from '../road-graph/risk/risk-model';
-import {
-  type RegionSource,
-  surveyRegion,
-} from '../road-graph/risk/survey-region';
+import { type RegionSource, scanRegion } from '../road-graph/risk/scan-region';
 import { isMinorClass, type ManeuverType } from '../road-graph/road-route';
 import type { Candidate } from '../routes/find-candidates';
 
@@ -54,7 +51,7 @@ export async function createRouteMeter(
 ): Promise<RouteMeter> {
   const hotspots = testPeriodCrashes.map(convertToHotspot);
   const crashIndex = new PointIndex(hotspots);
-  const { sites } = await surveyRegion({
+  const { sites } = await scanRegion({
     ...source,
     region: { ...source.region, hotspots },
   });

@@ -68,7 +68,7 @@ export abstract class DatasetImportCommand<
     );
     const source = {
       ...dataset.source,
-      omitsMotorways: dataset.motorways?.verdict === 'omitted',
+      omitsMotorways: dataset.motorways?.inclusion === 'omitted',
       coversWholeRegion: coverage === 'region',
     };
     const currentDataset = await this.hotspots.loadRegion(regionCode);

@@ -9,11 +9,11 @@ import {
   formatNote,
   formatRowCounts,
 } from '../../file-import/format-report';
-import type { MotorwaySurvey } from '../coverage/survey-motorways';
+import type { MotorwayAnalysis } from '../coverage/analyze-motorways';
 import { countCrashes, SEVERITIES } from '../crash';
 import type { BuiltDataset } from '../dataset-builder.service';
 
-const VERDICT_LABELS: Record<MotorwaySurvey['verdict'], string> = {
+const INCLUSION_LABELS: Record<MotorwayAnalysis['inclusion'], string> = {
   included: 'included',
   omitted: 'omitted by the source and cut out of the coverage',
   inconclusive:
@@ -65,8 +65,8 @@ function describePatterns(hotspots: Hotspot[]): string {
   ).join(', ');
 }
 
-function describeMotorways(survey: MotorwaySurvey | null): string {
-  if (!survey) return 'none among the imported roads of this area';
+function describeMotorways(analysis: MotorwayAnalysis | null): string {
+  if (!analysis) return 'none among the imported roads of this area';
 
-  return `${VERDICT_LABELS[survey.verdict]} (${survey.motorwayCrashesPerKm.toFixed(2)} crashes per km, against ${survey.streetCrashesPerKm.toFixed(2)} on other roads)`;
+  return `${INCLUSION_LABELS[analysis.inclusion]} (${analysis.motorwayCrashesPerKm.toFixed(2)} crashes per km, against ${analysis.streetCrashesPerKm.toFixed(2)} on other roads)`;
 }

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { createHotspot } from '@scoring/testing/builders';
 import { getOffsetPoint } from '../testing/crash-builders';
 import { assignMotorwayAxes } from './assign-motorway-axes';
-import type { ClassifiedRoad } from './survey-motorways';
+import type { ClassifiedRoad } from './analyze-motorways';
 
 function createRoad(
   roadClass: string,

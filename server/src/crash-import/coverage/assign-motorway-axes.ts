@@ -6,7 +6,7 @@ import {
   type Hotspot,
 } from '@scoring';
 import { PointIndex } from '../../geometry/point-index';
-import type { ClassifiedRoad } from './survey-motorways';
+import type { ClassifiedRoad } from './analyze-motorways';
 
 /**
  * `SEARCH_RADIUS_M` exceeds `MATCH_RADIUS_M` by the lane offset and GPS error of a recorded track.

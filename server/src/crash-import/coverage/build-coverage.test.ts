@@ -325,7 +325,7 @@ describe('motorways', () => {
     ];
 
     expect(
-      (await buildTestCoverage({ crashes, streamRoads })).motorways?.verdict,
+      (await buildTestCoverage({ crashes, streamRoads })).motorways?.inclusion,
     ).toBe('omitted');
   });
 
@@ -345,6 +345,6 @@ describe('motorways', () => {
       streamRoads,
     });
 
-    expect(motorways?.verdict).toBe('inconclusive');
+    expect(motorways?.inclusion).toBe('inconclusive');
   });
 });

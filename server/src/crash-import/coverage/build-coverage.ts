@@ -13,9 +13,9 @@ import { parseWithSchema } from '../../file-import/parse-with-schema';
 import { buildCrashHull } from './crash-hull';
 import {
   type ClassifiedRoad,
-  type RoadSurvey,
-  surveyMotorways,
-} from './survey-motorways';
+  type RoadAnalysis,
+  analyzeMotorways,
+} from './analyze-motorways';
 import { buildOmittedMotorways } from './omitted-motorways';
 import { bufferLines, PolygonPlane, simplifyShape } from './polygon-plane';
 import { getRegionBoundary } from './region-boundary';
@@ -49,7 +49,7 @@ interface CoverageInput {
   ) => AsyncIterable<ClassifiedRoad> | Iterable<ClassifiedRoad>;
 }
 
-export type Coverage = RoadSurvey & RegionArea;
+export type Coverage = RoadAnalysis & RegionArea;
 
 /** Returns the `Coverage` of the crashes, clipped to the region and excluding omitted motorways. */
 export async function buildCoverage(input: CoverageInput): Promise<Coverage> {
@@ -63,15 +63,15 @@ export async function buildCoverage(input: CoverageInput): Promise<Coverage> {
     );
   }
 
-  const survey = await surveyMotorways({
+  const analysis = await analyzeMotorways({
     crashes,
     roads: streamRoads(getPolygonBounds(outline)),
     area: outline,
     includesMotorways,
   });
-  const { motorways } = survey;
-  if (motorways?.verdict !== 'omitted')
-    return { ...survey, coveragePolygon: outline };
+  const { motorways } = analysis;
+  if (motorways?.inclusion !== 'omitted')
+    return { ...analysis, coveragePolygon: outline };
 
   const lines = motorways.roads.map(({ points }) => plane.projectLine(points));
   const corridors = simplifyShape(
@@ -82,7 +82,7 @@ export async function buildCoverage(input: CoverageInput): Promise<Coverage> {
     difference(shape, corridors, FillRule.NonZero),
   );
   const omittedMotorways = buildOmittedMotorways(outline, lines, plane);
-  return { ...survey, coveragePolygon, omittedMotorways };
+  return { ...analysis, coveragePolygon, omittedMotorways };
 }
 
 async function buildOutline(

@@ -3,7 +3,7 @@ import {
   OsmMap,
   writeOsmFile,
 } from '../../road-import/testing/osm-map';
-import type { ClassifiedRoad } from '../coverage/survey-motorways';
+import type { ClassifiedRoad } from '../coverage/analyze-motorways';
 import { createGridPoints, getOffsetPoint } from './crash-builders';
 
 const TOWN_SIDE_M = 3000;

@@ -22,7 +22,7 @@ import {
   REFERENCE_RATES,
   sumClassValues,
 } from './flow-classes';
-import type { RegionSurvey } from './survey-region';
+import type { RegionScan } from './scan-region';
 
 /** `PRIOR_STRENGTH` is the shape parameter of the gamma prior of a site's rate. */
 const PRIOR_STRENGTH = 0.15;
@@ -50,8 +50,8 @@ export class RiskModel {
   private readonly hotspotRisks: Map<number, number>;
   private readonly hotspotWeights: Map<number, number>;
 
-  /** `survey.sites` must contain a crash. */
-  constructor({ sites, vehicleKmPerDay }: RegionSurvey) {
+  /** `scan.sites` must contain a crash. */
+  constructor({ sites, vehicleKmPerDay }: RegionScan) {
     const hotspots = sites.map(({ hotspot }) => hotspot);
     const crashesPerYear = getCrashesPerYear(hotspots);
     this.periodYears = sumHotspots(hotspots, getCrashCount) / crashesPerYear;

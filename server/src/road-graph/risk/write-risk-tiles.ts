@@ -10,11 +10,7 @@ import { type EdgeRisk, EdgeRiskTable } from './edge-risk-table';
 import { createClassValues, REFERENCE_RATES } from './flow-classes';
 import { RiskModel } from './risk-model';
 import { getRiskSpeeds } from './risk-speeds';
-import {
-  isEdgeCovered,
-  streamRegionTiles,
-  surveyRegion,
-} from './survey-region';
+import { isEdgeCovered, streamRegionTiles, scanRegion } from './scan-region';
 import type { CountedFlows } from './traffic-flows';
 
 export interface RiskInputs {
@@ -52,10 +48,9 @@ async function* streamRiskSpeeds(
   const scales: number[] = [];
   for (const region of regions) {
     const source = { client, region, flows };
-    const survey = await surveyRegion(source);
-    if (!survey.sites.some(({ hotspot }) => getCrashCount(hotspot) > 0))
-      continue;
-    const model = new RiskModel(survey);
+    const scan = await scanRegion(source);
+    if (!scan.sites.some(({ hotspot }) => getCrashCount(hotspot) > 0)) continue;
+    const model = new RiskModel(scan);
     scales.push(model.rates.scale);
     const otherRegions = regions.filter((other) => other !== region);
     for await (const { edges } of streamRegionTiles(source)) {

@@ -28,22 +28,22 @@ export interface ClassifiedRoad {
   points: LatLon[];
 }
 
-export interface MotorwaySurvey {
+export interface MotorwayAnalysis {
   motorwayCrashesPerKm: number;
   streetCrashesPerKm: number;
-  verdict: 'included' | 'omitted' | 'inconclusive';
+  inclusion: 'included' | 'omitted' | 'inconclusive';
   /** `roads` holds the carriageways and their slip roads. */
   roads: ClassifiedRoad[];
 }
 
-export interface RoadSurvey {
+export interface RoadAnalysis {
   /** `mappedCrashShare` is the share of the area's crashes that lie on an imported road. */
   mappedCrashShare: number;
   /** `motorways` is null when the area lacks motorways or streets. */
-  motorways: MotorwaySurvey | null;
+  motorways: MotorwayAnalysis | null;
 }
 
-interface SurveyInput {
+interface AnalysisInput {
   crashes: readonly LatLon[];
   roads: AsyncIterable<ClassifiedRoad> | Iterable<ClassifiedRoad>;
   area: CoveragePolygon;
@@ -89,12 +89,12 @@ class RoadCrashCounter {
  * Compares crashes per kilometer on motorways and on streets. A crash that is near both counts
  * for the street, since streets pass under and beside motorways.
  */
-export async function surveyMotorways({
+export async function analyzeMotorways({
   crashes,
   roads,
   area,
   includesMotorways,
-}: SurveyInput): Promise<RoadSurvey> {
+}: AnalysisInput): Promise<RoadAnalysis> {
   const crashIndex = new PointIndex(crashes);
   const motorways = new RoadCrashCounter(crashIndex, area);
   const streets = new RoadCrashCounter(crashIndex, area);
@@ -119,7 +119,7 @@ export async function surveyMotorways({
   );
   const motorwayCrashesPerKm = motorwayCrashes.length / motorways.lengthKm;
   const streetCrashesPerKm = streets.crashes.size / streets.lengthKm;
-  const verdict = getVerdict(
+  const inclusion = getInclusion(
     motorwayCrashes.length,
     streetCrashesPerKm * motorways.lengthKm,
     includesMotorways,
@@ -129,17 +129,17 @@ export async function surveyMotorways({
     motorways: {
       motorwayCrashesPerKm,
       streetCrashesPerKm,
-      verdict,
+      inclusion,
       roads: motorwayRoads,
     },
   };
 }
 
-function getVerdict(
+function getInclusion(
   crashCount: number,
   expectedCrashCount: number,
   includesMotorways: boolean | undefined,
-): MotorwaySurvey['verdict'] {
+): MotorwayAnalysis['inclusion'] {
   if (crashCount >= MIN_DENSITY_RATIO * expectedCrashCount) return 'included';
   if (includesMotorways === false) return 'omitted';
   return expectedCrashCount >= MIN_EXPECTED_CRASH_COUNT

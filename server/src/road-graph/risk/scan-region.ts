@@ -41,15 +41,13 @@ export interface RegionTile {
   edges: FlowEdge[];
 }
 
-export interface RegionSurvey {
+export interface RegionScan {
   sites: CrashSite[];
   /** `vehicleKmPerDay` holds the daily vehicle-km on the covered edges of each class. */
   vehicleKmPerDay: ClassValues;
 }
 
-export async function surveyRegion(
-  source: RegionSource,
-): Promise<RegionSurvey> {
+export async function scanRegion(source: RegionSource): Promise<RegionScan> {
   const sites: CrashSite[] = [];
   const vehicleKmPerDay = createClassValues(() => 0);
   for await (const { mapTile, hotspots, edges } of streamRegionTiles(source)) {
