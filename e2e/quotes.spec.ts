@@ -29,10 +29,10 @@ async function getServerState(credentials: Credentials) {
 }
 
 test('acceptance check 9: with the opt-in off, Quotes shows the consent screen and sends no request', async ({
+  quotes,
   phone,
   page,
 }) => {
-  const quotes = new QuotesPage(phone);
   const posts = recordQuotePosts(page);
   const credentials = await phone.openAsSampleDriver('commuter');
   await phone.openTab('Settings');
@@ -52,10 +52,10 @@ test('acceptance check 9: with the opt-in off, Quotes shows the consent screen a
 });
 
 test('acceptance check 10: with 3 scored trips, submitting shows "At least 5 scored trips needed"', async ({
+  quotes,
   phone,
   page,
 }) => {
-  const quotes = new QuotesPage(phone);
   await phone.openAsSampleDriver('newcomer');
   await quotes.optIn();
 
@@ -67,9 +67,8 @@ test('acceptance check 10: with 3 scored trips, submitting shows "At least 5 sco
 });
 
 test('renders an offer with one currency symbol, its terms and a next step', async ({
-  phone,
+  quotes,
 }) => {
-  const quotes = new QuotesPage(phone);
   await quotes.openAsApplicant();
 
   await quotes.submitForm();
@@ -85,8 +84,7 @@ test('renders an offer with one currency symbol, its terms and a next step', asy
   );
 });
 
-test('sends the values of the preview', async ({ phone, page }) => {
-  const quotes = new QuotesPage(phone);
+test('sends the values of the preview', async ({ quotes, page }) => {
   await quotes.openAsApplicant();
   await quotes.fillForm();
   await quotes.getButton('See what will be sent').click();
@@ -103,10 +101,9 @@ test('sends the values of the preview', async ({ phone, page }) => {
 });
 
 test('a withdrawal deletes the requests on the server', async ({
-  phone,
+  quotes,
   page,
 }) => {
-  const quotes = new QuotesPage(phone);
   const credentials = await quotes.openWithQuotes();
 
   await quotes.withdrawConsent();
@@ -133,11 +130,10 @@ test('a second phone shows the consent as on while offline', async ({
 });
 
 test('an exclusion on a second phone requires a new confirmation', async ({
-  phone,
+  quotes,
   secondPhone,
   page,
 }) => {
-  const quotes = new QuotesPage(phone);
   await secondPhone.openAs(await quotes.openAsApplicant());
   await quotes.fillForm();
   await new QuotesPage(secondPhone).excludeLowestTrips(2);
@@ -164,10 +160,10 @@ test('a journey under "Lower it first" opens in Plan', async ({
 });
 
 test('the trip screen shows the reason for the verificationStatus offRoad', async ({
+  quotes,
   phone,
   page,
 }) => {
-  const quotes = new QuotesPage(phone);
   const credentials = await phone.openAsNewDriver();
   await quotes.recordOffRoadTrip();
   await listServerTrips(credentials);
@@ -203,10 +199,9 @@ test.describe('in en-GB', () => {
 });
 
 test('a failed request is retried under the same id', async ({
-  phone,
+  quotes,
   page,
 }) => {
-  const quotes = new QuotesPage(phone);
   const posts = recordQuotePosts(page);
   await quotes.openAsApplicant();
   await quotes.submitForm({
@@ -220,10 +215,9 @@ test('a failed request is retried under the same id', async ({
 });
 
 test('an invalid form shows its errors and focuses the first', async ({
-  phone,
+  quotes,
   page,
 }) => {
-  const quotes = new QuotesPage(phone);
   await quotes.openAsApplicant();
 
   await quotes.submitForm({ 'Date of birth': '02291991', Year: '1978' });
@@ -233,8 +227,7 @@ test('an invalid form shows its errors and focuses the first', async ({
   await expect(quotes.getField('Date of birth')).toBeFocused();
 });
 
-test('the draft persists across a restart', async ({ phone, page }) => {
-  const quotes = new QuotesPage(phone);
+test('the draft persists across a restart', async ({ quotes, phone, page }) => {
   await phone.openAsNewDriver();
   await quotes.optIn();
   await quotes.fillForm({ 'ZIP code': 'w1k7da', Model: 'Cor' });
@@ -248,8 +241,7 @@ test('the draft persists across a restart', async ({ phone, page }) => {
   ).toBeVisible();
 });
 
-test('an earlier request is readable offline', async ({ phone, page }) => {
-  const quotes = new QuotesPage(phone);
+test('an earlier request is readable offline', async ({ quotes, page }) => {
   await quotes.openAsApplicant();
   await quotes.submitForm({ 'ZIP code': 'BS1 4DJ' });
   await quotes.editDetails();
@@ -262,8 +254,7 @@ test('an earlier request is readable offline', async ({ phone, page }) => {
   await expect(quotes.quoteCards).toContainText(['£', '£', '£']);
 });
 
-test('an offline withdrawal is shown as pending', async ({ phone, page }) => {
-  const quotes = new QuotesPage(phone);
+test('an offline withdrawal is shown as pending', async ({ quotes, page }) => {
   await quotes.openWithQuotes();
   await quotes.setOnline(false);
 
@@ -276,9 +267,8 @@ test('an offline withdrawal is shown as pending', async ({ phone, page }) => {
 });
 
 test('an offline withdrawal reaches the server on reconnect', async ({
-  phone,
+  quotes,
 }) => {
-  const quotes = new QuotesPage(phone);
   const credentials = await quotes.openWithQuotes();
   await quotes.setOnline(false);
   await quotes.withdrawConsent();

@@ -4,13 +4,12 @@ import { SAMPLE_PLACES } from '@dev/sampleData/samplePlaces';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { listServerTrips } from './support/stack';
-import { getTripRow, swipeLeft } from './support/tripList';
+import { getTripRow, openCommuterTrips, swipeLeft } from './support/tripList';
 
 const SCORE_LINK = { name: 'Why this score?' };
 
 async function deleteCommuteOffline(phone: Phone): Promise<void> {
   const { page } = phone;
-  await phone.openTab('Trips');
   await page.evaluate(() => fairmile.simulator.setOnline(false));
   await swipeLeft(getTripRow(page, /Morning commute.*Risk score/));
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
@@ -19,7 +18,6 @@ async function deleteCommuteOffline(phone: Phone): Promise<void> {
 
 async function excludeCommute(phone: Phone): Promise<void> {
   const { page } = phone;
-  await phone.openTab('Trips');
   await getTripRow(page, 'Morning commute').click();
   await page.getByRole('button', { name: 'More actions' }).click();
   await page
@@ -54,7 +52,7 @@ test('acceptance check 8: a trip deleted offline is removed from the list immedi
   page,
   phone,
 }) => {
-  await phone.openAsSampleDriver('commuter');
+  await openCommuterTrips(phone);
 
   await deleteCommuteOffline(phone);
 
@@ -66,7 +64,7 @@ test('acceptance check 8: a trip deleted offline is removed from the server afte
   page,
   phone,
 }) => {
-  const credentials = await phone.openAsSampleDriver('commuter');
+  const credentials = await openCommuterTrips(phone);
   await deleteCommuteOffline(phone);
 
   await page.evaluate(() => fairmile.simulator.setOnline(true));
@@ -111,7 +109,7 @@ test('a second device receives a trip with its label, score and feedback', async
 });
 
 test('"Not a drive" hides the score', async ({ page, phone }) => {
-  await phone.openAsSampleDriver('commuter');
+  await openCommuterTrips(phone);
 
   await excludeCommute(phone);
 
@@ -123,7 +121,7 @@ test('"Undo" restores the score of an excluded trip', async ({
   page,
   phone,
 }) => {
-  await phone.openAsSampleDriver('commuter');
+  await openCommuterTrips(phone);
   await excludeCommute(phone);
 
   await page.getByRole('button', { name: 'Undo' }).click();
@@ -135,8 +133,7 @@ test('a high-risk stretch is highlighted on the map when its feedback is pressed
   page,
   phone,
 }) => {
-  await phone.openAsSampleDriver('commuter');
-  await phone.openTab('Trips');
+  await openCommuterTrips(phone);
   await getTripRow(page, 'Soccer practice').click();
 
   await page.getByRole('switch', { name: 'High-risk stretch' }).first().click();
@@ -148,8 +145,7 @@ test('deleting a trip from its screen returns to the list without it', async ({
   page,
   phone,
 }) => {
-  await phone.openAsSampleDriver('commuter');
-  await phone.openTab('Trips');
+  await openCommuterTrips(phone);
   await getTripRow(page, 'Morning commute').click();
 
   await page.getByRole('button', { name: 'Delete trip' }).click();
@@ -178,8 +174,7 @@ test('"Use this route next time" opens Plan with the safer route selected', asyn
   page,
   phone,
 }) => {
-  await phone.openAsSampleDriver('commuter');
-  await phone.openTab('Trips');
+  await openCommuterTrips(phone);
   await getTripRow(page, 'Morning commute').click();
   const saferScore = await page.evaluate(async () => {
     const trips = await fairmile.services.trips.listTrips({ limit: 10 });

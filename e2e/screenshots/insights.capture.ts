@@ -1,7 +1,6 @@
 import { SAMPLE_PLACES } from '@dev/sampleData/samplePlaces';
 
 import { expect, test } from '../support/fixtures';
-import { QuotesPage } from '../support/QuotesPage';
 
 test('captures Insights with 0 and 1 scored trips', async ({
   page,
@@ -22,11 +21,11 @@ test('captures Insights with 0 and 1 scored trips', async ({
 });
 
 test('captures Insights with the progress toward MIN_SCORED_TRIP_COUNT', async ({
+  quotes,
   page,
   phone,
   captureState,
 }) => {
-  const quotes = new QuotesPage(phone);
   await phone.openAsSampleDriver('newcomer');
   await quotes.optIn();
   await quotes.getButton('Back').click();

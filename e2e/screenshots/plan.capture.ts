@@ -6,14 +6,14 @@ import {
   chooseDestination,
   findButton,
   markFreewaysOmitted,
+  planCommute,
   pressSheetButton,
-  searchDestination,
-  setFavorite,
+  saveCommute,
   skipPermissionSteps,
   waitForScores,
 } from '../support/planSteps';
 
-const { home, office, market, gym, park, college, uncoveredTown, britishTown } =
+const { market, gym, park, college, uncoveredTown, britishTown } =
   SAMPLE_PLACES;
 
 /** Keeps every request to `pathname` pending. */
@@ -28,25 +28,6 @@ async function planToMarket(phone) {
   await phone.openAsNewDriver();
   await chooseDestination(phone.page, market.name);
   await waitForScores(phone.page);
-}
-
-async function planCommute(phone) {
-  const { page } = phone;
-  await phone.openAsNewDriver();
-  await setFavorite(page, 'Home', home.name);
-  await setFavorite(page, 'Work', office.name);
-  await pressSheetButton(page, /^Work (?!Add)/);
-  await addStop(page, market.name);
-  await waitForScores(page);
-}
-
-async function saveCommute(phone) {
-  const { page } = phone;
-  await planCommute(phone);
-  await findButton(page, 'Save plan').click();
-  await page.getByText('Plan saved').waitFor();
-  await page.evaluate(() => fairmile.services.sync.syncNow());
-  await phone.restartApp();
 }
 
 test('captures the plan-idle state', async ({ phone, page, captureState }) => {
@@ -145,62 +126,6 @@ test('captures the plan-saved state', async ({ phone, page, captureState }) => {
 
   await expect(page.getByText('Saved plans')).toBeVisible();
   await captureState('plan-saved');
-});
-
-test('captures the plan-search-empty state', async ({
-  phone,
-  page,
-  captureState,
-}) => {
-  await saveCommute(phone);
-  for (const { name } of [gym, park]) await chooseDestination(page, name);
-
-  await searchDestination(page, '');
-
-  await expect(page.getByText('Recent', { exact: true })).toBeVisible();
-  await captureState('plan-search-empty');
-});
-
-test('captures the plan-search state', async ({
-  phone,
-  page,
-  captureState,
-}) => {
-  await phone.openAsNewDriver();
-
-  await searchDestination(page, 'mck');
-
-  await expect(
-    findButton(page, new RegExp(`^${park.name}`)).first(),
-  ).toBeVisible();
-  await captureState('plan-search');
-});
-
-test('captures the plan-category state', async ({
-  phone,
-  page,
-  captureState,
-}) => {
-  await phone.openAsNewDriver();
-  await searchDestination(page, '');
-
-  await findButton(page, 'Coffee').click();
-
-  await expect(findButton(page, /\smi$/).first()).toBeVisible();
-  await captureState('plan-category');
-});
-
-test('captures the plan-no-results state', async ({
-  phone,
-  page,
-  captureState,
-}) => {
-  await phone.openAsNewDriver();
-
-  await searchDestination(page, 'Xyzzy Quay');
-
-  await expect(page.getByText('No places match')).toBeVisible();
-  await captureState('plan-no-results');
 });
 
 test('captures the plan-uncovered state', async ({

@@ -2,16 +2,15 @@ import { SCENARIO_ZIP_CODES } from '@dev/insurers/insurerCatalog';
 import type { SimulatorClock } from '@dev/simulator/SimulatorClock';
 
 import { expect, test } from '../support/fixtures';
-import { QuotesPage } from '../support/QuotesPage';
 
 const EXPIRY_ADVANCE_MS = 32 * 24 * 60 * 60 * 1000;
 
 test('captures the consent step and the form', async ({
+  quotes,
   phone,
   page,
   captureState,
 }) => {
-  const quotes = new QuotesPage(phone);
   await phone.openAsSampleDriver('newcomer');
   await quotes.openFromSettings();
   await expect(quotes.agreement).toBeVisible();
@@ -24,11 +23,10 @@ test('captures the consent step and the form', async ({
 });
 
 test('captures the steps from the form to the consent withdrawal', async ({
-  phone,
+  quotes,
   page,
   captureState,
 }) => {
-  const quotes = new QuotesPage(phone);
   await quotes.openAsApplicant();
   await quotes.submitForm({
     'ZIP code': '4321',
@@ -70,11 +68,10 @@ test('captures the steps from the form to the consent withdrawal', async ({
 });
 
 test('captures the results for the insurer behaviors stall, decline and fail', async ({
-  phone,
+  quotes,
   page,
   captureState,
 }) => {
-  const quotes = new QuotesPage(phone);
   await quotes.openAsApplicant();
   await quotes.submitForm({
     'ZIP code': SCENARIO_ZIP_CODES.oneStallsOnce,
@@ -96,11 +93,11 @@ test('captures the results for the insurer behaviors stall, decline and fail', a
 });
 
 test('captures the form with a high avgScore', async ({
+  quotes,
   phone,
   page,
   captureState,
 }) => {
-  const quotes = new QuotesPage(phone);
   await phone.openAsSampleDriver('commuter');
   await quotes.excludeLowestTrips(13);
   await quotes.optIn();
@@ -118,11 +115,11 @@ test('captures the form with a high avgScore', async ({
 });
 
 test('captures the reasons for uncounted trips', async ({
+  quotes,
   phone,
   page,
   captureState,
 }) => {
-  const quotes = new QuotesPage(phone);
   await phone.openAsSampleDriver('newcomer');
   await quotes.recordOffRoadTrip(1);
   await quotes.recordOffRoadTrip(2);
@@ -132,11 +129,10 @@ test('captures the reasons for uncounted trips', async ({
 });
 
 test('captures a pending quote request', async ({
-  phone,
+  quotes,
   page,
   captureState,
 }) => {
-  const quotes = new QuotesPage(phone);
   await quotes.openAsApplicant();
   // `page.route` holds the POST, and the stubbed `timeout` setter keeps it pending during the capture.
   await page.route('**/quote-requests', (route) =>
@@ -153,11 +149,10 @@ test('captures a pending quote request', async ({
 });
 
 test('captures the results while offline and after expiresAt', async ({
-  phone,
+  quotes,
   page,
   captureState,
 }) => {
-  const quotes = new QuotesPage(phone);
   await quotes.openAsApplicant();
   await quotes.setOnline(false);
   await quotes.submitForm();
@@ -178,6 +173,7 @@ test('captures the results while offline and after expiresAt', async ({
 });
 
 test('captures the quotes_unavailable state', async ({
+  quotes,
   phone,
   page,
   captureState,
@@ -190,7 +186,7 @@ test('captures the quotes_unavailable state', async ({
     });
   });
   await phone.openAsNewDriver();
-  await new QuotesPage(phone).openFromSettings();
+  await quotes.openFromSettings();
   await expect(page.getByText('Quotes aren’t available yet')).toBeVisible();
   await captureState('quotes-unavailable');
 });

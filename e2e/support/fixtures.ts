@@ -2,11 +2,14 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import { captureState } from './captureState';
 import { Phone } from './Phone';
+import { QuotesPage } from './QuotesPage';
 
 interface Fixtures {
   /** `phone` is the `Phone` that wraps the `page` fixture. */
   phone: Phone;
   secondPhone: Phone;
+  /** `quotes` is the `QuotesPage` of `phone`. */
+  quotes: QuotesPage;
   /** `stateName` has the form `<screen>-<state>`. */
   captureState: (stateName: string) => Promise<void>;
 }
@@ -27,6 +30,7 @@ export const test = baseTest.extend<Fixtures>({
     await providePhone(page, runTest);
     await page.close();
   },
+  quotes: ({ phone }, runTest) => runTest(new QuotesPage(phone)),
   captureState: ({ page }, runTest) =>
     runTest((stateName) => captureState(page, stateName)),
 });

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { SAMPLE_PLACES } from '@dev/sampleData/samplePlaces';
+
 import type { Phone } from './Phone';
 
 export function findButton(page: Page, name: string | RegExp): Locator {
@@ -89,4 +91,25 @@ export async function pressSheetButton(
   const button = findButton(page, name);
   await expect(button).toBeInViewport();
   await button.click();
+}
+
+/** Signs in to a new account, and plans a route to Work with one stop. */
+export async function planCommute(phone: Phone): Promise<void> {
+  const { page } = phone;
+  const { home, office, market } = SAMPLE_PLACES;
+  await phone.openAsNewDriver();
+  await setFavorite(page, 'Home', home.name);
+  await setFavorite(page, 'Work', office.name);
+  await pressSheetButton(page, /^Work (?!Add)/);
+  await addStop(page, market.name);
+  await waitForScores(page);
+}
+
+export async function saveCommute(phone: Phone): Promise<void> {
+  const { page } = phone;
+  await planCommute(phone);
+  await findButton(page, 'Save plan').click();
+  await page.getByText('Plan saved').waitFor();
+  await page.evaluate(() => fairmile.services.sync.syncNow());
+  await phone.restartApp();
 }

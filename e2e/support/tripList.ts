@@ -1,5 +1,16 @@
 import type { Locator, Page } from '@playwright/test';
 
+import type { Credentials } from '@dev/seed/sampleDrivers';
+
+import type { Phone } from './Phone';
+
+/** Signs in as the `commuter` sample driver, and opens the Trips tab. */
+export async function openCommuterTrips(phone: Phone): Promise<Credentials> {
+  const credentials = await phone.openAsSampleDriver('commuter');
+  await phone.openTab('Trips');
+  return credentials;
+}
+
 /** `text` is matched against the row's accessibility label: name, metrics, score and tags. */
 export function getTripRow(page: Page, text: string | RegExp): Locator {
   return page.getByTestId('trip-list').getByRole('button', { name: text });
