@@ -105,7 +105,8 @@ const config: ExpoConfig = {
   extra: { apiUrl: apiUrl.replace(/\/$/, '') },
 };
 
-// expo-notifications always adds the push entitlement, which local notifications do not need.
+// expo-notifications always adds the `aps-environment` entitlement, which local notifications do
+// not need.
 export default withEntitlementsPlist(config, (modConfig) => {
   delete modConfig.modResults['aps-environment'];
   return modConfig;

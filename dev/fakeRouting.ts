@@ -60,7 +60,7 @@ export function createRouteOption(
   };
 }
 
-/** Creates the straight route between the endpoints and one detour on each side. */
+/** Creates the straight route from `origin` to `destination`, and one detour on each side. */
 function createRoutes(origin: LatLon, destination: LatLon): RouteOption[] {
   const middle = interpolatePoint(origin, destination, 0.5);
   const createDetour = (offsetShare: number): LatLon => ({

@@ -24,7 +24,7 @@ test('removes a downloaded region after a restart', async ({ page, phone }) => {
   await expect(downloadButton).toBeVisible();
 });
 
-test('names an area after its main city, and finds it by that name', async ({
+test('finds a region by the main city in its area name', async ({
   page,
   phone,
 }) => {

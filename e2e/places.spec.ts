@@ -109,7 +109,7 @@ test('lists the legs on Directions in the order of the moved stops', async ({
   ]);
 });
 
-test('requests routes without a removed stop', async ({ phone, page }) => {
+test('omits a removed stop from the route request', async ({ phone, page }) => {
   await planWithStops(phone, [market, gym]);
   const request = page.waitForRequest('**/routes');
 

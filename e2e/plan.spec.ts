@@ -198,7 +198,7 @@ test('downloads a removed region again on retry', async ({ phone, page }) => {
   await expect(page.getByText('Safer choice', { exact: true })).toBeVisible();
 });
 
-test('selects an unscored fastest route on omitted freeways and shows the reason', async ({
+test('selects the fastest route with its unscored reason when it uses omitted freeways', async ({
   phone,
   page,
 }) => {

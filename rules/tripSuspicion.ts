@@ -37,7 +37,7 @@ export function findTripSuspicion(
   for (let index = 1; index < fixes.length; index++) {
     const [previous, current] = [fixes[index - 1], fixes[index]];
     distanceM += getDistanceM(previous, current);
-    // The lower of two consecutive readings suppresses a single outlier.
+    // The minimum of `previous.speedMps` and `current.speedMps` suppresses a single outlier.
     peakReportedSpeedKmh = Math.max(
       peakReportedSpeedKmh,
       KMH_PER_MPS * Math.min(previous.speedMps, current.speedMps),

@@ -80,7 +80,7 @@ const STATE_EXCEPTIONS = new Map<string, string | null>([
   ['96799', null],
 ]);
 
-/** Returns the two-letter state of a five-digit ZIP code, or null when it has none. */
+/** Returns the two-letter state of the five-digit `zipCode`, or null when it has none. */
 export function findZipState(zipCode: string): string | null {
   const exception = STATE_EXCEPTIONS.get(zipCode);
   if (exception !== undefined) return exception;

@@ -70,7 +70,7 @@ export class PolygonIndex {
     return windingNumber > 0;
   }
 
-  /** Returns the offsets at which the path intersects the boundary, unordered and with duplicates. */
+  /** Returns the offsets at which `vertices` intersect the boundary, unordered and with duplicates. */
   listCrossingOffsetsM({ vertices }: MeasuredPath): number[] {
     const offsetsM: number[] = [];
     for (let index = 1; index < vertices.length; index++) {
@@ -134,8 +134,8 @@ function isCounterClockwise(points: LatLon[]): boolean {
 }
 
 /**
- * Returns the fraction of the segment at its intersection with the edge; null when they are
- * disjoint or parallel.
+ * Returns the fraction from `start` to `end` at which the segment intersects the edge; null when
+ * they are disjoint or parallel.
  */
 function findCrossingFraction(
   start: LatLon,

@@ -74,7 +74,7 @@ export function findCorners(
   });
 }
 
-/** Returns two legs that meet where the bearings intersect, by the law of sines. */
+/** Splits `chord` into two legs with the bearings `firstDeg` and `secondDeg`, by the law of sines. */
 function listTurnLegs(chord: Leg, { firstDeg, secondDeg }: LegBearings): Leg[] {
   const diameterM = chord.lengthM / getSine(secondDeg - firstDeg);
   return [
@@ -150,7 +150,7 @@ function findLegBearings(
   return { firstDeg: firstDeg ?? otherDeg, secondDeg: secondDeg ?? otherDeg };
 }
 
-/** For a stationary point, falls back to the bearing of an adjacent straight segment. */
+/** When `points[index]` is stationary, falls back to the bearing of an adjacent straight segment. */
 function findBearingDeg(
   points: readonly TrackPoint[],
   index: number,

@@ -67,7 +67,7 @@ export function getBearingDeg(from: LatLon, to: LatLon): number {
   return (atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
-/** Returns the signed rotation between two bearings, from -180 up to 180; clockwise is positive. */
+/** Returns the signed rotation from `fromDeg` to `toDeg`, from -180 up to 180; clockwise is positive. */
 export function getTurnDeg(fromDeg: number, toDeg: number): number {
   return ((((toDeg - fromDeg) % 360) + 540) % 360) - 180;
 }

@@ -152,7 +152,7 @@ function getSampleCosts(
 
 function getCostPerMeter(distanceM: number): number {
   if (distanceM > MOTORWAY_SEARCH_RADIUS_M) return DISTANT_COST_PER_METER;
-  // The cap of 1 limits the influence of GPS outliers.
+  // The cost is capped at 1, which limits the influence of an outlier in `distanceM`.
   return Math.min(1, (distanceM / NEUTRAL_DISTANCE_M) ** 2 - 1);
 }
 

@@ -106,7 +106,7 @@ const scenarios = routes.chain((route) => {
     }));
 });
 
-/** Repeats each hotspot once per pass. */
+/** Returns each of `hotspots` once for every pass of `route`. */
 function listReferenceMatches(route: LatLon[], hotspots: Hotspot[]): Hotspot[] {
   return hotspots.flatMap((item) =>
     Array(countReferencePasses(item, route)).fill(item),
@@ -227,7 +227,7 @@ describe('covered length', () => {
 });
 
 describe('high-risk stretches', () => {
-  it('equal in count the merged windows of a brute-force search at 1 m steps', () => {
+  it('equal the merged windows of a brute-force search at 1 m steps in count', () => {
     const lengthM = 10_000;
     const passLists = fc.array(
       fc.record({

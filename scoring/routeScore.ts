@@ -102,8 +102,8 @@ export function isCoverageInsufficient(result: RouteScore): boolean {
 }
 
 /**
- * Returns the index of the lowest unrounded score, with ties resolved by duration; null when no
- * route is scored.
+ * Returns the index in `candidates` of the lowest unrounded score, with ties resolved by
+ * `durationS`; null when none is scored.
  */
 export function findSaferChoiceIndex(
   candidates: readonly RouteCandidate[],

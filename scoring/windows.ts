@@ -22,7 +22,10 @@ export interface RelativePass extends HotspotPass {
   relativeWeight: number;
 }
 
-/** Returns the exposure of a 1 km window every 100 m, or an empty array for a route under 1 km. */
+/**
+ * Returns the exposure of a 1 km window every 100 m along `points`, or an empty array for a route
+ * under 1 km.
+ */
 export function listWindowExposures(
   points: readonly LatLon[],
   hotspots: readonly Hotspot[],

@@ -26,7 +26,7 @@ function readPlan(overrides = {}) {
 
 afterAll(() => rmSync(directory, { recursive: true }));
 
-it('returns a plan for which replayTrace announces a detour once, and the arrival', async () => {
+it('returns a plan for which replayTrace announces one offRoute text and the arrival', async () => {
   const fixes = createFixes([
     [0, 800],
     [90, 200],

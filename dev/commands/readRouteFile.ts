@@ -27,7 +27,10 @@ const FILE_SCHEMA = z.discriminatedUnion('type', [
   collection,
 ]);
 
-/** Reads a GeoJSON LineString: bare, in a Feature, or as a FeatureCollection's only feature. */
+/**
+ * Reads the GeoJSON LineString in `filePath`: the root object, a Feature's geometry, or that of a
+ * FeatureCollection's only feature.
+ */
 export function readRouteFile(filePath: string): LatLon[] {
   const json = readJsonFile(filePath, FILE_SCHEMA);
   const member = json.type === 'FeatureCollection' ? json.features[0] : json;

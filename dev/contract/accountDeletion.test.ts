@@ -95,7 +95,7 @@ describeEachServer((backend) => {
       ).rejects.toMatchObject({ code: 'deletion_unconfirmed' });
     });
 
-    it('succeeds on a retry after an unconfirmed deletion', async () => {
+    it('resolves when retried after deletion_unconfirmed', async () => {
       phone.faults.setFault('lostResponse');
       await phone.services.account
         .deleteAccount(password)
@@ -121,7 +121,7 @@ describeEachServer((backend) => {
     });
   });
 
-  it('retains the local data when the server does not know the tokens', async () => {
+  it('retains the local data when the server rejects the tokens as unknown', async () => {
     const { accessToken } = await phone.platform.tokenStorage.readTokens();
     await phone.platform.tokenStorage.writeTokens({
       accessToken: `${accessToken}x`,

@@ -37,7 +37,8 @@ export function describeEachServer(
   });
 
   describe('real server', () => {
-    // Background verification advances change numbers, which would make pulls nondeterministic.
+    // A `TRIP_VERIFICATION_INTERVAL_MS` of 0 disables verification, which advances change numbers
+    // and would make pulls nondeterministic.
     const server = new RealServer({
       TRIP_VERIFICATION_INTERVAL_MS: '0',
       ...(accountQuotaMb && { ACCOUNT_QUOTA_MB: String(accountQuotaMb) }),

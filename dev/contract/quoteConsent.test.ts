@@ -92,7 +92,7 @@ async function waitUntil(condition: () => Promise<boolean> | boolean) {
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
 }
 
-/** Runs steps on two phones of one new account, and records what each step caused. */
+/** `Scenario` runs steps on two `phones` of one new account, and records the resulting `deliveries`. */
 class Scenario {
   /** `deliveries` holds one entry per application that reached the first insurer. */
   readonly deliveries = [];
@@ -161,7 +161,7 @@ class Scenario {
       if (!(error instanceof ApiError)) throw error;
     });
     phone.faults.setFault('none');
-    // A repeated 401 expires the session, which the user resolves by signing in.
+    // The `unauthorized` fault expires the session, so `phone` calls `signIn` again.
     if (fault === 'unauthorized')
       await phone.signIn((await phone.services.session.getSession()).email);
 
@@ -250,7 +250,7 @@ async function assertScenarios(
 }
 
 it(
-  'delivers each application once, with consent, and as it was displayed',
+  'delivers only unique, consented applications that equal the displayed values',
   () =>
     assertScenarios(1, ({ deliveries }) => {
       const contents = deliveries.map(({ application, optedInAt }) =>

@@ -127,7 +127,7 @@ describe('a new device, after the original device has signed in again', () => {
     await newPhone.syncNow();
   });
 
-  it('pulls the trip added after the backup, and not the deleted trip', async () => {
+  it('converges to the trip additions and deletions made after the backup', async () => {
     expect((await newPhone.listTripIds()).sort()).toEqual(
       [ids.kept, ids.edited, ids.added].sort(),
     );
@@ -140,7 +140,7 @@ describe('a new device, after the original device has signed in again', () => {
     });
   });
 
-  it('pulls the plan added after the backup, and not the deleted plan', async () => {
+  it('converges to the plan additions and deletions made after the backup', async () => {
     expect(await newPhone.services.plans.listPlans()).toMatchObject([
       { id: ids.addedPlan },
     ]);
@@ -167,7 +167,7 @@ it('suspends a consent that the backup contains', async () => {
   expect((await getConsent(phones.consenting)).status).toBe('suspended');
 });
 
-it('repeats a withdrawal made after the backup', async () => {
+it('resends a withdrawal made after the backup', async () => {
   await signInAgain(phones.withdrawn, 'withdrawn');
 
   expect((await getConsent(phones.withdrawn)).status).toBe('none');

@@ -52,7 +52,7 @@ describeEachServer((backend) => {
   });
 
   describe('trip upload', () => {
-    it('rejects a new trip with a null track, and saves the rest of the batch', async () => {
+    it('rejects only the record with a null track in a batch of new trips', async () => {
       const results = await pushTrips(
         createTripUpload({ track: null }),
         createTripUpload(),

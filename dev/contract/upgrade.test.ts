@@ -109,7 +109,7 @@ describe('the SQLite file of 1.0, offline', () => {
     expect(await openReleasedPhone().quotes.hasPendingWithdrawal()).toBe(true);
   });
 
-  it('rescores a round trip from 16 to the score of its road', async () => {
+  it('replaces the stored score 16 of a round trip with the one-way score', async () => {
     const { trips, tripScorer } = openReleasedPhone();
 
     await tripScorer.scoreCachedTrips();
@@ -220,13 +220,13 @@ describe('after the phone of 1.0 syncs with the database of 1.0', () => {
     secondPhone = await createSyncedPhone();
   });
 
-  it('has uploaded the offline trip and the offline rename', async () => {
+  it('stores the trip and the rename that were made offline', async () => {
     expect(await listLabels(secondPhone)).toEqual(
       expect.arrayContaining(['Unsynced trip', 'Unsynced label']),
     );
   });
 
-  it('has applied the pending withdrawal', async () => {
+  it('applies the pending withdrawal', async () => {
     expect(await secondPhone.api.request('get', '/quote-requests')).toEqual({
       requests: [],
     });

@@ -138,7 +138,7 @@ export class FakeLocation
         clock.getTime() < this.startExemptUntil);
     if (!previous.gps) this.lastDeliveredFix = null;
     this.gpsStartedAt ??= clock.getTime();
-    // As in expo-location, the task stays registered when its service is refused.
+    // As in expo-location, `gps` stays set when the foreground service fails to start.
     this.updateValue({ gps, isServiceRunning });
     if (!isServiceRunning)
       throw new Error('The foreground service cannot start in the background');

@@ -148,7 +148,8 @@ export function createSvgMap(basemapUrl: string): MapComponent {
           <MapContent
             basemapUrl={basemapUrl}
             viewport={viewport}
-            // The top padding of a follow camera only lowers its center, and covers no labels.
+            // For a `follow` camera, `padding.top` only offsets the center and must not hide
+            // labels.
             padding={
               camera.kind === 'follow' ? { ...padding, top: 0 } : padding
             }

@@ -43,7 +43,8 @@ const TileDrawing = memo(function TileDrawing({
   zoom,
 }: TileDrawingProps) {
   const colors = useTheme().colors.map;
-  // An overlap of 1 px prevents subpixel gaps between adjacent tiles.
+  // `canvasSizePx` includes an overlap of 1 px, which prevents subpixel gaps between adjacent
+  // tiles.
   const canvasSizePx = Math.ceil(sizePx) + 1;
   const unitsPerPx = TILE_EXTENT / sizePx;
 

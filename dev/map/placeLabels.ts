@@ -69,7 +69,8 @@ function listPlacements(label: MapLabel, viewport: Viewport): PlacedLabel[] {
   const isArea = label.kind === 'neighborhood' || label.kind === 'state';
   const offsets = isArea ? AREA_LABEL_OFFSETS_PX : [[0, 0]];
   const isRoad = label.kind === 'majorRoad' || label.kind === 'minorRoad';
-  // A road label rotates with the map, within -90° to 90° so that it stays upright.
+  // `angleDeg` of a road label follows `headingDeg`, wrapped to the range -90° to 90° so that the
+  // text stays upright.
   const angleDeg = isRoad
     ? ((label.angleDeg - viewport.headingDeg + 630) % 180) - 90
     : 0;

@@ -19,7 +19,8 @@ function loadTile(
     fetch(url)
       .then((response) => response.json() as Promise<Tile>)
       .catch(() => {
-        // A failed request is evicted from the cache, so the next viewport change retries it.
+        // A failed request is evicted from `tileRequestsByUrl`, so the next viewport change retries
+        // it.
         tileRequestsByUrl.delete(url);
         return EMPTY_TILE;
       })

@@ -17,7 +17,7 @@ function useElementSize(
   useLayoutEffect(() => {
     const observer = new ResizeObserver(([{ contentRect }]) => {
       const { width, height } = contentRect;
-      // A hidden tab measures 0 × 0; ignoring that size preserves its viewport.
+      // `width` and `height` are 0 in a hidden tab; skipping `setSize` preserves its viewport.
       if (width > 0 && height > 0) setSize({ width, height });
     });
     if (elementRef.current) observer.observe(elementRef.current);

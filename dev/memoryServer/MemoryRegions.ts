@@ -49,7 +49,7 @@ export class MemoryRegions {
       this.getHotspotPage(query.region, query.cursor),
   };
 
-  /** Replaces the region's data under a new dataset version, as an import does. */
+  /** Stores `region` under a new `datasetVersion`, as an import does. */
   addRegion(region: MemoryRegion): void {
     this.datasets.set(region.regionCode, {
       ...region,

@@ -19,7 +19,7 @@ export class SeededRandom {
     return this.getNumber() < probability;
   }
 
-  /** Returns a normally distributed value with mean 0. */
+  /** Returns a normally distributed value with mean 0 and `standardDeviation`. */
   getGaussian(standardDeviation: number): number {
     const radius = Math.sqrt(-2 * Math.log(1 - this.getNumber()));
     return (

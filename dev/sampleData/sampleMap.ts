@@ -53,7 +53,7 @@ export function isFreeway({ roadClass }: Road): boolean {
   return roadClass === 'motorway' || roadClass === 'motorway_link';
 }
 
-/** Returns the position in decimeters; points with equal keys become one OSM node. */
+/** Returns `x` and `y` in decimeters; points with equal keys become one OSM node. */
 export function getNodeKey([x, y]: Point): string {
   return `${Math.round(x * 10)},${Math.round(y * 10)}`;
 }

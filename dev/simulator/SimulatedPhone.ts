@@ -63,7 +63,7 @@ export class SimulatedPhone {
     location.geofenceLatencyMs = options.geofenceLatencyMs ?? 0;
     location.hooks = {
       runTask: (task) => this.runTask(task),
-      // iOS suspends a background app that has no location updates, and can then terminate it.
+      // iOS suspends a background app after `onGpsStopped`, and can then terminate it.
       onGpsStopped: () => {
         if (options.system === 'ios' && !lifecycle.isForeground())
           this.killProcess();
@@ -156,7 +156,7 @@ export class SimulatedPhone {
     } finally {
       this.activeTaskCount--;
     }
-    // Android destroys a headless JavaScript runtime after its last task.
+    // Android destroys a headless JavaScript runtime when `activeTaskCount` reaches 0.
     if (
       this.isHeadless &&
       this.options.system !== 'ios' &&
@@ -165,7 +165,7 @@ export class SimulatedPhone {
       this.restartRuntime();
   }
 
-  /** Android runs JavaScript timers in the background only during a task, and iOS also while GPS is on. */
+  /** Returns true in the foreground and during a task, and on iOS also while GPS is on. */
   private canRunTimers(): boolean {
     const { lifecycle, location } = this.platform;
     return (

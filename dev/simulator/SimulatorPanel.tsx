@@ -203,8 +203,7 @@ const styles = {
   dock: {
     position: 'fixed',
     top: '50%',
-    // The phone frame is the containing block, so this offset aligns the panel with the viewport
-    // edge.
+    // The phone frame is the containing block, so `right` offsets the panel to the viewport edge.
     right: 'calc(50% - 50vw)',
     transform: 'translateY(-50%)',
     zIndex: 10_000,

@@ -15,7 +15,7 @@ const FIXES = [
 ];
 
 describe('replayTrace', () => {
-  it('ends and scores a drive whose trace stops at speed', async () => {
+  it('scores a drive whose last fix has a nonzero speed', async () => {
     const hotspot = createHotspotNearRoute(
       createStraightRoute({ lengthM: 2150 }),
       { slight: 4 },
@@ -34,7 +34,7 @@ describe('replayTrace', () => {
     ]);
   });
 
-  it('replays the whole trace despite a row whose ts is 90 minutes ahead', async () => {
+  it('replays the whole trace when the ts of one row is 90 minutes ahead', async () => {
     const fixes = FIXES.map((fix, index) =>
       index === 100 ? { ...fix, ts: fix.ts + 90 * 60_000 } : fix,
     );

@@ -25,7 +25,10 @@ export interface ReplayResult {
   gpsOnMs: number;
 }
 
-/** Parks the phone at the first fix, plays the rest in time order, then waits 30 minutes. */
+/**
+ * Starts a `SimulatedPhone` at `parkedFix`, plays `fixes` in time order, then advances the clock by
+ * 30 minutes.
+ */
 export async function replayTrace(
   [parkedFix, ...fixes]: readonly LocationFix[],
   {
@@ -54,7 +57,8 @@ export async function replayTrace(
   await phone.playFixes(fixes);
   phone.platform.network.setOnline(true);
   await phone.clock.advanceBy(FINAL_IDLE_DURATION_MS);
-  // The periodic task closes a drive whose deadline has passed, and scores it in its sync.
+  // `runPeriodicTask` closes a drive whose deadline has passed, and runs the sync that scores the
+  // trip.
   await phone.runPeriodicTask();
   return {
     announcements,

@@ -71,7 +71,7 @@ export function createDay(seed: number): Day {
   return { fixes: trace.fixes, drives, killIndexes, seed };
 }
 
-/** Appends 2 to 20 straight legs, half of which follow a stop of up to 90 s. */
+/** Appends to `trace` 2 to 20 straight legs, half of which follow a stop of up to 90 s. */
 function appendDrive(trace: GpsTrace, random: SeededRandom): void {
   const legCount = Math.floor(random.getNumber(2, 21));
   const headingDeg = random.getNumber(0, 360);

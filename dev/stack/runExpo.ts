@@ -11,7 +11,10 @@ const EXPO_CLI_PATH = path.join(
   'cli',
 );
 
-/** Runs Expo's CLI for the preview in dev/, or for the production entry at the root. */
+/**
+ * Runs the Expo CLI in dev/ when `entry` is `preview`, and in the repository root when it is
+ * `production`.
+ */
 export function runExpo(
   supervisor: Supervisor,
   entry: 'preview' | 'production',

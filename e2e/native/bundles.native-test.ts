@@ -19,7 +19,7 @@ function listBundledSources(platform) {
 }
 
 before(() => {
-  // The Hermes compiler has no build for Linux on Arm.
+  // `hasCompiler` is false on Linux on Arm, for which the Hermes compiler has no build.
   const hasCompiler = process.platform !== 'linux' || process.arch === 'x64';
   const flags = [
     '--source-maps',

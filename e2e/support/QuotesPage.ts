@@ -130,7 +130,10 @@ export class QuotesPage {
     }, tripCount);
   }
 
-  /** Saves and uploads a manual trip along a diagonal of the sample street grid. */
+  /**
+   * Saves and uploads a manual trip from `hoursAgo` hours ago, along a diagonal of the sample
+   * street grid.
+   */
   async recordOffRoadTrip(hoursAgo = 1): Promise<void> {
     const { market } = SAMPLE_PLACES;
     const startedAt = Date.now() - hoursAgo * 3_600_000;

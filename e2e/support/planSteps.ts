@@ -42,7 +42,7 @@ export async function addStop(page: Page, name: string): Promise<void> {
   await choosePlace(page, name);
 }
 
-/** Sets an unset favorite from its tile on Plan's idle sheet. */
+/** Sets `favorite`, which must be unset, to the place `name` from the Plan screen's idle sheet. */
 export async function setFavorite(
   page: Page,
   favorite: 'Home' | 'Work',
@@ -83,7 +83,10 @@ export async function skipPermissionSteps(phone: Phone): Promise<void> {
   await phone.restartApp();
 }
 
-/** Waits until the button is in the viewport; otherwise Playwright scrolls the page during the sheet animation. */
+/**
+ * Waits until the button `name` is in the viewport; otherwise Playwright scrolls the page during
+ * the sheet animation.
+ */
 export async function pressSheetButton(
   page: Page,
   name: string | RegExp,

@@ -41,7 +41,7 @@ function getSegmentAngle(point: LatLon, start: LatLon, end: LatLon): number {
   return Math.abs(Math.asin(Math.sin(pointAngle) * Math.sin(turn)));
 }
 
-/** Returns the distance to the nearest of all the route's segments. */
+/** Returns the distance from `point` to the nearest segment of `route`. */
 export function getReferenceDistanceM(
   point: LatLon,
   route: readonly LatLon[],

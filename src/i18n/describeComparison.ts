@@ -13,7 +13,10 @@ import { getDisplayMinutes, type Formatter } from './createFormatter';
  */
 const MIN_MULTIPLE_RATIO = 2;
 
-/** Subtracts the rounded durations, so that the result equals the difference of the displayed values. */
+/**
+ * Subtracts the rounded durations of `route` and `baseline`, so that the result equals the
+ * difference of the displayed values.
+ */
 function describeTime(route: RouteOption, baseline: RouteOption): string {
   const minutes =
     getDisplayMinutes(route.durationS) - getDisplayMinutes(baseline.durationS);

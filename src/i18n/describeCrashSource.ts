@@ -32,7 +32,7 @@ export function formatCrashSource({
   return `${name}, ${years}`;
 }
 
-/** Returns one sentence for each limitation of the crash source. */
+/** Returns one sentence for each limitation of `dataset.source`. */
 export function listSourceLimitations(
   regionCode: RegionCode,
   dataset: Pick<DatasetSummary, 'source' | 'areaNames'>,

@@ -63,7 +63,7 @@ export function formatCrashCounts(
     .join(' · ');
 }
 
-/** A turn across traffic is a right turn in Great Britain and a left turn in the US. */
+/** The `kind` `turnAcrossTraffic` is a right turn in Great Britain and a left turn in the US. */
 export function describePattern(
   hotspot: Hotspot,
   { kind, crashCount, shareRatio }: HotspotPattern,

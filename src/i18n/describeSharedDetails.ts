@@ -23,7 +23,7 @@ export interface SharedDetails
   id?: string;
 }
 
-/** Lists every value that an insurer receives, as label and text. */
+/** Returns a `label` and a formatted `value` for every field of `details` that an insurer receives. */
 export function listSharedRows(
   details: SharedDetails,
   { formatDistance, formatNumber }: Formatter,

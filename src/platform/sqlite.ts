@@ -5,9 +5,9 @@ export type SqlValue = string | number | null;
  * access.
  */
 export interface SqliteConnection {
-  /** Runs one or more statements that take no parameters. */
+  /** Runs the statements in `sql`, which take no parameters. */
   executeScript(sql: string): Promise<void>;
-  /** Runs one statement and returns the number of changed rows. */
+  /** Runs the single statement `sql` with `params`, and returns the number of changed rows. */
   runStatement(sql: string, params: SqlValue[]): Promise<number>;
   selectRows<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
 }

@@ -51,7 +51,8 @@ export function defineQuery<Result, Argument = void>(
   topics: ChangeTopic[],
   callService: ServiceCall<Result, Argument>,
 ): { queryFn: QueryFunction<Result, Argument>; providesTags: ChangeTopic[] } {
-  // RTK Query ignores an invalidation that arrives while the query is running.
+  // Repeats the read after a concurrent change, because RTK Query ignores an invalidation that
+  // arrives while the query is running.
   async function readUntilFresh(
     services: AppServices,
     argument: Argument,

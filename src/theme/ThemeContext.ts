@@ -32,7 +32,10 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
-/** Builds a style sheet for each color scheme, and returns the hook that selects one. */
+/**
+ * Calls `defineStyles` for each color scheme, and returns a hook that selects the current scheme's
+ * style sheet.
+ */
 export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   defineStyles: (colors: Colors) => Styles,
 ): () => Styles {

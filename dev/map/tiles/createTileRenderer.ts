@@ -35,7 +35,10 @@ const LABEL_ZOOMS: Record<MapLabel['kind'], { min: number; max: number }> = {
   minorRoad: { min: 15, max: Infinity },
 };
 
-/** Returns the Cohen-Sutherland outcode of the point: one bit per tile edge that it lies outside. */
+/**
+ * Returns the Cohen-Sutherland outcode of `x` and `y`: one bit per tile edge that the point lies
+ * outside.
+ */
 function getOutcode({ x, y }: Vector): number {
   const max = TILE_EXTENT + TILE_MARGIN;
   return (

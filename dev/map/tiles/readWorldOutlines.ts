@@ -27,7 +27,7 @@ function readAtlas(moduleName: string): Atlas {
   return JSON.parse(readFileSync(require.resolve(moduleName), 'utf8'));
 }
 
-/** Unwraps longitudes, so that a line across the antimeridian stays continuous. */
+/** Unwraps the longitudes of `positions`, so that a line across the antimeridian stays continuous. */
 function projectLine(positions: Position[]): Vector[] {
   let previousLon = positions[0][0];
   const points = positions.map(([lon, lat]) => {
@@ -66,7 +66,7 @@ function listBorders(atlas: Atlas, objectName: string): Feature[] {
   }));
 }
 
-/** Positions each label at the center of the state's ring with the most vertices. */
+/** Returns a label for each state in `atlas`, at the center of its ring with the most vertices. */
 function listStateNames(atlas: Atlas): MapLabel[] {
   return feature(atlas, atlas.objects.states).features.flatMap(
     ({ geometry, properties }) => {

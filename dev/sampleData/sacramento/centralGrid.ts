@@ -113,7 +113,7 @@ export function createGridStreets(): Road[] {
       grid(getLastColumn(row) + OVERSHOOT_BLOCKS, row),
     ]),
   );
-  // Column 2 is omitted because Interstate 5 occupies it.
+  // `numberedStreets` omits column 2, which is the column of Interstate 5.
   const numberedStreets = [1, ...listIntegers(3, LAST_COLUMN)].flatMap(
     (column) => {
       const lastRow = column <= NOTCH.column ? LAST_ROW : NOTCH.row;

@@ -23,7 +23,7 @@ export class AccountService {
         clientAddress,
       ))
     ) {
-      // Uses 403, because the client treats 401 as an expired session.
+      // `wrong_password` uses 403, because the client treats 401 as an expired session.
       throw new ApiError(
         HttpStatus.FORBIDDEN,
         'wrong_password',

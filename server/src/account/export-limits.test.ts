@@ -28,7 +28,7 @@ async function createUserWithLongTrips(): Promise<TestUser> {
   return user;
 }
 
-/** Resolves at the response headers, and reads no body. */
+/** Opens `count` export requests, and resolves at their response headers without reading a body. */
 async function openUnreadExports(
   { accessToken }: TestUser,
   count: number,
@@ -47,7 +47,7 @@ async function openUnreadExports(
   return responses;
 }
 
-it('runs MAX_EXPORTS_PER_USER of six unread exports, and returns 429 for the others', async () => {
+it('returns 429 for the concurrent unread exports above MAX_EXPORTS_PER_USER', async () => {
   const responses = await openUnreadExports(await createUserWithLongTrips(), 6);
 
   expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([

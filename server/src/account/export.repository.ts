@@ -72,7 +72,10 @@ export class ExportRepository {
     }
   }
 
-  /** Yields the ids of the user's records in groups, each within the limits of a pull page. */
+  /**
+   * Yields the ids of the rows of `userId` in `table`, in groups that are each within the limits of
+   * a pull page.
+   */
   async *streamIds(
     table: SyncedTable,
     userId: string,

@@ -12,7 +12,10 @@ import {
 import { runBlockingTask } from './run-blocking-task';
 
 const POINTS_PER_CHUNK = 2000;
-/** Each chunk costs one asynchronous zlib call in the compression middleware. */
+/**
+ * `MIN_CHUNK_LENGTH` limits the number of chunks, each of which costs one asynchronous zlib call in
+ * the compression middleware.
+ */
 const MIN_CHUNK_LENGTH = 256 * 1024;
 
 async function* joinChunks(

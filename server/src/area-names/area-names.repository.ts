@@ -20,7 +20,10 @@ export interface Area extends LatLon {
 export class AreaNamesRepository {
   constructor(private readonly database: DatabaseService) {}
 
-  /** Returns the nearest localities and stations, and the nearest city or town, of each position. */
+  /**
+   * Returns the nearest localities and stations, and the nearest city or town, for each of
+   * `positions`.
+   */
   async listNearestAreas(positions: LatLon[]): Promise<Area[]> {
     const { rows } = await this.database.query<Area>(
       `SELECT (ordinality - 1)::int AS "positionIndex", name, category,

@@ -56,7 +56,10 @@ function selectArea(position: LatLon, areas: Area[]): Area | null {
   return null;
 }
 
-/** Removes the city from "Bristol Temple Meads", but not from "London Bridge", where one word would remain. */
+/**
+ * Removes the city prefix from `name`, as in "Bristol Temple Meads", unless only one word would
+ * remain, as in "London Bridge".
+ */
 function shortenStationName(name: string, areas: Area[]): string {
   const city = areas.find(
     (area) =>

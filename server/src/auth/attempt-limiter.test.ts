@@ -31,7 +31,7 @@ async function countEvaluatedGuesses(
 }
 
 it.each(['/auth/signin', '/delete-account'])(
-  'evaluates MAX_PASSWORD_ATTEMPTS guesses from distinct addresses on %s',
+  'evaluates at most MAX_PASSWORD_ATTEMPTS passwords from distinct addresses on %s',
   async (path) => {
     const { email } = await server.createUser();
 

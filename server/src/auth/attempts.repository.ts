@@ -8,7 +8,10 @@ const KNOWN_ADDRESS_RETENTION = '90 days';
 export class AttemptsRepository {
   constructor(private readonly database: DatabaseService) {}
 
-  /** Increments and returns the count of the current window, which starts at its first attempt. */
+  /**
+   * Increments and returns the count of `keyHash` in a window of `windowMinutes`, which starts at
+   * the first attempt.
+   */
   async incrementCount(
     keyHash: Buffer,
     windowMinutes: number,

@@ -3,7 +3,7 @@ import { hash, verify } from '@node-rs/argon2';
 /** `ARGON2_OPTIONS` selects Argon2id with OWASP's minimum cost. */
 const ARGON2_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
-/** NFKC makes precomposed and decomposed input produce the same hash. */
+/** Normalizes `password` to NFKC, so that precomposed and decomposed input produce the same hash. */
 function normalizePassword(password: string): string {
   return password.normalize('NFKC');
 }

@@ -63,7 +63,8 @@ export class ApiErrorFilter implements ExceptionFilter {
     }
     // `headersSent` is true when a streamed response failed; `pipeline` has closed that connection.
     if (host.switchToHttp().getResponse<Response>().headersSent) return;
-    // Discards the unread body first, because a client that is still sending would receive EPIPE instead of the status.
+    // The unread body of `request` is discarded first, because a client that is still sending would
+    // receive EPIPE instead of the status.
     const request = host.switchToHttp().getRequest<Request>();
     finished(request.resume(), () => this.sendError(apiError, host));
   }

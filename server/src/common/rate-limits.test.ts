@@ -9,7 +9,7 @@ const server = setUpTestServer(() => ({
   AUTH_RATE_LIMIT_PER_MINUTE: String(LIMIT),
 }));
 
-it('limits sign-in attempts per IP address and ignores an untrusted X-Forwarded-For', async () => {
+it('limits sign-in attempts per IP address regardless of an untrusted X-Forwarded-For', async () => {
   const signIn = (attempt: number) =>
     server.api
       .post('/auth/signin')

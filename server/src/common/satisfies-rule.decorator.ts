@@ -1,6 +1,6 @@
 import { ValidateBy } from 'class-validator';
 
-/** Validates a string field with a predicate, typically one from rules/. */
+/** Validates a string field with the predicate `isValid`, and reports `message` on failure. */
 export function SatisfiesRule(
   isValid: (text: string) => boolean,
   message: string,

@@ -42,7 +42,7 @@ function listCauses(current: Hotspot[], next: Hotspot[]): string[] {
   );
 }
 
-it('passes when the crashes fall by a quarter', () => {
+it('passes when the crash count decreases by 25%', () => {
   expect(
     listCauses(createCity(WEST_LON, 100), createCity(WEST_LON, 75)),
   ).toEqual([]);
@@ -72,7 +72,7 @@ it('fails when a larger city replaces the city of the current dataset', () => {
   ]);
 });
 
-it('fails when the smaller of two cities is dropped', () => {
+it('fails when the smaller of two cities is removed', () => {
   const city = createCity(WEST_LON, 95);
 
   expect(listCauses([...city, ...createCity(EAST_LON, 5)], city)).toEqual([
@@ -80,7 +80,7 @@ it('fails when the smaller of two cities is dropped', () => {
   ]);
 });
 
-it('fails when a source with a larger area has far fewer crashes in the area of the current dataset', () => {
+it('fails when a larger dataset has a much lower crash count in the area of the current dataset', () => {
   const next = [...createCity(WEST_LON, 10), ...createCity(EAST_LON, 500)];
 
   expect(listCauses(createCity(WEST_LON, 100), next)).toEqual([
@@ -88,7 +88,7 @@ it('fails when a source with a larger area has far fewer crashes in the area of 
   ]);
 });
 
-it('fails when the same number of crashes spans four times the years', () => {
+it('fails when the crash count is equal and periodYears is four times as large', () => {
   expect(
     listCauses(createCity(WEST_LON, 100), createCity(WEST_LON, 100, 20)),
   ).toEqual([expect.stringContaining('would fall from 100 to 25')]);

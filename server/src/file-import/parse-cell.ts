@@ -24,8 +24,8 @@ export function parseBoolean(text: string): boolean {
 }
 
 /**
- * Removes the ".0" suffix that pandas adds to a numeric id. Rejects scientific notation, because
- * distinct ids that a spreadsheet rounded would be treated as duplicates.
+ * Removes from `text` the ".0" suffix that pandas adds to a numeric id. Rejects scientific
+ * notation, because distinct ids that a spreadsheet rounded would be treated as duplicates.
  */
 export function parseId(text: string): string {
   if (ROUNDED_ID_PATTERN.test(text)) {
@@ -36,7 +36,7 @@ export function parseId(text: string): string {
   return text.endsWith('.0') ? text.slice(0, -2) : text;
 }
 
-/** Makes codes comparable regardless of case, leading zeros and a ".0" suffix. */
+/** Returns `code` in a form that is independent of case, leading zeros and a ".0" suffix. */
 export function normalizeCode(code: string): string {
   return /^\d+([.,]0+)?$/.test(code)
     ? String(parseCount(code))
@@ -59,6 +59,6 @@ export function memoizeParser<Value>(
 
 /** Copies `text`, because V8 represents a cell as a sliced string that retains its whole file chunk. */
 export function copyText(text: string): string {
-  // Slicing a concatenation makes V8 copy both parts into one new string.
+  // Calling `slice` on a concatenation makes V8 copy `text` into a new string.
   return ` ${text}`.slice(1);
 }

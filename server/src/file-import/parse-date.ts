@@ -74,7 +74,7 @@ export function parseMonth(text: string): number {
 }
 
 function findDate(text: string, formats: string[]): Date | undefined {
-  // British spreadsheets abbreviate September as "Sept", which date-fns rejects.
+  // `normalized` replaces "Sept", the abbreviation in British spreadsheets, which date-fns rejects.
   const normalized = text.replace(SEPARATORS, ' ').replace(/\bsept\b/i, 'Sep');
   return formats
     .map((format) => parse(normalized, format, Date.now()))

@@ -2,7 +2,10 @@ import type { LatLon } from '@scoring';
 import { parseDegrees } from './parse-cell';
 import type { TableRow } from './table-row';
 
-/** Returns null when a coordinate is blank or the position is 0,0. Longitude 0 alone is valid in London. */
+/**
+ * Returns null when a coordinate of `row` is blank or the position is 0,0. Longitude 0 alone is
+ * valid in London.
+ */
 export function parsePosition(
   row: TableRow<'latitude' | 'longitude'>,
 ): LatLon | null {

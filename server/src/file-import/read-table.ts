@@ -69,7 +69,8 @@ function parseCsv<Column extends string>(
     syntaxError?: Papa.ParseError,
   ) => void,
 ): Promise<void> {
-  // Papa Parse uses one line ending per file, and concatenated files can mix CRLF with LF.
+  // `input` replaces CRLF with LF, because Papa Parse uses one line ending per file and
+  // concatenated files can mix both.
   const input = Readable.from(streamText(path, onProgress)).map(
     (chunk: string) => chunk.replaceAll('\r\n', '\n'),
   );

@@ -63,7 +63,7 @@ export class HotspotsService {
     return { ...range, nextCursor };
   }
 
-  /** Returns a superset of the regions that the paths enter, each with its hotspots near them. */
+  /** Returns a superset of the regions that `paths` enter, each with its hotspots near `paths`. */
   async loadRegionsAlong(
     ...paths: (readonly LatLon[])[]
   ): Promise<VersionedRegion[]> {
@@ -84,7 +84,7 @@ export class HotspotsService {
     return cache.listRegions(getBounds(points), cellIds);
   }
 
-  /** Returns the country's regions that have data, each with all of its hotspots. */
+  /** Returns the regions of `countryCode` that have data, each with all of its hotspots. */
   loadCountryRegions(
     countryCode: CountryCode,
     transaction?: Queryable,

@@ -11,8 +11,8 @@ import {
 const MAX_OFFER_URL_LENGTH = 2000;
 
 /**
- * Creates a schema for a decimal string. The schema rejects a JSON number, because binary floating
- * point cannot represent every amount.
+ * Creates a schema for a decimal string from `minimum` to `maximum`. The schema rejects a JSON
+ * number, because binary floating point cannot represent every amount.
  */
 function createAmountSchema(minimum: number, maximum: number): z.ZodString {
   return z

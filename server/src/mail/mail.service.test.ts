@@ -64,7 +64,7 @@ it('authenticates over implicit TLS', async () => {
   expect(deliveries).toEqual([{ user: USER, isEncrypted: true }]);
 });
 
-it('fails for a wrong password', async () => {
+it('rejects an incorrect password', async () => {
   await expect(
     deliverMail(`smtp://user:wrong@HOST?requireTLS=true&${TRUST_CERTIFICATE}`),
   ).rejects.toMatchObject({ code: 'EAUTH' });
@@ -84,7 +84,7 @@ it('rejects a server without STARTTLS when TLS is required', async () => {
   ).rejects.toMatchObject({ code: 'ETLS' });
 });
 
-it('requires TLS of a host that is not on loopback', () => {
+it('requires TLS for a host that is not a loopback address', () => {
   const url = new URL(addDefaultOptions('smtp://mail.example.com:587'));
 
   expect(url.searchParams.get('requireTLS')).toBe('true');

@@ -90,7 +90,7 @@ describe('deletion page', () => {
     { code: '' },
     { code: '12345678' },
   ] as Record<string, string>[])(
-    'renders an error, preserves the email and does not delete for %o',
+    'renders an error page with the email and retains the account for %o',
     async (fields) => {
       const { email, api } = await server.createUser();
 

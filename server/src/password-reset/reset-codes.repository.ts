@@ -9,7 +9,7 @@ export const MAX_ATTEMPTS_PER_CODE = 5;
 export class ResetCodesRepository {
   constructor(private readonly database: DatabaseService) {}
 
-  /** Replaces the user's previous code. */
+  /** Replaces the previous code of `userId` with `codeHash`. */
   saveCode(userId: string, codeHash: Buffer): Promise<void> {
     return this.database.runInTransaction(async (client) => {
       await lockUser(client, userId);

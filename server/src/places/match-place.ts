@@ -104,7 +104,7 @@ function matchName(
   };
 }
 
-/** Among equal match types, prefers the shortest span that no earlier word has matched. */
+/** Among `spans` of equal `matchType`, prefers the shortest that no earlier word has matched. */
 function findBestSpan(
   spans: WordSpan[],
   { text, spellings }: QueryWord,
@@ -112,7 +112,8 @@ function findBestSpan(
 ): { span: WordSpan; matchType: MatchType } | null {
   let best: { span: WordSpan; matchType: MatchType } | null = null;
   for (const spelling of spellings) {
-    // A concatenated spelling belongs to several query words, so each of them can match the same span.
+    // `isShared` is true for a spelling that concatenates several query words, each of which can
+    // match the same span.
     const isShared =
       spelling.text.length > text.length && spelling.text.includes(text);
     const span = spans.find(

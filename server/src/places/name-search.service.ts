@@ -19,7 +19,10 @@ import { buildNameQueries } from './query/term-queries';
 import { isUnambiguous, LOCAL_RADIUS_M, rankPlaces } from './rank-places';
 import { listSingleEdits } from './search-words';
 
-/** Numbers and words under 4 letters are not corrected, because one edit yields too many other words. */
+/**
+ * `CORRECTABLE_WORD_PATTERN` excludes numbers and words under 4 letters, for which one edit yields
+ * too many other words.
+ */
 const CORRECTABLE_WORD_PATTERN = /^[a-z]{4,24}$/;
 /** `POSTCODE_RADIUS_M` covers a rural ZIP code area or UK postcode district. */
 const POSTCODE_RADIUS_M = 10_000;

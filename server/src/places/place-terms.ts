@@ -23,7 +23,10 @@ const CATEGORY_FIELD = 'category';
 /** A place with at least `MIN_PROMINENT_IMPORTANCE` is a candidate regardless of how many nearer places match. */
 const MIN_PROMINENT_IMPORTANCE = 0.5;
 
-/** PostgreSQL rejects a lexeme over 2,046 bytes, and one UTF-16 code unit takes up to 3 bytes. */
+/**
+ * `MAX_TERM_LENGTH` stays within PostgreSQL's lexeme limit of 2,046 bytes, at up to 3 bytes per
+ * UTF-16 code unit.
+ */
 const MAX_TERM_LENGTH = 600;
 
 /** `word` must contain only letters, digits and underscores, because the result is not escaped. */
@@ -47,7 +50,10 @@ export function listIndexedWords(texts: string[]): string[] {
     .flatMap((word) => [word, abbreviateWord(word)]);
 }
 
-/** House numbers and road types are excluded from concatenation, which halves the terms of an address. */
+/**
+ * The house numbers and road types in `texts` are excluded from concatenation, which halves the
+ * terms of an address.
+ */
 function listConcatenatedWords(texts: string[]): string[] {
   return texts.flatMap((text) =>
     listWordSpans(
@@ -93,7 +99,10 @@ function listPlaceTerms(place: ImportedPlace): string[] {
   ];
 }
 
-/** Also returns the key without a final road type, so that "Market" is a full name of Market Street. */
+/**
+ * Also returns the key of `name` without a final road type, so that "Market" is a full name of
+ * Market Street.
+ */
 function listFullNameKeys(name: string): string[] {
   const words = listKeyWords(splitWords(name));
   const baseWords = isRoadType(words.at(-1) ?? '') ? words.slice(0, -1) : words;

@@ -81,7 +81,7 @@ export class PlacesService {
     return hasFallback ? this.searchCategory(categoryQuery, near) : places;
   }
 
-  /** Returns the places of a category, nearest first. */
+  /** Returns the places that have one of `tags`, nearest first. */
   private async searchCategory(
     { tags, anchorText }: CategoryQuery,
     near: LatLon | null,

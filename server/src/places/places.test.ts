@@ -69,7 +69,7 @@ describe('name search', () => {
     expect(await findFirstName(query)).toBe('24th Street & Folsom Street');
   });
 
-  it('ranks a landmark above the nearer tram stop of the same name', async () => {
+  it('ranks a landmark above a nearer tram stop of the same name', async () => {
     const [place] = await searchPlaces('River Town Zoo', center);
 
     expect(place.detail).toMatch(/^Zoo/);

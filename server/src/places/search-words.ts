@@ -1,10 +1,10 @@
 import { toOrdinal, toWords, toWordsOrdinal } from 'number-to-words';
 import uspsSuffixes from 'street-types';
 
-/** New York's numbered streets, the highest in the covered states, end at 271. */
+/** `MAX_NUMBER_IN_WORDS` exceeds 271, the highest street number in the covered states (New York). */
 const MAX_NUMBER_IN_WORDS = 300;
 
-/** Maps "nineteenth" to "19th" and "thirty nine" to "39". */
+/** `DIGITS_BY_NUMBER_WORDS` maps "nineteenth" to "19th" and "thirty nine" to "39". */
 const DIGITS_BY_NUMBER_WORDS = new Map(
   Array.from({ length: MAX_NUMBER_IN_WORDS }, (_, index) => index + 1).flatMap(
     (number) => [
@@ -22,7 +22,7 @@ const MULTIWORD_NUMBER_PATTERN = new RegExp(
   'g',
 );
 
-/** Maps each spelling of a word to the form by which the index and queries compare it. */
+/** `ABBREVIATIONS` maps each spelling of a word to the canonical form that the index and queries use. */
 const ABBREVIATIONS = new Map([
   ...uspsSuffixes.flatMap(({ suffix, abbrs, standardAbbr }) =>
     [suffix, ...abbrs].map(
@@ -80,7 +80,7 @@ export function isStopWord(word: string): boolean {
   return STOP_WORDS.has(word);
 }
 
-/** Returns true for "12" and "221b", and false for "24th". */
+/** Returns true when `word` has the form of "12" or "221b", and false for an ordinal such as "24th". */
 export function isHouseNumber(word: string): boolean {
   return /^\d{1,9}[a-z]?$/.test(word);
 }

@@ -93,7 +93,7 @@ it.each([
     { route: { ...ROUTE, motorwayRanges: [{ startIndex: 0, endIndex: 2 }] } },
   ],
   ['no route', { route: undefined }],
-])('rejects a plan with %s and saves the next', async (_title, overrides) => {
+])('rejects only the plan with %s in a batch', async (_title, overrides) => {
   const { api } = await server.createUser();
 
   const outcomes = await pushPlans(

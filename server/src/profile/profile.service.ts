@@ -13,7 +13,7 @@ export class ProfileService {
     return profile;
   }
 
-  /** Returns the merged profile. */
+  /** Merges `update` into the profile of `userId`, and returns the result. */
   async updateProfile(
     userId: string,
     update: UpdateProfileDto,

@@ -33,7 +33,10 @@ export class GraphStorage {
     return ownerPrefix + randomUUID().slice(ownerPrefix.length);
   }
 
-  /** Returns false for a missing entry and for an empty directory, which Valhalla treats as a map without roads. */
+  /**
+   * Returns false when `entryName` is missing or is an empty directory, which Valhalla treats as a
+   * map without roads.
+   */
   async hasEntry(
     countryCode: CountryCode,
     entryName: string,

@@ -29,7 +29,7 @@ export class RiskGraphService {
     await this.serveGraph(transaction, graph, await loadRegions());
   }
 
-  /** Locks the country until the transaction ends, and returns its current graph. */
+  /** Locks `countryCode` until `transaction` ends, and returns its current graph. */
   async beginChange(
     transaction: Queryable,
     countryCode: CountryCode,

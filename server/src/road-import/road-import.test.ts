@@ -261,7 +261,7 @@ describe('a failed import', () => {
     await expectRoadServed(map, 'Old Street');
   });
 
-  it('has its output files deleted by the next import', async () => {
+  it('deletes its output files at the next import', async () => {
     const map = createOneRoadMap('Oak Street');
     const countEntries = async (): Promise<number> =>
       (await readdir(join(routingDirectory, 'US'))).length;

@@ -17,7 +17,7 @@ const { server, directory, routingDirectory, importMap, findRoutes } =
   setUpMapServer();
 const countryDirectory = join(routingDirectory, 'US');
 
-/** Creates an eastbound road with a node every 50 m. */
+/** Creates an eastbound road from `startM` to `endM`, with a node every 50 m. */
 function createRoadMap(startM: number, endM: number, firstId = 1): OsmMap {
   const map = new OsmMap(CALIFORNIA_ORIGIN, firstId);
   map.addRoad(

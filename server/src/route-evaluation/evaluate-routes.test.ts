@@ -103,7 +103,7 @@ describe('evaluate-routes', () => {
 });
 
 describe('measureConcentration', () => {
-  it('counts only fatal and serious crashes, at the heaviest hotspots', () => {
+  it('counts only the fatal and serious crashes at the hotspots of highest weight', () => {
     const hotspots = [
       createHotspot({ ...west, weight: 1 }),
       createHotspot({ ...middle, weight: 9 }),

@@ -4,7 +4,7 @@ import { getDestinationPoint } from '@scoring';
 import type { MatchedCount } from '../road-graph/risk/traffic-flows';
 import { measureFlowError } from './measure-flow-error';
 
-/** Creates a count on a primary road, whose default flow is 16,000. */
+/** Creates a count of `vehiclesPerDay` on a primary road, whose default flow is 16,000. */
 function createCount(eastM: number, vehiclesPerDay: number): MatchedCount {
   const point = getDestinationPoint({ lat: 51.5, lon: -0.1 }, 90, eastM);
   const points = [point, getDestinationPoint(point, 90, 100)];

@@ -49,7 +49,7 @@ export async function searchCandidates(
   );
 }
 
-/** Adds the score that the app will compute, and the risk per vehicle. */
+/** Adds to each of `routes` the `score` that the app will compute, and its `risk` from `riskTable`. */
 export function scoreCandidates(
   routes: RoadRoute[],
   regions: ScoringRegion[],

@@ -85,7 +85,7 @@ describe('risk per vehicle in POST /routes', () => {
     expect(riskRatio).toBeLessThan(0.6);
   });
 
-  it('omits the road with fewer crashes when its count is a tenth of the other', async () => {
+  it("omits the road with fewer crashes when its vehiclesPerDay is a tenth of the other road's", async () => {
     await importCounts([
       [[1000, 0], 30_000],
       [[1000, 200], 3000],

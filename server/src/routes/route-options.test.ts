@@ -167,7 +167,7 @@ describe('POST /routes on a street grid', () => {
     ['en-GB', 'miles', 'Continue for 170 yards.'],
     ['en-GB', 'kilometers', 'Continue for 200 metres.'],
   ] as const)(
-    'narrates in %s and %s: %s',
+    'returns for language %s and units %s the narration %s',
     async (language, units, expectedText) => {
       const route = await findFirstRoute([0, 0], [160, 0], { language, units });
 

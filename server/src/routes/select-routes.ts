@@ -41,7 +41,10 @@ export function selectRoutes(candidates: Candidate[]): Candidate[] {
   return selected;
 }
 
-/** Returns the route that the app tags "Safer choice", or undefined when none is scored. */
+/**
+ * Returns the element of `routes` that the app tags "Safer choice", or undefined when none is
+ * scored.
+ */
 export function findTaggedRoute(routes: Candidate[]): Candidate | undefined {
   return routes[findSaferChoiceIndex(routes) ?? -1];
 }

@@ -63,7 +63,7 @@ it.each(Object.entries(PUBLIC_REQUESTS))(
 );
 
 it.each(Object.entries(SAMPLE_REQUESTS))(
-  "%s with another user's token neither changes nor reveals the owner's records",
+  "%s isolates the owner's records from another user's token",
   async (route, createRequest) => {
     const caller = await createPopulatedUser();
     const request = await createRequest(caller, owner);

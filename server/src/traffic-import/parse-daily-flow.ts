@@ -7,7 +7,10 @@ const GROUPED_PATTERN = /^[1-9]\d{0,2}([,'’\s]\d{3})+(\.\d+)?$/;
 const POINT_GROUPED_PATTERN = /^[1-9]\d{0,2}\.\d{3}$/;
 const DECIMAL_PATTERN = /^\d+([.,]\d+)?$/;
 
-/** Accepts thousands separators and a decimal comma. Rejects "12.345", which can be either 12 or 12,345. */
+/**
+ * Accepts thousands separators and a decimal comma in `text`. Rejects "12.345", which can be either
+ * 12 or 12,345.
+ */
 export function parseDailyFlow(text: string): number {
   if (POINT_GROUPED_PATTERN.test(text))
     throw new Error(

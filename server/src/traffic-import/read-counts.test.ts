@@ -118,7 +118,7 @@ describe('DfT files', () => {
     expect(rows.skippedCounts).toEqual({ [expectedReason]: 1 });
   });
 
-  it('fails rounded-coordinates for 20 positions with two decimals', async () => {
+  it('fails the rounded-coordinates check for 20 positions with two decimals', async () => {
     const rows = Array.from({ length: 20 }, () =>
       createAadfRow({ latitude: 51.45 }),
     );

@@ -22,7 +22,7 @@ export class RoadMatchService {
     private readonly graphs: RoadGraphRepository,
   ) {}
 
-  /** Track length in an area that the road graph does not cover counts as on-road. */
+  /** The length of `chunks` that lies outside the road graph counts as on-road. */
   async isOffRoad(
     chunks: MatchSample[][],
     isScored: boolean,

@@ -48,7 +48,7 @@ function listMutableValues(
 export class TripsRepository {
   constructor(private readonly database: DatabaseService) {}
 
-  /** Returns false when the trip exists already. */
+  /** Returns false when the trip of `write` already exists. */
   async insertTrip(client: Queryable, write: TripWrite): Promise<boolean> {
     const { trip } = write;
     const { rowCount } = await client.query(

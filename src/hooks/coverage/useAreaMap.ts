@@ -10,7 +10,7 @@ import { useTheme } from '@/theme';
 /** `FILL_ALPHA` is the fill's opacity of about 18%, as two hexadecimal digits. */
 const FILL_ALPHA = '2E';
 
-/** Returns the map props that show the region's covered area; null while loading. */
+/** Returns the map props that show the covered area of `regionCode`; null while loading. */
 export function useAreaMap(
   regionCode: RegionCode,
 ): { camera: MapCamera; polygons: MapPolygon[] } | null {

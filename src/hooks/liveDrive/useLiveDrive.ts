@@ -63,7 +63,10 @@ export function useLiveDrive(): LiveDriveState {
     };
   }, [hasDrive, navigation, recorder]);
 
-  /** Pops to Trips first, so that back navigation does not reach the finished drive's Directions. */
+  /**
+   * Pops to Trips before opening `tripId`, so that back navigation does not reach the finished
+   * drive's Directions.
+   */
   function openTrip(tripId: string): void {
     navigation.dispatch(POP_TO_TRIPS);
     navigation.navigate('Trip', { tripId });
@@ -74,7 +77,8 @@ export function useLiveDrive(): LiveDriveState {
     try {
       const tripId = await recorder.endDrive();
       haptics.playSuccess();
-      // The route search is kept before arrival, so that the drive can be resumed.
+      // `routeSearchCleared` is dispatched only when `status` is `arrived`, so that an unfinished
+      // drive can be resumed.
       if (snapshot.view?.navigation?.status === 'arrived')
         dispatch(routeSearchCleared());
       if (tripId) return openTrip(tripId);

@@ -95,7 +95,7 @@ export function usePlaceSearch(target: PlaceSearchTarget): PlaceSearch {
     navigation.goBack();
   }
 
-  // With stops, a route may start and end at the current location.
+  // With stops, `isCurrentLocationValid` allows a route to start and end at the current location.
   const isCurrentLocationValid = favoriteKey
     ? position !== null
     : kind !== 'stop' &&

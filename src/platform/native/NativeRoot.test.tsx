@@ -28,7 +28,7 @@ it.each(['inactive', 'active'])(
   },
 );
 
-it('mounts the app on entering the foreground, and keeps it mounted in the background', () => {
+it('keeps the app mounted in the background after it has entered the foreground', () => {
   renderInState('background');
 
   changeState('active');

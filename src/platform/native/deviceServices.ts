@@ -28,7 +28,7 @@ function isConnected(state: NetInfoState): boolean {
 }
 
 export function createNetworkService(): NetworkService {
-  // By default, NetInfo polls a Google URL on iOS to test reachability.
+  // `reachabilityShouldRun` disables NetInfo's default polling of a Google URL on iOS.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     isOnline: async () => isConnected(await NetInfo.fetch()),
@@ -47,7 +47,8 @@ export const appLifecycle: LifecycleService = {
   },
 };
 
-// expo-haptics rejects on a device without a vibration motor.
+// `systemHaptics` ignores rejections, because expo-haptics rejects on a device without a vibration
+// motor.
 export const systemHaptics: HapticsService = {
   playSelection: () => void selectionAsync().catch(() => undefined),
   playSuccess: () =>

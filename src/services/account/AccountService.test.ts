@@ -159,7 +159,7 @@ describe('after session expiry', () => {
     expect(await phone.listTripIds()).toEqual([]);
   });
 
-  it('turns detection off and ends the open drive on stopRecording', async () => {
+  it('ends detection and the open drive on stopRecording', async () => {
     const { account, recorder, tokens } = phone.services;
     phone.platform.systemPermissions.updateValue(ALL_PERMISSIONS_GRANTED);
     await account.startBackgroundWork();

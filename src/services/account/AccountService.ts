@@ -181,7 +181,7 @@ export class AccountService {
     const credentials = await tokens.loadCredentials().catch(() => null);
     await this.clearLocalUserData(userId, { isAccountDeleted: false });
     if (!credentials) return;
-    // When this request fails, the server session remains until its idle timeout.
+    // When `/auth/signout` fails, the server session remains until its idle timeout.
     api
       .postPublic('/auth/signout', { refreshToken: credentials.refreshToken })
       .catch(() => undefined);
@@ -253,7 +253,7 @@ export class AccountService {
   }
 }
 
-/** Returns true unless the server rejected the request with a 4xx status. */
+/** Returns true unless `error` is a 4xx response. */
 function isOutcomeUnknown(error: unknown): error is ApiError {
   return (
     error instanceof ApiError && (error.status === null || error.status >= 500)

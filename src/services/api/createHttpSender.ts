@@ -21,7 +21,10 @@ function getTimeoutMs(body: unknown): number {
   );
 }
 
-/** Rejects a 2xx response that did not come from the API, such as the HTML page of a captive portal. */
+/**
+ * Throws when `body` does not match the response schema of `method` and `url`, as for the HTML page
+ * of a captive portal.
+ */
 function assertResponseShape(
   { method = 'get', url = '' }: AxiosRequestConfig,
   body: unknown,

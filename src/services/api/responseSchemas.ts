@@ -63,7 +63,10 @@ function createResponseSchema(method: string, path: string): ZodType {
   );
 }
 
-/** Returns the schema of the types and required fields of the success response in server/openapi.json. */
+/**
+ * Returns the schema of the types and required fields of the success response of `method` and
+ * `path` in server/openapi.json.
+ */
 export function getResponseSchema(method: string, path: string): ZodType {
   const route = `${method} ${path}`;
   const schema =

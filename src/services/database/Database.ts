@@ -8,7 +8,7 @@ import { TaskQueue } from '@/utils/TaskQueue';
 import { applyMigrations } from './applyMigrations';
 
 export interface SqlExecutor {
-  /** Returns the number of changed rows. */
+  /** Returns the number of rows that `sql` changed. */
   runStatement(sql: string, params?: SqlValue[]): Promise<number>;
   selectRows<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
   selectRow<Row>(sql: string, params?: SqlValue[]): Promise<Row | null>;

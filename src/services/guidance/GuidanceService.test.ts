@@ -82,7 +82,7 @@ describe('a guided drive', () => {
     expect(listSpokenTexts(phone).at(-1)).toBe(TURN_TEXT);
   });
 
-  it('speaks a turn with its distance at the saver rate below 15% battery', async () => {
+  it('includes the distance in a turn prompt at the saver interval below 15% battery', async () => {
     const phone = await startGuidedDrive(createDrivePlan(CORNER));
     phone.platform.battery.updateValue({ level: 0.1 });
 
@@ -93,7 +93,7 @@ describe('a guided drive', () => {
     );
   });
 
-  it('stores points 15 s apart in saver mode while it guides at 1 s', async () => {
+  it('stores points 15 s apart in saver mode while guidance receives a fix every second', async () => {
     const phone = await startGuidedDrive(createDrivePlan([[0, 2000]]), {
       preferences: { trackingMode: 'saver' },
     });
@@ -109,7 +109,7 @@ describe('a guided drive', () => {
     ).toBeGreaterThanOrEqual(15_000);
   });
 
-  it('drops the plan 3 km past the destination, and keeps recording', async () => {
+  it('clears the plan 3 km past the destination while recording continues', async () => {
     const phone = await startGuidedDrive(createDrivePlan([[0, 600]]));
 
     await phone.playFixes(createFixes([[0, 3600]]));
@@ -187,7 +187,7 @@ describe('hotspot warnings', () => {
   const listWarnings = (phone) =>
     listSpokenTexts(phone).filter((text) => text.startsWith('Crash'));
 
-  it('warns only of the heaviest 5% on a guided drive', async () => {
+  it('warns only of the top 5% of hotspots by weight on a guided drive', async () => {
     const phone = await startGuidedDrive(createDrivePlan(legs), { regions });
 
     await phone.playFixes(createFixes(legs));

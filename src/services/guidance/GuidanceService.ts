@@ -123,7 +123,7 @@ export class GuidanceService {
       isNewSession || !this.session
         ? await loadSession(this.dependencies.userValues, drive.id)
         : this.session;
-    // A plan is attached or replaced by a command, whose update has no fixes.
+    // `fixes` is empty in the update of a command that attaches or replaces a plan.
     if (
       isNewSession ||
       fixes.length === 0 ||

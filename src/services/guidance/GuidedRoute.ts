@@ -73,7 +73,7 @@ export function buildGuidedRoute(plan: DrivePlan): GuidedRoute {
   let departure: Maneuver | undefined;
 
   for (const stored of plan.route.maneuvers) {
-    // A route that version 1.0 stored has no narration or maneuver durations.
+    // A `maneuver` that version 1.0 stored has no narration or duration.
     const maneuver = {
       ...stored,
       verbalInstruction: stored.verbalInstruction ?? stored.instruction,

@@ -62,7 +62,7 @@ it.each([30, 60, 120])(
   },
 );
 
-it('speaks the length of a long leg, and an early notice at motorway speed', () => {
+it('speaks the leg length and an early prompt on a long leg at motorway speed', () => {
   expect(
     listTexts(
       [
@@ -90,7 +90,7 @@ it('speaks one approach prompt for a route that starts 200 m away', () => {
   expect(announcements).toMatchObject([{ text: 'Head to the route.' }]);
 });
 
-it('joins a turn that follows within 60 m with "then"', () => {
+it('combines the prompts of two turns within 60 m with "then"', () => {
   expect(
     listTexts([
       [0, 600],
@@ -100,7 +100,7 @@ it('joins a turn that follows within 60 m with "then"', () => {
   ).toContain('Turn right onto Road 2. Then turn left onto Road 3.');
 });
 
-it('does not join a turn that follows after 300 m', () => {
+it('does not combine the prompts of two turns 300 m apart', () => {
   expect(
     listTexts([
       [0, 600],

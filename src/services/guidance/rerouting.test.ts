@@ -116,7 +116,7 @@ describe('offline', () => {
     return phone;
   }
 
-  it('announces the offline state once, and requests no route', async () => {
+  it('announces the offline state once without requesting a route', async () => {
     const phone = await startOfflineDrive();
 
     await phone.playFixes(createFixes([[0, 2000]]));

@@ -229,7 +229,7 @@ describe('the start of a drive', () => {
 });
 
 describe('stops and arrival', () => {
-  it('passes through atStop on a route that retraces itself', () => {
+  it('enters the status atStop on a route that retraces itself', () => {
     expect(listStatuses(RETRACE, createFixes(RETRACE))).toEqual([
       'onRoute',
       'atStop',

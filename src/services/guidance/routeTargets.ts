@@ -13,8 +13,8 @@ export const ARRIVAL_M = 30;
 export const TARGET_RADIUS_M = 60;
 
 /**
- * Returns true when the car passed a target between two fixes with no turn before the target, which
- * can occur at a long fix interval.
+ * Returns true when the car passed the target between two fixes with no turn before the target,
+ * which can occur at a large `fixIntervalS`.
  */
 export function hasSkippedTarget(
   route: GuidedRoute,
@@ -53,7 +53,10 @@ export function reachTarget(
   };
 }
 
-/** Returns the distance to the requested waypoint or to the end of its leg, whichever is nearer. */
+/**
+ * Returns the distance from `position` to the waypoint at `targetIndex` or to the end of its leg,
+ * whichever is smaller.
+ */
 export function getTargetDistanceM(
   route: GuidedRoute,
   { targetIndex }: RouteProgress,

@@ -44,7 +44,7 @@ export class HotspotCache {
     this.downloader = new HotspotDownloader(dependencies);
   }
 
-  /** Returns the regions that the path enters, each with the hotspots of the cells along it. */
+  /** Returns the regions that `points` enter, each with the hotspots of the cells along `points`. */
   loadRegionsAlong(points: readonly LatLon[]): Promise<RegionsAlongPath> {
     return this.reader.loadRegionsAlong(points);
   }
@@ -121,7 +121,7 @@ export class HotspotCache {
     );
   }
 
-  /** Returns the area of the region's data; null when it has none. */
+  /** Returns the outline of the dataset of `regionCode`; null when there is no dataset. */
   findOutline(regionCode: RegionCode): Promise<CoveragePolygon | null> {
     return this.reader.findOutline(regionCode);
   }

@@ -50,7 +50,7 @@ export class HotspotDownloader {
     return this.pendingListRefresh;
   }
 
-  /** Sends no request when the stored version is the listed one. */
+  /** Sends no request when the stored dataset version of `regionCode` equals the listed one. */
   downloadRegion(regionCode: RegionCode): Promise<void> {
     const running = this.downloads.get(regionCode);
     if (running) return running.completion;

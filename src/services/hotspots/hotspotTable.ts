@@ -32,7 +32,7 @@ const SELECT_IN_CELLS = `
   FROM hotspots
   WHERE dataset_id = ? AND cell_id IN (SELECT value FROM json_each(?))`;
 
-/** Inserts the hotspots idempotently, because a resumed download may repeat a page. */
+/** Inserts `hotspots` idempotently, because a resumed download may repeat a page. */
 export async function insertHotspots(
   sql: SqlExecutor,
   datasetId: number,
@@ -52,7 +52,7 @@ export async function insertHotspots(
     hotspot.patterns,
     hotspot.motorwayAxisDeg,
   ]);
-  // A single JSON parameter needs one native call, instead of one per bound value.
+  // Binding `hotspots` as one JSON parameter needs one native call, instead of one per value.
   await sql.runStatement(
     `INSERT OR IGNORE INTO hotspots
      SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
@@ -74,7 +74,7 @@ export async function countHotspots(
   return rowCount;
 }
 
-/** Returns the number of deleted rows, which is 0 once the dataset is empty. */
+/** Returns the number of deleted rows, which is 0 once `datasetId` has no hotspots. */
 export function deleteHotspotBatch(
   sql: SqlExecutor,
   datasetId: number,

@@ -33,7 +33,7 @@ function getSummary() {
 }
 
 describe('uncountedGroups', () => {
-  it('counts 2 unsynced trips beside 3 synced ones', async () => {
+  it('reports 2 of 5 trips with the reason unsynced', async () => {
     for (const daysAgo of [5, 4, 3]) await recordTrip(daysAgo);
     await phone.syncNow();
     for (const daysAgo of [2, 1]) await recordTrip(daysAgo);

@@ -32,7 +32,7 @@ it.each([
   [140, HOME.name],
   [160, null],
 ])(
-  'gives a GPS position %d m from homePlace the label %j',
+  'returns for a GPS position %d m from homePlace the label %j',
   (distanceM, expectedLabel) => {
     const position = getDestinationPoint(HOME, 90, distanceM);
 

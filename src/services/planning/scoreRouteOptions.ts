@@ -5,7 +5,10 @@ import type { HotspotCache } from '@/services/hotspots/HotspotCache';
 
 import type { RouteOption } from './RoutingService';
 
-/** Makes no network request. Resolves to null when a region of any route is not cached. */
+/**
+ * Makes no network request. Resolves to null when a region of any of `routes` is not in
+ * `hotspotCache`.
+ */
 export async function scoreRouteOptions(
   hotspotCache: HotspotCache,
   routes: RouteOption[],

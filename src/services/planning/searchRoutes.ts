@@ -36,7 +36,7 @@ async function resolvePosition(
   return createGpsWaypoint(position, preferences);
 }
 
-/** Resolves to null when the request fails, since routes do not depend on the label. */
+/** Resolves to null when `findNearestPlace` rejects, since routes do not depend on the label. */
 async function findAddress(
   { routing }: Dependencies,
   position: LatLon,
@@ -73,7 +73,7 @@ export async function searchRoutes(
   return { origin, stops, destination, avoid, ...routeList };
 }
 
-/** Names the device's position by its nearest address, or by a default when the lookup fails. */
+/** Names the device position by `findNearestPlace`, or by `plan.droppedPin` when that finds no place or rejects. */
 export async function getCurrentPlace(
   dependencies: Dependencies,
 ): Promise<SavedPlace> {

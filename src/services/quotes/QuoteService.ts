@@ -252,7 +252,7 @@ export class QuoteService {
         ...response,
         isAcknowledged: true,
       });
-      // The server responds with another id when an existing request has the same content.
+      // `response.id` differs from `request.id` when an existing request has the same content.
       if (response.id !== request.id)
         await this.repository.deleteUnacknowledgedRequest(userId);
       return response.id;
@@ -268,7 +268,10 @@ export class QuoteService {
   }
 }
 
-/** Returns true when the server may have stored the request although no valid response arrived. */
+/**
+ * Returns true when `error` means that no valid response arrived, although the server may have
+ * stored the request.
+ */
 function isDeliveryFailure(error: unknown): boolean {
   return (
     error instanceof ApiError &&

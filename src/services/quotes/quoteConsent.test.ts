@@ -72,7 +72,7 @@ describe('withdrawConsent', () => {
   });
 
   it.each(['offline', 'unavailable', 'lostResponse'] as const)(
-    'resolves to false and deletes the local copies on the fault %s',
+    'resolves to false with the local copies deleted on the fault %s',
     async (fault) => {
       phone.faults.setFault(fault);
 
@@ -171,7 +171,7 @@ describe('with a second phone', () => {
     );
   });
 
-  it('deletes the local copies after a withdrawal there', async () => {
+  it('deletes the local copies after a withdrawal on the other phone', async () => {
     await (await createSyncedPhone()).services.quoteCommands.withdrawConsent();
 
     await phone.syncNow();
@@ -182,7 +182,7 @@ describe('with a second phone', () => {
     });
   });
 
-  it('deletes the draft and an unacknowledged request after a withdrawal and grant there', async () => {
+  it('deletes the draft and an unacknowledged request after a withdrawal and grant on the other phone', async () => {
     phone.faults.setFault('offline');
     await submitForm(phone, { ...TEST_FORM, vehicleYear: 2020 });
     await withdrawAndGrant(await createSyncedPhone());

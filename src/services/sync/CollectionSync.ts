@@ -71,7 +71,7 @@ export class CollectionSync<Body, Remote extends { id: string }> {
     await this.pullChanges(userId);
   }
 
-  /** Resolves to true when a pull cursor is stored for the current user. */
+  /** Resolves to true when `cursorKey` has a value for the current user. */
   async hasPulled(): Promise<boolean> {
     const cursor = await this.dependencies.userValues.getValue(this.cursorKey);
     return cursor !== null;

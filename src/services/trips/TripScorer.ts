@@ -45,7 +45,10 @@ export interface TripScorerDependencies {
   routing: RoutingService;
 }
 
-/** Scores trips locally, and runs the deferred steps that need the network. */
+/**
+ * `TripScorer` scores trips from `hotspotCache`, and later requests their `saferAlternative` from
+ * `routing`.
+ */
 export class TripScorer {
   /** `routingRetryTimes` maps a trip id to its retry time in Unix milliseconds. */
   private readonly routingRetryTimes = new Map<string, number>();
@@ -115,7 +118,10 @@ export class TripScorer {
     });
   }
 
-  /** Continues after a trip fails, and rethrows the first error at the end. Connection and overload errors abort at once. */
+  /**
+   * Continues after `processTrip` rejects, and rethrows the first error at the end. Connection and
+   * overload errors abort immediately.
+   */
   private async processTrips(
     ids: string[],
     processTrip: (trip: TripDetail) => Promise<void>,

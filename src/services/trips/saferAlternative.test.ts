@@ -64,7 +64,7 @@ it('excludes the option that matches the trip', () => {
   ).toBeNull();
 });
 
-it('chooses the lowest score among the alternatives', () => {
+it('returns the alternative with the lowest score', () => {
   const options = [
     createOption(CLEAR_ROUTE, 30, 1000),
     createOption(DETOUR_ROUTE, 20, 1100),

@@ -149,7 +149,7 @@ describe('import-crashes', () => {
     expect(await getTileDirectory()).not.toBe(baseTileDirectory);
   });
 
-  it('exits with status 1 and keeps the dataset for an invalid file', async () => {
+  it('exits with status 1 and an unchanged dataset for an invalid file', async () => {
     const expectedRegion = await loadCalifornia();
 
     await expect(

@@ -110,7 +110,7 @@ describe('import-crashes over a dataset in service', () => {
     );
   });
 
-  it('notes each allowed check in the report', async () => {
+  it('prints a note for each failed check that --allow overrides', async () => {
     const { stdout } = await importRows(
       ROUNDED_ROWS,
       '--allow shrink --allow rounded-coordinates --dry-run',

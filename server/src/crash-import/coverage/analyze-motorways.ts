@@ -86,8 +86,8 @@ class RoadCrashCounter {
 }
 
 /**
- * Compares crashes per kilometer on motorways and on streets. A crash that is near both counts
- * for the street, since streets pass under and beside motorways.
+ * Compares the `crashes` per kilometer on the motorways and on the streets of `roads`. A crash that
+ * is near both is assigned to the street, since streets pass under and beside motorways.
  */
 export async function analyzeMotorways({
   crashes,

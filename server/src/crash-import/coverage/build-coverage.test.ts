@@ -32,7 +32,7 @@ function buildTestCoverage(
   });
 }
 
-/** Creates crashes at intervals of 0.1 degrees within a bounding box. */
+/** Creates crashes at intervals of 0.1 degrees within `south`, `west`, `north` and `east`. */
 function createWideCrashes(
   south: number,
   west: number,
@@ -50,7 +50,7 @@ function createWideCrashes(
 }
 
 describe('hull', () => {
-  it('covers the streets between the crashes and a margin around them', async () => {
+  it('covers the hull of the crashes plus a margin', async () => {
     const { coveragePolygon } = await buildTestCoverage({});
 
     expect(isPointCovered(getOffsetPoint(150, 150), coveragePolygon)).toBe(
@@ -74,7 +74,7 @@ describe('hull', () => {
     );
   });
 
-  it('covers two towns without the land between them', async () => {
+  it('excludes the area between two towns', async () => {
     const secondTown = TOWN_JUNCTIONS.map((point) =>
       getDestinationPoint(point, 90, 20_000),
     );
@@ -131,7 +131,7 @@ describe('region', () => {
     );
   });
 
-  it("rejects a city's crashes, with 3 outliers across the state", async () => {
+  it('rejects the crashes of one city with 3 outliers across the state', async () => {
     const outliers = [
       { lat: 32.7, lon: -117.1 },
       { lat: 41.7, lon: -124.1 },
@@ -271,7 +271,7 @@ describe('motorways', () => {
   );
   const motorwayPoint = getOffsetPoint(MOTORWAY_EAST_M, 450);
 
-  it('excludes a motorway without crashes, and covers a point 30 m from it', async () => {
+  it('excludes only the corridor of a motorway without crashes', async () => {
     const { coveragePolygon } = await buildTestCoverage({
       crashes: streetCrashes,
       streamRoads,

@@ -55,7 +55,7 @@ export class PolygonPlane {
     return points.map((point) => this.projectPoint(point));
   }
 
-  /** Accepts rings in either orientation, and merges overlapping polygons. */
+  /** Accepts the rings of `coordinates` in either orientation, and merges overlapping polygons. */
   projectPolygon({ coordinates }: CoveragePolygon): Paths64 {
     const rings = coordinates.flatMap((polygon) =>
       polygon.map((ring, ringIndex) => {

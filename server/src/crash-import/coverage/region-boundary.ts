@@ -41,7 +41,10 @@ const WATER_TOLERANCE_M = 100;
 
 const boundaries = new Map<RegionCode, CoveragePolygon>();
 
-/** Returns the region's land and the water around it, so that its bridges and tunnels lie inside. */
+/**
+ * Returns the boundary of `regionCode` extended over adjacent water, so that it contains bridges
+ * and tunnels.
+ */
 export function getRegionBoundary(regionCode: RegionCode): CoveragePolygon {
   const boundary = boundaries.get(regionCode) ?? buildBoundary(regionCode);
   boundaries.set(regionCode, boundary);

@@ -33,7 +33,7 @@ export function assertCrashesSpanRegion(
   }
 }
 
-/** Returns the share of a grid of points over the territory that has a crash nearby. */
+/** Returns the share of the grid points in `polygon` that are near a crash in `index`. */
 function measureSpannedShare(
   index: PointIndex<LatLon>,
   { polygon }: Territory,

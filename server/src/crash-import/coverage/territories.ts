@@ -12,19 +12,19 @@ export interface Territory {
 
 type StateTopology = Topology<{ states: GeometryCollection<{ name: string }> }>;
 
-/** Returns England, Scotland and Wales, with their waters. */
+/** Returns the territories of England, Scotland and Wales, including their territorial waters. */
 export function listBritishNations(): Territory[] {
   return ['GB-ENG', 'GB-SCT', 'GB-WLS'].map(getCountry);
 }
 
-/** Returns Canada and Mexico, with their waters. */
+/** Returns the territories of Canada and Mexico, including their territorial waters. */
 export function listUsNeighbors(): Territory[] {
   return ['CA', 'MX'].map(getCountry);
 }
 
 /** Returns the land of every state and the District of Columbia, from the Census Bureau. */
 export function listUsStates(): Territory[] {
-  // The counties file outlines the states with more vertices than the states file does.
+  // `counties-10m.json` outlines the states with more vertices than `states-10m.json`.
   const path = require.resolve('us-atlas/counties-10m.json');
   const topology = JSON.parse(readFileSync(path, 'utf8')) as StateTopology;
   return feature(topology, topology.objects.states).features.map(

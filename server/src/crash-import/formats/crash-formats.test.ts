@@ -227,7 +227,7 @@ describe('TxDOT', () => {
   const header =
     '"Crash ID","Crash Year","Crash Severity","Latitude","Longitude"\n';
 
-  it('reads a file with a preamble and "No Data" cells as a clean file', async () => {
+  it('ignores a preamble and "No Data" cells', async () => {
     const preamble =
       '\uFEFF"All crash data, as reported"\n\n"Filters Applied:"\n"Crash Year Is 2024"\n\n\n';
     const lines = formatLines('"#","2024","K - FATAL INJURY",$', [
@@ -321,7 +321,7 @@ it.each([
   ['nyc', 'noSeriousLevel'],
   ['fars', 'fatalOnly'],
 ] as const)(
-  'returns for format %s the severity detail %s',
+  'returns for format %s the severityDetail %s',
   (name, expectedDetail) => {
     expect(getSeverityDetail(CRASH_FORMATS[name])).toBe(expectedDetail);
   },

@@ -41,7 +41,8 @@ const STATS19: CrashFormat = {
     patterns: {
       cyclist: [{ vehicle_type: ['1', 'Pedal cycle'] }],
       turnAcrossTraffic: [{ vehicle_manoeuvre: ['9', 'Turning right'] }],
-      // STATS19 has no collision type, so a rear-end crash is inferred from an impact on the back (2).
+      // STATS19 has no collision type, so `rearEnd` is inferred from a `first_point_of_impact` of 2
+      // (back).
       rearEnd: ['first_point_of_impact', '1st_point_of_impact'].map(
         (header) => ({
           [header]: ['2'],

@@ -56,7 +56,7 @@ export class AreaPeriodCounter {
     this.hasEveryMonth &&= month !== null;
   }
 
-  /** Reports the incomplete cell with the most crashes. */
+  /** Returns a `FailedCheck` for the incomplete cell with the most crashes. */
   listFailedChecks(): FailedCheck[] {
     const cells = [...this.cells.values()].sort(
       (a, b) => b.crashCount - a.crashCount,

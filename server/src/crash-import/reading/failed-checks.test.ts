@@ -127,7 +127,7 @@ describe('rounded-coordinates', () => {
     ]);
   });
 
-  it('fails when one year of a file is rounded', async () => {
+  it('fails when the coordinates of one year in a file are rounded', async () => {
     const rows = [
       ...createCityRows({ years: ALL_YEARS.slice(1) }),
       ...createCityRows({ years: [2020], decimals: [2, 2] }),
@@ -152,7 +152,7 @@ describe('reused-ids', () => {
     return rows.map((row, index) => ({ ...row, case_id_pkey: index + 1 }));
   }
 
-  it('fails when two cities both number their crashes from 1', async () => {
+  it('fails when the crash ids of two cities both start at 1', async () => {
     const failedChecks = await listFailedChecks({
       'south.csv': numberRows(createCityRows()),
       'north.csv': numberRows(createCityRows({ lat: 39.51 })),

@@ -122,7 +122,7 @@ describe('ids', () => {
     expect(crashes).toMatchObject([TEST_ORIGIN]);
   });
 
-  it('does not treat blank ids as repeats', async () => {
+  it('does not treat blank ids as duplicates', async () => {
     const row = createDataSfRow({ case_id_pkey: '' });
 
     expect((await readCsv([row, row])).crashes).toHaveLength(2);

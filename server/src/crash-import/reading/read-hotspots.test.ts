@@ -108,7 +108,7 @@ it('names the encoding of a UTF-16 file', async () => {
   );
 });
 
-it('fails rounded-coordinates for 20 hotspots with two decimals', async () => {
+it('fails the rounded-coordinates check for 20 hotspots with two decimals', async () => {
   const hotspots = Array.from({ length: 20 }, () =>
     createHotspot({ lat: 38.58 }),
   );

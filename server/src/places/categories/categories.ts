@@ -17,7 +17,10 @@ const PRESETS: Record<Dialect, Presets> = {
 const SEARCHABLE_PRESET_PATTERN =
   /^(aeroway|amenity|craft|healthcare|leisure|shop|tourism)\/\w+$/;
 const CUISINE_PRESET_PATTERN = /^amenity\/(?:restaurant|fast_food)\/(\w+)$/;
-/** Matches the qualifiers in preset names such as "School Grounds" and "Off licence (Alcohol shop)". */
+/**
+ * `PRESET_QUALIFIER_PATTERN` matches the qualifiers in preset names such as "School Grounds" and
+ * "Off licence (Alcohol shop)".
+ */
 const PRESET_QUALIFIER_PATTERN = / Grounds$| \(.*\)/;
 /**
  * A query can omit a suffix that matches `GENERIC_SUFFIX_PATTERN`, as in "pizza" for "Pizza
@@ -55,7 +58,7 @@ export function listCategoryPhrases(tag: string): string[] {
   ];
 }
 
-/** Ignores spacing, stop words and a plural "s". */
+/** Returns a key for `phrase` that ignores spacing, stop words and a plural "s". */
 function getPhraseKey(phrase: string): string {
   return listKeyWords(splitWords(phrase).map(removePluralSuffix)).join('');
 }
@@ -107,7 +110,7 @@ export function getCategoryLabel(tag: string, dialect: Dialect): string {
   return convertToSentenceCase(name);
 }
 
-/** Keeps acronyms, as in "DIY store". */
+/** Preserves the acronyms in `text`, as in "DIY store". */
 function convertToSentenceCase(text: string): string {
   return text
     .replace(/\p{Lu}(?=\p{Ll})/gu, (letter) => letter.toLowerCase())

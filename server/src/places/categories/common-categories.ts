@@ -16,8 +16,8 @@ export const TRAM_STOP_TAG = 'railway/tram_stop';
 export const HERITAGE_STOP_TAG = 'railway/heritage_stop';
 
 /**
- * Overrides the iD dictionary, whose labels are written for map editors ("Hospital Grounds"),
- * for the categories that drivers search most.
+ * `COMMON_CATEGORIES` overrides the iD dictionary, whose labels are written for map editors
+ * ("Hospital Grounds"), for the most frequently searched categories.
  */
 // prettier-ignore
 export const COMMON_CATEGORIES: CommonCategory[] = [

@@ -3,9 +3,12 @@ const PROXIMITY_PATTERN =
 const JUNCTION_PREFIX_PATTERN =
   /^\s*(the )?(corner|junction|intersection) of\b/i;
 const ZIP_EXTENSION_PATTERN = /(?<=\b\d{5})-?\d{4}\b/g;
-/** Matches the fraction in "2801 1/2 Folsom St". */
+/** `FRACTION_PATTERN` matches the fraction in "2801 1/2 Folsom St". */
 const FRACTION_PATTERN = /(?<=\d)( +[13]\/[24]| *½)/g;
-/** The identifier of a unit contains a digit or is one letter, which excludes names such as "Flat Iron". */
+/**
+ * `UNIT_PATTERN` requires a unit identifier that contains a digit or is one letter, which excludes
+ * names such as "Flat Iron".
+ */
 const UNIT_PATTERN =
   /(\b(apartment|apt|flat|floor|fl|room|rm|suite|ste|unit)\b\.? *#?|#) *([a-z]?-?\d[\da-z-]*|[a-z])\b/gi;
 const FLOOR_PATTERN =
@@ -21,6 +24,6 @@ export function cleanQuery(text: string): string {
     FLOOR_PATTERN,
     UNIT_PATTERN,
   ].reduce((result, pattern) => result.replace(pattern, ' '), text);
-  // A query that consists only of such a part, such as "Unit 9", is a name.
+  // When `cleanedText` has no letter or digit, as for "Unit 9", `text` is searched as a name.
   return /[\p{L}\p{N}]/u.test(cleanedText) ? cleanedText : text;
 }

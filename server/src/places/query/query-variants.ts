@@ -29,7 +29,7 @@ export function listQueryVariants(text: string): QueryVariant[] {
   const forms = listQueryForms(text);
   const parsedForms = forms.map((form, index) => ({
     ...form,
-    // A word that precedes a removed suffix is complete.
+    // In a form whose suffix was removed (`index` above 0), the last word is parsed as complete.
     words: index > 0 ? parseWords(form.text, true) : parseWords(form.text),
   }));
   const relaxedVariants = [...parsedForms].reverse().flatMap((form) =>
@@ -85,7 +85,10 @@ function listRelaxedVariants(text: string, words: QueryWord[]): WordVariant[] {
   ];
 }
 
-/** Omits a building name before the house number, and a district between the street and the town. */
+/**
+ * Returns variants of `text` without a building name before the house number, or without a district
+ * between the street and the town.
+ */
 function listShortenedAddresses(text: string): string[] {
   const parts = text.split(',').filter((part) => splitWords(part).length > 0);
   const streetIndex = Math.max(

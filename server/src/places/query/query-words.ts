@@ -10,10 +10,13 @@ import {
 
 const MAX_WORD_COUNT = 12;
 const MIN_SHORTENED_WORD_LENGTH = 3;
-/** Even offsets come first, because those numbers are on the same side of the street. */
+/**
+ * `NEIGHBORING_NUMBER_OFFSETS` starts with even offsets, because those numbers are on the same side
+ * of the street.
+ */
 const NEIGHBORING_NUMBER_OFFSETS = [-2, 2, -1, 1, -4, 4, -6, 6];
 
-/** Matches a query such as "M&S", whose last letter is not the prefix of a word. */
+/** `INITIALS_PATTERN` matches a query such as "M&S", whose last letter is not the prefix of a word. */
 const INITIALS_PATTERN = /^\s*\p{L} ?& ?\p{L}\s*$/u;
 
 export type MatchType = 'exact' | 'prefix' | 'correction' | 'neighbor';
@@ -36,7 +39,7 @@ export function parseWords(
 ): QueryWord[] {
   const allWords = splitWords(text);
   const keyWords = allWords.filter((word) => !isStopWord(word));
-  // A query of only stop words is kept, because "the" is a prefix of "Theater".
+  // When `keyWords` is empty, `words` keeps the stop words, because "the" is a prefix of "Theater".
   const words = (keyWords.length > 0 ? keyWords : allWords).slice(
     0,
     MAX_WORD_COUNT,
@@ -76,7 +79,7 @@ export function addSpellings(
   return { ...word, spellings: [...word.spellings, ...spellings] };
 }
 
-/** Lets the number "19" match "19th". */
+/** Adds the ordinal spelling to a numeric `word`, so that "19" matches "19th". */
 export function addOrdinal(word: QueryWord): QueryWord {
   return /^\d{1,3}$/.test(word.text)
     ? addSpellings(word, [toOrdinal(word.text)], 'exact')
@@ -91,7 +94,7 @@ export function addNeighboringNumbers(houseNumber: QueryWord): QueryWord {
   return addSpellings(houseNumber, neighbors.map(String), 'neighbor');
 }
 
-/** Lets a shortened word match, such as "cal" in "cal academy". */
+/** Adds a prefix spelling to `word`, so that "cal" matches in "cal academy". */
 export function addPrefix(word: QueryWord): QueryWord {
   const isShortenable =
     word.text.length >= MIN_SHORTENED_WORD_LENGTH &&

@@ -69,7 +69,10 @@ export function listCrashSites(
     .filter(({ crossings }) => crossings.length > 0);
 }
 
-/** A motorway and a street do not intersect, so a site contains only the kind that is nearest. */
+/**
+ * A motorway and a street do not intersect, so the site contains only the `nearbyEdges` of the kind
+ * that is nearest to `hotspot`.
+ */
 function createSite(hotspot: Hotspot, nearbyEdges: NearbyEdge[]): CrashSite {
   const { flowClass } = nearbyEdges.reduce((nearest, candidate) =>
     candidate.distanceM < nearest.distanceM ? candidate : nearest,

@@ -174,7 +174,7 @@ describe('RiskModel', () => {
     );
   });
 
-  it('assigns an uncovered motorway the reference ratio of the rate of the covered class', () => {
+  it('derives the rate of an uncovered motorway from the covered class by REFERENCE_RATES', () => {
     const road = createEdge(1, ROAD);
     const motorway = createEdge(2, shiftNorth(ROAD, 500), {
       flowClass: 'motorway',

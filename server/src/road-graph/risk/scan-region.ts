@@ -61,7 +61,7 @@ export async function scanRegion(source: RegionSource): Promise<RegionScan> {
   return { sites, vehicleKmPerDay };
 }
 
-/** Yields the map tiles that contain one of the region's hotspots, and their neighbors. */
+/** Yields the map tiles that contain a hotspot of `source.region`, and their neighbors. */
 export async function* streamRegionTiles(
   source: RegionSource,
 ): AsyncGenerator<RegionTile> {
@@ -115,7 +115,10 @@ export function isEdgeCovered(edge: GraphEdge, region: ScoringRegion): boolean {
   );
 }
 
-/** Assigns each segment to the tile of its midpoint, so that an edge in several tiles counts once. */
+/**
+ * Sums the segments of `points` whose midpoint is in `mapTile`, so that an edge in several tiles
+ * counts once.
+ */
 function getLengthInTileM({ points }: GraphEdge, mapTile: MapTile): number {
   return points.slice(1).reduce((sum, end, index) => {
     const start = points[index];

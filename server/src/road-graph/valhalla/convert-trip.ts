@@ -123,7 +123,8 @@ function convertManeuver(
 ): Maneuver {
   const type = getManeuverType(maneuver.type);
   const isStop = type === 'arrive' && !isLastLeg;
-  // Valhalla narrates the end of every leg as "your destination".
+  // Valhalla narrates the end of every leg as "your destination", which `formatText` replaces when
+  // `isStop` is true.
   const formatText = (text = ''): string =>
     localizeNarration(
       isStop ? text.replace('destination', 'stop') : text,

@@ -25,7 +25,7 @@ export function localizeNarration(
   );
 }
 
-/** Removes the next maneuver's cue, which Valhalla appends when two maneuvers are close. */
+/** Removes from `text` the next maneuver's cue, which Valhalla appends when two maneuvers are close. */
 export function removeNextCue(text: string): string {
   return text.replace(/ Then,? .*$/, '');
 }

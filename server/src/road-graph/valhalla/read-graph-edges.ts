@@ -79,7 +79,8 @@ export async function readGraphEdges(
   const edges = await Promise.all(
     roadFeatures.map((feature) => convertFeature(client, feature, mapTile)),
   );
-  // An edge that joins two graph tiles is listed once from each of them.
+  // `edgesById` deduplicates an edge that joins two graph tiles, which is listed once for each
+  // tile.
   const edgesById = new Map(
     edges
       .filter(({ directions }) => directions.length > 0)

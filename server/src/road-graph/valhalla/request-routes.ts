@@ -36,7 +36,10 @@ interface RouteResponse {
   alternates?: { trip: ValhallaTrip }[];
 }
 
-/** Returns the routes by ascending cost, or an empty array when no road connects the waypoints. */
+/**
+ * Returns the routes by ascending cost, or an empty array when no road connects the waypoints of
+ * `query`.
+ */
 export async function requestRoutes(
   client: ValhallaClient,
   query: RouteQuery,

@@ -45,9 +45,7 @@ interface TraceResponse {
   shape: string;
 }
 
-/**
- * Matches the shape of the route to graph edges, because a Valhalla route response lists no edges.
- */
+/** Matches the shape of `route` to graph edges, because a Valhalla route response lists no edges. */
 export async function traceEdges(
   client: ValhallaClient,
   route: NarratedRoute,

@@ -43,7 +43,8 @@ export function createBuildConfig(
     logging: { type: 'std_err', color: false },
     mjolnir: {
       tile_dir: tileDirectory,
-      // A shortcut edge stores its own speed, so it would bypass the risk-adjusted edges that it spans.
+      // `shortcuts` is false because a shortcut edge stores its own speed, and would bypass the
+      // risk-adjusted edges that it spans.
       shortcuts: false,
       include_bicycle: false,
       include_pedestrian: false,

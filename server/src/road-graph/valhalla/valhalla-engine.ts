@@ -26,7 +26,7 @@ export class ValhallaEngine implements ValhallaClient {
 
   constructor(readonly tileDirectory: string) {}
 
-  /** Runs one request in a session of its own. */
+  /** Runs one `action` request in a new session. */
   request<Result>(
     action: ValhallaAction,
     query: object,

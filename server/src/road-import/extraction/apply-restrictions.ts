@@ -140,7 +140,7 @@ function findAccess(tags: OsmTags, suffix = ''): string | undefined {
   return CAR_ACCESS_KEYS.map((key) => tags[key + suffix]).find(Boolean);
 }
 
-/** A permanent value of one key overrides the timed values of every less specific key. */
+/** In `tags`, a permanent value of one key overrides the timed values of every less specific key. */
 function listTimedAccess(tags: OsmTags, suffix = ''): string[] {
   const values: string[] = [];
   for (const key of CAR_ACCESS_KEYS) {

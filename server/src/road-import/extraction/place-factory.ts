@@ -99,7 +99,7 @@ export class PlaceFactory {
     });
   }
 
-  /** Returns two places for a POI that has an address. */
+  /** Returns a POI place and an address place when `tags` describes both. */
   createPoiAndAddress(
     { type, id, tags = {} }: OsmElement,
     point: LatLon,
@@ -181,7 +181,7 @@ function listPoiAliases(
     ...towns.flatMap((town) =>
       names.flatMap((text) => listTownVariants(text, town)),
     ),
-    // Two initials are too ambiguous, except in the form of "M&S".
+    // Two initials are ambiguous, so 3 are required unless `name` contains "&" or "and".
     ...(hasInitials ? listInitials(name, / (&|and) /.test(name) ? 2 : 3) : []),
   ]).filter((alias) => alias !== name);
 }

@@ -148,7 +148,10 @@ function listAttributeTags({ amenity, emergency, cuisine }: OsmTags): string[] {
   ];
 }
 
-/** Curbside parking is excluded, because OSM maps it as one unnamed area per block. */
+/**
+ * Also returns true for a curbside `parking` value, because OSM maps curbside parking as one
+ * unnamed area per block.
+ */
 function isRestrictedFacility({
   access = '',
   parking = '',

@@ -36,7 +36,10 @@ export function formatOsmElement(element: OsmElement): string {
   }
 }
 
-/** Replaces control characters with spaces, because XML 1.0 forbids them even when escaped. */
+/**
+ * Replaces the control characters in `text` with spaces, because XML 1.0 forbids them even when
+ * escaped.
+ */
 function escapeXml(text: string): string {
   return text
     .replace(/[\p{Cc}\uFFFE\uFFFF]/gu, ' ')

@@ -50,7 +50,10 @@ async function* readSortedOsmFile(path: string): AsyncGenerator<OsmElement[]> {
   }
 }
 
-/** Loads the next batch of each consumed cursor, and returns the cursors that are not at end of file. */
+/**
+ * Loads the next batch of each consumed element of `cursors`, and returns those that are not at end
+ * of file.
+ */
 async function refillCursors(cursors: Cursor[]): Promise<Cursor[]> {
   for (const cursor of cursors.filter(isBatchConsumed)) {
     const next = await cursor.batches.next();

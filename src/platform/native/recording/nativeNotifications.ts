@@ -14,7 +14,8 @@ export function createNotificationChannel(): Promise<unknown> {
 }
 
 export function createNativeNotifications(): NotificationService {
-  // Without a handler, expo-notifications suppresses notifications in the foreground.
+  // Without `setNotificationHandler`, expo-notifications suppresses notifications in the
+  // foreground.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,

@@ -30,7 +30,7 @@ const REQUEST_BY_KIND: Record<PermissionKind, () => Promise<unknown>> = {
   background: () => Location.requestBackgroundPermissionsAsync(),
   motion: () => Location.requestMotionActivityPermissionsAsync(),
   async notifications() {
-    // Android 13 shows the permission prompt only after a notification channel exists.
+    // Android 13 shows the permission prompt only after `createNotificationChannel`.
     await createNotificationChannel();
     await Notifications.requestPermissionsAsync({ ios: { allowAlert: true } });
   },

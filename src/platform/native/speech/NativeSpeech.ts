@@ -44,7 +44,8 @@ export class NativeSpeech implements SpeechService {
         resolve,
       };
       this.utterance = utterance;
-      // iOS rejects the activation of the audio session during a phone call.
+      // `startUtterance` rejects during a phone call on iOS, where the audio session cannot be
+      // activated.
       this.startUtterance(utterance, text, language).catch(() =>
         this.endUtterance(utterance),
       );
