@@ -23,7 +23,7 @@ export class ExportLimiter {
       throw new ApiError(
         HttpStatus.TOO_MANY_REQUESTS,
         'rate_limited',
-        'Too many exports are running; retry shortly',
+        `Concurrent exports are limited to ${MAX_EXPORTS_PER_USER} per user and ${MAX_EXPORTS_PER_INSTANCE} per instance; retry shortly`,
       );
     }
     this.userIds.push(userId);

@@ -7,7 +7,7 @@ const STATION_CATEGORY = 'railway/station';
 
 /**
  * `RADIUS_M_TIERS` holds the radius within which an area of each category names a position. The
- * first tier with a match wins, and within it the area whose distance is the smallest fraction of
+ * first tier with a match is selected, and within it the area whose distance is the smallest fraction of
  * its radius.
  */
 const RADIUS_M_TIERS: Record<string, number>[] = [

@@ -221,6 +221,6 @@ function assertMotorwaysAnalyzed(
       ? ''
       : ', or pass --includes-motorways if the source records them';
   throw new Error(
-    `cannot cut omitted motorways out of the coverage: only ${Math.floor(100 * mappedCrashShare)}% of the crashes lie on imported roads; run import-roads for the whole area first${alternative}`,
+    `cannot exclude omitted motorways from the coverage: only ${Math.floor(100 * mappedCrashShare)}% of the crashes lie on imported roads; run import-roads for the whole area first${alternative}`,
   );
 }

@@ -28,7 +28,7 @@ export function assertCrashesSpanRegion(
     const share = measureSpannedShare(index, territory);
     if (share >= MIN_SPANNED_SHARE) continue;
     throw new Error(
-      `--coverage region is refused: the crashes span only ${Math.round(100 * share)}% of ${territory.name}; use --coverage hull or a GeoJSON file`,
+      `--coverage region is rejected: the crashes span only ${Math.round(100 * share)}% of ${territory.name}; use --coverage hull or a GeoJSON file`,
     );
   }
 }

@@ -42,10 +42,11 @@ export class ValhallaEngine implements ValhallaClient {
   ): Promise<Result> {
     return this.limit(async () => {
       if (signal?.aborted)
-        throw new EngineUnavailableError('The deadline passed in the queue');
+        throw new EngineUnavailableError(
+          'signal aborted before the session started',
+        );
       const valhalla = this.acquireProcess();
-      const terminateProcess = (): void =>
-        valhalla.terminate('the deadline passed');
+      const terminateProcess = (): void => valhalla.terminate('signal aborted');
       signal?.addEventListener('abort', terminateProcess);
       try {
         return await task(valhalla);

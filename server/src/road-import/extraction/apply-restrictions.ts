@@ -56,7 +56,7 @@ function getRelationOverrides(tags: OsmTags): OsmTags {
 function getNodeOverrides(tags: OsmTags): OsmTags {
   const isClosed =
     tags.barrier === 'bus_trap' || listTimedAccess(tags).some(isProhibiting);
-  // Valhalla applies a node's access tags only for the `barrier` values that it knows.
+  // Valhalla applies a node's access tags only for the `barrier` values that it supports.
   return isClosed ? { barrier: 'gate', motorcar: 'no' } : {};
 }
 
