@@ -19,7 +19,7 @@ import { SAMPLE_PLACES } from './sampleData/samplePlaces';
 const SPEED_MPS = 10;
 const MAX_NEAREST_PLACE_DISTANCE_M = 250;
 
-export interface FakeRouting extends RoutingService {
+interface FakeRouting extends RoutingService {
   places: Place[];
   /** When `routes` is set, `getRoutes` resolves to `routes` instead of generated routes. */
   routes: RouteOption[] | null;

@@ -10,7 +10,7 @@ export interface EditedFields<Values> {
 }
 
 /** A field is an edit when it has an entry in `editTimes`, or when `updatedAt` is set. */
-export type EditUpload<Values> = Partial<Values> & {
+type EditUpload<Values> = Partial<Values> & {
   updatedAt?: string | null;
   editTimes?: EditTimes<Values>;
 };

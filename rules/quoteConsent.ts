@@ -18,7 +18,7 @@ export interface Withdrawal {
   knownGrantedAt: number | null;
 }
 
-export type WithdrawalEffect = 'deleteConsent' | 'deleteEarlierData' | 'none';
+type WithdrawalEffect = 'deleteConsent' | 'deleteEarlierData' | 'none';
 
 /**
  * Orders a delayed `withdrawal` against the grants of `consent`. A later grant remains in force,

@@ -2,7 +2,7 @@
  * `IMPLAUSIBILITY_REASONS` holds the results of the plausibility checks. A trip with one of these
  * reasons is omitted from `QuoteFigures`.
  */
-export const IMPLAUSIBILITY_REASONS = [
+const IMPLAUSIBILITY_REASONS = [
   'implausibleTimes',
   'implausibleSpeed',
   'sparsePoints',

@@ -21,7 +21,7 @@ export interface SegmentProjection {
   distanceM: number;
 }
 
-export interface PathProjection extends SegmentProjection {
+interface PathProjection extends SegmentProjection {
   point: LatLon;
 }
 

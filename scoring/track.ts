@@ -15,7 +15,7 @@ import type {
 const GAP_DURATION_MS = 60_000;
 const GAP_LENGTH_M = 300;
 
-export interface TrackPathPoint extends LatLon {
+interface TrackPathPoint extends LatLon {
   /** `ts` is Unix time in milliseconds, and is interpolated at a restored corner. */
   ts: number;
   offsetM: number;

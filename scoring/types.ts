@@ -102,7 +102,7 @@ export interface HotspotPass {
   offsetM: number;
 }
 
-export interface TimedHotspotPass extends HotspotPass {
+interface TimedHotspotPass extends HotspotPass {
   /** `passedAt` is Unix time in milliseconds. */
   passedAt: number;
 }
@@ -165,7 +165,7 @@ export interface ScoredTrack extends ScoredRoute {
   passes: TimedHotspotPass[];
 }
 
-export interface UnscoredTrack extends UnscoredRoute {
+interface UnscoredTrack extends UnscoredRoute {
   passes: TimedHotspotPass[];
 }
 

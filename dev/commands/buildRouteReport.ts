@@ -8,7 +8,7 @@ import {
 
 const SIGNIFICANT_DIGITS = 10;
 
-export interface RouteReport {
+interface RouteReport {
   status: RouteScore['status'];
   /** `reason` is present only when the route is unscored. */
   reason?: UnscoredReason;

@@ -7,7 +7,7 @@ import { HOTSPOT_SCHEMA } from '@server/hotspots/hotspot-schema';
 
 import { readJsonFile } from './readJsonFile';
 
-export type FileRegion = ScoringRegion & { regionCode: RegionCode };
+type FileRegion = ScoringRegion & { regionCode: RegionCode };
 
 const REGION_SCHEMA = z
   .object({

@@ -15,7 +15,7 @@ import { StoredValue } from './StoredValue';
 
 export type PhoneSystem = 'android' | 'ios';
 
-export interface FakeLocationOptions {
+interface FakeLocationOptions {
   clock: Clock;
   lifecycle: LifecycleService;
   permissions: FakePermissions;
@@ -34,7 +34,7 @@ interface LocationState {
 }
 
 /** `ProcessHooks` exposes the events at which the OS starts or suspends the app's process. */
-export interface ProcessHooks {
+interface ProcessHooks {
   runTask(task: () => Promise<void>): Promise<void>;
   onGpsStopped(): void;
 }

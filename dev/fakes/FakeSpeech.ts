@@ -1,7 +1,7 @@
 import type { SpeechService } from '@/platform/speech';
 import { ListenerSet } from '@/utils/ListenerSet';
 
-export interface SpokenText {
+interface SpokenText {
   text: string;
   language: string;
 }

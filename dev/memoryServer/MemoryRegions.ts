@@ -21,7 +21,7 @@ const SAMPLE_SOURCE: ApiSchemas['CrashSourceDto'] = {
   coversWholeRegion: true,
 };
 
-export interface MemoryRegion extends ScoringRegion {
+interface MemoryRegion extends ScoringRegion {
   source?: Partial<ApiSchemas['CrashSourceDto']>;
   areaNames?: string[];
   cityNames?: string[];

@@ -4,7 +4,7 @@ import type { SampleCrash } from './createCrashes';
  * `CrashFiles` holds the CSV text of each file of one import. A key other than `crashes` is the
  * name of its `import-crashes` option.
  */
-export type CrashFiles = { crashes: string } & Record<string, string>;
+type CrashFiles = { crashes: string } & Record<string, string>;
 
 const DATASF_SEVERITIES = {
   fatal: 'Fatal',

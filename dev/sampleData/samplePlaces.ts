@@ -7,7 +7,7 @@ import {
   SACRAMENTO_ORIGIN,
 } from './sacramento/gridFrame';
 
-export interface SamplePlace extends LatLon {
+interface SamplePlace extends LatLon {
   name: string;
 }
 

@@ -11,7 +11,7 @@ import type { SeededRandom } from './SeededRandom';
 const BEND_WAVELENGTH_M = 1500;
 const VERTEX_SPACING_M = 60;
 
-export interface StreetPattern {
+interface StreetPattern {
   center: Point;
   radiusM: number;
   angleDeg: number;

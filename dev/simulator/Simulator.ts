@@ -38,7 +38,7 @@ const PANEL_SPEED_UP = 20;
 
 export const SERVER_FAULTS = FAULTS.filter((fault) => fault !== 'offline');
 
-export interface SimulatorState {
+interface SimulatorState {
   isPlaying: boolean;
   isOnline: boolean;
   serverFault: Fault;
@@ -50,7 +50,7 @@ export interface SimulatorState {
   hasSignal: boolean;
 }
 
-export interface DriveOptions {
+interface DriveOptions {
   speedKmh?: number;
   /** Playback ends at `untilM`, and the drive remains in progress. */
   untilM?: number;

@@ -19,7 +19,7 @@ interface ReplayOptions extends Omit<PhoneOptions, 'parkedFix'> {
   batteryLevel?: number;
 }
 
-export interface ReplayResult {
+interface ReplayResult {
   announcements: Announcement[];
   trips: TripDetail[];
   gpsOnMs: number;

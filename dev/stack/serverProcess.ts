@@ -13,7 +13,7 @@ const DEV_RATE_LIMIT = '100000';
 
 export type ServerEnvironment = Record<string, string>;
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   /** `exited` settles when the server process exits. */
   exited: Promise<void>;

@@ -13,7 +13,7 @@ export interface Mail {
   text: string;
 }
 
-export interface MailSink {
+interface MailSink {
   smtpUrl: string;
   stop(): Promise<void>;
 }

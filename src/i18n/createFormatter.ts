@@ -18,14 +18,14 @@ export const SHORT_UNITS = {
   meters: { lengthM: 1, step: 10, limitM: 950 },
 };
 
-export type ShortUnit = keyof typeof SHORT_UNITS;
+type ShortUnit = keyof typeof SHORT_UNITS;
 
 export function getShortUnit(units: DistanceUnits): ShortUnit {
   if (units === 'kilometres') return 'meters';
   return getDialect() === 'en-GB' ? 'yards' : 'feet';
 }
 
-export interface DistanceParts {
+interface DistanceParts {
   value: string;
   unit: string;
 }

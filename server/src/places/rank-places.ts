@@ -28,7 +28,7 @@ const WEIGHT_PER_TENFOLD_DISTANCE = 0.2;
 /** Reduces the distance penalty in proportion to `importance`, since cities are searched from farther away than shops. */
 const DISTANCE_DISCOUNT_AT_FULL_IMPORTANCE = 0.6;
 
-export interface RankedPlace {
+interface RankedPlace {
   place: Place;
   match: PlaceMatch;
   distanceM: number;

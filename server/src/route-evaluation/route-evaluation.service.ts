@@ -38,7 +38,7 @@ import { createRouteMeter, type RouteMeter } from './route-meter';
  */
 const SAMPLED_ROUTES_PER_PAIR = 1.5;
 
-export interface EvaluationOptions extends CrashFileOptions {
+interface EvaluationOptions extends CrashFileOptions {
   testYears: YearRange;
   /** `bounds` restricts a national file to one city. */
   bounds?: Bounds;

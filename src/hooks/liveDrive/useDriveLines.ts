@@ -17,7 +17,7 @@ import {
 const CHUNK_LENGTH_M = 2000;
 const DRIVEN_LENGTH_M = 5000;
 
-export interface DriveLines {
+interface DriveLines {
   driven: LatLon[];
   ahead: LatLon[];
   farAhead: LatLon[];

@@ -15,7 +15,7 @@ const SPAN_DURATION_S = 34;
  */
 const RECENTER_DELAY_MS = 12_000;
 
-export interface LiveCamera {
+interface LiveCamera {
   mode: 'follow' | 'overview' | 'panned';
   /** `camera` is null until `view` has a position. */
   camera: MapCamera | null;

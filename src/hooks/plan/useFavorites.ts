@@ -10,7 +10,7 @@ import {
 } from '@/services/planning/favorites';
 import type { Itinerary, Waypoint } from '@/services/planning/RouteSearch';
 
-export interface Favorite {
+interface Favorite {
   kind: FavoriteKind;
   place: SavedPlace | null;
 }

@@ -19,7 +19,7 @@ import {
   routeSearchCleared,
 } from '@/store/slices/routeSearchSlice';
 
-export interface RouteRequestState {
+interface RouteRequestState {
   request: RouteRequest;
   canAddStop: boolean;
   openPlaceSearch: (slot: WaypointSlot) => void;

@@ -15,7 +15,7 @@ import {
  */
 const RESCORING_DELAY_MS = 300;
 
-export type ScoringStatus = 'scoring' | 'downloading' | 'failed' | 'done';
+type ScoringStatus = 'scoring' | 'downloading' | 'failed' | 'done';
 
 export interface RouteScores {
   scores: RouteScore[] | null;

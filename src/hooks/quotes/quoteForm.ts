@@ -26,7 +26,7 @@ import {
   type DatePart,
 } from './dateInput';
 
-export interface FormContext {
+interface FormContext {
   dateOrder: DatePart[];
   clock: Clock;
 }

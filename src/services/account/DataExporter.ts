@@ -15,7 +15,7 @@ const EXPORT_TIMEOUT_MS = 5 * 60_000;
 /** `RECORD_ID_PATTERN` cannot match inside a JSON string, where each quote is escaped. */
 const RECORD_ID_PATTERN = /"id":"([0-9a-f-]{36})"/g;
 
-export type ExportScope = 'serverAndPhone' | 'phoneOnly';
+type ExportScope = 'serverAndPhone' | 'phoneOnly';
 
 interface Dependencies {
   api: ApiClient;

@@ -85,7 +85,7 @@ export interface GuidanceContext {
   isWarningEnabled: boolean;
 }
 
-export interface GuidanceStep {
+interface GuidanceStep {
   state: GuidanceState;
   announcement: Announcement | null;
 }

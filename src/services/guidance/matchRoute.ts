@@ -21,7 +21,7 @@ const OPPOSITE_HEADING_COST_M = 40;
  */
 const BEARING_RADIUS_M = 20;
 
-export interface MatchQuery extends PathRange {
+interface MatchQuery extends PathRange {
   position: LatLon;
   headingDeg: number | null;
   /** Segments beyond `maxDistanceM` from `position` are not matched. */

@@ -10,7 +10,7 @@ const MIN_TRIP_COUNT = 2;
 /** A journey is omitted when none of its latest `RECENT_TRIP_COUNT` trips has a `saferAltScore`. */
 const RECENT_TRIP_COUNT = 3;
 
-export interface RepeatedJourney {
+interface RepeatedJourney {
   /** `trip` is the latest trip that has a `saferAltScore`. */
   trip: ScoredTrip;
   tripCount: number;

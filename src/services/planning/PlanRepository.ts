@@ -15,7 +15,7 @@ export interface PlanRow {
   sync_error_json: string | null;
 }
 
-export interface PlanRepositoryDependencies {
+interface PlanRepositoryDependencies {
   clock: Clock;
   createId: () => string;
   database: Database;

@@ -6,7 +6,7 @@ export type Place = ApiSchemas['PlaceDto'];
 export type RouteOption = ApiSchemas['RouteDto'];
 export type RouteFailure = ApiSchemas['RouteFailureDto'];
 export type RoutePreference = ApiSchemas['RoutePreference'];
-export type RouteList = ApiSchemas['RouteListDto'];
+type RouteList = ApiSchemas['RouteListDto'];
 
 export type RoutingOptions = Pick<
   ApiSchemas['RouteRequestDto'],

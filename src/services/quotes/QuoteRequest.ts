@@ -14,7 +14,7 @@ export type QuoteRequest = ApiSchemas['QuoteRequestDto'] & {
 /** `QuoteDraft` holds the unvalidated text of each form field. */
 export type QuoteDraft = Record<keyof QuoteForm, string>;
 
-export interface LocalWithdrawal {
+interface LocalWithdrawal {
   /** `withdrawnAt` is in Unix milliseconds on the device clock. */
   withdrawnAt: number;
   knownGrantedAt: string | null;

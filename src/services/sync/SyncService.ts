@@ -16,7 +16,7 @@ import type { SyncPipeline } from './SyncPipeline';
 const FIRST_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 15 * 60_000;
 
-export type SyncErrorCode = ApiErrorCode | 'storage_failed';
+type SyncErrorCode = ApiErrorCode | 'storage_failed';
 
 export interface SyncResult {
   /**

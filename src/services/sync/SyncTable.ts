@@ -4,7 +4,7 @@ import type { Database, SqlExecutor } from '@/services/database/Database';
 import { ListenerSet } from '@/utils/ListenerSet';
 
 /** Each `SyncTableName` is both a SQLite table name and a `ChangeTopic`. */
-export type SyncTableName = 'trips' | 'plans';
+type SyncTableName = 'trips' | 'plans';
 
 /** `MARK_LOCAL_SQL` holds SQL `SET` assignments that mark a row for upload. */
 export const MARK_LOCAL_SQL = `

@@ -38,7 +38,7 @@ import type { TripRepository } from './TripRepository';
  */
 const ROUTING_RETRY_DELAY_MS = millisecondsInHour;
 
-export interface TripScorerDependencies {
+interface TripScorerDependencies {
   clock: Clock;
   hotspotCache: HotspotCache;
   preferences: PreferenceService;

@@ -13,7 +13,7 @@ import type { TripRow } from './tripRows';
 const THUMBNAIL_POINT_COUNT = 32;
 
 /** `TripRecording` holds the immutable fields of a trip. */
-export interface TripRecording extends RecordedTrip {
+interface TripRecording extends RecordedTrip {
   distanceM: number;
   durationS: number;
   encodedPoints: string;

@@ -14,7 +14,7 @@ import { LocationError, searchRoutes } from '@/services/planning/searchRoutes';
 
 import { appApi, toServiceError, type ServiceError } from '../appApi';
 
-export type RouteSearchError =
+type RouteSearchError =
   | { kind: 'location'; code: LocationErrorCode }
   | { kind: 'request'; cause: ServiceError };
 

@@ -28,7 +28,7 @@ export const POSITIVE_COUNT_CODE = '>0';
  * `PatternCondition` maps header names to codes. A row matches when each of these columns has one
  * of its codes.
  */
-export type PatternCondition = Record<string, string[]>;
+type PatternCondition = Record<string, string[]>;
 
 /**
  * `PatternRules` assigns a `PatternKind` to a crash when one of its rows matches any
@@ -37,7 +37,7 @@ export type PatternCondition = Record<string, string[]>;
 export type PatternRules = Partial<Record<PatternKind, PatternCondition[]>>;
 
 /** `DetailFormat` describes an optional file with one row per casualty or vehicle. */
-export interface DetailFormat {
+interface DetailFormat {
   /** `id` lists the accepted header names of the crash id column. */
   id: string[];
   patterns: PatternRules;

@@ -10,7 +10,7 @@ export const MIN_SHARE_RATIO = 1.5;
  */
 const MAX_P_VALUE = 0.05;
 
-export interface KindCounts {
+interface KindCounts {
   /**
    * `recordedCount` is the number of crashes for which the files record whether they are of the
    * kind.

@@ -12,7 +12,7 @@ import {
   type PatternKind,
 } from '@scoring';
 
-export class HotspotPatternDto implements HotspotPattern {
+class HotspotPatternDto implements HotspotPattern {
   @ApiProperty({ type: String, enum: PATTERN_KINDS })
   kind!: PatternKind;
 

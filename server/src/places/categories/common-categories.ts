@@ -1,6 +1,6 @@
 import type { PlaceCategory } from '../dto/place.dto';
 
-export interface CommonCategory {
+interface CommonCategory {
   /** Each tag is an OSM `key/value` pair. */
   tags: string[];
   group?: PlaceCategory;

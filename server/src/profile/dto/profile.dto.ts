@@ -18,7 +18,7 @@ import {
 import { REGION_CODES } from '@rules/regions';
 import { ApiEditTimes } from '../../sync/dto/api-edit-times.decorator';
 
-export class SavedPlaceDto implements SavedPlace {
+class SavedPlaceDto implements SavedPlace {
   @ApiProperty({ maxLength: MAX_PLACE_LABEL_LENGTH })
   name!: string;
 

@@ -54,7 +54,7 @@ export class WithdrawalQueryDto {
   knownGrantedAt?: string;
 }
 
-export class InsurerDto {
+class InsurerDto {
   @ApiProperty()
   id!: string;
 

@@ -58,7 +58,7 @@ export class QuoteDto {
   phoneNumber!: string | null;
 }
 
-export class InsurerSubmissionDto {
+class InsurerSubmissionDto {
   @ApiProperty()
   insurerId!: string;
 

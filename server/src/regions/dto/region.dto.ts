@@ -16,7 +16,7 @@ import {
 const POSITION_SCHEMA = { type: 'array', items: { type: 'number' } } as const;
 const LINE_SCHEMA = { type: 'array', items: POSITION_SCHEMA } as const;
 
-export class CoveragePolygonDto implements CoveragePolygon {
+class CoveragePolygonDto implements CoveragePolygon {
   @ApiProperty({ enum: ['MultiPolygon'] })
   type!: 'MultiPolygon';
 
@@ -29,7 +29,7 @@ export class CoveragePolygonDto implements CoveragePolygon {
   coordinates!: number[][][][];
 }
 
-export class OmittedMotorwaysDto implements OmittedMotorways {
+class OmittedMotorwaysDto implements OmittedMotorways {
   @ApiProperty({
     type: CoveragePolygonDto,
     description: '`coveragePolygon` with its motorway corridors included.',

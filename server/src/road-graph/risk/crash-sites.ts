@@ -22,7 +22,7 @@ export interface FlowEdge extends GraphEdge {
 }
 
 /** `SiteCrossing` is a directed edge that crosses the circle of `MATCH_RADIUS_M` around a hotspot. */
-export interface SiteCrossing {
+interface SiteCrossing {
   edgeId: number;
   flowClass: FlowClass;
   /**

@@ -36,7 +36,7 @@ const CLASS_PRIOR_CRASH_COUNT = 20;
 const SITE_LENGTH_KM = (2 * MATCH_RADIUS_M) / METERS_PER_KM;
 const MILLION_VEHICLES_PER_YEAR_PER_DAILY_VEHICLE = 365 / 1e6;
 
-export interface ClassRates {
+interface ClassRates {
   /** `byClass` holds the crash weight per million vehicle-km, by class. */
   byClass: ClassValues;
   /** `scale` is the ratio of the region's crash weight to the weight that `REFERENCE_RATES` predicts. */

@@ -10,7 +10,7 @@ import { isMinorClass } from '../road-route';
 import type { GraphEdge } from '../valhalla/read-graph-edges';
 import { MAX_SPEED_KPH } from '../valhalla/route-query';
 
-export interface RelativeRisk {
+interface RelativeRisk {
   /** `perVehicle` is the weight per vehicle, divided by the region's `ClassRates.scale`. */
   perVehicle: number;
   /**

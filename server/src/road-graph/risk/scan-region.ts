@@ -35,7 +35,7 @@ export interface RegionSource {
   flows: CountedFlows;
 }
 
-export interface RegionTile {
+interface RegionTile {
   mapTile: MapTile;
   hotspots: Hotspot[];
   edges: FlowEdge[];

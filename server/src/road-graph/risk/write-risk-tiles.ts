@@ -13,7 +13,7 @@ import { getRiskSpeeds } from './risk-speeds';
 import { isEdgeCovered, streamRegionTiles, scanRegion } from './scan-region';
 import type { CountedFlows } from './traffic-flows';
 
-export interface RiskInputs {
+interface RiskInputs {
   regions: ScoringRegion[];
   flows: CountedFlows;
 }

@@ -10,7 +10,7 @@ import {
 } from './road-tags';
 import { type OsmScan } from './scan-osm';
 
-export interface Extraction {
+interface Extraction {
   /** `routingElements` holds the elements passed to `valhalla_build_tiles`. */
   routingElements: OsmElement[];
   roads: Road[];

@@ -5,7 +5,7 @@ import { findNearest } from '../../geometry/find-nearest';
 const CELL_SIZE_DEG = 0.01;
 const NEIGHBOR_OFFSETS = [-1, 0, 1];
 
-export interface StreetWay extends LatLon {
+interface StreetWay extends LatLon {
   wayId: number;
   importance: number;
   /** `ref` is the OSM `ref` tag, such as "A38". */

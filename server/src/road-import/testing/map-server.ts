@@ -21,7 +21,7 @@ import { setUpTemporaryDirectory } from './temporary-directory';
 
 type ImportOptions = Partial<RoadImportOptions>;
 
-export interface MapServer {
+interface MapServer {
   server: TestServer;
   directory: string;
   routingDirectory: string;

@@ -4,7 +4,7 @@ import { OsmMap } from '../../road-import/testing/osm-map';
 /** `ORIGIN` is 2 km west of a graph tile boundary, so that the middle edges span two graph tiles. */
 const ORIGIN = { lat: 38.58, lon: -121.022 };
 
-export interface BypassMap {
+interface BypassMap {
   map: OsmMap;
   west: LatLon;
   middle: LatLon;

@@ -13,7 +13,7 @@ import { TripVerificationService } from '../trip-verification.service';
 const HOUR_MS = 3_600_000;
 const REFERENCE_TIME = Date.now();
 
-export interface RecentTripOptions extends Partial<TripUploadDto> {
+interface RecentTripOptions extends Partial<TripUploadDto> {
   hoursAgo?: number;
   route?: LatLon[];
   speedMps?: number;

@@ -24,7 +24,7 @@ const FEEDBACK_KINDS = [
   'outsideCoverage',
 ] as const;
 
-export class TripMeasuresDto {
+class TripMeasuresDto {
   @ApiProperty()
   distanceM!: number;
 
@@ -47,7 +47,7 @@ export class TripMeasuresDto {
   profile!: number[];
 }
 
-export class TripPassDto {
+class TripPassDto {
   @ApiProperty({
     type: HotspotDto,
     description: 'A copy, which a refreshed dataset leaves unchanged.',
@@ -96,7 +96,7 @@ export class FeedbackItemDto {
   roadName!: string | null;
 }
 
-export class SaferAlternativeDto {
+class SaferAlternativeDto {
   @ApiProperty({ type: 'integer', minimum: 0, maximum: MAX_SCORE })
   score!: number;
 

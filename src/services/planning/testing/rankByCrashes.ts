@@ -10,7 +10,7 @@ import { rankRoutes, type RankedRoute } from '../rankRoutes';
 
 const POINTS = createStraightRoute({ lengthM: 10_000 });
 
-export interface RouteSpec extends Partial<CrashCounts> {
+interface RouteSpec extends Partial<CrashCounts> {
   coveredShare?: number;
   weightPerMillionVehicles?: number;
 }
