@@ -107,15 +107,23 @@ describe('GET /hotspots', () => {
     expect(response.headers['content-encoding']).toBe('gzip');
   });
 
-  it('returns 304 for a matching ETag, and 200 after the dataset changes', async () => {
+  it('returns 304 for a matching ETag', async () => {
     await saveDataset();
     const { etag } = (await api.get(FIRST_PAGE_PATH)).headers;
 
-    const unchanged = await api.get(FIRST_PAGE_PATH).set('If-None-Match', etag);
-    await saveDataset();
-    const changed = await api.get(FIRST_PAGE_PATH).set('If-None-Match', etag);
+    const response = await api.get(FIRST_PAGE_PATH).set('If-None-Match', etag);
 
-    expect([unchanged.status, changed.status]).toEqual([304, 200]);
+    expect(response.status).toBe(304);
+  });
+
+  it('returns 200 for the ETag of a replaced dataset', async () => {
+    await saveDataset();
+    const { etag } = (await api.get(FIRST_PAGE_PATH)).headers;
+    await saveDataset();
+
+    const response = await api.get(FIRST_PAGE_PATH).set('If-None-Match', etag);
+
+    expect(response.status).toBe(200);
   });
 
   it('returns 404 for a region without data', async () => {
