@@ -94,7 +94,7 @@ export class SimulatedPhone {
       this.isHeadless = false;
       await this.services.recorder.start();
     }
-    await this.process.run(() => this.services.recorder.refresh());
+    await this.process.runWork(() => this.services.recorder.refresh());
     await this.process.runOverdueTimers();
   }
 
@@ -151,7 +151,7 @@ export class SimulatedPhone {
     const { process } = this;
     this.activeTaskCount++;
     try {
-      await process.run(task);
+      await process.runWork(task);
       await process.runOverdueTimers();
     } finally {
       this.activeTaskCount--;
@@ -195,7 +195,7 @@ export class SimulatedPhone {
       },
       {
         apiUrl: 'http://localhost',
-        httpAdapter: process.guard(
+        httpAdapter: process.wrapCall(
           this.faults.wrapAdapter(this.server.adapter),
         ),
         routing: this.routing,

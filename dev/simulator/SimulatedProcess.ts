@@ -30,7 +30,7 @@ export class SimulatedProcess {
       startTimer: (callback, delayMs) => {
         const timer = { callback };
         const cancel = options.clock.startTimer(async () => {
-          if (options.canRunTimers()) await this.run(callback);
+          if (options.canRunTimers()) await this.runWork(callback);
           else this.overdueTimers.add(timer);
         }, delayMs);
         return () => {
@@ -42,7 +42,7 @@ export class SimulatedProcess {
   }
 
   /** Settles when `work` does, or resolves when the process terminates. */
-  run(work: () => unknown): Promise<void> {
+  runWork(work: () => unknown): Promise<void> {
     if (this.isTerminated) return Promise.resolve();
     return new Promise((resolve, reject) => {
       this.pendingRuns.add(resolve);
@@ -57,7 +57,7 @@ export class SimulatedProcess {
     for (const timer of this.overdueTimers) {
       if (!this.options.canRunTimers()) return;
       this.overdueTimers.delete(timer);
-      await this.run(timer.callback);
+      await this.runWork(timer.callback);
     }
   }
 
@@ -67,7 +67,7 @@ export class SimulatedProcess {
   }
 
   /** Wraps `call`, so that it is neither invoked nor settled after `terminate`. */
-  guard<Arguments extends unknown[], Result>(
+  wrapCall<Arguments extends unknown[], Result>(
     call: (...callArguments: Arguments) => Promise<Result>,
   ): (...callArguments: Arguments) => Promise<Result> {
     return (...callArguments) =>
@@ -75,13 +75,13 @@ export class SimulatedProcess {
   }
 
   wrapSqlite(openSqlite: SqliteOpener): SqliteOpener {
-    return this.guard(async (): Promise<SqliteConnection> => {
+    return this.wrapCall(async (): Promise<SqliteConnection> => {
       const connection = await openSqlite();
       return {
-        executeScript: this.guard(connection.executeScript),
-        runStatement: this.guard(connection.runStatement),
+        executeScript: this.wrapCall(connection.executeScript),
+        runStatement: this.wrapCall(connection.runStatement),
         selectRows: <Row>(sql: string, params: SqlValue[]) =>
-          this.guard(connection.selectRows<Row>)(sql, params),
+          this.wrapCall(connection.selectRows<Row>)(sql, params),
       };
     });
   }

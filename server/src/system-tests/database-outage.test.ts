@@ -57,7 +57,7 @@ it('returns 503 instead of 401 while PostgreSQL is down', async () => {
   expect(response.body.code).toBe('service_unavailable');
 });
 
-it('keeps an acknowledged write and discards an interrupted one across a PostgreSQL restart', async () => {
+it('retains only the acknowledged writes across a PostgreSQL restart', async () => {
   const { api } = await server.createUser();
   const acknowledgedTrip = createTripUpload();
   await pushTrips(api, acknowledgedTrip);

@@ -6,13 +6,17 @@ import { createRoute, TEST_ORIGIN } from '@scoring/testing/builders';
 import { matchRoute } from './matchRoute';
 
 it('returns the distance of an exhaustive search, for any route and position', () => {
-  const vector = (maxLengthM: number) =>
+  const createVectorArbitrary = (maxLengthM: number) =>
     fc.tuple(fc.nat(359), fc.integer({ min: 1, max: maxLengthM }));
 
   fc.assert(
     fc.property(
-      fc.array(vector(400), { minLength: 1, maxLength: 60, size: 'max' }),
-      vector(2000),
+      fc.array(createVectorArbitrary(400), {
+        minLength: 1,
+        maxLength: 60,
+        size: 'max',
+      }),
+      createVectorArbitrary(2000),
       (legs, offset) => {
         const points = createRoute(legs);
         const position = getDestinationPoint(TEST_ORIGIN, ...offset);

@@ -128,7 +128,7 @@ export class TripCollection implements SyncCollection<TripUpload, TripDto> {
        WHERE id = ?`,
       [userId, analysisVersion, remote.verificationStatus, id],
     );
-    // At an equal `analysisVersion` the remote analysis wins, because two devices can compute it from
+    // At an equal `analysisVersion` the remote analysis is kept, because two devices can compute it from
     // different datasets.
     if (analysis && analysisVersion >= (row?.analysis_version ?? 0)) {
       await replaceAnalysis(

@@ -18,13 +18,16 @@ function locatePoint(client: ValhallaClient): Promise<unknown> {
 }
 
 /** Sends requests through `client` in a loop until the session is aborted. */
-async function locateForever(client: ValhallaClient): Promise<never> {
+async function locateUntilAborted(client: ValhallaClient): Promise<never> {
   for (;;) await locatePoint(client);
 }
 
 describe('ValhallaEngine', () => {
   it('rejects a running session with EngineUnavailableError when its signal aborts', async () => {
-    const session = engine.runSession(locateForever, AbortSignal.timeout(50));
+    const session = engine.runSession(
+      locateUntilAborted,
+      AbortSignal.timeout(50),
+    );
 
     await expect(session).rejects.toThrow(EngineUnavailableError);
   });
@@ -37,7 +40,10 @@ describe('ValhallaEngine', () => {
 
   it('completes a session while another is running and is then aborted', async () => {
     const controller = new AbortController();
-    const longSession = engine.runSession(locateForever, controller.signal);
+    const longSession = engine.runSession(
+      locateUntilAborted,
+      controller.signal,
+    );
 
     const results = await Promise.allSettled([
       longSession,
@@ -56,7 +62,7 @@ describe('ValhallaEngine', () => {
 
   it('runs a queued session after the sessions of every process are aborted', async () => {
     const longSessions = Array.from({ length: MAX_PROCESS_COUNT }, () =>
-      engine.runSession(locateForever, AbortSignal.timeout(50)),
+      engine.runSession(locateUntilAborted, AbortSignal.timeout(50)),
     );
 
     const results = await Promise.allSettled([
