@@ -1,4 +1,4 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, Logger } from '@nestjs/common';
 import {
   findRepeatedRequest,
   hasSameFigures,
@@ -41,6 +41,8 @@ interface Dispatch {
 
 @Injectable()
 export class QuoteRequestsService {
+  private readonly logger = new Logger(QuoteRequestsService.name);
+
   constructor(
     @InjectConfig() private readonly config: AppConfig,
     private readonly database: DatabaseService,
@@ -82,6 +84,12 @@ export class QuoteRequestsService {
           attempts: await this.startAttempts(transaction, userId, dispatch),
         };
       });
+
+    // After a restore, operators pass the `submissionId` values of this log to `erase-lost-submissions`.
+    for (const { insurer } of attempts) {
+      const submissionId = `${application.requestId}/${insurer.id}`;
+      this.logger.warn({ submissionId }, 'Sending quote request');
+    }
 
     const currency = COUNTRY_CURRENCIES[getRegionCountry(regionCode)];
     const results = await Promise.all(

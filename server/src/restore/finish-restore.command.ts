@@ -15,7 +15,7 @@ export class FinishRestoreCommand extends CommandRunner {
     const sessionCount = await this.restores.recordRestore();
     process.stdout.write(
       `Sessions ended: ${sessionCount}. Quote consents are suspended. Phones upload what the backup lacks at their next sign-in.\n` +
-        'Run delete-accounts with the ids of the accounts that were deleted after the backup.\n',
+        'Run delete-accounts with the ids of the accounts that were deleted after the backup, and erase-lost-submissions with the submissionId values in the log.\n',
     );
   }
 }

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { UsersRepository } from '../auth/users.repository';
 import { DeleteAccountsCommand } from './delete-accounts.command';
+import { EraseLostSubmissionsCommand } from './erase-lost-submissions.command';
 import { FinishRestoreCommand } from './finish-restore.command';
 import { RestoreRepository } from './restore.repository';
 
@@ -8,6 +9,7 @@ import { RestoreRepository } from './restore.repository';
 @Module({
   providers: [
     DeleteAccountsCommand,
+    EraseLostSubmissionsCommand,
     FinishRestoreCommand,
     RestoreRepository,
     UsersRepository,
