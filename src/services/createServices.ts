@@ -154,7 +154,7 @@ export function createServices(
     tokens,
   });
 
-  const quoteCommands = new QuoteCommands({ fileSharing, quotes, sync });
+  const quoteCommands = new QuoteCommands({ fileSharing, quotes, sync, trips });
 
   const permissions = new PermissionService(systemPermissions, changes);
   const recorder = new Recorder({

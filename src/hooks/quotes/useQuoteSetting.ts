@@ -8,6 +8,7 @@ interface QuoteSetting {
     | 'none'
     | 'noneUnconfirmed'
     | 'granted'
+    | 'grantedUnconfirmed'
     | 'outdated'
     | 'suspended'
     | 'withdrawalPending';
@@ -16,9 +17,11 @@ interface QuoteSetting {
 }
 
 export function useQuoteSetting(): QuoteSetting {
-  const { overview, isConfirmed } = useQuoteOverview('consent');
+  const { overview, isConfirmed, loadError } = useQuoteOverview('consent');
   const consent = overview?.consent ?? null;
 
+  if (consent?.status === 'granted' && loadError)
+    return { status: 'grantedUnconfirmed', isOn: true };
   if (consent && isOptedIn(consent))
     return { status: consent.status, isOn: true };
   if (overview?.isWithdrawalPending) {

@@ -15,6 +15,7 @@ export const quotes = {
     none: 'Off. Nothing is shared.',
     noneUnconfirmed: 'Off when last checked.',
     granted: 'On. Tap to get or see quotes.',
+    grantedUnconfirmed: 'On when last checked.',
     outdated: 'Paused. Tap to review what’s changed.',
     suspended: 'Paused. Tap to confirm your choice.',
     withdrawalPending: 'Withdrawal pending. We’ll keep trying.',
@@ -268,6 +269,8 @@ export const quoteErrors = {
     'Quotes can’t be turned on from this version of Fairmile right now.',
   preview_outdated:
     'Your score or the insurers have changed. Check them, then ask again.',
+  removals_unsynced:
+    'Couldn’t sync the trips you removed, so your quotes could still include them. Check your connection and try again.',
   quotes_unavailable: 'Quotes aren’t available yet.',
   region_not_served: 'No insurer quotes in this area yet.',
   too_few_trips: `At least ${MIN_SCORED_TRIP_COUNT} scored trips needed`,

@@ -11,6 +11,7 @@ type LocalErrorCode =
   | 'keychain_unavailable'
   | 'signed_out'
   | 'deletion_unconfirmed'
+  | 'removals_unsynced'
   | 'unexpected_response';
 
 export type ApiErrorCode = ErrorBody['code'] | LocalErrorCode;

@@ -1,5 +1,7 @@
 import type { FileSharingService } from '@/platform/device';
+import { ApiError } from '@/services/api/ApiError';
 import type { SyncService } from '@/services/sync/SyncService';
+import type { TripRepository } from '@/services/trips/TripRepository';
 import type { QuoteForm } from '@rules/quoteRequests';
 
 import type { QuotePreview } from './QuoteRequest';
@@ -9,6 +11,7 @@ interface Dependencies {
   fileSharing: FileSharingService;
   quotes: QuoteService;
   sync: SyncService;
+  trips: TripRepository;
 }
 
 /**
@@ -41,12 +44,24 @@ export class QuoteCommands {
 
   /** Syncs first, so that `preview` is compared with figures that include the local trip edits. */
   async submitRequest(form: QuoteForm, preview: QuotePreview): Promise<string> {
-    await this.dependencies.sync.syncNow();
+    await this.syncRemovals();
     return this.dependencies.quotes.submitRequest(form, preview);
   }
 
   async retryRequest(requestId: string): Promise<void> {
-    await this.dependencies.sync.syncNow();
+    await this.syncRemovals();
     await this.dependencies.quotes.retryRequest(requestId);
+  }
+
+  /** Rejects with `removals_unsynced` when the server's figures may include a removed trip. */
+  private async syncRemovals(): Promise<void> {
+    const { sync, trips } = this.dependencies;
+    await sync.syncNow();
+    if (await trips.hasUnsyncedRemovals()) {
+      throw new ApiError(
+        'removals_unsynced',
+        'The server has not confirmed a trip deletion or exclusion',
+      );
+    }
   }
 }

@@ -213,3 +213,34 @@ describe('after a request that did not reach the server', () => {
     });
   });
 });
+
+describe.each([
+  ['exclusion', (id) => phone.services.trips.setTripExcluded(id, true)],
+  ['deletion', (id) => phone.services.trips.deleteTrip(id)],
+])('a submission after the %s of a synced trip', (_removal, removeTrip) => {
+  beforeEach(async () => {
+    const id = await phone.recordTrip();
+    await phone.syncNow();
+    await removeTrip(id);
+  });
+
+  it('rejects with removals_unsynced when only the trip sync fails', async () => {
+    phone.faults.setRule(({ url }) =>
+      url === '/trips' ? 'unavailable' : 'none',
+    );
+
+    await expect(submitForm(phone)).rejects.toMatchObject({
+      code: 'removals_unsynced',
+    });
+
+    expect(server.requests).not.toContainEqual(
+      expect.objectContaining({ route: 'post /quote-requests' }),
+    );
+  });
+
+  it('is sent when the trip sync succeeds', async () => {
+    await submitForm(phone);
+
+    expect(await listLocalRequests()).toMatchObject([{ isAcknowledged: true }]);
+  });
+});

@@ -233,6 +233,17 @@ export class TripRepository {
     return (await this.listIds("sync_state = 'local'")).length;
   }
 
+  /** Resolves to true while the server may still count a trip that was deleted or excluded locally. */
+  async hasUnsyncedRemovals(): Promise<boolean> {
+    const userId = await this.dependencies.session.requireUserId();
+    const deletedIds = await this.table.listPendingDeleteIds(userId);
+    const excludedIds = await this.listIds(
+      `sync_state = 'local' AND is_excluded AND server_analysis_version IS NOT NULL
+       AND 'isExcluded' IN (SELECT value FROM json_each(pending_fields_json))`,
+    );
+    return deletedIds.length + excludedIds.length > 0;
+  }
+
   private async listIds(conditionSql: string): Promise<string[]> {
     const rows = await this.selectUserRows<{ id: string }>(
       `SELECT id FROM trips WHERE user_id = ? AND ${conditionSql}`,
