@@ -126,7 +126,7 @@ test('shows the unsynced trip count in the sign-out dialog', async ({
   await findButton(page, /^Sign out/).click();
 
   await expect(
-    page.getByText('1 trip hasn’t synced yet and will be lost.'),
+    page.getByText('1 trip hasn’t finished syncing and may be lost.'),
   ).toBeVisible();
 });
 

@@ -48,3 +48,6 @@ export function normalizeResetCode(code: string): string {
 export function isValidResetCode(code: string): boolean {
   return RESET_CODE_PATTERN.test(normalizeResetCode(code));
 }
+
+/** A session, and its ability to detect an account deletion, ends `SESSION_IDLE_DAYS` after its last refresh. */
+export const SESSION_IDLE_DAYS = 90;

@@ -75,7 +75,7 @@ test('captures the Settings screen', async ({ phone, page, captureState }) => {
   await page.evaluate(() => fairmile.simulator.setOnline(false));
   await page.evaluate(() => fairmile.simulator.runAcceptanceCheck4());
   await findButton(page, /^Sign out/).click();
-  await page.getByText('will be lost').waitFor();
+  await page.getByText('may be lost').waitFor();
   await captureState('settings-sign-out');
   await findButton(page, 'Cancel').click();
 

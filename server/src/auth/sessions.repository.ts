@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
+import { SESSION_IDLE_DAYS } from '@rules/account';
 import { DatabaseService, type Queryable } from '../database/database.service';
 
-const SESSION_IDLE_LIFETIME = '90 days';
+const SESSION_IDLE_LIFETIME = `${SESSION_IDLE_DAYS} days`;
 /**
  * `MAX_RETAINED_TOKENS` limits the token rows of a session. Only a retained token can be detected
  * as a replay.

@@ -1,4 +1,8 @@
-import { RESET_CODE_LENGTH, RESET_CODE_LIFETIME_MINUTES } from '@rules/account';
+import {
+  RESET_CODE_LENGTH,
+  RESET_CODE_LIFETIME_MINUTES,
+  SESSION_IDLE_DAYS,
+} from '@rules/account';
 import { type Html, html } from './html';
 import { renderPage } from './render-page';
 
@@ -8,6 +12,8 @@ interface DeletionFormState {
   usesCode?: boolean;
   errorText?: string;
 }
+
+const PHONE_ERASURE_TEXT = `Signed-in phones stop recording and erase their copies the next time they connect. If a phone stays offline for ${SESSION_IDLE_DAYS} days or is no longer signed in as you, remove your trips in the app there.`;
 
 const CONSEQUENCES = html`<section>
   <h2>What is deleted</h2>
@@ -20,10 +26,7 @@ const CONSEQUENCES = html`<section>
       to erase it.
     </li>
   </ul>
-  <p>
-    Each of your phones stops recording and erases its copy the next time it
-    connects.
-  </p>
+  <p>${PHONE_ERASURE_TEXT}</p>
 </section>`;
 
 const PASSWORD_FIELD = html`<label>
@@ -94,9 +97,8 @@ export function renderDeletionConfirmation(): string {
   return renderPage(
     'Your account is deleted',
     html`<section class="success" role="status">
-      Your trips, plans and quotes have been erased from our server. Signed-in
-      phones erase their copies the next time they connect. If a phone is no
-      longer signed in as you, remove your trips in the app there.
+      Your trips, plans and quotes have been erased from our server.
+      ${PHONE_ERASURE_TEXT}
     </section>`,
   );
 }

@@ -1,3 +1,4 @@
+import { SESSION_IDLE_DAYS } from '@rules/account';
 import type { AppConfig } from '../config/app-config';
 import { type Html, html } from './html';
 import { renderPage } from './render-page';
@@ -75,7 +76,8 @@ const RECIPIENTS = html`<section>
       which longer drives count for more, your number of counted trips, their
       total distance, and how many counted trips you deleted or marked as not a
       drive while opted in. They never receive your email address, your
-      positions or when you drove.
+      positions or when you drove. Our log keeps each request number, so that we
+      can still have the request erased if we restore a backup.
     </dd>
     <dt>Your phone's map provider</dt>
     <dd>
@@ -112,10 +114,10 @@ const USER_CONTROLS = html`<section>
     <li>
       <strong>Delete your account</strong> in Settings or
       <a href="/delete-account">on this site</a>, to erase all of the above. For
-      up to 90 days we keep one-way hashes of your sign-in tokens, without your
-      name or email, so that your signed-in phones learn of the deletion and
-      erase their copies. Our log keeps the account's random id, so that we can
-      delete it again if we restore a backup.
+      up to ${SESSION_IDLE_DAYS} days we keep one-way hashes of your sign-in
+      tokens, without your name or email, so that your signed-in phones learn of
+      the deletion and erase their copies. Our log keeps the account's random
+      id, so that we can delete it again if we restore a backup.
     </li>
   </ul>
 </section>`;

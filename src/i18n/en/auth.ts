@@ -7,7 +7,7 @@ export const accountErrors = {
   invalid_credentials:
     'That email and password don’t match. Check them and try again.',
   invalid_reset_code:
-    'That code is wrong or has expired. Check it, or ask for a new one.',
+    'That code is wrong, expired or already used. Check it, or ask for a new one.',
   wrong_password: 'That isn’t your password.',
   too_many_password_attempts: `Too many wrong passwords were tried for this email. Wait ${PASSWORD_ATTEMPT_WINDOW_MINUTES} minutes, or reset your password.`,
   mail_unavailable:

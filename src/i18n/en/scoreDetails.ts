@@ -58,7 +58,7 @@ export const scoreDetails = {
     capped:
       'This route has at least the crash history of the worst roads, so it scores {{score}}.',
     definition:
-      'Only about 1 in 20 stretches of road in this area reaches that level.',
+      'That level is set for each area, usually so that about 1 in 20 stretches of road reaches it.',
   },
   traffic: {
     title: 'Allowing for traffic',

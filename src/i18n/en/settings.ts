@@ -1,3 +1,5 @@
+import { SESSION_IDLE_DAYS } from '@rules/account';
+
 export const settings = {
   title: 'Settings',
   insurance: 'Insurance',
@@ -35,21 +37,22 @@ export const settings = {
       'Everything was backed up at the last sync, but Fairmile couldn’t check just now. Your trips will be removed from this phone, and recording will stop.',
     complete:
       'Everything is backed up. Your trips will be removed from this phone, and recording will stop.',
-    newTrips_one: '{{count}} trip hasn’t synced yet and will be lost.',
-    newTrips_other: '{{count}} trips haven’t synced yet and will be lost.',
+    newTrips_one: '{{count}} trip hasn’t finished syncing and may be lost.',
+    newTrips_other: '{{count}} trips haven’t finished syncing and may be lost.',
     editedTrips_one:
-      'Your changes to {{count}} trip haven’t synced and will be lost. The trip itself is backed up.',
+      'Your changes to {{count}} trip haven’t finished syncing and may be lost. The trip itself is backed up.',
     editedTrips_other:
-      'Your changes to {{count}} trips haven’t synced and will be lost. The trips themselves are backed up.',
-    plans_one: '{{count}} saved plan hasn’t synced yet and will be lost.',
-    plans_other: '{{count}} saved plans haven’t synced yet and will be lost.',
+      'Your changes to {{count}} trips haven’t finished syncing and may be lost. The trips themselves are backed up.',
+    plans_one: '{{count}} saved plan hasn’t finished syncing and may be lost.',
+    plans_other:
+      '{{count}} saved plans haven’t finished syncing and may be lost.',
     deletions_one:
       '{{count}} trip or plan that you deleted may still be in your backup.',
     deletions_other:
       '{{count}} trips or plans that you deleted may still be in your backup.',
-    preferences: 'Your latest changes to settings will be lost.',
+    preferences: 'Your latest changes to settings may be lost.',
     withdrawal:
-      'Your withdrawal from insurance quotes hasn’t been sent yet, and won’t be.',
+      'Your withdrawal from insurance quotes isn’t confirmed, and won’t be sent once you sign out.',
     recording: 'The drive being recorded will be lost.',
   },
   removeData: {
@@ -78,8 +81,7 @@ export const settings = {
     tripsNote: 'From Fairmile’s servers and from this phone',
     insurers: 'Insurers are told to erase your requests',
     phones: 'Other signed-in phones stop recording',
-    phonesNote:
-      'They erase their copies once online. If a phone is no longer signed in as you, remove your trips there.',
+    phonesNote: `They erase their copies once online. If a phone stays offline for ${SESSION_IDLE_DAYS} days or is no longer signed in as you, remove your trips there.`,
     password: 'Confirm with your password',
     submit: 'Delete my account',
   },
@@ -95,7 +97,7 @@ export const settings = {
       'A hotspot counts each time you pass it. The total is spread over the route’s length, so long and short drives compare.',
     scale: 'The result runs from 0 to 100',
     scaleNote:
-      '100 matches the worst 5% of road in the region. Up to {{low}} is low, up to {{moderate}} is moderate, and above that is high.',
+      '100 is a level set for each region, usually that of its worst 5% of road. Up to {{low}} is low, up to {{moderate}} is moderate, and above that is high.',
     limits: 'It describes the past',
     limitsNote:
       'The score is crash history, not a forecast, and busy roads collect more crashes. It says nothing about how you drive.',

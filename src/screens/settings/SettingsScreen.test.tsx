@@ -3,6 +3,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { renderApp } from '@dev/testing/renderApp';
 import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
 
+import { grantConsent } from '@/services/quotes/testing/phoneActions';
+
 let phone: TestPhone;
 
 beforeEach(async () => {
@@ -20,7 +22,7 @@ it('warns only of the edit at sign-out when a synced trip has an unsynced rename
 
   expect(
     await screen.findByText(
-      'Your changes to 1 trip haven’t synced and will be lost. The trip itself is backed up.',
+      'Your changes to 1 trip haven’t finished syncing and may be lost. The trip itself is backed up.',
     ),
   ).toBeVisible();
   expect(screen.getByText('Sign out anyway')).toBeVisible();
@@ -49,5 +51,20 @@ it('limits the remote erasure of an account deletion to signed-in phones', async
   expect(
     await screen.findByText('Other signed-in phones stop recording'),
   ).toBeVisible();
-  expect(screen.getByText(/remove your trips there/)).toBeVisible();
+  expect(
+    screen.getByText(/offline for 90 days.*remove your trips there/),
+  ).toBeVisible();
+});
+
+it('does not claim that a withdrawal with a lost response is unsent at sign-out', async () => {
+  await grantConsent(phone);
+  phone.faults.setFault('lostResponse');
+  await phone.services.quoteCommands.withdrawConsent();
+  await renderApp(phone, 'Settings');
+
+  await userEvent.press(await screen.findByText('Sign out'));
+
+  expect(
+    await screen.findByText(/withdrawal from insurance quotes isn’t confirmed/),
+  ).toBeVisible();
 });
