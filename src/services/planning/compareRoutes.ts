@@ -1,5 +1,9 @@
 import { isLessCovered } from '@rules/routeComparison';
-import type { ScoredRoute, UnscoredRoute } from '@scoring';
+import {
+  getCrashesPerYear,
+  type ScoredRoute,
+  type UnscoredRoute,
+} from '@scoring';
 
 import type { RankedRoute } from './rankRoutes';
 import type { RouteOption } from './RoutingService';
@@ -42,18 +46,14 @@ export type RouteComparisonResult =
   | { kind: 'tradeOff'; baseline: RouteOption; crashes: CrashComparison };
 
 /** Counts each hotspot once, and divides by `periodYears` because regions have different periods. */
-function getCrashesPerYear({ passes }: ScoredRoute): number {
+function getRouteCrashesPerYear({ passes }: ScoredRoute): number {
   const hotspots = new Map(
     passes.map(({ hotspot }) => [
       `${hotspot.regionCode}/${hotspot.id}`,
       hotspot,
     ]),
   );
-  return [...hotspots.values()].reduce(
-    (sum, { fatal, serious, slight, periodYears }) =>
-      sum + (fatal + serious + slight) / periodYears,
-    0,
-  );
+  return getCrashesPerYear([...hotspots.values()]);
 }
 
 function isNotablyLower(value: number, baseline: number): boolean {
@@ -63,8 +63,10 @@ function isNotablyLower(value: number, baseline: number): boolean {
 /** Returns true when the uncovered part of `score` could reverse the comparison with `other`. */
 function hasUnevenCoverage(score: ScoredRoute, other: ScoredRoute): boolean {
   const isWorse =
-    isNotablyLower(getCrashesPerYear(other), getCrashesPerYear(score)) &&
-    other.totalWeight <= score.totalWeight;
+    isNotablyLower(
+      getRouteCrashesPerYear(other),
+      getRouteCrashesPerYear(score),
+    ) && other.totalWeight <= score.totalWeight;
   return isLessCovered(score.coveredShare, other.coveredShare) && !isWorse;
 }
 
@@ -75,8 +77,8 @@ function compareCrashes(
   if (hasUnevenCoverage(score, baseline) || hasUnevenCoverage(baseline, score))
     return { kind: 'unevenCoverage' };
 
-  const count = getCrashesPerYear(score);
-  const baselineCount = getCrashesPerYear(baseline);
+  const count = getRouteCrashesPerYear(score);
+  const baselineCount = getRouteCrashesPerYear(baseline);
   const ratio = count / baselineCount;
   const hasLessWeight = isNotablyLower(score.totalWeight, baseline.totalWeight);
   const hasMoreWeight = isNotablyLower(baseline.totalWeight, score.totalWeight);
