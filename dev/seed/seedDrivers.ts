@@ -62,7 +62,8 @@ async function recordJourney(
   });
   await tripScorer.scorePendingTrips();
   if (journey.label) await trips.renameTrip(id, journey.label);
-  if (journey.outcome === 'excluded') await trips.setTripExcluded(id, true);
+  if (journey.outcome === 'excluded')
+    await trips.editTrip(id, { isExcluded: true });
 }
 
 async function seedDriver(

@@ -20,7 +20,7 @@ type TimerCallback = Parameters<Clock['startTimer']>[0];
 export class SimulatedProcess {
   readonly clock: Clock;
   private isTerminated = false;
-  /** `pendingRuns` holds the `resolve` function of each pending `run`. */
+  /** `pendingRuns` holds the `resolve` function of each pending `runWork`. */
   private readonly pendingRuns = new Set<() => void>();
   private readonly overdueTimers = new Set<{ callback: TimerCallback }>();
 

@@ -68,10 +68,9 @@ it('omits an excluded trip from every field', async () => {
   await recordTrip(CLEAR_ROUTE, 2);
   const expectedInsights = await getInsights();
 
-  await phone.services.trips.setTripExcluded(
-    await recordTrip(RISKY_ROUTE),
-    true,
-  );
+  await phone.services.trips.editTrip(await recordTrip(RISKY_ROUTE), {
+    isExcluded: true,
+  });
 
   expect(await getInsights()).toEqual(expectedInsights);
 });

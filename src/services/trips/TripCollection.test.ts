@@ -120,7 +120,7 @@ it('merges an exclusion on one device with a later rename on another', async () 
   const otherPhone = await TestPhone.create(backend);
   const id = await phone.recordTrip();
   await syncInOrder(phone, otherPhone);
-  await phone.services.trips.setTripExcluded(id, true);
+  await phone.services.trips.editTrip(id, { isExcluded: true });
   await backend.clock.advanceBy(millisecondsInMinute);
   await otherPhone.services.trips.renameTrip(id, 'Bus');
 

@@ -125,16 +125,16 @@ describe('editing', () => {
   });
 
   it('omits an excluded trip from the average score', async () => {
-    await trips.setTripExcluded(await phone.recordTrip(), true);
+    await trips.editTrip(await phone.recordTrip(), { isExcluded: true });
 
     expect(await trips.getAverageScore(0, Number.MAX_SAFE_INTEGER)).toBeNull();
   });
 
   it('restores the score when an exclusion is undone', async () => {
     const id = await phone.recordTrip();
-    await trips.setTripExcluded(id, true);
+    await trips.editTrip(id, { isExcluded: true });
 
-    await trips.setTripExcluded(id, false);
+    await trips.editTrip(id, { isExcluded: false });
 
     expect(await trips.getTrip(id)).toMatchObject({
       status: 'scored',
