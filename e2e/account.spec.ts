@@ -298,7 +298,7 @@ test.describe('with an expired session', () => {
     ).toEqual([]);
   });
 
-  test('lets the next user remove the data of the previous user', async ({
+  test("removes the previous user's data from the Settings screen of the next user", async ({
     phone,
     page,
   }) => {

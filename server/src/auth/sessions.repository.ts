@@ -111,7 +111,10 @@ export class SessionsRepository {
     );
   }
 
-  /** Locks the user row against a concurrent deletion, and the session row against a concurrent refresh. */
+  /**
+   * Locks the `users` row against a concurrent deletion, and the session of `tokenHash` against a
+   * concurrent refresh.
+   */
   private async extendSession(
     client: Queryable,
     tokenHash: Buffer,

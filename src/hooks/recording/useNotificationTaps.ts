@@ -9,7 +9,10 @@ import { useStartDrive } from './useStartDrive';
 
 const START_DRIVE_ID: RecorderAlert = 'gpsRefused';
 
-/** Opens the trip of a tapped notification, or starts the drive that the OS refused to start. */
+/**
+ * Opens the trip whose `tripId` a tapped notification carries, or starts the drive that the OS
+ * blocked in the background.
+ */
 export function useNotificationTaps(): void {
   const navigation = useNavigation();
   const { notifications } = useServices();

@@ -32,7 +32,8 @@ export class ApiError extends Error {
 export function toApiError(error: unknown, isPastDeadline: boolean): unknown {
   if (!isAxiosError<Partial<ErrorBody> | undefined>(error)) return error;
   if (!error.response) {
-    // React Native on Android reports its timeout as a plain network error.
+    // `isPastDeadline` is needed because React Native on Android reports its timeout as a network
+    // error.
     const isTimeout =
       isPastDeadline ||
       error.code === 'ECONNABORTED' ||

@@ -28,7 +28,7 @@ function listProgress(routeLegs: Leg[], fixes) {
   );
 }
 
-/** Returns the statuses without consecutive duplicates. */
+/** Returns the `status` after each of `fixes`, without consecutive duplicates. */
 function listStatuses(routeLegs: Leg[], fixes) {
   return listProgress(routeLegs, fixes)
     .map(({ status }) => status)

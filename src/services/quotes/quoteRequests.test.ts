@@ -187,13 +187,13 @@ describe('after a request that did not reach the server', () => {
     requestId = await submitWithFault('offline');
   });
 
-  it('does not resend it during a sync', async () => {
+  it('does not resend the request during a sync', async () => {
     await phone.syncNow();
 
     expect(server.quotes.sentRequests).toEqual([]);
   });
 
-  it('sends it under the same id on retryRequest after a restart', async () => {
+  it('sends the request under the same id on retryRequest after a restart', async () => {
     phone.restartApp();
 
     await phone.services.quoteCommands.retryRequest(requestId);

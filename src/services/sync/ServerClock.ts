@@ -16,7 +16,7 @@ export class ServerClock {
     private readonly userValues: UserValueStore,
   ) {}
 
-  /** Returns Unix milliseconds. */
+  /** Returns the estimated server time in Unix milliseconds. */
   async getTime(): Promise<number> {
     const offsetMs = await this.userValues.getValue(OFFSET_KEY);
     return Math.round(this.clock.getTime() + offsetMs);

@@ -65,7 +65,8 @@ export class TripRepository {
       ...trip,
       points,
       encodedPoints,
-      // iOS timestamps have fractional milliseconds, which the API's timestamps cannot represent.
+      // `startedAt` and `endedAt` have fractional milliseconds on iOS, which the API's timestamps
+      // cannot represent.
       startedAt: Math.round(trip.startedAt),
       endedAt: Math.round(trip.endedAt),
       distanceM: Math.round(buildTrackPath(points).distanceM),
@@ -182,7 +183,8 @@ export class TripRepository {
    * of earlier trips.
    */
   listIdsAwaitingScore(): Promise<string[]> {
-    // An excluded flight is omitted, because scoring it would download every region that it crosses.
+    // An excluded `flightSpeed` trip is omitted, because scoring it would download every region
+    // that it crosses.
     return this.listIds(
       `analysis_version = ${ANALYSIS_VERSION.none} AND NOT has_failed
        AND NOT (is_excluded AND suspicion IS 'flightSpeed') ORDER BY +started_at`,

@@ -138,7 +138,7 @@ describe('rounded-coordinates', () => {
     ]);
   });
 
-  it('passes for four decimals', async () => {
+  it('passes for coordinates with four decimals', async () => {
     expect(
       await listFailedChecks({
         'all.csv': createCityRows({ decimals: [4, 4] }),

@@ -144,7 +144,7 @@ describe('with a follow camera', () => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
-  it('sets the heading, and the zoom and altitude for 1 m per point', () => {
+  it('converts a follow camera to a native camera at 1 m per point', () => {
     renderReadyMap({ camera });
 
     expect(mockSetCamera).toHaveBeenLastCalledWith({
