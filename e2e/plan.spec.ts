@@ -6,6 +6,7 @@ import {
   chooseOrigin,
   findButton,
   markFreewaysOmitted,
+  planToMarket,
   pressSheetButton,
   searchDestination,
   skipPermissionSteps,
@@ -13,12 +14,6 @@ import {
 } from './support/planSteps';
 
 const { market, office, home, uncoveredTown, britishTown } = SAMPLE_PLACES;
-
-async function planToMarket(phone) {
-  await phone.openAsNewDriver();
-  await chooseDestination(phone.page, market.name);
-  await waitForScores(phone.page);
-}
 
 function readScores(locator) {
   return locator

@@ -1,7 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './support/findChromium';
-import { getPhoneLayout } from './support/phoneLayout';
 
 const MINUTE_MS = 60_000;
 
@@ -17,7 +16,6 @@ export default defineConfig({
   timeout: 3 * MINUTE_MS,
   expect: { timeout: 20_000 },
   use: {
-    viewport: getPhoneLayout().viewport,
     locale: 'en-US',
     colorScheme: 'light',
     contextOptions: { reducedMotion: 'reduce' },

@@ -7,14 +7,14 @@ import {
   findButton,
   markFreewaysOmitted,
   planCommute,
+  planToMarket,
   pressSheetButton,
   saveCommute,
   skipPermissionSteps,
   waitForScores,
 } from '../support/planSteps';
 
-const { market, gym, park, college, uncoveredTown, britishTown } =
-  SAMPLE_PLACES;
+const { gym, park, college, uncoveredTown, britishTown } = SAMPLE_PLACES;
 
 /** Keeps every request to `pathname` pending. */
 function stallRequests(page, pathname) {
@@ -22,12 +22,6 @@ function stallRequests(page, pathname) {
     (url) => url.pathname === pathname,
     () => undefined,
   );
-}
-
-async function planToMarket(phone) {
-  await phone.openAsNewDriver();
-  await chooseDestination(phone.page, market.name);
-  await waitForScores(phone.page);
 }
 
 test('captures the plan-idle state', async ({ phone, page, captureState }) => {
@@ -57,7 +51,8 @@ test('captures the plan-stretches state', async ({
 }) => {
   await planToMarket(phone);
 
-  await page.getByRole('radio', { name: /Fastest/ }).click();
+  // `dispatchEvent` does not scroll the page to a tile that the collapsed sheet clips.
+  await page.getByRole('radio', { name: /Fastest/ }).dispatchEvent('click');
 
   await captureState('plan-stretches');
 });

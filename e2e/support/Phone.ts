@@ -26,7 +26,10 @@ interface OpenOptions {
 export class Phone {
   readonly pageErrors: Error[] = [];
 
-  constructor(readonly page: Page) {
+  constructor(
+    readonly page: Page,
+    private readonly layout = getPhoneLayout(),
+  ) {
     page.on('pageerror', (error) => this.pageErrors.push(error));
   }
 
@@ -34,7 +37,7 @@ export class Phone {
     config,
   }: Pick<OpenOptions, 'config'> = {}): Promise<void> {
     const { appUrl, apiUrl, basemapUrl, insurerControlUrl } = getStackUrls();
-    const { fontScale, safeAreaInsets } = getPhoneLayout();
+    const { fontScale, safeAreaInsets } = this.layout;
     await this.page.addInitScript(
       (overrides) => {
         globalThis.previewConfigOverrides = overrides;

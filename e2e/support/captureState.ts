@@ -4,6 +4,7 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { DARK_COLORS, LIGHT_COLORS } from '@/theme/colors';
 import { PROJECT_DIRECTORY } from '@dev/stack/directories';
 
 const OUTPUT_DIRECTORY = path.join(
@@ -21,6 +22,30 @@ const FAILING_IMPACTS = ['serious', 'critical'];
  * differ.
  */
 const MAX_SCREENSHOT_COUNT = 5;
+const COLOR_SCHEME_TIMEOUT_MS = 3000;
+
+/**
+ * Retries until the app has the background of `colorScheme`. A render between `emulateMedia` and the
+ * next frame can make Chromium omit the media query's change event.
+ */
+async function applyColorScheme(
+  page: Page,
+  colorScheme: 'light' | 'dark',
+): Promise<void> {
+  const isDark = colorScheme === 'dark';
+  const { background } = isDark ? DARK_COLORS : LIGHT_COLORS;
+  const channels = Buffer.from(background.slice(1), 'hex').join(', ');
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: isDark ? 'light' : 'dark' });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme });
+    await expect(page.getByTestId('app-background')).toHaveCSS(
+      'background-color',
+      `rgb(${channels})`,
+      { timeout: COLOR_SCHEME_TIMEOUT_MS },
+    );
+  }).toPass();
+}
 
 /** Retries until two consecutive screenshots are equal, so that no transition is captured. */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
@@ -60,7 +85,7 @@ export async function captureState(
 ): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
+    await applyColorScheme(page, colorScheme);
     const fileName = `${stateName}-${colorScheme}.png`;
     await writeFile(
       path.join(OUTPUT_DIRECTORY, fileName),

@@ -1,10 +1,13 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect } from '@playwright/test';
 
 import { captureState } from './captureState';
 import { Phone } from './Phone';
+import { getPhoneLayout, type PhoneLayout } from './phoneLayout';
 import { QuotesPage } from './QuotesPage';
 
 interface Fixtures {
+  /** `layout` is the `PhoneLayout` of `phone`; the default is the one that `E2E_LAYOUT` names. */
+  layout: PhoneLayout;
   /** `phone` is the `Phone` that wraps the `page` fixture. */
   phone: Phone;
   secondPhone: Phone;
@@ -15,19 +18,21 @@ interface Fixtures {
 }
 
 async function providePhone(
-  page: Page,
+  phone: Phone,
   runTest: (phone: Phone) => Promise<void>,
 ): Promise<void> {
-  const phone = new Phone(page);
   await runTest(phone);
   expect(phone.pageErrors, 'uncaught errors in the page').toEqual([]);
 }
 
 export const test = baseTest.extend<Fixtures>({
-  phone: ({ page }, runTest) => providePhone(page, runTest),
+  layout: [getPhoneLayout(), { option: true }],
+  viewport: ({ layout }, runTest) => runTest(layout.viewport),
+  phone: ({ page, layout }, runTest) =>
+    providePhone(new Phone(page, layout), runTest),
   secondPhone: async ({ browser }, runTest) => {
     const page = await browser.newPage();
-    await providePhone(page, runTest);
+    await providePhone(new Phone(page), runTest);
     await page.close();
   },
   quotes: ({ phone }, runTest) => runTest(new QuotesPage(phone)),

@@ -2,7 +2,7 @@ import type { ViewportSize } from '@playwright/test';
 
 import type { PreviewConfig } from '@dev/stack/previewConfig';
 
-interface PhoneLayout extends Pick<
+export interface PhoneLayout extends Pick<
   PreviewConfig,
   'fontScale' | 'safeAreaInsets'
 > {
@@ -18,7 +18,7 @@ const SMALL_PHONE = {
   safeAreaInsets: { top: 24, right: 0, bottom: 0, left: 0 },
 };
 
-const LAYOUTS: Record<string, PhoneLayout | undefined> = {
+export const LAYOUTS: Record<string, PhoneLayout | undefined> = {
   standard: { ...STANDARD_PHONE, fontScale: 1 },
   small: { ...SMALL_PHONE, fontScale: 1 },
   'large-text': { ...STANDARD_PHONE, fontScale: 2 },

@@ -96,6 +96,13 @@ export async function pressSheetButton(
   await button.click();
 }
 
+/** Signs in to a new account, and plans the three routes to `SAMPLE_PLACES.market`. */
+export async function planToMarket(phone: Phone): Promise<void> {
+  await phone.openAsNewDriver();
+  await chooseDestination(phone.page, SAMPLE_PLACES.market.name);
+  await waitForScores(phone.page);
+}
+
 /** Signs in to a new account, and plans a route to Work with one stop. */
 export async function planCommute(phone: Phone): Promise<void> {
   const { page } = phone;

@@ -18,6 +18,8 @@ export interface Colors extends Record<Tone, ToneColors> {
   /** `textOnFill` is the text color on a background of any tone's `text` color. */
   textOnFill: string;
   scrim: string;
+  /** `switchOff` is the track of a switch that is off. */
+  switchOff: string;
   map: {
     land: string;
     minorRoad: string;
@@ -39,6 +41,7 @@ export const LIGHT_COLORS: Colors = {
   textSecondary: '#555C75',
   textOnFill: '#FFFFFF',
   scrim: 'rgba(13, 16, 32, 0.5)',
+  switchOff: '#747B96',
   primary: { line: '#2F4BDB', text: '#2F4BDB', tint: '#E8ECFE' },
   low: { line: '#12996B', text: '#09714F', tint: '#DFF5EC' },
   moderate: { line: '#E89412', text: '#8A5200', tint: '#FDF0D7' },
@@ -65,6 +68,7 @@ export const DARK_COLORS: Colors = {
   textSecondary: '#A5ACC8',
   textOnFill: '#0D1020',
   scrim: 'rgba(3, 4, 10, 0.7)',
+  switchOff: '#646B88',
   primary: { line: '#93A5FF', text: '#93A5FF', tint: '#222A58' },
   low: { line: '#3DD6A0', text: '#63E2B5', tint: '#11362E' },
   moderate: { line: '#F7B23B', text: '#FBC768', tint: '#3B2E14' },

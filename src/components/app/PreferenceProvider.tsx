@@ -36,7 +36,10 @@ export function PreferenceProvider({
     <ThemeContext value={theme}>
       <FormatterContext value={formatter}>
         <StatusBar style={isDark ? 'light' : 'dark'} />
-        <View style={{ flex: 1, backgroundColor: theme.colors.background }}>
+        <View
+          testID='app-background'
+          style={{ flex: 1, backgroundColor: theme.colors.background }}
+        >
           {children}
         </View>
       </FormatterContext>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Logo } from '@/components/brand/Logo';
 import { Banner, Screen, Text } from '@/components/ui';
-import { SPACING } from '@/theme';
+import { SPACING, useTheme } from '@/theme';
 
 interface Props {
   title: string;
@@ -23,9 +23,10 @@ export function AuthFrame({
   onBack,
   children,
 }: Props): ReactElement {
+  const { hasLargeText } = useTheme();
   return (
     <Screen onBack={onBack}>
-      <Logo size={44} />
+      {!hasLargeText && <Logo size={44} />}
       <View style={styles.introduction}>
         <Text role='heading' variant='display'>
           {title}

@@ -45,18 +45,21 @@ export function ConfirmationProvider({
           icon={request.icon}
           tone={tone}
           onClose={() => closeDialog(false)}
-        >
-          <Button
-            label={request.confirmLabel}
-            tone={tone}
-            onPress={() => closeDialog(true)}
-          />
-          <Button
-            label={request.cancelLabel ?? t('common.cancel')}
-            variant='plain'
-            onPress={() => closeDialog(false)}
-          />
-        </Dialog>
+          actions={
+            <>
+              <Button
+                label={request.confirmLabel}
+                tone={tone}
+                onPress={() => closeDialog(true)}
+              />
+              <Button
+                label={request.cancelLabel ?? t('common.cancel')}
+                variant='plain'
+                onPress={() => closeDialog(false)}
+              />
+            </>
+          }
+        />
       )}
     </ConfirmationContext>
   );

@@ -157,7 +157,12 @@ function DateAxis({ dates }: { dates: string[] }): ReactElement {
   return (
     <View style={[styles.dates, { justifyContent }]}>
       {labels.map((label) => (
-        <AxisLabel key={label} text={label} />
+        <View
+          key={label}
+          style={[styles.date, { minWidth: `${100 / dates.length}%` }]}
+        >
+          <AxisLabel text={label} />
+        </View>
       ))}
     </View>
   );
@@ -176,5 +181,6 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
   scoreLabel: { position: 'absolute', height: 24, justifyContent: 'center' },
+  date: { alignItems: 'center' },
   dates: { flexDirection: 'row', marginLeft: AXIS_WIDTH },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   createDestinationMarker,
-  createHotspotMarker,
+  createHotspotBadgeMarker,
   createStopMarker,
   MapCanvas,
 } from '@/components/map';
@@ -15,7 +15,6 @@ import type { GuidanceView, RouteView } from '@/services/guidance/guidanceView';
 import { RADIUS, SPACING, useTheme } from '@/theme';
 
 import { CarPuck, PUCK_SIZE } from './CarPuck';
-import { HotspotBadge } from './HotspotBadge';
 
 const LINE_WIDTHS = { follow: 10, overview: 6, rejoinVector: 5 };
 /**
@@ -103,10 +102,7 @@ export function LiveMap({
         lines={lines.filter(({ points }) => points.length > 1)}
         markers={[
           ...(camera.kind === 'follow' ? view.hotspotsAhead : []).map(
-            ({ hotspot }) => ({
-              ...createHotspotMarker(hotspot),
-              content: <HotspotBadge />,
-            }),
+            ({ hotspot }) => createHotspotBadgeMarker(hotspot),
           ),
           ...(navigation ? createTargetMarkers(navigation) : []),
           ...(isFollowing ? [] : [createCarMarker(view, camera)]),

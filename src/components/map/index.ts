@@ -1,6 +1,7 @@
 export { MapCanvas } from './MapCanvas';
 export {
   createDestinationMarker,
+  createHotspotBadgeMarker,
   createHotspotMarker,
   createOriginMarker,
   createStopMarker,

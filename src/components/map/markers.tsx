@@ -9,20 +9,18 @@ import { formatHotspotName } from '@/i18n/describeHotspot';
 import type { MapMarker } from '@/platform/map';
 import { createStyleHook, RADIUS, useTheme } from '@/theme';
 
+import { HaloDot } from './HaloDot';
+import { HotspotBadge } from './HotspotBadge';
+
 function OriginDot(): ReactElement {
   const { colors } = useTheme();
   return (
-    <Svg width={32} height={32} viewBox='0 0 32 32'>
-      <Circle cx={16} cy={16} r={16} fill={colors.primary.line} opacity={0.2} />
-      <Circle
-        cx={16}
-        cy={16}
-        r={7.5}
-        fill={colors.primary.line}
-        stroke='#FFFFFF'
-        strokeWidth={3}
-      />
-    </Svg>
+    <HaloDot
+      size={32}
+      halo={{ radius: 16, color: colors.primary.line }}
+      dot={{ radius: 7.5, color: colors.primary.line }}
+      outline={{ width: 3, color: '#FFFFFF' }}
+    />
   );
 }
 
@@ -46,23 +44,12 @@ export function HotspotDot({ weight }: { weight: number }): ReactElement {
   const { colors } = useTheme();
   const haloRadius = Math.min(14, 6 + Math.sqrt(weight) * 2);
   return (
-    <Svg width={28} height={28} viewBox='0 0 28 28'>
-      <Circle
-        cx={14}
-        cy={14}
-        r={haloRadius}
-        fill={colors.high.line}
-        opacity={0.22}
-      />
-      <Circle
-        cx={14}
-        cy={14}
-        r={4}
-        fill={colors.high.text}
-        stroke={colors.surface}
-        strokeWidth={1.5}
-      />
-    </Svg>
+    <HaloDot
+      size={28}
+      halo={{ radius: haloRadius, color: colors.high.line }}
+      dot={{ radius: 4, color: colors.high.text }}
+      outline={{ width: 1.5, color: colors.surface }}
+    />
   );
 }
 
@@ -112,6 +99,10 @@ export function createHotspotMarker(
     accessibilityLabel: formatHotspotName(hotspot),
     onPress: onPress && (() => onPress(hotspot)),
   };
+}
+
+export function createHotspotBadgeMarker(hotspot: Hotspot): MapMarker {
+  return { ...createHotspotMarker(hotspot), content: <HotspotBadge /> };
 }
 
 const useStyles = createStyleHook((colors) => ({

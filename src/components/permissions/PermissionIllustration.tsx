@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 
 import { Icon, type IconName } from '@/components/ui';
+import { useHasLimitedHeight } from '@/hooks/common/useHasLimitedHeight';
 import type { StepKind } from '@/hooks/recording/permissionSteps';
 import {
   createStyleHook,
@@ -13,11 +14,6 @@ import {
 } from '@/theme';
 
 const MAX_SIZE = 220;
-/**
- * In a window shorter than `MIN_WINDOW_HEIGHT`, the illustration uses `COMPACT_SIZE`, so that the
- * text fits.
- */
-const MIN_WINDOW_HEIGHT = 700;
 const COMPACT_SIZE = 104;
 
 const ICONS: Record<StepKind, IconName> = {
@@ -39,10 +35,8 @@ export function PermissionIllustration({
   isDenied: boolean;
 }): ReactElement {
   const styles = useStyles();
-  const { colors, hasLargeText } = useTheme();
-  const isCompact =
-    useWindowDimensions().height < MIN_WINDOW_HEIGHT || hasLargeText;
-  const size = isCompact ? COMPACT_SIZE : MAX_SIZE;
+  const { colors } = useTheme();
+  const size = useHasLimitedHeight() ? COMPACT_SIZE : MAX_SIZE;
   const tone = colors[isDenied ? 'moderate' : 'primary'];
   return (
     <View aria-hidden style={styles.frame}>

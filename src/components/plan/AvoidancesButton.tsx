@@ -30,6 +30,12 @@ export function AvoidancesButton(): ReactElement {
           title={t('plan.avoid.title')}
           message={t('plan.avoid.message')}
           onClose={() => setIsOpen(false)}
+          actions={
+            <Button
+              label={t('plan.avoid.done')}
+              onPress={() => setIsOpen(false)}
+            />
+          }
         >
           <View style={styles.rows}>
             {options.map(({ avoidance, isAvoided }) => (
@@ -47,10 +53,6 @@ export function AvoidancesButton(): ReactElement {
               />
             ))}
           </View>
-          <Button
-            label={t('plan.avoid.done')}
-            onPress={() => setIsOpen(false)}
-          />
         </Dialog>
       )}
     </>

@@ -133,6 +133,7 @@ export function PlanSummary({
             view={view}
             comparison={comparison}
             selected={comparison.selected}
+            isExpanded={isExpanded}
             onToggleDetails={() => setIsExpanded(!isExpanded)}
           />
         )

@@ -7,6 +7,7 @@ import type { UnscoredRoute } from '@scoring';
 import { ProgressBar, Text } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useFormatter } from '@/hooks/common/useFormatter';
+import { useHasLimitedHeight } from '@/hooks/common/useHasLimitedHeight';
 import { useDownloadProgress } from '@/hooks/plan/useDownloadProgress';
 import { useFavorites } from '@/hooks/plan/useFavorites';
 import type { RoutesView } from '@/hooks/plan/usePlanView';
@@ -115,11 +116,13 @@ function SummaryHeader({ view, comparison, selected }: Props): ReactElement {
 
 /** Renders the selected route in the collapsed sheet. */
 export function RouteSummary({
+  isExpanded,
   onToggleDetails,
   ...props
-}: Props & { onToggleDetails: () => void }): ReactElement {
+}: Props & { isExpanded: boolean; onToggleDetails: () => void }): ReactElement {
   const formatter = useFormatter();
   const { hasLargeText } = useTheme();
+  const hasLimitedHeight = useHasLimitedHeight();
   const { labelItinerary } = useFavorites();
   const { view, comparison, selected } = props;
   const result = { ...view.result, ...labelItinerary(view.result) };
@@ -137,6 +140,7 @@ export function RouteSummary({
       <RouteTiles
         result={result}
         comparison={comparison}
+        isClipped={!isExpanded && hasLimitedHeight}
         onPressSelected={onToggleDetails}
       />
       {hasLargeText && description}

@@ -6,6 +6,8 @@ import { Skeleton, Text } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { BUTTON_HEIGHT, RADIUS } from '@/theme';
 
+import { useHasStackedTiles } from './RouteTiles';
+
 const TILE_KEYS = [0, 1, 2];
 
 /**
@@ -14,6 +16,7 @@ const TILE_KEYS = [0, 1, 2];
  */
 export function RouteSummarySkeleton(): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useHasStackedTiles();
   useAnnouncement(t('plan.loading'));
   return (
     <>
@@ -23,10 +26,13 @@ export function RouteSummarySkeleton(): ReactElement {
         </Text>
         <Skeleton width='70%' height={12} />
       </View>
-      <View style={styles.tiles}>
+      <View style={[styles.tiles, !isStacked && styles.row]}>
         {TILE_KEYS.map((key) => (
-          <View key={key} style={styles.tile}>
-            <Skeleton height={84} radius={RADIUS.control + 2} />
+          <View key={key} style={!isStacked && styles.tile}>
+            <Skeleton
+              height={isStacked ? 52 : 84}
+              radius={RADIUS.control + 2}
+            />
           </View>
         ))}
       </View>
@@ -37,6 +43,7 @@ export function RouteSummarySkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: 3, paddingBottom: 3 },
-  tiles: { flexDirection: 'row', gap: 6 },
+  tiles: { gap: 6 },
+  row: { flexDirection: 'row' },
   tile: { flex: 1 },
 });

@@ -15,6 +15,11 @@ import { ScorePill } from './ScorePill';
 /** Below `MIN_PILL_ICON_WINDOW_WIDTH`, "41 Moderate" and its icon overflow a third of the row. */
 const MIN_PILL_ICON_WINDOW_WIDTH = 390;
 
+/** Returns true above a `fontScale` of 1, where three tiles do not fit in one row. */
+export function useHasStackedTiles(): boolean {
+  return useTheme().fontScale > 1;
+}
+
 interface TileProps {
   result: RouteSearchResult;
   option: RankedRoute;
@@ -88,27 +93,32 @@ function RouteTile({
 interface Props {
   result: RouteSearchResult;
   comparison: RouteComparison;
+  /** `isClipped` is true when the sheet cannot show a whole column of tiles; the selected tile is then first. */
+  isClipped: boolean;
   onPressSelected: () => void;
 }
 
 export function RouteTiles({
   result,
   comparison,
+  isClipped,
   onPressSelected,
 }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { fontScale } = useTheme();
   const { ranking, selected, scoringStatus, selectRoute } = comparison;
-  // Three tiles fit in one row only up to a `fontScale` of 1.
-  const isFullWidth = fontScale > 1 || ranking.length === 1;
+  const isFullWidth = useHasStackedTiles() || ranking.length === 1;
+  const options =
+    isFullWidth && isClipped && selected
+      ? [selected, ...ranking.filter((option) => option !== selected)]
+      : ranking;
   return (
     <View
       role='radiogroup'
       aria-label={t('plan.routes')}
       style={[styles.tiles, !isFullWidth && styles.row]}
     >
-      {ranking.map((option) => (
+      {options.map((option) => (
         <RouteTile
           key={option.route.polyline}
           result={result}

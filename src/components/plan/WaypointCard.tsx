@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
 import { Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { useHasLimitedHeight } from '@/hooks/common/useHasLimitedHeight';
 import { useFavorites } from '@/hooks/plan/useFavorites';
 import { useRouteRequest } from '@/hooks/plan/useRouteRequest';
 import type { Endpoint, WaypointSlot } from '@/services/planning/RouteSearch';
@@ -13,6 +14,8 @@ import {
   SHADOWS,
   SPACING,
 } from '@/theme';
+
+import { StopsToggle } from './StopsToggle';
 
 const ICON_SIZE = 18;
 
@@ -121,9 +124,19 @@ export function WaypointCard({ style, ...viewProps }: ViewProps): ReactElement {
     clearRequest,
   } = useRouteRequest();
   const { origin, stops, destination } = request;
+  const hasStopsToggle = useHasLimitedHeight() && stops.length > 0;
+  const [areStopsExpanded, setAreStopsExpanded] = useState(false);
+  const visibleStops = hasStopsToggle && !areStopsExpanded ? [] : stops;
   return (
     <View style={[styles.card, style]} {...viewProps}>
       <WaypointRow slot={{ kind: 'origin' }} endpoint={origin}>
+        {hasStopsToggle && (
+          <StopsToggle
+            stopCount={stops.length}
+            isExpanded={areStopsExpanded}
+            onChange={setAreStopsExpanded}
+          />
+        )}
         {destination && (
           <IconButton
             icon='close'
@@ -133,7 +146,7 @@ export function WaypointCard({ style, ...viewProps }: ViewProps): ReactElement {
           />
         )}
       </WaypointRow>
-      {stops.map((_, index) => (
+      {visibleStops.map((_, index) => (
         <StopRow key={index} index={index} />
       ))}
       <WaypointRow slot={{ kind: 'destination' }} endpoint={destination}>

@@ -47,6 +47,7 @@ export function FormStep({
   return (
     <Screen
       title={t('quotes.title')}
+      isForm
       footer={
         <>
           {form.errorMessage !== null && (

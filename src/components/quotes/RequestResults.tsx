@@ -6,7 +6,7 @@ import { ListCard, SectionTitle, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/common/useFormatter';
 import type { QuoteRequestState } from '@/hooks/quotes/useQuoteRequest';
 import type { QuoteRequest } from '@/services/quotes/QuoteRequest';
-import { SPACING } from '@/theme';
+import { SPACING, useTheme } from '@/theme';
 
 import { OutcomeCard } from './OutcomeCard';
 import { QuoteCard } from './QuoteCard';
@@ -19,15 +19,18 @@ interface Props {
   state: QuoteRequestState;
 }
 
+/** When `hasLargeText` is true, the outcome precedes `RequestSummaryCard`, so that it is visible without scrolling. */
 export function RequestResults({ request, state }: Props): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
   const { formatDay } = useFormatter();
   const { outcome, validQuotes, unquotedInsurers, retryRequest } = state;
   const day = formatDay(Date.parse(request.createdAt));
+  const summaryCard = <RequestSummaryCard request={request} />;
 
   return (
     <>
-      <RequestSummaryCard request={request} />
+      {!hasLargeText && summaryCard}
       <SectionTitle
         title={
           outcome === 'quoted'
@@ -71,6 +74,7 @@ export function RequestResults({ request, state }: Props): ReactElement {
           {t('quotes.results.disclaimer')}
         </Text>
       )}
+      {hasLargeText && summaryCard}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListCard, ListRow, Pill, Section, Text } from '@/components/ui';
 import { useJourney } from '@/hooks/insights/useJourney';
 import type { AverageReduction } from '@/services/insights/averageReductions';
-import { SPACING, useTheme } from '@/theme';
+import { SPACING } from '@/theme';
 
 export function SaferJourneys({
   reductions,
@@ -29,11 +29,10 @@ export function SaferJourneys({
 
 function JourneyRow({ journey, points }: AverageReduction): ReactElement {
   const { t } = useTranslation();
-  const { hasLargeText } = useTheme();
   const { title, routeDescription, openJourney } = useJourney(journey);
   return (
     <ListRow
-      icon={hasLargeText ? undefined : 'git-branch'}
+      icon='git-branch'
       tone='low'
       title={title}
       subtitle={routeDescription}

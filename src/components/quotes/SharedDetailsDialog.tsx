@@ -31,16 +31,27 @@ export function SharedDetailsDialog({
   const rows = listSharedRows(details, useFormatter(), locale);
 
   return (
-    <Dialog title={title} message={message} onClose={onClose}>
-      <View>
-        {rows.map((row) => (
-          <DetailRow key={row.label} {...row} />
-        ))}
-      </View>
-      {onConfirm && (
-        <Button label={t('quotes.details.confirm')} onPress={onConfirm} />
-      )}
-      <Button variant='tinted' label={t('common.close')} onPress={onClose} />
+    <Dialog
+      title={title}
+      message={message}
+      onClose={onClose}
+      actions={
+        <>
+          {' '}
+          {onConfirm && (
+            <Button label={t('quotes.details.confirm')} onPress={onConfirm} />
+          )}
+          <Button
+            variant='tinted'
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </>
+      }
+    >
+      {rows.map((row) => (
+        <DetailRow key={row.label} {...row} />
+      ))}
     </Dialog>
   );
 }

@@ -39,7 +39,7 @@ export function SubmissionRow({
   return (
     <>
       <ListRow
-        {...(!hasLargeText && STATUS_ICONS[status])}
+        {...STATUS_ICONS[status]}
         title={t(`quotes.results.submission.${status}`, {
           insurer: insurerLabel,
         })}

@@ -29,7 +29,21 @@ export function RenameTripDialog({
   }
 
   return (
-    <Dialog title={t('trips.rename.action')} onClose={closeIfUnchanged}>
+    <Dialog
+      title={t('trips.rename.action')}
+      onClose={closeIfUnchanged}
+      actions={
+        <>
+          {' '}
+          <Button label={t('common.save')} onPress={() => onSave(label)} />
+          <Button
+            variant='plain'
+            label={t('common.cancel')}
+            onPress={onClose}
+          />
+        </>
+      }
+    >
       <TextField
         autoFocus
         autoCapitalize='sentences'
@@ -42,8 +56,6 @@ export function RenameTripDialog({
         onChangeText={setLabel}
         onSubmitEditing={() => onSave(label)}
       />
-      <Button label={t('common.save')} onPress={() => onSave(label)} />
-      <Button variant='plain' label={t('common.cancel')} onPress={onClose} />
     </Dialog>
   );
 }

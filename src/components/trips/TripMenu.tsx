@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
-import { RADIUS, SHADOWS, SPACING } from '@/theme';
+import { createStyleHook, RADIUS, SHADOWS, SPACING } from '@/theme';
 
 interface Props {
   top: number;
@@ -15,6 +15,7 @@ interface Props {
  * while another is closing.
  */
 export function TripMenu({ top, onClose, children }: Props): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   return (
     <View
@@ -35,7 +36,7 @@ export function TripMenu({ top, onClose, children }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook((colors) => ({
   overlay: {
     position: 'absolute',
     inset: 0,
@@ -47,7 +48,9 @@ const styles = StyleSheet.create({
     flexGrow: 0,
     width: 330,
     maxWidth: '100%',
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: RADIUS.card,
     ...SHADOWS.floating,
   },
-});
+}));

@@ -34,7 +34,7 @@ export function TripSummary({ trip, score, onRename }: Props): ReactElement {
   const end = formatTime(trip.endedAt);
   return (
     <View style={[styles.summary, !hasLargeText && styles.inlineSummary]}>
-      <ScoreGauge score={score?.score ?? null} />
+      {(score || !hasLargeText) && <ScoreGauge score={score?.score ?? null} />}
       <View style={styles.texts}>
         <View style={styles.title}>
           <Text

@@ -30,7 +30,7 @@ export function Banner({
   const style = [styles.banner, { backgroundColor: colors[tone].tint }];
   const content = (
     <>
-      <Icon name={icon} size={18} color={tone} />
+      {!hasLargeText && <Icon name={icon} size={18} color={tone} />}
       <View style={[styles.texts, !hasLargeText && styles.inlineTexts]}>
         <Text variant='captionStrong' color={tone} style={styles.message}>
           {message}

@@ -9,11 +9,12 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyleHook, RADIUS, SPACING, type Tone } from '@/theme';
+import { createStyleHook, RADIUS, SPACING, useTheme, type Tone } from '@/theme';
 
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useScrollOverflow } from './useScrollOverflow';
 
 interface Props {
   title: string;
@@ -21,7 +22,9 @@ interface Props {
   icon?: IconName;
   tone?: Tone;
   onClose: () => void;
-  children: ReactNode;
+  /** `actions` is fixed below the scrolling content. */
+  actions: ReactNode;
+  children?: ReactNode;
 }
 
 /** `Dialog` is visible while mounted; it has no `visible` prop. */
@@ -31,9 +34,12 @@ export function Dialog({
   icon,
   tone,
   onClose,
+  actions,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
+  const { hasLargeText } = useTheme();
+  const { scrollViewProps, footerBorder } = useScrollOverflow();
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -61,16 +67,20 @@ export function Dialog({
           ]}
         >
           <ScrollView
+            {...scrollViewProps}
             keyboardShouldPersistTaps='handled'
             contentContainerStyle={styles.content}
           >
-            {icon && <IconTile icon={icon} tone={tone} size={48} />}
+            {icon && !hasLargeText && (
+              <IconTile icon={icon} tone={tone} size={48} />
+            )}
             <Text role='heading' variant='title'>
               {title}
             </Text>
             {message ? <Text color='secondary'>{message}</Text> : null}
-            <View style={styles.controls}>{children}</View>
+            {children && <View style={styles.controls}>{children}</View>}
           </ScrollView>
+          <View style={[styles.actions, footerBorder]}>{actions}</View>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -81,10 +91,17 @@ const useStyles = createStyleHook((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   dialog: {
     flexShrink: 1,
+    overflow: 'hidden',
     margin: SPACING.md,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: SPACING.sm, padding: SPACING.xl, paddingBottom: SPACING.lg },
-  controls: { gap: SPACING.sm, marginTop: SPACING.sm },
+  content: { gap: SPACING.sm, padding: SPACING.xl, paddingBottom: SPACING.sm },
+  controls: { marginTop: SPACING.sm },
+  actions: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.lg,
+  },
 }));

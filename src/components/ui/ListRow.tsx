@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { SPACING, type Tone } from '@/theme';
+import { SPACING, useTheme, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -11,6 +11,7 @@ import { Touchable } from './Touchable';
 interface Props {
   title: string;
   subtitle?: string;
+  /** `icon` is decorative, and is omitted when `hasLargeText` is true. */
   icon?: IconName;
   tone?: Tone;
   /** When set, `leading` replaces the icon tile. */
@@ -36,9 +37,11 @@ export function ListRow({
   onPress,
   accessibilityLabel,
 }: Props): ReactElement {
+  const { hasLargeText } = useTheme();
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ??
+        (icon && !hasLargeText && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.texts}>
         <Text variant='bodyStrong' color={isDestructive ? 'high' : 'default'}>
           {title}

@@ -13,14 +13,20 @@ import { createStyleHook, MIN_TOUCH_SIZE, SPACING, useTheme } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useScrollOverflow } from './useScrollOverflow';
 
 interface Props {
   title?: string;
   /** `tab` has a large title; `stack` has a back button and a centered title. */
   variant?: 'tab' | 'stack' | 'headerless';
   headerAction?: ReactNode;
-  /** `footer` is fixed below `children`, or scrolls with `children` when `hasLargeText` is true. */
+  /** `footer` is fixed below `children`. */
   footer?: ReactNode;
+  /**
+   * When `isForm` and `hasLargeText` are true, `footer` scrolls with `children`, so that a field fits
+   * above the keyboard.
+   */
+  isForm?: boolean;
   /** `isScrollable` is false when `children` contains its own scroll view. */
   isScrollable?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
@@ -35,6 +41,7 @@ export function Screen({
   variant = 'stack',
   headerAction,
   footer,
+  isForm = false,
   isScrollable = true,
   refreshControl,
   onBack,
@@ -45,7 +52,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const paddingBottom =
     variant === 'tab' ? SPACING.lg : Math.max(insets.bottom, SPACING.lg);
-  const isFooterPinned = Boolean(footer) && !(hasLargeText && isScrollable);
+  const isFooterPinned = Boolean(footer) && !(isForm && hasLargeText);
+  const { scrollViewProps, footerBorder } = useScrollOverflow();
 
   return (
     <KeyboardAvoidingView
@@ -64,6 +72,7 @@ export function Screen({
       )}
       {isScrollable ? (
         <ScrollView
+          {...scrollViewProps}
           keyboardShouldPersistTaps='handled'
           refreshControl={refreshControl}
           contentContainerStyle={[
@@ -80,7 +89,9 @@ export function Screen({
         <View style={styles.fill}>{children}</View>
       )}
       {isFooterPinned && (
-        <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+        <View style={[styles.footer, footerBorder, { paddingBottom }]}>
+          {footer}
+        </View>
       )}
     </KeyboardAvoidingView>
   );

@@ -20,7 +20,7 @@ export function Toggle({
       aria-label={accessibilityLabel}
       value={isOn}
       thumbColor={LIGHT_COLORS.surface}
-      trackColor={{ false: colors.neutral.line, true: colors.primary.line }}
+      trackColor={{ false: colors.switchOff, true: colors.primary.line }}
       onValueChange={onChange}
     />
   );

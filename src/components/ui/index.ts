@@ -19,3 +19,4 @@ export { Text } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
 export { Toggle } from './Toggle';
 export { Touchable } from './Touchable';
+export { useScrollOverflow } from './useScrollOverflow';

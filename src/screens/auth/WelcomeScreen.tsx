@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { WelcomeMap } from '@/components/auth/WelcomeMap';
 import { Logo } from '@/components/brand/Logo';
-import { Button, Icon, Text } from '@/components/ui';
+import { Button, Icon, Text, useScrollOverflow } from '@/components/ui';
 import { useSession } from '@/hooks/common/useSession';
 import { createStyleHook, RADIUS, SHADOWS, SPACING } from '@/theme';
 
@@ -15,71 +15,85 @@ export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { hasAccountDeletionNotice } = useSession();
+  const { scrollViewProps, footerBorder } = useScrollOverflow();
   const insets = useSafeAreaInsets();
   return (
-    <ScrollView bounces={false} contentContainerStyle={styles.screen}>
-      <View style={styles.map}>
-        <View style={StyleSheet.absoluteFill}>
-          <WelcomeMap />
+    <View style={styles.screen}>
+      <ScrollView
+        {...scrollViewProps}
+        bounces={false}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.map}>
+          <View style={StyleSheet.absoluteFill}>
+            <WelcomeMap />
+          </View>
         </View>
-      </View>
+        <View style={styles.sheet}>
+          <View style={styles.row}>
+            <Logo size={34} />
+            <Text variant='title'>{t('common.appName')}</Text>
+          </View>
+          <Text role='heading' variant='display'>
+            {t(
+              hasAccountDeletionNotice
+                ? 'auth.welcome.deletedTitle'
+                : 'auth.welcome.title',
+            )}
+          </Text>
+          <Text color='secondary'>
+            {t(
+              hasAccountDeletionNotice
+                ? 'auth.welcome.deletedMessage'
+                : 'auth.welcome.message',
+            )}
+          </Text>
+          <View style={styles.row}>
+            <Icon name='battery-half' color='secondary' />
+            <Text variant='caption' color='secondary'>
+              {t('auth.welcome.battery')}
+            </Text>
+          </View>
+        </View>
+      </ScrollView>{' '}
       <View
         style={[
-          styles.sheet,
+          styles.actions,
+          footerBorder,
           { paddingBottom: Math.max(insets.bottom, SPACING.sm) },
         ]}
       >
-        <View style={styles.row}>
-          <Logo size={34} />
-          <Text variant='title'>{t('common.appName')}</Text>
-        </View>
-        <Text role='heading' variant='display'>
-          {t(
-            hasAccountDeletionNotice
-              ? 'auth.welcome.deletedTitle'
-              : 'auth.welcome.title',
-          )}
-        </Text>
-        <Text color='secondary'>
-          {t(
-            hasAccountDeletionNotice
-              ? 'auth.welcome.deletedMessage'
-              : 'auth.welcome.message',
-          )}
-        </Text>
-        <View style={styles.row}>
-          <Icon name='battery-half' color='secondary' />
-          <Text variant='caption' color='secondary'>
-            {t('auth.welcome.battery')}
-          </Text>
-        </View>
-        <View style={styles.actions}>
-          <Button
-            label={t('auth.welcome.signUp')}
-            onPress={() => navigation.navigate('SignUp')}
-          />
-          <Button
-            label={t('auth.welcome.signIn')}
-            variant='plain'
-            onPress={() => navigation.navigate('SignIn')}
-          />
-        </View>
+        <Button
+          label={t('auth.welcome.signUp')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+        <Button
+          label={t('auth.welcome.signIn')}
+          variant='plain'
+          onPress={() => navigation.navigate('SignIn')}
+        />
       </View>
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  screen: { flexGrow: 1 },
-  map: { flexGrow: 1, minHeight: 200, marginBottom: -RADIUS.sheet },
+  screen: { flex: 1, backgroundColor: colors.surface },
+  content: { flexGrow: 1 },
+  map: { flexGrow: 1, minHeight: 160, marginBottom: -RADIUS.sheet },
   sheet: {
     gap: SPACING.md,
     padding: SPACING.xl,
+    paddingBottom: SPACING.md,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
     ...SHADOWS.floating,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  actions: { gap: SPACING.xs, marginTop: SPACING.sm },
+  actions: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.sm,
+  },
 }));

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getCrashCount } from '@scoring';
 
-import { createHotspotMarker, MapCanvas } from '@/components/map';
+import { createHotspotBadgeMarker, MapCanvas } from '@/components/map';
 import { CrashCountTiles } from '@/components/scoreDetails/CrashCountTiles';
 import { PatternSection } from '@/components/scoreDetails/PatternSection';
 import { SourceSection } from '@/components/scoreDetails/SourceSection';
@@ -38,7 +38,7 @@ export function HotspotScreen({ route }: ScreenProps<'Hotspot'>): ReactElement {
         <MapCanvas
           camera={camera}
           isInteractive={false}
-          markers={[createHotspotMarker(hotspot)]}
+          markers={[createHotspotBadgeMarker(hotspot)]}
           accessibilityLabel={t('scoreDetails.hotspot.mapLabel', { name })}
         />
       </View>

@@ -18,6 +18,7 @@ export function DeleteAccountScreen(): ReactElement {
   const { control, errorMessage, isSubmitting, submit } = useDeleteAccount();
   return (
     <Screen
+      isForm
       footer={
         <>
           {errorMessage && <Banner tone='high' message={errorMessage} />}

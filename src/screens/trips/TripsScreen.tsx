@@ -107,7 +107,6 @@ export function TripsScreen(): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             <RecordingBanners />
-            <WarningOfferCard />
             {list.syncErrorKind === 'offline' && (
               <Banner
                 tone='neutral'
@@ -130,6 +129,7 @@ export function TripsScreen(): ReactElement {
               />
             )}
             {drive && <RecordingCard drive={drive} />}
+            <WarningOfferCard />
           </View>
         }
       />

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import Svg, { Circle, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import { useTheme } from '@/theme';
+
+import { HaloDot } from './HaloDot';
 
 /**
  * Renders a marker that is larger than `HotspotDot` and outlined, so that it is visible on a route
@@ -10,22 +12,18 @@ import { useTheme } from '@/theme';
 export function HotspotBadge(): ReactElement {
   const { colors } = useTheme();
   return (
-    <Svg width={52} height={52} viewBox='0 0 52 52'>
-      <Circle cx={26} cy={26} r={26} fill={colors.high.line} opacity={0.2} />
-      <Circle
-        cx={26}
-        cy={26}
-        r={13}
-        fill={colors.high.text}
-        stroke={colors.surface}
-        strokeWidth={3}
-      />
+    <HaloDot
+      size={52}
+      halo={{ radius: 26, color: colors.high.line }}
+      dot={{ radius: 13, color: colors.high.text }}
+      outline={{ width: 3, color: colors.surface }}
+    >
       <Path
-        d='M26 20v7M26 32v.1'
+        d='M0-6v7M0 6v.1'
         stroke={colors.textOnFill}
         strokeWidth={3}
         strokeLinecap='round'
       />
-    </Svg>
+    </HaloDot>
   );
 }
