@@ -16,7 +16,7 @@ export const settings = {
   data: {
     title: 'Your data',
     coverage: 'Coverage',
-    coverageNote: 'Great Britain and {{count}} US states',
+    coverageNote: 'Where drives can be scored',
     export: 'Export my data',
     exportNote: 'All of it, in one JSON file',
     exportedPhoneOnly:

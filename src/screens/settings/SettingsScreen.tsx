@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { APPEARANCES, DISTANCE_UNITS } from '@rules/account';
-import { REGION_CODES } from '@rules/regions';
 
 import { VoiceSettingsSection } from '@/components/liveDrive/VoiceSettingsSection';
 import { QuotesSettingsRow } from '@/components/quotes/QuotesSettingsRow';
@@ -22,8 +21,6 @@ import { useServices } from '@/hooks/common/useServices';
 import { useSession } from '@/hooks/common/useSession';
 import { useDataExport } from '@/hooks/settings/useDataExport';
 import { useSignOut } from '@/hooks/settings/useSignOut';
-
-const STATE_COUNT = REGION_CODES.filter((code) => code !== 'GB').length;
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +46,7 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             icon='earth'
             title={t('settings.data.coverage')}
-            subtitle={t('settings.data.coverageNote', { count: STATE_COUNT })}
+            subtitle={t('settings.data.coverageNote')}
             onPress={() => navigation.navigate('Coverage')}
           />
           <ListRow
