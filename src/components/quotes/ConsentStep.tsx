@@ -84,7 +84,10 @@ export function ConsentStep({
         />
         {screen.canWithdraw && <WithdrawButton />}
       </View>
-      <EarlierRequests requests={overview.requests} />
+      <EarlierRequests
+        requests={overview.requests}
+        isConfirmed={screen.isConfirmed}
+      />
     </Screen>
   );
 }

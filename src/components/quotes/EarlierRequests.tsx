@@ -11,8 +11,10 @@ import type { QuoteRequest } from '@/services/quotes/QuoteRequest';
 
 export function EarlierRequests({
   requests,
+  isConfirmed,
 }: {
   requests: QuoteRequest[];
+  isConfirmed: boolean;
 }): ReactElement | null {
   const { t } = useTranslation();
   if (requests.length === 0) return null;
@@ -20,7 +22,11 @@ export function EarlierRequests({
     <Section title={t('quotes.results.earlierTitle')}>
       <ListCard>
         {requests.map((request) => (
-          <EarlierRequestRow key={request.id} request={request} />
+          <EarlierRequestRow
+            key={request.id}
+            request={request}
+            isConfirmed={isConfirmed}
+          />
         ))}
       </ListCard>
     </Section>
@@ -29,14 +35,19 @@ export function EarlierRequests({
 
 function EarlierRequestRow({
   request,
+  isConfirmed,
 }: {
   request: QuoteRequest;
+  isConfirmed: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDay } = useFormatter();
   const { deviceInfo } = useServices();
-  const { outcome, validQuotes } = useRequestOutcome(request, false);
+  const { outcome, validQuotes } = useRequestOutcome(request, {
+    isSending: false,
+    isConfirmed,
+  });
 
   return (
     <ListRow

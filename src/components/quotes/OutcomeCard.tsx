@@ -9,6 +9,7 @@ import { SPACING, useTheme } from '@/theme';
 
 const OUTCOME_ICONS = {
   sending: { icon: 'shield-checkmark', tone: 'primary' },
+  received: { icon: 'cloud-offline', tone: 'neutral' },
   expired: { icon: 'hourglass', tone: 'moderate' },
   declined: { icon: 'document-text', tone: 'neutral' },
   error: { icon: 'alert-circle', tone: 'high' },

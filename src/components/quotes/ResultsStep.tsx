@@ -12,16 +12,15 @@ import { WithdrawButton } from './WithdrawButton';
 export function ResultsStep({ overview, screen }: StepProps): ReactElement {
   const { t } = useTranslation();
   const { requests } = overview;
-  const { submission } = screen;
+  const { isConfirmed, submission } = screen;
   const request =
     requests.find(({ id }) => id === submission?.requestId) ?? requests[0];
-  const state = useQuoteRequest(request, overview);
+  const state = useQuoteRequest(request, overview, isConfirmed);
   const isRetryPrimary =
     state.outcome !== 'quoted' && state.retryRequest !== null;
   const isNewRequestPrimary =
     !isRetryPrimary &&
-    state.outcome !== 'quoted' &&
-    state.outcome !== 'sending';
+    !['quoted', 'sending', 'received'].includes(state.outcome);
 
   return (
     <Screen
@@ -47,6 +46,7 @@ export function ResultsStep({ overview, screen }: StepProps): ReactElement {
       <RequestResults request={request} state={state} />
       <EarlierRequests
         requests={requests.filter((other) => other !== request)}
+        isConfirmed={isConfirmed}
       />
       <WithdrawButton />
     </Screen>

@@ -26,7 +26,10 @@ export function UnavailableStep({
         message={t(`quotes.${reason}.message`)}
         action={{ label: t('quotes.goBack'), onPress: navigation.goBack }}
       />
-      <EarlierRequests requests={overview.requests} />
+      <EarlierRequests
+        requests={overview.requests}
+        isConfirmed={screen.isConfirmed}
+      />
     </Screen>
   );
 }

@@ -5,7 +5,10 @@ import type {
   QuoteOverview,
   QuoteRequest,
 } from '@/services/quotes/QuoteRequest';
-import { canRetryRequest } from '@/services/quotes/requestOutcome';
+import {
+  canRetryRequest,
+  type RequestActivity,
+} from '@/services/quotes/requestOutcome';
 
 import {
   useRequestOutcome,
@@ -27,11 +30,12 @@ export interface QuoteRequestState extends RequestOutcomeState {
 
 function listUnquotedInsurers(
   { isAcknowledged, submissions }: QuoteRequest,
-  isSending: boolean,
+  { isSending, isConfirmed }: RequestActivity,
 ): UnquotedInsurer[] {
   if (!isAcknowledged && !isSending) return [];
   return submissions.flatMap(({ insurerLabel, status }) => {
     if (status === 'quoted') return [];
+    if (status === 'pending' && !isSending && !isConfirmed) return [];
     const isRetrying = isSending && status === 'failed';
     return { insurerLabel, status: isRetrying ? 'pending' : status };
   });
@@ -40,10 +44,12 @@ function listUnquotedInsurers(
 export function useQuoteRequest(
   request: QuoteRequest,
   { consent, sendingRequestId }: QuoteOverview,
+  isConfirmed: boolean,
 ): QuoteRequestState {
   const { clock, links, quoteCommands } = useServices();
   const { runCommand, isRunning } = useCommand();
   const isSending = isRunning || sendingRequestId === request.id;
+  const activity = { isSending, isConfirmed };
   const canRetry =
     !isSending &&
     consent?.status === 'granted' &&
@@ -56,8 +62,8 @@ export function useQuoteRequest(
   }
 
   return {
-    ...useRequestOutcome(request, isSending),
-    unquotedInsurers: listUnquotedInsurers(request, isSending),
+    ...useRequestOutcome(request, activity),
+    unquotedInsurers: listUnquotedInsurers(request, activity),
     isSending,
     retryRequest: canRetry ? retryRequest : null,
     openUrl: (url) => void links.openUrl(url).catch(showErrorToast),

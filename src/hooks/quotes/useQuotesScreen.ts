@@ -27,6 +27,7 @@ interface Submission {
 export interface QuotesScreenState {
   overview: QuoteOverview | undefined;
   loadError: unknown;
+  isConfirmed: boolean;
   refreshOverview: () => void;
   step: QuotesStep;
   /**
@@ -62,7 +63,8 @@ function getStep(
 
 export function useQuotesScreen(): QuotesScreenState {
   const { haptics, quoteCommands, quotes } = useServices();
-  const { overview, loadError, refreshOverview } = useQuoteOverview('trips');
+  const { overview, loadError, isConfirmed, refreshOverview } =
+    useQuoteOverview('trips');
   const grant = useCommand();
   const submit = useCommand();
   const [submitError, setSubmitError] = useState<ServiceError | null>(null);
@@ -114,6 +116,7 @@ export function useQuotesScreen(): QuotesScreenState {
   return {
     overview,
     loadError,
+    isConfirmed,
     refreshOverview,
     step,
     canWithdraw:

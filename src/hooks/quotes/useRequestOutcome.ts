@@ -4,6 +4,7 @@ import {
   getRequestOutcome,
   isQuoteExpired,
   listValidQuotes,
+  type RequestActivity,
   type RequestOutcome,
 } from '@/services/quotes/requestOutcome';
 
@@ -15,11 +16,11 @@ export interface RequestOutcomeState {
 
 export function useRequestOutcome(
   request: QuoteRequest,
-  isSending: boolean,
+  activity: RequestActivity,
 ): RequestOutcomeState {
   const currentTime = useServices().clock.getTime();
   return {
-    outcome: getRequestOutcome(request, isSending, currentTime),
+    outcome: getRequestOutcome(request, activity, currentTime),
     validQuotes: listValidQuotes(request, currentTime),
     expiredQuotes: request.quotes.filter((quote) =>
       isQuoteExpired(quote, currentTime),

@@ -210,6 +210,7 @@ export const quotes = {
     },
     outcome: {
       sending: 'Asking insurers',
+      received: 'Received',
       expired: 'Expired',
       declined: 'No offers',
       error: 'No answer',
@@ -219,6 +220,10 @@ export const quotes = {
       sending: {
         title: 'Asking insurers for prices',
         message: 'This takes a few seconds. You can leave and come back.',
+      },
+      received: {
+        title: 'We received your request',
+        message: 'The results will appear here once the app can connect.',
       },
       expired: {
         title: 'These quotes have expired',

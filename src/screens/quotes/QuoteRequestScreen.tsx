@@ -15,7 +15,7 @@ export function QuoteRequestScreen({
   route,
 }: ScreenProps<'QuoteRequest'>): ReactElement {
   const { t } = useTranslation();
-  const { overview } = useQuoteOverview('consent');
+  const { overview, isConfirmed } = useQuoteOverview('trips');
   const request = overview?.requests.find(
     ({ id }) => id === route.params.requestId,
   );
@@ -31,7 +31,11 @@ export function QuoteRequestScreen({
         />
       )}
       {overview && request && (
-        <EarlierResults request={request} overview={overview} />
+        <EarlierResults
+          request={request}
+          overview={overview}
+          isConfirmed={isConfirmed}
+        />
       )}
     </Screen>
   );
@@ -40,10 +44,12 @@ export function QuoteRequestScreen({
 function EarlierResults({
   request,
   overview,
+  isConfirmed,
 }: {
   request: QuoteRequest;
   overview: QuoteOverview;
+  isConfirmed: boolean;
 }): ReactElement {
-  const state = useQuoteRequest(request, overview);
+  const state = useQuoteRequest(request, overview, isConfirmed);
   return <RequestResults request={request} state={state} />;
 }

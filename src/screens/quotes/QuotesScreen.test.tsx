@@ -10,6 +10,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import {
   grantConsent,
   saveDraft,
+  submitForm,
 } from '@/services/quotes/testing/phoneActions';
 import { renderApp } from '@dev/testing/renderApp';
 import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
@@ -220,6 +221,50 @@ describe('after a lost response', () => {
 
     await screen.findByText('Lowest price');
     expect(serverQuotes.sentRequests).toHaveLength(1);
+  });
+});
+
+describe('a request that is stored with the status sent', () => {
+  beforeEach(async () => {
+    await grantConsent(phone);
+    await submitForm(phone);
+    Object.assign(serverQuotes.sentRequests[0], {
+      status: 'sent',
+      quotes: [],
+      submissions: [
+        { insurerId: 'acme', insurerLabel: 'Acme', status: 'pending' },
+      ],
+    });
+    await phone.services.quotes.syncConsent();
+  });
+
+  it('is rendered as in progress after a successful refresh', async () => {
+    await openQuotes();
+
+    await expectText('Asking insurers for prices');
+    await expectText('Waiting for Acme');
+  });
+
+  it.each(['offline', 'unavailable'] as const)(
+    'is rendered as received on the fault %s',
+    async (fault) => {
+      phone.faults.setFault(fault);
+
+      await openQuotes();
+
+      await expectText('We received your request');
+      expect(screen.queryByText(/^(Asking|Waiting for)/)).toBeNull();
+    },
+  );
+
+  it('is rendered as received when a later poll fails', async () => {
+    await openQuotes();
+    await screen.findByText('Asking insurers for prices');
+    phone.faults.setFault('unavailable');
+
+    await act(() => jest.advanceTimersByTimeAsync(3_000));
+
+    await expectText('We received your request');
   });
 });
 

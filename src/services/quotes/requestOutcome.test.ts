@@ -4,6 +4,7 @@ import { canRetryRequest, getRequestOutcome } from './requestOutcome';
 import { createQuote, createQuoteRequest } from './testing/builders';
 
 const CURRENT_TIME = new Date(2026, 1, 9, 23, 59).getTime();
+const IDLE = { isSending: false, isConfirmed: true };
 
 describe('getRequestOutcome', () => {
   it('returns quoted at 23:59 on expiresAt', () => {
@@ -11,7 +12,7 @@ describe('getRequestOutcome', () => {
       quotes: [createQuote({ expiresAt: '2026-02-09' })],
     });
 
-    expect(getRequestOutcome(request, false, CURRENT_TIME)).toBe('quoted');
+    expect(getRequestOutcome(request, IDLE, CURRENT_TIME)).toBe('quoted');
   });
 
   it('returns expired on the day after expiresAt', () => {
@@ -19,13 +20,17 @@ describe('getRequestOutcome', () => {
       quotes: [createQuote({ expiresAt: '2026-02-08' })],
     });
 
-    expect(getRequestOutcome(request, false, CURRENT_TIME)).toBe('expired');
+    expect(getRequestOutcome(request, IDLE, CURRENT_TIME)).toBe('expired');
   });
 
   it('returns quoted during a retry', () => {
-    expect(getRequestOutcome(createQuoteRequest(), true, CURRENT_TIME)).toBe(
-      'quoted',
-    );
+    expect(
+      getRequestOutcome(
+        createQuoteRequest(),
+        { ...IDLE, isSending: true },
+        CURRENT_TIME,
+      ),
+    ).toBe('quoted');
   });
 
   it.each([
@@ -36,7 +41,7 @@ describe('getRequestOutcome', () => {
   ] as const)('maps %j without quotes to %s', (fields, expectedOutcome) => {
     const request = createQuoteRequest({ ...fields, quotes: [] });
 
-    expect(getRequestOutcome(request, false, CURRENT_TIME)).toBe(
+    expect(getRequestOutcome(request, IDLE, CURRENT_TIME)).toBe(
       expectedOutcome,
     );
   });

@@ -4,7 +4,19 @@ import { isWithinRetryWindow } from '@rules/quotes';
 import type { Quote, QuoteRequest } from './QuoteRequest';
 
 export type RequestOutcome =
-  'sending' | 'quoted' | 'expired' | 'declined' | 'error' | 'unconfirmed';
+  | 'sending'
+  | 'received'
+  | 'quoted'
+  | 'expired'
+  | 'declined'
+  | 'error'
+  | 'unconfirmed';
+
+export interface RequestActivity {
+  isSending: boolean;
+  /** `isConfirmed` is true when the latest refresh succeeded; otherwise a stored `status` can be stale. */
+  isConfirmed: boolean;
+}
 
 /** `expiresAt` is inclusive, and is compared with the local date of `currentTime`. */
 export function isQuoteExpired(quote: Quote, currentTime: number): boolean {
@@ -21,11 +33,12 @@ export function listValidQuotes(
 
 export function getRequestOutcome(
   request: QuoteRequest,
-  isSending: boolean,
+  { isSending, isConfirmed }: RequestActivity,
   currentTime: number,
 ): RequestOutcome {
   if (listValidQuotes(request, currentTime).length > 0) return 'quoted';
-  if (isSending || request.status === 'sent') return 'sending';
+  if (isSending) return 'sending';
+  if (request.status === 'sent') return isConfirmed ? 'sending' : 'received';
   if (request.quotes.length > 0) return 'expired';
   if (!request.isAcknowledged) return 'unconfirmed';
   return request.status === 'declined' ? 'declined' : 'error';
