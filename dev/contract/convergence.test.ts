@@ -4,6 +4,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import fc from 'fast-check';
 
 import { FAULTS, type Fault } from '@dev/memoryServer';
+import { countUnsyncedTrips } from '@dev/testing/countUnsyncedTrips';
 import { TestPhone } from '@dev/testing/TestPhone';
 import { createPlan, createRecordedTrip } from '@dev/testing/tripBuilders';
 import { APPEARANCES, DISTANCE_UNITS, TRACKING_MODES } from '@rules/account';
@@ -98,7 +99,9 @@ type ValueOf<Arbitrary> =
 type Edit = ValueOf<typeof editArbitrary>;
 type Operation = ValueOf<typeof operationArbitrary>;
 
-/** Applies operations to two devices of one user, and tracks the expected final state. */
+/**
+ * `Scenario` applies operations to two devices of one user, and tracks the expected final state.
+ */
 class Scenario {
   readonly email = `${randomUUID()}@example.com`;
   readonly expectedPreferences = { ...DEFAULT_PREFERENCES };
@@ -201,7 +204,7 @@ function pickItem<Item>(items: Item[], index: number): Item | undefined {
 }
 
 async function readState(phone: TestPhone) {
-  const { plans, preferences, trips } = phone.services;
+  const { plans, preferences } = phone.services;
   const tripDetails = await Promise.all(
     (await phone.listTripIds()).map((id) => phone.getTrip(id)),
   );
@@ -217,7 +220,7 @@ async function readState(phone: TestPhone) {
       points,
       analysis,
     })),
-    unsyncedTripCount: await trips.countUnsyncedTrips(),
+    unsyncedTripCount: await countUnsyncedTrips(phone.services),
     planIds: new Set((await plans.listPlans()).map(({ id }) => id)),
     preferences: await preferences.getPreferences(),
   };

@@ -8,6 +8,7 @@ import { createMemorySqlite } from '../fakes/createMemorySqlite';
 import { FakeClock } from '../fakes/FakeClock';
 import { SAMPLE_PLACES } from '../sampleData/samplePlaces';
 import { SeededRandom } from '../sampleData/SeededRandom';
+import { countUnsyncedTrips } from '../testing/countUnsyncedTrips';
 import { createSeedTrack } from './createSeedTrack';
 import { ITINERARIES, type Journey } from './itineraries';
 import { SAMPLE_DRIVERS, type SampleDriverName } from './sampleDrivers';
@@ -82,7 +83,7 @@ async function seedDriver(
     await recordJourney(services, journey, home, random);
 
   const { errorCode } = await services.sync.syncNow();
-  const unsyncedCount = await services.trips.countUnsyncedTrips();
+  const unsyncedCount = await countUnsyncedTrips(services);
   if (errorCode !== null || unsyncedCount > 0) {
     throw new Error(
       `Seeding ${name} left ${unsyncedCount} trips unsynced; errorCode is ${errorCode}`,

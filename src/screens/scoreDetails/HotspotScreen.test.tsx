@@ -42,7 +42,7 @@ beforeEach(async () => {
   await recordNamedTrip('Errand');
 });
 
-it("shows the stored hotspot's patterns offline for a trip whose copy has none", async () => {
+it("renders the patterns of the stored hotspot offline when the trip's copy has no patterns", async () => {
   await replaceHotspot({
     patterns: [{ kind: 'turnAcrossTraffic', crashCount: 1, shareRatio: 2.4 }],
   });
@@ -56,7 +56,7 @@ it("shows the stored hotspot's patterns offline for a trip whose copy has none",
   ).toBeVisible();
 });
 
-it('omits the years of the current dataset when its crash counts differ from the copy', async () => {
+it("omits the dataset years when the stored crash counts differ from the trip's copy", async () => {
   await replaceHotspot({ fatal: 2 });
 
   await openHotspot();
@@ -65,7 +65,7 @@ it('omits the years of the current dataset when its crash counts differ from the
   expect(screen.getByText('1 injury crash in 5 years')).toBeVisible();
 });
 
-it('counts the passes of the non-excluded trips of 30 days across a change of the hotspot id', async () => {
+it('counts the 30-day passes of non-excluded trips by position when the hotspot id has changed', async () => {
   await replaceHotspot({ id: 'renamed' });
   await recordNamedTrip('School run', {
     route: [...RISKY_ROUTE, RISKY_ROUTE[0]],
@@ -73,10 +73,9 @@ it('counts the passes of the non-excluded trips of 30 days across a change of th
   await recordNamedTrip('Old trip', {
     startedAt: TEST_START_TIME - 31 * millisecondsInDay,
   });
-  await phone.services.trips.setTripExcluded(
-    await recordNamedTrip('Bus'),
-    true,
-  );
+  await phone.services.trips.editTrip(await recordNamedTrip('Bus'), {
+    isExcluded: true,
+  });
 
   await openHotspot();
 

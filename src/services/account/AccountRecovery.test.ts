@@ -1,3 +1,4 @@
+import { countUnsyncedTrips } from '@dev/testing/countUnsyncedTrips';
 import {
   createTestBackend,
   CREDENTIALS,
@@ -27,7 +28,7 @@ describe('requeueAfterRestore', () => {
       null,
     );
 
-    expect(await phone.services.trips.countUnsyncedTrips()).toBe(0);
+    expect(await countUnsyncedTrips(phone.services)).toBe(0);
   });
 
   it('does not upload the track of a trip that the server still stores', async () => {

@@ -127,13 +127,21 @@ describe('submitRequest', () => {
     },
   );
 
-  it('retains the draft and stores no request after a 422', async () => {
+  it('retains the draft after a 422', async () => {
     await saveDraft(phone);
     setPostFault('validation');
 
     await expect(submitForm(phone)).rejects.toMatchObject({ status: 422 });
     expect(await phone.services.quotes.getOverview()).toMatchObject({
       draft: TEST_DRAFT,
+    });
+  });
+
+  it('stores no request after a 422', async () => {
+    setPostFault('validation');
+
+    await expect(submitForm(phone)).rejects.toMatchObject({ status: 422 });
+    expect(await phone.services.quotes.getOverview()).toMatchObject({
       requests: [],
     });
   });
@@ -215,7 +223,10 @@ describe('after a request that did not reach the server', () => {
 });
 
 describe.each([
-  ['exclusion', (id) => phone.services.trips.setTripExcluded(id, true)],
+  [
+    'exclusion',
+    (id) => phone.services.trips.editTrip(id, { isExcluded: true }),
+  ],
   ['deletion', (id) => phone.services.trips.deleteTrip(id)],
 ])('a submission after the %s of a synced trip', (_removal, removeTrip) => {
   beforeEach(async () => {

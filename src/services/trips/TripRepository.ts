@@ -46,7 +46,7 @@ const NEWEST_CURSOR: TripCursor = {
   id: '',
 };
 
-/** Reads and writes the trips of the active user. */
+/** `TripRepository` reads and writes the `trips` rows of the active user. */
 export class TripRepository {
   constructor(
     private readonly table: SyncTable,
@@ -130,10 +130,6 @@ export class TripRepository {
       );
     }
     await this.editTrip(id, { label: trimmedLabel || null });
-  }
-
-  setTripExcluded(id: string, isExcluded: boolean): Promise<void> {
-    return this.editTrip(id, { isExcluded });
   }
 
   /** Records the fields of `edit` as user edits. Does nothing when the trip does not exist. */
@@ -231,11 +227,10 @@ export class TripRepository {
     return row.average;
   }
 
-  async countUnsyncedTrips(): Promise<number> {
-    return (await this.listIds("sync_state = 'local'")).length;
-  }
-
-  /** Resolves to true while the server may still count a trip that was deleted or excluded locally. */
+  /**
+   * Resolves to true while a deletion or an `isExcluded` edit of a trip that the server stores is
+   * not uploaded.
+   */
   async hasUnsyncedRemovals(): Promise<boolean> {
     const userId = await this.dependencies.session.requireUserId();
     const deletedIds = await this.table.listPendingDeleteIds(userId);

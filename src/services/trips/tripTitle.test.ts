@@ -1,3 +1,4 @@
+import { countUnsyncedTrips } from '@dev/testing/countUnsyncedTrips';
 import { createTestBackend, TestPhone } from '@dev/testing/TestPhone';
 import { createRecordedTrip } from '@dev/testing/tripBuilders';
 
@@ -90,10 +91,10 @@ describe('area names', () => {
       'Midtown',
       'Oak Park',
     ]);
-    expect(await secondPhone.services.trips.countUnsyncedTrips()).toBe(0);
+    expect(await countUnsyncedTrips(secondPhone.services)).toBe(0);
   });
 
-  it('are requested for 101 trips in two requests, and not again at the next sync', async () => {
+  it('are requested once per trip, in batches of 100 trips', async () => {
     for (let count = 0; count < 101; count++)
       await phone.recordTrip(createRecordedTrip({ hasFailed: true }));
 
@@ -103,7 +104,7 @@ describe('area names', () => {
     expect(countRequests()).toBe(2);
   });
 
-  it('are requested again after a week when the server had none', async () => {
+  it('are requested again a week after the server returned null', async () => {
     const id = await phone.recordTrip();
     await phone.syncNow();
     backend.server.findAreaName = () => 'Midtown';
