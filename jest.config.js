@@ -49,7 +49,8 @@ module.exports = {
       preset: 'jest-expo',
       moduleNameMapper: {
         ...shared.moduleNameMapper,
-        // Metro resolves this entry point; the one that Jest resolves has no compiled worklets.
+        // This mapping selects the `ReanimatedSwipeable` entry point that Metro resolves; Jest's
+        // default has no compiled worklets.
         '^react-native-gesture-handler/ReanimatedSwipeable$':
           'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       },

@@ -316,7 +316,7 @@ test.describe('with an expired session', () => {
   });
 });
 
-test('uploads the trips of a lost account after the transfer is confirmed', async ({
+test('uploads the trips of an account that the server lacks after the transfer is confirmed', async ({
   phone,
   page,
 }) => {

@@ -137,7 +137,7 @@ test('drives a saved plan from Home through a stop to Work offline after a resta
 
   await pressSheetButton(page, new RegExp(`^Home → ${market.name} → Work`));
   await findButton(page, 'Start drive').click();
-  // The drive screen is minimized so that the live map does not render for every fix.
+  // The `LiveDrive` screen is minimized so that `LiveMap` does not render for every fix.
   await findButton(page, /^Minimize/).click();
   const arrivals = await page.evaluate(async () => {
     const texts: string[] = [];

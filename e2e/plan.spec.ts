@@ -237,7 +237,7 @@ test('shows the samePlace error when the origin equals the destination', async (
   await expect(findButton(page, 'Start drive')).toBeHidden();
 });
 
-test('compares the fastest route with the safer choice when it is selected', async ({
+test('compares the selected fastest route with the safer choice', async ({
   phone,
   page,
 }) => {
@@ -293,7 +293,7 @@ test('shows only the saved score on an offline second phone without the region',
   ]);
 });
 
-test('selects the route that Insights recommends, with the same score and as the safer choice', async ({
+test('selects the route that Insights recommends as the safer choice with an equal score', async ({
   phone,
   page,
 }) => {

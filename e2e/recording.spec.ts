@@ -132,7 +132,7 @@ test('a manual drive without the background permission persists across a restart
   await expect(findButton(page, 'Why this score?')).toBeVisible();
 });
 
-test('ending a drive below the minimum distance displays a toast and saves no trip', async ({
+test('ending a drive below the minimum distance discards it with a toast', async ({
   page,
   phone,
 }) => {
@@ -161,7 +161,10 @@ test('"Start drive" displays a dialog when the foreground permission is denied',
   ).toBeVisible();
 });
 
-test('the simulator panel runs a drive', async ({ page, phone }) => {
+test('the simulator panel plays a GPS trace that is recorded as a drive', async ({
+  page,
+  phone,
+}) => {
   await phone.openAsNewDriver({ config: { isPanelVisible: true } });
   await phone.openTab('Trips');
   await findButton(page, 'Simulator').click();

@@ -21,9 +21,9 @@ interface Edge {
 }
 
 /**
- * Indexes a polygon's edges by latitude strip. Shells have winding number +1 and
- * holes -1 regardless of ring orientation, so overlapping shells are inside and
- * overlapping holes are outside.
+ * `PolygonIndex` indexes a polygon's edges by latitude strip. Shells have winding number +1 and
+ * holes -1 regardless of ring orientation, so overlapping shells are inside and overlapping holes
+ * are outside.
  */
 export class PolygonIndex {
   private readonly strips: Edge[][];

@@ -27,7 +27,7 @@ export function getBoundsCenter(points: readonly LatLon[]): LatLon {
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }
 
-/** Extends each side of the bounds by at least `marginM`. */
+/** Extends each of `south`, `west`, `north` and `east` by at least `marginM`. */
 export function expandBounds(
   { south, west, north, east }: Bounds,
   marginM: number,

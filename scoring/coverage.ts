@@ -39,7 +39,8 @@ export function listRangesByPolygon(
     .concat(0, path.lengthM)
     .sort((a, b) => a - b);
 
-  // Coverage is constant between consecutive crossings, so each range is classified by its midpoint.
+  // Coverage is constant between consecutive crossings, so each `PathRange` is classified by its
+  // midpoint.
   const rangesByPolygon = polygons.map((): PathRange[] => []);
   for (let index = 1; index < boundariesM.length; index++) {
     const startM = boundariesM[index - 1];

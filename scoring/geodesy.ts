@@ -41,7 +41,10 @@ export function createVertex({ lat, lon }: LatLon): Vertex {
   };
 }
 
-/** Returns the straight-line distance. For a 250 m arc it is 2e-8 m shorter than `getDistanceM`. */
+/**
+ * Returns the straight-line distance between `from` and `to`. For a 250 m arc it is 2e-8 m shorter
+ * than `getDistanceM`.
+ */
 export function getChordLengthM(from: Vertex, to: Vertex): number {
   const dx = to.x - from.x;
   const dy = to.y - from.y;
@@ -103,7 +106,7 @@ export function getDestinationPoint(
   };
 }
 
-/** Returns the point at `fraction` (0 to 1) of the great-circle arc. */
+/** Returns the point at `fraction` (0 to 1) of the great-circle arc between the two points. */
 export function interpolatePoint(
   from: LatLon,
   to: LatLon,

@@ -22,7 +22,7 @@ describe('measurePath', () => {
     { lat: 91, lon: 0 },
     { lat: 0, lon: -181 },
     { lat: 0, lon: Infinity },
-  ])('rejects the point %j and names its index', (point) => {
+  ])('rejects the point %j with its index in the message', (point) => {
     expect(() => measurePath([TEST_ORIGIN, point])).toThrow('points[1] must');
   });
 

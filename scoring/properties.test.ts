@@ -227,7 +227,7 @@ describe('covered length', () => {
 });
 
 describe('high-risk stretches', () => {
-  it('equal the merged windows of a brute-force search at 1 m steps in count', () => {
+  it('have the count of the merged windows of a brute-force search at 1 m steps', () => {
     const lengthM = 10_000;
     const passLists = fc.array(
       fc.record({

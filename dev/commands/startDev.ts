@@ -75,7 +75,8 @@ async function startDev(supervisor: Supervisor): Promise<void> {
   let isSeeded = (await cluster.listDatabases()).includes(databaseName);
   if (!isSeeded)
     await cluster.createDatabase(databaseName, snapshot.templateName);
-  // This resource drops the database when the process stops before `seedDrivers` has finished.
+  // The `stop` callback drops the database when the process exits before `seedDrivers` has
+  // finished.
   supervisor.add({
     stop: async () => isSeeded || cluster.dropDatabase(databaseName),
   });

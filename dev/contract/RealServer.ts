@@ -20,7 +20,7 @@ export const SYSTEM_CLOCK: Clock = {
 
 const runProgram = promisify(execFile);
 
-/** Runs the server as a child process on temporary databases. */
+/** `RealServer` runs the API server as a child process on temporary databases. */
 export class RealServer {
   private readonly databases = new Supervisor();
   private readonly processes = new Supervisor();
@@ -32,7 +32,7 @@ export class RealServer {
   readonly adapter: AxiosAdapter = (config) =>
     getAdapter('http')({ ...config, baseURL: this.url });
 
-  /** Stops the process, and switches to a new, empty database. */
+  /** Stops the server process, and replaces its database with an empty one. */
   async replaceDatabase(): Promise<void> {
     await this.processes.stopAll();
     const cluster = this.databases.add(await PostgresCluster.connect());

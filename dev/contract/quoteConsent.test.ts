@@ -245,7 +245,7 @@ async function assertScenarios(
     ),
     { seed, numRuns: RUN_COUNT, endOnFailure: true },
   );
-  // The properties hold trivially for a `seed` that delivers no application.
+  // The properties hold trivially when `deliveryCount` is 0, so the test requires a minimum.
   expect(deliveryCount).toBeGreaterThanOrEqual(RUN_COUNT / 2);
 }
 

@@ -173,13 +173,13 @@ it('resends a withdrawal made after the backup', async () => {
   expect((await getConsent(phones.withdrawn)).status).toBe('none');
 });
 
-it('reports an expired session when sign-out is the first sync after the restore', async () => {
+it('reports an expired session when prepareSignOut runs the first sync after the restore', async () => {
   expect(
     await phones.signingOut.services.account.prepareSignOut(),
   ).toMatchObject({ syncStatus: 'expired' });
 });
 
-it('clears the device of an account that delete-accounts deleted', async () => {
+it('clears the local data of an account that delete-accounts deleted', async () => {
   await phones.deleted.services.account.runPeriodicWork();
 
   expect(await phones.deleted.services.session.listLocalUsers()).toEqual([]);

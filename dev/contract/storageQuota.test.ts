@@ -15,7 +15,7 @@ import { describeEachServer } from './describeEachServer';
 
 let phone;
 
-/** Uploads a trip whose analysis serializes to more than 1 MB. */
+/** Uploads a trip whose `analysis` serializes to more than 1 MB. */
 async function fillAccount() {
   const hotspots = Array.from({ length: 6000 }, () => createHotspot());
   await phone.services.api.request('put', '/trips', {
@@ -85,7 +85,7 @@ describeEachServer(
         await phone.services.trips.renameTrip(id, 'Gym');
       });
 
-      it('has its analysis rejected', async () => {
+      it('has its analysis rejected with storage_quota_exceeded', async () => {
         await phone.syncNow();
 
         expect((await phone.getTrip(id)).syncError).toMatchObject({

@@ -174,13 +174,13 @@ export class FakeLocation
     return this.options.clock.getTime() - this.getValue().bootedAt;
   }
 
-  /** Returns the cumulative duration of GPS subscriptions. */
+  /** Returns the cumulative duration of the `gps` subscriptions. */
   getGpsOnMs(): number {
     const now = this.options.clock.getTime();
     return this.completedGpsMs + now - (this.gpsStartedAt ?? now);
   }
 
-  /** Simulates the registration of the persisted tasks in a new process. */
+  /** Simulates the registration of the persisted `gps` task in a new Android process. */
   restoreTasks(): void {
     const { gps } = this.getValue();
     if (!gps || this.options.system === 'ios') return;

@@ -6,7 +6,7 @@ interface SpokenText {
   language: string;
 }
 
-/** Records and publishes each utterance. */
+/** `FakeSpeech` records and publishes the text of each `speak` call. */
 export class FakeSpeech
   extends ListenerSet<SpokenText>
   implements SpeechService

@@ -23,7 +23,10 @@ function getPixelDistance(first: Vector, second: Vector): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
-/** Returns DOM handlers that pan on a drag and zoom on a wheel event, double click or pinch. */
+/**
+ * Returns DOM event handlers that call `updateViewport` to pan on a drag, and to zoom on a wheel
+ * event, double click or pinch.
+ */
 export function useMapGestures(
   updateViewport: ViewportUpdater,
   onLongPress: (pixel: Vector) => void,

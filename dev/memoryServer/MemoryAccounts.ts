@@ -18,7 +18,10 @@ interface Account {
   profile: Omit<ApiSchemas['ProfileDto'], 'updatedAt' | 'serverTime'>;
 }
 
-/** Implements the account, token and profile routes. Access tokens are unsigned and refresh tokens do not rotate. */
+/**
+ * `MemoryAccounts` implements the account, token and profile routes. Access tokens are unsigned and
+ * refresh tokens do not rotate.
+ */
 export class MemoryAccounts {
   /** `resetCodes` holds the latest password reset code, by email. */
   readonly resetCodes = new Map<string, string>();

@@ -27,7 +27,10 @@ type UntypedHandler = (request: {
   body: unknown;
 }) => unknown;
 
-/** Implements the API in memory as an axios adapter, except the routes that dev/fakeRouting.ts replaces. */
+/**
+ * `MemoryServer` implements the API in memory as an axios adapter, except the routes that
+ * dev/fakeRouting.ts replaces.
+ */
 export class MemoryServer {
   readonly accounts: MemoryAccounts;
   readonly quotes: MemoryQuotes;

@@ -24,7 +24,10 @@ interface StreetPattern {
   createName: () => string;
 }
 
-/** Returns runs of consecutive blocks as the indexes of their first and last cross street. */
+/**
+ * Splits a street at the blocks that `gapProbability` selects, and returns each run of blocks as
+ * the indexes of its first and last cross street.
+ */
 function listRuns(
   blockCount: number,
   gapProbability: number,

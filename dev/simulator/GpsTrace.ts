@@ -16,7 +16,10 @@ export function createParkedFix({ lat, lon }: LatLon, ts: number): LocationFix {
   return { lat, lon, ts, accuracyM: ACCURACY_M, speedMps: 0, bearingDeg: null };
 }
 
-/** Builds a noise-free 1 Hz trace. Each method continues from the last position and timestamp. */
+/**
+ * `GpsTrace` builds noise-free `fixes` at 1 Hz. Each method continues from the last position and
+ * timestamp.
+ */
 export class GpsTrace {
   readonly fixes: LocationFix[] = [];
 

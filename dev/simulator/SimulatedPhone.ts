@@ -72,7 +72,10 @@ export class SimulatedPhone {
     [this.process, this.services] = this.createProcess();
   }
 
-  /** Creates a signed-in phone with all permissions granted and the app in the background. */
+  /**
+   * Creates a signed-in `SimulatedPhone` with all permissions granted and the app in the
+   * background.
+   */
   static async create(options: PhoneOptions): Promise<SimulatedPhone> {
     const phone = new SimulatedPhone(options);
     const { platform, services, server } = phone;
@@ -128,7 +131,9 @@ export class SimulatedPhone {
     }
   }
 
-  /** Discards all in-memory state and timers, and creates new services in the background state. */
+  /**
+   * Discards all in-memory state and timers, and creates new `services` in the background state.
+   */
   killProcess(): void {
     this.isHeadless = true;
     this.sqlite.cancelKill();

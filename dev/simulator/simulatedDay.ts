@@ -39,7 +39,10 @@ export interface DriveMeasurement {
   observedLengthError: number;
 }
 
-/** Creates a day of city drives with traffic lights, separated by walking segments and longer stops. */
+/**
+ * Creates, from `seed`, a `Day` of city drives with traffic lights, separated by walking segments
+ * and longer stops.
+ */
 export function createDay(seed: number): Day {
   const random = new SeededRandom(seed);
   const trace = new GpsTrace(PARKED_FIX, PARKED_FIX.ts).stayParked(60);

@@ -52,7 +52,7 @@ export class Supervisor {
       );
   }
 
-  /** Stops the resources in reverse order of addition. */
+  /** Calls `stop` on each resource, in reverse order of the `add` calls. */
   async stopAll(): Promise<void> {
     for (
       let resource = this.resources.pop();

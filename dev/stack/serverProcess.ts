@@ -69,7 +69,8 @@ export async function startServer(
     PORT: String(port),
     JWT_SECRET: randomBytes(32).toString('hex'),
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
-    // The rate limits are raised because seeding and tests send all requests from one IP address.
+    // `DEV_RATE_LIMIT` raises the rate limits because seeding and tests send all requests from one
+    // IP address.
     RATE_LIMIT_PER_MINUTE: DEV_RATE_LIMIT,
     AUTH_RATE_LIMIT_PER_MINUTE: DEV_RATE_LIMIT,
     QUOTE_RATE_LIMIT_PER_DAY: DEV_RATE_LIMIT,

@@ -114,7 +114,7 @@ test('captures the expired session state', async ({
   await captureState('sign-in-remove-trips');
 });
 
-test('captures the data transfer from an account that the server does not know', async ({
+test('captures the data transfer from an account that the server does not store', async ({
   phone,
   page,
   captureState,

@@ -20,7 +20,8 @@ test('captures the coverage-downloading state', async ({
   page,
   captureState,
 }) => {
-  // The sample dataset has one page. This route adds a `nextCursor` and leaves the second request pending.
+  // The sample dataset has one page, so `page.route` adds a `nextCursor` and leaves the second
+  // request pending.
   await page.route('**/hotspots?*', async (route) => {
     if (route.request().url().includes('cursor=')) return;
     const response = await route.fetch();

@@ -26,7 +26,7 @@ test('captures the empty trip list', async ({ page, phone, captureState }) => {
   await captureState('trips-empty');
 });
 
-test('captures the trip list, its delete dialog and its detection banner', async ({
+test('captures the states of a populated trip list', async ({
   page,
   phone,
   captureState,
@@ -153,7 +153,7 @@ test('captures excluded, failed and unscored trips', async ({
   }
 });
 
-test('captures a trip that may not be a drive', async ({
+test('captures a trip with a suspicion', async ({
   page,
   phone,
   captureState,
@@ -174,7 +174,7 @@ test('captures a trip that may not be a drive', async ({
   await captureState('trip-unconfirmed');
 });
 
-test('captures an excluded flight, and a trip that failed at its start', async ({
+test('captures the trip screens for flightSpeed and for a failed trip without points', async ({
   page,
   phone,
   captureState,

@@ -106,7 +106,7 @@ export class Phone {
     await this.page.getByRole('tab', { name }).click();
   }
 
-  /** Reloads the page, which discards in-memory state and keeps persistent storage. */
+  /** Reloads `page`, which discards in-memory state and keeps persistent storage. */
   async restartApp(): Promise<void> {
     await this.page.reload();
     await this.waitForLaunch();

@@ -86,7 +86,7 @@ export class QuotesPage {
     return credentials;
   }
 
-  /** Opens the form from the results, and expands its collapsed fields. */
+  /** Navigates from the `results` step to the `form` step, and expands the collapsed fields. */
   async editDetails(): Promise<void> {
     await this.getButton('Request new quotes').click();
     await this.page.getByRole('button', { name: /· born/ }).click();

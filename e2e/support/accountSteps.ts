@@ -5,7 +5,9 @@ import type { Credentials } from '@dev/seed/sampleDrivers';
 import { findButton } from './planSteps';
 import { createCredentials } from './stack';
 
-/** Revokes the session on the server, and syncs so that the app detects it. */
+/**
+ * Revokes the session on the server, and calls `syncNow` so that the app detects the revocation.
+ */
 export async function expireSession(page: Page): Promise<void> {
   await page.evaluate(async () => {
     const { api, sync, tokens } = fairmile.services;
@@ -17,8 +19,8 @@ export async function expireSession(page: Page): Promise<void> {
 }
 
 /**
- * Simulates a restore that lost the account: changes the local email to an unregistered address,
- * and then signs up with that address.
+ * Simulates a restore from a backup without the account: changes the stored `email` to an
+ * unregistered address, and then signs up with that address.
  */
 export async function signUpAfterLosingAccount(
   page: Page,

@@ -47,7 +47,9 @@ async function applyColorScheme(
   }).toPass();
 }
 
-/** Retries until two consecutive screenshots are equal, so that no transition is captured. */
+/**
+ * Retries until two consecutive screenshots of `page` are equal, so that no transition is captured.
+ */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
   await page.evaluate(() => document.fonts.ready);
   await expect(

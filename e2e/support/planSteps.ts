@@ -103,7 +103,7 @@ export async function planToMarket(phone: Phone): Promise<void> {
   await waitForScores(phone.page);
 }
 
-/** Signs in to a new account, and plans a route to Work with one stop. */
+/** Signs `phone` in to a new account, and plans a route to the Work favorite with one stop. */
 export async function planCommute(phone: Phone): Promise<void> {
   const { page } = phone;
   const { home, office, market } = SAMPLE_PLACES;

@@ -16,7 +16,7 @@ export function getStackUrls(): TestStackUrls {
   return JSON.parse(process.env.E2E_STACK_URLS ?? '{}');
 }
 
-/** Returns credentials with a unique, unregistered email address. */
+/** Returns `Credentials` with a unique, unregistered `email`. */
 export function createCredentials(): Credentials {
   return {
     email: `driver.${randomUUID().slice(0, 8)}@example.com`,

@@ -13,7 +13,7 @@ const RESULT = {
   destination: { ...DETOUR_ROUTE[2], label: 'Twin Peaks' },
 };
 
-it('counts turns and roundabouts, and no other maneuver type', () => {
+it('counts only turns and roundabouts', () => {
   const maneuvers = [
     'depart',
     'left',

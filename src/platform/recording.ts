@@ -127,7 +127,7 @@ export interface NotificationService {
 }
 
 export interface KeepAwakeService {
-  /** Keeps the screen on until the returned function is called. */
+  /** Keeps the screen on until the returned `Unsubscribe` is called. */
   keepScreenOn(): Unsubscribe;
 }
 

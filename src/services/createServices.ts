@@ -71,7 +71,7 @@ export interface AppServices extends PlatformServices {
   userValues: UserValueStore;
 }
 
-/** Constructs every service in dependency order. Performs no I/O. */
+/** Constructs `AppServices` from `platform` in dependency order, without I/O. */
 export function createServices(
   platform: PlatformServices,
   options: ServiceOptions,

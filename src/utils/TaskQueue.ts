@@ -1,4 +1,4 @@
-/** Runs asynchronous tasks one at a time, in call order. */
+/** `TaskQueue` runs asynchronous tasks one at a time, in order of the `runTask` calls. */
 export class TaskQueue {
   private lastTask: Promise<unknown> = Promise.resolve();
 

@@ -3,7 +3,10 @@ import { type Box, getBox } from './box';
 
 const SIDE_COUNT = 4;
 
-/** Returns the clockwise perimeter offset, 0 to 4 from the top left corner, of the nearest point on the box edge. */
+/**
+ * Returns the clockwise perimeter offset, 0 to 4 from the top left corner, of the point on the
+ * `Box` edge that is nearest to `x` and `y`.
+ */
 function getPerimeterOffset(
   { minX, minY, maxX, maxY }: Box,
   { x, y }: Vector,

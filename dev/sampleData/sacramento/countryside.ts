@@ -56,7 +56,6 @@ function createOutline(
   return roundCorners(corners, CORNER_RADIUS_M);
 }
 
-/** Creates the highways, areas and towns that are visible at regional zoom levels. */
 export function createCountryside(random: SeededRandom): MapFeatures {
   return {
     roads: Object.entries(HIGHWAYS).map(([name, waypoints]): Road => ({

@@ -28,7 +28,7 @@ const GRID_EXIT_NAMES = [
 const GRID_BUSINESS_COUNT = 70;
 const SUBURBAN_BUSINESS_COUNT = 30;
 
-/** Creates the city, its suburbs, and Interstate 80 up to Wyoming. */
+/** Creates a `SampleMap` with the city, its suburbs, and Interstate 80 up to Wyoming. */
 export function createSacramento(random: SeededRandom): SampleMap {
   const createStreetName = createNameGenerator(
     [NAME_PREFIXES, NAME_SUFFIXES, STREET_TYPES],

@@ -93,7 +93,7 @@ describe('deletion', () => {
     },
   );
 
-  it('returns 403 for an incorrect password without revoking the session', async () => {
+  it('returns 403 for an incorrect password', async () => {
     const user = await server.createUser();
 
     const response = await deleteAccount({ ...user, password: 'wrong' });
@@ -102,6 +102,13 @@ describe('deletion', () => {
       403,
       'wrong_password',
     ]);
+  });
+
+  it('keeps the session valid after an incorrect password', async () => {
+    const user = await server.createUser();
+
+    await deleteAccount({ ...user, password: 'wrong' });
+
     await user.api.get('/profile').expect(200);
   });
 

@@ -4,7 +4,10 @@ import { ApiError } from '../common/api-error';
 export const MAX_EXPORTS_PER_USER = 2;
 const MAX_EXPORTS_PER_INSTANCE = 8;
 
-/** Limits concurrent exports, because each holds a decoded trip until its client has read it. */
+/**
+ * `ExportLimiter` limits concurrent exports, because each export retains a decoded trip until its
+ * client has read it.
+ */
 @Injectable()
 export class ExportLimiter {
   /** `userIds` has one element per running export. */

@@ -16,7 +16,7 @@ const LONG_TRACK = createTrack(
 
 const server = setUpTestServer();
 
-/** Creates a user whose export exceeds the socket buffers. */
+/** Creates a user whose `GET /export` response exceeds the socket buffers. */
 async function createUserWithLongTrips(): Promise<TestUser> {
   const user = await server.createUser();
   await pushTrips(

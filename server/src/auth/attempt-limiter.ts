@@ -36,9 +36,9 @@ export interface Attempt {
 }
 
 /**
- * Limits attempts per email across all server instances. Each known address of the account has its
- * own counter and all other addresses share one, so that an attacker cannot exhaust the owner's
- * limit.
+ * `AttemptLimiter` limits attempts per email across all server instances. Each known address of the
+ * account has its own counter and all other addresses share one, so that an attacker cannot exhaust
+ * the owner's limit.
  */
 @Injectable()
 export class AttemptLimiter {

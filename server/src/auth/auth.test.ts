@@ -129,12 +129,19 @@ describe('access token', () => {
 });
 
 describe('refresh', () => {
-  it('returns a rotated refresh token and a valid access token', async () => {
+  it('returns a rotated refresh token', async () => {
     const user = await server.createUser();
 
     const { body: tokens } = await postRefresh(user).expect(200);
 
     expect(tokens.refreshToken).not.toBe(user.refreshToken);
+  });
+
+  it('returns a valid access token', async () => {
+    const user = await server.createUser();
+
+    const { body: tokens } = await postRefresh(user).expect(200);
+
     await getProfile(tokens.accessToken).expect(200);
   });
 

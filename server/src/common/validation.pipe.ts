@@ -15,7 +15,10 @@ function listFieldErrors(
   });
 }
 
-/** Converts input to its DTO class, drops unknown fields and rejects invalid ones with 422. */
+/**
+ * `validationPipe` converts input to its DTO class, drops unknown fields and rejects invalid ones
+ * with 422.
+ */
 export const validationPipe = new ValidationPipe({
   transform: true,
   whitelist: true,

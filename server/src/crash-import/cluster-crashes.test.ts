@@ -30,7 +30,7 @@ function listClusterSizes(...sites: [number, number][]): number[] {
   return buildHotspots(crashes).map(({ slight }) => slight);
 }
 
-it('counts the crashes by severity and divides the weight by periodYears', () => {
+it('derives the crash counts and weight from the severities and periodYears', () => {
   const hotspots = buildHotspots([
     ...createCrashes(1, TEST_ORIGIN, 'fatal'),
     ...createCrashes(2, TEST_ORIGIN, 'serious'),

@@ -6,7 +6,8 @@ export function roundCoordinate(degrees: number): number {
 }
 
 export function comparePositions(a: LatLon, b: LatLon): number {
-  // Returns -1, 0 or 1, because V8 heap-allocates a fractional result on each comparison.
+  // The comparator returns -1, 0 or 1 instead of `a.lat - b.lat`, because V8 heap-allocates a
+  // fractional result on each comparison.
   if (a.lat !== b.lat) return a.lat < b.lat ? -1 : 1;
   return Math.sign(a.lon - b.lon);
 }

@@ -19,7 +19,7 @@ interface PrecisionCounts {
   roundedCount: number;
 }
 
-/** Detects coordinates that a spreadsheet has rounded, in a whole file or in one year of it. */
+/** `PrecisionCounter` detects rounded coordinates, per file and per year of a file. */
 export class PrecisionCounter {
   private readonly countsByPath = new Map<
     string,

@@ -18,7 +18,10 @@ export interface TableHeader<Column extends string> {
   columnIndexes: Partial<Record<Column, number[]>>;
 }
 
-/** Finds the header among the leading rows of a file. Ignores case, spaces and punctuation. */
+/**
+ * `HeaderFinder` finds the header row of `layout` among the leading rows of a file, ignoring case,
+ * spaces and punctuation.
+ */
 export class HeaderFinder<Column extends string> {
   private fewestMissingGroups: Column[][];
 
@@ -50,7 +53,7 @@ export class HeaderFinder<Column extends string> {
     return missingGroups.length === 0 ? { cells, columnIndexes } : null;
   }
 
-  /** Names the columns missing from the row that matched the most `requiredGroups`. */
+  /** Returns an error message that lists the header names of `fewestMissingGroups`. */
   describeMissingColumns(): string {
     const descriptions = this.fewestMissingGroups.map((group) =>
       this.listNames(group).join(' or '),

@@ -7,7 +7,10 @@ import {
   type LatLon,
 } from '@scoring';
 
-/** Finds points by distance, measured on the plane that is tangent at the query point. */
+/**
+ * `PointIndex` finds `points` by distance, measured on the plane that is tangent at the query
+ * point.
+ */
 export class PointIndex<Point extends LatLon> {
   private readonly tree: KDBush;
 

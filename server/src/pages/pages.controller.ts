@@ -18,7 +18,10 @@ import { renderDeletionForm } from './deletion-pages';
 import { DeletionFormDto } from './dto/deletion-form.dto';
 import { renderPrivacyPage } from './privacy-page';
 
-/** Serves the privacy and account deletion pages that the app stores require, without scripts or cookies. */
+/**
+ * `PagesController` serves the privacy and account deletion pages that the app stores require,
+ * without scripts or cookies.
+ */
 @Public()
 @Controller()
 @ApiOkResponse({ content: { 'text/html': { schema: { type: 'string' } } } })

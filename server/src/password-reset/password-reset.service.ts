@@ -27,7 +27,10 @@ export class PasswordResetService {
     return this.codes.requestCode(email, 'passwordReset', clientAddress);
   }
 
-  /** Revokes every session of the user and starts a new one. */
+  /**
+   * Redeems `reset.code`, revokes every session of its user, and returns the tokens of a new
+   * session.
+   */
   async confirmReset(
     reset: ConfirmPasswordResetDto,
     clientAddress: string,

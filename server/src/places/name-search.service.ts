@@ -31,7 +31,10 @@ const POSTCODE_RADIUS_M = 10_000;
 export class NameSearchService {
   constructor(private readonly places: PlacesRepository) {}
 
-  /** Returns the ranked matches of the first variant of `text` that has any. Spelling correction is the last resort. */
+  /**
+   * Returns the ranked matches of the first variant of `text` that has any. `listCorrectedVariants`
+   * is tried last.
+   */
   async searchNames(text: string, near: LatLon | null): Promise<Place[]> {
     const variants = await this.resolvePostcode(listQueryVariants(text), near);
     const places = await this.findFirstMatches(variants, near);
@@ -69,7 +72,8 @@ export class NameSearchService {
     return (
       rankPlaces(candidates, words, near)
         .filter(({ place }) => !bounds || isInBounds(place, bounds))
-        // A variant keeps its `postcode` only when that is not in the map, so the typed town must match instead.
+        // A variant retains `postcode` only when `resolvePostcode` found no position for it; the
+        // town in the query must then match.
         .filter(({ match }) => !postcode || match.hasLocality)
         .filter(
           (result) =>
@@ -79,7 +83,10 @@ export class NameSearchService {
     );
   }
 
-  /** Replaces the `postcode` of each variant with `bounds` around it, if the map has that postcode or its district. */
+  /**
+   * Replaces the `postcode` of each variant with `bounds` around it, if `places` has that postcode
+   * or its district.
+   */
   private async resolvePostcode(
     variants: QueryVariant[],
     near: LatLon | null,
@@ -97,7 +104,9 @@ export class NameSearchService {
     );
   }
 
-  /** Lets each word of `variants` have one typo or be shortened. */
+  /**
+   * Adds to each word of `variants` a prefix spelling, and the indexed words at edit distance 1.
+   */
   private async listCorrectedVariants(
     variants: QueryVariant[],
   ): Promise<QueryVariant[]> {

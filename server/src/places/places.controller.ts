@@ -29,7 +29,10 @@ export class PlacesController {
     return { places: await this.places.searchPlaces(query, near, language) };
   }
 
-  /** Equals `GET /places`, but keeps `query` and the exact position out of the URL, which proxies log. */
+  /**
+   * Returns the results of `GET /places`, but keeps `query` and the exact position out of the URL,
+   * which proxies log.
+   */
   @Post('search')
   @HttpCode(HttpStatus.OK)
   @ApiOkResponse({ type: PlaceListDto })
@@ -37,7 +40,7 @@ export class PlacesController {
     return this.searchPlaces(request);
   }
 
-  /** Uses POST because proxies log URLs, and the position is often the user's home. */
+  /** Uses POST because proxies log URLs, and `lat` and `lon` are often the user's home. */
   @Post('nearest')
   @HttpCode(HttpStatus.OK)
   @ApiOkResponse({ type: NearestPlaceDto })

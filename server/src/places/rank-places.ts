@@ -15,7 +15,9 @@ export const LOCAL_RADIUS_M = 150_000;
 const MIN_LANDMARK_IMPORTANCE = 0.4;
 const MIN_TOWN_IMPORTANCE = 0.8;
 
-/** These weights are relative to a `similarity` of 1. */
+/**
+ * `IMPORTANCE_WEIGHT` and the following weights and penalties are relative to a `similarity` of 1.
+ */
 const IMPORTANCE_WEIGHT = 0.5;
 /** `MINOR_STOP_PENALTY` ranks a stop below the landmark or street after which it is named. */
 const MINOR_STOP_PENALTY = 0.5;
@@ -25,7 +27,10 @@ const MINOR_STOP_TAGS = [
   'amenity/ferry_terminal',
 ];
 const WEIGHT_PER_TENFOLD_DISTANCE = 0.2;
-/** Reduces the distance penalty in proportion to `importance`, since cities are searched from farther away than shops. */
+/**
+ * `DISTANCE_DISCOUNT_AT_FULL_IMPORTANCE` reduces the distance penalty in proportion to
+ * `importance`, since cities are searched from farther away than shops.
+ */
 const DISTANCE_DISCOUNT_AT_FULL_IMPORTANCE = 0.6;
 
 interface RankedPlace {

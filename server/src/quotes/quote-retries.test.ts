@@ -125,7 +125,7 @@ describe('with QUOTE_RATE_LIMIT_PER_DAY of 1', () => {
     });
   }
 
-  it('returns 429 for the second request, stores nothing and calls no insurer', async () => {
+  it('rejects the second request with 429 before any side effect', async () => {
     const user = await createLimitedApplicant();
     await requestQuotes(user);
     const body = createQuoteBody({ vehicleYear: 2020 });

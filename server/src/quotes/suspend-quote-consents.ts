@@ -1,6 +1,9 @@
 import type { Queryable } from '../database/database.service';
 
-/** Blocks quote requests until each user grants consent again, because a restore can revert a withdrawal. */
+/**
+ * Sets every consent to `suspended`, which blocks quote requests until each user grants consent
+ * again, because a restore can revert a withdrawal.
+ */
 export async function suspendQuoteConsents(
   transaction: Queryable,
 ): Promise<void> {

@@ -18,7 +18,7 @@ const CITIES = [
   { name: 'Island Town', importance: 0.8, lat: 0.5, lon: 0.5 },
 ];
 
-it('returns the most important, most central city of each part, by descending part size', () => {
+it('returns the city with the highest importance in each part, by descending part size', () => {
   expect(getAreaNames(OUTLINE, CITIES).areaNames).toEqual([
     'Central City',
     'Island Town',

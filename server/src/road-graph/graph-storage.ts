@@ -12,10 +12,10 @@ import type { RoadGraph } from './road-graph.repository';
 const UUID_PREFIX = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 
 /**
- * Manages the files under `ROUTING_DATA_DIR`. Each entry of a country's directory is named by a
- * UUID and never changes once `road_graphs` refers to it, so an import cannot modify the served
- * tiles. The UUID starts with `getOwnerPrefix`, which identifies the database that may delete the
- * entry.
+ * `GraphStorage` manages the files under `ROUTING_DATA_DIR`. Each entry of a country's directory is
+ * named by a UUID and never changes once `road_graphs` refers to it, so an import cannot modify the
+ * served tiles. The UUID starts with `getOwnerPrefix`, which identifies the database that may
+ * delete the entry.
  */
 @Injectable()
 export class GraphStorage {

@@ -37,7 +37,10 @@ export class TrafficCountsRepository {
     return rows;
   }
 
-  /** The table lock serializes concurrent imports, whose rows would otherwise both remain. It does not block reads. */
+  /**
+   * The `LOCK TABLE` statement serializes concurrent imports, whose rows would otherwise both
+   * remain. It does not block reads.
+   */
   async replaceCounts(
     transaction: Queryable,
     regionCode: RegionCode,

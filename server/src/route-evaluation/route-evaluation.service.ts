@@ -55,7 +55,10 @@ export interface Evaluation {
   counts: MatchedCount[];
 }
 
-/** Evaluates on a temporary copy of the base tiles; the served tiles and the database are not modified. */
+/**
+ * `RouteEvaluationService` evaluates on a temporary copy of the base tiles; the served tiles and
+ * the database are not modified.
+ */
 @Injectable()
 export class RouteEvaluationService {
   constructor(
@@ -142,7 +145,7 @@ export class RouteEvaluationService {
     }
   }
 
-  /** Applies the steps of `import-crashes --coverage hull`. */
+  /** Builds a `ScoringRegion` from `crashes` with the steps of `import-crashes --coverage hull`. */
   private async buildRegion(
     { crashes, period }: CrashReading,
     options: EvaluationOptions,

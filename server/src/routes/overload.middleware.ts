@@ -9,7 +9,10 @@ const OVERLOAD_ERROR: ErrorDto = {
   message: 'Too many route requests are pending; retry shortly',
 };
 
-/** Runs before the guards, so that a 503 response requires no token verification, database query or validation. */
+/**
+ * `OverloadMiddleware` runs before the guards, so that a 503 response requires no token
+ * verification, database query or validation.
+ */
 @Injectable()
 export class OverloadMiddleware implements NestMiddleware {
   constructor(private readonly queue: RouteQueue) {}

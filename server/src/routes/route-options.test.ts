@@ -138,7 +138,7 @@ describe('POST /routes on a street grid', () => {
     },
   );
 
-  it('keeps an early turn when the road ends there', async () => {
+  it('keeps an early turn when the road ends at that turn', async () => {
     const route = await findFirstRoute([400, 250], [700, 300], {
       headingDeg: 0,
       speedMps: 19.4,

@@ -15,7 +15,10 @@ export const MAX_WAIT_MS = 5_000;
 /** `DEADLINE_MS` is measured from a request's arrival, and is 1 s below the app's request timeout. */
 export const DEADLINE_MS = 9_000;
 
-/** Bounds the concurrency, the number, the waiting time and the total time of route requests. */
+/**
+ * `RouteQueue` bounds the concurrency, the pending count, the waiting time and the total time of
+ * route requests.
+ */
 @Injectable()
 export class RouteQueue {
   private readonly limit = pLimit(MAX_PROCESS_COUNT);

@@ -35,7 +35,7 @@ function createCornerMap(origin = CALIFORNIA_ORIGIN): {
   return { map, start: map.getPoint([0, 0]), end: map.getPoint([1000, 500]) };
 }
 
-/** Fills the route queue, which stays full until the returned function is called. */
+/** Fills `RouteQueue` with tasks that stay pending until the returned function is called. */
 function fillQueue(): () => Promise<unknown> {
   const queue = server.app.get(RouteQueue);
   let finishTasks = (): void => {};

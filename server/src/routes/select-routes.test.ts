@@ -222,7 +222,7 @@ describe('selectRoutes properties', () => {
     );
   });
 
-  it('tags an alternative only with the lowest risk, within 15% extra time, and with no more weight than a quicker route', () => {
+  it('tags only an alternative that satisfies the risk, durationS and totalWeight limits', () => {
     const getRisk = ({ risk }: Candidate): number =>
       risk?.weightPerMillionVehicles ?? NaN;
     const getWeight = ({ score }: Candidate): number =>

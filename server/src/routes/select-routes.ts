@@ -51,7 +51,8 @@ export function findTaggedRoute(routes: Candidate[]): Candidate | undefined {
 
 /**
  * Returns true when the "Safer choice" tag is on the fastest route, `routes[0]`, or on a safer
- * alternative that has the lowest risk of all and no more `totalWeight` than a quicker route.
+ * alternative that has the lowest risk of all and no more `totalWeight` than a route with a lower
+ * `durationS`.
  */
 function isTagValid(routes: Candidate[]): boolean {
   const [fastest] = routes;

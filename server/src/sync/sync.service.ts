@@ -76,7 +76,10 @@ export class SyncService {
     return this.savePreparations(collection, preparations, steps);
   }
 
-  /** A record that is updated after this query gets a new change number, and appears on a later page. */
+  /**
+   * A record that is updated after this query gets a new `change_number`, and appears on a later
+   * page.
+   */
   async getChangePage(
     collection: UserCollection,
     cursor = INITIAL_CURSOR,

@@ -89,7 +89,7 @@ describe('when the connections to PostgreSQL stop responding', () => {
     await api.get('/health').expect(503);
   });
 
-  it('reconnects', async () => {
+  it('reconnects to PostgreSQL', async () => {
     const api = await startServerWithFrozenConnections();
 
     const response = await waitUntilHealthy(api);

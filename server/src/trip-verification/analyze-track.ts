@@ -17,7 +17,7 @@ import type {
 } from './trip-verifications.repository';
 
 export interface TrackAnalysis {
-  /** `status` does not include the result of map matching. */
+  /** `verification.status` does not include the result of map matching. */
   verification: Verification;
   matchChunks: MatchSample[][];
 }

@@ -87,7 +87,8 @@ export class TripVerificationService
   }
 
   /**
-   * Runs after each of this instance's writes, so a result saved during an import is also requeued.
+   * `queueStaleTrips` runs after each of this instance's writes, so that a result saved during an
+   * import is also requeued.
    */
   private async queueStaleTrips(): Promise<void> {
     const inputsJson = JSON.stringify(

@@ -7,7 +7,7 @@ import { useExpiredRecording } from '@/hooks/auth/useExpiredRecording';
 import { useSession } from '@/hooks/common/useSession';
 import { useSignOut } from '@/hooks/settings/useSignOut';
 
-/** Shows the recording state of an expired session, and the actions that need no sign-in. */
+/** Renders the `isRecording` state of an expired session, and the actions that need no sign-in. */
 export function ExpiredSessionCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

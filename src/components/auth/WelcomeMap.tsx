@@ -35,7 +35,6 @@ const HOTSPOTS = [
   [180, 154, 8],
 ];
 
-/** Renders an SVG illustration of a street map with hotspots and two routes. */
 export function WelcomeMap(): ReactElement {
   const { colors } = useTheme();
   const { formatDuration } = useFormatter();

@@ -48,7 +48,9 @@ export function MapButton({
   );
 }
 
-/** Renders null on a drive that has no spoken guidance or warnings. */
+/**
+ * Renders null when `hasPlan` and `warnsOnEveryDrive` are both false, because nothing is spoken.
+ */
 export function MuteButton({
   hasPlan,
 }: {

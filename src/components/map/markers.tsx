@@ -39,7 +39,7 @@ function DestinationPin(): ReactElement {
   );
 }
 
-/** The halo radius is proportional to the square root of `weight`, up to 14 points. */
+/** `haloRadius` grows with the square root of `weight`, up to 14 points. */
 export function HotspotDot({ weight }: { weight: number }): ReactElement {
   const { colors } = useTheme();
   const haloRadius = Math.min(14, 6 + Math.sqrt(weight) * 2);

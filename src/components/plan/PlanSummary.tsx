@@ -90,7 +90,7 @@ function NoRoutePrompt({ view }: { view: NoRouteView }): ReactElement {
   );
 }
 
-/** Renders the content that determines the height of the collapsed sheet. */
+/** The rendered height of `PlanSummary` determines the `collapsedHeight` of `PlanSheet`. */
 export function PlanSummary({
   screen,
 }: {

@@ -114,7 +114,6 @@ function SummaryHeader({ view, comparison, selected }: Props): ReactElement {
   );
 }
 
-/** Renders the selected route in the collapsed sheet. */
 export function RouteSummary({
   isExpanded,
   onToggleDetails,

@@ -11,7 +11,10 @@ interface Props {
   onChange: (isExpanded: boolean) => void;
 }
 
-/** Shows or hides the stop rows of `WaypointCard`, which would otherwise cover a short map. */
+/**
+ * Toggles `isExpanded` for the stop rows of `WaypointCard`, which cover the map in a window of
+ * limited height.
+ */
 export function StopsToggle({
   stopCount,
   isExpanded,

@@ -25,7 +25,10 @@ export function createUnselectedLines(
   ];
 }
 
-/** Dotted lines join each waypoint, such as the center of a park, to its point on the route. */
+/**
+ * Adds a dotted line from each of `origin`, `stops` and `destination` to its point on `route`,
+ * because a waypoint can be off the road.
+ */
 export function createSelectedLines(
   { origin, stops, destination }: Itinerary,
   { route, score, scoreValue }: RankedRoute,

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
 import type { QuoteOverview } from '@/services/quotes/QuoteRequest';
 
-/** Explains a consent state that the user did not choose on this screen, or that is not yet confirmed. */
+/**
+ * Renders a `Banner` for an `outdated` or `suspended` consent, for `isWithdrawalPending` or for
+ * `wasErasedRemotely`.
+ */
 export function ConsentNotice({
   consent,
   isWithdrawalPending,

@@ -80,7 +80,10 @@ export function ScoreScale({ score, reducedScore }: Props): ReactElement {
   );
 }
 
-/** A legend keeps the labels from overlapping when `score` and `reducedScore` are close. */
+/**
+ * `LegendEntry` replaces marker labels, which would overlap when `score` and `reducedScore` are
+ * close.
+ */
 function LegendEntry({
   kind,
   label,

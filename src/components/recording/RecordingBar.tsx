@@ -11,7 +11,9 @@ import { useNotificationTaps } from '@/hooks/recording/useNotificationTaps';
 import type { LiveDrive } from '@/services/recording/recorderStatus';
 import { createStyleHook, SPACING } from '@/theme';
 
-/** Renders a link to Live drive on every tab while a drive is being recorded. */
+/**
+ * `RecordingBar` links to the `LiveDrive` screen from every tab while a drive is being recorded.
+ */
 export function RecordingBar(): ReactElement | null {
   const drive = useOpenDrive();
   useNotificationTaps();

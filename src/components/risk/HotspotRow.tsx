@@ -15,7 +15,6 @@ interface Props {
   trailing?: ReactNode;
 }
 
-/** Navigates to `Hotspot` on press. */
 export function HotspotRow({ hotspot, rank, trailing }: Props): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();

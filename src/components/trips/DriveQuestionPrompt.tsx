@@ -12,7 +12,7 @@ interface Props {
   tripTitle: string;
 }
 
-/** Renders the compact form of "Was this a drive?" for a row of the trip list. */
+/** Renders `question` in the compact layout of a trip list row. */
 export function DriveQuestionPrompt({
   question,
   tripTitle,

@@ -23,7 +23,7 @@ interface Props {
   onDelete: (trip: Trip) => Promise<boolean>;
 }
 
-/** Renders one row of a day's card, so that FlatList can virtualize by row. */
+/** `TripListItem` is one row, not a whole day's card, so that `FlatList` can virtualize by row. */
 export const TripListItem = memo(function TripListItem({
   trip,
   title,

@@ -19,7 +19,7 @@ interface Props {
   onUndoExclusion: () => void;
 }
 
-/** Renders the reason and the action for a trip whose `status` is not `scored`. */
+/** Renders the reason and the action for a `trip` whose `status` is not `scored`. */
 export function TripNotice({
   trip,
   isSyncing,

@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
   inlineSummary: { flexDirection: 'row', alignItems: 'center' },
   texts: { flexShrink: 1, alignItems: 'flex-start' },
   title: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
-  // The negative margin keeps the 44-point touch target from increasing the line spacing.
+  // The negative `marginVertical` keeps the 44-point touch target from increasing the line spacing.
   compactTarget: { marginVertical: -SPACING.sm },
 });

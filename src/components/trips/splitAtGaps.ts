@@ -5,7 +5,10 @@ interface PathSection {
   isGap: boolean;
 }
 
-/** Splits a path into alternating recorded and gap sections. Adjacent sections share an endpoint. */
+/**
+ * Splits `points` at `gaps` into alternating recorded and gap sections. Adjacent sections share an
+ * endpoint.
+ */
 export function splitAtGaps({ points, gaps }: TrackPath): PathSection[] {
   const gapStartsM = new Set(gaps.map(({ startM }) => startM));
   const sections: PathSection[] = [];

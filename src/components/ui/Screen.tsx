@@ -35,7 +35,10 @@ interface Props {
   children: ReactNode;
 }
 
-/** Provides safe-area insets, the header, scrolling and keyboard avoidance. */
+/**
+ * `Screen` provides the safe-area insets, the header, scrolling and keyboard avoidance for
+ * `children`.
+ */
 export function Screen({
   title,
   variant = 'stack',

@@ -9,7 +9,10 @@ interface ScrollOverflow {
   footerBorder: ViewStyle;
 }
 
-/** Marks the edge between a `ScrollView` and the footer below it, which shows that there is more content. */
+/**
+ * Detects that the content of a `ScrollView` overflows its viewport, and returns the matching
+ * `footerBorder`.
+ */
 export function useScrollOverflow(): ScrollOverflow {
   const { colors } = useTheme();
   const [viewportHeight, setViewportHeight] = useState(0);

@@ -10,7 +10,6 @@ interface Command {
   error: unknown;
 }
 
-/** Tracks the pending and error state of a service call. */
 export function useCommand(): Command {
   const [runningCount, setRunningCount] = useState(0);
   const [error, setError] = useState<unknown>(null);

@@ -17,7 +17,7 @@ export const ConfirmationContext = createContext<RequestConfirmation | null>(
   null,
 );
 
-/** The returned function opens the dialog and resolves to true on confirmation. */
+/** Returns a `RequestConfirmation`, which opens the dialog and resolves to true on confirmation. */
 export function useConfirmation(): RequestConfirmation {
   const requestConfirmation = use(ConfirmationContext);
   if (!requestConfirmation)

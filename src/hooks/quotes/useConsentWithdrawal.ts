@@ -4,7 +4,10 @@ import { showErrorToast, showToast } from '@/hooks/common/toast';
 import { useConfirmation } from '@/hooks/common/useConfirmation';
 import { useServices } from '@/hooks/common/useServices';
 
-/** The returned function requests a confirmation, then withdraws consent. */
+/**
+ * Returns a function that calls `requestConfirmation`, and `withdrawConsent` when the user
+ * confirms.
+ */
 export function useConsentWithdrawal(): () => void {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();

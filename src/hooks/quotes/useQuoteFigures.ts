@@ -30,7 +30,8 @@ export function useQuoteFigures({
     refetchOnMountOrArgChange: true,
   });
   const hasEnoughTrips = tripCount >= MIN_SCORED_TRIP_COUNT;
-  // With enough trips, `quotes.figure.basis` already states the period that `tooOld` refers to.
+  // When `hasEnoughTrips` is true, `quotes.figure.basis` already states the period that `tooOld`
+  // refers to.
   const groups = (summary?.uncountedGroups ?? []).filter(
     ({ reason }) => !hasEnoughTrips || reason !== 'tooOld',
   );

@@ -18,8 +18,8 @@ interface QuoteOverviewState {
 }
 
 /**
- * Returns the stored overview, and refreshes it on resume and after each connectivity change.
- * The `trips` scope also syncs the trips, and polls while the server has work in progress.
+ * Returns the stored `overview`, and refreshes it on resume and after each connectivity change. The
+ * `trips` scope also syncs the trips, and polls while a trip is `pending` or a request is `sent`.
  */
 export function useQuoteOverview(
   scope: 'consent' | 'trips',

@@ -17,7 +17,7 @@ export interface PermissionStep {
   denial: LocationBlocker | 'motion' | null;
 }
 
-/** Returns null when no step remains. */
+/** Returns null when `status` and `history` leave no `PermissionStep` to show. */
 export function findPermissionStep(
   status: PermissionStatus,
   history: StepHistory,

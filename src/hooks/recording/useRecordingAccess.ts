@@ -27,7 +27,6 @@ interface RecordingAccess {
   allowPermission: (kind: 'motion' | 'notifications') => void;
 }
 
-/** Provides the `PermissionStatus` and the commands that change it. */
 export function useRecordingAccess(): RecordingAccess {
   const navigation = useNavigation();
   const { links, permissions } = useServices();

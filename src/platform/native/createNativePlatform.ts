@@ -25,7 +25,7 @@ export function createNativePlatform(): PlatformServices {
     MapView: NativeMap,
     backgroundSync: backgroundSyncScheduler,
     clock: systemClock,
-    // Hermes has no `crypto.getRandomValues`.
+    // `getRandomBytes` supplies `random`, because Hermes has no `crypto.getRandomValues`.
     createId: () => createUuid({ random: getRandomBytes(16) }),
     deviceInfo: {
       locale: getLocales()[0].languageTag,

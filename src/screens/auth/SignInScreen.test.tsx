@@ -13,7 +13,7 @@ beforeEach(async () => {
   await act(() => phone.services.tokens.expireSession());
 });
 
-it('requests confirmation before it removes the trips of an expired session', async () => {
+it('requests confirmation before deleting the local trips of an expired session', async () => {
   await userEvent.press(
     await screen.findByText('Remove my trips from this phone'),
   );

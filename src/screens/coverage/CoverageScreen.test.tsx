@@ -44,7 +44,7 @@ it('shows the update button when the listed datasetVersion differs', async () =>
   expect(await screen.findByLabelText('Update California')).toBeVisible();
 });
 
-it('finds an area by one of its cities', async () => {
+it('lists a region when the query matches one of its cityNames', async () => {
   const backend = createTestBackend();
   backend.server.addRegion({
     ...createTestRegion(),

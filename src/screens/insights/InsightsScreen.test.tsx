@@ -62,7 +62,7 @@ it('renders the loading state during the first sync', async () => {
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
 });
 
-it('renders the progress toward quotes with consent', async () => {
+it('renders the progress toward MIN_SCORED_TRIP_COUNT when consent is granted', async () => {
   const backend = createTestBackend();
   backend.server.quotes.updateEligibility({ avgScore: 50, tripCount: 3 });
   const phone = await TestPhone.create(backend);

@@ -38,7 +38,7 @@ it('skips one step on a double tap of "Not now"', async () => {
 });
 
 describe('without canDeclineBeforePrompt', () => {
-  it('has no "Not now" before the system prompt', async () => {
+  it('renders no "Not now" button before the system prompt', async () => {
     await openBackgroundStep({ canDeclineBeforePrompt: false });
 
     expect(screen.queryByRole('button', NOT_NOW)).toBeNull();

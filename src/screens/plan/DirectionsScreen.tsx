@@ -26,7 +26,7 @@ function groupByLeg(maneuvers: Maneuver[]): Maneuver[][] {
   return legs;
 }
 
-/** Rounds the cumulative durations, so that the elements sum to the displayed total. */
+/** Rounds the cumulative `durationS` of `legs`, so that the elements sum to the displayed total. */
 function listLegMinutes({ legs = [] }: RouteOption): number[] {
   const getElapsedMinutes = (legCount: number): number =>
     getDisplayMinutes(

@@ -70,7 +70,7 @@ async function recordTrips(hoursAgoValues: number[]) {
 }
 
 describe('form', () => {
-  it('renders the figure, the period and the removed trips', async () => {
+  it('renders tripCount, totalDistanceKm and removedTripCount', async () => {
     serverQuotes.updateEligibility({ removedTripCount: 2 });
     await grantConsent(phone);
 
@@ -144,7 +144,7 @@ describe('form', () => {
     expect(screen.queryByText(/^No insurer quotes/)).toBeNull();
   });
 
-  it('renders the message of a 422 and retains the field values', async () => {
+  it('renders the message of a 422', async () => {
     await openFilledForm();
     phone.faults.setRule(({ url, method }) =>
       `${method} ${url}` === 'post /quote-requests' ? 'validation' : 'none',
@@ -153,6 +153,17 @@ describe('form', () => {
     await pressButton('Get quotes');
 
     await expectText('The server refused this request.');
+  });
+
+  it('retains the field values after a 422', async () => {
+    await openFilledForm();
+    phone.faults.setRule(({ url, method }) =>
+      `${method} ${url}` === 'post /quote-requests' ? 'validation' : 'none',
+    );
+
+    await pressButton('Get quotes');
+
+    await screen.findByText('The server refused this request.');
     expect(screen.getByLabelText('Model')).toHaveDisplayValue('Corolla');
   });
 
@@ -183,12 +194,12 @@ describe('when the figures change after the first edit', () => {
     await pressButton('Get quotes');
   });
 
-  it('requests a confirmation and sends nothing', async () => {
+  it('requests a confirmation instead of sending the request', async () => {
     await expectText('This has changed');
     expect(serverQuotes.sentRequests).toEqual([]);
   });
 
-  it('sends the new figures after the confirmation', async () => {
+  it('sends the updated avgScore and tripCount after the confirmation', async () => {
     await pressButton('Send and get quotes');
 
     await screen.findByText('Lowest price');
@@ -286,7 +297,7 @@ describe('consent', () => {
       /restore Fairmile from a backup/,
     ],
   ])(
-    'renders an explanation and an unchecked box on submit after %s',
+    'renders the consent step with an explanation on submit after %s',
     async (_title, changeServer, expectedText) => {
       await openFilledForm();
       changeServer();
@@ -351,7 +362,7 @@ describe('the Settings row while offline', () => {
 describe('the Settings row with a stored status none', () => {
   beforeEach(() => phone.syncNow());
 
-  it('renders it as unconfirmed while GET /quote-consent is pending', async () => {
+  it('renders the status as unconfirmed while GET /quote-consent is pending', async () => {
     phone.faults.setRule(({ url }) =>
       url === '/quote-consent' ? new Promise(() => undefined) : 'none',
     );
@@ -361,7 +372,7 @@ describe('the Settings row with a stored status none', () => {
     await expectText('Off when last checked.');
   });
 
-  it('renders it as confirmed after the response', async () => {
+  it('renders the status as confirmed after the response', async () => {
     await renderApp(phone, 'Settings');
 
     await expectText('Off. Nothing is shared.');

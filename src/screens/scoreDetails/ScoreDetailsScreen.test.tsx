@@ -44,7 +44,7 @@ it('shows a note when the trip has an outdated datasetVersion', async () => {
   ).toBeVisible();
 });
 
-it('counts the crashes of a hotspot once and its weight twice on a there-and-back trip', async () => {
+it('adds a hotspot that is passed twice to totalWeight twice, but to the crash count once', async () => {
   const phone = await TestPhone.create(createTestBackend());
   await phone.services.hotspotCache.downloadRegion('US-CA');
   const trip = createRecordedTrip({ route: [...RISKY_ROUTE, RISKY_ROUTE[0]] });

@@ -23,7 +23,7 @@ async function openTripOnSecondPhone(regionOverrides) {
   await userEvent.press(await screen.findByText('Errand'));
 }
 
-it('shows the motorway share and the hotspots of the covered part', async () => {
+it('renders motorwayShare with the covered passes for the reason omittedMotorway', async () => {
   await openTripOnSecondPhone({
     omittedMotorways: createOmittedMotorways(
       slicePath(RISKY_ROUTE, 2400, 4000),
@@ -37,7 +37,7 @@ it('shows the motorway share and the hotspots of the covered part', async () => 
   expect(screen.getByText('Elm St')).toBeVisible();
 });
 
-it('shows the covered share and its hotspots for a trip that leaves the area', async () => {
+it('renders coveredShare with the covered passes for the reason outsideCoverage', async () => {
   await openTripOnSecondPhone({
     coveragePolygon: createBoxPolygon({ north: TEST_ORIGIN.lat + 0.02 }),
   });

@@ -11,7 +11,7 @@ beforeEach(async () => {
   phone = await TestPhone.create(createTestBackend());
 });
 
-it('warns only of the edit at sign-out when a synced trip has an unsynced rename', async () => {
+it('reports an unsynced rename as an edit, not as a new trip, in the sign-out dialog', async () => {
   const tripId = await phone.recordTrip();
   await phone.syncNow();
   phone.faults.setFault('offline');
@@ -28,7 +28,7 @@ it('warns only of the edit at sign-out when a synced trip has an unsynced rename
   expect(screen.getByText('Sign out anyway')).toBeVisible();
 });
 
-it('reports a failed download, not a failed connection, when the export returns 503', async () => {
+it('renders a download error when GET /export returns 503', async () => {
   phone.faults.setRule(({ url }) =>
     url === '/export' ? 'unavailable' : 'none',
   );
@@ -43,7 +43,7 @@ it('reports a failed download, not a failed connection, when the export returns 
   ).toBeOnTheScreen();
 });
 
-it('limits the remote erasure of an account deletion to signed-in phones', async () => {
+it('states in the deletion dialog that only signed-in phones are cleared', async () => {
   await renderApp(phone, 'Settings');
 
   await userEvent.press(await screen.findByText('Delete account'));
@@ -56,7 +56,7 @@ it('limits the remote erasure of an account deletion to signed-in phones', async
   ).toBeVisible();
 });
 
-it('does not claim that a withdrawal with a lost response is unsent at sign-out', async () => {
+it('reports a withdrawal with a lost response as unconfirmed in the sign-out dialog', async () => {
   await grantConsent(phone);
   phone.faults.setFault('lostResponse');
   await phone.services.quoteCommands.withdrawConsent();

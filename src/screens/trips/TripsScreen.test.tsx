@@ -85,7 +85,7 @@ it('displays a sync error tag on a trip that the server rejected', async () => {
   ).toBeOnTheScreen();
 });
 
-it('titles a trip by its endpoints after a sync', async () => {
+it('titles a trip with the areaName of its endpoints after a sync', async () => {
   backend.server.findAreaName = ({ lat }) =>
     lat < RISKY_ROUTE[0].lat + 0.01 ? 'Midtown' : 'Oak Park';
   await phone.recordTrip();
@@ -95,7 +95,7 @@ it('titles a trip by its endpoints after a sync', async () => {
   expect(await screen.findByText('Midtown → Oak Park')).toBeOnTheScreen();
 });
 
-it('displays no distance or duration for a trip that failed before the car moved', async () => {
+it('omits distanceM and durationS for a failed trip without movement', async () => {
   await phone.recordTrip(createRecordedTrip({ hasFailed: true, points: [] }));
 
   await openTripsTab();

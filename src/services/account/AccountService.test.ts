@@ -115,7 +115,7 @@ describe('sign-out', () => {
 });
 
 describe('account deletion', () => {
-  it('stops tracking', async () => {
+  it('stops location tracking', async () => {
     const { location, systemPermissions } = phone.platform;
     systemPermissions.updateValue(ALL_PERMISSIONS_GRANTED);
     await phone.services.account.startBackgroundWork();

@@ -64,7 +64,10 @@ interface Dependencies {
   userValues: UserValueStore;
 }
 
-/** Implements sign-in, sign-out and account deletion, and starts and stops the user's background services. */
+/**
+ * `AccountService` implements sign-in, sign-out and account deletion, and starts and stops the
+ * user's background services.
+ */
 export class AccountService {
   /** `deletionCleanup` is the running `clearDeletedAccount` call. */
   private deletionCleanup: Promise<void> | null = null;
@@ -149,7 +152,10 @@ export class AccountService {
     return result;
   }
 
-  /** Runs a sync, then returns the changes that remain unsynced. Returns null when that sync detects an account deletion. */
+  /**
+   * Runs a sync, then returns the remaining `UnsyncedChanges`. Returns null when that sync detects
+   * an account deletion.
+   */
   async prepareSignOut(): Promise<UnsyncedChanges | null> {
     const { database, preferences, quotes, recorder, session, sync } =
       this.dependencies;

@@ -66,7 +66,10 @@ export class DataExporter {
     }
   }
 
-  /** Returns one chunk per trip, so that only one decoded track is in memory at a time. */
+  /**
+   * Returns one JSON chunk per trip that is not in `serverIds`, so that only one decoded track is
+   * in memory at a time.
+   */
   private async formatPhoneData(serverIds: Set<string>): Promise<string[]> {
     const { plans, quotes, trips, userValues } = this.dependencies;
     const tripJsons: string[] = [];

@@ -71,7 +71,7 @@ describe('a guided drive', () => {
     );
   });
 
-  it('extrapolates through a tunnel to speak the next turn', async () => {
+  it('extrapolates the position during signal loss to speak the next turn', async () => {
     const phone = await startGuidedDrive(createDrivePlan(CORNER), {
       system: 'ios',
     });
@@ -109,7 +109,7 @@ describe('a guided drive', () => {
     ).toBeGreaterThanOrEqual(15_000);
   });
 
-  it('clears the plan 3 km past the destination while recording continues', async () => {
+  it('clears the plan 3 km past the destination without ending the drive', async () => {
     const phone = await startGuidedDrive(createDrivePlan([[0, 600]]));
 
     await phone.playFixes(createFixes([[0, 3600]]));
@@ -145,7 +145,7 @@ describe('a guided drive', () => {
 });
 
 describe('setMuted', () => {
-  it('suppresses every prompt, also after a process restart', async () => {
+  it('suppresses every prompt after a process restart', async () => {
     const phone = await startGuidedDrive(createDrivePlan(CORNER));
     await phone.services.guidance.setMuted(true);
     phone.killProcess();

@@ -59,8 +59,8 @@ interface Dependencies {
 }
 
 /**
- * Announces maneuvers and hotspot warnings for the recorder's drive and requests reroutes,
- * independently of the React tree.
+ * `GuidanceService` announces maneuvers and hotspot warnings and requests reroutes for the open
+ * drive, independently of the React tree.
  */
 export class GuidanceService {
   readonly announcements = new ListenerSet<Announcement>();
@@ -79,6 +79,7 @@ export class GuidanceService {
     this.nearbyHotspots = new NearbyHotspots(hotspotCache, changes);
     recorder.subscribeToDrive(async (update) => {
       await this.queue.runTask(() => this.handleDriveUpdate(update));
+      // In the background, the listener awaits `pendingReroute` and `pendingSpeech`, because
       // Android destroys a headless JavaScript runtime 2 s after the location task settles.
       if (lifecycle.isForeground()) return;
       await this.pendingReroute;
@@ -95,7 +96,7 @@ export class GuidanceService {
     await this.dependencies.settings.setMuted(isMuted);
   }
 
-  /** Removes the next stop and reroutes to the following target. */
+  /** Removes the stop at `progress.targetIndex` and reroutes to the following target. */
   skipStop(): Promise<void> {
     return this.updateSession(this.session, (session) => {
       const { progress } = session.state;
@@ -150,7 +151,10 @@ export class GuidanceService {
     if (await deleteSession(userValues)) await settings.markWarningOfferDue();
   }
 
-  /** Applies `update` and runs a step, unless the drive of `session` has ended. */
+  /**
+   * Applies `update` to `session` and advances the guidance state. Does nothing when `session` is
+   * no longer `this.session`.
+   */
   private updateSession(
     session: Session | null | undefined,
     update?: (session: Session) => void | Promise<void>,

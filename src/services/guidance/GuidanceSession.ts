@@ -48,7 +48,7 @@ export function saveSession(
   return userValues.setValue(SESSION_KEY, { driveId, planKey, state });
 }
 
-/** Resolves to false when no session was stored. */
+/** Resolves to false when `SESSION_KEY` had no value. */
 export async function deleteSession(
   userValues: UserValueStore,
 ): Promise<boolean> {

@@ -13,7 +13,10 @@ import type { HotspotCache } from '@/services/hotspots/HotspotCache';
 const RADIUS_M = 2200;
 const RELOAD_DISTANCE_M = 1000;
 
-/** Caches the major hotspots around the car, so that a fix causes no hotspot query. */
+/**
+ * `NearbyHotspots` caches the major hotspots within `RADIUS_M` of the car, so that a fix causes no
+ * hotspot query.
+ */
 export class NearbyHotspots {
   private loaded: { center: LatLon; hotspots: Hotspot[] } | null = null;
 

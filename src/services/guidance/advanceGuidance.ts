@@ -278,6 +278,6 @@ function selectWarning(
 }
 
 function isSpeaking({ speechEndTs }: GuidanceState, now: number): boolean {
-  // A `speechEndTs` more than a minute ahead follows a change of the system clock.
+  // A `speechEndTs` more than 60 s after `now` indicates a change of the system clock.
   return now < speechEndTs && speechEndTs - now < 60_000;
 }

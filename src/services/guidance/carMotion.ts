@@ -68,7 +68,7 @@ export function isUsableFix(
   const hasBetterFix =
     previous.fix.accuracyM <= GOOD_ACCURACY_M &&
     elapsedMs < GOOD_FIX_LIFETIME_MS;
-  // A negative `elapsedMs` follows a change of the system clock.
+  // A negative `elapsedMs` indicates a change of the system clock.
   return elapsedMs !== 0 && (fix.accuracyM <= GOOD_ACCURACY_M || !hasBetterFix);
 }
 

@@ -133,7 +133,7 @@ it('speaks each of 6 turns that are 25 m apart at least 3 s ahead', () => {
   expect(Math.min(...leadTimesS)).toBeGreaterThanOrEqual(3);
 });
 
-it('speaks the exit on entering a roundabout, and no prompt for leaving it', () => {
+it('speaks the roundabout instruction instead of the roundaboutExit instruction', () => {
   const verbalInstruction =
     'Enter the roundabout and take the 3rd exit onto Mill Lane.';
 
@@ -161,7 +161,7 @@ it('speaks no turn of the next leg before the stop is reached', () => {
   ]);
 });
 
-it('speaks earlier, and with the distance, at a 15 s fix interval', () => {
+it('speaks a turn earlier, with its distance, at a 15 s fix interval', () => {
   const turnPrompts = listAnnouncements(
     [
       [0, 1500],

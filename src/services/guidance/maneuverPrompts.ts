@@ -15,7 +15,10 @@ const MIN_STAGE_GAP_S = 8;
 const URGENT_LEAD_TIME_S = 4.5;
 /** A maneuver that follows within `MAX_FOLLOWER_GAP_S` is appended with "then". */
 const MAX_FOLLOWER_GAP_S = 10;
-/** A second follower is appended when it is within `MAX_CLUSTER_LENGTH_M` of the first maneuver. */
+/**
+ * `followers` includes a second maneuver when it is within `MAX_CLUSTER_LENGTH_M` of the announced
+ * maneuver.
+ */
 const MAX_CLUSTER_LENGTH_M = 60;
 /** A prompt with more lead time than `MAX_IMMEDIATE_LEAD_TIME_S` states the distance. */
 const MAX_IMMEDIATE_LEAD_TIME_S = 10;
@@ -117,7 +120,10 @@ export function selectManeuverPrompt(
   };
 }
 
-/** Returns the time until the next final prompt, which a hotspot warning must not overlap. */
+/**
+ * Returns the time until the `final` stage of the next prompt, which a hotspot warning must not
+ * overlap.
+ */
 export function getTimeToFinalPromptS(
   state: PromptState,
   context: PromptContext,

@@ -100,7 +100,7 @@ it('requests at most one route per 15 s while the server fails', async () => {
   ]);
 });
 
-it('requests at most one route per 15 s when the car ignores each new route', async () => {
+it('requests at most one route per 15 s when the car deviates from each new route', async () => {
   const phone = await startDrive();
   phone.services.routing.routes = null;
 

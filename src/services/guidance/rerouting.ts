@@ -92,7 +92,9 @@ export function isRerouteDue(
   );
 }
 
-/** Returns at most one "rerouting" and one `rejoinVector` text for each departure from the route. */
+/**
+ * Returns at most one "rerouting" and one `rejoinVector` text each time the car leaves the route.
+ */
 export function selectOffRouteText(
   state: RerouteState,
   getRejoinVector: () => RejoinVector,

@@ -13,7 +13,7 @@ export const ARRIVAL_M = 30;
 export const TARGET_RADIUS_M = 60;
 
 /**
- * Returns true when the car passed the target between two fixes with no turn before the target,
+ * Returns true when `fix` is past the target at `targetIndex` with no turn before that target,
  * which can occur at a large `fixIntervalS`.
  */
 export function hasSkippedTarget(

@@ -24,8 +24,8 @@ export interface HotspotDependencies {
 }
 
 /**
- * Downloads region data into the hotspot cache. Concurrent requests for the same data share one
- * download.
+ * `HotspotDownloader` downloads region data into the hotspot cache. Concurrent requests for the
+ * same data share one download.
  */
 export class HotspotDownloader {
   private pendingListRefresh: Promise<void> | null = null;
@@ -74,7 +74,10 @@ export class HotspotDownloader {
     );
   }
 
-  /** Cancels the region's download and deletes its rows. An `active` dataset is kept. */
+  /**
+   * Cancels the download of `regionCode` and deletes its `downloading` dataset. An `active` dataset
+   * is kept.
+   */
   cancelDownload(regionCode: RegionCode): Promise<void> {
     return this.discardDatasets(regionCode, ['downloading']);
   }
@@ -83,7 +86,10 @@ export class HotspotDownloader {
     return this.discardDatasets(regionCode, ['downloading', 'active']);
   }
 
-  /** Deletes one batch per statement, so that other queued writes can interleave. */
+  /**
+   * Deletes the hotspots of obsolete datasets one batch per statement, so that other queued writes
+   * can interleave.
+   */
   async purgeObsoleteDatasets(): Promise<void> {
     const { database } = this.dependencies;
     for (const datasetId of await selectObsoleteDatasetIds(database)) {

@@ -46,7 +46,10 @@ const MAX_UNSTORED_SHARE = 0.01;
  */
 const MAX_RANKED_SPAN_DEG = 0.5;
 
-/** Reads the cache without the network. Each read is one transaction, isolated from `activateDataset`. */
+/**
+ * `HotspotReader` reads the hotspot cache without network access. Each read is one transaction,
+ * isolated from `activateDataset`.
+ */
 export class HotspotReader {
   /**
    * `areas` retains each `RegionArea` object, because `scoring` caches its indexes by object
@@ -112,7 +115,9 @@ export class HotspotReader {
     );
   }
 
-  /** Returns the area of the region's `active` dataset, else of its `listed` one. */
+  /**
+   * Returns the outline of the `active` dataset of `regionCode`, or else of its `listed` dataset.
+   */
   findOutline(regionCode: RegionCode): Promise<CoveragePolygon | null> {
     return this.database.runTransaction(async (sql) => {
       const datasets = await selectDatasets(sql);

@@ -50,7 +50,10 @@ export class RegionDownload {
     this.isCanceled = true;
   }
 
-  /** Rejects with `dataset_changed` when the server's version is not the listed one. */
+  /**
+   * Rejects with `dataset_changed` when the server's `datasetVersion` differs from that of the
+   * `listed` dataset.
+   */
   async run(): Promise<void> {
     let dataset = await this.openDataset();
     while (dataset) {
@@ -65,7 +68,10 @@ export class RegionDownload {
     }
   }
 
-  /** Resolves to null when the region is not listed or its listed version is already active. */
+  /**
+   * Resolves to null when the region has no `listed` dataset, or its `datasetVersion` is already
+   * `active`.
+   */
   private async openDataset(): Promise<Dataset | null> {
     if (this.isCanceled) return null;
     return this.dependencies.database.runTransaction(async (transaction) => {

@@ -50,7 +50,7 @@ it('returns null without a scored trip', async () => {
   expect(await getInsights()).toBeNull();
 });
 
-it('averages the last 30 days and the 30 before them, unweighted by distance', async () => {
+it('computes averageScore and previousAverageScore as unweighted 30-day means', async () => {
   const { recordTrip, getInsights } = await setUpPhone();
   await recordTrip(CLEAR_ROUTE, 60.5);
   await recordTrip(RISKY_ROUTE, 30.5);

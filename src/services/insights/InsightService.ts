@@ -144,8 +144,8 @@ async function selectInsights(
 }
 
 /**
- * Omits a journey whose `alternative` was scored with a dataset other than the one that Plan uses.
- * The journey's next trip has a current `alternative`.
+ * Omits a journey whose `alternative` was scored with a dataset other than the one that the Plan
+ * screen uses. The journey's next trip has a current `alternative`.
  */
 async function selectSaferJourneys(
   sql: SqlExecutor,

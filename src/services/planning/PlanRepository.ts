@@ -22,7 +22,7 @@ interface PlanRepositoryDependencies {
   session: SessionService;
 }
 
-/** Stores the signed-in user's plans. A saved plan is immutable. */
+/** `PlanRepository` stores the `plans` rows of the active user. A saved plan is immutable. */
 export class PlanRepository {
   constructor(
     private readonly table: SyncTable,

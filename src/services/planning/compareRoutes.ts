@@ -82,7 +82,8 @@ function compareCrashes(
   const ratio = count / baselineCount;
   const hasLessWeight = isNotablyLower(score.totalWeight, baseline.totalWeight);
   const hasMoreWeight = isNotablyLower(baseline.totalWeight, score.totalWeight);
-  // A count is reported only when `totalWeight` does not contradict it.
+  // `fewer` or `more` is returned only when the `totalWeight` comparison does not have the opposite
+  // direction.
   if (isNotablyLower(count, baselineCount) && !hasMoreWeight)
     return { kind: 'fewer', ratio };
   if (isNotablyLower(baselineCount, count) && !hasLessWeight)

@@ -8,7 +8,7 @@ export type DeviceLocation =
   | { position: LatLon; errorCode: null }
   | { position: null; errorCode: LocationErrorCode };
 
-/** Reads the permission status without requesting the permission. */
+/** Reads `PermissionStatus` without calling `requestPermission`. */
 export async function getDeviceLocation({
   location,
   permissions,

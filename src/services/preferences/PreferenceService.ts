@@ -27,7 +27,10 @@ const PREFERENCES_KEY: UserValueKey<LocalEdits<Preferences>> = {
   },
 };
 
-/** `autoDetect` is false without an edit time, so the first `syncProfile` replaces it and never uploads it. */
+/**
+ * `PREFERENCES_BEFORE_FIRST_PULL` sets `autoDetect` to false without an edit time, so the first
+ * `syncProfile` replaces that value and never uploads it.
+ */
 const PREFERENCES_BEFORE_FIRST_PULL: LocalEdits<Preferences> = {
   ...PREFERENCES_KEY.defaultValue,
   values: { ...DEFAULT_PREFERENCES, autoDetect: false },

@@ -24,7 +24,7 @@ export interface ConsentKey {
   optedInAt: string | null;
 }
 
-/** Stores the local copy of the consent, the requests and the draft. */
+/** `QuoteRepository` stores the local copies of `QuoteState` and of each `QuoteRequest`. */
 export class QuoteRepository {
   constructor(
     private readonly database: Database,

@@ -69,7 +69,10 @@ export class QuoteService {
     await this.repository.saveDraft({ userId, optedInAt }, draft);
   }
 
-  /** Sends a pending withdrawal, then stores the server's consent and requests. */
+  /**
+   * Calls `pushWithdrawal`, then stores the responses of `GET /quote-consent` and `GET
+   * /quote-requests`.
+   */
   syncConsent(): Promise<void> {
     return this.enqueue(async (userId) => {
       await this.pushWithdrawal(userId);
@@ -86,7 +89,7 @@ export class QuoteService {
     });
   }
 
-  /** A `withdrawConsent` call during the grant is the later choice, and takes precedence. */
+  /** A `withdrawConsent` call while the grant is in flight takes precedence over the grant. */
   grantConsent(consentVersion: string): Promise<void> {
     const { withdrawalCount } = this;
     const isSuperseded = (): boolean => this.withdrawalCount > withdrawalCount;

@@ -16,7 +16,7 @@ export function listRecipients(
   );
 }
 
-/** Describes what a request with `postcode` would send under `consent`. */
+/** Returns the `QuotePreview` of a request with `postcode` under `consent`. */
 export function createPreview(
   consent: QuoteConsent,
   postcode: string,

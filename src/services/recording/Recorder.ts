@@ -26,8 +26,8 @@ interface Dependencies extends EventLoopDependencies {
 }
 
 /**
- * Records drives. All drive state is in SQLite, so a background task can construct a new
- * instance for each event without calling `start`.
+ * All `Recorder` state is in SQLite, so a background task can construct a new instance for each
+ * event without calling `start`.
  */
 export class Recorder {
   private readonly loop: RecorderEventLoop;
@@ -57,7 +57,8 @@ export class Recorder {
     this.unsubscribers.forEach((unsubscribe) => unsubscribe());
     this.unsubscribers = [
       lifecycle.subscribe((isForeground) => {
-        // Permissions can change in the system settings while the app is in the background.
+        // `permissions` is published on resume, because the system settings can change them while
+        // the app is in the background.
         if (isForeground) changes.publish('permissions');
         else void this.refresh();
       }),
@@ -82,7 +83,10 @@ export class Recorder {
     }));
   }
 
-  /** Re-evaluates deadlines, permissions, settings and the battery. */
+  /**
+   * Dispatches a `wakeUp` event, which re-evaluates the deadlines, permissions, preferences and
+   * battery level.
+   */
   async refresh({ isForced = false } = {}): Promise<void> {
     const result = await this.loop.dispatch({ kind: 'wakeUp' }, { isForced });
     const { motion } = await this.dependencies.systemPermissions.getStatus();

@@ -28,13 +28,16 @@ export interface EventLoopDependencies
 }
 
 interface DispatchOptions {
-  /** `isForced` repeats the OS subscriptions and the hotspot prefetch. */
+  /** When `isForced` is true, the event repeats the OS subscriptions and the hotspot prefetch. */
   isForced?: boolean;
   /** `plan` is stored with the drive that the event opens or converts. */
   plan?: DrivePlan | null;
 }
 
-/** Serializes the recorder's events, runs their side effects, and stops GPS after the last of them. */
+/**
+ * `RecorderEventLoop` serializes the recorder's events, runs their side effects, and calls
+ * `stopGps` after the last side effect.
+ */
 export class RecorderEventLoop {
   readonly driveListeners = new Set<DriveListener>();
   /**
@@ -53,8 +56,8 @@ export class RecorderEventLoop {
   }
 
   /**
-   * Resolves to null without a signed-in user. In the background it also awaits the hotspot
-   * download and the sync: iOS suspends the process once GPS stops, and Android destroys a
+   * Processes `event`, and resolves to null without a signed-in user. In the background it also
+   * awaits `waitForTransfers`: iOS suspends the process once GPS stops, and Android destroys a
    * headless JavaScript runtime 2 s after the task's promise settles.
    */
   async dispatch(

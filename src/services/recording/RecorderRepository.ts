@@ -37,7 +37,8 @@ export class RecorderRepository {
       'SELECT state_json FROM recorder_states WHERE user_id = ?',
       [userId],
     );
-    // The defaults also supply the fields that an earlier app version did not store.
+    // `IDLE_STATE`, `NO_SUBSCRIPTIONS` and `NO_NOTICES` supply the fields that are absent from a
+    // `stored` state of an earlier app version.
     const stored: Partial<RecorderState> = JSON.parse(row?.state_json ?? '{}');
     return {
       detection: { ...IDLE_STATE, ...stored.detection },

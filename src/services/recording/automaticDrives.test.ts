@@ -97,7 +97,7 @@ describe('drive start', () => {
     expect(await recordTrips(fixes)).toEqual([]);
   });
 
-  it('prepends the parked position and marks the first segment as a gap', async () => {
+  it('prepends the parked position as the start of a gap', async () => {
     const [trip] = await recordTrips(
       createTrace().moveStraight(2000).stayParked(30).fixes,
     );
@@ -127,12 +127,19 @@ describe('drive start', () => {
     expect(await getLiveDrive(phone)).toMatchObject({ distanceM: 0 });
   });
 
-  it('registers no subscription and saves no trip when autoDetect is false', async () => {
+  it('saves no trip when autoDetect is false', async () => {
     const phone = await createPhone({ preferences: { autoDetect: false } });
 
     await playTrace(phone, (trace) => trace.moveStraight(2000));
 
     expect(await listTripsAfterTimeouts(phone)).toEqual([]);
+  });
+
+  it('registers no subscription when autoDetect is false', async () => {
+    const phone = await createPhone({ preferences: { autoDetect: false } });
+
+    await playTrace(phone, (trace) => trace.moveStraight(2000));
+
     expect(phone.platform.location.getValue()).toMatchObject({
       gps: null,
       geofence: null,
@@ -231,7 +238,7 @@ describe('after a drive', () => {
   );
   const regions = [createRegion({ hotspots: [hotspot] })];
 
-  it('scores the trip offline and sends a notification with the score', async () => {
+  it('scores the trip offline', async () => {
     const phone = await createPhone({ regions });
     phone.faults.setFault('offline');
 
@@ -239,6 +246,15 @@ describe('after a drive', () => {
 
     const [trip] = await phone.listTrips();
     expect(trip).toMatchObject({ score: 40, syncState: 'local' });
+  });
+
+  it('sends a notification with the score and tripId while offline', async () => {
+    const phone = await createPhone({ regions });
+    phone.faults.setFault('offline');
+
+    await playTrace(phone, (trace) => trace.moveStraight(2150).stayParked(310));
+
+    const [trip] = await phone.listTrips();
     expect(phone.platform.notifications.shown).toMatchObject([
       { title: 'Drive scored 40 · Moderate', tripId: trip.id },
     ]);

@@ -2,7 +2,7 @@ import { createRegion } from '@scoring/testing/builders';
 
 import { createPhone, MINUTE_MS, playTrace } from './testing/scenarios';
 
-/** Creates a phone with an open drive whose process was terminated 20 minutes earlier. */
+/** Creates a `SimulatedPhone` with an open drive, 20 minutes after `killProcess`. */
 async function createPhoneWithOverdueDrive() {
   const phone = await createPhone();
   await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(10));

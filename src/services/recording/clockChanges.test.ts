@@ -70,7 +70,7 @@ describe.each([
     ).toMatchObject([WHOLE_TRIP]);
   });
 
-  it('dates the trip by the changed clock', async () => {
+  it('sets startedAt on the changed system clock', async () => {
     const phone = await createPhone({ system });
 
     const [trip] = await recordWithClockChange(phone, 200, HOUR_MS, options);

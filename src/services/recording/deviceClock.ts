@@ -40,8 +40,9 @@ export const NO_CORRECTION: FixTimeCorrection = {
 };
 
 /**
- * Returns the change of the system clock between the two readings, or 0. Deep sleep resembles a
- * forward change, so a forward change also requires `fix` to continue the track of `drive`.
+ * Returns the change of the system clock between `previous` and `current`, or 0. Deep sleep
+ * resembles a forward change, so a forward change also requires `fix` to continue the track of
+ * `drive`.
  */
 export function detectClockChangeMs(
   previous: ClockReading,

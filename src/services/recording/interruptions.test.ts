@@ -149,7 +149,7 @@ describe('end detection', () => {
 });
 
 describe('OS failures', () => {
-  it('loses no point when the process is killed at km 3 and restarted at km 4', async () => {
+  it('retains every point when the process is killed at km 3 and restarted at km 4', async () => {
     const phone = await createPhone();
     const fixes = createFiveKmFixes();
     const [uninterruptedTrip] = await recordTrips(fixes);
@@ -205,20 +205,28 @@ describe('OS failures', () => {
     expect(phone.platform.location.getGpsOnMs()).toBeCloseTo(3 * MINUTE_MS, -4);
   });
 
-  it('sends one notification and sets a notice when startGps rejects', async () => {
+  it('sends one notification when startGps rejects', async () => {
     const phone = await createPhone();
     phone.platform.location.isGpsRefused = true;
 
     await playTrace(phone, (trace) => trace.moveStraight(2000));
 
     expect(listNotificationTitles(phone)).toEqual(['Driving? Tap to record']);
+  });
+
+  it('sets the gpsRefused notice when startGps rejects', async () => {
+    const phone = await createPhone();
+    phone.platform.location.isGpsRefused = true;
+
+    await playTrace(phone, (trace) => trace.moveStraight(2000));
+
     expect(await phone.services.recorder.getStatus()).toMatchObject({
       drive: null,
       notice: 'gpsRefused',
     });
   });
 
-  it('saves a trip and clears the notice when startGps succeeds again', async () => {
+  it('saves a trip when startGps succeeds again', async () => {
     const phone = await createPhone();
     phone.platform.location.isGpsRefused = true;
     await playTrace(phone, (trace) => trace.moveStraight(1000).stayParked(600));
@@ -227,6 +235,16 @@ describe('OS failures', () => {
     await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(310));
 
     expect(await phone.listTrips()).toHaveLength(1);
+  });
+
+  it('clears the notice when startGps succeeds again', async () => {
+    const phone = await createPhone();
+    phone.platform.location.isGpsRefused = true;
+    await playTrace(phone, (trace) => trace.moveStraight(1000).stayParked(600));
+
+    phone.platform.location.isGpsRefused = false;
+    await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(310));
+
     expect((await phone.services.recorder.getStatus()).notice).toBeNull();
   });
 

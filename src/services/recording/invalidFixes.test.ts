@@ -85,7 +85,7 @@ describe('duplicate and out-of-order batches', () => {
     },
   );
 
-  it('drops a fix with a timestamp 90 minutes ahead and accepts later fixes', async () => {
+  it('accepts the fixes that follow a fix with a timestamp 90 minutes ahead', async () => {
     const phone = await createPhone();
     const fixes = createFiveKmFixes();
     await phone.playFixes(fixes.slice(0, 200));

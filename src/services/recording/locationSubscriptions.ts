@@ -35,7 +35,10 @@ interface SubscriptionRequest {
   detection: DetectionState;
   context: RecorderContext;
   current: Subscriptions;
-  /** `isForced` repeats every subscription call, because the OS may have dropped a subscription. */
+  /**
+   * When `isForced` is true, every subscription call is repeated, because the OS may have dropped a
+   * subscription.
+   */
   isForced: boolean;
 }
 
@@ -98,7 +101,8 @@ async function updateGps(
       ),
     });
   } catch {
-    // Without the background permission, Android rejects new options but keeps the service running.
+    // When `canLocateInBackground` is false, Android rejects new GPS options but keeps the service
+    // running.
     const isStillRunning =
       current.gpsMode !== null && !context.canLocateInBackground;
     return {
@@ -121,8 +125,8 @@ async function updateGeofence(
     isForced,
   }: SubscriptionRequest,
 ): Promise<LatLon | null> {
-  // With location services off, iOS retains the geofence and Android drops it; null causes a new
-  // registration.
+  // While `isDetectionPaused` is true, iOS retains the geofence and Android drops it; null causes a
+  // new registration.
   if (context.isDetectionPaused) return null;
 
   const currentCenter = current.geofenceCenter;

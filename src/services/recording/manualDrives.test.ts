@@ -72,17 +72,25 @@ describe('a manual drive', () => {
     expect(await phone.listTrips()).toEqual([]);
   });
 
-  it('closes after a stop of 30 minutes, and not after 29', async () => {
+  it('stays open during a stop of 29 minutes', async () => {
     const phone = await createForegroundPhone();
     await phone.services.recorder.startManualDrive();
 
     await playTrace(phone, (trace) =>
       trace.moveStraight(2000).stayParked(29 * 60),
     );
-    const driveAfter29Minutes = await getLiveDrive(phone);
-    await playTrace(phone, (trace) => trace.stayParked(60));
 
-    expect(driveAfter29Minutes).not.toBeNull();
+    expect(await getLiveDrive(phone)).not.toBeNull();
+  });
+
+  it('closes after a stop of 30 minutes', async () => {
+    const phone = await createForegroundPhone();
+    await phone.services.recorder.startManualDrive();
+
+    await playTrace(phone, (trace) =>
+      trace.moveStraight(2000).stayParked(30 * 60),
+    );
+
     expect(listDistancesKm(await phone.listTrips())).toEqual([2]);
   });
 
@@ -134,7 +142,7 @@ describe('a manual drive', () => {
     expect(await phone.services.recorder.startManualDrive()).toBe(false);
   });
 
-  it('converts a detected drive and retains its track', async () => {
+  it('retains the track of a detected drive that it converts', async () => {
     const phone = await createForegroundPhone();
     await playTrace(phone, (trace) => trace.moveStraight(2000));
 
@@ -253,7 +261,7 @@ describe('subscribeToDrive', () => {
     expect(fixes).toHaveLength(20);
   });
 
-  it('saves the trip although the listener rejects', async () => {
+  it('saves the trip when the listener rejects', async () => {
     const phone = await createPhone();
     phone.services.recorder.subscribeToDrive(() =>
       Promise.reject(new Error('speech is unavailable')),
@@ -313,7 +321,7 @@ describe('permission revocation during a drive', () => {
     ['background', createPhone, { background: 'granted' }],
     ['foreground', createWhileUsingPhone, { foreground: 'granted' }],
   ] as const)(
-    'removes the notice and the notification when the %s permission is restored',
+    'dismisses permissionRevoked when the %s permission is restored',
     async (kind, create, restoredStatus) => {
       const phone = await create();
       const { notifications, systemPermissions } = phone.platform;

@@ -67,8 +67,8 @@ export function updateNotices(
   if (gpsStart === 'succeeded') notices.gpsRejectedAt = 0;
   if (context.isBatteryRecharged) notices.hasAnnouncedLowBattery = false;
 
-  // The notification permission is offered after the first saved trip, because no notification is
-  // sent earlier.
+  // `shouldOfferNotifications` requires `hasSavedTrip`, because no notification is sent before the
+  // first trip.
   const shouldOfferNotifications =
     outcome.hasSavedTrip &&
     context.isDetectionOn &&

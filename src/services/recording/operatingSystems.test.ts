@@ -67,7 +67,7 @@ describe('the Android foreground service', () => {
     expect(listDistancesKm(await phone.listTrips())).toEqual([5]);
   });
 
-  it('keeps the spacing of saver mode when a restart loses the task options', async () => {
+  it('retains the saver point interval when a restart loses the task options', async () => {
     const phone = await createPhone({ preferences: { trackingMode: 'saver' } });
     phone.platform.location.losesTaskOptions = true;
     await playTrace(phone, (trace) => trace.moveStraight(1000));
@@ -91,10 +91,15 @@ describe('when Android refuses to start the service in the background', () => {
     phone.platform.location.isBackgroundStartRefused = true;
   });
 
-  it('sends one notification for a drive, and leaves no GPS task registered', async () => {
+  it('sends one notification for a drive', async () => {
     await driveAndPark(phone);
 
     expect(listNotificationTitles(phone)).toEqual([START_PROMPT]);
+  });
+
+  it('leaves no GPS task registered after the drive', async () => {
+    await driveAndPark(phone);
+
     expect(isGpsOn(phone)).toBe(false);
   });
 
@@ -107,7 +112,7 @@ describe('when Android refuses to start the service in the background', () => {
     expect(listNotificationTitles(phone)).toEqual([START_PROMPT, START_PROMPT]);
   });
 
-  it('records in the background after startManualDrive in the foreground, and dismisses the notification', async () => {
+  it('records in the background after startManualDrive in the foreground', async () => {
     await playTrace(phone, (trace) => trace.moveStraight(500));
     await phone.setForeground(true);
 
@@ -116,25 +121,42 @@ describe('when Android refuses to start the service in the background', () => {
     await driveAndPark(phone);
 
     expect(listDistancesKm(await listTripsAfterTimeouts(phone))).toEqual([2]);
+  });
+
+  it('dismisses the notification on startManualDrive', async () => {
+    await playTrace(phone, (trace) => trace.moveStraight(500));
+    await phone.setForeground(true);
+
+    await phone.services.recorder.startManualDrive();
+
     expect(phone.platform.notifications.dismissedIds).toEqual(['gpsRefused']);
   });
 
-  it('keeps the drive open and sends the notification when a restart loses the service', async () => {
-    phone.platform.location.isBackgroundStartRefused = false;
-    await playTrace(phone, (trace) => trace.moveStraight(2000));
-    phone.platform.location.isBackgroundStartRefused = true;
-    phone.killProcess();
-    await playTrace(phone, (trace) => trace.moveStraight(2000));
+  describe('after a restart without the service', () => {
+    beforeEach(async () => {
+      phone.platform.location.isBackgroundStartRefused = false;
+      await playTrace(phone, (trace) => trace.moveStraight(2000));
+      phone.platform.location.isBackgroundStartRefused = true;
+      phone.killProcess();
+      await playTrace(phone, (trace) => trace.moveStraight(2000));
+    });
 
-    await phone.runPeriodicTask();
+    it('keeps the drive open', async () => {
+      await phone.runPeriodicTask();
 
-    expect(listNotificationTitles(phone)).toEqual([START_PROMPT]);
-    expect(await getLiveDrive(phone)).not.toBeNull();
+      expect(await getLiveDrive(phone)).not.toBeNull();
+    });
+
+    it('sends the gpsRefused notification', async () => {
+      await phone.runPeriodicTask();
+
+      expect(listNotificationTitles(phone)).toEqual([START_PROMPT]);
+    });
   });
 });
 
 describe('iOS, which suspends the process when GPS stops', () => {
-  it('scores, announces and syncs the trip first', async () => {
+  it('syncs the scored trip before stopGps', async () => {
     const phone = await createPhone({ system: 'ios' });
 
     await driveAndPark(phone);
@@ -143,6 +165,14 @@ describe('iOS, which suspends the process when GPS stops', () => {
     expect(await phone.listTrips()).toMatchObject([
       { status: 'scored', syncState: 'synced' },
     ]);
+  });
+
+  it('sends the score notification before stopGps', async () => {
+    const phone = await createPhone({ system: 'ios' });
+
+    await driveAndPark(phone);
+
+    expect(isGpsOn(phone)).toBe(false);
     expect(listNotificationTitles(phone)).toEqual(['Drive scored 0 · Low']);
   });
 
@@ -162,7 +192,7 @@ describe('iOS, which suspends the process when GPS stops', () => {
     ]);
   });
 
-  it('keeps GPS on when the first fix of a drive closes one whose timer was lost with its process', async () => {
+  it('keeps GPS on when a fix closes an overdue drive and opens the next drive', async () => {
     const phone = await createPhone({ system: 'ios' });
     await playTrace(phone, (trace) => trace.moveStraight(2000).stayParked(10));
     phone.killProcess();
@@ -175,7 +205,7 @@ describe('iOS, which suspends the process when GPS stops', () => {
     expect(listDistancesKm(await phone.listTrips())).toEqual([2, 3]);
   });
 
-  it('registers the geofence for the next drive first', async () => {
+  it('registers the geofence before stopGps', async () => {
     const phone = await createPhone({ system: 'ios' });
     await driveAndPark(phone);
 

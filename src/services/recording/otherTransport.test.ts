@@ -67,7 +67,7 @@ describe.each(['android', 'ios'] as const)('on %s', (system) => {
   });
 });
 
-it('drops 20 s of fixes that are displaced by 4 km, and sets no suspicion', async () => {
+describe('20 s of fixes that are displaced by 4 km', () => {
   const fixes = createTrace()
     .moveStraight(5000)
     .stayParked(30)
@@ -77,9 +77,15 @@ it('drops 20 s of fixes that are displaced by 4 km, and sets no suspicion', asyn
         : fix,
     );
 
-  expect(await recordTrips(fixes)).toMatchObject([
-    { suspicion: null, distanceM: expect.closeTo(5000, -2) },
-  ]);
+  it('are omitted from distanceM', async () => {
+    expect(await recordTrips(fixes)).toMatchObject([
+      { distanceM: expect.closeTo(5000, -2) },
+    ]);
+  });
+
+  it('set no suspicion', async () => {
+    expect(await recordTrips(fixes)).toMatchObject([{ suspicion: null }]);
+  });
 });
 
 it('sets no suspicion on a manual drive', async () => {

@@ -48,14 +48,17 @@ export interface EventResult extends Omit<NoticeUpdate, 'notices'> {
 interface EventRequest {
   userId: string;
   event: DetectionEvent;
-  /** `isForced` repeats the OS subscriptions even when they appear unchanged. */
+  /**
+   * When `isForced` is true, the OS subscriptions are repeated even if `Subscriptions` is
+   * unchanged.
+   */
   isForced: boolean;
 }
 
 /**
- * Loads the state, applies the event and stores the result. The process can terminate between any
- * two writes, so fixes are stored first, and each trip is saved idempotently before its drive is
- * removed from the state.
+ * Loads `RecorderState`, applies `event` and stores the result. The process can terminate between
+ * any two writes, so fixes are stored first, and each trip is saved idempotently before its drive
+ * is removed from the state.
  */
 export async function processEvent(
   dependencies: EventDependencies,

@@ -79,7 +79,7 @@ describe('tracking modes', () => {
 });
 
 describe('a low battery', () => {
-  it('forces saver mode immediately without changing trackingMode', async () => {
+  it('forces saver mode on the open drive', async () => {
     const phone = await createPhone({ preferences: { trackingMode: 'high' } });
     await playTrace(phone, (trace) => trace.moveStraight(1500));
 
@@ -90,6 +90,15 @@ describe('a low battery', () => {
       mode: 'saver',
       isSaverForced: true,
     });
+  });
+
+  it('leaves the trackingMode preference unchanged', async () => {
+    const phone = await createPhone({ preferences: { trackingMode: 'high' } });
+    await playTrace(phone, (trace) => trace.moveStraight(1500));
+
+    phone.platform.battery.updateValue({ level: 0.14 });
+    await playTrace(phone, (trace) => trace.moveStraight(3000));
+
     expect(await phone.services.preferences.getPreferences()).toMatchObject({
       trackingMode: 'high',
     });

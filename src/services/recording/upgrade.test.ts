@@ -9,7 +9,10 @@ import {
 
 const { id, progress } = state.detection.drive;
 
-/** Restores the rows that version 1.0.0 stored 1 km into a detected drive in saver mode. */
+/**
+ * Creates a `SimulatedPhone` with the rows that version 1.0.0 stored 1 km into a detected drive in
+ * `saver` mode.
+ */
 async function createUpgradedPhone() {
   const phone = await createPhone();
   const { database, session } = phone.services;
@@ -32,7 +35,7 @@ async function createUpgradedPhone() {
 }
 
 describe('a drive that version 1.0.0 left open', () => {
-  it('is the live drive before any event', async () => {
+  it('is returned as the LiveDrive before any event', async () => {
     expect(await getLiveDrive(await createUpgradedPhone())).toMatchObject({
       id,
       mode: 'saver',

@@ -44,7 +44,7 @@ describe.each(['android', 'ios'] as const)('on %s', (system) => {
       },
     );
 
-    it('does not extend a move of 300 m to a trip', async () => {
+    it('saves no trip for a drive of 300 m after the walk', async () => {
       const trace = createTrace()
         .moveStraight(300, WALKING_KMH)
         .moveStraight(300, 16)
@@ -106,7 +106,7 @@ describe.each(['android', 'ios'] as const)('on %s', (system) => {
       ).toEqual([6, 5]);
     });
 
-    it('keeps 8 minutes of congestion at 6 km/h', async () => {
+    it('includes 8 minutes of congestion at 6 km/h in the trip', async () => {
       const trace = createTrace()
         .moveStraight(1000)
         .moveStraight(800, 6)
@@ -116,7 +116,7 @@ describe.each(['android', 'ios'] as const)('on %s', (system) => {
       expect(await recordDistancesKm(trace)).toEqual([2.8]);
     });
 
-    it('keeps the first 400 m across a stop of 200 s', async () => {
+    it('includes the first 400 m before a stop of 200 s', async () => {
       const trace = createTrace()
         .moveStraight(400)
         .stayParked(200)
@@ -136,7 +136,7 @@ describe.each(['android', 'ios'] as const)('on %s', (system) => {
       expect(await recordDistancesKm(trace)).toEqual([2]);
     });
 
-    it('keeps a final 130 m after a traffic light', async () => {
+    it('includes a final 130 m after a traffic light stop', async () => {
       const trace = createTrace()
         .moveStraight(1980)
         .stayParked(60)
@@ -246,7 +246,7 @@ describe.each(['android', 'ios'] as const)('on %s', (system) => {
       },
     );
 
-    it('keeps the parked position when the car slows into a queue at the first fix', async () => {
+    it('keeps the parked position when the speed drops in congestion at the first fix', async () => {
       const trace = createTrace()
         .moveStraight(145)
         .moveStraight(15, 11)

@@ -12,26 +12,41 @@ const dayArbitrary = fc.record({
     .map((minutes) => minutes * 60_000),
 });
 
-it('records each observable drive of a day once, with its observed length, and no walk', async () => {
-  await fc.assert(
-    fc.asyncProperty(
-      dayArbitrary,
-      async ({ seed, trackingMode, ...options }) => {
-        const { drives, walkingTripCount } = await measureDay(createDay(seed), {
-          ...options,
-          preferences: { trackingMode },
-        });
+describe.each(fc.sample(dayArbitrary, { seed: 14, numRuns: 8 }))(
+  'a day with %j',
+  ({ seed, trackingMode, ...options }) => {
+    let day;
 
-        const invalidDrives = drives.filter(
-          ({ isObservable, tripCount, observedLengthError }) =>
-            isObservable
-              ? tripCount !== 1 || Math.abs(observedLengthError) > 0.05
-              : tripCount > 1,
-        );
-        expect(invalidDrives).toEqual([]);
-        expect(walkingTripCount).toBe(0);
-      },
-    ),
-    { seed: 14, numRuns: 8, endOnFailure: true },
-  );
-}, 300_000);
+    beforeAll(async () => {
+      day = await measureDay(createDay(seed), {
+        ...options,
+        preferences: { trackingMode },
+      });
+    }, 120_000);
+
+    it('has a trip for each observable drive', () => {
+      expect(
+        day.drives.filter(
+          ({ isObservable, tripCount }) => isObservable && tripCount === 0,
+        ),
+      ).toEqual([]);
+    });
+
+    it('has at most one trip per drive', () => {
+      expect(day.drives.filter(({ tripCount }) => tripCount > 1)).toEqual([]);
+    });
+
+    it('has an observedLengthError within 5% for each observable drive', () => {
+      expect(
+        day.drives.filter(
+          ({ isObservable, observedLengthError }) =>
+            isObservable && Math.abs(observedLengthError) > 0.05,
+        ),
+      ).toEqual([]);
+    });
+
+    it('has no trip for a walk', () => {
+      expect(day.walkingTripCount).toBe(0);
+    });
+  },
+);

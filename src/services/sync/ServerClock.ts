@@ -9,7 +9,10 @@ const OFFSET_KEY: UserValueKey<number> = {
   defaultValue: 0,
 };
 
-/** Estimates the server's time from the device clock, so that edit times are comparable across devices. */
+/**
+ * `ServerClock` estimates the server's time from the device clock, so that edit times are
+ * comparable across devices.
+ */
 export class ServerClock {
   constructor(
     private readonly clock: Clock,

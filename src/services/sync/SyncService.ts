@@ -68,7 +68,10 @@ export class SyncService {
     private readonly dependencies: Dependencies,
   ) {}
 
-  /** Requests a run, and subscribes to the pipeline's triggers and to network and foreground events. */
+  /**
+   * Requests a run, and subscribes to the triggers of `SyncPipeline` and to network and foreground
+   * events.
+   */
   start(): void {
     this.stop();
     const { changes, lifecycle, network } = this.dependencies;
@@ -136,7 +139,10 @@ export class SyncService {
     return { isComplete: errorCode === null, errorCode };
   }
 
-  /** Returns the code of the first failed step. An HTTP error response does not skip the remaining steps. */
+  /**
+   * Returns the `SyncErrorCode` of the first failed step. An HTTP error response does not skip the
+   * remaining steps.
+   */
   private async runSteps(): Promise<SyncErrorCode | null> {
     const { network, session, tokens } = this.dependencies;
     const activeSession = await session.getSession();

@@ -26,7 +26,9 @@ export function parseSyncError(json: string | null): SyncError | null {
   return json === null ? null : (JSON.parse(json) as SyncError);
 }
 
-/** Maintains the upload state and the `deleted_records` rows of one synced table. */
+/**
+ * `SyncTable` maintains the `sync_state` column and the `deleted_records` rows of one synced table.
+ */
 export class SyncTable {
   /** `localChanges` publishes after each local write that requires an upload. */
   readonly localChanges = new ListenerSet<void>();

@@ -31,8 +31,8 @@ type TripUpload = ApiSchemas['TripUploadDto'];
 type TripDto = ApiSchemas['TripDto'];
 
 /**
- * Syncs trips. The recording is immutable, each editable field is merged by latest edit time, and
- * the analysis is merged by highest `analysisVersion`.
+ * In `TripCollection`, the recording is immutable, each editable field is merged by latest edit
+ * time, and the analysis is merged by highest `analysisVersion`.
  */
 export class TripCollection implements SyncCollection<TripUpload, TripDto> {
   readonly path = '/trips';

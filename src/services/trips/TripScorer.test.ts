@@ -41,7 +41,7 @@ describe('when the region is not downloaded', () => {
     });
   });
 
-  it('downloads the region, scores the trip and uploads the score in one sync', async () => {
+  it('uploads the score in the sync that downloads the region', async () => {
     const id = await phone.recordTrip();
 
     await phone.syncNow();
@@ -229,7 +229,7 @@ describe('when the region is downloaded', () => {
       expect((await phone.getTrip(id))?.saferAltScore).toBe(0);
     });
 
-    it('is requested once, also when no route exists', async () => {
+    it('is requested once when no route exists', async () => {
       phone.routing.routes = [];
       await phone.recordTrip();
 

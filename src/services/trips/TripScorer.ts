@@ -239,7 +239,7 @@ export class TripScorer {
     destination: LatLon,
   ): Promise<ScoredOption[] | null> {
     const { hotspotCache, preferences, routing } = this.dependencies;
-    // `avoid` restricts the options to the routes that Plan offers for the same journey.
+    // `avoid` restricts the options to the routes that the Plan screen offers for the same journey.
     const { routeAvoidances: avoid } = await preferences.getPreferences();
     const { routes } = await routing.getRoutes(origin, destination, { avoid });
     const options: ScoredOption[] = [];

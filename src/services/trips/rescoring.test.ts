@@ -188,7 +188,7 @@ describe('an unscored trip of scoringVersion 1', () => {
     });
   });
 
-  it('opens with empty passes and stretches before the sync', async () => {
+  it('is read with empty passes and stretches before the sync', async () => {
     const id = await insertVersion1Trip(RISKY_ROUTE, UNCOVERED_SCORE);
 
     expect((await phone.getTrip(id)).analysis).toMatchObject({

@@ -84,7 +84,7 @@ async function waitUntilBlockedOnLock(): Promise<void> {
 let baseTileDirectory: string | undefined;
 let output: { stdout: string; stderr: string };
 
-// Three slight crashes per junction in one year produce hotspots of weight 3.
+// The input has three slight crashes per junction in one year, so each hotspot has a `weight` of 3.
 beforeAll(async () => {
   await runCommand(
     'import-roads',

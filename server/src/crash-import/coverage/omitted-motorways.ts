@@ -33,7 +33,7 @@ export function buildOmittedMotorways(
   };
 }
 
-/** Returns the first points of `lines` that no line leads to. */
+/** Returns each first point of `lines` that no element of `lines` leads to. */
 function listSourcePoints(lines: Paths64): Path64 {
   const getKey = ({ x, y }: Point64): string => `${x} ${y}`;
   const reachedKeys = new Set(

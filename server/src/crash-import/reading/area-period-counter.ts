@@ -24,8 +24,8 @@ interface Cell extends LatLon {
 }
 
 /**
- * Detects an area that lacks years or months which other areas have. All weights are divided by one
- * `periodYears`, so that area would score too low.
+ * `AreaPeriodCounter` detects a grid cell that lacks years or months which other cells have. All
+ * weights are divided by one `periodYears`, so the scores in that cell would be too low.
  */
 export class AreaPeriodCounter {
   private readonly cells = new Map<number, Cell>();

@@ -41,7 +41,10 @@ export class InjuryIndex {
     return getWorstLevel(rowLevel, level ?? rowLevel);
   }
 
-  /** Throws when most injury crashes of a year are unmatched, because its serious crashes would be classified as slight. */
+  /**
+   * Throws when most injury crashes of a year are in `unmatchedCount`, because the `serious`
+   * crashes of that year would be classified as `slight`.
+   */
   assertNoYearMissing(): void {
     for (const [year, { matchedCount, unmatchedCount }] of this.joinsByYear) {
       if (

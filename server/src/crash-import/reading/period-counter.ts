@@ -11,8 +11,8 @@ const MONTHS_PER_YEAR = 12;
 const MIN_CONCLUSIVE_MEAN = 20;
 
 /**
- * Detects the years and months that are absent from the files. Hotspot weights are divided by
- * `periodYears`, so including an absent year would lower them.
+ * `PeriodCounter` detects the years and months that are absent from the files. Hotspot weights are
+ * divided by `periodYears`, so including an absent year would lower them.
  */
 export class PeriodCounter {
   private rowCount = 0;

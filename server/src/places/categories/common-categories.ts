@@ -1,7 +1,7 @@
 import type { PlaceCategory } from '../dto/place.dto';
 
 interface CommonCategory {
-  /** Each tag is an OSM `key/value` pair. */
+  /** Each element of `tags` is an OSM `key/value` pair. */
   tags: string[];
   group?: PlaceCategory;
   /** `labels` holds the American label, then the British one if it differs. */

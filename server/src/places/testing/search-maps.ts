@@ -84,7 +84,7 @@ function addAreas(map: OsmMap): void {
   map.addNode([8500, 5500], { aeroway: 'terminal', name: 'Terminal A' });
 }
 
-/** Creates a city in California with one feature for each search rule. */
+/** Creates an `OsmMap` of a city in California with one feature for each search rule. */
 export function createRiverTownMap(): OsmMap {
   const map = new OsmMap();
   addStreets(map);

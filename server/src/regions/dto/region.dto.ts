@@ -87,7 +87,7 @@ export class CrashSourceDto implements CrashSource {
   coversWholeRegion!: boolean;
 }
 
-/** Every nullable property is null when the region has no crash data. */
+/** Every nullable property of `RegionDto` is null when the region has no crash data. */
 export class RegionDto {
   @ApiProperty({ enum: REGION_CODES })
   regionCode!: RegionCode;

@@ -83,7 +83,7 @@ export class EdgeRiskTable {
     await writeFile(this.ratesPath, JSON.stringify(rates));
   }
 
-  /** Returns null when the tile directory has no risk table. */
+  /** Resolves to null when the tile directory has no `EdgeRiskTable` files. */
   async getRouteRisk({ edges }: RoadRoute): Promise<RouteRisk | null> {
     const rates = await (this.fallbackRates ??= this.readFallbackRates());
     if (!rates) return null;

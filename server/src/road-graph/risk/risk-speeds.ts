@@ -14,8 +14,8 @@ interface RelativeRisk {
   /** `perVehicle` is the weight per vehicle, divided by the region's `ClassRates.scale`. */
   perVehicle: number;
   /**
-   * `weight` is the yearly crash weight, divided by `eRef`. Without `weight`, the search finds
-   * routes that the app would not tag.
+   * `weight` is the yearly crash weight, divided by `eRef`. Its penalty favors low-scoring routes,
+   * because the "Safer choice" tag depends on the score.
    */
   weight: number;
 }

@@ -1,4 +1,7 @@
-/** A Valhalla graph id packs a level (3 bits), a tile id (22 bits) and an index in that tile. */
+/**
+ * A Valhalla graph id packs a level (3 bits, `LEVEL_RANGE`), a tile id (22 bits, up to
+ * `TILE_RANGE`) and an index in that tile.
+ */
 const LEVEL_RANGE = 2 ** 3;
 const TILE_RANGE = 2 ** 25;
 

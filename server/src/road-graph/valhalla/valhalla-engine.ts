@@ -35,7 +35,9 @@ export class ValhallaEngine implements ValhallaClient {
     return this.runSession((client) => client.request(action, query), signal);
   }
 
-  /** Gives `task` exclusive use of one process. Aborting `signal` kills that process only. */
+  /**
+   * Runs `task` with exclusive use of one process. Aborting `signal` terminates only that process.
+   */
   runSession<Result>(
     task: (client: ValhallaClient) => Promise<Result>,
     signal?: AbortSignal,
@@ -57,14 +59,14 @@ export class ValhallaEngine implements ValhallaClient {
     });
   }
 
-  /** Terminates the idle processes now, and each other process when its session ends. */
+  /** Terminates `idleProcesses` immediately, and each other process when its session ends. */
   close(): void {
     this.isClosed = true;
     for (const valhalla of this.idleProcesses.splice(0))
       valhalla.terminate('the engine was closed');
   }
 
-  /** Prefers the most recently used process, whose tile cache is warm. */
+  /** Prefers the most recently used of `idleProcesses`, whose tile cache is populated. */
   private acquireProcess(): ValhallaProcess {
     this.idleProcesses = this.idleProcesses.filter((valhalla) =>
       valhalla.isIdle(),

@@ -41,9 +41,9 @@ interface PendingRequest {
 }
 
 /**
- * Runs Valhalla in a child process. In the server's own process the bindings could not be
- * interrupted, would occupy the libuv thread pool that password hashing and compression need,
- * and would never release a replaced graph, which they cache per thread.
+ * `ValhallaProcess` runs Valhalla in a child process. In the server's own process the bindings
+ * could not be interrupted, would occupy the libuv thread pool that password hashing and
+ * compression need, and would never release a replaced graph, which they cache per thread.
  */
 export class ValhallaProcess implements ValhallaClient {
   private readonly child: ChildProcess;

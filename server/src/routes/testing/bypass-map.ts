@@ -11,7 +11,10 @@ interface BypassMap {
   east: LatLon;
 }
 
-/** Creates a 4 km road with a 400 m bypass, which is too short for Valhalla to return as an alternate. */
+/**
+ * Creates a 4 km road with a 400 m bypass at `bypassOffsetM`, which is too short for Valhalla to
+ * return as an alternate.
+ */
 export function createBypassMap(bypassOffsetM = 80): BypassMap {
   const map = new OsmMap(ORIGIN);
   map.addRoad('Main Street', [

@@ -21,7 +21,7 @@ import { useFollowAnimation } from './useFollowAnimation';
  */
 const MAX_MARKER_COUNT = 60;
 
-/** Renders Apple Maps on iOS and Google Maps on Android. */
+/** `NativeMap` renders Apple Maps on iOS and Google Maps on Android. */
 export function NativeMap(props: MapProps): ReactElement {
   // Android reads the color scheme and rasterizes markers once, so `key` remounts the map on a theme change.
   return <ThemedMap key={String(useTheme().isDark)} {...props} />;

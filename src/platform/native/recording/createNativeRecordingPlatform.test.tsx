@@ -152,7 +152,7 @@ describe('notifications', () => {
     expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
   });
 
-  it('emits and clears the last notification response on subscription', () => {
+  it('emits the last notification response on subscription', () => {
     const response = {
       notification: {
         request: {
@@ -169,6 +169,24 @@ describe('notifications', () => {
     notifications.subscribeToTaps(listener);
 
     expect(listener).toHaveBeenCalledWith({ id: 'id-1', tripId: 'trip-1' });
+  });
+
+  it('clears the last notification response on subscription', () => {
+    const response = {
+      notification: {
+        request: {
+          identifier: 'id-1',
+          content: { data: { tripId: 'trip-1' } },
+        },
+      },
+    };
+    (Notifications.getLastNotificationResponse as jest.Mock).mockReturnValue(
+      response,
+    );
+    const listener = jest.fn();
+
+    notifications.subscribeToTaps(listener);
+
     expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
   });
 });

@@ -5,7 +5,7 @@ import type { NotificationService } from '@/platform/recording';
 
 const CHANNEL_ID = 'drives';
 
-/** Resolves to null on iOS, which has no channels. */
+/** `setNotificationChannelAsync` resolves to null on iOS, which has no channels. */
 export function createNotificationChannel(): Promise<unknown> {
   return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: i18n.t('recording.notifications.channel'),

@@ -25,7 +25,7 @@ function createPlayer() {
   return player;
 }
 
-/** Returns the callbacks that were passed to expo-speech. */
+/** Speaks `text`, and returns the callbacks that were passed to expo-speech. */
 async function speak(text = 'Turn left.') {
   speech.speak(text, 'en-GB');
   await jest.advanceTimersByTimeAsync(0);
@@ -62,12 +62,20 @@ it('calls setAudioModeAsync once for two utterances', async () => {
   expect(setAudioModeAsync).toHaveBeenCalledTimes(1);
 });
 
-it('holds audio focus and plays no chime during an utterance of 5 s', async () => {
+it('holds audio focus during an utterance of 5 s', async () => {
   (await speak()).onStart();
 
   await jest.advanceTimersByTimeAsync(5000);
 
-  expect([hasAudioFocus(), hasPlayedChime()]).toEqual([true, false]);
+  expect(hasAudioFocus()).toBe(true);
+});
+
+it('plays no chime during an utterance of 5 s', async () => {
+  (await speak()).onStart();
+
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(hasPlayedChime()).toBe(false);
 });
 
 it('releases audio focus on onDone', async () => {
@@ -117,12 +125,20 @@ it('plays the chime on onError', async () => {
   expect(hasPlayedChime()).toBe(true);
 });
 
-it('plays the chime and releases audio focus when onStart is never called', async () => {
+it('plays the chime when onStart is never called', async () => {
   await speak();
 
   await jest.advanceTimersByTimeAsync(4000);
 
-  expect([hasPlayedChime(), hasAudioFocus()]).toEqual([true, false]);
+  expect(hasPlayedChime()).toBe(true);
+});
+
+it('releases audio focus when onStart is never called', async () => {
+  await speak();
+
+  await jest.advanceTimersByTimeAsync(4000);
+
+  expect(hasAudioFocus()).toBe(false);
 });
 
 it('does not speak when stop is called before the audio mode is set', async () => {

@@ -46,7 +46,10 @@ function createContext(
   };
 }
 
-/** Serializes the state to JSON after each event, to simulate a process restart. */
+/**
+ * Applies `rawFixes` in batches of `batchSize`. The state is serialized to JSON after each event,
+ * to simulate a process restart.
+ */
 function detectTrips(
   rawFixes: LocationFix[],
   mode: TrackingMode,
@@ -114,7 +117,7 @@ function addNoise(
   });
 }
 
-/** Generates sequences of movement, stops and signal loss. */
+/** `dayArbitrary` generates fix sequences with movement, stops and signal loss. */
 const dayArbitrary = fc
   .tuple(
     fc.array(
@@ -185,7 +188,7 @@ describe('applyEvent with arbitrary traces', () => {
     );
   });
 
-  it('returns to idle', () => {
+  it('ends with a null drive for any trace', () => {
     fc.assert(
       fc.property(dayArbitrary, modeArbitrary, (fixes, mode) => {
         expect(detectTrips(fixes, mode).state.drive).toBeNull();

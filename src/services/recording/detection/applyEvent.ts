@@ -180,8 +180,8 @@ function startManualDrive(
 }
 
 /**
- * Ends the drive. The last fix can predate a stop, so a drive with `isSuppressed` then detects
- * whether the car is still moving.
+ * Closes `drive`. `lastFix` can predate a stop, so a drive with `isSuppressed` then detects whether
+ * the car is still moving.
  */
 function endManually(step: Transition, context: DetectionContext): Transition {
   const { drive } = step.state;

@@ -112,7 +112,7 @@ function getSegmentCost(points: TrackPoint[]): number {
   const skippedPoints = points.slice(1, -1);
   if (skippedPoints.length === 0) return 0;
   const path = buildTrackPath([points[0], points[points.length - 1]]);
-  // A gap matches no hotspot, so it costs as much as a deviation of `path.distanceM`.
+  // A gap matches no hotspot, so `gapCost` equals the cost of a deviation of `path.distanceM`.
   const gapCost = path.gaps.length > 0 ? path.distanceM ** 2 : 0;
   return skippedPoints.reduce((cost, point) => {
     const deviationM = Math.max(

@@ -126,8 +126,8 @@ export function getMeasuredPosition(
 
 /**
  * Returns the reported speed of a `fix` at the end of a stop, because the estimated speed still
- * includes the stop. Returns 0 when the displacement is less than the distance of 0.5 s at that
- * speed.
+ * includes the stop. Returns 0 when the displacement from `lastFix` is less than the distance of
+ * 0.5 s at that speed.
  */
 function getDepartureSpeedMps(
   { lastFix, stopFix }: DriveProgress,

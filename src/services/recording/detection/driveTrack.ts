@@ -30,7 +30,8 @@ export function buildRecordedTrips(
 
   return tracks
     .map((points, index) => ({
-      // The ids are deterministic, so that saving the trips again after a crash is idempotent.
+      // `id` is derived from `drive.id` and `index`, so that saving the trips again after a process
+      // crash is idempotent.
       id:
         index === 0
           ? drive.id

@@ -98,8 +98,8 @@ function getSpeedMps(from: TrackPoint, to: TrackPoint): number {
 }
 
 /**
- * Returns true when the run exceeds the position noise, and either the median speed around it
- * exceeds walking speed or the receiver reported `DRIVING_SPEED_MPS` during it.
+ * Returns true when `runs[runIndex]` exceeds the position noise, and either the median speed around
+ * it exceeds walking speed or the receiver reported `DRIVING_SPEED_MPS` during it.
  */
 function isDriving(
   positions: readonly TrackPoint[],

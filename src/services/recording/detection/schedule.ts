@@ -22,8 +22,9 @@ export function getNextCheckTime(
 }
 
 /**
- * Returns true when a one-off position is required: to center the geofence, or to distinguish
- * signal loss from a stop, since the iOS distance filter delivers no fix in either case.
+ * Returns true when `event` requires a `getCurrentPosition` call: to center the geofence, or to
+ * distinguish signal loss from a stop, since the iOS distance filter delivers no fix in either
+ * case.
  */
 export function isPositionNeeded(
   { drive, parkedFix }: DetectionState,

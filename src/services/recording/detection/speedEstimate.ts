@@ -14,7 +14,7 @@ const ERROR_FACTOR = 2;
  */
 const SCATTER_SPAN_M = 120;
 
-/** Returns the maximum expected distance between two fixes of a stationary device. */
+/** Returns the maximum expected distance between `first` and `second` for a stationary device. */
 export function getNoiseM(
   first: LocationFix,
   second: LocationFix,
@@ -42,8 +42,8 @@ export interface SpeedEstimate {
 }
 
 /**
- * Returns true from a reversal of direction without a reported speed until the displacement
- * exceeds `SCATTER_SPAN_M`.
+ * Returns true when `fix` reverses direction without a `speedMps`, and on later fixes until the
+ * displacement from `baseline` exceeds `SCATTER_SPAN_M`.
  */
 function detectScatter(
   { baseline, previousBaseline, isScattered }: SpeedEstimate,

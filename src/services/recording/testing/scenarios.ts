@@ -62,7 +62,10 @@ export function splitIntoBatches(
   );
 }
 
-/** Advances the clock past the longest drive timeout, runs the periodic task, and lists the trips. */
+/**
+ * Advances `phone.clock` past the longest drive timeout, calls `runPeriodicTask`, and lists the
+ * trips.
+ */
 export async function listTripsAfterTimeouts(
   phone: SimulatedPhone,
 ): Promise<TripDetail[]> {
@@ -80,7 +83,7 @@ export async function recordTrips(
   return listTripsAfterTimeouts(phone);
 }
 
-/** Returns the distance of each trip, rounded to 0.1 km. */
+/** Returns the `distanceM` of each of `trips` in kilometers, rounded to 0.1. */
 export function listDistancesKm(trips: TripDetail[]): number[] {
   return trips.map((trip) => Math.round(trip.distanceM / 100) / 10);
 }
