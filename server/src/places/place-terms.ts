@@ -2,6 +2,8 @@
  * Each lexeme of `places.terms` has the form `field:word`, so that a prefix scan reads one field.
  * The field of an address is its house number, which keeps the posting lists of addresses short.
  */
+import { LRUCache } from 'lru-cache';
+
 import { listCategoryPhrases } from './categories/categories';
 import type { ImportedPlace } from './place';
 import {
@@ -29,6 +31,16 @@ const MIN_PROMINENT_IMPORTANCE = 0.5;
  */
 const MAX_TERM_LENGTH = 600;
 
+/** `indexedWordsByText` is a cache, because neighboring places repeat their district, town and street. */
+const indexedWordsByText = new LRUCache<string, string[]>({
+  max: 10_000,
+  memoMethod: (text) => [
+    ...new Set(
+      splitWords(text).flatMap((word) => [word, abbreviateWord(word)]),
+    ),
+  ],
+});
+
 /** `word` must contain only letters, digits and underscores, because the result is not escaped. */
 export function formatTerm(field: string, word: string): string {
   return `'${`${field}:${word}`.slice(0, MAX_TERM_LENGTH)}'`;
@@ -45,9 +57,9 @@ export function formatPlaceTerms(place: ImportedPlace): string {
 
 /** Returns each word of `texts` and its abbreviation, so that "St" and the prefix "Stre" both match "Street". */
 export function listIndexedWords(texts: string[]): string[] {
-  return texts
-    .flatMap(splitWords)
-    .flatMap((word) => [word, abbreviateWord(word)]);
+  const words: string[] = [];
+  for (const text of texts) words.push(...indexedWordsByText.memo(text));
+  return words;
 }
 
 /**

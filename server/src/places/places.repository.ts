@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { CountryCode } from '@rules/regions';
 import type { LatLon } from '@scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
+import type { StatementPipeline } from '../database/statement-pipeline';
 import { buildCandidateSql, PLACE_COLUMNS } from './candidate-sql';
 import type { PlaceKind } from './dto/place.dto';
 import type { ImportedPlace, Place } from './place';
@@ -57,7 +58,7 @@ export class PlacesRepository {
   }
 
   async insertPlaces(
-    transaction: Queryable,
+    pipeline: StatementPipeline,
     countryCode: CountryCode,
     places: ImportedPlace[],
   ): Promise<void> {
@@ -66,20 +67,22 @@ export class PlacesRepository {
       context: undefined,
       terms: formatPlaceTerms(place),
     }));
-    await transaction.query(
-      `INSERT INTO places (country_code, id, kind, name, aliases, category, area, detail, importance, position, terms)
+    const names = new Set(
+      places.flatMap(({ name, aliases }) => [name, ...aliases]),
+    );
+    await pipeline.send(
+      `WITH inserted_words AS (
+         INSERT INTO place_words (country_code, word) SELECT $1, unnest($3::text[]) ON CONFLICT DO NOTHING)
+       INSERT INTO places (country_code, id, kind, name, aliases, category, area, detail, importance, position, terms)
        SELECT $1, id, kind, name, aliases, category, area, detail, importance, point(lon, lat), terms
        FROM json_to_recordset($2) AS place (
          id text, kind text, name text, aliases text[], category text, area text, detail text,
          importance real, lat float8, lon float8, terms tsvector)`,
-      [countryCode, JSON.stringify(rows)],
-    );
-    const names = new Set(
-      places.flatMap(({ name, aliases }) => [name, ...aliases]),
-    );
-    await transaction.query(
-      `INSERT INTO place_words (country_code, word) SELECT $1, unnest($2::text[]) ON CONFLICT DO NOTHING`,
-      [countryCode, [...new Set(listIndexedWords([...names]))]],
+      [
+        countryCode,
+        JSON.stringify(rows),
+        [...new Set(listIndexedWords([...names]))],
+      ],
     );
   }
 

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { CountryCode } from '@rules/regions';
 import { type Bounds, getBounds, type LatLon } from '@scoring';
 import { DatabaseService, type Queryable } from '../database/database.service';
+import type { StatementPipeline } from '../database/statement-pipeline';
 import { formatBox } from '../geometry/bounds';
 import { decodePolyline, encodePolyline } from '@rules/polyline';
 
@@ -41,11 +42,11 @@ export class RoadsRepository {
   }
 
   async insertRoads(
-    transaction: Queryable,
+    pipeline: StatementPipeline,
     countryCode: CountryCode,
     roads: Road[],
   ): Promise<void> {
-    await transaction.query(
+    await pipeline.send(
       `INSERT INTO roads (country_code, way_id, name, ref, road_class, polyline, bounds)
        SELECT $1, way_id, name, ref, road_class, polyline, bounds::box
        FROM unnest($2::bigint[], $3::text[], $4::text[], $5::text[], $6::text[], $7::text[])

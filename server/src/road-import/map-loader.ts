@@ -4,6 +4,7 @@ import { Injectable } from '@nestjs/common';
 
 import type { CountryCode } from '@rules/regions';
 import type { Queryable } from '../database/database.service';
+import { StatementPipeline } from '../database/statement-pipeline';
 import type { ProgressListener } from '../file-import/progress';
 import type { ImportedPlace } from '../places/place';
 import { PlacesRepository } from '../places/places.repository';
@@ -61,11 +62,12 @@ export class MapLoader {
       postcode: 0,
       poi: 0,
     };
+    const pipeline = new StatementPipeline(transaction);
     const insertPlaces = async (
       places: Iterable<ImportedPlace>,
     ): Promise<void> => {
       for (const batch of splitIntoBatches(places, INSERT_BATCH_SIZE)) {
-        await this.places.insertPlaces(transaction, countryCode, batch);
+        await this.places.insertPlaces(pipeline, countryCode, batch);
         for (const { kind } of batch) placeCounts[kind] += 1;
       }
     };
@@ -87,7 +89,7 @@ export class MapLoader {
           .join(''),
       );
       if (roads.length > 0)
-        await this.roads.insertRoads(transaction, countryCode, roads);
+        await this.roads.insertRoads(pipeline, countryCode, roads);
       await insertPlaces(places);
       roadCount += roads.length;
       elementCount += batch.length;
@@ -97,6 +99,7 @@ export class MapLoader {
     }
     await appendFile(routingFilePath, OSM_XML_FOOTER);
     await insertPlaces(extractor.listAggregatedPlaces());
+    await pipeline.flush();
     return {
       elementCount,
       roadCount,

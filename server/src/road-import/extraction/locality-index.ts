@@ -1,6 +1,5 @@
-import KDBush from 'kdbush';
-
-import { expandBounds, getBounds, getDistanceM, type LatLon } from '@scoring';
+import { getBounds, getDistanceM, type LatLon } from '@scoring';
+import { PointIndex } from '../../geometry/point-index';
 import type { OsmNode } from '../osm/osm-element';
 import { listInitials, listTagAliases } from './place-aliases';
 
@@ -52,34 +51,29 @@ export function findLocality({
 
 /** Indexes OSM `place` nodes, because extracts rarely contain complete boundary relations. */
 export class LocalityIndex {
-  private readonly index: KDBush;
-  private readonly maxRadiusM: number;
+  /** `indexesByRadiusM` has one index per `radiusM`, so that a city's radius does not widen the search for villages. */
+  private readonly indexesByRadiusM = new Map<number, PointIndex<Locality>>();
 
-  constructor(private readonly localities: Locality[]) {
-    this.index = new KDBush(localities.length);
-    for (const { lat, lon } of localities) this.index.add(lon, lat);
-    this.index.finish();
-    this.maxRadiusM = localities.reduce(
-      (max, { radiusM }) => Math.max(max, radiusM),
-      0,
-    );
+  constructor(localities: Locality[]) {
+    for (const radiusM of new Set(
+      localities.map((locality) => locality.radiusM),
+    )) {
+      const points = localities.filter(
+        (locality) => locality.radiusM === radiusM,
+      );
+      this.indexesByRadiusM.set(radiusM, new PointIndex(points));
+    }
   }
 
   /** Returns the localities whose `radiusM` contains `point`, by ascending ratio of distance to `radiusM`. */
   listLocalitiesAt(point: LatLon): Locality[] {
-    const { west, south, east, north } = expandBounds(
-      getBounds([point]),
-      this.maxRadiusM,
-    );
-    return this.index
-      .range(west, south, east, north)
-      .map((index) => {
-        const locality = this.localities[index];
-        return {
-          locality,
-          ratio: getDistanceM(point, locality) / locality.radiusM,
-        };
-      })
+    const bounds = getBounds([point]);
+    return [...this.indexesByRadiusM]
+      .flatMap(([radiusM, index]) => index.listNearBounds(bounds, radiusM))
+      .map((locality) => ({
+        locality,
+        ratio: getDistanceM(point, locality) / locality.radiusM,
+      }))
       .filter(({ ratio }) => ratio < 1)
       .sort((left, right) => left.ratio - right.ratio)
       .map(({ locality }) => locality);
