@@ -21,6 +21,19 @@ describe('RegionDownload', () => {
     expect(counts).toEqual([0, 2, 4, undefined]);
   });
 
+  it('requests the next page before it has stored the current one', async () => {
+    const { cache, interceptLaterPages } = await setUpPhone();
+    const counts: number[] = [];
+    interceptLaterPages(async () => {
+      counts.push(cache.listDownloads()[0].downloadedCount);
+      return 'none';
+    });
+
+    await cache.downloadRegion('US-CA');
+
+    expect(counts).toEqual([0, 2]);
+  });
+
   it('is shared by concurrent callers', async () => {
     const { cache, listPageQueries } = await setUpPhone();
 

@@ -56,16 +56,29 @@ export class RegionDownload {
    */
   async run(): Promise<void> {
     let dataset = await this.openDataset();
-    while (dataset) {
-      const { regionCode, downloadedCount, hotspotCount } = dataset;
-      this.progress = { regionCode, downloadedCount, hotspotCount };
-      this.dependencies.reportProgress();
+    if (!dataset) return;
+    this.updateProgress(dataset);
 
-      const page = await this.fetchPage(dataset);
-      await this.storeHotspots(dataset, page.hotspots);
-      if (page.nextCursor === null) return this.completeDataset(dataset);
-      dataset = await this.advanceCursor(dataset, page);
+    let page = await this.fetchPage(dataset, dataset.nextCursor);
+    while (page.nextCursor !== null && !this.isCanceled) {
+      const storing: Promise<Dataset> = this.storePage(dataset, page);
+      const fetching = this.fetchPage(dataset, page.nextCursor);
+      // `allSettled` lets `storing` persist its cursor before a failure of `fetching` ends the loop.
+      await Promise.allSettled([storing, fetching]);
+      dataset = await storing;
+      page = await fetching;
     }
+    await this.storeHotspots(dataset, page.hotspots);
+    await this.completeDataset(dataset);
+  }
+
+  private updateProgress({
+    regionCode,
+    downloadedCount,
+    hotspotCount,
+  }: Dataset): void {
+    this.progress = { regionCode, downloadedCount, hotspotCount };
+    this.dependencies.reportProgress();
   }
 
   /**
@@ -95,11 +108,14 @@ export class RegionDownload {
     });
   }
 
-  private async fetchPage(dataset: Dataset): Promise<HotspotPage> {
+  private async fetchPage(
+    dataset: Dataset,
+    cursor: string | null,
+  ): Promise<HotspotPage> {
     const page = await this.dependencies.api.request('get', '/hotspots', {
       query: {
         region: this.regionCode,
-        cursor: dataset.nextCursor ?? undefined,
+        cursor: cursor ?? undefined,
       },
     });
     if (page.datasetVersion !== dataset.datasetVersion) {
@@ -122,14 +138,16 @@ export class RegionDownload {
     }
   }
 
-  private async advanceCursor(
+  private async storePage(
     dataset: Dataset,
     { hotspots, nextCursor }: HotspotPage,
-  ): Promise<Dataset | null> {
-    if (this.isCanceled) return null;
+  ): Promise<Dataset> {
+    await this.storeHotspots(dataset, hotspots);
+    if (this.isCanceled) return dataset;
     const downloadedCount = dataset.downloadedCount + hotspots.length;
     const advanced = { ...dataset, nextCursor, downloadedCount };
     await updateDownloadCursor(this.dependencies.database, advanced);
+    this.updateProgress(advanced);
     return advanced;
   }
 
