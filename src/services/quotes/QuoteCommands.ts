@@ -42,20 +42,26 @@ export class QuoteCommands {
     return !(await quotes.hasPendingWithdrawal());
   }
 
-  /** Syncs first, so that `preview` is compared with figures that include the local trip edits. */
   async submitRequest(form: QuoteForm, preview: QuotePreview): Promise<string> {
-    await this.syncRemovals();
+    await this.prepareRequest();
     return this.dependencies.quotes.submitRequest(form, preview);
   }
 
   async retryRequest(requestId: string): Promise<void> {
-    await this.syncRemovals();
+    await this.prepareRequest();
     await this.dependencies.quotes.retryRequest(requestId);
   }
 
-  /** Rejects with `removals_unsynced` when the server's figures may include a removed trip. */
-  private async syncRemovals(): Promise<void> {
-    const { sync, trips } = this.dependencies;
+  /**
+   * Updates the stored figures, and rejects with `removals_unsynced` when they may include a removed
+   * trip. Only a removal needs `syncNow`, which also awaits any hotspot download.
+   */
+  private async prepareRequest(): Promise<void> {
+    const { quotes, sync, trips } = this.dependencies;
+    if (!(await trips.hasUnsyncedRemovals())) {
+      // After a failed `syncConsent`, the server still compares the request with its own figures.
+      return quotes.syncConsent().catch(() => undefined);
+    }
     await sync.syncNow();
     if (await trips.hasUnsyncedRemovals()) {
       throw new ApiError(

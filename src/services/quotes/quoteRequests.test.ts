@@ -42,6 +42,20 @@ async function listLocalRequests() {
 }
 
 describe('submitRequest', () => {
+  it('sends no sync request when no trip removal is pending', async () => {
+    const requestCount = server.requests.length;
+
+    await submitForm(phone);
+
+    expect(
+      server.requests.slice(requestCount).map(({ route }) => route),
+    ).toEqual([
+      'get /quote-consent',
+      'get /quote-requests',
+      'post /quote-requests',
+    ]);
+  });
+
   it.each([
     [
       'consent_required',
