@@ -56,6 +56,10 @@ export function useRouteComparison(
     ranking.find(({ route }) => route === preferredRoute) ??
     ranking.at(0) ??
     null;
+  const outcome = useMemo(
+    () => selected && compareRoutes(ranking, selected),
+    [ranking, selected],
+  );
 
   const selectRoute = useCallback(
     (route: RouteOption) => {
@@ -69,7 +73,7 @@ export function useRouteComparison(
     ...scoring,
     ranking,
     selected,
-    outcome: selected && compareRoutes(ranking, selected),
+    outcome,
     selectRoute,
   };
 }

@@ -1,6 +1,7 @@
 import { isLessCovered } from '@rules/routeComparison';
 import {
   getCrashesPerYear,
+  listDistinctPasses,
   type ScoredRoute,
   type UnscoredRoute,
 } from '@scoring';
@@ -47,13 +48,9 @@ export type RouteComparisonResult =
 
 /** Counts each hotspot once, and divides by `periodYears` because regions have different periods. */
 function getRouteCrashesPerYear({ passes }: ScoredRoute): number {
-  const hotspots = new Map(
-    passes.map(({ hotspot }) => [
-      `${hotspot.regionCode}/${hotspot.id}`,
-      hotspot,
-    ]),
+  return getCrashesPerYear(
+    listDistinctPasses(passes).map(({ hotspot }) => hotspot),
   );
-  return getCrashesPerYear([...hotspots.values()]);
 }
 
 function isNotablyLower(value: number, baseline: number): boolean {
