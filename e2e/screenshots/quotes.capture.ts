@@ -148,6 +148,31 @@ test('captures a pending quote request', async ({
   await captureState('quotes-sending');
 });
 
+test('captures a request that is stored as sent while offline', async ({
+  quotes,
+  page,
+  captureState,
+}) => {
+  await quotes.openAsApplicant();
+  await page.route('**/quote-requests', async (route) => {
+    if (route.request().method() !== 'POST') return route.continue();
+    const response = await route.fetch();
+    const request = await response.json();
+    const submissions = request.submissions.map((submission) => ({
+      ...submission,
+      status: 'pending',
+    }));
+    await quotes.setOnline(false);
+    return route.fulfill({
+      response,
+      json: { ...request, status: 'sent', quotes: [], submissions },
+    });
+  });
+  await quotes.submitForm();
+  await expect(page.getByText('We received your request')).toBeVisible();
+  await captureState('quotes-received');
+});
+
 test('captures the results while offline and after expiresAt', async ({
   quotes,
   page,
