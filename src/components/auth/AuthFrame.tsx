@@ -24,6 +24,8 @@ export function AuthFrame({
   children,
 }: Props): ReactElement {
   const { hasLargeText } = useTheme();
+  // With `hasLargeText`, `message` would push `errorMessage` below the viewport.
+  const hasMessage = !(hasLargeText && errorMessage);
   return (
     <Screen onBack={onBack}>
       {!hasLargeText && <Logo size={44} />}
@@ -31,7 +33,7 @@ export function AuthFrame({
         <Text role='heading' variant='display'>
           {title}
         </Text>
-        <Text color='secondary'>{message}</Text>
+        {hasMessage && <Text color='secondary'>{message}</Text>}
       </View>
       {children}
       {errorMessage && <Banner tone='high' message={errorMessage} />}

@@ -10,7 +10,7 @@ import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useUnscoredExplanation } from '@/hooks/scoreDetails/useUnscoredExplanation';
 import type { DriveQuestion } from '@/hooks/trips/useDriveQuestion';
 import type { TripDetail } from '@/services/trips/Trip';
-import { SPACING, type Tone } from '@/theme';
+import { SPACING, useTheme, type Tone } from '@/theme';
 
 interface Props {
   trip: TripDetail;
@@ -156,11 +156,12 @@ function NoticeCard({
   action,
   children,
 }: NoticeCardProps): ReactElement {
+  const { hasLargeText } = useTheme();
   useAnnouncement(title);
   return (
     <Card>
       <View style={styles.content}>
-        <IconTile icon={icon} tone={tone} />
+        {!hasLargeText && <IconTile icon={icon} tone={tone} />}
         <View style={styles.texts}>
           <Text variant='bodyStrong'>{title}</Text>
           <Text variant='caption' color='secondary'>

@@ -20,7 +20,7 @@ import {
 } from '@/hooks/recording/permissionSteps';
 import { usePermissionSteps } from '@/hooks/recording/usePermissionSteps';
 import { i18n } from '@/i18n';
-import { SPACING } from '@/theme';
+import { SPACING, useTheme } from '@/theme';
 
 const POINT_ICONS: Record<StepKind, [IconName, IconName]> = {
   foreground: ['phone-portrait', 'lock-closed'],
@@ -91,6 +91,7 @@ function describeStep(kind: StepKind): string {
 
 function StepExplanation({ kind, denial }: PermissionStep): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
   const [firstIcon, secondIcon] = POINT_ICONS[kind];
   const title = denial
     ? t(`recording.permissions.${denial}.deniedTitle`)
@@ -98,7 +99,9 @@ function StepExplanation({ kind, denial }: PermissionStep): ReactElement {
   useAnnouncement(title);
   return (
     <View style={styles.explanation}>
-      <PermissionIllustration kind={kind} isDenied={denial !== null} />
+      {!hasLargeText && (
+        <PermissionIllustration kind={kind} isDenied={denial !== null} />
+      )}
       <View style={styles.texts}>
         <Text variant='overline' color='primary'>
           {describeStep(kind)}
