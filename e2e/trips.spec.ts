@@ -11,6 +11,8 @@ const SCORE_LINK = { name: 'Why this score?' };
 async function deleteCommuteOffline(phone: Phone): Promise<void> {
   const { page } = phone;
   await page.evaluate(() => fairmile.simulator.setOnline(false));
+  // The offline banner moves the rows, so it must be rendered before `swipeLeft` measures one.
+  await page.getByText('You’re offline').waitFor();
   await swipeLeft(getTripRow(page, /Morning commute.*Risk score/));
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await page.getByText('Trip deleted').waitFor();
